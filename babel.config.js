@@ -1,0 +1,9 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  // zod uses `export * as`, which the React Native preset does not transform.
+  plugins: ['@babel/plugin-transform-export-namespace-from'],
+  env: {
+    // Jest's CommonJS runtime does not support `import()`.
+    test: {plugins: ['@babel/plugin-transform-dynamic-import']},
+  },
+};

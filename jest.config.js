@@ -1,0 +1,47 @@
+const ES_MODULE_PACKAGES = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  '@tanstack',
+  'lucide-react-native',
+  'tinybase',
+  'd3-[^/]+',
+  'internmap',
+  '@exodus/bytes',
+  'uuid',
+  'js-yaml',
+];
+
+const transformOptions = {
+  transform: {'\\.(js|mjs|ts|tsx)$': 'babel-jest'},
+  transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
+  modulePathIgnorePatterns: ['<rootDir>/build'],
+};
+
+function createPlatformProject(platform) {
+  return {
+    ...transformOptions,
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
+    testMatch: ['<rootDir>/(src|test)/**/*.test.tsx'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setupReactNative.js'],
+  };
+}
+
+module.exports = {
+  // The first test of a run fills the transform cache, which takes minutes on a busy machine.
+  testTimeout: 300_000,
+  projects: [
+    {
+      ...transformOptions,
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/(src|test|dev)/**/*.test.ts'],
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};
