@@ -1,0 +1,77 @@
+import {z} from 'zod';
+import {MAX_PARTITION_COUNT, MAX_REPLICATION_FACTOR, MAX_TOPIC_NAME_LENGTH} from '../limits';
+import {
+  createCountSchema,
+  createRateSchema,
+  createTextSchema,
+  idSchema,
+  notesSchema,
+  ownerSchema,
+} from './fields';
+
+/** The value of `retentionHours` for a topic without a time limit. */
+export const UNLIMITED_RETENTION = -1;
+
+/** The largest `retention.ms`, a signed 64-bit integer, in hours. */
+const MAX_RETENTION_HOURS = 2 ** 63 / 3_600_000;
+
+const RETENTION_MESSAGE = 'Retention must be 0 hours or more, or -1 for unlimited.';
+
+export const topicNameSchema = createTextSchema('Topic name', MAX_TOPIC_NAME_LENGTH)
+  .min(1, 'Enter a topic name.')
+  .regex(/^[a-zA-Z0-9._-]*$/, 'Topic names use only letters, digits, ".", "_" and "-".')
+  .regex(/^(?!\.\.?$)/, 'Kafka does not allow "." or ".." as a topic name.');
+
+export const topicSchema = z.object({
+  id: idSchema,
+  workspaceId: idSchema,
+  name: topicNameSchema,
+  partitions: createCountSchema('Partitions', MAX_PARTITION_COUNT),
+  proposedPartitions: createCountSchema('Proposed partitions', MAX_PARTITION_COUNT).nullable(),
+  replicationFactor: createCountSchema('Replication factor', MAX_REPLICATION_FACTOR).nullable(),
+  proposedReplicationFactor: createCountSchema(
+    'Proposed replication factor',
+    MAX_REPLICATION_FACTOR,
+  ).nullable(),
+  peakMBps: createRateSchema('Peak MB/s').nullable(),
+  retentionHours: z
+    .number(RETENTION_MESSAGE)
+    .max(MAX_RETENTION_HOURS, 'Retention is longer than Kafka allows. Use -1 for unlimited.')
+    .refine(hours => hours >= 0 || hours === UNLIMITED_RETENTION, RETENTION_MESSAGE)
+    .nullable(),
+  cleanupPolicy: z
+    .enum(
+      ['delete', 'compact', 'compact,delete'],
+      'Cleanup policy must be "delete", "compact" or "compact,delete".',
+    )
+    .nullable(),
+  minInSyncReplicas: createCountSchema('min.insync.replicas', MAX_REPLICATION_FACTOR).nullable(),
+  /** `metadata.name` and `metadata.namespace` of the KafkaTopic that manages the topic. */
+  strimziResource: z.object({name: z.string().min(1), namespace: z.string().nullable()}).nullable(),
+  owner: ownerSchema,
+  notes: notesSchema,
+});
+export type Topic = z.infer<typeof topicSchema>;
+export type TopicFields = Omit<Topic, 'id' | 'workspaceId'>;
+
+/** Returns a topic in which every omitted field is unknown or empty. */
+export function createTopic(
+  fields: Pick<Topic, 'id' | 'workspaceId' | 'name' | 'partitions'> & Partial<Topic>,
+): Topic {
+  return {
+    id: fields.id,
+    workspaceId: fields.workspaceId,
+    name: fields.name,
+    partitions: fields.partitions,
+    proposedPartitions: fields.proposedPartitions ?? null,
+    replicationFactor: fields.replicationFactor ?? null,
+    proposedReplicationFactor: fields.proposedReplicationFactor ?? null,
+    peakMBps: fields.peakMBps ?? null,
+    retentionHours: fields.retentionHours ?? null,
+    cleanupPolicy: fields.cleanupPolicy ?? null,
+    minInSyncReplicas: fields.minInSyncReplicas ?? null,
+    strimziResource: fields.strimziResource ?? null,
+    owner: fields.owner ?? '',
+    notes: fields.notes ?? '',
+  };
+}

@@ -1,0 +1,68 @@
+import type {
+  AssumptionValues,
+  GroupFields,
+  GroupState,
+  ImportKind,
+  SnapshotPartition,
+  TopicFields,
+} from '../domain/schemas';
+
+export type RowSource = {
+  /** 1-based line in the input; for JSON and YAML, the 1-based position among the entries. */
+  lineNumber: number;
+  /** The input text that defined the record. It becomes the record's evidence. */
+  sourceText: string;
+};
+
+/**
+ * An absent field has no column in the input. A null field has a column but no value. Neither
+ * overwrites a stored value in a merge.
+ */
+type ImportedFields<Fields> = {[Key in keyof Fields]?: Fields[Key] | null};
+
+export type ParsedTopic = RowSource & ImportedFields<TopicFields> & {name: string};
+
+/** One observation of one group on one topic. */
+export type ParsedSnapshot = {
+  /** ISO 8601; null when the input has no timestamp. */
+  capturedAt: string | null;
+  /** Sorted by partition number. */
+  partitions: SnapshotPartition[];
+};
+
+export type ParsedGroup = RowSource &
+  ImportedFields<Omit<GroupFields, 'groupId' | 'kafkaGroupId' | 'snapshot'>> & {
+    /** Null when the tool output does not name the group, so the user must supply it. */
+    groupId: string | null;
+    topicName: string;
+    // The remaining fields come only from tool output.
+    groupState?: GroupState;
+    totalMemberCount?: number | null;
+    consumeRate?: number | null;
+    snapshot?: ParsedSnapshot;
+    previousSnapshot?: ParsedSnapshot;
+  };
+
+export type RowError = RowSource & {
+  entityType: 'topic' | 'group';
+  /** The topic name or Kafka's group id, when the row has one. */
+  name: string | null;
+  /** User-visible cause. */
+  message: string;
+};
+
+/** The records that one format's parser extracts, before validation against the schemas. */
+export type ParsedRecords = {
+  kind: ImportKind;
+  topics: ParsedTopic[];
+  groups: ParsedGroup[];
+  assumptions?: Partial<AssumptionValues>;
+  /** Time between two snapshots. Absent with one snapshot; null without timestamps. */
+  intervalSeconds?: number | null;
+  rowErrors: RowError[];
+  /** User-visible notes that do not prevent a row from being imported. */
+  warnings: string[];
+};
+
+/** A computation that yields its progress, from 0 to 1, between short slices of work. */
+export type IncrementalTask<Result> = Generator<number, Result, void>;
