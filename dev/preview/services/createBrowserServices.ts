@@ -1,0 +1,16 @@
+import type {Services} from '../../../src/services/types';
+import {createDatabaseService} from './databaseService';
+import {filePickerService} from './filePickerService';
+import {pdfService} from './pdfService';
+import {shareService} from './shareService';
+
+export function createBrowserServices(): Services {
+  return {
+    databaseService: createDatabaseService(),
+    filePickerService,
+    pdfService,
+    shareService,
+    clock: {getCurrentTime: () => new Date()},
+    idGenerator: {createId: () => crypto.randomUUID()},
+  };
+}

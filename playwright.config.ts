@@ -1,0 +1,33 @@
+import {defineConfig} from '@playwright/test';
+import {findChromium} from './dev/findChromium';
+
+const port = Number(process.env.E2E_PORT ?? 5273);
+const baseURL = `http://127.0.0.1:${port}`;
+
+// The timeouts and the single worker allow for a busy machine with two cores.
+export default defineConfig({
+  testDir: 'e2e',
+  testMatch: '**/*.spec.ts',
+  testIgnore: '**/e2e/screenshots/**',
+  outputDir: `${__dirname}/build/e2e-results/${port}`,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  workers: 1,
+  timeout: 180_000,
+  expect: {timeout: 30_000},
+  use: {
+    baseURL,
+    viewport: {width: 390, height: 844},
+    locale: 'en-US',
+    timezoneId: 'UTC',
+    actionTimeout: 60_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {executablePath: findChromium()},
+  },
+  webServer: {
+    command: `npm run dev -- --mode e2e --port ${port} --strictPort`,
+    cwd: __dirname,
+    url: baseURL,
+    timeout: 180_000,
+  },
+});
