@@ -1,0 +1,52 @@
+import {formatDuration, formatMessageRate, formatNumber, UNKNOWN_VALUE_TEXT} from '../formatting';
+import type {DrainResult} from '../recoveryTypes';
+
+export const AGGREGATE_LABEL = 'Time to drain, even load';
+export const ASSIGNMENT_LABEL = 'Slowest consumer';
+
+/** The smallest rate that `formatMessageRate` shows exactly. */
+const MIN_DISPLAYED_RATE = 0.01;
+
+/** Returns "60 min", "At least 60 min", "Never", or a dash for an unknown `drain`. */
+export function formatDrain(drain: DrainResult | null, isLowerBound = false): string {
+  if (drain === null) {
+    return UNKNOWN_VALUE_TEXT;
+  }
+  if (drain.kind === 'neverDrains') {
+    return 'Never';
+  }
+  const duration = formatDuration(drain.drainSeconds);
+  return isLowerBound ? `At least ${duration}` : duration;
+}
+
+/** Returns "drains in 60 min", "drains in at least 60 min" or "never drains". */
+export function describeDrain(drain: DrainResult, isLowerBound: boolean): string {
+  return drain.kind === 'neverDrains'
+    ? 'never drains'
+    : `drains in ${formatDrain(drain, isLowerBound).toLowerCase()}`;
+}
+
+/** Returns true when the two estimates display differently, so that both must be shown. */
+export function hasDistinctEstimates(estimates: {
+  aggregate: DrainResult | null;
+  assignment: DrainResult | null;
+}): boolean {
+  return formatDrain(estimates.aggregate) !== formatDrain(estimates.assignment);
+}
+
+/** Describes the lag of a group that never drains, without a final period. */
+export function describeLagTrend(lagGrowthRate: number | null, lag: number | null): string {
+  if (lagGrowthRate === null) {
+    return 'Lag cannot fall';
+  }
+  if (lagGrowthRate >= MIN_DISPLAYED_RATE) {
+    return `Lag grows by ${formatMessageRate(lagGrowthRate)}`;
+  }
+  if (lagGrowthRate > 0) {
+    return `Lag grows by less than ${formatMessageRate(MIN_DISPLAYED_RATE)}`;
+  }
+  if (lag === null) {
+    return 'No spare capacity';
+  }
+  return lag === 0 ? 'No lag, no spare capacity' : `Lag stays at ${formatNumber(lag, 0)}`;
+}

@@ -1,0 +1,76 @@
+import type {ConsumerLoad} from '../simulateDrain';
+import {exceedsLimit} from '../tolerance';
+import {sumPartitionValues} from './partitionValues';
+import type {Workload} from './workload';
+
+// A consumer's age is the age in seconds of the next message that it reads: its lag in time.
+
+export type RetentionDeadline = {
+  /** 0 when the oldest unread data has already reached retention. */
+  deadlineSeconds: number;
+  /** Any longer retention avoids the deadline. Null when an age grows without bound. */
+  peakAgeSeconds: number | null;
+};
+
+/** Returns `lag` in time, or null when `produceRate` is 0 or unknown. */
+export function calculateLagSeconds(lag: number, produceRate: number | null): number | null {
+  if (produceRate === null) {
+    return null;
+  }
+  const lagSeconds = lag / produceRate;
+  return Number.isFinite(lagSeconds) ? lagSeconds : null;
+}
+
+/** Returns the time to read today's backlog, which is also the consumer's age at that time. */
+function calculateBacklogSeconds(load: ConsumerLoad): number {
+  return load.lag === 0 ? 0 : load.lag / load.consumeRate;
+}
+
+/** Requires that the age of the consumer reaches `retentionSeconds` at some time. */
+function calculateDeadlineSeconds(
+  load: ConsumerLoad,
+  initialAge: number,
+  retentionSeconds: number,
+): number {
+  if (!exceedsLimit(retentionSeconds, initialAge)) {
+    return 0;
+  }
+  const backlogSeconds = calculateBacklogSeconds(load);
+  if (!exceedsLimit(retentionSeconds, backlogSeconds)) {
+    // `initialAge / backlogSeconds` equals consume rate ÷ current produce rate.
+    return (retentionSeconds - initialAge) / (1 - initialAge / backlogSeconds);
+  }
+  const ageGrowthRate = 1 - load.consumeRate / load.produceRate;
+  return backlogSeconds + (retentionSeconds - backlogSeconds) / ageGrowthRate;
+}
+
+/** Returns the first time before `drainSeconds` at which any consumer's age reaches retention. */
+export function findRetentionDeadline(
+  {retentionSeconds, currentProduceRate, produceShares}: Workload,
+  loads: readonly ConsumerLoad[],
+  drainSeconds: number,
+): RetentionDeadline | null {
+  if (retentionSeconds === null || currentProduceRate === null || currentProduceRate === 0) {
+    return null;
+  }
+  let deadlineSeconds = Infinity;
+  let groupPeakAge = 0;
+  for (const load of loads) {
+    const produceRate = currentProduceRate * sumPartitionValues(produceShares, load.partitions);
+    const initialAge = load.lag === 0 ? 0 : calculateLagSeconds(load.lag, produceRate);
+    if (initialAge === null) {
+      continue;
+    }
+    const peakAge =
+      load.netRate < 0 ? Infinity : Math.max(initialAge, calculateBacklogSeconds(load));
+    if (!exceedsLimit(retentionSeconds, peakAge)) {
+      const loadDeadline = calculateDeadlineSeconds(load, initialAge, retentionSeconds);
+      deadlineSeconds = Math.min(deadlineSeconds, loadDeadline);
+      groupPeakAge = Math.max(groupPeakAge, peakAge);
+    }
+  }
+  if (!exceedsLimit(drainSeconds, deadlineSeconds)) {
+    return null;
+  }
+  return {deadlineSeconds, peakAgeSeconds: Number.isFinite(groupPeakAge) ? groupPeakAge : null};
+}
