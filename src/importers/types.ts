@@ -24,7 +24,7 @@ export type ParsedTopic = RowSource & ImportedFields<TopicFields> & {name: strin
 
 /** One observation of one group on one topic. */
 export type ParsedSnapshot = {
-  /** ISO 8601; null when the input has no timestamp. */
+  /** ISO 8601 in UTC; null when the input has no timestamp, or its time zone is unknown. */
   capturedAt: string | null;
   /** Sorted by partition number. */
   partitions: SnapshotPartition[];
@@ -41,6 +41,8 @@ export type ParsedGroup = RowSource &
     consumeRate?: number | null;
     snapshot?: ParsedSnapshot;
     previousSnapshot?: ParsedSnapshot;
+    /** Time between the two snapshots. Timestamps without a time zone also determine it. */
+    intervalSeconds?: number | null;
   };
 
 export type RowError = RowSource & {

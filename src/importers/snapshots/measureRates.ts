@@ -1,0 +1,86 @@
+import {formatDuration} from '../../domain/formatting';
+import type {GroupFields} from '../../domain/schemas';
+import {
+  calculatePerConsumerRate,
+  calculateRate,
+  hasOffsetDecrease,
+  isStalled,
+  MIN_BACKLOG_SECONDS,
+} from './compareSnapshots';
+import type {PartitionDelta} from './compareSnapshots';
+
+export const MIN_INTERVAL_SECONDS = 30;
+export const MAX_INTERVAL_SECONDS = 3_600;
+
+export type RateMeasurement = {
+  fields: Partial<Pick<GroupFields, 'produceRate' | 'partitionProduceRates' | 'perConsumerRate'>>;
+  stalledPartitions: number[];
+  /** User-visible reasons for each rate that is absent from `fields`. */
+  notes: string[];
+};
+
+/** Returns the user-visible reason why `intervalSeconds` gives no rates, or null if it does. */
+export function describeUnusableInterval(intervalSeconds: number): string | null {
+  if (intervalSeconds >= MIN_INTERVAL_SECONDS && intervalSeconds <= MAX_INTERVAL_SECONDS) {
+    return null;
+  }
+  const requirement =
+    intervalSeconds < MIN_INTERVAL_SECONDS
+      ? `at least ${formatDuration(MIN_INTERVAL_SECONDS)}, because offsets are committed about every 5 s`
+      : `at most ${formatDuration(MAX_INTERVAL_SECONDS)}, because a longer average hides the current load`;
+  return `The snapshots are ${formatDuration(intervalSeconds)} apart. Rates and stalls need ${requirement}.`;
+}
+
+function describeMissingProduceRate(deltas: PartitionDelta[], isComplete: boolean): string {
+  if (hasOffsetDecrease(deltas, 'producedCount')) {
+    return 'No produce rate: a log-end offset decreased between the snapshots.';
+  }
+  return isComplete
+    ? 'No produce rate: the log-end offsets are too far apart for the interval.'
+    : 'No produce rate: some partitions have no log-end offset in one of the snapshots.';
+}
+
+function describeMissingConsumerRate(deltas: PartitionDelta[]): string {
+  if (hasOffsetDecrease(deltas, 'consumedCount')) {
+    return 'No rate per consumer: a committed offset decreased between the snapshots.';
+  }
+  if (deltas.every(delta => delta.later.memberId === null)) {
+    return 'No rate per consumer: the output names no consumers.';
+  }
+  if (deltas.some(delta => delta.later.memberId !== delta.earlier.memberId)) {
+    return 'No rate per consumer: partitions moved between consumers.';
+  }
+  return `No rate per consumer: none advanced with more than ${MIN_BACKLOG_SECONDS} s of backlog, and a caught-up consumer's rate is not its capacity.`;
+}
+
+/** Derives rates and stalls from the `deltas` of a topic with `partitionCount` partitions. */
+export function measureRates(
+  deltas: PartitionDelta[],
+  intervalSeconds: number,
+  partitionCount: number,
+): RateMeasurement {
+  const fields: RateMeasurement['fields'] = {};
+  const notes: string[] = [];
+
+  // A sum over some of the partitions would understate the load and the drain time.
+  const isComplete = deltas.filter(delta => delta.producedCount !== null).length === partitionCount;
+  const produceRate = isComplete ? calculateRate(deltas, 'producedCount', intervalSeconds) : null;
+  if (produceRate === null) {
+    notes.push(describeMissingProduceRate(deltas, isComplete));
+  } else {
+    fields.produceRate = produceRate;
+    fields.partitionProduceRates = Object.fromEntries(
+      deltas.map(delta => [delta.later.partition, (delta.producedCount ?? 0) / intervalSeconds]),
+    );
+  }
+
+  const perConsumerRate = calculatePerConsumerRate(deltas, intervalSeconds);
+  if (perConsumerRate === null) {
+    notes.push(describeMissingConsumerRate(deltas));
+  } else {
+    fields.perConsumerRate = perConsumerRate;
+  }
+
+  const stalledPartitions = deltas.filter(isStalled).map(delta => delta.later.partition);
+  return {fields, stalledPartitions, notes};
+}
