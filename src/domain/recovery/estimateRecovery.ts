@@ -13,7 +13,7 @@ export type RecoveryEstimate = {
   plan: RecoveryPlan;
   aggregate: DrainResult;
   assignment: DrainResult;
-  /** True when a stalled partition or an unknown partition lag makes the drain times minimums. */
+  /** True when a stalled partition or an unknown partition value makes drain times minimums. */
   isLowerBound: boolean;
   idleConsumerCount: number;
   loads: readonly ConsumerLoad[];
@@ -59,7 +59,10 @@ export function estimateRecovery(workload: Workload, plan: RecoveryPlan): Recove
     plan,
     aggregate: calculateAggregateDrain(workload.lag, plan),
     assignment: extractDrainResult(simulation),
-    isLowerBound: workload.stalledPartitions.length > 0 || workload.unknownLagPartitionCount > 0,
+    isLowerBound:
+      workload.stalledPartitions.length > 0 ||
+      workload.unknownLagPartitionCount > 0 ||
+      workload.unknownRatePartitionCount > 0,
     idleConsumerCount: countIdleConsumers(plan.consumerCount, plan.partitionCount),
     loads: simulation.loads,
     retention: findRetentionDeadline(workload, simulation.loads, getDrainSeconds(simulation)),

@@ -36,11 +36,8 @@ export function sumPartitionValues(values: PartitionValues, partitions: Partitio
   return sum;
 }
 
-/** Returns values in the proportions of `values` that add up to `total`. */
-export function scaleToTotal(values: PartitionValues, total: number): PartitionValues {
-  if (isEvenSplit(values)) {
-    return {total, length: values.length};
-  }
+/** Splits `total` in the proportions of `values`, or evenly when they are all 0. */
+export function scaleToTotal(values: readonly number[], total: number): PartitionValues {
   const currentTotal = sumNumbers(values);
   if (currentTotal === 0) {
     return {total, length: values.length};

@@ -20,56 +20,33 @@ export type Workload = {
   observedMembers: readonly ObservedMember[] | null;
   stalledPartitions: readonly number[];
   unknownLagPartitionCount: number;
+  unknownRatePartitionCount: number;
   retentionSeconds: number | null;
 };
 
-type ImportedValues = Record<string, number | null>;
-
-function listImportedValues(values: ImportedValues, partitionCount: number): (number | null)[] {
-  const partitionValues: (number | null)[] = [];
+/**
+ * Splits `total` in the proportions of `importedValues`. An unknown entry counts as its minimum,
+ * 0, and is reported in `unknownCount`. Without any known entry the split is even.
+ */
+function distributeTotal(
+  importedValues: Record<string, number | null> | null,
+  partitionCount: number,
+  total: number,
+): {values: PartitionValues; unknownCount: number} {
+  if (importedValues === null) {
+    return {values: {total, length: partitionCount}, unknownCount: 0};
+  }
+  const minimums: number[] = [];
+  let unknownCount = 0;
   for (let partition = 0; partition < partitionCount; partition += 1) {
-    partitionValues.push(values[partition] ?? null);
+    const value = importedValues[partition] ?? null;
+    minimums.push(value ?? 0);
+    unknownCount += value === null ? 1 : 0;
   }
-  return partitionValues;
-}
-
-/** Returns 0 when no entry is known, because such an import supplied no distribution. */
-export function countUnknownValues(values: ImportedValues | null, partitionCount: number): number {
-  if (values === null) {
-    return 0;
-  }
-  const unknownCount = listImportedValues(values, partitionCount).filter(
-    value => value === null,
-  ).length;
-  return unknownCount === partitionCount ? 0 : unknownCount;
-}
-
-/** An unknown lag counts as its minimum, 0, so estimates from the result are lower bounds. */
-function distributeLag(
-  importedLags: ImportedValues | null,
-  partitionCount: number,
-  lag: number,
-): PartitionValues {
-  if (importedLags === null) {
-    return {total: lag, length: partitionCount};
-  }
-  const minimumLags = listImportedValues(importedLags, partitionCount).map(value => value ?? 0);
-  return scaleToTotal(minimumLags, lag);
-}
-
-/** An unknown rate counts as the mean of the known rates. */
-function calculateProduceShares(
-  importedRates: ImportedValues | null,
-  partitionCount: number,
-): PartitionValues {
-  if (importedRates === null) {
-    return {total: 1, length: partitionCount};
-  }
-  const rates = listImportedValues(importedRates, partitionCount);
-  const knownRates = rates.filter(rate => rate !== null);
-  const meanRate = sumNumbers(knownRates) / Math.max(1, knownRates.length);
-  const estimatedRates = rates.map(rate => rate ?? meanRate);
-  return scaleToTotal(estimatedRates, 1);
+  return {
+    values: scaleToTotal(minimums, total),
+    unknownCount: unknownCount === partitionCount ? 0 : unknownCount,
+  };
 }
 
 function calculateMedian(values: readonly number[]): number {
@@ -109,18 +86,20 @@ function listObservedMembers(
 /** Imported per-partition values give the proportions; `lag` gives the total. */
 export function createWorkload(group: ConsumerGroup, topic: Topic, lag: number): Workload {
   const partitionCount = topic.partitions;
-  const produceShares = calculateProduceShares(group.partitionProduceRates, partitionCount);
+  const lags = distributeTotal(group.partitionLags, partitionCount, lag);
+  const shares = distributeTotal(group.partitionProduceRates, partitionCount, 1);
   return {
     lag,
     partitionCount,
     currentProduceRate: group.produceRate,
-    partitionLags: distributeLag(group.partitionLags, partitionCount, lag),
-    produceShares,
-    hotKeyShares: calculateHotKeyShares(produceShares),
+    partitionLags: lags.values,
+    produceShares: shares.values,
+    hotKeyShares: calculateHotKeyShares(shares.values),
     assignor: group.assignor,
     observedMembers: listObservedMembers(group.snapshot, partitionCount),
     stalledPartitions: group.snapshot?.stalledPartitions ?? [],
-    unknownLagPartitionCount: countUnknownValues(group.partitionLags, partitionCount),
+    unknownLagPartitionCount: lags.unknownCount,
+    unknownRatePartitionCount: shares.unknownCount,
     retentionSeconds: getRetentionSeconds(topic),
   };
 }
