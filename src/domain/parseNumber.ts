@@ -1,0 +1,68 @@
+export type DecimalSeparator = '.' | ',';
+
+export type ParsedNumber =
+  | {kind: 'number'; value: number}
+  | {kind: 'empty'}
+  /** `readings` holds the value with a decimal point, then the value with a decimal comma. */
+  | {kind: 'ambiguous'; readings: [number, number]}
+  | {kind: 'invalid'};
+
+// The integer part is ungrouped, grouped in threes ("1,000,000", "1 000 000", "1'000'000"), or
+// grouped in the Indian style ("10,00,000").
+const NUMBER_PATTERNS: Record<DecimalSeparator, RegExp> = {
+  '.': /^[-+−]?(\d*|[1-9]\d{0,2}([,\s'’_])\d{3}(\2\d{3})*|[1-9]\d?(,\d\d)+,\d{3})(\.\d*)?(e[-+]?\d+)?$/i,
+  ',': /^[-+−]?(\d*|[1-9]\d{0,2}([.\s'’_])\d{3}(\2\d{3})*)(,\d*)?(e[-+]?\d+)?$/i,
+};
+
+/** Longer than any 64-bit number with separators. It bounds the cost of pattern matching. */
+const MAX_NUMBER_LENGTH = 64;
+
+/** Returns null unless trimmed `text` is a finite number that uses `decimalSeparator`. */
+export function parseWithSeparator(
+  text: string,
+  decimalSeparator: DecimalSeparator,
+): number | null {
+  if (text.length > MAX_NUMBER_LENGTH || !NUMBER_PATTERNS[decimalSeparator].test(text)) {
+    return null;
+  }
+  const ungroupedText = text.replace(decimalSeparator === '.' ? /[,\s'’_]/g : /[.\s'’_]/g, '');
+  // Scientific notation has no thousands separators, so "1.250E+6" has one reading.
+  if (ungroupedText !== text && /e/i.test(text)) {
+    return null;
+  }
+  const value = parseFloat(ungroupedText.replace(',', '.').replace('−', '-'));
+  // Adding 0 converts -0 to 0.
+  return Number.isFinite(value) ? value + 0 : null;
+}
+
+/**
+ * Parses a number with a decimal point or a decimal comma. `decimalSeparator` decides only text
+ * that is valid in both conventions, such as "1,250".
+ */
+export function parseNumber(text: string, decimalSeparator?: DecimalSeparator): ParsedNumber {
+  const trimmedText = text.trim();
+  if (trimmedText === '') {
+    return {kind: 'empty'};
+  }
+  const pointValue = parseWithSeparator(trimmedText, '.');
+  const commaValue = parseWithSeparator(trimmedText, ',');
+  if (pointValue !== null && commaValue !== null && pointValue !== commaValue) {
+    return decimalSeparator === undefined
+      ? {kind: 'ambiguous', readings: [pointValue, commaValue]}
+      : {kind: 'number', value: decimalSeparator === '.' ? pointValue : commaValue};
+  }
+  const value = pointValue ?? commaValue;
+  return value === null ? {kind: 'invalid'} : {kind: 'number', value};
+}
+
+/**
+ * Parses a form field: null when empty, NaN when invalid. The app displays "1,000.5", so "1,000"
+ * is one thousand and "1.000" is one, while "0,7" and "12,5" have decimal commas.
+ */
+export function parseTypedNumber(text: string): number | null {
+  const result = parseNumber(text, '.');
+  if (result.kind === 'empty') {
+    return null;
+  }
+  return result.kind === 'number' ? result.value : NaN;
+}

@@ -1,0 +1,104 @@
+import {parseNumber} from '../../domain/parseNumber';
+import type {DecimalSeparator} from '../../domain/parseNumber';
+import {UNLIMITED_RETENTION} from '../../domain/schemas';
+import type {SpreadsheetField} from './fields';
+import {findUnit, hasAmbiguousByteUnit, normalizeLabel} from './units';
+import type {Unit} from './units';
+
+export type ParsedCell =
+  /** Invalid text stays a string, so that validation rejects it with the field's own message. */
+  | {kind: 'value'; value: string | number | null}
+  | {kind: 'ambiguousNumber'; readings: [number, number]}
+  | {kind: 'missingUnit'};
+
+const UNKNOWN_VALUE_PATTERN = /^([-–—?]*|#?n\/?a|nan|null|none|unknown|tbd)$/i;
+const UNLIMITED_PATTERN = /^([-−]1([.,]0+)?|unlimited|infinite|forever|∞)$/i;
+const UNIT_SUFFIX_PATTERN = /^([^a-z]*\d)\s*([a-z][a-z/. ]*)$/i;
+
+/** `Long.MAX_VALUE` milliseconds, lowered to cover a spreadsheet's rounding to "9.22E+18". */
+const UNLIMITED_RETENTION_MILLISECONDS = 9.22e18;
+
+const KEYWORDS = new Map([
+  ['delete', 'delete'],
+  ['compact', 'compact'],
+  ['compactdelete', 'compact,delete'],
+  ['deletecompact', 'compact,delete'],
+  ['range', 'range'],
+  ['rangeassignor', 'range'],
+  ['roundrobin', 'roundrobin'],
+  ['roundrobinassignor', 'roundrobin'],
+]);
+
+export function convertToStoredUnit(
+  value: number,
+  field: SpreadsheetField,
+  unit: Unit | null,
+): ParsedCell {
+  if (unit === null) {
+    return field.units === undefined ? {kind: 'value', value} : {kind: 'missingUnit'};
+  }
+  if (value >= UNLIMITED_RETENTION_MILLISECONDS && unit.label === 'milliseconds') {
+    return {kind: 'value', value: UNLIMITED_RETENTION};
+  }
+  // A negative value is either the unlimited marker or invalid; scaling would confuse the two.
+  return {kind: 'value', value: value < 0 ? value : (value * unit.multiplier) / unit.divisor};
+}
+
+function parseNumericCell(
+  text: string,
+  field: SpreadsheetField,
+  columnUnit: Unit | null,
+  decimalSeparator: DecimalSeparator | undefined,
+): ParsedCell {
+  if (field.name === 'retentionHours' && UNLIMITED_PATTERN.test(text)) {
+    return {kind: 'value', value: UNLIMITED_RETENTION};
+  }
+  const [, numberText = text, unitText] = UNIT_SUFFIX_PATTERN.exec(text) ?? [];
+  const unit =
+    unitText === undefined || hasAmbiguousByteUnit(unitText)
+      ? undefined
+      : findUnit(normalizeLabel(unitText), field.units ?? []);
+  const number = parseNumber(unit === undefined ? text : numberText, decimalSeparator);
+  if (number.kind === 'ambiguous') {
+    return {kind: 'ambiguousNumber', readings: number.readings};
+  }
+  return number.kind === 'number'
+    ? convertToStoredUnit(number.value, field, unit ?? columnUnit)
+    : {kind: 'value', value: text};
+}
+
+/** Converts trimmed `text` to the value of `field`. A unit in `text` overrides `columnUnit`. */
+export function parseCell(
+  text: string,
+  field: SpreadsheetField,
+  columnUnit: Unit | null,
+  decimalSeparator?: DecimalSeparator,
+): ParsedCell {
+  if (field.valueType === 'text') {
+    return {kind: 'value', value: text === '' ? null : text};
+  }
+  // Most cells are plain numbers, which need no pattern matching. Three decimals are ambiguous.
+  const plainValue = Number(text);
+  if (plainValue >= 0 && String(plainValue) === text && text[text.length - 4] !== '.') {
+    return convertToStoredUnit(plainValue, field, columnUnit);
+  }
+  if (UNKNOWN_VALUE_PATTERN.test(text)) {
+    return {kind: 'value', value: null};
+  }
+  return field.valueType === 'keyword'
+    ? {kind: 'value', value: KEYWORDS.get(normalizeLabel(text)) ?? text}
+    : parseNumericCell(text, field, columnUnit, decimalSeparator);
+}
+
+export function describeAmbiguousNumber(
+  text: string,
+  field: SpreadsheetField,
+  [pointValue, commaValue]: [number, number],
+): string {
+  const decimalValue = Math.min(pointValue, commaValue);
+  const groupedValue = Math.max(pointValue, commaValue);
+  return (
+    `${field.label} "${text}" is ambiguous: it could mean ${groupedValue} or ${decimalValue}. ` +
+    `Write ${groupedValue} or ${decimalValue.toFixed(4)}.`
+  );
+}

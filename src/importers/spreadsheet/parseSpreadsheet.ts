@@ -1,0 +1,70 @@
+import type {EntityType} from '../../domain/schemas';
+import {scaleProgress} from '../scaleProgress';
+import type {IncrementalTask, ParsedGroup, ParsedRecords, ParsedTopic} from '../types';
+import {detectColumnMapping, detectEntityType, listFieldColumns} from './columnMapping';
+import type {ColumnMapping} from './columnMapping';
+import {detectDecimalConvention} from './decimalConvention';
+import type {FieldName} from './fields';
+import {createKafbatRowNormalizer, detectKafbatMapping, isKafbatTable} from './kafbat';
+import {parseRows} from './parseRows';
+import {readTable} from './readTable';
+
+/** Each option overrides what the headers suggest. */
+export type SpreadsheetOptions = {entityType?: EntityType; columnMapping?: ColumnMapping};
+
+/** How the columns were interpreted. */
+export type SpreadsheetTable = {
+  headers: string[];
+  entityType: EntityType;
+  columnMapping: ColumnMapping;
+  /** Fields whose numbers were skipped because `columnMapping` has no unit for them. */
+  fieldsWithoutUnit: FieldName[];
+};
+
+const CSV_KINDS = {topic: 'topicsCsv', group: 'groupsCsv'} as const;
+
+/** Parses a topics, groups or Kafbat table. The records still need `validateRecords`. */
+export function* parseSpreadsheet(
+  text: string,
+  options: SpreadsheetOptions = {},
+): IncrementalTask<ParsedRecords & {table: SpreadsheetTable}> {
+  const table = yield* scaleProgress(readTable(text), 0, 0.4);
+  const {headers, totalsRow} = table;
+  const entityType = options.entityType ?? detectEntityType(headers);
+  const isKafbat = entityType === 'topic' && isKafbatTable(headers);
+  if (isKafbat) {
+    table.rows = table.rows.map(createKafbatRowNormalizer(headers));
+  }
+  const columnMapping =
+    options.columnMapping ??
+    (isKafbat ? detectKafbatMapping(headers) : detectColumnMapping(headers, entityType));
+  const columns = listFieldColumns(columnMapping, entityType);
+
+  const convention = yield* scaleProgress(detectDecimalConvention(table, columns), 0.4, 0.5);
+  const {records, rowErrors, columnsWithoutUnit} = yield* scaleProgress(
+    parseRows(table, entityType, columns, convention),
+    0.5,
+    1,
+  );
+
+  const warnings = columnsWithoutUnit.map(
+    ({columnIndex}) =>
+      `The unit of the column "${headers[columnIndex]}" is unclear. Choose it to import these numbers.`,
+  );
+  if (totalsRow !== undefined) {
+    warnings.push(`Line ${totalsRow.lineNumber} is a totals row, so it is left out.`);
+  }
+  return {
+    kind: isKafbat ? 'kafbatCsv' : CSV_KINDS[entityType],
+    topics: entityType === 'topic' ? (records as ParsedTopic[]) : [],
+    groups: entityType === 'group' ? (records as ParsedGroup[]) : [],
+    rowErrors,
+    warnings,
+    table: {
+      headers,
+      entityType,
+      columnMapping,
+      fieldsWithoutUnit: columnsWithoutUnit.map(({field}) => field.name),
+    },
+  };
+}

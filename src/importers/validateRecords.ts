@@ -1,0 +1,180 @@
+import type {z} from 'zod';
+import {formatNumber} from '../domain/formatting';
+import {MAX_IMPORT_RECORD_COUNT, MAX_PARTITION_COUNT} from '../domain/limits';
+import {groupSchema, topicSchema} from '../domain/schemas';
+import type {EntityType, ImportKind} from '../domain/schemas';
+import {ImportError} from './ImportError';
+import {scaleProgress} from './scaleProgress';
+import type {IncrementalTask, ParsedRecords, RowError, RowSource} from './types';
+
+/** A topic or group whose fields may hold values of any type. */
+export type UnvalidatedRecord = RowSource & Record<string, unknown>;
+export type FieldError = {field?: string; message: string};
+
+/** Returns the error message for `value`, or null when it is valid. */
+type FieldValidator = (value: unknown) => string | null;
+
+/** Records and per-partition entries that are validated between two yields. */
+const ENTRIES_PER_SLICE = 250;
+
+const KEY_FIELDS = {
+  topic: {field: 'name', missingMessage: 'This row has no topic name.'},
+  group: {field: 'groupId', missingMessage: 'This row has no group id.'},
+};
+
+const PARTITION_NUMBER_MESSAGE = `Partition numbers must be from 0 to ${formatNumber(MAX_PARTITION_COUNT - 1)}.`;
+
+/** True for the formats that people write, as opposed to the output of a Kafka tool. */
+export function isPlanningFile(kind: ImportKind): boolean {
+  return kind === 'topicsCsv' || kind === 'groupsCsv' || kind === 'planningJson';
+}
+
+/** Throws `ImportError` when `recordCount` is above the limit of one import. */
+export function assertRecordCount(recordCount: number): void {
+  if (recordCount > MAX_IMPORT_RECORD_COUNT) {
+    throw new ImportError(
+      'tooLarge',
+      `It has more than ${formatNumber(MAX_IMPORT_RECORD_COUNT)} topics and groups.`,
+      'Split it into smaller files and import them one at a time.',
+    );
+  }
+}
+
+export function createRowError(
+  record: UnvalidatedRecord,
+  entityType: EntityType,
+  error: FieldError,
+): RowError {
+  const name = record[KEY_FIELDS[entityType].field];
+  return {
+    lineNumber: record.lineNumber,
+    sourceText: record.sourceText,
+    entityType,
+    name: typeof name === 'string' && name !== '' ? name : null,
+    message: error.message,
+    field: error.field,
+    values: record,
+  };
+}
+
+function createFieldValidator(schema: z.ZodType): FieldValidator {
+  return value => {
+    const issue = schema.validate(value) ? undefined : schema.safeParse(value).error?.issues[0];
+    if (issue === undefined) {
+      return null;
+    }
+    return issue.code === 'invalid_key' ? PARTITION_NUMBER_MESSAGE : issue.message;
+  };
+}
+
+/** Most columns repeat a few values, and zod is slow on Hermes. */
+function memoizeValidator(validateField: FieldValidator): FieldValidator {
+  const messagesByValue = new Map<unknown, string | null>();
+  return value => {
+    let message = messagesByValue.get(value);
+    if (message === undefined) {
+      message = validateField(value);
+      messagesByValue.set(value, message);
+    }
+    return message;
+  };
+}
+
+/** Returns a function that finds a record's first error. It remembers the names that it has seen. */
+function createRecordValidator(
+  entityType: EntityType,
+  kind: ImportKind,
+): (record: UnvalidatedRecord) => FieldError | null {
+  const {field: keyField, missingMessage} = KEY_FIELDS[entityType];
+  const {shape} = entityType === 'topic' ? topicSchema : groupSchema;
+  const validators: Record<string, FieldValidator> = {};
+  for (const [field, schema] of Object.entries<z.ZodType>(shape)) {
+    const validateField = createFieldValidator(schema);
+    validators[field] = field === keyField ? validateField : memoizeValidator(validateField);
+  }
+  // A parsed snapshot is not yet a stored one. Its parser checks each row of offsets.
+  delete validators.snapshot;
+
+  const requiresUniqueName = isPlanningFile(kind);
+  const positionLabel = kind === 'planningJson' ? 'in entry' : 'on line';
+  const lineNumbersByName = new Map<unknown, number>();
+
+  return record => {
+    const name = record[keyField] ?? null;
+    if (requiresUniqueName && name === null) {
+      return {field: keyField, message: missingMessage};
+    }
+    for (const field in record) {
+      const value = record[field] ?? null;
+      const message = value === null ? null : validators[field]?.(value);
+      if (message) {
+        return {field, message};
+      }
+    }
+    if (requiresUniqueName) {
+      const earlierLineNumber = lineNumbersByName.get(name);
+      if (earlierLineNumber !== undefined) {
+        const message = `This ${entityType} is already ${positionLabel} ${earlierLineNumber}.`;
+        return {field: keyField, message};
+      }
+      lineNumbersByName.set(name, record.lineNumber);
+    }
+    return null;
+  };
+}
+
+function countEntries({partitionLags, partitionProduceRates}: UnvalidatedRecord): number {
+  const lagCount = partitionLags ? Object.keys(partitionLags).length : 0;
+  return 1 + lagCount + (partitionProduceRates ? Object.keys(partitionProduceRates).length : 0);
+}
+
+function* partitionByValidity<ParsedRecord extends UnvalidatedRecord>(
+  records: readonly ParsedRecord[],
+  entityType: EntityType,
+  kind: ImportKind,
+): IncrementalTask<{validRecords: ParsedRecord[]; rowErrors: RowError[]}> {
+  const findError = createRecordValidator(entityType, kind);
+  const validRecords: ParsedRecord[] = [];
+  const rowErrors: RowError[] = [];
+  let entryCount = 0;
+  for (const record of records) {
+    const error = findError(record);
+    if (error === null) {
+      validRecords.push(record);
+    } else {
+      rowErrors.push(createRowError(record, entityType, error));
+    }
+    entryCount += countEntries(record);
+    if (entryCount >= ENTRIES_PER_SLICE) {
+      entryCount = 0;
+      yield (validRecords.length + rowErrors.length) / records.length;
+    }
+  }
+  return {validRecords, rowErrors};
+}
+
+/** Moves each record that breaks a schema rule, or repeats a name, to `rowErrors`. */
+export function* validateRecords<Records extends ParsedRecords>(
+  records: Records,
+): IncrementalTask<Records> {
+  const {kind} = records;
+  const topicShare = records.topics.length / (records.topics.length + records.groups.length || 1);
+  const topics = yield* scaleProgress(
+    partitionByValidity(records.topics, 'topic', kind),
+    0,
+    topicShare,
+  );
+  const groups = yield* scaleProgress(
+    partitionByValidity(records.groups, 'group', kind),
+    topicShare,
+    1,
+  );
+  return {
+    ...records,
+    topics: topics.validRecords,
+    groups: groups.validRecords,
+    rowErrors: records.rowErrors
+      .concat(topics.rowErrors, groups.rowErrors)
+      .sort((left, right) => left.lineNumber - right.lineNumber),
+  };
+}
