@@ -1,0 +1,24 @@
+import type {Services} from '../types';
+import {createDatabaseService} from './databaseService';
+import {createId} from './idGenerator';
+
+/** The picker, PDF and share modules load on first use. On iOS, loading PDF creates a web view. */
+export function createNativeServices(): Services {
+  return {
+    databaseService: createDatabaseService(),
+    filePickerService: {
+      pickFile: async maxByteCount => (await import('./filePickerService')).pickFile(maxByteCount),
+    },
+    pdfService: {
+      renderPdf: async html => (await import('./pdfService')).renderPdf(html),
+    },
+    shareService: {
+      shareFiles: async (directoryName, files) =>
+        (await import('./shareService')).shareFiles(directoryName, files),
+      shareText: async text => (await import('./shareService')).shareText(text),
+      saveFile: async file => (await import('./shareService')).saveFile(file),
+    },
+    clock: {getCurrentTime: () => new Date()},
+    idGenerator: {createId},
+  };
+}
