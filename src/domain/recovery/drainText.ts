@@ -1,5 +1,6 @@
 import {formatDuration, formatMessageRate, formatNumber, UNKNOWN_VALUE_TEXT} from '../formatting';
-import type {DrainResult} from '../recoveryTypes';
+import type {DrainResult, RecoverySummary} from '../recoveryTypes';
+import {exceedsLimit} from '../tolerance';
 
 export const AGGREGATE_LABEL = 'Time to drain, even load';
 export const ASSIGNMENT_LABEL = 'Slowest consumer';
@@ -27,11 +28,18 @@ export function describeDrain(drain: DrainResult, isLowerBound: boolean): string
 }
 
 /** Returns true when the two estimates display differently, so that both must be shown. */
-export function hasDistinctEstimates(estimates: {
-  aggregate: DrainResult | null;
-  assignment: DrainResult | null;
-}): boolean {
-  return formatDrain(estimates.aggregate) !== formatDrain(estimates.assignment);
+export function hasDistinctEstimates({
+  aggregate,
+  assignment,
+}: Pick<RecoverySummary, 'aggregate' | 'assignment'>): boolean {
+  if (aggregate?.kind === 'drains' && assignment?.kind === 'drains') {
+    // Floating-point error alone can put equal times on opposite sides of a rounding boundary.
+    return (
+      exceedsLimit(assignment.drainSeconds, aggregate.drainSeconds) &&
+      formatDrain(aggregate) !== formatDrain(assignment)
+    );
+  }
+  return aggregate?.kind !== assignment?.kind;
 }
 
 /** Describes the lag of a group that never drains, without a final period. */

@@ -26,7 +26,7 @@ export type TargetStatus = 'meetsTarget' | 'unconfirmed' | 'missesTarget' | 'nev
 /** Returns the snapshot's assignment while the counts of `plan` match the snapshot. */
 export function findObservedMembers(
   {observedMembers, partitionCount}: Workload,
-  plan: RecoveryPlan,
+  plan: Pick<RecoveryPlan, 'consumerCount' | 'partitionCount'>,
 ): readonly ObservedMember[] | null {
   return observedMembers?.length === plan.consumerCount && partitionCount === plan.partitionCount
     ? observedMembers

@@ -18,7 +18,7 @@ export type Workload = {
   assignor: Assignor;
   /** Null unless a snapshot names the member of every partition. */
   observedMembers: readonly ObservedMember[] | null;
-  stalledPartitions: readonly number[];
+  stalledPartitions: number[];
   unknownLagPartitionCount: number;
   unknownRatePartitionCount: number;
   retentionSeconds: number | null;

@@ -1,0 +1,113 @@
+import {formatCount, formatNumber, formatPercent} from '../formatting';
+import {PLATE_IDS} from '../plateIds';
+import type {PlateId} from '../plateIds';
+import type {ConsumerLoad} from '../simulateDrain';
+import {countPartitions, listPartitions} from './assignors';
+import {compareLoads, describePartitions} from './consumerAssignments';
+import {getDrainSeconds} from './drainFormula';
+import {hasDistinctEstimates} from './drainText';
+import type {RecoveryEstimate} from './estimateRecovery';
+import {getPartitionValue, sumPartitionValues} from './partitionValues';
+import type {PartitionValues} from './partitionValues';
+import {distributeProduceRate} from './workload';
+
+const CAUSE_KINDS = [
+  'unevenAssignment',
+  'backlogInOldPartitions',
+  'skewedLag',
+  'hotPartition',
+] as const;
+type CauseKind = (typeof CAUSE_KINDS)[number];
+
+export type DifferenceCause = {kind: CauseKind; sentence: string; plateId: PlateId};
+
+const CAUSE_PLATE_IDS: Record<CauseKind, PlateId> = {
+  unevenAssignment: PLATE_IDS.unevenAssignment,
+  backlogInOldPartitions: PLATE_IDS.backlogInOldPartitions,
+  skewedLag: PLATE_IDS.readingLag,
+  hotPartition: PLATE_IDS.hotKeys,
+};
+
+/** Splits the msgs/s that `slowestLoad` needs beyond the mean consumer among the four causes. */
+function calculateExcessRates(
+  {workload, plan, idleConsumerCount}: RecoveryEstimate,
+  slowestLoad: ConsumerLoad,
+): Record<CauseKind, number> {
+  const drainSeconds = getDrainSeconds(slowestLoad.drain);
+  const backlogRate = workload.lag / drainSeconds;
+  const meanShare = 1 / (plan.consumerCount - idleConsumerCount);
+  const partitionShare = countPartitions(slowestLoad.partitions) / plan.partitionCount;
+  const oldPartitionShare =
+    countPartitions(slowestLoad.partitions, workload.partitionCount) / workload.partitionCount;
+  return {
+    unevenAssignment: (partitionShare - meanShare) * (backlogRate + plan.produceRate),
+    backlogInOldPartitions: (oldPartitionShare - partitionShare) * backlogRate,
+    skewedLag: slowestLoad.lag / drainSeconds - oldPartitionShare * backlogRate,
+    hotPartition: slowestLoad.produceRate - partitionShare * plan.produceRate,
+  };
+}
+
+function describeUnevenAssignment(
+  loads: readonly ConsumerLoad[],
+  slowestLoad: ConsumerLoad,
+): string {
+  const heldCount = countPartitions(slowestLoad.partitions);
+  let holderCount = 0;
+  let minHeldCount = heldCount;
+  for (const load of loads) {
+    const partitionCount = countPartitions(load.partitions);
+    holderCount += partitionCount === heldCount ? load.consumerCount : 0;
+    minHeldCount = Math.min(minHeldCount, partitionCount);
+  }
+  const heldText = formatCount(heldCount, 'partition');
+  const holdersText =
+    holderCount === 1
+      ? `1 consumer holds ${heldText}`
+      : `${formatNumber(holderCount)} consumers hold ${heldText} each`;
+  return `${holdersText}, while another holds ${formatNumber(minHeldCount)}.`;
+}
+
+/** Names the partitions of `load` whose value is above the mean, with their share of `total`. */
+function describeConcentration(load: ConsumerLoad, values: PartitionValues, total: number): string {
+  const heavyPartitions = listPartitions(load.partitions).filter(
+    partition => getPartitionValue(values, partition) > total / values.length,
+  );
+  const share = formatPercent(sumPartitionValues(values, heavyPartitions) / total);
+  const verb = heavyPartitions.length === 1 ? ' has' : ', on one consumer, have';
+  return `${describePartitions(heavyPartitions)}${verb} ${share}`;
+}
+
+function describeCause(
+  kind: CauseKind,
+  {workload, plan, loads}: RecoveryEstimate,
+  slowestLoad: ConsumerLoad,
+): string {
+  switch (kind) {
+    case 'unevenAssignment':
+      return describeUnevenAssignment(loads, slowestLoad);
+    case 'backlogInOldPartitions':
+      return `The backlog stays in the ${formatCount(workload.partitionCount, 'old partition')}.`;
+    case 'skewedLag':
+      return `${describeConcentration(slowestLoad, workload.partitionLags, workload.lag)} of the lag.`;
+    case 'hotPartition': {
+      const rates = distributeProduceRate(workload, plan.produceRate, plan.partitionCount);
+      return `${describeConcentration(slowestLoad, rates, plan.produceRate)} of the produce rate.`;
+    }
+  }
+}
+
+/** Returns the main reason why the slowest consumer takes longer, or null if it does not. */
+export function findDifferenceCause(estimate: RecoveryEstimate): DifferenceCause | null {
+  if (!hasDistinctEstimates(estimate)) {
+    return null;
+  }
+  const slowestLoad = estimate.loads.reduce((slowest, load) =>
+    compareLoads(load, slowest) < 0 ? load : slowest,
+  );
+  const excessRates = calculateExcessRates(estimate, slowestLoad);
+  const kind = CAUSE_KINDS.reduce((mainKind, candidate) =>
+    excessRates[candidate] > excessRates[mainKind] ? candidate : mainKind,
+  );
+  const sentence = describeCause(kind, estimate, slowestLoad);
+  return {kind, sentence, plateId: CAUSE_PLATE_IDS[kind]};
+}
