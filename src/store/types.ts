@@ -15,8 +15,11 @@ import type {
   RecordChanges,
   WorkspaceData,
 } from '../domain/workspaceData';
+import type {Services} from '../services/types';
 
-/** Read access to the open workspace. Every `id` is a record id. */
+export type StoreServices = Pick<Services, 'databaseService' | 'clock' | 'idGenerator'>;
+
+/** An immutable view of the open workspace at one commit. Every `id` is a record id. */
 export interface WorkspaceQueries extends EntityLookup {
   getWorkspace(): Workspace;
   getAssumptions(): Assumptions;

@@ -1,0 +1,17 @@
+/** `Map.groupBy`, which the benchmark's Hermes version lacks. */
+export function groupByKey<Item, Key>(
+  items: readonly Item[],
+  getKey: (item: Item) => Key,
+): Map<Key, Item[]> {
+  const itemsByKey = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const keyItems = itemsByKey.get(key);
+    if (keyItems === undefined) {
+      itemsByKey.set(key, [item]);
+    } else {
+      keyItems.push(item);
+    }
+  }
+  return itemsByKey;
+}

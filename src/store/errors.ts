@@ -1,0 +1,22 @@
+import type {EntityType} from '../domain/schemas';
+
+/** The stored data was written by a newer release. It is left untouched. */
+export class NewerSchemaError extends Error {
+  constructor(storedVersion: number, supportedVersion: number) {
+    super(`Schema is too new: storedVersion=${storedVersion} supportedVersion=${supportedVersion}`);
+    this.name = 'NewerSchemaError';
+  }
+}
+
+/** A command would give two topics the same name, or two groups the same group id. */
+export class DuplicateNameError extends Error {
+  constructor(entityType: EntityType, entityName: string) {
+    super(`Name is not unique: entityType=${entityType} name=${entityName}`);
+    this.name = 'DuplicateNameError';
+  }
+}
+
+/** Drivers report SQLITE_FULL through SQLite's message text, without a common error code. */
+export function isDiskFullError(error: unknown): boolean {
+  return String(error).includes('database or disk is full');
+}

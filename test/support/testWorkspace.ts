@@ -1,0 +1,17 @@
+import {openCatalog} from '../../src/store/openCatalog';
+import {buildWorkspaceData, WORKSPACE_ID} from './builders';
+import {createFakeServices} from './fakeServices';
+
+/** Stores a workspace with the records in `dataOverrides` in a new database, and opens it. */
+export async function openTestWorkspace(dataOverrides = {}) {
+  const services = await createFakeServices();
+  const catalog = await openCatalog(services);
+  const workspaceId = await catalog.addWorkspace(() => buildWorkspaceData(dataOverrides));
+  return {services, catalog, store: await catalog.openWorkspace(workspaceId)};
+}
+
+/** Opens a workspace from the database alone, as after a restart of the app. */
+export async function reopenWorkspace(services, workspaceId = WORKSPACE_ID) {
+  const catalog = await openCatalog(services);
+  return catalog.openWorkspace(workspaceId);
+}
