@@ -1,0 +1,70 @@
+import {strToU8} from 'fflate';
+import {DISCLAIMER} from '../domain/disclaimer';
+import type {Finding} from '../domain/findings';
+import {MAX_WORKSPACE_FILE_BYTES} from '../domain/limits';
+import type {RiskBand} from '../domain/risk';
+import {createGroup, createTopic, SCHEMA_VERSION} from '../domain/schemas';
+import {compareCodeUnits} from '../domain/text';
+import type {WorkspaceData} from '../domain/workspaceData';
+import {WORKSPACE_FILE_FORMAT} from '../domain/workspaceFile';
+import {listWorkspaceFindings} from '../domain/workspaceFindings';
+import {ExportTooLargeError} from './ExportTooLargeError';
+
+type ScoredRecord = {id: string; riskScore?: number; riskBand?: RiskBand};
+
+const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
+
+function sortById<Row extends {id: string}>(rows: readonly Row[]): Row[] {
+  return rows.slice().sort((left, right) => compareCodeUnits(left.id, right.id));
+}
+
+function createScoredRecord(finding: Finding): ScoredRecord {
+  // The factories copy in a fixed key order, and faster than object spread does on Hermes.
+  const record: ScoredRecord =
+    finding.entityType === 'topic' ? createTopic(finding.topic) : createGroup(finding.group);
+  record.riskScore = finding.risk.score;
+  record.riskBand = finding.risk.band;
+  return record;
+}
+
+function assertRestorableSize(json: string): void {
+  if (json.length * MAX_UTF8_BYTES_PER_CODE_UNIT <= MAX_WORKSPACE_FILE_BYTES) {
+    return;
+  }
+  const byteCount = strToU8(json).length;
+  if (byteCount > MAX_WORKSPACE_FILE_BYTES) {
+    throw new ExportTooLargeError(byteCount, MAX_WORKSPACE_FILE_BYTES);
+  }
+}
+
+/**
+ * Returns the same text for the same records, whatever their order in `data`. `findings` are
+ * those of `data`, in Review order. Throws `ExportTooLargeError`.
+ */
+export function serializeWorkspace(
+  data: WorkspaceData,
+  exportedAt: string,
+  findings: readonly Finding[] = listWorkspaceFindings(data),
+): string {
+  const topics: ScoredRecord[] = [];
+  const groups: ScoredRecord[] = [];
+  findings.forEach(finding => {
+    const records = finding.entityType === 'topic' ? topics : groups;
+    records.push(createScoredRecord(finding));
+  });
+  const json = JSON.stringify({
+    format: WORKSPACE_FILE_FORMAT,
+    schemaVersion: SCHEMA_VERSION,
+    exportedAt,
+    disclaimer: DISCLAIMER,
+    workspace: data.workspace,
+    assumptions: data.assumptions,
+    topics,
+    groups,
+    evidence: sortById(data.evidence),
+    decisions: sortById(data.decisions),
+    imports: sortById(data.imports),
+  });
+  assertRestorableSize(json);
+  return json;
+}

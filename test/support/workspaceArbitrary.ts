@@ -1,0 +1,180 @@
+import fc from 'fast-check';
+import {buildWorkspaceData, WORKSPACE_ID} from './builders';
+
+// `grapheme` covers emoji and combining marks; `binary` covers control characters.
+function createTextArbitrary(minLength = 0) {
+  return fc.oneof(
+    fc.string({unit: 'grapheme', minLength, maxLength: 8}),
+    fc.string({unit: 'binary', minLength, maxLength: 8}),
+    fc.string({unit: 'binary-ascii', minLength, maxLength: 20}),
+  );
+}
+
+function createRecordArbitrary(model) {
+  return fc.record(model, {noNullPrototype: true});
+}
+
+const text = createTextArbitrary();
+const nonEmptyText = createTextArbitrary(1);
+const count = fc.integer({min: 1, max: 64});
+const rate = fc.double({min: 0, max: 1e6, noNaN: true});
+const lag = fc.maxSafeNat();
+const offset = fc.bigInt({min: 0n, max: 9_223_372_036_854_775_807n}).map(String);
+const partitionKey = fc.nat(7).map(String);
+const timestamp = fc
+  .date({min: new Date('2020-01-01'), max: new Date('2040-01-01'), noInvalidDate: true})
+  .map(date => date.toISOString());
+
+const topicFields = createRecordArbitrary({
+  name: fc.stringMatching(/^[a-zA-Z0-9_-][a-zA-Z0-9._-]{0,12}$/),
+  partitions: count,
+  proposedPartitions: fc.option(count),
+  replicationFactor: fc.option(count),
+  proposedReplicationFactor: fc.option(count),
+  peakMBps: fc.option(rate),
+  retentionHours: fc.option(fc.oneof(rate, fc.constant(-1))),
+  cleanupPolicy: fc.constantFrom(null, 'delete', 'compact', 'compact,delete'),
+  minInSyncReplicas: fc.option(count),
+  strimziResource: fc.option(
+    createRecordArbitrary({name: nonEmptyText, namespace: fc.option(text)}),
+  ),
+  owner: text,
+  notes: text,
+});
+
+const snapshot = createRecordArbitrary({
+  capturedAt: timestamp,
+  hasSourceTimestamp: fc.boolean(),
+  groupState: fc.constantFrom('stable', 'empty', 'rebalancing', 'unknown'),
+  totalMemberCount: fc.option(count),
+  partitions: fc
+    .array(
+      createRecordArbitrary({
+        currentOffset: fc.option(offset),
+        logEndOffset: fc.option(offset),
+        lag: fc.option(lag),
+        memberId: fc.option(text),
+      }),
+      {maxLength: 4},
+    )
+    .map(partitions => partitions.map((fields, partition) => ({partition, ...fields}))),
+  stalledPartitions: fc.subarray([0, 1]),
+});
+
+const groupFields = createRecordArbitrary({
+  groupId: nonEmptyText,
+  kafkaGroupId: fc.option(nonEmptyText),
+  topicIndex: fc.nat(6),
+  consumers: fc.option(fc.nat(64)),
+  proposedConsumers: fc.option(count),
+  perConsumerRate: fc.option(rate),
+  proposedPerConsumerRate: fc.option(rate),
+  produceRate: fc.option(rate),
+  proposedProduceRate: fc.option(rate),
+  lag: fc.option(lag),
+  assignor: fc.constantFrom('range', 'roundrobin'),
+  partitionLags: fc.option(fc.dictionary(partitionKey, fc.option(lag), {noNullPrototype: true})),
+  partitionProduceRates: fc.option(
+    fc.dictionary(partitionKey, fc.option(rate), {noNullPrototype: true}),
+  ),
+  snapshot: fc.option(snapshot),
+  owner: text,
+  notes: text,
+});
+
+const evidenceFields = createRecordArbitrary({
+  entityIndex: fc.nat(8),
+  text,
+  sourceFile: fc.option(text),
+  addedAt: timestamp,
+});
+
+const decisionFields = createRecordArbitrary({
+  entityIndex: fc.option(fc.nat(12)),
+  title: nonEmptyText,
+  rationale: text,
+  disposition: fc.constantFrom('proposed', 'accepted', 'rejected', 'deferred'),
+  owner: text.map(suffix => `team${suffix}`),
+  createdAt: timestamp,
+  currentValue: fc.option(count),
+  proposedValue: count,
+});
+
+const importFields = createRecordArbitrary({
+  fileName: text,
+  kind: fc.constantFrom('topicsCsv', 'groupsDescribe', 'strimziYaml'),
+  rowsOk: fc.nat(),
+  rowsFailed: fc.nat(),
+  importedAt: timestamp,
+});
+
+/** An `entityIndex` past the end of `entities` gives a decision about a removed entity. */
+function linkDecision(fields, index, entities) {
+  const {entityIndex, title, rationale, disposition, owner, createdAt, ...values} = fields;
+  const entity =
+    entityIndex === null
+      ? {entityType: null, entityId: null}
+      : (entities[entityIndex] ?? {entityType: 'topic', entityId: 'removed-topic'});
+  const isFinal = disposition === 'accepted' || disposition === 'rejected';
+  const field = entity.entityType === 'topic' ? 'partitions' : 'consumers';
+  const changes = entityIndex === null ? [] : [{...entity, field, ...values}];
+  return {
+    id: `decision-${index}`,
+    workspaceId: WORKSPACE_ID,
+    title,
+    rationale,
+    ...entity,
+    disposition,
+    owner,
+    createdAt,
+    decidedAt: isFinal ? createdAt : null,
+    decidedChanges: isFinal ? changes : null,
+  };
+}
+
+function linkRecords(fields) {
+  const topics = fields.topics.map((topic, index) => ({
+    id: `topic-${index}`,
+    workspaceId: WORKSPACE_ID,
+    ...topic,
+  }));
+  const groups = fields.groups.map(({topicIndex, ...group}, index) => ({
+    id: `group-${index}`,
+    workspaceId: WORKSPACE_ID,
+    topicId: topics[topicIndex]?.id ?? null,
+    topicName: topics[topicIndex]?.name ?? 'topic.not.in.workspace',
+    ...group,
+  }));
+  const entities = [
+    ...topics.map(topic => ({entityType: 'topic', entityId: topic.id})),
+    ...groups.map(group => ({entityType: 'group', entityId: group.id})),
+  ];
+  return buildWorkspaceData({
+    workspace: {...buildWorkspaceData().workspace, name: fields.name},
+    topics,
+    groups,
+    evidence: fields.evidence
+      .filter(({entityIndex}) => entityIndex < entities.length)
+      .map(({entityIndex, ...entry}, index) => ({
+        id: `evidence-${index}`,
+        ...entities[entityIndex],
+        ...entry,
+      })),
+    decisions: fields.decisions.map((decision, index) => linkDecision(decision, index, entities)),
+    imports: fields.imports.map((record, index) => ({
+      id: `import-${index}`,
+      workspaceId: WORKSPACE_ID,
+      ...record,
+    })),
+  });
+}
+
+/** Valid workspaces with Unicode text, null values, unlinked groups and removed entities. */
+export const workspaceArbitrary = createRecordArbitrary({
+  name: nonEmptyText,
+  topics: fc.uniqueArray(topicFields, {maxLength: 6, selector: topic => topic.name}),
+  groups: fc.uniqueArray(groupFields, {maxLength: 6, selector: group => group.groupId}),
+  evidence: fc.array(evidenceFields, {maxLength: 6}),
+  decisions: fc.array(decisionFields, {maxLength: 6}),
+  imports: fc.array(importFields, {maxLength: 3}),
+}).map(linkRecords);
