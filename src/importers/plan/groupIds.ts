@@ -1,0 +1,82 @@
+import {MAX_GROUP_ID_LENGTH} from '../../domain/limits';
+import type {ConsumerGroup} from '../../domain/schemas';
+import {truncateText} from '../../domain/text';
+import {isPlanningFile} from '../validateRecords';
+import type {Draft, PlanContext} from './types';
+
+/** Returns the id of one topic's record of a group on several topics: "invoicing [returns]". */
+export function formatPerTopicId(kafkaGroupId: string, topicName: string): string {
+  return `${kafkaGroupId} [${topicName}]`;
+}
+
+/** Inverts `formatPerTopicId`. Any other `groupId` is returned unchanged. */
+export function parseKafkaGroupId(groupId: string, topicName: string): string {
+  const hasTopicSuffix = groupId.endsWith(']') && groupId.endsWith(` [${topicName}]`);
+  return hasTopicSuffix ? groupId.slice(0, groupId.lastIndexOf(' [')) : groupId;
+}
+
+export function getKafkaGroupId(group: ConsumerGroup): string {
+  return group.kafkaGroupId ?? parseKafkaGroupId(group.groupId, group.topicName);
+}
+
+/** Adds `preferredId` to `usedIds`, with a number appended if it is already in use. */
+function reserveGroupId(preferredId: string, usedIds: Set<string>): string {
+  let groupId = truncateText(preferredId, MAX_GROUP_ID_LENGTH);
+  for (let copyNumber = 2; usedIds.has(groupId); copyNumber++) {
+    const suffix = ` (${copyNumber})`;
+    groupId = truncateText(preferredId, MAX_GROUP_ID_LENGTH - suffix.length) + suffix;
+  }
+  usedIds.add(groupId);
+  return groupId;
+}
+
+/**
+ * Gives each record of an imported group a per-topic id when the group has several records. Tool
+ * output lists all topics of a group, so Replace also restores the plain id of a single record.
+ */
+export function assignGroupIds(
+  drafts: readonly Draft<ConsumerGroup>[],
+  {parsed, options}: PlanContext,
+): void {
+  const restoresPlainIds = options.mode === 'replace' && !isPlanningFile(parsed.kind);
+  const kafkaGroups = new Map<
+    string,
+    {kafkaGroupId: string; recordCount: number; isListed: boolean}
+  >();
+  const usedIds = new Set<string>();
+  const entries = drafts.map(draft => {
+    const kafkaGroupId = getKafkaGroupId(draft.record);
+    const kafkaGroup = kafkaGroups.get(kafkaGroupId) ?? {
+      kafkaGroupId,
+      recordCount: 0,
+      isListed: false,
+    };
+    kafkaGroup.recordCount += 1;
+    kafkaGroup.isListed ||= draft.isListed;
+    kafkaGroups.set(kafkaGroupId, kafkaGroup);
+    if (draft.stored !== undefined) {
+      usedIds.add(draft.stored.groupId);
+    }
+    return {draft, kafkaGroup};
+  });
+
+  entries.forEach(({draft, kafkaGroup: {kafkaGroupId, recordCount, isListed}}) => {
+    const {record, stored} = draft;
+    const wasPerTopic = record.kafkaGroupId !== null || record.groupId !== kafkaGroupId;
+    const isPerTopic = recordCount > 1 || (wasPerTopic && !restoresPlainIds);
+    const hasCorrectForm = isPerTopic === (record.kafkaGroupId !== null);
+    if (stored !== undefined) {
+      if (!isListed || hasCorrectForm) {
+        return;
+      }
+      usedIds.delete(stored.groupId);
+    }
+    const preferredId = isPerTopic
+      ? formatPerTopicId(kafkaGroupId, record.topicName)
+      : kafkaGroupId;
+    const groupId = reserveGroupId(preferredId, usedIds);
+    if (!hasCorrectForm || groupId !== record.groupId) {
+      draft.record = {...record, groupId, kafkaGroupId: isPerTopic ? kafkaGroupId : null};
+    }
+  });
+}

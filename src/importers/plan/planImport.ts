@@ -1,0 +1,136 @@
+import {formatCount} from '../../domain/formatting';
+import type {
+  CreationContext,
+  RecordChanges,
+  TableChanges,
+  WorkspaceData,
+} from '../../domain/workspaceData';
+import type {ParsedRecords} from '../types';
+import {assignGroupIds, getKafkaGroupId} from './groupIds';
+import {applyObservedPartitions} from './observedPartitions';
+import {keepAllDrafts, planDeletions} from './planDeletions';
+import type {Deletions} from './planDeletions';
+import {planEvidence} from './planEvidence';
+import {linkGroups, planGroups} from './planGroups';
+import {planTopics} from './planTopics';
+import type {ChangeSummary, ImportOptions, ImportPlan, PlanContext} from './types';
+
+/** True when `options.groupId` must name some of the groups before they can be stored. */
+export function hasUnnamedGroup(parsed: ParsedRecords): boolean {
+  return parsed.groups.some(group => group.groupId === null);
+}
+
+function listTableChanges<Row extends {id: string}>(deletions: Deletions<Row>): TableChanges<Row> {
+  return {
+    upserts: deletions.keptDrafts
+      .filter(draft => draft.record !== draft.stored)
+      .map(draft => draft.record),
+    deletedIds: deletions.deletedRecords.map(record => record.id),
+  };
+}
+
+/** A record that is only relinked or renamed does not count as updated. */
+function summarizeChanges<Row>(
+  {keptDrafts, deletedRecords}: Deletions<Row>,
+  getName: (record: Row) => string,
+): ChangeSummary {
+  const changedDrafts = keptDrafts.filter(draft => draft.sourceText !== null);
+  const updatedCount = changedDrafts.filter(draft => draft.stored !== undefined).length;
+  return {
+    addedCount: changedDrafts.length - updatedCount,
+    updatedCount,
+    deletedNames: deletedRecords.map(getName),
+    resultingCount: keptDrafts.length,
+  };
+}
+
+function describeSnapshotNote([note, groupIds]: [string, Set<string>]): string {
+  const [firstGroupId] = groupIds;
+  const othersText = groupIds.size > 1 ? ` and ${formatCount(groupIds.size - 1, 'other')}` : '';
+  return `${firstGroupId}${othersText}: ${note}`;
+}
+
+/** Calculates the changes that importing validated records makes to `data`. It writes nothing. */
+export function planImport(
+  parsed: ParsedRecords,
+  data: WorkspaceData,
+  options: ImportOptions,
+  {timestamp, createId}: CreationContext,
+): ImportPlan {
+  const workspaceId = data.workspace.id;
+  const assumptions = {...data.assumptions, ...parsed.assumptions};
+  const context: PlanContext = {parsed, options, workspaceId, assumptions, timestamp, createId};
+
+  const topicPlan = planTopics(data.topics, context);
+  const {draftsByName} = topicPlan;
+  const groupPlan = planGroups(data.groups, draftsByName, context);
+  const missingTopicNames = applyObservedPartitions(groupPlan.acceptedRows, draftsByName, context);
+  const rowErrors = parsed.rowErrors
+    .concat(topicPlan.rowErrors, groupPlan.rowErrors)
+    .sort((left, right) => left.lineNumber - right.lineNumber);
+
+  const isReplace = options.mode === 'replace';
+  const topicDrafts = Array.from(draftsByName.values());
+  const topics =
+    isReplace && topicPlan.acceptedRows.length > 0
+      ? planDeletions(topicDrafts, 'topic', rowErrors, topic => [topic.name])
+      : keepAllDrafts(topicDrafts);
+  const groups =
+    isReplace && groupPlan.acceptedRows.length > 0
+      ? planDeletions(groupPlan.drafts, 'group', rowErrors, group => [
+          group.groupId,
+          getKafkaGroupId(group),
+        ])
+      : keepAllDrafts(groupPlan.drafts);
+  topics.deletedRecords.forEach(topic => draftsByName.delete(topic.name));
+  linkGroups(groups.keptDrafts, draftsByName);
+  assignGroupIds(groups.keptDrafts, context);
+
+  const deletedIds = new Set(
+    [...topics.deletedRecords, ...groups.deletedRecords].map(({id}) => id),
+  );
+  const rowsOk = topicPlan.acceptedRows.length + groupPlan.acceptedRows.length;
+  const hasSameAssumptions = JSON.stringify(assumptions) === JSON.stringify(data.assumptions);
+  const changes: RecordChanges = {
+    assumptions: hasSameAssumptions ? undefined : assumptions,
+    topics: listTableChanges(topics),
+    groups: listTableChanges(groups),
+    evidence: {
+      upserts: planEvidence(topics.keptDrafts, 'topic', data.evidence, context).concat(
+        planEvidence(groups.keptDrafts, 'group', data.evidence, context),
+      ),
+      deletedIds: data.evidence.filter(entry => deletedIds.has(entry.entityId)).map(({id}) => id),
+    },
+    imports: {
+      upserts: [
+        {
+          id: createId(),
+          workspaceId,
+          fileName: options.fileName,
+          kind: parsed.kind,
+          rowsOk,
+          rowsFailed: rowErrors.length,
+          importedAt: timestamp,
+        },
+      ],
+    },
+  };
+
+  return {
+    changes: rowsOk === 0 ? {} : changes,
+    summaries: {
+      topic: summarizeChanges(topics, topic => topic.name),
+      group: summarizeChanges(groups, group => group.groupId),
+    },
+    acceptedTopics: topicPlan.acceptedRows,
+    acceptedGroups: groupPlan.acceptedRows,
+    rowErrors,
+    warnings: topics.warnings.concat(
+      groups.warnings,
+      parsed.warnings,
+      Array.from(groupPlan.groupIdsByNote, describeSnapshotNote),
+    ),
+    missingTopicNames,
+    needsInterval: groupPlan.needsInterval,
+  };
+}

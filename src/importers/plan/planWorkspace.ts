@@ -1,0 +1,51 @@
+import {DEFAULT_ASSUMPTIONS} from '../../domain/schemas';
+import type {ConsumerGroup} from '../../domain/schemas';
+import {createEmptyWorkspaceData} from '../../domain/workspaceData';
+import type {CreationContext, WorkspaceData} from '../../domain/workspaceData';
+import type {ParsedRecords} from '../types';
+import {countObservedPartitions} from './observedPartitions';
+import {planImport} from './planImport';
+import type {ImportOptions} from './types';
+
+/** Returns an empty workspace whose partition limit admits every topic in `parsed`. */
+export function createTargetWorkspace(
+  name: string,
+  parsed: ParsedRecords,
+  context: CreationContext,
+): WorkspaceData {
+  const maxPartitionsPerTopic = parsed.topics
+    .map(topic => topic.partitions ?? 0)
+    .concat(parsed.groups.map(countObservedPartitions))
+    .reduce((limit, count) => Math.max(limit, count), DEFAULT_ASSUMPTIONS.maxPartitionsPerTopic);
+  const data = createEmptyWorkspaceData(name, context);
+  return {...data, assumptions: {...data.assumptions, maxPartitionsPerTopic}};
+}
+
+/** Returns a new workspace that holds the result of importing `parsed`. */
+export function planWorkspace(
+  name: string,
+  parsed: ParsedRecords,
+  options: ImportOptions,
+  context: CreationContext,
+): WorkspaceData {
+  const data = createTargetWorkspace(name, parsed, context);
+  const {changes} = planImport(parsed, data, options, context);
+  return {
+    ...data,
+    assumptions: changes.assumptions ?? data.assumptions,
+    topics: changes.topics?.upserts ?? [],
+    groups: changes.groups?.upserts ?? [],
+    evidence: changes.evidence?.upserts ?? [],
+    imports: changes.imports?.upserts ?? [],
+  };
+}
+
+/** Recovery excludes unlinked groups, so they are not candidates. */
+export function findGroupWithMostLag(groups: readonly ConsumerGroup[]): ConsumerGroup | undefined {
+  return groups
+    .filter(group => group.topicId !== null)
+    .reduce<ConsumerGroup | undefined>(
+      (best, group) => (best && (best.lag ?? -1) >= (group.lag ?? -1) ? best : group),
+      undefined,
+    );
+}
