@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">KafkaCapacityPlanner</string>
+    <string name="app_name">Kafka Planner</string>
 </resources>
