@@ -7,7 +7,7 @@ import {compareLoads, describePartitions} from './consumerAssignments';
 import {getDrainSeconds} from './drainFormula';
 import {hasDistinctEstimates} from './drainText';
 import type {RecoveryEstimate} from './estimateRecovery';
-import {getPartitionValue, sumPartitionValues} from './partitionValues';
+import {getPartitionValue, sumNumbers, sumPartitionValues} from './partitionValues';
 import type {PartitionValues} from './partitionValues';
 import {distributeProduceRate} from './workload';
 
@@ -52,19 +52,14 @@ function describeUnevenAssignment(
   slowestLoad: ConsumerLoad,
 ): string {
   const heldCount = countPartitions(slowestLoad.partitions);
-  let holderCount = 0;
-  let minHeldCount = heldCount;
-  for (const load of loads) {
-    const partitionCount = countPartitions(load.partitions);
-    holderCount += partitionCount === heldCount ? load.consumerCount : 0;
-    minHeldCount = Math.min(minHeldCount, partitionCount);
-  }
+  const equalLoads = loads.filter(load => countPartitions(load.partitions) === heldCount);
+  const holderCount = sumNumbers(equalLoads.map(load => load.consumerCount));
+  const consumerCount = sumNumbers(loads.map(load => load.consumerCount));
+  const holdersText = `${formatNumber(holderCount)} of ${formatNumber(consumerCount)} consumers`;
   const heldText = formatCount(heldCount, 'partition');
-  const holdersText =
-    holderCount === 1
-      ? `1 consumer holds ${heldText}`
-      : `${formatNumber(holderCount)} consumers hold ${heldText} each`;
-  return `${holdersText}, while another holds ${formatNumber(minHeldCount)}.`;
+  return holderCount === 1
+    ? `${holdersText} holds ${heldText}.`
+    : `${holdersText} hold ${heldText} each.`;
 }
 
 /** Names the partitions of `load` whose value is above the mean, with their share of `total`. */

@@ -108,7 +108,7 @@ function listMarkers(
   ];
   if (estimate.retention !== null) {
     const x = scaleTime(scale, estimate.retention.deadlineSeconds);
-    markers.push({id: 'retention', x, tone: 'critical', text: 'Data expires'});
+    markers.push({id: 'retention', x, tone: 'critical', text: 'Retention'});
   }
   return markers.sort((left, right) => left.x - right.x);
 }
