@@ -3,6 +3,8 @@ module.exports = {
   // zod uses `export * as`, which the React Native preset does not transform.
   plugins: ['@babel/plugin-transform-export-namespace-from'],
   env: {
+    // Metro has no tree shaking; this plugin limits the bundle to the imported Paper components.
+    production: {plugins: ['react-native-paper/babel']},
     // Jest's CommonJS runtime does not support `import()`.
     test: {plugins: ['@babel/plugin-transform-dynamic-import']},
   },
