@@ -7,11 +7,8 @@ import {isDecrease} from './entityChanges';
 /** A reason why a topic change must not run, whatever its disposition. */
 export type ChangeBlocker = 'internalTopic' | 'partitionDecrease' | 'belowMinInSyncReplicas';
 
-export const CHANGE_BLOCKER_DETAILS: Record<
-  ChangeBlocker,
-  {label: string; plateId: PlateId | null}
-> = {
-  internalTopic: {label: 'This topic is internal to Kafka', plateId: null},
+export const CHANGE_BLOCKER_DETAILS: Record<ChangeBlocker, {label: string; plateId: PlateId}> = {
+  internalTopic: {label: 'This topic is internal to Kafka', plateId: PLATE_IDS.addingPartitions},
   partitionDecrease: {
     label: 'Kafka cannot reduce partitions',
     plateId: PLATE_IDS.partitionsCannotShrink,

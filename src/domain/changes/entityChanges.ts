@@ -1,3 +1,4 @@
+import {calculateMovedKeyFraction} from '../capacity';
 import type {Change, ConsumerGroup, EntityType, Topic} from '../schemas';
 import {exceedsLimit} from '../tolerance';
 import {findLinkedTopic} from '../workspaceData';
@@ -77,6 +78,13 @@ export function findEntityName(
 /** With an unknown `currentValue`, a produce rate is a throttle and any other field an increase. */
 export function isDecrease({field, currentValue, proposedValue}: Change): boolean {
   return currentValue === null ? field === 'produceRate' : proposedValue < currentValue;
+}
+
+/** Returns null unless `change` is a partition increase. */
+export function findMovedKeyFraction(change: Change): number | null {
+  return change.field === 'partitions' && change.currentValue !== null && !isDecrease(change)
+    ? calculateMovedKeyFraction(change.currentValue, change.proposedValue)
+    : null;
 }
 
 /** Ignores `currentValue`, which moves while a change is being applied. */

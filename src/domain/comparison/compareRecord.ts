@@ -27,7 +27,7 @@ export type RecordComparison = {
   blockers: ChangeBlocker[];
 };
 
-function hasPartitionIncrease(topic: Topic): boolean {
+function hasPartitionIncrease(topic: Topic): topic is Topic & {proposedPartitions: number} {
   return topic.proposedPartitions !== null && topic.proposedPartitions > topic.partitions;
 }
 
@@ -71,6 +71,7 @@ function compareGroup(
   if (topic !== null && hasPartitionIncrease(topic)) {
     rows.push(
       createNumberRow('partitions', 'Topic partitions', topic.partitions, topic.proposedPartitions),
+      createMovedKeysRow(topic.partitions, topic.proposedPartitions),
     );
   }
   rows.push(createDrainRow(recovery, proposedRecovery));

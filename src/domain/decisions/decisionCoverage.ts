@@ -1,5 +1,5 @@
 import {hasSameTarget, isChangeApplied, listEntityChanges} from '../changes/entityChanges';
-import type {Change, Decision, Disposition} from '../schemas';
+import type {Change, ConsumerGroup, Decision, Disposition} from '../schemas';
 import {compareCodeUnits} from '../text';
 import type {EntityLookup} from '../workspaceData';
 import {getDecisionStatus, getDecisionTime, isOpenDecision} from './decisionStatus';
@@ -61,4 +61,18 @@ export function findCoveringDecision(
     hasLaterRejection = hasLaterRejection || decision.disposition === 'rejected';
   }
   return null;
+}
+
+export interface DecisionLookup extends EntityLookup {
+  listTopicGroups(topicId: string): readonly ConsumerGroup[];
+  listEntityDecisions(entityId: string): readonly Decision[];
+}
+
+/** Searches the decisions of the changed entity and, for a partition count, of its groups. */
+export function findChangeDecision(change: Change, lookup: DecisionLookup): Decision | null {
+  const groups = change.field === 'partitions' ? lookup.listTopicGroups(change.entityId) : [];
+  const decisions = groups
+    .flatMap(group => lookup.listEntityDecisions(group.id))
+    .concat(lookup.listEntityDecisions(change.entityId));
+  return findCoveringDecision(change, decisions, lookup);
 }

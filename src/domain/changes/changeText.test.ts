@@ -1,0 +1,16 @@
+import {buildChange} from '../../../test/support/decisionBuilders';
+import {describeChange} from './changeText';
+
+test('states both values of a count', () => {
+  expect(describeChange(buildChange('partitions', 6, 8))).toBe('Partitions from 6 to 8');
+});
+
+test('states the unit of a rate', () => {
+  expect(describeChange(buildChange('produceRate', 3_000, 1_000))).toBe(
+    'Produce rate from 3,000 to 1,000 msgs/s',
+  );
+});
+
+test('omits an unknown current value', () => {
+  expect(describeChange(buildChange('replicationFactor', null, 3))).toBe('Replication factor to 3');
+});

@@ -1,0 +1,34 @@
+import {applyTopicProposal, planBulkProposal} from '../../domain/bulkProposal';
+import {draftTopicDecision} from '../../domain/decisions/decisionDraft';
+import {createDecision} from '../../domain/decisions/decisionRules';
+import type {WorkspaceStore} from '../types';
+
+export type BulkProposalOptions = {
+  topicIds: readonly string[];
+  /** Also creates a proposed decision for each changed topic. */
+  logsDecisions: boolean;
+};
+
+/** Plans against the stored topics, so a repeated call changes nothing. */
+export function saveBulkProposal(
+  store: WorkspaceStore,
+  {topicIds, logsDecisions}: BulkProposalOptions,
+): Promise<void> {
+  return store.runCommand(context => {
+    const {queries} = context;
+    const assumptions = queries.getAssumptions();
+    const storedTopics = topicIds
+      .map(id => queries.getTopic(id))
+      .filter(topic => topic !== undefined);
+    const topics = planBulkProposal(storedTopics, assumptions).proposals.map(applyTopicProposal);
+    const decisions = (logsDecisions ? topics : []).map(topic =>
+      createDecision(
+        assumptions.workspaceId,
+        draftTopicDecision(topic, assumptions),
+        queries,
+        context,
+      ),
+    );
+    return {topics: {upserts: topics}, decisions: {upserts: decisions}};
+  });
+}
