@@ -56,12 +56,13 @@ function checkCodegen(platform: Platform, libraries: NativeLibrary[]): void {
     `--outputPath=${codegenDirectory}`,
     '--forceOutputPath',
   ]);
-  const fileNames = readdirSync(codegenDirectory, {encoding: 'utf8', recursive: true}).map(
-    filePath => path.basename(filePath),
+  // A module produces the header `<specName>.h`; a component produces the directory `<specName>`.
+  const outputNames = readdirSync(codegenDirectory, {encoding: 'utf8', recursive: true}).map(
+    filePath => path.parse(filePath).name,
   );
   for (const {packageName, specName} of libraries) {
-    if (!fileNames.includes(`${specName}.h`)) {
-      throw new Error(`No ${specName}.h: packageName=${packageName}, platform=${platform}`);
+    if (!outputNames.includes(specName)) {
+      throw new Error(`No codegen output: packageName=${packageName}, platform=${platform}`);
     }
   }
   console.log(`${platform}: codegen generates ${libraries.length} library specs`);
