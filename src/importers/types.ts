@@ -51,6 +51,10 @@ export type RowError = RowSource & {
   name: string | null;
   /** User-visible cause. */
   message: string;
+  /** The field that failed, when one did. */
+  field?: string;
+  /** The row's unvalidated values by field, for the preview. */
+  values?: Readonly<Record<string, unknown>>;
 };
 
 /** The records that one format's parser extracts, before validation against the schemas. */

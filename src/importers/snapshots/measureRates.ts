@@ -9,8 +9,8 @@ import {
 } from './compareSnapshots';
 import type {PartitionDelta} from './compareSnapshots';
 
-export const MIN_INTERVAL_SECONDS = 30;
-export const MAX_INTERVAL_SECONDS = 3_600;
+const MIN_INTERVAL_SECONDS = 30;
+const MAX_INTERVAL_SECONDS = 3_600;
 
 export type RateMeasurement = {
   fields: Partial<Pick<GroupFields, 'produceRate' | 'partitionProduceRates' | 'perConsumerRate'>>;
@@ -19,9 +19,13 @@ export type RateMeasurement = {
   notes: string[];
 };
 
+export function isUsableInterval(intervalSeconds: number): boolean {
+  return intervalSeconds >= MIN_INTERVAL_SECONDS && intervalSeconds <= MAX_INTERVAL_SECONDS;
+}
+
 /** Returns the user-visible reason why `intervalSeconds` gives no rates, or null if it does. */
 export function describeUnusableInterval(intervalSeconds: number): string | null {
-  if (intervalSeconds >= MIN_INTERVAL_SECONDS && intervalSeconds <= MAX_INTERVAL_SECONDS) {
+  if (isUsableInterval(intervalSeconds)) {
     return null;
   }
   const requirement =

@@ -1,0 +1,89 @@
+import type {GroupState} from '../../domain/schemas';
+import {scaleProgress} from '../runTask';
+import {SnapshotCollector} from '../snapshots/SnapshotCollector';
+import type {IncrementalTask, ParsedRecords} from '../types';
+import {parseOffsetHeader} from './offsetTable';
+import type {OffsetTable} from './offsetTable';
+import {OffsetTableReader} from './OffsetTableReader';
+import {parseTimestampLine} from './parseTimestamp';
+import {scanLines} from './scanLines';
+
+const NOTICE_PATTERN =
+  /Consumer group ['‘`](.{1,512}?)['’`] (has no active members|is rebalancing)/;
+const GROUP_ARGUMENT_PATTERN = /(?:--|[–—])group[\s=]+(?:["'“‘]([^"'”’]{1,512})["'”’]|([^\s;|&]+))/;
+/** A shell variable, or an argument that `watch` shortened. */
+const UNRESOLVED_ARGUMENT_PATTERN = /^%.*%$|\$|\.\.\.$|…$/;
+/** The header of a different table, or the start of rpk's group summary. */
+const OTHER_TABLE_PATTERN = /^\s*(?:GROUP\s|NAME\s+PARTITIONS\s|CONSUMER-ID\s)/;
+
+/** The columns since Kafka 2.3, for rows that `grep` separated from their header. */
+const DEFAULT_HEADER =
+  'GROUP TOPIC PARTITION CURRENT-OFFSET LOG-END-OFFSET LAG CONSUMER-ID HOST CLIENT-ID';
+const HEADERLESS_ROW_PATTERN =
+  /^\s*\S+\s+(?!\d+\s)[\w.-]+\s+\d+\s+(?:\d+|-)\s+\d+\s+(?:-?\d+|-)\s+(?:-\s+-|\S.{0,500}\/[\d[])/;
+
+export function isGroupsDescribeLine(text: string): boolean {
+  return parseOffsetHeader(text)?.isRpkTable === false || HEADERLESS_ROW_PATTERN.test(text);
+}
+
+/** Returns the group that a command names, or null when the argument is not a literal. */
+function parseGroupArgument(commandText: string): string | null {
+  const match = GROUP_ARGUMENT_PATTERN.exec(commandText);
+  const argument = match?.[1] ?? match?.[2];
+  return argument === undefined || UNRESOLVED_ARGUMENT_PATTERN.test(argument) ? null : argument;
+}
+
+/** Parses `kafka-consumer-groups.sh --describe`, of any CLI version. */
+export function* parseGroupsDescribe(text: string): IncrementalTask<ParsedRecords> {
+  const collector = new SnapshotCollector();
+  // A notice goes to stderr, so it can precede its table by several other tables.
+  const noticedStates = new Map<string | null, GroupState>();
+  let namedGroupId: string | null = null;
+  let reader: OffsetTableReader | null = null;
+
+  function createReader(table: OffsetTable | null): OffsetTableReader | null {
+    if (table === null || table.isRpkTable) {
+      return null;
+    }
+    return new OffsetTableReader(table, collector, groupCell => {
+      const capture = collector.createCapture(groupCell ?? namedGroupId, table.headerText);
+      capture.reportedState = noticedStates.get(capture.groupId) ?? 'unknown';
+      noticedStates.delete(capture.groupId);
+      return capture;
+    });
+  }
+
+  /** Returns true when `lineText` is a notice, a command or a timestamp. */
+  function readContextLine(lineText: string): boolean {
+    const notice = NOTICE_PATTERN.exec(lineText);
+    if (notice) {
+      namedGroupId = notice[1] ?? null;
+      noticedStates.set(namedGroupId, notice[2] === 'is rebalancing' ? 'rebalancing' : 'empty');
+      return true;
+    }
+    const isCommand = lineText.includes('consumer-groups') || GROUP_ARGUMENT_PATTERN.test(lineText);
+    if (isCommand) {
+      namedGroupId = parseGroupArgument(lineText);
+    }
+    const timestamp = parseTimestampLine(lineText);
+    collector.addTimestamp(timestamp);
+    return isCommand || timestamp !== null;
+  }
+
+  const scan = scanLines(text, line => {
+    if (reader === null && HEADERLESS_ROW_PATTERN.test(line.text)) {
+      reader = createReader(parseOffsetHeader(DEFAULT_HEADER));
+    }
+    if (reader?.readRow(line)) {
+      return;
+    }
+    const table = parseOffsetHeader(line.text);
+    if (table !== null || OTHER_TABLE_PATTERN.test(line.text)) {
+      reader = createReader(table);
+    } else if (!readContextLine(line.text)) {
+      reader?.readDamagedRow(line);
+    }
+  });
+  yield* scaleProgress(scan, 0, 0.8);
+  return yield* scaleProgress(collector.buildRecords('groupsDescribe'), 0.8, 1);
+}

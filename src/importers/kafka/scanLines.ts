@@ -1,0 +1,94 @@
+import {formatNumber} from '../../domain/formatting';
+import {ImportError} from '../ImportError';
+import type {IncrementalTask} from '../types';
+
+/** A topic header that lists throttled replicas can have several hundred thousand characters. */
+const MAX_LINE_LENGTH = 1_000_000;
+
+const LINES_PER_SLICE = 128;
+
+const DECORATION_PATTERN = /[^\t\r -~]|[`>|]|^&gt;|^\d{4}-/;
+const ESCAPE_CHARACTER = '\u001b';
+const ANSI_SEQUENCE_PATTERN = new RegExp(`${ESCAPE_CHARACTER}\\[[\\d;?]{0,32}[a-zA-Z]`, 'g');
+const ZERO_WIDTH_PATTERN = /[\u200b\u2060\ufeff]/g;
+const UNICODE_SPACE_PATTERN = /[\u00a0\u2000-\u200a\u202f\u3000]/g;
+const CHAT_QUOTE_PATTERN = /^ {0,3}(?:(?:>|&gt;) ?){1,8}/;
+/** The prefix that `docker compose logs`, `kubectl logs --timestamps` or a CI log adds. */
+const LOG_PREFIX_PATTERN = /^(?:[\w.-]{1,64} {1,64}\| |\d{4}-\d\d-\d\dT[\d:]{8}\.\d{6,9}Z )/;
+const CODE_FENCE = '```';
+
+const LOG_LINE_PATTERN =
+  /^\s*(?:\[\d{4}-\d\d-\d\d[ T][^\]]*\] ?\S|%\d\|)|(?:^|[\s["=])(?:TRACE|DEBUG|INFO|WARN|WARNING|ERROR|FATAL|SLF4J)[\s\]:"]|\blevel"?[:=]/;
+const LOG_MARKER_SEARCH_LENGTH = 80;
+
+export type Line = {
+  /** The line without terminal and chat decoration. Indentation is kept. */
+  text: string;
+  lineNumber: number;
+  /** True when the text ends without a line break or other whitespace to prove it whole. */
+  mayBeTruncated: boolean;
+};
+
+/** A visitor returns true to end the scan. */
+type LineVisitor = (line: Line) => boolean | void;
+
+export function isLogLine(text: string): boolean {
+  return LOG_LINE_PATTERN.test(text.slice(0, LOG_MARKER_SEARCH_LENGTH));
+}
+
+export function splitTokens(text: string): string[] {
+  return text.match(/\S+/g) ?? [];
+}
+
+function removeDecoration(rawText: string): string {
+  return rawText
+    .replace(ANSI_SEQUENCE_PATTERN, '')
+    .replace(ZERO_WIDTH_PATTERN, '')
+    .replace(UNICODE_SPACE_PATTERN, ' ')
+    .replace(CHAT_QUOTE_PATTERN, '')
+    .replace(LOG_PREFIX_PATTERN, '');
+}
+
+/** Chat apps put a code fence on the same line as the first or the last line of output. */
+function splitAtCodeFences(rawText: string): string[] {
+  return DECORATION_PATTERN.test(rawText) ? removeDecoration(rawText).split(CODE_FENCE) : [rawText];
+}
+
+/** kcat prints all of its JSON on one line, so JSON is exempt. */
+function assertLineLength(lineText: string, lineNumber: number): void {
+  if (lineText.length > MAX_LINE_LENGTH && !/^\s*[[{]/.test(lineText)) {
+    throw new ImportError(
+      'tooLarge',
+      `Line ${formatNumber(lineNumber)} has more than ${formatNumber(MAX_LINE_LENGTH)} characters.`,
+      'Check that the file is a table or tool output, with one row on each line.',
+    );
+  }
+}
+
+/** Calls `visitLine` for each line of `text` that is not blank. */
+export function* scanLines(text: string, visitLine: LineVisitor): IncrementalTask<void> {
+  const lineBreak = text.includes('\n') ? '\n' : '\r';
+  let startIndex = 0;
+  let lineNumber = 0;
+
+  function visitNextLine(): boolean {
+    const breakIndex = text.indexOf(lineBreak, startIndex);
+    const endIndex = breakIndex === -1 ? text.length : breakIndex;
+    const segments = splitAtCodeFences(text.slice(startIndex, endIndex));
+    startIndex = endIndex + 1;
+    lineNumber += 1;
+    return segments.some((segment, index) => {
+      const trimmedText = segment.trimEnd();
+      assertLineLength(trimmedText, lineNumber);
+      const hasLineBreak = breakIndex !== -1 && index === segments.length - 1;
+      const mayBeTruncated = !hasLineBreak && trimmedText.length === segment.length;
+      return trimmedText !== '' && visitLine({text: trimmedText, lineNumber, mayBeTruncated});
+    });
+  }
+
+  while (startIndex < text.length && !visitNextLine()) {
+    if (lineNumber % LINES_PER_SLICE === 0) {
+      yield Math.min(startIndex / text.length, 1);
+    }
+  }
+}

@@ -1,0 +1,121 @@
+import type {IncrementalTask, ParsedRecords} from '../types';
+import {scanLines} from './scanLines';
+import type {Line} from './scanLines';
+import {TopicCollector} from './TopicCollector';
+import {describeTruncatedValue, parseToolNumber, readTopicConfig} from './topicConfig';
+import type {ConfigKey} from './topicConfig';
+
+/** Captures the topic name, and the next label where it identifies the kind of line. */
+const TOPIC_LINE_PATTERN = /^\s*Topic:\s*(\S+)(?:\s+(TopicId|PartitionCount|Partition):)?/;
+const COUNTS_PATTERN = /PartitionCount:\s*(\S{1,20})\s+ReplicationFactor:\s*(\S{1,20})(\s+\S)?/;
+const MARKED_FOR_DELETION_PATTERN = /MarkedForDeletion:\s?true/;
+
+/** A value can contain commas, so it ends only before the next `key=`. */
+const CONFIG_VALUE_END_PATTERN = /,[\w.-]{1,100}=|\sMarkedForDeletion/;
+
+const INCOMPLETE_HEADER_MESSAGE =
+  'This line is cut off before the end of its partition count and replication factor.';
+
+export function isTopicsDescribeLine(text: string): boolean {
+  return TOPIC_LINE_PATTERN.exec(text)?.[2] !== undefined;
+}
+
+/** `isLast` is true when nothing after the value proves it whole. */
+function findConfig(headerText: string, key: ConfigKey): {value: string; isLast: boolean} | null {
+  const assignment = `${key}=`;
+  let keyIndex = headerText.indexOf(assignment);
+  // Skips `delete.retention.ms` and `local.retention.ms`.
+  while (keyIndex !== -1 && headerText[keyIndex - 1] === '.') {
+    keyIndex = headerText.indexOf(assignment, keyIndex + 1);
+  }
+  if (keyIndex === -1) {
+    return null;
+  }
+  const remainder = headerText.slice(keyIndex + assignment.length);
+  const endIndex = remainder.search(CONFIG_VALUE_END_PATTERN);
+  return endIndex === -1
+    ? {value: remainder, isLast: true}
+    : {value: remainder.slice(0, endIndex).trim(), isLast: false};
+}
+
+function readHeader(line: Line, name: string, isWhole: boolean, collector: TopicCollector): void {
+  const {lineNumber} = line;
+  const sourceText = line.text.trim();
+  const counts = COUNTS_PATTERN.exec(sourceText);
+  if (counts === null || (counts[3] === undefined && !isWhole)) {
+    collector.addRowError({lineNumber, sourceText}, name, INCOMPLETE_HEADER_MESSAGE);
+    return;
+  }
+  const {retentionHours, cleanupPolicy, minInSyncReplicas} = readTopicConfig(key => {
+    const config = findConfig(sourceText, key);
+    if (config?.isLast && !isWhole) {
+      collector.addWarning(describeTruncatedValue(key, name));
+      return null;
+    }
+    return config?.value ?? null;
+  });
+  collector.addTopic({
+    lineNumber,
+    sourceText,
+    name,
+    partitions: parseToolNumber(counts[1]),
+    replicationFactor: parseToolNumber(counts[2]),
+    retentionHours,
+    cleanupPolicy,
+    minInSyncReplicas,
+  });
+  if (MARKED_FOR_DELETION_PATTERN.test(sourceText)) {
+    collector.addWarning(`${name} is marked for deletion.`);
+  }
+}
+
+/** Filters such as `--under-replicated-partitions` print rows without a header or counts. */
+function readRowWithoutHeader(line: Line, name: string, collector: TopicCollector): void {
+  collector.addTopic({
+    lineNumber: line.lineNumber,
+    sourceText: line.text.trim(),
+    name,
+    partitions: null,
+    replicationFactor: null,
+    retentionHours: null,
+  });
+}
+
+/** Parses `kafka-topics.sh --describe`. */
+export function* parseTopicsDescribe(text: string): IncrementalTask<ParsedRecords> {
+  const collector = new TopicCollector();
+  // A header is read at the next line of output, which proves that it was not cut off.
+  let pendingHeader: {line: Line; name: string} | null = null;
+  let headerName: string | null = null;
+  let hasPartitionRows = false;
+
+  function readPendingHeader(isLastLine: boolean): void {
+    if (pendingHeader !== null) {
+      const {line, name} = pendingHeader;
+      const mayBeTruncated = line.mayBeTruncated || (isLastLine && hasPartitionRows);
+      readHeader(line, name, !mayBeTruncated, collector);
+      pendingHeader = null;
+    }
+  }
+
+  yield* scanLines(text, line => {
+    const match = TOPIC_LINE_PATTERN.exec(line.text);
+    const name = match?.[1];
+    const label = match?.[2];
+    if (name === undefined) {
+      return;
+    }
+    readPendingHeader(false);
+    if (label === 'Partition') {
+      hasPartitionRows = true;
+      if (name !== headerName && !collector.hasTopic(name)) {
+        readRowWithoutHeader(line, name, collector);
+      }
+    } else if (label !== undefined) {
+      pendingHeader = {line, name};
+      headerName = name;
+    }
+  });
+  readPendingHeader(true);
+  return collector.buildRecords('topicsDescribe');
+}

@@ -1,0 +1,130 @@
+import {utf8fromStringLoose} from '@exodus/bytes/utf8.js';
+import {formatBytes} from '../domain/formatting';
+import {MAX_IMPORT_BYTES} from '../domain/limits';
+import {WORKSPACE_FILE_FORMAT} from '../domain/workspaceFile';
+import {decodeText} from './decodeText';
+import {detectFormat} from './detectFormat';
+import {ImportError} from './ImportError';
+import {getProperty} from './kafka/documentValues';
+import {findJsonSources, parseJson} from './kafka/jsonDocuments';
+import {isToolDocument, parseToolOutput} from './kafka/parseToolOutput';
+import type {LineFormat} from './kafka/parseToolOutput';
+import {parsePlanningJson} from './planningJson';
+import {scaleProgress} from './runTask';
+import {parseSpreadsheet} from './spreadsheet/parseSpreadsheet';
+import type {SpreadsheetOptions, SpreadsheetTable} from './spreadsheet/parseSpreadsheet';
+import type {IncrementalTask, ParsedRecords} from './types';
+import {validateRecords} from './validateRecords';
+
+/** `table` is present when the input is a spreadsheet. */
+export type ParsedImport = ParsedRecords & {table?: SpreadsheetTable};
+
+const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
+
+/** Substrings of the JSON that kcat and kubectl print. */
+const TOOL_DOCUMENT_MARKERS = ['"originating_broker"', '"KafkaTopic"'];
+
+function exceedsSizeLimit(input: Uint8Array | string): boolean {
+  if (typeof input !== 'string' || input.length > MAX_IMPORT_BYTES) {
+    return input.length > MAX_IMPORT_BYTES;
+  }
+  return (
+    input.length * MAX_UTF8_BYTES_PER_CODE_UNIT > MAX_IMPORT_BYTES &&
+    utf8fromStringLoose(input).length > MAX_IMPORT_BYTES
+  );
+}
+
+function readText(input: Uint8Array | string): string {
+  if (exceedsSizeLimit(input)) {
+    throw new ImportError(
+      'tooLarge',
+      `It is larger than ${formatBytes(MAX_IMPORT_BYTES)}.`,
+      'Split it into smaller files and import them one at a time.',
+    );
+  }
+  const text = typeof input === 'string' ? input : decodeText(input);
+  if (text.trim() === '') {
+    throw new ImportError(
+      'unreadable',
+      'It is empty.',
+      'Choose another file, or paste the output.',
+    );
+  }
+  return text;
+}
+
+function hasToolDocumentMarker(text: string): boolean {
+  return TOOL_DOCUMENT_MARKERS.some(marker => text.includes(marker));
+}
+
+function* parseJsonDocument(document: unknown): IncrementalTask<ParsedRecords> {
+  if (getProperty(document, 'format') === WORKSPACE_FILE_FORMAT) {
+    throw new ImportError(
+      'unreadable',
+      'This is a whole workspace, not a file of topics or groups.',
+      'Go to the Workspaces screen and import it there.',
+    );
+  }
+  return isToolDocument(document)
+    ? yield* parseToolOutput('', null, [document])
+    : parsePlanningJson(document);
+}
+
+/** Parses a terminal session, which can hold the output of several tools. */
+function* parseTranscript(
+  text: string,
+  leadingFormat: LineFormat | null,
+): IncrementalTask<ParsedRecords> {
+  const sources = hasToolDocumentMarker(text)
+    ? yield* scaleProgress(findJsonSources(text), 0, 0.1)
+    : [];
+  const documents = sources.filter(hasToolDocumentMarker).map(parseJson);
+  return yield* scaleProgress(parseToolOutput(text, leadingFormat, documents), 0.1, 1);
+}
+
+/** Parses text whose first output is JSON, alone or between prompts and code fences. */
+function* parseJsonText(text: string): IncrementalTask<ParsedRecords> {
+  let document: unknown;
+  try {
+    document = parseJson(text);
+  } catch (error) {
+    if (hasToolDocumentMarker(text)) {
+      return yield* parseTranscript(text, null);
+    }
+    const [source, nextSource] = yield* scaleProgress(findJsonSources(text), 0, 0.5);
+    if (source === undefined || nextSource !== undefined) {
+      throw error;
+    }
+    document = parseJson(source);
+  }
+  yield 0.5;
+  return yield* scaleProgress(parseJsonDocument(document), 0.5, 1);
+}
+
+function* parseText(text: string, options?: SpreadsheetOptions): IncrementalTask<ParsedImport> {
+  const format = yield* scaleProgress(detectFormat(text), 0, 0.05);
+  switch (format.kind) {
+    case 'unsupported':
+      throw format.error;
+    case 'toolOutput':
+      return yield* scaleProgress(parseTranscript(text, format.lineFormat), 0.05, 1);
+    case 'json':
+      return yield* scaleProgress(parseJsonText(text), 0.05, 1);
+    case 'spreadsheet':
+      return yield* scaleProgress(parseSpreadsheet(text, options), 0.05, 1);
+  }
+}
+
+/**
+ * Reads a file's bytes or pasted text in any supported format, and validates its records. Throws
+ * `ImportError` when the input as a whole is unreadable or exceeds a limit.
+ */
+export function* parseImport(
+  input: Uint8Array | string,
+  options?: SpreadsheetOptions,
+): IncrementalTask<ParsedImport> {
+  const text = readText(input);
+  yield 0;
+  const records = yield* scaleProgress(parseText(text, options), 0, 0.8);
+  return yield* scaleProgress(validateRecords(records), 0.8, 1);
+}
