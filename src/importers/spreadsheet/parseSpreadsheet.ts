@@ -1,5 +1,5 @@
 import type {EntityType} from '../../domain/schemas';
-import {scaleProgress} from '../runTask';
+import {scaleProgress} from '../scaleProgress';
 import type {IncrementalTask, ParsedGroup, ParsedRecords, ParsedTopic} from '../types';
 import {detectColumnMapping, detectEntityType, listFieldColumns} from './columnMapping';
 import type {ColumnMapping} from './columnMapping';
