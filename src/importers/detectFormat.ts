@@ -11,7 +11,7 @@ const SIGNATURE_LENGTH = 1_000;
 
 /** A common key column. It settles the format before a cell that quotes tool output can. */
 const SPREADSHEET_HEADER_PATTERN =
-  /(?:^|[,;\t])"?(?:name|topic|topic[ _]?name|group[ _]?id)"?[,;\t]/i;
+  /(?:^"?topic|(?:^|[,;\t])"?(?:name|topic[ _]?name|group[ _]?id))"?[,;\t]/i;
 
 export type DetectedFormat =
   | {kind: 'json' | 'spreadsheet'}

@@ -10,7 +10,7 @@ import {findJsonSources, parseJson} from './kafka/jsonDocuments';
 import {isToolDocument, parseToolOutput} from './kafka/parseToolOutput';
 import type {LineFormat} from './kafka/parseToolOutput';
 import {parsePlanningJson} from './planningJson';
-import {scaleProgress} from './runTask';
+import {scaleProgress} from './scaleProgress';
 import {parseSpreadsheet} from './spreadsheet/parseSpreadsheet';
 import type {SpreadsheetOptions, SpreadsheetTable} from './spreadsheet/parseSpreadsheet';
 import type {IncrementalTask, ParsedRecords} from './types';

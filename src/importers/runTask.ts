@@ -35,17 +35,3 @@ export async function runTaskInSlices<Result>(
   }
   return null;
 }
-
-/** Maps the progress of `task` onto the range from `start` to `end` of an enclosing task. */
-export function* scaleProgress<Result>(
-  task: IncrementalTask<Result>,
-  start: number,
-  end: number,
-): IncrementalTask<Result> {
-  let step = task.next();
-  while (!step.done) {
-    yield start + step.value * (end - start);
-    step = task.next();
-  }
-  return step.value;
-}

@@ -1,5 +1,5 @@
 import type {GroupState} from '../../domain/schemas';
-import {scaleProgress} from '../runTask';
+import {scaleProgress} from '../scaleProgress';
 import {SnapshotCollector} from '../snapshots/SnapshotCollector';
 import type {IncrementalTask, ParsedRecords} from '../types';
 import {parseOffsetHeader} from './offsetTable';

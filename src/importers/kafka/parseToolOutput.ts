@@ -1,6 +1,6 @@
 import {formatCount} from '../../domain/formatting';
 import {ImportError} from '../ImportError';
-import {scaleProgress} from '../runTask';
+import {scaleProgress} from '../scaleProgress';
 import type {IncrementalTask, ParsedRecords} from '../types';
 import {assertRecordCount} from '../validateRecords';
 import {combineRecords, isEmptyResult} from './combineRecords';

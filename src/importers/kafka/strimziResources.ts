@@ -5,6 +5,9 @@ import {describeTruncatedValue, parseToolNumber, readTopicConfig} from './topicC
 
 const RESOURCES_PER_SLICE = 100;
 
+const TRUNCATED_NAME_MESSAGE =
+  'The text ends inside this KafkaTopic, so its topicName may be cut off. Include the rest, or a final line break.';
+
 export function isKubernetesDocument(document: unknown): boolean {
   return getProperty(document, 'apiVersion') !== undefined;
 }
@@ -49,8 +52,12 @@ export function readKafkaTopic(
   const replicationFactor = parseToolNumber(readValue(spec, 'replicas'));
   const configFields = readTopicConfig(key => readValue(config, key));
   const sourceText = sourceLines.join('\n');
+  const source = {lineNumber: position, sourceText};
+  if (truncatedKey === 'topicName' && getTextProperty(spec, 'topicName') !== resourceName) {
+    collector.addRowError(source, null, TRUNCATED_NAME_MESSAGE);
+    return;
+  }
   if (!resourceName) {
-    const source = {lineNumber: position, sourceText};
     collector.addRowError(source, name || null, 'This KafkaTopic has no metadata.name.');
     return;
   }

@@ -2,6 +2,7 @@ import {CORE_SCHEMA, load, mergeTag, YAMLException} from 'js-yaml';
 import {formatNumber} from '../../domain/formatting';
 import {ImportError} from '../ImportError';
 import type {IncrementalTask, ParsedRecords} from '../types';
+import {getProperty} from './documentValues';
 import {scanLines} from './scanLines';
 import type {Line} from './scanLines';
 import {listKafkaTopics, readKafkaTopic} from './strimziResources';
@@ -24,7 +25,7 @@ const ANCHOR_PATTERN = /[:-] &\w/;
 
 /** An unquoted value whose prefix is valid too. Replica counts have one digit, so they are whole. */
 const TRUNCATABLE_VALUE_PATTERN =
-  /^\s*["']?(partitions|retention\.ms|cleanup\.policy)["']?:\s+(?!\S*delete$)[\w.,+-]+$/;
+  /^\s*["']?(topicName|partitions|retention\.ms|cleanup\.policy)["']?:\s+(?!\S*delete$)[\w.,+-]+$/;
 
 export function isStrimziLine(text: string): boolean {
   return SIGNATURE_PATTERN.test(text);
@@ -65,6 +66,18 @@ function loadDocument(lines: Line[]): unknown {
   }
 }
 
+/** Returns the key of `resource` that is unreliable because the text ends inside `lastLine`. */
+function findTruncatedKey(document: unknown, resource: unknown, lastLine: Line): string | null {
+  // kubectl adds a uid and sorts keys, so `topicName` ends the spec and `status` follows it.
+  const endsInsideKubectlSpec =
+    getProperty(getProperty(resource, 'metadata'), 'uid') !== undefined &&
+    getProperty(resource, 'status') === undefined &&
+    getProperty(document, 'kind') !== 'List';
+  return endsInsideKubectlSpec
+    ? 'topicName'
+    : (TRUNCATABLE_VALUE_PATTERN.exec(lastLine.text)?.[1] ?? null);
+}
+
 /**
  * Parses KafkaTopic manifests. Each document, and each item of a list, is loaded separately, which
  * skips the prompts between them and keeps the slices of a large list short.
@@ -78,14 +91,14 @@ export function* parseStrimziYaml(text: string): IncrementalTask<ParsedRecords> 
   let hasAnchor = false;
 
   function readBufferedLines(): void {
-    const lastLine = lines[lines.length - 1];
-    const truncatedKey = lastLine?.mayBeTruncated
-      ? (TRUNCATABLE_VALUE_PATTERN.exec(lastLine.text)?.[1] ?? null)
-      : null;
-    listKafkaTopics(loadDocument(lines)).forEach((resource, index, resources) => {
+    const document = loadDocument(lines);
+    listKafkaTopics(document).forEach((resource, index, resources) => {
       resourceCount += 1;
-      const isLast = index === resources.length - 1;
-      readKafkaTopic(resource, resourceCount, isLast ? truncatedKey : null, collector);
+      const lastLine = index === resources.length - 1 ? lines[lines.length - 1] : undefined;
+      const truncatedKey = lastLine?.mayBeTruncated
+        ? findTruncatedKey(document, resource, lastLine)
+        : null;
+      readKafkaTopic(resource, resourceCount, truncatedKey, collector);
     });
     lines = [];
     hasAnchor = false;
