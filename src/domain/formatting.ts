@@ -45,6 +45,11 @@ export function formatCompactNumber(value: number): string {
   return formatScaled(value, ['', 'K', 'M', 'B', 'T'], 1);
 }
 
+/** Formats for a table column of about five characters: "0.04", "120", "3.6M". */
+export function formatTableNumber(value: number | null): string {
+  return value === null || value < 100 ? formatOptionalNumber(value) : formatCompactNumber(value);
+}
+
 /** Formats in decimal units: "90.72 TB". */
 export function formatBytes(byteCount: number): string {
   return formatScaled(byteCount, [' B', ' kB', ' MB', ' GB', ' TB', ' PB', ' EB'], 2);

@@ -30,6 +30,7 @@ export type WorkspaceStackParamList = {
   Import: undefined;
   ImportHistory: undefined;
   Export: undefined;
+  UnreadableRecords: undefined;
 };
 
 export type RootStackParamList = {
@@ -58,4 +59,13 @@ export function useAppNavigation(): AppNavigation {
 /** Closes the screens above the tab navigator and selects `tab`. */
 export function openTab(navigation: AppNavigation, tab: NavigatorScreenParams<TabParamList>): void {
   navigation.popTo('Tabs', tab);
+}
+
+/** Without `recordId`, the editor creates a record. */
+export function openEntityEditor(
+  navigation: AppNavigation,
+  entityType: EntityType,
+  recordId?: string,
+): void {
+  navigation.navigate(entityType === 'topic' ? 'TopicEditor' : 'GroupEditor', {recordId});
 }

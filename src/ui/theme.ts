@@ -1,7 +1,7 @@
-import {StyleSheet, useColorScheme} from 'react-native';
+import {StyleSheet, useColorScheme, useWindowDimensions} from 'react-native';
 import type {ImageStyle, TextStyle, ViewStyle} from 'react-native';
 import {DARK_PALETTE, LIGHT_PALETTE} from '../domain/palette';
-import type {Palette} from '../domain/palette';
+import type {Palette, Tone} from '../domain/palette';
 
 export type {Palette, Tone} from '../domain/palette';
 
@@ -49,6 +49,26 @@ export const TYPOGRAPHY = {
   mono: createMonoStyle(14, 20),
   monoSmall: createMonoStyle(12, 18),
 } satisfies Record<string, TextStyle>;
+
+export type ForegroundColor = Tone | 'default' | 'muted' | 'onAccent';
+
+export function getForegroundColor(colors: Palette, color: ForegroundColor): string {
+  switch (color) {
+    case 'default':
+      return colors.text;
+    case 'muted':
+      return colors.textMuted;
+    case 'onAccent':
+      return colors.onAccent;
+    default:
+      return colors.tones[color].text;
+  }
+}
+
+/** True when the system text size is too large for side-by-side layouts. */
+export function useIsLargeText(): boolean {
+  return useWindowDimensions().fontScale > COMPACT_FONT_SCALE;
+}
 
 export function useIsDarkTheme(): boolean {
   return useColorScheme() === 'dark';

@@ -1,0 +1,69 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import type {PlateId} from '../domain/plateIds';
+import {useAppNavigation} from '../navigation/routes';
+import {LinkButton} from './Button';
+import type {Action} from './Button';
+import {Icon} from './Icon';
+import type {IconComponent} from './Icon';
+import {Column, Row} from './layout';
+import {Text} from './Text';
+import {RADIUS, SPACING, useColors} from './theme';
+import type {Tone} from './theme';
+
+const DEFAULT_ICONS: Record<Tone, IconComponent> = {
+  critical: CircleAlert,
+  high: TriangleAlert,
+  medium: TriangleAlert,
+  low: CircleCheck,
+  accent: Info,
+  neutral: Info,
+};
+
+type BannerProps = {
+  tone: Tone;
+  title: string;
+  message?: string;
+  icon?: IconComponent;
+  action?: Action;
+};
+
+export function Banner({tone, title, message, icon, action}: BannerProps): ReactNode {
+  const colors = useColors();
+  const isNeutral = tone === 'neutral';
+  return (
+    <Row style={[styles.banner, {backgroundColor: colors.tones[tone].background}]}>
+      <Icon icon={icon ?? DEFAULT_ICONS[tone]} size={18} color={tone} />
+      <Column accessible isFlexible style={styles.text}>
+        <Text variant="secondaryStrong" color={isNeutral ? 'default' : tone}>
+          {title}
+        </Text>
+        {message !== undefined && <Text variant="secondary">{message}</Text>}
+      </Column>
+      {action && <LinkButton {...action} color={isNeutral ? 'accent' : tone} />}
+    </Row>
+  );
+}
+
+/** A banner whose action opens the reference plate that explains it. */
+export function PlateBanner({
+  plateId,
+  ...bannerProps
+}: Omit<BannerProps, 'action'> & {plateId: PlateId}): ReactNode {
+  const navigation = useAppNavigation();
+  const action = {
+    label: 'Why',
+    accessibilityLabel: `Why: ${bannerProps.title}`,
+    onPress: () => navigation.navigate('Plate', {plateId}),
+  };
+  return <Banner {...bannerProps} action={action} />;
+}
+
+const styles = StyleSheet.create({
+  banner: {gap: 10, paddingHorizontal: SPACING.md, borderRadius: RADIUS.control},
+  text: {paddingVertical: 10},
+});

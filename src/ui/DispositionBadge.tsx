@@ -1,0 +1,21 @@
+import Check from 'lucide-react-native/icons/check';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import Clock from 'lucide-react-native/icons/clock';
+import X from 'lucide-react-native/icons/x';
+import type {ReactNode} from 'react';
+import {DISPOSITION_LABELS} from '../domain/decisions/decisionText';
+import type {Disposition} from '../domain/schemas';
+import {Badge} from './Badge';
+import type {IconComponent} from './Icon';
+import type {Tone} from './theme';
+
+export const DISPOSITION_STYLES: Record<Disposition, {tone: Tone; icon: IconComponent}> = {
+  proposed: {tone: 'accent', icon: CircleDashed},
+  accepted: {tone: 'low', icon: Check},
+  rejected: {tone: 'neutral', icon: X},
+  deferred: {tone: 'medium', icon: Clock},
+};
+
+export function DispositionBadge({disposition}: {disposition: Disposition}): ReactNode {
+  return <Badge label={DISPOSITION_LABELS[disposition]} {...DISPOSITION_STYLES[disposition]} />;
+}

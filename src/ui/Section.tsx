@@ -1,0 +1,29 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {LinkButton} from './Button';
+import type {Action} from './Button';
+import {Row} from './layout';
+import {Text} from './Text';
+import {SPACING} from './theme';
+
+type SectionProps = {title: string; action?: Action; children?: ReactNode};
+
+export function Section({title, action, children}: SectionProps): ReactNode {
+  return (
+    <View>
+      <Row gap="sm" style={[styles.titleRow, action && styles.titleRowWithAction]}>
+        <Text role="heading" variant="secondaryStrong" color="muted" isFlexible>
+          {title}
+        </Text>
+        {action && <LinkButton {...action} />}
+      </Row>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleRow: {minHeight: 32, paddingHorizontal: SPACING.xs},
+  // Offsets the extra height of the action's touch target.
+  titleRowWithAction: {marginTop: -SPACING.sm, marginBottom: -SPACING.xs},
+});

@@ -1,0 +1,50 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import type {ChoiceProps} from './choice';
+import {Text} from './Text';
+import {createStyleHook, RADIUS, SPACING} from './theme';
+import {Touchable} from './Touchable';
+
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value> & {label: string}): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+              <Text
+                variant="secondaryStrong"
+                color={isSelected ? 'default' : 'muted'}
+                align="center"
+                isCompact
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  track: {flexDirection: 'row', borderRadius: RADIUS.control, backgroundColor: colors.surfaceMuted},
+  target: {flex: 1, padding: 3},
+  segment: {flexGrow: 1, justifyContent: 'center', padding: SPACING.xs, borderRadius: 9},
+  selectedSegment: {borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface},
+}));

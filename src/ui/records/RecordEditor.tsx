@@ -1,0 +1,138 @@
+import Trash from 'lucide-react-native/icons/trash';
+import type {ReactNode} from 'react';
+import {FormProvider} from 'react-hook-form';
+import type {UseFormReturn} from 'react-hook-form';
+import type {Decision, EntityType, Evidence} from '../../domain/schemas';
+import {truncateText} from '../../domain/text';
+import {useAppNavigation} from '../../navigation/routes';
+import {Button, IconButton} from '../Button';
+import {useConfirmation} from '../ConfirmationProvider';
+import {FormTextField} from '../FormTextField';
+import {Header} from '../Header';
+import {Screen, ScrollContent} from '../Screen';
+import {NameText} from '../Text';
+import {showSuccessToast} from '../toast';
+import {useAsyncAction} from '../useAsyncAction';
+import {useDiscardConfirmation} from '../useDiscardConfirmation';
+import {DecisionSection} from './DecisionSection';
+import {EvidenceSection} from './EvidenceSection';
+import type {RecordFormValues} from './recordForm';
+
+export type DeleteOption = {label: string; deleteRecord: () => Promise<void>};
+
+type RecordEditorProps<Values extends RecordFormValues, Output> = {
+  entityType: EntityType;
+  /** Undefined for a new record. */
+  record: {id: string; name: string} | undefined;
+  form: UseFormReturn<Values, unknown, Output>;
+  relatedRecords: {
+    listEntityEvidence(entityId: string): readonly Evidence[];
+    listEntityDecisions(entityId: string): readonly Decision[];
+  };
+  saveRecord: (output: Output) => Promise<void>;
+  /** Returns the consequences of deleting the record `recordId`, and the ways to delete it. */
+  describeDeletion: (recordId: string) => {message: string; options: DeleteOption[]};
+  /** The summary and the fields of this entity type. */
+  children: ReactNode;
+};
+
+/** The frame of both editors: header, owner, notes, evidence, decisions, Save and Delete. */
+export function RecordEditor<Values extends RecordFormValues, Output>({
+  entityType,
+  record,
+  form,
+  relatedRecords,
+  saveRecord,
+  describeDeletion,
+  children,
+}: RecordEditorProps<Values, Output>): ReactNode {
+  const navigation = useAppNavigation();
+  const requestConfirmation = useConfirmation();
+  const {isDirty} = form.formState;
+  const leaveScreen = useDiscardConfirmation(isDirty);
+
+  const saveAction = useAsyncAction('Could not save', (onSaved: () => void) =>
+    form.handleSubmit(async output => {
+      await saveRecord(output);
+      form.reset({...form.getValues(), evidenceEdits: {added: [], removedIds: []}});
+      onSaved();
+    })(),
+  );
+
+  const deleteAction = useAsyncAction('Could not delete', async ({deleteRecord}: DeleteOption) => {
+    await deleteRecord();
+    showSuccessToast('Deleted');
+    leaveScreen();
+  });
+
+  function confirmDeletion(recordId: string, name: string): void {
+    const {message, options} = describeDeletion(recordId);
+    requestConfirmation({
+      title: `Delete ${truncateText(name, 60)}?`,
+      message: `${message} Decisions keep their text.`,
+      actions: options.map(option => ({
+        label: option.label,
+        variant: 'danger',
+        onPress: () => deleteAction.runAction(option),
+      })),
+    });
+  }
+
+  /** Saves first, because a decision covers the stored proposal. */
+  function logDecision(entityId: string): void {
+    const openDecisionEditor = (): void =>
+      navigation.navigate('DecisionEditor', {entity: {entityType, entityId}});
+    if (isDirty) {
+      saveAction.runAction(openDecisionEditor);
+    } else {
+      openDecisionEditor();
+    }
+  }
+
+  const header = record ? (
+    <Header
+      overline={entityType === 'topic' ? 'Topic' : 'Consumer group'}
+      title={
+        <NameText role="heading" variant="monoTitle" isCompact>
+          {record.name}
+        </NameText>
+      }
+    >
+      <IconButton
+        icon={Trash}
+        label="Delete"
+        onPress={() => confirmDeletion(record.id, record.name)}
+      />
+    </Header>
+  ) : (
+    <Header title={`New ${entityType}`} />
+  );
+
+  return (
+    <Screen
+      header={header}
+      footer={
+        <Button
+          label="Save"
+          isLoading={saveAction.isPending}
+          onPress={() => saveAction.runAction(leaveScreen)}
+        />
+      }
+    >
+      <FormProvider {...form}>
+        <ScrollContent>
+          {children}
+          <FormTextField name="owner" label="Owner" kind="verbatim" placeholder="Team or person" />
+          <FormTextField name="notes" label="Notes" multiline />
+          <EvidenceSection evidence={record ? relatedRecords.listEntityEvidence(record.id) : []} />
+          {record && (
+            <DecisionSection
+              decisions={relatedRecords.listEntityDecisions(record.id)}
+              onLogDecision={() => logDecision(record.id)}
+            />
+          )}
+        </ScrollContent>
+      </FormProvider>
+    </Screen>
+  );
+}

@@ -1,0 +1,25 @@
+import {useState} from 'react';
+import type {ReactNode} from 'react';
+import {formatNumber} from '../../domain/formatting';
+import {Button} from '../Button';
+
+const PAGE_SIZE = 10;
+
+/** Limits a list inside a scrolling form, where a virtualized list cannot be nested. */
+export function usePagedItems<Item>(items: readonly Item[]): {
+  visibleItems: Item[];
+  showMoreRow: ReactNode;
+} {
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const hiddenCount = items.length - visibleCount;
+  return {
+    visibleItems: items.slice(0, visibleCount),
+    showMoreRow: hiddenCount > 0 && (
+      <Button
+        label={`Show more (${formatNumber(hiddenCount)})`}
+        variant="text"
+        onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+      />
+    ),
+  };
+}
