@@ -1,0 +1,157 @@
+import {listMissingGroupFields, listMissingTopicFields} from './alerts';
+import type {Alert} from './alerts';
+import {calculateRequiredPartitions, calculateUsableMBps} from './capacity';
+import type {Finding, GroupFinding} from './findings';
+import {formatCount, formatDuration, formatList, formatNumber, formatPercent} from './formatting';
+import {PLATE_IDS} from './plateIds';
+import type {PlateId} from './plateIds';
+import {describeLagTrend} from './recovery/drainText';
+import type {RiskFactor} from './risk';
+import type {AssumptionValues, Topic} from './schemas';
+
+export const RISK_FACTOR_DETAILS: Record<RiskFactor, {label: string; plateId: PlateId | null}> = {
+  tooFewPartitions: {label: 'Too few partitions', plateId: PLATE_IDS.sizingPartitions},
+  lowReplication: {label: 'Too few replicas', plateId: PLATE_IDS.brokerLoss},
+  partitionDecrease: {label: 'Partition decrease', plateId: PLATE_IDS.partitionsCannotShrink},
+  neverDrains: {label: 'Never drains', plateId: PLATE_IDS.drainEquation},
+  overTarget: {label: 'Over the recovery target', plateId: PLATE_IDS.drainEquation},
+  idleConsumers: {label: 'Idle consumers', plateId: PLATE_IDS.idleConsumers},
+  noOwner: {label: 'No owner', plateId: null},
+};
+
+const MAX_LISTED_PARTITIONS = 8;
+
+function listTopicReasons(
+  topic: Topic,
+  factors: readonly RiskFactor[],
+  assumptions: AssumptionValues,
+): string[] {
+  const reasons: string[] = [];
+  const requiredPartitions = calculateRequiredPartitions(topic.peakMBps, assumptions);
+  if (requiredPartitions !== null) {
+    reasons.push(
+      `Needs ${formatCount(requiredPartitions, 'partition')}, has ${formatNumber(topic.partitions)}.`,
+    );
+  }
+  if (factors.includes('lowReplication') && topic.replicationFactor !== null) {
+    reasons.push(`Only ${formatCount(topic.replicationFactor, 'replica')}.`);
+  }
+  if (factors.includes('partitionDecrease') && topic.proposedPartitions !== null) {
+    reasons.push(`Cannot shrink to ${formatNumber(topic.proposedPartitions)}.`);
+  }
+  return reasons;
+}
+
+function listGroupReasons({group, recovery}: GroupFinding): string[] {
+  const {aggregate, assignment, isLowerBound, idleConsumerCount} = recovery;
+  const reasons: string[] = [];
+  if (aggregate?.kind === 'neverDrains') {
+    reasons.push('Never drains.', `${describeLagTrend(aggregate.lagGrowthRate, group.lag)}.`);
+  }
+  if (aggregate?.kind === 'drains') {
+    const prefix = isLowerBound ? 'at least ' : '';
+    const aggregateText = formatDuration(aggregate.drainSeconds);
+    const assignmentText =
+      assignment?.kind === 'drains' ? formatDuration(assignment.drainSeconds) : null;
+    if (assignment?.kind === 'neverDrains') {
+      reasons.push(`Drains in ${aggregateText} at even load, but never on the slowest consumer.`);
+    } else if (assignmentText !== null && assignmentText !== aggregateText) {
+      reasons.push(
+        `Drains in ${aggregateText} at even load, ${prefix}${assignmentText} on the slowest consumer.`,
+      );
+    } else if (group.lag === 0) {
+      reasons.push(isLowerBound ? 'No lag on the partitions that report it.' : 'No lag.');
+    } else {
+      reasons.push(`Drains in ${prefix}${aggregateText}.`);
+    }
+  }
+  if (idleConsumerCount > 0) {
+    reasons.push(`${formatCount(idleConsumerCount, 'idle consumer')}.`);
+  }
+  return reasons;
+}
+
+function describeMissingFields(finding: Finding): string {
+  const labels =
+    finding.entityType === 'topic'
+      ? listMissingTopicFields(finding.topic)
+      : listMissingGroupFields(finding.group);
+  return `Missing ${formatList(labels)}.`;
+}
+
+/** Returns the reason for the score, as sentences with numbers. */
+export function describeFinding(finding: Finding, assumptions: AssumptionValues): string {
+  const reasons =
+    finding.entityType === 'topic'
+      ? listTopicReasons(finding.topic, finding.risk.factors, assumptions)
+      : listGroupReasons(finding);
+  if (finding.alerts.includes('needsData')) {
+    reasons.push(describeMissingFields(finding));
+  }
+  return reasons.join(' ');
+}
+
+function describeGrowth({growthPercent}: AssumptionValues): string[] {
+  return growthPercent > 0 ? [`+${formatNumber(growthPercent)}% growth`] : [];
+}
+
+/** Lists the assumptions that the finding's score depends on. */
+export function describeAssumptionsUsed(finding: Finding, assumptions: AssumptionValues): string {
+  if (finding.entityType === 'group') {
+    return `target ${formatNumber(assumptions.recoveryTargetMinutes)} min`;
+  }
+  return [
+    `${formatNumber(calculateUsableMBps(assumptions), 4)} MB/s usable`,
+    `RF ${assumptions.minReplication}`,
+    ...describeGrowth(assumptions),
+  ].join(', ');
+}
+
+export function describeAssumptions(assumptions: AssumptionValues): string {
+  return [
+    `${formatNumber(assumptions.perPartitionMBps)} MB/s per partition`,
+    formatPercent(assumptions.targetUtilization),
+    `${formatNumber(assumptions.recoveryTargetMinutes)} min`,
+    `RF ${assumptions.minReplication}`,
+    ...describeGrowth(assumptions),
+  ].join(' · ');
+}
+
+function describeGroupAlert(alert: Alert, {group, recovery}: GroupFinding): string | undefined {
+  switch (alert) {
+    case 'dataExpires':
+      return recovery.retentionDeadlineSeconds
+        ? `Retention is reached in ${formatDuration(recovery.retentionDeadlineSeconds)}. retention.bytes is not modelled.`
+        : 'The backlog is already as old as the retention. retention.bytes is not modelled.';
+    case 'stalledPartition': {
+      const partitions = group.snapshot?.stalledPartitions ?? [];
+      return partitions.length > MAX_LISTED_PARTITIONS
+        ? `The committed offset did not move on ${formatCount(partitions.length, 'partition')}.`
+        : `The committed offset did not move on partition ${formatList(partitions.map(String))}.`;
+    }
+    case 'noActiveConsumers':
+      return 'Nothing is reading this topic for the group.';
+    case 'slowestConsumerOverTarget':
+      return 'The score assumes even load, but one consumer has more than its share.';
+    case 'unlinkedTopic':
+      return `Add ${group.topicName} to plan this group's recovery.`;
+    case 'sharedConsumers':
+      return `The consumers of ${group.kafkaGroupId} also read other topics, so its rate here can change.`;
+    default:
+      return undefined;
+  }
+}
+
+/** Returns the sentence that follows the alert's label. */
+export function describeAlert(alert: Alert, finding: Finding): string | undefined {
+  switch (alert) {
+    case 'needsData':
+      return `${describeMissingFields(finding)} The score may be too low.`;
+    case 'singleReplica':
+      return 'If a broker fails, its partitions go offline and their data can be lost.';
+    case 'changedSinceApproval':
+      return 'The proposal is no longer the one that was decided. Log a new decision.';
+    default:
+      return finding.entityType === 'group' ? describeGroupAlert(alert, finding) : undefined;
+  }
+}
