@@ -1,0 +1,58 @@
+import {useCallback} from 'react';
+import type {ReactNode} from 'react';
+import {ServicesContext} from '../services/ServicesContext';
+import type {Services} from '../services/types';
+import {CatalogContext} from '../store/hooks';
+import {openCatalog} from '../store/openCatalog';
+import {ConfirmationProvider} from '../ui/ConfirmationProvider';
+import {LoadingState} from '../ui/progress';
+import {Screen} from '../ui/Screen';
+import {ToastHost} from '../ui/toast';
+import {ErrorBoundary} from './ErrorBoundary';
+import {LoadFailure} from './LoadFailure';
+import {RootNavigator} from './RootNavigator';
+import {ThemeProvider} from './ThemeProvider';
+import {useAsyncValue} from './useAsyncValue';
+
+type AppProps = {services: Services};
+
+/** The entry point supplies `services` and an enclosing `SafeAreaProvider`. */
+export function App({services}: AppProps): ReactNode {
+  return (
+    <ServicesContext value={services}>
+      <ErrorBoundary>
+        <ThemeProvider>
+          <ConfirmationProvider>
+            <CatalogLoader services={services} />
+          </ConfirmationProvider>
+        </ThemeProvider>
+        <ToastHost />
+      </ErrorBoundary>
+    </ServicesContext>
+  );
+}
+
+function CatalogLoader({services}: AppProps): ReactNode {
+  const catalog = useAsyncValue(useCallback(() => openCatalog(services), [services]));
+
+  if (catalog.status === 'loaded') {
+    return (
+      <CatalogContext value={catalog.value}>
+        <RootNavigator />
+      </CatalogContext>
+    );
+  }
+  return (
+    <Screen>
+      {catalog.status === 'loading' ? (
+        <LoadingState label="Opening your workspaces" />
+      ) : (
+        <LoadFailure
+          title="Could not open your data"
+          error={catalog.error}
+          onRetry={catalog.retryLoad}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Gavel from 'lucide-react-native/icons/gavel';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import type {TabParamList} from '../navigation/routes';
+import {ENTITY_ICONS} from '../ui/entityIcons';
+import {Icon} from '../ui/Icon';
+import type {IconComponent} from '../ui/Icon';
+import {Text} from '../ui/Text';
+import {createStyleHook, MAX_CONTENT_WIDTH} from '../ui/theme';
+import {Touchable} from '../ui/Touchable';
+
+const TABS: {name: keyof TabParamList; icon: IconComponent}[] = [
+  {name: 'Review', icon: ListChecks},
+  {name: 'Topics', icon: ENTITY_ICONS.topic},
+  {name: 'Groups', icon: ENTITY_ICONS.group},
+  {name: 'Recovery', icon: TrendingDown},
+  {name: 'Decisions', icon: Gavel},
+  {name: 'More', icon: Ellipsis},
+];
+
+export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactNode {
+  const styles = useStyles();
+  const selectedName = state.routes[state.index]?.name;
+  const insetStyle = {
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+
+  return (
+    <View style={[styles.bar, insetStyle]}>
+      <View role="tablist" style={styles.tabs}>
+        {TABS.map(({name, icon}) => {
+          const color = name === selectedName ? 'accent' : 'muted';
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-label={name}
+              aria-selected={name === selectedName}
+              // Six labels leave no room for scaled text; iOS enlarges one on a long press.
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={name}
+              onPress={() => navigation.navigate(name, undefined, {merge: true})}
+              style={styles.tab}
+            >
+              <Icon icon={icon} size={22} color={color} />
+              <Text variant="tabLabel" color={color} numberOfLines={1} allowFontScaling={false}>
+                {name}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  bar: {borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface},
+  tabs: {width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center', flexDirection: 'row'},
+  tab: {flexGrow: 1, height: 54, alignItems: 'center', gap: 3},
+}));

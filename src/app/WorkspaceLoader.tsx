@@ -1,0 +1,43 @@
+import {useCallback} from 'react';
+import type {ReactNode} from 'react';
+import type {ScreenProps} from '../navigation/routes';
+import {useCatalog, WorkspaceStoreContext} from '../store/hooks';
+import {Header} from '../ui/Header';
+import {LoadingState} from '../ui/progress';
+import {Screen} from '../ui/Screen';
+import {LoadFailure} from './LoadFailure';
+import {useAsyncValue} from './useAsyncValue';
+import {WorkspaceNavigator} from './WorkspaceNavigator';
+
+export function WorkspaceLoader({route}: ScreenProps<'Workspace'>): ReactNode {
+  const {workspaceId, recoveryRecordId} = route.params;
+  const catalog = useCatalog();
+  const store = useAsyncValue(
+    useCallback(() => catalog.openWorkspace(workspaceId), [catalog, workspaceId]),
+  );
+
+  if (store.status === 'loaded') {
+    return (
+      <WorkspaceStoreContext value={store.value}>
+        <WorkspaceNavigator
+          isReadOnly={store.value.unreadableRecordCount > 0}
+          recoveryRecordId={recoveryRecordId}
+        />
+      </WorkspaceStoreContext>
+    );
+  }
+  const workspaceName = catalog.listWorkspaces().find(({id}) => id === workspaceId)?.name;
+  return (
+    <Screen header={<Header overline={workspaceName} title="Workspace" />}>
+      {store.status === 'loading' ? (
+        <LoadingState label="Opening workspace" />
+      ) : (
+        <LoadFailure
+          title="Could not open this workspace"
+          error={store.error}
+          onRetry={store.retryLoad}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useMemo} from 'react';
+import type {ReactNode} from 'react';
+import {useForm} from 'react-hook-form';
+import type {ScreenProps} from '../../navigation/routes';
+import {deleteGroup, saveGroup} from '../../store/commands/groups';
+import {useWorkspaceQueries, useWorkspaceStore} from '../../store/hooks';
+import {RecordEditor} from '../../ui/records/RecordEditor';
+import {showSuccessToast} from '../../ui/toast';
+import {useLastDefinedValue} from '../../ui/useLastDefinedValue';
+import {GroupFields} from './GroupFields';
+import {createGroupFormSchema, createGroupFormValues} from './groupForm';
+import type {GroupFormOutput} from './groupForm';
+
+export function GroupEditorScreen({route}: ScreenProps<'GroupEditor'>): ReactNode {
+  const store = useWorkspaceStore();
+  const queries = useWorkspaceQueries();
+  const recordId = route.params?.recordId;
+  const group = useLastDefinedValue(
+    recordId === undefined ? undefined : queries.getGroup(recordId),
+  );
+
+  const schema = useMemo(() => createGroupFormSchema(queries, group), [queries, group]);
+  const form = useForm({
+    mode: 'onChange',
+    resolver: zodResolver(schema),
+    values: createGroupFormValues(group),
+  });
+
+  async function saveRecord({evidenceEdits, ...fields}: GroupFormOutput): Promise<void> {
+    await saveGroup(store, {recordId, fields, evidenceEdits});
+    showSuccessToast('Saved');
+  }
+
+  return (
+    <RecordEditor
+      entityType="group"
+      record={group && {id: group.id, name: group.groupId}}
+      form={form}
+      relatedRecords={queries}
+      saveRecord={saveRecord}
+      describeDeletion={id => ({
+        message: 'Its evidence is deleted too.',
+        options: [{label: 'Delete group', deleteRecord: () => deleteGroup(store, id)}],
+      })}
+    >
+      <GroupFields queries={queries} storedGroup={group} />
+    </RecordEditor>
+  );
+}

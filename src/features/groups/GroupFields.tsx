@@ -1,0 +1,151 @@
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import type {ReactNode} from 'react';
+import {useController, useFormContext, useWatch} from 'react-hook-form';
+import {formatAge} from '../../domain/dateFormatting';
+import {createGroupFinding} from '../../domain/findings';
+import {AGGREGATE_LABEL, ASSIGNMENT_LABEL, formatDrain} from '../../domain/recovery/drainText';
+import {summarizeRecovery} from '../../domain/recovery/summarizeRecovery';
+import {calculateGroupRisk} from '../../domain/risk';
+import type {ConsumerGroup} from '../../domain/schemas';
+import {openTab, useAppNavigation} from '../../navigation/routes';
+import type {WorkspaceQueries} from '../../store/types';
+import {CardList} from '../../ui/Card';
+import {Field} from '../../ui/fields';
+import {DerivedValueRow, NumberFieldRow, ProposalSection} from '../../ui/forms/NumberFieldRow';
+import {ListRow} from '../../ui/ListRow';
+import {AlertBanners} from '../../ui/records/AlertBanners';
+import {RiskBreakdown} from '../../ui/records/RiskBreakdown';
+import {SegmentedControl} from '../../ui/SegmentedControl';
+import {useCurrentTime} from '../../ui/useCurrentTime';
+import {createDraftGroup} from './groupForm';
+import type {GroupFormValues} from './groupForm';
+import {GroupIdentityFields} from './GroupIdentityFields';
+
+const ASSIGNOR_OPTIONS = [
+  {value: 'range', label: 'Range'},
+  {value: 'roundrobin', label: 'Round robin'},
+] as const;
+
+type GroupFieldsProps = {queries: WorkspaceQueries; storedGroup: ConsumerGroup | undefined};
+
+export function GroupFields({queries, storedGroup}: GroupFieldsProps): ReactNode {
+  const navigation = useAppNavigation();
+  const now = useCurrentTime();
+  const {control} = useFormContext<GroupFormValues>();
+  const {field: assignorField} = useController({control, name: 'assignor'});
+  const draft = useWatch({
+    control,
+    compute: (values: GroupFormValues) => createDraftGroup(values, storedGroup),
+  });
+
+  const topic = queries.findTopicByName(draft.topicName) ?? null;
+  const group = {...draft, topicId: topic?.id ?? null};
+  const assumptions = queries.getAssumptions();
+  const current = summarizeRecovery(group, topic, 'current');
+  const proposed = summarizeRecovery(group, topic, 'proposed');
+  const storedAlerts = storedGroup ? queries.getFinding(storedGroup.id)?.alerts : undefined;
+  const finding = createGroupFinding(
+    group,
+    current,
+    assumptions,
+    storedAlerts?.includes('changedSinceApproval') ?? false,
+  );
+
+  const identityFields = (
+    <GroupIdentityFields
+      topicFindings={queries.listTopicFindings()}
+      selectedTopicId={group.topicId}
+    />
+  );
+  const riskBreakdown = (
+    <RiskBreakdown
+      finding={finding}
+      currentRisk={finding.risk}
+      proposedRisk={calculateGroupRisk(proposed, group.owner, assumptions)}
+    >
+      {storedGroup && storedGroup.topicId !== null && (
+        <ListRow
+          icon={TrendingDown}
+          color="accent"
+          title="Plan recovery"
+          onPress={() =>
+            openTab(navigation, {screen: 'Recovery', params: {recordId: storedGroup.id}})
+          }
+        />
+      )}
+    </RiskBreakdown>
+  );
+  const hasTopicName = group.topicName !== '';
+
+  return (
+    <>
+      {storedGroup ? riskBreakdown : identityFields}
+      <ProposalSection title="Load">
+        <CardList>
+          <NumberFieldRow
+            name="consumers"
+            proposedName="proposedConsumers"
+            label="Consumers"
+            kind="integer"
+            placeholder="–"
+          />
+          <NumberFieldRow
+            name="perConsumerRate"
+            proposedName="proposedPerConsumerRate"
+            label="Rate per consumer"
+            kind="decimal"
+            unit="msgs/s"
+            placeholder="–"
+          />
+          <NumberFieldRow
+            name="produceRate"
+            proposedName="proposedProduceRate"
+            label="Produce rate"
+            kind="decimal"
+            unit="msgs/s"
+            placeholder="–"
+          />
+          <NumberFieldRow
+            name="lag"
+            label="Lag"
+            kind="integer"
+            unit="msgs"
+            placeholder="Unknown"
+            hint={
+              group.snapshot
+                ? `Last snapshot: ${formatAge(group.snapshot.capturedAt, now)}`
+                : undefined
+            }
+          />
+        </CardList>
+      </ProposalSection>
+      {(current.aggregate ?? proposed.aggregate) !== null && (
+        <CardList>
+          <DerivedValueRow
+            label={AGGREGATE_LABEL}
+            currentText={formatDrain(current.aggregate, current.isLowerBound)}
+            proposedText={formatDrain(proposed.aggregate, proposed.isLowerBound)}
+          />
+          <DerivedValueRow
+            label={ASSIGNMENT_LABEL}
+            currentText={formatDrain(current.assignment, current.isLowerBound)}
+            proposedText={formatDrain(proposed.assignment, proposed.isLowerBound)}
+          />
+        </CardList>
+      )}
+      {hasTopicName && <AlertBanners finding={finding} />}
+      {storedGroup ? identityFields : hasTopicName && riskBreakdown}
+      <Field
+        label="Assignor"
+        hint="Decides which partitions each consumer gets. Range is Kafka's default."
+      >
+        <SegmentedControl
+          label="Assignor"
+          options={ASSIGNOR_OPTIONS}
+          value={assignorField.value}
+          onChange={assignorField.onChange}
+        />
+      </Field>
+    </>
+  );
+}

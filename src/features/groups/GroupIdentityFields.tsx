@@ -1,0 +1,57 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import {useState} from 'react';
+import type {ReactNode} from 'react';
+import {useFormContext} from 'react-hook-form';
+import type {TopicFinding} from '../../domain/findings';
+import {formatCount} from '../../domain/formatting';
+import {IconButton} from '../../ui/Button';
+import {PickerSheet} from '../../ui/PickerSheet';
+import {NameField} from '../../ui/records/NameField';
+import type {GroupFormValues} from './groupForm';
+
+type GroupIdentityFieldsProps = {
+  topicFindings: readonly TopicFinding[];
+  selectedTopicId: string | null;
+};
+
+/** The group id and its topic, which can be picked or, for an unlinked group, typed. */
+export function GroupIdentityFields({
+  topicFindings,
+  selectedTopicId,
+}: GroupIdentityFieldsProps): ReactNode {
+  const {setValue} = useFormContext<GroupFormValues>();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  return (
+    <>
+      <NameField name="groupId" label="Group id" placeholder="billing-sync" />
+      <NameField
+        name="topicName"
+        label="Topic"
+        placeholder="orders.v1"
+        trailing={
+          topicFindings.length > 0 && (
+            <IconButton
+              icon={ChevronDown}
+              label="Choose topic"
+              color="muted"
+              onPress={() => setIsPickerOpen(true)}
+            />
+          )
+        }
+      />
+      {isPickerOpen && (
+        <PickerSheet
+          title="Choose a topic"
+          noun="topics"
+          items={topicFindings}
+          selectedId={selectedTopicId}
+          getDetails={({topic}) => ({description: formatCount(topic.partitions, 'partition')})}
+          onSelect={({name}) =>
+            setValue('topicName', name, {shouldDirty: true, shouldValidate: true})
+          }
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}

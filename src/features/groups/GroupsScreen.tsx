@@ -1,0 +1,52 @@
+import type {ReactNode} from 'react';
+import type {GroupFinding} from '../../domain/findings';
+import {formatDuration, formatTableNumber, UNKNOWN_VALUE_TEXT} from '../../domain/formatting';
+import {useWorkspaceQueries} from '../../store/hooks';
+import {FindingTableScreen} from '../../ui/records/FindingTableScreen';
+import type {ValueColumn} from '../../ui/records/useFindingTable';
+
+function getDrainSeconds({recovery: {assignment}}: GroupFinding): number | null {
+  if (assignment === null) {
+    return null;
+  }
+  return assignment.kind === 'drains' ? assignment.drainSeconds : Infinity;
+}
+
+function formatDrainCell({recovery: {assignment, isLowerBound}}: GroupFinding): string {
+  if (assignment?.kind === 'drains') {
+    return `${isLowerBound ? '≥' : ''}${formatDuration(assignment.drainSeconds)}`;
+  }
+  return assignment === null ? UNKNOWN_VALUE_TEXT : 'Never';
+}
+
+const GROUP_COLUMNS: ValueColumn<GroupFinding>[] = [
+  {
+    id: 'lag',
+    header: 'Lag',
+    width: 52,
+    getValue: ({group}) => group.lag,
+    formatCell: ({group}) => formatTableNumber(group.lag),
+  },
+  {
+    id: 'time to drain',
+    header: 'Drain',
+    width: 80,
+    getValue: getDrainSeconds,
+    formatCell: formatDrainCell,
+    riskFactor: 'overTarget',
+  },
+];
+
+export function GroupsScreen(): ReactNode {
+  const queries = useWorkspaceQueries();
+  return (
+    <FindingTableScreen
+      entityType="group"
+      title="Groups"
+      workspaceName={queries.getWorkspace().name}
+      emptyMessage="Import a spreadsheet or the output of kafka-consumer-groups.sh, or add a group by hand."
+      findings={queries.listGroupFindings()}
+      valueColumns={GROUP_COLUMNS}
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
+import Info from 'lucide-react-native/icons/info';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Share from 'lucide-react-native/icons/share';
+import type {ReactNode} from 'react';
+import {SHORT_DISCLAIMER} from '../../domain/disclaimer';
+import {useAppNavigation} from '../../navigation/routes';
+import {useWorkspaceQueries} from '../../store/hooks';
+import {IconButton} from '../../ui/Button';
+import {Header} from '../../ui/Header';
+import {Icon} from '../../ui/Icon';
+import {Row} from '../../ui/layout';
+import {NoRecordsState} from '../../ui/records/NoRecordsState';
+import {Screen} from '../../ui/Screen';
+import {Text} from '../../ui/Text';
+import {createStyleHook, SPACING} from '../../ui/theme';
+import {FindingList} from './FindingList';
+
+export function ReviewScreen(): ReactNode {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const queries = useWorkspaceQueries();
+
+  const header = (
+    <Header overline={queries.getWorkspace().name} title="Review">
+      <IconButton
+        icon={GitCompareArrows}
+        label="Compare"
+        onPress={() => navigation.navigate('Compare')}
+      />
+      <IconButton icon={Share} label="Export" onPress={() => navigation.navigate('Export')} />
+    </Header>
+  );
+
+  return (
+    <Screen header={header}>
+      {queries.listReviewFindings().length === 0 ? (
+        <NoRecordsState
+          entityType="topic"
+          icon={ListChecks}
+          title="Nothing to review yet"
+          message="Import a spreadsheet or the output of a Kafka tool to rank your topics and groups by risk."
+        />
+      ) : (
+        <FindingList queries={queries} />
+      )}
+      <Row gap="sm" style={styles.disclaimer}>
+        <Icon icon={Info} size={14} />
+        <Text variant="caption" color="muted" isCompact isFlexible>
+          {SHORT_DISCLAIMER}
+        </Text>
+      </Row>
+    </Screen>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  disclaimer: {
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 7,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));

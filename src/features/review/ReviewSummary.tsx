@@ -1,0 +1,98 @@
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
+import {useMemo} from 'react';
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {isInternalTopic} from '../../domain/capacity';
+import type {TopicFinding} from '../../domain/findings';
+import {describeAssumptions} from '../../domain/findingText';
+import {formatCount, formatNumber} from '../../domain/formatting';
+import {RISK_BANDS} from '../../domain/risk';
+import {useAppNavigation} from '../../navigation/routes';
+import type {WorkspaceQueries} from '../../store/types';
+import {LinkButton} from '../../ui/Button';
+import {CardList} from '../../ui/Card';
+import {Icon} from '../../ui/Icon';
+import {Column, Row} from '../../ui/layout';
+import {ListRow} from '../../ui/ListRow';
+import {RiskBar} from '../../ui/risk';
+import {Text} from '../../ui/Text';
+import {SPACING, useColors} from '../../ui/theme';
+
+function needsProposal({topic, risk}: TopicFinding): boolean {
+  const lacksPartitions =
+    risk.factors.includes('tooFewPartitions') && topic.proposedPartitions === null;
+  const lacksReplicas =
+    risk.factors.includes('lowReplication') && topic.proposedReplicationFactor === null;
+  return (lacksPartitions || lacksReplicas) && !isInternalTopic(topic.name);
+}
+
+export function ReviewSummary({queries}: {queries: WorkspaceQueries}): ReactNode {
+  const colors = useColors();
+  const navigation = useAppNavigation();
+  const {attentionCount, bandCounts} = queries.getFindingCounts();
+  const recordCount = queries.listReviewFindings().length;
+  const hasShortTopics = useMemo(() => queries.listTopicFindings().some(needsProposal), [queries]);
+
+  return (
+    <>
+      <CardList>
+        <Column gap="md" style={styles.summary}>
+          {attentionCount === 0 ? (
+            <Column gap="xs">
+              <Text variant="title" color="low">
+                Nothing needs attention
+              </Text>
+              <Text color="muted">{`${formatCount(recordCount, 'record')} at low risk, no alerts`}</Text>
+            </Column>
+          ) : (
+            <Text variant="display" isCompact>
+              {formatNumber(attentionCount)}
+              <Text color="muted" isCompact style={styles.countSuffix}>
+                {` of ${formatNumber(recordCount)} ${attentionCount === 1 ? 'needs' : 'need'} attention`}
+              </Text>
+            </Text>
+          )}
+          <RiskBar bandCounts={bandCounts} />
+          <Row aria-hidden justify="space-between" gap="xs" isWrapping>
+            {RISK_BANDS.map(band => (
+              <Row key={band} gap="xs">
+                <View style={[styles.legendDot, {backgroundColor: colors.tones[band].fill}]} />
+                <Text variant="caption" color="muted">
+                  <Text variant="captionStrong">{formatNumber(bandCounts[band])}</Text> {band}
+                </Text>
+              </Row>
+            ))}
+          </Row>
+        </Column>
+        {hasShortTopics && (
+          <ListRow
+            icon={WandSparkles}
+            color="accent"
+            title="Propose what topics need"
+            onPress={() => navigation.navigate('BulkProposal')}
+          />
+        )}
+      </CardList>
+      <Row gap="sm" style={styles.assumptions}>
+        <Icon icon={SlidersHorizontal} size={16} />
+        <Text variant="secondary" color="muted" isFlexible>
+          {describeAssumptions(queries.getAssumptions())}
+        </Text>
+        <LinkButton
+          label="Edit"
+          accessibilityLabel="Edit assumptions"
+          onPress={() => navigation.navigate('Assumptions')}
+        />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {paddingHorizontal: SPACING.lg, paddingVertical: 14},
+  // Nested text inherits the figure's letter spacing, and on Android overrides its line height.
+  countSuffix: {letterSpacing: 0, lineHeight: 38},
+  legendDot: {width: 8, height: 8, borderRadius: 4},
+  assumptions: {paddingHorizontal: SPACING.xs, paddingVertical: 2},
+});

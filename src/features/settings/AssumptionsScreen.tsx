@@ -1,0 +1,107 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import type {ReactNode} from 'react';
+import {FormProvider, useForm} from 'react-hook-form';
+import {DEFAULT_ASSUMPTIONS} from '../../domain/schemas';
+import {saveAssumptions} from '../../store/commands/assumptions';
+import {useWorkspaceQueries, useWorkspaceStore} from '../../store/hooks';
+import {Button} from '../../ui/Button';
+import {CardList} from '../../ui/Card';
+import {NumberFieldRow} from '../../ui/forms/NumberFieldRow';
+import {Header} from '../../ui/Header';
+import {Screen, ScrollContent} from '../../ui/Screen';
+import {Section} from '../../ui/Section';
+import {showSuccessToast} from '../../ui/toast';
+import {useAsyncAction} from '../../ui/useAsyncAction';
+import {useDiscardConfirmation} from '../../ui/useDiscardConfirmation';
+import {assumptionsFormSchema, createAssumptionsFormValues} from './assumptionsForm';
+
+export function AssumptionsScreen(): ReactNode {
+  const store = useWorkspaceStore();
+  const queries = useWorkspaceQueries();
+  const form = useForm({
+    mode: 'onChange',
+    resolver: zodResolver(assumptionsFormSchema),
+    defaultValues: createAssumptionsFormValues(queries.getAssumptions()),
+  });
+  const leaveScreen = useDiscardConfirmation(form.formState.isDirty);
+
+  const saveAction = useAsyncAction(
+    'Could not save',
+    form.handleSubmit(async values => {
+      await saveAssumptions(store, values);
+      showSuccessToast('Saved');
+      leaveScreen();
+    }),
+  );
+
+  function restoreDefaults(): void {
+    form.reset(createAssumptionsFormValues(DEFAULT_ASSUMPTIONS), {keepDefaultValues: true});
+  }
+
+  return (
+    <Screen
+      header={<Header overline={queries.getWorkspace().name} title="Assumptions" />}
+      footer={
+        <Button label="Save" isLoading={saveAction.isPending} onPress={saveAction.runAction} />
+      }
+    >
+      <FormProvider {...form}>
+        <ScrollContent>
+          <Section title="Capacity">
+            <CardList>
+              <NumberFieldRow
+                name="perPartitionMBps"
+                label="Throughput per partition"
+                kind="decimal"
+                unit="MB/s"
+                hint="What one partition sustains on your brokers."
+              />
+              <NumberFieldRow
+                name="targetUtilization"
+                label="Target utilization"
+                kind="decimal"
+                unit="%"
+                hint="The share of that throughput that you plan to use."
+              />
+              <NumberFieldRow
+                name="growthPercent"
+                label="Growth"
+                kind="decimal"
+                unit="%"
+                hint="Added to every topic's peak."
+              />
+            </CardList>
+          </Section>
+          <Section title="Recovery">
+            <CardList>
+              <NumberFieldRow
+                name="recoveryTargetMinutes"
+                label="Recovery target"
+                kind="integer"
+                unit="min"
+                hint="The longest acceptable time to drain a group's lag."
+              />
+            </CardList>
+          </Section>
+          <Section title="Policy">
+            <CardList>
+              <NumberFieldRow
+                name="minReplication"
+                label="Minimum replication"
+                kind="integer"
+                unit="replicas"
+              />
+              <NumberFieldRow
+                name="maxPartitionsPerTopic"
+                label="Partition limit"
+                kind="integer"
+                unit="per topic"
+              />
+            </CardList>
+          </Section>
+          <Button label="Restore defaults" variant="text" onPress={restoreDefaults} />
+        </ScrollContent>
+      </FormProvider>
+    </Screen>
+  );
+}

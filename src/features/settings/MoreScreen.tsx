@@ -1,0 +1,98 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import FileClock from 'lucide-react-native/icons/file-clock';
+import FileDown from 'lucide-react-native/icons/file-down';
+import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
+import Info from 'lucide-react-native/icons/info';
+import Share from 'lucide-react-native/icons/share';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
+import type {ReactNode} from 'react';
+import {describeAssumptions} from '../../domain/findingText';
+import {formatCount} from '../../domain/formatting';
+import {useAppNavigation} from '../../navigation/routes';
+import {useWorkspaceQueries} from '../../store/hooks';
+import {CardList} from '../../ui/Card';
+import {Header} from '../../ui/Header';
+import {ListRow} from '../../ui/ListRow';
+import {Screen, ScrollContent} from '../../ui/Screen';
+
+export function MoreScreen(): ReactNode {
+  const navigation = useAppNavigation();
+  const queries = useWorkspaceQueries();
+  const importCount = queries.listImports().length;
+
+  const sections = [
+    [
+      {
+        routeName: 'Assumptions',
+        icon: SlidersHorizontal,
+        title: 'Assumptions',
+        description: describeAssumptions(queries.getAssumptions()),
+      },
+      {
+        routeName: 'BulkProposal',
+        icon: WandSparkles,
+        title: 'Propose capacity',
+        description: 'For every topic that is short',
+      },
+      {
+        routeName: 'Compare',
+        icon: GitCompareArrows,
+        title: 'Compare',
+        description: 'Current against proposed',
+      },
+    ],
+    [
+      {
+        routeName: 'Import',
+        icon: FileDown,
+        title: 'Import',
+        description: 'Spreadsheets and Kafka tool output',
+      },
+      {
+        routeName: 'ImportHistory',
+        icon: FileClock,
+        title: 'Import history',
+        description: importCount === 0 ? 'No imports yet' : formatCount(importCount, 'import'),
+      },
+      {
+        routeName: 'Export',
+        icon: Share,
+        title: 'Export',
+        description: 'Planning packet and backup',
+      },
+    ],
+    [
+      {
+        routeName: 'Reference',
+        icon: BookOpen,
+        title: 'Reference',
+        description: 'How Kafka behaves, with diagrams',
+      },
+      {
+        routeName: 'About',
+        icon: Info,
+        title: 'About',
+        description: 'Limits of the model, and privacy',
+      },
+    ],
+  ] as const;
+
+  return (
+    <Screen header={<Header overline={queries.getWorkspace().name} title="More" />}>
+      <ScrollContent>
+        {sections.map(rows => (
+          <CardList key={rows[0].routeName}>
+            {rows.map(({routeName, ...rowProps}) => (
+              <ListRow
+                key={routeName}
+                {...rowProps}
+                onPress={() => navigation.navigate(routeName)}
+              />
+            ))}
+          </CardList>
+        ))}
+      </ScrollContent>
+    </Screen>
+  );
+}

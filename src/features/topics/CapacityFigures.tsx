@@ -1,0 +1,41 @@
+import type {ReactNode} from 'react';
+import {calculateDiskBytes, calculateHeadroom} from '../../domain/capacity';
+import {formatBytes, formatPercent, UNKNOWN_VALUE_TEXT} from '../../domain/formatting';
+import type {Assumptions, Topic} from '../../domain/schemas';
+import {CardList} from '../../ui/Card';
+import {DerivedValueRow} from '../../ui/forms/NumberFieldRow';
+
+export function CapacityFigures({
+  topic,
+  assumptions,
+}: {
+  topic: Topic;
+  assumptions: Assumptions;
+}): ReactNode {
+  function formatHeadroom(partitionCount: number): string {
+    const headroom = calculateHeadroom(topic.peakMBps, partitionCount, assumptions);
+    return headroom === null ? UNKNOWN_VALUE_TEXT : formatPercent(headroom);
+  }
+
+  function formatDisk(replicationFactor: number | null): string {
+    const byteCount = calculateDiskBytes(topic, replicationFactor, assumptions);
+    return byteCount === null ? UNKNOWN_VALUE_TEXT : formatBytes(byteCount);
+  }
+
+  return (
+    topic.peakMBps !== null && (
+      <CardList>
+        <DerivedValueRow
+          label="Headroom"
+          currentText={formatHeadroom(topic.partitions)}
+          proposedText={formatHeadroom(topic.proposedPartitions ?? topic.partitions)}
+        />
+        <DerivedValueRow
+          label="Disk at peak"
+          currentText={formatDisk(topic.replicationFactor)}
+          proposedText={formatDisk(topic.proposedReplicationFactor ?? topic.replicationFactor)}
+        />
+      </CardList>
+    )
+  );
+}

@@ -1,0 +1,83 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useMemo} from 'react';
+import type {ReactNode} from 'react';
+import {useForm} from 'react-hook-form';
+import {formatCount} from '../../domain/formatting';
+import type {ScreenProps} from '../../navigation/routes';
+import {deleteTopic, saveTopic} from '../../store/commands/topics';
+import {useWorkspaceQueries, useWorkspaceStore} from '../../store/hooks';
+import {RecordEditor} from '../../ui/records/RecordEditor';
+import type {DeleteOption} from '../../ui/records/RecordEditor';
+import {showErrorToast, showSuccessToast} from '../../ui/toast';
+import {useLastDefinedValue} from '../../ui/useLastDefinedValue';
+import {TopicFields} from './TopicFields';
+import {createTopicFormSchema, createTopicFormValues, resolveRetention} from './topicForm';
+import type {TopicFormOutput} from './topicForm';
+
+export function TopicEditorScreen({route}: ScreenProps<'TopicEditor'>): ReactNode {
+  const store = useWorkspaceStore();
+  const queries = useWorkspaceQueries();
+  const {recordId, initialName} = route.params ?? {};
+  const topic = useLastDefinedValue(
+    recordId === undefined ? undefined : queries.getTopic(recordId),
+  );
+
+  const schema = useMemo(() => createTopicFormSchema(queries, topic), [queries, topic]);
+  const form = useForm({
+    mode: 'onChange',
+    resolver: zodResolver(schema),
+    values: createTopicFormValues(topic, initialName),
+  });
+
+  async function saveRecord({
+    evidenceEdits,
+    retentionMode,
+    ...fields
+  }: TopicFormOutput): Promise<void> {
+    const retention = resolveRetention(retentionMode, fields.retentionHours, topic);
+    await saveTopic(store, {recordId, fields: {...fields, ...retention}, evidenceEdits});
+    if (fields.proposedPartitions !== null && fields.proposedPartitions < fields.partitions) {
+      showErrorToast(
+        'Saved with an error',
+        'Kafka cannot reduce partitions, so the change plan leaves this out.',
+      );
+    } else {
+      showSuccessToast('Saved');
+    }
+  }
+
+  function describeDeletion(topicId: string): {message: string; options: DeleteOption[]} {
+    const groupCount = queries.listTopicGroups(topicId).length;
+    const unlinkGroups = (): Promise<void> => deleteTopic(store, topicId, 'unlink');
+    if (groupCount === 0) {
+      return {
+        message: 'Its evidence is deleted too.',
+        options: [{label: 'Delete topic', deleteRecord: unlinkGroups}],
+      };
+    }
+    const groupsText = formatCount(groupCount, 'group');
+    return {
+      message: `It is read by ${groupsText}. An unlinked group links again when you add a topic with this name.`,
+      options: [
+        {label: `Delete topic, unlink ${groupsText}`, deleteRecord: unlinkGroups},
+        {
+          label: `Delete topic and ${groupsText}`,
+          deleteRecord: () => deleteTopic(store, topicId, 'delete'),
+        },
+      ],
+    };
+  }
+
+  return (
+    <RecordEditor
+      entityType="topic"
+      record={topic}
+      form={form}
+      relatedRecords={queries}
+      saveRecord={saveRecord}
+      describeDeletion={describeDeletion}
+    >
+      <TopicFields queries={queries} recordId={recordId} />
+    </RecordEditor>
+  );
+}

@@ -1,0 +1,46 @@
+import type {ReactNode} from 'react';
+import type {TopicFinding} from '../../domain/findings';
+import {formatTableNumber} from '../../domain/formatting';
+import {useWorkspaceQueries} from '../../store/hooks';
+import {FindingTableScreen} from '../../ui/records/FindingTableScreen';
+import type {ValueColumn} from '../../ui/records/useFindingTable';
+
+const TOPIC_COLUMNS: ValueColumn<TopicFinding>[] = [
+  {
+    id: 'partitions',
+    header: 'Parts',
+    width: 44,
+    getValue: ({topic}) => topic.partitions,
+    formatCell: ({topic}) => formatTableNumber(topic.partitions),
+    riskFactor: 'tooFewPartitions',
+  },
+  {
+    id: 'replication factor',
+    header: 'RF',
+    width: 44,
+    getValue: ({topic}) => topic.replicationFactor,
+    formatCell: ({topic}) => formatTableNumber(topic.replicationFactor),
+    riskFactor: 'lowReplication',
+  },
+  {
+    id: 'peak MB/s',
+    header: 'MB/s',
+    width: 52,
+    getValue: ({topic}) => topic.peakMBps,
+    formatCell: ({topic}) => formatTableNumber(topic.peakMBps),
+  },
+];
+
+export function TopicsScreen(): ReactNode {
+  const queries = useWorkspaceQueries();
+  return (
+    <FindingTableScreen
+      entityType="topic"
+      title="Topics"
+      workspaceName={queries.getWorkspace().name}
+      emptyMessage="Import a spreadsheet or the output of kafka-topics.sh, or add a topic by hand."
+      findings={queries.listTopicFindings()}
+      valueColumns={TOPIC_COLUMNS}
+    />
+  );
+}

@@ -1,0 +1,109 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Gavel from 'lucide-react-native/icons/gavel';
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {formatAge} from '../../domain/dateFormatting';
+import {formatCount, formatList, formatNumber} from '../../domain/formatting';
+import {RISK_BANDS} from '../../domain/risk';
+import type {WorkspaceSummary} from '../../store/types';
+import {Badge} from '../../ui/Badge';
+import {IconButton} from '../../ui/Button';
+import {Card} from '../../ui/Card';
+import {ENTITY_ICONS} from '../../ui/entityIcons';
+import {Icon} from '../../ui/Icon';
+import type {IconComponent} from '../../ui/Icon';
+import {Column, Row} from '../../ui/layout';
+import {RiskBar} from '../../ui/risk';
+import {Text} from '../../ui/Text';
+import {SPACING} from '../../ui/theme';
+import {Touchable} from '../../ui/Touchable';
+
+type WorkspaceCardProps = {
+  workspace: WorkspaceSummary;
+  now: Date;
+  onOpen: () => void;
+  onOpenMenu: () => void;
+};
+
+export function WorkspaceCard({workspace, now, onOpen, onOpenMenu}: WorkspaceCardProps): ReactNode {
+  const {name, topicCount, groupCount, openDecisionCount, bandCounts} = workspace;
+  const highestBand = RISK_BANDS.find(band => band !== 'low' && bandCounts[band] > 0);
+  const riskText = highestBand ? `${formatNumber(bandCounts[highestBand])} ${highestBand}` : '';
+  const updatedText = `Updated ${formatAge(workspace.updatedAt, now)}`;
+  const countsText = formatList([
+    formatCount(topicCount, 'topic'),
+    formatCount(groupCount, 'group'),
+    formatCount(openDecisionCount, 'open decision'),
+  ]);
+
+  return (
+    <Card>
+      <Touchable
+        aria-label={`Open ${name}`}
+        accessibilityHint={`${updatedText}. ${countsText}. ${riskText}`}
+        onPress={onOpen}
+        style={styles.content}
+      >
+        <Row gap="sm" align="flex-start" style={styles.titleRow}>
+          <Column isFlexible>
+            <Text variant="heading" numberOfLines={3}>
+              {name}
+            </Text>
+            <Text variant="secondary" color="muted">
+              {updatedText}
+            </Text>
+          </Column>
+          {highestBand && <Badge label={riskText} tone={highestBand} />}
+        </Row>
+        <RiskBar bandCounts={bandCounts} />
+        <Row isWrapping style={styles.counts}>
+          <RecordCount
+            icon={ENTITY_ICONS.topic}
+            count={topicCount}
+            noun={topicCount === 1 ? 'topic' : 'topics'}
+          />
+          <RecordCount
+            icon={ENTITY_ICONS.group}
+            count={groupCount}
+            noun={groupCount === 1 ? 'group' : 'groups'}
+          />
+          <RecordCount icon={Gavel} count={openDecisionCount} noun="open" />
+        </Row>
+      </Touchable>
+      <View style={styles.menuButton}>
+        <IconButton
+          icon={EllipsisVertical}
+          label={`Actions for ${name}`}
+          color="muted"
+          onPress={onOpenMenu}
+        />
+      </View>
+    </Card>
+  );
+}
+
+function RecordCount({
+  icon,
+  count,
+  noun,
+}: {
+  icon: IconComponent;
+  count: number;
+  noun: string;
+}): ReactNode {
+  return (
+    <Row gap="xs">
+      <Icon icon={icon} size={15} />
+      <Text variant="secondary" color="muted">
+        <Text variant="secondaryStrong">{formatNumber(count)}</Text> {noun}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {padding: SPACING.lg, gap: SPACING.md},
+  titleRow: {paddingRight: 28},
+  counts: {columnGap: SPACING.lg, rowGap: SPACING.xs},
+  menuButton: {position: 'absolute', top: 6, right: 2},
+});

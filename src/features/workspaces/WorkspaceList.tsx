@@ -1,0 +1,67 @@
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import Lock from 'lucide-react-native/icons/lock';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {useAppNavigation} from '../../navigation/routes';
+import type {WorkspaceSummary} from '../../store/types';
+import {Icon} from '../../ui/Icon';
+import {Row} from '../../ui/layout';
+import {ListRow} from '../../ui/ListRow';
+import {Text} from '../../ui/Text';
+import {createStyleHook, RADIUS, SPACING} from '../../ui/theme';
+import {useCurrentTime} from '../../ui/useCurrentTime';
+import {VirtualList} from '../../ui/VirtualList';
+import {WorkspaceCard} from './WorkspaceCard';
+
+type WorkspaceListProps = {
+  workspaces: readonly WorkspaceSummary[];
+  onOpenMenu: (workspace: WorkspaceSummary) => void;
+};
+
+export function WorkspaceList({workspaces, onOpenMenu}: WorkspaceListProps): ReactNode {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const now = useCurrentTime();
+  return (
+    <VirtualList
+      data={workspaces}
+      keyExtractor={workspace => workspace.id}
+      hasFloatingButton
+      renderItem={({item}) => (
+        <View style={styles.item}>
+          <WorkspaceCard
+            workspace={item}
+            now={now}
+            onOpen={() => navigation.navigate('Workspace', {workspaceId: item.id})}
+            onOpenMenu={() => onOpenMenu(item)}
+          />
+        </View>
+      )}
+      ListHeaderComponent={
+        <View style={[styles.item, styles.pasteRow]}>
+          <ListRow
+            icon={ClipboardPaste}
+            color="accent"
+            title="Paste Kafka output"
+            description="Get a drain time during an incident"
+            onPress={() => navigation.navigate('PasteOutput')}
+          />
+        </View>
+      }
+      ListFooterComponent={
+        <Row gap="sm" justify="center" style={styles.footer}>
+          <Icon icon={Lock} size={14} />
+          <Text variant="caption" color="muted">
+            Everything stays on this phone
+          </Text>
+        </Row>
+      }
+    />
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  item: {marginBottom: SPACING.md},
+  pasteRow: {borderRadius: RADIUS.card, backgroundColor: colors.accentMuted},
+  footer: {paddingTop: SPACING.xs},
+}));

@@ -1,0 +1,57 @@
+import {useState} from 'react';
+import type {ReactNode} from 'react';
+import {workspaceSchema} from '../../domain/schemas/workspace';
+import {Button} from '../../ui/Button';
+import {ButtonRow} from '../../ui/ButtonRow';
+import {Dialog} from '../../ui/Dialog';
+import {TextField} from '../../ui/fields';
+import {Column} from '../../ui/layout';
+
+type NameFormProps = {
+  initialName: string;
+  submitLabel: string;
+  onSubmit: (name: string) => void;
+  onClose: () => void;
+};
+
+export function WorkspaceNameDialog({
+  title,
+  ...formProps
+}: NameFormProps & {title: string}): ReactNode {
+  return (
+    <Dialog title={title} hasTextInput onClose={formProps.onClose}>
+      <NameForm {...formProps} />
+    </Dialog>
+  );
+}
+
+function NameForm({initialName, submitLabel, onSubmit, onClose}: NameFormProps): ReactNode {
+  const [name, setName] = useState(initialName);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const parseResult = workspaceSchema.shape.name.safeParse(name.trim());
+
+  function submitName(): void {
+    setIsSubmitted(true);
+    if (parseResult.success) {
+      onSubmit(parseResult.data);
+    }
+  }
+
+  return (
+    <Column gap="lg">
+      <TextField
+        label="Name"
+        placeholder="Peak season readiness"
+        autoFocus
+        value={name}
+        onChangeText={setName}
+        onSubmitEditing={submitName}
+        error={isSubmitted || name !== '' ? parseResult.error?.issues[0]?.message : undefined}
+      />
+      <ButtonRow>
+        <Button label="Cancel" variant="neutral" onPress={onClose} />
+        <Button label={submitLabel} onPress={submitName} />
+      </ButtonRow>
+    </Column>
+  );
+}

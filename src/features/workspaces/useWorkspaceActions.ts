@@ -1,0 +1,86 @@
+import {createEmptyWorkspaceData} from '../../domain/workspaceData';
+import type {CreationContext, WorkspaceData} from '../../domain/workspaceData';
+import {useAppNavigation} from '../../navigation/routes';
+import {useServices} from '../../services/ServicesContext';
+import {useCatalog} from '../../store/hooks';
+import {hideToast, showErrorToast, showSuccessToast} from '../../ui/toast';
+import {useAsyncAction} from '../../ui/useAsyncAction';
+
+type WorkspaceActions = {
+  createWorkspace: (name: string) => void;
+  addSampleWorkspace: () => void;
+  restoreWorkspace: () => void;
+  renameWorkspace: (workspaceId: string, name: string) => void;
+  duplicateWorkspace: (workspaceId: string) => void;
+  deleteWorkspace: (workspaceId: string) => void;
+  isPending: boolean;
+};
+
+/** `onNameSaved` is called after a create or rename has committed. */
+export function useWorkspaceActions(onNameSaved: () => void): WorkspaceActions {
+  const navigation = useAppNavigation();
+  const catalog = useCatalog();
+  const {filePickerService} = useServices();
+
+  async function addAndOpenWorkspace(
+    buildData: (context: CreationContext) => WorkspaceData,
+  ): Promise<void> {
+    const workspaceId = await catalog.addWorkspace(buildData);
+    navigation.navigate('Workspace', {workspaceId});
+  }
+
+  const createAction = useAsyncAction('Could not create the workspace', async (name: string) => {
+    await addAndOpenWorkspace(context => createEmptyWorkspaceData(name, context));
+    onNameSaved();
+  });
+
+  const sampleAction = useAsyncAction('Could not add the sample', async () => {
+    const {createSampleWorkspaceData} = await import('../../domain/sampleWorkspace');
+    await addAndOpenWorkspace(createSampleWorkspaceData);
+  });
+
+  const restoreAction = useAsyncAction('Could not import the workspace', async () => {
+    hideToast();
+    const {pickWorkspaceFile} = await import('./pickWorkspaceFile');
+    const result = await pickWorkspaceFile(filePickerService);
+    if (result.kind === 'refused') {
+      showErrorToast(result.title, result.message);
+    } else if (result.kind === 'parsed') {
+      await addAndOpenWorkspace(() => result.data);
+    }
+  });
+
+  const renameAction = useAsyncAction(
+    'Could not rename the workspace',
+    async (workspaceId: string, name: string) => {
+      await catalog.renameWorkspace(workspaceId, name);
+      onNameSaved();
+    },
+  );
+
+  const duplicateAction = useAsyncAction(
+    'Could not duplicate the workspace',
+    async (workspaceId: string) => {
+      await catalog.duplicateWorkspace(workspaceId);
+      showSuccessToast('Workspace duplicated');
+    },
+  );
+
+  const deleteAction = useAsyncAction(
+    'Could not delete the workspace',
+    async (workspaceId: string) => {
+      await catalog.deleteWorkspace(workspaceId);
+      showSuccessToast('Workspace deleted');
+    },
+  );
+
+  return {
+    createWorkspace: createAction.runAction,
+    addSampleWorkspace: sampleAction.runAction,
+    restoreWorkspace: restoreAction.runAction,
+    renameWorkspace: renameAction.runAction,
+    duplicateWorkspace: duplicateAction.runAction,
+    deleteWorkspace: deleteAction.runAction,
+    isPending: restoreAction.isPending || duplicateAction.isPending || deleteAction.isPending,
+  };
+}
