@@ -1,0 +1,15 @@
+import {pressButton} from '../support/actions';
+import {createRecordScenarios, openSampleRecord} from '../support/recordScenarios';
+import type {Scenario} from '../support/scenario';
+
+export const SCENARIOS: Scenario[] = [
+  ...createRecordScenarios('Groups', 'group', 'billing-sync'),
+  {name: 'editor-unlinked', setUp: page => openSampleRecord(page, 'Groups', 'loyalty-points')},
+  {
+    name: 'editor-topic-picker',
+    setUp: async page => {
+      await openSampleRecord(page, 'Groups', 'fraud-scoring');
+      await pressButton(page, 'Choose topic');
+    },
+  },
+];

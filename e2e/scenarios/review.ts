@@ -1,0 +1,36 @@
+import {buildGroup, buildTopic} from '../../test/support/builders';
+import {openSampleWorkspace, openWorkspace, pressButton, waitForText} from '../support/actions';
+import type {Scenario} from '../support/scenario';
+
+export const SCENARIOS: Scenario[] = [
+  {name: 'populated', setUp: openSampleWorkspace},
+  {name: 'no-records', setUp: openWorkspace},
+  {
+    name: 'nothing-needs-attention',
+    setUp: page => openWorkspace(page, {topics: [buildTopic()], groups: [buildGroup()]}),
+  },
+  {
+    name: 'needs-data',
+    setUp: async page => {
+      await openSampleWorkspace(page);
+      await pressButton(page, 'Needs data 2');
+      await waitForText(page, 'Missing peak throughput.');
+    },
+  },
+  {
+    name: 'alerts-only',
+    setUp: page =>
+      openWorkspace(page, {
+        topics: [buildTopic()],
+        groups: [
+          buildGroup({consumers: 7, lag: 7_200_000}),
+          buildGroup({
+            id: 'group-2',
+            groupId: `${'analytics.'.repeat(24)}export-v2`,
+            topicId: null,
+            topicName: 'returns',
+          }),
+        ],
+      }),
+  },
+];
