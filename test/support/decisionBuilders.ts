@@ -30,3 +30,22 @@ export function buildRejectedDecision(decidedChanges, overrides = {}) {
 export function buildLookup({topic = {}, group = {}} = {}) {
   return createEntityLookup({topics: [buildTopic(topic)], groups: [buildGroup(group)]});
 }
+
+/** Returns `count` topics with distinct ids and names, each with `overrides`. */
+export function buildTopics(count, overrides = {}) {
+  return Array.from({length: count}, (_, index) =>
+    buildTopic({id: `topic-${index + 1}`, name: `events.${index + 1}`, ...overrides}),
+  );
+}
+
+/** Returns `count` proposed decisions with distinct ids and titles and no entity. */
+export function buildDecisions(count) {
+  return Array.from({length: count}, (_, index) =>
+    buildDecision({
+      id: `decision-${index + 1}`,
+      title: `Change request ${index + 1}`,
+      entityType: null,
+      entityId: null,
+    }),
+  );
+}

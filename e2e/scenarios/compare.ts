@@ -1,0 +1,118 @@
+import type {Page} from '@playwright/test';
+import {buildGroup, buildTopic} from '../../test/support/builders';
+import {buildTopics} from '../../test/support/decisionBuilders';
+import {
+  enterText,
+  failDatabaseWrites,
+  openSampleWorkspace,
+  openWorkspace,
+  pressButton,
+  waitForText,
+} from '../support/actions';
+import type {Scenario} from '../support/scenario';
+
+const LONG_NAME = 'payments.settlement.'.repeat(13).slice(0, 249);
+
+async function openCompare(page: Page, records, expectedText: string) {
+  await openWorkspace(page, records, 'More');
+  await pressButton(page, 'Compare');
+  await waitForText(page, expectedText);
+}
+
+async function openSampleCompare(page: Page) {
+  await openSampleWorkspace(page);
+  await pressButton(page, 'Compare');
+  await waitForText(page, 'All topics');
+}
+
+async function openBulkProposal(page: Page, topics, expectedText: string) {
+  await openWorkspace(page, {topics}, 'More');
+  await pressButton(page, 'Propose capacity');
+  await waitForText(page, expectedText);
+}
+
+export const SCENARIOS: Scenario[] = [
+  {name: 'changed', setUp: openSampleCompare},
+  {
+    name: 'all',
+    async setUp(page) {
+      await openSampleCompare(page);
+      await page.getByRole('radio', {name: /^All/}).click();
+    },
+  },
+  {name: 'no-records', setUp: page => openCompare(page, {}, 'Nothing to compare yet')},
+  {
+    name: 'nothing-proposed',
+    setUp: page => openCompare(page, {topics: [buildTopic()]}, 'Nothing proposed'),
+  },
+  {
+    name: 'decrease',
+    setUp: page =>
+      openCompare(
+        page,
+        {topics: [buildTopic({partitions: 12, proposedPartitions: 8})]},
+        'Kafka cannot reduce partitions',
+      ),
+  },
+  {
+    name: 'long-name-large-values',
+    async setUp(page) {
+      const group = buildGroup({
+        groupId: LONG_NAME,
+        topicId: null,
+        lag: 9_000_000_000,
+        perConsumerRate: 400_000,
+        proposedPerConsumerRate: 550_000,
+        produceRate: 1_500_000,
+        proposedProduceRate: 1_250_000,
+      });
+      await openCompare(page, {groups: [group]}, 'Time to drain');
+    },
+  },
+  {
+    name: '20000-rows',
+    setUp: page =>
+      openCompare(page, {topics: buildTopics(20_000, {proposedPartitions: 12})}, 'Keys moved'),
+  },
+  {
+    name: 'no-match',
+    async setUp(page) {
+      await openCompare(page, {topics: buildTopics(12, {proposedPartitions: 12})}, 'Keys moved');
+      await enterText(page, 'Search topics and groups', 'zookeeper');
+      await waitForText(page, 'No matching records');
+    },
+  },
+  {
+    name: 'bulk-preview',
+    async setUp(page) {
+      await openSampleWorkspace(page, 'More');
+      await pressButton(page, 'Propose capacity');
+      await page.getByRole('checkbox', {name: 'audit.log'}).click();
+    },
+  },
+  {
+    name: 'bulk-long-name-at-limit',
+    setUp: page =>
+      openBulkProposal(page, [buildTopic({name: LONG_NAME, peakMBps: 9_000})], '1 topic is short'),
+  },
+  {
+    name: 'bulk-20000-rows',
+    setUp: page =>
+      openBulkProposal(page, buildTopics(20_000, {partitions: 6}), '20,000 topics are short'),
+  },
+  {
+    name: 'bulk-nothing-to-propose',
+    setUp: page => openBulkProposal(page, [buildTopic()], 'Nothing to propose'),
+  },
+  {name: 'bulk-no-topics', setUp: page => openBulkProposal(page, [], 'No topics yet')},
+  {
+    name: 'bulk-save-failed',
+    expectedConsoleError: /Could not save the proposals/,
+    async setUp(page) {
+      await openBulkProposal(page, [buildTopic({partitions: 6})], '1 topic is short');
+      await failDatabaseWrites(page);
+      await pressButton(page, 'Propose for 1 topic');
+      await waitForText(page, 'Could not save the proposals');
+    },
+  },
+];

@@ -1,0 +1,155 @@
+import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
+import Share from 'lucide-react-native/icons/share';
+import {useDeferredValue, useMemo, useState} from 'react';
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {compareWorkspace} from '../../domain/comparison/compareWorkspace';
+import type {WorkspaceComparison} from '../../domain/comparison/compareWorkspace';
+import type {Finding} from '../../domain/findings';
+import {createSearchIndex, filterFindings} from '../../domain/findingTable';
+import {formatNumber} from '../../domain/formatting';
+import {useAppNavigation} from '../../navigation/routes';
+import {useWorkspaceQueries} from '../../store/hooks';
+import type {WorkspaceQueries} from '../../store/types';
+import {IconButton} from '../../ui/Button';
+import {NoMatchState} from '../../ui/EmptyState';
+import {Header} from '../../ui/Header';
+import {Column} from '../../ui/layout';
+import {NoRecordsState} from '../../ui/records/NoRecordsState';
+import {Screen} from '../../ui/Screen';
+import {SearchField} from '../../ui/SearchField';
+import {SegmentedControl} from '../../ui/SegmentedControl';
+import {SPACING} from '../../ui/theme';
+import {VirtualList} from '../../ui/VirtualList';
+import {ComparisonCard} from './ComparisonCard';
+import {ComparisonTableHeader} from './ComparisonTable';
+import {NothingProposedState} from './NothingProposedState';
+import {TotalsCard} from './TotalsCard';
+
+type Scope = 'all' | 'changed';
+
+/** A shorter list has no search field. */
+const MIN_SEARCHABLE_COUNT = 10;
+
+type ComparisonListProps = {
+  findings: readonly Finding[];
+  comparison: WorkspaceComparison;
+  queries: WorkspaceQueries;
+  showsAllRows: boolean;
+};
+
+function ComparisonList({
+  findings,
+  comparison,
+  queries,
+  showsAllRows,
+}: ComparisonListProps): ReactNode {
+  const [searchText, setSearchText] = useState('');
+  const deferredSearchText = useDeferredValue(searchText);
+  const searchIndex = useMemo(() => createSearchIndex(findings), [findings]);
+  const matchingFindings = useMemo(
+    () => filterFindings(searchIndex, {searchText: deferredSearchText, band: null}),
+    [searchIndex, deferredSearchText],
+  );
+  const showsTotals = deferredSearchText === '' && comparison.totalRows.length > 0;
+
+  return (
+    <>
+      <Column gap="md" style={styles.controls}>
+        {(findings.length >= MIN_SEARCHABLE_COUNT || searchText !== '') && (
+          <SearchField
+            label="Search topics and groups"
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+        )}
+        {matchingFindings.length > 0 && <ComparisonTableHeader />}
+      </Column>
+      {matchingFindings.length === 0 ? (
+        <NoMatchState noun="records" onClear={() => setSearchText('')} />
+      ) : (
+        <VirtualList
+          data={matchingFindings}
+          keyExtractor={finding => finding.id}
+          getItemType={finding => finding.entityType}
+          scrollResetKey={deferredSearchText}
+          ListHeaderComponent={
+            showsTotals ? (
+              <View style={styles.card}>
+                <TotalsCard comparison={comparison} />
+              </View>
+            ) : null
+          }
+          renderItem={({item}) => (
+            <View style={styles.card}>
+              <ComparisonCard finding={item} queries={queries} showsAllRows={showsAllRows} />
+            </View>
+          )}
+        />
+      )}
+    </>
+  );
+}
+
+export function CompareScreen(): ReactNode {
+  const navigation = useAppNavigation();
+  const queries = useWorkspaceQueries();
+  const [scope, setScope] = useState<Scope>('changed');
+  const allFindings = queries.listReviewFindings();
+  const comparison = useMemo(
+    () => compareWorkspace(allFindings, queries, queries.getAssumptions()),
+    [allFindings, queries],
+  );
+  const findings = scope === 'all' ? allFindings : comparison.changedFindings;
+
+  const header = (
+    <Header title="Compare" overline={queries.getWorkspace().name}>
+      <IconButton icon={Share} label="Export" onPress={() => navigation.navigate('Export')} />
+    </Header>
+  );
+
+  if (allFindings.length === 0) {
+    return (
+      <Screen header={header}>
+        <NoRecordsState
+          entityType="topic"
+          icon={GitCompareArrows}
+          title="Nothing to compare yet"
+          message="Import or add topics and groups, then propose changes to them."
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={header}>
+      <View style={styles.scope}>
+        <SegmentedControl
+          label="Records to compare"
+          options={[
+            {value: 'all', label: `All ${formatNumber(allFindings.length)}`},
+            {value: 'changed', label: `Changed ${formatNumber(comparison.changedFindings.length)}`},
+          ]}
+          value={scope}
+          onChange={setScope}
+        />
+      </View>
+      {findings.length === 0 ? (
+        <NothingProposedState />
+      ) : (
+        <ComparisonList
+          key={scope}
+          findings={findings}
+          comparison={comparison}
+          queries={queries}
+          showsAllRows={scope === 'all'}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  scope: {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md},
+  controls: {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm},
+  card: {paddingBottom: SPACING.md},
+});

@@ -1,0 +1,101 @@
+import {createColumnHelper, tableFeatures, useTable} from '@tanstack/react-table';
+import type {ReactNode} from 'react';
+import type {ComparisonRow} from '../../domain/comparison/comparisonRows';
+import {Row} from '../../ui/layout';
+import {Text} from '../../ui/Text';
+import type {TextProps} from '../../ui/Text';
+import {COMPACT_FONT_SCALE, createStyleHook, SPACING, useIsLargeText} from '../../ui/theme';
+
+const VALUE_COLUMN_WIDTH = 58;
+const NO_ROWS: ComparisonRow[] = [];
+
+function ValueText(textProps: TextProps): ReactNode {
+  const columnWidth = VALUE_COLUMN_WIDTH * (useIsLargeText() ? COMPACT_FONT_SCALE : 1);
+  // A long number widens its cell, because a fixed width would break it between digits.
+  const widthStyle = {minWidth: columnWidth, maxWidth: columnWidth * 1.7};
+  return (
+    <Text variant="secondary" align="right" isNumeric isCompact {...textProps} style={widthStyle} />
+  );
+}
+
+const FEATURES = tableFeatures({});
+const columnHelper = createColumnHelper<typeof FEATURES, ComparisonRow>();
+const VALUE_COLUMNS = columnHelper.columns([
+  columnHelper.accessor('currentText', {
+    header: 'Current',
+    cell: ({getValue}) => <ValueText>{getValue()}</ValueText>,
+  }),
+  columnHelper.accessor('proposedText', {
+    header: 'Proposed',
+    cell: ({getValue, row}) =>
+      row.original.isChanged ? (
+        <ValueText variant="secondaryStrong">{getValue()}</ValueText>
+      ) : (
+        <ValueText color="muted">{getValue()}</ValueText>
+      ),
+  }),
+  columnHelper.accessor('deltaText', {
+    header: 'Change',
+    cell: ({getValue}) => <ValueText color="muted">{getValue()}</ValueText>,
+  }),
+]);
+
+function describeRow({label, currentText, proposedText, deltaText}: ComparisonRow): string {
+  const currentPart = currentText === '' ? '' : `current ${currentText}, `;
+  const deltaPart = deltaText === '' ? '' : `, change ${deltaText}`;
+  return `${label}: ${currentPart}proposed ${proposedText}${deltaPart}`;
+}
+
+/** The column titles that all cards share. Screen readers get them from each row's label. */
+export function ComparisonTableHeader(): ReactNode {
+  const styles = useStyles();
+  const table = useTable({features: FEATURES, columns: VALUE_COLUMNS, data: NO_ROWS});
+  return (
+    <Row aria-hidden gap="xs" justify="flex-end" style={styles.header}>
+      {table.getLeafHeaders().map(header => (
+        <ValueText key={header.id} variant="captionStrong" color="muted">
+          <table.FlexRender header={header} />
+        </ValueText>
+      ))}
+    </Row>
+  );
+}
+
+/** `rows` must keep its identity between renders, or the table rebuilds its row model. */
+export function ComparisonTable({rows}: {rows: ComparisonRow[]}): ReactNode {
+  const styles = useStyles();
+  const table = useTable({features: FEATURES, columns: VALUE_COLUMNS, data: rows});
+  return table.getRowModel().rows.map(row => (
+    <Row
+      key={row.id}
+      accessible
+      role="group"
+      aria-label={describeRow(row.original)}
+      isWrapping
+      justify="flex-end"
+      style={styles.row}
+    >
+      <Text variant="secondary" color="muted" isCompact style={styles.label}>
+        {row.original.label}
+      </Text>
+      <Row gap="xs" style={styles.values}>
+        {row.getAllCells().map(cell => (
+          <table.FlexRender key={cell.id} cell={cell} />
+        ))}
+      </Row>
+    </Row>
+  ));
+}
+
+const useStyles = createStyleHook(colors => ({
+  // The extra point is the border of a card.
+  header: {paddingHorizontal: SPACING.md + 1},
+  row: {
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 9,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  label: {flexGrow: 1, flexBasis: 76},
+  values: {flexShrink: 1},
+}));

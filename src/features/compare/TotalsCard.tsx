@@ -1,0 +1,36 @@
+import Sigma from 'lucide-react-native/icons/sigma';
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import type {WorkspaceComparison} from '../../domain/comparison/compareWorkspace';
+import {useAppNavigation} from '../../navigation/routes';
+import {LinkButton} from '../../ui/Button';
+import {Card} from '../../ui/Card';
+import {Icon} from '../../ui/Icon';
+import {Row} from '../../ui/layout';
+import {Text} from '../../ui/Text';
+import {SPACING} from '../../ui/theme';
+import {ComparisonTable} from './ComparisonTable';
+
+export function TotalsCard({comparison}: {comparison: WorkspaceComparison}): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <Card>
+      <Row gap="sm" style={styles.title}>
+        <Icon icon={Sigma} size={16} />
+        <Text role="heading" variant="bodyStrong" isFlexible isCompact>
+          All topics
+        </Text>
+        <LinkButton label="Assumptions" onPress={() => navigation.navigate('Assumptions')} />
+      </Row>
+      <ComparisonTable rows={comparison.totalRows} />
+      <Text variant="caption" color="muted" style={styles.notes}>
+        {comparison.totalNotes.join(' ')}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: {paddingHorizontal: SPACING.md},
+  notes: {paddingHorizontal: SPACING.md, paddingBottom: SPACING.md},
+});

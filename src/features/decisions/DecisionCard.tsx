@@ -1,0 +1,114 @@
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Unlink from 'lucide-react-native/icons/unlink';
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {formatDate} from '../../domain/dateFormatting';
+import {findDecisionEntityName} from '../../domain/decisions/decisionLog';
+import {getDecisionStatus} from '../../domain/decisions/decisionStatus';
+import {DECISION_STATUS_LABELS, DISPOSITION_LABELS} from '../../domain/decisions/decisionText';
+import type {Decision} from '../../domain/schemas';
+import type {EntityLookup} from '../../domain/workspaceData';
+import {useServices} from '../../services/ServicesContext';
+import {Badge} from '../../ui/Badge';
+import {Card} from '../../ui/Card';
+import {DispositionBadge} from '../../ui/DispositionBadge';
+import {ENTITY_ICONS} from '../../ui/entityIcons';
+import {Icon} from '../../ui/Icon';
+import {Column, Row} from '../../ui/layout';
+import {CheckboxMark} from '../../ui/ListRow';
+import {NameText, Text} from '../../ui/Text';
+import {SPACING} from '../../ui/theme';
+import {Touchable} from '../../ui/Touchable';
+
+type DecisionCardProps = {
+  decision: Decision;
+  lookup: EntityLookup;
+  /** When defined, the card is a checkbox. */
+  isSelected?: boolean;
+  onPress: () => void;
+  onLongPress?: () => void;
+};
+
+function describeOwner({owner, decidedAt}: Decision, now: Date): string {
+  const ownerText = owner === '' ? 'Needs an owner' : owner;
+  return decidedAt === null ? ownerText : `${ownerText} · ${formatDate(decidedAt, now)}`;
+}
+
+export function DecisionCard({
+  decision,
+  lookup,
+  isSelected,
+  onPress,
+  onLongPress,
+}: DecisionCardProps): ReactNode {
+  const {clock} = useServices();
+  const status = getDecisionStatus(decision, lookup);
+  const statusLabel = DECISION_STATUS_LABELS[status];
+  const entityName = findDecisionEntityName(decision, lookup);
+  const ownerText = describeOwner(decision, clock.getCurrentTime());
+  const labelParts = [
+    decision.title,
+    entityName,
+    DISPOSITION_LABELS[decision.disposition],
+    statusLabel,
+    ownerText,
+  ];
+
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-checked={isSelected}
+      onPress={onPress}
+      onLongPress={onLongPress}
+      style={styles.target}
+    >
+      <Card>
+        <Row gap="md" style={styles.content}>
+          <Column isFlexible gap="xs">
+            <Text variant="bodyStrong" numberOfLines={3}>
+              {decision.title}
+            </Text>
+            {decision.entityType !== null && entityName !== null && (
+              <Row style={styles.entity}>
+                <Icon icon={ENTITY_ICONS[decision.entityType]} size={14} />
+                <NameText variant="monoSmall" color="muted">
+                  {entityName}
+                </NameText>
+              </Row>
+            )}
+            {status === 'entityRemoved' && (
+              <Row style={styles.entity}>
+                <Icon icon={Unlink} size={14} />
+                <Text variant="secondary" color="muted">
+                  {statusLabel}
+                </Text>
+              </Row>
+            )}
+            <Row gap="sm" isWrapping style={styles.badges}>
+              <DispositionBadge disposition={decision.disposition} />
+              <Text variant="secondary" color="muted" numberOfLines={1} ellipsizeMode="middle">
+                {ownerText}
+              </Text>
+              {status === 'changedSinceApproval' && (
+                <Badge label={statusLabel} tone="high" icon={TriangleAlert} />
+              )}
+              {status === 'applied' && (
+                <Badge label={statusLabel} tone="neutral" icon={CheckCheck} />
+              )}
+            </Row>
+          </Column>
+          {isSelected !== undefined && <CheckboxMark isChecked={isSelected} />}
+        </Row>
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {marginBottom: SPACING.md},
+  content: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
+  entity: {gap: 6},
+  badges: {marginTop: SPACING.xs},
+});

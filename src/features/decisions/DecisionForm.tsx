@@ -1,0 +1,81 @@
+import type {ReactNode} from 'react';
+import {FormProvider, useWatch} from 'react-hook-form';
+import {listEntityChanges} from '../../domain/changes/entityChanges';
+import {formatDate} from '../../domain/dateFormatting';
+import {isFinalDisposition} from '../../domain/decisions/decisionStatus';
+import {useServices} from '../../services/ServicesContext';
+import {Button} from '../../ui/Button';
+import {FormTextField} from '../../ui/FormTextField';
+import {Header} from '../../ui/Header';
+import {Screen, ScrollContent} from '../../ui/Screen';
+import {ChangesSection} from './ChangesSection';
+import {DeleteDecisionButton} from './DeleteDecisionButton';
+import {DispositionField} from './DispositionField';
+import {EntityField} from './EntityField';
+import {EvidenceSection} from './EvidenceSection';
+import {OtherDecisionBanner} from './OtherDecisionBanner';
+import {useDecisionForm} from './useDecisionForm';
+import type {DecisionFormOptions} from './useDecisionForm';
+
+export function DecisionForm(options: DecisionFormOptions): ReactNode {
+  const {decision, queries} = options;
+  const {clock} = useServices();
+  const {form, linkEntity, setDisposition, submitForm, isSaving, leaveScreen} =
+    useDecisionForm(options);
+  const [entityId, disposition] = useWatch({
+    control: form.control,
+    name: ['entityId', 'disposition'],
+  });
+  const finding = entityId === null ? undefined : queries.getFinding(entityId);
+  const changes = finding ? listEntityChanges(finding.entityType, finding.id, queries) : [];
+  const decidedDateHint = isFinalDisposition(disposition)
+    ? `Final once saved. Decided date: ${formatDate(clock.getCurrentTime(), clock.getCurrentTime())}.`
+    : 'Accepting or rejecting sets the decided date.';
+
+  const header = (
+    <Header title={decision ? 'Decision' : 'New decision'} overline={queries.getWorkspace().name}>
+      {decision && <DeleteDecisionButton decision={decision} onDeleted={leaveScreen} />}
+    </Header>
+  );
+
+  return (
+    <Screen
+      header={header}
+      footer={<Button label="Save" isLoading={isSaving} onPress={submitForm} />}
+    >
+      <FormProvider {...form}>
+        <ScrollContent>
+          <FormTextField name="title" label="Title" placeholder="What is being decided" />
+          <EntityField entityId={entityId} queries={queries} onChange={linkEntity} />
+          {finding && (
+            <ChangesSection
+              title="Proposed changes"
+              changes={changes}
+              finding={finding}
+              queries={queries}
+              showsEffects
+            />
+          )}
+          <FormTextField
+            name="rationale"
+            label="Rationale"
+            placeholder="Why, with the numbers"
+            multiline
+            numberOfLines={4}
+          />
+          {finding && (
+            <EvidenceSection key={finding.id} evidence={queries.listEntityEvidence(finding.id)} />
+          )}
+          <OtherDecisionBanner decision={decision} changes={changes} lookup={queries} />
+          <DispositionField value={disposition} hint={decidedDateHint} onChange={setDisposition} />
+          <FormTextField
+            name="owner"
+            label="Owner"
+            kind="verbatim"
+            placeholder="Who is accountable"
+          />
+        </ScrollContent>
+      </FormProvider>
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import type {ReactNode} from 'react';
+import {DISPOSITION_LABELS} from '../../domain/decisions/decisionText';
+import type {Disposition} from '../../domain/schemas';
+import {DISPOSITION_STYLES} from '../../ui/DispositionBadge';
+import {Field} from '../../ui/fields';
+import {Icon} from '../../ui/Icon';
+import {Row} from '../../ui/layout';
+import {Text} from '../../ui/Text';
+import {createStyleHook, RADIUS, SPACING, useColors} from '../../ui/theme';
+import {Touchable} from '../../ui/Touchable';
+
+/** The first row is open and the second is final. */
+const DISPOSITIONS: Disposition[] = ['proposed', 'deferred', 'accepted', 'rejected'];
+
+type DispositionFieldProps = {
+  value: Disposition | null;
+  hint?: string;
+  onChange: (disposition: Disposition) => void;
+};
+
+export function DispositionField({value, hint, onChange}: DispositionFieldProps): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <Field label="Disposition" hint={hint}>
+      <Row role="radiogroup" aria-label="Disposition" gap="sm" isWrapping>
+        {DISPOSITIONS.map(disposition => {
+          const {tone, icon} = DISPOSITION_STYLES[disposition];
+          const {text, background} = colors.tones[tone];
+          const isSelected = disposition === value;
+          return (
+            <Touchable
+              key={disposition}
+              role="radio"
+              aria-label={DISPOSITION_LABELS[disposition]}
+              aria-checked={isSelected}
+              onPress={() => onChange(disposition)}
+              style={[
+                styles.option,
+                isSelected && {borderColor: text, backgroundColor: background},
+              ]}
+            >
+              <Icon icon={icon} size={16} color={isSelected ? tone : 'muted'} />
+              <Text
+                variant={isSelected ? 'bodyStrong' : 'body'}
+                color={isSelected ? tone : 'default'}
+                isCompact
+              >
+                {DISPOSITION_LABELS[disposition]}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </Row>
+    </Field>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  option: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.surface,
+  },
+}));

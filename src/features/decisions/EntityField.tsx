@@ -1,0 +1,76 @@
+import Unlink from 'lucide-react-native/icons/unlink';
+import {useState} from 'react';
+import type {ReactNode} from 'react';
+import {listEntityChanges} from '../../domain/changes/entityChanges';
+import {DECISION_STATUS_LABELS} from '../../domain/decisions/decisionText';
+import type {Finding} from '../../domain/findings';
+import {formatCount} from '../../domain/formatting';
+import type {EntityLookup} from '../../domain/workspaceData';
+import type {WorkspaceQueries} from '../../store/types';
+import {ENTITY_ICONS} from '../../ui/entityIcons';
+import {Field, SelectButton} from '../../ui/fields';
+import {ListRow} from '../../ui/ListRow';
+import {PickerSheet} from '../../ui/PickerSheet';
+import {ScoreBadge} from '../../ui/risk';
+
+const LABEL = 'Topic or group';
+
+type EntityFieldProps = {
+  entityId: string | null;
+  queries: WorkspaceQueries;
+  onChange: (entityId: string | null) => void;
+};
+
+function describeEntity({entityType, id}: Finding, lookup: EntityLookup): string {
+  const typeLabel = entityType === 'topic' ? 'Topic' : 'Group';
+  const changeCount = listEntityChanges(entityType, id, lookup).length;
+  return changeCount === 0
+    ? typeLabel
+    : `${typeLabel} · ${formatCount(changeCount, 'proposed change')}`;
+}
+
+export function EntityField({entityId, queries, onChange}: EntityFieldProps): ReactNode {
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const finding = entityId === null ? undefined : queries.getFinding(entityId);
+  const isRemoved = entityId !== null && !finding;
+
+  function unlinkEntity(): void {
+    setIsPickerOpen(false);
+    onChange(null);
+  }
+
+  return (
+    <Field label={LABEL} hint={isRemoved ? 'It was deleted. You can link another one.' : undefined}>
+      <SelectButton
+        label={LABEL}
+        value={finding?.name ?? null}
+        placeholder={isRemoved ? DECISION_STATUS_LABELS.entityRemoved : 'Not linked'}
+        isName
+        onPress={() => setIsPickerOpen(true)}
+      />
+      {isPickerOpen && (
+        <PickerSheet
+          title="Link a topic or group"
+          noun="topics and groups"
+          items={queries.listReviewFindings()}
+          selectedId={entityId}
+          getDetails={item => ({
+            icon: ENTITY_ICONS[item.entityType],
+            description: describeEntity(item, queries),
+            trailing: <ScoreBadge score={item.risk.score} hasAlerts={item.alerts.length > 0} />,
+          })}
+          listHeader={
+            <ListRow
+              title="No topic or group"
+              icon={Unlink}
+              trailing={null}
+              onPress={unlinkEntity}
+            />
+          }
+          onSelect={item => onChange(item.id)}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </Field>
+  );
+}

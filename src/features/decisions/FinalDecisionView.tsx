@@ -1,0 +1,173 @@
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import Lock from 'lucide-react-native/icons/lock';
+import Unlink from 'lucide-react-native/icons/unlink';
+import type {ReactNode} from 'react';
+import {listEntityChanges} from '../../domain/changes/entityChanges';
+import {formatDateTime} from '../../domain/dateFormatting';
+import {getDecisionStatus} from '../../domain/decisions/decisionStatus';
+import type {DecisionStatus} from '../../domain/decisions/decisionStatus';
+import {DECISION_STATUS_LABELS, DISPOSITION_LABELS} from '../../domain/decisions/decisionText';
+import type {Decision} from '../../domain/schemas';
+import {useAppNavigation} from '../../navigation/routes';
+import {useServices} from '../../services/ServicesContext';
+import type {WorkspaceQueries} from '../../store/types';
+import {Banner} from '../../ui/Banner';
+import {Button} from '../../ui/Button';
+import {ButtonRow} from '../../ui/ButtonRow';
+import {Card} from '../../ui/Card';
+import {DispositionBadge} from '../../ui/DispositionBadge';
+import {ENTITY_ICONS} from '../../ui/entityIcons';
+import {Header} from '../../ui/Header';
+import {Icon} from '../../ui/Icon';
+import {Column, Row} from '../../ui/layout';
+import {Screen, ScrollContent} from '../../ui/Screen';
+import {Text} from '../../ui/Text';
+import {useDiscardConfirmation} from '../../ui/useDiscardConfirmation';
+import {ChangesSection} from './ChangesSection';
+import {DeleteDecisionButton} from './DeleteDecisionButton';
+import {EvidenceSection} from './EvidenceSection';
+import {OtherDecisionBanner} from './OtherDecisionBanner';
+
+function StatusBanner({
+  status,
+  isAccepted,
+}: {
+  status: DecisionStatus;
+  isAccepted: boolean;
+}): ReactNode {
+  const title = DECISION_STATUS_LABELS[status];
+  switch (status) {
+    case 'current':
+      return (
+        <Banner
+          tone="neutral"
+          icon={Lock}
+          title="This decision is final"
+          message="To change the outcome, log a new decision."
+        />
+      );
+    case 'entityRemoved':
+      return (
+        <Banner
+          tone="neutral"
+          icon={Unlink}
+          title={title}
+          message="Its topic or group was deleted. The decision stays in the log."
+        />
+      );
+    case 'changedSinceApproval':
+      return (
+        <Banner
+          tone="high"
+          title={title}
+          message="The proposal is different now, so this decision no longer covers it. Log a new one."
+        />
+      );
+    case 'applied':
+      return isAccepted ? (
+        <Banner
+          tone="low"
+          icon={CheckCheck}
+          title={title}
+          message="The current values have reached the accepted ones."
+        />
+      ) : (
+        <Banner
+          tone="high"
+          title={title}
+          message="The current values have reached the ones that were rejected."
+        />
+      );
+  }
+}
+
+type FinalDecisionViewProps = {decision: Decision; queries: WorkspaceQueries};
+
+/** The read-only form of an accepted or rejected decision. */
+export function FinalDecisionView({decision, queries}: FinalDecisionViewProps): ReactNode {
+  const navigation = useAppNavigation();
+  const now = useServices().clock.getCurrentTime();
+  const leaveScreen = useDiscardConfirmation(false);
+  const {title, rationale, entityId, disposition, owner, decidedAt} = decision;
+  const status = getDecisionStatus(decision, queries);
+  const finding = entityId === null ? undefined : queries.getFinding(entityId);
+  const decidedChanges = decision.decidedChanges ?? [];
+  const proposedChanges = finding ? listEntityChanges(finding.entityType, finding.id, queries) : [];
+  const isPending = status === 'current' && proposedChanges.length > 0;
+  const isReadyToExport = isPending && disposition === 'accepted';
+
+  function logNewDecision(): void {
+    navigation.replace(
+      'DecisionEditor',
+      finding && {entity: {entityType: finding.entityType, entityId: finding.id}},
+    );
+  }
+
+  const header = (
+    <Header title="Decision" overline={queries.getWorkspace().name}>
+      <DeleteDecisionButton decision={decision} onDeleted={leaveScreen} />
+    </Header>
+  );
+  const footer = (
+    <ButtonRow>
+      <Button
+        label="Log new decision"
+        variant={isReadyToExport ? 'secondary' : 'primary'}
+        onPress={logNewDecision}
+      />
+      {isReadyToExport && <Button label="Export" onPress={() => navigation.navigate('Export')} />}
+    </ButtonRow>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <ScrollContent>
+        <Card isPadded>
+          <Column gap="xs">
+            <Text role="heading" variant="heading" selectable>
+              {title}
+            </Text>
+            {finding && (
+              <Row gap="sm">
+                <Icon icon={ENTITY_ICONS[finding.entityType]} size={14} />
+                <Text variant="monoSmall" color="muted" isFlexible>
+                  {finding.name}
+                </Text>
+              </Row>
+            )}
+          </Column>
+          <Row gap="sm" isWrapping>
+            <DispositionBadge disposition={disposition} />
+            <Text variant="secondary" color="muted">
+              {decidedAt === null ? owner : `${owner} · ${formatDateTime(decidedAt, now)}`}
+            </Text>
+          </Row>
+          {rationale !== '' && <Text selectable>{rationale}</Text>}
+        </Card>
+        <StatusBanner status={status} isAccepted={disposition === 'accepted'} />
+        {status !== 'applied' && (
+          <OtherDecisionBanner decision={decision} changes={proposedChanges} lookup={queries} />
+        )}
+        {entityId !== null && (
+          <ChangesSection
+            title={`${DISPOSITION_LABELS[disposition]} changes`}
+            changes={decidedChanges}
+            finding={status === 'changedSinceApproval' ? undefined : finding}
+            queries={queries}
+            showsEffects={isPending}
+          />
+        )}
+        {status === 'changedSinceApproval' && (
+          <ChangesSection
+            title="Proposed now"
+            changes={proposedChanges}
+            finding={finding}
+            queries={queries}
+            showsEffects
+          />
+        )}
+        {finding && <EvidenceSection evidence={queries.listEntityEvidence(finding.id)} />}
+      </ScrollContent>
+    </Screen>
+  );
+}

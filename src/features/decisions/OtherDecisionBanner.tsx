@@ -1,0 +1,48 @@
+import type {ReactNode} from 'react';
+import {findChangeDecision} from '../../domain/decisions/decisionCoverage';
+import type {DecisionLookup} from '../../domain/decisions/decisionCoverage';
+import type {Change, Decision} from '../../domain/schemas';
+import {useAppNavigation} from '../../navigation/routes';
+import {Banner} from '../../ui/Banner';
+
+type OtherDecisionBannerProps = {
+  /** Undefined for a decision that is not saved yet. */
+  decision: Decision | undefined;
+  changes: readonly Change[];
+  lookup: DecisionLookup;
+};
+
+/** Warns when another decision determines the disposition of one of `changes` in the exports. */
+export function OtherDecisionBanner({
+  decision,
+  changes,
+  lookup,
+}: OtherDecisionBannerProps): ReactNode {
+  const navigation = useAppNavigation();
+  const otherDecision = changes
+    .map(change => findChangeDecision(change, lookup))
+    .find(coveringDecision => coveringDecision !== null && coveringDecision.id !== decision?.id);
+  if (!otherDecision) {
+    return null;
+  }
+
+  const summary = `“${otherDecision.title}” is ${otherDecision.disposition}.`;
+  return (
+    <Banner
+      tone="medium"
+      title={
+        decision ? 'Another decision takes precedence' : 'A change here already has a decision'
+      }
+      message={
+        decision
+          ? `${summary} Exports follow it.`
+          : `${summary} Once saved, this one takes precedence.`
+      }
+      action={{
+        label: 'Open',
+        accessibilityLabel: 'Open the other decision',
+        onPress: () => navigation.push('DecisionEditor', {recordId: otherDecision.id}),
+      }}
+    />
+  );
+}

@@ -1,0 +1,136 @@
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import type {ReactNode} from 'react';
+import {formatCount, formatNumber} from '../../domain/formatting';
+import {useAppNavigation} from '../../navigation/routes';
+import {useWorkspaceQueries} from '../../store/hooks';
+import {Button} from '../../ui/Button';
+import {CardSegment} from '../../ui/Card';
+import {EmptyState} from '../../ui/EmptyState';
+import {ENTITY_ICONS} from '../../ui/entityIcons';
+import {Header} from '../../ui/Header';
+import {Column} from '../../ui/layout';
+import {CheckboxRow} from '../../ui/ListRow';
+import {Screen} from '../../ui/Screen';
+import {Section} from '../../ui/Section';
+import {VirtualList} from '../../ui/VirtualList';
+import {ProposalSummary} from './ProposalSummary';
+import {describeSkippedTopics, describeTopicProposal} from './proposalText';
+import {useBulkProposal} from './useBulkProposal';
+
+function NoTopicsState(): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <EmptyState
+      icon={ENTITY_ICONS.topic}
+      title="No topics yet"
+      message="Import topics with their peak throughput to see which ones are short."
+    >
+      <Button label="Import" onPress={() => navigation.navigate('Import')} />
+    </EmptyState>
+  );
+}
+
+function NothingToProposeState({
+  growthPercent,
+  skippedText,
+}: {
+  growthPercent: number;
+  skippedText: string | null;
+}): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <EmptyState
+      icon={CheckCheck}
+      tone={skippedText === null ? 'low' : 'neutral'}
+      title="Nothing to propose"
+      message={
+        skippedText ??
+        `Every topic has enough partitions and replicas at ${formatNumber(growthPercent)}% growth.`
+      }
+    >
+      <Button label="Edit growth assumption" onPress={() => navigation.navigate('Assumptions')} />
+      <Button
+        label="Open Compare"
+        variant="secondary"
+        onPress={() => navigation.popTo('Compare')}
+      />
+    </EmptyState>
+  );
+}
+
+export function BulkProposalScreen(): ReactNode {
+  const queries = useWorkspaceQueries();
+  const assumptions = queries.getAssumptions();
+  const form = useBulkProposal(queries);
+  const {proposals, skippedCounts, selectedCount} = form;
+  const header = <Header title="Propose capacity" overline={queries.getWorkspace().name} />;
+
+  if (proposals.length === 0) {
+    return (
+      <Screen header={header}>
+        {queries.listTopicFindings().length === 0 ? (
+          <NoTopicsState />
+        ) : (
+          <NothingToProposeState
+            growthPercent={assumptions.growthPercent}
+            skippedText={describeSkippedTopics(skippedCounts)}
+          />
+        )}
+      </Screen>
+    );
+  }
+
+  const listHeader = (
+    <Column gap="md">
+      <ProposalSummary
+        proposals={proposals}
+        skippedCounts={skippedCounts}
+        assumptions={assumptions}
+        logsDecisions={form.logsDecisions}
+        onLogsDecisionsChange={form.setLogsDecisions}
+      />
+      <Section
+        title={`${formatNumber(selectedCount)} of ${formatNumber(proposals.length)} selected`}
+        action={
+          selectedCount === proposals.length
+            ? {label: 'Deselect all', onPress: form.deselectAll}
+            : {label: 'Select all', onPress: form.selectAll}
+        }
+      />
+    </Column>
+  );
+
+  const footer = (
+    <Button
+      label={
+        selectedCount === 0
+          ? 'Select a topic'
+          : `Propose for ${formatCount(selectedCount, 'topic')}`
+      }
+      isDisabled={selectedCount === 0}
+      isLoading={form.isSaving}
+      onPress={form.saveProposals}
+    />
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <VirtualList
+        data={proposals}
+        keyExtractor={proposal => proposal.topic.id}
+        ListHeaderComponent={listHeader}
+        renderItem={({item, index}) => (
+          <CardSegment isFirst={index === 0} isLast={index === proposals.length - 1}>
+            <CheckboxRow
+              title={item.topic.name}
+              isName
+              description={describeTopicProposal(item)}
+              isChecked={!form.deselectedIds.has(item.topic.id)}
+              onChange={() => form.toggleTopic(item.topic.id)}
+            />
+          </CardSegment>
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,78 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import type {BulkProposal} from '../../domain/bulkProposal';
+import {formatCount, formatNumber, formatPercent} from '../../domain/formatting';
+import {PLATE_IDS} from '../../domain/plateIds';
+import type {AssumptionValues} from '../../domain/schemas';
+import {useAppNavigation} from '../../navigation/routes';
+import {PlateBanner} from '../../ui/Banner';
+import {CardList} from '../../ui/Card';
+import {Column} from '../../ui/layout';
+import {CheckboxRow, ListRow} from '../../ui/ListRow';
+import {Text} from '../../ui/Text';
+import {SPACING} from '../../ui/theme';
+import {describeSkippedTopics} from './proposalText';
+
+type ProposalSummaryProps = BulkProposal & {
+  assumptions: AssumptionValues;
+  logsDecisions: boolean;
+  onLogsDecisionsChange: (logsDecisions: boolean) => void;
+};
+
+export function ProposalSummary({
+  proposals,
+  skippedCounts,
+  assumptions,
+  logsDecisions,
+  onLogsDecisionsChange,
+}: ProposalSummaryProps): ReactNode {
+  const navigation = useAppNavigation();
+  const {perPartitionMBps, targetUtilization, minReplication, growthPercent} = assumptions;
+  const skippedText = describeSkippedTopics(skippedCounts);
+  return (
+    <>
+      <CardList>
+        <Column gap="xs" style={styles.verdict}>
+          <Text role="heading" variant="title">
+            {formatCount(proposals.length, 'topic is short', 'topics are short')}
+          </Text>
+          <Text variant="secondary" color="muted">
+            Sized for {formatPercent(targetUtilization)} of {formatNumber(perPartitionMBps)} MB/s
+            per partition and {formatCount(minReplication, 'replica')}.
+          </Text>
+          {skippedText !== null && (
+            <Text variant="secondary" color="muted">
+              {skippedText}
+            </Text>
+          )}
+        </Column>
+        <ListRow
+          title={`Assumed growth: ${formatNumber(growthPercent)}%`}
+          trailing={
+            <Text variant="secondaryStrong" color="accent">
+              Edit
+            </Text>
+          }
+          onPress={() => navigation.navigate('Assumptions')}
+        />
+        <CheckboxRow
+          title="Log a decision for each topic"
+          isChecked={logsDecisions}
+          onChange={onLogsDecisionsChange}
+        />
+      </CardList>
+      {proposals.some(proposal => proposal.partitions !== null) && (
+        <PlateBanner
+          tone="accent"
+          icon={KeyRound}
+          title="Adding partitions moves keys"
+          message="Per-key order can break during the change."
+          plateId={PLATE_IDS.addingPartitions}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({verdict: {padding: SPACING.lg}});
