@@ -4,7 +4,7 @@ import {MAX_IMPORT_RECORD_COUNT, MAX_PARTITION_COUNT} from '../domain/limits';
 import {groupSchema, topicSchema} from '../domain/schemas';
 import type {EntityType, ImportKind} from '../domain/schemas';
 import {ImportError} from './ImportError';
-import {scaleProgress} from './scaleProgress';
+import {scaleProgress} from './runTask';
 import type {IncrementalTask, ParsedRecords, RowError, RowSource} from './types';
 
 /** A topic or group whose fields may hold values of any type. */

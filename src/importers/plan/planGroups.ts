@@ -95,11 +95,11 @@ export function planGroups(
       plan.rowErrors.push(createRowError(row, 'group', error));
       return;
     }
-    plan.acceptedRows.push(row);
 
     const snapshotFields = isToolOutput
       ? planSnapshot(row, draft?.record, topicDraft?.record, plan, context)
       : null;
+    plan.acceptedRows.push(snapshotFields ? applyMeasuredRates(row, snapshotFields) : row);
     if (draft !== undefined) {
       const patch = snapshotFields ?? createPatch(draft.record, row, context);
       patch.groupId = draft.record.groupId;
@@ -122,22 +122,14 @@ export function planGroups(
   return plan;
 }
 
+/** The preview shows the rates that are stored, which the parser's unchecked ones may not be. */
+function applyMeasuredRates(row: ParsedGroup, fields: Partial<ConsumerGroup>): ParsedGroup {
+  return {...row, produceRate: fields.produceRate, perConsumerRate: fields.perConsumerRate};
+}
+
 /** Per-partition values describe one topic, so a group loses them when its topic changes. */
 function moveToTopic(group: ConsumerGroup, topicName: string): ConsumerGroup {
   return group.topicName === topicName
     ? group
     : {...group, topicName, partitionLags: null, partitionProduceRates: null, snapshot: null};
-}
-
-/** Links each group to the topic that has its `topicName`, and unlinks the others. */
-export function linkGroups(
-  drafts: readonly GroupDraft[],
-  topicDraftsByName: ReadonlyMap<string, Draft<Topic>>,
-): void {
-  drafts.forEach(draft => {
-    const topicId = topicDraftsByName.get(draft.record.topicName)?.record.id ?? null;
-    if (topicId !== draft.record.topicId) {
-      draft.record = {...draft.record, topicId};
-    }
-  });
 }

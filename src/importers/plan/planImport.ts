@@ -11,7 +11,7 @@ import {applyObservedPartitions} from './observedPartitions';
 import {keepAllDrafts, planDeletions} from './planDeletions';
 import type {Deletions} from './planDeletions';
 import {planEvidence} from './planEvidence';
-import {linkGroups, planGroups} from './planGroups';
+import {planGroups} from './planGroups';
 import {planTopics} from './planTopics';
 import type {ChangeSummary, ImportOptions, ImportPlan, PlanContext} from './types';
 
@@ -50,7 +50,10 @@ function describeSnapshotNote([note, groupIds]: [string, Set<string>]): string {
   return `${firstGroupId}${othersText}: ${note}`;
 }
 
-/** Calculates the changes that importing validated records makes to `data`. It writes nothing. */
+/**
+ * Calculates the changes that importing validated records makes to `data`. The store completes
+ * them: it links and unlinks groups, and deletes the evidence of deleted records.
+ */
 export function planImport(
   parsed: ParsedRecords,
   data: WorkspaceData,
@@ -82,13 +85,8 @@ export function planImport(
           getKafkaGroupId(group),
         ])
       : keepAllDrafts(groupPlan.drafts);
-  topics.deletedRecords.forEach(topic => draftsByName.delete(topic.name));
-  linkGroups(groups.keptDrafts, draftsByName);
   assignGroupIds(groups.keptDrafts, context);
 
-  const deletedIds = new Set(
-    [...topics.deletedRecords, ...groups.deletedRecords].map(({id}) => id),
-  );
   const rowsOk = topicPlan.acceptedRows.length + groupPlan.acceptedRows.length;
   const hasSameAssumptions = JSON.stringify(assumptions) === JSON.stringify(data.assumptions);
   const changes: RecordChanges = {
@@ -99,7 +97,6 @@ export function planImport(
       upserts: planEvidence(topics.keptDrafts, 'topic', data.evidence, context).concat(
         planEvidence(groups.keptDrafts, 'group', data.evidence, context),
       ),
-      deletedIds: data.evidence.filter(entry => deletedIds.has(entry.entityId)).map(({id}) => id),
     },
     imports: {
       upserts: [

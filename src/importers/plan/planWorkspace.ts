@@ -30,11 +30,17 @@ export function planWorkspace(
 ): WorkspaceData {
   const data = createTargetWorkspace(name, parsed, context);
   const {changes} = planImport(parsed, data, options, context);
+  const topics = changes.topics?.upserts ?? [];
+  const topicIdsByName = new Map(topics.map(topic => [topic.name, topic.id]));
+  const groups = (changes.groups?.upserts ?? []).map(group => ({
+    ...group,
+    topicId: topicIdsByName.get(group.topicName) ?? null,
+  }));
   return {
     ...data,
     assumptions: changes.assumptions ?? data.assumptions,
-    topics: changes.topics?.upserts ?? [],
-    groups: changes.groups?.upserts ?? [],
+    topics,
+    groups,
     evidence: changes.evidence?.upserts ?? [],
     imports: changes.imports?.upserts ?? [],
   };

@@ -85,14 +85,17 @@ export function countMatchedColumns(headers: readonly string[], entityType: Enti
   return new Set(columns.map(column => column.columnIndex)).size;
 }
 
+/** The leftmost key column decides, because a table of groups may also describe their topics. */
 export function detectEntityType(headers: readonly string[]): EntityType {
-  if (detectColumnMapping(headers, 'group').groupId === undefined) {
-    const topicMapping = detectColumnMapping(headers, 'topic');
-    if (topicMapping.name !== undefined && topicMapping.partitions !== undefined) {
-      return 'topic';
-    }
+  const {groupId} = detectColumnMapping(headers, 'group');
+  const {name, partitions} = detectColumnMapping(headers, 'topic');
+  const groupMatchCount = countMatchedColumns(headers, 'group');
+  const topicMatchCount = countMatchedColumns(headers, 'topic');
+  if (groupId !== undefined && groupId.columnIndex < (name?.columnIndex ?? Infinity)) {
+    return 'group';
   }
-  return countMatchedColumns(headers, 'group') > countMatchedColumns(headers, 'topic')
-    ? 'group'
-    : 'topic';
+  if (groupId === undefined && name !== undefined && partitions !== undefined) {
+    return 'topic';
+  }
+  return groupMatchCount > topicMatchCount ? 'group' : 'topic';
 }

@@ -3,6 +3,7 @@ import type {DecimalSeparator} from '../../domain/parseNumber';
 import type {IncrementalTask} from '../types';
 import type {FieldColumn} from './columnMapping';
 import type {SpreadsheetField} from './fields';
+import {splitUnitSuffix} from './parseCell';
 import type {RawTable} from './readTable';
 
 /** The decimal separator that a file's unambiguous numbers use. */
@@ -43,7 +44,9 @@ export function* detectDecimalConvention(
       for (const {field, columnIndex} of numericColumns) {
         const text = row.cells[columnIndex] ?? '';
         const hasSeparator = text.includes('.') || text.includes(',');
-        const separator = hasSeparator ? inferSeparator(text.trim(), field, table.delimiter) : null;
+        const separator = hasSeparator
+          ? inferSeparator(splitUnitSuffix(text.trim()).numberText, field, table.delimiter)
+          : null;
         if (separator !== null && convention !== 'unknown' && separator !== convention) {
           return 'mixed';
         }

@@ -13,7 +13,7 @@ export type ParsedCell =
 
 const UNKNOWN_VALUE_PATTERN = /^([-–—?]*|#?n\/?a|nan|null|none|unknown|tbd)$/i;
 const UNLIMITED_PATTERN = /^([-−]1([.,]0+)?|unlimited|infinite|forever|∞)$/i;
-const UNIT_SUFFIX_PATTERN = /^([^a-z]*\d)\s*([a-z][a-z/. ]*)$/i;
+const UNIT_SUFFIX_PATTERN = /^([^a-z]{0,40}\d)\s?([a-z][a-z/. ]{0,40})$/i;
 
 /** `Long.MAX_VALUE` milliseconds, lowered to cover a spreadsheet's rounding to "9.22E+18". */
 const UNLIMITED_RETENTION_MILLISECONDS = 9.22e18;
@@ -28,6 +28,12 @@ const KEYWORDS = new Map([
   ['roundrobin', 'roundrobin'],
   ['roundrobinassignor', 'roundrobin'],
 ]);
+
+/** Splits "7 days" into "7" and "days". */
+export function splitUnitSuffix(text: string): {numberText: string; unitText: string | undefined} {
+  const [, numberText = text, unitText] = UNIT_SUFFIX_PATTERN.exec(text) ?? [];
+  return {numberText, unitText};
+}
 
 export function convertToStoredUnit(
   value: number,
@@ -53,7 +59,7 @@ function parseNumericCell(
   if (field.name === 'retentionHours' && UNLIMITED_PATTERN.test(text)) {
     return {kind: 'value', value: UNLIMITED_RETENTION};
   }
-  const [, numberText = text, unitText] = UNIT_SUFFIX_PATTERN.exec(text) ?? [];
+  const {numberText, unitText} = splitUnitSuffix(text);
   const unit =
     unitText === undefined || hasAmbiguousByteUnit(unitText)
       ? undefined

@@ -1,5 +1,6 @@
 import type {EntityType} from '../../domain/schemas';
-import {scaleProgress} from '../scaleProgress';
+import {truncateText} from '../../domain/text';
+import {scaleProgress} from '../runTask';
 import type {IncrementalTask, ParsedGroup, ParsedRecords, ParsedTopic} from '../types';
 import {detectColumnMapping, detectEntityType, listFieldColumns} from './columnMapping';
 import type {ColumnMapping} from './columnMapping';
@@ -15,11 +16,15 @@ export type SpreadsheetOptions = {entityType?: EntityType; columnMapping?: Colum
 /** How the columns were interpreted. */
 export type SpreadsheetTable = {
   headers: string[];
+  /** The shortened cells of the first data row. */
+  sampleCells: string[];
   entityType: EntityType;
   columnMapping: ColumnMapping;
   /** Fields whose numbers were skipped because `columnMapping` has no unit for them. */
   fieldsWithoutUnit: FieldName[];
 };
+
+const MAX_SAMPLE_LENGTH = 60;
 
 const CSV_KINDS = {topic: 'topicsCsv', group: 'groupsCsv'} as const;
 
@@ -62,6 +67,9 @@ export function* parseSpreadsheet(
     warnings,
     table: {
       headers,
+      sampleCells: headers.map((_, index) =>
+        truncateText(table.rows[0]?.cells[index]?.trim() ?? '', MAX_SAMPLE_LENGTH),
+      ),
       entityType,
       columnMapping,
       fieldsWithoutUnit: columnsWithoutUnit.map(({field}) => field.name),

@@ -39,12 +39,17 @@ function listDelimiters(sampleText: string): string[] {
     .map(({delimiter}) => delimiter);
 }
 
-/** A row of unknown headers counts only when the next row has as many cells, one a number. */
+function hasNumericCell(row: SpreadsheetRow): boolean {
+  return row.cells.some(cell => /^\d[\d.,]*$/.test(cell.trim()));
+}
+
+/** Detects unknown headers: several texts above a row of as many cells that has a number. */
 function startsTable(row: SpreadsheetRow, nextRow: SpreadsheetRow | undefined): boolean {
   return (
     row.cells.filter(cell => cell.trim() !== '').length > 1 &&
     nextRow?.cells.length === row.cells.length &&
-    nextRow.cells.some(cell => /^\s*\d[\d.,]*\s*$/.test(cell))
+    !hasNumericCell(row) &&
+    hasNumericCell(nextRow)
   );
 }
 
@@ -71,7 +76,7 @@ function findHeader(text: string): HeaderCandidate | null {
       if (matchCount >= CONCLUSIVE_MATCH_COUNT) {
         return {delimiter, row, matchCount};
       }
-      const isCandidate = matchCount > 0 || startsTable(row, rows[rowIndex + 1]);
+      const isCandidate = matchCount > 1 || startsTable(row, rows[rowIndex + 1]);
       if (isCandidate && matchCount > (bestCandidate?.matchCount ?? -1)) {
         bestCandidate = {delimiter, row, matchCount};
       }

@@ -48,9 +48,9 @@ export const MESSAGE_RATE_UNITS = [
 
 export const MESSAGE_COUNT_UNITS = [createUnit('messages', `${MESSAGES}|offsets`, 1)];
 
-/** "Mbps" and "Mb/s" mean bits by convention, but people often write them for bytes. */
+/** "Mbps", "Mb/s" and "gbps" mean bits by convention, but people often write them for bytes. */
 export function hasAmbiguousByteUnit(text: string): boolean {
-  return /[KMG]b(ps|\/s)/.test(text);
+  return /[KMG]b(ps|\/s)|[kg]bps/.test(text);
 }
 
 export function findUnit(normalizedText: string, units: readonly Unit[]): Unit | undefined {

@@ -1,0 +1,89 @@
+import {parseText} from '../../../test/support/importText';
+
+describe('decimal convention', () => {
+  test.each([
+    ['a decimal comma', 'name;peak_mbps\na;1.250\nb;12,5', 1250],
+    ['a decimal point', 'name;peak_mbps\na;1.250\nb;12.5', 1.25],
+    ['grouping commas', 'name,peak_mbps\na,"1,250"\nb,"1,000,000"', 1250],
+    ['a decimal comma in a comma-delimited file', 'name,peak_mbps\na,1.250\nb,"12,5"', 1250],
+    ['a decimal comma before a unit', 'name,peak_mbps\na,1.250\nb,"12,5 MB/s"', 1250],
+  ])('resolves an ambiguous number from %s in another row', (_evidence, text, expected) => {
+    expect(parseText(text).topics[0].peakMBps).toBe(expected);
+  });
+
+  test('reads three decimals in a standard CSV as decimals', () => {
+    expect(parseText('name,peak_mbps\na,1.125').topics[0].peakMBps).toBe(1.125);
+  });
+
+  test.each(['group_id,topic,lag\ng,t,"45,000"', 'group_id;topic;lag\ng;t;45.000'])(
+    'reads the count in %j as grouped',
+    text => {
+      expect(parseText(text).groups[0].lag).toBe(45_000);
+    },
+  );
+
+  test('reports both readings when the file has no other evidence', () => {
+    expect(parseText('name;peak_mbps\na;1,250').rowErrors[0].message).toBe(
+      'Peak throughput "1,250" is ambiguous: it could mean 1250 or 1.25. Write 1250 or 1.2500.',
+    );
+  });
+
+  test('rejects only the ambiguous number of a file that mixes conventions', () => {
+    expect(parseText('name,peak_mbps\na,1.250\nb,"12,5"\nc,2.5')).toMatchObject({
+      topics: [{peakMBps: 12.5}, {peakMBps: 2.5}],
+      rowErrors: [{name: 'a', field: 'peakMBps'}],
+    });
+  });
+});
+
+describe('units', () => {
+  test.each([
+    ['Peak Mbit/s', '400', {peakMBps: 50}],
+    ['Peak (kB/s)', '1500', {peakMBps: 1.5}],
+    ['peak MiB/s', '1', {peakMBps: 1.048576}],
+    ['peak_bytes_per_sec', '2500000', {peakMBps: 2.5}],
+    ['Peak_Mbps', '50', {peakMBps: 50}],
+    ['peak_mbps', '2 GB/s', {peakMBps: 2000}],
+    ['retention.ms', '604800000', {retentionHours: 168}],
+    ['retention.ms', '-1', {retentionHours: -1}],
+    ['retention.ms', '9223372036854775807', {retentionHours: -1}],
+    ['Retention (days)', '7', {retentionHours: 168}],
+    ['Retention (days)', '-1', {retentionHours: -1}],
+    ['Retention', '7d', {retentionHours: 168}],
+    ['Retention', 'Unlimited', {retentionHours: -1}],
+  ])('converts %j with the cell %j', (header, cell, expected) => {
+    expect(parseText(`name,partitions,${header}\na,1,${cell}`).topics).toMatchObject([expected]);
+  });
+
+  test('converts a message rate per minute', () => {
+    const {groups} = parseText('group_id,topic,Produce rate (msgs/min)\ng,t,6000');
+
+    expect(groups[0].produceRate).toBe(100);
+  });
+
+  test.each([
+    ['Retention', 'retentionHours'],
+    ['Peak (Mbps)', 'peakMBps'],
+    ['Peak Mb/s', 'peakMBps'],
+    ['peak_gbps', 'peakMBps'],
+  ])('asks for the unit of %j instead of guessing', (header, field) => {
+    const {topics, table} = parseText(`name,partitions,${header}\na,1,7`);
+
+    expect(topics[0]).not.toHaveProperty(field);
+    expect(table.fieldsWithoutUnit).toEqual([field]);
+  });
+
+  test.each([
+    ['name,partitions,Average MB/s\na,1,7', 'peakMBps'],
+    ['name,partitions,retention.bytes\na,1,7', 'retentionHours'],
+    ['group_id,topic,Lag (seconds)\ng,t,7', 'lag'],
+    ['group_id,topic,Lag %\ng,t,7', 'lag'],
+    ['group_id,topic,Produce rate MB/s\ng,t,7', 'produceRate'],
+  ])('does not map the last column of %j to %s', (text, field) => {
+    expect(parseText(text).table.columnMapping).not.toHaveProperty(field);
+  });
+});
+
+test.each(['', '-', 'N/A', '#N/A', 'null', '?'])('reads the cell %j as unknown', cell => {
+  expect(parseText(`name,partitions,peak_mbps\na,1,${cell}`).topics[0].peakMBps).toBeNull();
+});
