@@ -33,6 +33,9 @@ const PREBUNDLED_PACKAGES = [
 
 export default defineConfig(({mode}) => ({
   root: fileURLToPath(new URL('.', import.meta.url)),
+  publicDir: '../../assets/icon',
+  // Vite allows one server per cache directory, so each test port has its own.
+  cacheDir: `../../node_modules/.vite/${process.env.E2E_PORT ?? mode}`,
   plugins: [createPdfPlugin()],
   define: {global: 'globalThis', __DEV__: 'true'},
   oxc: {jsx: {runtime: 'automatic'}},
