@@ -15,8 +15,3 @@ export class DuplicateNameError extends Error {
     this.name = 'DuplicateNameError';
   }
 }
-
-/** Drivers report SQLITE_FULL through SQLite's message text, without a common error code. */
-export function isDiskFullError(error: unknown): boolean {
-  return String(error).includes('database or disk is full');
-}

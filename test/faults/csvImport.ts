@@ -1,0 +1,20 @@
+import {parseImport} from '../../src/importers/parseImport';
+import {runTask} from '../../src/importers/runTask';
+import {applyImport} from '../../src/store/commands/applyImport';
+
+/** Imports `text` through the real parser and planner. */
+export function importText(store, text, mode = 'merge') {
+  return applyImport(store, runTask(parseImport(text)), {
+    fileName: 'cluster.csv',
+    mode,
+    createsMissingTopics: true,
+    groupId: null,
+    intervalSeconds: null,
+  });
+}
+
+/** Returns a topics CSV with `topicCount` rows, named from `topic.${firstIndex}` upward. */
+export function buildTopicsCsv(topicCount, firstIndex = 0) {
+  const rows = Array.from({length: topicCount}, (_, index) => `topic.${firstIndex + index},6,3`);
+  return ['name,partitions,replication_factor', ...rows].join('\n');
+}
