@@ -11,6 +11,7 @@ export type ConsumerAssignment = {
   /** Null unless the assignment comes from a snapshot. */
   memberId: string | null;
   partitions: PartitionSet;
+  stalledPartitions: number[];
   load: ConsumerLoad;
 };
 
@@ -39,12 +40,22 @@ export function listConsumerAssignments({
     partitionCount: plan.partitionCount,
     consumerCount: plan.consumerCount - idleConsumerCount,
   };
+  const stalledSet = new Set(workload.stalledPartitions);
   return loads
     .flatMap(load => new Array<ConsumerLoad>(load.consumerCount).fill(load))
     .map((load, consumerIndex) => {
       const member = members?.[consumerIndex];
       const partitions = member?.partitions ?? assignPartitions(assignment, consumerIndex);
-      return {consumerIndex, memberId: member?.memberId ?? null, partitions, load};
+      const stalledPartitions = listPartitions(partitions).filter(partition =>
+        stalledSet.has(partition),
+      );
+      return {
+        consumerIndex,
+        memberId: member?.memberId ?? null,
+        partitions,
+        stalledPartitions,
+        load,
+      };
     })
     .sort(
       (left, right) =>

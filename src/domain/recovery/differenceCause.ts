@@ -19,13 +19,16 @@ const CAUSE_KINDS = [
 ] as const;
 type CauseKind = (typeof CAUSE_KINDS)[number];
 
-export type DifferenceCause = {kind: CauseKind; sentence: string; plateId: PlateId};
+export type DifferenceCause = {label: string; sentence: string; plateId: PlateId};
 
-const CAUSE_PLATE_IDS: Record<CauseKind, PlateId> = {
-  unevenAssignment: PLATE_IDS.unevenAssignment,
-  backlogInOldPartitions: PLATE_IDS.backlogInOldPartitions,
-  skewedLag: PLATE_IDS.readingLag,
-  hotPartition: PLATE_IDS.hotKeys,
+const CAUSE_DETAILS: Record<CauseKind, Omit<DifferenceCause, 'sentence'>> = {
+  unevenAssignment: {label: 'Uneven assignment', plateId: PLATE_IDS.unevenAssignment},
+  backlogInOldPartitions: {
+    label: 'New partitions start empty',
+    plateId: PLATE_IDS.backlogInOldPartitions,
+  },
+  skewedLag: {label: 'Skewed lag', plateId: PLATE_IDS.readingLag},
+  hotPartition: {label: 'Hot partition', plateId: PLATE_IDS.hotKeys},
 };
 
 /** Splits the msgs/s that `slowestLoad` needs beyond the mean consumer among the four causes. */
@@ -103,6 +106,5 @@ export function findDifferenceCause(estimate: RecoveryEstimate): DifferenceCause
   const kind = CAUSE_KINDS.reduce((mainKind, candidate) =>
     excessRates[candidate] > excessRates[mainKind] ? candidate : mainKind,
   );
-  const sentence = describeCause(kind, estimate, slowestLoad);
-  return {kind, sentence, plateId: CAUSE_PLATE_IDS[kind]};
+  return {...CAUSE_DETAILS[kind], sentence: describeCause(kind, estimate, slowestLoad)};
 }

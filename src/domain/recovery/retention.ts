@@ -21,7 +21,19 @@ export function calculateLagSeconds(lag: number, produceRate: number | null): nu
   return Number.isFinite(lagSeconds) ? lagSeconds : null;
 }
 
-/** Returns the time to read today's backlog, which is also the consumer's age at that time. */
+/** Returns the present age of the consumer, which depends on its current produce rate. */
+export function calculateConsumerLagSeconds(
+  {currentProduceRate, produceShares}: Workload,
+  load: ConsumerLoad,
+): number | null {
+  if (currentProduceRate === null || currentProduceRate === 0) {
+    return null;
+  }
+  const produceRate = currentProduceRate * sumPartitionValues(produceShares, load.partitions);
+  return load.lag === 0 ? 0 : calculateLagSeconds(load.lag, produceRate);
+}
+
+/** Returns the time to read the current backlog, which is also the consumer's age at that time. */
 function calculateBacklogSeconds(load: ConsumerLoad): number {
   return load.lag === 0 ? 0 : load.lag / load.consumeRate;
 }
@@ -46,18 +58,18 @@ function calculateDeadlineSeconds(
 
 /** Returns the first time before `drainSeconds` at which any consumer's age reaches retention. */
 export function findRetentionDeadline(
-  {retentionSeconds, currentProduceRate, produceShares}: Workload,
+  workload: Workload,
   loads: readonly ConsumerLoad[],
   drainSeconds: number,
 ): RetentionDeadline | null {
-  if (retentionSeconds === null || currentProduceRate === null || currentProduceRate === 0) {
+  const {retentionSeconds} = workload;
+  if (retentionSeconds === null) {
     return null;
   }
   let deadlineSeconds = Infinity;
   let groupPeakAge = 0;
   for (const load of loads) {
-    const produceRate = currentProduceRate * sumPartitionValues(produceShares, load.partitions);
-    const initialAge = load.lag === 0 ? 0 : calculateLagSeconds(load.lag, produceRate);
+    const initialAge = calculateConsumerLagSeconds(workload, load);
     if (initialAge === null) {
       continue;
     }

@@ -1,0 +1,29 @@
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {Column, Row} from '../../ui/layout';
+import {Text} from '../../ui/Text';
+import {SPACING} from '../../ui/theme';
+import type {EstimateDetail} from './estimateDetails';
+
+export function DetailRow({label, value, note}: EstimateDetail): ReactNode {
+  return (
+    <Column accessible style={styles.row}>
+      <Row justify="space-between" isWrapping style={styles.heading}>
+        <Text>{label}</Text>
+        <Text variant="bodyStrong" isNumeric>
+          {value}
+        </Text>
+      </Row>
+      {note !== undefined && (
+        <Text variant="secondary" color="muted">
+          {note}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
+  heading: {columnGap: SPACING.md},
+});

@@ -1,0 +1,130 @@
+import {useMemo, useState} from 'react';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import type {GestureResponderEvent} from 'react-native';
+import {formatDuration, formatNumber} from '../../domain/formatting';
+import type {DrainChartInput} from '../../domain/recovery/chartSeries';
+import {CHART_FONT_SIZE, findNearestStep, layoutDrainChart} from '../../domain/recovery/drainChart';
+import type {ChartCurve, DrainChartLayout} from '../../domain/recovery/drainChart';
+import {Column, Row} from '../../ui/layout';
+import {Text} from '../../ui/Text';
+import {createStyleHook, RADIUS, SPACING, useColors} from '../../ui/theme';
+import {DrainPlot} from './DrainPlot';
+import {useCompactFontScale} from './useCompactFontScale';
+
+const CHART_HEIGHT = 124;
+const MAX_CHART_FONT_SIZE = 13;
+
+function LegendItem({curve, text}: {curve: ChartCurve; text: string}): ReactNode {
+  const styles = useStyles();
+  const fillStyle = {backgroundColor: useColors().tones[curve.tone].fill};
+  return (
+    <Row gap="xs">
+      <Row style={styles.swatch}>
+        <View style={[styles.swatchSegment, fillStyle]} />
+        {curve.isDashed && <View style={[styles.swatchSegment, fillStyle]} />}
+      </Row>
+      <Text variant="tabLabel" color="muted" isNumeric isCompact>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+/** Shows the time and lags at `step`, on the side of the plot that the finger does not cover. */
+function Readout({layout, step}: {layout: DrainChartLayout; step: number}): ReactNode {
+  const styles = useStyles();
+  const {stepSeconds, stepCount} = layout.timeAxis;
+  return (
+    <Column
+      style={[styles.readout, step > stepCount / 2 ? styles.leftReadout : styles.rightReadout]}
+    >
+      <Text variant="captionStrong" isNumeric isCompact>
+        {step === 0 ? 'Now' : `In ${formatDuration(step * stepSeconds)}`}
+      </Text>
+      {layout.curves.map(curve => (
+        <LegendItem
+          key={curve.id}
+          curve={curve}
+          text={`${formatNumber(curve.lags[step] ?? 0, 0)} msgs`}
+        />
+      ))}
+    </Column>
+  );
+}
+
+export function DrainChart({
+  estimate,
+  currentEstimate,
+  recoveryTargetMinutes,
+  width,
+}: DrainChartInput & {width: number}): ReactNode {
+  const styles = useStyles();
+  const [touchX, setTouchX] = useState<number | null>(null);
+  const fontSize = Math.min(MAX_CHART_FONT_SIZE, CHART_FONT_SIZE * useCompactFontScale());
+  const layout = useMemo(
+    () =>
+      layoutDrainChart(
+        {estimate, currentEstimate, recoveryTargetMinutes},
+        {width: width - 2 * SPACING.md, height: CHART_HEIGHT, fontSize},
+      ),
+    [estimate, currentEstimate, recoveryTargetMinutes, width, fontSize],
+  );
+  const selectedStep = touchX === null ? null : findNearestStep(layout, touchX);
+
+  function trackTouch({nativeEvent}: GestureResponderEvent): void {
+    setTouchX(nativeEvent.locationX);
+  }
+
+  function clearTouch(): void {
+    setTouchX(null);
+  }
+
+  return (
+    <View style={styles.chart}>
+      <View
+        accessible
+        role="img"
+        aria-label={layout.summary}
+        onStartShouldSetResponder={() => true}
+        onResponderGrant={trackTouch}
+        onResponderMove={trackTouch}
+        onResponderRelease={clearTouch}
+        onResponderTerminate={clearTouch}
+        style={styles.touchArea}
+      >
+        <DrainPlot layout={layout} selectedStep={selectedStep} />
+      </View>
+      <Row aria-hidden justify="center" isWrapping style={styles.legend}>
+        {layout.curves.map(curve => (
+          <LegendItem key={curve.id} curve={curve} text={curve.label} />
+        ))}
+      </Row>
+      {selectedStep !== null && <Readout layout={layout} step={selectedStep} />}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  chart: {marginHorizontal: SPACING.md, marginBottom: 6, userSelect: 'none'},
+  // With this view as the only touch target, `locationX` is in chart coordinates.
+  touchArea: {pointerEvents: 'box-only'},
+  legend: {flexDirection: 'row-reverse', columnGap: SPACING.md, paddingTop: 2},
+  swatch: {width: 10, gap: 2},
+  swatchSegment: {flex: 1, height: 2.5, borderRadius: 1},
+  readout: {
+    position: 'absolute',
+    top: 0,
+    gap: 2,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 6,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: RADIUS.badge,
+    backgroundColor: colors.surface,
+    boxShadow: '0 2px 8px rgba(12, 15, 21, 0.14)',
+    pointerEvents: 'none',
+  },
+  leftReadout: {left: 0},
+  rightReadout: {right: 0},
+}));

@@ -1,0 +1,37 @@
+import type {ReactNode} from 'react';
+import type {GroupFinding} from '../../domain/findings';
+import {describeDrain} from '../../domain/recovery/drainText';
+import {PickerSheet} from '../../ui/PickerSheet';
+import {ScoreBadge} from '../../ui/risk';
+
+type GroupPickerProps = {
+  findings: readonly GroupFinding[];
+  selectedId: string | null;
+  onSelect: (recordId: string) => void;
+  onClose: () => void;
+};
+
+function getGroupDetails({group, recovery, risk, alerts}: GroupFinding): {
+  description: string;
+  trailing: ReactNode;
+} {
+  const {assignment, isLowerBound} = recovery;
+  const drainText = assignment === null ? 'needs data' : describeDrain(assignment, isLowerBound);
+  return {
+    description: `${group.topicName} · ${drainText}`,
+    trailing: <ScoreBadge score={risk.score} hasAlerts={alerts.length > 0} />,
+  };
+}
+
+export function GroupPicker({findings, onSelect, ...sheetProps}: GroupPickerProps): ReactNode {
+  return (
+    <PickerSheet
+      {...sheetProps}
+      title="Choose a group"
+      noun="groups"
+      items={findings}
+      getDetails={getGroupDetails}
+      onSelect={finding => onSelect(finding.id)}
+    />
+  );
+}

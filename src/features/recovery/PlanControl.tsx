@@ -1,0 +1,82 @@
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {formatNumber} from '../../domain/formatting';
+import {parseTypedNumber} from '../../domain/parseNumber';
+import type {PlanField} from '../../domain/recovery/planValues';
+import {createCountSchema, createRateSchema} from '../../domain/schemas/fields';
+import {FieldError} from '../../ui/fields';
+import {Column, Row} from '../../ui/layout';
+import {Text} from '../../ui/Text';
+import {SPACING, useIsLargeText} from '../../ui/theme';
+import {stepValue} from './controlScales';
+import type {ControlScale} from './controlScales';
+import {PlanSlider} from './PlanSlider';
+import {formatPlanValue, PLAN_FIELD_DETAILS} from './planText';
+import {Stepper} from './Stepper';
+
+/** The text in the focused stepper. While it has an `error`, the plan has `initialValue`. */
+export type TypedEntry = {field: PlanField; text: string; initialValue: number; error?: string};
+
+type PlanControlProps = {
+  field: PlanField;
+  value: number;
+  currentValue: number;
+  scale: ControlScale;
+  typedEntry: TypedEntry | null;
+  onChange: (value: number, isDragging?: boolean) => void;
+  onTypedEntryChange: (entry: TypedEntry | null) => void;
+};
+
+export function PlanControl({
+  field,
+  value,
+  currentValue,
+  scale,
+  typedEntry,
+  onChange,
+  onTypedEntryChange,
+}: PlanControlProps): ReactNode {
+  const {label, isRate} = PLAN_FIELD_DETAILS[field];
+  const isLargeText = useIsLargeText();
+
+  function changeText(text: string): void {
+    const schema = isRate
+      ? createRateSchema(label)
+      : createCountSchema(label, scale.maximum, scale.minimum);
+    const {data, error} = schema.safeParse(parseTypedNumber(text));
+    const initialValue = typedEntry?.initialValue ?? value;
+    onChange(data ?? initialValue);
+    onTypedEntryChange({field, text, initialValue, error: error?.issues[0]?.message});
+  }
+
+  return (
+    <Column style={styles.control}>
+      <Row gap="sm" justify="space-between" isWrapping={isLargeText}>
+        <Column style={styles.label}>
+          <Text variant="bodyStrong">{label}</Text>
+          <Text variant="caption" color="muted" isNumeric>
+            Now {formatPlanValue(field, currentValue)}
+          </Text>
+        </Column>
+        <Stepper
+          label={label}
+          text={typedEntry?.text ?? formatNumber(value)}
+          inputMode={isRate ? 'decimal' : 'numeric'}
+          hasError={typedEntry?.error !== undefined}
+          canDecrease={value > scale.minimum}
+          canIncrease={value < scale.maximum}
+          onStep={direction => onChange(stepValue(scale, value, direction))}
+          onChangeText={changeText}
+          onBlur={() => onTypedEntryChange(null)}
+        />
+      </Row>
+      <FieldError message={typedEntry?.error} />
+      <PlanSlider field={field} value={value} scale={scale} onChange={onChange} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  control: {paddingHorizontal: SPACING.lg, paddingTop: 10},
+  label: {flexShrink: 1},
+});

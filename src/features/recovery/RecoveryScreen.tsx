@@ -1,0 +1,107 @@
+import {useNavigation} from '@react-navigation/native';
+import type {NavigationProp} from '@react-navigation/native';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import {useMemo, useState} from 'react';
+import type {ReactNode} from 'react';
+import type {GroupFinding} from '../../domain/findings';
+import {getPlanValues, isCompletePlan} from '../../domain/recovery/planValues';
+import type {ConsumerGroup} from '../../domain/schemas';
+import {findLinkedTopic} from '../../domain/workspaceData';
+import type {ScreenProps, TabParamList} from '../../navigation/routes';
+import {useWorkspaceQueries} from '../../store/hooks';
+import type {WorkspaceQueries} from '../../store/types';
+import {Header} from '../../ui/Header';
+import {NoRecordsState} from '../../ui/records/NoRecordsState';
+import {Screen} from '../../ui/Screen';
+import {GroupPicker} from './GroupPicker';
+import {MissingValuesForm} from './MissingValuesForm';
+import {RecoveryPlanner} from './RecoveryPlanner';
+import {UnlinkedGroupState} from './UnlinkedGroupState';
+import {usePlanDrafts} from './usePlanDrafts';
+
+function listLinkedGroupFindings(queries: WorkspaceQueries): GroupFinding[] {
+  return queries
+    .listReviewFindings()
+    .filter(
+      (finding): finding is GroupFinding =>
+        finding.entityType === 'group' && finding.group.topicId !== null,
+    );
+}
+
+/** Returns the riskiest linked group, and keeps returning it when an edit lowers its score. */
+function useDefaultGroup(
+  queries: WorkspaceQueries,
+  linkedFindings: readonly GroupFinding[],
+): ConsumerGroup | undefined {
+  const [recordId, setRecordId] = useState<string>();
+  const previousGroup = recordId === undefined ? undefined : queries.getGroup(recordId);
+  const group = previousGroup?.topicId ? previousGroup : linkedFindings[0]?.group;
+  if (group?.id !== recordId) {
+    setRecordId(group?.id);
+  }
+  return group;
+}
+
+export function RecoveryScreen({route}: ScreenProps<'Recovery'>): ReactNode {
+  const navigation = useNavigation<NavigationProp<TabParamList, 'Recovery'>>();
+  const queries = useWorkspaceQueries();
+  const drafts = usePlanDrafts(queries);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const linkedFindings = useMemo(() => listLinkedGroupFindings(queries), [queries]);
+  const defaultGroup = useDefaultGroup(queries, linkedFindings);
+  const requestedGroup = route.params && queries.getGroup(route.params.recordId);
+  const group = requestedGroup ?? defaultGroup ?? queries.listGroupFindings()[0]?.group;
+
+  function openPicker(): void {
+    setIsPickerOpen(true);
+  }
+
+  function renderContent(): ReactNode {
+    const topic = group && findLinkedTopic(group, queries);
+    if (!group || !topic) {
+      return (
+        <Screen header={<Header overline={queries.getWorkspace().name} title="Recovery" />}>
+          {group ? (
+            <UnlinkedGroupState group={group} onOpenPicker={defaultGroup && openPicker} />
+          ) : (
+            <NoRecordsState
+              entityType="group"
+              icon={TrendingDown}
+              title="No groups to recover"
+              message="Import or add a consumer group to see how long its lag takes to drain, and what speeds it up."
+            />
+          )}
+        </Screen>
+      );
+    }
+    const currentPlan = getPlanValues(group, topic, 'current');
+    const plan = drafts.getDraft(group, topic);
+    const groupProps = {group, topic, queries, onOpenPicker: openPicker};
+    return group.lag !== null && isCompletePlan(currentPlan) && isCompletePlan(plan) ? (
+      <RecoveryPlanner
+        key={group.id}
+        {...groupProps}
+        lag={group.lag}
+        currentPlan={currentPlan}
+        plan={plan}
+        drafts={drafts}
+      />
+    ) : (
+      <MissingValuesForm key={group.id} {...groupProps} />
+    );
+  }
+
+  return (
+    <>
+      {renderContent()}
+      {isPickerOpen && (
+        <GroupPicker
+          findings={linkedFindings}
+          selectedId={group?.id ?? null}
+          onSelect={recordId => navigation.setParams({recordId})}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}

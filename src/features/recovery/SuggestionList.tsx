@@ -1,0 +1,74 @@
+import Funnel from 'lucide-react-native/icons/funnel';
+import Gauge from 'lucide-react-native/icons/gauge';
+import {useMemo} from 'react';
+import type {ReactNode} from 'react';
+import {formatCount, formatDuration, formatNumber} from '../../domain/formatting';
+import {describeDrain} from '../../domain/recovery/drainText';
+import type {RecoveryEstimate} from '../../domain/recovery/estimateRecovery';
+import type {PlanField} from '../../domain/recovery/planValues';
+import {isScalingSuggestion, suggestRecoveryPlans} from '../../domain/recovery/suggestions';
+import type {RecoveryPlan} from '../../domain/recoveryTypes';
+import {isOverTarget} from '../../domain/risk';
+import type {AssumptionValues} from '../../domain/schemas';
+import {CardList} from '../../ui/Card';
+import {ENTITY_ICONS} from '../../ui/entityIcons';
+import type {IconComponent} from '../../ui/Icon';
+import {ListRow, RowContent} from '../../ui/ListRow';
+import {Section} from '../../ui/Section';
+import {Text} from '../../ui/Text';
+import {describeSuggestion} from './planText';
+
+const FIELD_ICONS: Record<PlanField, IconComponent> = {
+  consumerCount: ENTITY_ICONS.group,
+  perConsumerRate: Gauge,
+  produceRate: Funnel,
+  partitionCount: ENTITY_ICONS.topic,
+};
+
+type SuggestionListProps = {
+  estimate: RecoveryEstimate;
+  assumptions: AssumptionValues;
+  onApply: (plan: RecoveryPlan) => void;
+};
+
+export function SuggestionList({estimate, assumptions, onApply}: SuggestionListProps): ReactNode {
+  const suggestions = useMemo(
+    () => suggestRecoveryPlans(estimate, assumptions),
+    [estimate, assumptions],
+  );
+  const {plan, assignment, isLowerBound} = estimate;
+  if (!isOverTarget(assignment, assumptions.recoveryTargetMinutes)) {
+    return null;
+  }
+  const targetText = formatDuration(assumptions.recoveryTargetMinutes * 60);
+  const maxPartitionCount = Math.max(assumptions.maxPartitionsPerTopic, plan.partitionCount);
+
+  return (
+    <Section title={`${isLowerBound ? 'The minimum' : 'Ways'} to drain within ${targetText}`}>
+      <CardList>
+        {suggestions.map(suggestion => (
+          <ListRow
+            key={suggestion.field}
+            icon={FIELD_ICONS[suggestion.field]}
+            title={describeSuggestion(suggestion)}
+            description={`From ${formatNumber(plan[suggestion.field])} · ${describeDrain(suggestion.drain, isLowerBound)}`}
+            trailing={
+              <Text variant="secondaryStrong" color="accent" isCompact>
+                Apply
+              </Text>
+            }
+            onPress={() => onApply(suggestion.plan)}
+          />
+        ))}
+        {!suggestions.some(isScalingSuggestion) && (
+          <RowContent
+            icon={ENTITY_ICONS.group}
+            color="muted"
+            title="No consumer count is enough"
+            description={`Not even with ${formatCount(maxPartitionCount, 'partition')}`}
+          />
+        )}
+      </CardList>
+    </Section>
+  );
+}

@@ -1,0 +1,37 @@
+import type {ReactNode} from 'react';
+import {ALERT_DETAILS} from '../../domain/alerts';
+import type {ConsumerGroup} from '../../domain/schemas';
+import {useAppNavigation} from '../../navigation/routes';
+import {Button} from '../../ui/Button';
+import {EmptyState} from '../../ui/EmptyState';
+import {ALERT_STYLES} from '../../ui/records/alertStyles';
+
+type UnlinkedGroupStateProps = {
+  group: ConsumerGroup;
+  /** Undefined when the workspace has no linked group. */
+  onOpenPicker: (() => void) | undefined;
+};
+
+export function UnlinkedGroupState({group, onOpenPicker}: UnlinkedGroupStateProps): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <EmptyState
+      {...ALERT_STYLES.unlinkedTopic}
+      title={ALERT_DETAILS.unlinkedTopic.label}
+      message={`${group.groupId} reads ${group.topicName}, which is not in this workspace. Recovery needs its partition count.`}
+    >
+      <Button
+        label="Add the topic"
+        onPress={() => navigation.navigate('TopicEditor', {initialName: group.topicName})}
+      />
+      <Button
+        label="Edit group"
+        variant="secondary"
+        onPress={() => navigation.navigate('GroupEditor', {recordId: group.id})}
+      />
+      {onOpenPicker && (
+        <Button label="Choose another group" variant="text" onPress={onOpenPicker} />
+      )}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,85 @@
+import {addSeconds} from 'date-fns/addSeconds';
+import {formatAge, formatClockTime} from '../../domain/dateFormatting';
+import {formatCount, formatDuration, formatList} from '../../domain/formatting';
+import {getDrainSeconds} from '../../domain/recovery/drainFormula';
+import {findObservedMembers} from '../../domain/recovery/estimateRecovery';
+import type {RecoveryEstimate} from '../../domain/recovery/estimateRecovery';
+import {isEvenSplit, sumNumbers} from '../../domain/recovery/partitionValues';
+import {calculateConsumerLagSeconds, calculateLagSeconds} from '../../domain/recovery/retention';
+import type {ConsumerGroup} from '../../domain/schemas';
+
+export type EstimateDetail = {label: string; value: string; note?: string};
+
+const MAX_CLOCK_TIME_SECONDS = 365 * 86_400;
+
+/** Returns null without a snapshot, or when the lag was edited after it. */
+function findLagTimestamp({snapshot, lag}: ConsumerGroup): {verb: string; time: string} | null {
+  if (snapshot === null || sumNumbers(snapshot.partitions.map(row => row.lag ?? 0)) !== lag) {
+    return null;
+  }
+  return {verb: snapshot.hasSourceTimestamp ? 'Measured' : 'Imported', time: snapshot.capturedAt};
+}
+
+function createLagDetail(group: ConsumerGroup, lag: number, now: Date): EstimateDetail {
+  const timestamp = findLagTimestamp(group);
+  const note = timestamp ? `${timestamp.verb} ${formatAge(timestamp.time, now)}` : undefined;
+  return {label: 'Lag', value: formatCount(lag, 'msg'), note};
+}
+
+function createLagTimeDetail({workload, loads}: RecoveryEstimate): EstimateDetail | null {
+  const lagSeconds = calculateLagSeconds(workload.lag, workload.currentProduceRate);
+  if (lagSeconds === null || workload.lag === 0) {
+    return null;
+  }
+  const maxSeconds = loads.reduce(
+    (seconds, load) => Math.max(seconds, calculateConsumerLagSeconds(workload, load) ?? 0),
+    lagSeconds,
+  );
+  const value = formatDuration(lagSeconds);
+  const maxText = formatDuration(maxSeconds);
+  return {
+    label: 'Lag in time',
+    value,
+    note: maxText === value ? undefined : `Up to ${maxText} on one consumer`,
+  };
+}
+
+/** Returns the clock time of the drain, or null without lag or a drain within a year. */
+export function formatRecoveryTime({assignment}: RecoveryEstimate, now: Date): string | null {
+  const drainSeconds = getDrainSeconds(assignment);
+  return drainSeconds > 0 && drainSeconds <= MAX_CLOCK_TIME_SECONDS
+    ? formatClockTime(addSeconds(now, drainSeconds), now)
+    : null;
+}
+
+function createClockTimeDetail(estimate: RecoveryEstimate, now: Date): EstimateDetail | null {
+  const value = formatRecoveryTime(estimate, now);
+  const note = estimate.isLowerBound ? 'At the earliest, starting now' : 'If the plan starts now';
+  return value === null ? null : {label: 'Caught up at', value, note};
+}
+
+export function listEstimateDetails(
+  estimate: RecoveryEstimate,
+  group: ConsumerGroup,
+  now: Date,
+): EstimateDetail[] {
+  return [
+    createLagDetail(group, estimate.workload.lag, now),
+    createLagTimeDetail(estimate),
+    createClockTimeDetail(estimate, now),
+  ].filter(detail => detail !== null);
+}
+
+/** States where the assignment comes from, and which values are assumed to be even. */
+export function describeEstimateBasis({workload, plan}: RecoveryEstimate): string {
+  const assignmentText = findObservedMembers(workload, plan)
+    ? 'Uses the assignment seen in the snapshot.'
+    : `Uses the ${workload.assignor === 'range' ? 'range' : 'round-robin'} assignor.`;
+  const evenValueNames = [
+    isEvenSplit(workload.partitionLags) ? 'lag' : null,
+    isEvenSplit(workload.produceShares) ? 'produce rate' : null,
+  ].filter(name => name !== null);
+  return evenValueNames.length === 0
+    ? assignmentText
+    : `Assumes an even split of ${formatList(evenValueNames)} across partitions. ${assignmentText}`;
+}

@@ -1,0 +1,197 @@
+import {ALERT_DETAILS} from '../../domain/alerts';
+import {
+  calculateMovedKeyFraction,
+  hasPartitionDecrease,
+  isInternalTopic,
+} from '../../domain/capacity';
+import {formatCount, formatDuration, formatNumber, formatPercent} from '../../domain/formatting';
+import type {Tone} from '../../domain/palette';
+import {PLATE_IDS} from '../../domain/plateIds';
+import type {PlateId} from '../../domain/plateIds';
+import {TARGET_STATUS_TONES} from '../../domain/recovery/chartSeries';
+import {describePartitions} from '../../domain/recovery/consumerAssignments';
+import {findDifferenceCause} from '../../domain/recovery/differenceCause';
+import {describeLagTrend} from '../../domain/recovery/drainText';
+import {getTargetStatus} from '../../domain/recovery/estimateRecovery';
+import type {RecoveryEstimate} from '../../domain/recovery/estimateRecovery';
+import type {ConsumerGroup, Topic} from '../../domain/schemas';
+import {ceilWithTolerance} from '../../domain/tolerance';
+import {describeOtherGroups} from './planText';
+
+export type Notice = {tone: Tone; title: string; message?: string; plateId: PlateId};
+
+function getVerdictTitle(estimate: RecoveryEstimate, targetMinutes: number): string {
+  const {aggregate, assignment, workload, isLowerBound} = estimate;
+  if (aggregate.kind === 'neverDrains') {
+    return describeLagTrend(aggregate.lagGrowthRate, workload.lag);
+  }
+  if (assignment.kind === 'neverDrains') {
+    return 'Slowest consumer never catches up';
+  }
+  if (getTargetStatus(estimate, targetMinutes) === 'missesTarget') {
+    const excessText = formatDuration(assignment.drainSeconds - targetMinutes * 60);
+    return `Misses the target by ${isLowerBound ? 'at least ' : ''}${excessText}`;
+  }
+  if (isLowerBound) {
+    return 'May miss the target';
+  }
+  return workload.lag === 0 ? 'No lag' : 'Meets the target';
+}
+
+export function createVerdict(estimate: RecoveryEstimate, targetMinutes: number): Notice {
+  if (estimate.plan.consumerCount === 0 && estimate.workload.lag === 0) {
+    return {tone: 'medium', title: 'No lag yet', plateId: PLATE_IDS.lagIncident};
+  }
+  return {
+    tone: TARGET_STATUS_TONES[getTargetStatus(estimate, targetMinutes)],
+    title: getVerdictTitle(estimate, targetMinutes),
+    plateId: PLATE_IDS.drainEquation,
+  };
+}
+
+function createRetentionNotice({retention}: RecoveryEstimate): Notice | null {
+  if (retention === null) {
+    return null;
+  }
+  const {deadlineSeconds, peakAgeSeconds} = retention;
+  const remedy =
+    peakAgeSeconds === null
+      ? 'Longer retention only delays it.'
+      : `Retention above ${formatNumber(ceilWithTolerance(peakAgeSeconds / 3_600))} h ${deadlineSeconds === 0 ? 'keeps what is left' : 'avoids it'}.`;
+  return {
+    tone: 'critical',
+    title:
+      deadlineSeconds === 0
+        ? 'Unread data is already past retention'
+        : `Unread data expires in ${formatDuration(deadlineSeconds)}`,
+    message: `${remedy} Size limits (retention.bytes) are not modelled.`,
+    plateId: PLATE_IDS.lagOutlivesRetention,
+  };
+}
+
+export function createCauseNotice(estimate: RecoveryEstimate): Notice | null {
+  const cause = findDifferenceCause(estimate);
+  return (
+    cause && {tone: 'neutral', title: cause.label, message: cause.sentence, plateId: cause.plateId}
+  );
+}
+
+/** The aggregate growth rate counts spare capacity that overloaded consumers cannot use. */
+function createLagGrowthNotice({aggregate, assignment}: RecoveryEstimate): Notice | null {
+  if (assignment.kind === 'drains' || !assignment.lagGrowthRate) {
+    return null;
+  }
+  const trend = describeLagTrend(assignment.lagGrowthRate, null);
+  if (
+    aggregate.kind === 'neverDrains' &&
+    describeLagTrend(aggregate.lagGrowthRate, null) === trend
+  ) {
+    return null;
+  }
+  return {
+    tone: 'critical',
+    title: `${trend} on overloaded consumers`,
+    plateId: PLATE_IDS.unevenAssignment,
+  };
+}
+
+function createStallNotice({workload: {stalledPartitions}}: RecoveryEstimate): Notice | null {
+  if (stalledPartitions.length === 0) {
+    return null;
+  }
+  const verb = stalledPartitions.length === 1 ? 'is' : 'are';
+  return {
+    tone: 'critical',
+    title: `${describePartitions(stalledPartitions)} ${verb} stalled`,
+    message: 'Scaling does not fix a stall. Recovery takes at least the time shown.',
+    plateId: PLATE_IDS.stalledPartitions,
+  };
+}
+
+function createUnknownValueNotice(valueName: string, partitionCount: number): Notice | null {
+  if (partitionCount === 0) {
+    return null;
+  }
+  return {
+    tone: 'medium',
+    title: `Unknown ${valueName} on ${formatCount(partitionCount, 'partition')}`,
+    message: 'Recovery takes at least the time shown.',
+    plateId: PLATE_IDS.readingLag,
+  };
+}
+
+export function createConsumerCountNotice({
+  plan,
+  idleConsumerCount,
+}: RecoveryEstimate): Notice | null {
+  if (plan.consumerCount === 0) {
+    return {
+      tone: 'critical',
+      title: ALERT_DETAILS.noActiveConsumers.label,
+      plateId: PLATE_IDS.lagIncident,
+    };
+  }
+  if (idleConsumerCount === 0) {
+    return null;
+  }
+  return {
+    tone: 'medium',
+    title: formatCount(idleConsumerCount, 'idle consumer'),
+    message: `The topic has only ${formatCount(plan.partitionCount, 'partition')}.`,
+    plateId: PLATE_IDS.idleConsumers,
+  };
+}
+
+function createSharedConsumersNotice({kafkaGroupId}: ConsumerGroup): Notice | null {
+  if (kafkaGroupId === null) {
+    return null;
+  }
+  return {
+    tone: 'neutral',
+    title: ALERT_DETAILS.sharedConsumers.label,
+    message: 'Their load can slow this recovery.',
+    plateId: PLATE_IDS.assignors,
+  };
+}
+
+export function listWarnings(estimate: RecoveryEstimate, group: ConsumerGroup): Notice[] {
+  return [
+    createRetentionNotice(estimate),
+    createStallNotice(estimate),
+    createConsumerCountNotice(estimate),
+    createCauseNotice(estimate),
+    createLagGrowthNotice(estimate),
+    createUnknownValueNotice('lag', estimate.workload.unknownLagPartitionCount) ??
+      createUnknownValueNotice('produce rate', estimate.workload.unknownRatePartitionCount),
+    createSharedConsumersNotice(group),
+  ].filter(notice => notice !== null);
+}
+
+/** Describes the consequences of `partitionCount`, or a stored decrease that the plan ignores. */
+export function createPartitionNotice(
+  topic: Topic,
+  partitionCount: number,
+  otherGroupIds: readonly string[],
+): Notice | null {
+  if (partitionCount === topic.partitions) {
+    return hasPartitionDecrease(topic)
+      ? {
+          tone: 'neutral',
+          title: 'The proposed partition decrease is not possible',
+          message: `Estimates use the current ${formatCount(topic.partitions, 'partition')}.`,
+          plateId: PLATE_IDS.partitionsCannotShrink,
+        }
+      : null;
+  }
+  const plateId = PLATE_IDS.addingPartitions;
+  if (isInternalTopic(topic.name)) {
+    return {tone: 'critical', title: 'Never add partitions to an internal topic', plateId};
+  }
+  const movedShare = formatPercent(calculateMovedKeyFraction(topic.partitions, partitionCount));
+  return {
+    tone: 'medium',
+    title: `Adding partitions moves ${movedShare} of keys`,
+    message: `It cannot be undone. ${describeOtherGroups(otherGroupIds) ?? ''}`.trim(),
+    plateId,
+  };
+}

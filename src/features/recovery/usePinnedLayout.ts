@@ -1,0 +1,47 @@
+import {useState} from 'react';
+import type {LayoutChangeEvent} from 'react-native';
+import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
+import {MAX_CONTENT_WIDTH, SPACING} from '../../ui/theme';
+import {useCompactFontScale} from './useCompactFontScale';
+
+type PinnedLayout = {
+  /** The width inside the border of a card. */
+  cardWidth: number;
+  isChartPinned: boolean;
+  showsRates: boolean;
+  /** The `onLayout` handler of the area between the header and the footer. */
+  onBodyLayout: (event: LayoutChangeEvent) => void;
+};
+
+/** The header, footer and tab bar. It sizes the body until its first layout event. */
+const ESTIMATED_BARS_HEIGHT = 180;
+
+// Each minimum leaves room for the control in use below the pinned result.
+const MIN_BODY_HEIGHT_FOR_CHART = 510;
+const MIN_BODY_HEIGHT_FOR_RATES = 270;
+
+/** Decides how much of the result stays pinned. A short screen or the keyboard reduces it. */
+export function usePinnedLayout(): PinnedLayout {
+  const frame = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  const fontScale = useCompactFontScale();
+  const [bodySize, setBodySize] = useState({
+    width: Math.min(frame.width, MAX_CONTENT_WIDTH),
+    height: frame.height - insets.top - insets.bottom - ESTIMATED_BARS_HEIGHT,
+  });
+  const scaledHeight = bodySize.height / fontScale;
+
+  function onBodyLayout({nativeEvent: {layout}}: LayoutChangeEvent): void {
+    // A hidden tab reports a width of 0.
+    if (layout.width > 0) {
+      setBodySize({width: layout.width, height: layout.height});
+    }
+  }
+
+  return {
+    cardWidth: bodySize.width - 2 * (SPACING.lg + 1),
+    isChartPinned: scaledHeight >= MIN_BODY_HEIGHT_FOR_CHART,
+    showsRates: scaledHeight >= MIN_BODY_HEIGHT_FOR_RATES,
+    onBodyLayout,
+  };
+}
