@@ -4,6 +4,9 @@ import type {ReferencePlate} from './plates';
 /** Both lists are in id order, and no plate is in both. */
 export type PlateMatches = {titleMatches: ReferencePlate[]; textMatches: ReferencePlate[]};
 
+// A period inside a number or a setting's name does not end a sentence.
+const SENTENCE_PATTERN = /\S.*?\.(?=\s|$)/g;
+
 const SEARCH_INDEX = PLATES.map(plate => ({
   plate,
   title: plate.title.toLowerCase(),
@@ -13,16 +16,33 @@ const SEARCH_INDEX = PLATES.map(plate => ({
     .toLowerCase(),
 }));
 
+function splitTerms(searchText: string): string[] {
+  return searchText.toLowerCase().trim().split(/\s+/);
+}
+
+function includesAllTerms(lowercaseText: string, terms: string[]): boolean {
+  return terms.every(term => lowercaseText.includes(term));
+}
+
 /** Finds the plates that contain every whitespace-separated term of `searchText`, in any case. */
 export function searchPlates(searchText: string): PlateMatches {
-  const terms = searchText.toLowerCase().trim().split(/\s+/);
+  const terms = splitTerms(searchText);
   const matches: PlateMatches = {titleMatches: [], textMatches: []};
   for (const {plate, title, fullText} of SEARCH_INDEX) {
-    if (terms.every(term => title.includes(term))) {
+    if (includesAllTerms(title, terms)) {
       matches.titleMatches.push(plate);
-    } else if (terms.every(term => fullText.includes(term))) {
+    } else if (includesAllTerms(fullText, terms)) {
       matches.textMatches.push(plate);
     }
   }
   return matches;
+}
+
+/** Returns the first sentence of `body` that has every term of `searchText`, without backticks. */
+export function findMatchingSentence(body: string, searchText: string): string | undefined {
+  const terms = splitTerms(searchText);
+  return body
+    .replace(/`/g, '')
+    .match(SENTENCE_PATTERN)
+    ?.find(sentence => includesAllTerms(sentence.toLowerCase(), terms));
 }

@@ -47,7 +47,7 @@ export const CONSUMER_GROUP_PLATES: PlateSource[] = [
       faster, or slow the producers. New partitions take only new records.`,
     codeLines: [
       'kafka-consumer-groups.sh \\',
-      '  --bootstrap-server "$BROKERS" \\',
+      '  --bootstrap-server "$BOOTSTRAP" \\',
       '  --describe --group billing \\',
       '  --members',
     ],
@@ -64,7 +64,7 @@ export const CONSUMER_GROUP_PLATES: PlateSource[] = [
     takeaway:
       'The default assignor balances each topic alone, so the first consumers get every remainder.',
     diagramSummary:
-      'Two topics of four partitions on three consumers. Range gives them 4, 2 and 2. Round robin and sticky both give 3, 3 and 2.',
+      'Two topics of four partitions on three consumers. Range gives them 4, 2 and 2. Round robin gives 3, 3 and 2. When the third leaves, a sticky assignor moves only its 2.',
     body: `
       Give 3 consumers two topics of 4 partitions each. Range, the classic default, splits each
       topic separately and hands the extra partition to the first consumer both times: 4, 2 and 2.
@@ -165,7 +165,7 @@ export const CONSUMER_GROUP_PLATES: PlateSource[] = [
       This app's estimates assume one consumer per partition, so they do not apply to share groups.`,
     codeLines: [
       'kafka-share-groups.sh \\',
-      '  --bootstrap-server "$BROKERS" \\',
+      '  --bootstrap-server "$BOOTSTRAP" \\',
       '  --describe --group thumbnails',
     ],
     ruleOfThumb: 'Use share groups for independent jobs, and consumer groups for ordered events.',

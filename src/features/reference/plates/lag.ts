@@ -127,7 +127,7 @@ export const LAG_PLATES: PlateSource[] = [
       Save a bad record before you skip it.`,
     codeLines: [
       'kafka-console-consumer.sh \\',
-      '  --bootstrap-server "$BROKERS" \\',
+      '  --bootstrap-server "$BOOTSTRAP" \\',
       '  --topic orders --partition 3 \\',
       '  --offset 41200 --max-messages 1',
     ],
@@ -158,7 +158,7 @@ export const LAG_PLATES: PlateSource[] = [
       A reset deletes no records and does not affect other groups.`,
     codeLines: [
       'kafka-consumer-groups.sh \\',
-      '  --bootstrap-server "$BROKERS" \\',
+      '  --bootstrap-server "$BOOTSTRAP" \\',
       '  --group billing --topic orders:3 \\',
       '  --reset-offsets --shift-by 1 \\',
       '  --dry-run',

@@ -24,8 +24,8 @@ export const OPERATIONS_PLATES: PlateSource[] = [
       Adding partitions cannot be undone, and skipping records needs their owner's agreement.
       Neither belongs in these ten minutes.`,
     codeLines: [
-      'date; kafka-consumer-groups.sh \\',
-      '  --bootstrap-server "$BROKERS" \\',
+      'date -u; kafka-consumer-groups.sh \\',
+      '  --bootstrap-server "$BOOTSTRAP" \\',
       '  --describe --group billing',
     ],
     ruleOfThumb: 'Two snapshots, one diagnosis, one change.',
@@ -60,8 +60,9 @@ export const OPERATIONS_PLATES: PlateSource[] = [
       \`BytesInPerSec\`, summed over brokers.`,
     codeLines: [
       'for run in 1 2; do',
-      '  date; kafka-consumer-groups.sh \\',
-      '   --bootstrap-server "$BROKERS" \\',
+      '  date -u',
+      '  kafka-consumer-groups.sh \\',
+      '   --bootstrap-server "$BOOTSTRAP" \\',
       '   --describe --group billing',
       '  [ "$run" = 2 ] || sleep 60',
       'done',
@@ -81,7 +82,8 @@ export const OPERATIONS_PLATES: PlateSource[] = [
 
       Quotas are set for a user or client id, not for a topic, in bytes per second per broker. At 1
       kB per record, 1,000 msgs/s is 1 MB/s. With leaders spread evenly over 4 brokers, set 250,000.
-      It takes effect without a restart, and clients with the same id share it.
+      It takes effect without a restart. Clients with the same id share it, and a quota on their
+      user overrides it.
 
       The broker returns no error, so the excess piles up in the producer. At 2 MB/s, one producer's
       32 MiB buffer is full in 17 s. Then \`send()\` blocks for up to 60 s, and records that wait 2
@@ -91,7 +93,7 @@ export const OPERATIONS_PLATES: PlateSource[] = [
       for a \`fetch-throttle-time-avg\` above zero.`,
     codeLines: [
       'kafka-configs.sh --alter \\',
-      '  --bootstrap-server "$BROKERS" \\',
+      '  --bootstrap-server "$BOOTSTRAP" \\',
       '  --entity-type clients \\',
       '  --entity-name backfill \\',
       '  --add-config \\',
@@ -148,7 +150,7 @@ export const OPERATIONS_PLATES: PlateSource[] = [
       alone.`,
     codeLines: [
       'kafka-topics.sh --create \\',
-      '  --bootstrap-server "$BROKERS" \\',
+      '  --bootstrap-server "$BOOTSTRAP" \\',
       '  --topic orders-v2 --partitions 8 \\',
       '  --replication-factor 3',
     ],
@@ -182,7 +184,7 @@ export const OPERATIONS_PLATES: PlateSource[] = [
       those.`,
     codeLines: [
       'kafka-producer-perf-test.sh \\',
-      '  --bootstrap-server "$BROKERS" \\',
+      '  --bootstrap-server "$BOOTSTRAP" \\',
       '  --topic scratch --throughput -1 \\',
       '  --num-records 3000000 \\',
       '  --record-size 1000',

@@ -25,7 +25,7 @@ export const PARTITION_PLATES: PlateSource[] = [
       topic has one log, one copy and work for one consumer.`,
     codeLines: [
       'kafka-topics.sh --describe \\',
-      '  --bootstrap-server "$BROKERS" \\',
+      '  --bootstrap-server "$BOOTSTRAP" \\',
       '  --topic orders',
     ],
     ruleOfThumb: 'Records that must stay in order need the same key.',
@@ -53,7 +53,7 @@ export const PARTITION_PLATES: PlateSource[] = [
       difference of two offsets is an upper bound on the records between them.`,
     codeLines: [
       'kafka-get-offsets.sh \\',
-      '  --bootstrap-server "$BROKERS" \\',
+      '  --bootstrap-server "$BOOTSTRAP" \\',
       '  --topic orders --time earliest',
     ],
     ruleOfThumb: 'Compare offsets only within one partition.',

@@ -170,7 +170,7 @@ export const REBALANCE_PLATES: PlateSource[] = [
       memory or fails its liveness probe can keep the whole group rebalancing.`,
     codeLines: [
       'kafka-consumer-groups.sh \\',
-      '  --bootstrap-server "$BROKERS" \\',
+      '  --bootstrap-server "$BOOTSTRAP" \\',
       '  --describe --group billing --state',
     ],
     ruleOfThumb: 'In a storm, shrink the batch before you add consumers.',

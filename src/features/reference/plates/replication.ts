@@ -25,7 +25,7 @@ export const REPLICATION_PLATES: PlateSource[] = [
       once.`,
     codeLines: [
       'kafka-leader-election.sh \\',
-      '  --bootstrap-server "$BROKERS" \\',
+      '  --bootstrap-server "$BOOTSTRAP" \\',
       '  --election-type preferred \\',
       '  --all-topic-partitions',
     ],
@@ -37,15 +37,15 @@ export const REPLICATION_PLATES: PlateSource[] = [
     title: 'In-sync replicas',
     takeaway: 'A follower is in sync if it has caught up with the leader in the last 30 seconds.',
     diagramSummary:
-      'A follower stops fetching. Writes wait for about 30 seconds, until the in-sync set shrinks from 3 to 2. It returns to 3 when the follower catches up.',
+      'A follower stops fetching. Writes wait for 30 to 45 seconds, until the in-sync set shrinks from 3 to 2. It returns to 3 when the follower catches up.',
     body: `
       The in-sync replica set (ISR) is the leader plus every follower that keeps up. The test is
       time, not a number of records: a follower that has not reached the leader's log end for
       \`replica.lag.time.max.ms\` (30 s) is removed. It rejoins when it has caught up.
 
       Until it is removed, writes with \`acks=all\` wait for it. A follower with a stuck disk shows
-      up as 30 s or more of stalled writes, followed by a sudden recovery when the ISR shrinks from
-      3 to 2.
+      up as 30 to 45 s of stalled writes, followed by a sudden recovery when the ISR shrinks from 3
+      to 2.
 
       Read the output of the command below by broker. \`Replicas: 1,2,3\` with \`Isr: 1,2\` says
       that broker 3 is behind. If the same id is missing everywhere, look at that broker. If
@@ -55,7 +55,7 @@ export const REPLICATION_PLATES: PlateSource[] = [
       failing: list those with \`--under-min-isr-partitions\`.`,
     codeLines: [
       'kafka-topics.sh --describe \\',
-      '  --bootstrap-server "$BROKERS" \\',
+      '  --bootstrap-server "$BOOTSTRAP" \\',
       '  --under-replicated-partitions',
     ],
     ruleOfThumb: 'Restart a broker only when no partition is under-replicated.',
@@ -158,7 +158,7 @@ export const REPLICATION_PLATES: PlateSource[] = [
       last.`,
     codeLines: [
       'kafka-reassign-partitions.sh \\',
-      '  --bootstrap-server "$BROKERS" \\',
+      '  --bootstrap-server "$BOOTSTRAP" \\',
       '  --reassignment-json-file rf.json \\',
       '  --execute --throttle 50000000',
     ],

@@ -50,7 +50,7 @@ export const STORAGE_PLATES: PlateSource[] = [
       disk. Check \`retention.bytes\` too: it can delete sooner, and this app does not model it.`,
     codeLines: [
       'kafka-configs.sh --alter \\',
-      '  --bootstrap-server "$BROKERS" \\',
+      '  --bootstrap-server "$BOOTSTRAP" \\',
       '  --entity-type topics \\',
       '  --entity-name orders \\',
       '  --add-config retention.ms=86400000',
@@ -159,7 +159,7 @@ export const STORAGE_PLATES: PlateSource[] = [
       lag of 1 per partition indefinitely.`,
     codeLines: [
       'kafka-transactions.sh \\',
-      '  --bootstrap-server "$BROKERS" \\',
+      '  --bootstrap-server "$BOOTSTRAP" \\',
       '  find-hanging --broker-id 1',
     ],
     ruleOfThumb: 'Keep transactions short, and their timeout close to the default.',

@@ -1,0 +1,28 @@
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {Text} from '../../ui/Text';
+import {PARAGRAPH_SEPARATOR} from './plates';
+
+const LINE_HEIGHT = 22;
+
+export function PlateBody({body}: {body: string}): ReactNode {
+  return body.split(PARAGRAPH_SEPARATOR).map(paragraph => (
+    <Text key={paragraph} selectable style={styles.paragraph}>
+      {paragraph.split('`').map((segment, index) => {
+        const isInlineCode = index % 2 === 1;
+        return isInlineCode ? (
+          <Text key={index} variant="mono" style={styles.inlineCode}>
+            {segment}
+          </Text>
+        ) : (
+          segment
+        );
+      })}
+    </Text>
+  ));
+}
+
+const styles = StyleSheet.create({
+  paragraph: {lineHeight: LINE_HEIGHT},
+  inlineCode: {fontSize: 13, lineHeight: LINE_HEIGHT},
+});

@@ -1,0 +1,50 @@
+import {NavigationContainer} from '@react-navigation/native';
+import {render, screen} from '@testing-library/react-native';
+import {DIAGRAMS} from './diagrams';
+import {PlateDiagram, PlateThumbnail} from './PlateDiagram';
+import {PLATES} from './plates';
+import {PlateScreen} from './PlateScreen';
+
+function renderPlate(plateId) {
+  return render(
+    <NavigationContainer>
+      <PlateScreen route={{key: 'plate', name: 'Plate', params: {plateId}}} />
+    </NavigationContainer>,
+  );
+}
+
+function countLabels() {
+  return screen.container.queryAll(element => element.type === 'RNSVGText').length;
+}
+
+test.each(PLATES)('renders the diagram and the text of "$title"', async plate => {
+  await renderPlate(plate.id);
+
+  expect(screen.getByRole('img', {name: plate.diagramSummary})).toBeOnTheScreen();
+  const paragraphs = plate.body.replaceAll('`', '').split('\n\n');
+  for (const text of [plate.title, plate.takeaway, ...paragraphs, plate.ruleOfThumb]) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+});
+
+test('makes a command selectable', async () => {
+  await renderPlate(1);
+
+  expect(screen.getByText(/^kafka-topics\.sh --describe/)).toHaveProp('selectable', true);
+});
+
+test('gives each plate its own diagram component', () => {
+  expect(new Set(PLATES.map(plate => DIAGRAMS[plate.imageAsset])).size).toBe(48);
+});
+
+test('draws labels in a diagram', async () => {
+  await render(<PlateDiagram plate={PLATES[0]} />);
+
+  expect(countLabels()).toBeGreaterThan(0);
+});
+
+test('draws no labels in a thumbnail', async () => {
+  await render(<PlateThumbnail plate={PLATES[0]} />);
+
+  expect(countLabels()).toBe(0);
+});

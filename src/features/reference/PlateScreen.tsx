@@ -1,0 +1,45 @@
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import type {ReactNode} from 'react';
+import {useAppNavigation} from '../../navigation/routes';
+import type {ScreenProps} from '../../navigation/routes';
+import {Banner} from '../../ui/Banner';
+import {Card, CardList} from '../../ui/Card';
+import {CodeBlock} from '../../ui/CodeBlock';
+import {Header} from '../../ui/Header';
+import {ListRow} from '../../ui/ListRow';
+import {Screen, ScrollContent} from '../../ui/Screen';
+import {Section} from '../../ui/Section';
+import {Text} from '../../ui/Text';
+import {PlateBody} from './PlateBody';
+import {PlateDiagram} from './PlateDiagram';
+import {getPlate, PLATES} from './plates';
+
+export function PlateScreen({route}: ScreenProps<'Plate'>): ReactNode {
+  const navigation = useAppNavigation();
+  const plate = getPlate(route.params.plateId);
+  const overline = `${plate.category} · Plate ${plate.id} of ${PLATES.length}`;
+  return (
+    <Screen header={<Header title={plate.title} overline={overline} />}>
+      <ScrollContent>
+        <Card>
+          <PlateDiagram plate={plate} />
+        </Card>
+        <Text variant="heading">{plate.takeaway}</Text>
+        <PlateBody body={plate.body} />
+        {plate.codeLines && <CodeBlock text={plate.codeLines.join('\n')} />}
+        <Banner tone="accent" icon={Lightbulb} title="Rule of thumb" message={plate.ruleOfThumb} />
+        <Section title="Related">
+          <CardList>
+            {plate.relatedIds.map(plateId => (
+              <ListRow
+                key={plateId}
+                title={getPlate(plateId).title}
+                onPress={() => navigation.push('Plate', {plateId})}
+              />
+            ))}
+          </CardList>
+        </Section>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,92 @@
+import {buildAssumptions, buildGroup, buildTopic} from '../../../../test/support/builders';
+import {
+  calculateDiskBytes,
+  calculateHeadroom,
+  calculateMovedKeyFraction,
+  calculateRequiredPartitions,
+} from '../../../domain/capacity';
+import {PLATE_IDS} from '../../../domain/plateIds';
+import {summarizeRecovery} from '../../../domain/recovery/summarizeRecovery';
+import {getPlate} from '.';
+
+const assumptions = buildAssumptions();
+
+/** The default is 8 partitions, 4 consumers at 500 msgs/s, produce 1,000 and lag 3,600,000. */
+function summarizeExample(groupOverrides, topicOverrides = {}) {
+  return summarizeRecovery(buildGroup(groupOverrides), buildTopic(topicOverrides), 'proposed');
+}
+
+function formatMinutes({drainSeconds}) {
+  return `${Number((drainSeconds / 60).toFixed(1))} min`;
+}
+
+function formatPercent(fraction) {
+  return `${Math.round(fraction * 100)}%`;
+}
+
+function getBody(plateKey) {
+  return getPlate(PLATE_IDS[plateKey]).body;
+}
+
+test.each([7, 8, 12])('quotes the moved keys that the app calculates for 6 to %i', count => {
+  const movedKeys = formatPercent(calculateMovedKeyFraction(6, count));
+
+  expect(getBody('addingPartitions')).toMatch(
+    new RegExp(`to ${count}( partitions)? moves ${movedKeys}`),
+  );
+});
+
+test('quotes the required partitions that the app calculates', () => {
+  const partitionCount = calculateRequiredPartitions(50, buildAssumptions({growthPercent: 50}));
+
+  expect(getBody('sizingPartitions')).toContain(`which needs ${partitionCount}.`);
+});
+
+test('quotes the headroom that the app calculates', () => {
+  const headroom = formatPercent(calculateHeadroom(50, 8, assumptions));
+
+  expect(getBody('headroom')).toContain(`has ${headroom} headroom`);
+});
+
+test.each([
+  ['sizingDisk', 50],
+  ['tieredStorage', 50],
+  ['compression', 12.5],
+])('%s quotes the disk that the app calculates for %d MB/s', (plateKey, peakMBps) => {
+  const diskBytes = calculateDiskBytes(buildTopic({peakMBps}), 3, assumptions);
+
+  expect(getBody(plateKey)).toContain(` ${diskBytes / 1e12} TB`);
+});
+
+test.each([
+  ['unevenAssignment', 'formula promises', 'aggregate', {consumers: 5}, 8],
+  ['idleConsumers', 'msgs/s takes', 'assignment', {consumers: 12}, 8],
+  ['drainEquation', '3,600,000 takes', 'assignment', {consumers: 4}, 8],
+  ['drainEquation', 'still need', 'assignment', {consumers: 6}, 8],
+  ['drainEquation', '3,000 and take', 'assignment', {consumers: 8}, 8],
+  ['backlogInOldPartitions', 'looks like', 'aggregate', {consumers: 16}, 16],
+  ['backlogInOldPartitions', 'It takes', 'assignment', {consumers: 16}, 16],
+  ['backlogInOldPartitions', 'the drain takes', 'assignment', {consumers: 8}, 16],
+  ['backlogInOldPartitions', 'stays at', 'assignment', {consumers: 8, assignor: 'roundrobin'}, 16],
+  ['ratesFromSnapshots', '3,540,000, and', 'assignment', {lag: 3_540_000}, 8],
+  ['quotas', 'drains in', 'assignment', {produceRate: 3_000, proposedProduceRate: 1_000}, 8],
+  ['validatingPlan', 'will take', 'assignment', {consumers: 8, perConsumerRate: 375}, 8],
+])(
+  '%s quotes the drain time that the app calculates after "%s"',
+  (plateKey, prefix, estimateName, groupOverrides, proposedPartitions) => {
+    const drain = summarizeExample(groupOverrides, {proposedPartitions})[estimateName];
+
+    expect(getBody(plateKey)).toContain(`${prefix} ${formatMinutes(drain)}`);
+  },
+);
+
+test.each([
+  ['every hour. In', {produceRate: 3_000}],
+  ['reaches the limit in', {produceRate: 3_000, proposedProduceRate: 1_000, lag: 57_600_000}],
+])('quotes the retention deadline that the app calculates after "%s"', (prefix, groupOverrides) => {
+  const {retentionDeadlineSeconds} = summarizeExample(groupOverrides, {retentionHours: 6});
+
+  expect(getBody('lagOutlivesRetention')).toContain(
+    `${prefix} ${Math.round(retentionDeadlineSeconds) / 3_600} h`,
+  );
+});
