@@ -1,0 +1,77 @@
+import {buildEvidence, buildGroup, buildTopic} from '../../../test/support/builders';
+import {openTestWorkspace} from '../../../test/support/testWorkspace';
+import {DuplicateNameError} from '../errors';
+import {deleteGroup, saveGroup} from './groups';
+
+const TOPICS = [buildTopic(), buildTopic({id: 'topic-2', name: 'returns'})];
+
+async function patchStoredGroup(group, fields) {
+  const {store} = await openTestWorkspace({topics: TOPICS, groups: [group]});
+  await saveGroup(store, {recordId: group.id, fields});
+  return store.getQueries().getGroup(group.id);
+}
+
+describe('saveGroup', () => {
+  test.each([
+    ['orders.v1', 'topic-1'],
+    ['missing', null],
+  ])('gives a new group on the topic %s the topicId %s', async (topicName, expectedTopicId) => {
+    const {store} = await openTestWorkspace({topics: TOPICS});
+
+    await saveGroup(store, {fields: {groupId: 'billing', topicName}});
+
+    expect(store.getQueries().findGroupByGroupId('billing').topicId).toBe(expectedTopicId);
+  });
+
+  test('relinks the group when topicName changes', async () => {
+    const group = await patchStoredGroup(buildGroup(), {topicName: 'returns'});
+
+    expect(group.topicId).toBe('topic-2');
+  });
+
+  test('clears per-partition figures when the group leaves its linked topic', async () => {
+    const group = await patchStoredGroup(buildGroup({partitionLags: {0: 5}}), {
+      topicName: 'returns',
+    });
+
+    expect(group.partitionLags).toBeNull();
+  });
+
+  test('keeps per-partition figures when an unlinked group is linked', async () => {
+    const unlinkedGroup = buildGroup({topicId: null, topicName: 'return', partitionLags: {0: 5}});
+
+    const group = await patchStoredGroup(unlinkedGroup, {topicName: 'returns'});
+
+    expect(group.partitionLags).toEqual({0: 5});
+  });
+
+  test('rejects a new group whose groupId is in use', async () => {
+    const {store} = await openTestWorkspace({topics: TOPICS, groups: [buildGroup()]});
+
+    const result = saveGroup(store, {fields: {groupId: 'billing-sync', topicName: 'returns'}});
+
+    await expect(result).rejects.toBeInstanceOf(DuplicateNameError);
+  });
+
+  test.each([
+    ['proposedConsumers', 4],
+    ['proposedPerConsumerRate', 500],
+    ['proposedProduceRate', 1_000],
+  ])('stores %s as null when it equals the current value', async (field, currentValue) => {
+    const group = await patchStoredGroup(buildGroup(), {[field]: currentValue});
+
+    expect(group[field]).toBeNull();
+  });
+});
+
+test('deleteGroup deletes the group with its evidence', async () => {
+  const {store} = await openTestWorkspace({
+    topics: TOPICS,
+    groups: [buildGroup()],
+    evidence: [buildEvidence({entityType: 'group', entityId: 'group-1'})],
+  });
+
+  await deleteGroup(store, 'group-1');
+
+  expect(store.getQueries().getWorkspaceData()).toMatchObject({groups: [], evidence: []});
+});
