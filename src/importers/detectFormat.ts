@@ -8,6 +8,7 @@ import type {IncrementalTask} from './types';
 
 /** Every signature is within this many leading characters of its line. */
 const SIGNATURE_LENGTH = 1_000;
+const MAX_SEARCHED_LINE_COUNT = 20_000;
 
 /** A common key column. It settles the format before a cell that quotes tool output can. */
 const SPREADSHEET_HEADER_PATTERN =
@@ -39,7 +40,8 @@ export function* detectFormat(text: string): IncrementalTask<DetectedFormat> {
   yield* scanLines(text, line => {
     const format = detectLineFormat(line.text.slice(0, SIGNATURE_LENGTH));
     detectedFormat = format ?? detectedFormat;
-    return format !== null && format.kind !== 'unsupported';
+    const isSupported = format !== null && format.kind !== 'unsupported';
+    return isSupported || line.lineNumber >= MAX_SEARCHED_LINE_COUNT;
   });
   return detectedFormat;
 }

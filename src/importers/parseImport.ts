@@ -1,4 +1,3 @@
-import {utf8fromStringLoose} from '@exodus/bytes/utf8.js';
 import {formatBytes} from '../domain/formatting';
 import {MAX_IMPORT_BYTES} from '../domain/limits';
 import {WORKSPACE_FILE_FORMAT} from '../domain/workspaceFile';
@@ -7,10 +6,10 @@ import {detectFormat} from './detectFormat';
 import {ImportError} from './ImportError';
 import {getProperty} from './kafka/documentValues';
 import {findJsonSources, parseJson} from './kafka/jsonDocuments';
-import {isToolDocument, parseToolOutput} from './kafka/parseToolOutput';
+import {hasLineFormatMarker, isToolDocument, parseToolOutput} from './kafka/parseToolOutput';
 import type {LineFormat} from './kafka/parseToolOutput';
 import {parsePlanningJson} from './planningJson';
-import {scaleProgress} from './scaleProgress';
+import {scaleProgress} from './runTask';
 import {parseSpreadsheet} from './spreadsheet/parseSpreadsheet';
 import type {SpreadsheetOptions, SpreadsheetTable} from './spreadsheet/parseSpreadsheet';
 import type {IncrementalTask, ParsedRecords} from './types';
@@ -19,23 +18,13 @@ import {validateRecords} from './validateRecords';
 /** `table` is present when the input is a spreadsheet. */
 export type ParsedImport = ParsedRecords & {table?: SpreadsheetTable};
 
-const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
-
 /** Substrings of the JSON that kcat and kubectl print. */
 const TOOL_DOCUMENT_MARKERS = ['"originating_broker"', '"KafkaTopic"'];
-
-function exceedsSizeLimit(input: Uint8Array | string): boolean {
-  if (typeof input !== 'string' || input.length > MAX_IMPORT_BYTES) {
-    return input.length > MAX_IMPORT_BYTES;
-  }
-  return (
-    input.length * MAX_UTF8_BYTES_PER_CODE_UNIT > MAX_IMPORT_BYTES &&
-    utf8fromStringLoose(input).length > MAX_IMPORT_BYTES
-  );
-}
+const PLANNING_JSON_MARKERS = ['"topics"', '"groups"'];
 
 function readText(input: Uint8Array | string): string {
-  if (exceedsSizeLimit(input)) {
+  // Tool output is ASCII, so a pasted character counts as one byte.
+  if (input.length > MAX_IMPORT_BYTES) {
     throw new ImportError(
       'tooLarge',
       `It is larger than ${formatBytes(MAX_IMPORT_BYTES)}.`,
@@ -88,7 +77,8 @@ function* parseJsonText(text: string): IncrementalTask<ParsedRecords> {
   try {
     document = parseJson(text);
   } catch (error) {
-    if (hasToolDocumentMarker(text)) {
+    const isPlanningJson = PLANNING_JSON_MARKERS.some(marker => text.includes(marker));
+    if (hasToolDocumentMarker(text) || (!isPlanningJson && hasLineFormatMarker(text))) {
       return yield* parseTranscript(text, null);
     }
     const [source, nextSource] = yield* scaleProgress(findJsonSources(text), 0, 0.5);

@@ -1,3 +1,4 @@
+import {ImportError} from '../ImportError';
 import {assertPartitionNumber, clampLag} from '../snapshots/SnapshotCollector';
 import type {SnapshotCollector} from '../snapshots/SnapshotCollector';
 import type {Capture} from '../snapshots/types';
@@ -28,6 +29,17 @@ type ConsumedPartition = {
 /** Prometheus values are doubles, so an offset above 2^53 has lost its last digits. */
 function formatOffset(value: number | undefined): string | null {
   return value !== undefined && value >= 0 && Number.isSafeInteger(value) ? String(value) : null;
+}
+
+/** Replicas of one exporter repeat a series under another label, but agree on this count. */
+function assertSamePartitionCount({partitionCount}: TopicMetrics, value: number, line: Line): void {
+  if (partitionCount !== null && partitionCount.value !== value) {
+    throw new ImportError(
+      'unreadable',
+      `Lines ${partitionCount.line.lineNumber} and ${line.lineNumber} give one topic different partition counts.`,
+      'Import the metrics of one cluster at a time.',
+    );
+  }
 }
 
 /** Joins the metrics of one scrape, which lists each metric for all partitions before the next. */
@@ -136,6 +148,7 @@ export class ExporterScrape {
     line: Line,
   ): void {
     if (metricName === 'topic_partitions') {
+      assertSamePartitionCount(topic, value, line);
       topic.partitionCount = {value, line};
     }
     if (partition === null) {

@@ -1,16 +1,13 @@
 import {clampLag} from '../snapshots/SnapshotCollector';
 import type {SnapshotCollector} from '../snapshots/SnapshotCollector';
 import type {Capture} from '../snapshots/types';
-import {parseOffsetRow} from './offsetTable';
+import {MAX_SEARCH_LENGTH, parseOffsetRow} from './offsetTable';
 import type {OffsetRow, OffsetTable} from './offsetTable';
 import {parseMember, UNKNOWN_MEMBER} from './parseMember';
 import type {Member} from './parseMember';
 import {parseJoinedTimestamp} from './parseTimestamp';
 import {isLogLine, splitTokens} from './scanLines';
 import type {Line} from './scanLines';
-
-/** Longer than the cells of any row up to LAG. */
-const MAX_ROW_START_LENGTH = 1_000;
 
 const DIGITS_PATTERN = /^\d+$/;
 const TOPIC_NAME_PATTERN = /^[\w.-]+$/;
@@ -50,7 +47,7 @@ export class OffsetTableReader {
   /** Reports `line` if it is the remains of a row. Prompts, logs and sentences are ignored. */
   readDamagedRow(line: Line): void {
     const {hasGroupColumn, numericColumns} = this.table;
-    const tokens = splitTokens(line.text.slice(0, MAX_ROW_START_LENGTH));
+    const tokens = splitTokens(line.text.slice(0, MAX_SEARCH_LENGTH));
     const firstCell = tokens[0] ?? '';
     const [topicName = '', ...cells] = hasGroupColumn ? tokens.slice(1) : tokens;
     const numberCount = cells.slice(0, numericColumns.length).filter(isDigits).length;

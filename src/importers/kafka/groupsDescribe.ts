@@ -1,8 +1,9 @@
 import type {GroupState} from '../../domain/schemas';
-import {scaleProgress} from '../scaleProgress';
+import {scaleProgress} from '../runTask';
 import {SnapshotCollector} from '../snapshots/SnapshotCollector';
+import type {Capture} from '../snapshots/types';
 import type {IncrementalTask, ParsedRecords} from '../types';
-import {parseOffsetHeader} from './offsetTable';
+import {MAX_SEARCH_LENGTH, parseOffsetHeader} from './offsetTable';
 import type {OffsetTable} from './offsetTable';
 import {OffsetTableReader} from './OffsetTableReader';
 import {parseTimestampLine} from './parseTimestamp';
@@ -36,8 +37,9 @@ function parseGroupArgument(commandText: string): string | null {
 /** Parses `kafka-consumer-groups.sh --describe`, of any CLI version. */
 export function* parseGroupsDescribe(text: string): IncrementalTask<ParsedRecords> {
   const collector = new SnapshotCollector();
-  // A notice goes to stderr, so it can precede its table by several other tables.
+  // A notice goes to stderr, so it can be several tables above its own, or below it.
   const noticedStates = new Map<string | null, GroupState>();
+  const latestCaptures = new Map<string | null, Capture>();
   let namedGroupId: string | null = null;
   let reader: OffsetTableReader | null = null;
 
@@ -49,6 +51,7 @@ export function* parseGroupsDescribe(text: string): IncrementalTask<ParsedRecord
       const capture = collector.createCapture(groupCell ?? namedGroupId, table.headerText);
       capture.reportedState = noticedStates.get(capture.groupId) ?? 'unknown';
       noticedStates.delete(capture.groupId);
+      latestCaptures.set(capture.groupId, capture);
       return capture;
     });
   }
@@ -80,10 +83,16 @@ export function* parseGroupsDescribe(text: string): IncrementalTask<ParsedRecord
     const table = parseOffsetHeader(line.text);
     if (table !== null || OTHER_TABLE_PATTERN.test(line.text)) {
       reader = createReader(table);
-    } else if (!readContextLine(line.text)) {
+    } else if (!readContextLine(line.text.slice(0, MAX_SEARCH_LENGTH))) {
       reader?.readDamagedRow(line);
     }
   });
   yield* scaleProgress(scan, 0, 0.8);
+  noticedStates.forEach((state, groupId) => {
+    const capture = latestCaptures.get(groupId);
+    if (capture?.memberIds.size === 0) {
+      capture.reportedState = state;
+    }
+  });
   return yield* scaleProgress(collector.buildRecords('groupsDescribe'), 0.8, 1);
 }

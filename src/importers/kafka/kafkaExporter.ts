@@ -1,4 +1,4 @@
-import {scaleProgress} from '../scaleProgress';
+import {scaleProgress} from '../runTask';
 import {SnapshotCollector} from '../snapshots/SnapshotCollector';
 import type {IncrementalTask, ParsedRecords} from '../types';
 import {combineRecords} from './combineRecords';

@@ -3,6 +3,9 @@ import {splitTokens} from './scanLines';
 
 // kafka-consumer-groups.sh and rpk print the same table of offsets, with different columns.
 
+/** No row, header, notice or command is longer. The limit bounds the cost of unanchored patterns. */
+export const MAX_SEARCH_LENGTH = 2_000;
+
 const HEADER_PATTERN = /(?:^|\s)(GROUP\s+)?TOPIC\s+(PARTITION\s.{0,200}?\sLAG)(?:\s+(\S+)|$)/;
 const NUMERIC_CELL = '(-?\\d{1,19}|-|unknown)';
 
@@ -47,7 +50,9 @@ function getRowPattern(hasGroupColumn: boolean, numericColumnCount: number): Reg
 }
 
 export function parseOffsetHeader(text: string): OffsetTable | null {
-  const match = text.includes('CURRENT-OFFSET') ? HEADER_PATTERN.exec(text) : null;
+  const match = text.includes('CURRENT-OFFSET')
+    ? HEADER_PATTERN.exec(text.slice(0, MAX_SEARCH_LENGTH))
+    : null;
   if (match === null) {
     return null;
   }

@@ -63,7 +63,7 @@ const UTC_OFFSET_HOURS_BY_ZONE: Record<string, number> = {
 const EPOCH_SECONDS_PATTERN = /^\s*[12]\d{9}$/;
 /** The end of a line: time, optional AM or PM, optional zone name and offset, optional year. */
 const TIME_PATTERN =
-  /(\d{1,2}):([0-5]\d):([0-5]\d(?:[.,]\d+)?)(?: ?([AaPp])[Mm]\b)? ?\(?([A-Z]{0,5})([+-]\d\d(?::?\d\d)?)?\)?(?: (\d{4}))?[\]=*# -]*$/;
+  /(\d{1,2}):([0-5]\d):([0-5]\d(?:[.,]\d+)?)(?: ?([AaPp])[Mm]\b)?,? ?\(?([A-Z]{0,5})([+-]\d\d(?::?\d\d)?)?\)?(?: (\d{4}))?[\]=*# -]*$/;
 const YEAR_FIRST_PATTERN = /(\d{4})\D{1,2}(\d{1,2})\D{1,2}(\d{1,2})\D{1,8}$/;
 const DAY_FIRST_PATTERN = /\b(\d{1,2})\.? (?:de )?([^\d\s]+) (?:de )?(?:(\d{4})\D{1,5})?$/;
 const MONTH_FIRST_PATTERN = /([^\d\s]+) (\d{1,2}),? (?:(\d{4}),? )?$/;

@@ -1,6 +1,6 @@
 import {formatCount} from '../../domain/formatting';
 import {ImportError} from '../ImportError';
-import {scaleProgress} from '../scaleProgress';
+import {scaleProgress} from '../runTask';
 import type {IncrementalTask, ParsedRecords} from '../types';
 import {assertRecordCount} from '../validateRecords';
 import {combineRecords, isEmptyResult} from './combineRecords';
@@ -43,6 +43,14 @@ export const LINE_FORMATS: readonly LineFormat[] = [
   },
 ];
 
+function hasMarker(text: string, format: LineFormat): boolean {
+  return format.markers.some(marker => text.includes(marker));
+}
+
+export function hasLineFormatMarker(text: string): boolean {
+  return LINE_FORMATS.some(format => hasMarker(text, format));
+}
+
 export function isToolDocument(document: unknown): boolean {
   return isKcatMetadata(document) || isKubernetesDocument(document);
 }
@@ -65,7 +73,7 @@ function* listLineFormats(
 ): IncrementalTask<LineFormat[]> {
   const lineFormats: LineFormat[] = [];
   for (const format of LINE_FORMATS) {
-    if (format === leadingFormat || format.markers.some(marker => text.includes(marker))) {
+    if (format === leadingFormat || hasMarker(text, format)) {
       lineFormats.push(format);
     }
     yield 0;

@@ -1,5 +1,5 @@
 import type {GroupState} from '../../domain/schemas';
-import {scaleProgress} from '../scaleProgress';
+import {scaleProgress} from '../runTask';
 import {SnapshotCollector} from '../snapshots/SnapshotCollector';
 import type {Capture} from '../snapshots/types';
 import type {IncrementalTask, ParsedRecords} from '../types';

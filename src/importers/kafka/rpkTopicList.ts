@@ -4,7 +4,7 @@ import {TopicCollector} from './TopicCollector';
 import {parseToolNumber} from './topicConfig';
 
 const HEADER_PATTERN = /^\s*NAME\s+PARTITIONS\s+REPLICAS$/;
-const ROW_START_PATTERN = /^\s*[\w.-]+\s+-?\d/;
+const ROW_START_PATTERN = /^\s*[\w.-]+\s+-?\d+(?:[\s.…]|$)/;
 /** The start of another table, or of rpk's group summary, whose lines also end in numbers. */
 const OTHER_OUTPUT_PATTERN = /^\s*(?:GROUP\s|[A-Z-]+\s+[A-Z-]+(?:\s|$))/;
 

@@ -5,7 +5,7 @@ import type {IncrementalTask} from '../types';
 /** A topic header that lists throttled replicas can have several hundred thousand characters. */
 const MAX_LINE_LENGTH = 1_000_000;
 
-const LINES_PER_SLICE = 128;
+const CHARACTERS_PER_SLICE = 8_192;
 
 const DECORATION_PATTERN = /[^\t\r -~]|[`>|]|^&gt;|^\d{4}-/;
 const ESCAPE_CHARACTER = '\u001b';
@@ -16,6 +16,8 @@ const CHAT_QUOTE_PATTERN = /^ {0,3}(?:(?:>|&gt;) ?){1,8}/;
 /** The prefix that `docker compose logs`, `kubectl logs --timestamps` or a CI log adds. */
 const LOG_PREFIX_PATTERN = /^(?:[\w.-]{1,64} {1,64}\| |\d{4}-\d\d-\d\dT[\d:]{8}\.\d{6,9}Z )/;
 const CODE_FENCE = '```';
+/** The text before, inside and after one fenced block. */
+const MAX_SEGMENT_COUNT = 3;
 
 const LOG_LINE_PATTERN =
   /^\s*(?:\[\d{4}-\d\d-\d\d[ T][^\]]*\] ?\S|%\d\|)|(?:^|[\s["=])(?:TRACE|DEBUG|INFO|WARN|WARNING|ERROR|FATAL|SLF4J)[\s\]:"]|\blevel"?[:=]/;
@@ -51,7 +53,9 @@ function removeDecoration(rawText: string): string {
 
 /** Chat apps put a code fence on the same line as the first or the last line of output. */
 function splitAtCodeFences(rawText: string): string[] {
-  return DECORATION_PATTERN.test(rawText) ? removeDecoration(rawText).split(CODE_FENCE) : [rawText];
+  return DECORATION_PATTERN.test(rawText)
+    ? removeDecoration(rawText).split(CODE_FENCE, MAX_SEGMENT_COUNT)
+    : [rawText];
 }
 
 /** kcat prints all of its JSON on one line, so JSON is exempt. */
@@ -86,9 +90,21 @@ export function* scanLines(text: string, visitLine: LineVisitor): IncrementalTas
     });
   }
 
-  while (startIndex < text.length && !visitNextLine()) {
-    if (lineNumber % LINES_PER_SLICE === 0) {
-      yield Math.min(startIndex / text.length, 1);
+  /** Returns true when the scan has ended. */
+  function visitSlice(): boolean {
+    const sliceEndIndex = Math.min(startIndex + CHARACTERS_PER_SLICE, text.length);
+    while (startIndex < sliceEndIndex) {
+      if (text[startIndex] === lineBreak) {
+        startIndex += 1;
+        lineNumber += 1;
+      } else if (visitNextLine()) {
+        return true;
+      }
     }
+    return startIndex >= text.length;
+  }
+
+  while (!visitSlice()) {
+    yield startIndex / text.length;
   }
 }

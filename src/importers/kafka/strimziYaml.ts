@@ -3,8 +3,8 @@ import {formatNumber} from '../../domain/formatting';
 import {ImportError} from '../ImportError';
 import type {IncrementalTask, ParsedRecords} from '../types';
 import {getProperty} from './documentValues';
-import {scanLines} from './scanLines';
 import type {Line} from './scanLines';
+import {scanManifests} from './scanManifests';
 import {listKafkaTopics, readKafkaTopic} from './strimziResources';
 import {TopicCollector} from './TopicCollector';
 
@@ -18,10 +18,6 @@ const MAX_RESOURCE_LENGTH = 1_000_000;
 
 const SIGNATURE_PATTERN =
   /^[\s-]*(?:apiVersion:\s*["']?kafka\.strimzi\.io\/|kind:\s*["']?KafkaTopic)/;
-const TOP_LEVEL_KEY_PATTERN =
-  /^\s*(?:(?:- )?(?:apiVersion|kind|metadata|spec|status|items):(?:\s|$)|[\w.-]+: &\w)/;
-const LIST_ITEM_PATTERN = /^\s*-(?:\s|$)/;
-const ANCHOR_PATTERN = /[:-] &\w/;
 
 /** An unquoted value whose prefix is valid too. Replica counts have one digit, so they are whole. */
 const TRUNCATABLE_VALUE_PATTERN =
@@ -66,70 +62,36 @@ function loadDocument(lines: Line[]): unknown {
   }
 }
 
-/** Returns the key of `resource` that is unreliable because the text ends inside `lastLine`. */
+/** Returns the key of a document's last `resource` whose value may be cut off, if any. */
 function findTruncatedKey(document: unknown, resource: unknown, lastLine: Line): string | null {
-  // kubectl adds a uid and sorts keys, so `topicName` ends the spec and `status` follows it.
-  const endsInsideKubectlSpec =
+  // kubectl adds a uid and sorts keys: `topicName` ends the spec, then come `status` and `kind: List`.
+  const endsInKubectlSpec =
     getProperty(getProperty(resource, 'metadata'), 'uid') !== undefined &&
     getProperty(resource, 'status') === undefined &&
-    getProperty(document, 'kind') !== 'List';
-  return endsInsideKubectlSpec
-    ? 'topicName'
-    : (TRUNCATABLE_VALUE_PATTERN.exec(lastLine.text)?.[1] ?? null);
+    (document === resource ? lastLine.mayBeTruncated : getProperty(document, 'kind') !== 'List');
+  if (endsInKubectlSpec) {
+    return 'topicName';
+  }
+  return lastLine.mayBeTruncated
+    ? (TRUNCATABLE_VALUE_PATTERN.exec(lastLine.text)?.[1] ?? null)
+    : null;
 }
 
-/**
- * Parses KafkaTopic manifests. Each document, and each item of a list, is loaded separately, which
- * skips the prompts between them and keeps the slices of a large list short.
- */
+/** Parses KafkaTopic manifests, and the lists that `kubectl get kafkatopics -o yaml` prints. */
 export function* parseStrimziYaml(text: string): IncrementalTask<ParsedRecords> {
   const collector = new TopicCollector();
   let resourceCount = 0;
-  let lines: Line[] = [];
-  let documentIndent = 0;
-  let itemIndent: number | null = null;
-  let hasAnchor = false;
 
-  function readBufferedLines(): void {
+  yield* scanManifests(text, (lines, endsDocument) => {
     const document = loadDocument(lines);
+    const lastLine = lines[lines.length - 1];
     listKafkaTopics(document).forEach((resource, index, resources) => {
+      const isLast = endsDocument && index === resources.length - 1;
+      const truncatedKey =
+        isLast && lastLine ? findTruncatedKey(document, resource, lastLine) : null;
       resourceCount += 1;
-      const lastLine = index === resources.length - 1 ? lines[lines.length - 1] : undefined;
-      const truncatedKey = lastLine?.mayBeTruncated
-        ? findTruncatedKey(document, resource, lastLine)
-        : null;
       readKafkaTopic(resource, resourceCount, truncatedKey, collector);
     });
-    lines = [];
-    hasAnchor = false;
-  }
-
-  yield* scanLines(text, line => {
-    const content = line.text.trimStart();
-    const indent = line.text.length - content.length;
-    if (content.startsWith('#')) {
-      return;
-    }
-    const isListItem = content.startsWith('-') && LIST_ITEM_PATTERN.test(content);
-    if (isListItem && lines[lines.length - 1]?.text.slice(documentIndent) === 'items:') {
-      itemIndent = indent;
-    } else if (isListItem && indent === itemIndent) {
-      // A later item can refer to an anchor, so a list that has one is loaded whole.
-      if (!hasAnchor) {
-        readBufferedLines();
-        lines.push({...line, text: `${' '.repeat(documentIndent)}items:`});
-      }
-    } else if (lines.length === 0 || indent <= documentIndent) {
-      itemIndent = null;
-      if (!TOP_LEVEL_KEY_PATTERN.test(content)) {
-        readBufferedLines();
-        return;
-      }
-      documentIndent = indent;
-    }
-    hasAnchor ||= content.includes('&') && ANCHOR_PATTERN.test(content);
-    lines.push(line);
   });
-  readBufferedLines();
   return collector.buildRecords('strimziYaml');
 }

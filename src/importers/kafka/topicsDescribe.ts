@@ -13,6 +13,9 @@ const MARKED_FOR_DELETION_PATTERN = /MarkedForDeletion:\s?true/;
 /** A value can contain commas, so it ends only before the next `key=`. */
 const CONFIG_VALUE_END_PATTERN = /,[\w.-]{1,100}=|\sMarkedForDeletion/;
 
+/** What a chat app, or a pager such as `less -S`, appends to a line that it shortens. */
+const TRUNCATION_MARK_PATTERN = /[.…>]$/;
+
 const INCOMPLETE_HEADER_MESSAGE =
   'This line is cut off before the end of its partition count and replication factor.';
 
@@ -92,7 +95,10 @@ export function* parseTopicsDescribe(text: string): IncrementalTask<ParsedRecord
   function readPendingHeader(isLastLine: boolean): void {
     if (pendingHeader !== null) {
       const {line, name} = pendingHeader;
-      const mayBeTruncated = line.mayBeTruncated || (isLastLine && hasPartitionRows);
+      const mayBeTruncated =
+        line.mayBeTruncated ||
+        (isLastLine && hasPartitionRows) ||
+        TRUNCATION_MARK_PATTERN.test(line.text.slice(-1));
       readHeader(line, name, !mayBeTruncated, collector);
       pendingHeader = null;
     }

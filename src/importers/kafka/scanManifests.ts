@@ -1,0 +1,73 @@
+import type {IncrementalTask} from '../types';
+import {scanLines} from './scanLines';
+import type {Line} from './scanLines';
+
+const TOP_LEVEL_KEY_PATTERN =
+  /^(?:(?:- )?(?:apiVersion|kind|metadata|spec|status|items):(?:\s|$)|[\w.-]+: &\w)/;
+const ANCHOR_PATTERN = /[:-] &\w/;
+
+/** Most of kubectl's output is below these keys. Omitting it halves the time in js-yaml. */
+const UNUSED_BLOCK_KEYS = new Set(['status:', 'annotations:', 'labels:', 'managedFields:']);
+
+/** `endsDocument` is false for a list item that another item follows. */
+type ManifestVisitor = (lines: Line[], endsDocument: boolean) => void;
+
+/**
+ * Calls `visitManifest` with each Kubernetes YAML document in `text`, without the prompts between
+ * them. A list is passed as one single-item list per item, which keeps each slice of work short.
+ */
+export function* scanManifests(
+  text: string,
+  visitManifest: ManifestVisitor,
+): IncrementalTask<void> {
+  let lines: Line[] = [];
+  let documentIndent = 0;
+  let itemIndent: number | null = null;
+  let unusedBlockIndent = Infinity;
+  let hasAnchor = false;
+
+  function flushLines(endsDocument: boolean): void {
+    if (lines.length > 0) {
+      visitManifest(lines, endsDocument);
+    }
+    lines = [];
+    hasAnchor = false;
+  }
+
+  /** Flushes the lines that `line` ends. Returns false when `line` is not part of a manifest. */
+  function trackStructure(line: Line, content: string, indent: number): boolean {
+    const isListItem = content === '-' || content.startsWith('- ');
+    if (isListItem && lines[lines.length - 1]?.text.slice(documentIndent) === 'items:') {
+      itemIndent = indent;
+    } else if (isListItem && indent === itemIndent) {
+      // A later item can refer to an anchor, so a list that has one stays whole.
+      if (!hasAnchor) {
+        flushLines(false);
+        lines.push({...line, text: `${' '.repeat(documentIndent)}items:`});
+      }
+    } else if (lines.length === 0 || indent <= documentIndent) {
+      itemIndent = null;
+      if (!TOP_LEVEL_KEY_PATTERN.test(content)) {
+        flushLines(true);
+        return false;
+      }
+      documentIndent = indent;
+    }
+    return true;
+  }
+
+  yield* scanLines(text, line => {
+    const content = line.text.trimStart();
+    const indent = line.text.length - content.length;
+    const definesAnchor = content.includes('&') && ANCHOR_PATTERN.test(content);
+    if (content.startsWith('#') || (indent > unusedBlockIndent && !definesAnchor)) {
+      return;
+    }
+    unusedBlockIndent = UNUSED_BLOCK_KEYS.has(content) ? indent : Infinity;
+    if (trackStructure(line, content, indent)) {
+      hasAnchor ||= definesAnchor;
+      lines.push(line);
+    }
+  });
+  flushLines(true);
+}
