@@ -4,7 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Kafka Capacity Planner</title>
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="/app-icon.svg" />
     <link rel="stylesheet" href="./preview.css" />
   </head>
   <body>

@@ -1,6 +1,6 @@
 import {fileURLToPath} from 'node:url';
 import {defineConfig} from 'vite';
-import {createPdfPlugin} from './pdfPlugin';
+import {createPdfPlugin} from './pdfPlugin.mts';
 
 // `.web.js` selects the libraries' own web implementations. src/ has no such file.
 const EXTENSIONS = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];

@@ -1,5 +1,5 @@
 import type {PdfService} from '../../../src/services/types';
-import {PDF_ENDPOINT_PATH} from '../pdfEndpoint';
+import {PDF_ENDPOINT_PATH} from '../pdfEndpoint.mts';
 
 const PDF_TIMEOUT_MS = 120_000;
 

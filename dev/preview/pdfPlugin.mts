@@ -1,8 +1,10 @@
 import type {IncomingMessage, ServerResponse} from 'node:http';
 import {text as readText} from 'node:stream/consumers';
+import {require as requireTypeScript} from 'tsx/cjs/api';
 import type {Plugin} from 'vite';
-import {printPdf} from '../printPdf';
-import {PDF_ENDPOINT_PATH} from './pdfEndpoint';
+import {PDF_ENDPOINT_PATH} from './pdfEndpoint.mts';
+
+type PrintPdfModule = typeof import('../printPdf');
 
 async function handlePdfRequest(request: IncomingMessage, response: ServerResponse): Promise<void> {
   // text/html requires a CORS preflight, so other websites cannot start Chromium.
@@ -10,6 +12,8 @@ async function handlePdfRequest(request: IncomingMessage, response: ServerRespon
     response.writeHead(400).end('Expected a POST request with Content-Type: text/html');
     return;
   }
+  // Vite's configuration may import only ES modules, and .ts files in this package are CommonJS.
+  const {printPdf}: PrintPdfModule = requireTypeScript('../printPdf.ts', import.meta.url);
   const pdfBytes = await printPdf(await readText(request));
   response.writeHead(200, {'Content-Type': 'application/pdf'}).end(pdfBytes);
 }
