@@ -1,7 +1,9 @@
 import {FlashList} from '@shopify/flash-list';
 import type {FlashListProps, FlashListRef} from '@shopify/flash-list';
-import {useEffect, useRef} from 'react';
+import {useEffect, useLayoutEffect, useRef} from 'react';
 import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import type {ViewProps} from 'react-native';
 import {FLOATING_BUTTON_SIZE} from './FloatingButton';
 import {SPACING} from './theme';
 import {useBottomInset} from './useBottomInset';
@@ -17,6 +19,23 @@ type VirtualListProps<Item> = FlashListProps<Item> & {
 
 // FlashList anchors to a visible row by default, which hides new first rows after a re-sort.
 const SCROLL_ANCHORING = {disabled: true};
+
+/**
+ * Drops layout events that arrive after a cell is removed. FlashList 2.3 throws "index out of
+ * bounds" for them when the data has shrunk; remove this once its `validateItemSize` checks bounds.
+ */
+function ListCell({onLayout, ...viewProps}: ViewProps): ReactNode {
+  const onLayoutRef = useRef(onLayout);
+
+  useLayoutEffect(() => {
+    onLayoutRef.current = onLayout;
+    return () => {
+      onLayoutRef.current = undefined;
+    };
+  }, [onLayout]);
+
+  return <View {...viewProps} onLayout={event => onLayoutRef.current?.(event)} />;
+}
 
 export function VirtualList<Item>({
   isFullWidth = false,
@@ -38,6 +57,7 @@ export function VirtualList<Item>({
   return (
     <FlashList
       ref={listRef}
+      CellRendererComponent={ListCell}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={SCROLL_ANCHORING}
