@@ -24,14 +24,7 @@ function createSansStyle(
 }
 
 function createMonoStyle(fontSize: number, lineHeight: number): TextStyle {
-  // Contextual alternates would draw "--" and "__" in names and commands as ligatures.
-  return {
-    fontFamily: FONT_FAMILY.mono,
-    fontSize,
-    lineHeight,
-    fontWeight: '500',
-    fontVariant: ['no-contextual'],
-  };
+  return {fontFamily: FONT_FAMILY.mono, fontSize, lineHeight, fontWeight: '500'};
 }
 
 export const TYPOGRAPHY = {
