@@ -1,5 +1,6 @@
 import {ImportError} from '../ImportError';
-import {assertPartitionNumber, clampLag} from '../snapshots/SnapshotCollector';
+import {clampLag} from '../snapshots/compareSnapshots';
+import {assertPartitionNumber} from '../snapshots/SnapshotCollector';
 import type {SnapshotCollector} from '../snapshots/SnapshotCollector';
 import type {Capture} from '../snapshots/types';
 import type {IncrementalTask} from '../types';
@@ -133,11 +134,12 @@ export class ExporterScrape {
       lag: clampLag(lag, currentOffset >= 0),
       memberId: null,
     };
+    const hasValue = consumed.lag !== undefined || consumed.currentOffset !== undefined;
     this.snapshotCollector.addPartition(topicName, {
       capture,
       line,
       values,
-      completeness: 'complete',
+      completeness: hasValue ? 'complete' : 'partitionOnly',
     });
   }
 

@@ -1,4 +1,3 @@
-import {clampLag} from '../snapshots/SnapshotCollector';
 import type {SnapshotCollector} from '../snapshots/SnapshotCollector';
 import type {Capture} from '../snapshots/types';
 import {MAX_SEARCH_LENGTH, parseOffsetRow} from './offsetTable';
@@ -28,7 +27,7 @@ export class OffsetTableReader {
   /** Returns false when `line` does not have every cell up to LAG. */
   readRow(line: Line): boolean {
     const row = parseOffsetRow(line.text, this.table);
-    if (row === null) {
+    if (row === null || this.hasShiftedCells(row)) {
       return false;
     }
     this.latestFirstCell = row.groupId ?? row.topicName;
@@ -71,6 +70,16 @@ export class OffsetTableReader {
     }
   }
 
+  /** A damaged row can also match, with its leading cells taken for a group id with spaces. */
+  private hasShiftedCells({groupId, logEndOffset, isLagConfirmed}: OffsetRow): boolean {
+    if (groupId === null || groupId === this.latestFirstCell || !groupId.includes(' ')) {
+      return false;
+    }
+    return (
+      logEndOffset === null || !isLagConfirmed || groupId.startsWith(`${this.latestFirstCell} `)
+    );
+  }
+
   private getCapture(groupCell: string | null): Capture {
     let capture = this.capturesByGroupId.get(groupCell);
     if (capture === undefined) {
@@ -109,8 +118,7 @@ export class OffsetTableReader {
       this.collector.addUnknownPartition(capture, row.topicName, partition, line);
       return;
     }
-    const {currentOffset, logEndOffset} = row;
-    const lag = clampLag(row.lag, row.isLagConfirmed);
+    const {currentOffset, logEndOffset, lag} = row;
     const memberId = member.kind === 'assigned' ? member.memberId : null;
     this.collector.addPartition(row.topicName, {
       capture,

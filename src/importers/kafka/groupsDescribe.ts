@@ -56,8 +56,8 @@ export function* parseGroupsDescribe(text: string): IncrementalTask<ParsedRecord
     });
   }
 
-  /** Returns true when `lineText` is a notice, a command or a timestamp. */
-  function readContextLine(lineText: string): boolean {
+  /** Returns true when `lineText` is a notice or a command. */
+  function readGroupMention(lineText: string): boolean {
     const notice = NOTICE_PATTERN.exec(lineText);
     if (notice) {
       namedGroupId = notice[1] ?? null;
@@ -68,9 +68,15 @@ export function* parseGroupsDescribe(text: string): IncrementalTask<ParsedRecord
     if (isCommand) {
       namedGroupId = parseGroupArgument(lineText);
     }
+    return isCommand;
+  }
+
+  /** Returns true when `lineText` has a notice, a command or a timestamp. */
+  function readContextLine(lineText: string): boolean {
+    const mentionsGroup = lineText.includes('group') && readGroupMention(lineText);
     const timestamp = parseTimestampLine(lineText);
     collector.addTimestamp(timestamp);
-    return isCommand || timestamp !== null;
+    return mentionsGroup || timestamp !== null;
   }
 
   const scan = scanLines(text, line => {

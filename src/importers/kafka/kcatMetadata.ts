@@ -17,7 +17,7 @@ function readTopic(entry: unknown, lineNumber: number, collector: TopicCollector
     return;
   }
   const partitions = partitionEntries.length;
-  const firstPartition = partitionEntries.find(item => getProperty(item, 'partition') === 0);
+  const firstPartition = partitionEntries.find(item => getTextProperty(item, 'partition') === '0');
   const replicationFactor = getArrayProperty(firstPartition, 'replicas').length || null;
   const sourceText = JSON.stringify({topic: name, partitions, replicas: replicationFactor});
   collector.addTopic({

@@ -1,4 +1,4 @@
-import {subtractOffsets} from '../snapshots/compareSnapshots';
+import {clampLag, subtractOffsets} from '../snapshots/compareSnapshots';
 import {splitTokens} from './scanLines';
 
 // kafka-consumer-groups.sh and rpk print the same table of offsets, with different columns.
@@ -29,7 +29,6 @@ export type OffsetRow = {
   partition: number | null;
   currentOffset: string | null;
   logEndOffset: string | null;
-  /** As printed, so it can be negative. */
   lag: number | null;
   /** True when the offsets confirm `lag`, which is then whole even at the end of the text. */
   isLagConfirmed: boolean;
@@ -90,10 +89,15 @@ export function parseOffsetRow(text: string, table: OffsetTable): OffsetRow | nu
   };
   const currentOffset = parseOffsetCell(getCell('CURRENT-OFFSET'));
   const logEndOffset = parseOffsetCell(getCell('LOG-END-OFFSET'));
-  const lag = parseIntegerCell(getCell('LAG'));
+  const printedLag = parseIntegerCell(getCell('LAG'));
   // rpk measures an uncommitted partition from its log start, and prints "-" for an empty log.
   const startOffset = currentOffset ?? parseOffsetCell(getCell('LOG-START-OFFSET'));
   const expectedLag = subtractOffsets(logEndOffset, startOffset);
+  const lag = clampLag(printedLag, printedLag === expectedLag);
+  const isLagConfirmed =
+    lag === null
+      ? expectedLag === null || logEndOffset === '0'
+      : printedLag === expectedLag || printedLag === 0;
   return {
     groupId: match[1] || null,
     topicName: match[2] ?? '',
@@ -101,7 +105,7 @@ export function parseOffsetRow(text: string, table: OffsetTable): OffsetRow | nu
     currentOffset,
     logEndOffset,
     lag,
-    isLagConfirmed: lag === expectedLag || lag === 0 || (lag === null && logEndOffset === '0'),
+    isLagConfirmed,
     memberText: text.slice(match[0].length),
   };
 }

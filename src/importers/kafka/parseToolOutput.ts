@@ -38,7 +38,7 @@ export const LINE_FORMATS: readonly LineFormat[] = [
   {isSignatureLine: isRpkGroupHeader, markers: ['MEMBER-ID'], parseText: parseRpkGroupDescribe},
   {
     isSignatureLine: isGroupsDescribeLine,
-    markers: ['CONSUMER-ID', 'OWNER'],
+    markers: ['CURRENT-OFFSET'],
     parseText: parseGroupsDescribe,
   },
 ];

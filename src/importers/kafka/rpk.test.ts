@@ -71,7 +71,7 @@ describe('rpk topic list', () => {
       'NAME PARTITIONS REPLICAS',
       'ORDERS 6 3',
       'oncall 3:05 AM',
-      'only 6 partitions?',
+      'only 6 partitions for orders?',
     );
 
     expect(parsed).toMatchObject({topics: [{name: 'ORDERS'}], rowErrors: []});

@@ -44,12 +44,14 @@ test('a header that ends at its partition count is a row error', () => {
   });
 });
 
-test.each(['retention.ms=2592', 'retention.ms=2592...\n', 'retention.ms=2592>\n'])(
-  'a header that ends with %j has unknown retention and a warning',
-  configs => {
-    expect(parseInput(HEADER + configs)).toMatchObject({
-      topics: [{partitions: 6, retentionHours: null}],
-      warnings: [expect.stringContaining('retention.ms of orders')],
-    });
-  },
-);
+test.each([
+  'retention.ms=2592',
+  'retention.ms=2592...\n',
+  'retention.ms=2592>\n',
+  'retention.ms=2592\n00000\n',
+])('a header that ends with %j has unknown retention and a warning', configs => {
+  expect(parseInput(HEADER + configs)).toMatchObject({
+    topics: [{partitions: 6, retentionHours: null}],
+    warnings: [expect.stringContaining('retention.ms of orders')],
+  });
+});

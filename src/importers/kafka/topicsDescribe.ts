@@ -16,6 +16,9 @@ const CONFIG_VALUE_END_PATTERN = /,[\w.-]{1,100}=|\sMarkedForDeletion/;
 /** What a chat app, or a pager such as `less -S`, appends to a line that it shortens. */
 const TRUNCATION_MARK_PATTERN = /[.…>]$/;
 
+/** The rest of a number, on the next line of a narrow terminal. */
+const WRAPPED_DIGITS_PATTERN = /^\d+(?:,|$)/;
+
 const INCOMPLETE_HEADER_MESSAGE =
   'This line is cut off before the end of its partition count and replication factor.';
 
@@ -92,13 +95,11 @@ export function* parseTopicsDescribe(text: string): IncrementalTask<ParsedRecord
   let headerName: string | null = null;
   let hasPartitionRows = false;
 
-  function readPendingHeader(isLastLine: boolean): void {
+  function readPendingHeader(isInterrupted: boolean): void {
     if (pendingHeader !== null) {
       const {line, name} = pendingHeader;
       const mayBeTruncated =
-        line.mayBeTruncated ||
-        (isLastLine && hasPartitionRows) ||
-        TRUNCATION_MARK_PATTERN.test(line.text.slice(-1));
+        line.mayBeTruncated || isInterrupted || TRUNCATION_MARK_PATTERN.test(line.text.slice(-1));
       readHeader(line, name, !mayBeTruncated, collector);
       pendingHeader = null;
     }
@@ -109,6 +110,9 @@ export function* parseTopicsDescribe(text: string): IncrementalTask<ParsedRecord
     const name = match?.[1];
     const label = match?.[2];
     if (name === undefined) {
+      if (WRAPPED_DIGITS_PATTERN.test(line.text)) {
+        readPendingHeader(true);
+      }
       return;
     }
     readPendingHeader(false);
@@ -122,6 +126,6 @@ export function* parseTopicsDescribe(text: string): IncrementalTask<ParsedRecord
       headerName = name;
     }
   });
-  readPendingHeader(true);
+  readPendingHeader(hasPartitionRows);
   return collector.buildRecords('topicsDescribe');
 }

@@ -11,14 +11,6 @@ import type {Capture, PartitionRow, RowSnapshot, SnapshotSeries} from './types';
 
 const PARTITIONS_PER_SLICE = 500;
 
-/**
- * A commit that lands between a tool's two requests makes the lag negative, which means 0. A tool
- * also prints -1 for an unknown lag; `hasOffsets` tells the two apart.
- */
-export function clampLag(lag: number | null, hasOffsets: boolean): number | null {
-  return lag === null || (lag === -1 && !hasOffsets) ? null : Math.max(lag, 0);
-}
-
 export function assertPartitionNumber(partition: number, lineNumber: number): void {
   if (partition >= MAX_PARTITION_COUNT) {
     throw new ImportError(

@@ -25,6 +25,14 @@ export function subtractOffsets(minuend: string | null, subtrahend: string | nul
     : Number(BigInt(minuend) - BigInt(subtrahend));
 }
 
+/**
+ * A commit that lands between a tool's two requests makes the lag negative, which means 0. A tool
+ * also prints -1 for an unknown lag; `hasOffsets` tells the two apart.
+ */
+export function clampLag(lag: number | null, hasOffsets: boolean): number | null {
+  return lag === null || (lag === -1 && !hasOffsets) ? null : Math.max(lag, 0);
+}
+
 export function calculateIntervalSeconds(
   earlier: ParsedSnapshot,
   later: ParsedSnapshot,

@@ -49,7 +49,9 @@ function describeMissingConsumerRate(deltas: PartitionDelta[]): string {
     return 'No rate per consumer: a committed offset decreased between the snapshots.';
   }
   if (deltas.every(delta => delta.later.memberId === null)) {
-    return 'No rate per consumer: the output names no consumers.';
+    return deltas.some(delta => (delta.consumedCount ?? 0) > 0)
+      ? 'No rate per consumer: offsets advanced, but the output names no consumers. Check the consumer count.'
+      : 'No rate per consumer: the output names no consumers.';
   }
   if (deltas.some(delta => delta.later.memberId !== delta.earlier.memberId)) {
     return 'No rate per consumer: partitions moved between consumers.';
