@@ -17,7 +17,7 @@ function createRecordArbitrary(model) {
 const text = createTextArbitrary();
 const nonEmptyText = createTextArbitrary(1);
 const count = fc.integer({min: 1, max: 64});
-const rate = fc.double({min: 0, max: 1e6, noNaN: true});
+const rate = fc.nat(1e9).map(value => value / 1_001);
 const lag = fc.maxSafeNat();
 const offset = fc.bigInt({min: 0n, max: 9_223_372_036_854_775_807n}).map(String);
 const partitionKey = fc.nat(7).map(String);

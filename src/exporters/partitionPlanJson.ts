@@ -1,0 +1,72 @@
+import {calculateMovedKeyFraction, calculateRequiredPartitions} from '../domain/capacity';
+import {isRunnableChange} from '../domain/changes/changePlan';
+import type {PlannedChange} from '../domain/changes/changePlan';
+import {DISCLAIMER} from '../domain/disclaimer';
+import type {AssumptionValues, ConsumerGroup, Decision, Topic} from '../domain/schemas';
+import type {ExportSource} from './exportSource';
+import {groupByKey} from '../domain/groupByKey';
+import {buildPartitionIncreaseCommand} from './kafkaCommands';
+import {listKafkaGroupIds} from './kafkaGroups';
+
+const PLAN_FORMAT = 'kafka-capacity-planner/partition-plan';
+const PLAN_SCHEMA_VERSION = 1;
+
+type PlanEntry = Pick<PlannedChange, 'disposition' | 'exclusionReason'> & {
+  topic: string;
+  currentPartitions: number;
+  proposedPartitions: number;
+  requiredPartitions: number | null;
+  movedKeyFraction: number | null;
+  consumerGroups: string[];
+  owner: string | null;
+  decision: Pick<Decision, 'id' | 'title' | 'decidedAt'> | null;
+  excluded: boolean;
+  command: string | null;
+};
+
+function createEntry(
+  change: PlannedChange,
+  topic: Topic,
+  groups: readonly ConsumerGroup[],
+  assumptions: AssumptionValues,
+): PlanEntry {
+  const {decision, proposedValue} = change;
+  const isIncrease = proposedValue > topic.partitions;
+  return {
+    topic: topic.name,
+    currentPartitions: topic.partitions,
+    proposedPartitions: proposedValue,
+    requiredPartitions: calculateRequiredPartitions(topic.peakMBps, assumptions),
+    movedKeyFraction: isIncrease
+      ? calculateMovedKeyFraction(topic.partitions, proposedValue)
+      : null,
+    consumerGroups: listKafkaGroupIds(groups),
+    disposition: change.disposition,
+    owner: change.owner === '' ? null : change.owner,
+    decision: decision && {id: decision.id, title: decision.title, decidedAt: decision.decidedAt},
+    excluded: change.exclusionReason !== null,
+    exclusionReason: change.exclusionReason,
+    command: isRunnableChange(change) ? buildPartitionIncreaseCommand(topic, proposedValue) : null,
+  };
+}
+
+export function serializePartitionPlan({changes, data, exportedAt, lookup}: ExportSource): string {
+  const groupsByTopicId = groupByKey(data.groups, group => group.topicId);
+  const entries = changes.flatMap(change => {
+    const topic = lookup.getTopic(change.entityId);
+    return topic && change.field === 'partitions'
+      ? [createEntry(change, topic, groupsByTopicId.get(topic.id) ?? [], data.assumptions)]
+      : [];
+  });
+  const {perPartitionMBps, targetUtilization, growthPercent} = data.assumptions;
+  const plan = {
+    format: PLAN_FORMAT,
+    schemaVersion: PLAN_SCHEMA_VERSION,
+    exportedAt,
+    disclaimer: DISCLAIMER,
+    workspace: {id: data.workspace.id, name: data.workspace.name},
+    assumptions: {perPartitionMBps, targetUtilization, growthPercent},
+    changes: entries,
+  };
+  return `${JSON.stringify(plan, null, 2)}\n`;
+}

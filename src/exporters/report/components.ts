@@ -1,0 +1,109 @@
+import type {PlannedChange} from '../../domain/changes/changePlan';
+import {DISPOSITION_LABELS} from '../../domain/decisions/decisionText';
+import {formatCount, formatNumber} from '../../domain/formatting';
+import type {Tone} from '../../domain/palette';
+import {RISK_BAND_LABELS} from '../../domain/risk';
+import type {Risk} from '../../domain/risk';
+import type {EntityType} from '../../domain/schemas';
+import {truncateText} from '../../domain/text';
+import {DISPOSITION_TONES} from '../../domain/tones';
+import {getFileName} from '../artifacts';
+import type {ExportSource} from '../exportSource';
+import {buildHtml} from './html';
+import type {Html, HtmlContent} from './html';
+
+export type Column<Row> = {
+  title: HtmlContent;
+  widthPercent: number;
+  renderCell: (row: Row) => HtmlContent;
+};
+
+type SectionOptions = {title: string; note?: string; isUnsplit?: boolean};
+
+export const ENTITY_TYPE_LABELS: Record<EntityType, string> = {topic: 'Topic', group: 'Group'};
+
+export function renderBadge(label: string, tone: Tone): Html {
+  return buildHtml`<span class="badge tone-${tone}">${label}</span>`;
+}
+
+export function renderDisposition(disposition: PlannedChange['disposition']): Html {
+  return renderBadge(DISPOSITION_LABELS[disposition], DISPOSITION_TONES[disposition]);
+}
+
+export function renderRisk({score, band}: Risk): Html {
+  return renderBadge(`${score} ${RISK_BAND_LABELS[band]}`, band);
+}
+
+export function renderOwner(owner: string): Html {
+  return owner.trim() === ''
+    ? buildHtml`<p class="muted">No owner</p>`
+    : buildHtml`<p>${owner}</p>`;
+}
+
+/** Lays out `cells` in equal columns with a gutter between them. */
+export function renderColumns(cells: readonly Html[]): Html {
+  const gutter = buildHtml`<div class="gutter"></div>`;
+  return buildHtml`<div class="columns">${cells.map((cell, index) => [index > 0 && gutter, cell])}</div>`;
+}
+
+export function renderSection(
+  {title, note, isUnsplit = false}: SectionOptions,
+  content: HtmlContent,
+): Html {
+  return buildHtml`<section class="${isUnsplit ? 'unsplit' : 'multipage'}">
+<div class="section-header unsplit"><h2>${title}</h2>${note !== undefined && buildHtml`<p class="muted">${note}</p>`}</div>
+${content}
+</section>\n`;
+}
+
+export function renderEmptySection(title: string, text: string): Html {
+  return renderSection({title, isUnsplit: true}, buildHtml`<p class="card muted">${text}</p>`);
+}
+
+/** WebKit prints the header row only once, so each cell must be understandable without it. */
+export function renderTable<Row>(
+  columns: readonly Column<Row>[],
+  rows: readonly Row[],
+  density: 'regular' | 'compact' = 'regular',
+): Html {
+  const headerCells = columns.map(
+    ({title, widthPercent}) => buildHtml`<th style="width:${widthPercent}%">${title}</th>`,
+  );
+  const bodyRows = rows.map(row => {
+    const cells = columns.map(
+      ({renderCell, widthPercent}) =>
+        buildHtml`<td style="width:${widthPercent}%">${renderCell(row)}</td>`,
+    );
+    return buildHtml`<tr>${cells}</tr>\n`;
+  });
+  return buildHtml`<table class="${density}"><thead><tr>${headerCells}</tr></thead><tbody>\n${bodyRows}</tbody></table>`;
+}
+
+/** States how many of `totalCount` items a section omits, and which file has them. */
+export function renderOmissionNotice(
+  {listedCount, totalCount, noun}: {listedCount: number; totalCount: number; noun: string},
+  source: ExportSource,
+): Html | null {
+  if (listedCount >= totalCount) {
+    return null;
+  }
+  const omittedText = formatCount(totalCount - listedCount, noun);
+  return buildHtml`<p class="notice unsplit"><b>This report omits ${omittedText}.</b> It lists the first ${formatNumber(listedCount)} of ${formatNumber(totalCount)}. The app and the workspace JSON (${getFileName('workspaceJson', source)}) have every record.</p>`;
+}
+
+/** Limits the height of user text, so that its table row fits on one page. */
+export function renderExcerpt(text: string, maxLength: number, maxLineCount: number): Html {
+  const lines = text.trim().split(/\r\n?|\n/);
+  const excerpt = truncateText(lines.slice(0, maxLineCount).join('\n'), maxLength);
+  const isShortened = excerpt !== lines.join('\n');
+  return buildHtml`<p class="multiline">${excerpt}</p>${isShortened && buildHtml`<p class="caption">Shortened. The workspace JSON has the full text.</p>`}`;
+}
+
+export function renderFigures(figures: readonly {label: string; value: string}[]): Html {
+  return renderColumns(
+    figures.map(
+      ({label, value}) =>
+        buildHtml`<div><p class="caption">${label}</p><p class="figure">${value}</p></div>`,
+    ),
+  );
+}

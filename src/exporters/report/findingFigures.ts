@@ -1,0 +1,49 @@
+import {calculateDiskBytes, calculateHeadroom} from '../../domain/capacity';
+import type {Finding} from '../../domain/findings';
+import {
+  formatBytes,
+  formatCount,
+  formatMessageRate,
+  formatNumber,
+  formatPercent,
+} from '../../domain/formatting';
+import type {AssumptionValues, ConsumerGroup, Topic} from '../../domain/schemas';
+import {formatUtcTime} from '../exportText';
+
+/** `false` stands for a value that is unknown or does not apply. */
+type OptionalText = string | false;
+
+function listTopicFigures(topic: Topic, assumptions: AssumptionValues): OptionalText[] {
+  const {partitions, peakMBps, replicationFactor} = topic;
+  const headroom = calculateHeadroom(peakMBps, partitions, assumptions);
+  const diskBytes = calculateDiskBytes(topic, replicationFactor, assumptions);
+  return [
+    formatCount(partitions, 'partition'),
+    replicationFactor !== null && formatCount(replicationFactor, 'replica'),
+    peakMBps !== null && `peak ${formatNumber(peakMBps)} MB/s`,
+    headroom !== null && `headroom ${formatPercent(headroom)}`,
+    diskBytes !== null && `disk at peak ${formatBytes(diskBytes)}`,
+  ];
+}
+
+function listGroupFigures(group: ConsumerGroup): OptionalText[] {
+  const {consumers, lag, perConsumerRate, produceRate, snapshot} = group;
+  return [
+    `Reads ${group.topicName}`,
+    consumers !== null && formatCount(consumers, 'consumer'),
+    perConsumerRate !== null && `${formatMessageRate(perConsumerRate)} each`,
+    produceRate !== null && `produce ${formatMessageRate(produceRate)}`,
+    lag !== null && `lag ${formatNumber(lag)}`,
+    snapshot !== null &&
+      `snapshot ${snapshot.hasSourceTimestamp ? 'taken' : 'imported'} ${formatUtcTime(snapshot.capturedAt)}`,
+  ];
+}
+
+/** Returns the known inputs and derived figures of a finding, as short phrases. */
+export function listFindingFigures(finding: Finding, assumptions: AssumptionValues): string[] {
+  const figures =
+    finding.entityType === 'topic'
+      ? listTopicFigures(finding.topic, assumptions)
+      : listGroupFigures(finding.group);
+  return figures.filter(figure => figure !== false);
+}

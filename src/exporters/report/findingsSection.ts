@@ -1,0 +1,99 @@
+import {ALERT_DETAILS} from '../../domain/alerts';
+import type {Alert} from '../../domain/alerts';
+import type {Finding} from '../../domain/findings';
+import {describeAlert, describeAssumptionsUsed, describeFinding} from '../../domain/findingText';
+import {formatCount} from '../../domain/formatting';
+import {RISK_BAND_LABELS} from '../../domain/risk';
+import type {AssumptionValues, Evidence} from '../../domain/schemas';
+import {compareCodeUnits} from '../../domain/text';
+import {ALERT_TONES} from '../../domain/tones';
+import type {ExportSource} from '../exportSource';
+import {formatUtcTime} from '../exportText';
+import {groupByKey} from '../../domain/groupByKey';
+import {
+  ENTITY_TYPE_LABELS,
+  renderBadge,
+  renderExcerpt,
+  renderOmissionNotice,
+  renderOwner,
+  renderSection,
+  renderTable,
+} from './components';
+import {listFindingFigures} from './findingFigures';
+import {buildHtml} from './html';
+import type {Html} from './html';
+
+const MAX_FINDING_COUNT = 100;
+const MAX_EVIDENCE_COUNT = 3;
+const MAX_EVIDENCE_LENGTH = 360;
+const MAX_EVIDENCE_LINE_COUNT = 4;
+
+function renderScore({risk}: Finding): Html {
+  return buildHtml`<div class="score tone-${risk.band}"><p class="figure">${risk.score}</p>${RISK_BAND_LABELS[risk.band]}</div>`;
+}
+
+function compareNewestFirst(left: Evidence, right: Evidence): number {
+  return (
+    Date.parse(right.addedAt) - Date.parse(left.addedAt) || compareCodeUnits(left.id, right.id)
+  );
+}
+
+function renderEvidence(entries: readonly Evidence[]): Html {
+  const excerpts = [...entries]
+    .sort(compareNewestFirst)
+    .slice(0, MAX_EVIDENCE_COUNT)
+    .map(
+      ({text, sourceFile, addedAt}) => buildHtml`<div class="evidence">
+<p class="muted">Evidence${sourceFile !== null && ` from ${sourceFile}`}, ${formatUtcTime(addedAt)}</p>
+${renderExcerpt(text, MAX_EVIDENCE_LENGTH, MAX_EVIDENCE_LINE_COUNT)}</div>`,
+    );
+  const omittedCount = entries.length - excerpts.length;
+  return buildHtml`${excerpts}${omittedCount > 0 && buildHtml`<p class="evidence muted">The workspace JSON has ${formatCount(omittedCount, 'older entry', 'older entries')}.</p>`}`;
+}
+
+function renderAlert(alert: Alert, finding: Finding): Html {
+  // The finding's reason already names the missing fields.
+  const explanation =
+    alert === 'needsData' ? 'The score may be too low.' : describeAlert(alert, finding);
+  return buildHtml`<p>${renderBadge(ALERT_DETAILS[alert].label, ALERT_TONES[alert])}${explanation ?? null}</p>`;
+}
+
+function renderReason(finding: Finding, assumptions: AssumptionValues): Html {
+  return buildHtml`<p><span class="name">${finding.name}</span>&ensp;<span class="caption">${ENTITY_TYPE_LABELS[finding.entityType]}</span></p>
+<p>${describeFinding(finding, assumptions)} <span class="caption">Assumes ${describeAssumptionsUsed(finding, assumptions)}.</span></p>
+${finding.alerts.map(alert => renderAlert(alert, finding))}
+<p class="caption">${listFindingFigures(finding, assumptions).join(' · ')}</p>`;
+}
+
+export function renderFindingsSection(source: ExportSource): Html | null {
+  const {data, findings} = source;
+  if (findings.length === 0) {
+    return null;
+  }
+  const listedFindings = findings.slice(0, MAX_FINDING_COUNT);
+  const evidenceByEntityId = groupByKey(data.evidence, entry => entry.entityId);
+  const table = renderTable<Finding>(
+    [
+      {title: 'Risk', widthPercent: 10, renderCell: renderScore},
+      {
+        title: 'Finding and evidence',
+        widthPercent: 72,
+        renderCell: finding => [
+          renderReason(finding, data.assumptions),
+          renderEvidence(evidenceByEntityId.get(finding.id) ?? []),
+        ],
+      },
+      {
+        title: 'Owner',
+        widthPercent: 18,
+        renderCell: ({owner}) => renderOwner(owner),
+      },
+    ],
+    listedFindings,
+  );
+  const counts = {listedCount: listedFindings.length, totalCount: findings.length, noun: 'finding'};
+  return renderSection({title: 'Findings', note: 'Current values, highest risk first.'}, [
+    table,
+    renderOmissionNotice(counts, source),
+  ]);
+}

@@ -1,0 +1,53 @@
+import {compareWorkspace} from '../../domain/comparison/compareWorkspace';
+import {DISCLAIMER} from '../../domain/disclaimer';
+import type {ExportSource} from '../exportSource';
+import {describeUnreadableRecords, formatUtcTime} from '../exportText';
+import {renderAssumptionsSection} from './assumptionsSection';
+import {renderComparisonSection} from './comparisonSection';
+import {renderDecisionsSection} from './decisionsSection';
+import {renderDrainSection} from './drainSection';
+import {renderFindingsSection} from './findingsSection';
+import {buildHtml} from './html';
+import type {Html} from './html';
+import {renderSignOffSection} from './signOffSection';
+import {STYLE_ELEMENT} from './styles';
+import {renderSummarySection} from './summarySection';
+
+function renderHeader({data, exportedAt, unreadableRecordCount}: ExportSource): Html {
+  return buildHtml`<header>
+<p class="text-accent"><b>Kafka capacity and recovery plan</b></p>
+<h1>${data.workspace.name}</h1>
+<p class="muted">Exported ${formatUtcTime(exportedAt)} · Last edited ${formatUtcTime(data.workspace.updatedAt)}</p>
+<p class="notice">${DISCLAIMER}</p>
+${unreadableRecordCount > 0 && buildHtml`<p class="notice tone-critical">${describeUnreadableRecords(unreadableRecordCount)}</p>`}
+</header>`;
+}
+
+/**
+ * Returns a self-contained HTML document for A4 pages. The phone prints it in a web view that has
+ * JavaScript enabled, so its Content-Security-Policy forbids scripts and every request.
+ */
+export function renderReport(source: ExportSource): string {
+  const {data, findings, lookup} = source;
+  const comparison = compareWorkspace(findings, lookup, data.assumptions);
+  return buildHtml`<!DOCTYPE html>
+<html lang="en">
+<head>
+<meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'; base-uri 'none'; form-action 'none'">
+<title>${data.workspace.name}</title>
+${STYLE_ELEMENT}
+</head>
+<body>
+${renderHeader(source)}
+${renderSummarySection(source)}
+${renderAssumptionsSection(data.assumptions)}
+${renderFindingsSection(source)}
+${renderComparisonSection(comparison, source)}
+${renderDrainSection(comparison.changedFindings, source)}
+${renderDecisionsSection(source)}
+${renderSignOffSection(source)}
+</body>
+</html>
+`.markup;
+}

@@ -1,0 +1,89 @@
+import {isRunnableChange} from '../../domain/changes/changePlan';
+import type {PlannedChange} from '../../domain/changes/changePlan';
+import {describeChange} from '../../domain/changes/changeText';
+import {DISCLAIMER} from '../../domain/disclaimer';
+import {formatCount, formatNumber} from '../../domain/formatting';
+import {getFileName} from '../artifacts';
+import type {ExportSource} from '../exportSource';
+import {formatUtcTime} from '../exportText';
+import {
+  renderBadge,
+  renderColumns,
+  renderOmissionNotice,
+  renderOwner,
+  renderSection,
+  renderTable,
+} from './components';
+import type {Column} from './components';
+import {buildHtml} from './html';
+import type {Html} from './html';
+
+const MAX_CHANGE_COUNT = 500;
+
+const OUTCOMES = ['Approved', 'Approved with conditions', 'Not approved'];
+
+const COLUMNS: Column<PlannedChange>[] = [
+  {
+    title: 'Topic or group',
+    widthPercent: 38,
+    renderCell: ({entityName}) => buildHtml`<p class="name">${entityName}</p>`,
+  },
+  {
+    title: 'Accepted change',
+    widthPercent: 43,
+    renderCell: change =>
+      buildHtml`${describeChange(change)}&ensp;${change.field === 'partitions' && renderBadge('Cannot be undone', 'high')}`,
+  },
+  {title: 'Owner', widthPercent: 19, renderCell: ({owner}) => renderOwner(owner)},
+];
+
+function describeScope(acceptedChanges: readonly PlannedChange[], source: ExportSource): string {
+  if (acceptedChanges.length === 0) {
+    return 'No accepted change is waiting to run, so a signature covers the review only.';
+  }
+  const permanentCount = acceptedChanges.filter(({field}) => field === 'partitions').length;
+  const permanentText =
+    permanentCount === 0 ? '' : `, of which ${formatNumber(permanentCount)} cannot be undone`;
+  return (
+    `A signature covers ${formatCount(acceptedChanges.length, 'accepted change')}${permanentText}, and no other proposal. ` +
+    `The steps are in the runbook (${getFileName('runbook', source)}).`
+  );
+}
+
+function renderSignatureLines(labels: string[]): Html {
+  return renderColumns(
+    labels.map(label => buildHtml`<div><p class="signature-line caption">${label}</p></div>`),
+  );
+}
+
+/** Names the workspace and export time, so that the signed page identifies its report. */
+function renderForm(acceptedChanges: readonly PlannedChange[], source: ExportSource): Html {
+  const outcomes = OUTCOMES.map(
+    outcome => buildHtml`<p><span class="checkbox"></span>${outcome}</p>`,
+  );
+  return buildHtml`<div class="card form unsplit">
+<p><b>${source.data.workspace.name}</b></p>
+<p class="caption">Exported ${formatUtcTime(source.exportedAt)}</p>
+<p class="spaced">${describeScope(acceptedChanges, source)}</p>
+<div class="card-footer">${renderColumns(outcomes)}</div>
+${renderSignatureLines(['Conditions'])}
+${renderSignatureLines(['Change request', 'Target cluster', 'Change window'])}
+${renderSignatureLines(['Approver', 'Signature', 'Date'])}
+<p class="notice caption">${DISCLAIMER}</p>
+</div>`;
+}
+
+export function renderSignOffSection(source: ExportSource): Html {
+  const acceptedChanges = source.changes.filter(isRunnableChange);
+  const listedChanges = acceptedChanges.slice(0, MAX_CHANGE_COUNT);
+  const counts = {
+    listedCount: listedChanges.length,
+    totalCount: acceptedChanges.length,
+    noun: 'accepted change',
+  };
+  return renderSection({title: 'Sign-off', isUnsplit: true}, [
+    listedChanges.length > 0 && renderTable(COLUMNS, listedChanges, 'compact'),
+    renderOmissionNotice(counts, source),
+    renderForm(acceptedChanges, source),
+  ]);
+}

@@ -1,0 +1,107 @@
+import {ALERT_DETAILS, ALERTS} from '../../domain/alerts';
+import {isRunnableChange} from '../../domain/changes/changePlan';
+import {isOpenDecision} from '../../domain/decisions/decisionStatus';
+import {countFindings} from '../../domain/findings';
+import type {Finding, FindingCounts} from '../../domain/findings';
+import {describeFinding} from '../../domain/findingText';
+import {formatNumber} from '../../domain/formatting';
+import {LIGHT_PALETTE} from '../../domain/palette';
+import {RISK_BAND_LABELS, RISK_BANDS} from '../../domain/risk';
+import type {BandCounts} from '../../domain/risk';
+import type {AssumptionValues} from '../../domain/schemas';
+import {ALERT_TONES} from '../../domain/tones';
+import type {ExportSource} from '../exportSource';
+import {
+  renderBadge,
+  renderEmptySection,
+  renderFigures,
+  renderRisk,
+  renderSection,
+} from './components';
+import {buildHtml} from './html';
+import type {Html} from './html';
+
+const TOP_FINDING_COUNT = 3;
+const BAR_WIDTH = 660;
+const BAR_HEIGHT = 12;
+const SEGMENT_GAP = 3;
+
+/** Each segment is at least `BAR_HEIGHT` wide, so that one record among thousands stays visible. */
+function renderDistributionBar(bandCounts: BandCounts, totalCount: number): Html {
+  const bands = RISK_BANDS.filter(band => bandCounts[band] > 0);
+  const flexibleWidth = BAR_WIDTH + SEGMENT_GAP - bands.length * (BAR_HEIGHT + SEGMENT_GAP);
+  const segments: Html[] = [];
+  let x = 0;
+  for (const band of bands) {
+    const width = BAR_HEIGHT + (flexibleWidth * bandCounts[band]) / totalCount;
+    segments.push(
+      buildHtml`<rect x="${x.toFixed(1)}" width="${width.toFixed(1)}" height="${BAR_HEIGHT}" rx="${BAR_HEIGHT / 2}" fill="${LIGHT_PALETTE.tones[band].fill}"/>`,
+    );
+    x += width + SEGMENT_GAP;
+  }
+  return buildHtml`<svg class="spaced" viewBox="0 0 ${BAR_WIDTH} ${BAR_HEIGHT}" role="img" aria-label="Risk distribution">${segments}</svg>`;
+}
+
+function renderDistributionLegend(bandCounts: BandCounts): Html {
+  const entries = RISK_BANDS.map(
+    band =>
+      buildHtml`<span class="legend"><svg viewBox="0 0 16 8"><rect width="16" height="8" rx="4" fill="${LIGHT_PALETTE.tones[band].fill}"/></svg><b>${formatNumber(bandCounts[band])}</b> ${RISK_BAND_LABELS[band].toLowerCase()}</span>`,
+  );
+  return buildHtml`<p class="spaced">${entries}</p>`;
+}
+
+function renderAlertCounts(alertCounts: FindingCounts['alertCounts']): Html | null {
+  const badges = ALERTS.flatMap(alert => {
+    const count = alertCounts[alert];
+    return count
+      ? [renderBadge(`${ALERT_DETAILS[alert].label}: ${formatNumber(count)}`, ALERT_TONES[alert])]
+      : [];
+  });
+  return badges.length === 0
+    ? null
+    : buildHtml`<div class="card-footer"><p class="caption">Alerts, which add no points</p>${badges}</div>`;
+}
+
+function renderTopFindings(
+  findings: readonly Finding[],
+  assumptions: AssumptionValues,
+): Html | null {
+  const rows = findings
+    .slice(0, TOP_FINDING_COUNT)
+    .filter(({risk}) => risk.band !== 'low')
+    .map(
+      finding => buildHtml`<div class="columns metric">
+<p style="width:12%">${renderRisk(finding.risk)}</p>
+<p style="width:36%" class="name single-line">${finding.name}</p><div class="gutter"></div>
+<p>${describeFinding(finding, assumptions)}</p></div>`,
+    );
+  return rows.length === 0
+    ? null
+    : buildHtml`<div class="card-footer"><p class="caption">Highest risks</p>${rows}</div>`;
+}
+
+export function renderSummarySection({changes, data, findings}: ExportSource): Html {
+  const title = 'Summary';
+  if (findings.length === 0) {
+    return renderEmptySection(title, 'This workspace has no topics or groups yet.');
+  }
+  const {alertCounts, attentionCount, bandCounts} = countFindings(findings);
+  const figures = renderFigures([
+    {label: 'Topics', value: formatNumber(data.topics.length)},
+    {label: 'Consumer groups', value: formatNumber(data.groups.length)},
+    {label: 'Proposed changes', value: formatNumber(changes.length)},
+    {label: 'Accepted to run', value: formatNumber(changes.filter(isRunnableChange).length)},
+    {label: 'Open decisions', value: formatNumber(data.decisions.filter(isOpenDecision).length)},
+  ]);
+  return renderSection(
+    {title},
+    buildHtml`<div class="card unsplit">
+<p><b class="verdict">${formatNumber(attentionCount)}</b> of ${formatNumber(findings.length)} ${attentionCount === 1 ? 'needs' : 'need'} attention <span class="muted">(medium risk or above, or an alert)</span></p>
+${renderDistributionBar(bandCounts, findings.length)}
+${renderDistributionLegend(bandCounts)}
+${renderTopFindings(findings, data.assumptions)}
+${renderAlertCounts(alertCounts)}
+<div class="card-footer">${figures}</div>
+</div>`,
+  );
+}

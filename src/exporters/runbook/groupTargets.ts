@@ -1,0 +1,125 @@
+import type {PlannedChange} from '../../domain/changes/changePlan';
+import type {ChangeField} from '../../domain/changes/entityChanges';
+import {summarizeRecovery} from '../../domain/recovery/summarizeRecovery';
+import type {RecoverySummary} from '../../domain/recoveryTypes';
+import type {ConsumerGroup} from '../../domain/schemas';
+import {findLinkedTopic} from '../../domain/workspaceData';
+import type {ExportSource} from '../exportSource';
+import {groupByKey} from '../../domain/groupByKey';
+import {getKafkaGroupId} from '../kafkaGroups';
+
+export type GroupChange = {change: PlannedChange; group: ConsumerGroup};
+
+/** The member count of one Kafka group, which all of its records share. */
+export type ScalingTarget = {
+  kafkaGroupId: string;
+  groupChanges: GroupChange[];
+  currentCount: number | null;
+  targetCount: number;
+  isMultiTopic: boolean;
+};
+
+/** The produce rate of one topic, which all of its groups share. */
+export type ProduceTarget = {
+  topicName: string;
+  groupChanges: GroupChange[];
+  /** The change with the lowest accepted rate, which satisfies every group's plan. */
+  lowestChange: PlannedChange;
+};
+
+export type RecoveryEstimator = (group: ConsumerGroup) => RecoverySummary;
+
+export type GroupTargets = {
+  scalingTargets: ScalingTarget[];
+  produceTargets: ProduceTarget[];
+  consumerRateChanges: GroupChange[];
+  /** Applies the values that the runbook sets, and no proposal that lacks acceptance. */
+  estimateRecovery: RecoveryEstimator;
+};
+
+function findMaximum(values: (number | null)[]): number | null {
+  const knownValues = values.filter(value => value !== null);
+  return knownValues.length === 0 ? null : knownValues.reduce((max, value) => Math.max(max, value));
+}
+
+/** `records` are all stored records of the Kafka group, changed or not. */
+function createScalingTarget(
+  kafkaGroupId: string,
+  groupChanges: GroupChange[],
+  records: ConsumerGroup[],
+): ScalingTarget {
+  const isMultiTopic = records.some(group => group.kafkaGroupId !== null);
+  const memberCounts = isMultiTopic
+    ? records.flatMap(group => [group.consumers, group.snapshot?.totalMemberCount ?? null])
+    : records.map(group => group.consumers);
+  const currentCount = findMaximum(memberCounts);
+  // A count that was planned for one topic must not remove members that serve the others.
+  const minCount = isMultiTopic ? (currentCount ?? 0) : 0;
+  const targetCount = groupChanges.reduce(
+    (count, {change}) => Math.max(count, change.proposedValue),
+    minCount,
+  );
+  return {kafkaGroupId, groupChanges, currentCount, targetCount, isMultiTopic};
+}
+
+function createProduceTarget(topicName: string, groupChanges: GroupChange[]): ProduceTarget {
+  const lowestChange = groupChanges
+    .map(({change}) => change)
+    .reduce((lowest, change) => (change.proposedValue < lowest.proposedValue ? change : lowest));
+  return {topicName, groupChanges, lowestChange};
+}
+
+/** Merges the `acceptedChanges` of records that share a Kafka group or a topic's producers. */
+export function resolveGroupTargets(
+  acceptedChanges: readonly PlannedChange[],
+  {data, lookup}: ExportSource,
+): GroupTargets {
+  const changesByField = groupByKey(acceptedChanges, change => change.field);
+  const changesByEntityId = groupByKey(acceptedChanges, change => change.entityId);
+  const recordsByKafkaId = groupByKey(data.groups, getKafkaGroupId);
+
+  function listGroupChanges(field: ChangeField): GroupChange[] {
+    return (changesByField.get(field) ?? []).flatMap(change => {
+      const group = lookup.getGroup(change.entityId);
+      return group ? [{change, group}] : [];
+    });
+  }
+
+  function findAcceptedValue(entityId: string, field: ChangeField): number | null {
+    const changes = changesByEntityId.get(entityId);
+    return changes?.find(change => change.field === field)?.proposedValue ?? null;
+  }
+
+  const scalingTargets = new Map<string, ScalingTarget>();
+  groupByKey(listGroupChanges('consumers'), ({group}) => getKafkaGroupId(group)).forEach(
+    (groupChanges, id) =>
+      scalingTargets.set(id, createScalingTarget(id, groupChanges, recordsByKafkaId.get(id) ?? [])),
+  );
+
+  const produceTargets = new Map<string, ProduceTarget>();
+  groupByKey(listGroupChanges('produceRate'), ({group}) => group.topicName).forEach(
+    (groupChanges, name) => produceTargets.set(name, createProduceTarget(name, groupChanges)),
+  );
+
+  function estimateRecovery(group: ConsumerGroup): RecoverySummary {
+    const topic = findLinkedTopic(group, lookup);
+    const acceptedTopic = topic && {
+      ...topic,
+      proposedPartitions: findAcceptedValue(topic.id, 'partitions'),
+    };
+    const acceptedGroup = {
+      ...group,
+      proposedConsumers: scalingTargets.get(getKafkaGroupId(group))?.targetCount ?? null,
+      proposedPerConsumerRate: findAcceptedValue(group.id, 'perConsumerRate'),
+      proposedProduceRate: produceTargets.get(group.topicName)?.lowestChange.proposedValue ?? null,
+    };
+    return summarizeRecovery(acceptedGroup, acceptedTopic, 'proposed');
+  }
+
+  return {
+    scalingTargets: Array.from(scalingTargets.values()),
+    produceTargets: Array.from(produceTargets.values()),
+    consumerRateChanges: listGroupChanges('perConsumerRate'),
+    estimateRecovery,
+  };
+}

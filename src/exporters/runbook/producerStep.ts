@@ -1,0 +1,66 @@
+import {isDecrease} from '../../domain/changes/entityChanges';
+import {formatMessageRate} from '../../domain/formatting';
+import {DELETE_QUOTA_COMMAND, DESCRIBE_QUOTA_COMMAND, SET_QUOTA_COMMAND} from '../kafkaCommands';
+import type {ProduceTarget, RecoveryEstimator} from './groupTargets';
+import {formatOffsetCommands, listLagCheckBlocks} from './lagCheck';
+import {formatCodeBlock, formatCodeSpan} from './markdown';
+import type {RunbookStep} from './types';
+
+type Instructions = Pick<RunbookStep, 'title' | 'action' | 'rollback'>;
+
+function createInstructions({topicName, lowestChange}: ProduceTarget): Instructions {
+  const producers = `the producers of ${formatCodeSpan(topicName)}`;
+  const targetRate = formatMessageRate(lowestChange.proposedValue);
+  if (!isDecrease(lowestChange)) {
+    return {
+      title: `Let ${producers} rise to ${targetRate}`,
+      action: [
+        `Raise the traffic in stages to ${targetRate} in total, with any quota that caps it.`,
+      ],
+      rollback: ['Return the producers to their earlier rate.'],
+    };
+  }
+  if (lowestChange.proposedValue === 0) {
+    return {
+      title: `Pause ${producers}`,
+      action: ['Stop the producing applications, once you know that their input can wait.'],
+      rollback: ['Start the producers again. Do this too once the lag has drained.'],
+    };
+  }
+  return {
+    title: `Throttle ${producers} to ${targetRate}`,
+    action: [
+      `Limit the producing applications to ${targetRate} in total, once you know that their input can wait.`,
+      'If they have no such setting, use a quota. It counts bytes per broker and covers every topic that the client id writes to, and throttled sends can time out. ' +
+        "Set `CLIENT_ID`, and set `QUOTA_BYTES_PER_SECOND` to that client's share of the rate × its bytes per message ÷ the brokers that lead the topic. " +
+        'Note any quota that the first command prints.',
+      formatCodeBlock([DESCRIBE_QUOTA_COMMAND, SET_QUOTA_COMMAND]),
+    ],
+    rollback: [
+      'Lift the limit, also once the lag has drained. Restore the earlier quota or, if there was none, delete yours.',
+      formatCodeBlock([DELETE_QUOTA_COMMAND]),
+    ],
+  };
+}
+
+export function createProducerStep(
+  target: ProduceTarget,
+  estimateRecovery: RecoveryEstimator,
+): RunbookStep {
+  const {groupChanges, lowestChange} = target;
+  const groups = groupChanges.map(({group}) => group);
+  const {currentValue} = lowestChange;
+  const expectation =
+    currentValue === null ? '' : ` Expect about ${formatMessageRate(currentValue)}.`;
+  return {
+    ...createInstructions(target),
+    changes: groupChanges.map(({change}) => change),
+    reducesHeadroom: !isDecrease(lowestChange),
+    checkBefore: [
+      `Run this twice, a minute apart. The growth of the topic's \`LOG-END-OFFSET\` values is its produce rate.${expectation}`,
+      formatOffsetCommands(groups),
+    ],
+    checkAfter: listLagCheckBlocks(groups, estimateRecovery),
+    isReversible: true,
+  };
+}

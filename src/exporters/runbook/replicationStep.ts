@@ -1,0 +1,95 @@
+import {calculateDiskBytes} from '../../domain/capacity';
+import type {PlannedChange} from '../../domain/changes/changePlan';
+import {isDecrease} from '../../domain/changes/entityChanges';
+import {formatBytes, formatCount} from '../../domain/formatting';
+import type {AssumptionValues, Topic} from '../../domain/schemas';
+import {
+  buildDescribeTopicCommand,
+  buildPatchResourceCommand,
+  EXECUTE_REASSIGNMENT_COMMAND,
+  LIST_REASSIGNMENTS_COMMAND,
+  REASSIGNMENT_FILE_NAME,
+  VERIFY_REASSIGNMENT_COMMAND,
+} from '../kafkaCommands';
+import {formatCodeBlock, formatCodeSpan} from './markdown';
+import type {RunbookStep} from './types';
+
+function describePrerequisites(
+  change: PlannedChange,
+  topic: Topic,
+  assumptions: AssumptionValues,
+): string {
+  const {currentValue, proposedValue} = change;
+  if (isDecrease(change)) {
+    return `Check \`min.insync.replicas\`: unless it is below ${proposedValue}, losing one broker stops writes with \`acks=all\`.`;
+  }
+  const addedReplicaCount = currentValue === null ? null : proposedValue - currentValue;
+  const addedBytes = calculateDiskBytes(topic, addedReplicaCount, assumptions);
+  const diskText =
+    addedBytes === null ? '' : ` (up to ${formatBytes(addedBytes)} at sustained peak)`;
+  return `The cluster needs at least ${formatCount(proposedValue, 'broker')} and free disk for the new replicas${diskText}.`;
+}
+
+function listStrimziBlocks({strimziResource}: Topic, replicas: number): string[] {
+  if (strimziResource === null) {
+    return [];
+  }
+  return [
+    'Strimzi manages this topic, so set `spec.replicas` to match, in Git if the manifest is deployed from there. ' +
+      'With Cruise Control (Strimzi 0.41 and later), this edit alone performs the reassignment.',
+    formatCodeBlock([buildPatchResourceCommand(strimziResource, {replicas})]),
+  ];
+}
+
+/** Lists the procedure without broker ids: the workspace knows neither brokers nor racks. */
+export function createReplicationStep(
+  change: PlannedChange,
+  topic: Topic,
+  assumptions: AssumptionValues,
+): RunbookStep {
+  const {currentValue, proposedValue} = change;
+  const describeCommand = buildDescribeTopicCommand(topic.name);
+  const fromText = currentValue === null ? '' : ` from ${currentValue}`;
+  const currentState =
+    currentValue === null
+      ? `a \`ReplicationFactor\` below ${proposedValue}`
+      : `\`ReplicationFactor: ${currentValue}\``;
+  const replicaEdit = isDecrease(change)
+    ? 'remove brokers from the end'
+    : 'append other brokers, on other racks where possible,';
+
+  return {
+    title: `Change the replication factor of ${formatCodeSpan(topic.name)}${fromText} to ${proposedValue}`,
+    changes: [change],
+    reducesHeadroom: isDecrease(change),
+    checkBefore: [
+      `Expect ${currentState}, every replica in \`Isr\` and no reassignment in progress. ${describePrerequisites(change, topic, assumptions)}`,
+      formatCodeBlock([describeCommand, LIST_REASSIGNMENTS_COMMAND]),
+    ],
+    action: [
+      `The plan knows neither brokers nor racks, so write \`${REASSIGNMENT_FILE_NAME}\` yourself, with an entry for every partition in the output above. ` +
+        `Keep the order of \`Replicas\`, since the first is the preferred leader, and ${replicaEdit} until each list has ${proposedValue}.`,
+      formatCodeBlock(
+        [
+          `{"version":1,"partitions":[{"topic":"${topic.name}","partition":0,"replicas":[BROKER_IDS]}]}`,
+        ],
+        'text',
+      ),
+      'Set `THROTTLE_BYTES_PER_SECOND` above the highest `BytesInPerSec` of any broker, or the copy may never finish. Save the current assignment that this prints.',
+      formatCodeBlock([EXECUTE_REASSIGNMENT_COMMAND]),
+      'Repeat this until every partition is complete. The last run removes the throttle.',
+      formatCodeBlock([VERIFY_REASSIGNMENT_COMMAND]),
+      ...listStrimziBlocks(topic, proposedValue),
+    ],
+    checkAfter: [
+      `Expect \`ReplicationFactor: ${proposedValue}\` and ${formatCount(proposedValue, 'broker')} in every \`Isr\`.`,
+      formatCodeBlock([describeCommand]),
+    ],
+    isReversible: true,
+    rollback: [
+      topic.strimziResource === null
+        ? 'Execute and verify the saved assignment.'
+        : 'Execute and verify the saved assignment, and restore `spec.replicas`.',
+    ],
+  };
+}

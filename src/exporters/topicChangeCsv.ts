@@ -1,0 +1,69 @@
+import Papa from 'papaparse';
+import {calculateMovedKeyFraction} from '../domain/capacity';
+import type {PlannedChange} from '../domain/changes/changePlan';
+import {DISCLAIMER} from '../domain/disclaimer';
+import {calculateTopicRisk} from '../domain/risk';
+import type {AssumptionValues, Topic} from '../domain/schemas';
+import type {ExportSource} from './exportSource';
+
+const COLUMNS = [
+  'topic',
+  'field',
+  'current',
+  'proposed',
+  'keys_moved_percent',
+  'current_risk_score',
+  'proposed_risk_score',
+  'topic_owner',
+  'disposition',
+  'owner',
+  'decision',
+  'decided_at',
+  'excluded',
+  'exclusion_reason',
+  'disclaimer',
+] as const;
+type Row = Partial<Record<(typeof COLUMNS)[number], string | number | boolean | null>>;
+
+/** Without it, Excel decodes the file in the system's legacy encoding. */
+const BYTE_ORDER_MARK = '\uFEFF';
+
+/** papaparse's default pattern misses a formula that contains a line break. */
+const FORMULA_PATTERN = /^(\s*[=+\-@]|[\t\r])/;
+
+function createRow(change: PlannedChange, topic: Topic, assumptions: AssumptionValues): Row {
+  const isPartitionIncrease =
+    change.field === 'partitions' && change.proposedValue > topic.partitions;
+  return {
+    topic: topic.name,
+    field: change.field === 'partitions' ? 'partitions' : 'replication_factor',
+    current: change.currentValue,
+    proposed: change.proposedValue,
+    keys_moved_percent: isPartitionIncrease
+      ? Number((calculateMovedKeyFraction(topic.partitions, change.proposedValue) * 100).toFixed(1))
+      : null,
+    current_risk_score: calculateTopicRisk(topic, assumptions, 'current').score,
+    proposed_risk_score: calculateTopicRisk(topic, assumptions, 'proposed').score,
+    topic_owner: topic.owner,
+    disposition: change.disposition,
+    owner: change.owner,
+    decision: change.decision?.title,
+    decided_at: change.decision?.decidedAt,
+    excluded: change.exclusionReason !== null,
+    exclusion_reason: change.exclusionReason,
+    disclaimer: DISCLAIMER,
+  };
+}
+
+/** Writes one row per changed topic field, or one row with only the disclaimer. */
+export function serializeTopicChanges({changes, data, lookup}: ExportSource): string {
+  const rows = changes.flatMap(change => {
+    const topic = lookup.getTopic(change.entityId);
+    return topic ? [createRow(change, topic, data.assumptions)] : [];
+  });
+  const csv = Papa.unparse(rows.length > 0 ? rows : [{disclaimer: DISCLAIMER}], {
+    columns: [...COLUMNS],
+    escapeFormulae: FORMULA_PATTERN,
+  });
+  return `${BYTE_ORDER_MARK}${csv}\r\n`;
+}
