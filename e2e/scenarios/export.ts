@@ -1,0 +1,42 @@
+import type {Page} from '@playwright/test';
+import {openSampleWorkspace, openWorkspace, pressButton, waitForText} from '../support/actions';
+import type {Scenario} from '../support/scenario';
+
+async function openSampleExport(page: Page) {
+  await openSampleWorkspace(page, 'More');
+  await pressButton(page, 'Export');
+  await waitForText(page, 'Planning packet');
+}
+
+export const SCENARIOS: Scenario[] = [
+  {name: 'populated', setUp: openSampleExport},
+  {
+    name: 'nothing-selected',
+    async setUp(page) {
+      await openWorkspace(page, {}, 'More');
+      await pressButton(page, 'Export');
+      await pressButton(page, 'Select all');
+      await pressButton(page, 'Select none');
+    },
+  },
+  {
+    name: 'generating',
+    async setUp(page) {
+      // The handler never answers, so the PDF request stays pending.
+      await page.route('**/print-pdf', () => {});
+      await openSampleExport(page);
+      await pressButton(page, 'Share packet');
+      await waitForText(page, 'Creating PDF report…');
+    },
+  },
+  {
+    name: 'failed',
+    expectedConsoleError: /Could not export|Failed to load resource/,
+    async setUp(page) {
+      await page.route('**/print-pdf', route => route.abort('timedout'));
+      await openSampleExport(page);
+      await pressButton(page, 'Share packet');
+      await waitForText(page, 'Could not export');
+    },
+  },
+];

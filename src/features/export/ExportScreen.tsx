@@ -1,0 +1,110 @@
+import Package from 'lucide-react-native/icons/package';
+import Share from 'lucide-react-native/icons/share';
+import {useMemo, useState} from 'react';
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {buildChangePlan} from '../../domain/changes/changePlan';
+import {DISCLAIMER} from '../../domain/disclaimer';
+import {formatCount} from '../../domain/formatting';
+import {ARTIFACT_KINDS} from '../../exporters/artifacts';
+import type {ArtifactKind} from '../../exporters/artifacts';
+import {useWorkspaceQueries, useWorkspaceStore} from '../../store/hooks';
+import {Banner} from '../../ui/Banner';
+import {Button} from '../../ui/Button';
+import {Card, CardList} from '../../ui/Card';
+import {Header} from '../../ui/Header';
+import {IconTile} from '../../ui/Icon';
+import {Column, Row} from '../../ui/layout';
+import {CheckboxRow} from '../../ui/ListRow';
+import {Screen, ScrollContent} from '../../ui/Screen';
+import {Section} from '../../ui/Section';
+import {Text} from '../../ui/Text';
+import {SPACING} from '../../ui/theme';
+import {ARTIFACT_OPTIONS, describeArtifacts} from './artifactOptions';
+import {ExportFooter} from './ExportFooter';
+import {useExport} from './useExport';
+
+const DEFAULT_KINDS: readonly ArtifactKind[] = ['report', 'workspaceJson'];
+
+export function ExportScreen(): ReactNode {
+  const queries = useWorkspaceQueries();
+  const {unreadableRecordCount} = useWorkspaceStore();
+  const {startExport, isExporting, progress} = useExport();
+  const [selectedKinds, setSelectedKinds] = useState(DEFAULT_KINDS);
+  const descriptions = useMemo(
+    () => describeArtifacts(buildChangePlan(queries.getWorkspaceData())),
+    [queries],
+  );
+
+  function setKindSelected(changedKind: ArtifactKind, isSelected: boolean): void {
+    setSelectedKinds(kinds =>
+      ARTIFACT_KINDS.filter(kind => (kind === changedKind ? isSelected : kinds.includes(kind))),
+    );
+  }
+
+  const selectionAction =
+    selectedKinds.length === ARTIFACT_KINDS.length
+      ? {label: 'Select none', onPress: () => setSelectedKinds([])}
+      : {label: 'Select all', onPress: () => setSelectedKinds(ARTIFACT_KINDS)};
+
+  return (
+    <Screen
+      header={<Header overline={queries.getWorkspace().name} title="Export" />}
+      footer={
+        <ExportFooter
+          selectedCount={selectedKinds.length}
+          isExporting={isExporting}
+          progress={progress}
+          onExport={destination => startExport(selectedKinds, destination)}
+        />
+      }
+    >
+      <ScrollContent>
+        {unreadableRecordCount > 0 && (
+          <Banner
+            tone="high"
+            title={`Exports omit ${formatCount(unreadableRecordCount, 'unreadable record')}`}
+            message="They also omit the evidence of an unreadable topic or group."
+          />
+        )}
+        <Card isPadded>
+          <Row gap="md">
+            <IconTile icon={Package} />
+            <Column isFlexible>
+              <Text role="heading" variant="heading">
+                Planning packet
+              </Text>
+              <Text variant="secondary" color="muted">
+                Every file below, for a change request
+              </Text>
+            </Column>
+          </Row>
+          <Button
+            label="Share packet"
+            icon={Share}
+            isDisabled={isExporting}
+            onPress={() => startExport(ARTIFACT_KINDS, 'shareSheet')}
+          />
+        </Card>
+        <Section title="Or choose files" action={selectionAction}>
+          <CardList>
+            {ARTIFACT_KINDS.map(kind => (
+              <CheckboxRow
+                key={kind}
+                {...ARTIFACT_OPTIONS[kind]}
+                description={descriptions[kind]}
+                isChecked={selectedKinds.includes(kind)}
+                onChange={isChecked => setKindSelected(kind, isChecked)}
+              />
+            ))}
+          </CardList>
+        </Section>
+        <Text variant="caption" color="muted" style={styles.disclaimer}>
+          {DISCLAIMER}
+        </Text>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({disclaimer: {paddingHorizontal: SPACING.xs}});

@@ -1,0 +1,48 @@
+import FileBraces from 'lucide-react-native/icons/file-braces';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import FileText from 'lucide-react-native/icons/file-text';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import Terminal from 'lucide-react-native/icons/terminal';
+import {isRunnableChange} from '../../domain/changes/changePlan';
+import type {PlannedChange} from '../../domain/changes/changePlan';
+import {formatCount} from '../../domain/formatting';
+import type {ArtifactKind} from '../../exporters/artifacts';
+import type {IconComponent} from '../../ui/Icon';
+
+export const ARTIFACT_OPTIONS: Record<ArtifactKind, {title: string; icon: IconComponent}> = {
+  report: {title: 'PDF report', icon: FileText},
+  workspaceJson: {title: 'Workspace JSON', icon: FileBraces},
+  topicChangeCsv: {title: 'Topic change CSV', icon: FileSpreadsheet},
+  partitionPlanJson: {title: 'Partition-change plan JSON', icon: ListOrdered},
+  runbook: {title: 'Runbook', icon: Terminal},
+};
+
+function describePartitionPlan(changes: readonly PlannedChange[]): string {
+  const partitionChanges = changes.filter(({field}) => field === 'partitions');
+  if (partitionChanges.length === 0) {
+    return 'No partition changes';
+  }
+  const excludedCount = partitionChanges.filter(change => change.exclusionReason !== null).length;
+  const increases = formatCount(partitionChanges.length - excludedCount, 'increase');
+  return excludedCount === 0
+    ? increases
+    : `${increases} · ${formatCount(excludedCount, 'change')} excluded`;
+}
+
+/** Returns the line below each file's title, which says what the file will contain. */
+export function describeArtifacts(changes: readonly PlannedChange[]): Record<ArtifactKind, string> {
+  const topicChanges = changes.filter(({entityType}) => entityType === 'topic');
+  const topicCount = new Set(topicChanges.map(({entityId}) => entityId)).size;
+  const acceptedCount = changes.filter(isRunnableChange).length;
+  return {
+    report: 'Review, comparison and decision log',
+    workspaceJson: 'A full copy that you can import again',
+    topicChangeCsv:
+      topicCount === 0 ? 'No changed topics' : formatCount(topicCount, 'changed topic'),
+    partitionPlanJson: describePartitionPlan(changes),
+    runbook:
+      acceptedCount === 0
+        ? 'No steps until a change is accepted'
+        : `Commands for ${formatCount(acceptedCount, 'accepted change')}`,
+  };
+}
