@@ -1,3 +1,4 @@
+import {createGroup, createTopic} from './schemas';
 import type {WorkspaceData} from './workspaceData';
 
 /**
@@ -20,13 +21,17 @@ export function remapWorkspaceIds(data: WorkspaceData, createId: () => string): 
   return {
     workspace: {...data.workspace, id: workspaceId},
     assumptions: {...data.assumptions, workspaceId},
-    topics: data.topics.map(topic => ({...topic, id: remapId(topic.id), workspaceId})),
-    groups: data.groups.map(group => ({
-      ...group,
-      id: remapId(group.id),
-      workspaceId,
-      topicId: group.topicId === null ? null : remapId(group.topicId),
-    })),
+    // The factories copy a record faster than object spread does on Hermes.
+    topics: data.topics.map(topic =>
+      Object.assign(createTopic(topic), {id: remapId(topic.id), workspaceId}),
+    ),
+    groups: data.groups.map(group =>
+      Object.assign(createGroup(group), {
+        id: remapId(group.id),
+        workspaceId,
+        topicId: group.topicId === null ? null : remapId(group.topicId),
+      }),
+    ),
     evidence: data.evidence.map(entry => ({
       ...entry,
       id: remapId(entry.id),

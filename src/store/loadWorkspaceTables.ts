@@ -1,11 +1,15 @@
 import {createCustomPersister} from 'tinybase/persisters';
 import {createStore} from 'tinybase/store';
 import type {Content, Store, Tables} from 'tinybase/store';
+import type {Workspace} from '../domain/schemas';
 import type {DatabaseService, SqlStatement} from '../services/types';
+import {createQueries, summarizeWorkspace} from './createQueries';
 import {buildRecordStatements, selectRecordRows} from './database/recordsTable';
+import {buildSaveWorkspaceStatement} from './database/workspacesTable';
 import {parseWorkspaceRows} from './parseWorkspaceRows';
 import {serializeRowChanges} from './tables';
 import type {RowChanges, RowWrite, SerializedRow} from './tables';
+import type {WorkspaceQueries, WorkspaceSummary} from './types';
 import {applyRowChanges, createEmptyState} from './workspaceState';
 import type {WorkspaceState} from './workspaceState';
 
@@ -14,14 +18,13 @@ export interface WorkspaceTables {
   readonly unreadableRecordCount: number;
   getState(): WorkspaceState;
   /**
-   * Applies `rowChanges` and saves them in one SQLite transaction with the statement that
-   * `buildSummaryStatement` returns for the new state. On failure, reverts them and rejects.
-   * Calls must not overlap.
+   * Applies `rowChanges` and saves them in one SQLite transaction with `workspace` and its new
+   * counts. On failure, reverts them and rejects. Calls must not overlap.
    */
   commitChanges(
     rowChanges: RowChanges,
-    buildSummaryStatement: (state: WorkspaceState) => SqlStatement,
-  ): Promise<void>;
+    workspace: Workspace,
+  ): Promise<{queries: WorkspaceQueries; summary: WorkspaceSummary}>;
 }
 
 /** A row has one cell, because a cell per field makes an import two to three times slower. */
@@ -84,8 +87,8 @@ export async function loadWorkspaceTables(
   );
   await persister.load();
 
-  // One call per transaction. A row listener doubles tinybase's time per row on Hermes.
-  store.addTablesListener(() => {
+  // Registering any table, row or cell listener doubles tinybase's time per row on Hermes.
+  store.addDidFinishTransactionListener(() => {
     if (transactionChanges !== null) {
       state = applyRowChanges(state, transactionChanges);
     }
@@ -94,16 +97,19 @@ export async function loadWorkspaceTables(
   return {
     unreadableRecordCount,
     getState: () => state,
-    async commitChanges(rowChanges, buildSummaryStatement) {
+    async commitChanges(rowChanges, workspace) {
       const writes = serializeRowChanges(rowChanges);
       const previousRows = writes.map(write => readRow(store, write));
       const previousState = state;
       try {
         transactionChanges = rowChanges;
         writeRows(store, writes);
+        const queries = createQueries(workspace, state);
+        const summary = summarizeWorkspace(state, queries);
         unsavedStatements = buildRecordStatements(workspaceId, writes);
-        unsavedStatements.push(buildSummaryStatement(state));
+        unsavedStatements.push(buildSaveWorkspaceStatement(summary));
         await persister.save();
+        return {queries, summary};
       } catch (error) {
         transactionChanges = null;
         writeRows(store, previousRows);

@@ -78,6 +78,7 @@ export async function openCatalog(services: StoreServices): Promise<WorkspaceCat
     const rows = await selectRecordRows(databaseService, workspaceId);
     const {state} = parseWorkspaceRows(workspaceId, rows);
     const name = createCopyName(source.name, workspaceList.listWorkspaces());
+    // The copy collides with its source, which gives it new ids.
     return addWorkspace(({timestamp}) => {
       const workspace = {...source, name, createdAt: timestamp, updatedAt: timestamp};
       return createQueries(workspace, state).getWorkspaceData();

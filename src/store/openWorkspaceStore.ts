@@ -1,14 +1,13 @@
-import type {CreationContext} from '../domain/workspaceData';
+import type {CreationContext, RecordChanges} from '../domain/workspaceData';
 import type {DatabaseService} from '../services/types';
 import {createObservable} from './createObservable';
-import {createQueries, summarizeWorkspace} from './createQueries';
+import {createQueries} from './createQueries';
 import type {EnqueueTask} from './createTaskQueue';
-import {buildSaveWorkspaceStatement} from './database/workspacesTable';
 import type {WorkspaceList} from './loadWorkspaceList';
 import {loadWorkspaceTables} from './loadWorkspaceTables';
 import {resolveChanges} from './resolveChanges';
 import {TABLE_IDS} from './tables';
-import type {WorkspaceStore} from './types';
+import type {CommandContext, WorkspaceStore} from './types';
 
 export type WorkspaceStoreOptions = {
   workspaceId: string;
@@ -45,30 +44,26 @@ export async function openWorkspaceStore({
     committedQueries.setValue(createQueries(workspace, tables.getState()));
   }
 
-  const executeCommand: WorkspaceStore['runCommand'] = async buildChanges => {
+  async function executeCommand(
+    buildChanges: (context: CommandContext) => RecordChanges,
+  ): Promise<void> {
     if (isClosed()) {
       throw new Error(`Store is closed: workspaceId=${workspaceId}`);
     }
     if (tables.unreadableRecordCount > 0) {
       throw new Error(`Store is read-only: unreadableRecordCount=${tables.unreadableRecordCount}`);
     }
-    const context = createContext();
-    let queries = committedQueries.getValue();
-    const rowChanges = resolveChanges(tables.getState(), buildChanges({...context, queries}));
+    const context = {...createContext(), queries: committedQueries.getValue()};
+    const rowChanges = resolveChanges(tables.getState(), buildChanges(context));
     if (TABLE_IDS.every(tableId => rowChanges[tableId].size === 0)) {
       return;
     }
 
     const workspace = {...workspaceList.getWorkspace(workspaceId), updatedAt: context.timestamp};
-    let summary = workspaceList.getSummary(workspaceId);
-    await tables.commitChanges(rowChanges, state => {
-      queries = createQueries(workspace, state);
-      summary = summarizeWorkspace(state, queries);
-      return buildSaveWorkspaceStatement(summary);
-    });
+    const {queries, summary} = await tables.commitChanges(rowChanges, workspace);
     committedQueries.setValue(queries);
     workspaceList.setSummary(summary);
-  };
+  }
 
   return {
     workspaceId,

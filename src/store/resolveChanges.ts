@@ -1,10 +1,10 @@
 import type {z} from 'zod';
-import {groupByKey} from '../domain/groupByKey';
-import type {ConsumerGroup, EntityType, Evidence, Topic} from '../domain/schemas';
+import type {ConsumerGroup, EntityType, Topic} from '../domain/schemas';
 import type {RecordChanges, TableChanges} from '../domain/workspaceData';
 import {DuplicateNameError} from './errors';
 import {findFinding} from './findingList';
-import {getEvidenceRowId, ROW_SCHEMAS} from './tables';
+import {resolveEvidence} from './resolveEvidence';
+import {ROW_SCHEMAS} from './tables';
 import type {ChangedRows, RowChanges} from './tables';
 import type {WorkspaceState} from './workspaceState';
 
@@ -117,54 +117,6 @@ function relinkGroups(
   }
 }
 
-/** Returns the evidence rows after `evidenceChanges`, without the entries of deleted entities. */
-function resolveEvidence(
-  state: WorkspaceState,
-  evidenceChanges: TableChanges<Evidence> | undefined,
-  {topics, groups}: Pick<RowChanges, 'topics' | 'groups'>,
-): RowChanges['evidence'] {
-  function hasEntity({entityType, entityId}: Evidence): boolean {
-    const changedRows = entityType === 'topic' ? topics : groups;
-    const storedRows = entityType === 'topic' ? state.topics : state.groups;
-    return (changedRows.has(entityId) ? changedRows : storedRows).get(entityId) !== undefined;
-  }
-
-  const upserts = ROW_SCHEMAS.evidence.parse(evidenceChanges?.upserts ?? []);
-  const orphan = upserts.find(entry => !hasEntity(entry));
-  if (orphan !== undefined) {
-    throw new Error(`Evidence id=${orphan.id} refers to a missing entityId=${orphan.entityId}`);
-  }
-
-  const upsertsByRowId = groupByKey(upserts, entry => getEvidenceRowId(entry.entityId));
-  const deletedIds = new Set(evidenceChanges?.deletedIds);
-  const affectedRowIds = new Set(upsertsByRowId.keys());
-  for (const changedRows of [topics, groups]) {
-    changedRows.forEach((row, entityId) => {
-      if (row === undefined) {
-        affectedRowIds.add(getEvidenceRowId(entityId));
-      }
-    });
-  }
-  if (deletedIds.size > 0) {
-    for (const entry of state.evidence.listValues().flat()) {
-      if (deletedIds.has(entry.id)) {
-        affectedRowIds.add(getEvidenceRowId(entry.entityId));
-      }
-    }
-  }
-
-  const rows: RowChanges['evidence'] = new Map();
-  affectedRowIds.forEach(rowId => {
-    const rowUpserts = upsertsByRowId.get(rowId) ?? [];
-    const upsertedIds = new Set(rowUpserts.map(entry => entry.id));
-    const entries = (state.evidence.get(rowId) ?? [])
-      .filter(entry => !deletedIds.has(entry.id) && !upsertedIds.has(entry.id) && hasEntity(entry))
-      .concat(rowUpserts);
-    rows.set(rowId, entries.length === 0 ? undefined : entries);
-  });
-  return rows;
-}
-
 /**
  * Validates `changes` and completes them, so that these invariants hold after every command:
  * - Each record matches its schema, and names are unique. Otherwise this function throws.
@@ -195,8 +147,9 @@ export function resolveChanges(state: WorkspaceState, changes: RecordChanges): R
     clearRedundantGroupProposals,
   );
   const findTopicId = indexUniqueNames(state, 'topic', topics, topic => topic.name);
-  indexUniqueNames(state, 'group', groups, group => group.groupId);
   relinkGroups(state, topics, groups, findTopicId);
+  // Nothing refers to a group by name, so only the uniqueness check is needed.
+  indexUniqueNames(state, 'group', groups, group => group.groupId);
 
   return {
     assumptions,
