@@ -1,0 +1,80 @@
+// Every release must open these files. Once version 1 is released, never regenerate them.
+import {readFileSync} from 'node:fs';
+import path from 'node:path';
+import initSqlJs from 'sql.js';
+import {createSqlJsDatabaseService} from '../../dev/sqlJsDatabase';
+import {compareCodeUnits} from '../../src/domain/text';
+import {parseWorkspaceJson} from '../../src/importers/workspaceJson';
+import {saveTopic} from '../../src/store/commands/topics';
+import {openCatalog} from '../../src/store/openCatalog';
+import {createFakeServices} from '../support/fakeServices';
+
+function readFixture(fileName) {
+  return readFileSync(path.join(__dirname, '../fixtures/version-1', fileName));
+}
+
+const DERIVED_KEYS = ['riskScore', 'riskBand'];
+const EXPECTED_DATA = JSON.parse(readFixture('workspace.json').toString(), (key, value) =>
+  DERIVED_KEYS.includes(key) ? undefined : value,
+);
+
+async function openDatabaseFixture() {
+  const {Database} = await initSqlJs();
+  const databaseService = createSqlJsDatabaseService(new Database(readFixture('database.sqlite')));
+  return openCatalog(await createFakeServices({databaseService}));
+}
+
+async function restoreJsonFixture() {
+  const catalog = await openCatalog(await createFakeServices());
+  await catalog.addWorkspace(() =>
+    parseWorkspaceJson(new Uint8Array(readFixture('workspace.json'))),
+  );
+  return catalog;
+}
+
+function sortById(records) {
+  return [...records].sort((left, right) => compareCodeUnits(left.id, right.id));
+}
+
+describe.each([
+  ['database', openDatabaseFixture],
+  ['workspace JSON', restoreJsonFixture],
+])('the version 1 %s', (_fixtureName, openFixtureCatalog) => {
+  async function openFixtureStore() {
+    const catalog = await openFixtureCatalog();
+    return catalog.openWorkspace(EXPECTED_DATA.workspace.id);
+  }
+
+  test('lists its workspace with the record counts', async () => {
+    const catalog = await openFixtureCatalog();
+
+    expect(catalog.listWorkspaces()).toMatchObject([
+      {name: 'Peak season', topicCount: 3, groupCount: 2, openDecisionCount: 2},
+    ]);
+  });
+
+  test('keeps its assumptions', async () => {
+    const store = await openFixtureStore();
+
+    expect(store.getQueries().getAssumptions()).toMatchObject(EXPECTED_DATA.assumptions);
+  });
+
+  test.each(['topics', 'groups', 'evidence', 'decisions', 'imports'])(
+    'keeps every field of its %s',
+    async tableId => {
+      const store = await openFixtureStore();
+
+      const records = store.getQueries().getWorkspaceData()[tableId];
+
+      expect(sortById(records)).toMatchObject(sortById(EXPECTED_DATA[tableId]));
+    },
+  );
+
+  test('accepts a new topic', async () => {
+    const store = await openFixtureStore();
+
+    await saveTopic(store, {fields: {name: 'archive', partitions: 6}});
+
+    expect(store.getQueries().listTopicFindings()).toHaveLength(4);
+  });
+});
