@@ -143,6 +143,18 @@ describe('the changedSinceApproval alert of a group', () => {
     expect(store.getQueries().getFinding('group-1').alerts).toEqual(['changedSinceApproval']);
   });
 
+  test('disappears when the approved change is applied to its former topic', async () => {
+    const {store} = await openTestWorkspace({
+      topics: [buildTopic({proposedPartitions: 12}), buildTopic({id: 'topic-2', name: 'returns'})],
+      groups: [buildGroup({topicId: 'topic-2', topicName: 'returns'})],
+      decisions: [approval],
+    });
+
+    await upsertTopics(store, buildTopic({partitions: 12}));
+
+    expect(store.getQueries().getFinding('group-1').alerts).toEqual([]);
+  });
+
   test('disappears when the decision is deleted', async () => {
     const {store} = await openApprovedWorkspace(16);
 
