@@ -77,6 +77,9 @@ function* parseJsonText(text: string): IncrementalTask<ParsedRecords> {
   try {
     document = parseJson(text);
   } catch (error) {
+    if (error instanceof ImportError && error.kind === 'tooLarge') {
+      throw error;
+    }
     const isPlanningJson = PLANNING_JSON_MARKERS.some(marker => text.includes(marker));
     if (hasToolDocumentMarker(text) || (!isPlanningJson && hasLineFormatMarker(text))) {
       return yield* parseTranscript(text, null);

@@ -52,7 +52,8 @@ export class OffsetTableReader {
     const numberCount = cells.slice(0, numericColumns.length).filter(isDigits).length;
     const hasPartition = TOPIC_NAME_PATTERN.test(topicName) && isDigits(cells[0]);
     const isRow =
-      (firstCell === this.latestFirstCell && (cells.length === 0 || numberCount > 0)) ||
+      (firstCell === this.latestFirstCell &&
+        (cells.length === 0 || hasPartition || numberCount >= 2)) ||
       (hasPartition && (numberCount >= 2 || line.mayBeTruncated)) ||
       numberCount >= 3;
     if (!isRow || isLogLine(line.text)) {

@@ -7,7 +7,11 @@ const MAX_LINE_LENGTH = 1_000_000;
 
 const CHARACTERS_PER_SLICE = 8_192;
 
-const DECORATION_PATTERN = /[^\t\r -~]|[`>|]|^&gt;|^\d{4}-/;
+// Hermes tests these two patterns much faster than their alternation.
+/** Any character outside printable ASCII, or one of >, ` and |. */
+const DECORATION_CHARACTER_PATTERN = /[^a-{ -=?-_}~\t\r]/;
+const DECORATION_PREFIX_PATTERN = /^(?:&gt;|\d{4}-)/;
+
 const ESCAPE_CHARACTER = '\u001b';
 const ANSI_SEQUENCE_PATTERN = new RegExp(`${ESCAPE_CHARACTER}\\[[\\d;?]{0,32}[a-zA-Z]`, 'g');
 const ZERO_WIDTH_PATTERN = /[\u200b\u2060\ufeff]/g;
@@ -53,14 +57,14 @@ function removeDecoration(rawText: string): string {
 
 /** Chat apps put a code fence on the same line as the first or the last line of output. */
 function splitAtCodeFences(rawText: string): string[] {
-  return DECORATION_PATTERN.test(rawText)
-    ? removeDecoration(rawText).split(CODE_FENCE, MAX_SEGMENT_COUNT)
-    : [rawText];
+  const isDecorated =
+    DECORATION_CHARACTER_PATTERN.test(rawText) || DECORATION_PREFIX_PATTERN.test(rawText);
+  return isDecorated ? removeDecoration(rawText).split(CODE_FENCE, MAX_SEGMENT_COUNT) : [rawText];
 }
 
 /** kcat prints all of its JSON on one line, so JSON is exempt. */
 function assertLineLength(lineText: string, lineNumber: number): void {
-  if (lineText.length > MAX_LINE_LENGTH && !/^\s*[[{]/.test(lineText)) {
+  if (lineText.length > MAX_LINE_LENGTH && !/^[\s>`]*[[{]/.test(lineText.slice(0, 100))) {
     throw new ImportError(
       'tooLarge',
       `Line ${formatNumber(lineNumber)} has more than ${formatNumber(MAX_LINE_LENGTH)} characters.`,
@@ -78,12 +82,13 @@ export function* scanLines(text: string, visitLine: LineVisitor): IncrementalTas
   function visitNextLine(): boolean {
     const breakIndex = text.indexOf(lineBreak, startIndex);
     const endIndex = breakIndex === -1 ? text.length : breakIndex;
-    const segments = splitAtCodeFences(text.slice(startIndex, endIndex));
+    const rawText = text.slice(startIndex, endIndex);
     startIndex = endIndex + 1;
     lineNumber += 1;
+    assertLineLength(rawText, lineNumber);
+    const segments = splitAtCodeFences(rawText);
     return segments.some((segment, index) => {
       const trimmedText = segment.trimEnd();
-      assertLineLength(trimmedText, lineNumber);
       const hasLineBreak = breakIndex !== -1 && index === segments.length - 1;
       const mayBeTruncated = !hasLineBreak && trimmedText.length === segment.length;
       return trimmedText !== '' && visitLine({text: trimmedText, lineNumber, mayBeTruncated});

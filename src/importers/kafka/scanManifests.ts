@@ -6,8 +6,9 @@ const TOP_LEVEL_KEY_PATTERN =
   /^(?:(?:- )?(?:apiVersion|kind|metadata|spec|status|items):(?:\s|$)|[\w.-]+: &\w)/;
 const ANCHOR_PATTERN = /[:-] &\w/;
 
-/** Most of kubectl's output is below these keys. Omitting it halves the time in js-yaml. */
+// js-yaml takes most of the import time, so the keys that no record uses are omitted.
 const UNUSED_BLOCK_KEYS = new Set(['status:', 'annotations:', 'labels:', 'managedFields:']);
+const UNUSED_SCALAR_PATTERN = /^(?:creationTimestamp|generation|resourceVersion): [\w":-]+$/;
 
 /** `endsDocument` is false for a list item that another item follows. */
 type ManifestVisitor = (lines: Line[], endsDocument: boolean) => void;
@@ -64,7 +65,7 @@ export function* scanManifests(
       return;
     }
     unusedBlockIndent = UNUSED_BLOCK_KEYS.has(content) ? indent : Infinity;
-    if (trackStructure(line, content, indent)) {
+    if (!UNUSED_SCALAR_PATTERN.test(content) && trackStructure(line, content, indent)) {
       hasAnchor ||= definesAnchor;
       lines.push(line);
     }
