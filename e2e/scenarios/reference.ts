@@ -15,7 +15,13 @@ async function openPlate(page: Page, title: string) {
 }
 
 export const SCENARIOS: Scenario[] = [
-  {name: 'list', setUp: page => searchReference(page, '', 'Anatomy of a topic')},
+  {
+    name: 'list',
+    setUp: async page => {
+      await pressButton(page, 'Reference');
+      await waitForText(page, 'Anatomy of a topic');
+    },
+  },
   {name: 'search', setUp: page => searchReference(page, 'rebalance', 'In the title')},
   {name: 'one-match', setUp: page => searchReference(page, 'tombstone', 'In the text')},
   {name: 'no-match', setUp: page => searchReference(page, 'rabbitmq', 'No matching plates')},

@@ -5,6 +5,11 @@ import {PARAGRAPH_SEPARATOR} from './plates';
 
 const LINE_HEIGHT = 22;
 
+/** Joins each number to its unit with a no-break space. */
+function attachUnits(text: string): string {
+  return text.replace(/(\d) (?=(msgs|ms|s|min|h|[kKMGT]i?B)\b)/g, '$1\u00A0');
+}
+
 export function PlateBody({body}: {body: string}): ReactNode {
   return body.split(PARAGRAPH_SEPARATOR).map(paragraph => (
     <Text key={paragraph} selectable style={styles.paragraph}>
@@ -15,7 +20,7 @@ export function PlateBody({body}: {body: string}): ReactNode {
             {segment}
           </Text>
         ) : (
-          segment
+          attachUnits(segment)
         );
       })}
     </Text>

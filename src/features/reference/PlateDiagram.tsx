@@ -48,6 +48,7 @@ const useStyles = createStyleHook(colors => ({
   thumbnail: {
     width: 80,
     height: 56,
+    padding: 2,
     borderRadius: RADIUS.badge,
     backgroundColor: colors.background,
     pointerEvents: 'none',

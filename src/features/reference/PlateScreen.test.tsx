@@ -27,6 +27,12 @@ test.each(PLATES)('renders the diagram and the text of "$title"', async plate =>
   }
 });
 
+test('keeps a number and its unit on one line', async () => {
+  await renderPlate(19);
+
+  expect(screen.getByText(/needs 60\u00A0min/, {normalizer: text => text})).toBeOnTheScreen();
+});
+
 test('makes a command selectable', async () => {
   await renderPlate(1);
 
