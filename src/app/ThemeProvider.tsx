@@ -1,7 +1,8 @@
 import {useMemo} from 'react';
 import type {ReactNode} from 'react';
 import {StatusBar} from 'react-native';
-import {MD3LightTheme, PaperProvider} from 'react-native-paper';
+// Paper's Babel plugin maps `DefaultTheme` but not its alias `MD3LightTheme`, which bundles all of Paper.
+import {DefaultTheme, PaperProvider} from 'react-native-paper';
 import {useColors, useIsDarkTheme} from '../ui/theme';
 
 /** Applies the app's palette to react-native-paper and the status bar. */
@@ -10,10 +11,10 @@ export function ThemeProvider({children}: {children: ReactNode}): ReactNode {
   const colors = useColors();
   const paperTheme = useMemo(
     () => ({
-      ...MD3LightTheme,
+      ...DefaultTheme,
       dark: isDark,
       colors: {
-        ...MD3LightTheme.colors,
+        ...DefaultTheme.colors,
         primary: colors.accent,
         surface: colors.surface,
         surfaceVariant: colors.border,

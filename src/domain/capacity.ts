@@ -54,19 +54,18 @@ export function calculateRequiredPartitions(
 
 /**
  * Returns the growth, as a fraction, that `partitionCount` partitions absorb. It is negative for
- * a topic with too few partitions, and null when `peakMBps` is unknown or 0.
+ * a topic with too few partitions, and null when `peakMBps` is unknown or below 1 byte per second.
  */
 export function calculateHeadroom(
   peakMBps: number | null,
   partitionCount: number,
   assumptions: AssumptionValues,
 ): number | null {
-  if (peakMBps === null) {
+  if (peakMBps === null || peakMBps * BYTES_PER_MEGABYTE < 1) {
     return null;
   }
   const capacityMBps = partitionCount * calculateUsableMBps(assumptions);
-  const headroom = capacityMBps / calculatePlannedPeakMBps(peakMBps, assumptions) - 1;
-  return Number.isFinite(headroom) ? headroom : null;
+  return capacityMBps / calculatePlannedPeakMBps(peakMBps, assumptions) - 1;
 }
 
 /** Returns the disk usage at sustained peak, an upper bound, or null when it is not defined. */

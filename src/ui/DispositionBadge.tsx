@@ -5,15 +5,16 @@ import X from 'lucide-react-native/icons/x';
 import type {ReactNode} from 'react';
 import {DISPOSITION_LABELS} from '../domain/decisions/decisionText';
 import type {Disposition} from '../domain/schemas';
+import {DISPOSITION_TONES} from '../domain/tones';
 import {Badge} from './Badge';
 import type {IconComponent} from './Icon';
 import type {Tone} from './theme';
 
 export const DISPOSITION_STYLES: Record<Disposition, {tone: Tone; icon: IconComponent}> = {
-  proposed: {tone: 'accent', icon: CircleDashed},
-  accepted: {tone: 'low', icon: Check},
-  rejected: {tone: 'neutral', icon: X},
-  deferred: {tone: 'medium', icon: Clock},
+  proposed: {tone: DISPOSITION_TONES.proposed, icon: CircleDashed},
+  accepted: {tone: DISPOSITION_TONES.accepted, icon: Check},
+  rejected: {tone: DISPOSITION_TONES.rejected, icon: X},
+  deferred: {tone: DISPOSITION_TONES.deferred, icon: Clock},
 };
 
 export function DispositionBadge({disposition}: {disposition: Disposition}): ReactNode {

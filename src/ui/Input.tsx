@@ -83,6 +83,7 @@ export function Input({
           {unit}
         </Text>
       )}
+      {trailing}
     </View>
   );
 }

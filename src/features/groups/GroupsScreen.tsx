@@ -30,7 +30,7 @@ const GROUP_COLUMNS: ValueColumn<GroupFinding>[] = [
   {
     id: 'time to drain',
     header: 'Drain',
-    width: 80,
+    width: 88,
     getValue: getDrainSeconds,
     formatCell: formatDrainCell,
     riskFactor: 'overTarget',

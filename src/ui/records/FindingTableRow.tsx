@@ -66,7 +66,7 @@ export function FindingTableHeader<F extends Finding>({
   const styles = useStyles();
   return (
     <DataTable.Header style={[styles.row, styles.header]}>
-      <Row isFlexible>
+      <Row gap="xs" isFlexible>
         <SortButton table={table} columnId="name" />
         <SortButton table={table} columnId="owner" />
       </Row>

@@ -8,17 +8,18 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Unlink from 'lucide-react-native/icons/unlink';
 import UserX from 'lucide-react-native/icons/user-x';
 import type {Alert} from '../../domain/alerts';
+import {ALERT_TONES} from '../../domain/tones';
 import type {IconComponent} from '../Icon';
 import type {Tone} from '../theme';
 
 export const ALERT_STYLES: Record<Alert, {tone: Tone; icon: IconComponent}> = {
-  dataExpires: {tone: 'critical', icon: Hourglass},
-  stalledPartition: {tone: 'critical', icon: CirclePause},
-  noActiveConsumers: {tone: 'critical', icon: UserX},
-  slowestConsumerOverTarget: {tone: 'high', icon: TriangleAlert},
-  singleReplica: {tone: 'high', icon: Server},
-  changedSinceApproval: {tone: 'medium', icon: Pencil},
-  needsData: {tone: 'medium', icon: CircleDashed},
-  unlinkedTopic: {tone: 'medium', icon: Unlink},
-  sharedConsumers: {tone: 'neutral', icon: Split},
+  dataExpires: {tone: ALERT_TONES.dataExpires, icon: Hourglass},
+  stalledPartition: {tone: ALERT_TONES.stalledPartition, icon: CirclePause},
+  noActiveConsumers: {tone: ALERT_TONES.noActiveConsumers, icon: UserX},
+  slowestConsumerOverTarget: {tone: ALERT_TONES.slowestConsumerOverTarget, icon: TriangleAlert},
+  singleReplica: {tone: ALERT_TONES.singleReplica, icon: Server},
+  changedSinceApproval: {tone: ALERT_TONES.changedSinceApproval, icon: Pencil},
+  needsData: {tone: ALERT_TONES.needsData, icon: CircleDashed},
+  unlinkedTopic: {tone: ALERT_TONES.unlinkedTopic, icon: Unlink},
+  sharedConsumers: {tone: ALERT_TONES.sharedConsumers, icon: Split},
 };
