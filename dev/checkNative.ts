@@ -83,6 +83,7 @@ function compileBytecode(platform: Platform): string {
     '--dev=false',
     '--minify=false',
     `--bundle-output=${bundlePath}`,
+    `--assets-dest=${OUTPUT_DIRECTORY}/assets-${platform}`,
     `--sourcemap-output=${bundlePath}.map`,
   ]);
   const compilerFlags = ['-w', '-O', '-output-source-map', '-emit-binary'];

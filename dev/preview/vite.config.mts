@@ -17,6 +17,7 @@ const PREBUNDLED_PACKAGES = [
   '@tanstack/react-table',
   'd3-scale',
   'd3-shape',
+  'date-fns/format',
   'papaparse',
   'react',
   'react/jsx-dev-runtime',
