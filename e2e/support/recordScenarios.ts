@@ -81,7 +81,7 @@ export function createRecordScenarios(
         await locateText(page, 'Notes').scrollIntoViewIfNeeded();
       },
     },
-    createEditorScenario('top', page => waitForText(page, 'Proposed')),
+    createEditorScenario('top', page => waitForText(page, 'With the proposal')),
     createEditorScenario('bottom', async page => {
       await pressButton(page, 'Add evidence');
       await locateText(page, 'Accepted').scrollIntoViewIfNeeded();

@@ -66,3 +66,9 @@ export function failNextWrite(services) {
     .spyOn(services.databaseService, 'executeBatch')
     .mockRejectedValueOnce(new Error('database or disk is full'));
 }
+
+/** Presses Save and waits for the database commit. */
+export async function saveForm() {
+  await pressButton('Save');
+  await screen.findByText('Saved');
+}

@@ -1,0 +1,51 @@
+import {screen} from '@testing-library/react-native';
+import {buildEvidence, buildGroup, buildTopic} from '../../../test/support/builders';
+import {enterText, pressButton, renderWorkspace} from '../../../test/support/renderApp';
+
+const TOPIC_WITHOUT_PEAK = buildTopic({id: 'topic-2', name: 'refunds.v1', peakMBps: null});
+
+test('shows the disclaimer', async () => {
+  await renderWorkspace();
+
+  expect(
+    screen.getByText('Planning model. Validate results against your cluster.'),
+  ).toBeOnTheScreen();
+});
+
+test('states that nothing needs attention when every record is low risk without alerts', async () => {
+  await renderWorkspace({topics: [buildTopic()], groups: [buildGroup()]});
+
+  expect(screen.getByText('Nothing needs attention')).toBeOnTheScreen();
+});
+
+test('counts a low-risk record with an alert as needing attention', async () => {
+  await renderWorkspace({topics: [buildTopic(), TOPIC_WITHOUT_PEAK]});
+
+  expect(screen.getByText('1 of 2 needs attention')).toBeOnTheScreen();
+});
+
+test('shows the owner, evidence count and assumptions of a finding', async () => {
+  await renderWorkspace({topics: [buildTopic()], evidence: [buildEvidence()]});
+
+  expect(screen.getByText('payments-team · 1 source · 7 MB/s usable, RF 3')).toBeOnTheScreen();
+});
+
+test('filters findings by alert', async () => {
+  await renderWorkspace({topics: [buildTopic(), TOPIC_WITHOUT_PEAK]});
+
+  await pressButton('Needs data 1');
+
+  expect(screen.getByText('refunds.v1')).toBeOnTheScreen();
+  expect(screen.queryByText('orders.v1')).toBeNull();
+});
+
+test('shows all findings again when an edit resolves the filtered alert', async () => {
+  await renderWorkspace({topics: [buildTopic(), TOPIC_WITHOUT_PEAK]});
+  await pressButton('Needs data 1');
+  await pressButton(/^refunds\.v1,/);
+
+  await enterText('Peak throughput', '4');
+  await pressButton('Save');
+
+  expect(await screen.findByText('orders.v1')).toBeOnTheScreen();
+});
