@@ -1,0 +1,70 @@
+import type {Page} from '@playwright/test';
+import {openSampleWorkspace, pressButton, waitForText} from '../support/actions';
+import type {Scenario} from '../support/scenario';
+import {editStoredDatabase} from '../support/storedDatabase';
+
+async function reloadWithScript(page: Page, script: () => void, expectedText: string) {
+  await page.addInitScript(script);
+  await page.reload();
+  await waitForText(page, expectedText);
+}
+
+export const SCENARIOS: Scenario[] = [
+  {
+    name: 'starting',
+    setUp: page =>
+      reloadWithScript(
+        page,
+        () => {
+          navigator.locks.request = () => new Promise(() => {});
+        },
+        'Opening your workspaces',
+      ),
+  },
+  {
+    name: 'database-cannot-open',
+    expectedConsoleError: /disk I\/O error/,
+    setUp: page =>
+      reloadWithScript(
+        page,
+        () => {
+          IDBObjectStore.prototype.get = () => {
+            throw new Error('disk I/O error');
+          };
+        },
+        'Could not open your data',
+      ),
+  },
+  {
+    name: 'newer-schema',
+    expectedConsoleError: /Schema is too new/,
+    setUp: async page => {
+      await openSampleWorkspace(page);
+      await editStoredDatabase(page, 'PRAGMA user_version = 2');
+      await waitForText(page, 'Update the app');
+    },
+  },
+  {
+    name: 'unreadable-records',
+    setUp: async page => {
+      await openSampleWorkspace(page);
+      await editStoredDatabase(page, "UPDATE records SET json = '{' WHERE table_id = 'decisions'");
+      await pressButton(page, /^Open Sample/);
+      await waitForText(page, '6 records cannot be read');
+    },
+  },
+  {
+    name: 'unexpected-error',
+    expectedConsoleError: /injected failure/,
+    setUp: async page => {
+      await page.route('**/ReferenceScreen*', route =>
+        route.fulfill({
+          contentType: 'text/javascript',
+          body: 'throw new Error("injected failure")',
+        }),
+      );
+      await pressButton(page, 'Reference');
+      await waitForText(page, 'Something went wrong');
+    },
+  },
+];
