@@ -100,7 +100,12 @@ export const SCENARIOS: Scenario[] = [
       await openRecovery(page, {consumers: 3, proposedConsumers: 5});
       const chart = page.getByRole('img', {name: /^Lag over time/});
       await chart.scrollIntoViewIfNeeded();
-      await chart.click();
+      const {x, y, width, height} = await chart.evaluate(node => node.getBoundingClientRect());
+      // Playwright's own touch API cannot hold a touch.
+      const session = await page.context().newCDPSession(page);
+      const touchPoints = [{x: x + width * 0.5, y: y + height / 2}];
+      await session.send('Input.dispatchTouchEvent', {type: 'touchStart', touchPoints});
+      await waitForText(page, /^In \d+ min$/);
     },
   },
   {

@@ -1,4 +1,4 @@
-import {formatDuration, formatNumber} from '../formatting';
+import {formatCount, formatDuration} from '../formatting';
 import type {Tone} from '../palette';
 import type {DrainResult} from '../recoveryTypes';
 import type {TimeAxis} from './chartAxes';
@@ -14,6 +14,13 @@ export const TARGET_STATUS_TONES: Record<TargetStatus, Tone> = {
   missesTarget: 'high',
   neverDrains: 'critical',
 };
+
+export function getTargetTone(
+  estimate: Pick<RecoveryEstimate, 'assignment' | 'isLowerBound'>,
+  recoveryTargetMinutes: number,
+): Tone {
+  return TARGET_STATUS_TONES[getTargetStatus(estimate, recoveryTargetMinutes)];
+}
 
 export type DrainChartInput = {
   estimate: RecoveryEstimate;
@@ -52,7 +59,7 @@ export function listChartSeries(
   series.push({
     id: 'assignment',
     label: hasAggregateSeries ? ASSIGNMENT_LABEL : singleLabel,
-    tone: TARGET_STATUS_TONES[getTargetStatus(estimate, recoveryTargetMinutes)],
+    tone: getTargetTone(estimate, recoveryTargetMinutes),
     drain: estimate.assignment,
     lags: sampleTotalLag(estimate.loads, stepSeconds, stepCount),
   });
@@ -74,7 +81,7 @@ export function describeChart(
   series: readonly ChartSeries[],
 ): string {
   const sentences = [
-    `Lag over time, starting at ${formatNumber(estimate.workload.lag, 0)} messages.`,
+    `Lag over time, starting at ${formatCount(estimate.workload.lag, 'message')}.`,
     ...series.map(({label, drain}) => `${label}: ${describeDrain(drain, estimate.isLowerBound)}.`),
     `The target is ${formatDuration(recoveryTargetMinutes * 60)}.`,
   ];

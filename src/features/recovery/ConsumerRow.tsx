@@ -1,12 +1,11 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {formatCompactNumber, formatMessageRate, formatNumber} from '../../domain/formatting';
-import {TARGET_STATUS_TONES} from '../../domain/recovery/chartSeries';
 import {describePartitions} from '../../domain/recovery/consumerAssignments';
 import type {ConsumerAssignment} from '../../domain/recovery/consumerAssignments';
 import {getDrainSeconds} from '../../domain/recovery/drainFormula';
 import {formatDrain} from '../../domain/recovery/drainText';
-import {getTargetStatus} from '../../domain/recovery/estimateRecovery';
+import {getTargetTone} from '../../domain/recovery/chartSeries';
 import {Column, Row} from '../../ui/layout';
 import {NameText, Text} from '../../ui/Text';
 import {createStyleHook, SPACING, useColors} from '../../ui/theme';
@@ -28,8 +27,8 @@ export function ConsumerRow({
   const styles = useStyles();
   const colors = useColors();
   const {consumerIndex, memberId, partitions, stalledPartitions, load} = consumer;
-  const status = getTargetStatus({assignment: load.drain, isLowerBound}, recoveryTargetMinutes);
-  const tone = TARGET_STATUS_TONES[status];
+  const tone = getTargetTone({assignment: load.drain, isLowerBound}, recoveryTargetMinutes);
+  const isCaughtUp = getDrainSeconds(load.drain) === 0 && !isLowerBound;
   const drainPercent = Math.min(1, getDrainSeconds(load.drain) / barSeconds) * 100;
   const targetPercent = ((recoveryTargetMinutes * 60) / barSeconds) * 100;
 
@@ -44,9 +43,7 @@ export function ConsumerRow({
           <NameText isFlexible>{memberId}</NameText>
         )}
         <Text variant="bodyStrong" color={tone} isNumeric isCompact>
-          {status === 'meetsTarget' && load.lag === 0
-            ? 'No lag'
-            : formatDrain(load.drain, isLowerBound)}
+          {isCaughtUp ? 'No lag' : formatDrain(load.drain, isLowerBound)}
         </Text>
       </Row>
       <View style={styles.track}>

@@ -26,6 +26,9 @@ type Figure = {label: string; text: string; parts: DurationPart[]; color: Foregr
 const AMOUNT_FONT_SIZE = 34;
 const UNIT_FONT_SIZE = 17;
 
+/** Below one half, because the label of the other figure can be wider than its value. */
+const MAX_FIGURE_SHARE = 0.44;
+
 function createTextFigure(label: string, text: string, color: ForegroundColor): Figure {
   return {label, text, parts: [{amount: text, unit: ''}], color};
 }
@@ -87,7 +90,7 @@ type DrainFiguresProps = {estimate: RecoveryEstimate; tone: Tone; width: number}
 /** The headline figures. They shrink together to fit `width`, and their height stays constant. */
 export function DrainFigures({estimate, tone, width}: DrainFiguresProps): ReactNode {
   const figures = listFigures(estimate, tone, useCurrentTime());
-  const columnWidth = (width - 2 * SPACING.lg - SPACING.sm) / figures.length;
+  const columnWidth = (width - 2 * SPACING.lg) * (figures.length === 1 ? 1 : MAX_FIGURE_SHARE);
   const textWidth = Math.max(...figures.map(estimateFigureWidth)) * useCompactFontScale();
   const textScale = Math.min(1, columnWidth / textWidth);
   const amountStyle = [styles.part, {fontSize: AMOUNT_FONT_SIZE * textScale}];

@@ -17,8 +17,9 @@ function getGroupDetails({group, recovery, risk, alerts}: GroupFinding): {
 } {
   const {assignment, isLowerBound} = recovery;
   const drainText = assignment === null ? 'needs data' : describeDrain(assignment, isLowerBound);
+  const isCaughtUp = group.lag === 0 && assignment?.kind === 'drains' && !isLowerBound;
   return {
-    description: `${group.topicName} · ${drainText}`,
+    description: `${group.topicName} · ${isCaughtUp ? 'no lag' : drainText}`,
     trailing: <ScoreBadge score={risk.score} hasAlerts={alerts.length > 0} />,
   };
 }

@@ -4,7 +4,6 @@ import {FormProvider, useForm} from 'react-hook-form';
 import {z} from 'zod';
 import {ALERT_DETAILS, listMissingGroupFields} from '../../domain/alerts';
 import {formatList, formatNumber} from '../../domain/formatting';
-import {parseTypedNumber} from '../../domain/parseNumber';
 import {PLATE_IDS} from '../../domain/plateIds';
 import {describeLagTrend} from '../../domain/recovery/drainText';
 import {summarizeRecovery} from '../../domain/recovery/summarizeRecovery';
@@ -18,6 +17,8 @@ import type {WorkspaceQueries} from '../../store/types';
 import {Banner, PlateBanner} from '../../ui/Banner';
 import {Button} from '../../ui/Button';
 import {CardList} from '../../ui/Card';
+import {useConfirmation} from '../../ui/ConfirmationProvider';
+import {createNumberFieldSchema} from '../../ui/forms/numberField';
 import {FormTextField} from '../../ui/FormTextField';
 import {Column} from '../../ui/layout';
 import {ALERT_STYLES} from '../../ui/records/alertStyles';
@@ -79,11 +80,7 @@ export function MissingValuesForm({
   const store = useWorkspaceStore();
   const missingFields = FIELDS.filter(({name}) => group[name] === null);
   const fieldSchemas = missingFields.map(
-    ({name}) =>
-      [
-        name,
-        z.string().transform(parseTypedNumber).pipe(groupSchema.shape[name].unwrap()),
-      ] as const,
+    ({name}) => [name, createNumberFieldSchema(groupSchema.shape[name].unwrap())] as const,
   );
   const form = useForm({
     defaultValues: EMPTY_VALUES,
@@ -94,10 +91,19 @@ export function MissingValuesForm({
     'Could not save the values',
     (fields: Partial<GroupFields>) => saveGroup(store, {recordId: group.id, fields}),
   );
-  useDiscardConfirmation(
-    form.formState.isDirty,
-    `The values that you typed for ${group.groupId} have not been saved.`,
-  );
+  const {isDirty} = form.formState;
+  const discardMessage = `The values that you typed for ${group.groupId} have not been saved.`;
+  const requestConfirmation = useConfirmation();
+  useDiscardConfirmation(isDirty, discardMessage);
+
+  function confirmGroupChange(): void {
+    requestConfirmation({
+      title: 'Choose another group?',
+      message: discardMessage,
+      actions: [{label: 'Choose another group', variant: 'danger', onPress: onOpenPicker}],
+      cancelLabel: 'Keep editing',
+    });
+  }
 
   const summary = summarizeRecovery(group, topic, 'current');
   const risk = calculateGroupRisk(summary, group.owner, queries.getAssumptions());
@@ -105,7 +111,13 @@ export function MissingValuesForm({
 
   return (
     <Screen
-      header={<RecoveryHeader group={group} risk={risk} onOpenPicker={onOpenPicker} />}
+      header={
+        <RecoveryHeader
+          group={group}
+          risk={risk}
+          onOpenPicker={isDirty ? confirmGroupChange : onOpenPicker}
+        />
+      }
       footer={<Button label="Save and estimate" isLoading={isPending} onPress={submitForm} />}
     >
       <ScrollContent>

@@ -88,8 +88,8 @@ export function PlanActions({
       />
       <Button
         label="Save as proposed"
-        isDisabled={isDisabled || isPending || !hasUnsavedEdits}
-        onPress={requestSave}
+        isDisabled={isDisabled || isPending}
+        onPress={hasUnsavedEdits ? requestSave : () => showSuccessToast('No unsaved changes')}
       />
     </ButtonRow>
   );

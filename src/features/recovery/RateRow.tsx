@@ -13,7 +13,7 @@ const UNIT_WIDTH = 50;
 
 function formatRateAmount(rate: number): string {
   const magnitude = Math.abs(rate);
-  if (magnitude >= 1_000_000) {
+  if (magnitude >= 100_000) {
     return formatCompactNumber(rate);
   }
   return formatNumber(rate, magnitude >= 1_000 ? 0 : 2);

@@ -12,10 +12,22 @@ import {NameText, Text} from '../../ui/Text';
 import {SPACING} from '../../ui/theme';
 import {Touchable} from '../../ui/Touchable';
 
+function PlanScore({risk: {score, band}}: {risk: Risk}): ReactNode {
+  return (
+    <Column accessible role="img" aria-label={`Plan score ${score}, ${band}`} style={styles.score}>
+      {/* The score ignores the slowest consumer, so a low one must not look like a verdict. */}
+      {band === 'low' ? (
+        <Badge label={`Score ${score}`} tone="neutral" />
+      ) : (
+        <Badge label={`${score} · ${RISK_BAND_LABELS[band]}`} tone={band} />
+      )}
+    </Column>
+  );
+}
+
 type RecoveryHeaderProps = {group: ConsumerGroup; risk: Risk; onOpenPicker: () => void};
 
 export function RecoveryHeader({group, risk, onOpenPicker}: RecoveryHeaderProps): ReactNode {
-  const scoreText = `${risk.score} · ${RISK_BAND_LABELS[risk.band]}`;
   const pickerButton = (
     <Touchable aria-label={`Group: ${group.groupId}`} onPress={onOpenPicker}>
       <Text variant="caption" color="muted" numberOfLines={1} isCompact>
@@ -31,19 +43,7 @@ export function RecoveryHeader({group, risk, onOpenPicker}: RecoveryHeaderProps)
   );
   return (
     <Header title={pickerButton}>
-      <Column
-        accessible
-        role="img"
-        aria-label={`Plan score ${risk.score}, ${risk.band}`}
-        style={styles.score}
-      >
-        {/* The score ignores the slowest consumer, so a low one must not look like a verdict. */}
-        {risk.band === 'low' ? (
-          <Badge label={`Score ${scoreText}`} tone="neutral" />
-        ) : (
-          <Badge label={scoreText} tone={risk.band} />
-        )}
-      </Column>
+      <PlanScore risk={risk} />
     </Header>
   );
 }

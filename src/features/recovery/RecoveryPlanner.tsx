@@ -1,6 +1,7 @@
 import {useDeferredValue, useMemo, useState} from 'react';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {getTargetTone} from '../../domain/recovery/chartSeries';
 import type {RecoveryEstimate} from '../../domain/recovery/estimateRecovery';
 import {createWorkload} from '../../domain/recovery/workload';
 import type {RecoveryPlan} from '../../domain/recoveryTypes';
@@ -19,7 +20,7 @@ import {DrainChart} from './DrainChart';
 import {DrainFigures} from './DrainFigures';
 import {EstimateDetailList} from './EstimateDetailList';
 import {buildIncidentSummary} from './incidentSummary';
-import {createPartitionNotice, createVerdict, listWarnings} from './notices';
+import {createPartitionNotice, listWarnings} from './notices';
 import {PlanActions} from './PlanActions';
 import type {TypedEntry} from './PlanControl';
 import {PlanControls} from './PlanControls';
@@ -30,6 +31,7 @@ import {useEstimate} from './useEstimate';
 import {usePinnedLayout} from './usePinnedLayout';
 import type {PlanDrafts} from './usePlanDrafts';
 import {useScrollAnchor} from './useScrollAnchor';
+import {createVerdict} from './verdict';
 import {VerdictBar} from './VerdictBar';
 
 type RecoveryPlannerProps = {
@@ -122,7 +124,11 @@ export function RecoveryPlanner({
       <Column isFlexible onLayout={onBodyLayout}>
         <View style={styles.pinnedResult}>
           <Card>
-            <DrainFigures estimate={estimate} tone={verdict.tone} width={cardWidth} />
+            <DrainFigures
+              estimate={estimate}
+              tone={getTargetTone(estimate, recoveryTargetMinutes)}
+              width={cardWidth}
+            />
             {isChartPinned && chart}
             {showsRates && <RateRow plan={plan} width={cardWidth} />}
             <VerdictBar verdict={verdict} onShare={shareSummary} />
@@ -137,6 +143,7 @@ export function RecoveryPlanner({
               estimate={suggestionEstimate}
               assumptions={assumptions}
               onApply={applySuggestion}
+              onShowControls={scrollAnchor.scrollPastLeadingContent}
             />
           </Column>
           <PlanControls

@@ -29,9 +29,15 @@ type SuggestionListProps = {
   estimate: RecoveryEstimate;
   assumptions: AssumptionValues;
   onApply: (plan: RecoveryPlan) => void;
+  onShowControls: () => void;
 };
 
-export function SuggestionList({estimate, assumptions, onApply}: SuggestionListProps): ReactNode {
+export function SuggestionList({
+  estimate,
+  assumptions,
+  onApply,
+  onShowControls,
+}: SuggestionListProps): ReactNode {
   const suggestions = useMemo(
     () => suggestRecoveryPlans(estimate, assumptions),
     [estimate, assumptions],
@@ -44,7 +50,10 @@ export function SuggestionList({estimate, assumptions, onApply}: SuggestionListP
   const maxPartitionCount = Math.max(assumptions.maxPartitionsPerTopic, plan.partitionCount);
 
   return (
-    <Section title={`${isLowerBound ? 'The minimum' : 'Ways'} to drain within ${targetText}`}>
+    <Section
+      title={`${isLowerBound ? 'Minimum' : 'Ways'} to drain within ${targetText}`}
+      action={{label: 'Adjust', accessibilityLabel: 'Adjust the plan', onPress: onShowControls}}
+    >
       <CardList>
         {suggestions.map(suggestion => (
           <ListRow

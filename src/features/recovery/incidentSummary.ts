@@ -11,8 +11,9 @@ import type {RecoveryEstimate} from '../../domain/recovery/estimateRecovery';
 import {listChangedFields, PLAN_FIELDS} from '../../domain/recovery/planValues';
 import type {ConsumerGroup} from '../../domain/schemas';
 import {describeEstimateBasis, listEstimateDetails} from './estimateDetails';
-import {createVerdict, listWarnings} from './notices';
+import {listWarnings} from './notices';
 import {formatPlanValue, PLAN_FIELD_DETAILS} from './planText';
+import {createVerdict} from './verdict';
 
 type IncidentSummaryInput = {
   group: ConsumerGroup;

@@ -8,56 +8,34 @@ import {formatCount, formatDuration, formatNumber, formatPercent} from '../../do
 import type {Tone} from '../../domain/palette';
 import {PLATE_IDS} from '../../domain/plateIds';
 import type {PlateId} from '../../domain/plateIds';
-import {TARGET_STATUS_TONES} from '../../domain/recovery/chartSeries';
 import {describePartitions} from '../../domain/recovery/consumerAssignments';
 import {findDifferenceCause} from '../../domain/recovery/differenceCause';
 import {describeLagTrend} from '../../domain/recovery/drainText';
-import {getTargetStatus} from '../../domain/recovery/estimateRecovery';
 import type {RecoveryEstimate} from '../../domain/recovery/estimateRecovery';
+import type {RetentionDeadline} from '../../domain/recovery/retention';
 import type {ConsumerGroup, Topic} from '../../domain/schemas';
 import {ceilWithTolerance} from '../../domain/tolerance';
 import {describeOtherGroups} from './planText';
 
 export type Notice = {tone: Tone; title: string; message?: string; plateId: PlateId};
 
-function getVerdictTitle(estimate: RecoveryEstimate, targetMinutes: number): string {
-  const {aggregate, assignment, workload, isLowerBound} = estimate;
-  if (aggregate.kind === 'neverDrains') {
-    return describeLagTrend(aggregate.lagGrowthRate, workload.lag);
-  }
-  if (assignment.kind === 'neverDrains') {
-    return 'Slowest consumer never catches up';
-  }
-  if (getTargetStatus(estimate, targetMinutes) === 'missesTarget') {
-    const excessText = formatDuration(assignment.drainSeconds - targetMinutes * 60);
-    return `Misses the target by ${isLowerBound ? 'at least ' : ''}${excessText}`;
-  }
-  if (isLowerBound) {
-    return 'May miss the target';
-  }
-  return workload.lag === 0 ? 'No lag' : 'Meets the target';
-}
+const MAX_SUGGESTED_RETENTION_SECONDS = 100 * 365 * 86_400;
 
-export function createVerdict(estimate: RecoveryEstimate, targetMinutes: number): Notice {
-  if (estimate.plan.consumerCount === 0 && estimate.workload.lag === 0) {
-    return {tone: 'medium', title: 'No lag yet', plateId: PLATE_IDS.lagIncident};
+function describeRetentionRemedy({deadlineSeconds, peakAgeSeconds}: RetentionDeadline): string {
+  if (peakAgeSeconds === null || peakAgeSeconds > MAX_SUGGESTED_RETENTION_SECONDS) {
+    return 'Longer retention only delays it.';
   }
-  return {
-    tone: TARGET_STATUS_TONES[getTargetStatus(estimate, targetMinutes)],
-    title: getVerdictTitle(estimate, targetMinutes),
-    plateId: PLATE_IDS.drainEquation,
-  };
+  const hoursText = formatNumber(ceilWithTolerance(peakAgeSeconds / 3_600));
+  const effect = deadlineSeconds === 0 ? 'keeps what is left' : 'avoids it';
+  return `Retention above ${hoursText} h ${effect}.`;
 }
 
 function createRetentionNotice({retention}: RecoveryEstimate): Notice | null {
   if (retention === null) {
     return null;
   }
-  const {deadlineSeconds, peakAgeSeconds} = retention;
-  const remedy =
-    peakAgeSeconds === null
-      ? 'Longer retention only delays it.'
-      : `Retention above ${formatNumber(ceilWithTolerance(peakAgeSeconds / 3_600))} h ${deadlineSeconds === 0 ? 'keeps what is left' : 'avoids it'}.`;
+  const {deadlineSeconds} = retention;
+  const remedy = describeRetentionRemedy(retention);
   return {
     tone: 'critical',
     title:

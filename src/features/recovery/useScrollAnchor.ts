@@ -9,6 +9,7 @@ type ScrollAnchor = {
   /** Keeps the content after the leading content at its present position on screen. */
   setAnchor: () => void;
   clearAnchor: () => void;
+  scrollPastLeadingContent: () => void;
 };
 
 /** Scrolls by each height change of the leading content, so that the control in use stays still. */
@@ -34,6 +35,11 @@ export function useScrollAnchor(): ScrollAnchor {
     }
   }
 
+  function scrollPastLeadingContent(): void {
+    clearAnchor();
+    scrollViewRef.current?.scrollTo({y: leadingHeightRef.current, animated: true});
+  }
+
   return {
     scrollProps: {
       ref: scrollViewRef,
@@ -46,5 +52,6 @@ export function useScrollAnchor(): ScrollAnchor {
     onLeadingLayout,
     setAnchor,
     clearAnchor,
+    scrollPastLeadingContent,
   };
 }

@@ -1,0 +1,44 @@
+import {formatDuration} from '../../domain/formatting';
+import {PLATE_IDS} from '../../domain/plateIds';
+import {getTargetTone} from '../../domain/recovery/chartSeries';
+import {describeLagTrend} from '../../domain/recovery/drainText';
+import {getTargetStatus} from '../../domain/recovery/estimateRecovery';
+import type {RecoveryEstimate} from '../../domain/recovery/estimateRecovery';
+import {isOverTarget} from '../../domain/risk';
+import type {Notice} from './notices';
+
+function describeOutcome(estimate: RecoveryEstimate, targetMinutes: number): string {
+  const {aggregate, assignment, workload, isLowerBound} = estimate;
+  if (aggregate.kind === 'neverDrains') {
+    return describeLagTrend(aggregate.lagGrowthRate, workload.lag);
+  }
+  if (assignment.kind === 'neverDrains') {
+    return 'Slowest consumer never catches up';
+  }
+  if (isOverTarget(assignment, targetMinutes)) {
+    const excessText = formatDuration(assignment.drainSeconds - targetMinutes * 60);
+    return `Misses the target by ${isLowerBound ? 'at least ' : ''}${excessText}`;
+  }
+  if (isLowerBound) {
+    return 'May miss the target';
+  }
+  return workload.lag === 0 ? 'No lag' : 'Meets the target';
+}
+
+export function createVerdict(estimate: RecoveryEstimate, targetMinutes: number): Notice {
+  if (estimate.plan.consumerCount === 0 && estimate.workload.lag === 0) {
+    return {tone: 'medium', title: 'No lag yet', plateId: PLATE_IDS.lagIncident};
+  }
+  if (estimate.retention !== null && getTargetStatus(estimate, targetMinutes) === 'meetsTarget') {
+    return {
+      tone: 'critical',
+      title: 'Meets the target, but data expires',
+      plateId: PLATE_IDS.lagOutlivesRetention,
+    };
+  }
+  return {
+    tone: getTargetTone(estimate, targetMinutes),
+    title: describeOutcome(estimate, targetMinutes),
+    plateId: PLATE_IDS.drainEquation,
+  };
+}

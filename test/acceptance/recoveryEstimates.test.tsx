@@ -1,0 +1,126 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {DISCLAIMER} from '../../src/domain/disclaimer';
+import {buildGroup} from '../support/builders';
+import {enterText, pressButton, readStoredWorkspace, renderWorkspace} from '../support/renderApp';
+import {renderRecovery} from '../support/renderRecovery';
+
+test('check 5: shows a consume rate of 2,000, a net rate of 1,000 and 60 minutes', async () => {
+  await renderRecovery();
+
+  expect(screen.getByLabelText('Consume: 2,000 msgs/s')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Net: 1,000 msgs/s')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Time to drain: 60 min')).toBeOnTheScreen();
+});
+
+test('check 6: 12 consumers give a consume rate of 4,000 and 4 idle consumers', async () => {
+  await renderRecovery();
+
+  await enterText('Consumers', '12');
+
+  expect(screen.getByLabelText('Consume: 4,000 msgs/s')).toBeOnTheScreen();
+  expect(screen.getByText('4 idle consumers')).toBeOnTheScreen();
+});
+
+test('check 7: a produce rate of 3,000 never drains and is critical', async () => {
+  await renderRecovery();
+
+  await enterText('Produce rate', '3,000');
+
+  expect(screen.getByLabelText('Time to drain: Never')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Plan score 80, critical')).toBeOnTheScreen();
+});
+
+test('shows both estimates and their cause when they differ', async () => {
+  await renderRecovery();
+
+  await pressButton('Increase consumers');
+
+  expect(screen.getByLabelText('Time to drain, even load: 40 min')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Slowest consumer: 60 min')).toBeOnTheScreen();
+  expect(screen.getByText('3 of 5 consumers hold 2 partitions each.')).toBeOnTheScreen();
+});
+
+test('updates the estimate from a slider', async () => {
+  await renderRecovery();
+
+  await fireEvent(screen.getByLabelText('Consumers slider'), 'valueChange', 7);
+
+  expect(screen.getByLabelText('Time to drain: 20 min')).toBeOnTheScreen();
+});
+
+test('shows the retention deadline beside the drain time', async () => {
+  await renderRecovery({produceRate: 3_000}, {retentionHours: 6});
+
+  expect(screen.getByLabelText('Unread data expires in: 17 h')).toBeOnTheScreen();
+});
+
+test('meets the target after one press on a suggestion', async () => {
+  await renderRecovery({produceRate: 3_000});
+
+  await pressButton('Run 8 consumers');
+
+  expect(screen.getByText('Meets the target')).toBeOnTheScreen();
+});
+
+test('opens the reference plate of a warning', async () => {
+  await renderRecovery({consumers: 12});
+
+  await pressButton('Why: 4 idle consumers');
+
+  expect(await screen.findByRole('heading', {name: 'Idle consumers'})).toBeOnTheScreen();
+});
+
+test('lists the partitions of each consumer under the unsaved plan', async () => {
+  await renderRecovery();
+  await pressButton('Decrease consumers');
+
+  await pressButton('Per-consumer view');
+
+  expect(await screen.findByText('Partitions 0–2')).toBeOnTheScreen();
+});
+
+test('shares a summary with the disclaimer', async () => {
+  const {shareService} = await renderRecovery();
+
+  await pressButton('Share summary');
+
+  expect(shareService.sharedTexts).toEqual([expect.stringContaining(DISCLAIMER)]);
+});
+
+describe('without an estimate', () => {
+  test('offers to add a group to an empty workspace', async () => {
+    await renderWorkspace({}, 'Recovery');
+
+    expect(await screen.findByRole('button', {name: 'Add group'})).toBeOnTheScreen();
+  });
+
+  test('offers to add the topic when every group is unlinked', async () => {
+    await renderWorkspace({groups: [buildGroup({topicId: null})]}, 'Recovery');
+
+    expect(await screen.findByRole('button', {name: 'Add the topic'})).toBeOnTheScreen();
+  });
+
+  test('stores a missing value as a current value and shows the estimate', async () => {
+    const services = await renderRecovery({perConsumerRate: null});
+
+    await enterText('Rate per consumer', '500');
+    await pressButton('Save and estimate');
+
+    await screen.findByLabelText('Time to drain: 60 min');
+    expect((await readStoredWorkspace(services)).groups).toEqual([buildGroup()]);
+  });
+
+  test('rejects an empty missing value', async () => {
+    await renderRecovery({produceRate: null});
+
+    await pressButton('Save and estimate');
+
+    expect(await screen.findByText('Produce rate must be a number, 0 or more.')).toBeOnTheScreen();
+  });
+
+  test('reports growing lag while the lag is unknown', async () => {
+    await renderRecovery({lag: null, produceRate: 3_000});
+
+    expect(screen.getByText('Lag grows by 1,000 msgs/s.')).toBeOnTheScreen();
+  });
+});
