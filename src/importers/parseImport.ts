@@ -94,13 +94,19 @@ function* parseJsonText(text: string): IncrementalTask<ParsedRecords> {
   return yield* scaleProgress(parseJsonDocument(document), 0.5, 1);
 }
 
-function* parseText(text: string, options?: SpreadsheetOptions): IncrementalTask<ParsedImport> {
+function* parseText(
+  text: string,
+  isFile: boolean,
+  options?: SpreadsheetOptions,
+): IncrementalTask<ParsedImport> {
   const format = yield* scaleProgress(detectFormat(text), 0, 0.05);
   switch (format.kind) {
     case 'unsupported':
       throw format.error;
-    case 'toolOutput':
-      return yield* scaleProgress(parseTranscript(text, format.lineFormat), 0.05, 1);
+    case 'toolOutput': {
+      const transcript = isFile && format.lineFormat.isHandEdited ? `${text}\n` : text;
+      return yield* scaleProgress(parseTranscript(transcript, format.lineFormat), 0.05, 1);
+    }
     case 'json':
       return yield* scaleProgress(parseJsonText(text), 0.05, 1);
     case 'spreadsheet':
@@ -118,6 +124,6 @@ export function* parseImport(
 ): IncrementalTask<ParsedImport> {
   const text = readText(input);
   yield 0;
-  const records = yield* scaleProgress(parseText(text, options), 0, 0.8);
+  const records = yield* scaleProgress(parseText(text, typeof input !== 'string', options), 0, 0.8);
   return yield* scaleProgress(validateRecords(records), 0.8, 1);
 }

@@ -23,11 +23,18 @@ export type LineFormat = {
   markers: string[];
   /** Reads the whole input and ignores the lines of other formats. */
   parseText: (text: string) => IncrementalTask<ParsedRecords>;
+  /** True for a format that people edit, whose files are whole without a final line break. */
+  isHandEdited?: boolean;
 };
 
 /** Where two formats describe one topic, the later entry wins: observed state after desired. */
 export const LINE_FORMATS: readonly LineFormat[] = [
-  {isSignatureLine: isStrimziLine, markers: ['KafkaTopic'], parseText: parseStrimziYaml},
+  {
+    isSignatureLine: isStrimziLine,
+    markers: ['KafkaTopic'],
+    parseText: parseStrimziYaml,
+    isHandEdited: true,
+  },
   {isSignatureLine: isRpkTopicListHeader, markers: ['REPLICAS'], parseText: parseRpkTopicList},
   {isSignatureLine: isTopicsDescribeLine, markers: ['Topic:'], parseText: parseTopicsDescribe},
   {

@@ -51,7 +51,13 @@ test('resolves an anchor and a merge key across list items', () => {
   expect(topics[1]).toMatchObject({name: 'returns', partitions: 2, replicationFactor: 3});
 });
 
-test('a partition count at the very end of the text is unknown, with a warning', () => {
+test('a manifest file needs no final line break', () => {
+  const bytes = new TextEncoder().encode(`${MANIFEST_START}\n  partitions: 12`);
+
+  expect(parseInput(bytes)).toMatchObject({topics: [{partitions: 12}], warnings: []});
+});
+
+test('a partition count at the very end of pasted text is unknown, with a warning', () => {
   expect(parseInput(`${MANIFEST_START}\n  partitions: 1`)).toMatchObject({
     topics: [{partitions: null}],
     warnings: [expect.stringContaining('partitions of orders')],
