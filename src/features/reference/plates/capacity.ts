@@ -30,7 +30,7 @@ export const CAPACITY_PLATES: PlateSource[] = [
   {
     key: 'headroom',
     title: 'Headroom and utilization',
-    takeaway: 'Headroom is the growth that a topic absorbs before it needs more partitions.',
+    takeaway: 'Headroom says how far the peak can grow on the partitions that you have.',
     diagramSummary:
       'A peak of 50 megabytes per second grows 4% a month. It passes the target of 56 after 3 months and the limit of 80 after 12.',
     body: `
@@ -53,7 +53,7 @@ export const CAPACITY_PLATES: PlateSource[] = [
       'headroom =',
       '  partitions * usable / peak - 1',
     ],
-    ruleOfThumb: 'Keep enough headroom to reach the review after next.',
+    ruleOfThumb: 'Keep enough headroom to last until two capacity reviews from now.',
     relatedIds: [PLATE_IDS.sizingPartitions, PLATE_IDS.brokerLoss, PLATE_IDS.hotKeys],
   },
   {
@@ -97,13 +97,14 @@ export const CAPACITY_PLATES: PlateSource[] = [
       Each partition gets a record every 5 ms, so a batch holds about 2 and the brokers append 1,000
       batches a second. With \`linger.ms=50\` a batch holds about 11, and they append about 180. The
       price is up to 45 ms more latency. At about 32 records the batch is full, and a longer wait
-      gains nothing.
+      gains nothing. A thread that waits for each send pays the linger on every record: 50 ms limits
+      it to 20 msgs/s.
 
       More partitions or more producer instances make every batch smaller, so scaling out can raise
       broker load at the same traffic. Check the producer metric \`batch-size-avg\` before and
       after.`,
     codeLines: ['records per batch, until full =', '  1 + partition rate * linger'],
-    ruleOfThumb: 'If batches are far below batch.size, raise linger.ms first.',
+    ruleOfThumb: 'If batches are small and sends are asynchronous, raise linger.ms first.',
     relatedIds: [PLATE_IDS.compression, PLATE_IDS.keyPartitioning, PLATE_IDS.partitionCost],
   },
   {
@@ -141,8 +142,8 @@ export const CAPACITY_PLATES: PlateSource[] = [
       Give 200 topics 100 partitions and 3 replicas each, and 6 brokers hold 10,000 replicas apiece.
       Every log segment takes 2 memory map areas for its indexes. At 4 segments per replica that is
       up to 80,000, and Linux commonly limits a process to about 65,000 (\`vm.max_map_count\`). A
-      broker that reaches the limit crashes. With 25 partitions per topic and the same segment count
-      it needs 20,000.
+      broker that reaches the limit is likely to crash with "Map failed". With 25 partitions per
+      topic and the same segment count it needs 20,000.
 
       Open files grow the same way. After an unclean shutdown the broker must check every log before
       it serves again, and each failure has more leaders to move.
@@ -151,8 +152,8 @@ export const CAPACITY_PLATES: PlateSource[] = [
       so 2,048 open batches take all of its default 32 MiB \`buffer.memory\`. Thinner batches also
       compress worse.
 
-      KRaft raised the number of partitions that a cluster can manage. It did not remove these costs
-      on each broker.`,
+      These costs fall on brokers and clients, so the move from ZooKeeper to KRaft did not remove
+      them.`,
     codeLines: ['map areas per broker =', '  replicas * segments each * 2'],
     ruleOfThumb: 'Budget replicas per broker, not partitions per topic.',
     relatedIds: [PLATE_IDS.sizingPartitions, PLATE_IDS.batching, PLATE_IDS.partitionsCannotShrink],

@@ -18,9 +18,9 @@ export const CONSUMER_GROUP_PLATES: PlateSource[] = [
       min. One with a single partition needs 20 min. The even-load formula promises 40 min, but the
       group takes 60 with 4, 5, 6 or 7 consumers. Only the eighth brings it down to 20.
 
-      The gap can be the whole verdict. At 3,000 msgs/s, 7 consumers have 500 msgs/s to spare in
-      total. Yet the one with two partitions receives 750, reads 500 and never catches up. Recovery
-      shows this figure as "Slowest consumer".`,
+      An uneven assignment can even stop a group from draining. At 3,000 msgs/s, 7 consumers have
+      500 msgs/s to spare in total. Yet the one with two partitions receives 750, reads 500 and
+      never catches up. Recovery shows this figure as "Slowest consumer".`,
     codeLines: ['busiest =', '  ceil(partitions / consumers)'],
     ruleOfThumb: 'Pick a consumer count that divides the partition count.',
     relatedIds: [PLATE_IDS.idleConsumers, PLATE_IDS.rebalanceCost, PLATE_IDS.drainEquation],
@@ -51,7 +51,7 @@ export const CONSUMER_GROUP_PLATES: PlateSource[] = [
       '  --describe --group billing \\',
       '  --members',
     ],
-    ruleOfThumb: 'Cap the autoscaler at the partition count.',
+    ruleOfThumb: 'Cap the autoscaler at one consumer per partition.',
     relatedIds: [
       PLATE_IDS.unevenAssignment,
       PLATE_IDS.backlogInOldPartitions,
@@ -73,8 +73,9 @@ export const CONSUMER_GROUP_PLATES: PlateSource[] = [
       Round robin deals all 8 in turn: 3, 3 and 2. It starts over at every rebalance, so when the
       third consumer leaves, 4 partitions change owner. The sticky assignors are just as even and
       move only the 2 that must move. \`CooperativeStickyAssignor\` also lets the rest keep running.
-      Choose with \`partition.assignment.strategy\`. Under KIP-848 the broker assigns, and its
-      default, \`uniform\`, is sticky too.
+      Choose with \`partition.assignment.strategy\`. In a rolling change, old and new members must
+      list one assignor in common, or the new ones cannot join. Under KIP-848 the broker assigns,
+      and its default, \`uniform\`, is sticky too.
 
       All of them count partitions. None looks at traffic or lag.
 
@@ -124,14 +125,14 @@ export const CONSUMER_GROUP_PLATES: PlateSource[] = [
     diagramSummary:
       'A consumer commits offset 3, processes up to offset 7 and crashes. Its successor starts at 3 and processes offsets 3 to 7 a second time.',
     body: `
-      A commit stores the offset of the next record to read. Whoever gets the partition next starts
-      there. By default the Java consumer commits by itself every 5 s, so at 500 msgs/s a crash
-      repeats up to about 2,500 records.
+      A committed offset tells the partition's next owner which record to read first. By default the
+      Java consumer commits by itself every 5 s, so at 500 msgs/s a crash repeats up to about 2,500
+      records.
 
       Auto-commit is safe only if you finish each batch before the next \`poll()\`. Hand records to
       another thread and their offsets can be committed before the work is done. A crash then skips
-      them, and lag shows nothing. In that design set \`enable.auto.commit=false\` and commit the
-      last finished offset plus 1.
+      them, and lag shows nothing. In that design set \`enable.auto.commit=false\` and never commit
+      past a partition's oldest unfinished record.
 
       Commits expire. Once a group has been empty for \`offsets.retention.minutes\` (7 days), its
       offsets are deleted, however long the topic keeps its data. The group then starts from
@@ -155,14 +156,15 @@ export const CONSUMER_GROUP_PLATES: PlateSource[] = [
       400.
 
       A delivered record is locked to its consumer for 30 s. The consumer accepts it, releases it
-      for another try or rejects it. If the lock expires, the record is delivered again, up to 5
-      deliveries in all. By default a partition allows 2,000 locked records and a group 200 members.
-      A new group starts at the latest offset.
+      for another try or rejects it. If the lock expires, the record is delivered again, and after 5
+      deliveries the group gives up on it. By default a partition allows 2,000 locked records and a
+      group 200 members. A new group starts at the latest offset.
 
       Records with the same key can be processed at the same time or out of order. The application
       also needs another client class, \`KafkaShareConsumer\`.
 
-      This app's estimates assume one consumer per partition, so they do not apply to share groups.`,
+      This app's estimates assume one consumer per partition, so they do not apply to share
+      groups.`,
     codeLines: [
       'kafka-share-groups.sh \\',
       '  --bootstrap-server "$BOOTSTRAP" \\',

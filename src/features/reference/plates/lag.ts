@@ -101,7 +101,7 @@ export const LAG_PLATES: PlateSource[] = [
       More partitions do help when new traffic alone is more than one consumer per partition can
       read. They also move keys, so new records can overtake the backlog.`,
     codeLines: ['drain = partition lag /', '  (consumer rate - partition rate)'],
-    ruleOfThumb: 'Drain first, add partitions afterward.',
+    ruleOfThumb: 'If the backlog can drain, drain it before you add partitions.',
     relatedIds: [PLATE_IDS.addingPartitions, PLATE_IDS.drainEquation, PLATE_IDS.assignors],
   },
   {
@@ -111,18 +111,18 @@ export const LAG_PLATES: PlateSource[] = [
     diagramSummary:
       'The log end offset keeps rising. The committed offset follows it, then stops at one record, and the lag between them widens.',
     body: `
-      A partition is stalled when it has a consumer and a backlog, but its committed offset is the
-      same in two snapshots. At 125 msgs/s its lag grows by 450,000 an hour, even while the group's
-      total falls. Any drain time is then only a lower bound.
+      A stalled partition has a consumer and a backlog, but shows the same committed offset in two
+      snapshots. At 125 msgs/s its lag grows by 450,000 an hour, even while the group's total falls.
+      Any drain time is then only a lower bound.
 
       Rule out two harmless cases. A lag of 1 is often a transaction marker. And a consumer that
       commits after long batches can look still for a minute, so take a third snapshot.
 
-      Then read the owner's log. The same exception again and again means a record that it cannot
-      process: print it with the command below. Silence suggests a blocked call, so take a thread
-      dump and restart that consumer. If the stall follows the partition to its next owner, the
-      cause is in the data. If every \`read_committed\` group stops at the same offset, look for an
-      open transaction.
+      Then read the owner's log. The same exception again and again suggests a record that it cannot
+      process. That record can lie past the committed offset, so take its offset from the log, and
+      print it with the command below. Silence suggests a blocked call, so take a thread dump and
+      restart that consumer. If the stall follows the partition to its next owner, suspect the data.
+      If every \`read_committed\` group stops at the same offset, look for an open transaction.
 
       Save a bad record before you skip it.`,
     codeLines: [
@@ -141,14 +141,16 @@ export const LAG_PLATES: PlateSource[] = [
     diagramSummary:
       'From the committed offset, a reset can go back to the earliest record or to a time, which replays records, or forward by one or to the latest, which skips them.',
     body: `
-      Stop every consumer first: Kafka resets offsets only for an inactive group. Then save a way
-      back. A dry run with \`--to-current --export\` prints the present offsets as CSV, and
+      Stop every consumer first: Kafka resets offsets only for an inactive group. Then save the
+      present offsets. A dry run with \`--all-topics --to-current --export\` prints them as CSV, and
       \`--from-file\` restores them.
 
       Choose the smallest move. \`--topic orders:3\` limits the reset to partition 3, and
-      \`--shift-by 1\` skips one bad record there. \`--to-latest\` drops the whole backlog, so get
-      the data owner's agreement. \`--to-datetime\` and \`--to-earliest\` replay. Nothing changes
-      until you replace \`--dry-run\` with \`--execute\`.
+      \`--shift-by 1\` skips the record at its committed offset. If the bad record lies further on,
+      use \`--to-offset\` with its offset plus 1, once you know that the records before it were
+      processed. \`--to-latest\` drops the whole backlog, so get the data owner's agreement.
+      \`--to-earliest\` and \`--to-datetime\` replay, and a time without a zone means UTC. Nothing
+      changes until you replace \`--dry-run\` with \`--execute\`.
 
       A replay is a backlog like any other. Going back 2 h on a topic that takes 1,000 msgs/s adds a
       lag of 7,200,000. A group that reads 2,000 msgs/s needs 2 h to clear it, and new records wait

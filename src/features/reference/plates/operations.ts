@@ -12,13 +12,17 @@ export const OPERATIONS_PLATES: PlateSource[] = [
       Minutes 0 to 2: run the command below twice, 60 s apart, and paste both outputs into this app.
       Pause deploys and autoscaling. Ask what changed.
 
-      Minutes 2 to 5: classify. "Has no active members" means that nothing is reading, so find out
-      why the consumers exited and start them. Members with offsets that stand still mean a stall or
-      a rebalance storm, and scaling fixes neither. Lag on a few partitions means a hot key, a bad
-      host or an uneven assignment. Only lag that grows everywhere calls for capacity.
+      Minutes 2 to 5: classify. "Has no active members" means that nothing is reading, unless
+      offsets still move: consumers that use \`assign()\` are not members. Find out why the
+      consumers exited, and start them. After a long outage, check \`auto.offset.reset\` first: if
+      their offsets or records have expired, the default skips the whole backlog.
+
+      Members with offsets that stand still mean a stall or a rebalance storm, and scaling fixes
+      neither. Lag on a few partitions means a hot key, a bad host or an uneven assignment. Lag that
+      grows everywhere calls for capacity, unless a shared dependency is slow.
 
       Minutes 5 to 7: check the deadline. A lag of 3,600,000 at 1,000 msgs/s is 1 h old. If that is
-      past half of the topic's retention, raise retention now.
+      past half of the topic's retention, check free disk and raise retention now.
 
       Minutes 7 to 10: make one change that you can undo, and tell people the expected drain time.
       Adding partitions cannot be undone, and skipping records needs their owner's agreement.
@@ -85,12 +89,13 @@ export const OPERATIONS_PLATES: PlateSource[] = [
       It takes effect without a restart. Clients with the same id share it, and a quota on their
       user overrides it.
 
-      The broker returns no error, so the excess piles up in the producer. At 2 MB/s, one producer's
-      32 MiB buffer is full in 17 s. Then \`send()\` blocks for up to 60 s, and records that wait 2
-      min expire. A backfill can slow down safely. A checkout service may fail.
+      The broker returns no error, so the excess piles up in the producer. An excess of 2 MB/s fills
+      one producer's 32 MiB buffer in 17 s. Then \`send()\` blocks. A record fails if it waits 60 s
+      for space, or 2 min for delivery. A backfill can slow down safely. A checkout service may
+      fail. To remove the quota, pass its name to \`--delete-config\`.
 
-      A forgotten \`consumer_byte_rate\` also caps a recovery, however many consumers you add. Look
-      for a \`fetch-throttle-time-avg\` above zero.`,
+      A forgotten \`consumer_byte_rate\` also caps a recovery, however many consumers share that
+      user or client id. Look for a \`fetch-throttle-time-avg\` above zero.`,
     codeLines: [
       'kafka-configs.sh --alter \\',
       '  --bootstrap-server "$BOOTSTRAP" \\',
@@ -134,20 +139,21 @@ export const OPERATIONS_PLATES: PlateSource[] = [
     diagramSummary:
       'Producers switch from the old topic to the new one. Consumers drain the old topic for 60 seconds before they follow, and the old topic is kept for rollback.',
     body: `
-      A new topic is the way to get fewer partitions or a different key. Create it with the old
-      topic's settings and access rules, and list every group that reads the old one.
+      A new topic is the way to get fewer partitions or a different key. It inherits nothing, so
+      pass each of the old topic's settings with \`--config\`, copy the access rules, and list every
+      group that reads the old one.
 
       To keep each key in order, stop all producers before any of them starts on the new topic. Let
-      each group reach zero lag on the old topic, then move it over. Set
-      \`auto.offset.reset=earliest\` first. Offsets do not carry over, and the default would skip
+      each group reach zero lag on the old topic, then move it over with
+      \`auto.offset.reset=earliest\`. Offsets do not carry over, and the default would skip
       everything written since the switch.
 
       With a lag of 120,000 and a group that reads 2,000 msgs/s, the old topic drains in 60 s. At
       1,000 msgs/s the new one has collected 60,000 by then, which takes another 60 s.
 
-      History stays behind. If consumers rebuild state from a compacted topic, copy it by key before
-      the producers switch. Avoid writing to both topics, since one of the two writes can fail
-      alone.`,
+      History stays behind. If consumers rebuild state from a compacted topic, copy it by key, and
+      finish the copy while the producers are stopped. Avoid writing to both topics, since one of
+      the two writes can fail alone.`,
     codeLines: [
       'kafka-topics.sh --create \\',
       '  --bootstrap-server "$BOOTSTRAP" \\',
@@ -173,12 +179,12 @@ export const OPERATIONS_PLATES: PlateSource[] = [
 
       Suppose that it is down by 600,000. The net rate is 2,000 msgs/s, each consumer reads 375, and
       the drain will take 30 min in all. When the rate per consumer falls as you add consumers, they
-      share a limit: a database, a quota or a broker's disk. Adding more will not help.
+      probably share a limit: a database, a quota or a broker's disk. Find it before you add more.
 
       Test capacity assumptions before you need them. The command below writes 3 GB as fast as it
       can, so use a scratch topic with one partition, production's replication and a quiet hour.
-      Before Kafka 4.2, pass the brokers with \`--producer-props\` instead. One partition on an idle
-      broker is a best case.
+      Before Kafka 4.2, pass \`bootstrap.servers\` in \`--producer-props\` instead. One partition on
+      an idle broker is a best case.
 
       The model leaves out rebalances, retries, cold reads and broker limits. Only the cluster shows
       those.`,

@@ -67,8 +67,8 @@ export const PARTITION_PLATES: PlateSource[] = [
     diagramSummary:
       'Four order keys are hashed onto six partitions. order-42 goes to partition 0, order-17 and order-91 both go to 3, and order-58 goes to 5.',
     body: `
-      The producer picks the partition, not the broker. The Java client hashes the serialized key
-      with murmur2 and takes the remainder by the partition count. The string \`order-17\` hashes to
+      Brokers have no say in where a record goes. The Java producer hashes the serialized key with
+      murmur2 and takes the remainder by the partition count. The string \`order-17\` hashes to
       1,568,318,961, which leaves 3 when divided by 6. Every record for that order goes to partition
       3, in order.
 
@@ -128,16 +128,17 @@ export const PARTITION_PLATES: PlateSource[] = [
       6, and its next record lands in partition 1 of 8. If partition 3 has a backlog, another
       consumer can process the new record before the old ones. Where order matters, pause the
       producers, let lag reach zero, and then add partitions. Topics that are joined by key must all
-      get the same count.
+      get the same count. On a compacted topic, the old value of a moved key stays behind, so
+      migrate to a new topic instead.
 
       Clients can take \`metadata.max.age.ms\` (5 min) to notice new partitions. A consumer with
       \`auto.offset.reset=latest\`, the default, skips whatever was written there before it noticed.
-      Set \`earliest\` or \`by_duration:PT6M\` first.
+      Restart it first with \`earliest\` or, since Kafka 4.0, \`by_duration:PT6M\`.
 
       The change cannot be undone. Never add partitions to internal topics such as
       \`__consumer_offsets\`.`,
     codeLines: ['keys moved = 1 - gcd(old, new) / new'],
-    ruleOfThumb: 'Double the count, and do it while lag is zero.',
+    ruleOfThumb: 'If you must add partitions, double the count while lag is zero.',
     relatedIds: [
       PLATE_IDS.keyPartitioning,
       PLATE_IDS.backlogInOldPartitions,

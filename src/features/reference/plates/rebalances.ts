@@ -52,8 +52,8 @@ export const REBALANCE_PLATES: PlateSource[] = [
       that default, one rolling restart that removes Range makes the group cooperative. From any
       other eager setting it takes two: add the cooperative assignor, then remove the old one.
 
-      Check your rebalance listener first. \`onPartitionsAssigned\` now receives only the partitions
-      that were added, not the whole assignment.`,
+      Check your rebalance listener first. After the switch, \`onPartitionsAssigned\` receives only
+      the partitions that were added, not the whole assignment.`,
     ruleOfThumb: 'Switch to cooperative on a quiet day, not during an incident.',
     relatedIds: [PLATE_IDS.rebalanceCost, PLATE_IDS.kip848Protocol, PLATE_IDS.assignors],
   },
@@ -71,16 +71,18 @@ export const REBALANCE_PLATES: PlateSource[] = [
 
       The coordinator computes a target assignment and steers each member toward it in heartbeat
       responses. It tells the old owner to release a partition, waits for the confirmation, and
-      gives it to the new owner. Each of the two hears at its next heartbeat, so a move can take
-      about 10 s. Other partitions keep flowing, and a slow member delays only its own.
+      gives it to the new owner. Each of the two hears at its next heartbeat, so a move takes up to
+      two heartbeat intervals, about 10 s, plus the time that the old owner needs to finish its
+      batch. Other partitions keep flowing, and a slow member delays only its own.
 
       Three client settings become configuration errors: \`session.timeout.ms\`,
       \`heartbeat.interval.ms\` and \`partition.assignment.strategy\`. The broker decides instead,
       with a 45 s session, a 5 s heartbeat and the \`uniform\` assignor by default.
       \`max.poll.interval.ms\` stays with the client.
 
-      A rolling restart converts a live group, unless its assignor embeds custom metadata.
-      Client-side assignors are not supported.`,
+      A rolling restart converts a live group that uses a built-in assignor. A group that needs its
+      own assignor in the client must stay classic. One that relies on Range for joins needs
+      \`group.remote.assignor=range\`.`,
     codeLines: ['group.protocol=consumer'],
     ruleOfThumb: 'Remove the three classic settings in the same change that sets group.protocol.',
     relatedIds: [
@@ -108,10 +110,10 @@ export const REBALANCE_PLATES: PlateSource[] = [
       \`session.timeout.ms\` as far as the broker allows, 30 min by default.
 
       The id must be unique in the group and survive restarts. A StatefulSet's pod name works, and a
-      Deployment's random one does not. When two live consumers share an id, one of them is fenced
-      with a fatal error.`,
+      Deployment's random one does not. When two live consumers share an id, one of them stops with
+      a fatal error.`,
     codeLines: ['group.instance.id=billing-3'],
-    ruleOfThumb: 'Set the session timeout to about twice your usual restart time.',
+    ruleOfThumb: 'Keep the session timeout at least twice your usual restart time.',
     relatedIds: [
       PLATE_IDS.sessionAndPollTimeouts,
       PLATE_IDS.rebalanceCost,
@@ -159,7 +161,7 @@ export const REBALANCE_PLATES: PlateSource[] = [
       takes the same records and is evicted too. Everyone is busy, and nothing is committed.
 
       The signs are a group that keeps rebalancing, consumer ids that change between snapshots,
-      \`CommitFailedException\` in the logs and duplicates downstream.
+      "consumer poll timeout has expired" and failed commits in the logs, and duplicates downstream.
 
       Break the loop in this order. Freeze deploys and the autoscaler, because every new member
       starts another rebalance. Lower \`max.poll.records\` to 100, which makes that batch 70 s.

@@ -29,7 +29,7 @@ export const REPLICATION_PLATES: PlateSource[] = [
       '  --election-type preferred \\',
       '  --all-topic-partitions',
     ],
-    ruleOfThumb: 'Replicas buy durability. Only partitions buy write throughput.',
+    ruleOfThumb: 'More replicas add durability, not write throughput.',
     relatedIds: [PLATE_IDS.inSyncReplicas, PLATE_IDS.acksAndMinIsr, PLATE_IDS.brokerLoss],
   },
   {
@@ -51,14 +51,15 @@ export const REPLICATION_PLATES: PlateSource[] = [
       that broker 3 is behind. If the same id is missing everywhere, look at that broker. If
       different ids come and go, look for a saturated network or an overloaded leader.
 
-      Under-replicated means that the margin is smaller. Under the minimum ISR means that writes are
-      failing: list those with \`--under-min-isr-partitions\`.`,
+      An under-replicated partition can survive fewer failures. One that is below
+      \`min.insync.replicas\` already refuses \`acks=all\` writes: list those with
+      \`--under-min-isr-partitions\`.`,
     codeLines: [
       'kafka-topics.sh --describe \\',
       '  --bootstrap-server "$BOOTSTRAP" \\',
       '  --under-replicated-partitions',
     ],
-    ruleOfThumb: 'Restart a broker only when no partition is under-replicated.',
+    ruleOfThumb: 'Restart a healthy broker only when no partition is under-replicated.',
     relatedIds: [PLATE_IDS.acksAndMinIsr, PLATE_IDS.leadersAndFollowers, PLATE_IDS.brokerLoss],
   },
   {
@@ -71,7 +72,7 @@ export const REPLICATION_PLATES: PlateSource[] = [
       \`acks\` says when the producer gets its answer. With 0 it does not wait. With 1 the leader
       answers alone, and the record is lost if that broker fails before a follower copies it. With
       \`all\`, the default since Kafka 3.0, the leader waits for every replica that is in sync now.
-      None of these waits for a flush to disk.
+      By default none of these waits for a flush to disk.
 
       "Every replica in sync" can be the leader alone. \`min.insync.replicas\` sets the floor, and
       its default is only 1. Below the floor, \`acks=all\` writes fail with \`NotEnoughReplicas\`,
@@ -83,7 +84,7 @@ export const REPLICATION_PLATES: PlateSource[] = [
       The minimum is capped at the replica count, so a topic with 1 replica accepts writes even with
       a minimum of 2.`,
     codeLines: ['failures that writes survive =', '  replicas - min.insync.replicas'],
-    ruleOfThumb: 'Keep min.insync.replicas one below a replication factor of at least 3.',
+    ruleOfThumb: 'Set min.insync.replicas to 2, but only once the topic has 3 replicas.',
     relatedIds: [PLATE_IDS.inSyncReplicas, PLATE_IDS.brokerLoss, PLATE_IDS.changingReplication],
   },
   {
@@ -99,14 +100,14 @@ export const REPLICATION_PLATES: PlateSource[] = [
 
       Two racks are not enough. One of them must hold 2 of the 3 replicas, and when it fails those
       partitions refuse \`acks=all\` writes. Unequal racks hurt too: with 3, 3 and 1 brokers, the
-      lone broker gets a replica of every partition, three times the load of the others.
+      lone broker gets a replica of every partition, three times as many as each of the others.
 
       The setting moves nothing that already exists. Older topics need a reassignment, and a
       reassignment file that you write yourself is not checked against racks.
 
       Consumers can read from a replica in their own zone, which cuts traffic between zones. Set
-      \`client.rack\` on them, and point the brokers' \`replica.selector.class\` at the built-in
-      \`RackAwareReplicaSelector\`.`,
+      \`client.rack\` on them, and set the brokers' \`replica.selector.class\` to the full name of
+      \`RackAwareReplicaSelector\`, including its package \`org.apache.kafka.common.replica\`.`,
     codeLines: ['racks per partition =', '  min(racks, replicas)'],
     ruleOfThumb: 'Use three racks with the same number of brokers in each.',
     relatedIds: [PLATE_IDS.acksAndMinIsr, PLATE_IDS.brokerLoss, PLATE_IDS.networkFanOut],
@@ -122,8 +123,8 @@ export const REPLICATION_PLATES: PlateSource[] = [
       waits out \`broker.session.timeout.ms\` (9 s) and then elects new leaders from the in-sync
       replicas. Producers retry for up to 2 minutes by default, so most see only a delay.
 
-      The survivors inherit its clients. Three brokers at 60% become two at up to 90%. Six at 60%
-      become five at up to 72%.
+      The survivors inherit its clients. If its leaders spread evenly, three brokers at 60% client
+      load become two at 90%, and six become five at 72%. If they do not, one survivor takes more.
 
       What happens to the data depends on the replication factor. With 3, two copies remain. With 2,
       one remains, and \`acks=all\` writes stop if the minimum ISR is 2. With 1, the partition is
@@ -149,8 +150,10 @@ export const REPLICATION_PLATES: PlateSource[] = [
       a broker in another rack.
 
       Say that broker 3 must copy 360 GB while producers add 10 MB/s. The throttle is in bytes per
-      second per broker. At 50 MB/s the copy gains 40 MB/s and takes 2 h 30 min. A throttle below
-      the write rate may never finish. The topic also needs 50% more disk from then on.
+      second per broker. At 50 MB/s the copy gains 40 MB/s and takes 2 h 30 min at best. With a
+      throttle below any broker's write rate it may never finish. To raise the throttle, repeat the
+      command with \`--additional\`. The topic will need 50% more disk, so check the free space
+      before you start.
 
       Save the current assignment that \`--execute\` prints, because it is your rollback. When the
       copy is done, run the tool with \`--verify\` and the same file. That step removes the

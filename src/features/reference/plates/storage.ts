@@ -16,7 +16,8 @@ export const STORAGE_PLATES: PlateSource[] = [
 
       At 6.25 MB/s a partition fills a segment in under 3 min, so retention is close to exact. A
       quiet partition can take 7 days to close one, and its first record then lives about 14 days.
-      If even the active segment has expired, the broker starts a new one and deletes it.
+      If even the active segment has expired, the broker starts a new segment and deletes the
+      expired one.
 
       Age comes from record timestamps, which producers set by default. A backfill that carries last
       month's timestamps can be deleted within minutes.
@@ -46,8 +47,10 @@ export const STORAGE_PLATES: PlateSource[] = [
       Throttling producers may come too late, because the backlog is already written. A lag of
       57,600,000 reaches the limit in 2 h, even if they slow to 1,000 msgs/s.
 
-      Raising retention needs no restart. The command below sets 24 h, which takes up to 4 times the
-      disk. Check \`retention.bytes\` too: it can delete sooner, and this app does not model it.`,
+      Raising retention needs no restart. The command below goes from 6 h to 24 h, which takes up to
+      4 times the disk. Check the free space and the current value first: on a topic that keeps more
+      than 24 h, it deletes data. Check \`retention.bytes\` too: it can delete sooner, and this app
+      does not model it.`,
     codeLines: [
       'kafka-configs.sh --alter \\',
       '  --bootstrap-server "$BOOTSTRAP" \\',
@@ -55,7 +58,7 @@ export const STORAGE_PLATES: PlateSource[] = [
       '  --entity-name orders \\',
       '  --add-config retention.ms=86400000',
     ],
-    ruleOfThumb: 'When lag in time passes half of retention, raise retention first.',
+    ruleOfThumb: 'When lag in time passes half of retention, check free disk and raise retention.',
     relatedIds: [PLATE_IDS.lagInTime, PLATE_IDS.segmentsAndRetention, PLATE_IDS.sizingDisk],
   },
   {
@@ -103,7 +106,8 @@ export const STORAGE_PLATES: PlateSource[] = [
       the delete and keep the key forever.
 
       Compaction alone ignores \`retention.ms\` and \`retention.bytes\`, so a topic whose keys never
-      repeat grows without limit. Use \`delete,compact\` to apply both policies.`,
+      repeat grows without limit. \`delete,compact\` applies both policies, and so also deletes a
+      key's latest record once it is older than retention.`,
     codeLines: ['compacted size = keys * record size'],
     ruleOfThumb: 'Compact topics that hold state, never topics where every event counts.',
     relatedIds: [PLATE_IDS.segmentsAndRetention, PLATE_IDS.offsetsAndLog, PLATE_IDS.sizingDisk],
@@ -128,11 +132,7 @@ export const STORAGE_PLATES: PlateSource[] = [
       ones from disk, and anything past local retention through the broker's remote reader threads,
       10 by default. A group that is 4 days behind may not reach the rate that you measured near the
       end of the log. Time a cold read before you promise a drain time.`,
-    codeLines: [
-      'remote.storage.enable=true',
-      'local.retention.ms=43200000',
-      'retention.ms=604800000',
-    ],
+    codeLines: ['remote.storage.enable=true', 'local.retention.ms=43200000'],
     ruleOfThumb: 'Keep enough data local to cover your longest likely outage.',
     relatedIds: [PLATE_IDS.sizingDisk, PLATE_IDS.segmentsAndRetention, PLATE_IDS.validatingPlan],
   },
@@ -151,8 +151,9 @@ export const STORAGE_PLATES: PlateSource[] = [
 
       If a producer dies in a transaction, the coordinator aborts it after
       \`transaction.timeout.ms\` (60 s). A partition that takes 1,000 msgs/s gains about 60,000 of
-      lag meanwhile, with its consumer idle. More consumers cannot help. A stall that outlasts the
-      timeout by minutes may be a hanging transaction, which the command below finds.
+      lag meanwhile, with its consumer idle. More consumers cannot help. A much longer stall may be
+      a hanging transaction. The command below lists one only after 15 min without a write from its
+      producer, so an empty result before then proves nothing.
 
       Each marker takes an offset in every partition that the transaction wrote to. With one record
       per transaction, half of the lag is markers. A group that has read everything can also show a
@@ -160,7 +161,7 @@ export const STORAGE_PLATES: PlateSource[] = [
     codeLines: [
       'kafka-transactions.sh \\',
       '  --bootstrap-server "$BOOTSTRAP" \\',
-      '  find-hanging --broker-id 1',
+      '  find-hanging --topic orders',
     ],
     ruleOfThumb: 'Keep transactions short, and their timeout close to the default.',
     relatedIds: [PLATE_IDS.stalledPartitions, PLATE_IDS.readingLag, PLATE_IDS.committingOffsets],
