@@ -129,8 +129,7 @@ export function renderComparisonSection(
   };
   return renderSection(
     {title, note: 'Proposed figures include every proposal, whether or not it is accepted.'},
-    buildHtml`${renderTotals(comparison)}
-<div class="spaced">${renderTable(COLUMNS, records)}</div>
-${renderOmissionNotice(counts, source)}`,
+    buildHtml`${renderOmissionNotice(counts, source)}${renderTotals(comparison)}
+<div class="spaced">${renderTable(COLUMNS, records)}</div>`,
   );
 }

@@ -60,7 +60,7 @@ export function renderEmptySection(title: string, text: string): Html {
   return renderSection({title, isUnsplit: true}, buildHtml`<p class="card muted">${text}</p>`);
 }
 
-/** WebKit prints the header row only once, so each cell must be understandable without it. */
+/** Each cell carries a hidden copy of its column's title, for `WEBKIT_HEADER_RULES`. */
 export function renderTable<Row>(
   columns: readonly Column<Row>[],
   rows: readonly Row[],
@@ -71,8 +71,8 @@ export function renderTable<Row>(
   );
   const bodyRows = rows.map(row => {
     const cells = columns.map(
-      ({renderCell, widthPercent}) =>
-        buildHtml`<td style="width:${widthPercent}%">${renderCell(row)}</td>`,
+      ({renderCell, title, widthPercent}) =>
+        buildHtml`<td style="width:${widthPercent}%"><div class="repeated-header">${title}</div>${renderCell(row)}</td>`,
     );
     return buildHtml`<tr>${cells}</tr>\n`;
   });
@@ -88,7 +88,7 @@ export function renderOmissionNotice(
     return null;
   }
   const omittedText = formatCount(totalCount - listedCount, noun);
-  return buildHtml`<p class="notice unsplit"><b>This report omits ${omittedText}.</b> It lists the first ${formatNumber(listedCount)} of ${formatNumber(totalCount)}. The app and the workspace JSON (${getFileName('workspaceJson', source)}) have every record.</p>`;
+  return buildHtml`<p class="notice omission unsplit"><b>This report omits ${omittedText}.</b> It lists the first ${formatNumber(listedCount)} of ${formatNumber(totalCount)}. The app and the workspace JSON (${getFileName('workspaceJson', source)}) have every record.</p>`;
 }
 
 /** Limits the height of user text, so that its table row fits on one page. */

@@ -90,7 +90,7 @@ export function renderDecisionsSection(source: ExportSource): Html {
     noun: 'decision',
   };
   return renderSection({title, note: 'Latest first.'}, [
-    table,
     renderOmissionNotice(counts, source),
+    table,
   ]);
 }

@@ -1,11 +1,10 @@
 import {listGroupChanges} from '../../domain/changes/entityChanges';
 import type {Finding, GroupFinding} from '../../domain/findings';
 import {LIGHT_PALETTE} from '../../domain/palette';
-import {TARGET_STATUS_TONES} from '../../domain/recovery/chartSeries';
 import {layoutGroupDrainChart} from '../../domain/recovery/drainChart';
 import type {ChartCurve, DrainChartLayout} from '../../domain/recovery/drainChart';
 import {formatDrain} from '../../domain/recovery/drainText';
-import {getTargetStatus} from '../../domain/recovery/estimateRecovery';
+import {getTargetStatus, getTargetTone} from '../../domain/recovery/estimateRecovery';
 import type {TargetStatus} from '../../domain/recovery/estimateRecovery';
 import {summarizeRecovery} from '../../domain/recovery/summarizeRecovery';
 import type {RecoverySummary} from '../../domain/recoveryTypes';
@@ -71,7 +70,8 @@ function renderOutcome(
     return null;
   }
   const status = getTargetStatus({assignment, isLowerBound}, recoveryTargetMinutes);
-  const targetBadge = renderBadge(TARGET_STATUS_LABELS[status], TARGET_STATUS_TONES[status]);
+  const tone = getTargetTone({assignment, isLowerBound}, recoveryTargetMinutes);
+  const targetBadge = renderBadge(TARGET_STATUS_LABELS[status], tone);
   return buildHtml`<p><span class="muted">${formatDrain(current.assignment, current.isLowerBound)} →</span>
 <span class="figure">${formatDrain(assignment, isLowerBound)}</span>&ensp;${targetBadge}</p>
 ${retentionDeadlineSeconds !== null && buildHtml`<p class="caption text-critical">${describeRetentionDeadline(retentionDeadlineSeconds)}</p>`}`;
@@ -118,6 +118,6 @@ export function renderDrainSection(
       title: 'Lag recovery',
       note: 'Lag in messages over time for each group that a proposal affects, starting from its recorded lag.',
     },
-    [rows, renderOmissionNotice(counts, source)],
+    [renderOmissionNotice(counts, source), rows],
   );
 }

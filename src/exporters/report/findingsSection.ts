@@ -93,7 +93,7 @@ export function renderFindingsSection(source: ExportSource): Html | null {
   );
   const counts = {listedCount: listedFindings.length, totalCount: findings.length, noun: 'finding'};
   return renderSection({title: 'Findings', note: 'Current values, highest risk first.'}, [
-    table,
     renderOmissionNotice(counts, source),
+    table,
   ]);
 }

@@ -16,8 +16,13 @@ function renderSectionHtml(title, records) {
     .find(section => section.includes(`<h2>${title}</h2>`));
 }
 
+/** Matches a cell's hidden copy of its column title, which has at most one nested `div`. */
+const REPEATED_HEADER_PATTERN = /<div class="repeated-header">[^]*?(<\/div>)+/g;
+
 function renderSectionText(title, records) {
-  return renderSectionHtml(title, records).replace(/(<[^>]*>|&ensp;|\s)+/g, ' ');
+  return renderSectionHtml(title, records)
+    .replace(REPEATED_HEADER_PATTERN, '')
+    .replace(/(<[^>]*>|&ensp;|\s)+/g, ' ');
 }
 
 test('forbids scripts and requests with a Content-Security-Policy', () => {

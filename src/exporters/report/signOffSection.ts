@@ -82,8 +82,8 @@ export function renderSignOffSection(source: ExportSource): Html {
     noun: 'accepted change',
   };
   return renderSection({title: 'Sign-off', isUnsplit: true}, [
-    listedChanges.length > 0 && renderTable(COLUMNS, listedChanges, 'compact'),
     renderOmissionNotice(counts, source),
+    listedChanges.length > 0 && renderTable(COLUMNS, listedChanges, 'compact'),
     renderForm(acceptedChanges, source),
   ]);
 }

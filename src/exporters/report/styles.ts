@@ -2,7 +2,7 @@ import {SHORT_DISCLAIMER} from '../../domain/disclaimer';
 import {LIGHT_PALETTE} from '../../domain/palette';
 import type {Html} from './html';
 
-const {accent, accentMuted, background, border, text, textMuted, tones} = LIGHT_PALETTE;
+const {accent, accentMuted, background, border, surface, text, textMuted, tones} = LIGHT_PALETTE;
 
 const TEXT_FONTS = '-apple-system, Roboto, "Segoe UI", "Helvetica Neue", Arial, sans-serif';
 const MONOSPACE_FONTS = 'ui-monospace, Menlo, "Roboto Mono", "DejaVu Sans Mono", monospace';
@@ -12,6 +12,16 @@ const TONE_RULES = Object.entries(tones).map(
     `.text-${tone} { color: ${colors.text}; }
 .tone-${tone} { color: ${colors.text}; background: ${colors.background}; }`,
 );
+
+// WebKit, which prints on iOS, does not repeat `thead`. There, each row draws its own header
+// behind the preceding row, so that it is visible only when the row starts a page.
+const WEBKIT_HEADER_RULES = `
+@supports (background: -webkit-named-image(i)) {
+  tbody tr { background: ${surface} padding-box; }
+  tr + tr { margin-top: -24px; border-top: 26px solid transparent; }
+  td { position: relative; }
+  tr + tr .repeated-header { display: block; position: absolute; z-index: -1; top: -26px; left: 0; width: 100%; height: 23px; }
+}`;
 
 // WebKit ignores `page-break-inside` on a table row but honors it on a block-level box, so each
 // row is laid out as a table of its own. It ignores `break-after: avoid` too, so a section header
@@ -41,19 +51,21 @@ thead { display: table-header-group; break-inside: avoid; }
 tr, .columns { display: table; width: 100%; table-layout: fixed; }
 tr { border-bottom: 1px solid ${border}; }
 th, td { padding: 8px; text-align: left; vertical-align: top; }
-th { padding: 5px 8px; background: ${background}; color: ${textMuted}; font-size: 10.5px; }
+th, .repeated-header { padding: 3px 8px; background: ${background}; color: ${textMuted}; font-size: 10.5px; font-weight: 700; }
+.repeated-header { display: none; }
 .compact td { padding: 4px 8px; }
 .columns > * { display: table-cell; vertical-align: top; }
 .gutter { width: 12px; }
 .align-right { text-align: right; }
 .align-center { text-align: center; }
 .metric > * { height: 20px; vertical-align: baseline; }
-th .metric > * { height: auto; }
+th .metric > *, .repeated-header .metric > * { height: auto; }
 
 header { padding-top: 12px; border-top: 4px solid ${accent}; }
 .card { padding: 12px 14px; border: 1px solid ${border}; border-radius: 10px; }
 .card-footer { margin-top: 12px; padding-top: 10px; border-top: 1px solid ${border}; }
 .notice { margin-top: 12px; padding: 9px 14px; border-radius: 10px; background: ${accentMuted}; }
+.omission { margin: 0 0 8px; }
 .verdict { margin-right: 4px; font-size: 36px; line-height: 42px; }
 .figure { font-size: 16px; line-height: 22px; font-weight: 700; }
 .spaced { margin-top: 8px; }
@@ -74,6 +86,7 @@ header { padding-top: 12px; border-top: 4px solid ${accent}; }
 .checkbox { display: inline-block; width: 11px; height: 11px; margin-right: 7px; border: 1px solid ${text}; border-radius: 3px; vertical-align: -1px; }
 .signature-line { margin-top: 40px; padding-top: 3px; border-top: 1px solid ${text}; }
 ${TONE_RULES.join('\n')}
+${WEBKIT_HEADER_RULES}
 `;
 
 export const STYLE_ELEMENT: Html = {markup: `<style>${STYLE_RULES}</style>`};
