@@ -7,29 +7,32 @@ export type ParsedNumber =
   | {kind: 'ambiguous'; readings: [number, number]}
   | {kind: 'invalid'};
 
-// The integer part is ungrouped, grouped in threes ("1,000,000", "1 000 000", "1'000'000"), or
-// grouped in the Indian style ("10,00,000").
+// A number is ungrouped with an optional exponent, grouped in threes ("1,000,000", "1 000 000",
+// "1'000'000"), or grouped in the Indian style ("10,00,000").
 const NUMBER_PATTERNS: Record<DecimalSeparator, RegExp> = {
-  '.': /^[-+−]?(\d*|[1-9]\d{0,2}([,\s'’_])\d{3}(\2\d{3})*|[1-9]\d?(,\d\d)+,\d{3})(\.\d*)?(e[-+]?\d+)?$/i,
-  ',': /^[-+−]?(\d*|[1-9]\d{0,2}([.\s'’_])\d{3}(\2\d{3})*)(,\d*)?(e[-+]?\d+)?$/i,
+  '.': /^[-+−]?((\d+(\.\d*)?|\.\d+)([eE][-+]?\d+)?|([1-9]\d{0,2}([,\s'’_])\d{3}(\6\d{3})*|[1-9]\d?(,\d\d)+,\d{3})(\.\d*)?)$/,
+  ',': /^[-+−]?((\d+(,\d*)?|,\d+)([eE][-+]?\d+)?|[1-9]\d{0,2}([.\s'’_])\d{3}(\5\d{3})*(,\d*)?)$/,
 };
+
+const GROUP_SEPARATOR_PATTERNS = {'.': /[,\s'’_]/g, ',': /[.\s'’_]/g};
 
 /** Longer than any 64-bit number with separators. It bounds the cost of pattern matching. */
 const MAX_NUMBER_LENGTH = 64;
 
-/** Returns null unless trimmed `text` is a finite number that uses `decimalSeparator`. */
+/** True when trimmed `text` is a number in the convention that uses `decimalSeparator`. */
+export function matchesConvention(text: string, decimalSeparator: DecimalSeparator): boolean {
+  return text.length <= MAX_NUMBER_LENGTH && NUMBER_PATTERNS[decimalSeparator].test(text);
+}
+
+/** Returns null unless `text` is a finite number that `matchesConvention`. */
 export function parseWithSeparator(
   text: string,
   decimalSeparator: DecimalSeparator,
 ): number | null {
-  if (text.length > MAX_NUMBER_LENGTH || !NUMBER_PATTERNS[decimalSeparator].test(text)) {
+  if (!matchesConvention(text, decimalSeparator)) {
     return null;
   }
-  const ungroupedText = text.replace(decimalSeparator === '.' ? /[,\s'’_]/g : /[.\s'’_]/g, '');
-  // Scientific notation has no thousands separators, so "1.250E+6" has one reading.
-  if (ungroupedText !== text && /e/i.test(text)) {
-    return null;
-  }
+  const ungroupedText = text.replace(GROUP_SEPARATOR_PATTERNS[decimalSeparator], '');
   const value = parseFloat(ungroupedText.replace(',', '.').replace('−', '-'));
   // Adding 0 converts -0 to 0.
   return Number.isFinite(value) ? value + 0 : null;
@@ -44,12 +47,16 @@ export function parseNumber(text: string, decimalSeparator?: DecimalSeparator): 
   if (trimmedText === '') {
     return {kind: 'empty'};
   }
+  const preferredValue = decimalSeparator
+    ? parseWithSeparator(trimmedText, decimalSeparator)
+    : null;
+  if (preferredValue !== null) {
+    return {kind: 'number', value: preferredValue};
+  }
   const pointValue = parseWithSeparator(trimmedText, '.');
   const commaValue = parseWithSeparator(trimmedText, ',');
   if (pointValue !== null && commaValue !== null && pointValue !== commaValue) {
-    return decimalSeparator === undefined
-      ? {kind: 'ambiguous', readings: [pointValue, commaValue]}
-      : {kind: 'number', value: decimalSeparator === '.' ? pointValue : commaValue};
+    return {kind: 'ambiguous', readings: [pointValue, commaValue]};
   }
   const value = pointValue ?? commaValue;
   return value === null ? {kind: 'invalid'} : {kind: 'number', value};

@@ -53,6 +53,7 @@ test('keeps a stated total', () => {
 
 test.each([
   [{partitionLags: {3_000_000_000: 1}}, 'Partition numbers must be from 0 to 99,999.'],
+  [{partitionLags: {['__proto__']: 1}}, 'Partition numbers must be from 0 to 99,999.'],
   [{partitionLags: [-1]}, 'Lag must be a whole number, 0 or more.'],
   [{partitionLags: 5}, '"partitionLags" must be a list, or an object keyed by partition number.'],
   [{assignor: 'sticky'}, 'Assignor must be "range" or "roundrobin".'],

@@ -1,4 +1,4 @@
-import type {z} from 'zod';
+import {z} from 'zod';
 import {formatNumber} from '../domain/formatting';
 import {MAX_IMPORT_RECORD_COUNT, MAX_PARTITION_COUNT} from '../domain/limits';
 import {groupSchema, topicSchema} from '../domain/schemas';
@@ -11,11 +11,11 @@ import type {IncrementalTask, ParsedRecords, RowError, RowSource} from './types'
 export type UnvalidatedRecord = RowSource & Record<string, unknown>;
 export type FieldError = {field?: string; message: string};
 
-/** Returns the error message for `value`, or null when it is valid. */
-type FieldValidator = (value: unknown) => string | null;
-
 /** Records and per-partition entries that are validated between two yields. */
-const ENTRIES_PER_SLICE = 250;
+const ENTRIES_PER_SLICE = 500;
+
+/** Building a zod error takes about as long as validating this many entries. */
+const FAILURE_COST = 25;
 
 const KEY_FIELDS = {
   topic: {field: 'name', missingMessage: 'This row has no topic name.'},
@@ -57,27 +57,25 @@ export function createRowError(
   };
 }
 
-function createFieldValidator(schema: z.ZodType): FieldValidator {
-  return value => {
-    const issue = schema.validate(value) ? undefined : schema.safeParse(value).error?.issues[0];
-    if (issue === undefined) {
-      return null;
-    }
-    return issue.code === 'invalid_key' ? PARTITION_NUMBER_MESSAGE : issue.message;
-  };
+/** Any field of an imported record may be unknown. Compiled schemas are faster on Hermes. */
+function compileImportSchema({shape}: z.ZodObject): z.ZodType {
+  const fields = Object.entries(shape).map(([field, schema]) => [field, z.nullish(schema)]);
+  return z.compile(z.object(Object.fromEntries(fields)));
 }
 
-/** Most columns repeat a few values, and zod is slow on Hermes. */
-function memoizeValidator(validateField: FieldValidator): FieldValidator {
-  const messagesByValue = new Map<unknown, string | null>();
-  return value => {
-    let message = messagesByValue.get(value);
-    if (message === undefined) {
-      message = validateField(value);
-      messagesByValue.set(value, message);
-    }
-    return message;
-  };
+const IMPORT_SCHEMAS = {
+  topic: compileImportSchema(topicSchema),
+  // A parsed snapshot is not yet a stored one. Its parser checks each row of offsets.
+  group: compileImportSchema(groupSchema.omit({snapshot: true})),
+};
+
+function findSchemaError(record: UnvalidatedRecord, schema: z.ZodType): FieldError | null {
+  const issue = schema.validate(record) ? undefined : schema.safeParse(record).error?.issues[0];
+  if (issue === undefined) {
+    return null;
+  }
+  const message = issue.code === 'invalid_key' ? PARTITION_NUMBER_MESSAGE : issue.message;
+  return {field: String(issue.path[0]), message};
 }
 
 /** Returns a function that finds a record's first error. It remembers the names that it has seen. */
@@ -86,15 +84,6 @@ function createRecordValidator(
   kind: ImportKind,
 ): (record: UnvalidatedRecord) => FieldError | null {
   const {field: keyField, missingMessage} = KEY_FIELDS[entityType];
-  const {shape} = entityType === 'topic' ? topicSchema : groupSchema;
-  const validators: Record<string, FieldValidator> = {};
-  for (const [field, schema] of Object.entries<z.ZodType>(shape)) {
-    const validateField = createFieldValidator(schema);
-    validators[field] = field === keyField ? validateField : memoizeValidator(validateField);
-  }
-  // A parsed snapshot is not yet a stored one. Its parser checks each row of offsets.
-  delete validators.snapshot;
-
   const requiresUniqueName = isPlanningFile(kind);
   const positionLabel = kind === 'planningJson' ? 'in entry' : 'on line';
   const lineNumbersByName = new Map<unknown, number>();
@@ -104,12 +93,9 @@ function createRecordValidator(
     if (requiresUniqueName && name === null) {
       return {field: keyField, message: missingMessage};
     }
-    for (const field in record) {
-      const value = record[field] ?? null;
-      const message = value === null ? null : validators[field]?.(value);
-      if (message) {
-        return {field, message};
-      }
+    const schemaError = findSchemaError(record, IMPORT_SCHEMAS[entityType]);
+    if (schemaError !== null) {
+      return schemaError;
     }
     if (requiresUniqueName) {
       const earlierLineNumber = lineNumbersByName.get(name);
@@ -144,7 +130,7 @@ function* partitionByValidity<ParsedRecord extends UnvalidatedRecord>(
     } else {
       rowErrors.push(createRowError(record, entityType, error));
     }
-    entryCount += countEntries(record);
+    entryCount += countEntries(record) * (error === null ? 1 : FAILURE_COST);
     if (entryCount >= ENTRIES_PER_SLICE) {
       entryCount = 0;
       yield (validRecords.length + rowErrors.length) / records.length;

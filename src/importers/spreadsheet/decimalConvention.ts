@@ -1,4 +1,4 @@
-import {parseWithSeparator} from '../../domain/parseNumber';
+import {matchesConvention} from '../../domain/parseNumber';
 import type {DecimalSeparator} from '../../domain/parseNumber';
 import type {IncrementalTask} from '../types';
 import type {FieldColumn} from './columnMapping';
@@ -9,7 +9,7 @@ import type {RawTable} from './readTable';
 /** The decimal separator that a file's unambiguous numbers use. */
 export type DecimalConvention = DecimalSeparator | 'mixed' | 'unknown';
 
-const ROWS_PER_SLICE = 250;
+const ROWS_PER_SLICE = 100;
 
 /** Returns the decimal separator that `text` proves, if any. */
 function inferSeparator(
@@ -17,8 +17,8 @@ function inferSeparator(
   field: SpreadsheetField,
   delimiter: string,
 ): DecimalSeparator | null {
-  const isValidWithPoint = parseWithSeparator(text, '.') !== null;
-  const isValidWithComma = parseWithSeparator(text, ',') !== null;
+  const isValidWithPoint = matchesConvention(text, '.');
+  const isValidWithComma = matchesConvention(text, ',');
   if (isValidWithPoint !== isValidWithComma) {
     return isValidWithPoint ? '.' : ',';
   }

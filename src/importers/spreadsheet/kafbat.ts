@@ -1,9 +1,12 @@
 import {formatBytes} from '../../domain/formatting';
 import {parseWithSeparator} from '../../domain/parseNumber';
+import type {IncrementalTask} from '../types';
 import {detectColumnMapping} from './columnMapping';
 import type {ColumnMapping} from './columnMapping';
-import type {SpreadsheetRow} from './readRows';
+import type {RawTable} from './readTable';
 import {normalizeLabel} from './units';
+
+const ROWS_PER_SLICE = 100;
 
 const DISTINCTIVE_HEADERS = ['insyncreplicas', 'underreplicatedpartitions', 'bytesinpersec'];
 
@@ -24,26 +27,24 @@ export function detectKafbatMapping(headers: readonly string[]): ColumnMapping {
 }
 
 /**
- * Returns a function that blanks a `retentionMs` of 0, Kafbat's value for "unavailable", and adds
- * `bytesInPerSec` to the evidence, because an average is not a peak.
+ * Blanks each `retentionMs` of 0, Kafbat's value for "unavailable", and adds `bytesInPerSec` to the
+ * evidence, because an average is not a peak.
  */
-export function createKafbatRowNormalizer(
-  headers: readonly string[],
-): (row: SpreadsheetRow) => SpreadsheetRow {
+export function* normalizeKafbatRows({headers, rows}: RawTable): IncrementalTask<void> {
   const normalizedHeaders = headers.map(normalizeLabel);
   const retentionIndex = normalizedHeaders.indexOf('retentionms');
   const byteRateIndex = normalizedHeaders.indexOf('bytesinpersec');
 
-  return row => {
-    const cells = row.cells.slice();
-    if (cells[retentionIndex]?.trim() === '0') {
-      cells[retentionIndex] = '';
+  for (let startIndex = 0; startIndex < rows.length; startIndex += ROWS_PER_SLICE) {
+    yield startIndex / rows.length;
+    for (const row of rows.slice(startIndex, startIndex + ROWS_PER_SLICE)) {
+      if (row.cells[retentionIndex]?.trim() === '0') {
+        row.cells[retentionIndex] = '';
+      }
+      const byteRate = parseWithSeparator(row.cells[byteRateIndex]?.trim() ?? '', '.');
+      if (byteRate !== null) {
+        row.sourceText += `\nFifteen-minute average: ${formatBytes(byteRate)}/s in. Not a peak.`;
+      }
     }
-    const byteRate = parseWithSeparator(cells[byteRateIndex]?.trim() ?? '', '.');
-    const sourceText =
-      byteRate === null
-        ? row.sourceText
-        : `${row.sourceText}\nFifteen-minute average: ${formatBytes(byteRate)}/s in. Not a peak.`;
-    return {lineNumber: row.lineNumber, sourceText, cells, hasInvalidQuotes: row.hasInvalidQuotes};
-  };
+  }
 }

@@ -55,6 +55,12 @@ describe('units', () => {
     expect(parseText(`name,partitions,${header}\na,1,${cell}`).topics).toMatchObject([expected]);
   });
 
+  test('converts from the unit in a row below the header', () => {
+    expect(parseText('name,partitions,Retention\n,,(days)\na,1,7').topics[0].retentionHours).toBe(
+      168,
+    );
+  });
+
   test('converts a message rate per minute', () => {
     const {groups} = parseText('group_id,topic,Produce rate (msgs/min)\ng,t,6000');
 

@@ -29,10 +29,15 @@ const KEYWORDS = new Map([
   ['roundrobinassignor', 'roundrobin'],
 ]);
 
+function endsWithDigit(text: string): boolean {
+  const lastCharacter = text.charAt(text.length - 1);
+  return lastCharacter >= '0' && lastCharacter <= '9';
+}
+
 /** Splits "7 days" into "7" and "days". */
 export function splitUnitSuffix(text: string): {numberText: string; unitText: string | undefined} {
-  const [, numberText = text, unitText] = UNIT_SUFFIX_PATTERN.exec(text) ?? [];
-  return {numberText, unitText};
+  const match = endsWithDigit(text) ? null : UNIT_SUFFIX_PATTERN.exec(text);
+  return {numberText: match?.[1] ?? text, unitText: match?.[2]};
 }
 
 export function convertToStoredUnit(
@@ -88,7 +93,7 @@ export function parseCell(
   if (plainValue >= 0 && String(plainValue) === text && text[text.length - 4] !== '.') {
     return convertToStoredUnit(plainValue, field, columnUnit);
   }
-  if (UNKNOWN_VALUE_PATTERN.test(text)) {
+  if (!endsWithDigit(text) && UNKNOWN_VALUE_PATTERN.test(text)) {
     return {kind: 'value', value: null};
   }
   return field.valueType === 'keyword'

@@ -1,9 +1,10 @@
 import type {EntityType} from '../../domain/schemas';
+import {scaleProgress} from '../runTask';
 import type {IncrementalTask, RowError} from '../types';
 import {createRowError} from '../validateRecords';
 import type {FieldError, UnvalidatedRecord} from '../validateRecords';
 import type {FieldColumn} from './columnMapping';
-import {resolveSeparator} from './decimalConvention';
+import {detectDecimalConvention, resolveSeparator} from './decimalConvention';
 import type {DecimalConvention} from './decimalConvention';
 import {describeAmbiguousNumber, parseCell} from './parseCell';
 import type {SpreadsheetRow} from './readRows';
@@ -16,7 +17,7 @@ export type ParsedRows = {
   columnsWithoutUnit: FieldColumn[];
 };
 
-const ROWS_PER_SLICE = 250;
+const ROWS_PER_SLICE = 50;
 
 const INVALID_QUOTES_MESSAGE =
   'A quotation mark is not closed. Write a quotation mark inside a quoted cell twice.';
@@ -25,6 +26,11 @@ const INVALID_QUOTES_MESSAGE =
 function getExpectedCellCount({headers, rows}: RawTable): number {
   const minCellCount = rows.reduce((count, row) => Math.min(count, row.cells.length), Infinity);
   return Math.max(headers.length, minCellCount);
+}
+
+/** papaparse keeps the quotes of a cell that starts with a space. */
+function trimCell(cell: string): string {
+  return cell[0] === ' ' ? cell.trim().replace(/^"(.*)"$/, '$1') : cell.trim();
 }
 
 /** Detects a row whose cells cannot be matched to the headers. */
@@ -57,43 +63,56 @@ export function* parseRows(
   table: RawTable,
   entityType: EntityType,
   columns: readonly FieldColumn[],
-  convention: DecimalConvention,
 ): IncrementalTask<ParsedRows> {
   const records: UnvalidatedRecord[] = [];
   const rowErrors: RowError[] = [];
   const columnsWithoutUnit = new Set<FieldColumn>();
   const expectedCellCount = getExpectedCellCount(table);
+  let convention: DecimalConvention | undefined;
+  let hasAmbiguousNumber = false;
 
-  function parseRow(row: SpreadsheetRow): void {
+  function parseRow(row: SpreadsheetRow): {record: UnvalidatedRecord; error: FieldError | null} {
     const record: UnvalidatedRecord = {lineNumber: row.lineNumber, sourceText: row.sourceText};
     let error = findStructureError(row, table, expectedCellCount);
     columns.forEach(column => {
       const {field, unit} = column;
-      const text = (row.cells[column.columnIndex] ?? '').trim();
-      let cell = parseCell(text, field, unit);
-      if (cell.kind === 'ambiguousNumber') {
-        const separator = resolveSeparator(text, field, convention, table.delimiter);
-        cell = parseCell(text, field, unit, separator);
-      }
+      const text = trimCell(row.cells[column.columnIndex] ?? '');
+      const separator = convention && resolveSeparator(text, field, convention, table.delimiter);
+      const cell = parseCell(text, field, unit, separator);
       if (cell.kind === 'value') {
         record[field.name] = cell.value;
       } else if (cell.kind === 'missingUnit') {
         columnsWithoutUnit.add(column);
       } else {
+        hasAmbiguousNumber = true;
         record[field.name] = text;
         error ??= {field: field.name, message: describeAmbiguousNumber(text, field, cell.readings)};
       }
     });
-    if (error === null) {
-      records.push(record);
-    } else {
-      rowErrors.push(createRowError(record, entityType, error));
-    }
+    return {record, error};
   }
 
   for (let startIndex = 0; startIndex < table.rows.length; startIndex += ROWS_PER_SLICE) {
-    yield startIndex / table.rows.length;
-    table.rows.slice(startIndex, startIndex + ROWS_PER_SLICE).forEach(parseRow);
+    const progress = startIndex / table.rows.length;
+    yield progress;
+    const rows = table.rows.slice(startIndex, startIndex + ROWS_PER_SLICE);
+    let results = rows.map(parseRow);
+    // Detection reads the whole table, so it runs only for a file that needs it.
+    if (hasAmbiguousNumber && convention === undefined) {
+      convention = yield* scaleProgress(
+        detectDecimalConvention(table, columns),
+        progress,
+        progress,
+      );
+      results = rows.map(parseRow);
+    }
+    results.forEach(({record, error}) => {
+      if (error === null) {
+        records.push(record);
+      } else {
+        rowErrors.push(createRowError(record, entityType, error));
+      }
+    });
   }
   return {records, rowErrors, columnsWithoutUnit: [...columnsWithoutUnit]};
 }

@@ -32,10 +32,13 @@ describe('layout', () => {
     ['empty rows', `${HEADER}\n\n,,,,,\n${ROW}\n  \n`],
     ['a repeated header', `${CLEAN_CSV}${HEADER}\n`],
     ['a comment', `${CLEAN_CSV}# exported nightly\n`],
+    ['a code fence', ['```csv', CLEAN_CSV, '```'].join('\n')],
+    ['a units row', `${HEADER}\n,(count),-,MB/s,h,\n${ROW}`],
     ['a totals row', `${CLEAN_CSV}Total,6,,12.5,,\n`],
     ['extra columns', `region,${HEADER},cost\neu,${ROW},4\n`],
     ['a trailing delimiter', `${HEADER}\n${ROW},\n`],
     ['padded cells', CLEAN_CSV.replaceAll(',', ' , ')],
+    ['a space before a quoted cell', CLEAN_CSV.replace('payments-team', ' "payments-team"')],
     ['uppercase headers', `${HEADER.toUpperCase()}\n${ROW}`],
     ['other header spellings', `Topic Name,# Partitions,RF,Peak MB/s,Retention (h),Team\n${ROW}`],
     ['Markdown rules', `|${HEADER}|\n|---|---|\n|${ROW}|`.replaceAll(',', '|')],
@@ -186,6 +189,12 @@ describe('refusals', () => {
 
   test('refuses rows without a header instead of dropping the first', () => {
     expect(() => parseText(`${ROW}\nb,1,3,2,24,team\n`)).toThrow('header row');
+  });
+
+  test("refuses one row per partition instead of reading the first as the group's lag", () => {
+    expect(() => parseText('group,topic,partition,lag\ng,t,0,5\ng,t,1,9')).toThrow(
+      'one row for each partition',
+    );
   });
 
   test('accepts 20,000 rows', () => {

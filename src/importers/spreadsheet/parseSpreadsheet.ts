@@ -1,12 +1,12 @@
 import type {EntityType} from '../../domain/schemas';
 import {truncateText} from '../../domain/text';
+import {ImportError} from '../ImportError';
 import {scaleProgress} from '../runTask';
 import type {IncrementalTask, ParsedGroup, ParsedRecords, ParsedTopic} from '../types';
 import {detectColumnMapping, detectEntityType, listFieldColumns} from './columnMapping';
 import type {ColumnMapping} from './columnMapping';
-import {detectDecimalConvention} from './decimalConvention';
 import type {FieldName} from './fields';
-import {createKafbatRowNormalizer, detectKafbatMapping, isKafbatTable} from './kafbat';
+import {detectKafbatMapping, isKafbatTable, normalizeKafbatRows} from './kafbat';
 import {parseRows} from './parseRows';
 import {readTable} from './readTable';
 
@@ -36,19 +36,25 @@ export function* parseSpreadsheet(
   const table = yield* scaleProgress(readTable(text), 0, 0.4);
   const {headers, totalsRow} = table;
   const entityType = options.entityType ?? detectEntityType(headers);
+  if (entityType === 'group' && headers.some(header => /^partition([ _-]?id)?$/i.test(header))) {
+    throw new ImportError(
+      'unreadable',
+      'This table has one row for each partition, not one for each group.',
+      "Paste the Kafka tool's own output, or add up the lag of each group in one row.",
+    );
+  }
   const isKafbat = entityType === 'topic' && isKafbatTable(headers);
   if (isKafbat) {
-    table.rows = table.rows.map(createKafbatRowNormalizer(headers));
+    yield* scaleProgress(normalizeKafbatRows(table), 0.4, 0.4);
   }
   const columnMapping =
     options.columnMapping ??
     (isKafbat ? detectKafbatMapping(headers) : detectColumnMapping(headers, entityType));
   const columns = listFieldColumns(columnMapping, entityType);
 
-  const convention = yield* scaleProgress(detectDecimalConvention(table, columns), 0.4, 0.5);
   const {records, rowErrors, columnsWithoutUnit} = yield* scaleProgress(
-    parseRows(table, entityType, columns, convention),
-    0.5,
+    parseRows(table, entityType, columns),
+    0.4,
     1,
   );
 

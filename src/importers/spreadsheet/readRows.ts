@@ -3,11 +3,13 @@ import type {RowSource} from '../types';
 
 export type SpreadsheetRow = RowSource & {cells: string[]; hasInvalidQuotes: boolean};
 
-/** A position in the text, at the start of a row. */
-export type Cursor = {offset: number; lineNumber: number};
+/** The start of a row, and the number of characters to read from there. */
+export type Cursor = {offset: number; lineNumber: number; chunkLength: number};
 
-/** Characters per chunk: about 5 ms of work on Hermes. */
-const CHUNK_LENGTH = 8_192;
+/** About 5 ms of work on Hermes. */
+const MAX_CHUNK_LENGTH = 8_192;
+
+export const START_CURSOR: Cursor = {offset: 0, lineNumber: 1, chunkLength: MAX_CHUNK_LENGTH};
 
 /** Returns the offset after the first line break at or after `offset`. */
 function findLineEnd(text: string, offset: number): number {
@@ -29,22 +31,21 @@ function hasContent(cell: string): boolean {
 }
 
 /**
- * Reads the non-empty rows in about `chunkLength` characters from `cursor`. A row with invalid
+ * Reads the non-empty rows of the chunk that starts at `cursor`. A row with invalid
  * quotes ends at its first line break, so that it cannot absorb the rows after it.
  */
 export function readRows(
   text: string,
   delimiter: string,
   cursor: Cursor,
-  chunkLength = CHUNK_LENGTH,
 ): {rows: SpreadsheetRow[]; nextCursor: Cursor} {
-  const endOffset = findLineEnd(text, cursor.offset + chunkLength);
+  const endOffset = findLineEnd(text, cursor.offset + cursor.chunkLength);
   const rawChunk = text.slice(cursor.offset, endOffset);
   const chunk = rawChunk.includes('\r') ? rawChunk.replace(/\r\n?/g, '\n') : rawChunk;
   const {data, errors} = Papa.parse<string[]>(chunk, {delimiter, newline: '\n'});
   const [quoteError] = errors;
   if (quoteError?.code === 'MissingQuotes' && endOffset < text.length) {
-    return readRows(text, delimiter, cursor, rawChunk.length * 2);
+    return readRows(text, delimiter, {...cursor, chunkLength: rawChunk.length * 2});
   }
 
   const lines = chunk.split('\n');
@@ -66,7 +67,11 @@ export function readRows(
   if (quoteError === undefined) {
     return {
       rows,
-      nextCursor: {offset: endOffset, lineNumber: cursor.lineNumber + lines.length - 1},
+      nextCursor: {
+        offset: endOffset,
+        lineNumber: cursor.lineNumber + lines.length - 1,
+        chunkLength: Math.min(cursor.chunkLength * 2, MAX_CHUNK_LENGTH),
+      },
     };
   }
 
@@ -75,5 +80,6 @@ export function readRows(
   const cells = sourceText.replace(/"/g, '').split(delimiter);
   rows.push({lineNumber, sourceText, cells, hasInvalidQuotes: true});
   const offset = skipLines(text, cursor.offset, lineIndex + 1);
-  return {rows, nextCursor: {offset, lineNumber: lineNumber + 1}};
+  // The rest of this chunk is parsed again. Short chunks keep that linear when errors are frequent.
+  return {rows, nextCursor: {offset, lineNumber: lineNumber + 1, chunkLength: 1}};
 }

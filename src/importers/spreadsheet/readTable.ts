@@ -2,8 +2,9 @@ import {ImportError} from '../ImportError';
 import type {IncrementalTask} from '../types';
 import {assertRecordCount} from '../validateRecords';
 import {countMatchedColumns} from './columnMapping';
-import {readRows} from './readRows';
-import type {Cursor, SpreadsheetRow} from './readRows';
+import {readRows, START_CURSOR} from './readRows';
+import type {SpreadsheetRow} from './readRows';
+import {appendUnit, isUnitsRow} from './units';
 
 export type RawTable = {
   delimiter: string;
@@ -16,7 +17,6 @@ export type RawTable = {
 type HeaderCandidate = {delimiter: string; row: SpreadsheetRow; matchCount: number};
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const START_CURSOR: Cursor = {offset: 0, lineNumber: 1};
 
 const HEADER_SEARCH_LENGTH = 8_192;
 const HEADER_SEARCH_ROW_COUNT = 30;
@@ -85,12 +85,12 @@ function findHeader(text: string): HeaderCandidate | null {
   return bestCandidate;
 }
 
-/** Rejects title rows, repeated headers, comments and rules such as "---|---". */
+/** Rejects title rows, repeated headers, comments, code fences and rules such as "---|---". */
 function isDataRow(row: SpreadsheetRow, headerRow: SpreadsheetRow): boolean {
   return (
     row.lineNumber > headerRow.lineNumber &&
     row.sourceText !== headerRow.sourceText &&
-    !/^(# |[-+|: ]+$)/.test(row.sourceText)
+    !/^(# |```|[-+|: ]+$)/.test(row.sourceText)
   );
 }
 
@@ -115,11 +115,12 @@ export function* readTable(text: string): IncrementalTask<RawTable> {
         rows.push(row);
       }
     });
-    // The last row may be a totals row, which is no record.
-    assertRecordCount(rows.length - 1);
+    // A units row and a totals row are not records.
+    assertRecordCount(rows.length - 2);
     cursor = chunk.nextCursor;
   }
 
+  const unitsRow = isUnitsRow(rows[0]?.cells ?? []) ? rows.shift() : undefined;
   const lastRowLabel = rows[rows.length - 1]?.cells.find(cell => cell.trim() !== '') ?? '';
   const totalsRow = TOTALS_LABEL_PATTERN.test(lastRowLabel.trim()) ? rows.pop() : undefined;
   assertRecordCount(rows.length);
@@ -130,6 +131,8 @@ export function* readTable(text: string): IncrementalTask<RawTable> {
       'Add one row for each topic or group.',
     );
   }
-  const headers = header.row.cells.map(cell => cell.trim());
+  const headers = header.row.cells.map((cell, index) =>
+    appendUnit(cell.trim(), unitsRow?.cells[index]?.trim() ?? ''),
+  );
   return {delimiter: header.delimiter, headers, rows, totalsRow};
 }

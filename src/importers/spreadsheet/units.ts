@@ -56,3 +56,26 @@ export function hasAmbiguousByteUnit(text: string): boolean {
 export function findUnit(normalizedText: string, units: readonly Unit[]): Unit | undefined {
   return units.find(unit => unit.pattern.test(normalizedText));
 }
+
+const ALL_UNITS = [
+  ...THROUGHPUT_UNITS,
+  ...DURATION_UNITS,
+  ...MESSAGE_RATE_UNITS,
+  ...MESSAGE_COUNT_UNITS,
+];
+
+/** Detects a row below the header that has only units and placeholders: "-,(count),MB/s,days". */
+export function isUnitsRow(cells: readonly string[]): boolean {
+  return cells
+    .map(cell => cell.trim())
+    .every(cell => /^(-?|[([].*[)\]])$/.test(cell) || findUnit(normalizeLabel(cell), ALL_UNITS));
+}
+
+/** Appends `unitText` to `header`, if it is a known unit that `header` does not end with. */
+export function appendUnit(header: string, unitText: string): string {
+  const unit = findUnit(normalizeLabel(unitText), ALL_UNITS);
+  const lastWord = header.split(/[\s_.([]/).pop() ?? '';
+  return unit === undefined || unit.pattern.test(normalizeLabel(lastWord))
+    ? header
+    : `${header} ${unitText}`;
+}
