@@ -1,0 +1,29 @@
+import FileSearch from 'lucide-react-native/icons/file-search';
+import type {ReactNode} from 'react';
+import {Button} from '../../ui/Button';
+import {EmptyState} from '../../ui/EmptyState';
+import {ProgressBar} from '../../ui/progress';
+import {Screen} from '../../ui/Screen';
+import type {ImportSource} from './useImportReader';
+
+type ReadingStepProps = {
+  header: ReactNode;
+  source: ImportSource;
+  progress: number;
+  onCancel: () => void;
+};
+
+export function ReadingStep({header, source, progress, onCancel}: ReadingStepProps): ReactNode {
+  const title = source.isPasted ? 'Reading text' : 'Reading file';
+  return (
+    <Screen header={header} footer={<Button label="Cancel" variant="neutral" onPress={onCancel} />}>
+      <EmptyState
+        icon={FileSearch}
+        title={title}
+        message="Nothing is saved until you have seen the preview."
+      >
+        <ProgressBar label={title} fraction={progress} />
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,86 @@
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {Button} from '../../ui/Button';
+import {ButtonRow} from '../../ui/ButtonRow';
+import {TextField} from '../../ui/fields';
+import {Screen, ScrollContent} from '../../ui/Screen';
+import {FileFormatGuide, IncidentGuide, ToolCommandGuide} from './formatGuides';
+
+type SourceStepProps = {
+  header: ReactNode;
+  /** Leads with consumer group output instead of files. */
+  isIncident: boolean;
+  text: string;
+  onChangeText: (text: string) => void;
+  onReadText: () => void;
+  onChooseFile: () => void;
+};
+
+export function SourceStep({
+  header,
+  isIncident,
+  text,
+  onChangeText,
+  onReadText,
+  onChooseFile,
+}: SourceStepProps): ReactNode {
+  const hasText = /\S/.test(text);
+  const isTextPrimary = hasText || isIncident;
+  const requestConfirmation = useConfirmation();
+
+  function replaceTextWithFile(): void {
+    onChangeText('');
+    onChooseFile();
+  }
+
+  function confirmDiscardingText(): void {
+    requestConfirmation({
+      title: 'Discard the pasted text?',
+      message: 'An import reads either text or a file.',
+      actions: [
+        {label: 'Discard and choose file', variant: 'danger', onPress: replaceTextWithFile},
+      ],
+    });
+  }
+
+  const footer = (
+    <ButtonRow>
+      <Button
+        label="Choose file"
+        icon={isTextPrimary ? undefined : FolderOpen}
+        variant={isTextPrimary ? 'secondary' : 'primary'}
+        onPress={hasText ? confirmDiscardingText : onChooseFile}
+      />
+      {isTextPrimary && <Button label="Preview" isDisabled={!hasText} onPress={onReadText} />}
+    </ButtonRow>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <ScrollContent>
+        <TextField
+          label={isIncident ? 'Kafka output' : 'Paste text, or choose a file'}
+          placeholder={isIncident ? 'Paste here' : 'Tool output, spreadsheet cells or JSON'}
+          hint="Prompts, commands and log lines can stay in. Nothing leaves this phone."
+          kind="code"
+          multiline
+          value={text}
+          onChangeText={onChangeText}
+          style={isTextPrimary ? styles.tallInput : styles.input}
+        />
+        {isIncident ? (
+          <IncidentGuide />
+        ) : (
+          <>
+            <FileFormatGuide />
+            <ToolCommandGuide />
+          </>
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+// A fixed height makes long text scroll inside the input.
+const styles = StyleSheet.create({input: {height: 96}, tallInput: {height: 168}});

@@ -1,0 +1,66 @@
+import FileBraces from 'lucide-react-native/icons/file-braces';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import SquareTerminal from 'lucide-react-native/icons/square-terminal';
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {formatCount, formatNumber} from '../../domain/formatting';
+import type {ImportKind} from '../../domain/schemas';
+import {Badge} from '../../ui/Badge';
+import {IconTile} from '../../ui/Icon';
+import type {IconComponent} from '../../ui/Icon';
+import {Column, Row} from '../../ui/layout';
+import {NameText, Text} from '../../ui/Text';
+import {SPACING} from '../../ui/theme';
+import {IMPORT_KIND_LABELS} from './importText';
+
+const FILE_ICONS: Partial<Record<ImportKind, IconComponent>> = {
+  topicsCsv: FileSpreadsheet,
+  groupsCsv: FileSpreadsheet,
+  kafbatCsv: FileSpreadsheet,
+  planningJson: FileBraces,
+};
+
+type SourceSummaryProps = {
+  fileName: string;
+  kind: ImportKind;
+  /** Follows the name of the format. */
+  detail: string;
+  acceptedCount: number;
+  acceptedLabel: string;
+  errorCount: number;
+};
+
+export function SourceSummary({
+  fileName,
+  kind,
+  detail,
+  acceptedCount,
+  acceptedLabel,
+  errorCount,
+}: SourceSummaryProps): ReactNode {
+  return (
+    <Row accessible gap="md" style={styles.summary}>
+      <IconTile icon={FILE_ICONS[kind] ?? SquareTerminal} />
+      <Row isFlexible isWrapping gap="xs">
+        <Column style={styles.text}>
+          <NameText>{fileName}</NameText>
+          <Text variant="caption" color="muted">
+            {IMPORT_KIND_LABELS[kind]} · {detail}
+          </Text>
+        </Column>
+        <Row isWrapping gap="xs" style={styles.badges}>
+          {acceptedCount > 0 && (
+            <Badge tone="low" label={`${formatNumber(acceptedCount)} ${acceptedLabel}`} />
+          )}
+          {errorCount > 0 && <Badge tone="critical" label={formatCount(errorCount, 'error')} />}
+        </Row>
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
+  text: {flexGrow: 1, maxWidth: '100%'},
+  badges: {maxWidth: '100%'},
+});

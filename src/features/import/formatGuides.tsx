@@ -1,0 +1,99 @@
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {formatBytes, formatNumber} from '../../domain/formatting';
+import {MAX_IMPORT_BYTES, MAX_IMPORT_RECORD_COUNT} from '../../domain/limits';
+import {PLATE_IDS} from '../../domain/plateIds';
+import type {EntityType, ImportKind} from '../../domain/schemas';
+import {FORMAT_COMMANDS} from '../../importers/kafka/formatCommands';
+import {SPREADSHEET_FIELDS} from '../../importers/spreadsheet/fields';
+import {PlateBanner} from '../../ui/Banner';
+import {CardList} from '../../ui/Card';
+import {CodeBlock} from '../../ui/CodeBlock';
+import {Column} from '../../ui/layout';
+import {Section} from '../../ui/Section';
+import {Text} from '../../ui/Text';
+import {SPACING} from '../../ui/theme';
+
+const GROUP_OUTPUT_KINDS: ImportKind[] = ['groupsDescribe', 'rpkGroupDescribe', 'kafkaExporter'];
+
+type FormatItemProps = {label: string; description?: string; code?: string};
+
+function FormatItem({label, description, code}: FormatItemProps): ReactNode {
+  return (
+    <Column gap="sm" style={styles.item}>
+      <Column>
+        <Text variant="bodyStrong">{label}</Text>
+        {description !== undefined && (
+          <Text variant="secondary" color="muted">
+            {description}
+          </Text>
+        )}
+      </Column>
+      {code !== undefined && <CodeBlock text={code} />}
+    </Column>
+  );
+}
+
+function formatHeaders(entityType: EntityType): string {
+  return SPREADSHEET_FIELDS[entityType]
+    .filter(field => !field.isExtra)
+    .map(field => field.header)
+    .join(', ');
+}
+
+export function FileFormatGuide(): ReactNode {
+  return (
+    <Section
+      title={`Files · up to ${formatBytes(MAX_IMPORT_BYTES)} and ${formatNumber(MAX_IMPORT_RECORD_COUNT)} rows`}
+    >
+      <CardList>
+        <FormatItem
+          label="Topics CSV"
+          description="A new topic needs the first two columns."
+          code={formatHeaders('topic')}
+        />
+        <FormatItem
+          label="Groups CSV"
+          description="A new group needs the first two. Rates are msgs/s."
+          code={formatHeaders('group')}
+        />
+        <FormatItem
+          label="Planning JSON"
+          description="The same fields. Assumptions are optional."
+          code={'{"topics": […], "groups": […], "assumptions": {…}}'}
+        />
+        <FormatItem label="Kafbat UI CSV" description="The topics export, as it is." />
+      </CardList>
+    </Section>
+  );
+}
+
+export function ToolCommandGuide({kinds}: {kinds?: ImportKind[]}): ReactNode {
+  return (
+    <Section title="Commands that print the output">
+      <CardList>
+        {FORMAT_COMMANDS.filter(({kind}) => kinds?.includes(kind) ?? true).map(format => (
+          <FormatItem key={format.kind} label={format.label} code={format.command} />
+        ))}
+      </CardList>
+    </Section>
+  );
+}
+
+export function IncidentGuide(): ReactNode {
+  return (
+    <>
+      <PlateBanner
+        tone="accent"
+        title="Run the command twice, a minute apart"
+        message="Paste both outputs, and the app measures the rates for you."
+        plateId={PLATE_IDS.ratesFromSnapshots}
+      />
+      <ToolCommandGuide kinds={GROUP_OUTPUT_KINDS} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
+});

@@ -1,0 +1,109 @@
+import {formatCount, formatList, formatNumber, formatPercent} from '../../domain/formatting';
+import type {AssumptionValues, ImportKind} from '../../domain/schemas';
+import {truncateText} from '../../domain/text';
+import type {ChangeSummary, ImportMode, ImportPlan} from '../../importers/plan/types';
+import {isPlanningFile} from '../../importers/validateRecords';
+
+const MAX_LISTED_NAME_COUNT = 3;
+const MAX_LISTED_NAME_LENGTH = 40;
+
+export const IMPORT_KIND_LABELS: Record<ImportKind, string> = {
+  topicsCsv: 'Topics CSV',
+  groupsCsv: 'Groups CSV',
+  planningJson: 'Planning JSON',
+  topicsDescribe: 'Kafka topics',
+  groupsDescribe: 'Kafka groups',
+  rpkTopicList: 'rpk topics',
+  rpkGroupDescribe: 'rpk groups',
+  kcatMetadata: 'kcat metadata',
+  strimziYaml: 'Strimzi topics',
+  kafkaExporter: 'kafka_exporter',
+  kafbatCsv: 'Kafbat UI CSV',
+};
+
+const ASSUMPTION_FORMATTERS: Record<keyof AssumptionValues, (value: number) => string> = {
+  perPartitionMBps: value => `${formatNumber(value)} MB/s per partition`,
+  targetUtilization: value => `utilization ${formatPercent(value)}`,
+  growthPercent: value => `growth ${formatNumber(value)}%`,
+  recoveryTargetMinutes: value => `recovery target ${formatNumber(value)} min`,
+  maxPartitionsPerTopic: value => `partition limit ${formatNumber(value)}`,
+  minReplication: value => `minimum replication ${formatNumber(value)}`,
+};
+
+/** Returns "a, b, c and 4 more". */
+export function formatNames(names: readonly string[]): string {
+  const listedNames = names
+    .slice(0, MAX_LISTED_NAME_COUNT)
+    .map(name => truncateText(name, MAX_LISTED_NAME_LENGTH));
+  const omittedCount = names.length - listedNames.length;
+  return formatList(
+    omittedCount === 0 ? listedNames : [...listedNames, `${formatNumber(omittedCount)} more`],
+  );
+}
+
+/** Returns "2 topics and 1 group", omitting a count of 0. */
+function formatRecordCounts(topicCount: number, groupCount: number): string {
+  return formatList([
+    ...(topicCount > 0 ? [formatCount(topicCount, 'topic')] : []),
+    ...(groupCount > 0 ? [formatCount(groupCount, 'group')] : []),
+  ]);
+}
+
+function formatSummaryCounts(
+  plan: ImportPlan,
+  getCount: (summary: ChangeSummary) => number,
+): string {
+  return formatRecordCounts(getCount(plan.summaries.topic), getCount(plan.summaries.group));
+}
+
+export function formatAcceptedCounts(plan: ImportPlan): string {
+  return formatRecordCounts(plan.acceptedTopics.length, plan.acceptedGroups.length);
+}
+
+/** Returns an empty string when `plan` deletes nothing. */
+export function formatDeletedCounts(plan: ImportPlan): string {
+  return formatSummaryCounts(plan, summary => summary.deletedNames.length);
+}
+
+export function describeChanges(plan: ImportPlan, mode: ImportMode, kind: ImportKind): string {
+  const changeSentences = [
+    {verb: 'Adds', counts: formatSummaryCounts(plan, summary => summary.addedCount)},
+    {verb: 'Updates', counts: formatSummaryCounts(plan, summary => summary.updatedCount)},
+    {verb: 'Deletes', counts: formatDeletedCounts(plan)},
+  ]
+    .filter(({counts}) => counts !== '')
+    .map(({verb, counts}) => `${verb} ${counts}.`);
+  return [
+    changeSentences.join(' ') || 'Changes no topic or group.',
+    `The workspace will have ${formatSummaryCounts(plan, summary => summary.resultingCount)}.`,
+    mode === 'replace' && isPlanningFile(kind)
+      ? 'An empty cell clears the stored value.'
+      : 'Stored values fill any gaps.',
+  ].join(' ');
+}
+
+/** Returns the assumptions that an import sets, as in "growth 20% and recovery target 30 min". */
+export function describeAssumptions(assumptions: Partial<AssumptionValues>): string {
+  const descriptions = Object.entries(ASSUMPTION_FORMATTERS).flatMap(([key, formatValue]) => {
+    const value = assumptions[key as keyof AssumptionValues];
+    return value === undefined ? [] : [formatValue(value)];
+  });
+  return formatList(descriptions);
+}
+
+export function describeNewWorkspace(plan: ImportPlan): string {
+  return `Creates a workspace with ${formatSummaryCounts(plan, summary => summary.resultingCount)}.`;
+}
+
+export function describeDeletions({summaries: {topic, group}}: ImportPlan): string {
+  const namesText = formatNames(topic.deletedNames.concat(group.deletedNames));
+  const unlinkText =
+    topic.deletedNames.length > 0 ? ' Groups on a deleted topic become unlinked.' : '';
+  return `Replace deletes what this import does not list, with its evidence: ${namesText}.${unlinkText} This cannot be undone.`;
+}
+
+export function describeFailedRows({rowErrors}: ImportPlan): string | undefined {
+  return rowErrors.length === 0
+    ? undefined
+    : `${formatCount(rowErrors.length, 'row has an error and is', 'rows have errors and are')} left out.`;
+}

@@ -1,0 +1,105 @@
+import {useState} from 'react';
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import type {MappedColumn} from '../../../importers/spreadsheet/columnMapping';
+import {KEY_FIELD_NAMES, SPREADSHEET_FIELDS} from '../../../importers/spreadsheet/fields';
+import type {FieldName, SpreadsheetField} from '../../../importers/spreadsheet/fields';
+import type {
+  SpreadsheetOptions,
+  SpreadsheetTable,
+} from '../../../importers/spreadsheet/parseSpreadsheet';
+import {CardList} from '../../../ui/Card';
+import {Section} from '../../../ui/Section';
+import {SegmentedControl} from '../../../ui/SegmentedControl';
+import {Text} from '../../../ui/Text';
+import {SPACING} from '../../../ui/theme';
+import {formatNames} from '../importText';
+import {ColumnRow} from './ColumnRow';
+
+const ENTITY_TYPE_OPTIONS = [
+  {value: 'topic', label: 'Topics CSV'},
+  {value: 'group', label: 'Groups CSV'},
+] as const;
+
+type ColumnSectionProps = {
+  table: SpreadsheetTable;
+  onChange: (options: SpreadsheetOptions) => void;
+};
+
+function listUnusedHeaders({headers, columnMapping}: SpreadsheetTable): string[] {
+  const usedIndexes = Object.values(columnMapping).map(column => column.columnIndex);
+  return headers.filter((header, index) => header !== '' && !usedIndexes.includes(index));
+}
+
+/** While collapsed, it shows the key field and the fields that need or received a choice. */
+export function ColumnSection({table, onChange}: ColumnSectionProps): ReactNode {
+  const {entityType, columnMapping} = table;
+  const keyFieldName = KEY_FIELD_NAMES[entityType];
+  const [isExpanded, setIsExpanded] = useState(false);
+  const [editedFieldNames, setEditedFieldNames] = useState<FieldName[]>([]);
+  const fields = SPREADSHEET_FIELDS[entityType];
+  const expectedFields = fields.filter(field => !field.isExtra || columnMapping[field.name]);
+  const matchedCount = Object.keys(columnMapping).length;
+  const unusedHeaders = listUnusedHeaders(table);
+
+  function isVisible({name, isExtra}: SpreadsheetField): boolean {
+    const mayBeMatched = !isExtra && !columnMapping[name] && unusedHeaders.length > 0;
+    return (
+      isExpanded ||
+      mayBeMatched ||
+      [keyFieldName, ...editedFieldNames, ...table.fieldsWithoutUnit].includes(name)
+    );
+  }
+
+  function changeColumn(fieldName: FieldName, column: MappedColumn | undefined): void {
+    const newMapping = {...columnMapping, [fieldName]: column};
+    if (column === undefined) {
+      delete newMapping[fieldName];
+    }
+    setEditedFieldNames([...editedFieldNames, fieldName]);
+    onChange({entityType, columnMapping: newMapping});
+  }
+
+  const toggleLabel = isExpanded ? 'Show fewer' : 'Show all';
+  return (
+    <Section
+      title={`Columns · ${matchedCount} of ${expectedFields.length} matched`}
+      action={{
+        label: toggleLabel,
+        accessibilityLabel: `${toggleLabel} columns`,
+        onPress: () => setIsExpanded(!isExpanded),
+      }}
+    >
+      <CardList>
+        {(isExpanded || !columnMapping[keyFieldName]) && (
+          <View style={styles.kindControl}>
+            <SegmentedControl
+              label="Kind of file"
+              options={ENTITY_TYPE_OPTIONS}
+              value={entityType}
+              onChange={value => onChange({entityType: value})}
+            />
+          </View>
+        )}
+        {fields.filter(isVisible).map(field => (
+          <ColumnRow
+            key={field.name}
+            field={field}
+            table={table}
+            onChange={column => changeColumn(field.name, column)}
+          />
+        ))}
+      </CardList>
+      {unusedHeaders.length > 0 && (
+        <Text variant="secondary" color="muted" style={styles.unusedHeaders}>
+          Not imported: {formatNames(unusedHeaders)}
+        </Text>
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  kindControl: {padding: SPACING.sm},
+  unusedHeaders: {paddingHorizontal: SPACING.xs, paddingTop: 6},
+});

@@ -1,0 +1,86 @@
+import {useState} from 'react';
+import type {ReactNode} from 'react';
+import {formatCount} from '../../../domain/formatting';
+import type {ParsedImport} from '../../../importers/parseImport';
+import type {ImportPlan} from '../../../importers/plan/types';
+import {KEY_FIELD_NAMES} from '../../../importers/spreadsheet/fields';
+import type {SpreadsheetTable} from '../../../importers/spreadsheet/parseSpreadsheet';
+import {Banner} from '../../../ui/Banner';
+import {RowContent} from '../../../ui/ListRow';
+import {Sheet} from '../../../ui/Sheet';
+import {VirtualList} from '../../../ui/VirtualList';
+import {describeAssumptions} from '../importText';
+
+const INLINE_WARNING_COUNT = 3;
+
+function WarningBanner({warnings}: {warnings: string[]}): ReactNode {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const title = formatCount(warnings.length, 'warning');
+  const showAllAction = {
+    label: 'All',
+    accessibilityLabel: 'Show all warnings',
+    onPress: () => setIsSheetOpen(true),
+  };
+  return (
+    <>
+      <Banner
+        tone="medium"
+        title={title}
+        message={warnings.slice(0, INLINE_WARNING_COUNT).join('\n\n')}
+        action={warnings.length > INLINE_WARNING_COUNT ? showAllAction : undefined}
+      />
+      {isSheetOpen && (
+        <Sheet title={title} isFullHeight onClose={() => setIsSheetOpen(false)}>
+          <VirtualList
+            data={warnings}
+            renderItem={({item}) => <RowContent title={item} />}
+            isFullWidth
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+function NoValidRowsBanner({table}: {table: SpreadsheetTable | undefined}): ReactNode {
+  if (table && table.columnMapping[KEY_FIELD_NAMES[table.entityType]] === undefined) {
+    const keyLabel = table.entityType === 'topic' ? 'topic names' : 'group ids';
+    return (
+      <Banner
+        tone="critical"
+        title="Match the columns"
+        message={`Choose the column that has the ${keyLabel}.`}
+      />
+    );
+  }
+  return (
+    <Banner
+      tone="critical"
+      title="No valid rows"
+      message="Nothing can be imported. Correct the errors below and try again."
+    />
+  );
+}
+
+type PlanNoticesProps = {plan: ImportPlan; parsed: ParsedImport};
+
+export function PlanNotices({
+  plan,
+  parsed: {table, assumptions = {}},
+}: PlanNoticesProps): ReactNode {
+  return (
+    <>
+      {plan.acceptedTopics.length + plan.acceptedGroups.length === 0 && (
+        <NoValidRowsBanner table={table} />
+      )}
+      {plan.changes.assumptions && (
+        <Banner
+          tone="accent"
+          title="This file changes the assumptions"
+          message={`It sets ${describeAssumptions(assumptions)}.`}
+        />
+      )}
+      {plan.warnings.length > 0 && <WarningBanner warnings={plan.warnings} />}
+    </>
+  );
+}

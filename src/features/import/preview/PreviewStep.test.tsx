@@ -1,0 +1,172 @@
+import {screen} from '@testing-library/react-native';
+import {buildTopic} from '../../../../test/support/builders';
+import {
+  chooseImportFile,
+  listPreviewRowLabels,
+  pasteImportText,
+} from '../../../../test/support/importActions';
+import {formatGroupDescription} from '../../../../test/support/importText';
+import {readSample} from '../../../../test/support/kafkaSamples';
+import {
+  enterText,
+  failNextWrite,
+  pressButton,
+  pressByRole,
+  readStoredWorkspace,
+} from '../../../../test/support/renderApp';
+
+async function importPreview(services) {
+  await pressButton(/^Import \d/);
+  await screen.findByText(/^Imported \d/);
+  return readStoredWorkspace(services);
+}
+
+describe('rows', () => {
+  test('lists failed rows first, with the invalid value', async () => {
+    await chooseImportFile('name,partitions\na,6\nb,abc');
+
+    expect(await listPreviewRowLabels()).toEqual([
+      expect.stringMatching(/^Line 3, b, partitions abc, .*Error: Partitions must be/),
+      expect.stringMatching(/^Line 2, a, partitions 6/),
+    ]);
+  });
+
+  test('disables Import when every row is invalid', async () => {
+    await chooseImportFile('name,partitions\na,abc');
+
+    expect(await screen.findByText('No valid rows')).toBeVisible();
+    expect(screen.getByRole('button', {name: 'Import'})).toBeDisabled();
+  });
+});
+
+describe('columns', () => {
+  test('imports from a column that the user matches', async () => {
+    const services = await chooseImportFile('Stream,partitions\norders.v1,6');
+
+    await pressButton('Name column: No column');
+    await pressByRole('radio', 'Stream');
+
+    expect((await importPreview(services)).topics).toMatchObject([{name: 'orders.v1'}]);
+  });
+
+  test('leaves out a column that the user unmatches', async () => {
+    const services = await chooseImportFile('name,partitions,team\norders.v1,6,blue');
+    await pressButton('Show all columns');
+
+    await pressButton('Owner column: team');
+    await pressButton('No column');
+
+    expect((await importPreview(services)).topics).toMatchObject([{owner: ''}]);
+  });
+
+  test('converts from the unit that the user chooses', async () => {
+    const services = await chooseImportFile('name,partitions,Retention\norders.v1,6,7');
+
+    await pressButton('Retention unit: Choose unit');
+    await pressByRole('radio', 'days');
+
+    expect((await importPreview(services)).topics).toMatchObject([{retentionHours: 168}]);
+  });
+
+  test('shows the fields of the kind that the user chooses', async () => {
+    await chooseImportFile('name,owner\nbilling,billing-team');
+    await pressButton('Show all columns');
+
+    await pressByRole('radio', 'Groups CSV');
+
+    expect(await screen.findByRole('button', {name: 'Group id column: name'})).toBeVisible();
+  });
+});
+
+describe('Replace', () => {
+  async function selectReplace() {
+    const services = await chooseImportFile('name,partitions\nreturns,6', {topics: [buildTopic()]});
+    await pressByRole('radio', 'Replace');
+    return services;
+  }
+
+  test('shows the resulting counts', async () => {
+    await selectReplace();
+
+    expect(
+      screen.getByText(/Adds 1 topic. Deletes 1 topic. The workspace will have 1 topic./),
+    ).toBeVisible();
+  });
+
+  test('writes nothing until the deletion is confirmed', async () => {
+    const services = await selectReplace();
+
+    await pressButton('Import 1 topic');
+
+    expect(await screen.findByText('Delete 1 topic?')).toBeOnTheScreen();
+    expect((await readStoredWorkspace(services)).topics).toEqual([buildTopic()]);
+  });
+
+  test('deletes after the confirmation', async () => {
+    const services = await selectReplace();
+    await pressButton('Import 1 topic');
+
+    await pressButton('Delete and import');
+
+    await screen.findByText('Imported 1 topic');
+    expect((await readStoredWorkspace(services)).topics).toMatchObject([{name: 'returns'}]);
+  });
+
+  test('is not run by the Retry button of a failed Merge', async () => {
+    const services = await chooseImportFile('name,partitions\nreturns,6', {topics: [buildTopic()]});
+    failNextWrite(services);
+    await pressButton('Import 1 topic');
+    await pressByRole('radio', 'Replace');
+
+    await pressButton('Retry');
+
+    await screen.findByText('Imported 1 topic');
+    expect((await readStoredWorkspace(services)).topics).toContainEqual(buildTopic());
+  });
+});
+
+describe('group output', () => {
+  const UNNAMED_OUTPUT = readSample('groups-describe-no-group-column.txt');
+  const UNTIMED_OUTPUT = formatGroupDescription([{}]) + formatGroupDescription([{offset: 700}]);
+
+  test('requires the id of an unnamed group', async () => {
+    await pasteImportText(UNNAMED_OUTPUT);
+
+    await pressButton(/^Import \d/);
+
+    expect(await screen.findByRole('alert', {name: 'Enter a group id.'})).toBeVisible();
+  });
+
+  test('stores the typed group id', async () => {
+    const services = await pasteImportText(UNNAMED_OUTPUT);
+
+    await enterText('Group id', 'billing');
+
+    expect((await importPreview(services)).groups[0].groupId).toMatch(/^billing/);
+  });
+
+  test('measures rates over the typed interval', async () => {
+    const services = await pasteImportText(UNTIMED_OUTPUT);
+
+    await enterText('Time between the two snapshots', '60');
+
+    expect((await importPreview(services)).groups).toMatchObject([{produceRate: 10}]);
+  });
+
+  test('rejects an interval that is too short for rates', async () => {
+    await pasteImportText(UNTIMED_OUTPUT);
+    await enterText('Time between the two snapshots', '5');
+
+    await pressButton('Import 1 group');
+
+    expect(await screen.findByRole('alert', {name: /30 s/})).toBeVisible();
+  });
+
+  test('creates no topic when the user declines', async () => {
+    const services = await pasteImportText(formatGroupDescription([{}]));
+
+    await pressByRole('checkbox', 'Create 1 missing topic');
+
+    expect(await importPreview(services)).toMatchObject({topics: [], groups: [{topicId: null}]});
+  });
+});

@@ -1,0 +1,157 @@
+import {useState} from 'react';
+import type {ReactNode} from 'react';
+import {formatCount} from '../../../domain/formatting';
+import type {ParsedImport} from '../../../importers/parseImport';
+import {hasUnnamedGroup} from '../../../importers/plan/planImport';
+import type {ImportOptions, ImportPlan} from '../../../importers/plan/types';
+import type {SpreadsheetOptions} from '../../../importers/spreadsheet/parseSpreadsheet';
+import {Button} from '../../../ui/Button';
+import {Card} from '../../../ui/Card';
+import {useConfirmation} from '../../../ui/ConfirmationProvider';
+import {Screen} from '../../../ui/Screen';
+import {useAsyncAction} from '../../../ui/useAsyncAction';
+import type {ImportTarget} from '../ImportTarget';
+import {
+  describeChanges,
+  describeDeletions,
+  describeNewWorkspace,
+  formatAcceptedCounts,
+  formatDeletedCounts,
+} from '../importText';
+import {SourceSummary} from '../SourceSummary';
+import type {ImportSource} from '../useImportReader';
+import {ColumnSection} from './ColumnSection';
+import {
+  GroupIdField,
+  IntervalField,
+  MissingTopicsField,
+  ModeField,
+  OutcomeText,
+} from './optionFields';
+import {PlanNotices} from './PlanNotices';
+import {PreviewTable} from './PreviewTable';
+import {useImportPlan} from './useImportPlan';
+
+export type ImportRequest = {parsed: ParsedImport; options: ImportOptions; plan: ImportPlan};
+
+type PreviewStepProps = {
+  header: ReactNode;
+  source: ImportSource;
+  parsed: ParsedImport;
+  /** True while `parsed` predates a change of the column mapping. */
+  isStale: boolean;
+  target: ImportTarget;
+  onRemapColumns: (options: SpreadsheetOptions) => void;
+  onSave: (request: ImportRequest) => Promise<void>;
+};
+
+function getSubmitLabel(plan: ImportPlan, target: ImportTarget): string {
+  if (!target.isNewWorkspace) {
+    return `Import ${formatAcceptedCounts(plan)}`.trim();
+  }
+  const {topic, group} = plan.summaries;
+  return topic.resultingCount > 0 && group.resultingCount > 0
+    ? 'Estimate recovery'
+    : 'Create workspace';
+}
+
+export function PreviewStep({
+  header,
+  source,
+  parsed,
+  isStale,
+  target,
+  onRemapColumns,
+  onSave,
+}: PreviewStepProps): ReactNode {
+  const requestConfirmation = useConfirmation();
+  const {values, errors, updateValues, options, plan} = useImportPlan(
+    parsed,
+    source.fileName,
+    target,
+  );
+  const [blockedSubmitCount, setBlockedSubmitCount] = useState(0);
+  const visibleErrors = blockedSubmitCount > 0 ? errors : {};
+  const acceptedCount = plan.acceptedTopics.length + plan.acceptedGroups.length;
+
+  // Retry repeats the submitted request, so it cannot run a Replace that was not confirmed.
+  const {runAction: saveImport, isPending} = useAsyncAction('Could not import', onSave);
+
+  function startImport(): void {
+    saveImport({parsed, options, plan});
+  }
+
+  function submitImport(): void {
+    const deletedCounts = formatDeletedCounts(plan);
+    if ((errors.groupId ?? errors.interval) !== undefined) {
+      setBlockedSubmitCount(count => count + 1);
+    } else if (deletedCounts === '') {
+      startImport();
+    } else {
+      requestConfirmation({
+        title: `Delete ${deletedCounts}?`,
+        message: describeDeletions(plan),
+        actions: [{label: 'Delete and import', variant: 'danger', onPress: startImport}],
+      });
+    }
+  }
+
+  const footer = (
+    <Button
+      label={getSubmitLabel(plan, target)}
+      isDisabled={acceptedCount === 0}
+      isLoading={isPending || isStale}
+      onPress={submitImport}
+    />
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <PreviewTable plan={plan} kind={parsed.kind} scrollResetKey={String(blockedSubmitCount)}>
+        <Card>
+          <SourceSummary
+            fileName={source.fileName}
+            kind={parsed.kind}
+            detail={formatCount(acceptedCount + plan.rowErrors.length, 'row')}
+            acceptedCount={acceptedCount}
+            acceptedLabel="ready"
+            errorCount={plan.rowErrors.length}
+          />
+        </Card>
+        {target.isNewWorkspace && acceptedCount > 0 && (
+          <OutcomeText text={describeNewWorkspace(plan)} />
+        )}
+        {hasUnnamedGroup(parsed) && (
+          <GroupIdField
+            value={values.groupIdText}
+            error={visibleErrors.groupId}
+            onChangeText={groupIdText => updateValues({groupIdText})}
+          />
+        )}
+        {(plan.needsInterval || values.intervalText !== '') && (
+          <IntervalField
+            value={values.intervalText}
+            error={visibleErrors.interval}
+            onChangeText={intervalText => updateValues({intervalText})}
+          />
+        )}
+        <PlanNotices plan={plan} parsed={parsed} />
+        {parsed.table && <ColumnSection table={parsed.table} onChange={onRemapColumns} />}
+        {!target.isNewWorkspace && plan.missingTopicNames.length > 0 && (
+          <MissingTopicsField
+            names={plan.missingTopicNames}
+            isChecked={values.createsMissingTopics}
+            onChange={createsMissingTopics => updateValues({createsMissingTopics})}
+          />
+        )}
+        {!target.isNewWorkspace && acceptedCount > 0 && (
+          <ModeField
+            value={values.mode}
+            description={describeChanges(plan, values.mode, parsed.kind)}
+            onChange={mode => updateValues({mode})}
+          />
+        )}
+      </PreviewTable>
+    </Screen>
+  );
+}

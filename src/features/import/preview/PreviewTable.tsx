@@ -1,0 +1,156 @@
+import {useMemo} from 'react';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import type {ImportKind} from '../../../domain/schemas';
+import type {ImportPlan} from '../../../importers/plan/types';
+import {CardSegment} from '../../../ui/Card';
+import {Column, Row} from '../../../ui/layout';
+import {Section} from '../../../ui/Section';
+import {NameText, Text} from '../../../ui/Text';
+import {createStyleHook, SPACING} from '../../../ui/theme';
+import {VirtualList} from '../../../ui/VirtualList';
+import {formatCell, formatRowDetails, formatRowName, usePreviewColumns} from './previewColumns';
+import type {PreviewColumn} from './previewColumns';
+import {listPreviewItems} from './previewItems';
+import type {PreviewRow} from './previewItems';
+
+/** Formats whose `lineNumber` is a position in a list. */
+const DOCUMENT_KINDS: ImportKind[] = ['planningJson', 'kcatMetadata', 'strimziYaml'];
+
+const POSITION_WIDTH = 34;
+
+type PreviewTableProps = {
+  plan: ImportPlan;
+  kind: ImportKind;
+  scrollResetKey: string;
+  /** The content above the table. It scrolls with the rows. */
+  children: ReactNode;
+};
+
+export function PreviewTable({plan, kind, scrollResetKey, children}: PreviewTableProps): ReactNode {
+  const styles = useStyles();
+  const columns = usePreviewColumns();
+  const items = useMemo(() => listPreviewItems(plan), [plan]);
+  const positionLabel = DOCUMENT_KINDS.includes(kind) ? 'Entry' : 'Line';
+
+  return (
+    <VirtualList
+      data={items}
+      getItemType={item => item.type}
+      scrollResetKey={scrollResetKey}
+      ListHeaderComponent={
+        <Column gap="xs" style={styles.listHeader}>
+          <Column gap="md">{children}</Column>
+          <Section title="Preview" />
+        </Column>
+      }
+      renderItem={({item, index}) => (
+        <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>
+          {item.type === 'header' ? (
+            <HeaderRow
+              nameLabel={item.entityType === 'topic' ? 'Topic' : 'Group'}
+              positionLabel={positionLabel}
+              columns={columns[item.entityType]}
+            />
+          ) : (
+            <RecordRow
+              row={item}
+              positionLabel={positionLabel}
+              columns={columns[item.entityType]}
+            />
+          )}
+        </CardSegment>
+      )}
+    />
+  );
+}
+
+type RowProps = {positionLabel: string; columns: PreviewColumn[]};
+
+function HeaderRow({nameLabel, positionLabel, columns}: RowProps & {nameLabel: string}): ReactNode {
+  const styles = useStyles();
+  return (
+    <Row aria-hidden gap="xs" style={styles.header}>
+      <Text variant="captionStrong" color="muted" isCompact style={styles.position}>
+        {positionLabel}
+      </Text>
+      <Text variant="captionStrong" color="muted" isCompact isFlexible>
+        {nameLabel}
+      </Text>
+      {columns.map(({id, columnDef}) => (
+        <Text
+          key={id}
+          variant="captionStrong"
+          color="muted"
+          align="right"
+          isCompact
+          style={[styles.cell, {minWidth: columnDef.meta?.width}]}
+        >
+          {String(columnDef.header)}
+        </Text>
+      ))}
+    </Row>
+  );
+}
+
+function RecordRow({row, positionLabel, columns}: RowProps & {row: PreviewRow}): ReactNode {
+  const styles = useStyles();
+  const name = formatRowName(row);
+  const note = row.error?.message ?? formatRowDetails(row);
+  const accessibilityLabel = [
+    `${positionLabel} ${row.lineNumber}`,
+    name,
+    ...columns.map(column => `${column.columnDef.meta?.label} ${formatCell(column, row)}`),
+    row.error ? `Error: ${note}` : note,
+  ].join(', ');
+
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={accessibilityLabel}
+      style={[styles.row, row.error && styles.failedRow]}
+    >
+      <Row gap="xs">
+        <Text variant="caption" color="muted" isNumeric isCompact style={styles.position}>
+          {row.lineNumber}
+        </Text>
+        <NameText isCompact isFlexible>
+          {name}
+        </NameText>
+        {columns.map(column => {
+          const isInvalid = column.id === row.error?.field;
+          return (
+            <Text
+              key={column.id}
+              variant={isInvalid ? 'bodyStrong' : 'body'}
+              color={isInvalid ? 'critical' : 'default'}
+              align="right"
+              numberOfLines={1}
+              isNumeric
+              isCompact
+              style={[styles.cell, {minWidth: column.columnDef.meta?.width}]}
+            >
+              {formatCell(column, row)}
+            </Text>
+          );
+        })}
+      </Row>
+      {note !== '' && (
+        <Text variant="caption" color={row.error ? 'critical' : 'muted'} style={styles.note}>
+          {note}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  listHeader: {paddingTop: SPACING.xs},
+  header: {paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm},
+  row: {paddingHorizontal: SPACING.md, paddingVertical: 10},
+  failedRow: {backgroundColor: colors.tones.critical.background},
+  position: {minWidth: POSITION_WIDTH, flexShrink: 0},
+  cell: {maxWidth: '25%', flexShrink: 0},
+  note: {paddingLeft: POSITION_WIDTH + SPACING.xs},
+}));

@@ -1,0 +1,99 @@
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {formatCount} from '../../../domain/formatting';
+import type {ImportMode} from '../../../importers/plan/types';
+import {Card} from '../../../ui/Card';
+import {TextField} from '../../../ui/fields';
+import type {TextFieldProps} from '../../../ui/fields';
+import {Column} from '../../../ui/layout';
+import {CheckboxRow} from '../../../ui/ListRow';
+import {SegmentedControl} from '../../../ui/SegmentedControl';
+import {Text} from '../../../ui/Text';
+import {SPACING} from '../../../ui/theme';
+import {formatNames} from '../importText';
+
+const MODE_OPTIONS = [
+  {value: 'merge', label: 'Merge'},
+  {value: 'replace', label: 'Replace'},
+] as const;
+
+type QuestionProps = Pick<TextFieldProps, 'value' | 'error' | 'onChangeText'>;
+
+export function GroupIdField(props: QuestionProps): ReactNode {
+  return (
+    <TextField
+      label="Group id"
+      hint="This output does not name the group."
+      kind="code"
+      {...props}
+    />
+  );
+}
+
+export function IntervalField(props: QuestionProps): ReactNode {
+  return (
+    <TextField
+      label="Time between the two snapshots"
+      hint="Timestamps are missing. Leave this empty to import the lag without rates."
+      kind="integer"
+      unit="seconds"
+      {...props}
+    />
+  );
+}
+
+type MissingTopicsFieldProps = {
+  names: readonly string[];
+  isChecked: boolean;
+  onChange: (isChecked: boolean) => void;
+};
+
+export function MissingTopicsField({
+  names,
+  isChecked,
+  onChange,
+}: MissingTopicsFieldProps): ReactNode {
+  const description = isChecked
+    ? `${formatNames(names)}, with the partitions that the groups report.`
+    : 'A group without its topic is unlinked and left out of Recovery.';
+  return (
+    <Card>
+      <CheckboxRow
+        title={`Create ${formatCount(names.length, 'missing topic')}`}
+        description={description}
+        isChecked={isChecked}
+        onChange={onChange}
+      />
+    </Card>
+  );
+}
+
+export function OutcomeText({text}: {text: string}): ReactNode {
+  return (
+    <Text variant="secondary" color="muted" aria-live="polite" style={styles.outcome}>
+      {text}
+    </Text>
+  );
+}
+
+type ModeFieldProps = {
+  value: ImportMode;
+  description: string;
+  onChange: (mode: ImportMode) => void;
+};
+
+export function ModeField({value, description, onChange}: ModeFieldProps): ReactNode {
+  return (
+    <Column gap="sm">
+      <SegmentedControl
+        label="Import mode"
+        options={MODE_OPTIONS}
+        value={value}
+        onChange={onChange}
+      />
+      <OutcomeText text={description} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({outcome: {paddingHorizontal: SPACING.xs}});

@@ -1,0 +1,95 @@
+import {createColumnHelper, metaHelper, tableFeatures, useTable} from '@tanstack/react-table';
+import type {Column} from '@tanstack/react-table';
+import {
+  formatCompactNumber,
+  formatNumber,
+  formatRetention,
+  UNKNOWN_VALUE_TEXT,
+} from '../../../domain/formatting';
+import type {EntityType} from '../../../domain/schemas';
+import {truncateText} from '../../../domain/text';
+import type {PreviewRow, PreviewValues} from './previewItems';
+
+/** `label` is the unabbreviated header, for screen readers. */
+type ColumnMeta = {label: string; width: number; formatValue: (value: number) => string};
+
+/** Longer than any valid name. It bounds the text that a failed row renders. */
+const MAX_CELL_LENGTH = 512;
+
+const FEATURES = tableFeatures({columnMeta: metaHelper<ColumnMeta>()});
+const columnHelper = createColumnHelper<typeof FEATURES, PreviewValues>();
+
+function formatThroughput(value: number): string {
+  return value < 100 ? formatNumber(value) : formatCompactNumber(value);
+}
+
+const TOPIC_COLUMNS = columnHelper.columns([
+  columnHelper.accessor('partitions', {
+    header: 'Parts',
+    meta: {label: 'partitions', width: 42, formatValue: formatNumber},
+  }),
+  columnHelper.accessor('replicationFactor', {
+    header: 'RF',
+    meta: {label: 'replication factor', width: 26, formatValue: formatNumber},
+  }),
+  columnHelper.accessor('peakMBps', {
+    header: 'MB/s',
+    meta: {label: 'peak MB/s', width: 48, formatValue: formatThroughput},
+  }),
+]);
+
+const GROUP_COLUMNS = columnHelper.columns([
+  columnHelper.accessor('consumers', {
+    header: 'Cons.',
+    meta: {label: 'consumers', width: 42, formatValue: formatNumber},
+  }),
+  columnHelper.accessor('lag', {
+    header: 'Lag',
+    meta: {label: 'lag', width: 58, formatValue: formatCompactNumber},
+  }),
+]);
+
+// The list reads each visible row through the columns. A row model of 20,000 rows takes a second.
+const NO_ROWS: PreviewValues[] = [];
+
+export type PreviewColumn = Column<typeof FEATURES, PreviewValues, unknown>;
+
+/** Returns the numeric columns of each kind of row. A column's id is its field name. */
+export function usePreviewColumns(): Record<EntityType, PreviewColumn[]> {
+  const topicTable = useTable({features: FEATURES, columns: TOPIC_COLUMNS, data: NO_ROWS});
+  const groupTable = useTable({features: FEATURES, columns: GROUP_COLUMNS, data: NO_ROWS});
+  return {topic: topicTable.getAllLeafColumns(), group: groupTable.getAllLeafColumns()};
+}
+
+export function formatCell(column: PreviewColumn, row: PreviewRow): string {
+  const value = column.accessorFn?.(row.values, 0);
+  if (typeof value === 'number' && column.id !== row.error?.field) {
+    return column.columnDef.meta?.formatValue(value) ?? String(value);
+  }
+  return value === undefined || value === null
+    ? UNKNOWN_VALUE_TEXT
+    : truncateText(typeof value === 'object' ? '…' : String(value), MAX_CELL_LENGTH);
+}
+
+/** A failed row without a name is identified by its source text. */
+export function formatRowName({values, error}: PreviewRow): string {
+  const name = error ? (error.name ?? error.sourceText) : (values.name ?? values.groupId);
+  return typeof name === 'string' && name !== ''
+    ? truncateText(name, MAX_CELL_LENGTH)
+    : UNKNOWN_VALUE_TEXT;
+}
+
+/** Lists the known values that have no column. */
+export function formatRowDetails({values}: PreviewRow): string {
+  const {topicName, perConsumerRate, produceRate, retentionHours, owner} = values;
+  return [
+    topicName,
+    typeof produceRate === 'number' && `${formatNumber(produceRate)}\u00a0msgs/s\u00a0in`,
+    typeof perConsumerRate === 'number' &&
+      `${formatNumber(perConsumerRate)}\u00a0per\u00a0consumer`,
+    typeof retentionHours === 'number' && `${formatRetention(retentionHours)} retention`,
+    owner,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
