@@ -50,6 +50,7 @@ export function PlanSlider({field, value, scale, onChange}: PlanSliderProps): Re
       value={getSliderIndex(scale, value)}
       maximumValue={Math.max(1, maxIndex)}
       step={1}
+      tapToSeek
       disabled={maxIndex === 0}
       thumbSize={THUMB_SIZE}
       thumbTintColor={maxIndex === 0 ? colors.border : colors.accent}

@@ -31,7 +31,7 @@ import {useEstimate} from './useEstimate';
 import {usePinnedLayout} from './usePinnedLayout';
 import type {PlanDrafts} from './usePlanDrafts';
 import {useScrollAnchor} from './useScrollAnchor';
-import {createVerdict} from './verdict';
+import {createVerdict, selectVerdictRemark} from './verdict';
 import {VerdictBar} from './VerdictBar';
 
 type RecoveryPlannerProps = {
@@ -56,7 +56,7 @@ export function RecoveryPlanner({
   onOpenPicker,
 }: RecoveryPlannerProps): ReactNode {
   const {clock, shareService} = useServices();
-  const {cardWidth, isChartPinned, showsRates, onBodyLayout} = usePinnedLayout();
+  const {cardWidth, isChartPinned, showsRates, showsVerdict, onBodyLayout} = usePinnedLayout();
   const scrollAnchor = useScrollAnchor();
   const [typedEntry, setTypedEntry] = useState<TypedEntry | null>(null);
 
@@ -67,6 +67,10 @@ export function RecoveryPlanner({
   const estimate = useEstimate(workload, plan);
   const result = {estimate, currentEstimate, recoveryTargetMinutes};
   const verdict = createVerdict(estimate, recoveryTargetMinutes);
+  const remark = selectVerdictRemark(estimate);
+  const warnings = listWarnings(estimate, group).filter(
+    ({title}) => title !== remark?.notice.title,
+  );
   const otherGroupIds = useMemo(
     () =>
       queries
@@ -131,12 +135,20 @@ export function RecoveryPlanner({
             />
             {isChartPinned && chart}
             {showsRates && <RateRow plan={plan} width={cardWidth} />}
-            <VerdictBar verdict={verdict} onShare={shareSummary} />
+            {showsVerdict && (
+              <VerdictBar
+                verdict={verdict}
+                remark={remark}
+                group={group}
+                width={cardWidth}
+                onShare={shareSummary}
+              />
+            )}
           </Card>
         </View>
         <ScrollContent {...scrollAnchor.scrollProps} contentContainerStyle={styles.scrollContent}>
           <Column gap="sm" onLayout={scrollAnchor.onLeadingLayout}>
-            {listWarnings(estimate, group).map(warning => (
+            {warnings.map(warning => (
               <PlateBanner key={`${warning.plateId}-${warning.tone}`} {...warning} />
             ))}
             <SuggestionList

@@ -3,45 +3,67 @@ import Share from 'lucide-react-native/icons/share';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
+import type {ConsumerGroup} from '../../domain/schemas';
 import {useAppNavigation} from '../../navigation/routes';
 import {IconButton, LinkButton} from '../../ui/Button';
 import {Icon} from '../../ui/Icon';
-import {Row} from '../../ui/layout';
+import {Column, Row} from '../../ui/layout';
 import {Text} from '../../ui/Text';
 import {SPACING, useColors} from '../../ui/theme';
+import {useCurrentTime} from '../../ui/useCurrentTime';
+import {describeLag} from './estimateDetails';
 import type {Notice} from './notices';
+import type {VerdictRemark} from './verdict';
 
-type VerdictBarProps = {verdict: Notice; onShare: () => void};
+const MIN_WIDTH_FOR_ICON = 320;
 
-/** Its height is the same for one and two lines, so a new verdict does not move the controls. */
-export function VerdictBar({verdict: {tone, title, plateId}, onShare}: VerdictBarProps): ReactNode {
+type VerdictBarProps = {
+  verdict: Notice;
+  remark: VerdictRemark | null;
+  group: ConsumerGroup;
+  width: number;
+  onShare: () => void;
+};
+
+/** Without a `remark` the second line states the lag, so that the height stays the same. */
+export function VerdictBar({verdict, remark, group, width, onShare}: VerdictBarProps): ReactNode {
   const colors = useColors();
   const navigation = useAppNavigation();
+  const now = useCurrentTime();
+  const {tone} = verdict;
+  const warningTone = remark?.notice.tone === 'neutral' ? undefined : remark?.notice.tone;
+  const {title: subject, plateId} = remark?.notice ?? verdict;
   return (
-    <Row style={[styles.bar, {backgroundColor: colors.tones[tone].background}]}>
-      <Icon icon={tone === 'low' ? CircleCheck : TriangleAlert} size={18} color={tone} />
-      <Text
-        aria-live="polite"
-        variant="secondaryStrong"
-        color={tone}
-        isCompact
-        isFlexible
-        style={styles.title}
-      >
-        {title}
-      </Text>
-      <LinkButton
-        label="Why"
-        accessibilityLabel={`Why: ${title}`}
-        color={tone}
-        onPress={() => navigation.navigate('Plate', {plateId})}
-      />
-      <IconButton icon={Share} label="Share summary" color={tone} onPress={onShare} />
-    </Row>
+    <Column style={[styles.bar, {backgroundColor: colors.tones[tone].background}]}>
+      <Row gap="sm">
+        {width >= MIN_WIDTH_FOR_ICON && (
+          <Icon icon={tone === 'low' ? CircleCheck : TriangleAlert} size={16} color={tone} />
+        )}
+        <Text aria-live="polite" variant="secondaryStrong" color={tone} isCompact isFlexible>
+          {verdict.title}
+        </Text>
+        <Row style={styles.actions}>
+          <LinkButton
+            label="Why"
+            accessibilityLabel={`Why: ${subject}`}
+            color={tone}
+            onPress={() => navigation.navigate('Plate', {plateId})}
+          />
+          <IconButton icon={Share} label="Share summary" color={tone} onPress={onShare} />
+        </Row>
+      </Row>
+      <Column style={styles.remark}>
+        <Text variant={warningTone ? 'secondaryStrong' : 'secondary'} color={warningTone} isCompact>
+          {remark?.text ?? describeLag(group, now)}
+        </Text>
+      </Column>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {gap: SPACING.xs, paddingLeft: SPACING.lg, paddingRight: SPACING.xs},
-  title: {paddingLeft: SPACING.xs},
+  bar: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm},
+  // The touch targets extend beyond the line of text.
+  actions: {marginVertical: -10, marginLeft: -SPACING.lg, marginRight: -SPACING.md},
+  remark: {pointerEvents: 'none'},
 });

@@ -1,6 +1,11 @@
 import {addSeconds} from 'date-fns/addSeconds';
 import {formatAge, formatClockTime} from '../../domain/dateFormatting';
-import {formatCount, formatDuration, formatList} from '../../domain/formatting';
+import {
+  formatCount,
+  formatDuration,
+  formatList,
+  formatOptionalNumber,
+} from '../../domain/formatting';
 import {getDrainSeconds} from '../../domain/recovery/drainFormula';
 import {findObservedMembers} from '../../domain/recovery/estimateRecovery';
 import type {RecoveryEstimate} from '../../domain/recovery/estimateRecovery';
@@ -12,18 +17,20 @@ export type EstimateDetail = {label: string; value: string; note?: string};
 
 const MAX_CLOCK_TIME_SECONDS = 365 * 86_400;
 
-/** Returns null without a snapshot, or when the lag was edited after it. */
-function findLagTimestamp({snapshot, lag}: ConsumerGroup): {verb: string; time: string} | null {
+/** Returns undefined without a snapshot, or when the lag was edited after it. */
+function describeLagAge({snapshot, lag}: ConsumerGroup, now: Date): string | undefined {
   if (snapshot === null || sumNumbers(snapshot.partitions.map(row => row.lag ?? 0)) !== lag) {
-    return null;
+    return undefined;
   }
-  return {verb: snapshot.hasSourceTimestamp ? 'Measured' : 'Imported', time: snapshot.capturedAt};
+  const verb = snapshot.hasSourceTimestamp ? 'Measured' : 'Imported';
+  return `${verb} ${formatAge(snapshot.capturedAt, now)}`;
 }
 
-function createLagDetail(group: ConsumerGroup, lag: number, now: Date): EstimateDetail {
-  const timestamp = findLagTimestamp(group);
-  const note = timestamp ? `${timestamp.verb} ${formatAge(timestamp.time, now)}` : undefined;
-  return {label: 'Lag', value: formatCount(lag, 'msg'), note};
+/** Returns "Lag 3,600,000 · Measured 12 min ago". */
+export function describeLag(group: ConsumerGroup, now: Date): string {
+  const lagText = `Lag ${formatOptionalNumber(group.lag)}`;
+  const ageText = describeLagAge(group, now);
+  return ageText === undefined ? `${lagText} msgs` : `${lagText} · ${ageText}`;
 }
 
 function createLagTimeDetail({workload, loads}: RecoveryEstimate): EstimateDetail | null {
@@ -64,7 +71,11 @@ export function listEstimateDetails(
   now: Date,
 ): EstimateDetail[] {
   return [
-    createLagDetail(group, estimate.workload.lag, now),
+    {
+      label: 'Lag',
+      value: formatCount(estimate.workload.lag, 'msg'),
+      note: describeLagAge(group, now),
+    },
     createLagTimeDetail(estimate),
     createClockTimeDetail(estimate, now),
   ].filter(detail => detail !== null);

@@ -47,7 +47,7 @@ function createRetentionNotice({retention}: RecoveryEstimate): Notice | null {
   };
 }
 
-export function createCauseNotice(estimate: RecoveryEstimate): Notice | null {
+export function createCauseNotice(estimate: RecoveryEstimate): Required<Notice> | null {
   const cause = findDifferenceCause(estimate);
   return (
     cause && {tone: 'neutral', title: cause.label, message: cause.sentence, plateId: cause.plateId}

@@ -9,6 +9,7 @@ type PinnedLayout = {
   cardWidth: number;
   isChartPinned: boolean;
   showsRates: boolean;
+  showsVerdict: boolean;
   /** The `onLayout` handler of the area between the header and the footer. */
   onBodyLayout: (event: LayoutChangeEvent) => void;
 };
@@ -18,7 +19,8 @@ const ESTIMATED_BARS_HEIGHT = 180;
 
 // Each minimum leaves room for the control in use below the pinned result.
 const MIN_BODY_HEIGHT_FOR_CHART = 510;
-const MIN_BODY_HEIGHT_FOR_RATES = 270;
+const MIN_BODY_HEIGHT_FOR_RATES = 290;
+const MIN_BODY_HEIGHT_FOR_VERDICT = 220;
 
 /** Decides how much of the result stays pinned. A short screen or the keyboard reduces it. */
 export function usePinnedLayout(): PinnedLayout {
@@ -42,6 +44,7 @@ export function usePinnedLayout(): PinnedLayout {
     cardWidth: bodySize.width - 2 * (SPACING.lg + 1),
     isChartPinned: scaledHeight >= MIN_BODY_HEIGHT_FOR_CHART,
     showsRates: scaledHeight >= MIN_BODY_HEIGHT_FOR_RATES,
+    showsVerdict: scaledHeight >= MIN_BODY_HEIGHT_FOR_VERDICT,
     onBodyLayout,
   };
 }

@@ -5,7 +5,11 @@ import {describeLagTrend} from '../../domain/recovery/drainText';
 import {getTargetStatus} from '../../domain/recovery/estimateRecovery';
 import type {RecoveryEstimate} from '../../domain/recovery/estimateRecovery';
 import {isOverTarget} from '../../domain/risk';
+import {createCauseNotice, createConsumerCountNotice} from './notices';
 import type {Notice} from './notices';
+
+/** A warning that is pinned below the verdict as one line of `text`. */
+export type VerdictRemark = {notice: Notice; text: string};
 
 function describeOutcome(estimate: RecoveryEstimate, targetMinutes: number): string {
   const {aggregate, assignment, workload, isLowerBound} = estimate;
@@ -41,4 +45,14 @@ export function createVerdict(estimate: RecoveryEstimate, targetMinutes: number)
     title: describeOutcome(estimate, targetMinutes),
     plateId: PLATE_IDS.drainEquation,
   };
+}
+
+/** Selects among the warnings that appear and disappear while a control is in use. */
+export function selectVerdictRemark(estimate: RecoveryEstimate): VerdictRemark | null {
+  const countNotice = createConsumerCountNotice(estimate);
+  if (countNotice !== null) {
+    return {notice: countNotice, text: countNotice.title};
+  }
+  const causeNotice = createCauseNotice(estimate);
+  return causeNotice && {notice: causeNotice, text: causeNotice.message};
 }
