@@ -50,6 +50,15 @@ body {
   contain: strict;
 }
 
+/*
+ * A covered screen keeps its layout, as it does on a phone. React Navigation's web build sets
+ * `display: none`, under which FlashList measures each row as 0 px and mounts all of them.
+ */
+#root div[style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 @media (min-width: 600px) {
   body {
     background: light-dark(#dfe2e9, #1f2532);
