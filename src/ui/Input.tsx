@@ -29,6 +29,8 @@ export type InputProps = Omit<TextInputProps, 'style'> & {
   kind?: keyof typeof KEYBOARD_PROPS;
   unit?: string;
   hasError?: boolean;
+  /** Gives a `multiline` input the minimum height of a single line. */
+  isShort?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
   style?: StyleProp<ViewStyle>;
@@ -40,6 +42,7 @@ export function Input({
   kind = 'text',
   unit,
   hasError = false,
+  isShort = false,
   leading,
   trailing,
   style,
@@ -76,6 +79,7 @@ export function Input({
           (kind === 'integer' || kind === 'decimal') && styles.number,
           unit !== undefined && styles.inputBeforeUnit,
           inputProps.multiline && styles.multiline,
+          isShort && styles.short,
         ]}
       />
       {unit !== undefined && (
@@ -120,5 +124,6 @@ const useStyles = createStyleHook(colors => ({
   number: {textAlign: 'right', fontVariant: ['tabular-nums'], paddingLeft: SPACING.xs},
   inputBeforeUnit: {paddingRight: 6},
   multiline: {minHeight: 88, paddingVertical: SPACING.md, textAlignVertical: 'top'},
+  short: {minHeight: MIN_TOUCH_SIZE},
   unit: {flexShrink: 0, paddingRight: SPACING.md},
 }));
