@@ -9,9 +9,8 @@ import {
   pressButton,
   waitForText,
 } from '../support/actions';
+import {LONGEST_TOPIC_NAME} from '../support/largeWorkspace';
 import type {Scenario} from '../support/scenario';
-
-const LONG_NAME = 'payments.settlement.'.repeat(13).slice(0, 249);
 
 async function openCompare(page: Page, records, expectedText: string) {
   await openWorkspace(page, records, 'More');
@@ -58,7 +57,7 @@ export const SCENARIOS: Scenario[] = [
     name: 'long-name-large-values',
     async setUp(page) {
       const group = buildGroup({
-        groupId: LONG_NAME,
+        groupId: LONGEST_TOPIC_NAME,
         topicId: null,
         lag: 9_000_000_000,
         perConsumerRate: 400_000,
@@ -93,7 +92,11 @@ export const SCENARIOS: Scenario[] = [
   {
     name: 'bulk-long-name-at-limit',
     setUp: page =>
-      openBulkProposal(page, [buildTopic({name: LONG_NAME, peakMBps: 9_000})], '1 topic is short'),
+      openBulkProposal(
+        page,
+        [buildTopic({name: LONGEST_TOPIC_NAME, peakMBps: 9_000})],
+        '1 topic is short',
+      ),
   },
   {
     name: 'bulk-20000-rows',

@@ -15,10 +15,10 @@ import {
   pressButton,
   waitForText,
 } from '../support/actions';
+import {LONGEST_TOPIC_NAME} from '../support/largeWorkspace';
 import type {Scenario} from '../support/scenario';
 
 const PARTITION_CHANGE = buildChange('partitions', 6, 12);
-const LONG_NAME = 'payments.settlement.'.repeat(13).slice(0, 249);
 
 function buildRecords(decision, topicOverrides = {}) {
   return {
@@ -71,10 +71,10 @@ const LOG_SCENARIOS: Scenario[] = [
     name: 'one-row-long-name',
     async setUp(page) {
       const decision = buildAcceptedDecision([PARTITION_CHANGE], {
-        title: `Raise ${LONG_NAME}`.slice(0, 120),
+        title: `Raise ${LONGEST_TOPIC_NAME}`.slice(0, 120),
         owner: 'platform-team-'.repeat(10),
       });
-      await openWorkspace(page, buildRecords(decision, {name: LONG_NAME}), 'Decisions');
+      await openWorkspace(page, buildRecords(decision, {name: LONGEST_TOPIC_NAME}), 'Decisions');
       await waitForText(page, /^Accepted$/);
     },
   },

@@ -76,3 +76,18 @@ export function findChangeDecision(change: Change, lookup: DecisionLookup): Deci
     .concat(lookup.listEntityDecisions(change.entityId));
   return findCoveringDecision(change, decisions, lookup);
 }
+
+/**
+ * Returns a decision that gives one of `changes` a disposition other than `disposition`. Without
+ * `disposition`, it returns any decision that covers one of them.
+ */
+export function findConflictingDecision(
+  changes: readonly Change[],
+  disposition: Disposition | undefined,
+  lookup: DecisionLookup,
+): Decision | null {
+  const decisions = changes.map(change => findChangeDecision(change, lookup));
+  return (
+    decisions.find(decision => decision !== null && decision.disposition !== disposition) ?? null
+  );
+}

@@ -1,18 +1,21 @@
 import {createColumnHelper, tableFeatures, useTable} from '@tanstack/react-table';
 import type {ReactNode} from 'react';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import type {ComparisonRow} from '../../domain/comparison/comparisonRows';
 import {Row} from '../../ui/layout';
 import {Text} from '../../ui/Text';
 import type {TextProps} from '../../ui/Text';
 import {COMPACT_FONT_SCALE, createStyleHook, SPACING, useIsLargeText} from '../../ui/theme';
 
-const VALUE_COLUMN_WIDTH = 58;
+const VALUE_COLUMN_WIDTH = {narrow: 62, regular: 72};
+const MIN_REGULAR_SCREEN_WIDTH = 375;
 const NO_ROWS: ComparisonRow[] = [];
 
 function ValueText(textProps: TextProps): ReactNode {
-  const columnWidth = VALUE_COLUMN_WIDTH * (useIsLargeText() ? COMPACT_FONT_SCALE : 1);
+  const size = useSafeAreaFrame().width < MIN_REGULAR_SCREEN_WIDTH ? 'narrow' : 'regular';
+  const columnWidth = VALUE_COLUMN_WIDTH[size] * (useIsLargeText() ? COMPACT_FONT_SCALE : 1);
   // A long number widens its cell, because a fixed width would break it between digits.
-  const widthStyle = {minWidth: columnWidth, maxWidth: columnWidth * 1.7};
+  const widthStyle = {minWidth: columnWidth, maxWidth: columnWidth * 1.7, paddingLeft: 6};
   return (
     <Text variant="secondary" align="right" isNumeric isCompact {...textProps} style={widthStyle} />
   );
@@ -51,7 +54,7 @@ export function ComparisonTableHeader(): ReactNode {
   const styles = useStyles();
   const table = useTable({features: FEATURES, columns: VALUE_COLUMNS, data: NO_ROWS});
   return (
-    <Row aria-hidden gap="xs" justify="flex-end" style={styles.header}>
+    <Row aria-hidden justify="flex-end" style={styles.header}>
       {table.getLeafHeaders().map(header => (
         <ValueText key={header.id} variant="captionStrong" color="muted">
           <table.FlexRender header={header} />
@@ -78,7 +81,7 @@ export function ComparisonTable({rows}: {rows: ComparisonRow[]}): ReactNode {
       <Text variant="secondary" color="muted" isCompact style={styles.label}>
         {row.original.label}
       </Text>
-      <Row gap="xs" style={styles.values}>
+      <Row style={styles.values}>
         {row.getAllCells().map(cell => (
           <table.FlexRender key={cell.id} cell={cell} />
         ))}
@@ -96,6 +99,6 @@ const useStyles = createStyleHook(colors => ({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  label: {flexGrow: 1, flexBasis: 76},
+  label: {flexGrow: 1, flexBasis: 72},
   values: {flexShrink: 1},
 }));

@@ -19,6 +19,7 @@ import {Header} from '../../ui/Header';
 import {Screen, ScrollContent} from '../../ui/Screen';
 import {showSuccessToast} from '../../ui/toast';
 import {useAsyncAction} from '../../ui/useAsyncAction';
+import {waitForPaint} from '../../ui/waitForPaint';
 import {DispositionField} from './DispositionField';
 import {useFinalConfirmation} from './useFinalConfirmation';
 
@@ -67,6 +68,7 @@ export function BulkDispositionForm({
   const {runAction, isPending} = useAsyncAction(
     'Could not save the decisions',
     async (update: DispositionUpdate) => {
+      await waitForPaint();
       await saveDispositions(store, update);
       showSuccessToast(`${formatCount(update.recordIds.length, 'decision')} saved`);
       onSaved();

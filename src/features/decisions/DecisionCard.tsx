@@ -4,11 +4,12 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {formatDate} from '../../domain/dateFormatting';
+import {findConflictingDecision} from '../../domain/decisions/decisionCoverage';
+import type {DecisionLookup} from '../../domain/decisions/decisionCoverage';
 import {findDecisionEntityName} from '../../domain/decisions/decisionLog';
 import {getDecisionStatus} from '../../domain/decisions/decisionStatus';
 import {DECISION_STATUS_LABELS, DISPOSITION_LABELS} from '../../domain/decisions/decisionText';
 import type {Decision} from '../../domain/schemas';
-import type {EntityLookup} from '../../domain/workspaceData';
 import {useServices} from '../../services/ServicesContext';
 import {Badge} from '../../ui/Badge';
 import {Card} from '../../ui/Card';
@@ -23,7 +24,7 @@ import {Touchable} from '../../ui/Touchable';
 
 type DecisionCardProps = {
   decision: Decision;
-  lookup: EntityLookup;
+  lookup: DecisionLookup;
   /** When defined, the card is a checkbox. */
   isSelected?: boolean;
   onPress: () => void;
@@ -44,7 +45,10 @@ export function DecisionCard({
 }: DecisionCardProps): ReactNode {
   const {clock} = useServices();
   const status = getDecisionStatus(decision, lookup);
-  const statusLabel = DECISION_STATUS_LABELS[status];
+  const isSuperseded =
+    status === 'current' &&
+    findConflictingDecision(decision.decidedChanges ?? [], decision.disposition, lookup) !== null;
+  const statusLabel = isSuperseded ? 'Superseded' : DECISION_STATUS_LABELS[status];
   const entityName = findDecisionEntityName(decision, lookup);
   const ownerText = describeOwner(decision, clock.getCurrentTime());
   const labelParts = [
@@ -94,6 +98,7 @@ export function DecisionCard({
               {status === 'changedSinceApproval' && (
                 <Badge label={statusLabel} tone="high" icon={TriangleAlert} />
               )}
+              {isSuperseded && <Badge label={statusLabel} tone="medium" icon={TriangleAlert} />}
               {status === 'applied' && (
                 <Badge label={statusLabel} tone="neutral" icon={CheckCheck} />
               )}

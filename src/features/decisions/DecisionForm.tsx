@@ -45,7 +45,15 @@ export function DecisionForm(options: DecisionFormOptions): ReactNode {
     >
       <FormProvider {...form}>
         <ScrollContent>
-          <FormTextField name="title" label="Title" placeholder="What is being decided" />
+          <FormTextField
+            name="title"
+            label="Title"
+            placeholder="What is being decided"
+            multiline
+            isShort
+            returnKeyType="done"
+            submitBehavior="blurAndSubmit"
+          />
           <EntityField entityId={entityId} queries={queries} onChange={linkEntity} />
           {finding && (
             <ChangesSection
@@ -61,7 +69,6 @@ export function DecisionForm(options: DecisionFormOptions): ReactNode {
             label="Rationale"
             placeholder="Why, with the numbers"
             multiline
-            numberOfLines={4}
           />
           {finding && (
             <EvidenceSection key={finding.id} evidence={queries.listEntityEvidence(finding.id)} />

@@ -60,6 +60,23 @@ test.each([
   );
 });
 
+test('an acceptance that a later decision overrides shows "Superseded"', async () => {
+  const laterDecision = buildDecision({
+    id: 'decision-2',
+    title: 'Wait for the sale',
+    disposition: 'deferred',
+    owner: 'sre-team',
+    createdAt: '2027-01-10T03:00:00.000Z',
+  });
+
+  await renderWorkspace(
+    {topics: [buildTopic({proposedPartitions: 12})], decisions: [ACCEPTED_DECISION, laterDecision]},
+    'Decisions',
+  );
+
+  expect(await screen.findByRole('button', {name: /Accepted, Superseded/})).toBeOnTheScreen();
+});
+
 test('a filter chip hides the other dispositions', async () => {
   await renderLog();
 

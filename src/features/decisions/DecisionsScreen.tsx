@@ -1,5 +1,4 @@
 import Gavel from 'lucide-react-native/icons/gavel';
-import ListChecks from 'lucide-react-native/icons/list-checks';
 import Share from 'lucide-react-native/icons/share';
 import {useState} from 'react';
 import type {ReactNode} from 'react';
@@ -70,9 +69,10 @@ export function DecisionsScreen(): ReactNode {
   const header = (
     <Header title="Decisions" overline={queries.getWorkspace().name}>
       {log.counts.open > 0 && (
-        <IconButton
-          icon={ListChecks}
-          label="Select decisions"
+        <Button
+          label="Select"
+          accessibilityLabel="Select decisions"
+          variant="text"
           onPress={() => setSelectedIds(new Set())}
         />
       )}

@@ -15,6 +15,9 @@ import {ScoreBadge} from '../../ui/risk';
 
 const LABEL = 'Topic or group';
 
+/** The button truncates a longer name at 320 pt, so the hint repeats it in full. */
+const MAX_BUTTON_NAME_LENGTH = 28;
+
 type EntityFieldProps = {
   entityId: string | null;
   queries: WorkspaceQueries;
@@ -33,6 +36,8 @@ export function EntityField({entityId, queries, onChange}: EntityFieldProps): Re
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const finding = entityId === null ? undefined : queries.getFinding(entityId);
   const isRemoved = entityId !== null && !finding;
+  const fullName =
+    finding && finding.name.length > MAX_BUTTON_NAME_LENGTH ? finding.name : undefined;
 
   function unlinkEntity(): void {
     setIsPickerOpen(false);
@@ -40,7 +45,7 @@ export function EntityField({entityId, queries, onChange}: EntityFieldProps): Re
   }
 
   return (
-    <Field label={LABEL} hint={isRemoved ? 'It was deleted. You can link another one.' : undefined}>
+    <Field label={LABEL} hint={isRemoved ? 'It was deleted. You can link another one.' : fullName}>
       <SelectButton
         label={LABEL}
         value={finding?.name ?? null}

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {findChangeDecision} from '../../domain/decisions/decisionCoverage';
+import {findConflictingDecision} from '../../domain/decisions/decisionCoverage';
 import type {DecisionLookup} from '../../domain/decisions/decisionCoverage';
 import type {Change, Decision} from '../../domain/schemas';
 import {useAppNavigation} from '../../navigation/routes';
@@ -19,9 +19,7 @@ export function OtherDecisionBanner({
   lookup,
 }: OtherDecisionBannerProps): ReactNode {
   const navigation = useAppNavigation();
-  const otherDecision = changes
-    .map(change => findChangeDecision(change, lookup))
-    .find(coveringDecision => coveringDecision !== null && coveringDecision.id !== decision?.id);
+  const otherDecision = findConflictingDecision(changes, decision?.disposition, lookup);
   if (!otherDecision) {
     return null;
   }
@@ -30,13 +28,11 @@ export function OtherDecisionBanner({
   return (
     <Banner
       tone="medium"
-      title={
-        decision ? 'Another decision takes precedence' : 'A change here already has a decision'
-      }
+      title={decision ? 'Superseded by another decision' : 'A decision already exists'}
       message={
         decision
           ? `${summary} Exports follow it.`
-          : `${summary} Once saved, this one takes precedence.`
+          : `${summary} Once saved, this one supersedes it.`
       }
       action={{
         label: 'Open',

@@ -9,6 +9,7 @@ import type {WorkspaceQueries} from '../../store/types';
 import {showSuccessToast} from '../../ui/toast';
 import {useAsyncAction} from '../../ui/useAsyncAction';
 import {useDiscardConfirmation} from '../../ui/useDiscardConfirmation';
+import {waitForPaint} from '../../ui/waitForPaint';
 
 type BulkProposalForm = BulkProposal & {
   deselectedIds: ReadonlySet<string>;
@@ -45,6 +46,7 @@ export function useBulkProposal(queries: WorkspaceQueries): BulkProposalForm {
   );
 
   const {runAction, isPending} = useAsyncAction('Could not save the proposals', async () => {
+    await waitForPaint();
     await saveBulkProposal(store, {topicIds: selectedIds, logsDecisions});
     showSuccessToast(`Proposed changes for ${formatCount(selectedIds.length, 'topic')}`);
     // Without Compare in the stack, `popTo` replaces this screen with it.
