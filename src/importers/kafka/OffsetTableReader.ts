@@ -1,3 +1,5 @@
+import {formatNumber} from '../../domain/formatting';
+import {ImportError} from '../ImportError';
 import type {SnapshotCollector} from '../snapshots/SnapshotCollector';
 import type {Capture} from '../snapshots/types';
 import {MAX_SEARCH_LENGTH, parseOffsetRow} from './offsetTable';
@@ -9,7 +11,29 @@ import {isLogLine, splitTokens} from './scanLines';
 import type {Line} from './scanLines';
 
 const DIGITS_PATTERN = /^\d+$/;
+/** Includes what a spreadsheet makes of an offset: "1,200,300" or "1.2E+12". */
+const NUMBER_PATTERN = /^\d[\d,.]*(?:E\+\d+)?$/;
 const TOPIC_NAME_PATTERN = /^[\w.-]+$/;
+const NUMERIC_CELLS_PATTERN = /\s\d+(?:\s+(?:-?\d+|-)){3}(?:\s|$)/;
+
+function isNumber(token: string): boolean {
+  return NUMBER_PATTERN.test(token);
+}
+
+/** Markdown joins the lines of a paragraph. Reading only the first row would understate the lag. */
+function assertSingleRow({groupId, topicName, memberText}: OffsetRow, lineNumber: number): void {
+  const nextRowIndex = memberText.indexOf(` ${groupId ?? topicName} `);
+  if (
+    nextRowIndex !== -1 &&
+    NUMERIC_CELLS_PATTERN.test(memberText.slice(nextRowIndex, MAX_SEARCH_LENGTH))
+  ) {
+    throw new ImportError(
+      'unreadable',
+      `Line ${formatNumber(lineNumber)} has several rows, so line breaks were lost.`,
+      'Copy the output from the terminal or from a code block.',
+    );
+  }
+}
 
 /** Reads the rows below one header into a `SnapshotCollector`. */
 export class OffsetTableReader {
@@ -30,6 +54,7 @@ export class OffsetTableReader {
     if (row === null || this.hasShiftedCells(row)) {
       return false;
     }
+    assertSingleRow(row, line.lineNumber);
     this.latestFirstCell = row.groupId ?? row.topicName;
     const capture = this.getCapture(row.groupId);
     const member = this.readMember(row, line, capture.memberIds);
@@ -49,8 +74,8 @@ export class OffsetTableReader {
     const tokens = splitTokens(line.text.slice(0, MAX_SEARCH_LENGTH));
     const firstCell = tokens[0] ?? '';
     const [topicName = '', ...cells] = hasGroupColumn ? tokens.slice(1) : tokens;
-    const numberCount = cells.slice(0, numericColumns.length).filter(isDigits).length;
-    const hasPartition = TOPIC_NAME_PATTERN.test(topicName) && isDigits(cells[0]);
+    const numberCount = cells.slice(0, numericColumns.length).filter(isNumber).length;
+    const hasPartition = TOPIC_NAME_PATTERN.test(topicName) && DIGITS_PATTERN.test(cells[0] ?? '');
     const isRow =
       (firstCell === this.latestFirstCell &&
         (cells.length === 0 || hasPartition || numberCount >= 2)) ||
@@ -63,7 +88,7 @@ export class OffsetTableReader {
     const message =
       cells.length < numericColumns.length
         ? 'This row is cut off before its lag.'
-        : 'The partition, offsets and lag of this row must be whole numbers.';
+        : 'The partition, offsets and lag of this row must be whole numbers, in digits only.';
     this.collector.addRowError(line, capture.groupId, message);
     // The partition number is whole only when another cell follows it.
     if (hasPartition && cells.length > 1) {
@@ -128,8 +153,4 @@ export class OffsetTableReader {
       completeness: member.kind === 'unknown' ? 'withoutMember' : 'complete',
     });
   }
-}
-
-function isDigits(token: string | undefined): boolean {
-  return DIGITS_PATTERN.test(token ?? '');
 }

@@ -1,6 +1,7 @@
 import {
   formatGroupRow,
   formatGroupTable,
+  getImportError,
   GROUP_HEADER,
   parseInput,
   parseLines,
@@ -88,6 +89,19 @@ describe('members', () => {
     expect(parsed.warnings).toEqual([expect.stringContaining('consumer id of billing is cut off')]);
   });
 
+  test.each(['<redacted>', 'worker-...', 'worker-***'])(
+    'the redacted member id %s is not counted',
+    memberId => {
+      const {groups} = parseLines(
+        GROUP_HEADER,
+        `billing orders 0 10 30 20 ${memberId} /192.0.2.1 worker`,
+        `billing orders 1 10 30 20 ${memberId} /192.0.2.2 worker`,
+      );
+
+      expect(groups[0].consumers).toBeNull();
+    },
+  );
+
   test('warns about unlisted idle members when each member has one partition', () => {
     const {warnings} = parseLines(formatGroupTable([0, 10, 30, 1], [1, 10, 30, 2]));
 
@@ -106,6 +120,41 @@ describe('rows', () => {
     const {groups} = parseLines(formatGroupRow(0, 10, 30), formatGroupRow(1, 10, 15));
 
     expect(groups).toMatchObject([{groupId: 'billing', partitionLags: {0: 20, 1: 5}}]);
+  });
+
+  test('reads --verbose rows without their header', () => {
+    const {groups} = parseLines('billing orders 0 7 1000 1020 20 worker-1 /192.0.2.1 worker');
+
+    expect(groups[0].lag).toBe(20);
+  });
+
+  test('timestamps between rows without a header give the interval', () => {
+    const parsed = parseLines(
+      '2026-06-03T15:00:00Z',
+      formatGroupRow(0, 10, 30),
+      '2026-06-03T15:01:00Z',
+      formatGroupRow(0, 20, 90),
+    );
+
+    expect(parsed.intervalSeconds).toBe(60);
+  });
+
+  test.each([
+    ['more numbers than columns', 'billing orders 0 7 1000 1020 20 worker-1 /192.0.2.1 worker'],
+    ['a lag that a chat app truncated', 'billing orders 0 1000 9000 80 ...   Show more'],
+    ['spaces inside numbers', 'billing orders 0 1 500 000 1 900 000 400 000 - - -'],
+    ['thousands separators', 'billing orders 0 1,000 9,000 8,000 - - -'],
+  ])('a row with %s is a row error', (_description, rowText) => {
+    expect(parseLines(GROUP_HEADER, rowText)).toMatchObject({
+      groups: [],
+      rowErrors: [{lineNumber: 2}],
+    });
+  });
+
+  test('refuses rows that share one line', () => {
+    const text = `${GROUP_HEADER}\n${formatGroupRow(0, 10, 30)} ${formatGroupRow(1, 10, 30)}\n`;
+
+    expect(getImportError(text).reason).toBe('Line 2 has several rows, so line breaks were lost.');
   });
 
   test('a row truncated inside its lag leaves that partition unknown', () => {

@@ -3,7 +3,7 @@ import {scaleProgress} from '../runTask';
 import {SnapshotCollector} from '../snapshots/SnapshotCollector';
 import type {Capture} from '../snapshots/types';
 import type {IncrementalTask, ParsedRecords} from '../types';
-import {MAX_SEARCH_LENGTH, parseOffsetHeader} from './offsetTable';
+import {MAX_SEARCH_LENGTH, parseOffsetHeader, parseOffsetRow} from './offsetTable';
 import type {OffsetTable} from './offsetTable';
 import {OffsetTableReader} from './OffsetTableReader';
 import {parseTimestampLine} from './parseTimestamp';
@@ -20,11 +20,19 @@ const OTHER_TABLE_PATTERN = /^\s*(?:GROUP\s|NAME\s+PARTITIONS\s|CONSUMER-ID\s)/;
 /** The columns since Kafka 2.3, for rows that `grep` separated from their header. */
 const DEFAULT_HEADER =
   'GROUP TOPIC PARTITION CURRENT-OFFSET LOG-END-OFFSET LAG CONSUMER-ID HOST CLIENT-ID';
+const VERBOSE_HEADER = DEFAULT_HEADER.replace('PARTITION', 'PARTITION LEADER-EPOCH');
 const HEADERLESS_ROW_PATTERN =
   /^\s*\S+\s+(?!\d+\s)[\w.-]+\s+\d+\s+(?:\d+|-)\s+\d+\s+(?:-?\d+|-)\s+(?:-\s+-|\S.{0,500}\/[\d[])/;
 
 export function isGroupsDescribeLine(text: string): boolean {
   return parseOffsetHeader(text)?.isRpkTable === false || HEADERLESS_ROW_PATTERN.test(text);
+}
+
+/** A row of `--verbose` has one more numeric cell. */
+function inferTable(rowText: string): OffsetTable | null {
+  const verboseTable = parseOffsetHeader(VERBOSE_HEADER);
+  const verboseRow = verboseTable && parseOffsetRow(rowText, verboseTable);
+  return verboseRow && verboseRow.lag !== null ? verboseTable : parseOffsetHeader(DEFAULT_HEADER);
 }
 
 /** Returns the group that a command names, or null when the argument is not a literal. */
@@ -42,6 +50,8 @@ export function* parseGroupsDescribe(text: string): IncrementalTask<ParsedRecord
   const latestCaptures = new Map<string | null, Capture>();
   let namedGroupId: string | null = null;
   let reader: OffsetTableReader | null = null;
+  // The table of `reader` while it reads rows that have no header.
+  let inferredTable: OffsetTable | null = null;
 
   function createReader(table: OffsetTable | null): OffsetTableReader | null {
     if (table === null || table.isRpkTable) {
@@ -81,16 +91,21 @@ export function* parseGroupsDescribe(text: string): IncrementalTask<ParsedRecord
 
   const scan = scanLines(text, line => {
     if (reader === null && HEADERLESS_ROW_PATTERN.test(line.text)) {
-      reader = createReader(parseOffsetHeader(DEFAULT_HEADER));
+      inferredTable = inferTable(line.text);
+      reader = createReader(inferredTable);
     }
     if (reader?.readRow(line)) {
       return;
     }
     const table = parseOffsetHeader(line.text);
     if (table !== null || OTHER_TABLE_PATTERN.test(line.text)) {
+      inferredTable = null;
       reader = createReader(table);
     } else if (!readContextLine(line.text.slice(0, MAX_SEARCH_LENGTH))) {
       reader?.readDamagedRow(line);
+    } else if (inferredTable !== null) {
+      // Without headers, a timestamp, a command or a notice starts the next run of the tool.
+      reader = createReader(inferredTable);
     }
   });
   yield* scaleProgress(scan, 0, 0.8);

@@ -97,7 +97,7 @@ export function parseOffsetRow(text: string, table: OffsetTable): OffsetRow | nu
   const isLagConfirmed =
     lag === null
       ? expectedLag === null || logEndOffset === '0'
-      : printedLag === expectedLag || printedLag === 0;
+      : printedLag === expectedLag || (printedLag === 0 && (expectedLag ?? 0) <= 0);
   return {
     groupId: match[1] || null,
     topicName: match[2] ?? '',

@@ -9,8 +9,12 @@ const UNASSIGNED_PATTERN = /^(?:-|none)(?:\s|$)/;
 const ERROR_CELL_PATTERN = /^[A-Z]+_[A-Z_]+:/;
 /** Column padding, as opposed to a space inside an id. */
 const PADDING_PATTERN = /\s\s|\t/;
+/** A number in the member column shows that the row has more cells than its header. */
+const NUMERIC_CELL_PATTERN = /^-?\d+(?:\s|$)/;
+/** Several members can share an id that was abbreviated or redacted. */
+const REDACTED_ID_PATTERN = /\.\.\.|…|\*\*\*|redacted/i;
 
-/** `unknown` means that the row is cut off before the end of its member id. */
+/** `unknown` means that the member id is truncated, redacted or not in its column. */
 export type Member =
   {kind: 'assigned'; memberId: string} | {kind: 'unassigned'} | {kind: 'unknown'};
 
@@ -31,6 +35,9 @@ export function parseMember(text: string, table: OffsetTable, mayBeTruncated: bo
   if (UNASSIGNED_PATTERN.test(text) || (table.isRpkTable && ERROR_CELL_PATTERN.test(text))) {
     return UNASSIGNED;
   }
+  if (NUMERIC_CELL_PATTERN.test(text)) {
+    return UNKNOWN_MEMBER;
+  }
   if (table.memberColumn === 'OWNER') {
     return OWNER_END_PATTERN.test(text) ? createAssignedMember(text) : UNKNOWN_MEMBER;
   }
@@ -40,5 +47,8 @@ export function parseMember(text: string, table: OffsetTable, mayBeTruncated: bo
   }
   const endIndexes = [text.search(HOST_PATTERN), text.search(PADDING_PATTERN)];
   const endIndex = Math.min(...endIndexes.filter(index => index > 0));
-  return Number.isFinite(endIndex) ? createAssignedMember(text.slice(0, endIndex)) : UNKNOWN_MEMBER;
+  const idText = text.slice(0, endIndex);
+  return Number.isFinite(endIndex) && !REDACTED_ID_PATTERN.test(idText)
+    ? createAssignedMember(idText)
+    : UNKNOWN_MEMBER;
 }

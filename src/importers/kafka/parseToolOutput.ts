@@ -113,7 +113,7 @@ export function* parseToolOutput(
     throw new ImportError(
       'unreadable',
       warnings[0] ?? 'The output has no topics or groups.',
-      'Copy the whole output of the command, with its header and rows.',
+      'Copy the whole output of the command, with its header and rows, one row on each line.',
     );
   }
   const records = resultsWithRows.reduce(combineRecords);
