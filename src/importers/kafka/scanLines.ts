@@ -10,7 +10,7 @@ const CHARACTERS_PER_SLICE = 8_192;
 // Hermes tests these two patterns much faster than their alternation.
 /** Any character outside printable ASCII, or one of >, ` and |. */
 const DECORATION_CHARACTER_PATTERN = /[^a-{ -=?-_}~\t\r]/;
-const DECORATION_PREFIX_PATTERN = /^(?:&gt;|\d{4}-)/;
+const DECORATION_PREFIX_PATTERN = /^(?:&gt;|\[|\d{4}-|\d\d:)/;
 
 const ESCAPE_CHARACTER = '\u001b';
 const ANSI_SEQUENCE_PATTERN = new RegExp(`${ESCAPE_CHARACTER}\\[[\\d;?]{0,32}[a-zA-Z]`, 'g');
@@ -19,7 +19,14 @@ const UNICODE_SPACE_PATTERN = /[\u00a0\u2000-\u200a\u202f\u3000]/g;
 const CHAT_QUOTE_PATTERN = /^ {0,3}(?:(?:>|&gt;) ?){1,8}/;
 /** The prefix that `docker compose logs`, `kubectl logs --timestamps` or a CI log adds. */
 const LOG_PREFIX_PATTERN = /^(?:[\w.-]{1,64} {1,64}\| |\d{4}-\d\d-\d\dT[\d:]{8}\.\d{6,9}Z )/;
-const CODE_FENCE = '```';
+/** The prefix that Jenkins or `kubectl logs --prefix` adds. */
+const CONSOLE_PREFIX_PATTERN =
+  /^(?:\[\d{4}-\d\d-\d\dT[\d:]{8}\.\d{3}Z\]|\d\d:\d\d:\d\d |\[pod\/[\w./-]{1,320}\]) /;
+const INLINE_CODE_PATTERN = /^`([^`]+)`\s*$/;
+/** A row of a Markdown or Jira table. */
+const TABLE_ROW_PATTERN = /^\|.*\|\s*$/;
+/** A Jira tag counts only at either end of a line, because a name can contain the same text. */
+const CODE_FENCE_PATTERN = /```|^\{(?:noformat|code(?::\w{1,20})?)\}|\{(?:noformat|code)\}\s*$/;
 /** The text before, inside and after one fenced block. */
 const MAX_SEGMENT_COUNT = 3;
 
@@ -47,19 +54,27 @@ export function splitTokens(text: string): string[] {
 }
 
 function removeDecoration(rawText: string): string {
-  return rawText
+  const text = rawText
     .replace(ANSI_SEQUENCE_PATTERN, '')
     .replace(ZERO_WIDTH_PATTERN, '')
     .replace(UNICODE_SPACE_PATTERN, ' ')
     .replace(CHAT_QUOTE_PATTERN, '')
-    .replace(LOG_PREFIX_PATTERN, '');
+    .replace(LOG_PREFIX_PATTERN, '')
+    .replace(CONSOLE_PREFIX_PATTERN, '')
+    .replace(INLINE_CODE_PATTERN, '$1');
+  return TABLE_ROW_PATTERN.test(text) ? text.replace(/\|/g, '  ') : text;
 }
 
 /** Chat apps put a code fence on the same line as the first or the last line of output. */
 function splitAtCodeFences(rawText: string): string[] {
   const isDecorated =
-    DECORATION_CHARACTER_PATTERN.test(rawText) || DECORATION_PREFIX_PATTERN.test(rawText);
-  return isDecorated ? removeDecoration(rawText).split(CODE_FENCE, MAX_SEGMENT_COUNT) : [rawText];
+    DECORATION_CHARACTER_PATTERN.test(rawText) ||
+    DECORATION_PREFIX_PATTERN.test(rawText) ||
+    rawText.includes('{code') ||
+    rawText.includes('{noformat}');
+  return isDecorated
+    ? removeDecoration(rawText).split(CODE_FENCE_PATTERN, MAX_SEGMENT_COUNT)
+    : [rawText];
 }
 
 /** kcat prints all of its JSON on one line, so JSON is exempt. */
