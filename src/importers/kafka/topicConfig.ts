@@ -30,6 +30,10 @@ function convertRetention(retentionMs: number | null): number | null {
 
 function parseCleanupPolicy(text: string | null): TopicFields['cleanupPolicy'] {
   const policies = text?.split(',').map(policy => policy.trim()) ?? [];
+  // A truncated `compact,del` would otherwise read as compact-only, which has no retention deadline.
+  if (policies.some(policy => policy !== 'compact' && policy !== 'delete')) {
+    return null;
+  }
   if (policies.includes('compact')) {
     return policies.includes('delete') ? 'compact,delete' : 'compact';
   }

@@ -55,3 +55,21 @@ test.each([
     warnings: [expect.stringContaining('retention.ms of orders')],
   });
 });
+
+test.each(['compact\n,delete', 'compact,\ndelete', 'compact,del\nete'])(
+  'the wrapped cleanup policy %j is unknown',
+  policyText => {
+    expect(parseLines(`${HEADER}cleanup.policy=${policyText}`).topics[0].cleanupPolicy).toBeNull();
+  },
+);
+
+test('headers that share one line keep their own configs', () => {
+  const {topics} = parseLines(
+    `${HEADER} ${HEADER.replace('orders', 'returns')}retention.ms=3600000`,
+  );
+
+  expect(topics).toMatchObject([
+    {name: 'orders', retentionHours: null},
+    {name: 'returns', retentionHours: 1},
+  ]);
+});

@@ -16,8 +16,11 @@ const CONFIG_VALUE_END_PATTERN = /,[\w.-]{1,100}=|\sMarkedForDeletion/;
 /** What a chat app, or a pager such as `less -S`, appends to a line that it shortens. */
 const TRUNCATION_MARK_PATTERN = /[.…>]$/;
 
-/** The rest of a number, on the next line of a narrow terminal. */
-const WRAPPED_DIGITS_PATTERN = /^\d+(?:,|$)/;
+/** The rest of a number or of `compact,delete`, on the next line of a narrow terminal. */
+const WRAPPED_VALUE_PATTERN = /^(?:\d+|,delete)(?:,|$)/;
+
+/** Markdown joins the lines of a paragraph with spaces. */
+const JOINED_LINE_SEPARATOR_PATTERN = /\s(?=Topic:)/;
 
 const INCOMPLETE_HEADER_MESSAGE =
   'This line is cut off before the end of its partition count and replication factor.';
@@ -87,6 +90,18 @@ function readRowWithoutHeader(line: Line, name: string, collector: TopicCollecto
   });
 }
 
+function splitJoinedLines(line: Line): Line[] {
+  const {text, lineNumber, mayBeTruncated} = line;
+  if (text.indexOf('Topic:') === text.lastIndexOf('Topic:') || !isTopicsDescribeLine(text)) {
+    return [line];
+  }
+  return text.split(JOINED_LINE_SEPARATOR_PATTERN).map((segment, index, segments) => ({
+    text: segment.trimEnd(),
+    lineNumber,
+    mayBeTruncated: mayBeTruncated && index === segments.length - 1,
+  }));
+}
+
 /** Parses `kafka-topics.sh --describe`. */
 export function* parseTopicsDescribe(text: string): IncrementalTask<ParsedRecords> {
   const collector = new TopicCollector();
@@ -105,12 +120,12 @@ export function* parseTopicsDescribe(text: string): IncrementalTask<ParsedRecord
     }
   }
 
-  yield* scanLines(text, line => {
+  function readLine(line: Line): void {
     const match = TOPIC_LINE_PATTERN.exec(line.text);
     const name = match?.[1];
     const label = match?.[2];
     if (name === undefined) {
-      if (WRAPPED_DIGITS_PATTERN.test(line.text)) {
+      if (WRAPPED_VALUE_PATTERN.test(line.text)) {
         readPendingHeader(true);
       }
       return;
@@ -125,7 +140,9 @@ export function* parseTopicsDescribe(text: string): IncrementalTask<ParsedRecord
       pendingHeader = {line, name};
       headerName = name;
     }
-  });
+  }
+
+  yield* scanLines(text, line => splitJoinedLines(line).forEach(readLine));
   readPendingHeader(hasPartitionRows);
   return collector.buildRecords('topicsDescribe');
 }
