@@ -32,15 +32,13 @@ function formatOffset(value: number | undefined): string | null {
   return value !== undefined && value >= 0 && Number.isSafeInteger(value) ? String(value) : null;
 }
 
-/** Replicas of one exporter repeat a series under another label, but agree on this count. */
-function assertSamePartitionCount({partitionCount}: TopicMetrics, value: number, line: Line): void {
-  if (partitionCount !== null && partitionCount.value !== value) {
-    throw new ImportError(
-      'unreadable',
-      `Lines ${partitionCount.line.lineNumber} and ${line.lineNumber} give one topic different partition counts.`,
-      'Import the metrics of one cluster at a time.',
-    );
-  }
+/** For two series that differ in their value and in an extra label, such as `cluster`. */
+function createConflictError(earlierLine: Line, line: Line, conflictText: string): ImportError {
+  return new ImportError(
+    'unreadable',
+    `Lines ${earlierLine.lineNumber} and ${line.lineNumber} give ${conflictText}.`,
+    'Import the metrics of one cluster at a time, from one exporter.',
+  );
 }
 
 /** Joins the metrics of one scrape, which lists each metric for all partitions before the next. */
@@ -92,7 +90,10 @@ export class ExporterScrape {
       };
       this.consumedPartitionsByKey.set(key, consumed);
       if (metricName === 'consumergroup_lag') {
-        consumed.lag = value ?? undefined;
+        if (consumed.lag !== undefined && value !== null && consumed.lag !== value) {
+          throw createConflictError(consumed.line, line, 'one partition different lags');
+        }
+        consumed.lag = value ?? consumed.lag;
         consumed.line = line;
       } else {
         consumed.currentOffset = value ?? undefined;
@@ -150,7 +151,13 @@ export class ExporterScrape {
     line: Line,
   ): void {
     if (metricName === 'topic_partitions') {
-      assertSamePartitionCount(topic, value, line);
+      if (topic.partitionCount !== null && topic.partitionCount.value !== value) {
+        throw createConflictError(
+          topic.partitionCount.line,
+          line,
+          'one topic different partition counts',
+        );
+      }
       topic.partitionCount = {value, line};
     }
     if (partition === null) {

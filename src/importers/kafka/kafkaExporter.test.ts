@@ -72,3 +72,12 @@ test('refuses metrics of two clusters that share a topic name', () => {
 
   expect(getImportError(text).remedy).toContain('one cluster');
 });
+
+test('refuses two lags for one partition in one scrape', () => {
+  const text = [
+    'kafka_consumergroup_lag{cluster="eu",consumergroup="billing",partition="0",topic="orders"} 9000\n',
+    'kafka_consumergroup_lag{cluster="us",consumergroup="billing",partition="0",topic="orders"} 4\n',
+  ].join('');
+
+  expect(getImportError(text).reason).toBe('Lines 1 and 2 give one partition different lags.');
+});
