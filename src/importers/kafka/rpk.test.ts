@@ -45,6 +45,19 @@ describe('rpk group describe', () => {
     expect(parseLines(TABLE_HEADER, 'orders 0 1 0 3 2').groups[0].groupId).toBeNull();
   });
 
+  test('warns when MEMBERS includes members without a partition', () => {
+    const {warnings} = parseLines(
+      'GROUP billing',
+      'MEMBERS 3',
+      TABLE_HEADER,
+      'orders 0 1 0 3 2 worker-1  worker  192.0.2.1',
+    );
+
+    expect(warnings).toEqual([
+      'The consumer count of billing leaves out 2 members without a partition.',
+    ]);
+  });
+
   test('warns when the rows add up to less than TOTAL-LAG', () => {
     const {warnings} = parseLines(
       'GROUP billing',

@@ -98,3 +98,18 @@ test('a decreased committed offset gives no consume rate', () => {
 
   expect(parsed.groups).toMatchObject([{produceRate: 10, consumeRate: null}]);
 });
+
+test.each([
+  ['first', FIRST_TABLE],
+  ['second', SECOND_TABLE],
+])('ignores a copy of the %s snapshot that has no timestamp', (_description, copiedTable) => {
+  const parsed = parseLines(FIRST_TIME, FIRST_TABLE, SECOND_TIME, SECOND_TABLE, copiedTable);
+
+  expect(parsed.groups).toMatchObject([{lag: 5_400, produceRate: 10}]);
+});
+
+test('names the pair that needs an interval among three snapshots without timestamps', () => {
+  const {warnings} = parseLines(FIRST_TABLE, SECOND_TABLE, formatGroupTable([0, 2_400, 7_200]));
+
+  expect(warnings).toContainEqual(expect.stringContaining('Rates use the last two'));
+});

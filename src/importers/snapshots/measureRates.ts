@@ -28,11 +28,10 @@ export function describeUnusableInterval(intervalSeconds: number): string | null
   if (isUsableInterval(intervalSeconds)) {
     return null;
   }
-  const requirement =
-    intervalSeconds < MIN_INTERVAL_SECONDS
-      ? `at least ${formatDuration(MIN_INTERVAL_SECONDS)}, because offsets are committed about every 5 s`
-      : `at most ${formatDuration(MAX_INTERVAL_SECONDS)}, because a longer average hides the current load`;
-  return `The snapshots are ${formatDuration(intervalSeconds)} apart. Rates and stalls need ${requirement}.`;
+  // The interval is rounded away from the limit, so that the two never display as equal.
+  return intervalSeconds < MIN_INTERVAL_SECONDS
+    ? `The snapshots are ${Math.floor(intervalSeconds)} s apart. Rates and stalls need at least ${MIN_INTERVAL_SECONDS} s, because offsets are committed about every 5 s.`
+    : `The snapshots are ${formatDuration(Math.ceil(intervalSeconds / 60) * 60)} apart. Rates and stalls need at most ${formatDuration(MAX_INTERVAL_SECONDS)}, because a longer average hides the current load.`;
 }
 
 function describeMissingProduceRate(deltas: PartitionDelta[], isComplete: boolean): string {

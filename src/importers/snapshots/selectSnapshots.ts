@@ -14,6 +14,8 @@ export type SnapshotPair = {
   latest: TimedSnapshot;
   previous: TimedSnapshot | null;
   intervalSeconds: number | null;
+  /** The number of snapshots that the pair was selected from. */
+  snapshotCount: number;
 };
 
 export type TimestampLookup = (capture: Capture) => SourceTimestamp | null;
@@ -38,6 +40,22 @@ function listTimedSnapshots(
   return snapshots.filter(({rows}) => rows.some(row => row.completeness !== 'partitionOnly'));
 }
 
+function serializeRows({rows}: TimedSnapshot): string {
+  return JSON.stringify(rows.map(row => row.values));
+}
+
+/** A reply in a chat can quote a table without its timestamp. That copy is not a later snapshot. */
+function removeUntimedDuplicates(snapshots: TimedSnapshot[]): TimedSnapshot[] {
+  const timedSnapshots = snapshots.filter(snapshot => snapshot.timestamp !== null);
+  if (timedSnapshots.length < 2 || timedSnapshots.length === snapshots.length) {
+    return snapshots;
+  }
+  const timedKeys = new Set(timedSnapshots.map(serializeRows));
+  return snapshots.filter(
+    snapshot => snapshot.timestamp !== null || !timedKeys.has(serializeRows(snapshot)),
+  );
+}
+
 /**
  * Selects the latest snapshot, and the nearest earlier one that is far enough from it to give
  * rates. Returns null when `series` has no readable row.
@@ -46,7 +64,8 @@ export function selectSnapshots(
   series: SnapshotSeries,
   getTimestamp: TimestampLookup,
 ): SnapshotPair | null {
-  const snapshots = listTimedSnapshots(series, getTimestamp);
+  const snapshots = removeUntimedDuplicates(listTimedSnapshots(series, getTimestamp));
+  const snapshotCount = snapshots.length;
   const firstSnapshot = snapshots[0];
   if (firstSnapshot === undefined) {
     return null;
@@ -61,5 +80,5 @@ export function selectSnapshots(
     snapshots[0] ??
     null;
   const intervalSeconds = previous && subtractTimestamps(latest, previous);
-  return {topicName: series.topicName, latest, previous, intervalSeconds};
+  return {topicName: series.topicName, latest, previous, intervalSeconds, snapshotCount};
 }

@@ -1,4 +1,4 @@
-import {formatNumber} from '../../domain/formatting';
+import {formatCount, formatNumber} from '../../domain/formatting';
 import {MAX_EVIDENCE_LENGTH} from '../../domain/limits';
 import type {GroupState, ImportKind, SnapshotPartition} from '../../domain/schemas';
 import type {ParsedGroup, ParsedSnapshot} from '../types';
@@ -14,6 +14,8 @@ const UNRESOLVED_ZONE_WARNING =
   'The time zone of the timestamps is unknown, so the age of the lag counts from this import. Use date -u for the exact age.';
 const IDLE_MEMBERS_WARNING =
   'This output omits consumers that have no partition. If you run more consumers than partitions, correct the count after the import.';
+const UNTIMED_SNAPSHOTS_WARNING =
+  'The output has more than two snapshots. Rates use the last two, so enter the time between those.';
 
 function countMembers(rows: PartitionRow[]): number {
   const memberIds = new Set<string | null>();
@@ -110,16 +112,37 @@ function buildGroup(pair: SnapshotPair): ParsedGroup {
   return group;
 }
 
+/** `consumers` counts only the members that have a partition. */
+function listIdleMemberWarnings(
+  {groupId, memberIds, reportedMemberCount}: Capture,
+  groups: ParsedGroup[],
+  kind: ImportKind,
+): string[] {
+  if (groups.some(group => group.consumers !== group.snapshot?.partitions.length)) {
+    return [];
+  }
+  const idleCount = (reportedMemberCount ?? 0) - memberIds.size;
+  if (kind === 'rpkGroupDescribe' && idleCount > 0) {
+    return [
+      `The consumer count of ${groupId ?? 'the group'} leaves out ${formatCount(idleCount, 'member')} without a partition.`,
+    ];
+  }
+  return kind === 'groupsDescribe' ? [IDLE_MEMBERS_WARNING] : [];
+}
+
 function listWarnings(
   {capture, timestamp}: TimedSnapshot,
-  rows: PartitionRow[],
+  pairs: SnapshotPair[],
   groups: ParsedGroup[],
   kind: ImportKind,
 ): string[] {
   const warnings: string[] = [];
+  const rows = pairs.flatMap(pair => pair.latest.rows);
   const groupName = capture.groupId ?? 'the group';
   if (rows.some(row => row.completeness === 'withoutMember')) {
-    warnings.push(`A consumer id of ${groupName} is cut off, so its consumers are not counted.`);
+    warnings.push(
+      `A consumer id of ${groupName} is cut off or hidden, so its consumers are not counted.`,
+    );
   }
   const partitionCount = groups.reduce(
     (sum, group) => sum + (group.snapshot?.partitions.length ?? 0),
@@ -139,13 +162,10 @@ function listWarnings(
   if (timestamp !== null && timestamp.unresolvedZone !== null) {
     warnings.push(UNRESOLVED_ZONE_WARNING);
   }
-  const mayHideIdleMembers =
-    kind === 'groupsDescribe' &&
-    groups.every(group => group.consumers === group.snapshot?.partitions.length);
-  if (mayHideIdleMembers) {
-    warnings.push(IDLE_MEMBERS_WARNING);
+  if (pairs.some(pair => pair.snapshotCount > 2 && pair.intervalSeconds === null)) {
+    warnings.push(UNTIMED_SNAPSHOTS_WARNING);
   }
-  return warnings;
+  return warnings.concat(listIdleMemberWarnings(capture, groups, kind));
 }
 
 /** Builds one record for each topic of one Kafka group. */
@@ -161,11 +181,10 @@ export function summarizeGroup(
   if (latest === undefined) {
     return {groups: [], warnings: []};
   }
-  const rows = pairs.flatMap(pair => pair.latest.rows);
   const groups = pairs.map(buildGroup);
   // kafka_exporter counts members for the whole group only.
   if (kind === 'kafkaExporter' && groups.length === 1 && groups[0]) {
     groups[0].consumers = groups[0].totalMemberCount || null;
   }
-  return {groups, warnings: listWarnings(latest, rows, groups, kind)};
+  return {groups, warnings: listWarnings(latest, pairs, groups, kind)};
 }
