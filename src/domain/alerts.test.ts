@@ -31,6 +31,7 @@ test.each([
   [['noActiveConsumers'], {consumers: 0, produceRate: 0}],
   [['slowestConsumerOverTarget'], {consumers: 7, lag: 7_200_000}],
   [['needsData'], {lag: null}],
+  [['slowestConsumerOverTarget', 'needsData'], {consumers: 7, produceRate: 3_000, lag: null}],
   [['unlinkedTopic'], {topicId: null}],
   [['sharedConsumers'], {kafkaGroupId: 'billing'}],
 ])('a group has the alerts %j', (expectedAlerts, overrides) => {

@@ -83,10 +83,9 @@ function isOnlySlowestConsumerOverTarget(
   recoveryTargetMinutes: number,
 ): boolean {
   return (
-    aggregate !== null &&
     assignment !== null &&
     isOverTarget(assignment, recoveryTargetMinutes) &&
-    !isOverTarget(aggregate, recoveryTargetMinutes)
+    (aggregate === null || !isOverTarget(aggregate, recoveryTargetMinutes))
   );
 }
 

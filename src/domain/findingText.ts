@@ -5,7 +5,10 @@ import type {Finding, GroupFinding} from './findings';
 import {formatCount, formatDuration, formatList, formatNumber, formatPercent} from './formatting';
 import {PLATE_IDS} from './plateIds';
 import type {PlateId} from './plateIds';
-import {describeLagTrend} from './recovery/drainText';
+import {describePartitions} from './recovery/consumerAssignments';
+import {describeLagTrend, formatDrain, hasDistinctEstimates} from './recovery/drainText';
+import type {DrainResult} from './recoveryTypes';
+import {isOverTarget} from './risk';
 import type {RiskFactor} from './risk';
 import type {AssumptionValues, Topic} from './schemas';
 
@@ -18,8 +21,6 @@ export const RISK_FACTOR_DETAILS: Record<RiskFactor, {label: string; plateId: Pl
   idleConsumers: {label: 'Idle consumers', plateId: PLATE_IDS.idleConsumers},
   noOwner: {label: 'No owner', plateId: null},
 };
-
-const MAX_LISTED_PARTITIONS = 8;
 
 function listTopicReasons(
   topic: Topic,
@@ -42,33 +43,46 @@ function listTopicReasons(
   return reasons;
 }
 
-function listGroupReasons({group, recovery}: GroupFinding): string[] {
-  const {aggregate, assignment, isLowerBound, idleConsumerCount} = recovery;
-  const reasons: string[] = [];
-  if (aggregate?.kind === 'neverDrains') {
-    reasons.push('Never drains.', `${describeLagTrend(aggregate.lagGrowthRate, group.lag)}.`);
+function describeEstimates({group, recovery}: GroupFinding): string | null {
+  const {aggregate, assignment, isLowerBound} = recovery;
+  if (aggregate === null || assignment === null) {
+    return assignment?.kind === 'neverDrains' ? 'The slowest consumer never drains.' : null;
   }
-  if (aggregate?.kind === 'drains') {
-    const prefix = isLowerBound ? 'at least ' : '';
-    const aggregateText = formatDuration(aggregate.drainSeconds);
+  if (aggregate.kind === 'neverDrains') {
+    return `Never drains. ${describeLagTrend(aggregate.lagGrowthRate, group.lag)}.`;
+  }
+  const aggregateText = formatDrain(aggregate, isLowerBound).toLowerCase();
+  if (hasDistinctEstimates(recovery)) {
     const assignmentText =
-      assignment?.kind === 'drains' ? formatDuration(assignment.drainSeconds) : null;
-    if (assignment?.kind === 'neverDrains') {
-      reasons.push(`Drains in ${aggregateText} at even load, but never on the slowest consumer.`);
-    } else if (assignmentText !== null && assignmentText !== aggregateText) {
-      reasons.push(
-        `Drains in ${aggregateText} at even load, ${prefix}${assignmentText} on the slowest consumer.`,
-      );
-    } else if (group.lag === 0) {
-      reasons.push(isLowerBound ? 'No lag on the partitions that report it.' : 'No lag.');
-    } else {
-      reasons.push(`Drains in ${prefix}${aggregateText}.`);
-    }
+      assignment.kind === 'drains'
+        ? formatDrain(assignment, isLowerBound).toLowerCase()
+        : 'but never';
+    return `Drains in ${aggregateText} at even load, ${assignmentText} on the slowest consumer.`;
   }
-  if (idleConsumerCount > 0) {
-    reasons.push(`${formatCount(idleConsumerCount, 'idle consumer')}.`);
+  if (group.lag === 0) {
+    return isLowerBound ? 'No lag on the partitions that report it.' : 'No lag.';
   }
-  return reasons;
+  return `Drains in ${aggregateText}.`;
+}
+
+/** States the excess of a late `drain` that is displayed as equal to the target. */
+function describeRoundedExcess(drain: DrainResult | null, targetMinutes: number): string | null {
+  if (drain?.kind !== 'drains' || !isOverTarget(drain, targetMinutes)) {
+    return null;
+  }
+  const targetSeconds = targetMinutes * 60;
+  return formatDrain(drain) === formatDuration(targetSeconds)
+    ? `Misses the target by ${formatDuration(drain.drainSeconds - targetSeconds)}.`
+    : null;
+}
+
+function listGroupReasons(finding: GroupFinding, assumptions: AssumptionValues): string[] {
+  const {assignment, idleConsumerCount} = finding.recovery;
+  return [
+    describeEstimates(finding),
+    describeRoundedExcess(assignment, assumptions.recoveryTargetMinutes),
+    idleConsumerCount > 0 ? `${formatCount(idleConsumerCount, 'idle consumer')}.` : null,
+  ].filter(reason => reason !== null);
 }
 
 function describeMissingFields(finding: Finding): string {
@@ -84,7 +98,7 @@ export function describeFinding(finding: Finding, assumptions: AssumptionValues)
   const reasons =
     finding.entityType === 'topic'
       ? listTopicReasons(finding.topic, finding.risk.factors, assumptions)
-      : listGroupReasons(finding);
+      : listGroupReasons(finding, assumptions);
   if (finding.alerts.includes('needsData')) {
     reasons.push(describeMissingFields(finding));
   }
@@ -124,13 +138,11 @@ function describeGroupAlert(alert: Alert, {group, recovery}: GroupFinding): stri
         ? `Retention is reached in ${formatDuration(recovery.retentionDeadlineSeconds)}. retention.bytes is not modelled.`
         : 'The backlog is already as old as the retention. retention.bytes is not modelled.';
     case 'stalledPartition': {
-      const partitions = group.snapshot?.stalledPartitions ?? [];
-      return partitions.length > MAX_LISTED_PARTITIONS
-        ? `The committed offset did not move on ${formatCount(partitions.length, 'partition')}.`
-        : `The committed offset did not move on partition ${formatList(partitions.map(String))}.`;
+      const partitionsText = describePartitions(group.snapshot?.stalledPartitions ?? []);
+      return `The committed offset did not move on ${partitionsText.toLowerCase()}.`;
     }
     case 'noActiveConsumers':
-      return 'Nothing is reading this topic for the group.';
+      return 'The group has no members. If a job such as Flink reads without joining it, enter its consumer count.';
     case 'slowestConsumerOverTarget':
       return 'The score assumes even load, but one consumer has more than its share.';
     case 'unlinkedTopic':
