@@ -1,10 +1,11 @@
 import {listGroupChanges} from '../../domain/changes/entityChanges';
 import type {Finding, GroupFinding} from '../../domain/findings';
 import {LIGHT_PALETTE} from '../../domain/palette';
+import {getTargetTone} from '../../domain/recovery/chartSeries';
 import {layoutGroupDrainChart} from '../../domain/recovery/drainChart';
 import type {ChartCurve, DrainChartLayout} from '../../domain/recovery/drainChart';
 import {formatDrain} from '../../domain/recovery/drainText';
-import {getTargetStatus, getTargetTone} from '../../domain/recovery/estimateRecovery';
+import {getTargetStatus} from '../../domain/recovery/estimateRecovery';
 import type {TargetStatus} from '../../domain/recovery/estimateRecovery';
 import {summarizeRecovery} from '../../domain/recovery/summarizeRecovery';
 import type {RecoverySummary} from '../../domain/recoveryTypes';
