@@ -18,33 +18,18 @@ export type ExportSource = {
   unreadableRecordCount: number;
 };
 
-/** Without this, a restore would refuse the export of a partly readable workspace. */
-function removeDanglingReferences(data: WorkspaceData): WorkspaceData {
-  const {getTopic, getGroup} = createEntityLookup(data);
-  return {
-    ...data,
-    groups: data.groups.map(group =>
-      group.topicId === null || getTopic(group.topicId) ? group : {...group, topicId: null},
-    ),
-    evidence: data.evidence.filter(({entityId}) => getTopic(entityId) ?? getGroup(entityId)),
-  };
-}
-
-/** `findings`, when given, must be those of `storedData`. They save a recomputation. */
+/** `options.findings` must be those of `data`. Passing them avoids a recomputation. */
 export function createExportSource(
-  storedData: WorkspaceData,
+  data: WorkspaceData,
   exportedAt: string,
   options: Partial<Pick<ExportSource, 'findings' | 'unreadableRecordCount'>> = {},
 ): ExportSource {
-  const {findings, unreadableRecordCount = 0} = options;
-  const isComplete = unreadableRecordCount === 0;
-  const data = isComplete ? storedData : removeDanglingReferences(storedData);
   return {
     data,
     lookup: createEntityLookup(data),
-    findings: isComplete && findings ? findings : listWorkspaceFindings(data),
+    findings: options.findings ?? listWorkspaceFindings(data),
     changes: buildChangePlan(data),
     exportedAt,
-    unreadableRecordCount,
+    unreadableRecordCount: options.unreadableRecordCount ?? 0,
   };
 }

@@ -13,12 +13,13 @@ import {parseWorkspaceJson} from '../importers/workspaceJson';
 import {ExportTooLargeError} from './ExportTooLargeError';
 import {serializeWorkspace} from './workspaceJson';
 
-function sortEntitiesById(data) {
+function sortRecordsById(data) {
   const compareIds = (left, right) => compareCodeUnits(left.id, right.id);
   return {
     ...data,
     topics: [...data.topics].sort(compareIds),
     groups: [...data.groups].sort(compareIds),
+    evidence: [...data.evidence].sort(compareIds),
   };
 }
 
@@ -54,7 +55,7 @@ test('round-trips every record of a generated workspace', () => {
     fc.property(workspaceArbitrary, data => {
       const restored = parseWorkspaceJson(strToU8(serializeWorkspace(data, TEST_TIMESTAMP)));
 
-      expect(sortEntitiesById(restored)).toEqual(data);
+      expect(sortRecordsById(restored)).toEqual(data);
     }),
     {seed: 310, numRuns: 300},
   );

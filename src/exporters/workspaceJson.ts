@@ -1,9 +1,11 @@
 import {strToU8} from 'fflate';
 import {DISCLAIMER} from '../domain/disclaimer';
 import type {Finding} from '../domain/findings';
+import {groupByKey} from '../domain/groupByKey';
 import {MAX_WORKSPACE_FILE_BYTES} from '../domain/limits';
 import type {RiskBand} from '../domain/risk';
 import {createGroup, createTopic, SCHEMA_VERSION} from '../domain/schemas';
+import type {Evidence} from '../domain/schemas';
 import {compareCodeUnits} from '../domain/text';
 import type {WorkspaceData} from '../domain/workspaceData';
 import {WORKSPACE_FILE_FORMAT} from '../domain/workspaceFile';
@@ -14,8 +16,8 @@ type ScoredRecord = {id: string; riskScore?: number; riskBand?: RiskBand};
 
 const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 
-function sortById<Row extends {id: string}>(rows: readonly Row[]): Row[] {
-  return rows.slice().sort((left, right) => compareCodeUnits(left.id, right.id));
+function compareIds(left: {id: string}, right: {id: string}): number {
+  return compareCodeUnits(left.id, right.id);
 }
 
 function createScoredRecord(finding: Finding): ScoredRecord {
@@ -48,9 +50,16 @@ export function serializeWorkspace(
 ): string {
   const topics: ScoredRecord[] = [];
   const groups: ScoredRecord[] = [];
+  const evidence: Evidence[] = [];
+  // Writing evidence in the order of its entities avoids a sort of the whole table.
+  const evidenceByEntityId = groupByKey(data.evidence, entry => entry.entityId);
   findings.forEach(finding => {
     const records = finding.entityType === 'topic' ? topics : groups;
     records.push(createScoredRecord(finding));
+    evidenceByEntityId
+      .get(finding.id)
+      ?.sort(compareIds)
+      .forEach(entry => evidence.push(entry));
   });
   const json = JSON.stringify({
     format: WORKSPACE_FILE_FORMAT,
@@ -61,9 +70,9 @@ export function serializeWorkspace(
     assumptions: data.assumptions,
     topics,
     groups,
-    evidence: sortById(data.evidence),
-    decisions: sortById(data.decisions),
-    imports: sortById(data.imports),
+    evidence,
+    decisions: data.decisions.slice().sort(compareIds),
+    imports: data.imports.slice().sort(compareIds),
   });
   assertRestorableSize(json);
   return json;

@@ -89,7 +89,8 @@ function parseValue<Value>(schema: z.ZodType<Value>, value: unknown, path: Prope
 }
 
 function parseRows<Row>(schema: z.ZodType<Row>, rows: unknown[], tableName: string): Row[] {
-  return rows.map((row, index) => parseValue(schema, row, [tableName, index]));
+  const compiledSchema = z.compile(schema);
+  return rows.map((row, index) => parseValue(compiledSchema, row, [tableName, index]));
 }
 
 /** Validates a whole workspace file and drops its derived scores. Throws `ImportError`. */
