@@ -30,18 +30,43 @@ function describePrerequisites(
   return `The cluster needs at least ${formatCount(proposedValue, 'broker')} and free disk for the new replicas${diskText}.`;
 }
 
-function listStrimziBlocks({strimziResource}: Topic, replicas: number): string[] {
+function addStrimziBlocks(
+  reassignmentBlocks: string[],
+  {strimziResource}: Topic,
+  replicas: number,
+): string[] {
   if (strimziResource === null) {
-    return [];
+    return reassignmentBlocks;
   }
   return [
-    'Strimzi manages this topic, so set `spec.replicas` to match, in Git if the manifest is deployed from there. ' +
-      'With Cruise Control (Strimzi 0.41 and later), this edit alone performs the reassignment.',
+    'Strimzi manages this topic. With Cruise Control (Strimzi 0.41 and later), skip to `kubectl patch`, which then performs the reassignment.',
+    ...reassignmentBlocks,
+    'Set `spec.replicas`, in Git if the manifest is deployed from there.',
     formatCodeBlock([buildPatchResourceCommand(strimziResource, {replicas})]),
   ];
 }
 
-/** Lists the procedure without broker ids: the workspace knows neither brokers nor racks. */
+/** Names no broker ids: the workspace knows neither brokers nor racks. */
+function listReassignmentBlocks(change: PlannedChange, topic: Topic): string[] {
+  const replicaEdit = isDecrease(change)
+    ? 'remove brokers from the end'
+    : 'append other brokers, on other racks where possible,';
+  return [
+    `The plan knows neither brokers nor racks, so write \`${REASSIGNMENT_FILE_NAME}\` yourself, with an entry for every partition in the output above. ` +
+      `Keep the order of \`Replicas\`, since the first is the preferred leader, and ${replicaEdit} until each list has ${change.proposedValue}.`,
+    formatCodeBlock(
+      [
+        `{"version":1,"partitions":[{"topic":"${topic.name}","partition":0,"replicas":[BROKER_IDS]}]}`,
+      ],
+      'text',
+    ),
+    'Set `THROTTLE_BYTES_PER_SECOND` above the highest `BytesInPerSec` of any broker, or the copy may never finish. Save the current assignment that this prints.',
+    formatCodeBlock([EXECUTE_REASSIGNMENT_COMMAND]),
+    'Repeat this until every partition is complete. The last run removes the throttle.',
+    formatCodeBlock([VERIFY_REASSIGNMENT_COMMAND]),
+  ];
+}
+
 export function createReplicationStep(
   change: PlannedChange,
   topic: Topic,
@@ -54,9 +79,6 @@ export function createReplicationStep(
     currentValue === null
       ? `a \`ReplicationFactor\` below ${proposedValue}`
       : `\`ReplicationFactor: ${currentValue}\``;
-  const replicaEdit = isDecrease(change)
-    ? 'remove brokers from the end'
-    : 'append other brokers, on other racks where possible,';
 
   return {
     title: `Change the replication factor of ${formatCodeSpan(topic.name)}${fromText} to ${proposedValue}`,
@@ -66,21 +88,7 @@ export function createReplicationStep(
       `Expect ${currentState}, every replica in \`Isr\` and no reassignment in progress. ${describePrerequisites(change, topic, assumptions)}`,
       formatCodeBlock([describeCommand, LIST_REASSIGNMENTS_COMMAND]),
     ],
-    action: [
-      `The plan knows neither brokers nor racks, so write \`${REASSIGNMENT_FILE_NAME}\` yourself, with an entry for every partition in the output above. ` +
-        `Keep the order of \`Replicas\`, since the first is the preferred leader, and ${replicaEdit} until each list has ${proposedValue}.`,
-      formatCodeBlock(
-        [
-          `{"version":1,"partitions":[{"topic":"${topic.name}","partition":0,"replicas":[BROKER_IDS]}]}`,
-        ],
-        'text',
-      ),
-      'Set `THROTTLE_BYTES_PER_SECOND` above the highest `BytesInPerSec` of any broker, or the copy may never finish. Save the current assignment that this prints.',
-      formatCodeBlock([EXECUTE_REASSIGNMENT_COMMAND]),
-      'Repeat this until every partition is complete. The last run removes the throttle.',
-      formatCodeBlock([VERIFY_REASSIGNMENT_COMMAND]),
-      ...listStrimziBlocks(topic, proposedValue),
-    ],
+    action: addStrimziBlocks(listReassignmentBlocks(change, topic), topic, proposedValue),
     checkAfter: [
       `Expect \`ReplicationFactor: ${proposedValue}\` and ${formatCount(proposedValue, 'broker')} in every \`Isr\`.`,
       formatCodeBlock([describeCommand]),
