@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../ui/Button';
 import {ButtonRow} from '../../ui/ButtonRow';
+import {useConfirmation} from '../../ui/ConfirmationProvider';
 import {TextField} from '../../ui/fields';
 import {Screen, ScrollContent} from '../../ui/Screen';
 import {FileFormatGuide, IncidentGuide, ToolCommandGuide} from './formatGuides';
