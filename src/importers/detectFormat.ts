@@ -10,7 +10,7 @@ import type {IncrementalTask} from './types';
 const SIGNATURE_LENGTH = 1_000;
 const MAX_SEARCHED_LINE_COUNT = 20_000;
 
-/** A common key column. It settles the format before a cell that quotes tool output can. */
+/** A common key column. It determines the format before a cell that quotes tool output can. */
 const SPREADSHEET_HEADER_PATTERN =
   /(?:^"?topic|(?:^|[,;\t])"?(?:name|topic[ _]?name|group[ _]?id))"?[,;\t]/i;
 

@@ -29,7 +29,7 @@ export function ceilToRoundNumber(value: number, mantissas = ROUND_MANTISSAS): n
   return (mantissas.find(mantissa => mantissa * magnitude >= value) ?? 10) * magnitude;
 }
 
-/** Returns the time span in which the curves of `estimate` show their shape, or 0 if any does. */
+/** Returns the time span in which the curves of `estimate` show their shape, or 0 if there is none. */
 function getCurveSeconds({aggregate, assignment, retention}: RecoveryEstimate): number {
   if (assignment.kind === 'drains') {
     return assignment.drainSeconds;

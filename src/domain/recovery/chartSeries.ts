@@ -8,7 +8,7 @@ import type {RecoveryEstimate, TargetStatus} from './estimateRecovery';
 import {getAggregateComponent, sampleTotalLag} from './lagCurve';
 import {listChangedFields} from './planValues';
 
-export const TARGET_STATUS_TONES: Record<TargetStatus, Tone> = {
+const TARGET_STATUS_TONES: Record<TargetStatus, Tone> = {
   meetsTarget: 'low',
   unconfirmed: 'medium',
   missesTarget: 'high',

@@ -54,25 +54,25 @@ function describeUnevenAssignment(
   loads: readonly ConsumerLoad[],
   slowestLoad: ConsumerLoad,
 ): string {
-  const heldCount = countPartitions(slowestLoad.partitions);
-  const equalLoads = loads.filter(load => countPartitions(load.partitions) === heldCount);
-  const holderCount = sumNumbers(equalLoads.map(load => load.consumerCount));
+  const assignedCount = countPartitions(slowestLoad.partitions);
+  const equalLoads = loads.filter(load => countPartitions(load.partitions) === assignedCount);
+  const matchingCount = sumNumbers(equalLoads.map(load => load.consumerCount));
   const consumerCount = sumNumbers(loads.map(load => load.consumerCount));
-  const holdersText = `${formatNumber(holderCount)} of ${formatNumber(consumerCount)} consumers`;
-  const heldText = formatCount(heldCount, 'partition');
-  return holderCount === 1
-    ? `${holdersText} holds ${heldText}.`
-    : `${holdersText} hold ${heldText} each.`;
+  const consumersText = `${formatNumber(matchingCount)} of ${formatNumber(consumerCount)} consumers`;
+  const partitionsText = formatCount(assignedCount, 'partition');
+  return matchingCount === 1
+    ? `${consumersText} holds ${partitionsText}.`
+    : `${consumersText} hold ${partitionsText} each.`;
 }
 
 /** Names the partitions of `load` whose value is above the mean, with their share of `total`. */
 function describeConcentration(load: ConsumerLoad, values: PartitionValues, total: number): string {
-  const heavyPartitions = listPartitions(load.partitions).filter(
+  const aboveMeanPartitions = listPartitions(load.partitions).filter(
     partition => getPartitionValue(values, partition) > total / values.length,
   );
-  const share = formatPercent(sumPartitionValues(values, heavyPartitions) / total);
-  const verb = heavyPartitions.length === 1 ? ' has' : ', on one consumer, have';
-  return `${describePartitions(heavyPartitions)}${verb} ${share}`;
+  const share = formatPercent(sumPartitionValues(values, aboveMeanPartitions) / total);
+  const verb = aboveMeanPartitions.length === 1 ? ' has' : ', on one consumer, have';
+  return `${describePartitions(aboveMeanPartitions)}${verb} ${share}`;
 }
 
 function describeCause(

@@ -21,11 +21,7 @@ const EXCLUSION_MARGIN = 1 + 1e-9;
 const MAX_PARTITION_VISIT_COUNT = 1_100_000;
 
 /** Returns the consume rate that drains `lag` in exactly `targetMinutes`. */
-export function calculateRequiredRate(
-  lag: number,
-  produceRate: number,
-  targetMinutes: number,
-): number {
+function calculateRequiredRate(lag: number, produceRate: number, targetMinutes: number): number {
   return produceRate + lag / (targetMinutes * 60);
 }
 
@@ -68,7 +64,7 @@ function hasEvenSplit(workload: Workload): boolean {
   return isEvenSplit(workload.partitionLags) && isEvenSplit(workload.produceShares);
 }
 
-type RequiredRates = {rates: number[]; heaviestPartition: number; maxRate: number};
+type RequiredRates = {rates: number[]; maxRatePartition: number; maxRate: number};
 
 function calculateRequiredRates(search: PlanSearch, partitionCount: number): RequiredRates {
   const {workload, plan, targetMinutes} = search;
@@ -82,19 +78,19 @@ function calculateRequiredRates(search: PlanSearch, partitionCount: number): Req
     rates.push(rate);
     maxRate = rate > maxRate ? rate : maxRate;
   }
-  return {rates, heaviestPartition: rates.indexOf(maxRate), maxRate};
+  return {rates, maxRatePartition: rates.indexOf(maxRate), maxRate};
 }
 
 /**
  * Counts the consumers before the first one that requires more than `rateLimit`. It starts at the
- * consumer of the heaviest partition, which is the most likely to do so.
+ * consumer of `maxRatePartition`, which is the most likely to do so.
  */
 function countConsumersWithinLimit(
-  {rates, heaviestPartition}: RequiredRates,
+  {rates, maxRatePartition}: RequiredRates,
   assignment: Assignment,
   rateLimit: number,
 ): number {
-  const startIndex = findConsumerIndex(assignment, heaviestPartition);
+  const startIndex = findConsumerIndex(assignment, maxRatePartition);
   for (let count = 0; count < assignment.consumerCount; count += 1) {
     const consumerIndex = (startIndex + count) % assignment.consumerCount;
     if (sumPartitionValues(rates, assignPartitions(assignment, consumerIndex)) > rateLimit) {
@@ -112,18 +108,18 @@ function countConsumersWithinLimit(
 export function findFewestConsumers(search: PlanSearch): number | null {
   const {workload, plan} = search;
   const {partitionCount} = plan;
-  const isEnough = (consumerCount: number): boolean => meetsTarget(search, {consumerCount});
+  const isSufficient = (consumerCount: number): boolean => meetsTarget(search, {consumerCount});
   if (hasEvenSplit(workload)) {
-    return findFirstInteger(1, partitionCount, isEnough);
+    return findFirstInteger(1, partitionCount, isSufficient);
   }
-  if (!isEnough(partitionCount)) {
+  if (!isSufficient(partitionCount)) {
     return null;
   }
 
   const requiredRates = calculateRequiredRates(search, partitionCount);
   const rateLimit = plan.perConsumerRate * EXCLUSION_MARGIN;
   let visitCount = 0;
-  function isPossible(consumerCount: number): boolean {
+  function isFeasible(consumerCount: number): boolean {
     if (findObservedMembers(workload, {consumerCount, partitionCount}) !== null) {
       return true;
     }
@@ -135,22 +131,22 @@ export function findFewestConsumers(search: PlanSearch): number | null {
 
   let consumerCount = Math.max(1, Math.ceil(sumNumbers(requiredRates.rates) / rateLimit));
   while (consumerCount < partitionCount && visitCount < MAX_PARTITION_VISIT_COUNT) {
-    if (isPossible(consumerCount) && isEnough(consumerCount)) {
+    if (isFeasible(consumerCount) && isSufficient(consumerCount)) {
       return consumerCount;
     }
     consumerCount += 1;
   }
-  const possibleCount = findFirstInteger(consumerCount, partitionCount, isPossible);
-  return findFirstInteger(possibleCount ?? partitionCount, partitionCount, isEnough);
+  const feasibleCount = findFirstInteger(consumerCount, partitionCount, isFeasible);
+  return findFirstInteger(feasibleCount ?? partitionCount, partitionCount, isSufficient);
 }
 
 /** Returns the fewest partitions above the plan's that meet the target with one consumer each. */
 export function findFewestPartitions(search: PlanSearch, maxCount: number): number | null {
   const rateLimit = search.plan.perConsumerRate * EXCLUSION_MARGIN;
-  const isPossible = (count: number): boolean =>
+  const isFeasible = (count: number): boolean =>
     hasEvenSplit(search.workload) || calculateRequiredRates(search, count).maxRate <= rateLimit;
-  const minCount = isPossible(Math.max(maxCount, search.plan.partitionCount))
-    ? findFirstInteger(search.plan.partitionCount + 1, maxCount, isPossible)
+  const minCount = isFeasible(Math.max(maxCount, search.plan.partitionCount))
+    ? findFirstInteger(search.plan.partitionCount + 1, maxCount, isFeasible)
     : null;
   if (minCount === null) {
     return null;
@@ -185,8 +181,8 @@ export function findHighestProduceRate(
   }
   const rateLimit = search.plan.perConsumerRate * EXCLUSION_MARGIN;
   const maxFraction = loads.reduce((fraction, {lag, produceRate}) => {
-    const spareRate = rateLimit - calculateRequiredRate(lag, 0, search.targetMinutes);
-    return produceRate === 0 ? fraction : Math.min(fraction, spareRate / produceRate);
+    const availableRate = rateLimit - calculateRequiredRate(lag, 0, search.targetMinutes);
+    return produceRate === 0 ? fraction : Math.min(fraction, availableRate / produceRate);
   }, 1);
   const maxRate = Math.floor(search.plan.produceRate * maxFraction);
   const reduction = findFirstInteger(0, maxRate, value =>

@@ -38,7 +38,7 @@ function assertSingleRow({groupId, topicName, memberText}: OffsetRow, lineNumber
 /** Reads the rows below one header into a `SnapshotCollector`. */
 export class OffsetTableReader {
   private readonly capturesByGroupId = new Map<string | null, Capture>();
-  /** The first cell of the latest row, by which a damaged row is told from other text. */
+  /** The first cell of the latest row, by which a malformed row is distinguished from other text. */
   private latestFirstCell = '';
 
   /** `createCapture` receives the GROUP cell, or null in a table without that column. */
@@ -68,8 +68,8 @@ export class OffsetTableReader {
     return true;
   }
 
-  /** Reports `line` if it is the remains of a row. Prompts, logs and sentences are ignored. */
-  readDamagedRow(line: Line): void {
+  /** Reports `line` if it is a malformed or truncated row. Prompts, logs and sentences are ignored. */
+  readMalformedRow(line: Line): void {
     const {hasGroupColumn, numericColumns} = this.table;
     const tokens = splitTokens(line.text.slice(0, MAX_SEARCH_LENGTH));
     const firstCell = tokens[0] ?? '';
@@ -90,13 +90,13 @@ export class OffsetTableReader {
         ? 'This row is cut off before its lag.'
         : 'The partition, offsets and lag of this row must be whole numbers, in digits only.';
     this.collector.addRowError(line, capture.groupId, message);
-    // The partition number is whole only when another cell follows it.
+    // The partition number is complete only when another cell follows it.
     if (hasPartition && cells.length > 1) {
       this.collector.addUnknownPartition(capture, topicName, Number(cells[0]), line);
     }
   }
 
-  /** A damaged row can also match, with its leading cells taken for a group id with spaces. */
+  /** A malformed row can also match, with its leading cells taken for a group id with spaces. */
   private hasShiftedCells({groupId, logEndOffset, isLagConfirmed}: OffsetRow): boolean {
     if (groupId === null || groupId === this.latestFirstCell || !groupId.includes(' ')) {
       return false;
@@ -120,7 +120,7 @@ export class OffsetTableReader {
     if (member.kind !== 'assigned') {
       return member;
     }
-    // OWNER is the last column, so only another row can show that its value is cut off.
+    // OWNER is the last column, so only another row can show that its value is truncated.
     const {memberId} = member;
     const isPrefixOfKnownId =
       mayBeTruncated &&

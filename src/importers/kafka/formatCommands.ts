@@ -8,7 +8,7 @@ export type FormatCommand = {
   command: string;
 };
 
-export const DESCRIBE_GROUP_COMMAND =
+const DESCRIBE_GROUP_COMMAND =
   'date -u; kafka-consumer-groups.sh --bootstrap-server "$BOOTSTRAP" --describe --group "$GROUP"';
 
 export const FORMAT_COMMANDS: readonly FormatCommand[] = [

@@ -86,7 +86,12 @@ describe('members', () => {
     );
 
     expect(parsed.groups).toMatchObject([{consumers: null, lag: 40}]);
-    expect(parsed.warnings).toEqual([expect.stringContaining('consumer id of billing is cut off')]);
+  });
+
+  test('warns about a truncated member id', () => {
+    const {warnings} = parseLines(GROUP_HEADER, 'billing orders 0 10 30 20 worker-100');
+
+    expect(warnings).toEqual([expect.stringContaining('consumer id of billing is cut off')]);
   });
 
   test.each(['<redacted>', 'worker-...', 'worker-***'])(

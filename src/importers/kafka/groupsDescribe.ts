@@ -46,7 +46,7 @@ function parseGroupArgument(commandText: string): string | null {
 export function* parseGroupsDescribe(text: string): IncrementalTask<ParsedRecords> {
   const collector = new SnapshotCollector();
   // A notice goes to stderr, so it can be several tables above its own, or below it.
-  const noticedStates = new Map<string | null, GroupState>();
+  const noticeStates = new Map<string | null, GroupState>();
   const latestCaptures = new Map<string | null, Capture>();
   let namedGroupId: string | null = null;
   let reader: OffsetTableReader | null = null;
@@ -59,8 +59,8 @@ export function* parseGroupsDescribe(text: string): IncrementalTask<ParsedRecord
     }
     return new OffsetTableReader(table, collector, groupCell => {
       const capture = collector.createCapture(groupCell ?? namedGroupId, table.headerText);
-      capture.reportedState = noticedStates.get(capture.groupId) ?? 'unknown';
-      noticedStates.delete(capture.groupId);
+      capture.reportedState = noticeStates.get(capture.groupId) ?? 'unknown';
+      noticeStates.delete(capture.groupId);
       latestCaptures.set(capture.groupId, capture);
       return capture;
     });
@@ -71,7 +71,7 @@ export function* parseGroupsDescribe(text: string): IncrementalTask<ParsedRecord
     const notice = NOTICE_PATTERN.exec(lineText);
     if (notice) {
       namedGroupId = notice[1] ?? null;
-      noticedStates.set(namedGroupId, notice[2] === 'is rebalancing' ? 'rebalancing' : 'empty');
+      noticeStates.set(namedGroupId, notice[2] === 'is rebalancing' ? 'rebalancing' : 'empty');
       return true;
     }
     const isCommand = lineText.includes('consumer-groups') || GROUP_ARGUMENT_PATTERN.test(lineText);
@@ -102,14 +102,14 @@ export function* parseGroupsDescribe(text: string): IncrementalTask<ParsedRecord
       inferredTable = null;
       reader = createReader(table);
     } else if (!readContextLine(line.text.slice(0, MAX_SEARCH_LENGTH))) {
-      reader?.readDamagedRow(line);
+      reader?.readMalformedRow(line);
     } else if (inferredTable !== null) {
       // Without headers, a timestamp, a command or a notice starts the next run of the tool.
       reader = createReader(inferredTable);
     }
   });
   yield* scaleProgress(scan, 0, 0.8);
-  noticedStates.forEach((state, groupId) => {
+  noticeStates.forEach((state, groupId) => {
     const capture = latestCaptures.get(groupId);
     if (capture?.memberIds.size === 0) {
       capture.reportedState = state;

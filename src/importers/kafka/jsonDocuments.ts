@@ -64,7 +64,7 @@ export function parseJson(source: string): unknown {
   }
 }
 
-/** Returns the source of each JSON object that stands between prompts, logs or code fences. */
+/** Returns the source of each JSON object between prompts, logs or code fences. */
 export function* findJsonSources(text: string): IncrementalTask<string[]> {
   const sources: string[] = [];
   let lineTexts: string[] = [];

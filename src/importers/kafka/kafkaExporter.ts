@@ -42,9 +42,9 @@ export function* parseKafkaExporter(text: string): IncrementalTask<ParsedRecords
       currentScrape = new ExporterScrape(snapshotCollector);
       scrapes.push(currentScrape);
     }
-    const isWhole =
+    const isComplete =
       !line.mayBeTruncated || sample.hasTimestamp || currentScrape.confirmsValue(sample);
-    const value = isWhole ? sample.value : null;
+    const value = isComplete ? sample.value : null;
     if (value === null) {
       addRowError(sample, line);
     }

@@ -30,7 +30,7 @@ export type OffsetRow = {
   currentOffset: string | null;
   logEndOffset: string | null;
   lag: number | null;
-  /** True when the offsets confirm `lag`, which is then whole even at the end of the text. */
+  /** True when the offsets confirm `lag`, which is then complete even at the end of the text. */
   isLagConfirmed: boolean;
   /** The text after LAG. */
   memberText: string;

@@ -26,7 +26,7 @@ function createAssignedMember(idText: string): Member {
   return {kind: 'assigned', memberId};
 }
 
-/** Reads the member from the cells after LAG. Member ids can contain spaces and touch the host. */
+/** Reads the member from the cells after LAG. Member ids can contain spaces and adjoin the host. */
 export function parseMember(text: string, table: OffsetTable, mayBeTruncated: boolean): Member {
   if (text === '') {
     // rpk leaves the member cells of an unassigned partition blank.

@@ -23,7 +23,7 @@ export type LineFormat = {
   markers: string[];
   /** Reads the whole input and ignores the lines of other formats. */
   parseText: (text: string) => IncrementalTask<ParsedRecords>;
-  /** True for a format that people edit, whose files are whole without a final line break. */
+  /** True for a format that people edit, whose files are complete without a final line break. */
   isHandEdited?: boolean;
 };
 

@@ -67,7 +67,7 @@ export function* parseRpkGroupDescribe(text: string): IncrementalTask<ParsedReco
     } else if (timestamp) {
       collector.addTimestamp(timestamp);
     } else {
-      reader?.readDamagedRow(line);
+      reader?.readMalformedRow(line);
     }
   });
   yield* scaleProgress(scan, 0, 0.8);

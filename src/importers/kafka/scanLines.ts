@@ -38,7 +38,7 @@ export type Line = {
   /** The line without terminal and chat decoration. Indentation is kept. */
   text: string;
   lineNumber: number;
-  /** True when the text ends without a line break or other whitespace to prove it whole. */
+  /** True when the text ends without a line break or other whitespace to prove it complete. */
   mayBeTruncated: boolean;
 };
 

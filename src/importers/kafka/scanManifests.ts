@@ -41,7 +41,7 @@ export function* scanManifests(
     if (isListItem && lines[lines.length - 1]?.text.slice(documentIndent) === 'items:') {
       itemIndent = indent;
     } else if (isListItem && indent === itemIndent) {
-      // A later item can refer to an anchor, so a list that has one stays whole.
+      // A later item can refer to an anchor, so a list that has one is not split.
       if (!hasAnchor) {
         flushLines(false);
         lines.push({...line, text: `${' '.repeat(documentIndent)}items:`});

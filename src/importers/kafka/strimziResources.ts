@@ -19,7 +19,7 @@ export function listKafkaTopics(document: unknown): unknown[] {
   return resources.filter(resource => getProperty(resource, 'kind') === 'KafkaTopic');
 }
 
-/** `position` is 1-based. `truncatedKey` names a key whose value may be cut off. */
+/** `position` is 1-based. `truncatedKey` names a key whose value may be truncated. */
 export function readKafkaTopic(
   resource: unknown,
   position: number,

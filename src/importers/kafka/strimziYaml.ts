@@ -19,7 +19,7 @@ const MAX_RESOURCE_LENGTH = 1_000_000;
 const SIGNATURE_PATTERN =
   /^[\s-]*(?:apiVersion:\s*["']?kafka\.strimzi\.io\/|kind:\s*["']?KafkaTopic)/;
 
-/** An unquoted value whose prefix is valid too. Replica counts have one digit, so they are whole. */
+/** An unquoted value whose prefix is valid too. Replica counts have one digit, so they are complete. */
 const TRUNCATABLE_VALUE_PATTERN =
   /^\s*["']?(topicName|partitions|retention\.ms|cleanup\.policy)["']?:\s+(?!\S*delete$)[\w.,+-]+$/;
 
@@ -62,7 +62,7 @@ function loadDocument(lines: Line[]): unknown {
   }
 }
 
-/** Returns the key of a document's last `resource` whose value may be cut off, if any. */
+/** Returns the key of a document's last `resource` whose value may be truncated, if any. */
 function findTruncatedKey(document: unknown, resource: unknown, lastLine: Line): string | null {
   // kubectl adds a uid and sorts keys: `topicName` ends the spec, then come `status` and `kind: List`.
   const endsInKubectlSpec =

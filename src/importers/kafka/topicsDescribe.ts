@@ -29,7 +29,7 @@ export function isTopicsDescribeLine(text: string): boolean {
   return TOPIC_LINE_PATTERN.exec(text)?.[2] !== undefined;
 }
 
-/** `isLast` is true when nothing after the value proves it whole. */
+/** `isLast` is true when nothing after the value proves it complete. */
 function findConfig(headerText: string, key: ConfigKey): {value: string; isLast: boolean} | null {
   const assignment = `${key}=`;
   let keyIndex = headerText.indexOf(assignment);
@@ -47,17 +47,22 @@ function findConfig(headerText: string, key: ConfigKey): {value: string; isLast:
     : {value: remainder.slice(0, endIndex).trim(), isLast: false};
 }
 
-function readHeader(line: Line, name: string, isWhole: boolean, collector: TopicCollector): void {
+function readHeader(
+  line: Line,
+  name: string,
+  isComplete: boolean,
+  collector: TopicCollector,
+): void {
   const {lineNumber} = line;
   const sourceText = line.text.trim();
   const counts = COUNTS_PATTERN.exec(sourceText);
-  if (counts === null || (counts[3] === undefined && !isWhole)) {
+  if (counts === null || (counts[3] === undefined && !isComplete)) {
     collector.addRowError({lineNumber, sourceText}, name, INCOMPLETE_HEADER_MESSAGE);
     return;
   }
   const {retentionHours, cleanupPolicy, minInSyncReplicas} = readTopicConfig(key => {
     const config = findConfig(sourceText, key);
-    if (config?.isLast && !isWhole) {
+    if (config?.isLast && !isComplete) {
       collector.addWarning(describeTruncatedValue(key, name));
       return null;
     }
@@ -105,7 +110,7 @@ function splitJoinedLines(line: Line): Line[] {
 /** Parses `kafka-topics.sh --describe`. */
 export function* parseTopicsDescribe(text: string): IncrementalTask<ParsedRecords> {
   const collector = new TopicCollector();
-  // A header is read at the next line of output, which proves that it was not cut off.
+  // A header is read at the next line of output, which proves that it was not truncated.
   let pendingHeader: {line: Line; name: string} | null = null;
   let headerName: string | null = null;
   let hasPartitionRows = false;

@@ -26,8 +26,8 @@ export function subtractOffsets(minuend: string | null, subtrahend: string | nul
 }
 
 /**
- * A commit that lands between a tool's two requests makes the lag negative, which means 0. A tool
- * also prints -1 for an unknown lag; `hasOffsets` tells the two apart.
+ * A commit between a tool's two requests makes the lag negative, which means 0. A tool
+ * also prints -1 for an unknown lag; `hasOffsets` distinguishes the two.
  */
 export function clampLag(lag: number | null, hasOffsets: boolean): number | null {
   return lag === null || (lag === -1 && !hasOffsets) ? null : Math.max(lag, 0);

@@ -38,7 +38,12 @@ describe('consumer count', () => {
     });
 
     expect(merge.fields.consumers).toBe(4);
-    expect(merge.notes).toContainEqual(expect.stringContaining('lists 1 of 8 partitions'));
+  });
+
+  test('a snapshot that lacks partitions has a note with its partition count', () => {
+    const {notes} = mergeLines(undefined, [formatGroupTable(FIRST_ROW)], {topicPartitionCount: 8});
+
+    expect(notes).toEqual([expect.stringContaining('lists 1 of 8 partitions')]);
   });
 
   test('a group that became empty without an offset change has 0 consumers', () => {

@@ -32,7 +32,7 @@ const OLDER_SNAPSHOT_NOTE = 'This snapshot is older than the stored one, so it c
 const OLDER_OFFSETS_NOTE =
   'This snapshot has lower offsets than the stored one, so it counts as older and changes nothing. If offsets were reset, paste it with the output of date -u above it.';
 
-function countPartitions(snapshot: ParsedSnapshot | null): number {
+function inferPartitionCount(snapshot: ParsedSnapshot | null): number {
   const lastPartition = snapshot?.partitions[snapshot.partitions.length - 1];
   return lastPartition ? lastPartition.partition + 1 : 0;
 }
@@ -135,8 +135,8 @@ export function mergeSnapshot(
   }
 
   const partitionCount = Math.max(
-    countPartitions(snapshot),
-    context.topicPartitionCount ?? countPartitions(stored),
+    inferPartitionCount(snapshot),
+    context.topicPartitionCount ?? inferPartitionCount(stored),
   );
   const baseline = selectBaseline(parsedGroup, snapshot, order === 'newer' ? stored : null);
   const comparison = compareWithBaseline(
