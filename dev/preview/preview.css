@@ -59,6 +59,11 @@ body {
   visibility: hidden;
 }
 
+/* A one-line field that wraps grows with its text, as it does on a phone. */
+textarea[enterkeyhint='done'] {
+  field-sizing: content;
+}
+
 @media (min-width: 600px) {
   body {
     background: light-dark(#dfe2e9, #1f2532);
