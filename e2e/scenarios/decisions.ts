@@ -139,6 +139,15 @@ const EDITOR_SCENARIOS: Scenario[] = [
   },
   {name: 'editor-open', setUp: page => openDecision(page)},
   {
+    name: 'editor-long-name',
+    setUp: page =>
+      openDecision(
+        page,
+        buildDecision({title: 'Double the partitions of the settlement topic before the sale'}),
+        {name: LONGEST_TOPIC_NAME},
+      ),
+  },
+  {
     name: 'editor-entity-picker',
     async setUp(page) {
       await openSampleWorkspace(page, 'Decisions');

@@ -3,8 +3,12 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Unlink from 'lucide-react-native/icons/unlink';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
+import {describeChange} from '../../domain/changes/changeText';
 import {formatDate} from '../../domain/dateFormatting';
-import {findConflictingDecision} from '../../domain/decisions/decisionCoverage';
+import {
+  findConflictingDecision,
+  listDecisionChanges,
+} from '../../domain/decisions/decisionCoverage';
 import type {DecisionLookup} from '../../domain/decisions/decisionCoverage';
 import {findDecisionEntityName} from '../../domain/decisions/decisionLog';
 import {getDecisionStatus} from '../../domain/decisions/decisionStatus';
@@ -25,7 +29,7 @@ import {Touchable} from '../../ui/Touchable';
 type DecisionCardProps = {
   decision: Decision;
   lookup: DecisionLookup;
-  /** When defined, the card is a checkbox. */
+  /** When defined, the card is a checkbox and lists the changes, which its title may not match. */
   isSelected?: boolean;
   onPress: () => void;
   onLongPress?: () => void;
@@ -90,6 +94,12 @@ export function DecisionCard({
                 </Text>
               </Row>
             )}
+            {isSelected !== undefined &&
+              listDecisionChanges(decision, lookup).map(change => (
+                <Text key={change.field} variant="secondary">
+                  {describeChange(change)}
+                </Text>
+              ))}
             <Row gap="sm" isWrapping style={styles.badges}>
               <DispositionBadge disposition={decision.disposition} />
               <Text variant="secondary" color="muted" numberOfLines={1} ellipsizeMode="middle">

@@ -118,6 +118,17 @@ describe('selection mode', () => {
     expect(await screen.findByRole('checkbox', {name: /^Add partitions/})).toBeChecked();
   });
 
+  test('a card lists the present proposal when its title is outdated', async () => {
+    await renderWorkspace(
+      {topics: [buildTopic({proposedPartitions: 16})], decisions: [buildDecision()]},
+      'Decisions',
+    );
+
+    await pressButton('Select decisions');
+
+    expect(await screen.findByText('Partitions from 8 to 16')).toBeOnTheScreen();
+  });
+
   test('"Select all" selects only the search matches', async () => {
     await renderLog();
     await pressButton('Select decisions');
