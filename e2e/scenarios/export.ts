@@ -1,6 +1,7 @@
 import type {Page} from '@playwright/test';
 import {openSampleWorkspace, openWorkspace, pressButton, waitForText} from '../support/actions';
 import type {Scenario} from '../support/scenario';
+import {editStoredDatabase} from '../support/storedDatabase';
 
 async function openSampleExport(page: Page) {
   await openSampleWorkspace(page, 'More');
@@ -31,12 +32,22 @@ export const SCENARIOS: Scenario[] = [
   },
   {
     name: 'failed',
-    expectedConsoleError: /Could not export|Failed to load resource/,
+    expectedConsoleError: /Failed to fetch|ERR_TIMED_OUT/,
     async setUp(page) {
       await page.route('**/print-pdf', route => route.abort('timedout'));
       await openSampleExport(page);
       await pressButton(page, 'Share packet');
       await waitForText(page, 'Could not export');
+    },
+  },
+  {
+    name: 'unreadable-records',
+    async setUp(page) {
+      await openSampleWorkspace(page);
+      await editStoredDatabase(page, "UPDATE records SET json = '{' WHERE table_id = 'decisions'");
+      await pressButton(page, /^Open Sample/);
+      await pressButton(page, 'Export readable records');
+      await waitForText(page, /^Exports omit/);
     },
   },
 ];

@@ -1,6 +1,6 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {strToU8} from 'fflate';
-import {buildGroup, buildTopic} from '../../../test/support/builders';
+import {buildEvidence, buildGroup, buildTopic} from '../../../test/support/builders';
 import {allowConsoleError} from '../../../test/support/consoleErrors';
 import {addDecisions} from '../../../test/support/exportSources';
 import {
@@ -11,6 +11,7 @@ import {
   renderWorkspace,
 } from '../../../test/support/renderApp';
 import {parseWorkspaceJson} from '../../importers/workspaceJson';
+import {waitForPaint} from '../../ui/waitForPaint';
 
 async function renderExport(records = {topics: [buildTopic()]}) {
   const services = await renderWorkspace(records);
@@ -43,7 +44,7 @@ test('says what each change file will contain', async () => {
   await renderExport(addDecisions({topics}));
 
   expect(screen.getByText('2 changed topics')).toBeOnTheScreen();
-  expect(screen.getByText('1 increase · 1 change excluded')).toBeOnTheScreen();
+  expect(screen.getByText('1 increase · 1 excluded')).toBeOnTheScreen();
   expect(screen.getByText('Commands for 1 accepted change')).toBeOnTheScreen();
 });
 
@@ -115,6 +116,7 @@ test('opens no share sheet after the user has left the screen', async () => {
 
   await pressButton('Back');
   await completePdf();
+  await act(waitForPaint);
 
   expect(services.shareService.sharedFiles).toEqual([]);
 });
@@ -139,6 +141,7 @@ test('exports the readable records of a read-only workspace as restorable JSON',
   const services = await createServicesWithWorkspace({
     topics: [buildTopic()],
     groups: [buildGroup()],
+    evidence: [buildEvidence()],
   });
   await services.databaseService.executeBatch([
     {sql: "UPDATE records SET json = '{' WHERE row_id = 'topic-1'"},

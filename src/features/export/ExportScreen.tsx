@@ -29,7 +29,7 @@ const DEFAULT_KINDS: readonly ArtifactKind[] = ['report', 'workspaceJson'];
 export function ExportScreen(): ReactNode {
   const queries = useWorkspaceQueries();
   const {unreadableRecordCount} = useWorkspaceStore();
-  const {startExport, isExporting, progress} = useExport();
+  const {startExport, progress} = useExport();
   const [selectedKinds, setSelectedKinds] = useState(DEFAULT_KINDS);
   const descriptions = useMemo(
     () => describeArtifacts(buildChangePlan(queries.getWorkspaceData())),
@@ -53,7 +53,6 @@ export function ExportScreen(): ReactNode {
       footer={
         <ExportFooter
           selectedCount={selectedKinds.length}
-          isExporting={isExporting}
           progress={progress}
           onExport={destination => startExport(selectedKinds, destination)}
         />
@@ -82,7 +81,7 @@ export function ExportScreen(): ReactNode {
           <Button
             label="Share packet"
             icon={Share}
-            isDisabled={isExporting}
+            isDisabled={progress !== null}
             onPress={() => startExport(ARTIFACT_KINDS, 'shareSheet')}
           />
         </Card>

@@ -5,7 +5,7 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Terminal from 'lucide-react-native/icons/terminal';
 import {isRunnableChange} from '../../domain/changes/changePlan';
 import type {PlannedChange} from '../../domain/changes/changePlan';
-import {formatCount} from '../../domain/formatting';
+import {formatCount, formatNumber} from '../../domain/formatting';
 import type {ArtifactKind} from '../../exporters/artifacts';
 import type {IconComponent} from '../../ui/Icon';
 
@@ -24,9 +24,7 @@ function describePartitionPlan(changes: readonly PlannedChange[]): string {
   }
   const excludedCount = partitionChanges.filter(change => change.exclusionReason !== null).length;
   const increases = formatCount(partitionChanges.length - excludedCount, 'increase');
-  return excludedCount === 0
-    ? increases
-    : `${increases} · ${formatCount(excludedCount, 'change')} excluded`;
+  return excludedCount === 0 ? increases : `${increases} · ${formatNumber(excludedCount)} excluded`;
 }
 
 /** Returns the line below each file's title, which says what the file will contain. */

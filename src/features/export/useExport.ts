@@ -10,29 +10,30 @@ import {useServices} from '../../services/ServicesContext';
 import {useWorkspaceStore} from '../../store/hooks';
 import {showErrorToast, showSuccessToast} from '../../ui/toast';
 import {useAsyncAction} from '../../ui/useAsyncAction';
+import {waitForPaint} from '../../ui/waitForPaint';
+import {ARTIFACT_OPTIONS} from './artifactOptions';
 
 export type ExportDestination = 'shareSheet' | 'phone';
 
-/** `fileIndex` is the 0-based position of the file that is being generated. */
-export type ExportProgress = {kind: ArtifactKind; fileIndex: number; fileCount: number};
+/** `fraction` is from 0 to 1. */
+export type ExportProgress = {label: string; fraction: number};
 
 type ExportController = {
   startExport: (kinds: readonly ArtifactKind[], destination: ExportDestination) => void;
-  isExporting: boolean;
-  /** Null unless a file is being generated. */
+  /** Null unless an export is running. */
   progress: ExportProgress | null;
 };
-
-/** Lets React commit the latest progress before the next synchronous step blocks the thread. */
-function yieldToEventLoop(): Promise<void> {
-  return new Promise(resolve => setTimeout(resolve, 0));
-}
 
 export function useExport(): ExportController {
   const navigation = useAppNavigation();
   const {clock, pdfService, shareService} = useServices();
   const store = useWorkspaceStore();
   const [progress, setProgress] = useState<ExportProgress | null>(null);
+
+  function reportProgress(label: string, fraction: number): Promise<void> {
+    setProgress({label, fraction});
+    return waitForPaint();
+  }
 
   function captureSource(): ExportSource {
     const queries = store.getQueries();
@@ -46,31 +47,33 @@ export function useExport(): ExportController {
     kinds: readonly ArtifactKind[],
     destination: ExportDestination,
   ): Promise<void> {
+    await reportProgress('Preparing…', 0);
     const {buildArtifact, bundleArtifacts} = await import('../../exporters/packet');
     const source = captureSource();
     const artifacts: Artifact[] = [];
     for (const kind of kinds) {
-      setProgress({kind, fileIndex: artifacts.length, fileCount: kinds.length});
-      await yieldToEventLoop();
+      const fraction = (artifacts.length + 1) / (kinds.length + 1);
+      await reportProgress(`Creating ${ARTIFACT_OPTIONS[kind].title}…`, fraction);
       artifacts.push(await buildArtifact(kind, source, html => pdfService.renderPdf(html)));
       // Leaving the screen cancels the export, so that no system sheet opens over another screen.
       if (!navigation.isFocused()) {
         return;
       }
     }
-    setProgress(null);
 
     if (destination === 'shareSheet') {
+      await reportProgress('Sharing…', 1);
       await shareService.shareFiles(getPacketName(source), artifacts);
       return;
     }
+    await reportProgress('Saving…', 1);
     const file = bundleArtifacts(artifacts, source);
     if ((await shareService.saveFile(file)) === 'saved') {
       showSuccessToast('Saved', file.fileName);
     }
   }
 
-  const {runAction, isPending} = useAsyncAction(
+  const {runAction} = useAsyncAction(
     'Could not export',
     async (kinds: readonly ArtifactKind[], destination: ExportDestination) => {
       try {
@@ -87,8 +90,8 @@ export function useExport(): ExportController {
         setProgress(null);
       }
     },
-    'No file was shared or saved. If it fails again, choose fewer files.',
+    'If it fails again, choose fewer files.',
   );
 
-  return {startExport: runAction, isExporting: isPending, progress};
+  return {startExport: runAction, progress};
 }
