@@ -27,7 +27,7 @@ test.each([
 test.each([
   [[], {}],
   [['dataExpires'], {produceRate: 3_000}],
-  [['stalledPartition'], {snapshot: STALLED_SNAPSHOT}],
+  [['dataExpires', 'stalledPartition'], {snapshot: STALLED_SNAPSHOT}],
   [['noActiveConsumers'], {consumers: 0, produceRate: 0}],
   [['slowestConsumerOverTarget'], {consumers: 7, lag: 7_200_000}],
   [['needsData'], {lag: null}],

@@ -1,7 +1,12 @@
-import {buildEstimate, indexByPartition} from '../../../test/support/recoveryBuilders';
+import {
+  buildAssignmentSnapshot,
+  buildEstimate,
+  indexByPartition,
+} from '../../../test/support/recoveryBuilders';
 import {calculateLagSeconds} from './retention';
 
 const HOUR = 3_600;
+const STALLED_SNAPSHOT = buildAssignmentSnapshot([], {stalledPartitions: [1]});
 
 /** Consume rate 2,000, produce rate 3,000 and 6 hours of retention. */
 function estimateRetention(groupOverrides = {}, topicOverrides = {}) {
@@ -53,7 +58,22 @@ test('ages by one second per second without consumers', () => {
   expect(estimateRetention({consumers: 0}).deadlineSeconds).toBeCloseTo(6 * HOUR - 1_200);
 });
 
+test('ages a stalled partition by one second per second while the other partitions drain', () => {
+  const retention = estimateRetention({
+    produceRate: 1_000,
+    lag: 18_000_000,
+    snapshot: STALLED_SNAPSHOT,
+  });
+
+  expect(retention).toEqual({deadlineSeconds: HOUR, peakAgeSeconds: null});
+});
+
 test.each([
+  [
+    'a stalled partition with a produce rate of 0',
+    {produceRate: 0, snapshot: STALLED_SNAPSHOT},
+    {},
+  ],
   ['a group that drains first', {proposedProduceRate: 1_000}, {}],
   ['a constant age', {produceRate: 2_000}, {}],
   ['a produce rate of 0', {produceRate: 0, perConsumerRate: 0}, {}],

@@ -1,6 +1,6 @@
 import type {ConsumerLoad} from '../simulateDrain';
 import {exceedsLimit} from '../tolerance';
-import {sumPartitionValues} from './partitionValues';
+import {getPartitionValue, sumPartitionValues} from './partitionValues';
 import type {Workload} from './workload';
 
 // A consumer's age is the age in seconds of the next message that it reads: its lag in time.
@@ -57,15 +57,12 @@ function calculateDeadlineSeconds(
 }
 
 /** Returns the first time before `drainSeconds` at which any consumer's age reaches retention. */
-export function findRetentionDeadline(
+function findConsumerDeadline(
   workload: Workload,
   loads: readonly ConsumerLoad[],
   drainSeconds: number,
+  retentionSeconds: number,
 ): RetentionDeadline | null {
-  const {retentionSeconds} = workload;
-  if (retentionSeconds === null) {
-    return null;
-  }
   let deadlineSeconds = Infinity;
   let groupPeakAge = 0;
   for (const load of loads) {
@@ -85,4 +82,42 @@ export function findRetentionDeadline(
     return null;
   }
   return {deadlineSeconds, peakAgeSeconds: Number.isFinite(groupPeakAge) ? groupPeakAge : null};
+}
+
+/** A stalled partition has a consume rate of 0 under every plan, so it ages 1 s per second. */
+function findStallDeadlineSeconds(workload: Workload, retentionSeconds: number): number | null {
+  const {stalledPartitions, partitionLags, produceShares, currentProduceRate} = workload;
+  if (currentProduceRate === null) {
+    return null;
+  }
+  let maxAge: number | null = null;
+  for (const partition of stalledPartitions) {
+    const produceRate = currentProduceRate * getPartitionValue(produceShares, partition);
+    const age = calculateLagSeconds(getPartitionValue(partitionLags, partition), produceRate);
+    if (age !== null) {
+      maxAge = Math.max(maxAge ?? 0, age);
+    }
+  }
+  return maxAge === null ? null : Math.max(0, retentionSeconds - maxAge);
+}
+
+/** Returns the first time at which a consumer's or a stalled partition's age reaches retention. */
+export function findRetentionDeadline(
+  workload: Workload,
+  loads: readonly ConsumerLoad[],
+  drainSeconds: number,
+): RetentionDeadline | null {
+  const {retentionSeconds} = workload;
+  if (retentionSeconds === null) {
+    return null;
+  }
+  const consumerDeadline = findConsumerDeadline(workload, loads, drainSeconds, retentionSeconds);
+  const stallDeadlineSeconds = findStallDeadlineSeconds(workload, retentionSeconds);
+  if (stallDeadlineSeconds === null) {
+    return consumerDeadline;
+  }
+  return {
+    deadlineSeconds: Math.min(stallDeadlineSeconds, consumerDeadline?.deadlineSeconds ?? Infinity),
+    peakAgeSeconds: null,
+  };
 }
