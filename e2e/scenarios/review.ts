@@ -1,5 +1,5 @@
 import {buildGroup, buildTopic} from '../../test/support/builders';
-import {openSampleWorkspace, openWorkspace, pressButton, waitForText} from '../support/actions';
+import {openSampleWorkspace, openWorkspace, pressTab, waitForText} from '../support/actions';
 import type {Scenario} from '../support/scenario';
 
 export const SCENARIOS: Scenario[] = [
@@ -13,7 +13,7 @@ export const SCENARIOS: Scenario[] = [
     name: 'needs-data',
     setUp: async page => {
       await openSampleWorkspace(page);
-      await pressButton(page, 'Needs data 2');
+      await pressTab(page, 'Needs data 2');
       await waitForText(page, 'Missing peak throughput.');
     },
   },

@@ -13,6 +13,7 @@ export function FilterChips<Value extends string>({
   const styles = useStyles();
   return (
     <ScrollView
+      role="tablist"
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -22,6 +23,7 @@ export function FilterChips<Value extends string>({
       {options.map(option => (
         <Chip
           key={option.value}
+          accessibilityRole="tab"
           selected={option.value === value}
           showSelectedCheck={false}
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}

@@ -10,6 +10,7 @@ import {
   enterText,
   failNextWrite,
   pressButton,
+  pressTab,
   pressByRole,
   readStoredWorkspace,
   renderWorkspace,
@@ -80,7 +81,7 @@ test('an acceptance that a later decision overrides shows "Superseded"', async (
 test('a filter chip hides the other dispositions', async () => {
   await renderLog();
 
-  await pressButton('Rejected 1');
+  await pressTab('Rejected 1');
 
   expect(screen.getByText('Shrink the topic')).toBeOnTheScreen();
   expect(screen.queryByText('Add partitions')).not.toBeOnTheScreen();
@@ -148,7 +149,7 @@ describe('selection mode', () => {
     await pressButton('Save');
     await pressButton('Accept');
 
-    await screen.findByRole('button', {name: 'Accepted 2'});
+    await screen.findByRole('tab', {name: 'Accepted 2'});
     expect(await readDispositions(services)).toEqual({
       'Add partitions': ['accepted', 'sre-team'],
       'Add a replica': ['accepted', 'sre-team'],

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {buildEvidence, buildGroup, buildTopic} from '../../../test/support/builders';
-import {enterText, pressButton, renderWorkspace} from '../../../test/support/renderApp';
+import {enterText, pressButton, pressTab, renderWorkspace} from '../../../test/support/renderApp';
 
 const TOPIC_WITHOUT_PEAK = buildTopic({id: 'topic-2', name: 'refunds.v1', peakMBps: null});
 
@@ -33,7 +33,7 @@ test('shows the owner, evidence count and assumptions of a finding', async () =>
 test('filters findings by alert', async () => {
   await renderWorkspace({topics: [buildTopic(), TOPIC_WITHOUT_PEAK]});
 
-  await pressButton('Needs data 1');
+  await pressTab('Needs data 1');
 
   expect(screen.getByText('refunds.v1')).toBeOnTheScreen();
   expect(screen.queryByText('orders.v1')).toBeNull();
@@ -41,7 +41,7 @@ test('filters findings by alert', async () => {
 
 test('shows all findings again when an edit resolves the filtered alert', async () => {
   await renderWorkspace({topics: [buildTopic(), TOPIC_WITHOUT_PEAK]});
-  await pressButton('Needs data 1');
+  await pressTab('Needs data 1');
   await pressButton(/^refunds\.v1,/);
 
   await enterText('Peak throughput', '4');

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {buildTopic} from '../../../test/support/builders';
-import {enterText, pressButton, renderWorkspace} from '../../../test/support/renderApp';
+import {enterText, pressButton, pressTab, renderWorkspace} from '../../../test/support/renderApp';
 
 const TOPICS = [
   buildTopic({id: 'topic-1', name: 'audit.v1', partitions: 12, owner: 'security-team'}),
@@ -48,7 +48,7 @@ test('searches owners in any letter case', async () => {
 });
 
 test('filters by risk band', async () => {
-  await pressButton('Medium 1');
+  await pressTab('Medium 1');
 
   expect(listVisibleNames()).toEqual(['orders.v1']);
 });
