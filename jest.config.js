@@ -7,8 +7,6 @@ const ES_MODULE_PACKAGES = [
   '@tanstack',
   'lucide-react-native',
   'tinybase',
-  'd3-[^/]+',
-  'internmap',
   '@exodus/bytes',
   'uuid',
   'js-yaml',

@@ -15,8 +15,6 @@ const PREBUNDLED_PACKAGES = [
   '@react-navigation/native-stack',
   '@shopify/flash-list',
   '@tanstack/react-table',
-  'd3-scale',
-  'd3-shape',
   'date-fns/format',
   'papaparse',
   'react',
