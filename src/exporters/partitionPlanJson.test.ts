@@ -57,3 +57,9 @@ test.each([
 test('omits replication changes', () => {
   expect(exportChanges({topics: [buildTopic({proposedReplicationFactor: 4})]})).toEqual([]);
 });
+
+test('states how many stored records were unreadable', () => {
+  const json = serializePartitionPlan(buildExportSource({}, {unreadableRecordCount: 2}));
+
+  expect(JSON.parse(json).unreadableRecordCount).toBe(2);
+});

@@ -50,7 +50,8 @@ function createEntry(
   };
 }
 
-export function serializePartitionPlan({changes, data, exportedAt, lookup}: ExportSource): string {
+export function serializePartitionPlan(source: ExportSource): string {
+  const {changes, data, exportedAt, lookup, unreadableRecordCount} = source;
   const groupsByTopicId = groupByKey(data.groups, group => group.topicId);
   const entries = changes.flatMap(change => {
     const topic = lookup.getTopic(change.entityId);
@@ -66,6 +67,7 @@ export function serializePartitionPlan({changes, data, exportedAt, lookup}: Expo
     disclaimer: DISCLAIMER,
     workspace: {id: data.workspace.id, name: data.workspace.name},
     assumptions: {perPartitionMBps, targetUtilization, growthPercent},
+    unreadableRecordCount,
     changes: entries,
   };
   return `${JSON.stringify(plan, null, 2)}\n`;

@@ -1,3 +1,5 @@
+import {isOwnerMissing} from '../domain/decisions/decisionRules';
+import {isFinalDisposition} from '../domain/decisions/decisionStatus';
 import type {Decision} from '../domain/schemas';
 import {createEntityLookup} from '../domain/workspaceData';
 import type {WorkspaceData} from '../domain/workspaceData';
@@ -56,10 +58,10 @@ function findReferenceViolation(data: WorkspaceData): string | undefined {
 /** A decision outlives its entity, so `entityId` need not resolve. */
 function findDecisionViolation(decisions: readonly Decision[]): string | undefined {
   for (const {title, disposition, owner, decidedAt, entityType, entityId} of decisions) {
-    if (disposition !== 'proposed' && owner.trim() === '') {
+    if (isOwnerMissing({disposition, owner})) {
       return `The decision "${title}" is ${disposition} but has no owner.`;
     }
-    if ((disposition === 'accepted' || disposition === 'rejected') && decidedAt === null) {
+    if (isFinalDisposition(disposition) && decidedAt === null) {
       return `The decision "${title}" is ${disposition} but has no decided date.`;
     }
     if ((entityType === null) !== (entityId === null)) {
