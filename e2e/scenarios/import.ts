@@ -85,15 +85,22 @@ async function previewOutput(page: Page, text: string, expectedText: string) {
   await waitForText(page, expectedText);
 }
 
-/** Ends a slice of reading after each step, and stops after `sliceCount` slices. */
+/** Ends a slice of reading after each step, and drops the timer that follows `sliceCount` slices. */
 function suspendReading(page: Page, sliceCount: number) {
   return page.evaluate(remainingCount => {
     const {setTimeout} = window;
-    let currentMs = Date.now();
+    const {now} = Date;
+    let currentMs = now();
     Date.now = () => (currentMs += 20);
     Object.assign(window, {
-      setTimeout: (callback: () => void, delayMs: number) =>
-        delayMs === 0 && remainingCount-- <= 0 ? 0 : setTimeout(callback, delayMs),
+      setTimeout: (callback: () => void, delayMs: number) => {
+        if (delayMs !== 0 || remainingCount-- > 0) {
+          return setTimeout(callback, delayMs);
+        }
+        Date.now = now;
+        window.setTimeout = setTimeout;
+        return 0;
+      },
     });
   }, sliceCount);
 }
