@@ -14,6 +14,7 @@ import {
   formatNumber,
   formatPercent,
 } from '../formatting';
+import type {Finding} from '../findings';
 import {formatDrain} from '../recovery/drainText';
 import {summarizeRecovery} from '../recovery/summarizeRecovery';
 import {MAX_DECISION_TITLE_LENGTH} from '../limits';
@@ -140,4 +141,14 @@ export function draftGroupDecision(
     disposition: 'proposed',
     owner: group.owner,
   };
+}
+
+export function draftFindingDecision(
+  finding: Finding,
+  lookup: EntityLookup,
+  assumptions: AssumptionValues,
+): DecisionFields {
+  return finding.entityType === 'topic'
+    ? draftTopicDecision(finding.topic, assumptions)
+    : draftGroupDecision(finding.group, lookup, assumptions);
 }

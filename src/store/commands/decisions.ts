@@ -1,6 +1,8 @@
+import {draftFindingDecision} from '../../domain/decisions/decisionDraft';
 import {createDecision, updateDecision} from '../../domain/decisions/decisionRules';
 import type {DecisionFields} from '../../domain/decisions/decisionRules';
 import {isOpenDecision} from '../../domain/decisions/decisionStatus';
+import {listUndecidedFindings} from '../../domain/decisions/undecidedFindings';
 import type {Disposition} from '../../domain/schemas';
 import type {WorkspaceStore} from '../types';
 
@@ -20,6 +22,19 @@ export function saveDecision(
       throw new Error(`decision not found: recordId=${recordId}`);
     }
     return {decisions: {upserts: [updateDecision(storedDecision, fields, queries, timestamp)]}};
+  });
+}
+
+/** Creates a proposed decision for each undecided record, so a repeated call changes nothing. */
+export function createMissingDecisions(store: WorkspaceStore): Promise<void> {
+  return store.runCommand(context => {
+    const {queries} = context;
+    const assumptions = queries.getAssumptions();
+    const upserts = listUndecidedFindings(queries.listReviewFindings(), queries).map(finding => {
+      const fields = draftFindingDecision(finding, queries, assumptions);
+      return createDecision(assumptions.workspaceId, fields, queries, context);
+    });
+    return {decisions: {upserts}};
   });
 }
 
