@@ -65,6 +65,14 @@ export function createRecordScenarios(
       },
     },
     {
+      name: 'editor-new',
+      setUp: async page => {
+        await openSampleWorkspace(page, tabName);
+        await pressButton(page, `Add ${entityType}`);
+        await waitForText(page, `New ${entityType}`);
+      },
+    },
+    {
       name: 'editor-new-invalid',
       setUp: async page => {
         await openSampleWorkspace(page, tabName);
@@ -82,6 +90,9 @@ export function createRecordScenarios(
       },
     },
     createEditorScenario('top', page => waitForText(page, 'With the proposal')),
+    createEditorScenario('risk-breakdown', page =>
+      locateText(page, 'Risk breakdown').scrollIntoViewIfNeeded(),
+    ),
     createEditorScenario('bottom', async page => {
       await pressButton(page, 'Add evidence');
       await locateText(page, 'Accepted').scrollIntoViewIfNeeded();

@@ -12,7 +12,7 @@ import {findLinkedTopic} from '../../domain/workspaceData';
 import {openEntityEditor, useAppNavigation} from '../../navigation/routes';
 import type {WorkspaceQueries} from '../../store/types';
 import {PlateBanner} from '../../ui/Banner';
-import {CardList} from '../../ui/Card';
+import {CardList, CardNote} from '../../ui/Card';
 import {Column} from '../../ui/layout';
 import {RowContent} from '../../ui/ListRow';
 import {RiskChange} from '../../ui/risk';
@@ -69,7 +69,7 @@ export function ChangesSection({
     <Section title={title} action={openAction}>
       <Column gap="sm">
         <CardList>
-          {changes.length === 0 && <RowContent title="No changes" color="muted" />}
+          {changes.length === 0 && <CardNote text="No changes." />}
           {changes.map(change => (
             <ValueChangeRow
               key={change.field}

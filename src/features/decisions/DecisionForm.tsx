@@ -12,7 +12,7 @@ import {ChangesSection} from './ChangesSection';
 import {DeleteDecisionButton} from './DeleteDecisionButton';
 import {DispositionField} from './DispositionField';
 import {EntityField} from './EntityField';
-import {EvidenceSection} from './EvidenceSection';
+import {LinkedEvidence} from './LinkedEvidence';
 import {OtherDecisionBanner} from './OtherDecisionBanner';
 import {useDecisionForm} from './useDecisionForm';
 import type {DecisionFormOptions} from './useDecisionForm';
@@ -71,7 +71,7 @@ export function DecisionForm(options: DecisionFormOptions): ReactNode {
             multiline
           />
           {finding && (
-            <EvidenceSection key={finding.id} evidence={queries.listEntityEvidence(finding.id)} />
+            <LinkedEvidence key={finding.id} evidence={queries.listEntityEvidence(finding.id)} />
           )}
           <OtherDecisionBanner decision={decision} changes={changes} lookup={queries} />
           <DispositionField value={disposition} hint={decidedDateHint} onChange={setDisposition} />

@@ -8,6 +8,7 @@ import {Button} from '../../ui/Button';
 import {NoMatchState} from '../../ui/EmptyState';
 import {Header} from '../../ui/Header';
 import {Column} from '../../ui/layout';
+import {DecisionCard} from '../../ui/records/DecisionCard';
 import {Screen} from '../../ui/Screen';
 import {SearchField} from '../../ui/SearchField';
 import {Section} from '../../ui/Section';
@@ -15,7 +16,6 @@ import {SPACING} from '../../ui/theme';
 import {VirtualList} from '../../ui/VirtualList';
 import {BulkDispositionForm} from './BulkDispositionForm';
 import type {BulkDispositionValues} from './BulkDispositionForm';
-import {DecisionCard} from './DecisionCard';
 import type {DecisionLog} from './useDecisionLog';
 import {useHardwareBack} from './useHardwareBack';
 
@@ -124,5 +124,5 @@ export function DecisionSelection({
 }
 
 const styles = StyleSheet.create({
-  controls: {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs},
+  controls: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs},
 });

@@ -1,5 +1,5 @@
 import {screen, userEvent} from '@testing-library/react-native';
-import {buildDecision, buildTopic} from '../../../test/support/builders';
+import {buildDecision, buildGroup, buildTopic} from '../../../test/support/builders';
 import {
   buildAcceptedDecision,
   buildChange,
@@ -100,6 +100,43 @@ test('a long log renders only the cards near the viewport', async () => {
   await renderWorkspace({decisions: buildDecisions(2_000)}, 'Decisions');
 
   expect((await screen.findAllByText(/^Change request/)).length).toBeLessThan(50);
+});
+
+describe('proposals without a decision', () => {
+  const topics = [buildTopic({proposedPartitions: 12})];
+  const groups = [buildGroup({proposedConsumers: 12})];
+
+  test('an empty log creates a proposed decision for each', async () => {
+    const services = await renderWorkspace({topics, groups}, 'Decisions');
+
+    await pressButton('Add 2 proposals to the log');
+
+    await screen.findByText('2 decisions logged');
+    const {decisions} = await readStoredWorkspace(services);
+    expect(decisions.map(({entityId, disposition}) => [entityId, disposition]).sort()).toEqual([
+      ['group-1', 'proposed'],
+      ['topic-1', 'proposed'],
+    ]);
+  });
+
+  test('"Add to log" skips a proposal that has a decision', async () => {
+    const services = await renderWorkspace(
+      {topics, groups, decisions: [buildDecision()]},
+      'Decisions',
+    );
+
+    await pressButton('Add to log');
+
+    await screen.findByText('1 decision logged');
+    expect((await readStoredWorkspace(services)).decisions).toHaveLength(2);
+  });
+
+  test("a group is omitted when its decision would supersede its topic's acceptance", async () => {
+    await renderWorkspace({topics, groups, decisions: [ACCEPTED_DECISION]}, 'Decisions');
+
+    await screen.findByRole('button', {name: /^Raise orders.v1/});
+    expect(screen.queryByRole('button', {name: 'Add to log'})).not.toBeOnTheScreen();
+  });
 });
 
 describe('selection mode', () => {

@@ -1,4 +1,3 @@
-import Gavel from 'lucide-react-native/icons/gavel';
 import Share from 'lucide-react-native/icons/share';
 import {useState} from 'react';
 import type {ReactNode} from 'react';
@@ -8,35 +7,35 @@ import {isOpenDecision} from '../../domain/decisions/decisionStatus';
 import {formatCount, formatNumber} from '../../domain/formatting';
 import {useAppNavigation} from '../../navigation/routes';
 import {useWorkspaceQueries} from '../../store/hooks';
+import {Banner} from '../../ui/Banner';
 import {Button, IconButton} from '../../ui/Button';
-import {EmptyState, NoMatchState} from '../../ui/EmptyState';
+import {NoMatchState} from '../../ui/EmptyState';
 import {FilterChips} from '../../ui/FilterChips';
 import {FloatingButton} from '../../ui/FloatingButton';
 import {Header} from '../../ui/Header';
 import {Column} from '../../ui/layout';
+import {DecisionCard} from '../../ui/records/DecisionCard';
 import {Screen} from '../../ui/Screen';
 import {SearchField} from '../../ui/SearchField';
 import {SPACING} from '../../ui/theme';
 import {VirtualList} from '../../ui/VirtualList';
-import {DecisionCard} from './DecisionCard';
 import {DecisionSelection} from './DecisionSelection';
+import {NoDecisionsState} from './NoDecisionsState';
 import {useDecisionLog} from './useDecisionLog';
+import {useUndecidedProposals} from './useUndecidedProposals';
+import type {UndecidedProposals} from './useUndecidedProposals';
 
-function NoDecisionsState(): ReactNode {
-  const navigation = useAppNavigation();
+function UndecidedBanner({proposalCount, logDecisions, isSaving}: UndecidedProposals): ReactNode {
   return (
-    <EmptyState
-      icon={Gavel}
-      title="No decisions yet"
-      message="Record who accepted or rejected each change. Only accepted changes reach the runbook."
-    >
-      <Button label="Log decision" onPress={() => navigation.navigate('DecisionEditor')} />
-      <Button
-        label="See proposed changes"
-        variant="secondary"
-        onPress={() => navigation.navigate('Compare')}
-      />
-    </EmptyState>
+    proposalCount > 0 && (
+      <Column style={styles.banner}>
+        <Banner
+          tone="accent"
+          title={`${formatCount(proposalCount, 'proposal has', 'proposals have')} no decision`}
+          action={{label: isSaving ? 'Adding…' : 'Add to log', onPress: logDecisions}}
+        />
+      </Column>
+    )
   );
 }
 
@@ -47,6 +46,7 @@ export function DecisionsScreen(): ReactNode {
   // Null outside selection mode.
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
   const log = useDecisionLog(queries, selectedIds === null ? category : 'open');
+  const undecidedProposals = useUndecidedProposals(queries);
   const decisionCount = queries.listDecisions().length;
 
   function clearFilter(): void {
@@ -83,7 +83,7 @@ export function DecisionsScreen(): ReactNode {
   if (decisionCount === 0) {
     return (
       <Screen header={header}>
-        <NoDecisionsState />
+        <NoDecisionsState {...undecidedProposals} />
       </Screen>
     );
   }
@@ -116,6 +116,7 @@ export function DecisionsScreen(): ReactNode {
             keyExtractor={decision => decision.id}
             scrollResetKey={log.filterKey}
             hasFloatingButton
+            ListHeaderComponent={<UndecidedBanner {...undecidedProposals} />}
             renderItem={({item}) => (
               <DecisionCard
                 decision={item}
@@ -138,5 +139,6 @@ export function DecisionsScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  controls: {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs},
+  controls: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs},
+  banner: {paddingBottom: SPACING.md},
 });

@@ -1,21 +1,25 @@
 import Unlink from 'lucide-react-native/icons/unlink';
 import {useState} from 'react';
 import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
 import {listEntityChanges} from '../../domain/changes/entityChanges';
 import {DECISION_STATUS_LABELS} from '../../domain/decisions/decisionText';
 import type {Finding} from '../../domain/findings';
 import {formatCount} from '../../domain/formatting';
 import type {EntityLookup} from '../../domain/workspaceData';
 import type {WorkspaceQueries} from '../../store/types';
+import {CodeBlock} from '../../ui/CodeBlock';
 import {ENTITY_ICONS} from '../../ui/entityIcons';
 import {Field, SelectButton} from '../../ui/fields';
+import {Column} from '../../ui/layout';
 import {ListRow} from '../../ui/ListRow';
 import {PickerSheet} from '../../ui/PickerSheet';
 import {ScoreBadge} from '../../ui/risk';
+import {SPACING} from '../../ui/theme';
 
 const LABEL = 'Topic or group';
 
-/** The button truncates a longer name at 320 pt, so the hint repeats it in full. */
+/** The button truncates a longer name at 320 pt, so it is also shown in full. */
 const MAX_BUTTON_NAME_LENGTH = 28;
 
 type EntityFieldProps = {
@@ -45,7 +49,7 @@ export function EntityField({entityId, queries, onChange}: EntityFieldProps): Re
   }
 
   return (
-    <Field label={LABEL} hint={isRemoved ? 'It was deleted. You can link another one.' : fullName}>
+    <Field label={LABEL} hint={isRemoved ? 'It was deleted. You can link another one.' : undefined}>
       <SelectButton
         label={LABEL}
         value={finding?.name ?? null}
@@ -53,6 +57,11 @@ export function EntityField({entityId, queries, onChange}: EntityFieldProps): Re
         isName
         onPress={() => setIsPickerOpen(true)}
       />
+      {fullName !== undefined && (
+        <Column style={styles.fullName}>
+          <CodeBlock text={fullName} />
+        </Column>
+      )}
       {isPickerOpen && (
         <PickerSheet
           title="Link a topic or group"
@@ -79,3 +88,5 @@ export function EntityField({entityId, queries, onChange}: EntityFieldProps): Re
     </Field>
   );
 }
+
+const styles = StyleSheet.create({fullName: {paddingTop: SPACING.sm}});

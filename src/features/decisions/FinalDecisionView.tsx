@@ -25,7 +25,7 @@ import {Text} from '../../ui/Text';
 import {useDiscardConfirmation} from '../../ui/useDiscardConfirmation';
 import {ChangesSection} from './ChangesSection';
 import {DeleteDecisionButton} from './DeleteDecisionButton';
-import {EvidenceSection} from './EvidenceSection';
+import {LinkedEvidence} from './LinkedEvidence';
 import {OtherDecisionBanner} from './OtherDecisionBanner';
 
 function StatusBanner({
@@ -166,7 +166,7 @@ export function FinalDecisionView({decision, queries}: FinalDecisionViewProps): 
             showsEffects
           />
         )}
-        {finding && <EvidenceSection evidence={queries.listEntityEvidence(finding.id)} />}
+        {finding && <LinkedEvidence evidence={queries.listEntityEvidence(finding.id)} />}
       </ScrollContent>
     </Screen>
   );

@@ -2,7 +2,7 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import type {UseFormReturn} from 'react-hook-form';
-import {draftGroupDecision, draftTopicDecision} from '../../domain/decisions/decisionDraft';
+import {draftFindingDecision} from '../../domain/decisions/decisionDraft';
 import {decisionFieldsSchema} from '../../domain/decisions/decisionRules';
 import type {DecisionFields} from '../../domain/decisions/decisionRules';
 import type {Decision, Disposition} from '../../domain/schemas';
@@ -44,12 +44,7 @@ type DecisionFormState = {
 
 function draftFields(entityId: string | null, queries: WorkspaceQueries): DecisionFields {
   const finding = entityId === null ? undefined : queries.getFinding(entityId);
-  if (!finding) {
-    return EMPTY_FIELDS;
-  }
-  return finding.entityType === 'topic'
-    ? draftTopicDecision(finding.topic, queries.getAssumptions())
-    : draftGroupDecision(finding.group, queries, queries.getAssumptions());
+  return finding ? draftFindingDecision(finding, queries, queries.getAssumptions()) : EMPTY_FIELDS;
 }
 
 export function useDecisionForm({

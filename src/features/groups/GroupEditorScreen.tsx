@@ -24,6 +24,8 @@ export function GroupEditorScreen({route}: ScreenProps<'GroupEditor'>): ReactNod
   const form = useForm({
     mode: 'onChange',
     resolver: zodResolver(schema),
+    // A screen above this one can save the same record, which must not discard the input here.
+    resetOptions: {keepDirtyValues: true},
     values: createGroupFormValues(group),
   });
 
@@ -37,7 +39,7 @@ export function GroupEditorScreen({route}: ScreenProps<'GroupEditor'>): ReactNod
       entityType="group"
       record={group && {id: group.id, name: group.groupId}}
       form={form}
-      relatedRecords={queries}
+      lookup={queries}
       saveRecord={saveRecord}
       describeDeletion={id => ({
         message: 'Its evidence is deleted too.',

@@ -11,15 +11,20 @@ import {openTab, useAppNavigation} from '../../navigation/routes';
 import type {WorkspaceQueries} from '../../store/types';
 import {CardList} from '../../ui/Card';
 import {Field} from '../../ui/fields';
-import {DerivedValueRow, NumberFieldRow, ProposalSection} from '../../ui/forms/NumberFieldRow';
+import {DerivedValueRow} from '../../ui/forms/DerivedValueRow';
+import {NumberFieldRow} from '../../ui/forms/NumberFieldRow';
+import {ProposalSection} from '../../ui/forms/ProposalSection';
 import {ListRow} from '../../ui/ListRow';
 import {AlertBanners} from '../../ui/records/AlertBanners';
+import {NameField} from '../../ui/records/NameField';
+import {OwnerField} from '../../ui/records/OwnerField';
 import {RiskBreakdown} from '../../ui/records/RiskBreakdown';
+import {RiskSummary} from '../../ui/records/RiskSummary';
 import {SegmentedControl} from '../../ui/SegmentedControl';
 import {useCurrentTime} from '../../ui/useCurrentTime';
 import {createDraftGroup} from './groupForm';
 import type {GroupFormValues} from './groupForm';
-import {GroupIdentityFields} from './GroupIdentityFields';
+import {TopicField} from './TopicField';
 
 const ASSIGNOR_OPTIONS = [
   {value: 'range', label: 'Range'},
@@ -51,18 +56,17 @@ export function GroupFields({queries, storedGroup}: GroupFieldsProps): ReactNode
     storedAlerts?.includes('changedSinceApproval') ?? false,
   );
 
-  const identityFields = (
-    <GroupIdentityFields
-      topicFindings={queries.listTopicFindings()}
-      selectedTopicId={group.topicId}
-    />
+  const risks = {
+    currentRisk: finding.risk,
+    proposedRisk: calculateGroupRisk(proposed, group.owner, assumptions),
+  };
+
+  const groupIdField = <NameField name="groupId" label="Group id" placeholder="billing-sync" />;
+  const topicField = (
+    <TopicField topicFindings={queries.listTopicFindings()} selectedTopicId={group.topicId} />
   );
-  const riskBreakdown = (
-    <RiskBreakdown
-      finding={finding}
-      currentRisk={finding.risk}
-      proposedRisk={calculateGroupRisk(proposed, group.owner, assumptions)}
-    >
+  const riskSummary = (
+    <RiskSummary alerts={finding.alerts} {...risks}>
       {storedGroup && storedGroup.topicId !== null && (
         <ListRow
           icon={TrendingDown}
@@ -73,13 +77,15 @@ export function GroupFields({queries, storedGroup}: GroupFieldsProps): ReactNode
           }
         />
       )}
-    </RiskBreakdown>
+    </RiskSummary>
   );
+  const isNew = storedGroup === undefined;
   const hasTopicName = group.topicName !== '';
 
   return (
     <>
-      {storedGroup ? riskBreakdown : identityFields}
+      {isNew ? groupIdField : riskSummary}
+      {isNew && topicField}
       <ProposalSection title="Load">
         <CardList>
           <NumberFieldRow
@@ -133,8 +139,7 @@ export function GroupFields({queries, storedGroup}: GroupFieldsProps): ReactNode
           />
         </CardList>
       )}
-      {hasTopicName && <AlertBanners finding={finding} />}
-      {storedGroup ? identityFields : hasTopicName && riskBreakdown}
+      {!isNew && topicField}
       <Field
         label="Assignor"
         hint="Decides which partitions each consumer gets. Range is Kafka's default."
@@ -146,6 +151,11 @@ export function GroupFields({queries, storedGroup}: GroupFieldsProps): ReactNode
           onChange={assignorField.onChange}
         />
       </Field>
+      {hasTopicName && <AlertBanners finding={finding} />}
+      <OwnerField />
+      {isNew && hasTopicName && riskSummary}
+      {hasTopicName && <RiskBreakdown {...risks} />}
+      {!isNew && groupIdField}
     </>
   );
 }

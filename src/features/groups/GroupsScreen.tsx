@@ -44,7 +44,7 @@ export function GroupsScreen(): ReactNode {
       entityType="group"
       title="Groups"
       workspaceName={queries.getWorkspace().name}
-      emptyMessage="Import a spreadsheet or the output of kafka-consumer-groups.sh, or add a group by hand."
+      emptyMessage="Import kafka-consumer-groups.sh output or a spreadsheet, or add a group by hand."
       findings={queries.listGroupFindings()}
       valueColumns={GROUP_COLUMNS}
     />

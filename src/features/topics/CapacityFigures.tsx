@@ -3,7 +3,7 @@ import {calculateDiskBytes, calculateHeadroom} from '../../domain/capacity';
 import {formatBytes, formatPercent, UNKNOWN_VALUE_TEXT} from '../../domain/formatting';
 import type {Assumptions, Topic} from '../../domain/schemas';
 import {CardList} from '../../ui/Card';
-import {DerivedValueRow} from '../../ui/forms/NumberFieldRow';
+import {DerivedValueRow} from '../../ui/forms/DerivedValueRow';
 
 export function CapacityFigures({
   topic,

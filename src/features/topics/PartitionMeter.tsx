@@ -1,12 +1,21 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {calculatePlannedPeakMBps, calculateRequiredPartitions} from '../../domain/capacity';
-import {formatNumber, formatPercent} from '../../domain/formatting';
+import {
+  calculatePlannedPeakMBps,
+  calculateRequiredPartitions,
+  isInternalTopic,
+} from '../../domain/capacity';
+import {
+  formatCount,
+  formatNumber,
+  formatOptionalNumber,
+  formatPercent,
+} from '../../domain/formatting';
 import type {Assumptions, Topic} from '../../domain/schemas';
-import {CardNote} from '../../ui/Card';
+import {LinkButton} from '../../ui/Button';
 import {Column, Row} from '../../ui/layout';
 import {Text} from '../../ui/Text';
-import {createStyleHook, SPACING} from '../../ui/theme';
+import {createStyleHook, MIN_TOUCH_SIZE, SPACING} from '../../ui/theme';
 
 /** Above this count the meter has two proportional bars instead of one cell per partition. */
 const MAX_CELL_COUNT = 24;
@@ -28,54 +37,67 @@ function listCells(
   ].filter(cell => cell.size > 0);
 }
 
-/** The required partition count, its formula, and how many of those partitions exist. */
-export function PartitionMeter({
-  topic,
-  assumptions,
-}: {
-  topic: Topic;
-  assumptions: Assumptions;
-}): ReactNode {
-  const styles = useStyles();
-  const requiredCount = calculateRequiredPartitions(topic.peakMBps, assumptions);
-  if (topic.peakMBps === null || requiredCount === null) {
-    return <CardNote text="Enter the peak throughput to see the required partitions." />;
+function describeFormula(peakMBps: number | null, assumptions: Assumptions): string {
+  if (peakMBps === null) {
+    return 'Needs the peak throughput';
   }
   const {perPartitionMBps, targetUtilization, growthPercent} = assumptions;
-  const peakText = formatNumber(calculatePlannedPeakMBps(topic.peakMBps, assumptions));
+  const peakText = `${formatNumber(calculatePlannedPeakMBps(peakMBps, assumptions))} MB/s`;
+  const growthText = growthPercent > 0 ? ' with growth' : '';
+  return `${peakText}${growthText} ÷ (${formatNumber(perPartitionMBps)} MB/s × ${formatPercent(targetUtilization)})`;
+}
+
+type PartitionMeterProps = {
+  topic: Topic;
+  assumptions: Assumptions;
+  onPropose: (partitionCount: number) => void;
+};
+
+/** The required partition count, its formula, and how many exist. Its height is constant. */
+export function PartitionMeter({topic, assumptions, onPropose}: PartitionMeterProps): ReactNode {
+  const styles = useStyles();
+  const requiredCount = calculateRequiredPartitions(topic.peakMBps, assumptions);
+  const requiredText = formatOptionalNumber(requiredCount);
+  const canPropose =
+    requiredCount !== null &&
+    requiredCount > Math.max(topic.partitions, topic.proposedPartitions ?? 0) &&
+    !isInternalTopic(topic.name);
 
   return (
-    <Column gap="sm" style={styles.meter}>
-      <Row justify="space-between" isWrapping style={styles.labels}>
-        <Text variant="secondaryStrong">{`Required partitions: ${formatNumber(requiredCount)}`}</Text>
-        <Text variant="secondary" color="muted">
-          {`${peakText} ÷ (${formatNumber(perPartitionMBps)} × ${formatPercent(targetUtilization)})`}
+    <Column style={styles.meter}>
+      <Row gap="sm" style={styles.title}>
+        <Text variant="secondaryStrong" numberOfLines={1} adjustsFontSizeToFit isCompact isFlexible>
+          {`Required partitions: ${requiredText}`}
         </Text>
+        {canPropose && (
+          <LinkButton
+            label="Propose"
+            accessibilityLabel={`Propose ${requiredText} partitions`}
+            onPress={() => onPropose(requiredCount)}
+          />
+        )}
       </Row>
       <View
         accessible
         role="img"
-        aria-label={`Has ${topic.partitions} of ${requiredCount} required partitions`}
+        aria-label={`Has ${formatCount(topic.partitions, 'partition')}`}
         style={styles.cells}
       >
-        {listCells(topic.partitions, requiredCount).map(({size, isMissing}, index) => (
+        {listCells(topic.partitions, requiredCount ?? 0).map(({size, isMissing}, index) => (
           <View key={index} style={[styles.cell, isMissing && styles.missingCell, {flex: size}]} />
         ))}
       </View>
-      {growthPercent > 0 && (
-        <Text
-          variant="caption"
-          color="muted"
-        >{`The peak includes ${formatNumber(growthPercent)}% growth.`}</Text>
-      )}
+      <Text variant="caption" color="muted" numberOfLines={1} adjustsFontSizeToFit isCompact>
+        {describeFormula(topic.peakMBps, assumptions)}
+      </Text>
     </Column>
   );
 }
 
 const useStyles = createStyleHook(colors => ({
-  meter: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
-  labels: {columnGap: SPACING.sm},
-  cells: {flexDirection: 'row', gap: 3},
+  meter: {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md},
+  title: {minHeight: MIN_TOUCH_SIZE},
+  cells: {flexDirection: 'row', gap: 3, marginBottom: SPACING.sm},
   cell: {
     height: 18,
     minWidth: 4,

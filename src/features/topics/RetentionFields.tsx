@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {useController, useFormContext} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 import {NumberFieldRow} from '../../ui/forms/NumberFieldRow';
+import {ROW_PADDING} from '../../ui/forms/ValueColumns';
 import {Row} from '../../ui/layout';
 import {SegmentedControl} from '../../ui/SegmentedControl';
 import {Text} from '../../ui/Text';
@@ -58,6 +59,6 @@ export function RetentionFields(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  summary: {minHeight: 62, paddingHorizontal: 14},
-  modes: {paddingHorizontal: 14, paddingBottom: SPACING.md},
+  summary: {minHeight: 62, paddingHorizontal: ROW_PADDING},
+  modes: {paddingHorizontal: ROW_PADDING, paddingBottom: SPACING.md},
 });

@@ -6,6 +6,7 @@ import {
   buildGroup,
   buildTopic,
 } from '../../../test/support/builders';
+import {buildAcceptedDecision, buildChange} from '../../../test/support/decisionBuilders';
 import {
   enterText,
   failNextWrite,
@@ -148,6 +149,14 @@ test('shows the share of keys that a proposed increase moves', async () => {
   expect(await screen.findByText('Adding partitions moves 75% of keys')).toBeOnTheScreen();
 });
 
+test('"Propose" fills in the required partition count', async () => {
+  await openEditor({topics: [buildTopic({partitions: 6})]});
+
+  await pressButton('Propose 8 partitions');
+
+  expect(screen.getByLabelText('Proposed partitions')).toHaveDisplayValue('8');
+});
+
 describe('leaving with unsaved changes', () => {
   beforeEach(async () => {
     await openEditor();
@@ -210,8 +219,39 @@ test("lists the topic's decisions", async () => {
   await openEditor({decisions: [buildDecision()]});
 
   expect(
-    await screen.findByRole('button', {name: 'Raise orders.v1 to 12 partitions'}),
+    await screen.findByRole('button', {name: /^Raise orders.v1 to 12 partitions,/}),
   ).toBeOnTheScreen();
+});
+
+test.each([
+  ['Changed since approval', {proposedPartitions: 16}],
+  ['Applied', {partitions: 12}],
+])('marks a listed decision "%s"', async (statusLabel, topicOverrides) => {
+  const decisions = [buildAcceptedDecision([buildChange('partitions', 8, 12)])];
+
+  await openEditor({topics: [buildTopic(topicOverrides)], decisions});
+
+  expect(await screen.findByRole('button', {name: /^Raise/})).toHaveTextContent(statusLabel, {
+    exact: false,
+  });
+});
+
+test('keeps unsaved input when a second editor saves the same topic', async () => {
+  await openEditor({decisions: [buildDecision()]});
+  await enterText('Notes', 'Keyed by order id');
+  await pressButton('Add evidence');
+  await enterText('Evidence text', 'Load test result');
+  await pressButton(/^Raise/);
+  await pressButton('Open topic');
+  await enterText('Proposed partitions', '16');
+
+  await saveForm();
+  await pressButton('Back');
+
+  expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Keyed by order id');
+  expect(screen.getByLabelText('Evidence text')).toHaveDisplayValue('Load test result');
+  await pressButton('Back');
+  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
 });
 
 test.each([

@@ -26,6 +26,8 @@ export function TopicEditorScreen({route}: ScreenProps<'TopicEditor'>): ReactNod
   const form = useForm({
     mode: 'onChange',
     resolver: zodResolver(schema),
+    // A screen above this one can save the same record, which must not discard the input here.
+    resetOptions: {keepDirtyValues: true},
     values: createTopicFormValues(topic, initialName),
   });
 
@@ -73,7 +75,7 @@ export function TopicEditorScreen({route}: ScreenProps<'TopicEditor'>): ReactNod
       entityType="topic"
       record={topic}
       form={form}
-      relatedRecords={queries}
+      lookup={queries}
       saveRecord={saveRecord}
       describeDeletion={describeDeletion}
     >

@@ -1,24 +1,20 @@
-import KeyRound from 'lucide-react-native/icons/key-round';
 import type {ReactNode} from 'react';
 import {useFormContext, useWatch} from 'react-hook-form';
-import {
-  calculateMovedKeyFraction,
-  hasPartitionDecrease,
-  isInternalTopic,
-} from '../../domain/capacity';
+import {hasPartitionDecrease} from '../../domain/capacity';
 import {createTopicFinding} from '../../domain/findings';
-import {formatNumber, formatPercent} from '../../domain/formatting';
-import {PLATE_IDS} from '../../domain/plateIds';
+import {formatNumber} from '../../domain/formatting';
 import {calculateTopicRisk} from '../../domain/risk';
-import type {Topic} from '../../domain/schemas';
 import type {WorkspaceQueries} from '../../store/types';
-import {PlateBanner} from '../../ui/Banner';
 import {CardList} from '../../ui/Card';
-import {NumberFieldRow, ProposalSection} from '../../ui/forms/NumberFieldRow';
+import {NumberFieldRow} from '../../ui/forms/NumberFieldRow';
+import {ProposalSection} from '../../ui/forms/ProposalSection';
 import {AlertBanners} from '../../ui/records/AlertBanners';
 import {NameField} from '../../ui/records/NameField';
+import {OwnerField} from '../../ui/records/OwnerField';
 import {RiskBreakdown} from '../../ui/records/RiskBreakdown';
+import {RiskSummary} from '../../ui/records/RiskSummary';
 import {CapacityFigures} from './CapacityFigures';
+import {PartitionChangeBanner} from './PartitionChangeBanner';
 import {PartitionMeter} from './PartitionMeter';
 import {RetentionFields} from './RetentionFields';
 import {createDraftTopic} from './topicForm';
@@ -27,7 +23,7 @@ import type {TopicFormValues} from './topicForm';
 type TopicFieldsProps = {queries: WorkspaceQueries; recordId: string | undefined};
 
 export function TopicFields({queries, recordId}: TopicFieldsProps): ReactNode {
-  const {control} = useFormContext<TopicFormValues>();
+  const {control, setValue} = useFormContext<TopicFormValues>();
   const isNew = recordId === undefined;
   const storedTopic = isNew ? undefined : queries.getTopic(recordId);
   const draft = useWatch({
@@ -42,19 +38,30 @@ export function TopicFields({queries, recordId}: TopicFieldsProps): ReactNode {
     createTopicFinding(draft, assumptions, storedAlerts?.includes('changedSinceApproval') ?? false);
 
   const nameField = <NameField name="name" label="Name" placeholder="orders.v1" />;
-  const riskBreakdown = finding && (
-    <RiskBreakdown
-      finding={finding}
-      currentRisk={calculateTopicRisk(finding.topic, assumptions, 'current')}
-      proposedRisk={calculateTopicRisk(finding.topic, assumptions, 'proposed')}
-    >
-      <PartitionMeter topic={finding.topic} assumptions={assumptions} />
-    </RiskBreakdown>
+  const risks = draft && {
+    currentRisk: calculateTopicRisk(draft, assumptions, 'current'),
+    proposedRisk: calculateTopicRisk(draft, assumptions, 'proposed'),
+  };
+  const riskSummary = finding && risks && (
+    <RiskSummary alerts={finding.alerts} {...risks}>
+      <PartitionMeter
+        topic={finding.topic}
+        assumptions={assumptions}
+        onPropose={proposePartitions}
+      />
+    </RiskSummary>
   );
+
+  function proposePartitions(partitionCount: number): void {
+    setValue('proposedPartitions', formatNumber(partitionCount), {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
+  }
 
   return (
     <>
-      {isNew ? nameField : riskBreakdown}
+      {isNew ? nameField : riskSummary}
       <ProposalSection title="Capacity">
         <CardList>
           <NumberFieldRow
@@ -88,43 +95,10 @@ export function TopicFields({queries, recordId}: TopicFieldsProps): ReactNode {
       {draft && <CapacityFigures topic={draft} assumptions={assumptions} />}
       {draft && <PartitionChangeBanner topic={draft} />}
       {finding && <AlertBanners finding={finding} />}
-      {isNew ? riskBreakdown : nameField}
+      <OwnerField />
+      {isNew && riskSummary}
+      {risks && <RiskBreakdown {...risks} />}
+      {!isNew && nameField}
     </>
-  );
-}
-
-function PartitionChangeBanner({topic}: {topic: Topic}): ReactNode {
-  const {name, partitions, proposedPartitions} = topic;
-  if (proposedPartitions === null || proposedPartitions === partitions) {
-    return null;
-  }
-  if (hasPartitionDecrease(topic)) {
-    return (
-      <PlateBanner
-        tone="critical"
-        title="Left out of the change plan"
-        message="Fewer partitions need a new topic."
-        plateId={PLATE_IDS.partitionsCannotShrink}
-      />
-    );
-  }
-  if (isInternalTopic(name)) {
-    return (
-      <PlateBanner
-        tone="critical"
-        title="Left out of the change plan"
-        message="Never add partitions to Kafka's internal topics."
-        plateId={PLATE_IDS.addingPartitions}
-      />
-    );
-  }
-  return (
-    <PlateBanner
-      tone="accent"
-      icon={KeyRound}
-      title={`Adding partitions moves ${formatPercent(calculateMovedKeyFraction(partitions, proposedPartitions))} of keys`}
-      message="Per-key order can break during the change."
-      plateId={PLATE_IDS.addingPartitions}
-    />
   );
 }

@@ -38,7 +38,7 @@ export function TopicsScreen(): ReactNode {
       entityType="topic"
       title="Topics"
       workspaceName={queries.getWorkspace().name}
-      emptyMessage="Import a spreadsheet or the output of kafka-topics.sh, or add a topic by hand."
+      emptyMessage="Import kafka-topics.sh output or a spreadsheet, or add a topic by hand."
       findings={queries.listTopicFindings()}
       valueColumns={TOPIC_COLUMNS}
     />

@@ -4,9 +4,10 @@ import {StyleSheet} from 'react-native';
 import {FieldError} from '../fields';
 import {Input} from '../Input';
 import type {InputProps} from '../Input';
-import {Column, Row} from '../layout';
+import {Column} from '../layout';
 import {Text} from '../Text';
-import {SPACING, useIsLargeText} from '../theme';
+import {SPACING} from '../theme';
+import {ROW_PADDING, ValueColumns} from './ValueColumns';
 
 type NumberFieldRowProps = {
   /** Field name in the enclosing `FormProvider`. */
@@ -35,9 +36,19 @@ export function NumberFieldRow({
 }: NumberFieldRowProps): ReactNode {
   const {errors} = useFormState<Record<string, string>>();
   const hasProposal = proposedName !== undefined;
+  const labelContent = (
+    <>
+      <Text>{label}</Text>
+      {hasProposal && unit !== undefined && (
+        <Text variant="caption" color="muted">
+          {unit}
+        </Text>
+      )}
+    </>
+  );
   return (
     <Column gap="xs" style={styles.row}>
-      <ValueColumns label={label} detail={hasProposal ? unit : undefined}>
+      <ValueColumns label={labelContent}>
         <FormNumberInput
           name={name}
           label={label}
@@ -80,106 +91,7 @@ function FormNumberInput({name, hasError, ...inputProps}: InputProps & {name: st
   );
 }
 
-type ValueColumnsProps = {label: string; detail?: string; children: ReactNode};
-
-function ValueColumns({label, detail, children}: ValueColumnsProps): ReactNode {
-  const isLargeText = useIsLargeText();
-  return (
-    <Row gap="sm" isWrapping={isLargeText}>
-      <Column style={isLargeText ? styles.fullWidth : styles.label}>
-        <Text>{label}</Text>
-        {detail !== undefined && (
-          <Text variant="caption" color="muted">
-            {detail}
-          </Text>
-        )}
-      </Column>
-      <Row gap="sm" style={isLargeText ? styles.fullWidth : styles.values}>
-        {children}
-      </Row>
-    </Row>
-  );
-}
-
-type DerivedValueRowProps = {label: string; currentText: string; proposedText: string};
-
-/** A read-only row that lines up with the inputs of a `NumberFieldRow`. */
-export function DerivedValueRow({
-  label,
-  currentText,
-  proposedText,
-}: DerivedValueRowProps): ReactNode {
-  const isChanged = proposedText !== currentText;
-  return (
-    <Column accessible style={styles.derivedRow}>
-      <ValueColumns label={label}>
-        <Text variant="secondary" align="right" isNumeric isFlexible>
-          {currentText}
-        </Text>
-        <Text
-          variant={isChanged ? 'secondaryStrong' : 'secondary'}
-          color={isChanged ? 'default' : 'muted'}
-          align="right"
-          isNumeric
-          isFlexible
-        >
-          {isChanged ? proposedText : 'Same'}
-        </Text>
-      </ValueColumns>
-    </Column>
-  );
-}
-
-/** A section whose title row also has the "Current" and "Proposed" column headings. */
-export function ProposalSection({
-  title,
-  children,
-}: {
-  title: string;
-  children: ReactNode;
-}): ReactNode {
-  return (
-    <Column>
-      <Row gap="sm" style={styles.headings}>
-        <Text
-          role="heading"
-          variant="secondaryStrong"
-          color="muted"
-          isCompact
-          isFlexible
-          style={styles.title}
-        >
-          {title}
-        </Text>
-        <Row aria-hidden gap="sm" style={styles.values}>
-          {['Current', 'Proposed'].map(heading => (
-            <Text
-              key={heading}
-              variant="secondaryStrong"
-              color="muted"
-              align="right"
-              isCompact
-              isFlexible
-            >
-              {heading}
-            </Text>
-          ))}
-        </Row>
-      </Row>
-      {children}
-    </Column>
-  );
-}
-
-const ROW_PADDING = 14;
-
 const styles = StyleSheet.create({
   row: {paddingHorizontal: ROW_PADDING, paddingVertical: SPACING.sm},
-  derivedRow: {paddingHorizontal: ROW_PADDING, paddingVertical: SPACING.md},
-  headings: {minHeight: 32, paddingHorizontal: ROW_PADDING + 1},
-  title: {marginLeft: SPACING.xs - ROW_PADDING - 1},
-  label: {flex: 1},
-  values: {width: '62%', maxWidth: 184},
-  fullWidth: {width: '100%'},
   input: {flex: 1},
 });

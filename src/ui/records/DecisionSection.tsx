@@ -1,32 +1,42 @@
 import type {ReactNode} from 'react';
+import type {DecisionLookup} from '../../domain/decisions/decisionCoverage';
 import type {Decision} from '../../domain/schemas';
 import {useAppNavigation} from '../../navigation/routes';
-import {CardList, CardNote} from '../Card';
-import {DispositionBadge} from '../DispositionBadge';
-import {ListRow} from '../ListRow';
+import {Card, CardNote} from '../Card';
 import {Section} from '../Section';
+import {DecisionCard} from './DecisionCard';
 import {usePagedItems} from './usePagedItems';
 
-type DecisionSectionProps = {decisions: readonly Decision[]; onLogDecision: () => void};
+type DecisionSectionProps = {
+  decisions: readonly Decision[];
+  lookup: DecisionLookup;
+  onLogDecision: () => void;
+};
 
-export function DecisionSection({decisions, onLogDecision}: DecisionSectionProps): ReactNode {
+export function DecisionSection({
+  decisions,
+  lookup,
+  onLogDecision,
+}: DecisionSectionProps): ReactNode {
   const navigation = useAppNavigation();
   const {visibleItems, showMoreRow} = usePagedItems(decisions);
   return (
     <Section title="Decisions" action={{label: 'Log decision', onPress: onLogDecision}}>
-      <CardList>
-        {visibleItems.map(decision => (
-          <ListRow
-            key={decision.id}
-            title={decision.title}
-            description={decision.owner || 'Needs an owner'}
-            trailing={<DispositionBadge disposition={decision.disposition} />}
-            onPress={() => navigation.navigate('DecisionEditor', {recordId: decision.id})}
-          />
-        ))}
-        {showMoreRow}
-        {decisions.length === 0 && <CardNote text="No decisions yet." />}
-      </CardList>
+      {visibleItems.map(decision => (
+        <DecisionCard
+          key={decision.id}
+          decision={decision}
+          lookup={lookup}
+          hidesEntity
+          onPress={() => navigation.navigate('DecisionEditor', {recordId: decision.id})}
+        />
+      ))}
+      {showMoreRow}
+      {decisions.length === 0 && (
+        <Card>
+          <CardNote text="No decisions yet." />
+        </Card>
+      )}
     </Section>
   );
 }

@@ -13,19 +13,14 @@ import {SPACING} from '../theme';
 
 const COLLAPSED_TEXT_LENGTH = 200;
 
-type EvidenceItemProps = {
-  /** Without `addedAt`, the entry is not saved yet. */
-  evidence: Pick<Evidence, 'text' | 'sourceFile'> & {addedAt?: string};
-  onRemove?: () => void;
-};
+type EvidenceItemProps = {evidence: Evidence; onRemove?: () => void};
 
 /** One row of a `CardList`. */
 export function EvidenceItem({evidence, onRemove}: EvidenceItemProps): ReactNode {
   const {text, sourceFile, addedAt} = evidence;
   const {clock} = useServices();
   const [isExpanded, setIsExpanded] = useState(false);
-  const dateText =
-    addedAt === undefined ? 'Not saved yet' : formatDate(addedAt, clock.getCurrentTime());
+  const dateText = formatDate(addedAt, clock.getCurrentTime());
 
   return (
     <Row align="flex-start">

@@ -7,6 +7,7 @@ import {CardList, CardNote} from '../Card';
 import {FormTextField} from '../FormTextField';
 import {Column} from '../layout';
 import {Section} from '../Section';
+import {SPACING} from '../theme';
 import {EvidenceItem} from './EvidenceItem';
 import type {RecordFormValues} from './recordForm';
 import {usePagedItems} from './usePagedItems';
@@ -36,6 +37,7 @@ export function EvidenceSection({evidence}: {evidence: readonly Evidence[]}): Re
             <FormTextField
               name={`evidenceEdits.added.${index}.text`}
               label="Evidence text"
+              placeholder="A measurement or tool output"
               multiline
             />
             <FormTextField
@@ -68,4 +70,4 @@ export function EvidenceSection({evidence}: {evidence: readonly Evidence[]}): Re
   );
 }
 
-const styles = StyleSheet.create({draft: {paddingHorizontal: 12, paddingTop: 6}});
+const styles = StyleSheet.create({draft: {paddingHorizontal: SPACING.md, paddingTop: 6}});

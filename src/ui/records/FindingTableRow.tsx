@@ -10,15 +10,29 @@ import {Icon} from '../Icon';
 import {Column, Row} from '../layout';
 import {ScoreBadge} from '../risk';
 import {NameText, Text} from '../Text';
-import {createStyleHook, SPACING, useIsLargeText} from '../theme';
+import {createStyleHook, MAX_CONTENT_WIDTH, SPACING, useIsLargeText} from '../theme';
 import {Touchable} from '../Touchable';
 import {ALERT_STYLES} from './alertStyles';
 import type {FindingTableModel, ValueColumn} from './useFindingTable';
 
 const RISK_COLUMN_WIDTH = 48;
 
-/** Below this screen width the name gets a line of its own, above the values. */
+/** The advance width of one character of `NameText`. */
+const NAME_CHARACTER_WIDTH = 8.4;
+
+/** Below this screen width every name gets a line of its own, above the values. */
 const MIN_SINGLE_LINE_WIDTH = 375;
+
+/** Returns true when `name` fits beside the value columns without truncation. */
+function canFitName(
+  name: string,
+  columns: readonly {width: number}[],
+  screenWidth: number,
+): boolean {
+  const valuesWidth = columns.reduce((sum, {width}) => sum + width, RISK_COLUMN_WIDTH);
+  const nameWidth = Math.min(screenWidth, MAX_CONTENT_WIDTH) - 2 * SPACING.lg - valuesWidth;
+  return screenWidth >= MIN_SINGLE_LINE_WIDTH && name.length * NAME_CHARACTER_WIDTH <= nameWidth;
+}
 
 type SortButtonProps<F extends Finding> = {
   table: FindingTableModel<F>;
@@ -90,7 +104,8 @@ export function FindingTableRow<F extends Finding>({
   const styles = useStyles();
   const navigation = useAppNavigation();
   const isLargeText = useIsLargeText();
-  const isStacked = useSafeAreaFrame().width < MIN_SINGLE_LINE_WIDTH || isLargeText;
+  const screenWidth = useSafeAreaFrame().width;
+  const isStacked = isLargeText || !canFitName(finding.name, valueColumns, screenWidth);
   const {name, risk, alerts} = finding;
   const ownerText = finding.owner || 'No owner';
   const [firstAlert] = alerts;

@@ -2,7 +2,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import type {ReactNode} from 'react';
 import {FormProvider} from 'react-hook-form';
 import type {UseFormReturn} from 'react-hook-form';
-import type {Decision, EntityType, Evidence} from '../../domain/schemas';
+import type {DecisionLookup} from '../../domain/decisions/decisionCoverage';
+import type {EntityType, Evidence} from '../../domain/schemas';
 import {truncateText} from '../../domain/text';
 import {useAppNavigation} from '../../navigation/routes';
 import {Button, IconButton} from '../Button';
@@ -25,23 +26,20 @@ type RecordEditorProps<Values extends RecordFormValues, Output> = {
   /** Undefined for a new record. */
   record: {id: string; name: string} | undefined;
   form: UseFormReturn<Values, unknown, Output>;
-  relatedRecords: {
-    listEntityEvidence(entityId: string): readonly Evidence[];
-    listEntityDecisions(entityId: string): readonly Decision[];
-  };
+  lookup: DecisionLookup & {listEntityEvidence(entityId: string): readonly Evidence[]};
   saveRecord: (output: Output) => Promise<void>;
   /** Returns the consequences of deleting the record `recordId`, and the ways to delete it. */
   describeDeletion: (recordId: string) => {message: string; options: DeleteOption[]};
-  /** The summary and the fields of this entity type. */
+  /** The fields of this entity type. Content whose height depends on a field goes below it. */
   children: ReactNode;
 };
 
-/** The frame of both editors: header, owner, notes, evidence, decisions, Save and Delete. */
+/** The frame of both editors: header, notes, evidence, decisions, Save and Delete. */
 export function RecordEditor<Values extends RecordFormValues, Output>({
   entityType,
   record,
   form,
-  relatedRecords,
+  lookup,
   saveRecord,
   describeDeletion,
   children,
@@ -54,7 +52,10 @@ export function RecordEditor<Values extends RecordFormValues, Output>({
   const saveAction = useAsyncAction('Could not save', (onSaved: () => void) =>
     form.handleSubmit(async output => {
       await saveRecord(output);
-      form.reset({...form.getValues(), evidenceEdits: {added: [], removedIds: []}});
+      form.reset(
+        {...form.getValues(), evidenceEdits: {added: [], removedIds: []}},
+        {keepDirtyValues: false},
+      );
       onSaved();
     })(),
   );
@@ -122,12 +123,12 @@ export function RecordEditor<Values extends RecordFormValues, Output>({
       <FormProvider {...form}>
         <ScrollContent>
           {children}
-          <FormTextField name="owner" label="Owner" kind="verbatim" placeholder="Team or person" />
           <FormTextField name="notes" label="Notes" multiline />
-          <EvidenceSection evidence={record ? relatedRecords.listEntityEvidence(record.id) : []} />
+          <EvidenceSection evidence={record ? lookup.listEntityEvidence(record.id) : []} />
           {record && (
             <DecisionSection
-              decisions={relatedRecords.listEntityDecisions(record.id)}
+              decisions={lookup.listEntityDecisions(record.id)}
+              lookup={lookup}
               onLogDecision={() => logDecision(record.id)}
             />
           )}

@@ -1,34 +1,17 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
-import type {Finding} from '../../domain/findings';
+import {StyleSheet} from 'react-native';
 import {RISK_FACTOR_DETAILS} from '../../domain/findingText';
-import {RISK_BAND_LABELS, RISK_FACTOR_POINTS} from '../../domain/risk';
+import {RISK_FACTOR_POINTS} from '../../domain/risk';
 import type {Risk, RiskFactor} from '../../domain/risk';
 import {useAppNavigation} from '../../navigation/routes';
 import {LinkButton} from '../Button';
 import {CardList} from '../Card';
 import {Column, Row} from '../layout';
-import {RiskChange, ScoreBadge} from '../risk';
+import {Section} from '../Section';
 import {Text} from '../Text';
 import {MIN_TOUCH_SIZE, SPACING} from '../theme';
 
-type RiskBreakdownProps = {
-  finding: Finding;
-  currentRisk: Risk;
-  proposedRisk: Risk;
-  /** The card's last row. */
-  children?: ReactNode;
-};
-
-function describeRiskChange(currentRisk: Risk, proposedRisk: Risk): string {
-  if (proposedRisk.score === currentRisk.score) {
-    return `${RISK_BAND_LABELS[currentRisk.band]} risk`;
-  }
-  if (proposedRisk.band === currentRisk.band) {
-    return `Risk stays ${currentRisk.band}`;
-  }
-  return `Risk ${proposedRisk.score < currentRisk.score ? 'falls' : 'rises'} to ${proposedRisk.band}`;
-}
+type RiskBreakdownProps = {currentRisk: Risk; proposedRisk: Risk};
 
 function describeFactorChange(
   factor: RiskFactor,
@@ -41,42 +24,13 @@ function describeFactorChange(
   return currentRisk.factors.includes(factor) ? null : 'Caused by the proposal';
 }
 
-/** The score and the points of each rule that applies. */
-export function RiskBreakdown({
-  finding,
-  currentRisk,
-  proposedRisk,
-  children,
-}: RiskBreakdownProps): ReactNode {
+/** The points of each rule that applies now or with the proposal. */
+export function RiskBreakdown({currentRisk, proposedRisk}: RiskBreakdownProps): ReactNode {
   const factors = Array.from(new Set([...currentRisk.factors, ...proposedRisk.factors]));
-  const hasAlerts = finding.alerts.length > 0;
-  const isChanged = proposedRisk.score !== currentRisk.score;
-  const basis = finding.alerts.includes('needsData')
-    ? 'From the known values only'
-    : 'From the current values';
-
   return (
-    <CardList>
-      <Row gap="md" style={styles.summary}>
-        {isChanged ? (
-          <RiskChange
-            currentScore={currentRisk.score}
-            proposedScore={proposedRisk.score}
-            size="large"
-            hasAlerts={hasAlerts}
-          />
-        ) : (
-          <ScoreBadge score={currentRisk.score} size="large" hasAlerts={hasAlerts} />
-        )}
-        <Column isFlexible>
-          <Text variant="bodyStrong">{describeRiskChange(currentRisk, proposedRisk)}</Text>
-          <Text variant="secondary" color="muted">
-            {isChanged ? 'With the proposal' : basis}
-          </Text>
-        </Column>
-      </Row>
-      {factors.length > 0 && (
-        <View style={styles.factors}>
+    factors.length > 0 && (
+      <Section title="Risk breakdown">
+        <CardList>
           {factors.map(factor => (
             <FactorRow
               key={factor}
@@ -84,10 +38,9 @@ export function RiskBreakdown({
               note={describeFactorChange(factor, currentRisk, proposedRisk)}
             />
           ))}
-        </View>
-      )}
-      {children}
-    </CardList>
+        </CardList>
+      </Section>
+    )
   );
 }
 
@@ -96,13 +49,13 @@ function FactorRow({factor, note}: {factor: RiskFactor; note: string | null}): R
   const {label, plateId} = RISK_FACTOR_DETAILS[factor];
   return (
     <Row gap="md" style={styles.factor}>
-      <Text variant="secondaryStrong" align="center" isNumeric isCompact style={styles.points}>
+      <Text variant="bodyStrong" isNumeric isCompact style={styles.points}>
         {`+${RISK_FACTOR_POINTS[factor]}`}
       </Text>
-      <Column isFlexible>
-        <Text variant="secondary">{label}</Text>
+      <Column isFlexible style={styles.label}>
+        <Text>{label}</Text>
         {note !== null && (
-          <Text variant="caption" color="muted">
+          <Text variant="secondary" color="muted">
             {note}
           </Text>
         )}
@@ -119,8 +72,7 @@ function FactorRow({factor, note}: {factor: RiskFactor; note: string | null}): R
 }
 
 const styles = StyleSheet.create({
-  summary: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
-  factors: {paddingHorizontal: SPACING.lg, paddingVertical: 2},
-  factor: {minHeight: MIN_TOUCH_SIZE},
-  points: {minWidth: 40},
+  factor: {minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.lg},
+  points: {minWidth: 32, flexShrink: 0},
+  label: {paddingVertical: SPACING.sm},
 });

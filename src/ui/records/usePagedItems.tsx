@@ -6,11 +6,14 @@ import {Button} from '../Button';
 const PAGE_SIZE = 10;
 
 /** Limits a list inside a scrolling form, where a virtualized list cannot be nested. */
-export function usePagedItems<Item>(items: readonly Item[]): {
+export function usePagedItems<Item>(
+  items: readonly Item[],
+  initialCount = PAGE_SIZE,
+): {
   visibleItems: Item[];
   showMoreRow: ReactNode;
 } {
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const [visibleCount, setVisibleCount] = useState(initialCount);
   const hiddenCount = items.length - visibleCount;
   return {
     visibleItems: items.slice(0, visibleCount),

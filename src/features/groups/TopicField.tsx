@@ -9,21 +9,17 @@ import {PickerSheet} from '../../ui/PickerSheet';
 import {NameField} from '../../ui/records/NameField';
 import type {GroupFormValues} from './groupForm';
 
-type GroupIdentityFieldsProps = {
+type TopicFieldProps = {
   topicFindings: readonly TopicFinding[];
   selectedTopicId: string | null;
 };
 
-/** The group id and its topic, which can be picked or, for an unlinked group, typed. */
-export function GroupIdentityFields({
-  topicFindings,
-  selectedTopicId,
-}: GroupIdentityFieldsProps): ReactNode {
+/** The group's topic, which can be picked or, for an unlinked group, typed. */
+export function TopicField({topicFindings, selectedTopicId}: TopicFieldProps): ReactNode {
   const {setValue} = useFormContext<GroupFormValues>();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <>
-      <NameField name="groupId" label="Group id" placeholder="billing-sync" />
       <NameField
         name="topicName"
         label="Topic"

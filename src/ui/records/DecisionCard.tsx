@@ -15,22 +15,24 @@ import {getDecisionStatus} from '../../domain/decisions/decisionStatus';
 import {DECISION_STATUS_LABELS, DISPOSITION_LABELS} from '../../domain/decisions/decisionText';
 import type {Decision} from '../../domain/schemas';
 import {useServices} from '../../services/ServicesContext';
-import {Badge} from '../../ui/Badge';
-import {Card} from '../../ui/Card';
-import {DispositionBadge} from '../../ui/DispositionBadge';
-import {ENTITY_ICONS} from '../../ui/entityIcons';
-import {Icon} from '../../ui/Icon';
-import {Column, Row} from '../../ui/layout';
-import {CheckboxMark} from '../../ui/ListRow';
-import {NameText, Text} from '../../ui/Text';
-import {SPACING} from '../../ui/theme';
-import {Touchable} from '../../ui/Touchable';
+import {Badge} from '../Badge';
+import {Card} from '../Card';
+import {DispositionBadge} from '../DispositionBadge';
+import {ENTITY_ICONS} from '../entityIcons';
+import {Icon} from '../Icon';
+import {Column, Row} from '../layout';
+import {CheckboxMark} from '../ListRow';
+import {NameText, Text} from '../Text';
+import {SPACING} from '../theme';
+import {Touchable} from '../Touchable';
 
 type DecisionCardProps = {
   decision: Decision;
   lookup: DecisionLookup;
   /** When defined, the card is a checkbox and lists the changes, which its title may not match. */
   isSelected?: boolean;
+  /** Omits the name of the topic or group, for a list in that record's editor. */
+  hidesEntity?: boolean;
   onPress: () => void;
   onLongPress?: () => void;
 };
@@ -44,6 +46,7 @@ export function DecisionCard({
   decision,
   lookup,
   isSelected,
+  hidesEntity = false,
   onPress,
   onLongPress,
 }: DecisionCardProps): ReactNode {
@@ -53,7 +56,7 @@ export function DecisionCard({
     status === 'current' &&
     findConflictingDecision(decision.decidedChanges ?? [], decision.disposition, lookup) !== null;
   const statusLabel = isSuperseded ? 'Superseded' : DECISION_STATUS_LABELS[status];
-  const entityName = findDecisionEntityName(decision, lookup);
+  const entityName = hidesEntity ? null : findDecisionEntityName(decision, lookup);
   const ownerText = describeOwner(decision, clock.getCurrentTime());
   const labelParts = [
     decision.title,

@@ -1,0 +1,47 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import type {ReactNode} from 'react';
+import {
+  calculateMovedKeyFraction,
+  hasPartitionDecrease,
+  isInternalTopic,
+} from '../../domain/capacity';
+import {formatPercent} from '../../domain/formatting';
+import {PLATE_IDS} from '../../domain/plateIds';
+import type {Topic} from '../../domain/schemas';
+import {PlateBanner} from '../../ui/Banner';
+
+export function PartitionChangeBanner({topic}: {topic: Topic}): ReactNode {
+  const {name, partitions, proposedPartitions} = topic;
+  if (proposedPartitions === null || proposedPartitions === partitions) {
+    return null;
+  }
+  if (hasPartitionDecrease(topic)) {
+    return (
+      <PlateBanner
+        tone="critical"
+        title="Left out of the change plan"
+        message="Fewer partitions need a new topic."
+        plateId={PLATE_IDS.partitionsCannotShrink}
+      />
+    );
+  }
+  if (isInternalTopic(name)) {
+    return (
+      <PlateBanner
+        tone="critical"
+        title="Left out of the change plan"
+        message="Never add partitions to Kafka's internal topics."
+        plateId={PLATE_IDS.addingPartitions}
+      />
+    );
+  }
+  return (
+    <PlateBanner
+      tone="accent"
+      icon={KeyRound}
+      title={`Adding partitions moves ${formatPercent(calculateMovedKeyFraction(partitions, proposedPartitions))} of keys`}
+      message="Per-key order can break during the change."
+      plateId={PLATE_IDS.addingPartitions}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {Column} from '../layout';
+import {Text} from '../Text';
+import {SPACING} from '../theme';
+import {ROW_PADDING, ValueColumns} from './ValueColumns';
+
+type DerivedValueRowProps = {label: string; currentText: string; proposedText: string};
+
+/** A read-only row that lines up with the inputs of a `NumberFieldRow`. */
+export function DerivedValueRow({
+  label,
+  currentText,
+  proposedText,
+}: DerivedValueRowProps): ReactNode {
+  const isChanged = proposedText !== currentText;
+  return (
+    <Column accessible style={styles.row}>
+      <ValueColumns label={<Text>{label}</Text>}>
+        <Text variant="secondary" align="right" isNumeric isFlexible>
+          {currentText}
+        </Text>
+        <Text
+          variant={isChanged ? 'secondaryStrong' : 'secondary'}
+          color={isChanged ? 'default' : 'muted'}
+          align="right"
+          isNumeric
+          isFlexible
+        >
+          {isChanged ? proposedText : 'Same'}
+        </Text>
+      </ValueColumns>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {paddingHorizontal: ROW_PADDING, paddingVertical: SPACING.md},
+});

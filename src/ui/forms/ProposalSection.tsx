@@ -1,0 +1,47 @@
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {Column} from '../layout';
+import {Text} from '../Text';
+import {SPACING} from '../theme';
+import {ROW_PADDING, ValueColumns} from './ValueColumns';
+
+/** Includes the border of the card below the headings. */
+const HEADING_INSET = ROW_PADDING + 1;
+
+type ProposalSectionProps = {title: string; children: ReactNode};
+
+/** A section whose title row also has the "Current" and "Proposed" column headings. */
+export function ProposalSection({title, children}: ProposalSectionProps): ReactNode {
+  const titleText = (
+    <Text role="heading" variant="secondaryStrong" color="muted" style={styles.title}>
+      {title}
+    </Text>
+  );
+  return (
+    <Column>
+      <Column style={styles.headings}>
+        <ValueColumns label={titleText}>
+          {['Current', 'Proposed'].map(heading => (
+            <Text
+              key={heading}
+              aria-hidden
+              variant="secondaryStrong"
+              color="muted"
+              align="right"
+              isCompact
+              isFlexible
+            >
+              {heading}
+            </Text>
+          ))}
+        </ValueColumns>
+      </Column>
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  headings: {paddingHorizontal: HEADING_INSET, paddingVertical: 7},
+  title: {marginLeft: SPACING.xs - HEADING_INSET},
+});
