@@ -95,13 +95,13 @@ export const SCENARIOS: Scenario[] = [
       openBulkProposal(
         page,
         [buildTopic({name: LONGEST_TOPIC_NAME, peakMBps: 9_000})],
-        '1 topic is short',
+        '1 topic needs capacity',
       ),
   },
   {
     name: 'bulk-20000-rows',
     setUp: page =>
-      openBulkProposal(page, buildTopics(20_000, {partitions: 6}), '20,000 topics are short'),
+      openBulkProposal(page, buildTopics(20_000, {partitions: 6}), '20,000 topics need capacity'),
   },
   {
     name: 'bulk-nothing-to-propose',
@@ -112,7 +112,7 @@ export const SCENARIOS: Scenario[] = [
     name: 'bulk-save-failed',
     expectedConsoleError: /Could not save the proposals/,
     async setUp(page) {
-      await openBulkProposal(page, [buildTopic({partitions: 6})], '1 topic is short');
+      await openBulkProposal(page, [buildTopic({partitions: 6})], '1 topic needs capacity');
       await failDatabaseWrites(page);
       await pressButton(page, 'Propose for 1 topic');
       await waitForText(page, 'Could not save the proposals');

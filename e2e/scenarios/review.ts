@@ -1,10 +1,13 @@
 import {buildGroup, buildTopic} from '../../test/support/builders';
 import {openSampleWorkspace, openWorkspace, pressTab, waitForText} from '../support/actions';
+import {buildManyRecords} from '../support/largeWorkspace';
 import type {Scenario} from '../support/scenario';
 
 export const SCENARIOS: Scenario[] = [
   {name: 'populated', setUp: openSampleWorkspace},
   {name: 'no-records', setUp: openWorkspace},
+  {name: 'one-row', setUp: page => openWorkspace(page, {topics: [buildTopic({partitions: 6})]})},
+  {name: '20000-records', setUp: page => openWorkspace(page, buildManyRecords(20_000))},
   {
     name: 'nothing-needs-attention',
     setUp: page => openWorkspace(page, {topics: [buildTopic()], groups: [buildGroup()]}),

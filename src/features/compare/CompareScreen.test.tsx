@@ -28,7 +28,7 @@ test('a workspace without proposals leads to the bulk proposal', async () => {
 
   await pressButton('Propose capacity');
 
-  expect(await screen.findByText('1 topic is short')).toBeOnTheScreen();
+  expect(await screen.findByText('1 topic needs capacity')).toBeOnTheScreen();
 });
 
 test('"All" lists a record without proposals', async () => {

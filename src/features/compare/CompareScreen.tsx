@@ -66,7 +66,11 @@ function ComparisonList({
         {matchingFindings.length > 0 && <ComparisonTableHeader />}
       </Column>
       {matchingFindings.length === 0 ? (
-        <NoMatchState noun="records" onClear={() => setSearchText('')} />
+        <NoMatchState
+          noun="records"
+          message="Try another name or owner."
+          onClear={() => setSearchText('')}
+        />
       ) : (
         <VirtualList
           data={matchingFindings}
@@ -149,7 +153,7 @@ export function CompareScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  scope: {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md},
+  scope: {paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.md},
   controls: {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm},
   card: {paddingBottom: SPACING.md},
 });

@@ -5,19 +5,22 @@ import type {ComparisonRow} from '../../domain/comparison/comparisonRows';
 import {Row} from '../../ui/layout';
 import {Text} from '../../ui/Text';
 import type {TextProps} from '../../ui/Text';
-import {COMPACT_FONT_SCALE, createStyleHook, SPACING, useIsLargeText} from '../../ui/theme';
+import {createStyleHook, SPACING, useIsLargeText} from '../../ui/theme';
 
-const VALUE_COLUMN_WIDTH = {narrow: 62, regular: 72};
-const MIN_REGULAR_SCREEN_WIDTH = 375;
+/** Below this screen width each label gets a line of its own, above the values. */
+const MIN_SINGLE_LINE_WIDTH = 375;
 const NO_ROWS: ComparisonRow[] = [];
 
+function useIsStacked(): boolean {
+  const isLargeText = useIsLargeText();
+  return useSafeAreaFrame().width < MIN_SINGLE_LINE_WIDTH || isLargeText;
+}
+
 function ValueText(textProps: TextProps): ReactNode {
-  const size = useSafeAreaFrame().width < MIN_REGULAR_SCREEN_WIDTH ? 'narrow' : 'regular';
-  const columnWidth = VALUE_COLUMN_WIDTH[size] * (useIsLargeText() ? COMPACT_FONT_SCALE : 1);
-  // A long number widens its cell, because a fixed width would break it between digits.
-  const widthStyle = {minWidth: columnWidth, maxWidth: columnWidth * 1.7, paddingLeft: 6};
+  const styles = useStyles();
+  const style = useIsStacked() ? styles.stackedValue : styles.value;
   return (
-    <Text variant="secondary" align="right" isNumeric isCompact {...textProps} style={widthStyle} />
+    <Text variant="secondary" align="right" isNumeric isCompact {...textProps} style={style} />
   );
 }
 
@@ -67,6 +70,7 @@ export function ComparisonTableHeader(): ReactNode {
 /** `rows` must keep its identity between renders, or the table rebuilds its row model. */
 export function ComparisonTable({rows}: {rows: ComparisonRow[]}): ReactNode {
   const styles = useStyles();
+  const isStacked = useIsStacked();
   const table = useTable({features: FEATURES, columns: VALUE_COLUMNS, data: rows});
   return table.getRowModel().rows.map(row => (
     <Row
@@ -81,7 +85,7 @@ export function ComparisonTable({rows}: {rows: ComparisonRow[]}): ReactNode {
       <Text variant="secondary" color="muted" isCompact style={styles.label}>
         {row.original.label}
       </Text>
-      <Row style={styles.values}>
+      <Row style={isStacked ? styles.stackedValues : styles.values}>
         {row.getAllCells().map(cell => (
           <table.FlexRender key={cell.id} cell={cell} />
         ))}
@@ -101,4 +105,8 @@ const useStyles = createStyleHook(colors => ({
   },
   label: {flexGrow: 1, flexBasis: 72},
   values: {flexShrink: 1},
+  // A long number widens its cell, because a fixed width would break it between digits.
+  value: {minWidth: 72, maxWidth: 124, paddingLeft: SPACING.md},
+  stackedValues: {width: '100%', paddingTop: 2},
+  stackedValue: {flex: 1},
 }));

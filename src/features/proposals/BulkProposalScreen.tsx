@@ -10,25 +10,13 @@ import {ENTITY_ICONS} from '../../ui/entityIcons';
 import {Header} from '../../ui/Header';
 import {Column} from '../../ui/layout';
 import {CheckboxRow} from '../../ui/ListRow';
+import {NoRecordsState} from '../../ui/records/NoRecordsState';
 import {Screen} from '../../ui/Screen';
 import {Section} from '../../ui/Section';
 import {VirtualList} from '../../ui/VirtualList';
 import {ProposalSummary} from './ProposalSummary';
 import {describeSkippedTopics, describeTopicProposal} from './proposalText';
 import {useBulkProposal} from './useBulkProposal';
-
-function NoTopicsState(): ReactNode {
-  const navigation = useAppNavigation();
-  return (
-    <EmptyState
-      icon={ENTITY_ICONS.topic}
-      title="No topics yet"
-      message="Import topics with their peak throughput to see which ones are short."
-    >
-      <Button label="Import" onPress={() => navigation.navigate('Import')} />
-    </EmptyState>
-  );
-}
 
 function NothingToProposeState({
   growthPercent,
@@ -69,7 +57,12 @@ export function BulkProposalScreen(): ReactNode {
     return (
       <Screen header={header}>
         {queries.listTopicFindings().length === 0 ? (
-          <NoTopicsState />
+          <NoRecordsState
+            entityType="topic"
+            icon={ENTITY_ICONS.topic}
+            title="No topics yet"
+            message="Import topics with their peak throughput to see which need more partitions or replicas."
+          />
         ) : (
           <NothingToProposeState
             growthPercent={assumptions.growthPercent}

@@ -35,7 +35,7 @@ export function ProposalSummary({
       <CardList>
         <Column gap="xs" style={styles.verdict}>
           <Text role="heading" variant="title">
-            {formatCount(proposals.length, 'topic is short', 'topics are short')}
+            {formatCount(proposals.length, 'topic needs capacity', 'topics need capacity')}
           </Text>
           <Text variant="secondary" color="muted">
             Sized for {formatPercent(targetUtilization)} of {formatNumber(perPartitionMBps)} MB/s

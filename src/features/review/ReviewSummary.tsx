@@ -69,7 +69,7 @@ export function ReviewSummary({queries}: {queries: WorkspaceQueries}): ReactNode
           <ListRow
             icon={WandSparkles}
             color="accent"
-            title="Propose what topics need"
+            title="Propose capacity"
             onPress={() => navigation.navigate('BulkProposal')}
           />
         )}

@@ -33,7 +33,7 @@ export function MoreScreen(): ReactNode {
         routeName: 'BulkProposal',
         icon: WandSparkles,
         title: 'Propose capacity',
-        description: 'For every topic that is short',
+        description: 'Add missing partitions and replicas',
       },
       {
         routeName: 'Compare',
