@@ -27,7 +27,9 @@ export function PlateDiagram({plate}: DiagramProps): ReactNode {
   const styles = useStyles();
   return (
     <View accessible role="img" aria-label={plate.diagramSummary} style={styles.diagram}>
-      <DiagramCanvas plate={plate} />
+      <View style={styles.canvas}>
+        <DiagramCanvas plate={plate} />
+      </View>
     </View>
   );
 }
@@ -44,7 +46,9 @@ export function PlateThumbnail({plate}: DiagramProps): ReactNode {
 }
 
 const useStyles = createStyleHook(colors => ({
-  diagram: {width: '100%', maxWidth: 440, aspectRatio: ASPECT_RATIO, alignSelf: 'center'},
+  diagram: {width: '100%', maxWidth: 440, alignSelf: 'center'},
+  // A separate view, because Yoga applies `aspectRatio` to the width before `maxWidth` limits it.
+  canvas: {width: '100%', aspectRatio: ASPECT_RATIO},
   thumbnail: {
     width: 80,
     height: 56,
