@@ -37,7 +37,9 @@ export function OtherDecisionBanner({
       action={{
         label: 'Open',
         accessibilityLabel: 'Open the other decision',
-        onPress: () => navigation.push('DecisionEditor', {recordId: otherDecision.id}),
+        // A double tap must not push two screens.
+        onPress: () =>
+          navigation.isFocused() && navigation.push('DecisionEditor', {recordId: otherDecision.id}),
       }}
     />
   );

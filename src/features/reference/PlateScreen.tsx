@@ -34,7 +34,8 @@ export function PlateScreen({route}: ScreenProps<'Plate'>): ReactNode {
               <ListRow
                 key={plateId}
                 title={getPlate(plateId).title}
-                onPress={() => navigation.push('Plate', {plateId})}
+                // A double tap must not push two screens.
+                onPress={() => navigation.isFocused() && navigation.push('Plate', {plateId})}
               />
             ))}
           </CardList>
