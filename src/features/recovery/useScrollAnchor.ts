@@ -1,9 +1,9 @@
 import {useRef} from 'react';
-import type {Ref} from 'react';
+import type {RefObject} from 'react';
 import type {LayoutChangeEvent, ScrollViewInstance, ScrollViewProps} from 'react-native';
 
 type ScrollAnchor = {
-  scrollProps: ScrollViewProps & {ref: Ref<ScrollViewInstance>};
+  scrollProps: ScrollViewProps & {ref: RefObject<ScrollViewInstance | null>};
   /** The `onLayout` handler of the leading content, whose height varies. */
   onLeadingLayout: (event: LayoutChangeEvent) => void;
   /** Keeps the content after the leading content at its present position on screen. */
