@@ -1,6 +1,6 @@
 import {buildAssumptions, buildTopic} from '../../test/support/builders';
 import {createTopicFinding} from './findings';
-import {createSearchIndex, filterFindings, sortFindings} from './findingTable';
+import {createFindingSearch, sortFindings} from './findingTable';
 
 const FINDINGS = [
   {name: 'Orders.v1', owner: 'payments-team', peakMBps: 100},
@@ -13,9 +13,9 @@ function listNames(findings) {
   return findings.map(finding => finding.name);
 }
 
-describe('filterFindings', () => {
+describe('createFindingSearch', () => {
   function listMatchingNames(searchText, band = null) {
-    return listNames(filterFindings(createSearchIndex(FINDINGS), {searchText, band}));
+    return listNames(createFindingSearch(FINDINGS)({searchText, band}));
   }
 
   test('matches a name in any letter case', () => {
@@ -40,6 +40,20 @@ describe('filterFindings', () => {
 
   test('returns every finding for an empty filter', () => {
     expect(listMatchingNames('')).toHaveLength(4);
+  });
+
+  test.each([
+    ['extends', {searchText: 'ord', band: null}],
+    ['shortens', {searchText: 'orders.v1', band: null}],
+    ['replaces', {searchText: 'audit', band: null}],
+    ['clears the band of', {searchText: 'orders', band: 'medium'}],
+  ])('finds every match when a filter %s the previous filter', (_relation, previousFilter) => {
+    const searchFindings = createFindingSearch(FINDINGS);
+    searchFindings(previousFilter);
+
+    const matches = searchFindings({searchText: 'orders', band: null});
+
+    expect(listNames(matches)).toEqual(['Orders.v1', 'orders.v2']);
   });
 });
 

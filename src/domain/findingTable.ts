@@ -2,31 +2,34 @@ import type {Finding} from './findings';
 import {groupByKey} from './groupByKey';
 import type {RiskBand} from './risk';
 
-export type SearchIndex<F extends Finding> = readonly {finding: F; searchKey: string}[];
 export type FindingFilter = {searchText: string; band: RiskBand | null};
 export type SortValue = number | string | null;
 
-export function createSearchIndex<F extends Finding>(findings: readonly F[]): SearchIndex<F> {
-  return findings.map(finding => ({
+/** Returns the findings in `band` whose name or owner contains `searchText`, in any letter case. */
+export type FindingSearch<F extends Finding> = (filter: FindingFilter) => F[];
+
+/** A search that extends the previous one, as a keystroke does, scans only the previous matches. */
+export function createFindingSearch<F extends Finding>(findings: readonly F[]): FindingSearch<F> {
+  const entries = findings.map(finding => ({
     finding,
     // The line break keeps a match from spanning the name and the owner.
     searchKey: `${finding.name}\n${finding.owner}`.toLowerCase(),
   }));
-}
+  let previousTerm = '';
+  let previousMatches = entries;
 
-/** Returns the findings in `band` whose name or owner contains `searchText`, in any letter case. */
-export function filterFindings<F extends Finding>(
-  searchIndex: SearchIndex<F>,
-  {searchText, band}: FindingFilter,
-): F[] {
-  const searchTerm = searchText.trim().toLowerCase();
-  const matches: F[] = [];
-  for (const {finding, searchKey} of searchIndex) {
-    if ((band === null || finding.risk.band === band) && searchKey.includes(searchTerm)) {
-      matches.push(finding);
-    }
-  }
-  return matches;
+  return ({searchText, band}) => {
+    const searchTerm = searchText.trim().toLowerCase();
+    const candidates = searchTerm.includes(previousTerm) ? previousMatches : entries;
+    const matches = candidates.filter(entry => entry.searchKey.includes(searchTerm));
+    previousTerm = searchTerm;
+    previousMatches = matches;
+
+    const matchingFindings = matches.map(entry => entry.finding);
+    return band === null
+      ? matchingFindings
+      : matchingFindings.filter(finding => finding.risk.band === band);
+  };
 }
 
 /** Stable sort by `getSortValue`, with null values last in both directions. */

@@ -6,7 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import {compareWorkspace} from '../../domain/comparison/compareWorkspace';
 import type {WorkspaceComparison} from '../../domain/comparison/compareWorkspace';
 import type {Finding} from '../../domain/findings';
-import {createSearchIndex, filterFindings} from '../../domain/findingTable';
+import {createFindingSearch} from '../../domain/findingTable';
 import {formatNumber} from '../../domain/formatting';
 import {useAppNavigation} from '../../navigation/routes';
 import {useWorkspaceQueries} from '../../store/hooks';
@@ -46,10 +46,10 @@ function ComparisonList({
 }: ComparisonListProps): ReactNode {
   const [searchText, setSearchText] = useState('');
   const deferredSearchText = useDeferredValue(searchText);
-  const searchIndex = useMemo(() => createSearchIndex(findings), [findings]);
+  const searchFindings = useMemo(() => createFindingSearch(findings), [findings]);
   const matchingFindings = useMemo(
-    () => filterFindings(searchIndex, {searchText: deferredSearchText, band: null}),
-    [searchIndex, deferredSearchText],
+    () => searchFindings({searchText: deferredSearchText, band: null}),
+    [searchFindings, deferredSearchText],
   );
   const showsTotals = deferredSearchText === '' && comparison.totalRows.length > 0;
 

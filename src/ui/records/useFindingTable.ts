@@ -8,7 +8,7 @@ import {
 import type {ColumnDef, ReactTable, SortingState} from '@tanstack/react-table';
 import {useDeferredValue, useMemo, useState} from 'react';
 import type {Finding} from '../../domain/findings';
-import {createSearchIndex, filterFindings, sortFindings} from '../../domain/findingTable';
+import {createFindingSearch, sortFindings} from '../../domain/findingTable';
 import type {SortValue} from '../../domain/findingTable';
 import type {RiskBand, RiskFactor} from '../../domain/risk';
 
@@ -68,13 +68,13 @@ export function useFindingTable<F extends Finding>(
     [sortColumns],
   );
 
-  const searchIndex = useMemo(() => {
+  const searchFindings = useMemo(() => {
     const {getValue} = sortColumns.find(({id}) => id === sorting[0]?.id) ?? RISK_COLUMN;
-    return createSearchIndex(sortFindings(findings, getValue, sorting[0]?.desc ?? true));
+    return createFindingSearch(sortFindings(findings, getValue, sorting[0]?.desc ?? true));
   }, [findings, sortColumns, sorting]);
   const rows = useMemo(
-    () => filterFindings(searchIndex, {searchText: deferredSearchText, band}),
-    [searchIndex, deferredSearchText, band],
+    () => searchFindings({searchText: deferredSearchText, band}),
+    [searchFindings, deferredSearchText, band],
   );
 
   const table = useTable({
