@@ -42,6 +42,7 @@ export function ImportHistoryScreen(): ReactNode {
                 acceptedCount={record.rowsOk}
                 acceptedLabel="imported"
                 errorCount={record.rowsFailed}
+                isStacked
               />
             </CardSegment>
           )}

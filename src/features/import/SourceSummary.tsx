@@ -28,6 +28,8 @@ type SourceSummaryProps = {
   acceptedCount: number;
   acceptedLabel: string;
   errorCount: number;
+  /** Puts the badges below the text at any width, so that the rows of a list align. */
+  isStacked?: boolean;
 };
 
 export function SourceSummary({
@@ -37,12 +39,13 @@ export function SourceSummary({
   acceptedCount,
   acceptedLabel,
   errorCount,
+  isStacked = false,
 }: SourceSummaryProps): ReactNode {
   return (
     <Row accessible gap="md" style={styles.summary}>
       <IconTile icon={FILE_ICONS[kind] ?? SquareTerminal} />
       <Row isFlexible isWrapping gap="xs">
-        <Column style={styles.text}>
+        <Column style={isStacked ? styles.stackedText : styles.text}>
           <NameText>{fileName}</NameText>
           <Text variant="caption" color="muted">
             {IMPORT_KIND_LABELS[kind]} · {detail}
@@ -62,5 +65,6 @@ export function SourceSummary({
 const styles = StyleSheet.create({
   summary: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
   text: {flexGrow: 1, maxWidth: '100%'},
+  stackedText: {width: '100%'},
   badges: {maxWidth: '100%'},
 });

@@ -1,3 +1,4 @@
+import {groupByKey} from '../../domain/groupByKey';
 import {MAX_GROUP_ID_LENGTH} from '../../domain/limits';
 import type {ConsumerGroup} from '../../domain/schemas';
 import {truncateText} from '../../domain/text';
@@ -39,34 +40,20 @@ export function assignGroupIds(
   {parsed, options}: PlanContext,
 ): void {
   const restoresPlainIds = options.mode === 'replace' && !isPlanningFile(parsed.kind);
-  const kafkaGroups = new Map<
-    string,
-    {kafkaGroupId: string; recordCount: number; isListed: boolean}
-  >();
   const usedIds = new Set<string>();
-  const entries = drafts.map(draft => {
-    const kafkaGroupId = getKafkaGroupId(draft.record);
-    const kafkaGroup = kafkaGroups.get(kafkaGroupId) ?? {
-      kafkaGroupId,
-      recordCount: 0,
-      isListed: false,
-    };
-    kafkaGroup.recordCount += 1;
-    kafkaGroup.isListed ||= draft.isListed;
-    kafkaGroups.set(kafkaGroupId, kafkaGroup);
-    if (draft.stored !== undefined) {
-      usedIds.add(draft.stored.groupId);
-    }
-    return {draft, kafkaGroup};
-  });
+  drafts.forEach(({stored}) => stored && usedIds.add(stored.groupId));
 
-  entries.forEach(({draft, kafkaGroup: {kafkaGroupId, recordCount, isListed}}) => {
+  function assignGroupId(
+    draft: Draft<ConsumerGroup>,
+    kafkaGroupId: string,
+    recordCount: number,
+  ): void {
     const {record, stored} = draft;
     const wasPerTopic = record.kafkaGroupId !== null || record.groupId !== kafkaGroupId;
     const isPerTopic = recordCount > 1 || (wasPerTopic && !restoresPlainIds);
     const hasCorrectForm = isPerTopic === (record.kafkaGroupId !== null);
     if (stored !== undefined) {
-      if (!isListed || hasCorrectForm) {
+      if (hasCorrectForm) {
         return;
       }
       usedIds.delete(stored.groupId);
@@ -78,5 +65,13 @@ export function assignGroupIds(
     if (!hasCorrectForm || groupId !== record.groupId) {
       draft.record = {...record, groupId, kafkaGroupId: isPerTopic ? kafkaGroupId : null};
     }
-  });
+  }
+
+  groupByKey(drafts, draft => getKafkaGroupId(draft.record)).forEach(
+    (groupDrafts, kafkaGroupId) => {
+      if (groupDrafts.some(draft => draft.isListed)) {
+        groupDrafts.forEach(draft => assignGroupId(draft, kafkaGroupId, groupDrafts.length));
+      }
+    },
+  );
 }
