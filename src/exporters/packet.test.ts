@@ -56,12 +56,18 @@ test('uses the printed PDF as the content of the report', async () => {
   expect(artifact).toEqual({...PDF_ARTIFACT, fileName: 'peak-season-2027-01-09-report.pdf'});
 });
 
-test('does not zip a single artifact', () => {
-  expect(bundleArtifacts([PDF_ARTIFACT], buildExportSource())).toBe(PDF_ARTIFACT);
+test('does not zip a single artifact', async () => {
+  const file = await bundleArtifacts([PDF_ARTIFACT], buildExportSource(), jest.fn());
+
+  expect(file).toBe(PDF_ARTIFACT);
 });
 
-test('zips several artifacts into one directory', () => {
-  const {content} = bundleArtifacts([PDF_ARTIFACT, CSV_ARTIFACT], buildExportSource());
+test('zips several artifacts into one directory', async () => {
+  const {content} = await bundleArtifacts(
+    [PDF_ARTIFACT, CSV_ARTIFACT],
+    buildExportSource(),
+    jest.fn(),
+  );
 
   expect(unzipSync(content)).toEqual({
     'peak-season-2027-01-09/a.pdf': PDF_BYTES,

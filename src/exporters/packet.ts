@@ -1,7 +1,7 @@
-import {strToU8, zipSync} from 'fflate';
-import type {Zippable} from 'fflate';
 import {getFileName, getMimeType, getPacketName} from './artifacts';
 import type {Artifact, ArtifactKind} from './artifacts';
+import {createZip} from './createZip';
+import type {ProgressListener} from './createZip';
 import type {ExportSource} from './exportSource';
 import {serializePartitionPlan} from './partitionPlanJson';
 import {renderReport} from './report/renderReport';
@@ -41,20 +41,23 @@ export async function buildArtifact(
 }
 
 /** Returns a single artifact unchanged, and several as a zip that contains one directory. */
-export function bundleArtifacts(artifacts: readonly Artifact[], source: ExportSource): Artifact {
+export async function bundleArtifacts(
+  artifacts: readonly Artifact[],
+  source: ExportSource,
+  onProgress: ProgressListener,
+): Promise<Artifact> {
   const [firstArtifact] = artifacts;
   if (firstArtifact !== undefined && artifacts.length === 1) {
     return firstArtifact;
   }
   const packetName = getPacketName(source);
-  const entries: Zippable = {};
-  for (const {fileName, content} of artifacts) {
-    entries[`${packetName}/${fileName}`] = typeof content === 'string' ? strToU8(content) : content;
-  }
+  const entries = artifacts.map(({fileName, content}) => ({
+    path: `${packetName}/${fileName}`,
+    content,
+  }));
   return {
     fileName: `${packetName}.zip`,
     mimeType: 'application/zip',
-    // Level 0 stores the files. Deflating a large workspace blocks Hermes for many seconds.
-    content: zipSync(entries, {level: 0, mtime: source.exportedAt}),
+    content: await createZip(entries, source.exportedAt, onProgress),
   };
 }

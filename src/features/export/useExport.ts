@@ -66,8 +66,13 @@ export function useExport(): ExportController {
       await shareService.shareFiles(getPacketName(source), artifacts);
       return;
     }
+    const file = await bundleArtifacts(artifacts, source, zipFraction =>
+      reportProgress('Saving…', (kinds.length + zipFraction) / (kinds.length + 1)),
+    );
+    if (!navigation.isFocused()) {
+      return;
+    }
     await reportProgress('Saving…', 1);
-    const file = bundleArtifacts(artifacts, source);
     if ((await shareService.saveFile(file)) === 'saved') {
       showSuccessToast('Saved', file.fileName);
     }
