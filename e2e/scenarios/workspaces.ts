@@ -1,6 +1,8 @@
 import type {Page} from '@playwright/test';
+import {createSampleWorkspaceData} from '../../src/domain/sampleWorkspace';
+import {buildCreationContext} from '../../test/support/builders';
 import {
-  chooseFile,
+  chooseWorkspaceFile,
   enterText,
   failDatabaseWrites,
   openSampleWorkspace,
@@ -53,10 +55,17 @@ export const SCENARIOS: Scenario[] = [
     },
   },
   {
-    name: 'unreadable-file',
+    name: 'import',
     setUp: async page => {
-      await chooseFile(page, 'Import', 'workspace.json', '{"format":');
-      await waitForText(page, 'Could not read file');
+      await pressButton(page, 'Import');
+      await waitForText(page, 'Workspace JSON');
+    },
+  },
+  {
+    name: 'import-workspace',
+    setUp: async page => {
+      await chooseWorkspaceFile(page, createSampleWorkspaceData(buildCreationContext()));
+      await waitForText(page, 'Contents');
     },
   },
   {

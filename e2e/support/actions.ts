@@ -47,10 +47,17 @@ export async function openSampleWorkspace(page: Page, tabName = 'Review') {
   await pressTab(page, tabName);
 }
 
+/** From a fresh install, opens the preview of a workspace file with `records`. */
+export async function chooseWorkspaceFile(page: Page, records = {}) {
+  const json = serializeWorkspace(buildWorkspaceData(records), TEST_TIMESTAMP);
+  await pressButton(page, 'Import');
+  await chooseFile(page, 'Choose file', 'workspace.json', json);
+}
+
 /** From a fresh install, restores a workspace with `records` and opens it on `tabName`. */
 export async function openWorkspace(page: Page, records = {}, tabName = 'Review') {
-  const json = serializeWorkspace(buildWorkspaceData(records), TEST_TIMESTAMP);
-  await chooseFile(page, 'Import', 'workspace.json', json);
+  await chooseWorkspaceFile(page, records);
+  await pressButton(page, 'Add workspace');
   await pressTab(page, tabName);
 }
 

@@ -10,8 +10,9 @@ import {createLazyScreen} from './createLazyScreen';
 const WorkspaceLoader = createLazyScreen(
   async () => (await import('./WorkspaceLoader')).WorkspaceLoader,
 );
-const PasteOutputScreen = createLazyScreen(
-  async () => (await import('../features/import/PasteOutputScreen')).PasteOutputScreen,
+const NewWorkspaceImportScreen = createLazyScreen(
+  async () =>
+    (await import('../features/import/NewWorkspaceImportScreen')).NewWorkspaceImportScreen,
 );
 const ReferenceScreen = createLazyScreen(
   async () => (await import('../features/reference/ReferenceScreen')).ReferenceScreen,
@@ -41,8 +42,13 @@ export function RootNavigator(): ReactNode {
     <NavigationContainer theme={theme}>
       <Stack.Navigator screenOptions={{headerShown: false}}>
         <Stack.Screen name="Workspaces" component={WorkspacesScreen} />
-        <Stack.Screen name="Workspace" component={WorkspaceLoader} />
-        <Stack.Screen name="PasteOutput" component={PasteOutputScreen} />
+        <Stack.Screen
+          name="Workspace"
+          component={WorkspaceLoader}
+          // From iOS 26 any rightward drag goes back by default, including one on Recovery's chart.
+          options={{fullScreenGestureEnabled: false}}
+        />
+        <Stack.Screen name="NewWorkspaceImport" component={NewWorkspaceImportScreen} />
         <Stack.Screen name="Reference" component={ReferenceScreen} />
         <Stack.Screen name="Plate" component={PlateScreen} />
         <Stack.Screen name="About" component={AboutScreen} />

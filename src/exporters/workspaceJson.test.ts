@@ -9,6 +9,7 @@ import {
 } from '../../test/support/builders';
 import {workspaceArbitrary} from '../../test/support/workspaceArbitrary';
 import {compareCodeUnits} from '../domain/text';
+import {runTask} from '../importers/runTask';
 import {parseWorkspaceJson} from '../importers/workspaceJson';
 import {ExportTooLargeError} from './ExportTooLargeError';
 import {serializeWorkspace} from './workspaceJson';
@@ -53,7 +54,9 @@ test('includes the score and band of each topic and group', () => {
 test('round-trips every record of a generated workspace', () => {
   fc.assert(
     fc.property(workspaceArbitrary, data => {
-      const restored = parseWorkspaceJson(strToU8(serializeWorkspace(data, TEST_TIMESTAMP)));
+      const restored = runTask(
+        parseWorkspaceJson(strToU8(serializeWorkspace(data, TEST_TIMESTAMP))),
+      );
 
       expect(sortRecordsById(restored)).toEqual(data);
     }),
@@ -66,7 +69,9 @@ test('writes the same text again after a restore', () => {
     fc.property(workspaceArbitrary, data => {
       const json = serializeWorkspace(data, TEST_TIMESTAMP);
 
-      expect(serializeWorkspace(parseWorkspaceJson(strToU8(json)), TEST_TIMESTAMP)).toBe(json);
+      expect(serializeWorkspace(runTask(parseWorkspaceJson(strToU8(json))), TEST_TIMESTAMP)).toBe(
+        json,
+      );
     }),
     {seed: 311},
   );
@@ -75,7 +80,9 @@ test('writes the same text again after a restore', () => {
 test('round-trips an unpaired surrogate', () => {
   const data = buildWorkspaceData({topics: [buildTopic({notes: 'truncated \uD83D'})]});
 
-  expect(parseWorkspaceJson(strToU8(serializeWorkspace(data, TEST_TIMESTAMP)))).toEqual(data);
+  expect(runTask(parseWorkspaceJson(strToU8(serializeWorkspace(data, TEST_TIMESTAMP))))).toEqual(
+    data,
+  );
 });
 
 test('refuses a file above 100 MB, counted in UTF-8 bytes', () => {

@@ -16,22 +16,23 @@ import type {WorkspaceData} from '../domain/workspaceData';
 import {WORKSPACE_FILE_FORMAT} from '../domain/workspaceFile';
 import {decodeText} from './decodeText';
 import {ImportError} from './ImportError';
+import {scaleProgress} from './runTask';
+import type {IncrementalTask} from './types';
 import {findIntegrityViolation} from './workspaceJsonIntegrity';
 
 const MAX_DISPLAYED_PATH_LENGTH = 80;
-const OTHER_FILE_REMEDY =
-  'To add topics or groups from it, open or create a workspace and choose Import there.';
+const ROWS_PER_SLICE = 200;
 const DAMAGED_FILE_REMEDY = 'Export the workspace again and import the new file.';
 
-const formatSchema = z.object({format: z.literal(WORKSPACE_FILE_FORMAT)});
-const versionSchema = z.object({schemaVersion: workspaceSchema.shape.schemaVersion});
+const FORMAT_KEY_PATTERN = new RegExp(`"format"\\s*:\\s*"${WORKSPACE_FILE_FORMAT}"`);
+
+const headerSchema = z.object({
+  format: z.literal(WORKSPACE_FILE_FORMAT),
+  schemaVersion: workspaceSchema.shape.schemaVersion,
+});
 
 // Rows are validated one at a time, so that a large invalid file fails at its first invalid row.
 const rowsSchema = z.custom<unknown[]>(Array.isArray, 'Expected a list.');
-const planningJsonSchema = z.union([
-  z.object({topics: rowsSchema}),
-  z.object({groups: rowsSchema}),
-]);
 const fileSchema = z.object({
   workspace: workspaceSchema.extend({schemaVersion: z.literal(SCHEMA_VERSION)}),
   assumptions: assumptionsSchema,
@@ -42,35 +43,17 @@ const fileSchema = z.object({
   imports: rowsSchema,
 });
 
+/** True for an exported workspace, even a damaged one. Throws `ImportError` for a bad encoding. */
+export function isWorkspaceFile(bytes: Uint8Array): boolean {
+  return FORMAT_KEY_PATTERN.test(decodeText(bytes));
+}
+
 function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {
-    throw text.trimStart().startsWith('{')
-      ? new ImportError('unreadable', 'The JSON is damaged or cut short.', DAMAGED_FILE_REMEDY)
-      : new ImportError(
-          'unreadable',
-          'This looks like a spreadsheet or Kafka output, not an exported workspace.',
-          OTHER_FILE_REMEDY,
-        );
+    throw new ImportError('unreadable', 'The JSON is damaged or cut short.', DAMAGED_FILE_REMEDY);
   }
-}
-
-function assertWorkspaceFormat(document: unknown): void {
-  if (formatSchema.safeParse(document).success) {
-    return;
-  }
-  throw planningJsonSchema.safeParse(document).success
-    ? new ImportError(
-        'unreadable',
-        'This JSON lists topics or groups, but it is not an exported workspace.',
-        OTHER_FILE_REMEDY,
-      )
-    : new ImportError(
-        'unreadable',
-        'This JSON is not an exported workspace.',
-        'Choose the file whose name ends in "workspace.json".',
-      );
 }
 
 /** `path` locates `value` in the file, for the error message. */
@@ -80,7 +63,7 @@ function parseValue<Value>(schema: z.ZodType<Value>, value: unknown, path: Prope
     return result.data;
   }
   const [issue] = result.error.issues;
-  const issuePath = z.core.toDotPath(path.concat(issue?.path ?? []));
+  const issuePath = z.core.toDotPath(path.concat(issue?.path ?? [])) || 'The file';
   throw new ImportError(
     'unreadable',
     `${truncateText(issuePath, MAX_DISPLAYED_PATH_LENGTH)} is not valid. ${issue?.message}`,
@@ -88,13 +71,24 @@ function parseValue<Value>(schema: z.ZodType<Value>, value: unknown, path: Prope
   );
 }
 
-function parseRows<Row>(schema: z.ZodType<Row>, rows: unknown[], tableName: string): Row[] {
+function* parseRows<Row>(
+  schema: z.ZodType<Row>,
+  rows: unknown[],
+  tableName: string,
+): IncrementalTask<Row[]> {
   const compiledSchema = z.compile(schema);
-  return rows.map((row, index) => parseValue(compiledSchema, row, [tableName, index]));
+  const parsedRows: Row[] = [];
+  for (let index = 0; index < rows.length; index += 1) {
+    parsedRows.push(parseValue(compiledSchema, rows[index], [tableName, index]));
+    if (index % ROWS_PER_SLICE === 0) {
+      yield index / rows.length;
+    }
+  }
+  return parsedRows;
 }
 
 /** Validates a whole workspace file and drops its derived scores. Throws `ImportError`. */
-export function parseWorkspaceJson(bytes: Uint8Array): WorkspaceData {
+export function* parseWorkspaceJson(bytes: Uint8Array): IncrementalTask<WorkspaceData> {
   if (bytes.length > MAX_WORKSPACE_FILE_BYTES) {
     throw new ImportError(
       'tooLarge',
@@ -102,13 +96,8 @@ export function parseWorkspaceJson(bytes: Uint8Array): WorkspaceData {
       'Choose a workspace JSON that this app exported.',
     );
   }
-  const text = decodeText(bytes);
-  if (text.trim() === '') {
-    throw new ImportError('unreadable', 'The file is empty.', DAMAGED_FILE_REMEDY);
-  }
-  const document = parseJson(text);
-  assertWorkspaceFormat(document);
-  if (parseValue(versionSchema, document, []).schemaVersion > SCHEMA_VERSION) {
+  const document = parseJson(decodeText(bytes));
+  if (parseValue(headerSchema, document, []).schemaVersion > SCHEMA_VERSION) {
     throw new ImportError(
       'newerVersion',
       'A newer version of the app exported this workspace.',
@@ -120,11 +109,15 @@ export function parseWorkspaceJson(bytes: Uint8Array): WorkspaceData {
   const data: WorkspaceData = {
     workspace: file.workspace,
     assumptions: file.assumptions,
-    topics: parseRows(topicSchema, file.topics, 'topics'),
-    groups: parseRows(groupSchema, file.groups, 'groups'),
-    evidence: parseRows(evidenceSchema, file.evidence, 'evidence'),
-    decisions: parseRows(decisionSchema, file.decisions, 'decisions'),
-    imports: parseRows(importRecordSchema, file.imports, 'imports'),
+    topics: yield* scaleProgress(parseRows(topicSchema, file.topics, 'topics'), 0.2, 0.4),
+    groups: yield* scaleProgress(parseRows(groupSchema, file.groups, 'groups'), 0.4, 0.6),
+    evidence: yield* scaleProgress(parseRows(evidenceSchema, file.evidence, 'evidence'), 0.6, 0.8),
+    decisions: yield* scaleProgress(
+      parseRows(decisionSchema, file.decisions, 'decisions'),
+      0.8,
+      0.9,
+    ),
+    imports: yield* scaleProgress(parseRows(importRecordSchema, file.imports, 'imports'), 0.9, 1),
   };
   const violation = findIntegrityViolation(data);
   if (violation !== undefined) {

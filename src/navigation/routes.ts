@@ -37,7 +37,8 @@ export type RootStackParamList = {
   Workspaces: undefined;
   /** With `recoveryRecordId`, the workspace opens on that group's Recovery tab. */
   Workspace: {workspaceId: string; recoveryRecordId?: string};
-  PasteOutput: undefined;
+  /** With `isIncident`, the new workspace opens on the Recovery tab of the group with most lag. */
+  NewWorkspaceImport: {isIncident: boolean};
   Reference: undefined;
   Plate: {plateId: PlateId};
   About: undefined;

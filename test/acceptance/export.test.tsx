@@ -36,6 +36,8 @@ test('restores a deleted workspace from its exported JSON', async () => {
 
   services.filePickerService.enqueueFile(file.fileName, file.content);
   await pressButton('Import');
+  await pressButton('Choose file');
+  await pressButton('Add workspace');
   await screen.findByRole('tab', {name: 'Review'});
 
   expect(await readStoredWorkspace(services)).toEqual(buildWorkspaceData(RECORDS));

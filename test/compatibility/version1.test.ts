@@ -4,6 +4,7 @@ import path from 'node:path';
 import initSqlJs from 'sql.js';
 import {createSqlJsDatabaseService} from '../../dev/sqlJsDatabase';
 import {compareCodeUnits} from '../../src/domain/text';
+import {runTask} from '../../src/importers/runTask';
 import {parseWorkspaceJson} from '../../src/importers/workspaceJson';
 import {saveTopic} from '../../src/store/commands/topics';
 import {openCatalog} from '../../src/store/openCatalog';
@@ -27,7 +28,7 @@ async function openDatabaseFixture() {
 async function restoreJsonFixture() {
   const catalog = await openCatalog(await createFakeServices());
   await catalog.addWorkspace(() =>
-    parseWorkspaceJson(new Uint8Array(readFixture('workspace.json'))),
+    runTask(parseWorkspaceJson(new Uint8Array(readFixture('workspace.json')))),
   );
   return catalog;
 }

@@ -1,5 +1,6 @@
 import {createEmptyWorkspaceData} from '../../src/domain/workspaceData';
 import {serializeWorkspace} from '../../src/exporters/workspaceJson';
+import {runTask} from '../../src/importers/runTask';
 import {parseWorkspaceJson} from '../../src/importers/workspaceJson';
 import {saveTopic} from '../../src/store/commands/topics';
 import {openCatalog} from '../../src/store/openCatalog';
@@ -96,7 +97,7 @@ describe('a corrupt record', () => {
 
     const json = serializeWorkspace(store.getQueries().getWorkspaceData(), TEST_TIMESTAMP);
 
-    expect(parseWorkspaceJson(new Uint8Array(Buffer.from(json)))).toMatchObject({
+    expect(runTask(parseWorkspaceJson(new Uint8Array(Buffer.from(json))))).toMatchObject({
       topics: [READABLE_TOPIC],
       groups: [buildGroup({topicId: null})],
       decisions: [buildDecision()],

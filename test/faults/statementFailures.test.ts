@@ -1,4 +1,5 @@
 import {serializeWorkspace} from '../../src/exporters/workspaceJson';
+import {runTask} from '../../src/importers/runTask';
 import {parseWorkspaceJson} from '../../src/importers/workspaceJson';
 import {deleteTopic} from '../../src/store/commands/topics';
 import {openCatalog} from '../../src/store/openCatalog';
@@ -23,7 +24,9 @@ const OPERATIONS = {
   'a topic deletion': ({store}) => deleteTopic(store, 'topic-1', 'unlink'),
   'a restore': ({store, catalog}) => {
     const json = serializeWorkspace(store.getQueries().getWorkspaceData(), TEST_TIMESTAMP);
-    return catalog.addWorkspace(() => parseWorkspaceJson(new Uint8Array(Buffer.from(json))));
+    return catalog.addWorkspace(() =>
+      runTask(parseWorkspaceJson(new Uint8Array(Buffer.from(json)))),
+    );
   },
   'a duplication': ({catalog}) => catalog.duplicateWorkspace(WORKSPACE_ID),
   'a rename': ({catalog}) => catalog.renameWorkspace(WORKSPACE_ID, 'Renamed'),

@@ -10,6 +10,7 @@ import {
   renderApp,
   renderWorkspace,
 } from '../../../test/support/renderApp';
+import {runTask} from '../../importers/runTask';
 import {parseWorkspaceJson} from '../../importers/workspaceJson';
 import {waitForPaint} from '../../ui/waitForPaint';
 
@@ -155,7 +156,7 @@ test('exports the readable records of a read-only workspace as restorable JSON',
   await waitUntilIdle();
 
   const [, workspaceFile] = services.shareService.sharedFiles;
-  expect(parseWorkspaceJson(strToU8(workspaceFile.content))).toMatchObject({
+  expect(runTask(parseWorkspaceJson(strToU8(workspaceFile.content)))).toMatchObject({
     topics: [],
     groups: [{groupId: 'billing-sync'}],
   });

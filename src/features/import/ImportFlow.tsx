@@ -11,6 +11,7 @@ import {PreviewStep} from './preview/PreviewStep';
 import type {ImportRequest} from './preview/PreviewStep';
 import {ReadingStep} from './ReadingStep';
 import {RefusalStep} from './RefusalStep';
+import {RestoreStep} from './RestoreStep';
 import {SourceStep} from './SourceStep';
 import {useImportReader} from './useImportReader';
 
@@ -18,7 +19,10 @@ type ImportFlowProps = {title: string; overline: string; target: ImportTarget};
 
 /** The steps from choosing a source to saving it, for an open or a new workspace. */
 export function ImportFlow({title, overline, target}: ImportFlowProps): ReactNode {
-  const {state, readFile, readText, remapColumns, resetReader} = useImportReader();
+  const {restoreWorkspace} = target;
+  const {state, readFile, readText, remapColumns, resetReader} = useImportReader(
+    restoreWorkspace !== undefined,
+  );
   const [pastedText, setPastedText] = useState('');
   const leaveScreen = useDiscardConfirmation(
     pastedText !== '',
@@ -33,7 +37,7 @@ export function ImportFlow({title, overline, target}: ImportFlowProps): ReactNod
 
   const header = (
     <Header title={title} overline={overline} backButton="close">
-      {state.status === 'parsed' && (
+      {(state.status === 'parsed' || state.status === 'parsedWorkspace') && (
         <Button
           label={state.source.isPasted ? 'Edit text' : 'Change file'}
           variant="text"
@@ -48,7 +52,8 @@ export function ImportFlow({title, overline, target}: ImportFlowProps): ReactNod
       return (
         <SourceStep
           header={header}
-          isIncident={target.isNewWorkspace}
+          isIncident={target.isIncident ?? false}
+          acceptsWorkspaceFile={restoreWorkspace !== undefined}
           text={pastedText}
           onChangeText={setPastedText}
           onReadText={() => readText(pastedText)}
@@ -72,6 +77,15 @@ export function ImportFlow({title, overline, target}: ImportFlowProps): ReactNod
           isPasted={state.isPasted}
           onChooseFile={readFile}
           onReset={resetReader}
+        />
+      );
+    case 'parsedWorkspace':
+      return (
+        <RestoreStep
+          header={header}
+          fileName={state.source.fileName}
+          data={state.data}
+          onRestore={async () => leaveScreen(await restoreWorkspace?.(state.data))}
         />
       );
     case 'parsed':

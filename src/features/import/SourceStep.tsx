@@ -6,12 +6,12 @@ import {ButtonRow} from '../../ui/ButtonRow';
 import {useConfirmation} from '../../ui/ConfirmationProvider';
 import {TextField} from '../../ui/fields';
 import {Screen, ScrollContent} from '../../ui/Screen';
-import {FileFormatGuide, IncidentGuide, ToolCommandGuide} from './formatGuides';
+import {FileFormatGuide, IncidentGuide, ToolCommandGuide, WorkspaceFileGuide} from './formatGuides';
 
 type SourceStepProps = {
   header: ReactNode;
-  /** Leads with consumer group output instead of files. */
   isIncident: boolean;
+  acceptsWorkspaceFile: boolean;
   text: string;
   onChangeText: (text: string) => void;
   onReadText: () => void;
@@ -21,6 +21,7 @@ type SourceStepProps = {
 export function SourceStep({
   header,
   isIncident,
+  acceptsWorkspaceFile,
   text,
   onChangeText,
   onReadText,
@@ -74,6 +75,7 @@ export function SourceStep({
           <IncidentGuide />
         ) : (
           <>
+            {acceptsWorkspaceFile && <WorkspaceFileGuide />}
             <FileFormatGuide />
             <ToolCommandGuide />
           </>

@@ -1,7 +1,11 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {formatBytes, formatNumber} from '../../domain/formatting';
-import {MAX_IMPORT_BYTES, MAX_IMPORT_RECORD_COUNT} from '../../domain/limits';
+import {
+  MAX_IMPORT_BYTES,
+  MAX_IMPORT_RECORD_COUNT,
+  MAX_WORKSPACE_FILE_BYTES,
+} from '../../domain/limits';
 import {PLATE_IDS} from '../../domain/plateIds';
 import type {EntityType, ImportKind} from '../../domain/schemas';
 import {FORMAT_COMMANDS} from '../../importers/kafka/formatCommands';
@@ -39,6 +43,16 @@ function formatHeaders(entityType: EntityType): string {
     .filter(field => !field.isExtra)
     .map(field => field.header)
     .join(', ');
+}
+
+export function WorkspaceFileGuide(): ReactNode {
+  return (
+    <Section title={`A whole workspace · up to ${formatBytes(MAX_WORKSPACE_FILE_BYTES)}`}>
+      <CardList>
+        <FormatItem label="Workspace JSON" description="A backup, or a colleague's export." />
+      </CardList>
+    </Section>
+  );
 }
 
 export function FileFormatGuide(): ReactNode {

@@ -1,11 +1,14 @@
 import {useEffect, useRef, useState} from 'react';
 import {formatBytes} from '../../domain/formatting';
-import {MAX_IMPORT_BYTES} from '../../domain/limits';
+import {MAX_IMPORT_BYTES, MAX_WORKSPACE_FILE_BYTES} from '../../domain/limits';
+import type {WorkspaceData} from '../../domain/workspaceData';
 import {ImportError} from '../../importers/ImportError';
 import {parseImport} from '../../importers/parseImport';
 import type {ParsedImport} from '../../importers/parseImport';
 import {runTaskInSlices} from '../../importers/runTask';
 import type {SpreadsheetOptions} from '../../importers/spreadsheet/parseSpreadsheet';
+import type {IncrementalTask} from '../../importers/types';
+import {isWorkspaceFile, parseWorkspaceJson} from '../../importers/workspaceJson';
 import {useServices} from '../../services/ServicesContext';
 
 export type ImportSource = {fileName: string; content: Uint8Array | string; isPasted: boolean};
@@ -15,6 +18,7 @@ type ReaderState =
   | {status: 'reading'; source: ImportSource; progress: number}
   /** While `isStale`, the source is being parsed again with other spreadsheet options. */
   | {status: 'parsed'; source: ImportSource; parsed: ParsedImport; isStale: boolean}
+  | {status: 'parsedWorkspace'; source: ImportSource; data: WorkspaceData}
   | {status: 'refused'; error: ImportError; isPasted: boolean};
 
 type ImportReader = {
@@ -38,7 +42,7 @@ function convertToImportError(error: unknown): ImportError {
   );
 }
 
-export function useImportReader(): ImportReader {
+export function useImportReader(acceptsWorkspaceFile: boolean): ImportReader {
   const {filePickerService} = useServices();
   const [state, setState] = useState<ReaderState>({status: 'idle'});
   // Identifies the only task that may update the state. Changing it cancels that task.
@@ -52,17 +56,28 @@ export function useImportReader(): ImportReader {
     [],
   );
 
+  function* parseContent(
+    source: ImportSource,
+    options?: SpreadsheetOptions,
+  ): IncrementalTask<ReaderState> {
+    const {content} = source;
+    if (acceptsWorkspaceFile && typeof content !== 'string' && isWorkspaceFile(content)) {
+      return {status: 'parsedWorkspace', source, data: yield* parseWorkspaceJson(content)};
+    }
+    return {status: 'parsed', source, parsed: yield* parseImport(content, options), isStale: false};
+  }
+
   async function parseSource(source: ImportSource, options?: SpreadsheetOptions): Promise<void> {
-    const task = parseImport(source.content, options);
+    const task = parseContent(source, options);
     activeTaskRef.current = task;
     try {
-      const parsed = await runTaskInSlices(task, {
+      const parsedState = await runTaskInSlices(task, {
         isCancelled: () => activeTaskRef.current !== task,
         onProgress: progress =>
           setState(current => (current.status === 'reading' ? {...current, progress} : current)),
       });
-      if (parsed !== null) {
-        setState({status: 'parsed', source, parsed, isStale: false});
+      if (parsedState !== null) {
+        setState(parsedState);
       }
     } catch (error) {
       setState({status: 'refused', error: convertToImportError(error), isPasted: source.isPasted});
@@ -75,11 +90,12 @@ export function useImportReader(): ImportReader {
   }
 
   async function pickSource(): Promise<ImportSource | null> {
-    const file = await filePickerService.pickFile(MAX_IMPORT_BYTES);
+    const maxByteCount = acceptsWorkspaceFile ? MAX_WORKSPACE_FILE_BYTES : MAX_IMPORT_BYTES;
+    const file = await filePickerService.pickFile(maxByteCount);
     if (file.kind === 'tooLarge') {
       throw new ImportError(
         'tooLarge',
-        `${file.fileName} has ${formatBytes(file.byteCount)}, and the limit is ${formatBytes(MAX_IMPORT_BYTES)}.`,
+        `${file.fileName} has ${formatBytes(file.byteCount)}, and the limit is ${formatBytes(maxByteCount)}.`,
         'Split it into smaller files and import them one at a time.',
       );
     }

@@ -34,7 +34,7 @@ export function NoWorkspacesState({
         label="Paste Kafka output"
         icon={ClipboardPaste}
         variant="secondary"
-        onPress={() => navigation.navigate('PasteOutput')}
+        onPress={() => navigation.navigate('NewWorkspaceImport', {isIncident: true})}
       />
       <Button label="Explore a sample workspace" variant="text" onPress={onExploreSample} />
     </EmptyState>

@@ -44,7 +44,7 @@ export function WorkspaceList({workspaces, onOpenMenu}: WorkspaceListProps): Rea
             color="accent"
             title="Paste Kafka output"
             description="Get a drain time during an incident"
-            onPress={() => navigation.navigate('PasteOutput')}
+            onPress={() => navigation.navigate('NewWorkspaceImport', {isIncident: true})}
           />
         </View>
       }

@@ -32,6 +32,10 @@ export function WorkspacesScreen(): ReactNode {
     setOverlay({kind: 'create'});
   }
 
+  function openImport(): void {
+    navigation.navigate('NewWorkspaceImport', {isIncident: false});
+  }
+
   const header = (
     <Header title="Workspaces" backButton="none">
       {actions.isPending && <BusyIndicator label="Working" />}
@@ -41,7 +45,7 @@ export function WorkspacesScreen(): ReactNode {
         onPress={() => navigation.navigate('Reference')}
       />
       {workspaces.length > 0 && (
-        <IconButton icon={FileDown} label="Import workspace" onPress={actions.restoreWorkspace} />
+        <IconButton icon={FileDown} label="Import workspace" onPress={openImport} />
       )}
     </Header>
   );
@@ -51,7 +55,7 @@ export function WorkspacesScreen(): ReactNode {
       {workspaces.length === 0 ? (
         <NoWorkspacesState
           onCreate={openCreateDialog}
-          onImport={actions.restoreWorkspace}
+          onImport={openImport}
           onExploreSample={actions.addSampleWorkspace}
         />
       ) : (

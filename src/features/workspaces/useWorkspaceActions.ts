@@ -1,15 +1,13 @@
 import {createEmptyWorkspaceData} from '../../domain/workspaceData';
 import type {CreationContext, WorkspaceData} from '../../domain/workspaceData';
 import {useAppNavigation} from '../../navigation/routes';
-import {useServices} from '../../services/ServicesContext';
 import {useCatalog} from '../../store/hooks';
-import {hideToast, showErrorToast, showSuccessToast} from '../../ui/toast';
+import {showSuccessToast} from '../../ui/toast';
 import {useAsyncAction} from '../../ui/useAsyncAction';
 
 type WorkspaceActions = {
   createWorkspace: (name: string) => void;
   addSampleWorkspace: () => void;
-  restoreWorkspace: () => void;
   renameWorkspace: (workspaceId: string, name: string) => void;
   duplicateWorkspace: (workspaceId: string) => void;
   deleteWorkspace: (workspaceId: string) => void;
@@ -20,7 +18,6 @@ type WorkspaceActions = {
 export function useWorkspaceActions(onNameSaved: () => void): WorkspaceActions {
   const navigation = useAppNavigation();
   const catalog = useCatalog();
-  const {filePickerService} = useServices();
 
   async function addAndOpenWorkspace(
     buildData: (context: CreationContext) => WorkspaceData,
@@ -37,17 +34,6 @@ export function useWorkspaceActions(onNameSaved: () => void): WorkspaceActions {
   const sampleAction = useAsyncAction('Could not add the sample', async () => {
     const {createSampleWorkspaceData} = await import('../../domain/sampleWorkspace');
     await addAndOpenWorkspace(createSampleWorkspaceData);
-  });
-
-  const restoreAction = useAsyncAction('Could not import the workspace', async () => {
-    hideToast();
-    const {pickWorkspaceFile} = await import('./pickWorkspaceFile');
-    const result = await pickWorkspaceFile(filePickerService);
-    if (result.kind === 'refused') {
-      showErrorToast(result.title, result.message);
-    } else if (result.kind === 'parsed') {
-      await addAndOpenWorkspace(() => result.data);
-    }
   });
 
   const renameAction = useAsyncAction(
@@ -77,10 +63,9 @@ export function useWorkspaceActions(onNameSaved: () => void): WorkspaceActions {
   return {
     createWorkspace: createAction.runAction,
     addSampleWorkspace: sampleAction.runAction,
-    restoreWorkspace: restoreAction.runAction,
     renameWorkspace: renameAction.runAction,
     duplicateWorkspace: duplicateAction.runAction,
     deleteWorkspace: deleteAction.runAction,
-    isPending: restoreAction.isPending || duplicateAction.isPending || deleteAction.isPending,
+    isPending: duplicateAction.isPending || deleteAction.isPending,
   };
 }

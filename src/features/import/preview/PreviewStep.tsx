@@ -46,7 +46,7 @@ type PreviewStepProps = {
 };
 
 function getSubmitLabel(plan: ImportPlan, target: ImportTarget): string {
-  if (!target.isNewWorkspace) {
+  if (!target.isIncident) {
     return `Import ${formatAcceptedCounts(plan)}`.trim();
   }
   const {topic, group} = plan.summaries;

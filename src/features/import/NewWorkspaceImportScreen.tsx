@@ -6,8 +6,8 @@ import {
   findGroupWithMostLag,
   planWorkspace,
 } from '../../importers/plan/planWorkspace';
-import type {ParsedRecords} from '../../importers/types';
 import {useAppNavigation} from '../../navigation/routes';
+import type {ScreenProps} from '../../navigation/routes';
 import {useServices} from '../../services/ServicesContext';
 import {useCatalog} from '../../store/hooks';
 import {ImportFlow} from './ImportFlow';
@@ -15,33 +15,49 @@ import type {ImportTarget} from './ImportTarget';
 import {createPreviewContext} from './preview/useImportPlan';
 
 /** Returns "Incident 9 Jan, 03:00". */
-function formatWorkspaceName(parsed: ParsedRecords, timestamp: string): string {
-  const prefix = parsed.groups.length > 0 ? 'Incident' : 'Topics';
-  return `${prefix} ${formatDateTime(timestamp, new Date(timestamp))}`;
+function formatWorkspaceName(isIncident: boolean, timestamp: string): string {
+  return `${isIncident ? 'Incident' : 'Import'} ${formatDateTime(timestamp, new Date(timestamp))}`;
 }
 
-export function PasteOutputScreen(): ReactNode {
+export function NewWorkspaceImportScreen({route}: ScreenProps<'NewWorkspaceImport'>): ReactNode {
+  const {isIncident} = route.params;
   const catalog = useCatalog();
   const navigation = useAppNavigation();
   const {clock} = useServices();
   const target = useMemo<ImportTarget>(
     () => ({
       isNewWorkspace: true,
+      isIncident,
       getWorkspaceData: parsed =>
         createTargetWorkspace('Preview', parsed, createPreviewContext(clock)),
       saveImport: async (parsed, options) => {
         let recoveryRecordId: string | undefined;
         const workspaceId = await catalog.addWorkspace(context => {
-          const name = formatWorkspaceName(parsed, context.timestamp);
+          const name = formatWorkspaceName(
+            isIncident && parsed.groups.length > 0,
+            context.timestamp,
+          );
           const data = planWorkspace(name, parsed, options, context);
-          recoveryRecordId = findGroupWithMostLag(data.groups)?.id;
+          recoveryRecordId = isIncident ? findGroupWithMostLag(data.groups)?.id : undefined;
           return data;
         });
         return () => navigation.replace('Workspace', {workspaceId, recoveryRecordId});
       },
+      restoreWorkspace: isIncident
+        ? undefined
+        : async data => {
+            const workspaceId = await catalog.addWorkspace(() => data);
+            return () => navigation.replace('Workspace', {workspaceId});
+          },
     }),
-    [catalog, navigation, clock],
+    [catalog, navigation, clock, isIncident],
   );
 
-  return <ImportFlow title="Paste output" overline="New workspace" target={target} />;
+  return (
+    <ImportFlow
+      title={isIncident ? 'Paste output' : 'Import'}
+      overline="New workspace"
+      target={target}
+    />
+  );
 }

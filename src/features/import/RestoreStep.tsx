@@ -1,0 +1,98 @@
+import Package from 'lucide-react-native/icons/package';
+import {useState} from 'react';
+import type {ReactNode} from 'react';
+import {formatDateTime} from '../../domain/dateFormatting';
+import {formatNumber} from '../../domain/formatting';
+import type {WorkspaceData} from '../../domain/workspaceData';
+import {useCatalog} from '../../store/hooks';
+import {Banner} from '../../ui/Banner';
+import {Button} from '../../ui/Button';
+import {Card, CardList} from '../../ui/Card';
+import {IconTile} from '../../ui/Icon';
+import {Column, Row} from '../../ui/layout';
+import {RowContent} from '../../ui/ListRow';
+import {Screen, ScrollContent} from '../../ui/Screen';
+import {Section} from '../../ui/Section';
+import {Text} from '../../ui/Text';
+import {useAsyncAction} from '../../ui/useAsyncAction';
+import {useCurrentTime} from '../../ui/useCurrentTime';
+import {waitForPaint} from '../../ui/waitForPaint';
+
+type RestoreStepProps = {
+  header: ReactNode;
+  fileName: string;
+  data: WorkspaceData;
+  onRestore: () => Promise<void>;
+};
+
+/** The preview of an exported workspace. */
+export function RestoreStep({header, fileName, data, onRestore}: RestoreStepProps): ReactNode {
+  const {workspace} = data;
+  const now = useCurrentTime();
+  const catalog = useCatalog();
+  const [existingWorkspace] = useState(() =>
+    catalog.listWorkspaces().find(({id}) => id === workspace.id),
+  );
+  const restoreAction = useAsyncAction('Could not add the workspace', async () => {
+    await waitForPaint();
+    await onRestore();
+  });
+  const tables = [
+    {title: 'Topics', rowCount: data.topics.length},
+    {title: 'Groups', rowCount: data.groups.length},
+    {title: 'Decisions', rowCount: data.decisions.length},
+    {title: 'Evidence', rowCount: data.evidence.length},
+  ];
+
+  return (
+    <Screen
+      header={header}
+      footer={
+        <Button
+          label="Add workspace"
+          isLoading={restoreAction.isPending}
+          onPress={restoreAction.runAction}
+        />
+      }
+    >
+      <ScrollContent>
+        <Card isPadded>
+          <Row gap="md">
+            <IconTile icon={Package} />
+            <Column isFlexible>
+              <Text variant="heading">{workspace.name}</Text>
+              <Text variant="secondary" color="muted">
+                {`Last edited ${formatDateTime(workspace.updatedAt, now)}`}
+              </Text>
+              <Text variant="secondary" color="muted" numberOfLines={1} ellipsizeMode="middle">
+                {fileName}
+              </Text>
+            </Column>
+          </Row>
+        </Card>
+        {existingWorkspace && (
+          <Banner
+            tone="accent"
+            title="This adds a second copy"
+            message={`“${existingWorkspace.name}” is already on this phone and stays as it is.`}
+          />
+        )}
+        <Section title="Contents">
+          <CardList>
+            {tables.map(({title, rowCount}) => (
+              <RowContent
+                key={title}
+                title={title}
+                trailing={
+                  <Text variant="bodyStrong" isNumeric>
+                    {formatNumber(rowCount)}
+                  </Text>
+                }
+              />
+            ))}
+          </CardList>
+        </Section>
+      </ScrollContent>
+    </Screen>
+  );
+}
