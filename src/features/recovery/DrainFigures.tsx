@@ -28,6 +28,7 @@ const UNIT_FONT_SIZE = 17;
 
 /** Below one half, because the label of the other figure can be wider than its value. */
 const MAX_FIGURE_SHARE = 0.44;
+const MIN_FIGURE_SHARE = 0.4;
 
 function createTextFigure(label: string, text: string, color: ForegroundColor): Figure {
   return {label, text, parts: [{amount: text, unit: ''}], color};
@@ -90,7 +91,10 @@ type DrainFiguresProps = {estimate: RecoveryEstimate; tone: Tone; width: number}
 /** The headline figures. They shrink together to fit `width`, and their height stays constant. */
 export function DrainFigures({estimate, tone, width}: DrainFiguresProps): ReactNode {
   const figures = listFigures(estimate, tone, useCurrentTime());
-  const columnWidth = (width - 2 * SPACING.lg) * (figures.length === 1 ? 1 : MAX_FIGURE_SHARE);
+  const rowWidth = width - 2 * SPACING.lg;
+  // Not a percentage, which Yoga resolves against a width that includes the row's padding.
+  const minWidth = rowWidth * MIN_FIGURE_SHARE;
+  const columnWidth = rowWidth * (figures.length === 1 ? 1 : MAX_FIGURE_SHARE);
   const textWidth = Math.max(...figures.map(estimateFigureWidth)) * useCompactFontScale();
   const textScale = Math.min(1, columnWidth / textWidth);
   const amountStyle = [styles.part, {fontSize: AMOUNT_FONT_SIZE * textScale}];
@@ -104,7 +108,7 @@ export function DrainFigures({estimate, tone, width}: DrainFiguresProps): ReactN
           accessible
           role="group"
           aria-label={`${label}: ${text}`}
-          style={styles.figure}
+          style={[styles.figure, {minWidth}]}
         >
           <Text variant="caption" color="muted" isCompact>
             {label}
@@ -133,6 +137,6 @@ export function DrainFigures({estimate, tone, width}: DrainFiguresProps): ReactN
 
 const styles = StyleSheet.create({
   figures: {paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.xs},
-  figure: {flexGrow: 1, flexShrink: 1, minWidth: '40%'},
+  figure: {flexGrow: 1, flexShrink: 1},
   part: {flexShrink: 0},
 });
