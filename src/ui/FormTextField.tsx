@@ -1,10 +1,14 @@
+import {memo} from 'react';
 import type {ReactNode} from 'react';
 import {useController} from 'react-hook-form';
 import {TextField} from './fields';
 import type {TextFieldProps} from './fields';
 
 /** A `TextField` bound to the field `name` of the enclosing react-hook-form `FormProvider`. */
-export function FormTextField({name, ...fieldProps}: TextFieldProps & {name: string}): ReactNode {
+function UnmemoizedFormTextField({
+  name,
+  ...fieldProps
+}: TextFieldProps & {name: string}): ReactNode {
   const {field, fieldState} = useController<Record<string, string>>({name});
   return (
     <TextField
@@ -17,3 +21,5 @@ export function FormTextField({name, ...fieldProps}: TextFieldProps & {name: str
     />
   );
 }
+
+export const FormTextField = memo(UnmemoizedFormTextField);

@@ -1,4 +1,5 @@
 import type {LucideIcon} from 'lucide-react-native';
+import {memo} from 'react';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {getForegroundColor, RADIUS, useColors} from './theme';
@@ -9,7 +10,7 @@ export type IconComponent = LucideIcon;
 type IconProps = {icon: IconComponent; size?: number; color?: ForegroundColor};
 
 /** Decorative: the adjacent text or the enclosing control supplies the label. */
-export function Icon({icon: Glyph, size = 20, color = 'muted'}: IconProps): ReactNode {
+function UnmemoizedIcon({icon: Glyph, size = 20, color = 'muted'}: IconProps): ReactNode {
   const colors = useColors();
   return (
     <View aria-hidden>
@@ -17,6 +18,8 @@ export function Icon({icon: Glyph, size = 20, color = 'muted'}: IconProps): Reac
     </View>
   );
 }
+
+export const Icon = memo(UnmemoizedIcon);
 
 export function IconTile({icon, tone = 'accent'}: {icon: IconComponent; tone?: Tone}): ReactNode {
   const colors = useColors();

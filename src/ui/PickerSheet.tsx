@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useCallback, useDeferredValue, useMemo, useState} from 'react';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {NoMatchState} from './EmptyState';
@@ -66,32 +66,35 @@ function PickerList<Item extends PickerItem>({
     [items, searchKeys, searchTerm],
   );
 
-  function renderItem({item}: {item: Item}): ReactElement {
-    const isSelected = item.id === selectedId;
-    const details = getDetails?.(item);
-    return (
-      <Touchable
-        role="radio"
-        aria-label={item.name}
-        accessibilityHint={details?.description}
-        aria-checked={isSelected}
-        onPress={() => onSelect(item)}
-      >
-        <RowContent
-          {...details}
-          title={item.name}
-          isName
-          color={isSelected ? 'accent' : undefined}
-          trailing={
-            <Row gap="sm">
-              {isSelected && <Icon icon={Check} color="accent" />}
-              {details?.trailing}
-            </Row>
-          }
-        />
-      </Touchable>
-    );
-  }
+  const renderItem = useCallback(
+    ({item}: {item: Item}) => {
+      const isSelected = item.id === selectedId;
+      const details = getDetails?.(item);
+      return (
+        <Touchable
+          role="radio"
+          aria-label={item.name}
+          accessibilityHint={details?.description}
+          aria-checked={isSelected}
+          onPress={() => onSelect(item)}
+        >
+          <RowContent
+            {...details}
+            title={item.name}
+            isName
+            color={isSelected ? 'accent' : undefined}
+            trailing={
+              <Row gap="sm">
+                {isSelected && <Icon icon={Check} color="accent" />}
+                {details?.trailing}
+              </Row>
+            }
+          />
+        </Touchable>
+      );
+    },
+    [selectedId, getDetails, onSelect],
+  );
 
   return (
     <>

@@ -1,6 +1,6 @@
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import Share from 'lucide-react-native/icons/share';
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useCallback, useDeferredValue, useMemo, useState} from 'react';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {compareWorkspace} from '../../domain/comparison/compareWorkspace';
@@ -52,6 +52,14 @@ function ComparisonList({
     [searchFindings, deferredSearchText],
   );
   const showsTotals = deferredSearchText === '' && comparison.totalRows.length > 0;
+  const renderCard = useCallback(
+    ({item}: {item: Finding}) => (
+      <View style={styles.card}>
+        <ComparisonCard finding={item} queries={queries} showsAllRows={showsAllRows} />
+      </View>
+    ),
+    [queries, showsAllRows],
+  );
 
   return (
     <>
@@ -84,11 +92,7 @@ function ComparisonList({
               </View>
             ) : null
           }
-          renderItem={({item}) => (
-            <View style={styles.card}>
-              <ComparisonCard finding={item} queries={queries} showsAllRows={showsAllRows} />
-            </View>
-          )}
+          renderItem={renderCard}
         />
       )}
     </>

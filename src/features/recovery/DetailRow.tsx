@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {Column, Row} from '../../ui/layout';
@@ -5,7 +6,7 @@ import {Text} from '../../ui/Text';
 import {SPACING} from '../../ui/theme';
 import type {EstimateDetail} from './estimateDetails';
 
-export function DetailRow({label, value, note}: EstimateDetail): ReactNode {
+function UnmemoizedDetailRow({label, value, note}: EstimateDetail): ReactNode {
   return (
     <Column accessible style={styles.row}>
       <Row justify="space-between" isWrapping style={styles.heading}>
@@ -22,6 +23,8 @@ export function DetailRow({label, value, note}: EstimateDetail): ReactNode {
     </Column>
   );
 }
+
+export const DetailRow = memo(UnmemoizedDetailRow);
 
 const styles = StyleSheet.create({
   row: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {formatNumber} from '../../domain/formatting';
@@ -23,11 +24,11 @@ type PlanControlProps = {
   currentValue: number;
   scale: ControlScale;
   typedEntry: TypedEntry | null;
-  onChange: (value: number, isDragging?: boolean) => void;
+  onChange: (field: PlanField, value: number, isDragging?: boolean) => void;
   onTypedEntryChange: (entry: TypedEntry | null) => void;
 };
 
-export function PlanControl({
+function UnmemoizedPlanControl({
   field,
   value,
   currentValue,
@@ -45,7 +46,7 @@ export function PlanControl({
       : createCountSchema(label, scale.maximum, scale.minimum);
     const {data, error} = schema.safeParse(parseTypedNumber(text));
     const initialValue = typedEntry?.initialValue ?? value;
-    onChange(data ?? initialValue);
+    onChange(field, data ?? initialValue);
     onTypedEntryChange({field, text, initialValue, error: error?.issues[0]?.message});
   }
 
@@ -65,16 +66,23 @@ export function PlanControl({
           hasError={typedEntry?.error !== undefined}
           canDecrease={value > scale.minimum}
           canIncrease={value < scale.maximum}
-          onStep={direction => onChange(stepValue(scale, value, direction))}
+          onStep={direction => onChange(field, stepValue(scale, value, direction))}
           onChangeText={changeText}
           onBlur={() => onTypedEntryChange(null)}
         />
       </Row>
       <FieldError message={typedEntry?.error} />
-      <PlanSlider field={field} value={value} scale={scale} onChange={onChange} />
+      <PlanSlider
+        field={field}
+        value={value}
+        scale={scale}
+        onChange={(sliderValue, isDragging) => onChange(field, sliderValue, isDragging)}
+      />
     </Column>
   );
 }
+
+export const PlanControl = memo(UnmemoizedPlanControl);
 
 const styles = StyleSheet.create({
   control: {paddingHorizontal: SPACING.lg, paddingTop: 10},

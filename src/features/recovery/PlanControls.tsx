@@ -4,6 +4,7 @@ import type {PlanField} from '../../domain/recovery/planValues';
 import type {RecoveryPlan} from '../../domain/recoveryTypes';
 import {CardList} from '../../ui/Card';
 import {Section} from '../../ui/Section';
+import {useStableCallback} from '../../ui/useStableCallback';
 import type {ControlScale} from './controlScales';
 import {PlanControl} from './PlanControl';
 import type {TypedEntry} from './PlanControl';
@@ -27,6 +28,9 @@ export function PlanControls({
   onChange,
   onTypedEntryChange,
 }: PlanControlsProps): ReactNode {
+  const changeField = useStableCallback((field: PlanField, value: number, isDragging?: boolean) =>
+    onChange({...plan, [field]: value}, isDragging),
+  );
   const isCurrentPlan = listChangedFields(plan, currentPlan).length === 0;
   const savedStatus = isCurrentPlan ? 'current values' : 'saved as proposed';
   return (
@@ -43,7 +47,7 @@ export function PlanControls({
             currentValue={currentPlan[field]}
             scale={scales[field]}
             typedEntry={typedEntry?.field === field ? typedEntry : null}
-            onChange={(value, isDragging) => onChange({...plan, [field]: value}, isDragging)}
+            onChange={changeField}
             onTypedEntryChange={onTypedEntryChange}
           />
         ))}

@@ -15,6 +15,7 @@ import {Column} from '../../ui/layout';
 import {Screen, ScrollContent} from '../../ui/Screen';
 import {SPACING} from '../../ui/theme';
 import {useAsyncAction} from '../../ui/useAsyncAction';
+import {useStableCallback} from '../../ui/useStableCallback';
 import {createControlScales} from './controlScales';
 import {DrainChart} from './DrainChart';
 import {DrainFigures} from './DrainFigures';
@@ -83,6 +84,10 @@ export function RecoveryPlanner({
   const [dragStartEstimate, setDragStartEstimate] = useState<RecoveryEstimate | null>(null);
   const settledEstimate = dragStartEstimate ?? estimate;
   const suggestionEstimate = useDeferredValue(settledEstimate);
+  const scales = useMemo(
+    () => createControlScales(currentEstimate.plan, settledEstimate.plan, maxPartitionsPerTopic),
+    [currentEstimate, settledEstimate, maxPartitionsPerTopic],
+  );
 
   const {runAction: shareSummary} = useAsyncAction('Could not share the summary', () =>
     shareService.shareText(buildIncidentSummary({...result, group, now: clock.getCurrentTime()})),
@@ -95,10 +100,11 @@ export function RecoveryPlanner({
     drafts.setDraft(group, topic, changedPlan);
   }
 
-  function applySuggestion(suggestedPlan: RecoveryPlan): void {
+  const applySuggestion = useStableCallback((suggestedPlan: RecoveryPlan) => {
     changePlan(suggestedPlan);
     scrollAnchor.clearAnchor();
-  }
+  });
+  const showControls = useStableCallback(scrollAnchor.scrollPastLeadingContent);
 
   const chart = <DrainChart {...result} width={cardWidth} />;
   const partitionNotice = createPartitionNotice(topic, plan.partitionCount, otherGroupIds);
@@ -155,13 +161,13 @@ export function RecoveryPlanner({
               estimate={suggestionEstimate}
               assumptions={assumptions}
               onApply={applySuggestion}
-              onShowControls={scrollAnchor.scrollPastLeadingContent}
+              onShowControls={showControls}
             />
           </Column>
           <PlanControls
             plan={plan}
             currentPlan={currentPlan}
-            scales={createControlScales(currentPlan, settledEstimate.plan, maxPartitionsPerTopic)}
+            scales={scales}
             hasUnsavedEdits={hasUnsavedEdits}
             onChange={changePlan}
             typedEntry={typedEntry}

@@ -1,6 +1,6 @@
 import Funnel from 'lucide-react-native/icons/funnel';
 import Gauge from 'lucide-react-native/icons/gauge';
-import {useMemo} from 'react';
+import {memo, useMemo} from 'react';
 import type {ReactNode} from 'react';
 import {formatCount, formatDuration, formatNumber} from '../../domain/formatting';
 import {describeDrain} from '../../domain/recovery/drainText';
@@ -32,7 +32,7 @@ type SuggestionListProps = {
   onShowControls: () => void;
 };
 
-export function SuggestionList({
+function UnmemoizedSuggestionList({
   estimate,
   assumptions,
   onApply,
@@ -81,3 +81,5 @@ export function SuggestionList({
     </Section>
   );
 }
+
+export const SuggestionList = memo(UnmemoizedSuggestionList);

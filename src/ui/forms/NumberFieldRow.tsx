@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import type {ReactNode} from 'react';
 import {useController, useFormState} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
@@ -24,7 +25,7 @@ type NumberFieldRowProps = {
 };
 
 /** One row of a `CardList`: a label beside one or two number inputs. */
-export function NumberFieldRow({
+function UnmemoizedNumberFieldRow({
   name,
   proposedName,
   label,
@@ -76,6 +77,8 @@ export function NumberFieldRow({
     </Column>
   );
 }
+
+export const NumberFieldRow = memo(UnmemoizedNumberFieldRow);
 
 function FormNumberInput({name, hasError, ...inputProps}: InputProps & {name: string}): ReactNode {
   const {field, fieldState} = useController<Record<string, string>>({name});
