@@ -4,44 +4,75 @@ import {LINE_FORMATS} from './kafka/parseToolOutput';
 import type {LineFormat} from './kafka/parseToolOutput';
 import {scanLines} from './kafka/scanLines';
 import {findUnsupportedOutputError} from './kafka/unsupportedOutput';
+import {countKnownHeaders} from './spreadsheet/columnMapping';
 import type {IncrementalTask} from './types';
 
 /** Every signature is within this many leading characters of its line. */
 const SIGNATURE_LENGTH = 1_000;
 const MAX_SEARCHED_LINE_COUNT = 20_000;
 
-/** A common key column. It determines the format before a cell that quotes tool output can. */
-const SPREADSHEET_HEADER_PATTERN =
-  /(?:^"?topic|(?:^|[,;\t])"?(?:name|topic[ _]?name|group[ _]?id))"?[,;\t]/i;
+/** Matches a common key column, and captures the delimiter after it. */
+const KEY_COLUMN_PATTERN =
+  /(?:^"?topic|(?:^|[,;\t])"?(?:name|topic[ _]?name|group[ _]?id|consumer[ _]?group))"?([,;\t])/i;
+const JSON_LINE_PATTERN = /^\s*["{[]/;
 
 export type DetectedFormat =
   | {kind: 'json' | 'spreadsheet'}
   | {kind: 'toolOutput'; lineFormat: LineFormat}
   | {kind: 'unsupported'; error: ImportError};
 
-function detectLineFormat(lineText: string): DetectedFormat | null {
+function findLineFormat(lineText: string): LineFormat | undefined {
+  return LINE_FORMATS.find(format => format.isSignatureLine(lineText));
+}
+
+function detectSignature(lineText: string): DetectedFormat | null {
   if (isJsonStart(lineText)) {
     return {kind: 'json'};
   }
-  const lineFormat = LINE_FORMATS.find(format => format.isSignatureLine(lineText));
+  const lineFormat = findLineFormat(lineText);
   if (lineFormat) {
     return {kind: 'toolOutput', lineFormat};
   }
   const error = findUnsupportedOutputError(lineText);
-  if (error) {
-    return {kind: 'unsupported', error};
-  }
-  return SPREADSHEET_HEADER_PATTERN.test(lineText) ? {kind: 'spreadsheet'} : null;
+  return error ? {kind: 'unsupported', error} : null;
+}
+
+/** Requires a row below the header, because a sentence can list column names too. */
+function isSpreadsheetStart(headerText: string, rowText: string): boolean {
+  const delimiter = KEY_COLUMN_PATTERN.exec(headerText)?.[1];
+  return (
+    delimiter !== undefined &&
+    rowText.includes(delimiter) &&
+    detectSignature(rowText.slice(0, rowText.indexOf(delimiter))) === null &&
+    countKnownHeaders(headerText.split(delimiter)) > 1
+  );
 }
 
 /** Returns the format of the first supported output in `text`. The default is a spreadsheet. */
 export function* detectFormat(text: string): IncrementalTask<DetectedFormat> {
   let detectedFormat: DetectedFormat = {kind: 'spreadsheet'};
+  let headerCandidate = '';
   yield* scanLines(text, line => {
-    const format = detectLineFormat(line.text.slice(0, SIGNATURE_LENGTH));
+    const lineText = line.text.slice(0, SIGNATURE_LENGTH);
+    // A spreadsheet takes precedence, because one of its cells can quote tool output.
+    const format: DetectedFormat | null = isSpreadsheetStart(headerCandidate, lineText)
+      ? {kind: 'spreadsheet'}
+      : detectSignature(lineText);
+    headerCandidate = format === null ? lineText : '';
     detectedFormat = format ?? detectedFormat;
     const isSupported = format !== null && format.kind !== 'unsupported';
     return isSupported || line.lineNumber >= MAX_SEARCHED_LINE_COUNT;
   });
   return detectedFormat;
+}
+
+/** True when `text` has tool output that is not inside a JSON string. */
+export function* hasToolOutputOutsideJson(text: string): IncrementalTask<boolean> {
+  let hasToolOutput = false;
+  yield* scanLines(text, line => {
+    const lineText = line.text.slice(0, SIGNATURE_LENGTH);
+    hasToolOutput = !JSON_LINE_PATTERN.test(lineText) && findLineFormat(lineText) !== undefined;
+    return hasToolOutput || line.lineNumber >= MAX_SEARCHED_LINE_COUNT;
+  });
+  return hasToolOutput;
 }

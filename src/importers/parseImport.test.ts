@@ -58,10 +58,29 @@ describe('format detection', () => {
     expect(parsed.groups).toMatchObject([{lag: 20}]);
   });
 
-  test('reads a table that follows unrelated JSON', () => {
-    const parsed = parseLines('{"status":"UP"}', formatGroupTable([0, 10, 30]));
+  test.each([
+    '{"status":"UP"}',
+    '{"event":"describe","groups":"all"}',
+    '{"groups":["billing"],"topics":["orders"]}',
+    'topic, group and lag below',
+    'topic, group and lag below\nsorry, it is long',
+    'topic, group, lag:',
+  ])('reads a table that follows %j', leadingText => {
+    const parsed = parseLines(leadingText, formatGroupTable([0, 10, 30]));
 
     expect(parsed.groups).toMatchObject([{lag: 20}]);
+  });
+
+  test('reads output with commas that follows a list of column names', () => {
+    const parsed = parseLines('topic, partitions, rf:', `${TOPIC_HEADER} a=1,b=2`);
+
+    expect(parsed.kind).toBe('topicsDescribe');
+  });
+
+  test('reports the syntax error of planning JSON that quotes tool output', () => {
+    const text = `{"topics": [{"name": "a", "notes": "${TOPIC_HEADER}"},]}`;
+
+    expect(getImportError(text).reason).toContain('The JSON is not valid');
   });
 
   test('combines the fields that two tools report for one topic', () => {

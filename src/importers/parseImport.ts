@@ -2,7 +2,7 @@ import {formatBytes} from '../domain/formatting';
 import {MAX_IMPORT_BYTES} from '../domain/limits';
 import {WORKSPACE_FILE_FORMAT} from '../domain/workspaceFile';
 import {decodeText} from './decodeText';
-import {detectFormat} from './detectFormat';
+import {detectFormat, hasToolOutputOutsideJson} from './detectFormat';
 import {ImportError} from './ImportError';
 import {getProperty} from './kafka/documentValues';
 import {findJsonSources, parseJson} from './kafka/jsonDocuments';
@@ -20,7 +20,6 @@ export type ParsedImport = ParsedRecords & {table?: SpreadsheetTable};
 
 /** Substrings of the JSON that kcat and kubectl print. */
 const TOOL_DOCUMENT_MARKERS = ['"originating_broker"', '"KafkaTopic"'];
-const PLANNING_JSON_MARKERS = ['"topics"', '"groups"'];
 
 function readText(input: Uint8Array | string): string {
   // Tool output is ASCII, so a pasted character counts as one byte.
@@ -80,8 +79,10 @@ function* parseJsonText(text: string): IncrementalTask<ParsedRecords> {
     if (error instanceof ImportError && error.kind === 'tooLarge') {
       throw error;
     }
-    const isPlanningJson = PLANNING_JSON_MARKERS.some(marker => text.includes(marker));
-    if (hasToolDocumentMarker(text) || (!isPlanningJson && hasLineFormatMarker(text))) {
+    const isTranscript =
+      hasToolDocumentMarker(text) ||
+      (hasLineFormatMarker(text) && (yield* hasToolOutputOutsideJson(text)));
+    if (isTranscript) {
       return yield* parseTranscript(text, null);
     }
     const [source, nextSource] = yield* scaleProgress(findJsonSources(text), 0, 0.5);

@@ -80,9 +80,14 @@ export function listFieldColumns(mapping: ColumnMapping, entityType: EntityType)
   });
 }
 
-export function countMatchedColumns(headers: readonly string[], entityType: EntityType): number {
+function countMatchedColumns(headers: readonly string[], entityType: EntityType): number {
   const columns = Object.values(detectColumnMapping(headers, entityType));
   return new Set(columns.map(column => column.columnIndex)).size;
+}
+
+/** Counts the headers that the better matching kind of file recognizes. */
+export function countKnownHeaders(headers: readonly string[]): number {
+  return Math.max(countMatchedColumns(headers, 'topic'), countMatchedColumns(headers, 'group'));
 }
 
 /** The leftmost key column decides, because a table of groups may also describe their topics. */

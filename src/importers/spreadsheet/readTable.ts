@@ -1,7 +1,7 @@
 import {ImportError} from '../ImportError';
 import type {IncrementalTask} from '../types';
 import {assertRecordCount} from '../validateRecords';
-import {countMatchedColumns} from './columnMapping';
+import {countKnownHeaders} from './columnMapping';
 import {readRows, START_CURSOR} from './readRows';
 import type {SpreadsheetRow} from './readRows';
 import {appendUnit, isUnitsRow} from './units';
@@ -69,10 +69,7 @@ function findHeader(text: string): HeaderCandidate | null {
       if (row.cells.length > MAX_COLUMN_COUNT) {
         continue;
       }
-      const matchCount = Math.max(
-        countMatchedColumns(row.cells, 'topic'),
-        countMatchedColumns(row.cells, 'group'),
-      );
+      const matchCount = countKnownHeaders(row.cells);
       if (matchCount >= CONCLUSIVE_MATCH_COUNT) {
         return {delimiter, row, matchCount};
       }
