@@ -1,5 +1,5 @@
 import type {EntityType} from '../../domain/schemas';
-import {SPREADSHEET_FIELDS} from './fields';
+import {isNumericField, SPREADSHEET_FIELDS} from './fields';
 import type {FieldName, SpreadsheetField} from './fields';
 import {findUnit, hasAmbiguousByteUnit, normalizeLabel} from './units';
 import type {Unit} from './units';
@@ -90,17 +90,25 @@ export function countKnownHeaders(headers: readonly string[]): number {
   return Math.max(countMatchedColumns(headers, 'topic'), countMatchedColumns(headers, 'group'));
 }
 
-/** The leftmost key column decides, because a table of groups may also describe their topics. */
+function hasNumericColumn(mapping: ColumnMapping, entityType: EntityType): boolean {
+  return listFieldColumns(mapping, entityType).some(({field}) => isNumericField(field));
+}
+
+/**
+ * The kind that has figures decides. With figures of both kinds the leftmost key column does,
+ * because a table of groups may also describe their topics.
+ */
 export function detectEntityType(headers: readonly string[]): EntityType {
-  const {groupId} = detectColumnMapping(headers, 'group');
+  const groupMapping = detectColumnMapping(headers, 'group');
+  const {groupId} = groupMapping;
   const {name, partitions} = detectColumnMapping(headers, 'topic');
-  const groupMatchCount = countMatchedColumns(headers, 'group');
-  const topicMatchCount = countMatchedColumns(headers, 'topic');
+  const describesGroups = groupId !== undefined && hasNumericColumn(groupMapping, 'group');
+  if (name !== undefined && partitions !== undefined && !describesGroups) {
+    return 'topic';
+  }
   if (groupId !== undefined && groupId.columnIndex < (name?.columnIndex ?? Infinity)) {
     return 'group';
   }
-  if (groupId === undefined && name !== undefined && partitions !== undefined) {
-    return 'topic';
-  }
-  return groupMatchCount > topicMatchCount ? 'group' : 'topic';
+  const groupMatchCount = countMatchedColumns(headers, 'group');
+  return groupMatchCount > countMatchedColumns(headers, 'topic') ? 'group' : 'topic';
 }

@@ -21,17 +21,24 @@ export type SpreadsheetField = {
   isExtra?: boolean;
 };
 
+export function isNumericField({valueType}: SpreadsheetField): boolean {
+  return valueType === 'integer' || valueType === 'decimal';
+}
+
 function splitWords(text: string): string[] {
   return text.split(/\s+/);
 }
 
-const OWNER_FIELD: SpreadsheetField = {
-  name: 'owner',
-  label: 'Owner',
-  valueType: 'text',
-  header: 'owner',
-  aliases: splitWords('ownerteam owningteam ownedby owners topicowner groupowner team'),
-};
+/** A table can name several owners, so the header that names the `entityType` comes first. */
+function createOwnerField(entityType: EntityType): SpreadsheetField {
+  return {
+    name: 'owner',
+    label: 'Owner',
+    valueType: 'text',
+    header: 'owner',
+    aliases: splitWords(`${entityType}owner owner ownerteam owningteam ownedby owners team`),
+  };
+}
 
 const NOTES_FIELD: SpreadsheetField = {
   name: 'notes',
@@ -56,14 +63,15 @@ const TOPIC_FIELDS: readonly SpreadsheetField[] = [
     valueType: 'integer',
     header: 'partitions',
     aliases: splitWords(`partitioncount partitionscount numpartitions numberofpartitions
-      noofpartitions ofpartitions currentpartitions parts`),
+      noofpartitions ofpartitions currentpartitions partitionscurrent parts partitionen`),
   },
   {
     name: 'replicationFactor',
     label: 'Replication factor',
     valueType: 'integer',
     header: 'replication_factor',
-    aliases: splitWords('rf replication replfactor repfactor replicacount replicas'),
+    aliases: splitWords(`rf currentreplicationfactor currentrf replication replfactor repfactor
+      replikationsfaktor replicacount replicas`),
   },
   {
     name: 'peakMBps',
@@ -86,13 +94,13 @@ const TOPIC_FIELDS: readonly SpreadsheetField[] = [
     units: DURATION_UNITS,
     requiresUnit: true,
   },
-  OWNER_FIELD,
+  createOwnerField('topic'),
   {
     name: 'proposedPartitions',
     label: 'Proposed partitions',
     valueType: 'integer',
     header: 'proposed_partitions',
-    aliases: ['proposedpartitioncount'],
+    aliases: splitWords('proposedpartitioncount partitionsproposed'),
     isExtra: true,
   },
   {
@@ -151,7 +159,8 @@ const GROUP_FIELDS: readonly SpreadsheetField[] = [
     valueType: 'decimal',
     header: 'per_consumer_rate',
     aliases: splitWords(`perconsumerrate rateperconsumer perconsumerthroughput
-      throughputperconsumer msgspersperconsumer perconsumer consumerrate`),
+      throughputperconsumer msgspersperconsumer msgpersperconsumer msgspersecperconsumer
+      msgpersecperconsumer perconsumer consumerrate`),
     units: MESSAGE_RATE_UNITS,
   },
   {
@@ -159,7 +168,8 @@ const GROUP_FIELDS: readonly SpreadsheetField[] = [
     label: 'Produce rate',
     valueType: 'decimal',
     header: 'produce_rate',
-    aliases: splitWords('producerate producerrate productionrate incomingrate ingestrate produce'),
+    aliases: splitWords(`producerate producerrate productionrate incomingrate ingestrate produce
+      incoming`),
     units: MESSAGE_RATE_UNITS,
   },
   {
@@ -170,7 +180,7 @@ const GROUP_FIELDS: readonly SpreadsheetField[] = [
     aliases: splitWords('lag currentlag totallag consumerlag messagesbehind backlog'),
     units: MESSAGE_COUNT_UNITS,
   },
-  OWNER_FIELD,
+  createOwnerField('group'),
   {
     name: 'assignor',
     label: 'Assignor',

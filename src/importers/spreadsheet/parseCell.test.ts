@@ -39,6 +39,7 @@ describe('decimal convention', () => {
 describe('units', () => {
   test.each([
     ['Peak Mbit/s', '400', {peakMBps: 50}],
+    ['Peak MB/s in', '5', {peakMBps: 5}],
     ['Peak (kB/s)', '1500', {peakMBps: 1.5}],
     ['peak MiB/s', '1', {peakMBps: 1.048576}],
     ['peak_bytes_per_sec', '2500000', {peakMBps: 2.5}],
@@ -59,6 +60,10 @@ describe('units', () => {
     expect(parseText('name,partitions,Retention\n,,(days)\na,1,7').topics[0].retentionHours).toBe(
       168,
     );
+  });
+
+  test('converts a message rate whose cell names only the time unit', () => {
+    expect(parseText('group_id,topic,produce_rate\ng,t,6000/min').groups[0].produceRate).toBe(100);
   });
 
   test('converts a message rate per minute', () => {

@@ -13,7 +13,7 @@ export type ParsedCell =
 
 const UNKNOWN_VALUE_PATTERN = /^([-–—?]*|#?n\/?a|nan|null|none|unknown|tbd)$/i;
 const UNLIMITED_PATTERN = /^([-−]1([.,]0+)?|unlimited|infinite|forever|∞)$/i;
-const UNIT_SUFFIX_PATTERN = /^([^a-z]{0,40}\d)\s?([a-z][a-z/. ]{0,40})$/i;
+const UNIT_SUFFIX_PATTERN = /^([^a-z]{0,40}\d)\s?([a-z/][a-z/. ]{0,40})$/i;
 
 /** `Long.MAX_VALUE` milliseconds, lowered to cover a spreadsheet's rounding to "9.22E+18". */
 const UNLIMITED_RETENTION_MILLISECONDS = 9.22e18;
@@ -108,8 +108,10 @@ export function describeAmbiguousNumber(
 ): string {
   const decimalValue = Math.min(pointValue, commaValue);
   const groupedValue = Math.max(pointValue, commaValue);
+  const decimalText =
+    field.valueType === 'integer' ? Math.round(decimalValue) : decimalValue.toFixed(4);
   return (
     `${field.label} "${text}" is ambiguous: it could mean ${groupedValue} or ${decimalValue}. ` +
-    `Write ${groupedValue} or ${decimalValue.toFixed(4)}.`
+    `Write ${groupedValue} or ${decimalText}.`
   );
 }

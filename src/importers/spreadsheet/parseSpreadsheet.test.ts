@@ -35,6 +35,11 @@ describe('layout', () => {
     ['a code fence', ['```csv', CLEAN_CSV, '```'].join('\n')],
     ['a units row', `${HEADER}\n,(count),-,MB/s,h,\n${ROW}`],
     ['a totals row', `${CLEAN_CSV}Total,6,,12.5,,\n`],
+    ['a German totals row', `${CLEAN_CSV}Summe,6,,12.5,,\n`],
+    ['a French totals row', `${CLEAN_CSV}Total général,6,,12.5,,\n`],
+    ['a totals row above the data', `${HEADER}\nTotal,6,,12.5,,\n${ROW}`],
+    ['several totals rows', `${CLEAN_CSV}Subtotal,6,,,,\nTotal (1 topic),6,,,,\nAverage,6,,,,`],
+    ['a repeated header in another letter case', `${CLEAN_CSV}${HEADER.toUpperCase()}\n`],
     ['extra columns', `region,${HEADER},cost\neu,${ROW},4\n`],
     ['a trailing delimiter', `${HEADER}\n${ROW},\n`],
     ['padded cells', CLEAN_CSV.replaceAll(',', ' , ')],
@@ -98,7 +103,52 @@ describe('layout', () => {
   );
 });
 
+describe('a last row named "total"', () => {
+  test('is left out when it sums a column', () => {
+    expect(parseText('name,partitions\na,6\nb,2\ntotal,8')).toMatchObject({
+      topics: [{name: 'a'}, {name: 'b'}],
+      warnings: ['Line 4 is a totals row, so it is left out.'],
+    });
+  });
+
+  test('is a topic when it sums no column', () => {
+    expect(parseText('name,partitions\na,6\nb,2\ntotal,3').topics).toHaveLength(3);
+  });
+});
+
 describe('columns', () => {
+  test('detects a topics file whose first column groups the topics', () => {
+    expect(parseText('Group,Topic,Partitions,RF\npayments,a,6,3').kind).toBe('topicsCsv');
+  });
+
+  test("reads a group's owner from its own column, not from its topic's", () => {
+    const {groups} = parseText('Group,Topic,Lag,Topic owner,Group owner\ng,t,9,payments,billing');
+
+    expect(groups[0].owner).toBe('billing');
+  });
+
+  test("prefers a topic's owner to the decision's owner in an exported change CSV", () => {
+    const {topics} = parseText('topic,field,topic_owner,owner\na,partitions,payments,sre-team');
+
+    expect(topics[0].owner).toBe('payments');
+  });
+
+  test('warns about a misspelled header', () => {
+    expect(parseText('name,partitions,peak_mpbs\na,6,50').warnings).toEqual([
+      'Not matched to a field, so left out: "peak_mpbs".',
+    ]);
+  });
+
+  test('warns about a repeated column', () => {
+    expect(parseText(`${HEADER},partitions\n${ROW},12`).warnings).toEqual([
+      'Not matched to a field, so left out: "partitions".',
+    ]);
+  });
+
+  test('does not warn about an extra column of a complete file', () => {
+    expect(parseText(`${HEADER},region\n${ROW},eu`).warnings).toEqual([]);
+  });
+
   test('detects a groups file', () => {
     const text =
       'Consumer Group,Topic,Members,Rate per consumer,Produce rate (msgs/s),Lag\ng,t,4,500,1000,9';
@@ -194,6 +244,12 @@ describe('refusals', () => {
   test("refuses one row per partition instead of reading the first as the group's lag", () => {
     expect(() => parseText('group,topic,partition,lag\ng,t,0,5\ng,t,1,9')).toThrow(
       'one row for each partition',
+    );
+  });
+
+  test("refuses a second table instead of reading it with the first one's headers", () => {
+    expect(() => parseText('group_id,topic,consumers\ng,a,4\n\nname,partitions,rf\na,6,3')).toThrow(
+      'Line 4 starts a second table',
     );
   });
 

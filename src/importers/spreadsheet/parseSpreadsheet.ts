@@ -9,6 +9,7 @@ import type {FieldName} from './fields';
 import {detectKafbatMapping, isKafbatTable, normalizeKafbatRows} from './kafbat';
 import {parseRows} from './parseRows';
 import {readTable} from './readTable';
+import {describeMissingUnit, describeTotalsRows, describeUnreadColumns} from './tableWarnings';
 
 /** Each option overrides what the headers suggest. */
 export type SpreadsheetOptions = {entityType?: EntityType; columnMapping?: ColumnMapping};
@@ -34,7 +35,7 @@ export function* parseSpreadsheet(
   options: SpreadsheetOptions = {},
 ): IncrementalTask<ParsedRecords & {table: SpreadsheetTable}> {
   const table = yield* scaleProgress(readTable(text), 0, 0.4);
-  const {headers, totalsRow} = table;
+  const {headers} = table;
   const entityType = options.entityType ?? detectEntityType(headers);
   if (entityType === 'group' && headers.some(header => /^partition([ _-]?id)?$/i.test(header))) {
     throw new ImportError(
@@ -58,19 +59,16 @@ export function* parseSpreadsheet(
     1,
   );
 
-  const warnings = columnsWithoutUnit.map(
-    ({columnIndex}) =>
-      `The unit of the column "${headers[columnIndex]}" is unclear. Choose it to import these numbers.`,
-  );
-  if (totalsRow !== undefined) {
-    warnings.push(`Line ${totalsRow.lineNumber} is a totals row, so it is left out.`);
-  }
   return {
     kind: isKafbat ? 'kafbatCsv' : CSV_KINDS[entityType],
     topics: entityType === 'topic' ? (records as ParsedTopic[]) : [],
     groups: entityType === 'group' ? (records as ParsedGroup[]) : [],
     rowErrors,
-    warnings,
+    warnings: [
+      ...columnsWithoutUnit.map(column => describeMissingUnit(headers, column)),
+      isKafbat ? null : describeUnreadColumns(headers, columns, entityType),
+      describeTotalsRows(table.totalsRows),
+    ].filter(warning => warning !== null),
     table: {
       headers,
       sampleCells: headers.map((_, index) =>

@@ -2,93 +2,45 @@ import {ImportError} from '../ImportError';
 import type {IncrementalTask} from '../types';
 import {assertRecordCount} from '../validateRecords';
 import {countKnownHeaders} from './columnMapping';
+import {findHeader} from './findHeader';
 import {readRows, START_CURSOR} from './readRows';
 import type {SpreadsheetRow} from './readRows';
-import {appendUnit, isUnitsRow} from './units';
+import {endsWithColumnSum, isTotalsRow} from './totalsRows';
+import {appendUnit, isUnitsRow, normalizeLabel} from './units';
 
 export type RawTable = {
   delimiter: string;
   headers: string[];
   rows: SpreadsheetRow[];
-  /** A final row that sums the others. It is not among `rows`. */
-  totalsRow: SpreadsheetRow | undefined;
+  /** Rows that sum or average others. They are not among `rows`. */
+  totalsRows: SpreadsheetRow[];
 };
 
-type HeaderCandidate = {delimiter: string; row: SpreadsheetRow; matchCount: number};
+const KEY_HEADER_PATTERN = /^(name|topic([ _]?name)?|(consumer[ _]?)?group([ _]?id)?)$/i;
 
-const DELIMITERS = [',', ';', '\t', '|'];
-
-const HEADER_SEARCH_LENGTH = 8_192;
-const HEADER_SEARCH_ROW_COUNT = 30;
-const MAX_COLUMN_COUNT = 500;
-
-/** A title or a data row is unlikely to contain this many known headers. */
-const CONCLUSIVE_MATCH_COUNT = 3;
-
-const TOTALS_LABEL_PATTERN = /^(Totals?|TOTALS?|Sum|SUM|Grand [Tt]otal|GRAND TOTAL):?$/;
-
-/** Excel's `sep=` line names the delimiter. Otherwise the most frequent one comes first. */
-function listDelimiters(sampleText: string): string[] {
-  const declaredDelimiter = /^"?sep=([^"\r\n])/i.exec(sampleText)?.[1];
-  if (declaredDelimiter !== undefined) {
-    return [declaredDelimiter];
-  }
-  return DELIMITERS.map(delimiter => ({delimiter, count: sampleText.split(delimiter).length - 1}))
-    .filter(({delimiter, count}) => count > 0 || delimiter === ',')
-    .sort((left, right) => right.count - left.count)
-    .map(({delimiter}) => delimiter);
+/** Detects comments, code fences and rules such as "---|---". */
+function isDecoration({sourceText}: SpreadsheetRow): boolean {
+  return '#`-+|: '.includes(sourceText.charAt(0)) && /^(# |```|[-+|: ]+$)/.test(sourceText);
 }
 
-function hasNumericCell(row: SpreadsheetRow): boolean {
-  return row.cells.some(cell => /^\d[\d.,]*$/.test(cell.trim()));
-}
-
-/** Detects unknown headers: several texts above a row of as many cells that has a number. */
-function startsTable(row: SpreadsheetRow, nextRow: SpreadsheetRow | undefined): boolean {
+function isHeaderRow({cells, sourceText}: SpreadsheetRow, headerRow: SpreadsheetRow): boolean {
   return (
-    row.cells.filter(cell => cell.trim() !== '').length > 1 &&
-    nextRow?.cells.length === row.cells.length &&
-    !hasNumericCell(row) &&
-    hasNumericCell(nextRow)
+    sourceText === headerRow.sourceText ||
+    (KEY_HEADER_PATTERN.test(cells[0] ?? '') &&
+      !/\d/.test(sourceText) &&
+      countKnownHeaders(cells) > 1)
   );
 }
 
-/** Returns the row and delimiter that give the most known headers. */
-function findHeader(text: string): HeaderCandidate | null {
-  const sampleText = text.slice(0, HEADER_SEARCH_LENGTH);
-  let bestCandidate: HeaderCandidate | null = null;
-  for (const delimiter of listDelimiters(sampleText)) {
-    let rows: SpreadsheetRow[] = [];
-    let cursor = START_CURSOR;
-    while (cursor.offset < sampleText.length && rows.length < HEADER_SEARCH_ROW_COUNT) {
-      const chunk = readRows(sampleText, delimiter, cursor);
-      rows = rows.concat(chunk.rows);
-      cursor = chunk.nextCursor;
-    }
-    for (const [rowIndex, row] of rows.slice(0, HEADER_SEARCH_ROW_COUNT).entries()) {
-      if (row.cells.length > MAX_COLUMN_COUNT) {
-        continue;
-      }
-      const matchCount = countKnownHeaders(row.cells);
-      if (matchCount >= CONCLUSIVE_MATCH_COUNT) {
-        return {delimiter, row, matchCount};
-      }
-      const isCandidate = matchCount > 1 || startsTable(row, rows[rowIndex + 1]);
-      if (isCandidate && matchCount > (bestCandidate?.matchCount ?? -1)) {
-        bestCandidate = {delimiter, row, matchCount};
-      }
-    }
+/** Throws `ImportError` at a second table, whose rows `headerRow` would misread. */
+function assertSameHeaders(row: SpreadsheetRow, headerRow: SpreadsheetRow): void {
+  if (normalizeLabel(row.cells.join()) !== normalizeLabel(headerRow.cells.join())) {
+    throw new ImportError(
+      'unreadable',
+      `Line ${row.lineNumber} starts a second table with other columns.`,
+      'Import one table at a time.',
+    );
   }
-  return bestCandidate;
-}
-
-/** Rejects title rows, repeated headers, comments, code fences and rules such as "---|---". */
-function isDataRow(row: SpreadsheetRow, headerRow: SpreadsheetRow): boolean {
-  return (
-    row.lineNumber > headerRow.lineNumber &&
-    row.sourceText !== headerRow.sourceText &&
-    !/^(# |```|[-+|: ]+$)/.test(row.sourceText)
-  );
 }
 
 /** Splits delimited text into its headers and data rows. Throws `ImportError` without any. */
@@ -103,23 +55,32 @@ export function* readTable(text: string): IncrementalTask<RawTable> {
   }
 
   const rows: SpreadsheetRow[] = [];
+  const totalsRows: SpreadsheetRow[] = [];
   let cursor = START_CURSOR;
   while (cursor.offset < text.length) {
     yield cursor.offset / text.length;
     const chunk = readRows(text, header.delimiter, cursor);
     chunk.rows.forEach(row => {
-      if (isDataRow(row, header.row)) {
+      if (row.lineNumber <= header.row.lineNumber || isDecoration(row)) {
+        return;
+      }
+      if (isHeaderRow(row, header.row)) {
+        assertSameHeaders(row, header.row);
+      } else if (isTotalsRow(row)) {
+        totalsRows.push(row);
+      } else {
         rows.push(row);
       }
     });
     // A units row and a totals row are not records.
-    assertRecordCount(rows.length - 2);
+    assertRecordCount(Math.max(rows.length - 2, totalsRows.length));
     cursor = chunk.nextCursor;
   }
 
   const unitsRow = isUnitsRow(rows[0]?.cells ?? []) ? rows.shift() : undefined;
-  const lastRowLabel = rows[rows.length - 1]?.cells.find(cell => cell.trim() !== '') ?? '';
-  const totalsRow = TOTALS_LABEL_PATTERN.test(lastRowLabel.trim()) ? rows.pop() : undefined;
+  if (endsWithColumnSum(rows)) {
+    totalsRows.push(...rows.splice(-1));
+  }
   assertRecordCount(rows.length);
   if (rows.length === 0) {
     throw new ImportError(
@@ -131,5 +92,5 @@ export function* readTable(text: string): IncrementalTask<RawTable> {
   const headers = header.row.cells.map((cell, index) =>
     appendUnit(cell.trim(), unitsRow?.cells[index]?.trim() ?? ''),
   );
-  return {delimiter: header.delimiter, headers, rows, totalsRow};
+  return {delimiter: header.delimiter, headers, rows, totalsRows};
 }

@@ -14,7 +14,7 @@ function createUnit(label: string, spellings: string, multiplier: number, diviso
   return {label, pattern: new RegExp(`^(in)?(${spellings})$`), multiplier, divisor};
 }
 
-const PER_SECOND = '(ps|(per)?(s|sec|second))';
+const PER_SECOND = '(ps|(per)?(s|sec|second))(in)?';
 const MESSAGES = '(msgs?|messages?|records?|events?)';
 
 export const THROUGHPUT_UNITS = [
