@@ -25,13 +25,43 @@ test('accepts the header spellings of a spreadsheet as keys', () => {
   expect(topics).toMatchObject([{name: 'a', partitions: 6, retentionHours: 1}]);
 });
 
-test('resolves topicId to the name of a topic in the file', () => {
+test.each(['t1', 0])('resolves the topicId %j to the name of a topic in the file', id => {
   const {groups} = parseDocument({
-    topics: [{...TOPIC, id: 't1'}],
-    groups: [{groupId: 'billing', topicId: 't1'}],
+    topics: [{...TOPIC, id}],
+    groups: [{groupId: 'billing', topicId: id}],
   });
 
   expect(groups[0].topicName).toBe('orders.v1');
+});
+
+test('reads a topicId that is no id in the file as a topic name', () => {
+  const {groups} = parseDocument({groups: [{groupId: 'billing', topicId: 'orders.v1'}]});
+
+  expect(groups[0].topicName).toBe('orders.v1');
+});
+
+test('rejects an unresolved UUID instead of moving the group to a topic of that name', () => {
+  const group = {groupId: 'billing', topicId: '7c9e6679-7425-40de-944b-e07fc1f90ae7'};
+
+  expect(parseDocument({groups: [group]}).rowErrors).toMatchObject([{field: 'topicName'}]);
+});
+
+test('reads an assumption that is written as text', () => {
+  const {assumptions} = parseDocument({topics: [TOPIC], assumptions: {targetUtilization: '0.8'}});
+
+  expect(assumptions).toEqual({targetUtilization: 0.8});
+});
+
+test('skips an assumption that is null', () => {
+  const {assumptions} = parseDocument({topics: [TOPIC], assumptions: {minReplication: null}});
+
+  expect(assumptions).toStrictEqual({});
+});
+
+test('warns about a list under an unknown key', () => {
+  expect(parseDocument({topics: [TOPIC], consumerGroups: [GROUP]}).warnings).toEqual([
+    'Unknown keys are left out: "consumerGroups".',
+  ]);
 });
 
 test.each([
