@@ -6,7 +6,7 @@ import type {AssumptionValues, ConsumerGroup, Decision, Topic} from '../domain/s
 import type {ExportSource} from './exportSource';
 import {groupByKey} from '../domain/groupByKey';
 import {buildPartitionIncreaseCommand} from './kafkaCommands';
-import {listKafkaGroupIds} from './kafkaGroups';
+import {listKafkaGroupIds} from '../domain/kafkaGroupId';
 
 const PLAN_FORMAT = 'kafka-capacity-planner/partition-plan';
 const PLAN_SCHEMA_VERSION = 1;

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {formatNumber} from '../domain/formatting';
+import {formatPerTopicId} from '../domain/kafkaGroupId';
 import {MAX_IMPORT_RECORD_COUNT, MAX_PARTITION_COUNT} from '../domain/limits';
 import {groupSchema, topicSchema} from '../domain/schemas';
 import type {EntityType, ImportKind} from '../domain/schemas';
@@ -78,6 +79,16 @@ function findSchemaError(record: UnvalidatedRecord, schema: z.ZodType): FieldErr
   return {field: String(issue.path[0]), message};
 }
 
+/** Returns an empty text unless the two records are one group on different topics. */
+function suggestPerTopicId(
+  {groupId, topicName}: UnvalidatedRecord,
+  earlierRecord: UnvalidatedRecord,
+): string {
+  return typeof topicName === 'string' && topicName !== earlierRecord.topicName
+    ? ` For a second topic, write its id as "${formatPerTopicId(String(groupId), topicName)}".`
+    : '';
+}
+
 /** Returns a function that finds a record's first error. It remembers the names that it has seen. */
 function createRecordValidator(
   entityType: EntityType,
@@ -86,7 +97,7 @@ function createRecordValidator(
   const {field: keyField, missingMessage} = KEY_FIELDS[entityType];
   const requiresUniqueName = isPlanningFile(kind);
   const positionLabel = kind === 'planningJson' ? 'in entry' : 'on line';
-  const lineNumbersByName = new Map<unknown, number>();
+  const recordsByName = new Map<unknown, UnvalidatedRecord>();
 
   return record => {
     const name = record[keyField] ?? null;
@@ -98,12 +109,12 @@ function createRecordValidator(
       return schemaError;
     }
     if (requiresUniqueName) {
-      const earlierLineNumber = lineNumbersByName.get(name);
-      if (earlierLineNumber !== undefined) {
-        const message = `This ${entityType} is already ${positionLabel} ${earlierLineNumber}.`;
-        return {field: keyField, message};
+      const earlierRecord = recordsByName.get(name);
+      if (earlierRecord !== undefined) {
+        const message = `This ${entityType} is already ${positionLabel} ${earlierRecord.lineNumber}.`;
+        return {field: keyField, message: message + suggestPerTopicId(record, earlierRecord)};
       }
-      lineNumbersByName.set(name, record.lineNumber);
+      recordsByName.set(name, record);
     }
     return null;
   };

@@ -6,7 +6,7 @@ import type {ConsumerGroup} from '../../domain/schemas';
 import {findLinkedTopic} from '../../domain/workspaceData';
 import type {ExportSource} from '../exportSource';
 import {groupByKey} from '../../domain/groupByKey';
-import {getKafkaGroupId} from '../kafkaGroups';
+import {getKafkaGroupId} from '../../domain/kafkaGroupId';
 
 export type GroupChange = {change: PlannedChange; group: ConsumerGroup};
 
@@ -48,7 +48,9 @@ function createScalingTarget(
   groupChanges: GroupChange[],
   records: ConsumerGroup[],
 ): ScalingTarget {
-  const isMultiTopic = records.some(group => group.kafkaGroupId !== null);
+  const isMultiTopic = records.some(
+    group => group.kafkaGroupId !== null || group.groupId !== kafkaGroupId,
+  );
   const memberCounts = isMultiTopic
     ? records.flatMap(group => [group.consumers, group.snapshot?.totalMemberCount ?? null])
     : records.map(group => group.consumers);

@@ -4,7 +4,7 @@ import type {ConsumerGroup} from '../../domain/schemas';
 import {compareCodeUnits} from '../../domain/text';
 import {describeRetentionDeadline} from '../exportText';
 import {buildDescribeGroupCommand} from '../kafkaCommands';
-import {listKafkaGroupIds} from '../kafkaGroups';
+import {listKafkaGroupIds} from '../../domain/kafkaGroupId';
 import type {RecoveryEstimator} from './groupTargets';
 import {formatCodeBlock, formatCodeSpan} from './markdown';
 

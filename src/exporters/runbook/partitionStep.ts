@@ -7,7 +7,7 @@ import {
   buildGetResourceCommand,
   buildPartitionIncreaseCommand,
 } from '../kafkaCommands';
-import {listKafkaGroupIds} from '../kafkaGroups';
+import {listKafkaGroupIds} from '../../domain/kafkaGroupId';
 import type {RecoveryEstimator} from './groupTargets';
 import {listLagCheckBlocks} from './lagCheck';
 import {formatCodeBlock, formatCodeSpan} from './markdown';

@@ -187,6 +187,12 @@ describe('group on several topics', () => {
     expect(listScalingTitles(5)).toEqual(['Scale `invoicing` from 5 to 8 consumers']);
   });
 
+  test("uses Kafka's id for a per-topic id that was typed in the editor", () => {
+    const group = buildGroup({groupId: 'invoicing [orders.v1]', proposedConsumers: 8});
+
+    expect(renderAccepted([buildTopic()], [group])).toContain('--group invoicing --state');
+  });
+
   test('does not go below its total member count', () => {
     expect(listScalingTitles(10)).toEqual(['Keep `invoicing` at 10 consumers']);
   });

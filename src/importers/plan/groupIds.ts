@@ -1,24 +1,10 @@
 import {groupByKey} from '../../domain/groupByKey';
+import {formatPerTopicId, getKafkaGroupId} from '../../domain/kafkaGroupId';
 import {MAX_GROUP_ID_LENGTH} from '../../domain/limits';
 import type {ConsumerGroup} from '../../domain/schemas';
 import {truncateText} from '../../domain/text';
 import {isPlanningFile} from '../validateRecords';
 import type {Draft, PlanContext} from './types';
-
-/** Returns the id of one topic's record of a group on several topics: "invoicing [returns]". */
-export function formatPerTopicId(kafkaGroupId: string, topicName: string): string {
-  return `${kafkaGroupId} [${topicName}]`;
-}
-
-/** Inverts `formatPerTopicId`. Any other `groupId` is returned unchanged. */
-export function parseKafkaGroupId(groupId: string, topicName: string): string {
-  const hasTopicSuffix = groupId.endsWith(']') && groupId.endsWith(` [${topicName}]`);
-  return hasTopicSuffix ? groupId.slice(0, groupId.lastIndexOf(' [')) : groupId;
-}
-
-export function getKafkaGroupId(group: ConsumerGroup): string {
-  return group.kafkaGroupId ?? parseKafkaGroupId(group.groupId, group.topicName);
-}
 
 /** Adds `preferredId` to `usedIds`, with a number appended if it is already in use. */
 function reserveGroupId(preferredId: string, usedIds: Set<string>): string {

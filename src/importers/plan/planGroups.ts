@@ -1,3 +1,4 @@
+import {formatPerTopicId, getKafkaGroupId, parseKafkaGroupId} from '../../domain/kafkaGroupId';
 import {createGroup} from '../../domain/schemas';
 import type {ConsumerGroup, Topic} from '../../domain/schemas';
 import {mergeSnapshot} from '../snapshots/mergeSnapshot';
@@ -5,7 +6,6 @@ import type {ParsedGroup, RowError} from '../types';
 import {createRowError, isPlanningFile} from '../validateRecords';
 import type {FieldError} from '../validateRecords';
 import {createNewDraft, createStoredDraft, updateDraft} from './drafts';
-import {formatPerTopicId, getKafkaGroupId, parseKafkaGroupId} from './groupIds';
 import {applyPatch, clearReachedProposals, createPatch} from './mergeFields';
 import {findPartitionError} from './observedPartitions';
 import type {Draft, PlanContext} from './types';

@@ -1,4 +1,5 @@
 import {formatCount} from '../../domain/formatting';
+import {getKafkaGroupId} from '../../domain/kafkaGroupId';
 import type {
   CreationContext,
   RecordChanges,
@@ -6,7 +7,7 @@ import type {
   WorkspaceData,
 } from '../../domain/workspaceData';
 import type {ParsedRecords} from '../types';
-import {assignGroupIds, getKafkaGroupId} from './groupIds';
+import {assignGroupIds} from './groupIds';
 import {applyObservedPartitions} from './observedPartitions';
 import {keepAllDrafts, planDeletions} from './planDeletions';
 import type {Deletions} from './planDeletions';
