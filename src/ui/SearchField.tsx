@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {IconButton} from './Button';
 import {Icon} from './Icon';
 import {Input} from './Input';
-import {SPACING} from './theme';
+import {COMPACT_FONT_SCALE, SPACING} from './theme';
 
 type SearchFieldProps = {
   label: string;
@@ -25,6 +25,7 @@ export function SearchField({
       label={label}
       kind="verbatim"
       role="searchbox"
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       returnKeyType="search"
       placeholder={placeholder}
       value={value}

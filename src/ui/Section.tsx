@@ -12,7 +12,13 @@ export function Section({title, action, children}: SectionProps): ReactNode {
   return (
     <View>
       <Row gap="sm" style={[styles.titleRow, action && styles.titleRowWithAction]}>
-        <Text role="heading" variant="secondaryStrong" color="muted" isFlexible>
+        <Text
+          role="heading"
+          variant="secondaryStrong"
+          color="muted"
+          isFlexible
+          style={styles.title}
+        >
           {title}
         </Text>
         {action && <LinkButton {...action} />}
@@ -23,7 +29,8 @@ export function Section({title, action, children}: SectionProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  titleRow: {minHeight: 32, paddingHorizontal: SPACING.xs},
+  title: {paddingVertical: 7},
+  titleRow: {paddingHorizontal: SPACING.xs},
   // Offsets the extra height of the action's touch target.
   titleRowWithAction: {marginTop: -SPACING.sm, marginBottom: -SPACING.xs},
 });

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import type {ChoiceProps} from './choice';
 import {Text} from './Text';
-import {createStyleHook, RADIUS, SPACING} from './theme';
+import {createStyleHook, RADIUS, SPACING, useIsLargeText} from './theme';
 import {Touchable} from './Touchable';
 
 export function SegmentedControl<Value extends string>({
@@ -12,6 +12,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: ChoiceProps<Value> & {label: string}): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map(option => {
@@ -23,7 +24,7 @@ export function SegmentedControl<Value extends string>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={isLargeText ? styles.contentSizedTarget : styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <Text
@@ -43,8 +44,14 @@ export function SegmentedControl<Value extends string>({
 }
 
 const useStyles = createStyleHook(colors => ({
-  track: {flexDirection: 'row', borderRadius: RADIUS.control, backgroundColor: colors.surfaceMuted},
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.surfaceMuted,
+  },
   target: {flex: 1, padding: 3},
+  contentSizedTarget: {flexGrow: 1, padding: 3},
   segment: {flexGrow: 1, justifyContent: 'center', padding: SPACING.xs, borderRadius: 9},
   selectedSegment: {borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface},
 }));
