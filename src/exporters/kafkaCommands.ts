@@ -1,7 +1,7 @@
 import type {Topic} from '../domain/schemas';
 import {quoteShellArgument, wrapInSingleQuotes} from './shellQuoting';
 
-type StrimziResource = NonNullable<Topic['strimziResource']>;
+export type StrimziResource = NonNullable<Topic['strimziResource']>;
 
 const BOOTSTRAP_OPTION = '--bootstrap-server "$BOOTSTRAP"';
 

@@ -2,7 +2,7 @@ import {isDecrease} from '../../domain/changes/entityChanges';
 import {formatCount, formatMessageRate, formatNumber} from '../../domain/formatting';
 import {buildDescribeGroupCommand} from '../kafkaCommands';
 import type {GroupChange, RecoveryEstimator, ScalingTarget} from './groupTargets';
-import {formatOffsetCommands, listLagCheckBlocks} from './lagCheck';
+import {formatGroupName, formatOffsetCommands, listLagCheckBlocks} from './lagCheck';
 import {formatCodeBlock, formatCodeSpan} from './markdown';
 import type {RunbookStep} from './types';
 
@@ -35,6 +35,8 @@ export function createScalingStep(
     `Run ${formatCount(targetCount, 'consumer')} in total. Kafka has no command for this: change the instance or thread count where the application is deployed. ` +
       'Do it in one change, since each change of members causes a rebalance.',
   ];
+  const earlierCountText =
+    currentCount === null ? 'the count that you noted' : formatCount(currentCount, 'consumer');
   if (isMultiTopic) {
     action.push(
       'This group reads several topics. The count is the highest one accepted for any of them, and not below its present member count. ' +
@@ -53,7 +55,7 @@ export function createScalingStep(
       ...listLagCheckBlocks(groups, estimateRecovery),
     ],
     isReversible: true,
-    rollback: ['Return to the earlier consumer count. This causes another rebalance.'],
+    rollback: [`Return to ${earlierCountText}. This causes another rebalance.`],
   };
 }
 
@@ -65,15 +67,15 @@ export function createConsumerRateStep(
   const expectation =
     change.currentValue === null ? '' : ` Expect about ${formatMessageRate(change.currentValue)}.`;
   return {
-    title: `${isDecrease(change) ? 'Lower' : 'Raise'} each consumer of ${formatCodeSpan(group.groupId)} to ${targetRate}`,
+    title: `${isDecrease(change) ? 'Lower' : 'Raise'} each consumer of ${formatGroupName(group)} to ${targetRate}`,
     changes: [change],
     reducesHeadroom: isDecrease(change),
     checkBefore: [
-      `Run this twice, a minute apart. While a consumer has lag, the growth of its \`CURRENT-OFFSET\` values is its capacity.${expectation}`,
+      `Run this twice, 60 seconds apart. For a consumer that has lag, add up the growth of its \`CURRENT-OFFSET\` values and divide by 60.${expectation}`,
       formatOffsetCommands([group]),
     ],
     action: [
-      `Deploy the application change with which each consumer processes ${targetRate}. Kafka has no command for this.`,
+      `Deploy the application change that makes each consumer process ${targetRate}. Kafka has no command for this.`,
     ],
     checkAfter: listLagCheckBlocks([group], estimateRecovery),
     isReversible: true,

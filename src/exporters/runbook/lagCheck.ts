@@ -4,9 +4,16 @@ import type {ConsumerGroup} from '../../domain/schemas';
 import {compareCodeUnits} from '../../domain/text';
 import {describeRetentionDeadline} from '../exportText';
 import {buildDescribeGroupCommand} from '../kafkaCommands';
-import {listKafkaGroupIds} from '../../domain/kafkaGroupId';
+import {getKafkaGroupId, listKafkaGroupIds} from '../../domain/kafkaGroupId';
 import type {RecoveryEstimator} from './groupTargets';
 import {formatCodeBlock, formatCodeSpan} from './markdown';
+
+/** Uses the names that Kafka's tools print, which a per-topic id is not. */
+export function formatGroupName(group: ConsumerGroup): string {
+  const kafkaGroupId = getKafkaGroupId(group);
+  const topicText = kafkaGroupId === group.groupId ? '' : ` on ${formatCodeSpan(group.topicName)}`;
+  return formatCodeSpan(kafkaGroupId) + topicText;
+}
 
 function describeDrain(group: ConsumerGroup, {assignment, isLowerBound}: RecoverySummary): string {
   if (assignment?.kind === 'neverDrains') {
@@ -31,7 +38,7 @@ function describeOutcome(group: ConsumerGroup, recovery: RecoverySummary): strin
   if (retentionDeadlineSeconds !== null) {
     sentences.push(`**${describeRetentionDeadline(retentionDeadlineSeconds)}**`);
   }
-  return `- Group ${formatCodeSpan(group.groupId)}: ${sentences.join(' ')}`;
+  return `- Group ${formatGroupName(group)}: ${sentences.join(' ')}`;
 }
 
 export function formatOffsetCommands(groups: readonly ConsumerGroup[]): string {

@@ -9,6 +9,7 @@ import {
 } from '../kafkaCommands';
 import {listKafkaGroupIds} from '../../domain/kafkaGroupId';
 import type {RecoveryEstimator} from './groupTargets';
+import {describeKubectlTarget} from './kubectlTarget';
 import {listLagCheckBlocks} from './lagCheck';
 import {formatCodeBlock, formatCodeSpan} from './markdown';
 import type {RunbookStep} from './types';
@@ -21,7 +22,8 @@ function describeOffsetResetCheck(kafkaGroupIds: string[]): string {
   return (
     `Check \`auto.offset.reset\` in the consumer configuration of ${subject}. ` +
     'With `latest`, the default, a consumer skips the records that reach a new partition before it discovers that partition. ' +
-    'Deploy `earliest` first, or `by_duration:PT6M` on Java clients 4.0 and later.'
+    'Deploy `earliest` first, or `by_duration:PT6M` on Java clients 4.0 and later. ' +
+    'With `earliest`, a consumer also reads all retained data of any partition that has no valid committed offset.'
   );
 }
 
@@ -29,10 +31,7 @@ function describeAction({strimziResource}: Topic): string {
   if (strimziResource === null) {
     return 'The count is the new total. `--topic` is a regular expression, so copy it exactly.';
   }
-  const namespaceNote = strimziResource.namespace
-    ? ''
-    : ' Its namespace is unknown: add `-n` to each `kubectl` command unless it is your current one.';
-  return `Strimzi manages this topic. If its manifest is deployed from Git, set \`spec.partitions\` there instead.${namespaceNote}`;
+  return `Strimzi manages this topic. If its manifest is deployed from Git, set \`spec.partitions\` there instead. ${describeKubectlTarget(strimziResource)}`;
 }
 
 function describePermanentEffects(topic: Topic, partitionCount: number): string {

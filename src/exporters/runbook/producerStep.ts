@@ -24,7 +24,7 @@ function createInstructions({topicName, lowestChange}: ProduceTarget): Instructi
     return {
       title: `Pause ${producers}`,
       action: ['Stop the producing applications, once you know that their input can wait.'],
-      rollback: ['Start the producers again. Do this too once the lag has drained.'],
+      rollback: ['Start the producers again.'],
     };
   }
   return {
@@ -37,7 +37,7 @@ function createInstructions({topicName, lowestChange}: ProduceTarget): Instructi
       formatCodeBlock([DESCRIBE_QUOTA_COMMAND, SET_QUOTA_COMMAND]),
     ],
     rollback: [
-      'Lift the limit, also once the lag has drained. Restore the earlier quota or, if there was none, delete yours.',
+      'Lift the limit. If you set a quota, restore the earlier value. Delete the quota only if there was none before:',
       formatCodeBlock([DELETE_QUOTA_COMMAND]),
     ],
   };
@@ -49,18 +49,22 @@ export function createProducerStep(
 ): RunbookStep {
   const {groupChanges, lowestChange} = target;
   const groups = groupChanges.map(({group}) => group);
-  const {currentValue} = lowestChange;
+  const {currentValue, proposedValue} = lowestChange;
   const expectation =
     currentValue === null ? '' : ` Expect about ${formatMessageRate(currentValue)}.`;
   return {
     ...createInstructions(target),
     changes: groupChanges.map(({change}) => change),
     reducesHeadroom: !isDecrease(lowestChange),
+    isTemporary: isDecrease(lowestChange),
     checkBefore: [
-      `Run this twice, a minute apart. The growth of the topic's \`LOG-END-OFFSET\` values is its produce rate.${expectation}`,
+      `Run this twice, 60 seconds apart. For the produce rate, add up the growth of \`LOG-END-OFFSET\` over the topic's partitions and divide by 60.${expectation}`,
       formatOffsetCommands(groups),
     ],
-    checkAfter: listLagCheckBlocks(groups, estimateRecovery),
+    checkAfter: [
+      `Measure the produce rate again. Expect at most ${formatMessageRate(proposedValue)}.`,
+      ...listLagCheckBlocks(groups, estimateRecovery),
+    ],
     isReversible: true,
   };
 }

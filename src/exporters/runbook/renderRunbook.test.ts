@@ -112,6 +112,22 @@ describe('partition increase', () => {
   });
 });
 
+describe.each([{proposedPartitions: 16}, {proposedReplicationFactor: 4}])(
+  'kubectl patch for %j',
+  proposal => {
+    const topic = buildTopic({...proposal, strimziResource: {name: 'orders', namespace: null}});
+    const textBeforePatch = renderAccepted([topic]).split('kubectl patch kafkatopic')[0];
+
+    test('follows a check of the kubectl context', () => {
+      expect(textBeforePatch).toContain('kubectl config current-context');
+    });
+
+    test('follows a note about an unknown namespace', () => {
+      expect(textBeforePatch).toContain('The namespace is unknown');
+    });
+  },
+);
+
 describe('replication change', () => {
   const runbook = renderAccepted([
     buildTopic({replicationFactor: 2, proposedReplicationFactor: 3}),
@@ -199,6 +215,24 @@ describe('group on several topics', () => {
 });
 
 describe('produce rate', () => {
+  test('checks the throttled rate afterwards', () => {
+    const runbook = renderAccepted([buildTopic()], [buildGroup({proposedProduceRate: 400})]);
+
+    expect(runbook).toMatch(/Check after.*Expect at most 400 msgs\/s/);
+  });
+
+  test.each([0, 400])('ends with a reminder to lift a limit of %d', proposedProduceRate => {
+    const runbook = renderAccepted([buildTopic()], [buildGroup({proposedProduceRate})]);
+
+    expect(runbook).toMatch(/## When the lag has drained[^]*- Undo step 1: /);
+  });
+
+  test('has no reminder for a higher rate', () => {
+    const runbook = renderAccepted([buildTopic()], [buildGroup({proposedProduceRate: 1_500})]);
+
+    expect(runbook).not.toContain('When the lag has drained');
+  });
+
   test('gives a topic one throttle at the lowest rate that its groups accepted', () => {
     const groups = [
       buildGroup({proposedProduceRate: 400}),

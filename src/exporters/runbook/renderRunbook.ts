@@ -55,6 +55,19 @@ function listOverviewBlocks(steps: RunbookStep[]): string[] {
   ];
 }
 
+function listFollowUpBlocks(steps: RunbookStep[]): string[] {
+  const items = steps.flatMap((step, index) =>
+    step.isTemporary ? [`- Undo step ${index + 1}: ${step.title}.`] : [],
+  );
+  return items.length === 0
+    ? []
+    : [
+        '## When the lag has drained',
+        'Producers stay limited until you act. Check `LAG` afterwards: it grows again if the consumers cannot keep up with the full rate.',
+        items.join('\n'),
+      ];
+}
+
 function listOmissionBlocks({changes, data, lookup}: ExportSource): string[] {
   const omittedChanges = changes.filter(change => !isRunnableChange(change));
   const blockedItems = omittedChanges
@@ -88,6 +101,7 @@ export function renderRunbook(source: ExportSource): string {
       : []),
     ...listOverviewBlocks(steps),
     ...steps.map(formatStep),
+    ...listFollowUpBlocks(steps),
     ...listOmissionBlocks(source),
   ];
   return `${blocks.join('\n\n')}\n`;

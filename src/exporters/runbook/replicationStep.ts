@@ -11,6 +11,7 @@ import {
   REASSIGNMENT_FILE_NAME,
   VERIFY_REASSIGNMENT_COMMAND,
 } from '../kafkaCommands';
+import {describeKubectlTarget} from './kubectlTarget';
 import {formatCodeBlock, formatCodeSpan} from './markdown';
 import type {RunbookStep} from './types';
 
@@ -41,7 +42,7 @@ function addStrimziBlocks(
   return [
     'Strimzi manages this topic. With Cruise Control (Strimzi 0.41 and later), skip to `kubectl patch`, which then performs the reassignment.',
     ...reassignmentBlocks,
-    'Set `spec.replicas`, in Git if the manifest is deployed from there.',
+    `Set \`spec.replicas\`, in Git if the manifest is deployed from there. ${describeKubectlTarget(strimziResource)}`,
     formatCodeBlock([buildPatchResourceCommand(strimziResource, {replicas})]),
   ];
 }
@@ -60,9 +61,9 @@ function listReassignmentBlocks(change: PlannedChange, topic: Topic): string[] {
       ],
       'text',
     ),
-    'Set `THROTTLE_BYTES_PER_SECOND` above the highest `BytesInPerSec` of any broker, or the copy may never finish. Save the current assignment that this prints.',
+    'Set `THROTTLE_BYTES_PER_SECOND` above the highest `BytesInPerSec` of any broker, or the copy may never finish. Run `--execute` once, and save the current assignment that it prints.',
     formatCodeBlock([EXECUTE_REASSIGNMENT_COMMAND]),
-    'Repeat this until every partition is complete. The last run removes the throttle.',
+    'Repeat `--verify` until every partition is complete. The last run removes the throttle.',
     formatCodeBlock([VERIFY_REASSIGNMENT_COMMAND]),
   ];
 }
@@ -97,7 +98,7 @@ export function createReplicationStep(
     rollback: [
       topic.strimziResource === null
         ? 'Execute and verify the saved assignment.'
-        : 'Execute and verify the saved assignment, and restore `spec.replicas`.',
+        : 'Execute and verify the saved assignment, unless Cruise Control made the change. Then restore `spec.replicas`.',
     ],
   };
 }

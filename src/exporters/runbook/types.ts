@@ -7,6 +7,8 @@ export type RunbookStep = {
   changes: readonly PlannedChange[];
   /** True when the step adds load or removes capacity, so that it runs after all others. */
   reducesHeadroom: boolean;
+  /** True when the operator must revert the step once the lag has drained. */
+  isTemporary?: boolean;
   checkBefore: string[];
   action: string[];
   checkAfter: string[];
