@@ -1,12 +1,13 @@
-import {calculateMovedKeyFraction, calculateRequiredPartitions} from '../domain/capacity';
+import {calculateRequiredPartitions} from '../domain/capacity';
 import {isRunnableChange} from '../domain/changes/changePlan';
 import type {PlannedChange} from '../domain/changes/changePlan';
+import {findMovedKeyFraction} from '../domain/changes/entityChanges';
 import {DISCLAIMER} from '../domain/disclaimer';
+import {groupByKey} from '../domain/groupByKey';
+import {listKafkaGroupIds} from '../domain/kafkaGroupId';
 import type {AssumptionValues, ConsumerGroup, Decision, Topic} from '../domain/schemas';
 import type {ExportSource} from './exportSource';
-import {groupByKey} from '../domain/groupByKey';
 import {buildPartitionIncreaseCommand} from './kafkaCommands';
-import {listKafkaGroupIds} from '../domain/kafkaGroupId';
 
 const PLAN_FORMAT = 'kafka-capacity-planner/partition-plan';
 const PLAN_SCHEMA_VERSION = 1;
@@ -31,15 +32,12 @@ function createEntry(
   assumptions: AssumptionValues,
 ): PlanEntry {
   const {decision, proposedValue} = change;
-  const isIncrease = proposedValue > topic.partitions;
   return {
     topic: topic.name,
     currentPartitions: topic.partitions,
     proposedPartitions: proposedValue,
     requiredPartitions: calculateRequiredPartitions(topic.peakMBps, assumptions),
-    movedKeyFraction: isIncrease
-      ? calculateMovedKeyFraction(topic.partitions, proposedValue)
-      : null,
+    movedKeyFraction: findMovedKeyFraction(change),
     consumerGroups: listKafkaGroupIds(groups),
     disposition: change.disposition,
     owner: change.owner === '' ? null : change.owner,

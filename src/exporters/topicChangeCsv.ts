@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
-import {calculateMovedKeyFraction} from '../domain/capacity';
 import type {PlannedChange} from '../domain/changes/changePlan';
+import {findMovedKeyFraction} from '../domain/changes/entityChanges';
 import {DISCLAIMER} from '../domain/disclaimer';
 import {calculateTopicRisk} from '../domain/risk';
 import type {AssumptionValues, Topic} from '../domain/schemas';
@@ -32,16 +32,14 @@ const BYTE_ORDER_MARK = '\uFEFF';
 const FORMULA_PATTERN = /^(\s*[=+\-@]|[\t\r])/;
 
 function createRow(change: PlannedChange, topic: Topic, assumptions: AssumptionValues): Row {
-  const isPartitionIncrease =
-    change.field === 'partitions' && change.proposedValue > topic.partitions;
+  const movedKeyFraction = findMovedKeyFraction(change);
   return {
     topic: topic.name,
     field: change.field === 'partitions' ? 'partitions' : 'replication_factor',
     current: change.currentValue,
     proposed: change.proposedValue,
-    keys_moved_percent: isPartitionIncrease
-      ? Number((calculateMovedKeyFraction(topic.partitions, change.proposedValue) * 100).toFixed(1))
-      : null,
+    keys_moved_percent:
+      movedKeyFraction === null ? null : Number((movedKeyFraction * 100).toFixed(1)),
     current_risk_score: calculateTopicRisk(topic, assumptions, 'current').score,
     proposed_risk_score: calculateTopicRisk(topic, assumptions, 'proposed').score,
     topic_owner: topic.owner,

@@ -5,8 +5,8 @@ import type {RecordComparison} from '../../domain/comparison/compareRecord';
 import type {WorkspaceComparison} from '../../domain/comparison/compareWorkspace';
 import type {ComparisonRow} from '../../domain/comparison/comparisonRows';
 import type {Finding} from '../../domain/findings';
-import type {ExportSource} from '../exportSource';
 import {groupByKey} from '../../domain/groupByKey';
+import type {ExportSource} from '../exportSource';
 import {
   renderDisposition,
   renderFigures,
@@ -54,12 +54,13 @@ function renderMetric(row: ComparisonRow, changes: PlannedChange[]): Html {
 }
 
 function renderRecord({finding, currentRisk, proposedRisk, blockers}: ComparedRecord): Html {
+  const needsData = finding.alerts.includes('needsData');
   const warnings = blockers.map(
     blocker =>
       buildHtml`<p class="caption text-critical"><b>Excluded.</b> ${CHANGE_BLOCKER_DETAILS[blocker].label}.</p>`,
   );
   return buildHtml`<p class="name">${finding.name}</p>
-<p class="muted">${renderRisk(currentRisk)}→ ${renderRisk(proposedRisk)}</p>${warnings}`;
+<p class="muted">${renderRisk(currentRisk, needsData)}→ ${renderRisk(proposedRisk, needsData)}</p>${warnings}`;
 }
 
 const COLUMNS: Column<ComparedRecord>[] = [

@@ -30,8 +30,13 @@ export function renderDisposition(disposition: PlannedChange['disposition']): Ht
   return renderBadge(DISPOSITION_LABELS[disposition], DISPOSITION_TONES[disposition]);
 }
 
-export function renderRisk({score, band}: Risk): Html {
-  return renderBadge(`${score} ${RISK_BAND_LABELS[band]}`, band);
+/** A low score beside an alert is neutral, so that the record cannot pass for healthy. */
+export function getRiskTone({band}: Risk, hasAlerts: boolean): Tone {
+  return band === 'low' && hasAlerts ? 'neutral' : band;
+}
+
+export function renderRisk(risk: Risk, hasAlerts = false): Html {
+  return renderBadge(`${risk.score} ${RISK_BAND_LABELS[risk.band]}`, getRiskTone(risk, hasAlerts));
 }
 
 export function renderOwner(owner: string): Html {
@@ -88,7 +93,7 @@ export function renderOmissionNotice(
     return null;
   }
   const omittedText = formatCount(totalCount - listedCount, noun);
-  return buildHtml`<p class="notice omission unsplit"><b>This report omits ${omittedText}.</b> It lists the first ${formatNumber(listedCount)} of ${formatNumber(totalCount)}. The app and the workspace JSON (${getFileName('workspaceJson', source)}) have every record.</p>`;
+  return buildHtml`<p class="notice omission unsplit"><b>This report omits ${omittedText}.</b> It lists ${formatNumber(listedCount)} of ${formatNumber(totalCount)}. The app and the workspace JSON (${getFileName('workspaceJson', source)}) have every record.</p>`;
 }
 
 /** Limits the height of user text, so that its table row fits on one page. */

@@ -117,7 +117,7 @@ export function renderDrainSection(
   return renderSection(
     {
       title: 'Lag recovery',
-      note: 'Lag in messages over time for each group that a proposal affects, starting from its recorded lag.',
+      note: 'Lag in messages, from the recorded lag. Each chart includes every proposal, whether or not it is accepted.',
     },
     [renderOmissionNotice(counts, source), rows],
   );

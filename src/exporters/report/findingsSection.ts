@@ -1,17 +1,19 @@
 import {ALERT_DETAILS} from '../../domain/alerts';
 import type {Alert} from '../../domain/alerts';
+import {needsAttention} from '../../domain/findings';
 import type {Finding} from '../../domain/findings';
 import {describeAlert, describeAssumptionsUsed, describeFinding} from '../../domain/findingText';
 import {formatCount} from '../../domain/formatting';
+import {groupByKey} from '../../domain/groupByKey';
 import {RISK_BAND_LABELS} from '../../domain/risk';
 import type {AssumptionValues, Evidence} from '../../domain/schemas';
 import {compareCodeUnits} from '../../domain/text';
 import {ALERT_TONES} from '../../domain/tones';
 import type {ExportSource} from '../exportSource';
 import {formatUtcTime} from '../exportText';
-import {groupByKey} from '../../domain/groupByKey';
 import {
   ENTITY_TYPE_LABELS,
+  getRiskTone,
   renderBadge,
   renderExcerpt,
   renderOmissionNotice,
@@ -28,8 +30,8 @@ const MAX_EVIDENCE_COUNT = 3;
 const MAX_EVIDENCE_LENGTH = 360;
 const MAX_EVIDENCE_LINE_COUNT = 4;
 
-function renderScore({risk}: Finding): Html {
-  return buildHtml`<div class="score tone-${risk.band}"><p class="figure">${risk.score}</p>${RISK_BAND_LABELS[risk.band]}</div>`;
+function renderScore({risk, alerts}: Finding): Html {
+  return buildHtml`<div class="score tone-${getRiskTone(risk, alerts.length > 0)}"><p class="figure">${risk.score}</p>${RISK_BAND_LABELS[risk.band]}</div>`;
 }
 
 function compareNewestFirst(left: Evidence, right: Evidence): number {
@@ -65,12 +67,23 @@ ${finding.alerts.map(alert => renderAlert(alert, finding))}
 <p class="caption">${listFindingFigures(finding, assumptions).join(' · ')}</p>`;
 }
 
+/** Omits healthy records first, because an alert adds no points. Keeps the order of `findings`. */
+function selectFindings(findings: readonly Finding[]): Finding[] {
+  const selectedFindings = new Set(
+    findings
+      .filter(needsAttention)
+      .concat(findings.slice(0, MAX_FINDING_COUNT).filter(finding => !needsAttention(finding)))
+      .slice(0, MAX_FINDING_COUNT),
+  );
+  return findings.filter(finding => selectedFindings.has(finding));
+}
+
 export function renderFindingsSection(source: ExportSource): Html | null {
   const {data, findings} = source;
   if (findings.length === 0) {
     return null;
   }
-  const listedFindings = findings.slice(0, MAX_FINDING_COUNT);
+  const listedFindings = selectFindings(findings);
   const evidenceByEntityId = groupByKey(data.evidence, entry => entry.entityId);
   const table = renderTable<Finding>(
     [

@@ -1,8 +1,9 @@
 import {isRunnableChange} from '../../domain/changes/changePlan';
 import type {PlannedChange} from '../../domain/changes/changePlan';
 import {describeChange} from '../../domain/changes/changeText';
+import {findMovedKeyFraction} from '../../domain/changes/entityChanges';
 import {DISCLAIMER} from '../../domain/disclaimer';
-import {formatCount, formatNumber} from '../../domain/formatting';
+import {formatCount, formatNumber, formatPercent} from '../../domain/formatting';
 import {getFileName} from '../artifacts';
 import type {ExportSource} from '../exportSource';
 import {formatUtcTime} from '../exportText';
@@ -22,19 +23,25 @@ const MAX_CHANGE_COUNT = 500;
 
 const OUTCOMES = ['Approved', 'Approved with conditions', 'Not approved'];
 
+function renderChange(change: PlannedChange): Html {
+  const movedKeyFraction = findMovedKeyFraction(change);
+  return movedKeyFraction === null
+    ? buildHtml`${describeChange(change)}`
+    : buildHtml`${describeChange(change)}, moves ${formatPercent(movedKeyFraction)} of keys&ensp;${renderBadge('Cannot be undone', 'high')}`;
+}
+
 const COLUMNS: Column<PlannedChange>[] = [
   {
     title: 'Topic or group',
-    widthPercent: 38,
+    widthPercent: 27,
     renderCell: ({entityName}) => buildHtml`<p class="name">${entityName}</p>`,
   },
   {
     title: 'Accepted change',
-    widthPercent: 43,
-    renderCell: change =>
-      buildHtml`${describeChange(change)}&ensp;${change.field === 'partitions' && renderBadge('Cannot be undone', 'high')}`,
+    widthPercent: 56,
+    renderCell: renderChange,
   },
-  {title: 'Owner', widthPercent: 19, renderCell: ({owner}) => renderOwner(owner)},
+  {title: 'Owner', widthPercent: 17, renderCell: ({owner}) => renderOwner(owner)},
 ];
 
 function describeScope(acceptedChanges: readonly PlannedChange[], source: ExportSource): string {

@@ -1,12 +1,12 @@
 import type {PlannedChange} from '../../domain/changes/changePlan';
 import type {ChangeField} from '../../domain/changes/entityChanges';
+import {groupByKey} from '../../domain/groupByKey';
+import {getKafkaGroupId} from '../../domain/kafkaGroupId';
 import {summarizeRecovery} from '../../domain/recovery/summarizeRecovery';
 import type {RecoverySummary} from '../../domain/recoveryTypes';
 import type {ConsumerGroup} from '../../domain/schemas';
 import {findLinkedTopic} from '../../domain/workspaceData';
 import type {ExportSource} from '../exportSource';
-import {groupByKey} from '../../domain/groupByKey';
-import {getKafkaGroupId} from '../../domain/kafkaGroupId';
 
 export type GroupChange = {change: PlannedChange; group: ConsumerGroup};
 

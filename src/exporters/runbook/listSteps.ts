@@ -1,6 +1,6 @@
 import {isRunnableChange} from '../../domain/changes/changePlan';
-import type {ExportSource} from '../exportSource';
 import {groupByKey} from '../../domain/groupByKey';
+import type {ExportSource} from '../exportSource';
 import {createConsumerRateStep, createScalingStep} from './consumerSteps';
 import {resolveGroupTargets} from './groupTargets';
 import {createPartitionStep} from './partitionStep';

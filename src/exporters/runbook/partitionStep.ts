@@ -1,13 +1,13 @@
 import {calculateMovedKeyFraction} from '../../domain/capacity';
 import type {PlannedChange} from '../../domain/changes/changePlan';
 import {formatList, formatNumber, formatPercent} from '../../domain/formatting';
+import {listKafkaGroupIds} from '../../domain/kafkaGroupId';
 import type {ConsumerGroup, Topic} from '../../domain/schemas';
 import {
   buildDescribeTopicCommand,
   buildGetResourceCommand,
   buildPartitionIncreaseCommand,
 } from '../kafkaCommands';
-import {listKafkaGroupIds} from '../../domain/kafkaGroupId';
 import type {RecoveryEstimator} from './groupTargets';
 import {describeKubectlTarget} from './kubectlTarget';
 import {listLagCheckBlocks} from './lagCheck';
