@@ -265,3 +265,9 @@ describe('evidence', () => {
     expect(evidence[0].text).toHaveLength(2000);
   });
 });
+
+test('warns when a row lowers a stored partition count', async () => {
+  const {plan} = await importAfter('name,partitions\na,8\nb,8', 'name,partitions\na,6\nb,12');
+
+  expect(plan.warnings).toEqual([expect.stringContaining('a: This lowers the stored partition')]);
+});

@@ -16,6 +16,9 @@ import {planGroups} from './planGroups';
 import {planTopics} from './planTopics';
 import type {ChangeSummary, ImportOptions, ImportPlan, PlanContext} from './types';
 
+const PARTITION_DECREASE_NOTE =
+  'This lowers the stored partition count. Kafka cannot remove partitions, so the input may be out of date.';
+
 /** True when `options.groupId` must name some of the groups before they can be stored. */
 export function hasUnnamedGroup(parsed: ParsedRecords): boolean {
   return parsed.groups.some(group => group.groupId === null);
@@ -45,10 +48,10 @@ function summarizeChanges<Row>(
   };
 }
 
-function describeSnapshotNote([note, groupIds]: [string, Set<string>]): string {
-  const [firstGroupId] = groupIds;
-  const othersText = groupIds.size > 1 ? ` and ${formatCount(groupIds.size - 1, 'other')}` : '';
-  return `${firstGroupId}${othersText}: ${note}`;
+/** Returns `note` after the records that it applies to, or no warning when `names` is empty. */
+function formatRecordWarnings(note: string, names: readonly string[]): string[] {
+  const othersText = names.length > 1 ? ` and ${formatCount(names.length - 1, 'other')}` : '';
+  return names.length === 0 ? [] : [`${names[0]}${othersText}: ${note}`];
 }
 
 /**
@@ -126,7 +129,10 @@ export function planImport(
     warnings: topics.warnings.concat(
       groups.warnings,
       parsed.warnings,
-      Array.from(groupPlan.groupIdsByNote, describeSnapshotNote),
+      formatRecordWarnings(PARTITION_DECREASE_NOTE, topicPlan.decreasedTopicNames),
+      Array.from(groupPlan.groupIdsByNote).flatMap(([note, groupIds]) =>
+        formatRecordWarnings(note, Array.from(groupIds)),
+      ),
     ),
     missingTopicNames,
     needsInterval: groupPlan.needsInterval,

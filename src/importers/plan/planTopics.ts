@@ -12,6 +12,8 @@ export type TopicPlan = {
   draftsByName: Map<string, Draft<Topic>>;
   acceptedRows: ParsedTopic[];
   rowErrors: RowError[];
+  /** Stored topics to which the input gives a lower partition count. */
+  decreasedTopicNames: string[];
 };
 
 /** Returns null for a count within the limit. A stored count stays valid under a lower limit. */
@@ -64,6 +66,7 @@ export function planTopics(storedTopics: readonly Topic[], context: PlanContext)
   storedTopics.forEach(topic => draftsByName.set(topic.name, createStoredDraft(topic)));
   const acceptedRows: ParsedTopic[] = [];
   const rowErrors: RowError[] = [];
+  const decreasedTopicNames: string[] = [];
 
   context.parsed.topics.forEach(row => {
     const draft = draftsByName.get(row.name);
@@ -76,9 +79,12 @@ export function planTopics(storedTopics: readonly Topic[], context: PlanContext)
     if (draft === undefined) {
       draftsByName.set(row.name, createNewDraft(createImportedTopic(row, context), row.sourceText));
     } else {
+      if (row.partitions && row.partitions < draft.record.partitions) {
+        decreasedTopicNames.push(row.name);
+      }
       const patch = createPatch(draft.record, row, context);
       updateDraft(draft, applyPatch(draft.record, patch), row.sourceText);
     }
   });
-  return {draftsByName, acceptedRows, rowErrors};
+  return {draftsByName, acceptedRows, rowErrors, decreasedTopicNames};
 }
