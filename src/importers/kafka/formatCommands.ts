@@ -8,15 +8,25 @@ export type FormatCommand = {
   command: string;
 };
 
-const DESCRIBE_GROUP_COMMAND =
-  'date -u; kafka-consumer-groups.sh --bootstrap-server "$BOOTSTRAP" --describe --group "$GROUP"';
+/** Joins `lines` with shell line continuations, so that no option wraps on a narrow phone. */
+function joinCommandLines(...lines: string[]): string {
+  return lines.join(' \\\n  ');
+}
 
 export const FORMAT_COMMANDS: readonly FormatCommand[] = [
-  {kind: 'groupsDescribe', label: 'Kafka consumer groups', command: DESCRIBE_GROUP_COMMAND},
+  {
+    kind: 'groupsDescribe',
+    label: 'Kafka consumer groups',
+    command: joinCommandLines(
+      'date -u; kafka-consumer-groups.sh',
+      '--bootstrap-server "$BOOTSTRAP"',
+      '--describe --group "$GROUP"',
+    ),
+  },
   {
     kind: 'topicsDescribe',
     label: 'Kafka topics',
-    command: 'kafka-topics.sh --bootstrap-server "$BOOTSTRAP" --describe',
+    command: joinCommandLines('kafka-topics.sh --describe', '--bootstrap-server "$BOOTSTRAP"'),
   },
   {kind: 'rpkGroupDescribe', label: 'rpk groups', command: 'date -u; rpk group describe "$GROUP"'},
   {kind: 'rpkTopicList', label: 'rpk topics', command: 'rpk topic list'},
@@ -24,11 +34,11 @@ export const FORMAT_COMMANDS: readonly FormatCommand[] = [
   {
     kind: 'strimziYaml',
     label: 'Strimzi topics',
-    command: 'kubectl get kafkatopics -n "$NAMESPACE" -o yaml',
+    command: joinCommandLines('kubectl get kafkatopics', '-n "$NAMESPACE" -o yaml'),
   },
   {
     kind: 'kafkaExporter',
     label: 'kafka_exporter metrics',
-    command: 'date -u; curl -s "$EXPORTER_HOST:9308/metrics"',
+    command: joinCommandLines('date -u; curl -s', '"$EXPORTER_HOST:9308/metrics"'),
   },
 ];

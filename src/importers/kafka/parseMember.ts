@@ -26,6 +26,12 @@ function createAssignedMember(idText: string): Member {
   return {kind: 'assigned', memberId};
 }
 
+/** Returns the index of `delimiterPattern` in `text`, or Infinity when no id precedes a match. */
+function findIdEnd(text: string, delimiterPattern: RegExp): number {
+  const index = text.search(delimiterPattern);
+  return index > 0 ? index : Infinity;
+}
+
 /** Reads the member from the cells after LAG. Member ids can contain spaces and adjoin the host. */
 export function parseMember(text: string, table: OffsetTable, mayBeTruncated: boolean): Member {
   if (text === '') {
@@ -45,8 +51,7 @@ export function parseMember(text: string, table: OffsetTable, mayBeTruncated: bo
   if (uuidEnd) {
     return createAssignedMember(text.slice(0, uuidEnd.index + uuidEnd[0].length));
   }
-  const endIndexes = [text.search(HOST_PATTERN), text.search(PADDING_PATTERN)];
-  const endIndex = Math.min(...endIndexes.filter(index => index > 0));
+  const endIndex = Math.min(findIdEnd(text, HOST_PATTERN), findIdEnd(text, PADDING_PATTERN));
   const idText = text.slice(0, endIndex);
   return Number.isFinite(endIndex) && !REDACTED_ID_PATTERN.test(idText)
     ? createAssignedMember(idText)

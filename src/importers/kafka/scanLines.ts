@@ -65,16 +65,13 @@ function removeDecoration(rawText: string): string {
   return TABLE_ROW_PATTERN.test(text) ? text.replace(/\|/g, '  ') : text;
 }
 
-/** Chat apps put a code fence on the same line as the first or the last line of output. */
-function splitAtCodeFences(rawText: string): string[] {
-  const isDecorated =
+function mayHaveDecoration(rawText: string): boolean {
+  return (
     DECORATION_CHARACTER_PATTERN.test(rawText) ||
     DECORATION_PREFIX_PATTERN.test(rawText) ||
     rawText.includes('{code') ||
-    rawText.includes('{noformat}');
-  return isDecorated
-    ? removeDecoration(rawText).split(CODE_FENCE_PATTERN, MAX_SEGMENT_COUNT)
-    : [rawText];
+    rawText.includes('{noformat}')
+  );
 }
 
 /** kcat prints all of its JSON on one line, so JSON is exempt. */
@@ -94,6 +91,14 @@ export function* scanLines(text: string, visitLine: LineVisitor): IncrementalTas
   let startIndex = 0;
   let lineNumber = 0;
 
+  function visitSegment(segment: string, hasLineBreak: boolean): boolean {
+    const trimmedText = segment.trimEnd();
+    const mayBeTruncated = !hasLineBreak && trimmedText.length === segment.length;
+    return (
+      trimmedText !== '' && visitLine({text: trimmedText, lineNumber, mayBeTruncated}) === true
+    );
+  }
+
   function visitNextLine(): boolean {
     const breakIndex = text.indexOf(lineBreak, startIndex);
     const endIndex = breakIndex === -1 ? text.length : breakIndex;
@@ -101,13 +106,15 @@ export function* scanLines(text: string, visitLine: LineVisitor): IncrementalTas
     startIndex = endIndex + 1;
     lineNumber += 1;
     assertLineLength(rawText, lineNumber);
-    const segments = splitAtCodeFences(rawText);
-    return segments.some((segment, index) => {
-      const trimmedText = segment.trimEnd();
-      const hasLineBreak = breakIndex !== -1 && index === segments.length - 1;
-      const mayBeTruncated = !hasLineBreak && trimmedText.length === segment.length;
-      return trimmedText !== '' && visitLine({text: trimmedText, lineNumber, mayBeTruncated});
-    });
+    const hasLineBreak = breakIndex !== -1;
+    if (!mayHaveDecoration(rawText)) {
+      return visitSegment(rawText, hasLineBreak);
+    }
+    // Chat apps put a code fence on the same line as the first or the last line of output.
+    const segments = removeDecoration(rawText).split(CODE_FENCE_PATTERN, MAX_SEGMENT_COUNT);
+    return segments.some((segment, index) =>
+      visitSegment(segment, hasLineBreak && index === segments.length - 1),
+    );
   }
 
   /** Returns true when the scan has ended. */

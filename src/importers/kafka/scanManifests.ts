@@ -8,7 +8,8 @@ const ANCHOR_PATTERN = /[:-] &\w/;
 
 // js-yaml takes most of the import time, so the keys that no record uses are omitted.
 const UNUSED_BLOCK_KEYS = new Set(['status:', 'annotations:', 'labels:', 'managedFields:']);
-const UNUSED_SCALAR_PATTERN = /^(?:creationTimestamp|generation|resourceVersion): [\w":-]+$/;
+const UNUSED_SCALAR_PATTERN =
+  /^(?:apiVersion|creationTimestamp|generation|resourceVersion): [\w":./-]+$/;
 
 /** `endsDocument` is false for a list item that another item follows. */
 type ManifestVisitor = (lines: Line[], endsDocument: boolean) => void;
