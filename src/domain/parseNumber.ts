@@ -1,6 +1,6 @@
 export type DecimalSeparator = '.' | ',';
 
-export type ParsedNumber =
+type ParsedNumber =
   | {kind: 'number'; value: number}
   | {kind: 'empty'}
   /** `readings` holds the value with a decimal point, then the value with a decimal comma. */

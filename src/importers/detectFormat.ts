@@ -16,7 +16,7 @@ const KEY_COLUMN_PATTERN =
   /(?:^"?topic|(?:^|[,;\t])"?(?:name|topic[ _]?name|group[ _]?id|consumer[ _]?group))"?([,;\t])/i;
 const JSON_LINE_PATTERN = /^\s*["{[]/;
 
-export type DetectedFormat =
+type DetectedFormat =
   | {kind: 'json' | 'spreadsheet'}
   | {kind: 'toolOutput'; lineFormat: LineFormat}
   | {kind: 'unsupported'; error: ImportError};

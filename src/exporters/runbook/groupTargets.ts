@@ -29,7 +29,7 @@ export type ProduceTarget = {
 
 export type RecoveryEstimator = (group: ConsumerGroup) => RecoverySummary;
 
-export type GroupTargets = {
+type GroupTargets = {
   scalingTargets: ScalingTarget[];
   produceTargets: ProduceTarget[];
   consumerRateChanges: GroupChange[];

@@ -12,7 +12,7 @@ import type {Draft, PlanContext} from './types';
 
 type GroupDraft = Draft<ConsumerGroup>;
 
-export type GroupPlan = {
+type GroupPlan = {
   drafts: GroupDraft[];
   acceptedRows: ParsedGroup[];
   rowErrors: RowError[];

@@ -8,7 +8,7 @@ import {createNewDraft, createStoredDraft, updateDraft} from './drafts';
 import {applyPatch, clearReachedProposals, createPatch} from './mergeFields';
 import type {Draft, PlanContext} from './types';
 
-export type TopicPlan = {
+type TopicPlan = {
   draftsByName: Map<string, Draft<Topic>>;
   acceptedRows: ParsedTopic[];
   rowErrors: RowError[];

@@ -5,7 +5,7 @@ import type {SpreadsheetField} from './fields';
 import {findUnit, hasAmbiguousByteUnit, normalizeLabel} from './units';
 import type {Unit} from './units';
 
-export type ParsedCell =
+type ParsedCell =
   /** Invalid text stays a string, so that validation rejects it with the field's own message. */
   | {kind: 'value'; value: string | number | null}
   | {kind: 'ambiguousNumber'; readings: [number, number]}

@@ -10,7 +10,7 @@ import {describeAmbiguousNumber, parseCell} from './parseCell';
 import type {SpreadsheetRow} from './readRows';
 import type {RawTable} from './readTable';
 
-export type ParsedRows = {
+type ParsedRows = {
   records: UnvalidatedRecord[];
   rowErrors: RowError[];
   /** Columns with numbers that were skipped because their unit is unknown. */
