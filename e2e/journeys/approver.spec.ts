@@ -20,8 +20,8 @@ test('an approver exports a packet whose runbook has only the accepted changes',
   await test.step('read the evidence and reject one change', async () => {
     await pressButton(page, /^Raise events\.1 /);
     await expect(locateText(page, EVIDENCE_TEXT)).toBeVisible();
-    await page.getByRole('radio', {name: 'Rejected'}).click();
-    await pressButton(page, 'Save');
+    await pressButton(page, 'Reject');
+    await expect(locateText(page, 'Reject this decision?')).toBeVisible();
     await pressButton(page, 'Reject');
   });
 

@@ -5,6 +5,7 @@ import {
   buildChange,
   buildDecisions,
   buildRejectedDecision,
+  buildTopics,
 } from '../../test/support/decisionBuilders';
 import {
   enterText,
@@ -57,6 +58,13 @@ const LOG_SCENARIOS: Scenario[] = [
     async setUp(page) {
       await openWorkspace(page, {}, 'Decisions');
       await waitForText(page, 'No decisions yet');
+    },
+  },
+  {
+    name: 'empty-with-proposals',
+    async setUp(page) {
+      await openWorkspace(page, {topics: buildTopics(400, {proposedPartitions: 12})}, 'Decisions');
+      await waitForText(page, 'Add 400 proposals to the log');
     },
   },
   {

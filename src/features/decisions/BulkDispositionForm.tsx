@@ -111,7 +111,7 @@ export function BulkDispositionForm({
         <TextField
           label="Owner"
           kind="verbatim"
-          placeholder="Who is accountable"
+          placeholder="Team or person"
           maxLength={MAX_OWNER_LENGTH}
           value={owner}
           onChangeText={text => onValuesChange({disposition, owner: text})}

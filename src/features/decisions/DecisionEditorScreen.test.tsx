@@ -145,6 +145,27 @@ describe('an open decision', () => {
     ]);
   });
 
+  test.each([
+    ['Accept', 'accepted'],
+    ['Reject', 'rejected'],
+  ])('is decided with "%s" and its confirmation', async (buttonName, disposition) => {
+    const services = await openStoredDecision({decisions: [buildDecision({owner: 'sre-team'})]});
+
+    await pressButton(buttonName);
+    await screen.findByText(`${buttonName} this decision?`);
+    await pressButton(buttonName);
+
+    expect(await readSavedDecisions(services)).toMatchObject([{disposition}]);
+  });
+
+  test('requires an owner on "Accept"', async () => {
+    await openStoredDecision();
+
+    await pressButton('Accept');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/^Enter an owner/);
+  });
+
   test('stays open when the confirmation of a rejection is cancelled', async () => {
     const services = await openStoredDecision({decisions: [buildDecision({owner: 'sre-team'})]});
     await pressByRole('radio', 'Rejected');

@@ -3,8 +3,10 @@ import {FormProvider, useWatch} from 'react-hook-form';
 import {listEntityChanges} from '../../domain/changes/entityChanges';
 import {formatDate} from '../../domain/dateFormatting';
 import {isFinalDisposition} from '../../domain/decisions/decisionStatus';
+import type {Disposition} from '../../domain/schemas';
 import {useServices} from '../../services/ServicesContext';
 import {Button} from '../../ui/Button';
+import {ButtonRow} from '../../ui/ButtonRow';
 import {FormTextField} from '../../ui/FormTextField';
 import {Header} from '../../ui/Header';
 import {Screen, ScrollContent} from '../../ui/Screen';
@@ -32,6 +34,20 @@ export function DecisionForm(options: DecisionFormOptions): ReactNode {
     ? `Final once saved. Decided date: ${formatDate(clock.getCurrentTime(), clock.getCurrentTime())}.`
     : 'Accepting or rejecting sets the decided date.';
 
+  function submitDisposition(finalDisposition: Disposition): void {
+    setDisposition(finalDisposition);
+    submitForm();
+  }
+
+  const footer =
+    decision && !form.formState.isDirty ? (
+      <ButtonRow>
+        <Button label="Reject" variant="secondary" onPress={() => submitDisposition('rejected')} />
+        <Button label="Accept" onPress={() => submitDisposition('accepted')} />
+      </ButtonRow>
+    ) : (
+      <Button label="Save" isLoading={isSaving} onPress={submitForm} />
+    );
   const header = (
     <Header title={decision ? 'Decision' : 'New decision'} overline={queries.getWorkspace().name}>
       {decision && <DeleteDecisionButton decision={decision} onDeleted={leaveScreen} />}
@@ -39,10 +55,7 @@ export function DecisionForm(options: DecisionFormOptions): ReactNode {
   );
 
   return (
-    <Screen
-      header={header}
-      footer={<Button label="Save" isLoading={isSaving} onPress={submitForm} />}
-    >
+    <Screen header={header} footer={footer}>
       <FormProvider {...form}>
         <ScrollContent>
           <FormTextField
@@ -75,12 +88,7 @@ export function DecisionForm(options: DecisionFormOptions): ReactNode {
           )}
           <OtherDecisionBanner decision={decision} changes={changes} lookup={queries} />
           <DispositionField value={disposition} hint={decidedDateHint} onChange={setDisposition} />
-          <FormTextField
-            name="owner"
-            label="Owner"
-            kind="verbatim"
-            placeholder="Who is accountable"
-          />
+          <FormTextField name="owner" label="Owner" kind="verbatim" placeholder="Team or person" />
         </ScrollContent>
       </FormProvider>
     </Screen>

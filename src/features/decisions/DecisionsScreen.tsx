@@ -8,7 +8,7 @@ import {formatCount, formatNumber} from '../../domain/formatting';
 import {useAppNavigation} from '../../navigation/routes';
 import {useWorkspaceQueries} from '../../store/hooks';
 import {Banner} from '../../ui/Banner';
-import {Button, IconButton} from '../../ui/Button';
+import {IconButton, LinkButton} from '../../ui/Button';
 import {NoMatchState} from '../../ui/EmptyState';
 import {FilterChips} from '../../ui/FilterChips';
 import {FloatingButton} from '../../ui/FloatingButton';
@@ -69,10 +69,9 @@ export function DecisionsScreen(): ReactNode {
   const header = (
     <Header title="Decisions" overline={queries.getWorkspace().name}>
       {log.counts.open > 0 && (
-        <Button
+        <LinkButton
           label="Select"
           accessibilityLabel="Select decisions"
-          variant="text"
           onPress={() => setSelectedIds(new Set())}
         />
       )}

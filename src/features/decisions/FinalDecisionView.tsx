@@ -1,17 +1,12 @@
-import CheckCheck from 'lucide-react-native/icons/check-check';
-import Lock from 'lucide-react-native/icons/lock';
-import Unlink from 'lucide-react-native/icons/unlink';
 import type {ReactNode} from 'react';
 import {listEntityChanges} from '../../domain/changes/entityChanges';
 import {formatDateTime} from '../../domain/dateFormatting';
 import {getDecisionStatus} from '../../domain/decisions/decisionStatus';
-import type {DecisionStatus} from '../../domain/decisions/decisionStatus';
-import {DECISION_STATUS_LABELS, DISPOSITION_LABELS} from '../../domain/decisions/decisionText';
+import {DISPOSITION_LABELS} from '../../domain/decisions/decisionText';
 import type {Decision} from '../../domain/schemas';
 import {useAppNavigation} from '../../navigation/routes';
 import {useServices} from '../../services/ServicesContext';
 import type {WorkspaceQueries} from '../../store/types';
-import {Banner} from '../../ui/Banner';
 import {Button} from '../../ui/Button';
 import {ButtonRow} from '../../ui/ButtonRow';
 import {Card} from '../../ui/Card';
@@ -27,59 +22,7 @@ import {ChangesSection} from './ChangesSection';
 import {DeleteDecisionButton} from './DeleteDecisionButton';
 import {LinkedEvidence} from './LinkedEvidence';
 import {OtherDecisionBanner} from './OtherDecisionBanner';
-
-function StatusBanner({
-  status,
-  isAccepted,
-}: {
-  status: DecisionStatus;
-  isAccepted: boolean;
-}): ReactNode {
-  const title = DECISION_STATUS_LABELS[status];
-  switch (status) {
-    case 'current':
-      return (
-        <Banner
-          tone="neutral"
-          icon={Lock}
-          title="This decision is final"
-          message="To change the outcome, log a new decision."
-        />
-      );
-    case 'entityRemoved':
-      return (
-        <Banner
-          tone="neutral"
-          icon={Unlink}
-          title={title}
-          message="Its topic or group was deleted. The decision stays in the log."
-        />
-      );
-    case 'changedSinceApproval':
-      return (
-        <Banner
-          tone="high"
-          title={title}
-          message="The proposal is different now, so this decision no longer covers it. Log a new one."
-        />
-      );
-    case 'applied':
-      return isAccepted ? (
-        <Banner
-          tone="low"
-          icon={CheckCheck}
-          title={title}
-          message="The current values have reached the accepted ones."
-        />
-      ) : (
-        <Banner
-          tone="high"
-          title={title}
-          message="The current values have reached the ones that were rejected."
-        />
-      );
-  }
-}
+import {StatusBanner} from './StatusBanner';
 
 type FinalDecisionViewProps = {decision: Decision; queries: WorkspaceQueries};
 
