@@ -30,7 +30,7 @@ test('a platform engineer proposes capacity for 400 topics at 50% growth', async
     await growthInput.clear();
     await growthInput.pressSequentially('50');
     await pressButton(page, 'Save');
-    await expect(locateText(page, '100 of 400 need attention')).toBeVisible();
+    await expect(page.getByRole('group', {name: '100 of 400 need attention'})).toBeVisible();
   });
 
   await test.step('propose capacity', async () => {

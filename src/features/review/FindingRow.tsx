@@ -1,6 +1,9 @@
+import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {ALERT_DETAILS} from '../../domain/alerts';
+import {listGroupChanges, listTopicChanges} from '../../domain/changes/entityChanges';
 import type {Finding} from '../../domain/findings';
 import {describeAssumptionsUsed, describeFinding} from '../../domain/findingText';
 import {formatCount} from '../../domain/formatting';
@@ -9,12 +12,16 @@ import type {Assumptions} from '../../domain/schemas';
 import {Badge} from '../../ui/Badge';
 import {ENTITY_ICONS} from '../../ui/entityIcons';
 import {Icon} from '../../ui/Icon';
+import type {IconComponent} from '../../ui/Icon';
 import {Column, Row} from '../../ui/layout';
 import {ALERT_STYLES} from '../../ui/records/alertStyles';
 import {ScoreBadge} from '../../ui/risk';
 import {NameText, Text} from '../../ui/Text';
-import {SPACING} from '../../ui/theme';
+import {SPACING, useIsLargeText} from '../../ui/theme';
+import type {ForegroundColor} from '../../ui/theme';
 import {Touchable} from '../../ui/Touchable';
+
+type Detail = {icon: IconComponent; text: string; color: ForegroundColor};
 
 type FindingRowProps = {
   finding: Finding;
@@ -29,27 +36,41 @@ export function FindingRow({
   evidenceCount,
   onPress,
 }: FindingRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const {name, entityType, risk, alerts} = finding;
   const hasAlerts = alerts.length > 0;
   const reason = describeFinding(finding, assumptions);
-  const details = [
-    finding.owner || 'No owner',
-    ...(evidenceCount > 0 ? [formatCount(evidenceCount, 'source')] : []),
-    describeAssumptionsUsed(finding, assumptions),
-  ].join(' · ');
+  const ownerText = finding.owner || 'No owner';
+  const sourceText = evidenceCount > 0 ? ` · ${formatCount(evidenceCount, 'source')}` : '';
+  const assumptionsText = describeAssumptionsUsed(finding, assumptions);
+  const changes =
+    finding.entityType === 'topic'
+      ? listTopicChanges(finding.topic)
+      : listGroupChanges(finding.group);
+  const details: Detail[] = [
+    {icon: ENTITY_ICONS[entityType], text: ownerText + sourceText, color: 'muted'},
+    {icon: SlidersHorizontal, text: assumptionsText, color: 'muted'},
+  ];
+  if (changes.length > 0) {
+    details.push({
+      icon: GitCompareArrows,
+      text: formatCount(changes.length, 'proposed change'),
+      color: 'accent',
+    });
+  }
   const alertSentences = alerts.map(alert => ` ${ALERT_DETAILS[alert].label}.`).join('');
 
   return (
     <Touchable
       aria-label={`${name}, ${entityType}, score ${risk.score}, ${risk.band}. ${reason}${alertSentences}`}
-      accessibilityHint={details}
+      accessibilityHint={details.map(({text}) => text).join(', ')}
       onPress={onPress}
       style={styles.row}
     >
       <ScoreBadge score={risk.score} size="large" hasAlerts={hasAlerts} />
       <Column isFlexible style={styles.text}>
-        <Row gap="sm">
-          <NameText isFlexible>{name}</NameText>
+        <Row justify="space-between" isWrapping={isLargeText} style={styles.wrappingRow}>
+          <NameText isCompact>{name}</NameText>
           <Text
             variant="captionStrong"
             color={risk.band === 'low' && hasAlerts ? 'muted' : risk.band}
@@ -66,11 +87,15 @@ export function FindingRow({
             ))}
           </Row>
         )}
-        <Row gap="xs">
-          <Icon icon={ENTITY_ICONS[entityType]} size={13} />
-          <Text variant="caption" color="muted" numberOfLines={2} isFlexible>
-            {details}
-          </Text>
+        <Row isWrapping style={styles.wrappingRow}>
+          {details.map(({icon, text, color}, index) => (
+            <Row key={index} gap="xs" style={styles.detail}>
+              <Icon icon={icon} size={13} color={color} />
+              <Text variant="caption" color={color} numberOfLines={2} isCompact>
+                {text}
+              </Text>
+            </Row>
+          ))}
         </Row>
       </Column>
     </Touchable>
@@ -86,5 +111,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   text: {gap: 2},
+  wrappingRow: {columnGap: SPACING.sm, rowGap: 2},
+  detail: {maxWidth: '100%'},
   alerts: {paddingVertical: 3},
 });

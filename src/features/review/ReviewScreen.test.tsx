@@ -21,13 +21,20 @@ test('states that nothing needs attention when every record is low risk without 
 test('counts a low-risk record with an alert as needing attention', async () => {
   await renderWorkspace({topics: [buildTopic(), TOPIC_WITHOUT_PEAK]});
 
-  expect(screen.getByText('1 of 2 needs attention')).toBeOnTheScreen();
+  expect(screen.getByLabelText('1 of 2 needs attention')).toBeOnTheScreen();
 });
 
 test('shows the owner, evidence count and assumptions of a finding', async () => {
   await renderWorkspace({topics: [buildTopic()], evidence: [buildEvidence()]});
 
-  expect(screen.getByText('payments-team · 1 source · 7 MB/s usable, RF 3')).toBeOnTheScreen();
+  expect(screen.getByText('payments-team · 1 source')).toBeOnTheScreen();
+  expect(screen.getByText('7 MB/s usable, RF 3')).toBeOnTheScreen();
+});
+
+test('marks a finding that has a proposal', async () => {
+  await renderWorkspace({topics: [buildTopic({proposedPartitions: 12})]});
+
+  expect(screen.getByText('1 proposed change')).toBeOnTheScreen();
 });
 
 test('filters findings by alert', async () => {

@@ -27,12 +27,25 @@ function needsProposal({topic, risk}: TopicFinding): boolean {
   return (lacksPartitions || lacksReplicas) && !isInternalTopic(topic.name);
 }
 
+/** Makes a list that is joined with " · " wrap only between its items. */
+function preventBreaksInItems(text: string): string {
+  return text
+    .split(' · ')
+    .map(item => item.replace(/ /g, '\u00a0'))
+    .join(' · ');
+}
+
 export function ReviewSummary({queries}: {queries: WorkspaceQueries}): ReactNode {
   const colors = useColors();
   const navigation = useAppNavigation();
   const {attentionCount, bandCounts} = queries.getFindingCounts();
   const recordCount = queries.listReviewFindings().length;
-  const hasShortTopics = useMemo(() => queries.listTopicFindings().some(needsProposal), [queries]);
+  const countText = formatNumber(attentionCount);
+  const totalText = `of ${formatNumber(recordCount)} ${attentionCount === 1 ? 'needs' : 'need'} attention`;
+  const canProposeCapacity = useMemo(
+    () => queries.listTopicFindings().some(needsProposal),
+    [queries],
+  );
 
   return (
     <>
@@ -46,12 +59,21 @@ export function ReviewSummary({queries}: {queries: WorkspaceQueries}): ReactNode
               <Text color="muted">{`${formatCount(recordCount, 'record')} at low risk, no alerts`}</Text>
             </Column>
           ) : (
-            <Text variant="display" isCompact>
-              {formatNumber(attentionCount)}
-              <Text color="muted" isCompact style={styles.countSuffix}>
-                {` of ${formatNumber(recordCount)} ${attentionCount === 1 ? 'needs' : 'need'} attention`}
+            <Row
+              accessible
+              aria-label={`${countText} ${totalText}`}
+              role="group"
+              align="baseline"
+              isWrapping
+              style={styles.count}
+            >
+              <Text variant="display" isCompact>
+                {countText}
               </Text>
-            </Text>
+              <Text color="muted" isCompact>
+                {totalText}
+              </Text>
+            </Row>
           )}
           <RiskBar bandCounts={bandCounts} />
           <Row aria-hidden justify="space-between" gap="xs" isWrapping>
@@ -65,7 +87,7 @@ export function ReviewSummary({queries}: {queries: WorkspaceQueries}): ReactNode
             ))}
           </Row>
         </Column>
-        {hasShortTopics && (
+        {canProposeCapacity && (
           <ListRow
             icon={WandSparkles}
             color="accent"
@@ -76,8 +98,8 @@ export function ReviewSummary({queries}: {queries: WorkspaceQueries}): ReactNode
       </CardList>
       <Row gap="sm" style={styles.assumptions}>
         <Icon icon={SlidersHorizontal} size={16} />
-        <Text variant="secondary" color="muted" isFlexible>
-          {describeAssumptions(queries.getAssumptions())}
+        <Text variant="secondary" color="muted" isCompact isFlexible style={styles.assumptionsText}>
+          {preventBreaksInItems(describeAssumptions(queries.getAssumptions()))}
         </Text>
         <LinkButton
           label="Edit"
@@ -91,8 +113,8 @@ export function ReviewSummary({queries}: {queries: WorkspaceQueries}): ReactNode
 
 const styles = StyleSheet.create({
   summary: {paddingHorizontal: SPACING.lg, paddingVertical: 14},
-  // Nested text inherits the figure's letter spacing, and on Android overrides its line height.
-  countSuffix: {letterSpacing: 0, lineHeight: 38},
+  count: {columnGap: SPACING.sm},
   legendDot: {width: 8, height: 8, borderRadius: 4},
   assumptions: {paddingHorizontal: SPACING.xs, paddingVertical: 2},
+  assumptionsText: {paddingVertical: SPACING.sm},
 });
