@@ -21,7 +21,7 @@ import {Icon} from '../../ui/Icon';
 import {Column, Row} from '../../ui/layout';
 import {RiskChange} from '../../ui/risk';
 import {NameText, Text} from '../../ui/Text';
-import {SPACING} from '../../ui/theme';
+import {SPACING, useIsLargeText} from '../../ui/theme';
 import {Touchable} from '../../ui/Touchable';
 import {ComparisonTable} from './ComparisonTable';
 
@@ -66,6 +66,7 @@ export function ComparisonCard({
   showsAllRows,
 }: RecordProps & {showsAllRows: boolean}): ReactNode {
   const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
   const {currentRisk, proposedRisk, rows, blockers} = useMemo(
     () => compareRecord(finding, queries, queries.getAssumptions()),
     [finding, queries],
@@ -86,10 +87,10 @@ export function ComparisonCard({
         aria-label={`${finding.name}, risk score from ${currentRisk.score} to ${proposedRisk.score}`}
         onPress={openEditor}
       >
-        <Row gap="sm" style={styles.title}>
+        <Row gap="sm" justify="flex-end" isWrapping={isLargeText} style={styles.title}>
           <Icon icon={ENTITY_ICONS[finding.entityType]} size={16} />
-          <Column isFlexible>
-            <NameText>{finding.name}</NameText>
+          <Column isFlexible style={isLargeText && styles.wideName}>
+            <NameText isCompact>{finding.name}</NameText>
             {needsData && (
               <Text variant="caption" color="muted">
                 Needs data
@@ -135,6 +136,7 @@ export function ComparisonCard({
 
 const styles = StyleSheet.create({
   title: {paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm},
+  wideName: {minWidth: '80%'},
   table: {minHeight: 0},
   banner: {paddingHorizontal: SPACING.sm, paddingBottom: SPACING.sm},
   footer: {paddingHorizontal: SPACING.md},

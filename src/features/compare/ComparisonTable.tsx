@@ -9,6 +9,8 @@ import {createStyleHook, SPACING, useIsLargeText} from '../../ui/theme';
 
 /** Below this screen width each label gets a line of its own, above the values. */
 const MIN_SINGLE_LINE_WIDTH = 375;
+/** Keeps the last column on the right when it wraps to a second line. */
+const LAST_COLUMN_STYLE = {marginLeft: 'auto'} as const;
 const NO_ROWS: ComparisonRow[] = [];
 
 function useIsStacked(): boolean {
@@ -16,11 +18,18 @@ function useIsStacked(): boolean {
   return useSafeAreaFrame().width < MIN_SINGLE_LINE_WIDTH || isLargeText;
 }
 
-function ValueText(textProps: TextProps): ReactNode {
+function ValueText({style, ...textProps}: TextProps): ReactNode {
   const styles = useStyles();
-  const style = useIsStacked() ? styles.stackedValue : styles.value;
+  const columnStyle = useIsStacked() ? styles.stackedValue : styles.value;
   return (
-    <Text variant="secondary" align="right" isNumeric isCompact {...textProps} style={style} />
+    <Text
+      variant="secondary"
+      align="right"
+      isNumeric
+      isCompact
+      {...textProps}
+      style={[columnStyle, style]}
+    />
   );
 }
 
@@ -42,7 +51,11 @@ const VALUE_COLUMNS = columnHelper.columns([
   }),
   columnHelper.accessor('deltaText', {
     header: 'Change',
-    cell: ({getValue}) => <ValueText color="muted">{getValue()}</ValueText>,
+    cell: ({getValue}) => (
+      <ValueText color="muted" style={LAST_COLUMN_STYLE}>
+        {getValue()}
+      </ValueText>
+    ),
   }),
 ]);
 
@@ -107,6 +120,6 @@ const useStyles = createStyleHook(colors => ({
   values: {flexShrink: 1},
   // A long number widens its cell, because a fixed width would break it between digits.
   value: {minWidth: 72, maxWidth: 124, paddingLeft: SPACING.md},
-  stackedValues: {width: '100%', paddingTop: 2},
-  stackedValue: {flex: 1},
+  stackedValues: {width: '100%', flexWrap: 'wrap', paddingTop: 2},
+  stackedValue: {minWidth: '33.3%', paddingLeft: SPACING.xs},
 }));

@@ -23,7 +23,7 @@ export function TotalsCard({comparison}: {comparison: WorkspaceComparison}): Rea
         <LinkButton label="Assumptions" onPress={() => navigation.navigate('Assumptions')} />
       </Row>
       <ComparisonTable rows={comparison.totalRows} />
-      <Text variant="caption" color="muted" style={styles.notes}>
+      <Text variant="caption" color="muted" isCompact style={styles.notes}>
         {comparison.totalNotes.join(' ')}
       </Text>
     </Card>

@@ -40,7 +40,7 @@ export function PartitionChangeBanner({topic}: {topic: Topic}): ReactNode {
       tone="accent"
       icon={KeyRound}
       title={`Adding partitions moves ${formatPercent(calculateMovedKeyFraction(partitions, proposedPartitions))} of keys`}
-      message="Per-key order can break during the change."
+      message="This can break per-key order."
       plateId={PLATE_IDS.addingPartitions}
     />
   );

@@ -69,7 +69,7 @@ function UnmemoizedNumberFieldRow({
       </ValueColumns>
       <FieldError message={errors[name]?.message} />
       {hasProposal && <FieldError message={errors[proposedName]?.message ?? proposalError} />}
-      {hint !== undefined && (
+      {hint !== undefined && !errors[name] && (
         <Text variant="caption" color="muted">
           {hint}
         </Text>

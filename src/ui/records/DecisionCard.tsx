@@ -23,7 +23,7 @@ import {Icon} from '../Icon';
 import {Column, Row} from '../layout';
 import {CheckboxMark} from '../ListRow';
 import {NameText, Text} from '../Text';
-import {SPACING} from '../theme';
+import {SPACING, useIsLargeText} from '../theme';
 import {Touchable} from '../Touchable';
 
 type DecisionCardProps = {
@@ -51,6 +51,7 @@ export function DecisionCard({
   onLongPress,
 }: DecisionCardProps): ReactNode {
   const {clock} = useServices();
+  const isLargeText = useIsLargeText();
   const status = getDecisionStatus(decision, lookup);
   const isSuperseded =
     status === 'current' &&
@@ -78,7 +79,7 @@ export function DecisionCard({
       <Card>
         <Row gap="md" style={styles.content}>
           <Column isFlexible gap="xs">
-            <Text variant="bodyStrong" numberOfLines={3}>
+            <Text variant="bodyStrong" numberOfLines={isLargeText ? undefined : 3}>
               {decision.title}
             </Text>
             {decision.entityType !== null && entityName !== null && (
@@ -105,7 +106,13 @@ export function DecisionCard({
               ))}
             <Row gap="sm" isWrapping style={styles.badges}>
               <DispositionBadge disposition={decision.disposition} />
-              <Text variant="secondary" color="muted" numberOfLines={1} ellipsizeMode="middle">
+              <Text
+                variant="secondary"
+                color="muted"
+                numberOfLines={1}
+                ellipsizeMode="middle"
+                isCompact
+              >
                 {ownerText}
               </Text>
               {status === 'changedSinceApproval' && (

@@ -30,7 +30,7 @@ export function EvidenceItem({evidence, onRemove}: EvidenceItemProps): ReactNode
         </Text>
         <Row gap="sm">
           <Text variant="caption" color="muted" isFlexible>
-            {sourceFile ? `${sourceFile} · ${dateText}` : dateText}
+            {sourceFile ? `${dateText} · ${sourceFile}` : dateText}
           </Text>
           {text.length > COLLAPSED_TEXT_LENGTH && (
             <LinkButton

@@ -15,7 +15,8 @@ import {Column} from '../layout';
 import {SearchField} from '../SearchField';
 import {SPACING} from '../theme';
 import {VirtualList} from '../VirtualList';
-import {FindingTableHeader, FindingTableRow} from './FindingTableRow';
+import {FindingTableHeader} from './FindingTableHeader';
+import {FindingTableRow} from './FindingTableRow';
 import {useFindingTable} from './useFindingTable';
 import type {ValueColumn} from './useFindingTable';
 

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
+import {ALERT_DETAILS} from '../../domain/alerts';
 import type {Alert} from '../../domain/alerts';
 import {RISK_FACTOR_DETAILS} from '../../domain/findingText';
 import {RISK_BAND_LABELS} from '../../domain/risk';
@@ -9,6 +10,8 @@ import {Column, Row} from '../layout';
 import {RiskChange, ScoreBadge} from '../risk';
 import {Text} from '../Text';
 import {SPACING, useIsLargeText} from '../theme';
+import type {ForegroundColor} from '../theme';
+import {ALERT_STYLES} from './alertStyles';
 
 type RiskSummaryProps = {
   alerts: readonly Alert[];
@@ -28,13 +31,26 @@ function describeRiskChange(currentRisk: Risk, proposedRisk: Risk): string {
   return `${proposedRisk.score < currentRisk.score ? 'Falls' : 'Rises'} to ${proposedRisk.band}`;
 }
 
-function describeCurrentFactors({factors}: Risk, needsData: boolean): string {
-  const [firstFactor] = factors;
-  if (firstFactor === undefined) {
-    return needsData ? 'Now: needs data for a full score' : 'Now: no risk points';
+function describeRemainder(items: readonly unknown[]): string {
+  return items.length > 1 ? ` and ${items.length - 1} more` : '';
+}
+
+/** Returns the first alert, because the score omits alerts, or else the first risk factor. */
+function getPrimaryProblem(
+  alerts: readonly Alert[],
+  {factors}: Risk,
+): {text: string; color: ForegroundColor} {
+  const [alert] = alerts;
+  const [factor] = factors;
+  if (alert !== undefined) {
+    return {
+      text: ALERT_DETAILS[alert].label + describeRemainder(alerts),
+      color: ALERT_STYLES[alert].tone,
+    };
   }
-  const remainderText = factors.length > 1 ? ` and ${factors.length - 1} more` : '';
-  return `Now: ${RISK_FACTOR_DETAILS[firstFactor].label.toLowerCase()}${remainderText}`;
+  const factorText =
+    factor === undefined ? 'no risk points' : RISK_FACTOR_DETAILS[factor].label.toLowerCase();
+  return {text: `Now: ${factorText}${describeRemainder(factors)}`, color: 'default'};
 }
 
 /** Each text has one line, so that the inputs below the card do not move while the user types. */
@@ -49,6 +65,7 @@ export function RiskSummary({
   const needsData = alerts.includes('needsData');
   const isChanged = proposedRisk.score !== currentRisk.score;
   const basisText = needsData ? 'From the known values only' : 'From the current values';
+  const problem = getPrimaryProblem(alerts, currentRisk);
   const Stack = isLargeText ? Column : Row;
 
   return (
@@ -80,8 +97,14 @@ export function RiskSummary({
             </Text>
           </Column>
         </Stack>
-        <Text variant="secondary" numberOfLines={1} adjustsFontSizeToFit isCompact>
-          {describeCurrentFactors(currentRisk, needsData)}
+        <Text
+          variant="secondary"
+          color={problem.color}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          isCompact
+        >
+          {problem.text}
         </Text>
       </Column>
       {children}
