@@ -17,7 +17,7 @@ export const SCENARIOS: Scenario[] = [
       await openWorkspace(page, {}, 'More');
       await pressButton(page, 'Export');
       await pressButton(page, 'Select all');
-      await pressButton(page, 'Select none');
+      await pressButton(page, 'Deselect all');
     },
   },
   {

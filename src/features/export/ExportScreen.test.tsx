@@ -67,7 +67,7 @@ test('disables saving and sharing while nothing is selected', async () => {
   await renderExport();
 
   await pressButton('Select all');
-  await pressButton('Select none');
+  await pressButton('Deselect all');
 
   expect(screen.getByRole('button', {name: 'Save to phone'})).toBeDisabled();
   expect(screen.getByRole('button', {name: 'Share files'})).toBeDisabled();

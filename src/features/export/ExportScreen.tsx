@@ -44,7 +44,7 @@ export function ExportScreen(): ReactNode {
 
   const selectionAction =
     selectedKinds.length === ARTIFACT_KINDS.length
-      ? {label: 'Select none', onPress: () => setSelectedKinds([])}
+      ? {label: 'Deselect all', onPress: () => setSelectedKinds([])}
       : {label: 'Select all', onPress: () => setSelectedKinds(ARTIFACT_KINDS)};
 
   return (

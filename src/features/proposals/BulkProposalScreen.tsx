@@ -1,5 +1,6 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
 import {formatCount, formatNumber} from '../../domain/formatting';
 import {useAppNavigation} from '../../navigation/routes';
 import {useWorkspaceQueries} from '../../store/hooks';
@@ -13,6 +14,7 @@ import {CheckboxRow} from '../../ui/ListRow';
 import {NoRecordsState} from '../../ui/records/NoRecordsState';
 import {Screen} from '../../ui/Screen';
 import {Section} from '../../ui/Section';
+import {SPACING} from '../../ui/theme';
 import {VirtualList} from '../../ui/VirtualList';
 import {ProposalSummary} from './ProposalSummary';
 import {describeSkippedTopics, describeTopicProposal} from './proposalText';
@@ -74,7 +76,7 @@ export function BulkProposalScreen(): ReactNode {
   }
 
   const listHeader = (
-    <Column gap="md">
+    <Column gap="md" style={styles.listHeader}>
       <ProposalSummary
         proposals={proposals}
         skippedCounts={skippedCounts}
@@ -127,3 +129,5 @@ export function BulkProposalScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({listHeader: {paddingTop: SPACING.xs}});

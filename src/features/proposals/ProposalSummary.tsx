@@ -67,7 +67,7 @@ export function ProposalSummary({
           tone="accent"
           icon={KeyRound}
           title="Adding partitions moves keys"
-          message="Per-key order can break during the change."
+          message="This can break per-key order."
           plateId={PLATE_IDS.addingPartitions}
         />
       )}

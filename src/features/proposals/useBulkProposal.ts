@@ -26,7 +26,7 @@ type BulkProposalForm = BulkProposal & {
 export function useBulkProposal(queries: WorkspaceQueries): BulkProposalForm {
   const navigation = useAppNavigation();
   const store = useWorkspaceStore();
-  // Holds the deselected ids, so that a topic that a new assumption makes short starts selected.
+  // Holds the deselected ids, so that a topic that an edited assumption adds starts selected.
   const [deselectedIds, setDeselectedIds] = useState<ReadonlySet<string>>(new Set());
   const [logsDecisions, setLogsDecisions] = useState(false);
 

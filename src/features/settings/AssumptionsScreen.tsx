@@ -61,7 +61,7 @@ export function AssumptionsScreen(): ReactNode {
                 label="Target utilization"
                 kind="decimal"
                 unit="%"
-                hint="The share of that throughput that you plan to use."
+                hint="How much of that you plan to use."
               />
               <NumberFieldRow
                 name="growthPercent"

@@ -7,7 +7,6 @@ import Share from 'lucide-react-native/icons/share';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import type {ReactNode} from 'react';
-import {describeAssumptions} from '../../domain/findingText';
 import {formatCount} from '../../domain/formatting';
 import {useAppNavigation} from '../../navigation/routes';
 import {useWorkspaceQueries} from '../../store/hooks';
@@ -27,13 +26,13 @@ export function MoreScreen(): ReactNode {
         routeName: 'Assumptions',
         icon: SlidersHorizontal,
         title: 'Assumptions',
-        description: describeAssumptions(queries.getAssumptions()),
+        description: 'Throughput, growth, targets',
       },
       {
         routeName: 'BulkProposal',
         icon: WandSparkles,
         title: 'Propose capacity',
-        description: 'Add missing partitions and replicas',
+        description: 'Partitions and replicas to add',
       },
       {
         routeName: 'Compare',
@@ -47,7 +46,7 @@ export function MoreScreen(): ReactNode {
         routeName: 'Import',
         icon: FileDown,
         title: 'Import',
-        description: 'Spreadsheets and Kafka tool output',
+        description: 'Spreadsheets and tool output',
       },
       {
         routeName: 'ImportHistory',
