@@ -1,9 +1,11 @@
-import type {ReactNode, Ref} from 'react';
+import {useRef} from 'react';
+import type {ReactNode, RefObject} from 'react';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import type {ScrollViewInstance, ScrollViewProps} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyleHook, MAX_CONTENT_WIDTH, SPACING} from './theme';
 import {useBottomInset} from './useBottomInset';
+import {useScrollToFocusedInput} from './useScrollToFocusedInput';
 
 type ScreenProps = {
   header?: ReactNode;
@@ -18,9 +20,10 @@ export function Screen({header, footer, children}: ScreenProps): ReactNode {
   const {top, left, right} = useSafeAreaInsets();
   const footerPadding = Math.max(useBottomInset(), SPACING.sm);
   return (
-    // The header is inside this view, so no keyboardVerticalOffset is needed.
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard may cover the part of the footer that only clears the home indicator.
+      keyboardVerticalOffset={footer ? SPACING.sm - footerPadding : 0}
       style={[styles.screen, {paddingTop: top, paddingLeft: left, paddingRight: right}]}
     >
       <View style={[styles.column, styles.body]}>
@@ -36,15 +39,26 @@ export function Screen({header, footer, children}: ScreenProps): ReactNode {
   );
 }
 
+type ScrollContentProps = Omit<ScrollViewProps, 'onLayout' | 'onContentSizeChange'> & {
+  ref?: RefObject<ScrollViewInstance | null>;
+};
+
 /** The scrolling body of a screen, with the standard margins and spacing between its children. */
 export function ScrollContent({
+  ref,
   contentContainerStyle,
   ...scrollProps
-}: ScrollViewProps & {ref?: Ref<ScrollViewInstance>}): ReactNode {
+}: ScrollContentProps): ReactNode {
   const styles = useStyles();
   const paddingBottom = useBottomInset() + SPACING.lg;
+  const defaultRef = useRef<ScrollViewInstance>(null);
+  const scrollViewRef = ref ?? defaultRef;
+  const scrollToFocusedInput = useScrollToFocusedInput(scrollViewRef);
   return (
     <ScrollView
+      ref={scrollViewRef}
+      onLayout={scrollToFocusedInput}
+      onContentSizeChange={scrollToFocusedInput}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       tabIndex={0}
