@@ -7,8 +7,10 @@ import {Column} from './layout';
 import {Text} from './Text';
 import {createStyleHook, RADIUS, SPACING} from './theme';
 import {Touchable} from './Touchable';
+import {useAnnouncement} from './useAnnouncement';
 
 export function FieldError({message}: {message: string | undefined}): ReactNode {
+  useAnnouncement(message);
   return (
     message !== undefined && (
       <Text role="alert" variant="secondary" color="critical">
