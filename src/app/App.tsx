@@ -5,6 +5,7 @@ import type {Services} from '../services/types';
 import {CatalogContext} from '../store/hooks';
 import {openCatalog} from '../store/openCatalog';
 import {ConfirmationProvider} from '../ui/ConfirmationProvider';
+import {ModalBackground} from '../ui/ModalBackground';
 import {LoadingState} from '../ui/progress';
 import {Screen} from '../ui/Screen';
 import {ToastHost} from '../ui/toast';
@@ -22,9 +23,11 @@ export function App({services}: AppProps): ReactNode {
     <ServicesContext value={services}>
       <ErrorBoundary>
         <ThemeProvider>
-          <ConfirmationProvider>
-            <CatalogLoader services={services} />
-          </ConfirmationProvider>
+          <ModalBackground>
+            <ConfirmationProvider>
+              <CatalogLoader services={services} />
+            </ConfirmationProvider>
+          </ModalBackground>
         </ThemeProvider>
         <ToastHost />
       </ErrorBoundary>

@@ -2,8 +2,12 @@ import type {ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
 import {Modal, Portal} from 'react-native-paper';
 import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useModalAccessibility} from './ModalBackground';
 import {Text} from './Text';
 import {createStyleHook, SPACING} from './theme';
+import {useKeyboardInset} from './useKeyboardInset';
+
+const MAX_DIALOG_WIDTH = 400;
 
 type DialogProps = {
   title: string;
@@ -19,8 +23,14 @@ type DialogProps = {
  */
 export function Dialog({title, hasTextInput = false, onClose, children}: DialogProps): ReactNode {
   const styles = useStyles();
-  const {top, bottom} = useSafeAreaInsets();
-  const maxHeight = useSafeAreaFrame().height - top - bottom - 2 * SPACING.lg;
+  const frame = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  const bottomInset = Math.max(insets.bottom, useKeyboardInset());
+  const maxHeight = frame.height - insets.top - bottomInset - 2 * SPACING.lg;
+  // On iOS, Paper applies `maxWidth` to an inner view that it does not center.
+  const width = Math.min(MAX_DIALOG_WIDTH, frame.width - 2 * SPACING.lg);
+  useModalAccessibility(title);
+
   return (
     <Portal>
       <Modal
@@ -31,7 +41,7 @@ export function Dialog({title, hasTextInput = false, onClose, children}: DialogP
         onDismiss={onClose}
         overlayAccessibilityLabel="Dismiss"
         style={[styles.overlay, hasTextInput && styles.topOverlay]}
-        contentContainerStyle={styles.container}
+        contentContainerStyle={[styles.container, {width}]}
       >
         <View role="dialog" aria-label={title} style={[styles.dialog, {maxHeight}]}>
           <ScrollView
@@ -53,7 +63,7 @@ export function Dialog({title, hasTextInput = false, onClose, children}: DialogP
 const useStyles = createStyleHook(colors => ({
   overlay: {padding: SPACING.lg},
   topOverlay: {justifyContent: 'flex-start'},
-  container: {width: '100%', maxWidth: 400, alignSelf: 'center', borderRadius: SPACING.xl},
+  container: {alignSelf: 'center', borderRadius: SPACING.xl},
   dialog: {
     borderWidth: 1,
     borderColor: colors.border,

@@ -6,8 +6,10 @@ import {Modal, Portal} from 'react-native-paper';
 import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
 import {IconButton} from './Button';
 import {Row} from './layout';
+import {useModalAccessibility} from './ModalBackground';
 import {Text} from './Text';
 import {createStyleHook, MAX_CONTENT_WIDTH, SPACING} from './theme';
+import {useKeyboardInset} from './useKeyboardInset';
 
 type SheetProps = {
   title: string;
@@ -24,12 +26,14 @@ type SheetProps = {
 export function Sheet({title, isFullHeight = false, onClose, children}: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const keyboardInset = useKeyboardInset();
   const maxHeight = useSafeAreaFrame().height - insets.top - SPACING.lg;
   const sizeStyle = {
     maxHeight,
     height: isFullHeight ? maxHeight : undefined,
-    paddingBottom: isFullHeight ? 0 : Math.max(insets.bottom, SPACING.sm),
+    paddingBottom: isFullHeight ? keyboardInset : Math.max(insets.bottom, SPACING.sm),
   };
+  useModalAccessibility(title);
 
   useEffect(() => {
     Keyboard.dismiss();
