@@ -28,13 +28,21 @@ export function Header({
   children,
 }: HeaderProps): ReactNode {
   const navigation = useNavigation();
+
+  function closeScreen(): void {
+    // `goBack` closes whichever screen is on top, so a double tap would close two.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
   return (
     <Row style={[styles.header, backButton === 'none' && styles.rootHeader]}>
       {backButton !== 'none' && (
         <IconButton
           icon={backButton === 'back' ? ChevronLeft : X}
           label={backButton === 'back' ? 'Back' : 'Close'}
-          onPress={onBack ?? navigation.goBack}
+          onPress={onBack ?? closeScreen}
         />
       )}
       <Column isFlexible>
