@@ -4,7 +4,7 @@ import Gavel from 'lucide-react-native/icons/gavel';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 import type {TabParamList} from '../navigation/routes';
 import {ENTITY_ICONS} from '../ui/entityIcons';
 import {Icon} from '../ui/Icon';
@@ -22,6 +22,11 @@ const TABS: {name: keyof TabParamList; icon: IconComponent}[] = [
   {name: 'More', icon: Ellipsis},
 ];
 
+/** iOS has no trait for the tab role, so VoiceOver gets the role and position as a value. */
+function describeTabPosition(tabIndex: number): string | undefined {
+  return Platform.OS === 'ios' ? `tab, ${tabIndex + 1} of ${TABS.length}` : undefined;
+}
+
 export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   const selectedName = state.routes[state.index]?.name;
@@ -34,7 +39,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactNod
   return (
     <View style={[styles.bar, insetStyle]}>
       <View role="tablist" style={styles.tabs}>
-        {TABS.map(({name, icon}) => {
+        {TABS.map(({name, icon}, tabIndex) => {
           const color = name === selectedName ? 'accent' : 'muted';
           return (
             <Touchable
@@ -42,6 +47,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactNod
               role="tab"
               aria-label={name}
               aria-selected={name === selectedName}
+              aria-valuetext={describeTabPosition(tabIndex)}
               // Six labels leave no room for scaled text; iOS enlarges one on a long press.
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={name}
