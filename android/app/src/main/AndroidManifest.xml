@@ -11,8 +11,7 @@
       android:fullBackupContent="false"
       android:dataExtractionRules="@xml/data_extraction_rules"
       android:theme="@style/AppTheme"
-      android:usesCleartextTraffic="${usesCleartextTraffic}"
-      android:supportsRtl="true">
+      android:usesCleartextTraffic="${usesCleartextTraffic}">
       <activity
         android:name=".MainActivity"
         android:label="@string/app_name"
