@@ -27,7 +27,7 @@ export const RISK_FACTOR_POINTS = {
 } as const;
 export type RiskFactor = keyof typeof RISK_FACTOR_POINTS;
 
-export type Risk = {score: number; band: RiskBand; factors: readonly RiskFactor[]};
+export type Risk = Readonly<{score: number; band: RiskBand; factors: readonly RiskFactor[]}>;
 
 const MAX_SCORE = 100;
 
@@ -41,13 +41,23 @@ export function getRiskBand(score: number): RiskBand {
   return score >= 25 ? 'medium' : 'low';
 }
 
-function createRisk(factors: RiskFactor[]): Risk {
-  let pointTotal = 0;
-  for (const factor of factors) {
-    pointTotal += RISK_FACTOR_POINTS[factor];
-  }
+function createRisk(factors: readonly RiskFactor[]): Risk {
+  const pointTotal = factors.reduce((total, factor) => total + RISK_FACTOR_POINTS[factor], 0);
   const score = Math.min(pointTotal, MAX_SCORE);
   return {score, band: getRiskBand(score), factors};
+}
+
+const risksByFactorList = new Map<string, Risk>();
+
+/** Few combinations of factors exist, so all records with the same ones share one `Risk`. */
+function getRisk(factors: readonly RiskFactor[]): Risk {
+  const factorList = factors.join();
+  let risk = risksByFactorList.get(factorList);
+  if (risk === undefined) {
+    risk = createRisk(factors);
+    risksByFactorList.set(factorList, risk);
+  }
+  return risk;
 }
 
 /** The `review` scenario scores current values, plus a proposed partition decrease. */
@@ -75,7 +85,7 @@ export function calculateTopicRisk(
   if (topic.owner.trim() === '') {
     factors.push('noOwner');
   }
-  return createRisk(factors);
+  return getRisk(factors);
 }
 
 /** A drain time equal to `recoveryTargetMinutes` is on time. */
@@ -103,5 +113,5 @@ export function calculateGroupRisk(
   if (owner.trim() === '') {
     factors.push('noOwner');
   }
-  return createRisk(factors);
+  return getRisk(factors);
 }

@@ -1,12 +1,12 @@
 import {isChangedSinceApproval} from './decisions/decisionStatus';
 import {createGroupFinding, createTopicFinding} from './findings';
 import type {Finding} from './findings';
+import {groupByKey} from './groupByKey';
 import {summarizeRecovery} from './recovery/summarizeRecovery';
 import {compareByName, sortForReview} from './reviewOrder';
 import type {AssumptionValues, ConsumerGroup, Decision, Topic} from './schemas';
 import {createEntityLookup, findLinkedTopic} from './workspaceData';
 import type {EntityLookup, WorkspaceData} from './workspaceData';
-import {groupByKey} from './groupByKey';
 
 /** Everything besides the record itself that its finding depends on. */
 export type FindingContext = {

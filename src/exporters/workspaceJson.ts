@@ -53,14 +53,13 @@ export function serializeWorkspace(
   const evidence: Evidence[] = [];
   // Writing evidence in the order of its entities avoids a sort of the whole table.
   const evidenceByEntityId = groupByKey(data.evidence, entry => entry.entityId);
-  findings.forEach(finding => {
+  for (const finding of findings) {
     const records = finding.entityType === 'topic' ? topics : groups;
     records.push(createScoredRecord(finding));
-    evidenceByEntityId
-      .get(finding.id)
-      ?.sort(compareIds)
-      .forEach(entry => evidence.push(entry));
-  });
+    for (const entry of evidenceByEntityId.get(finding.id)?.sort(compareIds) ?? []) {
+      evidence.push(entry);
+    }
+  }
   const json = JSON.stringify({
     format: WORKSPACE_FILE_FORMAT,
     schemaVersion: SCHEMA_VERSION,

@@ -26,3 +26,14 @@ test('does not expose the keys of a discarded version', () => {
 
   expect([nextMap.get('discarded'), nextMap.get('retained')]).toEqual([undefined, 2]);
 });
+
+test.each([
+  ['an insertion', {c: 3}, 3],
+  ['an update', {a: 10}, 2],
+  ['a deletion', {a: undefined}, 1],
+  ['a deletion of a missing key', {c: undefined}, 2],
+])('counts its values after %s', (_description, entries, expectedSize) => {
+  const map = applyEntries(ImmutableMap.createEmpty(), {a: 1, b: 2});
+
+  expect(applyEntries(map, entries).size).toBe(expectedSize);
+});

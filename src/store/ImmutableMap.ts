@@ -1,3 +1,5 @@
+import {copyArray} from './copyArray';
+
 /**
  * An immutable map whose update copies an array, which is far faster on Hermes than copying a
  * `Map`. All versions share `indexesByKey`; that is safe because its entries never change.
@@ -6,10 +8,11 @@ export class ImmutableMap<Value> {
   private constructor(
     private readonly indexesByKey: Map<string, number>,
     private readonly values: readonly (Value | undefined)[],
+    readonly size: number,
   ) {}
 
   static createEmpty<Value>(): ImmutableMap<Value> {
-    return new ImmutableMap<Value>(new Map(), []);
+    return new ImmutableMap<Value>(new Map(), [], 0);
   }
 
   get(key: string): Value | undefined {
@@ -27,15 +30,22 @@ export class ImmutableMap<Value> {
       return this;
     }
     const {indexesByKey} = this;
-    const values = this.values.slice();
+    const values = copyArray(this.values);
+    let {size} = this;
     changes.forEach((value, key) => {
       let index = indexesByKey.get(key);
       if (index === undefined) {
         index = indexesByKey.size;
         indexesByKey.set(key, index);
       }
+      if (values[index] !== undefined) {
+        size -= 1;
+      }
+      if (value !== undefined) {
+        size += 1;
+      }
       values[index] = value;
     });
-    return new ImmutableMap(indexesByKey, values);
+    return new ImmutableMap(indexesByKey, values, size);
   }
 }

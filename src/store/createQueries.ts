@@ -99,11 +99,10 @@ export function summarizeWorkspace(
   state: WorkspaceState,
   queries: WorkspaceQueries,
 ): WorkspaceSummary {
-  const topicCount = state.topics.listValues().length;
   return {
     ...queries.getWorkspace(),
-    topicCount,
-    groupCount: state.findingsByName.length - topicCount,
+    topicCount: state.topics.size,
+    groupCount: state.groups.size,
     openDecisionCount: state.decisions.listValues().filter(isOpenDecision).length,
     bandCounts: queries.getFindingCounts().bandCounts,
   };

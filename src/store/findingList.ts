@@ -1,6 +1,7 @@
 import type {Finding} from '../domain/findings';
 import {compareByName} from '../domain/reviewOrder';
 import type {NameKey} from '../domain/reviewOrder';
+import {copyArray} from './copyArray';
 
 // In every function, `findingsByName` is sorted by `compareByName` and has no repeated key.
 
@@ -30,7 +31,7 @@ export function upsertFindings(
   findingsByName: readonly Finding[],
   upserts: readonly Finding[],
 ): Finding[] {
-  const findings = findingsByName.slice();
+  const findings = copyArray(findingsByName);
   const insertions: Finding[] = [];
   for (const upsert of upserts) {
     const index = findLowerBound(findings, upsert);

@@ -1,6 +1,6 @@
+import {groupByKey} from '../../domain/groupByKey';
 import type {DatabaseService, SqlStatement, SqlValue} from '../../services/types';
 import type {RowWrite, SerializedRow} from '../tables';
-import {groupByKey} from '../../domain/groupByKey';
 
 /** Keeps a statement far below SQLite's limit of 32,766 parameters. */
 const MAX_ROWS_PER_STATEMENT = 200;
