@@ -77,6 +77,16 @@ export function formatList(items: readonly string[]): string {
   return `${items.slice(0, -1).join(', ')} and ${items[items.length - 1]}`;
 }
 
+/** Returns "a, b, c and 4 more" when `items` has more than `maxItemCount` entries. */
+export function formatTruncatedList(items: readonly string[], maxItemCount: number): string {
+  const omittedCount = items.length - maxItemCount;
+  return formatList(
+    omittedCount > 0
+      ? [...items.slice(0, maxItemCount), `${formatNumber(omittedCount)} more`]
+      : items,
+  );
+}
+
 export type DurationPart = {amount: string; unit: string};
 
 /** `minorUnitCount` is split into major units of `ratio` minor units and a remainder. */

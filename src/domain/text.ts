@@ -13,3 +13,8 @@ export function truncateText(text: string, maxLength: number): string {
   }
   return `${text.slice(0, maxLength - 1).replace(/[\uD800-\uDBFF]$/, '')}…`;
 }
+
+/** Joins each number to its unit with a no-break space. */
+export function attachUnits(text: string): string {
+  return text.replace(/(\d) (?=(msgs|ms|s|min|h|d|[kKMGT]i?B)\b)/g, '$1\u00A0');
+}

@@ -5,6 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import type {PlateId} from '../domain/plateIds';
+import {attachUnits} from '../domain/text';
 import {useAppNavigation} from '../navigation/routes';
 import {LinkButton} from './Button';
 import type {Action} from './Button';
@@ -40,9 +41,9 @@ export function Banner({tone, title, message, icon, action}: BannerProps): React
       <Icon icon={icon ?? DEFAULT_ICONS[tone]} size={18} color={tone} />
       <Column accessible isFlexible style={styles.text}>
         <Text variant="secondaryStrong" color={isNeutral ? 'default' : tone}>
-          {title}
+          {attachUnits(title)}
         </Text>
-        {message !== undefined && <Text variant="secondary">{message}</Text>}
+        {message !== undefined && <Text variant="secondary">{attachUnits(message)}</Text>}
       </Column>
       {action && <LinkButton {...action} color={isNeutral ? 'accent' : tone} />}
     </Row>

@@ -1,14 +1,10 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
+import {attachUnits} from '../../domain/text';
 import {Text} from '../../ui/Text';
 import {PARAGRAPH_SEPARATOR} from './plates';
 
 const LINE_HEIGHT = 22;
-
-/** Joins each number to its unit with a no-break space. */
-function attachUnits(text: string): string {
-  return text.replace(/(\d) (?=(msgs|ms|s|min|h|[kKMGT]i?B)\b)/g, '$1\u00A0');
-}
 
 export function PlateBody({body}: {body: string}): ReactNode {
   return body.split(PARAGRAPH_SEPARATOR).map(paragraph => (
