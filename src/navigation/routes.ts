@@ -27,7 +27,8 @@ export type WorkspaceStackParamList = {
   BulkProposal: undefined;
   Compare: undefined;
   Assumptions: undefined;
-  Import: undefined;
+  /** With `isIncident`, it asks for group output and returns to the calling screen. */
+  Import: {isIncident: boolean} | undefined;
   ImportHistory: undefined;
   Export: undefined;
   UnreadableRecords: undefined;

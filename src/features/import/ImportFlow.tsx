@@ -1,27 +1,34 @@
 import {useState} from 'react';
 import type {ReactNode} from 'react';
+import type {ParsedImport} from '../../importers/parseImport';
+import {useServices} from '../../services/ServicesContext';
 import {Button} from '../../ui/Button';
 import {Header} from '../../ui/Header';
 import {showSuccessToast} from '../../ui/toast';
+import {useAsyncAction} from '../../ui/useAsyncAction';
 import {useDiscardConfirmation} from '../../ui/useDiscardConfirmation';
 import {waitForPaint} from '../../ui/waitForPaint';
+import {createImportRequest, DEFAULT_IMPORT_OPTIONS, isCompleteGroupOutput} from './importRequest';
+import type {ImportRequest} from './importRequest';
 import type {ImportTarget} from './ImportTarget';
 import {describeFailedRows, formatAcceptedCounts} from './importText';
 import {PreviewStep} from './preview/PreviewStep';
-import type {ImportRequest} from './preview/PreviewStep';
 import {ReadingStep} from './ReadingStep';
 import {RefusalStep} from './RefusalStep';
 import {RestoreStep} from './RestoreStep';
 import {SourceStep} from './SourceStep';
 import {useImportReader} from './useImportReader';
+import type {ImportSource} from './useImportReader';
 
-type ImportFlowProps = {title: string; overline: string; target: ImportTarget};
+type ImportFlowProps = {overline: string; target: ImportTarget};
 
 /** The steps from choosing a source to saving it, for an open or a new workspace. */
-export function ImportFlow({title, overline, target}: ImportFlowProps): ReactNode {
+export function ImportFlow({overline, target}: ImportFlowProps): ReactNode {
   const {restoreWorkspace} = target;
+  const {clock} = useServices();
   const {state, readFile, readText, remapColumns, resetReader} = useImportReader(
     restoreWorkspace !== undefined,
+    saveCompleteOutput,
   );
   const [pastedText, setPastedText] = useState('');
   const leaveScreen = useDiscardConfirmation(
@@ -29,19 +36,45 @@ export function ImportFlow({title, overline, target}: ImportFlowProps): ReactNod
     'The text that you pasted has not been imported.',
   );
 
-  async function saveImport({parsed, options, plan}: ImportRequest): Promise<void> {
-    await waitForPaint();
-    leaveScreen(await target.saveImport(parsed, options));
-    showSuccessToast(`Imported ${formatAcceptedCounts(plan)}`, describeFailedRows(plan));
+  // Retry repeats the submitted request, so it cannot run a Replace that was not confirmed.
+  const {runAction: saveImport, isPending} = useAsyncAction(
+    'Could not import',
+    async ({parsed, options, plan}: ImportRequest) => {
+      await waitForPaint();
+      leaveScreen(await target.saveImport(parsed, options));
+      showSuccessToast(`Imported ${formatAcceptedCounts(plan)}`, describeFailedRows(plan));
+    },
+  );
+
+  // A new workspace overwrites nothing, so an incident needs a preview only to report a problem.
+  const canSkipPreview = target.isIncident && target.isNewWorkspace;
+
+  function saveCompleteOutput(parsed: ParsedImport, {fileName}: ImportSource): void {
+    if (!canSkipPreview) {
+      return;
+    }
+    const request = createImportRequest(
+      parsed,
+      {...DEFAULT_IMPORT_OPTIONS, fileName},
+      target,
+      clock,
+    );
+    if (isCompleteGroupOutput(request)) {
+      saveImport(request);
+    }
   }
 
   const header = (
-    <Header title={title} overline={overline} backButton="close">
+    <Header
+      title={target.isIncident ? 'Paste output' : 'Import'}
+      overline={overline}
+      backButton="close"
+    >
       {(state.status === 'parsed' || state.status === 'parsedWorkspace') && (
         <Button
           label={state.source.isPasted ? 'Edit text' : 'Change file'}
           variant="text"
-          onPress={resetReader}
+          onPress={state.source.isPasted ? resetReader : readFile}
         />
       )}
     </Header>
@@ -52,7 +85,8 @@ export function ImportFlow({title, overline, target}: ImportFlowProps): ReactNod
       return (
         <SourceStep
           header={header}
-          isIncident={target.isIncident ?? false}
+          isIncident={target.isIncident}
+          submitLabel={canSkipPreview ? 'Estimate' : 'Preview'}
           acceptsWorkspaceFile={restoreWorkspace !== undefined}
           text={pastedText}
           onChangeText={setPastedText}
@@ -82,6 +116,7 @@ export function ImportFlow({title, overline, target}: ImportFlowProps): ReactNod
     case 'parsedWorkspace':
       return (
         <RestoreStep
+          key={state.data.workspace.id}
           header={header}
           fileName={state.source.fileName}
           data={state.data}
@@ -91,10 +126,11 @@ export function ImportFlow({title, overline, target}: ImportFlowProps): ReactNod
     case 'parsed':
       return (
         <PreviewStep
+          key={state.source.fileName}
           header={header}
           source={state.source}
           parsed={state.parsed}
-          isStale={state.isStale}
+          isBusy={isPending || state.isStale}
           target={target}
           onRemapColumns={remapColumns}
           onSave={saveImport}

@@ -1,28 +1,30 @@
 import {useMemo} from 'react';
 import type {ReactNode} from 'react';
 import {openTab, useAppNavigation} from '../../navigation/routes';
+import type {ScreenProps} from '../../navigation/routes';
 import {applyImport} from '../../store/commands/applyImport';
 import {useWorkspaceStore} from '../../store/hooks';
 import {ImportFlow} from './ImportFlow';
 import type {ImportTarget} from './ImportTarget';
 
-export function ImportScreen(): ReactNode {
+export function ImportScreen({route}: ScreenProps<'Import'>): ReactNode {
+  const isIncident = route.params?.isIncident ?? false;
   // The screen does not subscribe to the store: the commit would plan the import a second time.
   const store = useWorkspaceStore();
   const navigation = useAppNavigation();
   const target = useMemo<ImportTarget>(
     () => ({
       isNewWorkspace: false,
+      isIncident,
       getWorkspaceData: () => store.getQueries().getWorkspaceData(),
       saveImport: async (parsed, options) => {
         await applyImport(store, parsed, options);
-        return () => openTab(navigation, {screen: parsed.topics.length > 0 ? 'Topics' : 'Groups'});
+        const screen = parsed.topics.length > 0 ? 'Topics' : 'Groups';
+        return isIncident ? navigation.goBack : () => openTab(navigation, {screen});
       },
     }),
-    [store, navigation],
+    [store, navigation, isIncident],
   );
 
-  return (
-    <ImportFlow title="Import" overline={store.getQueries().getWorkspace().name} target={target} />
-  );
+  return <ImportFlow overline={store.getQueries().getWorkspace().name} target={target} />;
 }

@@ -6,7 +6,7 @@ import type {ParsedRecords} from '../../importers/types';
 export type ImportTarget = {
   isNewWorkspace: boolean;
   /** Leads with pasted consumer group output instead of files. */
-  isIncident?: boolean;
+  isIncident: boolean;
   /** Returns the records that the preview plans against. */
   getWorkspaceData: (parsed: ParsedRecords) => WorkspaceData;
   /** Resolves after the commit, to the function that opens the imported records. */

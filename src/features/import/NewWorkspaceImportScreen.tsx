@@ -11,8 +11,8 @@ import type {ScreenProps} from '../../navigation/routes';
 import {useServices} from '../../services/ServicesContext';
 import {useCatalog} from '../../store/hooks';
 import {ImportFlow} from './ImportFlow';
+import {createPreviewContext} from './importRequest';
 import type {ImportTarget} from './ImportTarget';
-import {createPreviewContext} from './preview/useImportPlan';
 
 /** Returns "Incident 9 Jan, 03:00". */
 function formatWorkspaceName(isIncident: boolean, timestamp: string): string {
@@ -53,11 +53,5 @@ export function NewWorkspaceImportScreen({route}: ScreenProps<'NewWorkspaceImpor
     [catalog, navigation, clock, isIncident],
   );
 
-  return (
-    <ImportFlow
-      title={isIncident ? 'Paste output' : 'Import'}
-      overline="New workspace"
-      target={target}
-    />
-  );
+  return <ImportFlow overline="New workspace" target={target} />;
 }

@@ -17,11 +17,7 @@ export function ReadingStep({header, source, progress, onCancel}: ReadingStepPro
   const title = source.isPasted ? 'Reading text' : 'Reading file';
   return (
     <Screen header={header} footer={<Button label="Cancel" variant="neutral" onPress={onCancel} />}>
-      <EmptyState
-        icon={FileSearch}
-        title={title}
-        message="Nothing is saved until you have seen the preview."
-      >
+      <EmptyState icon={FileSearch} title={title} message="Nothing has been saved yet.">
         <ProgressBar label={title} fraction={progress} />
       </EmptyState>
     </Screen>

@@ -1,5 +1,6 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import type {ReactNode} from 'react';
+import {attachUnits} from '../../domain/text';
 import type {ImportError} from '../../importers/ImportError';
 import {Button} from '../../ui/Button';
 import {EmptyState} from '../../ui/EmptyState';
@@ -38,7 +39,7 @@ export function RefusalStep({
         icon={FileX}
         tone="critical"
         title={getTitle(error, isPasted)}
-        message={`${error.reason} ${error.remedy}`}
+        message={attachUnits(`${error.reason} ${error.remedy}`)}
       >
         {!isPasted && <Button label="See supported formats" variant="text" onPress={onReset} />}
       </EmptyState>

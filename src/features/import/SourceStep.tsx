@@ -6,12 +6,18 @@ import {ButtonRow} from '../../ui/ButtonRow';
 import {useConfirmation} from '../../ui/ConfirmationProvider';
 import {TextField} from '../../ui/fields';
 import {Screen, ScrollContent} from '../../ui/Screen';
-import {FileFormatGuide, IncidentGuide, ToolCommandGuide, WorkspaceFileGuide} from './formatGuides';
+import {
+  FileFormatGuide,
+  GroupCommandGuide,
+  ToolCommandGuide,
+  WorkspaceFileGuide,
+} from './formatGuides';
 
 type SourceStepProps = {
   header: ReactNode;
   isIncident: boolean;
   acceptsWorkspaceFile: boolean;
+  submitLabel: string;
   text: string;
   onChangeText: (text: string) => void;
   onReadText: () => void;
@@ -22,6 +28,7 @@ export function SourceStep({
   header,
   isIncident,
   acceptsWorkspaceFile,
+  submitLabel,
   text,
   onChangeText,
   onReadText,
@@ -54,7 +61,7 @@ export function SourceStep({
         variant={isTextPrimary ? 'secondary' : 'primary'}
         onPress={hasText ? confirmDiscardingText : onChooseFile}
       />
-      {isTextPrimary && <Button label="Preview" isDisabled={!hasText} onPress={onReadText} />}
+      {isTextPrimary && <Button label={submitLabel} isDisabled={!hasText} onPress={onReadText} />}
     </ButtonRow>
   );
 
@@ -63,16 +70,25 @@ export function SourceStep({
       <ScrollContent>
         <TextField
           label={isIncident ? 'Kafka output' : 'Paste text, or choose a file'}
-          placeholder={isIncident ? 'Paste here' : 'Tool output, spreadsheet cells or JSON'}
-          hint="Prompts, commands and log lines can stay in. Nothing leaves this phone."
+          placeholder={
+            isIncident
+              ? 'Paste the output of a command below'
+              : 'Tool output, spreadsheet cells or JSON'
+          }
+          hint={
+            isIncident
+              ? 'Two runs, a minute apart, give the rates. Prompts and log lines can stay in.'
+              : 'Prompts, commands and log lines can stay in. Nothing leaves this phone.'
+          }
           kind="code"
           multiline
+          autoFocus={isIncident}
           value={text}
           onChangeText={onChangeText}
           style={isTextPrimary ? styles.tallInput : styles.input}
         />
         {isIncident ? (
-          <IncidentGuide />
+          <GroupCommandGuide />
         ) : (
           <>
             {acceptsWorkspaceFile && <WorkspaceFileGuide />}

@@ -6,11 +6,10 @@ import {
   MAX_IMPORT_RECORD_COUNT,
   MAX_WORKSPACE_FILE_BYTES,
 } from '../../domain/limits';
-import {PLATE_IDS} from '../../domain/plateIds';
 import type {EntityType, ImportKind} from '../../domain/schemas';
 import {FORMAT_COMMANDS} from '../../importers/kafka/formatCommands';
+import type {FormatCommand} from '../../importers/kafka/formatCommands';
 import {SPREADSHEET_FIELDS} from '../../importers/spreadsheet/fields';
-import {PlateBanner} from '../../ui/Banner';
 import {CardList} from '../../ui/Card';
 import {CodeBlock} from '../../ui/CodeBlock';
 import {Column} from '../../ui/layout';
@@ -49,7 +48,7 @@ export function WorkspaceFileGuide(): ReactNode {
   return (
     <Section title={`A whole workspace · up to ${formatBytes(MAX_WORKSPACE_FILE_BYTES)}`}>
       <CardList>
-        <FormatItem label="Workspace JSON" description="A backup, or a colleague's export." />
+        <FormatItem label="Workspace JSON" description="A backup, or a colleague’s export." />
       </CardList>
     </Section>
   );
@@ -82,32 +81,37 @@ export function FileFormatGuide(): ReactNode {
   );
 }
 
-export function ToolCommandGuide({kinds}: {kinds?: ImportKind[]}): ReactNode {
+/** Has no card, so that a command's lines fit on a narrow phone. */
+function CommandList({formats}: {formats: readonly FormatCommand[]}): ReactNode {
   return (
-    <Section title="Commands that print the output">
-      <CardList>
-        {FORMAT_COMMANDS.filter(({kind}) => kinds?.includes(kind) ?? true).map(format => (
-          <FormatItem key={format.kind} label={format.label} code={format.command} />
-        ))}
-      </CardList>
-    </Section>
+    <Column gap="xs">
+      {formats.map(({kind, label, command}) => (
+        <Section key={kind} title={label}>
+          <CodeBlock text={command} />
+        </Section>
+      ))}
+    </Column>
   );
 }
 
-export function IncidentGuide(): ReactNode {
+export function ToolCommandGuide(): ReactNode {
   return (
-    <>
-      <PlateBanner
-        tone="accent"
-        title="Run the command twice, a minute apart"
-        message="Paste both outputs, and the app measures the rates for you."
-        plateId={PLATE_IDS.ratesFromSnapshots}
-      />
-      <ToolCommandGuide kinds={GROUP_OUTPUT_KINDS} />
-    </>
+    <Column>
+      <Text role="heading" variant="heading" style={styles.heading}>
+        Or paste a command’s output
+      </Text>
+      <CommandList formats={FORMAT_COMMANDS} />
+    </Column>
+  );
+}
+
+export function GroupCommandGuide(): ReactNode {
+  return (
+    <CommandList formats={FORMAT_COMMANDS.filter(({kind}) => GROUP_OUTPUT_KINDS.includes(kind))} />
   );
 }
 
 const styles = StyleSheet.create({
+  heading: {paddingHorizontal: SPACING.xs, paddingTop: SPACING.md},
   item: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
 });

@@ -1,4 +1,10 @@
-import {formatCount, formatList, formatNumber, formatPercent} from '../../domain/formatting';
+import {
+  formatCount,
+  formatList,
+  formatNumber,
+  formatPercent,
+  formatTruncatedList,
+} from '../../domain/formatting';
 import type {AssumptionValues, ImportKind} from '../../domain/schemas';
 import {truncateText} from '../../domain/text';
 import type {ChangeSummary, ImportMode, ImportPlan} from '../../importers/plan/types';
@@ -30,15 +36,9 @@ const ASSUMPTION_FORMATTERS: Record<keyof AssumptionValues, (value: number) => s
   minReplication: value => `minimum replication ${formatNumber(value)}`,
 };
 
-/** Returns "a, b, c and 4 more". */
 export function formatNames(names: readonly string[]): string {
-  const listedNames = names
-    .slice(0, MAX_LISTED_NAME_COUNT)
-    .map(name => truncateText(name, MAX_LISTED_NAME_LENGTH));
-  const omittedCount = names.length - listedNames.length;
-  return formatList(
-    omittedCount === 0 ? listedNames : [...listedNames, `${formatNumber(omittedCount)} more`],
-  );
+  const shortNames = names.map(name => truncateText(name, MAX_LISTED_NAME_LENGTH));
+  return formatTruncatedList(shortNames, MAX_LISTED_NAME_COUNT);
 }
 
 /** Returns "2 topics and 1 group", omitting a count of 0. */
@@ -78,7 +78,7 @@ export function describeChanges(plan: ImportPlan, mode: ImportMode, kind: Import
     `The workspace will have ${formatSummaryCounts(plan, summary => summary.resultingCount)}.`,
     mode === 'replace' && isPlanningFile(kind)
       ? 'An empty cell clears the stored value.'
-      : 'Stored values fill any gaps.',
+      : 'Values not in this import are kept.',
   ].join(' ');
 }
 

@@ -6,7 +6,7 @@ import {useImportReader} from './useImportReader';
 /** Starts reading text with a clock that ends a slice after every step. */
 async function startReading() {
   const services = await createFakeServices();
-  const {result} = await renderHook(useImportReader, {
+  const {result} = await renderHook(() => useImportReader(false, jest.fn()), {
     wrapper: ({children}) => <ServicesContext value={services}>{children}</ServicesContext>,
   });
   jest.useFakeTimers();

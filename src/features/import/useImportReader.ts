@@ -42,7 +42,11 @@ function convertToImportError(error: unknown): ImportError {
   );
 }
 
-export function useImportReader(acceptsWorkspaceFile: boolean): ImportReader {
+/** `onParsed` is called when records have been parsed, before their preview renders. */
+export function useImportReader(
+  acceptsWorkspaceFile: boolean,
+  onParsed: (parsed: ParsedImport, source: ImportSource) => void,
+): ImportReader {
   const {filePickerService} = useServices();
   const [state, setState] = useState<ReaderState>({status: 'idle'});
   // Identifies the only task that may update the state. Changing it cancels that task.
@@ -78,6 +82,9 @@ export function useImportReader(acceptsWorkspaceFile: boolean): ImportReader {
       });
       if (parsedState !== null) {
         setState(parsedState);
+      }
+      if (parsedState?.status === 'parsed') {
+        onParsed(parsedState.parsed, source);
       }
     } catch (error) {
       setState({status: 'refused', error: convertToImportError(error), isPasted: source.isPasted});

@@ -43,7 +43,7 @@ export function WorkspaceList({workspaces, onOpenMenu}: WorkspaceListProps): Rea
             icon={ClipboardPaste}
             color="accent"
             title="Paste Kafka output"
-            description="Get a drain time during an incident"
+            description="See when a lag will drain"
             onPress={() => navigation.navigate('NewWorkspaceImport', {isIncident: true})}
           />
         </View>

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import type {ReactNode} from 'react';
 import {workspaceSchema} from '../../domain/schemas/workspace';
 import {Button} from '../../ui/Button';
+import type {Action} from '../../ui/Button';
 import {ButtonRow} from '../../ui/ButtonRow';
 import {Dialog} from '../../ui/Dialog';
 import {TextField} from '../../ui/fields';
@@ -9,7 +10,7 @@ import {Column} from '../../ui/layout';
 
 type NameFormProps = {
   initialName: string;
-  submitLabel: string;
+  submitButton: Omit<Action, 'onPress'>;
   onSubmit: (name: string) => void;
   onClose: () => void;
 };
@@ -25,7 +26,7 @@ export function WorkspaceNameDialog({
   );
 }
 
-function NameForm({initialName, submitLabel, onSubmit, onClose}: NameFormProps): ReactNode {
+function NameForm({initialName, submitButton, onSubmit, onClose}: NameFormProps): ReactNode {
   const [name, setName] = useState(initialName);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const parseResult = workspaceSchema.shape.name.safeParse(name.trim());
@@ -50,7 +51,7 @@ function NameForm({initialName, submitLabel, onSubmit, onClose}: NameFormProps):
       />
       <ButtonRow>
         <Button label="Cancel" variant="neutral" onPress={onClose} />
-        <Button label={submitLabel} onPress={submitName} />
+        <Button {...submitButton} onPress={submitName} />
       </ButtonRow>
     </Column>
   );

@@ -70,7 +70,7 @@ export function WorkspacesScreen(): ReactNode {
       {overlay?.kind === 'create' && (
         <WorkspaceNameDialog
           title="New workspace"
-          submitLabel="Create workspace"
+          submitButton={{label: 'Create', accessibilityLabel: 'Create workspace'}}
           initialName=""
           onSubmit={actions.createWorkspace}
           onClose={closeOverlay}
@@ -79,7 +79,7 @@ export function WorkspacesScreen(): ReactNode {
       {overlay?.kind === 'rename' && (
         <WorkspaceNameDialog
           title="Rename workspace"
-          submitLabel="Save"
+          submitButton={{label: 'Save'}}
           initialName={overlay.workspace.name}
           onSubmit={name => actions.renameWorkspace(overlay.workspace.id, name)}
           onClose={closeOverlay}

@@ -3,13 +3,14 @@ import type {ReactNode} from 'react';
 import {formatCount} from '../../../domain/formatting';
 import type {ParsedImport} from '../../../importers/parseImport';
 import {hasUnnamedGroup} from '../../../importers/plan/planImport';
-import type {ImportOptions, ImportPlan} from '../../../importers/plan/types';
+import type {ImportPlan} from '../../../importers/plan/types';
 import type {SpreadsheetOptions} from '../../../importers/spreadsheet/parseSpreadsheet';
 import {Button} from '../../../ui/Button';
 import {Card} from '../../../ui/Card';
 import {useConfirmation} from '../../../ui/ConfirmationProvider';
+import {Column} from '../../../ui/layout';
 import {Screen} from '../../../ui/Screen';
-import {useAsyncAction} from '../../../ui/useAsyncAction';
+import type {ImportRequest} from '../importRequest';
 import type {ImportTarget} from '../ImportTarget';
 import {
   describeChanges,
@@ -32,17 +33,15 @@ import {PlanNotices} from './PlanNotices';
 import {PreviewTable} from './PreviewTable';
 import {useImportPlan} from './useImportPlan';
 
-export type ImportRequest = {parsed: ParsedImport; options: ImportOptions; plan: ImportPlan};
-
 type PreviewStepProps = {
   header: ReactNode;
   source: ImportSource;
   parsed: ParsedImport;
-  /** True while `parsed` predates a change of the column mapping. */
-  isStale: boolean;
+  /** True during a save, and while `parsed` predates a change of the column mapping. */
+  isBusy: boolean;
   target: ImportTarget;
   onRemapColumns: (options: SpreadsheetOptions) => void;
-  onSave: (request: ImportRequest) => Promise<void>;
+  onSave: (request: ImportRequest) => void;
 };
 
 function getSubmitLabel(plan: ImportPlan, target: ImportTarget): string {
@@ -59,39 +58,29 @@ export function PreviewStep({
   header,
   source,
   parsed,
-  isStale,
+  isBusy,
   target,
   onRemapColumns,
   onSave,
 }: PreviewStepProps): ReactNode {
   const requestConfirmation = useConfirmation();
-  const {values, errors, updateValues, options, plan} = useImportPlan(
-    parsed,
-    source.fileName,
-    target,
-  );
+  const {values, errors, updateValues, request} = useImportPlan(parsed, source.fileName, target);
+  const {plan} = request;
   const [blockedSubmitCount, setBlockedSubmitCount] = useState(0);
   const visibleErrors = blockedSubmitCount > 0 ? errors : {};
   const acceptedCount = plan.acceptedTopics.length + plan.acceptedGroups.length;
-
-  // Retry repeats the submitted request, so it cannot run a Replace that was not confirmed.
-  const {runAction: saveImport, isPending} = useAsyncAction('Could not import', onSave);
-
-  function startImport(): void {
-    saveImport({parsed, options, plan});
-  }
 
   function submitImport(): void {
     const deletedCounts = formatDeletedCounts(plan);
     if ((errors.groupId ?? errors.interval) !== undefined) {
       setBlockedSubmitCount(count => count + 1);
     } else if (deletedCounts === '') {
-      startImport();
+      onSave(request);
     } else {
       requestConfirmation({
         title: `Delete ${deletedCounts}?`,
         message: describeDeletions(plan),
-        actions: [{label: 'Delete and import', variant: 'danger', onPress: startImport}],
+        actions: [{label: 'Delete and import', variant: 'danger', onPress: () => onSave(request)}],
       });
     }
   }
@@ -100,7 +89,7 @@ export function PreviewStep({
     <Button
       label={getSubmitLabel(plan, target)}
       isDisabled={acceptedCount === 0}
-      isLoading={isPending || isStale}
+      isLoading={isBusy}
       onPress={submitImport}
     />
   );
@@ -145,11 +134,12 @@ export function PreviewStep({
           />
         )}
         {!target.isNewWorkspace && acceptedCount > 0 && (
-          <ModeField
-            value={values.mode}
-            description={describeChanges(plan, values.mode, parsed.kind)}
-            onChange={mode => updateValues({mode})}
-          />
+          <Column gap="sm">
+            {!target.isIncident && (
+              <ModeField value={values.mode} onChange={mode => updateValues({mode})} />
+            )}
+            <OutcomeText text={describeChanges(plan, values.mode, parsed.kind)} />
+          </Column>
         )}
       </PreviewTable>
     </Screen>

@@ -5,7 +5,6 @@ import type {ImportMode} from '../../../importers/plan/types';
 import {Card} from '../../../ui/Card';
 import {TextField} from '../../../ui/fields';
 import type {TextFieldProps} from '../../../ui/fields';
-import {Column} from '../../../ui/layout';
 import {CheckboxRow} from '../../../ui/ListRow';
 import {SegmentedControl} from '../../../ui/SegmentedControl';
 import {Text} from '../../../ui/Text';
@@ -76,24 +75,10 @@ export function OutcomeText({text}: {text: string}): ReactNode {
   );
 }
 
-type ModeFieldProps = {
-  value: ImportMode;
-  description: string;
-  onChange: (mode: ImportMode) => void;
-};
+type ModeFieldProps = {value: ImportMode; onChange: (mode: ImportMode) => void};
 
-export function ModeField({value, description, onChange}: ModeFieldProps): ReactNode {
-  return (
-    <Column gap="sm">
-      <SegmentedControl
-        label="Import mode"
-        options={MODE_OPTIONS}
-        value={value}
-        onChange={onChange}
-      />
-      <OutcomeText text={description} />
-    </Column>
-  );
+export function ModeField(props: ModeFieldProps): ReactNode {
+  return <SegmentedControl label="Import mode" options={MODE_OPTIONS} {...props} />;
 }
 
 const styles = StyleSheet.create({outcome: {paddingHorizontal: SPACING.xs}});

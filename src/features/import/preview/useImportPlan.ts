@@ -1,44 +1,37 @@
 import {useMemo, useState} from 'react';
 import {parseTypedNumber} from '../../../domain/parseNumber';
 import {groupSchema} from '../../../domain/schemas';
-import type {CreationContext} from '../../../domain/workspaceData';
-import {hasUnnamedGroup, planImport} from '../../../importers/plan/planImport';
-import type {ImportMode, ImportOptions, ImportPlan} from '../../../importers/plan/types';
+import type {ParsedImport} from '../../../importers/parseImport';
+import {hasUnnamedGroup} from '../../../importers/plan/planImport';
+import type {ImportMode} from '../../../importers/plan/types';
 import {describeUnusableInterval} from '../../../importers/snapshots/measureRates';
-import type {ParsedRecords} from '../../../importers/types';
 import {useServices} from '../../../services/ServicesContext';
-import type {Clock} from '../../../services/types';
+import {createImportRequest, DEFAULT_IMPORT_OPTIONS} from '../importRequest';
+import type {ImportRequest} from '../importRequest';
 import type {ImportTarget} from '../ImportTarget';
 
-export type ImportFormValues = {
+type ImportFormValues = {
   mode: ImportMode;
   createsMissingTopics: boolean;
   groupIdText: string;
   intervalText: string;
 };
 
-export type ImportFormErrors = {groupId?: string; interval?: string};
+type ImportFormErrors = {groupId?: string; interval?: string};
 
 type ImportPlanState = {
   values: ImportFormValues;
   errors: ImportFormErrors;
   updateValues: (patch: Partial<ImportFormValues>) => void;
-  options: ImportOptions;
-  plan: ImportPlan;
+  request: ImportRequest;
 };
 
 const DEFAULT_VALUES: ImportFormValues = {
-  mode: 'merge',
-  createsMissingTopics: true,
+  mode: DEFAULT_IMPORT_OPTIONS.mode,
+  createsMissingTopics: DEFAULT_IMPORT_OPTIONS.createsMissingTopics,
   groupIdText: '',
   intervalText: '',
 };
-
-/** A preview's records are never stored, so a counter replaces the slower id generator. */
-export function createPreviewContext(clock: Clock): CreationContext {
-  let idCount = 0;
-  return {timestamp: clock.getCurrentTime().toISOString(), createId: () => `preview-${++idCount}`};
-}
 
 function validateInterval(intervalSeconds: number | null): string | undefined {
   if (intervalSeconds === null) {
@@ -51,7 +44,7 @@ function validateInterval(intervalSeconds: number | null): string | undefined {
 
 /** Holds the user's choices in the preview, and the plan that follows from them. */
 export function useImportPlan(
-  parsed: ParsedRecords,
+  parsed: ParsedImport,
   fileName: string,
   target: ImportTarget,
 ): ImportPlanState {
@@ -68,20 +61,21 @@ export function useImportPlan(
 
   const {mode, createsMissingTopics} = values;
   const intervalSeconds = errors.interval === undefined ? typedInterval : null;
-  const options = useMemo(
-    () => ({fileName, mode, createsMissingTopics, groupId: groupId || null, intervalSeconds}),
-    [fileName, mode, createsMissingTopics, groupId, intervalSeconds],
-  );
-  const plan = useMemo(
-    () => planImport(parsed, target.getWorkspaceData(parsed), options, createPreviewContext(clock)),
-    [parsed, target, options, clock],
-  );
+  const request = useMemo(() => {
+    const options = {
+      fileName,
+      mode,
+      createsMissingTopics,
+      groupId: groupId || null,
+      intervalSeconds,
+    };
+    return createImportRequest(parsed, options, target, clock);
+  }, [parsed, target, clock, fileName, mode, createsMissingTopics, groupId, intervalSeconds]);
 
   return {
     values,
     errors,
     updateValues: patch => setValues(current => ({...current, ...patch})),
-    options,
-    plan,
+    request,
   };
 }

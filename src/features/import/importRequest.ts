@@ -1,0 +1,47 @@
+import type {CreationContext} from '../../domain/workspaceData';
+import type {ParsedImport} from '../../importers/parseImport';
+import {hasUnnamedGroup, planImport} from '../../importers/plan/planImport';
+import type {ImportOptions, ImportPlan} from '../../importers/plan/types';
+import type {Clock} from '../../services/types';
+import type {ImportTarget} from './ImportTarget';
+
+export type ImportRequest = {parsed: ParsedImport; options: ImportOptions; plan: ImportPlan};
+
+export const DEFAULT_IMPORT_OPTIONS: Omit<ImportOptions, 'fileName'> = {
+  mode: 'merge',
+  createsMissingTopics: true,
+  groupId: null,
+  intervalSeconds: null,
+};
+
+/** A preview's records are never stored, so a counter replaces the slower id generator. */
+export function createPreviewContext(clock: Clock): CreationContext {
+  let idCount = 0;
+  return {timestamp: clock.getCurrentTime().toISOString(), createId: () => `preview-${++idCount}`};
+}
+
+export function createImportRequest(
+  parsed: ParsedImport,
+  options: ImportOptions,
+  target: ImportTarget,
+  clock: Clock,
+): ImportRequest {
+  const workspaceData = target.getWorkspaceData(parsed);
+  return {
+    parsed,
+    options,
+    plan: planImport(parsed, workspaceData, options, createPreviewContext(clock)),
+  };
+}
+
+/** Returns true for group output whose preview would have no error, warning or question. */
+export function isCompleteGroupOutput({parsed, plan}: ImportRequest): boolean {
+  return (
+    parsed.table === undefined &&
+    plan.acceptedGroups.length > 0 &&
+    plan.rowErrors.length === 0 &&
+    plan.warnings.length === 0 &&
+    !plan.needsInterval &&
+    !hasUnnamedGroup(parsed)
+  );
+}
