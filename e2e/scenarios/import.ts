@@ -81,7 +81,7 @@ async function pasteOutput(page: Page, text: string) {
 
 async function previewOutput(page: Page, text: string, expectedText: string) {
   await pasteOutput(page, text);
-  await pressButton(page, 'Preview');
+  await pressButton(page, 'Estimate');
   await waitForText(page, expectedText);
 }
 
@@ -219,8 +219,18 @@ export const SCENARIOS: Scenario[] = [
     },
   },
   {
-    name: 'paste-preview',
-    setUp: page => previewOutput(page, readSample('groups-describe-two-snapshots'), '1 ready'),
+    name: 'paste-warnings',
+    setUp: page => previewOutput(page, readSample('groups-describe-all-groups'), '5 ready'),
+  },
+  {
+    name: 'paste-new-snapshot',
+    setUp: async page => {
+      await openWorkspace(page, STORED_RECORDS, 'Recovery');
+      await pressButton(page, 'Paste a new snapshot');
+      await enterText(page, 'Kafka output', readSample('groups-describe-two-snapshots'));
+      await pressButton(page, 'Preview');
+      await waitForText(page, '1 ready');
+    },
   },
   {
     name: 'paste-group-id',

@@ -48,8 +48,17 @@ export const SCENARIOS: Scenario[] = [
       await waitForText(page, 'Add the topic');
     },
   },
+  {name: 'needs-data', setUp: page => openRecovery(page, {perConsumerRate: null, lag: null})},
   {
-    name: 'needs-data',
+    name: 'needs-data-invalid',
+    setUp: async page => {
+      await openRecovery(page, {lag: null, produceRate: 3_000});
+      await pressButton(page, 'Save and estimate');
+      await waitForText(page, /^Lag must be/);
+    },
+  },
+  {
+    name: 'one-snapshot',
     setUp: page =>
       openRecovery(page, {
         perConsumerRate: null,
@@ -58,6 +67,11 @@ export const SCENARIOS: Scenario[] = [
       }),
   },
   {name: 'no-lag', setUp: page => openRecovery(page, {lag: 0})},
+  {
+    name: 'no-known-lag',
+    setUp: page =>
+      openRecovery(page, {lag: 0, partitionLags: indexByPartition([null, ...Array(7).fill(0)])}),
+  },
   {name: 'meets-target', setUp: page => openRecovery(page, {proposedConsumers: 8})},
   {
     name: 'misses-target',
@@ -126,7 +140,7 @@ export const SCENARIOS: Scenario[] = [
   {
     name: 'details',
     setUp: async page => {
-      await openRecovery(page, STALLED_GROUP);
+      await openRecovery(page, STALLED_GROUP, {retentionHours: null});
       await locateText(page, /^Assumes an even split/).scrollIntoViewIfNeeded();
     },
   },

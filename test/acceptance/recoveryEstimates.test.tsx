@@ -1,5 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {DISCLAIMER} from '../../src/domain/disclaimer';
+import {SHORT_DISCLAIMER} from '../../src/domain/disclaimer';
 import {buildGroup} from '../support/builders';
 import {enterText, pressButton, readStoredWorkspace, renderWorkspace} from '../support/renderApp';
 import {renderRecovery} from '../support/renderRecovery';
@@ -84,7 +84,7 @@ test('shares a summary with the disclaimer', async () => {
 
   await pressButton('Share summary');
 
-  expect(shareService.sharedTexts).toEqual([expect.stringContaining(DISCLAIMER)]);
+  expect(shareService.sharedTexts).toEqual([expect.stringContaining(SHORT_DISCLAIMER)]);
 });
 
 describe('without an estimate', () => {
@@ -108,6 +108,13 @@ describe('without an estimate', () => {
 
     await screen.findByLabelText('Time to drain: 60 min');
     expect((await readStoredWorkspace(services)).groups).toEqual([buildGroup()]);
+  });
+
+  test('shows "Needs data" instead of a score', async () => {
+    await renderRecovery({perConsumerRate: null});
+
+    expect(screen.getByText('Needs data')).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/^Plan score/)).toBeNull();
   });
 
   test('rejects an empty missing value', async () => {

@@ -4,6 +4,7 @@ test.each([
   [{kind: 'drains', drainSeconds: 3_600}, false, '60 min'],
   [{kind: 'drains', drainSeconds: 3_600}, true, 'At least 60 min'],
   [{kind: 'neverDrains', lagGrowthRate: 0}, true, 'Never'],
+  [{kind: 'drains', drainSeconds: 0}, true, 'Unknown'],
   [null, false, '–'],
 ])('formatDrain(%j, %s) returns "%s"', (drain, isLowerBound, expectedText) => {
   expect(formatDrain(drain, isLowerBound)).toBe(expectedText);

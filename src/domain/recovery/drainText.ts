@@ -8,7 +8,12 @@ export const ASSIGNMENT_LABEL = 'Slowest consumer';
 /** The smallest rate that `formatMessageRate` shows exactly. */
 const MIN_DISPLAYED_RATE = 0.01;
 
-/** Returns "60 min", "At least 60 min", "Never", or a dash for an unknown `drain`. */
+/** A lower bound of 0 s carries no information. */
+export function isUnknownDrain(drain: DrainResult, isLowerBound: boolean): boolean {
+  return isLowerBound && drain.kind === 'drains' && drain.drainSeconds === 0;
+}
+
+/** Returns "60 min", "At least 60 min", "Never", "Unknown", or a dash when `drain` is null. */
 export function formatDrain(drain: DrainResult | null, isLowerBound = false): string {
   if (drain === null) {
     return UNKNOWN_VALUE_TEXT;
@@ -16,12 +21,18 @@ export function formatDrain(drain: DrainResult | null, isLowerBound = false): st
   if (drain.kind === 'neverDrains') {
     return 'Never';
   }
+  if (isUnknownDrain(drain, isLowerBound)) {
+    return 'Unknown';
+  }
   const duration = formatDuration(drain.drainSeconds);
   return isLowerBound ? `At least ${duration}` : duration;
 }
 
-/** Returns "drains in 60 min", "drains in at least 60 min" or "never drains". */
+/** Returns "drains in 60 min", "drains in at least 60 min", "never drains" or "drain time unknown". */
 export function describeDrain(drain: DrainResult, isLowerBound: boolean): string {
+  if (isUnknownDrain(drain, isLowerBound)) {
+    return 'drain time unknown';
+  }
   return drain.kind === 'neverDrains'
     ? 'never drains'
     : `drains in ${formatDrain(drain, isLowerBound).toLowerCase()}`;

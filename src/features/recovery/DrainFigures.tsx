@@ -9,6 +9,7 @@ import {
   ASSIGNMENT_LABEL,
   formatDrain,
   hasDistinctEstimates,
+  isUnknownDrain,
 } from '../../domain/recovery/drainText';
 import type {RecoveryEstimate} from '../../domain/recovery/estimateRecovery';
 import type {DrainResult} from '../../domain/recoveryTypes';
@@ -41,10 +42,10 @@ function createDrainFigure(
   color: Tone,
 ): Figure {
   const text = formatDrain(drain, isLowerBound);
-  if (drain.kind === 'neverDrains') {
+  if (drain.kind === 'neverDrains' || isUnknownDrain(drain, isLowerBound)) {
     return createTextFigure(label, text, color);
   }
-  const prefixParts = isLowerBound ? [{amount: '', unit: 'at least'}] : [];
+  const prefixParts = isLowerBound ? [{amount: '', unit: '≥'}] : [];
   return {label, text, parts: [...prefixParts, ...splitDuration(drain.drainSeconds)], color};
 }
 

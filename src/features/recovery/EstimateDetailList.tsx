@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {SHORT_DISCLAIMER} from '../../domain/disclaimer';
 import type {RecoveryEstimate} from '../../domain/recovery/estimateRecovery';
-import type {ConsumerGroup} from '../../domain/schemas';
+import type {ConsumerGroup, Topic} from '../../domain/schemas';
 import {useAppNavigation} from '../../navigation/routes';
 import {CardList} from '../../ui/Card';
 import {ListRow} from '../../ui/ListRow';
@@ -11,9 +11,9 @@ import {useCurrentTime} from '../../ui/useCurrentTime';
 import {DetailRow} from './DetailRow';
 import {describeEstimateBasis, listEstimateDetails} from './estimateDetails';
 
-type EstimateDetailListProps = {estimate: RecoveryEstimate; group: ConsumerGroup};
+type EstimateDetailListProps = {estimate: RecoveryEstimate; group: ConsumerGroup; topic: Topic};
 
-export function EstimateDetailList({estimate, group}: EstimateDetailListProps): ReactNode {
+export function EstimateDetailList({estimate, group, topic}: EstimateDetailListProps): ReactNode {
   const navigation = useAppNavigation();
   const now = useCurrentTime();
   const recordId = group.id;
@@ -39,6 +39,18 @@ export function EstimateDetailList({estimate, group}: EstimateDetailListProps): 
               }
             />
           )}
+          {topic.retentionHours === null && (
+            <ListRow
+              title="Add the topic’s retention"
+              description="See whether unread data expires"
+              onPress={() => navigation.navigate('TopicEditor', {recordId: topic.id})}
+            />
+          )}
+          <ListRow
+            title="Paste a new snapshot"
+            description="Update the lag and the rates"
+            onPress={() => navigation.navigate('Import', {isIncident: true})}
+          />
         </CardList>
       </Section>
       <Text variant="caption" color="muted" align="center">

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import type {GroupFinding} from '../../domain/findings';
 import {describeDrain} from '../../domain/recovery/drainText';
+import {attachUnits} from '../../domain/text';
 import {PickerSheet} from '../../ui/PickerSheet';
 import {ScoreBadge} from '../../ui/risk';
 
@@ -19,7 +20,7 @@ function getGroupDetails({group, recovery, risk, alerts}: GroupFinding): {
   const drainText = assignment === null ? 'needs data' : describeDrain(assignment, isLowerBound);
   const isCaughtUp = group.lag === 0 && assignment?.kind === 'drains' && !isLowerBound;
   return {
-    description: `${group.topicName} · ${isCaughtUp ? 'no lag' : drainText}`,
+    description: `${group.topicName} · ${isCaughtUp ? 'no lag' : attachUnits(drainText)}`,
     trailing: <ScoreBadge score={risk.score} hasAlerts={alerts.length > 0} />,
   };
 }

@@ -71,7 +71,11 @@ function UnmemoizedPlanControl({
           onBlur={() => onTypedEntryChange(null)}
         />
       </Row>
-      <FieldError message={typedEntry?.error} />
+      {typedEntry?.error !== undefined && (
+        <Column style={styles.error}>
+          <FieldError message={typedEntry.error} />
+        </Column>
+      )}
       <PlanSlider
         field={field}
         value={value}
@@ -87,4 +91,5 @@ export const PlanControl = memo(UnmemoizedPlanControl);
 const styles = StyleSheet.create({
   control: {paddingHorizontal: SPACING.lg, paddingTop: 10},
   label: {flexShrink: 1},
+  error: {paddingTop: SPACING.sm},
 });

@@ -1,9 +1,11 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
+import {ALERT_DETAILS} from '../../domain/alerts';
 import {RISK_BAND_LABELS} from '../../domain/risk';
 import type {Risk} from '../../domain/risk';
 import type {ConsumerGroup} from '../../domain/schemas';
+import {ALERT_TONES} from '../../domain/tones';
 import {Badge} from '../../ui/Badge';
 import {Header} from '../../ui/Header';
 import {Icon} from '../../ui/Icon';
@@ -14,7 +16,7 @@ import {Touchable} from '../../ui/Touchable';
 
 function PlanScore({risk: {score, band}}: {risk: Risk}): ReactNode {
   return (
-    <Column accessible role="img" aria-label={`Plan score ${score}, ${band}`} style={styles.score}>
+    <Column accessible role="img" aria-label={`Plan score ${score}, ${band}`}>
       {/* The score ignores the slowest consumer, so a low one must not look like a verdict. */}
       {band === 'low' ? (
         <Badge label={`Score ${score}`} tone="neutral" />
@@ -25,7 +27,12 @@ function PlanScore({risk: {score, band}}: {risk: Risk}): ReactNode {
   );
 }
 
-type RecoveryHeaderProps = {group: ConsumerGroup; risk: Risk; onOpenPicker: () => void};
+type RecoveryHeaderProps = {
+  group: ConsumerGroup;
+  /** Null for a group that needs data, whose score would understate its risk. */
+  risk: Risk | null;
+  onOpenPicker: () => void;
+};
 
 export function RecoveryHeader({group, risk, onOpenPicker}: RecoveryHeaderProps): ReactNode {
   const pickerButton = (
@@ -43,9 +50,15 @@ export function RecoveryHeader({group, risk, onOpenPicker}: RecoveryHeaderProps)
   );
   return (
     <Header title={pickerButton}>
-      <PlanScore risk={risk} />
+      <Column style={styles.badge}>
+        {risk === null ? (
+          <Badge label={ALERT_DETAILS.needsData.label} tone={ALERT_TONES.needsData} />
+        ) : (
+          <PlanScore risk={risk} />
+        )}
+      </Column>
     </Header>
   );
 }
 
-const styles = StyleSheet.create({score: {marginLeft: SPACING.xs, marginRight: 10}});
+const styles = StyleSheet.create({badge: {marginLeft: SPACING.xs, marginRight: 10}});

@@ -21,7 +21,8 @@ import {DrainChart} from './DrainChart';
 import {DrainFigures} from './DrainFigures';
 import {EstimateDetailList} from './EstimateDetailList';
 import {buildIncidentSummary} from './incidentSummary';
-import {createPartitionNotice, listWarnings} from './notices';
+import {listWarnings} from './notices';
+import {createPartitionNotice} from './partitionNotice';
 import {PlanActions} from './PlanActions';
 import type {TypedEntry} from './PlanControl';
 import {PlanControls} from './PlanControls';
@@ -175,7 +176,7 @@ export function RecoveryPlanner({
           />
           {partitionNotice && <PlateBanner {...partitionNotice} />}
           {!isChartPinned && <Card style={styles.chartCard}>{chart}</Card>}
-          <EstimateDetailList estimate={estimate} group={group} />
+          <EstimateDetailList estimate={estimate} group={group} topic={topic} />
         </ScrollContent>
       </Column>
     </Screen>

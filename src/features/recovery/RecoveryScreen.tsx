@@ -68,7 +68,7 @@ export function RecoveryScreen({route}: ScreenProps<'Recovery'>): ReactNode {
               entityType="group"
               icon={TrendingDown}
               title="No groups to recover"
-              message="Import or add a consumer group to see how long its lag takes to drain, and what speeds it up."
+              message="Import or add a consumer group to see when its lag drains, and what speeds that up."
             />
           )}
         </Screen>
@@ -76,7 +76,7 @@ export function RecoveryScreen({route}: ScreenProps<'Recovery'>): ReactNode {
     }
     const currentPlan = getPlanValues(group, topic, 'current');
     const plan = drafts.getDraft(group, topic);
-    const groupProps = {group, topic, queries, onOpenPicker: openPicker};
+    const groupProps = {group, topic, onOpenPicker: openPicker};
     return group.lag !== null && isCompletePlan(currentPlan) && isCompletePlan(plan) ? (
       <RecoveryPlanner
         key={group.id}
@@ -85,6 +85,7 @@ export function RecoveryScreen({route}: ScreenProps<'Recovery'>): ReactNode {
         currentPlan={currentPlan}
         plan={plan}
         drafts={drafts}
+        queries={queries}
       />
     ) : (
       <MissingValuesForm key={group.id} {...groupProps} />

@@ -10,6 +10,7 @@ import {isScalingSuggestion, suggestRecoveryPlans} from '../../domain/recovery/s
 import type {RecoveryPlan} from '../../domain/recoveryTypes';
 import {isOverTarget} from '../../domain/risk';
 import type {AssumptionValues} from '../../domain/schemas';
+import {attachUnits} from '../../domain/text';
 import {CardList} from '../../ui/Card';
 import {ENTITY_ICONS} from '../../ui/entityIcons';
 import type {IconComponent} from '../../ui/Icon';
@@ -60,7 +61,9 @@ function UnmemoizedSuggestionList({
             key={suggestion.field}
             icon={FIELD_ICONS[suggestion.field]}
             title={describeSuggestion(suggestion)}
-            description={`From ${formatNumber(plan[suggestion.field])} · ${describeDrain(suggestion.drain, isLowerBound)}`}
+            description={attachUnits(
+              `From ${formatNumber(plan[suggestion.field])} · ${describeDrain(suggestion.drain, isLowerBound)}`,
+            )}
             trailing={
               <Text variant="secondaryStrong" color="accent" isCompact>
                 Apply

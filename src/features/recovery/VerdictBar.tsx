@@ -4,6 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import type {ConsumerGroup} from '../../domain/schemas';
+import {attachUnits} from '../../domain/text';
 import {useAppNavigation} from '../../navigation/routes';
 import {IconButton, LinkButton} from '../../ui/Button';
 import {Icon} from '../../ui/Icon';
@@ -40,7 +41,7 @@ export function VerdictBar({verdict, remark, group, width, onShare}: VerdictBarP
           <Icon icon={tone === 'low' ? CircleCheck : TriangleAlert} size={16} color={tone} />
         )}
         <Text aria-live="polite" variant="secondaryStrong" color={tone} isCompact isFlexible>
-          {verdict.title}
+          {attachUnits(verdict.title)}
         </Text>
         <Row style={styles.actions}>
           <LinkButton

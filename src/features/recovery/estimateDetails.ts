@@ -81,16 +81,22 @@ export function listEstimateDetails(
   ].filter(detail => detail !== null);
 }
 
-/** States where the assignment comes from, and which values are assumed to be even. */
-export function describeEstimateBasis({workload, plan}: RecoveryEstimate): string {
-  const assignmentText = findObservedMembers(workload, plan)
-    ? 'Uses the assignment seen in the snapshot.'
-    : `Uses the ${workload.assignor === 'range' ? 'range' : 'round-robin'} assignor.`;
+/** Returns undefined when both lag and produce rate are known for each partition. */
+export function describeEvenSplit({workload}: RecoveryEstimate): string | undefined {
   const evenValueNames = [
     isEvenSplit(workload.partitionLags) ? 'lag' : null,
     isEvenSplit(workload.produceShares) ? 'produce rate' : null,
   ].filter(name => name !== null);
   return evenValueNames.length === 0
-    ? assignmentText
-    : `Assumes an even split of ${formatList(evenValueNames)} across partitions. ${assignmentText}`;
+    ? undefined
+    : `Assumes an even split of ${formatList(evenValueNames)} across partitions.`;
+}
+
+/** States where the assignment comes from, and which values are assumed to be even. */
+export function describeEstimateBasis(estimate: RecoveryEstimate): string {
+  const {workload, plan} = estimate;
+  const assignmentText = findObservedMembers(workload, plan)
+    ? 'Uses the assignment seen in the snapshot.'
+    : `Uses the ${workload.assignor === 'range' ? 'range' : 'round-robin'} assignor.`;
+  return `${describeEvenSplit(estimate) ?? ''} ${assignmentText}`.trim();
 }

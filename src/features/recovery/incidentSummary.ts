@@ -1,16 +1,12 @@
 import {format} from 'date-fns/format';
-import {DISCLAIMER} from '../../domain/disclaimer';
+import {SHORT_DISCLAIMER} from '../../domain/disclaimer';
 import {formatDuration} from '../../domain/formatting';
-import {
-  AGGREGATE_LABEL,
-  ASSIGNMENT_LABEL,
-  formatDrain,
-  hasDistinctEstimates,
-} from '../../domain/recovery/drainText';
+import {describeDrain} from '../../domain/recovery/drainText';
 import type {RecoveryEstimate} from '../../domain/recovery/estimateRecovery';
-import {listChangedFields, PLAN_FIELDS} from '../../domain/recovery/planValues';
+import {listChangedFields} from '../../domain/recovery/planValues';
+import type {RecoveryPlan} from '../../domain/recoveryTypes';
 import type {ConsumerGroup} from '../../domain/schemas';
-import {describeEstimateBasis, listEstimateDetails} from './estimateDetails';
+import {describeEvenSplit, describeLag, formatRecoveryTime} from './estimateDetails';
 import {listWarnings} from './notices';
 import {formatPlanValue, PLAN_FIELD_DETAILS} from './planText';
 import {createVerdict} from './verdict';
@@ -23,49 +19,46 @@ type IncidentSummaryInput = {
   now: Date;
 };
 
-function listDrainLines({estimate, currentEstimate}: IncidentSummaryInput): string[] {
-  const {aggregate, assignment, isLowerBound} = estimate;
-  const lines = hasDistinctEstimates(estimate)
-    ? [
-        `${ASSIGNMENT_LABEL}: ${formatDrain(assignment, isLowerBound)}`,
-        `${AGGREGATE_LABEL}: ${formatDrain(aggregate, isLowerBound)}`,
-      ]
-    : [`Time to drain: ${formatDrain(assignment, isLowerBound)}`];
-  if (listChangedFields(currentEstimate.plan, estimate.plan).length > 0) {
-    lines.push(`Without this plan: ${formatDrain(currentEstimate.assignment, isLowerBound)}`);
+/** Returns "Meets the target (drains in 20 min, caught up at 03:20)". */
+function describeResult(estimate: RecoveryEstimate, targetMinutes: number, now: Date): string {
+  const {aggregate, assignment, isLowerBound, workload} = estimate;
+  const {title} = createVerdict(estimate, targetMinutes);
+  // These verdicts already state the drain result.
+  if (workload.lag === 0 || assignment.kind !== aggregate.kind) {
+    return title;
   }
-  return lines;
+  const recoveryTime = isLowerBound ? null : formatRecoveryTime(estimate, now);
+  const timeText = recoveryTime === null ? '' : `, caught up at ${recoveryTime}`;
+  return `${title} (${describeDrain(assignment, isLowerBound)}${timeText})`;
 }
 
-function listPlanLines({estimate, currentEstimate}: IncidentSummaryInput): string[] {
-  return PLAN_FIELDS.map(field => {
-    const currentText = formatPlanValue(field, currentEstimate.plan[field]);
-    const planText = formatPlanValue(field, estimate.plan[field]);
-    const valueText = planText === currentText ? planText : `${currentText} → ${planText}`;
-    return `${PLAN_FIELD_DETAILS[field].label}: ${valueText}`;
-  });
+/** Returns "Consumers 4 → 8" for each field that differs. */
+function listPlanChanges(currentPlan: RecoveryPlan, plan: RecoveryPlan): string[] {
+  return listChangedFields(currentPlan, plan).map(
+    field =>
+      `${PLAN_FIELD_DETAILS[field].label} ${formatPlanValue(field, currentPlan[field])} → ${formatPlanValue(field, plan[field])}`,
+  );
 }
 
-/** Returns plain text for a chat channel, whose readers may be in other time zones. */
-export function buildIncidentSummary(input: IncidentSummaryInput): string {
-  const {group, estimate, recoveryTargetMinutes, now} = input;
-  const verdict = createVerdict(estimate, recoveryTargetMinutes);
-  const paragraphs = [
-    [
-      `Recovery plan for ${group.groupId} on ${group.topicName}, ${format(now, "d MMM HH:mm 'UTC'xxx")}`,
-      `${verdict.title} (target ${formatDuration(recoveryTargetMinutes * 60)})`,
-      ...listDrainLines(input),
-      ...listWarnings(estimate, group).map(({title, message = ''}) =>
-        `${title}. ${message}`.trim(),
-      ),
-    ],
-    [
-      ...listPlanLines(input),
-      ...listEstimateDetails(estimate, group, now).map(({label, value, note}) =>
-        note === undefined ? `${label}: ${value}` : `${label}: ${value}. ${note}.`,
-      ),
-    ],
-    [`${describeEstimateBasis(estimate)} ${DISCLAIMER}`],
-  ];
-  return paragraphs.map(lines => lines.join('\n')).join('\n\n');
+/** Returns a few plain lines for a chat channel, whose readers may be in other time zones. */
+export function buildIncidentSummary({
+  group,
+  estimate,
+  currentEstimate,
+  recoveryTargetMinutes,
+  now,
+}: IncidentSummaryInput): string {
+  const changes = listPlanChanges(currentEstimate.plan, estimate.plan);
+  const warningTitles = listWarnings(estimate, group).map(({title}) => title);
+  return [
+    `${group.groupId} on ${group.topicName}, ${format(now, "d MMM HH:mm 'UTC'xxx")}`,
+    `${describeLag(group, now)} · Target ${formatDuration(recoveryTargetMinutes * 60)}`,
+    `Now: ${describeResult(currentEstimate, recoveryTargetMinutes, now)}`,
+    changes.length > 0 && `Plan: ${changes.join(', ')}`,
+    changes.length > 0 && `With the plan: ${describeResult(estimate, recoveryTargetMinutes, now)}`,
+    warningTitles.length > 0 && `Note: ${warningTitles.join(' · ')}`,
+    `${describeEvenSplit(estimate) ?? ''} ${SHORT_DISCLAIMER}`.trim(),
+  ]
+    .filter(Boolean)
+    .join('\n');
 }

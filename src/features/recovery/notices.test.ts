@@ -1,6 +1,10 @@
-import {buildGroup, buildTopic} from '../../../test/support/builders';
-import {buildEstimate} from '../../../test/support/recoveryBuilders';
-import {createPartitionNotice, listWarnings} from './notices';
+import {buildGroup} from '../../../test/support/builders';
+import {
+  buildAssignmentSnapshot,
+  buildEstimate,
+  indexByPartition,
+} from '../../../test/support/recoveryBuilders';
+import {listWarnings} from './notices';
 
 test('warns about overloaded consumers when the total net rate is 0', () => {
   const warnings = listWarnings(buildEstimate({consumers: 5, produceRate: 2_500}), buildGroup());
@@ -19,13 +23,25 @@ test('names the retention that avoids the deadline', () => {
   expect(listWarnings(estimate, buildGroup())).toMatchObject([
     {
       title: 'Unread data expires in 2 h',
-      message: 'Retention above 8 h avoids it. Size limits (retention.bytes) are not modelled.',
+      message: 'Retention above 8 h avoids it. This ignores retention.bytes.',
     },
   ]);
 });
 
-test('states the share of keys that added partitions move', () => {
-  expect(createPartitionNotice(buildTopic({partitions: 6}), 8, []).title).toBe(
-    'Adding partitions moves 75% of keys',
-  );
+test('describes an unknown lag without a drain time for a group that never drains', () => {
+  const partitionLags = indexByPartition([null, ...Array(7).fill(100)]);
+  const estimate = buildEstimate({partitionLags, produceRate: 3_000}, {retentionHours: -1});
+
+  expect(listWarnings(estimate, buildGroup())).toMatchObject([
+    {title: 'Unknown lag on 1 partition', message: 'The real lag may be higher.'},
+  ]);
+});
+
+test('names the stall as the remedy for the deadline that it causes', () => {
+  const snapshot = buildAssignmentSnapshot([...'aabbccdd'], {stalledPartitions: [3]});
+
+  expect(listWarnings(buildEstimate({snapshot}), buildGroup())).toMatchObject([
+    {title: 'Partition 3 is stalled'},
+    {title: 'Unread data expires in 6 d 23 h', message: expect.stringMatching(/^Fix the stall/)},
+  ]);
 });

@@ -1,10 +1,5 @@
 import {ALERT_DETAILS} from '../../domain/alerts';
-import {
-  calculateMovedKeyFraction,
-  hasPartitionDecrease,
-  isInternalTopic,
-} from '../../domain/capacity';
-import {formatCount, formatDuration, formatNumber, formatPercent} from '../../domain/formatting';
+import {formatCount, formatDuration, formatNumber} from '../../domain/formatting';
 import type {Tone} from '../../domain/palette';
 import {PLATE_IDS} from '../../domain/plateIds';
 import type {PlateId} from '../../domain/plateIds';
@@ -13,9 +8,8 @@ import {findDifferenceCause} from '../../domain/recovery/differenceCause';
 import {describeLagTrend} from '../../domain/recovery/drainText';
 import type {RecoveryEstimate} from '../../domain/recovery/estimateRecovery';
 import type {RetentionDeadline} from '../../domain/recovery/retention';
-import type {ConsumerGroup, Topic} from '../../domain/schemas';
+import type {ConsumerGroup} from '../../domain/schemas';
 import {ceilWithTolerance} from '../../domain/tolerance';
-import {describeOtherGroups} from './planText';
 
 export type Notice = {tone: Tone; title: string; message?: string; plateId: PlateId};
 
@@ -30,19 +24,22 @@ function describeRetentionRemedy({deadlineSeconds, peakAgeSeconds}: RetentionDea
   return `Retention above ${hoursText} h ${effect}.`;
 }
 
-function createRetentionNotice({retention}: RecoveryEstimate): Notice | null {
+function createRetentionNotice({retention, workload}: RecoveryEstimate): Notice | null {
   if (retention === null) {
     return null;
   }
   const {deadlineSeconds} = retention;
-  const remedy = describeRetentionRemedy(retention);
+  const remedy =
+    workload.stalledPartitions.length > 0
+      ? 'Fix the stall first.'
+      : describeRetentionRemedy(retention);
   return {
     tone: 'critical',
     title:
       deadlineSeconds === 0
         ? 'Unread data is already past retention'
         : `Unread data expires in ${formatDuration(deadlineSeconds)}`,
-    message: `${remedy} Size limits (retention.bytes) are not modelled.`,
+    message: `${remedy} This ignores retention.bytes.`,
     plateId: PLATE_IDS.lagOutlivesRetention,
   };
 }
@@ -73,7 +70,9 @@ function createLagGrowthNotice({aggregate, assignment}: RecoveryEstimate): Notic
   };
 }
 
-function createStallNotice({workload: {stalledPartitions}}: RecoveryEstimate): Notice | null {
+export function createStallNotice({
+  workload: {stalledPartitions},
+}: RecoveryEstimate): Required<Notice> | null {
   if (stalledPartitions.length === 0) {
     return null;
   }
@@ -81,19 +80,21 @@ function createStallNotice({workload: {stalledPartitions}}: RecoveryEstimate): N
   return {
     tone: 'critical',
     title: `${describePartitions(stalledPartitions)} ${verb} stalled`,
-    message: 'Scaling does not fix a stall. Recovery takes at least the time shown.',
+    message: 'Scaling won’t fix it.',
     plateId: PLATE_IDS.stalledPartitions,
   };
 }
 
-function createUnknownValueNotice(valueName: string, partitionCount: number): Notice | null {
+function createUnknownValueNotice({workload}: RecoveryEstimate): Notice | null {
+  const partitionCount = workload.unknownLagPartitionCount || workload.unknownRatePartitionCount;
   if (partitionCount === 0) {
     return null;
   }
+  const valueName = workload.unknownLagPartitionCount > 0 ? 'lag' : 'produce rate';
   return {
     tone: 'medium',
     title: `Unknown ${valueName} on ${formatCount(partitionCount, 'partition')}`,
-    message: 'Recovery takes at least the time shown.',
+    message: `The real ${valueName} may be higher.`,
     plateId: PLATE_IDS.readingLag,
   };
 }
@@ -134,42 +135,12 @@ function createSharedConsumersNotice({kafkaGroupId}: ConsumerGroup): Notice | nu
 
 export function listWarnings(estimate: RecoveryEstimate, group: ConsumerGroup): Notice[] {
   return [
-    createRetentionNotice(estimate),
     createStallNotice(estimate),
+    createRetentionNotice(estimate),
     createConsumerCountNotice(estimate),
     createCauseNotice(estimate),
     createLagGrowthNotice(estimate),
-    createUnknownValueNotice('lag', estimate.workload.unknownLagPartitionCount) ??
-      createUnknownValueNotice('produce rate', estimate.workload.unknownRatePartitionCount),
+    createUnknownValueNotice(estimate),
     createSharedConsumersNotice(group),
   ].filter(notice => notice !== null);
-}
-
-/** Describes the consequences of `partitionCount`, or a stored decrease that the plan ignores. */
-export function createPartitionNotice(
-  topic: Topic,
-  partitionCount: number,
-  otherGroupIds: readonly string[],
-): Notice | null {
-  if (partitionCount === topic.partitions) {
-    return hasPartitionDecrease(topic)
-      ? {
-          tone: 'neutral',
-          title: 'The proposed partition decrease is not possible',
-          message: `Estimates use the current ${formatCount(topic.partitions, 'partition')}.`,
-          plateId: PLATE_IDS.partitionsCannotShrink,
-        }
-      : null;
-  }
-  const plateId = PLATE_IDS.addingPartitions;
-  if (isInternalTopic(topic.name)) {
-    return {tone: 'critical', title: 'Never add partitions to an internal topic', plateId};
-  }
-  const movedShare = formatPercent(calculateMovedKeyFraction(topic.partitions, partitionCount));
-  return {
-    tone: 'medium',
-    title: `Adding partitions moves ${movedShare} of keys`,
-    message: `It cannot be undone. ${describeOtherGroups(otherGroupIds) ?? ''}`.trim(),
-    plateId,
-  };
 }

@@ -1,4 +1,9 @@
-import {formatCount, formatList, formatMessageRate, formatNumber} from '../../domain/formatting';
+import {
+  formatCount,
+  formatMessageRate,
+  formatNumber,
+  formatTruncatedList,
+} from '../../domain/formatting';
 import type {PlanField} from '../../domain/recovery/planValues';
 import type {Suggestion} from '../../domain/recovery/suggestions';
 
@@ -33,12 +38,7 @@ export function describeSuggestion({field, plan}: Suggestion): string {
 
 /** Returns undefined when `groupIds` is empty. */
 export function describeOtherGroups(groupIds: readonly string[]): string | undefined {
-  if (groupIds.length === 0) {
-    return undefined;
-  }
-  const names = groupIds.slice(0, MAX_NAMED_GROUP_COUNT);
-  if (groupIds.length > names.length) {
-    names.push(`${formatNumber(groupIds.length - names.length)} more`);
-  }
-  return `This topic is also read by ${formatList(names)}.`;
+  return groupIds.length === 0
+    ? undefined
+    : `This topic is also read by ${formatTruncatedList(groupIds, MAX_NAMED_GROUP_COUNT)}.`;
 }

@@ -13,7 +13,7 @@ test.each([
   [{produceRate: 3_000}, 'Lag grows by 1,000 msgs/s'],
   [{produceRate: 2_000}, 'Lag stays at 3,600,000'],
   [{produceRate: 2_000, lag: 0}, 'No lag, no spare capacity'],
-  [{produceRate: 3_000, consumers: 7}, 'Slowest consumer never catches up'],
+  [{produceRate: 3_000, consumers: 7}, 'Part of the lag never drains'],
 ])('gives %j the verdict "%s"', (group, expectedTitle) => {
   expect(createVerdict(buildEstimate(group), 60).title).toBe(expectedTitle);
 });

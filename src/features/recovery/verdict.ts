@@ -5,7 +5,7 @@ import {describeLagTrend} from '../../domain/recovery/drainText';
 import {getTargetStatus} from '../../domain/recovery/estimateRecovery';
 import type {RecoveryEstimate} from '../../domain/recovery/estimateRecovery';
 import {isOverTarget} from '../../domain/risk';
-import {createCauseNotice, createConsumerCountNotice} from './notices';
+import {createCauseNotice, createConsumerCountNotice, createStallNotice} from './notices';
 import type {Notice} from './notices';
 
 /** A warning that is pinned below the verdict as one line of `text`. */
@@ -17,14 +17,14 @@ function describeOutcome(estimate: RecoveryEstimate, targetMinutes: number): str
     return describeLagTrend(aggregate.lagGrowthRate, workload.lag);
   }
   if (assignment.kind === 'neverDrains') {
-    return 'Slowest consumer never catches up';
+    return 'Part of the lag never drains';
   }
   if (isOverTarget(assignment, targetMinutes)) {
     const excessText = formatDuration(assignment.drainSeconds - targetMinutes * 60);
     return `Misses the target by ${isLowerBound ? 'at least ' : ''}${excessText}`;
   }
   if (isLowerBound) {
-    return 'May miss the target';
+    return workload.lag === 0 ? 'No known lag' : 'May miss the target';
   }
   return workload.lag === 0 ? 'No lag' : 'Meets the target';
 }
@@ -47,8 +47,12 @@ export function createVerdict(estimate: RecoveryEstimate, targetMinutes: number)
   };
 }
 
-/** Selects among the warnings that appear and disappear while a control is in use. */
+/** Selects a stall, or else a warning that appears and disappears while a control is in use. */
 export function selectVerdictRemark(estimate: RecoveryEstimate): VerdictRemark | null {
+  const stallNotice = createStallNotice(estimate);
+  if (stallNotice !== null) {
+    return {notice: stallNotice, text: `${stallNotice.title}. ${stallNotice.message}`};
+  }
   const countNotice = createConsumerCountNotice(estimate);
   if (countNotice !== null) {
     return {notice: countNotice, text: countNotice.title};
