@@ -64,10 +64,11 @@ export function parseNumber(text: string, decimalSeparator?: DecimalSeparator): 
 
 /**
  * Parses a form field: null when empty, NaN when invalid. The app displays "1,000.5", so "1,000"
- * is one thousand and "1.000" is one, while "0,7" and "12,5" have decimal commas.
+ * is one thousand and "1.000" is one, while "0,7" and "12,5" have decimal commas. Spaces are
+ * ignored at any position.
  */
 export function parseTypedNumber(text: string): number | null {
-  const result = parseNumber(text, '.');
+  const result = parseNumber(text.replace(/\s/g, ''), '.');
   if (result.kind === 'empty') {
     return null;
   }

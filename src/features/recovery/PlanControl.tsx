@@ -1,11 +1,11 @@
 import {memo} from 'react';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {formatNumber} from '../../domain/formatting';
 import {parseTypedNumber} from '../../domain/parseNumber';
 import type {PlanField} from '../../domain/recovery/planValues';
 import {createCountSchema, createRateSchema} from '../../domain/schemas/fields';
 import {FieldError} from '../../ui/fields';
+import {formatFieldNumber} from '../../ui/forms/numberField';
 import {Column, Row} from '../../ui/layout';
 import {Text} from '../../ui/Text';
 import {SPACING, useIsLargeText} from '../../ui/theme';
@@ -61,7 +61,7 @@ function UnmemoizedPlanControl({
         </Column>
         <Stepper
           label={label}
-          text={typedEntry?.text ?? formatNumber(value)}
+          text={typedEntry?.text ?? formatFieldNumber(Number(value.toFixed(2)))}
           inputMode={isRate ? 'decimal' : 'numeric'}
           hasError={typedEntry?.error !== undefined}
           canDecrease={value > scale.minimum}

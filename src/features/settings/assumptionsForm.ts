@@ -2,7 +2,11 @@ import {z} from 'zod';
 import {parseTypedNumber} from '../../domain/parseNumber';
 import {assumptionsSchema} from '../../domain/schemas';
 import type {AssumptionValues} from '../../domain/schemas';
-import {createNumberFieldSchema, formatFieldNumber} from '../../ui/forms/numberField';
+import {
+  createNumberFieldSchema,
+  createThroughputFieldSchema,
+  formatFieldNumber,
+} from '../../ui/forms/numberField';
 
 /** Multiplies without binary rounding residue: 0.07 × 100 gives 7, not 7.000000000000001. */
 function scaleDecimal(value: number, factor: number): number {
@@ -12,7 +16,7 @@ function scaleDecimal(value: number, factor: number): number {
 const {shape} = assumptionsSchema;
 
 export const assumptionsFormSchema = z.object({
-  perPartitionMBps: createNumberFieldSchema(shape.perPartitionMBps),
+  perPartitionMBps: createThroughputFieldSchema(shape.perPartitionMBps),
   /** Typed as a percentage and stored as a fraction. */
   targetUtilization: z
     .string()

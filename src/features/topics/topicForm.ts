@@ -5,6 +5,7 @@ import type {Topic} from '../../domain/schemas';
 import type {WorkspaceQueries} from '../../store/types';
 import {
   createNumberFieldSchema,
+  createThroughputFieldSchema,
   formatFieldNumber,
   parseDraftNumber,
 } from '../../ui/forms/numberField';
@@ -18,7 +19,7 @@ const topicFormSchema = recordFormSchema.extend({
   proposedPartitions: createNumberFieldSchema(shape.proposedPartitions),
   replicationFactor: createNumberFieldSchema(shape.replicationFactor),
   proposedReplicationFactor: createNumberFieldSchema(shape.proposedReplicationFactor),
-  peakMBps: createNumberFieldSchema(shape.peakMBps),
+  peakMBps: createThroughputFieldSchema(shape.peakMBps),
   retentionMode: z.enum(['limited', 'unlimited', 'compacted']),
   retentionHours: createNumberFieldSchema(shape.retentionHours),
 });
