@@ -1,5 +1,6 @@
 import {useCallback} from 'react';
 import type {ReactNode} from 'react';
+import {useColorScheme} from 'react-native';
 import {ServicesContext} from '../services/ServicesContext';
 import type {Services} from '../services/types';
 import {CatalogContext} from '../store/hooks';
@@ -8,6 +9,7 @@ import {ConfirmationProvider} from '../ui/ConfirmationProvider';
 import {ModalBackground} from '../ui/ModalBackground';
 import {LoadingState} from '../ui/progress';
 import {Screen} from '../ui/Screen';
+import {IsDarkThemeContext} from '../ui/theme';
 import {ToastHost} from '../ui/toast';
 import {ErrorBoundary} from './ErrorBoundary';
 import {LoadFailure} from './LoadFailure';
@@ -19,18 +21,21 @@ type AppProps = {services: Services};
 
 /** The entry point supplies `services` and an enclosing `SafeAreaProvider`. */
 export function App({services}: AppProps): ReactNode {
+  const isDarkTheme = useColorScheme() === 'dark';
   return (
     <ServicesContext value={services}>
-      <ErrorBoundary>
-        <ThemeProvider>
-          <ModalBackground>
-            <ConfirmationProvider>
-              <CatalogLoader services={services} />
-            </ConfirmationProvider>
-          </ModalBackground>
-        </ThemeProvider>
-        <ToastHost />
-      </ErrorBoundary>
+      <IsDarkThemeContext value={isDarkTheme}>
+        <ErrorBoundary>
+          <ThemeProvider>
+            <ModalBackground>
+              <ConfirmationProvider>
+                <CatalogLoader services={services} />
+              </ConfirmationProvider>
+            </ModalBackground>
+          </ThemeProvider>
+          <ToastHost />
+        </ErrorBoundary>
+      </IsDarkThemeContext>
     </ServicesContext>
   );
 }

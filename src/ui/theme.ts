@@ -1,4 +1,5 @@
-import {StyleSheet, useColorScheme, useWindowDimensions} from 'react-native';
+import {createContext, useContext} from 'react';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import type {ImageStyle, TextStyle, ViewStyle} from 'react-native';
 import {DARK_PALETTE, LIGHT_PALETTE} from '../domain/palette';
 import type {Palette, Tone} from '../domain/palette';
@@ -63,8 +64,11 @@ export function useIsLargeText(): boolean {
   return useWindowDimensions().fontScale > COMPACT_FONT_SCALE;
 }
 
+/** One value for the whole tree, so that every component changes theme in the same render. */
+export const IsDarkThemeContext = createContext(false);
+
 export function useIsDarkTheme(): boolean {
-  return useColorScheme() === 'dark';
+  return useContext(IsDarkThemeContext);
 }
 
 export function useColors(): Palette {
