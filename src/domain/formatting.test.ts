@@ -4,6 +4,7 @@ import {
   formatDuration,
   formatNumber,
   formatRetention,
+  formatTruncatedList,
 } from './formatting';
 
 test.each([
@@ -40,4 +41,11 @@ test('formatBytes uses decimal units', () => {
 
 test('formatRetention returns "Unlimited" for -1', () => {
   expect(formatRetention(-1)).toBe('Unlimited');
+});
+
+test.each([
+  [3, 'a, b and c'],
+  [1, 'a and 2 more'],
+])('formatTruncatedList with maxItemCount %i returns "%s"', (maxItemCount, expectedText) => {
+  expect(formatTruncatedList(['a', 'b', 'c'], maxItemCount)).toBe(expectedText);
 });

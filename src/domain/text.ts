@@ -14,7 +14,9 @@ export function truncateText(text: string, maxLength: number): string {
   return `${text.slice(0, maxLength - 1).replace(/[\uD800-\uDBFF]$/, '')}…`;
 }
 
-/** Joins each number to its unit with a no-break space. */
+/** Joins each number to its unit, and the parts of "2 h 10 min", with no-break spaces. */
 export function attachUnits(text: string): string {
-  return text.replace(/(\d) (?=(msgs|ms|s|min|h|d|[kKMGT]i?B)\b)/g, '$1\u00A0');
+  return text
+    .replace(/(\d) (?=(msgs|ms|s|min|h|d|[kKMGT]i?B)\b)/g, '$1\u00A0')
+    .replace(/(\u00A0[dh]) (?=\d)/g, '$1\u00A0');
 }
