@@ -219,6 +219,10 @@ export const SCENARIOS: Scenario[] = [
     },
   },
   {
+    name: 'paste-unreadable',
+    setUp: page => previewOutput(page, 'The consumers are slow again.', 'Could not read text'),
+  },
+  {
     name: 'paste-warnings',
     setUp: page => previewOutput(page, readSample('groups-describe-all-groups'), '5 ready'),
   },

@@ -13,7 +13,7 @@ import {Icon} from './Icon';
 import type {IconComponent} from './Icon';
 import {Column, Row} from './layout';
 import {Text} from './Text';
-import {RADIUS, SPACING, useColors} from './theme';
+import {RADIUS, SPACING, useColors, useIsLargeText} from './theme';
 import type {Tone} from './theme';
 
 const DEFAULT_ICONS: Record<Tone, IconComponent> = {
@@ -36,16 +36,21 @@ type BannerProps = {
 export function Banner({tone, title, message, icon, action}: BannerProps): ReactNode {
   const colors = useColors();
   const isNeutral = tone === 'neutral';
+  const isLargeText = useIsLargeText();
+  const actionButton = action && <LinkButton {...action} color={isNeutral ? 'accent' : tone} />;
   return (
     <Row style={[styles.banner, {backgroundColor: colors.tones[tone].background}]}>
       <Icon icon={icon ?? DEFAULT_ICONS[tone]} size={18} color={tone} />
-      <Column accessible isFlexible style={styles.text}>
-        <Text variant="secondaryStrong" color={isNeutral ? 'default' : tone}>
-          {attachUnits(title)}
-        </Text>
-        {message !== undefined && <Text variant="secondary">{attachUnits(message)}</Text>}
+      <Column isFlexible>
+        <Column accessible style={styles.text}>
+          <Text variant="secondaryStrong" color={isNeutral ? 'default' : tone}>
+            {attachUnits(title)}
+          </Text>
+          {message !== undefined && <Text variant="secondary">{attachUnits(message)}</Text>}
+        </Column>
+        {isLargeText && actionButton}
       </Column>
-      {action && <LinkButton {...action} color={isNeutral ? 'accent' : tone} />}
+      {!isLargeText && actionButton}
     </Row>
   );
 }

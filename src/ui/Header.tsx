@@ -45,7 +45,7 @@ export function Header({
           onPress={onBack ?? closeScreen}
         />
       )}
-      <Column isFlexible>
+      <Column isFlexible style={!children && styles.lastItem}>
         {overline !== undefined && (
           <Text variant="caption" color="muted" numberOfLines={1} isCompact>
             {overline}
@@ -66,5 +66,6 @@ export function Header({
 
 const styles = StyleSheet.create({
   header: {minHeight: 60, paddingHorizontal: 6, paddingVertical: SPACING.xs, gap: 2},
+  lastItem: {paddingRight: 10},
   rootHeader: {paddingLeft: SPACING.lg + SPACING.xs},
 });

@@ -25,6 +25,7 @@ type ImportFlowProps = {overline: string; target: ImportTarget};
 /** The steps from choosing a source to saving it, for an open or a new workspace. */
 export function ImportFlow({overline, target}: ImportFlowProps): ReactNode {
   const {restoreWorkspace} = target;
+  const isNewIncident = target.isIncident && target.isNewWorkspace;
   const {clock} = useServices();
   const {state, readFile, readText, remapColumns, resetReader} = useImportReader(
     restoreWorkspace !== undefined,
@@ -42,15 +43,16 @@ export function ImportFlow({overline, target}: ImportFlowProps): ReactNode {
     async ({parsed, options, plan}: ImportRequest) => {
       await waitForPaint();
       leaveScreen(await target.saveImport(parsed, options));
-      showSuccessToast(`Imported ${formatAcceptedCounts(plan)}`, describeFailedRows(plan));
+      // A toast would cover the name of the group that Recovery selects.
+      if (!isNewIncident) {
+        showSuccessToast(`Imported ${formatAcceptedCounts(plan)}`, describeFailedRows(plan));
+      }
     },
   );
 
   // A new workspace overwrites nothing, so an incident needs a preview only to report a problem.
-  const canSkipPreview = target.isIncident && target.isNewWorkspace;
-
   function saveCompleteOutput(parsed: ParsedImport, {fileName}: ImportSource): void {
-    if (!canSkipPreview) {
+    if (!isNewIncident) {
       return;
     }
     const request = createImportRequest(
@@ -86,7 +88,7 @@ export function ImportFlow({overline, target}: ImportFlowProps): ReactNode {
         <SourceStep
           header={header}
           isIncident={target.isIncident}
-          submitLabel={canSkipPreview ? 'Estimate' : 'Preview'}
+          submitLabel={isNewIncident ? 'Estimate' : 'Preview'}
           acceptsWorkspaceFile={restoreWorkspace !== undefined}
           text={pastedText}
           onChangeText={setPastedText}

@@ -60,3 +60,12 @@ test.each([
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
+
+test('opens the file picker from "Change file"', async () => {
+  const services = await chooseFile('name,partitions\norders.v1,6\n');
+  services.filePickerService.enqueueFile('other.csv', 'name,partitions\na,1\nb,2\n');
+
+  await pressButton('Change file');
+
+  expect(await screen.findByRole('button', {name: 'Import 2 topics'})).toBeOnTheScreen();
+});

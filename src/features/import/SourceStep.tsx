@@ -71,9 +71,7 @@ export function SourceStep({
         <TextField
           label={isIncident ? 'Kafka output' : 'Paste text, or choose a file'}
           placeholder={
-            isIncident
-              ? 'Paste the output of a command below'
-              : 'Tool output, spreadsheet cells or JSON'
+            isIncident ? 'Paste consumer group output' : 'Tool output, spreadsheet cells or JSON'
           }
           hint={
             isIncident

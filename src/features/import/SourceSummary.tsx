@@ -46,8 +46,8 @@ export function SourceSummary({
       <IconTile icon={FILE_ICONS[kind] ?? SquareTerminal} />
       <Row isFlexible isWrapping gap="xs">
         <Column style={isStacked ? styles.stackedText : styles.text}>
-          <NameText>{fileName}</NameText>
-          <Text variant="caption" color="muted">
+          <NameText isCompact>{fileName}</NameText>
+          <Text variant="caption" color="muted" isCompact>
             {IMPORT_KIND_LABELS[kind]} · {detail}
           </Text>
         </Column>

@@ -36,11 +36,13 @@ export function ConsumerRow({
     <Column accessible style={styles.row}>
       <Row gap="md" justify="space-between">
         {memberId === null ? (
-          <Text variant="bodyStrong" isFlexible>
+          <Text variant="bodyStrong" isCompact isFlexible>
             Consumer {formatNumber(consumerIndex + 1)}
           </Text>
         ) : (
-          <NameText isFlexible>{memberId}</NameText>
+          <NameText isCompact isFlexible>
+            {memberId}
+          </NameText>
         )}
         <Text variant="bodyStrong" color={tone} isNumeric isCompact>
           {isCaughtUp ? 'No lag' : formatDrain(load.drain, isLowerBound)}

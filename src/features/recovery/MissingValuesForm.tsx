@@ -92,13 +92,13 @@ export function MissingValuesForm({group, topic, onOpenPicker}: MissingValuesFor
         ) : (
           <PlateBanner
             {...ALERT_STYLES.needsData}
-            title="No drain time yet"
-            message={`Enter the ${formatList(listMissingGroupFields(group))}.`}
+            title="Missing values"
+            message={`Enter the ${formatList(listMissingGroupFields(group))} to plan the recovery.`}
             plateId={PLATE_IDS.ratesFromSnapshots}
           />
         )}
         <FormProvider {...form}>
-          <Column gap="xs">
+          <Column gap="sm">
             {missingFields.map(field => (
               <FormTextField key={field.name} {...field} onSubmitEditing={() => submitForm()} />
             ))}

@@ -10,6 +10,7 @@ import {useWorkspaceStore} from '../../store/hooks';
 import {Button} from '../../ui/Button';
 import {ButtonRow} from '../../ui/ButtonRow';
 import {useConfirmation} from '../../ui/ConfirmationProvider';
+import {useIsLargeText} from '../../ui/theme';
 import {showSuccessToast} from '../../ui/toast';
 import {useAsyncAction} from '../../ui/useAsyncAction';
 import {describeOtherGroups} from './planText';
@@ -41,6 +42,7 @@ export function PlanActions({
   onSaved,
 }: PlanActionsProps): ReactNode {
   const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
   const store = useWorkspaceStore();
   const requestConfirmation = useConfirmation();
 
@@ -87,7 +89,8 @@ export function PlanActions({
         onPress={hasUnsavedEdits ? () => requestSave(openDecisionEditor) : openDecisionEditor}
       />
       <Button
-        label="Save as proposed"
+        label={isLargeText ? 'Save' : 'Save as proposed'}
+        accessibilityLabel="Save as proposed"
         isDisabled={isDisabled || isPending}
         onPress={hasUnsavedEdits ? requestSave : () => showSuccessToast('No unsaved changes')}
       />

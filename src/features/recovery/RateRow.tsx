@@ -34,19 +34,19 @@ export function RateRow({plan, width}: {plan: RecoveryPlan; width: number}): Rea
   const showsAllUnits = fullWidth * useCompactFontScale() <= width - 2 * SPACING.lg;
 
   return (
-    <Row style={styles.row}>
+    <Row gap="sm" align="flex-start" style={styles.row}>
       {rates.map(({label, rate, color}, index) => (
         <Column
           key={label}
           accessible
           role="group"
           aria-label={`${label}: ${formatMessageRate(rate)}`}
-          style={styles.rate}
+          style={[styles.rate, index === rates.length - 1 && styles.lastRate]}
         >
           <Text variant="caption" color="muted" isCompact>
             {label}
           </Text>
-          <Row gap="xs" align="baseline">
+          <Row align="baseline" isWrapping style={styles.amount}>
             <Text variant="bodyStrong" color={color} isNumeric isCompact>
               {formatRateAmount(rate)}
             </Text>
@@ -70,4 +70,6 @@ const useStyles = createStyleHook(colors => ({
     borderTopColor: colors.border,
   },
   rate: {flexGrow: 1},
+  lastRate: {flexShrink: 1},
+  amount: {columnGap: SPACING.xs},
 }));

@@ -65,6 +65,6 @@ export function VerdictBar({verdict, remark, group, width, onShare}: VerdictBarP
 const styles = StyleSheet.create({
   bar: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm},
   // The touch targets extend beyond the line of text.
-  actions: {marginVertical: -10, marginLeft: -SPACING.lg, marginRight: -SPACING.md},
+  actions: {marginVertical: -10, marginLeft: -SPACING.sm, marginRight: -SPACING.md},
   remark: {pointerEvents: 'none'},
 });

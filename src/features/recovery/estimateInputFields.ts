@@ -19,7 +19,7 @@ export const ESTIMATE_INPUT_FIELDS = [
     label: 'Rate per consumer',
     kind: 'decimal',
     unit: 'msgs/s',
-    hint: 'What one consumer handles when it has a backlog.',
+    hint: 'What one consumer reads at full speed.',
   },
   {
     name: 'produceRate',

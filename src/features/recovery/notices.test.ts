@@ -23,7 +23,7 @@ test('names the retention that avoids the deadline', () => {
   expect(listWarnings(estimate, buildGroup())).toMatchObject([
     {
       title: 'Unread data expires in 2 h',
-      message: 'Retention above 8 h avoids it. This ignores retention.bytes.',
+      message: 'Retention above 8 h avoids it. retention.bytes is not modelled.',
     },
   ]);
 });
@@ -44,4 +44,15 @@ test('names the stall as the remedy for the deadline that it causes', () => {
     {title: 'Partition 3 is stalled'},
     {title: 'Unread data expires in 6 d 23 h', message: expect.stringMatching(/^Fix the stall/)},
   ]);
+});
+
+test.each([
+  [102, []],
+  [200, ['Skewed lag']],
+])('for a lag of %i among lags of 100, warns about %j', (firstLag, expectedTitles) => {
+  const estimate = buildEstimate({
+    partitionLags: indexByPartition([firstLag, ...Array(7).fill(100)]),
+  });
+
+  expect(listWarnings(estimate, buildGroup()).map(({title}) => title)).toEqual(expectedTitles);
 });

@@ -44,8 +44,8 @@ export function WorkspaceCard({workspace, now, onOpen, onOpenMenu}: WorkspaceCar
         onPress={onOpen}
         style={styles.content}
       >
-        <Row gap="sm" align="flex-start" style={styles.titleRow}>
-          <Column isFlexible>
+        <Row gap="sm" align="flex-start" isWrapping style={styles.titleRow}>
+          <Column style={styles.title}>
             <Text variant="heading" numberOfLines={3}>
               {name}
             </Text>
@@ -104,6 +104,7 @@ function RecordCount({
 const styles = StyleSheet.create({
   content: {padding: SPACING.lg, gap: SPACING.md},
   titleRow: {paddingRight: 28},
+  title: {flexGrow: 1, maxWidth: '100%'},
   counts: {columnGap: SPACING.lg, rowGap: SPACING.xs},
   menuButton: {position: 'absolute', top: 6, right: 2},
 });

@@ -137,7 +137,12 @@ function RecordRow({row, positionLabel, columns}: RowProps & {row: PreviewRow}):
         })}
       </Row>
       {note !== '' && (
-        <Text variant="caption" color={row.error ? 'critical' : 'muted'} style={styles.note}>
+        <Text
+          variant="caption"
+          color={row.error ? 'critical' : 'muted'}
+          isCompact={!row.error}
+          style={styles.note}
+        >
           {note}
         </Text>
       )}
