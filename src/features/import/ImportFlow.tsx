@@ -4,7 +4,7 @@ import type {ParsedImport} from '../../importers/parseImport';
 import {useServices} from '../../services/ServicesContext';
 import {Button} from '../../ui/Button';
 import {Header} from '../../ui/Header';
-import {showSuccessToast} from '../../ui/toast';
+import {hideToast, showSuccessToast} from '../../ui/toast';
 import {useAsyncAction} from '../../ui/useAsyncAction';
 import {useDiscardConfirmation} from '../../ui/useDiscardConfirmation';
 import {waitForPaint} from '../../ui/waitForPaint';
@@ -66,6 +66,16 @@ export function ImportFlow({overline, target}: ImportFlowProps): ReactNode {
     }
   }
 
+  function changeSource({isPasted}: ImportSource): void {
+    // The Retry button of a failed save would import the previous source.
+    hideToast();
+    if (isPasted) {
+      resetReader();
+    } else {
+      readFile();
+    }
+  }
+
   const header = (
     <Header
       title={target.isIncident ? 'Paste output' : 'Import'}
@@ -76,7 +86,7 @@ export function ImportFlow({overline, target}: ImportFlowProps): ReactNode {
         <Button
           label={state.source.isPasted ? 'Edit text' : 'Change file'}
           variant="text"
-          onPress={state.source.isPasted ? resetReader : readFile}
+          onPress={() => changeSource(state.source)}
         />
       )}
     </Header>

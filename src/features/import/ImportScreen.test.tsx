@@ -29,7 +29,7 @@ describe('start', () => {
     expect(await screen.findByText('rpk topic list')).toHaveProp('selectable', true);
   });
 
-  test('stays when the file picker is cancelled', async () => {
+  test('keeps the source step when the file picker is cancelled', async () => {
     await openImportScreen();
 
     await pressButton('Choose file');
@@ -135,7 +135,7 @@ describe('saving', () => {
   });
 });
 
-test('an empty import history leads to Import', async () => {
+test('opens Import from an empty import history', async () => {
   await renderWorkspace({}, 'More');
   await pressButton('Import history');
   await screen.findByText('No imports yet');

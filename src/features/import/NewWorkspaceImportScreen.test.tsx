@@ -69,3 +69,13 @@ test('opens the file picker from "Change file"', async () => {
 
   expect(await screen.findByRole('button', {name: 'Import 2 topics'})).toBeOnTheScreen();
 });
+
+test('removes the Retry button of a failed import when the file changes', async () => {
+  failNextWrite(await chooseFile('name,partitions\norders.v1,6\n'));
+  await pressButton('Import 1 topic');
+  await screen.findByRole('button', {name: 'Retry'});
+
+  await pressButton('Change file');
+
+  expect(screen.queryByRole('button', {name: 'Retry'})).toBeNull();
+});

@@ -31,22 +31,22 @@ function LegendItem({curve, text}: {curve: ChartCurve; text: string}): ReactNode
   );
 }
 
-/** Shows the time and lags at `step`, on the side of the plot that the finger does not cover. */
-function Readout({layout, step}: {layout: DrainChartLayout; step: number}): ReactNode {
+/** Shows the time and lags at `stepIndex`, on the side of the plot that the finger does not cover. */
+function Readout({layout, stepIndex}: {layout: DrainChartLayout; stepIndex: number}): ReactNode {
   const styles = useStyles();
   const {stepSeconds, stepCount} = layout.timeAxis;
   return (
     <Column
-      style={[styles.readout, step > stepCount / 2 ? styles.leftReadout : styles.rightReadout]}
+      style={[styles.readout, stepIndex > stepCount / 2 ? styles.leftReadout : styles.rightReadout]}
     >
       <Text variant="captionStrong" isNumeric isCompact>
-        {step === 0 ? 'Now' : `In ${formatDuration(step * stepSeconds)}`}
+        {stepIndex === 0 ? 'Now' : `In ${formatDuration(stepIndex * stepSeconds)}`}
       </Text>
       {layout.curves.map(curve => (
         <LegendItem
           key={curve.id}
           curve={curve}
-          text={`${formatNumber(curve.lags[step] ?? 0, 0)} msgs`}
+          text={`${formatNumber(curve.lags[stepIndex] ?? 0, 0)} msgs`}
         />
       ))}
     </Column>
@@ -70,7 +70,7 @@ export function DrainChart({
       ),
     [estimate, currentEstimate, recoveryTargetMinutes, width, fontSize],
   );
-  const selectedStep = touchX === null ? null : findNearestStep(layout, touchX);
+  const selectedStepIndex = touchX === null ? null : findNearestStep(layout, touchX);
 
   function trackTouch({nativeEvent}: GestureResponderEvent): void {
     setTouchX(nativeEvent.locationX);
@@ -93,14 +93,14 @@ export function DrainChart({
         onResponderTerminate={clearTouch}
         style={styles.touchArea}
       >
-        <DrainPlot layout={layout} selectedStep={selectedStep} />
+        <DrainPlot layout={layout} selectedStepIndex={selectedStepIndex} />
       </View>
       <Row aria-hidden justify="center" isWrapping style={styles.legend}>
         {layout.curves.map(curve => (
           <LegendItem key={curve.id} curve={curve} text={curve.label} />
         ))}
       </Row>
-      {selectedStep !== null && <Readout layout={layout} step={selectedStep} />}
+      {selectedStepIndex !== null && <Readout layout={layout} stepIndex={selectedStepIndex} />}
     </View>
   );
 }

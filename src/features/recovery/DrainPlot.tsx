@@ -19,22 +19,22 @@ function PointMark({x, y, tone}: ChartPoint & {tone: Tone}): ReactNode {
   );
 }
 
-function Cursor({layout, step}: {layout: DrainChartLayout; step: number}): ReactNode {
+function Cursor({layout, stepIndex}: {layout: DrainChartLayout; stepIndex: number}): ReactNode {
   const colors = useColors();
-  const x = scaleTime(layout, step * layout.timeAxis.stepSeconds);
+  const x = scaleTime(layout, stepIndex * layout.timeAxis.stepSeconds);
   return (
     <G>
       <Line x1={x} x2={x} y1={layout.plot.top} y2={layout.plot.bottom} stroke={colors.text} />
       {layout.curves.map(({id, lags, tone}) => (
-        <PointMark key={id} x={x} y={scaleLag(layout, lags[step] ?? 0)} tone={tone} />
+        <PointMark key={id} x={x} y={scaleLag(layout, lags[stepIndex] ?? 0)} tone={tone} />
       ))}
     </G>
   );
 }
 
-type DrainPlotProps = {layout: DrainChartLayout; selectedStep: number | null};
+type DrainPlotProps = {layout: DrainChartLayout; selectedStepIndex: number | null};
 
-export function DrainPlot({layout, selectedStep}: DrainPlotProps): ReactNode {
+export function DrainPlot({layout, selectedStepIndex}: DrainPlotProps): ReactNode {
   const {tones, border} = useColors();
   const {plot, curves} = layout;
   return (
@@ -89,7 +89,7 @@ export function DrainPlot({layout, selectedStep}: DrainPlotProps): ReactNode {
           {text}
         </SvgText>
       ))}
-      {selectedStep !== null && <Cursor layout={layout} step={selectedStep} />}
+      {selectedStepIndex !== null && <Cursor layout={layout} stepIndex={selectedStepIndex} />}
     </Svg>
   );
 }

@@ -2,7 +2,7 @@ import {PLATES} from './plates';
 import type {ReferencePlate} from './plates';
 
 /** Both lists are in id order, and no plate is in both. */
-export type PlateMatches = {titleMatches: ReferencePlate[]; textMatches: ReferencePlate[]};
+type PlateMatches = {titleMatches: ReferencePlate[]; textMatches: ReferencePlate[]};
 
 // A period inside a number or a setting's name does not end a sentence.
 const SENTENCE_PATTERN = /\S.*?\.(?=\s|$)/g;

@@ -12,7 +12,7 @@ export type PreviewRow = {
   error?: RowError;
 };
 
-export type PreviewItem = PreviewRow | {type: 'header'; entityType: EntityType};
+type PreviewItem = PreviewRow | {type: 'header'; entityType: EntityType};
 
 /** Lists the failed rows, then the accepted ones, with a header wherever the columns change. */
 export function listPreviewItems(plan: ImportPlan): PreviewItem[] {
