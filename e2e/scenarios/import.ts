@@ -85,16 +85,17 @@ async function previewOutput(page: Page, text: string, expectedText: string) {
   await waitForText(page, expectedText);
 }
 
-/** Ends a slice of reading after each step, and drops the timer that follows `sliceCount` slices. */
-function suspendReading(page: Page, sliceCount: number) {
-  return page.evaluate(remainingCount => {
+/** Ends a slice of reading after each step, and drops the next slice's timer at 10% progress. */
+function suspendReading(page: Page) {
+  return page.evaluate(() => {
     const {setTimeout} = window;
     const {now} = Date;
     let currentMs = now();
     Date.now = () => (currentMs += 20);
     Object.assign(window, {
       setTimeout: (callback: () => void, delayMs: number) => {
-        if (delayMs !== 0 || remainingCount-- > 0) {
+        const percent = Number(document.querySelector('[role=progressbar]')?.ariaValueNow ?? 0);
+        if (delayMs !== 0 || percent < 10) {
           return setTimeout(callback, delayMs);
         }
         Date.now = now;
@@ -102,7 +103,7 @@ function suspendReading(page: Page, sliceCount: number) {
         return 0;
       },
     });
-  }, sliceCount);
+  });
 }
 
 export const SCENARIOS: Scenario[] = [
@@ -118,9 +119,11 @@ export const SCENARIOS: Scenario[] = [
     name: 'reading',
     setUp: async page => {
       await openImport(page);
-      await suspendReading(page, 150);
+      await suspendReading(page);
       await chooseFile(page, 'Choose file', 'topics-prod.csv', buildLargeCsv());
-      await waitForText(page, 'Reading file');
+      await page.waitForFunction(
+        () => Number(document.querySelector('[role=progressbar]')?.ariaValueNow) >= 10,
+      );
     },
   },
   {name: 'some-invalid', setUp: page => previewFile(page, TOPICS_CSV, '1 error')},
