@@ -73,7 +73,7 @@ export function measureRates(
   if (produceRate === null) {
     notes.push(describeMissingProduceRate(deltas, isComplete));
   } else {
-    fields.produceRate = produceRate;
+    fields.produceRate = roundRate(produceRate);
     fields.partitionProduceRates = Object.fromEntries(
       deltas.map(delta => [delta.later.partition, (delta.producedCount ?? 0) / intervalSeconds]),
     );
@@ -83,9 +83,14 @@ export function measureRates(
   if (perConsumerRate === null) {
     notes.push(describeMissingConsumerRate(deltas));
   } else {
-    fields.perConsumerRate = perConsumerRate;
+    fields.perConsumerRate = roundRate(perConsumerRate);
   }
 
   const stalledPartitions = deltas.filter(isStalled).map(delta => delta.later.partition);
   return {fields, stalledPartitions, notes};
+}
+
+/** Editors show a stored rate in full. Four decimals keep one message per hour above 0. */
+function roundRate(rate: number): number {
+  return Number(rate.toFixed(4));
 }

@@ -13,6 +13,9 @@ import {SPACING} from '../theme';
 
 const COLLAPSED_TEXT_LENGTH = 200;
 
+/** Matches the aligned columns of tool output. */
+const COLUMN_GAP_PATTERN = /\t| {3}/;
+
 type EvidenceItemProps = {evidence: Evidence; onRemove?: () => void};
 
 /** One row of a `CardList`. */
@@ -25,7 +28,7 @@ export function EvidenceItem({evidence, onRemove}: EvidenceItemProps): ReactNode
   return (
     <Row align="flex-start">
       <Column gap="xs" isFlexible style={[styles.content, onRemove && styles.contentBeforeButton]}>
-        <Text variant="secondary" selectable>
+        <Text variant={COLUMN_GAP_PATTERN.test(text) ? 'monoSmall' : 'secondary'} selectable>
           {isExpanded ? text : truncateText(text, COLLAPSED_TEXT_LENGTH)}
         </Text>
         <Row gap="sm">
