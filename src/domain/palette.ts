@@ -5,7 +5,7 @@ import type {RiskBand} from './risk';
 export type Tone = RiskBand | 'accent' | 'neutral';
 
 /** `text` is legible on `background` and on every surface; `fill` is for charts and bars. */
-export type ToneColors = {text: string; background: string; fill: string};
+type ToneColors = {text: string; background: string; fill: string};
 
 export type Palette = {
   background: string;

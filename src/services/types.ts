@@ -40,7 +40,7 @@ export interface Clock {
   getCurrentTime(): Date;
 }
 
-export interface IdGenerator {
+interface IdGenerator {
   createId(): string;
 }
 

@@ -4,7 +4,7 @@ import type {ImageStyle, TextStyle, ViewStyle} from 'react-native';
 import {DARK_PALETTE, LIGHT_PALETTE} from '../domain/palette';
 import type {Palette, Tone} from '../domain/palette';
 
-export type {Palette, Tone} from '../domain/palette';
+export type {Tone} from '../domain/palette';
 
 export const SPACING = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32} as const;
 export const RADIUS = {card: 16, control: 12, badge: 8} as const;

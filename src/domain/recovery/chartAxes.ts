@@ -1,7 +1,7 @@
 import {formatNumber} from '../formatting';
 import type {RecoveryEstimate} from './estimateRecovery';
 
-export type TimeTick = {seconds: number; text: string};
+type TimeTick = {seconds: number; text: string};
 
 /** The axis ends at `stepSeconds` × `stepCount`. Curves have a sample at each step. */
 export type TimeAxis = {stepSeconds: number; stepCount: number; ticks: TimeTick[]};

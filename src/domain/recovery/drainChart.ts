@@ -31,7 +31,7 @@ export type ChartCurve = ChartSeries & {
 };
 
 /** A dashed vertical line across the plot. */
-export type ChartMarker = {id: 'target' | 'retention'; x: number; tone: Tone};
+type ChartMarker = {id: 'target' | 'retention'; x: number; tone: Tone};
 
 /** Geometry in SVG coordinates. Each array is in drawing order. */
 export type DrainChartLayout = ChartScale & {

@@ -8,7 +8,7 @@ const THUMBNAIL_STROKE_SCALE = 2.25;
 /** A thumbnail omits labels and widens strokes. */
 export const IsThumbnailContext = createContext(false);
 
-export type Variant = 'tinted' | 'solid' | 'dashed';
+type Variant = 'tinted' | 'solid' | 'dashed';
 export type Paint = {tone?: Tone; variant?: Variant};
 
 /** The initial of a tone is its tinted cell, the capital its solid cell, and "." an empty cell. */
