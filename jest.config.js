@@ -25,7 +25,7 @@ function createPlatformProject(platform) {
     preset: '@react-native/jest-preset',
     haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
     testMatch: ['<rootDir>/(src|test)/**/*.test.tsx'],
-    setupFilesAfterEnv: ['<rootDir>/test/support/setupReactNative.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setupReactNative.ts'],
   };
 }
 
