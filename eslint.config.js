@@ -50,9 +50,12 @@ function restrictPureLayer(sourceDirectory, directoryNames) {
 
 module.exports = [
   {ignores: ['android', 'ios', 'build', 'vendor']},
-  ...reactNativeConfig,
+  // React Native's configuration does not match the preview's .mts files.
+  ...reactNativeConfig.map(config =>
+    config.files?.includes('**/*.ts') ? {...config, files: [...config.files, '**/*.mts']} : config,
+  ),
   {
-    files: ['{src,dev}/**/*.{ts,tsx}'],
+    files: ['{src,dev}/**/*.{ts,tsx,mts}'],
     ignores: TEST_FILES,
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', {allowExpressions: true}],
