@@ -1,16 +1,10 @@
 import type {ReactNode} from 'react';
 import type {GroupFinding} from '../../domain/findings';
 import {formatDuration, formatTableNumber, UNKNOWN_VALUE_TEXT} from '../../domain/formatting';
+import {getDrainSeconds} from '../../domain/recovery/drainFormula';
 import {useWorkspaceQueries} from '../../store/hooks';
 import {FindingTableScreen} from '../../ui/records/FindingTableScreen';
 import type {ValueColumn} from '../../ui/records/useFindingTable';
-
-function getDrainSeconds({recovery: {assignment}}: GroupFinding): number | null {
-  if (assignment === null) {
-    return null;
-  }
-  return assignment.kind === 'drains' ? assignment.drainSeconds : Infinity;
-}
 
 function formatDrainCell({recovery: {assignment, isLowerBound}}: GroupFinding): string {
   if (assignment?.kind === 'drains') {
@@ -31,7 +25,7 @@ const GROUP_COLUMNS: ValueColumn<GroupFinding>[] = [
     id: 'time to drain',
     header: 'Drain',
     width: 88,
-    getValue: getDrainSeconds,
+    getValue: ({recovery: {assignment}}) => assignment && getDrainSeconds(assignment),
     formatCell: formatDrainCell,
     riskFactor: 'overTarget',
   },

@@ -5,7 +5,6 @@ import {PLATE_IDS} from '../../domain/plateIds';
 import type {PlateId} from '../../domain/plateIds';
 import {describePartitions} from '../../domain/recovery/consumerAssignments';
 import {findDifferenceCause} from '../../domain/recovery/differenceCause';
-import {getDrainSeconds} from '../../domain/recovery/drainFormula';
 import {describeLagTrend} from '../../domain/recovery/drainText';
 import type {RecoveryEstimate} from '../../domain/recovery/estimateRecovery';
 import type {RetentionDeadline} from '../../domain/recovery/retention';
@@ -15,7 +14,6 @@ import {ceilWithTolerance} from '../../domain/tolerance';
 export type Notice = {tone: Tone; title: string; message?: string; plateId: PlateId};
 
 const MAX_SUGGESTED_RETENTION_SECONDS = 100 * 365 * 86_400;
-const MIN_WARNING_DRAIN_RATIO = 1.05;
 
 function describeRetentionRemedy({deadlineSeconds, peakAgeSeconds}: RetentionDeadline): string {
   if (peakAgeSeconds === null || peakAgeSeconds > MAX_SUGGESTED_RETENTION_SECONDS) {
@@ -51,12 +49,6 @@ export function createCauseNotice(estimate: RecoveryEstimate): Required<Notice> 
   return (
     cause && {tone: 'neutral', title: cause.label, message: cause.sentence, plateId: cause.plateId}
   );
-}
-
-/** Measured partitions are never exactly even, so a slight difference is no warning. */
-export function createCauseWarning(estimate: RecoveryEstimate): Required<Notice> | null {
-  const minSeconds = getDrainSeconds(estimate.aggregate) * MIN_WARNING_DRAIN_RATIO;
-  return getDrainSeconds(estimate.assignment) > minSeconds ? createCauseNotice(estimate) : null;
 }
 
 /** The aggregate growth rate counts spare capacity that overloaded consumers cannot use. */
@@ -146,7 +138,7 @@ export function listWarnings(estimate: RecoveryEstimate, group: ConsumerGroup): 
     createStallNotice(estimate),
     createRetentionNotice(estimate),
     createConsumerCountNotice(estimate),
-    createCauseWarning(estimate),
+    createCauseNotice(estimate),
     createLagGrowthNotice(estimate),
     createUnknownValueNotice(estimate),
     createSharedConsumersNotice(group),

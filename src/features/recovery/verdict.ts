@@ -5,7 +5,7 @@ import {describeLagTrend} from '../../domain/recovery/drainText';
 import {getTargetStatus} from '../../domain/recovery/estimateRecovery';
 import type {RecoveryEstimate} from '../../domain/recovery/estimateRecovery';
 import {isOverTarget} from '../../domain/risk';
-import {createCauseWarning, createConsumerCountNotice, createStallNotice} from './notices';
+import {createCauseNotice, createConsumerCountNotice, createStallNotice} from './notices';
 import type {Notice} from './notices';
 
 /** A warning that is pinned below the verdict as one line of `text`. */
@@ -57,6 +57,6 @@ export function selectVerdictRemark(estimate: RecoveryEstimate): VerdictRemark |
   if (countNotice !== null) {
     return {notice: countNotice, text: countNotice.title};
   }
-  const causeNotice = createCauseWarning(estimate);
+  const causeNotice = createCauseNotice(estimate);
   return causeNotice && {notice: causeNotice, text: causeNotice.message};
 }
