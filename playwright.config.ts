@@ -4,7 +4,7 @@ import {findChromium} from './dev/findChromium';
 const port = Number(process.env.E2E_PORT ?? 5273);
 const baseURL = `http://127.0.0.1:${port}`;
 
-// The timeouts and the single worker allow for a busy machine with two cores.
+// The timeouts allow for a busy machine with two cores.
 export default defineConfig({
   testDir: 'e2e',
   testMatch: '**/*.spec.ts',
@@ -12,7 +12,8 @@ export default defineConfig({
   outputDir: `${__dirname}/build/e2e-results/${port}`,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
-  workers: 1,
+  fullyParallel: true,
+  workers: '50%',
   timeout: 180_000,
   expect: {timeout: 30_000},
   use: {
