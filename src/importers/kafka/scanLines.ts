@@ -16,7 +16,7 @@ const ESCAPE_CHARACTER = '\u001b';
 const ANSI_SEQUENCE_PATTERN = new RegExp(`${ESCAPE_CHARACTER}\\[[\\d;?]{0,32}[a-zA-Z]`, 'g');
 const ZERO_WIDTH_PATTERN = /[\u200b\u2060\ufeff]/g;
 const UNICODE_SPACE_PATTERN = /[\u00a0\u2000-\u200a\u202f\u3000]/g;
-const CHAT_QUOTE_PATTERN = /^ {0,3}(?:(?:>|&gt;) ?){1,8}/;
+const CHAT_QUOTE_PATTERN = /^ {0,3}(?:(?:>|&gt;|•) ?){1,8}/;
 /** The prefix that `docker compose logs`, `kubectl logs --timestamps` or a CI log adds. */
 const LOG_PREFIX_PATTERN = /^(?:[\w.-]{1,64} {1,64}\| |\d{4}-\d\d-\d\dT[\d:]{8}\.\d{6,9}Z )/;
 /** The prefix that Jenkins or `kubectl logs --prefix` adds. */

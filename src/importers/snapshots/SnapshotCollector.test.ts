@@ -26,6 +26,19 @@ test('timestamps below their tables date those tables', () => {
   });
 });
 
+test.each([
+  ['2026-06-03T15:01:03Z', 60],
+  ['2026-06-03T15:02:00Z', 60],
+  ['2026-06-03T15:09:00Z', null],
+])(
+  'a third timestamp of %s below both tables gives the interval %s',
+  (lastTime, expectedSeconds) => {
+    const parsed = parseLines(FIRST_TIME, FIRST_TABLE, SECOND_TIME, SECOND_TABLE, lastTime);
+
+    expect(parsed.intervalSeconds).toBe(expectedSeconds);
+  },
+);
+
 test('timestamps without a zone give an interval but no capture time', () => {
   const parsed = parseLines(
     '2026-06-03 15:00:00',

@@ -6,10 +6,12 @@ import type {SourceTimestamp} from '../kafka/parseTimestamp';
 import type {Line} from '../kafka/scanLines';
 import type {IncrementalTask, ParsedGroup, ParsedRecords, RowError} from '../types';
 import {assertRecordCount} from '../validateRecords';
+import {MIN_INTERVAL_SECONDS} from './measureRates';
 import {summarizeGroup} from './summarizeGroup';
 import type {Capture, PartitionRow, RowSnapshot, SnapshotSeries} from './types';
 
 const PARTITIONS_PER_SLICE = 500;
+const MAX_INTERVAL_DIFFERENCE = 0.1;
 
 export function assertPartitionNumber(partition: number, lineNumber: number): void {
   if (partition >= MAX_PARTITION_COUNT) {
@@ -133,8 +135,32 @@ export class SnapshotCollector {
     return series;
   }
 
+  /**
+   * With timestamps above, between and below two snapshots, the middle one can date either. That is
+   * ambiguous when the two possible intervals differ by more than `MAX_INTERVAL_DIFFERENCE`.
+   */
+  private hasAmbiguousTimestamps(): boolean {
+    const middleIndex = this.firstCapture?.timestampCount ?? 0;
+    const above = this.timestamps[middleIndex - 1];
+    const middle = this.timestamps[middleIndex];
+    const below = this.timestamps[middleIndex + 1];
+    if (!above || !middle || !below || this.lastCapture?.timestampCount !== middleIndex + 1) {
+      return false;
+    }
+    const firstIntervalMs = middle.epochMs - above.epochMs;
+    const secondIntervalMs = below.epochMs - middle.epochMs;
+    // A timestamp that follows within the minimum interval marks the end of the second run.
+    return (
+      secondIntervalMs >= MIN_INTERVAL_SECONDS * 1_000 &&
+      Math.abs(secondIntervalMs / firstIntervalMs - 1) > MAX_INTERVAL_DIFFERENCE
+    );
+  }
+
   /** A capture has the timestamp above it, unless the input shows that `date` ran after the tool. */
   private getTimestamp({timestampCount}: Capture): SourceTimestamp | null {
+    if (this.hasAmbiguousTimestamps()) {
+      return null;
+    }
     const areTimestampsBelow =
       this.firstCapture?.timestampCount === 0 &&
       this.lastCapture?.timestampCount !== this.timestamps.length;

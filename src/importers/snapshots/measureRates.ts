@@ -9,7 +9,7 @@ import {
 } from './compareSnapshots';
 import type {PartitionDelta} from './compareSnapshots';
 
-const MIN_INTERVAL_SECONDS = 30;
+export const MIN_INTERVAL_SECONDS = 30;
 const MAX_INTERVAL_SECONDS = 3_600;
 
 export type RateMeasurement = {
