@@ -66,6 +66,8 @@ export type ParsedRecords = {
   /** Time between two snapshots. Absent with one snapshot; null without timestamps. */
   intervalSeconds?: number | null;
   rowErrors: RowError[];
+  /** Labels of the rows that were left out as totals. Replace keeps records with these names. */
+  skippedNames?: string[];
   /** User-visible notes that do not prevent a row from being imported. */
   warnings: string[];
 };

@@ -96,3 +96,11 @@ test('keeps every per-topic record of a group whose row failed', async () => {
 
   expect(plan.summaries.group.deletedNames).toEqual([]);
 });
+
+test('keeps a stored topic whose row was left out as a totals row', async () => {
+  const json = '{"topics": [{"name": "Total", "partitions": 3}], "groups": []}';
+
+  const {plan} = await importAfter(json, 'name,partitions\nnew,1\nTotal,3', {mode: 'replace'});
+
+  expect(plan.summaries.topic.deletedNames).toEqual([]);
+});

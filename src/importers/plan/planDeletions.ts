@@ -1,5 +1,5 @@
 import type {EntityType} from '../../domain/schemas';
-import type {RowError} from '../types';
+import type {ParsedRecords, RowError} from '../types';
 import type {Draft} from './types';
 
 export type Deletions<Row> = {
@@ -25,23 +25,26 @@ function listPossibleNames({name, field, sourceText}: RowError): (string | null)
 export function planDeletions<Row>(
   drafts: readonly Draft<Row>[],
   entityType: EntityType,
-  rowErrors: readonly RowError[],
+  {rowErrors, skippedNames = []}: Pick<ParsedRecords, 'rowErrors' | 'skippedNames'>,
   listNames: (record: Row) => string[],
 ): Deletions<Row> {
-  const failedNames = new Set(
-    rowErrors.filter(error => error.entityType === entityType).flatMap(listPossibleNames),
+  const omittedNames = new Set(
+    rowErrors
+      .filter(error => error.entityType === entityType)
+      .flatMap(listPossibleNames)
+      .concat(skippedNames),
   );
   const keptDrafts: Draft<Row>[] = [];
   const deletedRecords: Row[] = [];
   drafts.forEach(draft => {
-    if (draft.isListed || listNames(draft.record).some(name => failedNames.has(name))) {
+    if (draft.isListed || listNames(draft.record).some(name => omittedNames.has(name))) {
       keptDrafts.push(draft);
     } else {
       deletedRecords.push(draft.record);
     }
   });
 
-  if (failedNames.has(null) && deletedRecords.length > 0) {
+  if (omittedNames.has(null) && deletedRecords.length > 0) {
     const warning = `Replace deletes no ${entityType}s, because a failed row has no name and could describe any of them.`;
     return {keptDrafts: drafts, deletedRecords: [], warnings: [warning]};
   }

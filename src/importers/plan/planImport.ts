@@ -77,14 +77,15 @@ export function planImport(
     .sort((left, right) => left.lineNumber - right.lineNumber);
 
   const isReplace = options.mode === 'replace';
+  const omittedRows = {rowErrors, skippedNames: parsed.skippedNames};
   const topicDrafts = Array.from(draftsByName.values());
   const topics =
     isReplace && topicPlan.acceptedRows.length > 0
-      ? planDeletions(topicDrafts, 'topic', rowErrors, topic => [topic.name])
+      ? planDeletions(topicDrafts, 'topic', omittedRows, topic => [topic.name])
       : keepAllDrafts(topicDrafts);
   const groups =
     isReplace && groupPlan.acceptedRows.length > 0
-      ? planDeletions(groupPlan.drafts, 'group', rowErrors, group => [
+      ? planDeletions(groupPlan.drafts, 'group', omittedRows, group => [
           group.groupId,
           getKafkaGroupId(group),
         ])

@@ -10,6 +10,7 @@ import {detectKafbatMapping, isKafbatTable, normalizeKafbatRows} from './kafbat'
 import {parseRows} from './parseRows';
 import {readTable} from './readTable';
 import {describeMissingUnit, describeTotalsRows, describeUnreadColumns} from './tableWarnings';
+import {getRowLabel} from './totalsRows';
 
 /** Each option overrides what the headers suggest. */
 export type SpreadsheetOptions = {entityType?: EntityType; columnMapping?: ColumnMapping};
@@ -64,6 +65,7 @@ export function* parseSpreadsheet(
     topics: entityType === 'topic' ? (records as ParsedTopic[]) : [],
     groups: entityType === 'group' ? (records as ParsedGroup[]) : [],
     rowErrors,
+    skippedNames: table.totalsRows.map(getRowLabel),
     warnings: [
       ...columnsWithoutUnit.map(column => describeMissingUnit(headers, column)),
       isKafbat ? null : describeUnreadColumns(headers, columns, entityType),

@@ -5,13 +5,13 @@ import type {SpreadsheetRow} from './readRows';
 const TOTALS_LABEL_PATTERN =
   /^((grand |sub|sous-)?total[es]?( g[eé]n[eé]ral)?|totaal|sum|somme|average|moyenne|mittelwert|gesamt|(gesamt|zwischen|teil)?(summe|ergebnis))( \(.*\))?\s?:?$/i;
 
-function getLabel({cells}: SpreadsheetRow): string {
+export function getRowLabel({cells}: SpreadsheetRow): string {
   return (cells[0] || cells.find(cell => cell.trim() !== '') || '').trim();
 }
 
 /** Requires a capital letter, because a topic can be named "totals". */
 export function isTotalsRow(row: SpreadsheetRow): boolean {
-  const label = getLabel(row);
+  const label = getRowLabel(row);
   return label >= 'A' && label < 'a' && TOTALS_LABEL_PATTERN.test(label);
 }
 
@@ -24,7 +24,11 @@ function parseAmount(cell: string | undefined): number {
 export function endsWithColumnSum(rows: readonly SpreadsheetRow[]): boolean {
   const lastRow = rows[rows.length - 1];
   // A single row above it would equal the sum by coincidence.
-  if (lastRow === undefined || rows.length < 3 || !TOTALS_LABEL_PATTERN.test(getLabel(lastRow))) {
+  if (
+    lastRow === undefined ||
+    rows.length < 3 ||
+    !TOTALS_LABEL_PATTERN.test(getRowLabel(lastRow))
+  ) {
     return false;
   }
   const dataRows = rows.slice(0, -1);
