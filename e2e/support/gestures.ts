@@ -4,6 +4,8 @@ import type {Page} from '@playwright/test';
 export async function typeText(page: Page, label: string, text: string) {
   const input = page.getByRole('textbox', {name: label, exact: true});
   await input.clear();
+  // react-native-web selects the text in a timer after focus, which must precede the first key.
+  await page.evaluate(() => new Promise(resolve => setTimeout(resolve)));
   await input.pressSequentially(text, {delay: 50});
 }
 
