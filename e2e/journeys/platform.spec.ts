@@ -1,5 +1,6 @@
 import {chooseFile, locateText, pressButton, pressTab} from '../support/actions';
 import {expect, test} from '../support/fixtures';
+import {typeText} from '../support/gestures';
 
 /** With 6 partitions, a peak of 40 MB/s needs 9 at 50% growth, and 20 MB/s needs no more. */
 const TOPICS_CSV = [
@@ -26,9 +27,7 @@ test('a platform engineer proposes capacity for 400 topics at 50% growth', async
   await test.step('assume 50% growth', async () => {
     await pressTab(page, 'Review');
     await pressButton(page, 'Edit assumptions');
-    const growthInput = page.getByRole('textbox', {name: 'Growth'});
-    await growthInput.clear();
-    await growthInput.pressSequentially('50');
+    await typeText(page, 'Growth', '50');
     await pressButton(page, 'Save');
     await expect(page.getByRole('group', {name: '100 of 400 need attention'})).toBeVisible();
   });
