@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import {useState} from 'react';
 import type {ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 import {formatDate} from '../../domain/dateFormatting';
 import type {Evidence} from '../../domain/schemas';
 import {truncateText} from '../../domain/text';
@@ -12,6 +12,7 @@ import {Text} from '../Text';
 import {SPACING} from '../theme';
 
 const COLLAPSED_TEXT_LENGTH = 200;
+const COLLAPSED_LINE_COUNT = 5;
 
 /** Matches the aligned columns of tool output. */
 const COLUMN_GAP_PATTERN = /\t| {3}/;
@@ -24,18 +25,31 @@ export function EvidenceItem({evidence, onRemove}: EvidenceItemProps): ReactNode
   const {clock} = useServices();
   const [isExpanded, setIsExpanded] = useState(false);
   const dateText = formatDate(addedAt, clock.getCurrentTime());
+  const isToolOutput = COLUMN_GAP_PATTERN.test(text);
+  const collapsedText = isToolOutput
+    ? text.split('\n', COLLAPSED_LINE_COUNT).join('\n')
+    : truncateText(text, COLLAPSED_TEXT_LENGTH);
+  const visibleText = isExpanded ? text : collapsedText;
 
   return (
     <Row align="flex-start">
       <Column gap="xs" isFlexible style={[styles.content, onRemove && styles.contentBeforeButton]}>
-        <Text variant={COLUMN_GAP_PATTERN.test(text) ? 'monoSmall' : 'secondary'} selectable>
-          {isExpanded ? text : truncateText(text, COLLAPSED_TEXT_LENGTH)}
-        </Text>
+        {isToolOutput ? (
+          <ScrollView horizontal tabIndex={0}>
+            <Text variant="monoSmall" selectable>
+              {visibleText}
+            </Text>
+          </ScrollView>
+        ) : (
+          <Text variant="secondary" selectable>
+            {visibleText}
+          </Text>
+        )}
         <Row gap="sm">
           <Text variant="caption" color="muted" isFlexible>
             {sourceFile ? `${dateText} · ${sourceFile}` : dateText}
           </Text>
-          {text.length > COLLAPSED_TEXT_LENGTH && (
+          {collapsedText !== text && (
             <LinkButton
               label={isExpanded ? 'Show less' : 'Show all'}
               onPress={() => setIsExpanded(!isExpanded)}
