@@ -18,8 +18,8 @@ const NATIVE_LIBRARY_PATTERN = {
 };
 
 const FRAMEWORK_PATTERN = {
-  regex: '^(@?react|tinybase)',
-  message: 'domain, importers and exporters are pure TypeScript.',
+  regex: '^(@?react|tinybase)|/app/routes$',
+  message: 'This layer is pure TypeScript.',
 };
 
 /** Forbids relative imports of `directoryNames`, dev/ and test/ from `sourceDirectory`. */
@@ -30,7 +30,8 @@ function restrictImports(
 ) {
   const forbiddenNames = [...directoryNames, 'services/native', 'dev', 'test'];
   const directoryPattern = {
-    regex: `^(\\.\\./)+(${forbiddenNames.join('|')})/`,
+    // Screens navigate by the route names in app/routes.
+    regex: `^(\\.\\./)+(?!app/routes$)(${forbiddenNames.join('|')})/`,
     message: `${sourceDirectory} must not import from: ${forbiddenNames.join(', ')}.`,
   };
   return {
@@ -43,7 +44,7 @@ function restrictImports(
 function restrictPureLayer(sourceDirectory, directoryNames) {
   return restrictImports(
     sourceDirectory,
-    ['app', 'features', 'navigation', 'ui', 'store', 'services', ...directoryNames],
+    ['app', 'features', 'records', 'ui', 'store', 'services', ...directoryNames],
     [NATIVE_LIBRARY_PATTERN, FRAMEWORK_PATTERN],
   );
 }
@@ -63,13 +64,29 @@ module.exports = [
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
+  {
+    files: ['src/app/*Navigator.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXAttribute[name.name="component"]',
+          message:
+            "Use getComponent, so that Metro's inline requires load the screen on first use.",
+        },
+      ],
+    },
+  },
   restrictImports('src', []),
-  restrictPureLayer('src/domain', ['importers', 'exporters']),
+  restrictPureLayer('src/tasks', ['importers', 'exporters', 'presentation', 'domain']),
+  restrictPureLayer('src/domain', ['importers', 'exporters', 'presentation']),
+  restrictPureLayer('src/presentation', ['importers', 'exporters']),
   restrictPureLayer('src/importers', ['exporters']),
   restrictPureLayer('src/exporters', ['importers']),
-  restrictImports('src/services/native', ['app', 'features', 'ui', 'store'], []),
-  restrictImports('src/store', ['app', 'features', 'ui']),
-  restrictImports('src/ui', ['app', 'features', 'store']),
+  restrictImports('src/services/native', ['app', 'features', 'records', 'ui', 'store'], []),
+  restrictImports('src/store', ['app', 'features', 'records', 'ui']),
+  restrictImports('src/ui', ['app', 'features', 'records', 'store']),
+  restrictImports('src/records', ['app', 'features']),
   ...FEATURE_NAMES.map(featureName =>
     restrictImports(`src/features/${featureName}`, [
       'app',

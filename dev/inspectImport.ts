@@ -3,7 +3,7 @@ import {readFileSync} from 'node:fs';
 import path from 'node:path';
 import {ImportError} from '../src/importers/ImportError';
 import {parseImport} from '../src/importers/parseImport';
-import {runTask} from '../src/importers/runTask';
+import {runTask} from '../src/tasks/runTask';
 
 /** Returns the process exit code. */
 function inspectImport(filePath: string | undefined): number {

@@ -1,8 +1,8 @@
 import {writeFile} from 'node:fs/promises';
 import path from 'node:path';
-import {createSampleWorkspaceData} from '../src/domain/sampleWorkspace';
 import {createExportSource} from '../src/exporters/exportSource';
 import {renderReport} from '../src/exporters/report/renderReport';
+import {createSampleWorkspaceData} from '../src/features/workspaces/sample/sampleWorkspace';
 import {printPdf} from './printPdf';
 
 /** Fixed, so that the report's content changes only with the code. */

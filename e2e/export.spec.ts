@@ -1,7 +1,7 @@
 import {execFileSync} from 'node:child_process';
 import {readFile} from 'node:fs/promises';
 import {unzipSync} from 'fflate';
-import {DISCLAIMER} from '../src/domain/disclaimer';
+import {DISCLAIMER} from '../src/presentation/disclaimer';
 import {buildTopic} from '../test/support/builders';
 import {openSampleWorkspace, openWorkspace, pressButton} from './support/actions';
 import {expect, test} from './support/fixtures';

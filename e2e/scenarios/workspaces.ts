@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import {createSampleWorkspaceData} from '../../src/domain/sampleWorkspace';
+import {createSampleWorkspaceData} from '../../src/features/workspaces/sample/sampleWorkspace';
 import {buildCreationContext} from '../../test/support/builders';
 import {
   chooseWorkspaceFile,

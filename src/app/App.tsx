@@ -3,19 +3,19 @@ import type {ReactNode} from 'react';
 import {useColorScheme} from 'react-native';
 import {ServicesContext} from '../services/ServicesContext';
 import type {Services} from '../services/types';
+import {openCatalog} from '../store/catalog/openCatalog';
 import {CatalogContext} from '../store/hooks';
-import {openCatalog} from '../store/openCatalog';
-import {ConfirmationProvider} from '../ui/ConfirmationProvider';
-import {ModalBackground} from '../ui/ModalBackground';
-import {LoadingState} from '../ui/progress';
-import {Screen} from '../ui/Screen';
+import {LoadingState} from '../ui/controls/progress';
+import {useAsyncValue} from '../ui/hooks/useAsyncValue';
+import {Screen} from '../ui/layout/Screen';
+import {ConfirmationProvider} from '../ui/overlays/ConfirmationProvider';
+import {ModalBackground} from '../ui/overlays/ModalBackground';
+import {ToastHost} from '../ui/overlays/toast';
 import {IsDarkThemeContext} from '../ui/theme';
-import {ToastHost} from '../ui/toast';
 import {ErrorBoundary} from './ErrorBoundary';
 import {LoadFailure} from './LoadFailure';
 import {RootNavigator} from './RootNavigator';
 import {ThemeProvider} from './ThemeProvider';
-import {useAsyncValue} from './useAsyncValue';
 
 type AppProps = {services: Services};
 

@@ -1,9 +1,9 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {Component} from 'react';
 import type {ReactNode} from 'react';
-import {Button} from '../ui/Button';
-import {EmptyState} from '../ui/EmptyState';
-import {Screen} from '../ui/Screen';
+import {Button} from '../ui/controls/Button';
+import {EmptyState} from '../ui/layout/EmptyState';
+import {Screen} from '../ui/layout/Screen';
 
 type ErrorBoundaryState = {hasError: boolean};
 

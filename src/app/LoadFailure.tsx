@@ -2,8 +2,8 @@ import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import Database from 'lucide-react-native/icons/database';
 import type {ReactNode} from 'react';
 import {NewerSchemaError} from '../store/errors';
-import {Button} from '../ui/Button';
-import {EmptyState} from '../ui/EmptyState';
+import {Button} from '../ui/controls/Button';
+import {EmptyState} from '../ui/layout/EmptyState';
 
 type LoadFailureProps = {title: string; error: unknown; onRetry: () => void};
 

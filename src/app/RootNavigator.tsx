@@ -2,27 +2,14 @@ import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo} from 'react';
 import type {ReactNode} from 'react';
+import {NewWorkspaceImportScreen} from '../features/import/NewWorkspaceImportScreen';
+import {PlateScreen} from '../features/reference/PlateScreen';
+import {ReferenceScreen} from '../features/reference/ReferenceScreen';
+import {AboutScreen} from '../features/settings/AboutScreen';
 import {WorkspacesScreen} from '../features/workspaces/WorkspacesScreen';
-import type {RootStackParamList} from '../navigation/routes';
 import {useColors, useIsDarkTheme} from '../ui/theme';
-import {createLazyScreen} from './createLazyScreen';
-
-const WorkspaceLoader = createLazyScreen(
-  async () => (await import('./WorkspaceLoader')).WorkspaceLoader,
-);
-const NewWorkspaceImportScreen = createLazyScreen(
-  async () =>
-    (await import('../features/import/NewWorkspaceImportScreen')).NewWorkspaceImportScreen,
-);
-const ReferenceScreen = createLazyScreen(
-  async () => (await import('../features/reference/ReferenceScreen')).ReferenceScreen,
-);
-const PlateScreen = createLazyScreen(
-  async () => (await import('../features/reference/PlateScreen')).PlateScreen,
-);
-const AboutScreen = createLazyScreen(
-  async () => (await import('../features/settings/AboutScreen')).AboutScreen,
-);
+import type {RootStackParamList} from './routes';
+import {WorkspaceLoader} from './WorkspaceLoader';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -41,17 +28,17 @@ export function RootNavigator(): ReactNode {
   return (
     <NavigationContainer theme={theme}>
       <Stack.Navigator screenOptions={{headerShown: false}}>
-        <Stack.Screen name="Workspaces" component={WorkspacesScreen} />
+        <Stack.Screen name="Workspaces" getComponent={() => WorkspacesScreen} />
         <Stack.Screen
           name="Workspace"
-          component={WorkspaceLoader}
+          getComponent={() => WorkspaceLoader}
           // From iOS 26 any rightward drag goes back by default, including one on Recovery's chart.
           options={{fullScreenGestureEnabled: false}}
         />
-        <Stack.Screen name="NewWorkspaceImport" component={NewWorkspaceImportScreen} />
-        <Stack.Screen name="Reference" component={ReferenceScreen} />
-        <Stack.Screen name="Plate" component={PlateScreen} />
-        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="NewWorkspaceImport" getComponent={() => NewWorkspaceImportScreen} />
+        <Stack.Screen name="Reference" getComponent={() => ReferenceScreen} />
+        <Stack.Screen name="Plate" getComponent={() => PlateScreen} />
+        <Stack.Screen name="About" getComponent={() => AboutScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

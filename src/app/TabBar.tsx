@@ -5,13 +5,13 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import type {ReactNode} from 'react';
 import {Platform, View} from 'react-native';
-import type {TabParamList} from '../navigation/routes';
-import {ENTITY_ICONS} from '../ui/entityIcons';
-import {Icon} from '../ui/Icon';
-import type {IconComponent} from '../ui/Icon';
-import {Text} from '../ui/Text';
+import {ENTITY_ICONS} from '../records/entityIcons';
+import {Icon} from '../ui/controls/Icon';
+import type {IconComponent} from '../ui/controls/Icon';
+import {Text} from '../ui/controls/Text';
+import {Touchable} from '../ui/controls/Touchable';
 import {createStyleHook, MAX_CONTENT_WIDTH} from '../ui/theme';
-import {Touchable} from '../ui/Touchable';
+import type {TabParamList} from './routes';
 
 const TABS: {name: keyof TabParamList; icon: IconComponent}[] = [
   {name: 'Review', icon: ListChecks},

@@ -1,26 +1,14 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import type {ReactNode} from 'react';
+import {DecisionsScreen} from '../features/decisions/log/DecisionsScreen';
+import {GroupsScreen} from '../features/groups/GroupsScreen';
+import {RecoveryScreen} from '../features/recovery/RecoveryScreen';
 import {ReviewScreen} from '../features/review/ReviewScreen';
-import type {TabParamList} from '../navigation/routes';
-import {createLazyScreen} from './createLazyScreen';
+import {MoreScreen} from '../features/settings/MoreScreen';
+import {TopicsScreen} from '../features/topics/TopicsScreen';
+import type {TabParamList} from './routes';
 import {TabBar} from './TabBar';
-
-const TopicsScreen = createLazyScreen(
-  async () => (await import('../features/topics/TopicsScreen')).TopicsScreen,
-);
-const GroupsScreen = createLazyScreen(
-  async () => (await import('../features/groups/GroupsScreen')).GroupsScreen,
-);
-const RecoveryScreen = createLazyScreen(
-  async () => (await import('../features/recovery/RecoveryScreen')).RecoveryScreen,
-);
-const DecisionsScreen = createLazyScreen(
-  async () => (await import('../features/decisions/DecisionsScreen')).DecisionsScreen,
-);
-const MoreScreen = createLazyScreen(
-  async () => (await import('../features/settings/MoreScreen')).MoreScreen,
-);
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
@@ -32,12 +20,12 @@ export function TabNavigator(): ReactNode {
   return (
     // With backBehavior="none", Back closes the workspace from every tab.
     <Tabs.Navigator backBehavior="none" tabBar={renderTabBar} screenOptions={{headerShown: false}}>
-      <Tabs.Screen name="Review" component={ReviewScreen} />
-      <Tabs.Screen name="Topics" component={TopicsScreen} />
-      <Tabs.Screen name="Groups" component={GroupsScreen} />
-      <Tabs.Screen name="Recovery" component={RecoveryScreen} />
-      <Tabs.Screen name="Decisions" component={DecisionsScreen} />
-      <Tabs.Screen name="More" component={MoreScreen} />
+      <Tabs.Screen name="Review" getComponent={() => ReviewScreen} />
+      <Tabs.Screen name="Topics" getComponent={() => TopicsScreen} />
+      <Tabs.Screen name="Groups" getComponent={() => GroupsScreen} />
+      <Tabs.Screen name="Recovery" getComponent={() => RecoveryScreen} />
+      <Tabs.Screen name="Decisions" getComponent={() => DecisionsScreen} />
+      <Tabs.Screen name="More" getComponent={() => MoreScreen} />
     </Tabs.Navigator>
   );
 }

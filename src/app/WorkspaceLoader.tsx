@@ -1,12 +1,12 @@
 import {useCallback} from 'react';
 import type {ReactNode} from 'react';
-import type {ScreenProps} from '../navigation/routes';
 import {useCatalog, WorkspaceStoreContext} from '../store/hooks';
-import {Header} from '../ui/Header';
-import {LoadingState} from '../ui/progress';
-import {Screen} from '../ui/Screen';
+import {LoadingState} from '../ui/controls/progress';
+import {useAsyncValue} from '../ui/hooks/useAsyncValue';
+import {Header} from '../ui/layout/Header';
+import {Screen} from '../ui/layout/Screen';
 import {LoadFailure} from './LoadFailure';
-import {useAsyncValue} from './useAsyncValue';
+import type {ScreenProps} from './routes';
 import {WorkspaceNavigator} from './WorkspaceNavigator';
 
 export function WorkspaceLoader({route}: ScreenProps<'Workspace'>): ReactNode {

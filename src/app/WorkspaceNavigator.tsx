@@ -1,41 +1,18 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactNode} from 'react';
+import {CompareScreen} from '../features/compare/CompareScreen';
+import {DecisionEditorScreen} from '../features/decisions/editor/DecisionEditorScreen';
+import {ExportScreen} from '../features/export/ExportScreen';
+import {GroupEditorScreen} from '../features/groups/GroupEditorScreen';
+import {ImportHistoryScreen} from '../features/import/ImportHistoryScreen';
+import {ImportScreen} from '../features/import/ImportScreen';
+import {BulkProposalScreen} from '../features/proposals/BulkProposalScreen';
+import {ConsumerAssignmentsScreen} from '../features/recovery/consumers/ConsumerAssignmentsScreen';
+import {AssumptionsScreen} from '../features/settings/AssumptionsScreen';
+import {TopicEditorScreen} from '../features/topics/TopicEditorScreen';
 import {UnreadableRecordsScreen} from '../features/workspaces/UnreadableRecordsScreen';
-import type {WorkspaceStackParamList} from '../navigation/routes';
-import {createLazyScreen} from './createLazyScreen';
+import type {WorkspaceStackParamList} from './routes';
 import {TabNavigator} from './TabNavigator';
-
-const TopicEditorScreen = createLazyScreen(
-  async () => (await import('../features/topics/TopicEditorScreen')).TopicEditorScreen,
-);
-const GroupEditorScreen = createLazyScreen(
-  async () => (await import('../features/groups/GroupEditorScreen')).GroupEditorScreen,
-);
-const DecisionEditorScreen = createLazyScreen(
-  async () => (await import('../features/decisions/DecisionEditorScreen')).DecisionEditorScreen,
-);
-const ConsumerAssignmentsScreen = createLazyScreen(
-  async () =>
-    (await import('../features/recovery/ConsumerAssignmentsScreen')).ConsumerAssignmentsScreen,
-);
-const BulkProposalScreen = createLazyScreen(
-  async () => (await import('../features/proposals/BulkProposalScreen')).BulkProposalScreen,
-);
-const CompareScreen = createLazyScreen(
-  async () => (await import('../features/compare/CompareScreen')).CompareScreen,
-);
-const AssumptionsScreen = createLazyScreen(
-  async () => (await import('../features/settings/AssumptionsScreen')).AssumptionsScreen,
-);
-const ImportScreen = createLazyScreen(
-  async () => (await import('../features/import/ImportScreen')).ImportScreen,
-);
-const ImportHistoryScreen = createLazyScreen(
-  async () => (await import('../features/import/ImportHistoryScreen')).ImportHistoryScreen,
-);
-const ExportScreen = createLazyScreen(
-  async () => (await import('../features/export/ExportScreen')).ExportScreen,
-);
 
 const Stack = createNativeStackNavigator<WorkspaceStackParamList>();
 
@@ -53,20 +30,20 @@ export function WorkspaceNavigator({
   return (
     <Stack.Navigator screenOptions={{headerShown: false}}>
       {isReadOnly ? (
-        <Stack.Screen name="UnreadableRecords" component={UnreadableRecordsScreen} />
+        <Stack.Screen name="UnreadableRecords" getComponent={() => UnreadableRecordsScreen} />
       ) : (
-        <Stack.Screen name="Tabs" component={TabNavigator} initialParams={initialTab} />
+        <Stack.Screen name="Tabs" getComponent={() => TabNavigator} initialParams={initialTab} />
       )}
-      <Stack.Screen name="TopicEditor" component={TopicEditorScreen} />
-      <Stack.Screen name="GroupEditor" component={GroupEditorScreen} />
-      <Stack.Screen name="DecisionEditor" component={DecisionEditorScreen} />
-      <Stack.Screen name="ConsumerAssignments" component={ConsumerAssignmentsScreen} />
-      <Stack.Screen name="BulkProposal" component={BulkProposalScreen} />
-      <Stack.Screen name="Compare" component={CompareScreen} />
-      <Stack.Screen name="Assumptions" component={AssumptionsScreen} />
-      <Stack.Screen name="Import" component={ImportScreen} />
-      <Stack.Screen name="ImportHistory" component={ImportHistoryScreen} />
-      <Stack.Screen name="Export" component={ExportScreen} />
+      <Stack.Screen name="TopicEditor" getComponent={() => TopicEditorScreen} />
+      <Stack.Screen name="GroupEditor" getComponent={() => GroupEditorScreen} />
+      <Stack.Screen name="DecisionEditor" getComponent={() => DecisionEditorScreen} />
+      <Stack.Screen name="ConsumerAssignments" getComponent={() => ConsumerAssignmentsScreen} />
+      <Stack.Screen name="BulkProposal" getComponent={() => BulkProposalScreen} />
+      <Stack.Screen name="Compare" getComponent={() => CompareScreen} />
+      <Stack.Screen name="Assumptions" getComponent={() => AssumptionsScreen} />
+      <Stack.Screen name="Import" getComponent={() => ImportScreen} />
+      <Stack.Screen name="ImportHistory" getComponent={() => ImportHistoryScreen} />
+      <Stack.Screen name="Export" getComponent={() => ExportScreen} />
     </Stack.Navigator>
   );
 }

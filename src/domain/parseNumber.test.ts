@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {formatNumber} from './formatting';
+import {formatNumber} from '../presentation/formatting';
 import {parseNumber, parseTypedNumber} from './parseNumber';
 
 describe('parseNumber', () => {

@@ -1,9 +1,9 @@
-import {buildChangePlan} from '../domain/changes/changePlan';
-import type {PlannedChange} from '../domain/changes/changePlan';
-import type {Finding} from '../domain/findings';
-import {createEntityLookup} from '../domain/workspaceData';
-import type {EntityLookup, WorkspaceData} from '../domain/workspaceData';
-import {listWorkspaceFindings} from '../domain/workspaceFindings';
+import {buildChangePlan} from '../domain/decisions/changePlan';
+import type {PlannedChange} from '../domain/decisions/changePlan';
+import type {Finding} from '../domain/findings/findings';
+import {listWorkspaceFindings} from '../domain/findings/workspaceFindings';
+import {createEntityLookup} from '../domain/workspace/workspaceData';
+import type {EntityLookup, WorkspaceData} from '../domain/workspace/workspaceData';
 
 /** The input that all files of one export share, so that they describe the same state. */
 export type ExportSource = {

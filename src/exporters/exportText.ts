@@ -1,4 +1,4 @@
-import {formatCount, formatDuration} from '../domain/formatting';
+import {formatCount, formatDuration} from '../presentation/formatting';
 
 /** Returns "2027-01-09 03:00 UTC". An export is read in other time zones than the phone's. */
 export function formatUtcTime(timestamp: string): string {

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {strToU8, unzipSync} from 'fflate';
 import {addDecisions, buildExportSource} from '../../test/support/exportSources';
 import {workspaceArbitrary} from '../../test/support/workspaceArbitrary';
-import {DISCLAIMER} from '../domain/disclaimer';
+import {DISCLAIMER} from '../presentation/disclaimer';
 import {ARTIFACT_KINDS} from './artifacts';
 import {buildArtifact, bundleArtifacts, renderArtifactText} from './packet';
 

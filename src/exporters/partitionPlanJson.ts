@@ -1,18 +1,20 @@
-import {calculateRequiredPartitions} from '../domain/capacity';
-import {isRunnableChange} from '../domain/changes/changePlan';
-import type {PlannedChange} from '../domain/changes/changePlan';
-import {findMovedKeyFraction} from '../domain/changes/entityChanges';
-import {DISCLAIMER} from '../domain/disclaimer';
+import {calculateRequiredPartitions} from '../domain/capacity/capacity';
+import {isRunnableChange} from '../domain/decisions/changePlan';
+import type {PlannedChange} from '../domain/decisions/changePlan';
+import {findMovedKeyFraction} from '../domain/decisions/entityChanges';
 import {groupByKey} from '../domain/groupByKey';
-import {listKafkaGroupIds} from '../domain/kafkaGroupId';
 import type {AssumptionValues, ConsumerGroup, Decision, Topic} from '../domain/schemas';
+import {listKafkaGroupIds} from '../domain/workspace/kafkaGroupId';
+import {describeExclusion} from '../presentation/decisions/changeText';
+import {DISCLAIMER} from '../presentation/disclaimer';
+import {buildPartitionIncreaseCommand} from './commands/kafkaCommands';
 import type {ExportSource} from './exportSource';
-import {buildPartitionIncreaseCommand} from './kafkaCommands';
 
 const PLAN_FORMAT = 'kafka-capacity-planner/partition-plan';
 const PLAN_SCHEMA_VERSION = 1;
 
-type PlanEntry = Pick<PlannedChange, 'disposition' | 'exclusionReason'> & {
+type PlanEntry = Pick<PlannedChange, 'disposition'> & {
+  exclusionReason: string | null;
   topic: string;
   currentPartitions: number;
   proposedPartitions: number;
@@ -42,8 +44,8 @@ function createEntry(
     disposition: change.disposition,
     owner: change.owner === '' ? null : change.owner,
     decision: decision && {id: decision.id, title: decision.title, decidedAt: decision.decidedAt},
-    excluded: change.exclusionReason !== null,
-    exclusionReason: change.exclusionReason,
+    excluded: change.exclusion !== null,
+    exclusionReason: describeExclusion(change),
     command: isRunnableChange(change) ? buildPartitionIncreaseCommand(topic, proposedValue) : null,
   };
 }

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import {buildGroup, buildTopic} from '../../test/support/builders';
 import {addDecisions, buildExportSource} from '../../test/support/exportSources';
-import {DISCLAIMER} from '../domain/disclaimer';
+import {DISCLAIMER} from '../presentation/disclaimer';
 import {serializeTopicChanges} from './topicChangeCsv';
 
 const INCREASED_TOPIC = buildTopic({partitions: 6, proposedPartitions: 8});

@@ -1,9 +1,10 @@
 import Papa from 'papaparse';
-import type {PlannedChange} from '../domain/changes/changePlan';
-import {findMovedKeyFraction} from '../domain/changes/entityChanges';
-import {DISCLAIMER} from '../domain/disclaimer';
-import {calculateTopicRisk} from '../domain/risk';
+import type {PlannedChange} from '../domain/decisions/changePlan';
+import {findMovedKeyFraction} from '../domain/decisions/entityChanges';
+import {calculateTopicRisk} from '../domain/findings/risk';
 import type {AssumptionValues, Topic} from '../domain/schemas';
+import {describeExclusion} from '../presentation/decisions/changeText';
+import {DISCLAIMER} from '../presentation/disclaimer';
 import type {ExportSource} from './exportSource';
 
 const COLUMNS = [
@@ -47,8 +48,8 @@ function createRow(change: PlannedChange, topic: Topic, assumptions: AssumptionV
     owner: change.owner,
     decision: change.decision?.title,
     decided_at: change.decision?.decidedAt,
-    excluded: change.exclusionReason !== null,
-    exclusion_reason: change.exclusionReason,
+    excluded: change.exclusion !== null,
+    exclusion_reason: describeExclusion(change),
     disclaimer: DISCLAIMER,
   };
 }

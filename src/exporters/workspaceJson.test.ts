@@ -9,8 +9,8 @@ import {
 } from '../../test/support/builders';
 import {workspaceArbitrary} from '../../test/support/workspaceArbitrary';
 import {compareCodeUnits} from '../domain/text';
-import {runTask} from '../importers/runTask';
-import {parseWorkspaceJson} from '../importers/workspaceJson';
+import {parseWorkspaceJson} from '../importers/workspaceFile/workspaceJson';
+import {runTask} from '../tasks/runTask';
 import {ExportTooLargeError} from './ExportTooLargeError';
 import {serializeWorkspace} from './workspaceJson';
 

@@ -1,15 +1,15 @@
 import {strToU8} from 'fflate';
-import {DISCLAIMER} from '../domain/disclaimer';
-import type {Finding} from '../domain/findings';
+import type {Finding} from '../domain/findings/findings';
+import type {RiskBand} from '../domain/findings/risk';
+import {listWorkspaceFindings} from '../domain/findings/workspaceFindings';
 import {groupByKey} from '../domain/groupByKey';
 import {MAX_WORKSPACE_FILE_BYTES} from '../domain/limits';
-import type {RiskBand} from '../domain/risk';
 import {createGroup, createTopic, SCHEMA_VERSION} from '../domain/schemas';
 import type {Evidence} from '../domain/schemas';
 import {compareCodeUnits} from '../domain/text';
-import type {WorkspaceData} from '../domain/workspaceData';
-import {WORKSPACE_FILE_FORMAT} from '../domain/workspaceFile';
-import {listWorkspaceFindings} from '../domain/workspaceFindings';
+import type {WorkspaceData} from '../domain/workspace/workspaceData';
+import {WORKSPACE_FILE_FORMAT} from '../domain/workspace/workspaceFile';
+import {DISCLAIMER} from '../presentation/disclaimer';
 import {ExportTooLargeError} from './ExportTooLargeError';
 
 type ScoredRecord = {id: string; riskScore?: number; riskBand?: RiskBand};

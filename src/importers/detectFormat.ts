@@ -1,11 +1,11 @@
+import type {IncrementalTask} from '../tasks/runTask';
+import {countKnownHeaders} from './formats/spreadsheet/columnMapping';
+import {findUnsupportedOutputError} from './formats/unsupportedOutput';
 import type {ImportError} from './ImportError';
-import {isJsonStart} from './kafka/jsonDocuments';
-import {LINE_FORMATS} from './kafka/parseToolOutput';
-import type {LineFormat} from './kafka/parseToolOutput';
-import {scanLines} from './kafka/scanLines';
-import {findUnsupportedOutputError} from './kafka/unsupportedOutput';
-import {countKnownHeaders} from './spreadsheet/columnMapping';
-import type {IncrementalTask} from './types';
+import {LINE_FORMATS} from './parseToolOutput';
+import type {LineFormat} from './parseToolOutput';
+import {isJsonStart} from './text/jsonDocuments';
+import {scanLines} from './text/scanLines';
 
 /** Every signature is within this many leading characters of its line. */
 const SIGNATURE_LENGTH = 1_000;

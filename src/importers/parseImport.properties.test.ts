@@ -9,7 +9,7 @@ import {
   summarizeRecords,
 } from '../../test/support/kafkaSamples';
 import {groupSchema} from '../domain/schemas';
-import {mergeSnapshot} from './snapshots/mergeSnapshot';
+import {mergeSnapshot} from './offsets/mergeSnapshot';
 
 const PROPERTY_OPTIONS = {seed: 20270109, numRuns: 1_000};
 

@@ -6,7 +6,7 @@ import {
   parseLines,
   readSample,
 } from '../../test/support/kafkaSamples';
-import {WORKSPACE_FILE_FORMAT} from '../domain/workspaceFile';
+import {WORKSPACE_FILE_FORMAT} from '../domain/workspace/workspaceFile';
 
 const TOPIC_HEADER = 'Topic: orders PartitionCount: 6 ReplicationFactor: 3 Configs:';
 

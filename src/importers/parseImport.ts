@@ -1,18 +1,19 @@
-import {formatBytes} from '../domain/formatting';
 import {MAX_IMPORT_BYTES} from '../domain/limits';
-import {WORKSPACE_FILE_FORMAT} from '../domain/workspaceFile';
-import {decodeText} from './decodeText';
+import {WORKSPACE_FILE_FORMAT} from '../domain/workspace/workspaceFile';
+import {formatBytes} from '../presentation/formatting';
+import {scaleProgress} from '../tasks/runTask';
+import type {IncrementalTask} from '../tasks/runTask';
 import {detectFormat, hasToolOutputOutsideJson} from './detectFormat';
+import {parsePlanningJson} from './formats/planningJson/planningJson';
+import {parseSpreadsheet} from './formats/spreadsheet/parseSpreadsheet';
+import type {SpreadsheetOptions, SpreadsheetTable} from './formats/spreadsheet/parseSpreadsheet';
 import {ImportError} from './ImportError';
-import {getProperty} from './kafka/documentValues';
-import {findJsonSources, parseJson} from './kafka/jsonDocuments';
-import {hasLineFormatMarker, isToolDocument, parseToolOutput} from './kafka/parseToolOutput';
-import type {LineFormat} from './kafka/parseToolOutput';
-import {parsePlanningJson} from './planningJson';
-import {scaleProgress} from './runTask';
-import {parseSpreadsheet} from './spreadsheet/parseSpreadsheet';
-import type {SpreadsheetOptions, SpreadsheetTable} from './spreadsheet/parseSpreadsheet';
-import type {IncrementalTask, ParsedRecords} from './types';
+import {hasLineFormatMarker, isToolDocument, parseToolOutput} from './parseToolOutput';
+import type {LineFormat} from './parseToolOutput';
+import {decodeText} from './text/decodeText';
+import {getProperty} from './text/documentValues';
+import {findJsonSources, parseJson} from './text/jsonDocuments';
+import type {ParsedRecords} from './types';
 import {validateRecords} from './validateRecords';
 
 /** `table` is present when the input is a spreadsheet. */

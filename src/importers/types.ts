@@ -71,6 +71,3 @@ export type ParsedRecords = {
   /** User-visible notes that do not prevent a row from being imported. */
   warnings: string[];
 };
-
-/** A computation that yields its progress, from 0 to 1, between short slices of work. */
-export type IncrementalTask<Result> = Generator<number, Result, void>;

@@ -1,12 +1,13 @@
 import {z} from 'zod';
-import {formatNumber} from '../domain/formatting';
-import {formatPerTopicId} from '../domain/kafkaGroupId';
 import {MAX_IMPORT_RECORD_COUNT, MAX_PARTITION_COUNT} from '../domain/limits';
 import {groupSchema, topicSchema} from '../domain/schemas';
 import type {EntityType, ImportKind} from '../domain/schemas';
+import {formatPerTopicId} from '../domain/workspace/kafkaGroupId';
+import {formatNumber} from '../presentation/formatting';
+import {scaleProgress} from '../tasks/runTask';
+import type {IncrementalTask} from '../tasks/runTask';
 import {ImportError} from './ImportError';
-import {scaleProgress} from './runTask';
-import type {IncrementalTask, ParsedRecords, RowError, RowSource} from './types';
+import type {ParsedRecords, RowError, RowSource} from './types';
 
 /** A topic or group whose fields may hold values of any type. */
 export type UnvalidatedRecord = RowSource & Record<string, unknown>;

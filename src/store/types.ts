@@ -1,5 +1,5 @@
-import type {Finding, FindingCounts, GroupFinding, TopicFinding} from '../domain/findings';
-import type {BandCounts} from '../domain/risk';
+import type {Finding, FindingCounts, GroupFinding, TopicFinding} from '../domain/findings/findings';
+import type {BandCounts} from '../domain/findings/risk';
 import type {
   Assumptions,
   ConsumerGroup,
@@ -14,7 +14,7 @@ import type {
   EntityLookup,
   RecordChanges,
   WorkspaceData,
-} from '../domain/workspaceData';
+} from '../domain/workspace/workspaceData';
 import type {Services} from '../services/types';
 
 export type StoreServices = Pick<Services, 'databaseService' | 'clock' | 'idGenerator'>;

@@ -1,10 +1,10 @@
 import {createContext, useContext} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import type {ImageStyle, TextStyle, ViewStyle} from 'react-native';
-import {DARK_PALETTE, LIGHT_PALETTE} from '../domain/palette';
-import type {Palette, Tone} from '../domain/palette';
+import {DARK_PALETTE, LIGHT_PALETTE} from '../presentation/palette';
+import type {Palette, Tone} from '../presentation/palette';
 
-export type {Tone} from '../domain/palette';
+export type {Tone} from '../presentation/palette';
 
 export const SPACING = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32} as const;
 export const RADIUS = {card: 16, control: 12, badge: 8} as const;

@@ -1,5 +1,5 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {DISCLAIMER} from '../../src/domain/disclaimer';
+import {DISCLAIMER} from '../../src/presentation/disclaimer';
 import {
   buildDecision,
   buildEvidence,

@@ -1,5 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {SHORT_DISCLAIMER} from '../../src/domain/disclaimer';
+import {SHORT_DISCLAIMER} from '../../src/presentation/disclaimer';
 import {buildGroup} from '../support/builders';
 import {enterText, pressButton, readStoredWorkspace, renderWorkspace} from '../support/renderApp';
 import {renderRecovery} from '../support/renderRecovery';

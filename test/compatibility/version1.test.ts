@@ -4,10 +4,10 @@ import path from 'node:path';
 import initSqlJs from 'sql.js';
 import {createSqlJsDatabaseService} from '../../dev/sqlJsDatabase';
 import {compareCodeUnits} from '../../src/domain/text';
-import {runTask} from '../../src/importers/runTask';
-import {parseWorkspaceJson} from '../../src/importers/workspaceJson';
+import {parseWorkspaceJson} from '../../src/importers/workspaceFile/workspaceJson';
+import {openCatalog} from '../../src/store/catalog/openCatalog';
 import {saveTopic} from '../../src/store/commands/topics';
-import {openCatalog} from '../../src/store/openCatalog';
+import {runTask} from '../../src/tasks/runTask';
 import {createFakeServices} from '../support/fakeServices';
 
 function readFixture(fileName) {

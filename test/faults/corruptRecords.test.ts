@@ -1,9 +1,9 @@
-import {createEmptyWorkspaceData} from '../../src/domain/workspaceData';
+import {createEmptyWorkspaceData} from '../../src/domain/workspace/workspaceData';
 import {serializeWorkspace} from '../../src/exporters/workspaceJson';
-import {runTask} from '../../src/importers/runTask';
-import {parseWorkspaceJson} from '../../src/importers/workspaceJson';
+import {parseWorkspaceJson} from '../../src/importers/workspaceFile/workspaceJson';
+import {openCatalog} from '../../src/store/catalog/openCatalog';
 import {saveTopic} from '../../src/store/commands/topics';
-import {openCatalog} from '../../src/store/openCatalog';
+import {runTask} from '../../src/tasks/runTask';
 import {
   buildAssumptions,
   buildDecision,

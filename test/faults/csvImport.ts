@@ -1,6 +1,6 @@
 import {parseImport} from '../../src/importers/parseImport';
-import {runTask} from '../../src/importers/runTask';
 import {applyImport} from '../../src/store/commands/applyImport';
+import {runTask} from '../../src/tasks/runTask';
 
 /** Imports `text` through the real parser and planner. */
 export function importText(store, text, mode = 'merge') {

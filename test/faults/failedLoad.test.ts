@@ -1,5 +1,5 @@
+import {openCatalog} from '../../src/store/catalog/openCatalog';
 import {saveTopic} from '../../src/store/commands/topics';
-import {openCatalog} from '../../src/store/openCatalog';
 import {buildTopic, WORKSPACE_ID} from '../support/builders';
 import {openTestWorkspace, reopenWorkspace} from '../support/testWorkspace';
 

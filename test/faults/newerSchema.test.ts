@@ -1,5 +1,5 @@
+import {openCatalog} from '../../src/store/catalog/openCatalog';
 import {NewerSchemaError} from '../../src/store/errors';
-import {openCatalog} from '../../src/store/openCatalog';
 import {buildTopic, WORKSPACE_ID} from '../support/builders';
 import {executeSql} from '../support/databaseFaults';
 import {openTestWorkspace} from '../support/testWorkspace';

@@ -1,6 +1,6 @@
-import {createEmptyWorkspaceData} from '../../src/domain/workspaceData';
+import {createEmptyWorkspaceData} from '../../src/domain/workspace/workspaceData';
+import {openCatalog} from '../../src/store/catalog/openCatalog';
 import {saveTopic} from '../../src/store/commands/topics';
-import {openCatalog} from '../../src/store/openCatalog';
 import {buildTopic, WORKSPACE_ID} from '../support/builders';
 import {dumpDatabase, failNextTransaction, suspendNextTransaction} from '../support/databaseFaults';
 import {openTestWorkspace, reopenWorkspace} from '../support/testWorkspace';

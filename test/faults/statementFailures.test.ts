@@ -1,8 +1,8 @@
 import {serializeWorkspace} from '../../src/exporters/workspaceJson';
-import {runTask} from '../../src/importers/runTask';
-import {parseWorkspaceJson} from '../../src/importers/workspaceJson';
+import {parseWorkspaceJson} from '../../src/importers/workspaceFile/workspaceJson';
+import {openCatalog} from '../../src/store/catalog/openCatalog';
 import {deleteTopic} from '../../src/store/commands/topics';
-import {openCatalog} from '../../src/store/openCatalog';
+import {runTask} from '../../src/tasks/runTask';
 import {
   buildDecision,
   buildEvidence,

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import {isOpenDecision} from '../../src/domain/decisions/decisionStatus';
-import {countFindings} from '../../src/domain/findings';
+import {countFindings} from '../../src/domain/findings/findings';
+import {listWorkspaceFindings} from '../../src/domain/findings/workspaceFindings';
 import {compareCodeUnits} from '../../src/domain/text';
-import {listWorkspaceFindings} from '../../src/domain/workspaceFindings';
-import {openCatalog} from '../../src/store/openCatalog';
+import {openCatalog} from '../../src/store/catalog/openCatalog';
 import {WORKSPACE_ID} from '../support/builders';
 import {dumpDatabase, failNextTransaction, INJECTED_ERROR_MESSAGE} from '../support/databaseFaults';
 import {openTestWorkspace} from '../support/testWorkspace';

@@ -2,7 +2,7 @@ import {createHash} from 'node:crypto';
 import {existsSync, readFileSync} from 'node:fs';
 import {name as appName} from '../../app.json';
 import {dependencies} from '../../package.json';
-import {DARK_PALETTE, LIGHT_PALETTE} from '../../src/domain/palette';
+import {DARK_PALETTE, LIGHT_PALETTE} from '../../src/presentation/palette';
 import {
   listFontFileNames,
   readCompactXml,

@@ -1,6 +1,6 @@
 import {readFileSync} from 'node:fs';
 import {name as appName} from '../../app.json';
-import {DARK_PALETTE, LIGHT_PALETTE} from '../../src/domain/palette';
+import {DARK_PALETTE, LIGHT_PALETTE} from '../../src/presentation/palette';
 import {
   listFontFileNames,
   readCompactXml,

@@ -1,5 +1,5 @@
 import {createGroup, createTopic, DEFAULT_ASSUMPTIONS} from '../../src/domain/schemas';
-import {createEmptyWorkspaceData} from '../../src/domain/workspaceData';
+import {createEmptyWorkspaceData} from '../../src/domain/workspace/workspaceData';
 
 export const WORKSPACE_ID = 'workspace-1';
 export const TEST_TIMESTAMP = '2027-01-09T03:00:00.000Z';

@@ -1,4 +1,4 @@
-import {createEntityLookup} from '../../src/domain/workspaceData';
+import {createEntityLookup} from '../../src/domain/workspace/workspaceData';
 import {buildDecision, buildGroup, buildTopic, TEST_TIMESTAMP} from './builders';
 
 const TOPIC_FIELDS = ['partitions', 'replicationFactor'];

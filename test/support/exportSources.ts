@@ -1,5 +1,5 @@
-import {listEntityChanges} from '../../src/domain/changes/entityChanges';
-import {createEntityLookup} from '../../src/domain/workspaceData';
+import {listEntityChanges} from '../../src/domain/decisions/entityChanges';
+import {createEntityLookup} from '../../src/domain/workspace/workspaceData';
 import {createExportSource} from '../../src/exporters/exportSource';
 import {buildDecision, buildWorkspaceData, TEST_TIMESTAMP} from './builders';
 

@@ -1,8 +1,8 @@
 import {compareCodeUnits} from '../../src/domain/text';
 import {parseImport} from '../../src/importers/parseImport';
 import {planImport} from '../../src/importers/plan/planImport';
-import {runTask} from '../../src/importers/runTask';
 import {applyImport} from '../../src/store/commands/applyImport';
+import {runTask} from '../../src/tasks/runTask';
 import {buildCreationContext} from './builders';
 import {openTestWorkspace} from './testWorkspace';
 

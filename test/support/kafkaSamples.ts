@@ -3,7 +3,7 @@ import path from 'node:path';
 import {compareCodeUnits} from '../../src/domain/text';
 import {ImportError} from '../../src/importers/ImportError';
 import {parseImport} from '../../src/importers/parseImport';
-import {runTask} from '../../src/importers/runTask';
+import {runTask} from '../../src/tasks/runTask';
 
 const SAMPLE_DIRECTORY = path.join(__dirname, '../fixtures/kafka/samples');
 

@@ -1,4 +1,4 @@
-import {mergeSnapshot} from '../../src/importers/snapshots/mergeSnapshot';
+import {mergeSnapshot} from '../../src/importers/offsets/mergeSnapshot';
 import {buildGroup, TEST_TIMESTAMP} from './builders';
 import {formatGroupTable, parseLines} from './kafkaSamples';
 

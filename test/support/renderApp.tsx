@@ -1,7 +1,7 @@
 import {fireEvent, render, screen, userEvent} from '@testing-library/react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {App} from '../../src/app/App';
-import {openCatalog} from '../../src/store/openCatalog';
+import {openCatalog} from '../../src/store/catalog/openCatalog';
 import {buildWorkspaceData} from './builders';
 import {allowConsoleError} from './consoleErrors';
 import {createFakeServices} from './fakeServices';

@@ -1,4 +1,4 @@
-import {openCatalog} from '../../src/store/openCatalog';
+import {openCatalog} from '../../src/store/catalog/openCatalog';
 import {buildWorkspaceData, WORKSPACE_ID} from './builders';
 import {createFakeServices} from './fakeServices';
 

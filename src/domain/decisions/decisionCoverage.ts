@@ -1,8 +1,8 @@
-import {hasSameTarget, isChangeApplied, listEntityChanges} from '../changes/entityChanges';
 import type {Change, ConsumerGroup, Decision, Disposition} from '../schemas';
 import {compareCodeUnits} from '../text';
-import type {EntityLookup} from '../workspaceData';
+import type {EntityLookup} from '../workspace/workspaceData';
 import {getDecisionStatus, getDecisionTime, isOpenDecision} from './decisionStatus';
+import {hasSameTarget, isChangeApplied, listEntityChanges} from './entityChanges';
 
 /** Breaks a tie in time. A disposition that withholds a change outranks an acceptance. */
 const DISPOSITION_PRECEDENCE: Record<Disposition, number> = {

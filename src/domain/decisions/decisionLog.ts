@@ -1,6 +1,6 @@
-import {findEntityName} from '../changes/entityChanges';
 import type {Decision} from '../schemas';
-import type {EntityLookup} from '../workspaceData';
+import type {EntityLookup} from '../workspace/workspaceData';
+import {findEntityName} from './entityChanges';
 
 export type DecisionCategory = 'open' | 'accepted' | 'rejected';
 

@@ -1,9 +1,9 @@
 import {z} from 'zod';
-import {listEntityChanges} from '../changes/entityChanges';
 import {decisionSchema} from '../schemas';
 import type {Decision, Disposition} from '../schemas';
-import type {CreationContext, EntityLookup} from '../workspaceData';
+import type {CreationContext, EntityLookup} from '../workspace/workspaceData';
 import {isFinalDisposition, isOpenDecision} from './decisionStatus';
+import {listEntityChanges} from './entityChanges';
 
 export const OWNER_REQUIRED_MESSAGE = 'Enter an owner to accept, reject or defer.';
 

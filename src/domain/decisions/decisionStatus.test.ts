@@ -5,7 +5,7 @@ import {
   buildLookup,
   buildRejectedDecision,
 } from '../../../test/support/decisionBuilders';
-import {createEntityLookup} from '../workspaceData';
+import {createEntityLookup} from '../workspace/workspaceData';
 import {getDecisionStatus, isChangedSinceApproval, isOpenDecision} from './decisionStatus';
 
 const PARTITION_CHANGE = buildChange('partitions', 8, 12);

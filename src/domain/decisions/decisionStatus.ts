@@ -1,11 +1,6 @@
-import {
-  findEntityName,
-  hasSameTarget,
-  isChangeApplied,
-  listEntityChanges,
-} from '../changes/entityChanges';
 import type {Change, Decision, Disposition} from '../schemas';
-import type {EntityLookup} from '../workspaceData';
+import type {EntityLookup} from '../workspace/workspaceData';
+import {findEntityName, hasSameTarget, isChangeApplied, listEntityChanges} from './entityChanges';
 
 export type DecisionStatus = 'current' | 'entityRemoved' | 'changedSinceApproval' | 'applied';
 

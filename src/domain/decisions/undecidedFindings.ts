@@ -1,7 +1,7 @@
-import {listEntityChanges, listGroupChanges, listTopicChanges} from '../changes/entityChanges';
-import type {Finding} from '../findings';
+import type {Finding} from '../findings/findings';
 import {findChangeDecision, findConflictingDecision} from './decisionCoverage';
 import type {DecisionLookup} from './decisionCoverage';
+import {listEntityChanges, listGroupChanges, listTopicChanges} from './entityChanges';
 
 function hasUndecidedChange(finding: Finding, lookup: DecisionLookup): boolean {
   const changes =

@@ -3,7 +3,8 @@ import {
   buildEstimate,
   indexByPartition,
 } from '../../../test/support/recoveryBuilders';
-import {describePartitions, listConsumerAssignments} from './consumerAssignments';
+import {describePartitions} from '../../presentation/recovery/partitionText';
+import {listConsumerAssignments} from './consumerAssignments';
 
 function listPartitionTexts(estimate) {
   return listConsumerAssignments(estimate).map(({partitions}) => describePartitions(partitions));

@@ -1,5 +1,5 @@
-import type {DrainResult, RecoveryPlan} from '../recoveryTypes';
 import {isApproximatelyEqual} from '../tolerance';
+import type {DrainResult, RecoveryPlan} from './recoveryTypes';
 
 // Rates are messages per second; `lag` is messages.
 

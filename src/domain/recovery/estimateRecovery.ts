@@ -1,10 +1,10 @@
-import type {DrainResult, RecoveryPlan} from '../recoveryTypes';
-import {isOverTarget} from '../risk';
-import {simulateDrain} from '../simulateDrain';
-import type {ConsumerLoad, DrainSimulation, ObservedMember} from '../simulateDrain';
+import {isOverTarget} from '../findings/risk';
 import {calculateAggregateDrain, countIdleConsumers, getDrainSeconds} from './drainFormula';
+import type {DrainResult, RecoveryPlan} from './recoveryTypes';
 import {findRetentionDeadline} from './retention';
 import type {RetentionDeadline} from './retention';
+import {simulateDrain} from './simulateDrain';
+import type {ConsumerLoad, DrainSimulation, ObservedMember} from './simulateDrain';
 import {distributeProduceRate} from './workload';
 import type {Workload} from './workload';
 

@@ -1,6 +1,6 @@
 import drainRuns from '../../../test/fixtures/kafka/drain-runs.json';
-import {simulateDrain} from '../simulateDrain';
 import {sampleTotalLag} from './lagCurve';
+import {simulateDrain} from './simulateDrain';
 
 test.each(drainRuns.runs)('follows the measured lag of $name within 3% of its initial lag', run => {
   const {loads} = simulateDrain({...run, consumerCount: run.consumers});

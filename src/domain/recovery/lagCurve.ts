@@ -1,6 +1,6 @@
-import type {ConsumerLoad} from '../simulateDrain';
 import {calculateConsumeRate, calculateNetRate, getDrainSeconds} from './drainFormula';
 import type {RecoveryEstimate} from './estimateRecovery';
+import type {ConsumerLoad} from './simulateDrain';
 
 /** A lag that changes at a constant rate until it drains, repeated `consumerCount` times. */
 export type LagComponent = Pick<ConsumerLoad, 'consumerCount' | 'lag' | 'netRate' | 'drain'>;

@@ -1,11 +1,11 @@
+import {isOverTarget} from '../findings/risk';
 import {MAX_RATE} from '../limits';
-import type {RecoveryPlan} from '../recoveryTypes';
-import {isOverTarget} from '../risk';
 import {assignPartitions, findConsumerIndex} from './assignors';
 import type {Assignment} from './assignors';
 import {findObservedMembers, simulatePlan} from './estimateRecovery';
 import type {RecoveryEstimate} from './estimateRecovery';
 import {getPartitionValue, isEvenSplit, sumNumbers, sumPartitionValues} from './partitionValues';
+import type {RecoveryPlan} from './recoveryTypes';
 import {distributeProduceRate} from './workload';
 import type {Workload} from './workload';
 

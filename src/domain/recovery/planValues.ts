@@ -1,6 +1,6 @@
-import type {RecoveryPlan} from '../recoveryTypes';
 import type {ConsumerGroup, Topic} from '../schemas';
-import type {Scenario} from '../workspaceData';
+import type {Scenario} from '../workspace/workspaceData';
+import type {RecoveryPlan} from './recoveryTypes';
 
 export const PLAN_FIELDS = [
   'consumerCount',

@@ -1,6 +1,6 @@
-import type {ConsumerLoad} from '../simulateDrain';
 import {exceedsLimit} from '../tolerance';
 import {getPartitionValue, sumPartitionValues} from './partitionValues';
+import type {ConsumerLoad} from './simulateDrain';
 import type {Workload} from './workload';
 
 // A consumer's age is the age in seconds of the next message that it reads: its lag in time.

@@ -5,7 +5,7 @@ import {
   estimateArbitrary,
   indexByPartition,
 } from '../../../test/support/recoveryBuilders';
-import {isOverTarget} from '../risk';
+import {isOverTarget} from '../findings/risk';
 import {simulatePlan} from './estimateRecovery';
 import {isScalingSuggestion, suggestRecoveryPlans} from './suggestions';
 

@@ -1,5 +1,4 @@
-import type {DrainResult, RecoveryPlan} from '../recoveryTypes';
-import {isOverTarget} from '../risk';
+import {isOverTarget} from '../findings/risk';
 import type {AssumptionValues} from '../schemas';
 import {estimateRecovery} from './estimateRecovery';
 import type {RecoveryEstimate} from './estimateRecovery';
@@ -11,6 +10,7 @@ import {
 } from './planSearch';
 import type {PlanSearch} from './planSearch';
 import type {PlanField} from './planValues';
+import type {DrainResult, RecoveryPlan} from './recoveryTypes';
 
 /** `plan` changes `field`. With `partitionCount` it may change the consumer count too. */
 export type Suggestion = {field: PlanField; plan: RecoveryPlan; drain: DrainResult};

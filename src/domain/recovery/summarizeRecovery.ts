@@ -1,6 +1,5 @@
-import type {DrainResult, RecoverySummary} from '../recoveryTypes';
 import type {ConsumerGroup, Topic} from '../schemas';
-import type {Scenario} from '../workspaceData';
+import type {Scenario} from '../workspace/workspaceData';
 import {
   calculateAggregateDrain,
   calculateEmptyGroupDrain,
@@ -9,6 +8,7 @@ import {
 import {estimateRecovery} from './estimateRecovery';
 import {getPlanValues, isCompletePlan} from './planValues';
 import type {PlanValues} from './planValues';
+import type {DrainResult, RecoverySummary} from './recoveryTypes';
 import {createWorkload} from './workload';
 
 /** For a group whose partitions cannot be assigned: both estimates are `drain`. */

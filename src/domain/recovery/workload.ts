@@ -1,8 +1,8 @@
-import {getRetentionSeconds} from '../capacity';
+import {getRetentionSeconds} from '../capacity/capacity';
 import type {Assignor, ConsumerGroup, GroupSnapshot, Topic} from '../schemas';
-import type {ObservedMember} from '../simulateDrain';
 import {isEvenSplit, scaleToTotal, sumNumbers} from './partitionValues';
 import type {PartitionValues} from './partitionValues';
+import type {ObservedMember} from './simulateDrain';
 
 /** The state of a group and its topic that no recovery plan changes. */
 export type Workload = {

@@ -1,5 +1,4 @@
 import {z} from 'zod';
-import {formatNumber} from '../formatting';
 import {MAX_NOTES_LENGTH, MAX_OWNER_LENGTH, MAX_RATE} from '../limits';
 
 // In every factory, `label` is the user-visible field name that starts each error message.
@@ -8,7 +7,7 @@ export function createCountSchema(label: string, maximum: number, minimum = 1): 
   const message = `${label} must be a whole number, ${minimum} or more.`;
   return z
     .number(message)
-    .max(maximum, `${label} must be at most ${formatNumber(maximum)}.`)
+    .max(maximum, `${label} must be at most ${maximum.toLocaleString('en-US')}.`)
     .min(minimum, message)
     .int(message);
 }
@@ -18,13 +17,13 @@ export function createRateSchema(label: string): z.ZodNumber {
   return z
     .number(message)
     .min(0, message)
-    .max(MAX_RATE, `${label} must be at most ${formatNumber(MAX_RATE)}.`);
+    .max(MAX_RATE, `${label} must be at most ${MAX_RATE.toLocaleString('en-US')}.`);
 }
 
 export function createTextSchema(label: string, maxLength: number): z.ZodString {
   return z
     .string(`${label} must be text.`)
-    .max(maxLength, `${label} must be at most ${formatNumber(maxLength)} characters.`);
+    .max(maxLength, `${label} must be at most ${maxLength.toLocaleString('en-US')} characters.`);
 }
 
 export const idSchema = z.string().min(1).max(100);

@@ -1,7 +1,7 @@
-import {calculateUsableMBps} from '../../domain/capacity';
-import {formatNumber, formatPercent} from '../../domain/formatting';
-import {RISK_FACTOR_POINTS} from '../../domain/risk';
+import {calculateUsableMBps} from '../../domain/capacity/capacity';
+import {RISK_FACTOR_POINTS} from '../../domain/findings/risk';
 import type {AssumptionValues} from '../../domain/schemas';
+import {formatNumber, formatPercent} from '../../presentation/formatting';
 import {renderFigures, renderSection} from './components';
 import {buildHtml} from './html';
 import type {Html} from './html';

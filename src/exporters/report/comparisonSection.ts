@@ -1,11 +1,11 @@
-import {CHANGE_BLOCKER_DETAILS} from '../../domain/changes/changeBlockers';
-import type {PlannedChange} from '../../domain/changes/changePlan';
-import {compareRecord, filterChangedRows} from '../../domain/comparison/compareRecord';
-import type {RecordComparison} from '../../domain/comparison/compareRecord';
-import type {WorkspaceComparison} from '../../domain/comparison/compareWorkspace';
-import type {ComparisonRow} from '../../domain/comparison/comparisonRows';
-import type {Finding} from '../../domain/findings';
+import type {PlannedChange} from '../../domain/decisions/changePlan';
+import type {Finding} from '../../domain/findings/findings';
 import {groupByKey} from '../../domain/groupByKey';
+import {compareRecord, filterChangedRows} from '../../presentation/comparison/compareRecord';
+import type {RecordComparison} from '../../presentation/comparison/compareRecord';
+import type {WorkspaceComparison} from '../../presentation/comparison/compareWorkspace';
+import type {ComparisonRow} from '../../presentation/comparison/comparisonRows';
+import {CHANGE_BLOCKER_DETAILS} from '../../presentation/decisions/changeText';
 import type {ExportSource} from '../exportSource';
 import {
   renderDisposition,

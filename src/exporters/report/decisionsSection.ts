@@ -1,11 +1,11 @@
-import {describeChange} from '../../domain/changes/changeText';
-import {findEntityName} from '../../domain/changes/entityChanges';
 import {listDecisionChanges} from '../../domain/decisions/decisionCoverage';
 import {getDecisionStatus, getDecisionTime} from '../../domain/decisions/decisionStatus';
-import {DECISION_STATUS_LABELS} from '../../domain/decisions/decisionText';
+import {findEntityName} from '../../domain/decisions/entityChanges';
 import type {Decision} from '../../domain/schemas';
 import {compareCodeUnits} from '../../domain/text';
-import type {EntityLookup} from '../../domain/workspaceData';
+import type {EntityLookup} from '../../domain/workspace/workspaceData';
+import {describeChange} from '../../presentation/decisions/changeText';
+import {DECISION_STATUS_LABELS} from '../../presentation/decisions/decisionText';
 import type {ExportSource} from '../exportSource';
 import {formatUtcTime} from '../exportText';
 import {

@@ -1,13 +1,13 @@
-import {calculateDiskBytes, calculateHeadroom} from '../../domain/capacity';
-import type {Finding} from '../../domain/findings';
+import {calculateDiskBytes, calculateHeadroom} from '../../domain/capacity/capacity';
+import type {Finding} from '../../domain/findings/findings';
+import type {AssumptionValues, ConsumerGroup, Topic} from '../../domain/schemas';
 import {
   formatBytes,
   formatCount,
   formatMessageRate,
   formatNumber,
   formatPercent,
-} from '../../domain/formatting';
-import type {AssumptionValues, ConsumerGroup, Topic} from '../../domain/schemas';
+} from '../../presentation/formatting';
 import {formatUtcTime} from '../exportText';
 
 /** `false` stands for a value that is unknown or does not apply. */

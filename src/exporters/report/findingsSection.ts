@@ -1,14 +1,17 @@
-import {ALERT_DETAILS} from '../../domain/alerts';
-import type {Alert} from '../../domain/alerts';
-import {needsAttention} from '../../domain/findings';
-import type {Finding} from '../../domain/findings';
-import {describeAlert, describeAssumptionsUsed, describeFinding} from '../../domain/findingText';
-import {formatCount} from '../../domain/formatting';
+import type {Alert} from '../../domain/findings/alerts';
+import {needsAttention} from '../../domain/findings/findings';
+import type {Finding} from '../../domain/findings/findings';
 import {groupByKey} from '../../domain/groupByKey';
-import {RISK_BAND_LABELS} from '../../domain/risk';
 import type {AssumptionValues, Evidence} from '../../domain/schemas';
 import {compareCodeUnits} from '../../domain/text';
-import {ALERT_TONES} from '../../domain/tones';
+import {ALERT_DETAILS, RISK_BAND_LABELS} from '../../presentation/findings/findingLabels';
+import {
+  describeAlert,
+  describeAssumptionsUsed,
+  describeFinding,
+} from '../../presentation/findings/findingText';
+import {formatCount} from '../../presentation/formatting';
+import {ALERT_TONES} from '../../presentation/tones';
 import type {ExportSource} from '../exportSource';
 import {formatUtcTime} from '../exportText';
 import {

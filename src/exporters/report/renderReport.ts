@@ -1,5 +1,5 @@
-import {compareWorkspace} from '../../domain/comparison/compareWorkspace';
-import {DISCLAIMER} from '../../domain/disclaimer';
+import {compareWorkspace} from '../../presentation/comparison/compareWorkspace';
+import {DISCLAIMER} from '../../presentation/disclaimer';
 import type {ExportSource} from '../exportSource';
 import {describeUnreadableRecords, formatUtcTime} from '../exportText';
 import {renderAssumptionsSection} from './assumptionsSection';

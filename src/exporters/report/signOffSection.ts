@@ -1,9 +1,9 @@
-import {isRunnableChange} from '../../domain/changes/changePlan';
-import type {PlannedChange} from '../../domain/changes/changePlan';
-import {describeChange} from '../../domain/changes/changeText';
-import {findMovedKeyFraction} from '../../domain/changes/entityChanges';
-import {DISCLAIMER} from '../../domain/disclaimer';
-import {formatCount, formatNumber, formatPercent} from '../../domain/formatting';
+import {isRunnableChange} from '../../domain/decisions/changePlan';
+import type {PlannedChange} from '../../domain/decisions/changePlan';
+import {findMovedKeyFraction} from '../../domain/decisions/entityChanges';
+import {describeChange} from '../../presentation/decisions/changeText';
+import {DISCLAIMER} from '../../presentation/disclaimer';
+import {formatCount, formatNumber, formatPercent} from '../../presentation/formatting';
 import {getFileName} from '../artifacts';
 import type {ExportSource} from '../exportSource';
 import {formatUtcTime} from '../exportText';

@@ -1,5 +1,5 @@
-import {SHORT_DISCLAIMER} from '../../domain/disclaimer';
-import {LIGHT_PALETTE} from '../../domain/palette';
+import {SHORT_DISCLAIMER} from '../../presentation/disclaimer';
+import {LIGHT_PALETTE} from '../../presentation/palette';
 import type {Html} from './html';
 
 const {accent, accentMuted, background, border, surface, text, textMuted, tones} = LIGHT_PALETTE;

@@ -1,15 +1,16 @@
-import {ALERT_DETAILS, ALERTS} from '../../domain/alerts';
-import {isRunnableChange} from '../../domain/changes/changePlan';
+import {isRunnableChange} from '../../domain/decisions/changePlan';
 import {isOpenDecision} from '../../domain/decisions/decisionStatus';
-import {countFindings} from '../../domain/findings';
-import type {Finding, FindingCounts} from '../../domain/findings';
-import {describeFinding} from '../../domain/findingText';
-import {formatNumber} from '../../domain/formatting';
-import {LIGHT_PALETTE} from '../../domain/palette';
-import {RISK_BAND_LABELS, RISK_BANDS} from '../../domain/risk';
-import type {BandCounts} from '../../domain/risk';
+import {ALERTS} from '../../domain/findings/alerts';
+import {countFindings} from '../../domain/findings/findings';
+import type {Finding, FindingCounts} from '../../domain/findings/findings';
+import {RISK_BANDS} from '../../domain/findings/risk';
+import type {BandCounts} from '../../domain/findings/risk';
 import type {AssumptionValues} from '../../domain/schemas';
-import {ALERT_TONES} from '../../domain/tones';
+import {ALERT_DETAILS, RISK_BAND_LABELS} from '../../presentation/findings/findingLabels';
+import {describeFinding} from '../../presentation/findings/findingText';
+import {formatNumber} from '../../presentation/formatting';
+import {LIGHT_PALETTE} from '../../presentation/palette';
+import {ALERT_TONES} from '../../presentation/tones';
 import type {ExportSource} from '../exportSource';
 import {
   renderBadge,

@@ -1,6 +1,6 @@
-import {isDecrease} from '../../domain/changes/entityChanges';
-import {formatCount, formatMessageRate, formatNumber} from '../../domain/formatting';
-import {buildDescribeGroupCommand} from '../kafkaCommands';
+import {isDecrease} from '../../domain/decisions/entityChanges';
+import {formatCount, formatMessageRate, formatNumber} from '../../presentation/formatting';
+import {buildDescribeGroupCommand} from '../commands/kafkaCommands';
 import type {GroupChange, RecoveryEstimator, ScalingTarget} from './groupTargets';
 import {formatGroupName, formatOffsetCommands, listLagCheckBlocks} from './lagCheck';
 import {formatCodeBlock, formatCodeSpan} from './markdown';

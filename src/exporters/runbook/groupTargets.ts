@@ -1,11 +1,11 @@
-import type {PlannedChange} from '../../domain/changes/changePlan';
-import type {ChangeField} from '../../domain/changes/entityChanges';
+import type {PlannedChange} from '../../domain/decisions/changePlan';
+import type {ChangeField} from '../../domain/decisions/entityChanges';
 import {groupByKey} from '../../domain/groupByKey';
-import {getKafkaGroupId} from '../../domain/kafkaGroupId';
+import type {RecoverySummary} from '../../domain/recovery/recoveryTypes';
 import {summarizeRecovery} from '../../domain/recovery/summarizeRecovery';
-import type {RecoverySummary} from '../../domain/recoveryTypes';
 import type {ConsumerGroup} from '../../domain/schemas';
-import {findLinkedTopic} from '../../domain/workspaceData';
+import {getKafkaGroupId} from '../../domain/workspace/kafkaGroupId';
+import {findLinkedTopic} from '../../domain/workspace/workspaceData';
 import type {ExportSource} from '../exportSource';
 
 export type GroupChange = {change: PlannedChange; group: ConsumerGroup};

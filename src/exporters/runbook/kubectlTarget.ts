@@ -1,4 +1,4 @@
-import type {StrimziResource} from '../kafkaCommands';
+import type {StrimziResource} from '../commands/kafkaCommands';
 
 /** `BOOTSTRAP` does not select the cluster that kubectl changes, so the operator must check it. */
 export function describeKubectlTarget({namespace}: StrimziResource): string {

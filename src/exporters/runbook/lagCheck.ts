@@ -1,10 +1,10 @@
-import {formatCount, formatDuration} from '../../domain/formatting';
-import {getKafkaGroupId, listKafkaGroupIds} from '../../domain/kafkaGroupId';
-import type {RecoverySummary} from '../../domain/recoveryTypes';
+import type {RecoverySummary} from '../../domain/recovery/recoveryTypes';
 import type {ConsumerGroup} from '../../domain/schemas';
 import {compareCodeUnits} from '../../domain/text';
+import {getKafkaGroupId, listKafkaGroupIds} from '../../domain/workspace/kafkaGroupId';
+import {formatCount, formatDuration} from '../../presentation/formatting';
+import {buildDescribeGroupCommand} from '../commands/kafkaCommands';
 import {describeRetentionDeadline} from '../exportText';
-import {buildDescribeGroupCommand} from '../kafkaCommands';
 import type {RecoveryEstimator} from './groupTargets';
 import {formatCodeBlock, formatCodeSpan} from './markdown';
 

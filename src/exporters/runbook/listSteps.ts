@@ -1,4 +1,4 @@
-import {isRunnableChange} from '../../domain/changes/changePlan';
+import {isRunnableChange} from '../../domain/decisions/changePlan';
 import {groupByKey} from '../../domain/groupByKey';
 import type {ExportSource} from '../exportSource';
 import {createConsumerRateStep, createScalingStep} from './consumerSteps';

@@ -1,13 +1,13 @@
-import {calculateMovedKeyFraction} from '../../domain/capacity';
-import type {PlannedChange} from '../../domain/changes/changePlan';
-import {formatList, formatNumber, formatPercent} from '../../domain/formatting';
-import {listKafkaGroupIds} from '../../domain/kafkaGroupId';
+import {calculateMovedKeyFraction} from '../../domain/capacity/capacity';
+import type {PlannedChange} from '../../domain/decisions/changePlan';
 import type {ConsumerGroup, Topic} from '../../domain/schemas';
+import {listKafkaGroupIds} from '../../domain/workspace/kafkaGroupId';
+import {formatList, formatNumber, formatPercent} from '../../presentation/formatting';
 import {
   buildDescribeTopicCommand,
   buildGetResourceCommand,
   buildPartitionIncreaseCommand,
-} from '../kafkaCommands';
+} from '../commands/kafkaCommands';
 import type {RecoveryEstimator} from './groupTargets';
 import {describeKubectlTarget} from './kubectlTarget';
 import {listLagCheckBlocks} from './lagCheck';

@@ -1,6 +1,10 @@
-import {isDecrease} from '../../domain/changes/entityChanges';
-import {formatMessageRate} from '../../domain/formatting';
-import {DELETE_QUOTA_COMMAND, DESCRIBE_QUOTA_COMMAND, SET_QUOTA_COMMAND} from '../kafkaCommands';
+import {isDecrease} from '../../domain/decisions/entityChanges';
+import {formatMessageRate} from '../../presentation/formatting';
+import {
+  DELETE_QUOTA_COMMAND,
+  DESCRIBE_QUOTA_COMMAND,
+  SET_QUOTA_COMMAND,
+} from '../commands/kafkaCommands';
 import type {ProduceTarget, RecoveryEstimator} from './groupTargets';
 import {formatOffsetCommands, listLagCheckBlocks} from './lagCheck';
 import {formatCodeBlock, formatCodeSpan} from './markdown';

@@ -1,10 +1,10 @@
-import {isRunnableChange} from '../../domain/changes/changePlan';
-import type {PlannedChange} from '../../domain/changes/changePlan';
-import {describeChange} from '../../domain/changes/changeText';
+import {isRunnableChange} from '../../domain/decisions/changePlan';
+import type {PlannedChange} from '../../domain/decisions/changePlan';
 import {getDecisionStatus} from '../../domain/decisions/decisionStatus';
-import {DISCLAIMER} from '../../domain/disclaimer';
-import {formatCount} from '../../domain/formatting';
 import {compareCodeUnits} from '../../domain/text';
+import {describeChange, describeExclusion} from '../../presentation/decisions/changeText';
+import {DISCLAIMER} from '../../presentation/disclaimer';
+import {formatCount} from '../../presentation/formatting';
 import type {ExportSource} from '../exportSource';
 import {describeUnreadableRecords, formatUtcTime} from '../exportText';
 import {listSteps, STEP_ORDER_TEXT} from './listSteps';
@@ -74,7 +74,7 @@ function listOmissionBlocks({changes, data, lookup}: ExportSource): string[] {
     .filter(change => change.disposition === 'accepted')
     .map(
       change =>
-        `- Accepted but excluded: ${formatCodeSpan(change.entityName)}. ${describeChange(change)}. ${change.exclusionReason}.`,
+        `- Accepted but excluded: ${formatCodeSpan(change.entityName)}. ${describeChange(change)}. ${describeExclusion(change)}.`,
     );
   const outdatedItems = data.decisions
     .filter(decision => decision.disposition === 'accepted')

@@ -1,8 +1,8 @@
-import {calculateDiskBytes} from '../../domain/capacity';
-import type {PlannedChange} from '../../domain/changes/changePlan';
-import {isDecrease} from '../../domain/changes/entityChanges';
-import {formatBytes, formatCount} from '../../domain/formatting';
+import {calculateDiskBytes} from '../../domain/capacity/capacity';
+import type {PlannedChange} from '../../domain/decisions/changePlan';
+import {isDecrease} from '../../domain/decisions/entityChanges';
 import type {AssumptionValues, Topic} from '../../domain/schemas';
+import {formatBytes, formatCount} from '../../presentation/formatting';
 import {
   buildDescribeTopicCommand,
   buildPatchResourceCommand,
@@ -10,7 +10,7 @@ import {
   LIST_REASSIGNMENTS_COMMAND,
   REASSIGNMENT_FILE_NAME,
   VERIFY_REASSIGNMENT_COMMAND,
-} from '../kafkaCommands';
+} from '../commands/kafkaCommands';
 import {describeKubectlTarget} from './kubectlTarget';
 import {formatCodeBlock, formatCodeSpan} from './markdown';
 import type {RunbookStep} from './types';

@@ -1,4 +1,4 @@
-import type {PlannedChange} from '../../domain/changes/changePlan';
+import type {PlannedChange} from '../../domain/decisions/changePlan';
 
 /** `title` is inline Markdown. Every other string is one Markdown block. */
 export type RunbookStep = {

@@ -1,28 +1,28 @@
 import {useMemo} from 'react';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {CHANGE_BLOCKER_DETAILS} from '../../domain/changes/changeBlockers';
-import {listEntityChanges} from '../../domain/changes/entityChanges';
+import {openEntityEditor, useAppNavigation} from '../../app/routes';
+import {findChangeDecision} from '../../domain/decisions/decisionCoverage';
+import {listEntityChanges} from '../../domain/decisions/entityChanges';
+import type {Finding} from '../../domain/findings/findings';
 import {
   compareRecord,
   filterChangedRows,
   isChangedRecord,
-} from '../../domain/comparison/compareRecord';
-import {findChangeDecision} from '../../domain/decisions/decisionCoverage';
-import type {Finding} from '../../domain/findings';
-import {openEntityEditor, useAppNavigation} from '../../navigation/routes';
+} from '../../presentation/comparison/compareRecord';
+import {CHANGE_BLOCKER_DETAILS} from '../../presentation/decisions/changeText';
+import {DispositionBadge} from '../../records/DispositionBadge';
+import {ENTITY_ICONS} from '../../records/entityIcons';
+import {RiskChange} from '../../records/risk';
 import type {WorkspaceQueries} from '../../store/types';
-import {PlateBanner} from '../../ui/Banner';
-import {LinkButton} from '../../ui/Button';
-import {Card, Divider} from '../../ui/Card';
-import {DispositionBadge} from '../../ui/DispositionBadge';
-import {ENTITY_ICONS} from '../../ui/entityIcons';
-import {Icon} from '../../ui/Icon';
-import {Column, Row} from '../../ui/layout';
-import {RiskChange} from '../../ui/risk';
-import {NameText, Text} from '../../ui/Text';
+import {LinkButton} from '../../ui/controls/Button';
+import {Icon} from '../../ui/controls/Icon';
+import {NameText, Text} from '../../ui/controls/Text';
+import {Touchable} from '../../ui/controls/Touchable';
+import {PlateBanner} from '../../ui/layout/Banner';
+import {Card, Divider} from '../../ui/layout/Card';
+import {Column, Row} from '../../ui/layout/flex';
 import {SPACING, useIsLargeText} from '../../ui/theme';
-import {Touchable} from '../../ui/Touchable';
 import {ComparisonTable} from './ComparisonTable';
 
 type RecordProps = {finding: Finding; queries: WorkspaceQueries};

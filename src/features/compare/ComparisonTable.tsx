@@ -1,10 +1,10 @@
 import {createColumnHelper, tableFeatures, useTable} from '@tanstack/react-table';
 import type {ReactNode} from 'react';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
-import type {ComparisonRow} from '../../domain/comparison/comparisonRows';
-import {Row} from '../../ui/layout';
-import {Text} from '../../ui/Text';
-import type {TextProps} from '../../ui/Text';
+import type {ComparisonRow} from '../../presentation/comparison/comparisonRows';
+import {Text} from '../../ui/controls/Text';
+import type {TextProps} from '../../ui/controls/Text';
+import {Row} from '../../ui/layout/flex';
 import {createStyleHook, SPACING, useIsLargeText} from '../../ui/theme';
 
 /** Below this screen width each label gets a line of its own, above the values. */

@@ -1,8 +1,8 @@
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import type {ReactNode} from 'react';
-import {openTab, useAppNavigation} from '../../navigation/routes';
-import {Button} from '../../ui/Button';
-import {EmptyState} from '../../ui/EmptyState';
+import {openTab, useAppNavigation} from '../../app/routes';
+import {Button} from '../../ui/controls/Button';
+import {EmptyState} from '../../ui/layout/EmptyState';
 
 export function NothingProposedState(): ReactNode {
   const navigation = useAppNavigation();

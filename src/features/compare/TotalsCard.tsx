@@ -1,13 +1,13 @@
 import Sigma from 'lucide-react-native/icons/sigma';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import type {WorkspaceComparison} from '../../domain/comparison/compareWorkspace';
-import {useAppNavigation} from '../../navigation/routes';
-import {LinkButton} from '../../ui/Button';
-import {Card} from '../../ui/Card';
-import {Icon} from '../../ui/Icon';
-import {Row} from '../../ui/layout';
-import {Text} from '../../ui/Text';
+import {useAppNavigation} from '../../app/routes';
+import type {WorkspaceComparison} from '../../presentation/comparison/compareWorkspace';
+import {LinkButton} from '../../ui/controls/Button';
+import {Icon} from '../../ui/controls/Icon';
+import {Text} from '../../ui/controls/Text';
+import {Card} from '../../ui/layout/Card';
+import {Row} from '../../ui/layout/flex';
 import {SPACING} from '../../ui/theme';
 import {ComparisonTable} from './ComparisonTable';
 

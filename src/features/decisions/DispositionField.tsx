@@ -1,13 +1,13 @@
 import type {ReactNode} from 'react';
-import {DISPOSITION_LABELS} from '../../domain/decisions/decisionText';
 import type {Disposition} from '../../domain/schemas';
-import {DISPOSITION_STYLES} from '../../ui/DispositionBadge';
-import {Field} from '../../ui/fields';
-import {Icon} from '../../ui/Icon';
-import {Row} from '../../ui/layout';
-import {Text} from '../../ui/Text';
+import {DISPOSITION_LABELS} from '../../presentation/decisions/decisionText';
+import {DISPOSITION_STYLES} from '../../records/DispositionBadge';
+import {Icon} from '../../ui/controls/Icon';
+import {Text} from '../../ui/controls/Text';
+import {Touchable} from '../../ui/controls/Touchable';
+import {Field} from '../../ui/forms/fields';
+import {Row} from '../../ui/layout/flex';
 import {createStyleHook, RADIUS, SPACING, useColors} from '../../ui/theme';
-import {Touchable} from '../../ui/Touchable';
 
 /** The first row is open and the second is final. */
 const DISPOSITIONS: Disposition[] = ['proposed', 'deferred', 'accepted', 'rejected'];

@@ -1,6 +1,6 @@
-import {formatCount} from '../../domain/formatting';
 import type {Disposition} from '../../domain/schemas';
-import {useConfirmation} from '../../ui/ConfirmationProvider';
+import {formatCount} from '../../presentation/formatting';
+import {useConfirmation} from '../../ui/overlays/ConfirmationProvider';
 
 const FINAL_ACTIONS = {
   accepted: {

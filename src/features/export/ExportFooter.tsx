@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
-import {formatCount} from '../../domain/formatting';
-import {Button} from '../../ui/Button';
-import {ButtonRow} from '../../ui/ButtonRow';
-import {Column} from '../../ui/layout';
-import {ProgressBar} from '../../ui/progress';
-import {Text} from '../../ui/Text';
+import {formatCount} from '../../presentation/formatting';
+import {Button} from '../../ui/controls/Button';
+import {ProgressBar} from '../../ui/controls/progress';
+import {Text} from '../../ui/controls/Text';
+import {ButtonRow} from '../../ui/layout/ButtonRow';
+import {Column} from '../../ui/layout/flex';
 import type {ExportDestination, ExportProgress} from './useExport';
 
 type ExportFooterProps = {

@@ -10,9 +10,9 @@ import {
   renderApp,
   renderWorkspace,
 } from '../../../test/support/renderApp';
-import {runTask} from '../../importers/runTask';
-import {parseWorkspaceJson} from '../../importers/workspaceJson';
-import {waitForPaint} from '../../ui/waitForPaint';
+import {parseWorkspaceJson} from '../../importers/workspaceFile/workspaceJson';
+import {runTask} from '../../tasks/runTask';
+import {waitForPaint} from '../../ui/hooks/waitForPaint';
 
 async function renderExport(records = {topics: [buildTopic()]}) {
   const services = await renderWorkspace(records);

@@ -3,11 +3,11 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Terminal from 'lucide-react-native/icons/terminal';
-import {isRunnableChange} from '../../domain/changes/changePlan';
-import type {PlannedChange} from '../../domain/changes/changePlan';
-import {formatCount, formatNumber} from '../../domain/formatting';
+import {isRunnableChange} from '../../domain/decisions/changePlan';
+import type {PlannedChange} from '../../domain/decisions/changePlan';
 import type {ArtifactKind} from '../../exporters/artifacts';
-import type {IconComponent} from '../../ui/Icon';
+import {formatCount, formatNumber} from '../../presentation/formatting';
+import type {IconComponent} from '../../ui/controls/Icon';
 
 export const ARTIFACT_OPTIONS: Record<ArtifactKind, {title: string; icon: IconComponent}> = {
   report: {title: 'PDF report', icon: FileText},
@@ -22,7 +22,7 @@ function describePartitionPlan(changes: readonly PlannedChange[]): string {
   if (partitionChanges.length === 0) {
     return 'No partition changes';
   }
-  const excludedCount = partitionChanges.filter(change => change.exclusionReason !== null).length;
+  const excludedCount = partitionChanges.filter(change => change.exclusion !== null).length;
   const increases = formatCount(partitionChanges.length - excludedCount, 'increase');
   return excludedCount === 0 ? increases : `${increases} · ${formatNumber(excludedCount)} excluded`;
 }

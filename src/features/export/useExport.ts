@@ -1,16 +1,17 @@
 import {useState} from 'react';
-import {formatBytes} from '../../domain/formatting';
+import {useAppNavigation} from '../../app/routes';
 import {getPacketName} from '../../exporters/artifacts';
 import type {Artifact, ArtifactKind} from '../../exporters/artifacts';
 import {createExportSource} from '../../exporters/exportSource';
 import type {ExportSource} from '../../exporters/exportSource';
 import {ExportTooLargeError} from '../../exporters/ExportTooLargeError';
-import {useAppNavigation} from '../../navigation/routes';
+import {buildArtifact, bundleArtifacts} from '../../exporters/packet';
+import {formatBytes} from '../../presentation/formatting';
 import {useServices} from '../../services/ServicesContext';
 import {useWorkspaceStore} from '../../store/hooks';
-import {showErrorToast, showSuccessToast} from '../../ui/toast';
-import {useAsyncAction} from '../../ui/useAsyncAction';
-import {waitForPaint} from '../../ui/waitForPaint';
+import {useAsyncAction} from '../../ui/hooks/useAsyncAction';
+import {waitForPaint} from '../../ui/hooks/waitForPaint';
+import {showErrorToast, showSuccessToast} from '../../ui/overlays/toast';
 import {ARTIFACT_OPTIONS} from './artifactOptions';
 
 export type ExportDestination = 'shareSheet' | 'phone';
@@ -48,7 +49,6 @@ export function useExport(): ExportController {
     destination: ExportDestination,
   ): Promise<void> {
     await reportProgress('Preparing…', 0);
-    const {buildArtifact, bundleArtifacts} = await import('../../exporters/packet');
     const source = captureSource();
     const artifacts: Artifact[] = [];
     for (const kind of kinds) {

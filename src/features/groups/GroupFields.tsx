@@ -1,27 +1,31 @@
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import type {ReactNode} from 'react';
 import {useController, useFormContext, useWatch} from 'react-hook-form';
-import {formatAge} from '../../domain/dateFormatting';
-import {createGroupFinding} from '../../domain/findings';
-import {AGGREGATE_LABEL, ASSIGNMENT_LABEL, formatDrain} from '../../domain/recovery/drainText';
+import {openTab, useAppNavigation} from '../../app/routes';
+import {createGroupFinding} from '../../domain/findings/findings';
+import {calculateGroupRisk} from '../../domain/findings/risk';
 import {summarizeRecovery} from '../../domain/recovery/summarizeRecovery';
-import {calculateGroupRisk} from '../../domain/risk';
 import type {ConsumerGroup} from '../../domain/schemas';
-import {openTab, useAppNavigation} from '../../navigation/routes';
+import {formatAge} from '../../presentation/dateFormatting';
+import {
+  AGGREGATE_LABEL,
+  ASSIGNMENT_LABEL,
+  formatDrain,
+} from '../../presentation/recovery/drainText';
+import {AlertBanners} from '../../records/AlertBanners';
+import {NameField} from '../../records/NameField';
+import {OwnerField} from '../../records/OwnerField';
+import {RiskBreakdown} from '../../records/RiskBreakdown';
+import {RiskSummary} from '../../records/RiskSummary';
 import type {WorkspaceQueries} from '../../store/types';
-import {CardList} from '../../ui/Card';
-import {Field} from '../../ui/fields';
+import {SegmentedControl} from '../../ui/controls/SegmentedControl';
 import {DerivedValueRow} from '../../ui/forms/DerivedValueRow';
+import {Field} from '../../ui/forms/fields';
 import {NumberFieldRow} from '../../ui/forms/NumberFieldRow';
 import {ProposalSection} from '../../ui/forms/ProposalSection';
-import {ListRow} from '../../ui/ListRow';
-import {AlertBanners} from '../../ui/records/AlertBanners';
-import {NameField} from '../../ui/records/NameField';
-import {OwnerField} from '../../ui/records/OwnerField';
-import {RiskBreakdown} from '../../ui/records/RiskBreakdown';
-import {RiskSummary} from '../../ui/records/RiskSummary';
-import {SegmentedControl} from '../../ui/SegmentedControl';
-import {useCurrentTime} from '../../ui/useCurrentTime';
+import {useCurrentTime} from '../../ui/hooks/useCurrentTime';
+import {CardList} from '../../ui/layout/Card';
+import {ListRow} from '../../ui/layout/ListRow';
 import {createDraftGroup} from './groupForm';
 import type {GroupFormValues} from './groupForm';
 import {TopicField} from './TopicField';

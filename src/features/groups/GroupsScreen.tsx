@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
-import type {GroupFinding} from '../../domain/findings';
-import {formatDuration, formatTableNumber, UNKNOWN_VALUE_TEXT} from '../../domain/formatting';
+import type {GroupFinding} from '../../domain/findings/findings';
 import {getDrainSeconds} from '../../domain/recovery/drainFormula';
+import {formatDuration, formatTableNumber, UNKNOWN_VALUE_TEXT} from '../../presentation/formatting';
+import {FindingTableScreen} from '../../records/FindingTableScreen';
+import type {ValueColumn} from '../../records/useFindingTable';
 import {useWorkspaceQueries} from '../../store/hooks';
-import {FindingTableScreen} from '../../ui/records/FindingTableScreen';
-import type {ValueColumn} from '../../ui/records/useFindingTable';
 
 function formatDrainCell({recovery: {assignment, isLowerBound}}: GroupFinding): string {
   if (assignment?.kind === 'drains') {

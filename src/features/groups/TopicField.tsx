@@ -2,11 +2,11 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {useState} from 'react';
 import type {ReactNode} from 'react';
 import {useFormContext} from 'react-hook-form';
-import type {TopicFinding} from '../../domain/findings';
-import {formatCount} from '../../domain/formatting';
-import {IconButton} from '../../ui/Button';
-import {PickerSheet} from '../../ui/PickerSheet';
-import {NameField} from '../../ui/records/NameField';
+import type {TopicFinding} from '../../domain/findings/findings';
+import {formatCount} from '../../presentation/formatting';
+import {NameField} from '../../records/NameField';
+import {IconButton} from '../../ui/controls/Button';
+import {PickerSheet} from '../../ui/overlays/PickerSheet';
 import type {GroupFormValues} from './groupForm';
 
 type TopicFieldProps = {

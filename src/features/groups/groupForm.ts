@@ -1,13 +1,13 @@
 import {z} from 'zod';
 import {createGroup, groupSchema} from '../../domain/schemas';
 import type {ConsumerGroup} from '../../domain/schemas';
+import {createRecordFormValues, recordFormSchema} from '../../records/recordForm';
 import type {WorkspaceQueries} from '../../store/types';
 import {
   createNumberFieldSchema,
   formatFieldNumber,
   parseDraftNumber,
 } from '../../ui/forms/numberField';
-import {createRecordFormValues, recordFormSchema} from '../../ui/records/recordForm';
 
 const {shape} = groupSchema;
 

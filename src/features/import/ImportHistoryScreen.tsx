@@ -1,16 +1,16 @@
 import FileClock from 'lucide-react-native/icons/file-clock';
 import {useMemo} from 'react';
 import type {ReactNode} from 'react';
-import {formatDateTime} from '../../domain/dateFormatting';
-import {useAppNavigation} from '../../navigation/routes';
+import {useAppNavigation} from '../../app/routes';
+import {formatDateTime} from '../../presentation/dateFormatting';
 import {useWorkspaceQueries} from '../../store/hooks';
-import {Button} from '../../ui/Button';
-import {CardSegment} from '../../ui/Card';
-import {EmptyState} from '../../ui/EmptyState';
-import {Header} from '../../ui/Header';
-import {Screen} from '../../ui/Screen';
-import {useCurrentTime} from '../../ui/useCurrentTime';
-import {VirtualList} from '../../ui/VirtualList';
+import {Button} from '../../ui/controls/Button';
+import {useCurrentTime} from '../../ui/hooks/useCurrentTime';
+import {CardSegment} from '../../ui/layout/Card';
+import {EmptyState} from '../../ui/layout/EmptyState';
+import {Header} from '../../ui/layout/Header';
+import {Screen} from '../../ui/layout/Screen';
+import {VirtualList} from '../../ui/layout/VirtualList';
 import {SourceSummary} from './SourceSummary';
 
 export function ImportHistoryScreen(): ReactNode {

@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import type {ReactNode} from 'react';
-import {openTab, useAppNavigation} from '../../navigation/routes';
-import type {ScreenProps} from '../../navigation/routes';
+import {openTab, useAppNavigation} from '../../app/routes';
+import type {ScreenProps} from '../../app/routes';
 import {applyImport} from '../../store/commands/applyImport';
 import {useWorkspaceStore} from '../../store/hooks';
 import {ImportFlow} from './ImportFlow';

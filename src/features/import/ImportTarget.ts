@@ -1,4 +1,4 @@
-import type {WorkspaceData} from '../../domain/workspaceData';
+import type {WorkspaceData} from '../../domain/workspace/workspaceData';
 import type {ImportOptions} from '../../importers/plan/types';
 import type {ParsedRecords} from '../../importers/types';
 

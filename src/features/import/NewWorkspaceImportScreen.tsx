@@ -1,13 +1,13 @@
 import {useMemo} from 'react';
 import type {ReactNode} from 'react';
-import {formatDateTime} from '../../domain/dateFormatting';
+import {useAppNavigation} from '../../app/routes';
+import type {ScreenProps} from '../../app/routes';
 import {
   createTargetWorkspace,
   findGroupWithMostLag,
   planWorkspace,
 } from '../../importers/plan/planWorkspace';
-import {useAppNavigation} from '../../navigation/routes';
-import type {ScreenProps} from '../../navigation/routes';
+import {formatDateTime} from '../../presentation/dateFormatting';
 import {useServices} from '../../services/ServicesContext';
 import {useCatalog} from '../../store/hooks';
 import {ImportFlow} from './ImportFlow';

@@ -1,9 +1,9 @@
 import FileSearch from 'lucide-react-native/icons/file-search';
 import type {ReactNode} from 'react';
-import {Button} from '../../ui/Button';
-import {EmptyState} from '../../ui/EmptyState';
-import {ProgressBar} from '../../ui/progress';
-import {Screen} from '../../ui/Screen';
+import {Button} from '../../ui/controls/Button';
+import {ProgressBar} from '../../ui/controls/progress';
+import {EmptyState} from '../../ui/layout/EmptyState';
+import {Screen} from '../../ui/layout/Screen';
 import type {ImportSource} from './useImportReader';
 
 type ReadingStepProps = {

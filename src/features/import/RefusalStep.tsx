@@ -2,9 +2,9 @@ import FileX from 'lucide-react-native/icons/file-x';
 import type {ReactNode} from 'react';
 import {attachUnits} from '../../domain/text';
 import type {ImportError} from '../../importers/ImportError';
-import {Button} from '../../ui/Button';
-import {EmptyState} from '../../ui/EmptyState';
-import {Screen} from '../../ui/Screen';
+import {Button} from '../../ui/controls/Button';
+import {EmptyState} from '../../ui/layout/EmptyState';
+import {Screen} from '../../ui/layout/Screen';
 
 type RefusalStepProps = {
   header: ReactNode;

@@ -1,22 +1,22 @@
 import Package from 'lucide-react-native/icons/package';
 import {useState} from 'react';
 import type {ReactNode} from 'react';
-import {formatDateTime} from '../../domain/dateFormatting';
-import {formatNumber} from '../../domain/formatting';
-import type {WorkspaceData} from '../../domain/workspaceData';
+import type {WorkspaceData} from '../../domain/workspace/workspaceData';
+import {formatDateTime} from '../../presentation/dateFormatting';
+import {formatNumber} from '../../presentation/formatting';
 import {useCatalog} from '../../store/hooks';
-import {Banner} from '../../ui/Banner';
-import {Button} from '../../ui/Button';
-import {Card, CardList} from '../../ui/Card';
-import {IconTile} from '../../ui/Icon';
-import {Column, Row} from '../../ui/layout';
-import {RowContent} from '../../ui/ListRow';
-import {Screen, ScrollContent} from '../../ui/Screen';
-import {Section} from '../../ui/Section';
-import {Text} from '../../ui/Text';
-import {useAsyncAction} from '../../ui/useAsyncAction';
-import {useCurrentTime} from '../../ui/useCurrentTime';
-import {waitForPaint} from '../../ui/waitForPaint';
+import {Button} from '../../ui/controls/Button';
+import {IconTile} from '../../ui/controls/Icon';
+import {Text} from '../../ui/controls/Text';
+import {useAsyncAction} from '../../ui/hooks/useAsyncAction';
+import {useCurrentTime} from '../../ui/hooks/useCurrentTime';
+import {waitForPaint} from '../../ui/hooks/waitForPaint';
+import {Banner} from '../../ui/layout/Banner';
+import {Card, CardList} from '../../ui/layout/Card';
+import {Column, Row} from '../../ui/layout/flex';
+import {RowContent} from '../../ui/layout/ListRow';
+import {Screen, ScrollContent} from '../../ui/layout/Screen';
+import {Section} from '../../ui/layout/Section';
 
 type RestoreStepProps = {
   header: ReactNode;

@@ -1,11 +1,11 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {Button} from '../../ui/Button';
-import {ButtonRow} from '../../ui/ButtonRow';
-import {useConfirmation} from '../../ui/ConfirmationProvider';
-import {TextField} from '../../ui/fields';
-import {Screen, ScrollContent} from '../../ui/Screen';
+import {Button} from '../../ui/controls/Button';
+import {TextField} from '../../ui/forms/fields';
+import {ButtonRow} from '../../ui/layout/ButtonRow';
+import {Screen, ScrollContent} from '../../ui/layout/Screen';
+import {useConfirmation} from '../../ui/overlays/ConfirmationProvider';
 import {
   FileFormatGuide,
   GroupCommandGuide,

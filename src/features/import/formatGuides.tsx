@@ -1,20 +1,20 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {formatBytes, formatNumber} from '../../domain/formatting';
 import {
   MAX_IMPORT_BYTES,
   MAX_IMPORT_RECORD_COUNT,
   MAX_WORKSPACE_FILE_BYTES,
 } from '../../domain/limits';
 import type {EntityType, ImportKind} from '../../domain/schemas';
-import {FORMAT_COMMANDS} from '../../importers/kafka/formatCommands';
-import type {FormatCommand} from '../../importers/kafka/formatCommands';
-import {SPREADSHEET_FIELDS} from '../../importers/spreadsheet/fields';
-import {CardList} from '../../ui/Card';
-import {CodeBlock} from '../../ui/CodeBlock';
-import {Column} from '../../ui/layout';
-import {Section} from '../../ui/Section';
-import {Text} from '../../ui/Text';
+import {FORMAT_COMMANDS} from '../../importers/formats/formatCommands';
+import type {FormatCommand} from '../../importers/formats/formatCommands';
+import {SPREADSHEET_FIELDS} from '../../importers/formats/spreadsheet/fields';
+import {formatBytes, formatNumber} from '../../presentation/formatting';
+import {CodeBlock} from '../../ui/controls/CodeBlock';
+import {Text} from '../../ui/controls/Text';
+import {CardList} from '../../ui/layout/Card';
+import {Column} from '../../ui/layout/flex';
+import {Section} from '../../ui/layout/Section';
 import {SPACING} from '../../ui/theme';
 
 const GROUP_OUTPUT_KINDS: ImportKind[] = ['groupsDescribe', 'rpkGroupDescribe', 'kafkaExporter'];

@@ -1,4 +1,4 @@
-import type {CreationContext} from '../../domain/workspaceData';
+import type {CreationContext} from '../../domain/workspace/workspaceData';
 import type {ParsedImport} from '../../importers/parseImport';
 import {hasUnnamedGroup, planImport} from '../../importers/plan/planImport';
 import type {ImportOptions, ImportPlan} from '../../importers/plan/types';

@@ -1,14 +1,14 @@
+import type {AssumptionValues, ImportKind} from '../../domain/schemas';
+import {truncateText} from '../../domain/text';
+import type {ChangeSummary, ImportMode, ImportPlan} from '../../importers/plan/types';
+import {isPlanningFile} from '../../importers/validateRecords';
 import {
   formatCount,
   formatList,
   formatNumber,
   formatPercent,
   formatTruncatedList,
-} from '../../domain/formatting';
-import type {AssumptionValues, ImportKind} from '../../domain/schemas';
-import {truncateText} from '../../domain/text';
-import type {ChangeSummary, ImportMode, ImportPlan} from '../../importers/plan/types';
-import {isPlanningFile} from '../../importers/validateRecords';
+} from '../../presentation/formatting';
 
 const MAX_LISTED_NAME_COUNT = 3;
 const MAX_LISTED_NAME_LENGTH = 40;

@@ -1,15 +1,15 @@
 import {useEffect, useRef, useState} from 'react';
-import {formatBytes} from '../../domain/formatting';
 import {MAX_IMPORT_BYTES, MAX_WORKSPACE_FILE_BYTES} from '../../domain/limits';
-import type {WorkspaceData} from '../../domain/workspaceData';
+import type {WorkspaceData} from '../../domain/workspace/workspaceData';
+import type {SpreadsheetOptions} from '../../importers/formats/spreadsheet/parseSpreadsheet';
 import {ImportError} from '../../importers/ImportError';
 import {parseImport} from '../../importers/parseImport';
 import type {ParsedImport} from '../../importers/parseImport';
-import {runTaskInSlices} from '../../importers/runTask';
-import type {SpreadsheetOptions} from '../../importers/spreadsheet/parseSpreadsheet';
-import type {IncrementalTask} from '../../importers/types';
-import {isWorkspaceFile, parseWorkspaceJson} from '../../importers/workspaceJson';
+import {isWorkspaceFile, parseWorkspaceJson} from '../../importers/workspaceFile/workspaceJson';
+import {formatBytes} from '../../presentation/formatting';
 import {useServices} from '../../services/ServicesContext';
+import {runTaskInSlices} from '../../tasks/runTask';
+import type {IncrementalTask} from '../../tasks/runTask';
 
 export type ImportSource = {fileName: string; content: Uint8Array | string; isPasted: boolean};
 

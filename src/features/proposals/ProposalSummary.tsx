@@ -1,16 +1,16 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import type {BulkProposal} from '../../domain/bulkProposal';
-import {formatCount, formatNumber, formatPercent} from '../../domain/formatting';
-import {PLATE_IDS} from '../../domain/plateIds';
+import {useAppNavigation} from '../../app/routes';
+import type {BulkProposal} from '../../domain/capacity/bulkProposal';
 import type {AssumptionValues} from '../../domain/schemas';
-import {useAppNavigation} from '../../navigation/routes';
-import {PlateBanner} from '../../ui/Banner';
-import {CardList} from '../../ui/Card';
-import {Column} from '../../ui/layout';
-import {CheckboxRow, ListRow} from '../../ui/ListRow';
-import {Text} from '../../ui/Text';
+import {formatCount, formatNumber, formatPercent} from '../../presentation/formatting';
+import {PLATE_IDS} from '../../presentation/plateIds';
+import {Text} from '../../ui/controls/Text';
+import {PlateBanner} from '../../ui/layout/Banner';
+import {CardList} from '../../ui/layout/Card';
+import {Column} from '../../ui/layout/flex';
+import {CheckboxRow, ListRow} from '../../ui/layout/ListRow';
 import {SPACING} from '../../ui/theme';
 import {describeSkippedTopics} from './proposalText';
 

@@ -1,12 +1,12 @@
-import type {BulkProposal, SkipReason, TopicProposal} from '../../domain/bulkProposal';
-import {calculateMovedKeyFraction} from '../../domain/capacity';
+import type {BulkProposal, SkipReason, TopicProposal} from '../../domain/capacity/bulkProposal';
+import {calculateMovedKeyFraction} from '../../domain/capacity/capacity';
 import {
   formatCount,
   formatList,
   formatNumber,
   formatOptionalNumber,
   formatPercent,
-} from '../../domain/formatting';
+} from '../../presentation/formatting';
 
 const SKIP_REASON_TEXTS: {reason: SkipReason; text: string}[] = [
   {reason: 'existingProposal', text: 'with a proposal already'},

@@ -1,15 +1,15 @@
 import {useMemo, useState} from 'react';
-import {planBulkProposal} from '../../domain/bulkProposal';
-import type {BulkProposal} from '../../domain/bulkProposal';
-import {formatCount} from '../../domain/formatting';
-import {useAppNavigation} from '../../navigation/routes';
+import {useAppNavigation} from '../../app/routes';
+import {planBulkProposal} from '../../domain/capacity/bulkProposal';
+import type {BulkProposal} from '../../domain/capacity/bulkProposal';
+import {formatCount} from '../../presentation/formatting';
 import {saveBulkProposal} from '../../store/commands/bulkProposal';
 import {useWorkspaceStore} from '../../store/hooks';
 import type {WorkspaceQueries} from '../../store/types';
-import {showSuccessToast} from '../../ui/toast';
-import {useAsyncAction} from '../../ui/useAsyncAction';
-import {useDiscardConfirmation} from '../../ui/useDiscardConfirmation';
-import {waitForPaint} from '../../ui/waitForPaint';
+import {useAsyncAction} from '../../ui/hooks/useAsyncAction';
+import {useDiscardConfirmation} from '../../ui/hooks/useDiscardConfirmation';
+import {waitForPaint} from '../../ui/hooks/waitForPaint';
+import {showSuccessToast} from '../../ui/overlays/toast';
 
 type BulkProposalForm = BulkProposal & {
   deselectedIds: ReadonlySet<string>;

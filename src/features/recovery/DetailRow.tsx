@@ -1,8 +1,8 @@
 import {memo} from 'react';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {Column, Row} from '../../ui/layout';
-import {Text} from '../../ui/Text';
+import {Text} from '../../ui/controls/Text';
+import {Column, Row} from '../../ui/layout/flex';
 import {SPACING} from '../../ui/theme';
 import type {EstimateDetail} from './estimateDetails';
 

@@ -2,12 +2,16 @@ import {useMemo, useState} from 'react';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import type {GestureResponderEvent} from 'react-native';
-import {formatDuration, formatNumber} from '../../domain/formatting';
-import type {DrainChartInput} from '../../domain/recovery/chartSeries';
-import {CHART_FONT_SIZE, findNearestStep, layoutDrainChart} from '../../domain/recovery/drainChart';
-import type {ChartCurve, DrainChartLayout} from '../../domain/recovery/drainChart';
-import {Column, Row} from '../../ui/layout';
-import {Text} from '../../ui/Text';
+import {formatDuration, formatNumber} from '../../presentation/formatting';
+import type {DrainChartInput} from '../../presentation/recovery/chartSeries';
+import {
+  CHART_FONT_SIZE,
+  findNearestStep,
+  layoutDrainChart,
+} from '../../presentation/recovery/drainChart';
+import type {ChartCurve, DrainChartLayout} from '../../presentation/recovery/drainChart';
+import {Text} from '../../ui/controls/Text';
+import {Column, Row} from '../../ui/layout/flex';
 import {createStyleHook, RADIUS, SPACING, useColors} from '../../ui/theme';
 import {DrainPlot} from './DrainPlot';
 import {useCompactFontScale} from './useCompactFontScale';

@@ -1,23 +1,23 @@
 import {Fragment} from 'react';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {formatDuration, splitDuration} from '../../domain/formatting';
-import type {DurationPart} from '../../domain/formatting';
-import {estimateTextWidth} from '../../domain/recovery/chartLabels';
+import type {RecoveryEstimate} from '../../domain/recovery/estimateRecovery';
+import type {DrainResult} from '../../domain/recovery/recoveryTypes';
+import {formatDuration, splitDuration} from '../../presentation/formatting';
+import type {DurationPart} from '../../presentation/formatting';
+import {estimateTextWidth} from '../../presentation/recovery/chartLabels';
 import {
   AGGREGATE_LABEL,
   ASSIGNMENT_LABEL,
   formatDrain,
   hasDistinctEstimates,
   isUnknownDrain,
-} from '../../domain/recovery/drainText';
-import type {RecoveryEstimate} from '../../domain/recovery/estimateRecovery';
-import type {DrainResult} from '../../domain/recoveryTypes';
-import {Column, Row} from '../../ui/layout';
-import {Text} from '../../ui/Text';
+} from '../../presentation/recovery/drainText';
+import {Text} from '../../ui/controls/Text';
+import {useCurrentTime} from '../../ui/hooks/useCurrentTime';
+import {Column, Row} from '../../ui/layout/flex';
 import {SPACING} from '../../ui/theme';
 import type {ForegroundColor, Tone} from '../../ui/theme';
-import {useCurrentTime} from '../../ui/useCurrentTime';
 import {formatRecoveryTime} from './estimateDetails';
 import {useCompactFontScale} from './useCompactFontScale';
 

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import Svg, {Circle, G, Line, Path, Text as SvgText} from 'react-native-svg';
-import {scaleLag, scaleTime} from '../../domain/recovery/drainChart';
-import type {ChartPoint, DrainChartLayout} from '../../domain/recovery/drainChart';
+import {scaleLag, scaleTime} from '../../presentation/recovery/drainChart';
+import type {ChartPoint, DrainChartLayout} from '../../presentation/recovery/drainChart';
 import {FONT_FAMILY, useColors} from '../../ui/theme';
 import type {Tone} from '../../ui/theme';
 

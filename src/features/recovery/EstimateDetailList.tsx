@@ -1,13 +1,13 @@
 import type {ReactNode} from 'react';
-import {SHORT_DISCLAIMER} from '../../domain/disclaimer';
+import {useAppNavigation} from '../../app/routes';
 import type {RecoveryEstimate} from '../../domain/recovery/estimateRecovery';
 import type {ConsumerGroup, Topic} from '../../domain/schemas';
-import {useAppNavigation} from '../../navigation/routes';
-import {CardList} from '../../ui/Card';
-import {ListRow} from '../../ui/ListRow';
-import {Section} from '../../ui/Section';
-import {Text} from '../../ui/Text';
-import {useCurrentTime} from '../../ui/useCurrentTime';
+import {SHORT_DISCLAIMER} from '../../presentation/disclaimer';
+import {Text} from '../../ui/controls/Text';
+import {useCurrentTime} from '../../ui/hooks/useCurrentTime';
+import {CardList} from '../../ui/layout/Card';
+import {ListRow} from '../../ui/layout/ListRow';
+import {Section} from '../../ui/layout/Section';
 import {DetailRow} from './DetailRow';
 import {describeEstimateBasis, listEstimateDetails} from './estimateDetails';
 

@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
-import type {GroupFinding} from '../../domain/findings';
-import {describeDrain} from '../../domain/recovery/drainText';
+import type {GroupFinding} from '../../domain/findings/findings';
 import {attachUnits} from '../../domain/text';
-import {PickerSheet} from '../../ui/PickerSheet';
-import {ScoreBadge} from '../../ui/risk';
+import {describeDrain} from '../../presentation/recovery/drainText';
+import {ScoreBadge} from '../../records/risk';
+import {PickerSheet} from '../../ui/overlays/PickerSheet';
 
 type GroupPickerProps = {
   findings: readonly GroupFinding[];

@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
-import {formatNumber} from '../../domain/formatting';
 import type {ConsumerGroup, Topic} from '../../domain/schemas';
-import {CardList} from '../../ui/Card';
-import {Section} from '../../ui/Section';
+import {formatNumber} from '../../presentation/formatting';
+import {CardList} from '../../ui/layout/Card';
+import {Section} from '../../ui/layout/Section';
 import {DetailRow} from './DetailRow';
 import {ESTIMATE_INPUT_FIELDS} from './estimateInputFields';
 

@@ -2,25 +2,25 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import type {ReactNode} from 'react';
 import {FormProvider, useForm} from 'react-hook-form';
 import {z} from 'zod';
-import {ALERT_DETAILS, listMissingGroupFields} from '../../domain/alerts';
-import {formatList} from '../../domain/formatting';
-import {PLATE_IDS} from '../../domain/plateIds';
-import {describeLagTrend} from '../../domain/recovery/drainText';
+import {listMissingGroupFields} from '../../domain/findings/alerts';
 import {summarizeRecovery} from '../../domain/recovery/summarizeRecovery';
 import {groupSchema} from '../../domain/schemas';
 import type {ConsumerGroup, GroupFields, Topic} from '../../domain/schemas';
+import {ALERT_DETAILS, formatScoredFields} from '../../presentation/findings/findingLabels';
+import {PLATE_IDS} from '../../presentation/plateIds';
+import {describeLagTrend} from '../../presentation/recovery/drainText';
+import {ALERT_STYLES} from '../../records/alertStyles';
 import {saveGroup} from '../../store/commands/groups';
 import {useWorkspaceStore} from '../../store/hooks';
-import {PlateBanner} from '../../ui/Banner';
-import {Button} from '../../ui/Button';
-import {useConfirmation} from '../../ui/ConfirmationProvider';
+import {Button} from '../../ui/controls/Button';
+import {FormTextField} from '../../ui/forms/FormTextField';
 import {createNumberFieldSchema} from '../../ui/forms/numberField';
-import {FormTextField} from '../../ui/FormTextField';
-import {Column} from '../../ui/layout';
-import {ALERT_STYLES} from '../../ui/records/alertStyles';
-import {Screen, ScrollContent} from '../../ui/Screen';
-import {useAsyncAction} from '../../ui/useAsyncAction';
-import {useDiscardConfirmation} from '../../ui/useDiscardConfirmation';
+import {useAsyncAction} from '../../ui/hooks/useAsyncAction';
+import {useDiscardConfirmation} from '../../ui/hooks/useDiscardConfirmation';
+import {PlateBanner} from '../../ui/layout/Banner';
+import {Column} from '../../ui/layout/flex';
+import {Screen, ScrollContent} from '../../ui/layout/Screen';
+import {useConfirmation} from '../../ui/overlays/ConfirmationProvider';
 import {ESTIMATE_INPUT_FIELDS} from './estimateInputFields';
 import {KnownValueList} from './KnownValueList';
 import {RecoveryHeader} from './RecoveryHeader';
@@ -93,7 +93,7 @@ export function MissingValuesForm({group, topic, onOpenPicker}: MissingValuesFor
           <PlateBanner
             {...ALERT_STYLES.needsData}
             title="Missing values"
-            message={`Enter the ${formatList(listMissingGroupFields(group))} to plan the recovery.`}
+            message={`Enter the ${formatScoredFields(listMissingGroupFields(group))} to plan the recovery.`}
             plateId={PLATE_IDS.ratesFromSnapshots}
           />
         )}

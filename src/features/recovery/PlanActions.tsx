@@ -1,18 +1,18 @@
 import type {ReactNode} from 'react';
 import {Keyboard} from 'react-native';
-import {hasPartitionDecrease} from '../../domain/capacity';
-import {formatCount, formatOptionalNumber} from '../../domain/formatting';
-import type {RecoveryPlan} from '../../domain/recoveryTypes';
+import {useAppNavigation} from '../../app/routes';
+import {hasPartitionDecrease} from '../../domain/capacity/capacity';
+import type {RecoveryPlan} from '../../domain/recovery/recoveryTypes';
 import type {Topic} from '../../domain/schemas';
-import {useAppNavigation} from '../../navigation/routes';
+import {formatCount, formatOptionalNumber} from '../../presentation/formatting';
 import {saveRecoveryPlan} from '../../store/commands/saveRecoveryPlan';
 import {useWorkspaceStore} from '../../store/hooks';
-import {Button} from '../../ui/Button';
-import {ButtonRow} from '../../ui/ButtonRow';
-import {useConfirmation} from '../../ui/ConfirmationProvider';
+import {Button} from '../../ui/controls/Button';
+import {useAsyncAction} from '../../ui/hooks/useAsyncAction';
+import {ButtonRow} from '../../ui/layout/ButtonRow';
+import {useConfirmation} from '../../ui/overlays/ConfirmationProvider';
+import {showSuccessToast} from '../../ui/overlays/toast';
 import {useIsLargeText} from '../../ui/theme';
-import {showSuccessToast} from '../../ui/toast';
-import {useAsyncAction} from '../../ui/useAsyncAction';
 import {describeOtherGroups} from './planText';
 
 type PlanActionsProps = {

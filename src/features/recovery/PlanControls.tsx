@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
 import {listChangedFields, PLAN_FIELDS} from '../../domain/recovery/planValues';
 import type {PlanField} from '../../domain/recovery/planValues';
-import type {RecoveryPlan} from '../../domain/recoveryTypes';
-import {CardList} from '../../ui/Card';
-import {Section} from '../../ui/Section';
-import {useStableCallback} from '../../ui/useStableCallback';
+import type {RecoveryPlan} from '../../domain/recovery/recoveryTypes';
+import {useStableCallback} from '../../ui/hooks/useStableCallback';
+import {CardList} from '../../ui/layout/Card';
+import {Section} from '../../ui/layout/Section';
 import type {ControlScale} from './controlScales';
 import {PlanControl} from './PlanControl';
 import type {TypedEntry} from './PlanControl';

@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
-import {formatCompactNumber, formatMessageRate, formatNumber} from '../../domain/formatting';
-import {estimateTextWidth} from '../../domain/recovery/chartLabels';
 import {calculateConsumeRate, calculateNetRate} from '../../domain/recovery/drainFormula';
-import type {RecoveryPlan} from '../../domain/recoveryTypes';
-import {Column, Row} from '../../ui/layout';
-import {Text} from '../../ui/Text';
+import type {RecoveryPlan} from '../../domain/recovery/recoveryTypes';
+import {formatCompactNumber, formatMessageRate, formatNumber} from '../../presentation/formatting';
+import {estimateTextWidth} from '../../presentation/recovery/chartLabels';
+import {Text} from '../../ui/controls/Text';
+import {Column, Row} from '../../ui/layout/flex';
 import {createStyleHook, SPACING} from '../../ui/theme';
 import {useCompactFontScale} from './useCompactFontScale';
 

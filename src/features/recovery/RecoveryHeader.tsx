@@ -1,18 +1,17 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {ALERT_DETAILS} from '../../domain/alerts';
-import {RISK_BAND_LABELS} from '../../domain/risk';
-import type {Risk} from '../../domain/risk';
+import type {Risk} from '../../domain/findings/risk';
 import type {ConsumerGroup} from '../../domain/schemas';
-import {ALERT_TONES} from '../../domain/tones';
-import {Badge} from '../../ui/Badge';
-import {Header} from '../../ui/Header';
-import {Icon} from '../../ui/Icon';
-import {Column, Row} from '../../ui/layout';
-import {NameText, Text} from '../../ui/Text';
+import {ALERT_DETAILS, RISK_BAND_LABELS} from '../../presentation/findings/findingLabels';
+import {ALERT_TONES} from '../../presentation/tones';
+import {Badge} from '../../ui/controls/Badge';
+import {Icon} from '../../ui/controls/Icon';
+import {NameText, Text} from '../../ui/controls/Text';
+import {Touchable} from '../../ui/controls/Touchable';
+import {Column, Row} from '../../ui/layout/flex';
+import {Header} from '../../ui/layout/Header';
 import {SPACING} from '../../ui/theme';
-import {Touchable} from '../../ui/Touchable';
 
 function PlanScore({risk: {score, band}}: {risk: Risk}): ReactNode {
   return (

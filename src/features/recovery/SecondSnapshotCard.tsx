@@ -1,11 +1,11 @@
 import type {ReactNode} from 'react';
-import {formatCount} from '../../domain/formatting';
+import {useAppNavigation} from '../../app/routes';
 import {attachUnits} from '../../domain/text';
-import {useAppNavigation} from '../../navigation/routes';
-import {Button} from '../../ui/Button';
-import {Card} from '../../ui/Card';
-import {Column} from '../../ui/layout';
-import {Text} from '../../ui/Text';
+import {formatCount} from '../../presentation/formatting';
+import {Button} from '../../ui/controls/Button';
+import {Text} from '../../ui/controls/Text';
+import {Card} from '../../ui/layout/Card';
+import {Column} from '../../ui/layout/flex';
 
 const MESSAGE = attachUnits(
   'A drain time needs rates. Run the command again 30 s to 60 min later, or type them below.',

@@ -3,8 +3,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
 import type {ReactNode} from 'react';
 import {TextInput} from 'react-native';
-import {IconButton} from '../../ui/Button';
-import {Row} from '../../ui/layout';
+import {IconButton} from '../../ui/controls/Button';
+import {Row} from '../../ui/layout/flex';
 import {
   COMPACT_FONT_SCALE,
   createStyleHook,

@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
-import {ALERT_DETAILS} from '../../domain/alerts';
+import {useAppNavigation} from '../../app/routes';
 import type {ConsumerGroup} from '../../domain/schemas';
-import {useAppNavigation} from '../../navigation/routes';
-import {Button} from '../../ui/Button';
-import {EmptyState} from '../../ui/EmptyState';
-import {ALERT_STYLES} from '../../ui/records/alertStyles';
+import {ALERT_DETAILS} from '../../presentation/findings/findingLabels';
+import {ALERT_STYLES} from '../../records/alertStyles';
+import {Button} from '../../ui/controls/Button';
+import {EmptyState} from '../../ui/layout/EmptyState';
 
 type UnlinkedGroupStateProps = {
   group: ConsumerGroup;

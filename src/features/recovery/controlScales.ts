@@ -1,8 +1,8 @@
 import {MAX_CONSUMER_COUNT, MAX_RATE} from '../../domain/limits';
-import {ceilToRoundNumber} from '../../domain/recovery/chartAxes';
 import type {PlanField} from '../../domain/recovery/planValues';
-import type {RecoveryPlan} from '../../domain/recoveryTypes';
+import type {RecoveryPlan} from '../../domain/recovery/recoveryTypes';
 import {ceilWithTolerance} from '../../domain/tolerance';
+import {ceilToRoundNumber} from '../../presentation/recovery/chartAxes';
 
 /** `minimum` and `maximum` limit every input; the slider ends at `sliderMaximum`. */
 export type ControlScale = {

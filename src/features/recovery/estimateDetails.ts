@@ -1,17 +1,17 @@
 import {addSeconds} from 'date-fns/addSeconds';
-import {formatAge, formatClockTime} from '../../domain/dateFormatting';
-import {
-  formatCount,
-  formatDuration,
-  formatList,
-  formatOptionalNumber,
-} from '../../domain/formatting';
 import {getDrainSeconds} from '../../domain/recovery/drainFormula';
 import {findObservedMembers} from '../../domain/recovery/estimateRecovery';
 import type {RecoveryEstimate} from '../../domain/recovery/estimateRecovery';
 import {isEvenSplit, sumNumbers} from '../../domain/recovery/partitionValues';
 import {calculateConsumerLagSeconds, calculateLagSeconds} from '../../domain/recovery/retention';
 import type {ConsumerGroup} from '../../domain/schemas';
+import {formatAge, formatClockTime} from '../../presentation/dateFormatting';
+import {
+  formatCount,
+  formatDuration,
+  formatList,
+  formatOptionalNumber,
+} from '../../presentation/formatting';
 
 export type EstimateDetail = {label: string; value: string; note?: string};
 

@@ -4,7 +4,7 @@ import {
   buildEstimate,
   indexByPartition,
 } from '../../../test/support/recoveryBuilders';
-import {SHORT_DISCLAIMER} from '../../domain/disclaimer';
+import {SHORT_DISCLAIMER} from '../../presentation/disclaimer';
 import {buildIncidentSummary} from './incidentSummary';
 
 const LOCAL_TIME = new Date(2027, 0, 9, 3, 0);

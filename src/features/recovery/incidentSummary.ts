@@ -1,11 +1,11 @@
 import {format} from 'date-fns/format';
-import {SHORT_DISCLAIMER} from '../../domain/disclaimer';
-import {formatDuration} from '../../domain/formatting';
-import {describeDrain} from '../../domain/recovery/drainText';
 import type {RecoveryEstimate} from '../../domain/recovery/estimateRecovery';
 import {listChangedFields} from '../../domain/recovery/planValues';
-import type {RecoveryPlan} from '../../domain/recoveryTypes';
+import type {RecoveryPlan} from '../../domain/recovery/recoveryTypes';
 import type {ConsumerGroup} from '../../domain/schemas';
+import {SHORT_DISCLAIMER} from '../../presentation/disclaimer';
+import {formatDuration} from '../../presentation/formatting';
+import {describeDrain} from '../../presentation/recovery/drainText';
 import {describeEvenSplit, describeLag, formatRecoveryTime} from './estimateDetails';
 import {listWarnings} from './notices';
 import {formatPlanValue, PLAN_FIELD_DETAILS} from './planText';

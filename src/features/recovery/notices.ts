@@ -1,15 +1,15 @@
-import {ALERT_DETAILS} from '../../domain/alerts';
-import {formatCount, formatDuration, formatNumber} from '../../domain/formatting';
-import type {Tone} from '../../domain/palette';
-import {PLATE_IDS} from '../../domain/plateIds';
-import type {PlateId} from '../../domain/plateIds';
-import {describePartitions} from '../../domain/recovery/consumerAssignments';
-import {findDifferenceCause} from '../../domain/recovery/differenceCause';
-import {describeLagTrend} from '../../domain/recovery/drainText';
 import type {RecoveryEstimate} from '../../domain/recovery/estimateRecovery';
 import type {RetentionDeadline} from '../../domain/recovery/retention';
 import type {ConsumerGroup} from '../../domain/schemas';
 import {ceilWithTolerance} from '../../domain/tolerance';
+import {ALERT_DETAILS} from '../../presentation/findings/findingLabels';
+import {formatCount, formatDuration, formatNumber} from '../../presentation/formatting';
+import type {Tone} from '../../presentation/palette';
+import {PLATE_IDS} from '../../presentation/plateIds';
+import type {PlateId} from '../../presentation/plateIds';
+import {findDifferenceCause} from '../../presentation/recovery/differenceCause';
+import {describeLagTrend} from '../../presentation/recovery/drainText';
+import {describePartitions} from '../../presentation/recovery/partitionText';
 
 export type Notice = {tone: Tone; title: string; message?: string; plateId: PlateId};
 

@@ -2,10 +2,10 @@ import {
   calculateMovedKeyFraction,
   hasPartitionDecrease,
   isInternalTopic,
-} from '../../domain/capacity';
-import {formatCount, formatPercent} from '../../domain/formatting';
-import {PLATE_IDS} from '../../domain/plateIds';
+} from '../../domain/capacity/capacity';
 import type {Topic} from '../../domain/schemas';
+import {formatCount, formatPercent} from '../../presentation/formatting';
+import {PLATE_IDS} from '../../presentation/plateIds';
 import type {Notice} from './notices';
 import {describeOtherGroups} from './planText';
 

@@ -1,11 +1,11 @@
+import type {PlanField} from '../../domain/recovery/planValues';
+import type {Suggestion} from '../../domain/recovery/suggestions';
 import {
   formatCount,
   formatMessageRate,
   formatNumber,
   formatTruncatedList,
-} from '../../domain/formatting';
-import type {PlanField} from '../../domain/recovery/planValues';
-import type {Suggestion} from '../../domain/recovery/suggestions';
+} from '../../presentation/formatting';
 
 export const PLAN_FIELD_DETAILS: Record<PlanField, {label: string; isRate: boolean}> = {
   consumerCount: {label: 'Consumers', isRate: false},

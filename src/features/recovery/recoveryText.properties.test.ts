@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import {buildAssumptions, buildGroup} from '../../../test/support/builders';
 import {estimateArbitrary, extremeEstimateArbitrary} from '../../../test/support/recoveryBuilders';
-import {layoutDrainChart} from '../../domain/recovery/drainChart';
-import {describeDrain} from '../../domain/recovery/drainText';
 import {suggestRecoveryPlans} from '../../domain/recovery/suggestions';
+import {layoutDrainChart} from '../../presentation/recovery/drainChart';
+import {describeDrain} from '../../presentation/recovery/drainText';
 import {listEstimateDetails} from './estimateDetails';
 import {buildIncidentSummary} from './incidentSummary';
 import {listWarnings} from './notices';

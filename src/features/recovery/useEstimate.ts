@@ -1,8 +1,8 @@
 import {useMemo} from 'react';
 import {estimateRecovery} from '../../domain/recovery/estimateRecovery';
 import type {RecoveryEstimate} from '../../domain/recovery/estimateRecovery';
+import type {RecoveryPlan} from '../../domain/recovery/recoveryTypes';
 import type {Workload} from '../../domain/recovery/workload';
-import type {RecoveryPlan} from '../../domain/recoveryTypes';
 
 /** Returns the same estimate until `workload` or a value of the plan changes. */
 export function useEstimate(

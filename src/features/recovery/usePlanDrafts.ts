@@ -1,12 +1,12 @@
 import {useState} from 'react';
-import {formatList} from '../../domain/formatting';
 import {getPlanValues, listChangedFields} from '../../domain/recovery/planValues';
 import type {PlanValues} from '../../domain/recovery/planValues';
-import type {RecoveryPlan} from '../../domain/recoveryTypes';
+import type {RecoveryPlan} from '../../domain/recovery/recoveryTypes';
 import type {ConsumerGroup, Topic} from '../../domain/schemas';
-import {findLinkedTopic} from '../../domain/workspaceData';
-import type {EntityLookup} from '../../domain/workspaceData';
-import {useDiscardConfirmation} from '../../ui/useDiscardConfirmation';
+import {findLinkedTopic} from '../../domain/workspace/workspaceData';
+import type {EntityLookup} from '../../domain/workspace/workspaceData';
+import {formatList} from '../../presentation/formatting';
+import {useDiscardConfirmation} from '../../ui/hooks/useDiscardConfirmation';
 
 export type PlanDrafts = {
   /** Returns the stored proposal with the unsaved edits applied. */

@@ -1,10 +1,10 @@
-import {formatDuration} from '../../domain/formatting';
-import {PLATE_IDS} from '../../domain/plateIds';
-import {getTargetTone} from '../../domain/recovery/chartSeries';
-import {describeLagTrend} from '../../domain/recovery/drainText';
+import {isOverTarget} from '../../domain/findings/risk';
 import {getTargetStatus} from '../../domain/recovery/estimateRecovery';
 import type {RecoveryEstimate} from '../../domain/recovery/estimateRecovery';
-import {isOverTarget} from '../../domain/risk';
+import {formatDuration} from '../../presentation/formatting';
+import {PLATE_IDS} from '../../presentation/plateIds';
+import {getTargetTone} from '../../presentation/recovery/chartSeries';
+import {describeLagTrend} from '../../presentation/recovery/drainText';
 import {createCauseNotice, createConsumerCountNotice, createStallNotice} from './notices';
 import type {Notice} from './notices';
 

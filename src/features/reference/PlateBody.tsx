@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {attachUnits} from '../../domain/text';
-import {Text} from '../../ui/Text';
+import {Text} from '../../ui/controls/Text';
 import {PARAGRAPH_SEPARATOR} from './plates';
 
 const LINE_HEIGHT = 22;

@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {useAppNavigation} from '../../navigation/routes';
-import {Column, Row} from '../../ui/layout';
-import {Text} from '../../ui/Text';
+import {useAppNavigation} from '../../app/routes';
+import {Text} from '../../ui/controls/Text';
+import {Touchable} from '../../ui/controls/Touchable';
+import {Column, Row} from '../../ui/layout/flex';
 import {SPACING, useIsLargeText} from '../../ui/theme';
-import {Touchable} from '../../ui/Touchable';
 import {PlateThumbnail} from './PlateDiagram';
 import type {ReferencePlate} from './plates';
 

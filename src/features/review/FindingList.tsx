@@ -1,12 +1,12 @@
 import {useMemo, useState} from 'react';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {openEntityEditor, useAppNavigation} from '../../navigation/routes';
+import {openEntityEditor, useAppNavigation} from '../../app/routes';
 import type {WorkspaceQueries} from '../../store/types';
-import {CardSegment} from '../../ui/Card';
-import {FilterChips} from '../../ui/FilterChips';
+import {FilterChips} from '../../ui/controls/FilterChips';
+import {CardSegment} from '../../ui/layout/Card';
+import {VirtualList} from '../../ui/layout/VirtualList';
 import {SPACING} from '../../ui/theme';
-import {VirtualList} from '../../ui/VirtualList';
 import {FindingRow} from './FindingRow';
 import {applyReviewFilter, listReviewFilters} from './reviewFilters';
 import type {ReviewFilter} from './reviewFilters';

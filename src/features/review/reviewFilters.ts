@@ -1,8 +1,9 @@
-import {ALERT_DETAILS, ALERTS} from '../../domain/alerts';
-import type {Alert} from '../../domain/alerts';
-import {needsAttention} from '../../domain/findings';
-import type {Finding, FindingCounts} from '../../domain/findings';
-import {formatNumber} from '../../domain/formatting';
+import {ALERTS} from '../../domain/findings/alerts';
+import type {Alert} from '../../domain/findings/alerts';
+import {needsAttention} from '../../domain/findings/findings';
+import type {Finding, FindingCounts} from '../../domain/findings/findings';
+import {ALERT_DETAILS} from '../../presentation/findings/findingLabels';
+import {formatNumber} from '../../presentation/formatting';
 
 export type ReviewFilter = 'all' | 'needsAttention' | Alert;
 

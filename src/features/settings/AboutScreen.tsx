@@ -4,14 +4,14 @@ import Lock from 'lucide-react-native/icons/lock';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {version} from '../../../package.json';
-import {DISCLAIMER} from '../../domain/disclaimer';
-import {CardList} from '../../ui/Card';
-import {DrainIllustration} from '../../ui/DrainIllustration';
-import {Header} from '../../ui/Header';
-import {Column} from '../../ui/layout';
-import {RowContent} from '../../ui/ListRow';
-import {Screen, ScrollContent} from '../../ui/Screen';
-import {Text} from '../../ui/Text';
+import {DISCLAIMER} from '../../presentation/disclaimer';
+import {DrainIllustration} from '../../ui/charts/DrainIllustration';
+import {Text} from '../../ui/controls/Text';
+import {CardList} from '../../ui/layout/Card';
+import {Column} from '../../ui/layout/flex';
+import {Header} from '../../ui/layout/Header';
+import {RowContent} from '../../ui/layout/ListRow';
+import {Screen, ScrollContent} from '../../ui/layout/Screen';
 import {SPACING} from '../../ui/theme';
 
 export function AboutScreen(): ReactNode {

@@ -4,15 +4,15 @@ import {FormProvider, useForm} from 'react-hook-form';
 import {DEFAULT_ASSUMPTIONS} from '../../domain/schemas';
 import {saveAssumptions} from '../../store/commands/assumptions';
 import {useWorkspaceQueries, useWorkspaceStore} from '../../store/hooks';
-import {Button} from '../../ui/Button';
-import {CardList} from '../../ui/Card';
+import {Button} from '../../ui/controls/Button';
 import {NumberFieldRow} from '../../ui/forms/NumberFieldRow';
-import {Header} from '../../ui/Header';
-import {Screen, ScrollContent} from '../../ui/Screen';
-import {Section} from '../../ui/Section';
-import {showSuccessToast} from '../../ui/toast';
-import {useAsyncAction} from '../../ui/useAsyncAction';
-import {useDiscardConfirmation} from '../../ui/useDiscardConfirmation';
+import {useAsyncAction} from '../../ui/hooks/useAsyncAction';
+import {useDiscardConfirmation} from '../../ui/hooks/useDiscardConfirmation';
+import {CardList} from '../../ui/layout/Card';
+import {Header} from '../../ui/layout/Header';
+import {Screen, ScrollContent} from '../../ui/layout/Screen';
+import {Section} from '../../ui/layout/Section';
+import {showSuccessToast} from '../../ui/overlays/toast';
 import {assumptionsFormSchema, createAssumptionsFormValues} from './assumptionsForm';
 
 export function AssumptionsScreen(): ReactNode {

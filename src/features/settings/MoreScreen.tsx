@@ -7,13 +7,13 @@ import Share from 'lucide-react-native/icons/share';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import type {ReactNode} from 'react';
-import {formatCount} from '../../domain/formatting';
-import {useAppNavigation} from '../../navigation/routes';
+import {useAppNavigation} from '../../app/routes';
+import {formatCount} from '../../presentation/formatting';
 import {useWorkspaceQueries} from '../../store/hooks';
-import {CardList} from '../../ui/Card';
-import {Header} from '../../ui/Header';
-import {ListRow} from '../../ui/ListRow';
-import {Screen, ScrollContent} from '../../ui/Screen';
+import {CardList} from '../../ui/layout/Card';
+import {Header} from '../../ui/layout/Header';
+import {ListRow} from '../../ui/layout/ListRow';
+import {Screen, ScrollContent} from '../../ui/layout/Screen';
 
 export function MoreScreen(): ReactNode {
   const navigation = useAppNavigation();

@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
-import {calculateDiskBytes, calculateHeadroom} from '../../domain/capacity';
-import {formatBytes, formatPercent, UNKNOWN_VALUE_TEXT} from '../../domain/formatting';
+import {calculateDiskBytes, calculateHeadroom} from '../../domain/capacity/capacity';
 import type {Assumptions, Topic} from '../../domain/schemas';
-import {CardList} from '../../ui/Card';
+import {formatBytes, formatPercent, UNKNOWN_VALUE_TEXT} from '../../presentation/formatting';
 import {DerivedValueRow} from '../../ui/forms/DerivedValueRow';
+import {CardList} from '../../ui/layout/Card';
 
 export function CapacityFigures({
   topic,

@@ -4,11 +4,11 @@ import {
   calculateMovedKeyFraction,
   hasPartitionDecrease,
   isInternalTopic,
-} from '../../domain/capacity';
-import {formatPercent} from '../../domain/formatting';
-import {PLATE_IDS} from '../../domain/plateIds';
+} from '../../domain/capacity/capacity';
 import type {Topic} from '../../domain/schemas';
-import {PlateBanner} from '../../ui/Banner';
+import {formatPercent} from '../../presentation/formatting';
+import {PLATE_IDS} from '../../presentation/plateIds';
+import {PlateBanner} from '../../ui/layout/Banner';
 
 export function PartitionChangeBanner({topic}: {topic: Topic}): ReactNode {
   const {name, partitions, proposedPartitions} = topic;

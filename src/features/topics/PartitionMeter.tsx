@@ -4,17 +4,17 @@ import {
   calculatePlannedPeakMBps,
   calculateRequiredPartitions,
   isInternalTopic,
-} from '../../domain/capacity';
+} from '../../domain/capacity/capacity';
+import type {Assumptions, Topic} from '../../domain/schemas';
 import {
   formatCount,
   formatNumber,
   formatOptionalNumber,
   formatPercent,
-} from '../../domain/formatting';
-import type {Assumptions, Topic} from '../../domain/schemas';
-import {LinkButton} from '../../ui/Button';
-import {Column, Row} from '../../ui/layout';
-import {Text} from '../../ui/Text';
+} from '../../presentation/formatting';
+import {LinkButton} from '../../ui/controls/Button';
+import {Text} from '../../ui/controls/Text';
+import {Column, Row} from '../../ui/layout/flex';
 import {createStyleHook, MIN_TOUCH_SIZE, SPACING} from '../../ui/theme';
 
 /** Above this count the meter has two proportional bars instead of one cell per partition. */

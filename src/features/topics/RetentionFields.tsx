@@ -1,11 +1,11 @@
 import type {ReactNode} from 'react';
 import {useController, useFormContext} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
+import {SegmentedControl} from '../../ui/controls/SegmentedControl';
+import {Text} from '../../ui/controls/Text';
 import {NumberFieldRow} from '../../ui/forms/NumberFieldRow';
 import {ROW_PADDING} from '../../ui/forms/ValueColumns';
-import {Row} from '../../ui/layout';
-import {SegmentedControl} from '../../ui/SegmentedControl';
-import {Text} from '../../ui/Text';
+import {Row} from '../../ui/layout/flex';
 import {SPACING} from '../../ui/theme';
 import type {TopicFormValues} from './topicForm';
 

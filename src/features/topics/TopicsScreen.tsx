@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
-import type {TopicFinding} from '../../domain/findings';
-import {formatTableNumber} from '../../domain/formatting';
+import type {TopicFinding} from '../../domain/findings/findings';
+import {formatTableNumber} from '../../presentation/formatting';
+import {FindingTableScreen} from '../../records/FindingTableScreen';
+import type {ValueColumn} from '../../records/useFindingTable';
 import {useWorkspaceQueries} from '../../store/hooks';
-import {FindingTableScreen} from '../../ui/records/FindingTableScreen';
-import type {ValueColumn} from '../../ui/records/useFindingTable';
 
 const TOPIC_COLUMNS: ValueColumn<TopicFinding>[] = [
   {

@@ -1,7 +1,8 @@
 import {z} from 'zod';
-import {formatNumber} from '../../domain/formatting';
 import {createTopic, topicSchema, UNLIMITED_RETENTION} from '../../domain/schemas';
 import type {Topic} from '../../domain/schemas';
+import {formatNumber} from '../../presentation/formatting';
+import {createRecordFormValues, recordFormSchema} from '../../records/recordForm';
 import type {WorkspaceQueries} from '../../store/types';
 import {
   createNumberFieldSchema,
@@ -9,7 +10,6 @@ import {
   formatFieldNumber,
   parseDraftNumber,
 } from '../../ui/forms/numberField';
-import {createRecordFormValues, recordFormSchema} from '../../ui/records/recordForm';
 
 const {shape} = topicSchema;
 

@@ -2,11 +2,11 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Plus from 'lucide-react-native/icons/plus';
 import type {ReactNode} from 'react';
-import {useAppNavigation} from '../../navigation/routes';
-import {Button} from '../../ui/Button';
-import {ButtonRow} from '../../ui/ButtonRow';
-import {DrainIllustration} from '../../ui/DrainIllustration';
-import {EmptyState} from '../../ui/EmptyState';
+import {useAppNavigation} from '../../app/routes';
+import {DrainIllustration} from '../../ui/charts/DrainIllustration';
+import {Button} from '../../ui/controls/Button';
+import {ButtonRow} from '../../ui/layout/ButtonRow';
+import {EmptyState} from '../../ui/layout/EmptyState';
 
 type NoWorkspacesStateProps = {
   onCreate: () => void;

@@ -1,13 +1,13 @@
 import DatabaseZap from 'lucide-react-native/icons/database-zap';
 import type {ReactNode} from 'react';
-import {formatCount} from '../../domain/formatting';
-import {useAppNavigation} from '../../navigation/routes';
+import {useAppNavigation} from '../../app/routes';
+import {formatCount} from '../../presentation/formatting';
 import {useCatalog, useWorkspaceStore} from '../../store/hooks';
-import {Button} from '../../ui/Button';
-import {EmptyState} from '../../ui/EmptyState';
-import {Header} from '../../ui/Header';
-import {Screen} from '../../ui/Screen';
-import {useAsyncAction} from '../../ui/useAsyncAction';
+import {Button} from '../../ui/controls/Button';
+import {useAsyncAction} from '../../ui/hooks/useAsyncAction';
+import {EmptyState} from '../../ui/layout/EmptyState';
+import {Header} from '../../ui/layout/Header';
+import {Screen} from '../../ui/layout/Screen';
 
 /** Replaces the tabs of a workspace that is read-only because some records failed to load. */
 export function UnreadableRecordsScreen(): ReactNode {

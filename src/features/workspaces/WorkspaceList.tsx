@@ -2,15 +2,15 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Lock from 'lucide-react-native/icons/lock';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {useAppNavigation} from '../../navigation/routes';
+import {useAppNavigation} from '../../app/routes';
 import type {WorkspaceSummary} from '../../store/types';
-import {Icon} from '../../ui/Icon';
-import {Row} from '../../ui/layout';
-import {ListRow} from '../../ui/ListRow';
-import {Text} from '../../ui/Text';
+import {Icon} from '../../ui/controls/Icon';
+import {Text} from '../../ui/controls/Text';
+import {useCurrentTime} from '../../ui/hooks/useCurrentTime';
+import {Row} from '../../ui/layout/flex';
+import {ListRow} from '../../ui/layout/ListRow';
+import {VirtualList} from '../../ui/layout/VirtualList';
 import {createStyleHook, RADIUS, SPACING} from '../../ui/theme';
-import {useCurrentTime} from '../../ui/useCurrentTime';
-import {VirtualList} from '../../ui/VirtualList';
 import {WorkspaceCard} from './WorkspaceCard';
 
 type WorkspaceListProps = {

@@ -2,11 +2,11 @@ import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type {ReactNode} from 'react';
-import {formatCount} from '../../domain/formatting';
+import {formatCount} from '../../presentation/formatting';
 import type {WorkspaceSummary} from '../../store/types';
-import {useConfirmation} from '../../ui/ConfirmationProvider';
-import {ListRow} from '../../ui/ListRow';
-import {Sheet} from '../../ui/Sheet';
+import {ListRow} from '../../ui/layout/ListRow';
+import {useConfirmation} from '../../ui/overlays/ConfirmationProvider';
+import {Sheet} from '../../ui/overlays/Sheet';
 
 type WorkspaceMenuProps = {
   workspace: WorkspaceSummary;

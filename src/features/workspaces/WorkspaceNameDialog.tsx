@@ -1,12 +1,12 @@
 import {useState} from 'react';
 import type {ReactNode} from 'react';
 import {workspaceSchema} from '../../domain/schemas/workspace';
-import {Button} from '../../ui/Button';
-import type {Action} from '../../ui/Button';
-import {ButtonRow} from '../../ui/ButtonRow';
-import {Dialog} from '../../ui/Dialog';
-import {TextField} from '../../ui/fields';
-import {Column} from '../../ui/layout';
+import {Button} from '../../ui/controls/Button';
+import type {Action} from '../../ui/controls/Button';
+import {TextField} from '../../ui/forms/fields';
+import {ButtonRow} from '../../ui/layout/ButtonRow';
+import {Column} from '../../ui/layout/flex';
+import {Dialog} from '../../ui/overlays/Dialog';
 
 type NameFormProps = {
   initialName: string;

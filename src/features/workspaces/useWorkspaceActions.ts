@@ -1,9 +1,10 @@
-import {createEmptyWorkspaceData} from '../../domain/workspaceData';
-import type {CreationContext, WorkspaceData} from '../../domain/workspaceData';
-import {useAppNavigation} from '../../navigation/routes';
+import {useAppNavigation} from '../../app/routes';
+import {createEmptyWorkspaceData} from '../../domain/workspace/workspaceData';
+import type {CreationContext, WorkspaceData} from '../../domain/workspace/workspaceData';
 import {useCatalog} from '../../store/hooks';
-import {showSuccessToast} from '../../ui/toast';
-import {useAsyncAction} from '../../ui/useAsyncAction';
+import {useAsyncAction} from '../../ui/hooks/useAsyncAction';
+import {showSuccessToast} from '../../ui/overlays/toast';
+import {createSampleWorkspaceData} from './sample/sampleWorkspace';
 
 type WorkspaceActions = {
   createWorkspace: (name: string) => void;
@@ -32,7 +33,6 @@ export function useWorkspaceActions(onNameSaved: () => void): WorkspaceActions {
   });
 
   const sampleAction = useAsyncAction('Could not add the sample', async () => {
-    const {createSampleWorkspaceData} = await import('../../domain/sampleWorkspace');
     await addAndOpenWorkspace(createSampleWorkspaceData);
   });
 

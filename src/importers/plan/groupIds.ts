@@ -1,8 +1,8 @@
 import {groupByKey} from '../../domain/groupByKey';
-import {formatPerTopicId, getKafkaGroupId} from '../../domain/kafkaGroupId';
 import {MAX_GROUP_ID_LENGTH} from '../../domain/limits';
 import type {ConsumerGroup} from '../../domain/schemas';
 import {truncateText} from '../../domain/text';
+import {formatPerTopicId, getKafkaGroupId} from '../../domain/workspace/kafkaGroupId';
 import {isPlanningFile} from '../validateRecords';
 import type {Draft, PlanContext} from './types';
 

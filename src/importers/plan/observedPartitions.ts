@@ -1,6 +1,6 @@
-import {formatCount} from '../../domain/formatting';
 import {createTopic} from '../../domain/schemas';
 import type {Topic} from '../../domain/schemas';
+import {formatCount} from '../../presentation/formatting';
 import type {ParsedGroup} from '../types';
 import type {FieldError} from '../validateRecords';
 import {createNewDraft, updateDraft} from './drafts';

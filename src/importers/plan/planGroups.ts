@@ -1,7 +1,11 @@
-import {formatPerTopicId, getKafkaGroupId, parseKafkaGroupId} from '../../domain/kafkaGroupId';
 import {createGroup} from '../../domain/schemas';
 import type {ConsumerGroup, Topic} from '../../domain/schemas';
-import {mergeSnapshot} from '../snapshots/mergeSnapshot';
+import {
+  formatPerTopicId,
+  getKafkaGroupId,
+  parseKafkaGroupId,
+} from '../../domain/workspace/kafkaGroupId';
+import {mergeSnapshot} from '../offsets/mergeSnapshot';
 import type {ParsedGroup, RowError} from '../types';
 import {createRowError, isPlanningFile} from '../validateRecords';
 import type {FieldError} from '../validateRecords';

@@ -1,11 +1,11 @@
-import {formatCount} from '../../domain/formatting';
-import {getKafkaGroupId} from '../../domain/kafkaGroupId';
+import {getKafkaGroupId} from '../../domain/workspace/kafkaGroupId';
 import type {
   CreationContext,
   RecordChanges,
   TableChanges,
   WorkspaceData,
-} from '../../domain/workspaceData';
+} from '../../domain/workspace/workspaceData';
+import {formatCount} from '../../presentation/formatting';
 import type {ParsedRecords} from '../types';
 import {assignGroupIds} from './groupIds';
 import {applyObservedPartitions} from './observedPartitions';

@@ -1,6 +1,6 @@
-import {formatNumber} from '../../domain/formatting';
 import {createTopic} from '../../domain/schemas';
 import type {Topic} from '../../domain/schemas';
+import {formatNumber} from '../../presentation/formatting';
 import type {ParsedTopic, RowError} from '../types';
 import {createRowError} from '../validateRecords';
 import type {FieldError} from '../validateRecords';

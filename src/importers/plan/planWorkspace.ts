@@ -1,7 +1,7 @@
 import {DEFAULT_ASSUMPTIONS} from '../../domain/schemas';
 import type {ConsumerGroup} from '../../domain/schemas';
-import {createEmptyWorkspaceData} from '../../domain/workspaceData';
-import type {CreationContext, WorkspaceData} from '../../domain/workspaceData';
+import {createEmptyWorkspaceData} from '../../domain/workspace/workspaceData';
+import type {CreationContext, WorkspaceData} from '../../domain/workspace/workspaceData';
 import type {ParsedRecords} from '../types';
 import {countObservedPartitions} from './observedPartitions';
 import {planImport} from './planImport';

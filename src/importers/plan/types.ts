@@ -1,5 +1,5 @@
 import type {AssumptionValues, EntityType} from '../../domain/schemas';
-import type {CreationContext, RecordChanges} from '../../domain/workspaceData';
+import type {CreationContext, RecordChanges} from '../../domain/workspace/workspaceData';
 import type {ParsedGroup, ParsedRecords, ParsedTopic, RowError} from '../types';
 
 export type ImportMode = 'merge' | 'replace';

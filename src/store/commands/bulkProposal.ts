@@ -1,6 +1,6 @@
-import {applyTopicProposal, planBulkProposal} from '../../domain/bulkProposal';
-import {draftTopicDecision} from '../../domain/decisions/decisionDraft';
+import {applyTopicProposal, planBulkProposal} from '../../domain/capacity/bulkProposal';
 import {createDecision} from '../../domain/decisions/decisionRules';
+import {draftTopicDecision} from '../../presentation/decisions/decisionDraft';
 import type {WorkspaceStore} from '../types';
 
 export type BulkProposalOptions = {

@@ -6,10 +6,10 @@ import {
   buildRejectedDecision,
 } from '../../../test/support/decisionBuilders';
 import {openTestWorkspace, reopenWorkspace} from '../../../test/support/testWorkspace';
-import {buildChangePlan} from '../../domain/changes/changePlan';
+import {buildChangePlan} from '../../domain/decisions/changePlan';
 import {getDecisionStatus} from '../../domain/decisions/decisionStatus';
 import {parseImport} from '../../importers/parseImport';
-import {runTask} from '../../importers/runTask';
+import {runTask} from '../../tasks/runTask';
 import {applyImport} from './applyImport';
 import {deleteDecision, saveDecision, saveDispositions} from './decisions';
 import {saveTopic} from './topics';

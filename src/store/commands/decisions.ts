@@ -1,9 +1,9 @@
-import {draftFindingDecision} from '../../domain/decisions/decisionDraft';
 import {createDecision, updateDecision} from '../../domain/decisions/decisionRules';
 import type {DecisionFields} from '../../domain/decisions/decisionRules';
 import {isOpenDecision} from '../../domain/decisions/decisionStatus';
 import {listUndecidedFindings} from '../../domain/decisions/undecidedFindings';
 import type {Disposition} from '../../domain/schemas';
+import {draftFindingDecision} from '../../presentation/decisions/decisionDraft';
 import type {WorkspaceStore} from '../types';
 
 /** Creates a decision, or updates the open decision `recordId`. */

@@ -1,5 +1,5 @@
 import type {EntityType, Evidence} from '../../domain/schemas';
-import type {CreationContext, TableChanges} from '../../domain/workspaceData';
+import type {CreationContext, TableChanges} from '../../domain/workspace/workspaceData';
 
 /** The evidence that the user added to and removed from one record in its editor. */
 export type EvidenceEdits = {added: Pick<Evidence, 'text' | 'sourceFile'>[]; removedIds: string[]};

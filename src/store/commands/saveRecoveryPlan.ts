@@ -1,6 +1,6 @@
-import {hasPartitionDecrease} from '../../domain/capacity';
-import type {RecoveryPlan} from '../../domain/recoveryTypes';
-import {findLinkedTopic} from '../../domain/workspaceData';
+import {hasPartitionDecrease} from '../../domain/capacity/capacity';
+import type {RecoveryPlan} from '../../domain/recovery/recoveryTypes';
+import {findLinkedTopic} from '../../domain/workspace/workspaceData';
 import type {WorkspaceStore} from '../types';
 
 /** Stores `plan` as the proposed values of the group `recordId` and of its topic. */

@@ -1,9 +1,9 @@
 import {z} from 'zod';
-import {RISK_BANDS} from '../../domain/risk';
+import {RISK_BANDS} from '../../domain/findings/risk';
 import {workspaceSchema} from '../../domain/schemas';
 import type {DatabaseService, SqlStatement} from '../../services/types';
-import {parseStoredJson} from '../parseStoredJson';
 import type {WorkspaceSummary} from '../types';
+import {parseStoredJson} from './parseStoredJson';
 
 const countSchema = z.int().min(0);
 

@@ -2,12 +2,12 @@ import {memo} from 'react';
 import type {ReactNode} from 'react';
 import {useController, useFormState} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
-import {FieldError} from '../fields';
-import {Input} from '../Input';
-import type {InputProps} from '../Input';
-import {Column} from '../layout';
-import {Text} from '../Text';
+import {Input} from '../controls/Input';
+import type {InputProps} from '../controls/Input';
+import {Text} from '../controls/Text';
+import {Column} from '../layout/flex';
 import {SPACING} from '../theme';
+import {FieldError} from './fields';
 import {ROW_PADDING, ValueColumns} from './ValueColumns';
 
 type NumberFieldRowProps = {

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {Column} from '../layout';
-import {Text} from '../Text';
+import {Text} from '../controls/Text';
+import {Column} from '../layout/flex';
 import {SPACING} from '../theme';
 import {ROW_PADDING, ValueColumns} from './ValueColumns';
 

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {Column, Row} from '../layout';
+import {Column, Row} from '../layout/flex';
 import {useIsLargeText} from '../theme';
 
 /** The horizontal padding of a form row in a `CardList`. */

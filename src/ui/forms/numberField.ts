@@ -1,6 +1,6 @@
 import {z} from 'zod';
-import {formatNumber} from '../../domain/formatting';
 import {parseTypedNumber} from '../../domain/parseNumber';
+import {formatNumber} from '../../presentation/formatting';
 
 const NARROW_SPACE = '\u202F';
 const MIN_GROUPED_VALUE = 10_000;

@@ -1,16 +1,16 @@
 import {useState} from 'react';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {mapColumn} from '../../../importers/spreadsheet/columnMapping';
-import type {MappedColumn} from '../../../importers/spreadsheet/columnMapping';
-import {KEY_FIELD_NAMES} from '../../../importers/spreadsheet/fields';
-import type {SpreadsheetField} from '../../../importers/spreadsheet/fields';
-import type {SpreadsheetTable} from '../../../importers/spreadsheet/parseSpreadsheet';
-import {SelectButton} from '../../../ui/fields';
-import {Column, Row} from '../../../ui/layout';
-import {ListRow} from '../../../ui/ListRow';
-import {PickerSheet} from '../../../ui/PickerSheet';
-import {Text} from '../../../ui/Text';
+import {mapColumn} from '../../../importers/formats/spreadsheet/columnMapping';
+import type {MappedColumn} from '../../../importers/formats/spreadsheet/columnMapping';
+import {KEY_FIELD_NAMES} from '../../../importers/formats/spreadsheet/fields';
+import type {SpreadsheetField} from '../../../importers/formats/spreadsheet/fields';
+import type {SpreadsheetTable} from '../../../importers/formats/spreadsheet/parseSpreadsheet';
+import {Text} from '../../../ui/controls/Text';
+import {SelectButton} from '../../../ui/forms/fields';
+import {Column, Row} from '../../../ui/layout/flex';
+import {ListRow} from '../../../ui/layout/ListRow';
+import {PickerSheet} from '../../../ui/overlays/PickerSheet';
 import {SPACING, useIsLargeText} from '../../../ui/theme';
 
 type ColumnRowProps = {

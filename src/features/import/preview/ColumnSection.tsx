@@ -1,17 +1,17 @@
 import {useState} from 'react';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import type {MappedColumn} from '../../../importers/spreadsheet/columnMapping';
-import {KEY_FIELD_NAMES, SPREADSHEET_FIELDS} from '../../../importers/spreadsheet/fields';
-import type {FieldName, SpreadsheetField} from '../../../importers/spreadsheet/fields';
+import type {MappedColumn} from '../../../importers/formats/spreadsheet/columnMapping';
+import {KEY_FIELD_NAMES, SPREADSHEET_FIELDS} from '../../../importers/formats/spreadsheet/fields';
+import type {FieldName, SpreadsheetField} from '../../../importers/formats/spreadsheet/fields';
 import type {
   SpreadsheetOptions,
   SpreadsheetTable,
-} from '../../../importers/spreadsheet/parseSpreadsheet';
-import {CardList} from '../../../ui/Card';
-import {Section} from '../../../ui/Section';
-import {SegmentedControl} from '../../../ui/SegmentedControl';
-import {Text} from '../../../ui/Text';
+} from '../../../importers/formats/spreadsheet/parseSpreadsheet';
+import {SegmentedControl} from '../../../ui/controls/SegmentedControl';
+import {Text} from '../../../ui/controls/Text';
+import {CardList} from '../../../ui/layout/Card';
+import {Section} from '../../../ui/layout/Section';
 import {SPACING} from '../../../ui/theme';
 import {formatNames} from '../importText';
 import {ColumnRow} from './ColumnRow';

@@ -1,14 +1,14 @@
 import {useState} from 'react';
 import type {ReactNode} from 'react';
-import {formatCount} from '../../../domain/formatting';
+import {KEY_FIELD_NAMES} from '../../../importers/formats/spreadsheet/fields';
+import type {SpreadsheetTable} from '../../../importers/formats/spreadsheet/parseSpreadsheet';
 import type {ParsedImport} from '../../../importers/parseImport';
 import type {ImportPlan} from '../../../importers/plan/types';
-import {KEY_FIELD_NAMES} from '../../../importers/spreadsheet/fields';
-import type {SpreadsheetTable} from '../../../importers/spreadsheet/parseSpreadsheet';
-import {Banner} from '../../../ui/Banner';
-import {RowContent} from '../../../ui/ListRow';
-import {Sheet} from '../../../ui/Sheet';
-import {VirtualList} from '../../../ui/VirtualList';
+import {formatCount} from '../../../presentation/formatting';
+import {Banner} from '../../../ui/layout/Banner';
+import {RowContent} from '../../../ui/layout/ListRow';
+import {VirtualList} from '../../../ui/layout/VirtualList';
+import {Sheet} from '../../../ui/overlays/Sheet';
 import {describeAssumptions} from '../importText';
 
 const INLINE_WARNING_COUNT = 3;

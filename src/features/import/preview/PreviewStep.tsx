@@ -1,15 +1,15 @@
 import {useState} from 'react';
 import type {ReactNode} from 'react';
-import {formatCount} from '../../../domain/formatting';
+import type {SpreadsheetOptions} from '../../../importers/formats/spreadsheet/parseSpreadsheet';
 import type {ParsedImport} from '../../../importers/parseImport';
 import {hasUnnamedGroup} from '../../../importers/plan/planImport';
 import type {ImportPlan} from '../../../importers/plan/types';
-import type {SpreadsheetOptions} from '../../../importers/spreadsheet/parseSpreadsheet';
-import {Button} from '../../../ui/Button';
-import {Card} from '../../../ui/Card';
-import {useConfirmation} from '../../../ui/ConfirmationProvider';
-import {Column} from '../../../ui/layout';
-import {Screen} from '../../../ui/Screen';
+import {formatCount} from '../../../presentation/formatting';
+import {Button} from '../../../ui/controls/Button';
+import {Card} from '../../../ui/layout/Card';
+import {Column} from '../../../ui/layout/flex';
+import {Screen} from '../../../ui/layout/Screen';
+import {useConfirmation} from '../../../ui/overlays/ConfirmationProvider';
 import type {ImportRequest} from '../importRequest';
 import type {ImportTarget} from '../ImportTarget';
 import {

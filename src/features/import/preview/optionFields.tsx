@@ -1,13 +1,13 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {formatCount} from '../../../domain/formatting';
 import type {ImportMode} from '../../../importers/plan/types';
-import {Card} from '../../../ui/Card';
-import {TextField} from '../../../ui/fields';
-import type {TextFieldProps} from '../../../ui/fields';
-import {CheckboxRow} from '../../../ui/ListRow';
-import {SegmentedControl} from '../../../ui/SegmentedControl';
-import {Text} from '../../../ui/Text';
+import {formatCount} from '../../../presentation/formatting';
+import {SegmentedControl} from '../../../ui/controls/SegmentedControl';
+import {Text} from '../../../ui/controls/Text';
+import {TextField} from '../../../ui/forms/fields';
+import type {TextFieldProps} from '../../../ui/forms/fields';
+import {Card} from '../../../ui/layout/Card';
+import {CheckboxRow} from '../../../ui/layout/ListRow';
 import {SPACING} from '../../../ui/theme';
 import {formatNames} from '../importText';
 

@@ -1,13 +1,13 @@
 import {createColumnHelper, metaHelper, tableFeatures, useTable} from '@tanstack/react-table';
 import type {Column} from '@tanstack/react-table';
+import type {EntityType} from '../../../domain/schemas';
+import {truncateText} from '../../../domain/text';
 import {
   formatCompactNumber,
   formatNumber,
   formatRetention,
   UNKNOWN_VALUE_TEXT,
-} from '../../../domain/formatting';
-import type {EntityType} from '../../../domain/schemas';
-import {truncateText} from '../../../domain/text';
+} from '../../../presentation/formatting';
 import type {PreviewRow, PreviewValues} from './previewItems';
 
 /** `label` is the unabbreviated header, for screen readers. */

@@ -1,10 +1,10 @@
 import {useMemo, useState} from 'react';
 import {parseTypedNumber} from '../../../domain/parseNumber';
 import {groupSchema} from '../../../domain/schemas';
+import {describeUnusableInterval} from '../../../importers/offsets/measureRates';
 import type {ParsedImport} from '../../../importers/parseImport';
 import {hasUnnamedGroup} from '../../../importers/plan/planImport';
 import type {ImportMode} from '../../../importers/plan/types';
-import {describeUnusableInterval} from '../../../importers/snapshots/measureRates';
 import {useServices} from '../../../services/ServicesContext';
 import {createImportRequest, DEFAULT_IMPORT_OPTIONS} from '../importRequest';
 import type {ImportRequest} from '../importRequest';

@@ -1,5 +1,5 @@
-import {PLATE_IDS} from '../../../domain/plateIds';
-import type {PlateId} from '../../../domain/plateIds';
+import {PLATE_IDS} from '../../../presentation/plateIds';
+import type {PlateId} from '../../../presentation/plateIds';
 import {CAPACITY_PLATES} from './capacity';
 import {CONSUMER_GROUP_PLATES} from './consumerGroups';
 import {LAG_PLATES} from './lag';

@@ -1,5 +1,5 @@
-import {ALERT_DETAILS} from '../../../domain/alerts';
-import {PLATE_IDS} from '../../../domain/plateIds';
+import {ALERT_DETAILS} from '../../../presentation/findings/findingLabels';
+import {PLATE_IDS} from '../../../presentation/plateIds';
 import {getPlate, PLATES} from '.';
 
 const EXPECTED_TITLES_BY_CATEGORY = {

@@ -1,4 +1,4 @@
-import {PLATE_IDS} from '../../../domain/plateIds';
+import {PLATE_IDS} from '../../../presentation/plateIds';
 import type {PlateSource} from './types';
 
 export const REBALANCE_PLATES: PlateSource[] = [

@@ -1,4 +1,4 @@
-import type {PLATE_IDS, PlateId} from '../../../domain/plateIds';
+import type {PLATE_IDS, PlateId} from '../../../presentation/plateIds';
 
 export type PlateKey = keyof typeof PLATE_IDS;
 

@@ -4,9 +4,9 @@ import {
   calculateHeadroom,
   calculateMovedKeyFraction,
   calculateRequiredPartitions,
-} from '../../../domain/capacity';
-import {PLATE_IDS} from '../../../domain/plateIds';
+} from '../../../domain/capacity/capacity';
 import {summarizeRecovery} from '../../../domain/recovery/summarizeRecovery';
+import {PLATE_IDS} from '../../../presentation/plateIds';
 import {getPlate} from '.';
 
 const assumptions = buildAssumptions();

@@ -1,0 +1,73 @@
+import {useNavigation} from '@react-navigation/native';
+import type {NavigatorScreenParams, RouteProp} from '@react-navigation/native';
+import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
+import type {RecoveryPlan} from '../domain/recovery/recoveryTypes';
+import type {EntityType} from '../domain/schemas';
+import type {PlateId} from '../presentation/plateIds';
+
+// `recordId` is the `id` of a record, never a topic name or Kafka's group id.
+
+export type TabParamList = {
+  Review: undefined;
+  Topics: undefined;
+  Groups: undefined;
+  Recovery: {recordId: string} | undefined;
+  Decisions: undefined;
+  More: undefined;
+};
+
+export type WorkspaceStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  TopicEditor: {recordId?: string; initialName?: string} | undefined;
+  GroupEditor: {recordId?: string} | undefined;
+  /** With `entity`, a new decision is prefilled from that record's proposed changes. */
+  DecisionEditor:
+    {recordId?: string; entity?: {entityType: EntityType; entityId: string}} | undefined;
+  ConsumerAssignments: {recordId: string; plan: RecoveryPlan};
+  BulkProposal: undefined;
+  Compare: undefined;
+  Assumptions: undefined;
+  /** With `isIncident`, it asks for group output and returns to the calling screen. */
+  Import: {isIncident: boolean} | undefined;
+  ImportHistory: undefined;
+  Export: undefined;
+  UnreadableRecords: undefined;
+};
+
+export type RootStackParamList = {
+  Workspaces: undefined;
+  /** With `recoveryRecordId`, the workspace opens on that group's Recovery tab. */
+  Workspace: {workspaceId: string; recoveryRecordId?: string};
+  /** With `isIncident`, the new workspace opens on the Recovery tab of the group with most lag. */
+  NewWorkspaceImport: {isIncident: boolean};
+  Reference: undefined;
+  Plate: {plateId: PlateId};
+  About: undefined;
+};
+
+type StackParamList = RootStackParamList & WorkspaceStackParamList;
+type ParamList = StackParamList & TabParamList;
+
+export type AppNavigation = NativeStackNavigationProp<StackParamList>;
+export type ScreenProps<RouteName extends keyof ParamList> = {
+  route: RouteProp<ParamList, RouteName>;
+};
+
+/** Actions propagate to parent navigators, so one type covers the routes of both stacks. */
+export function useAppNavigation(): AppNavigation {
+  return useNavigation<AppNavigation>();
+}
+
+/** Closes the screens above the tab navigator and selects `tab`. */
+export function openTab(navigation: AppNavigation, tab: NavigatorScreenParams<TabParamList>): void {
+  navigation.popTo('Tabs', tab);
+}
+
+/** Without `recordId`, the editor creates a record. */
+export function openEntityEditor(
+  navigation: AppNavigation,
+  entityType: EntityType,
+  recordId?: string,
+): void {
+  navigation.navigate(entityType === 'topic' ? 'TopicEditor' : 'GroupEditor', {recordId});
+}

@@ -1,0 +1,87 @@
+import {createTopic} from '../schemas';
+import type {AssumptionValues, Topic} from '../schemas';
+import {calculateRequiredPartitions, isInternalTopic} from './capacity';
+
+/** The values to propose for one topic. A null value leaves the topic's own proposal as it is. */
+export type TopicProposal = {
+  topic: Topic;
+  partitions: number | null;
+  replicationFactor: number | null;
+  /** Above `partitions` when `maxPartitionsPerTopic` caps the proposal. */
+  requiredPartitions: number | null;
+};
+
+export type SkipReason = 'internalTopic' | 'existingProposal' | 'partitionLimit' | 'needsData';
+
+export type BulkProposal = {
+  /** In the order of the input. */
+  proposals: TopicProposal[];
+  /** Counts the topics that get no proposal although they are, or may be, short. */
+  skippedCounts: Record<SkipReason, number>;
+};
+
+function hasProposal(currentValue: number | null, proposedValue: number | null): boolean {
+  return proposedValue !== null && proposedValue !== currentValue;
+}
+
+/** Returns null for a topic that has enough partitions and replicas. */
+function planTopicProposal(
+  topic: Topic,
+  assumptions: AssumptionValues,
+): TopicProposal | SkipReason | null {
+  const {maxPartitionsPerTopic, minReplication} = assumptions;
+  const requiredPartitions = calculateRequiredPartitions(topic.peakMBps, assumptions);
+  const needsPartitions = requiredPartitions !== null && topic.partitions < requiredPartitions;
+  const needsReplicas =
+    topic.replicationFactor !== null && topic.replicationFactor < minReplication;
+
+  if (isInternalTopic(topic.name)) {
+    return needsPartitions || needsReplicas ? 'internalTopic' : null;
+  }
+  if (!needsPartitions && !needsReplicas) {
+    return requiredPartitions === null || topic.replicationFactor === null ? 'needsData' : null;
+  }
+
+  const isAtPartitionLimit = topic.partitions >= maxPartitionsPerTopic;
+  const partitions =
+    needsPartitions &&
+    !isAtPartitionLimit &&
+    !hasProposal(topic.partitions, topic.proposedPartitions)
+      ? Math.min(requiredPartitions, maxPartitionsPerTopic)
+      : null;
+  const replicationFactor =
+    needsReplicas && !hasProposal(topic.replicationFactor, topic.proposedReplicationFactor)
+      ? minReplication
+      : null;
+
+  if (partitions === null && replicationFactor === null) {
+    return needsPartitions && isAtPartitionLimit ? 'partitionLimit' : 'existingProposal';
+  }
+  return {topic, partitions, replicationFactor, requiredPartitions};
+}
+
+/** Plans the required partition count and replication factor for each topic that is short. */
+export function planBulkProposal(
+  topics: readonly Topic[],
+  assumptions: AssumptionValues,
+): BulkProposal {
+  const proposals: TopicProposal[] = [];
+  const skippedCounts = {internalTopic: 0, existingProposal: 0, partitionLimit: 0, needsData: 0};
+  for (const topic of topics) {
+    const result = planTopicProposal(topic, assumptions);
+    if (typeof result === 'string') {
+      skippedCounts[result] += 1;
+    } else if (result !== null) {
+      proposals.push(result);
+    }
+  }
+  return {proposals, skippedCounts};
+}
+
+export function applyTopicProposal({topic, partitions, replicationFactor}: TopicProposal): Topic {
+  // `createTopic` copies faster than an object spread on Hermes.
+  const proposedTopic = createTopic(topic);
+  proposedTopic.proposedPartitions = partitions ?? topic.proposedPartitions;
+  proposedTopic.proposedReplicationFactor = replicationFactor ?? topic.proposedReplicationFactor;
+  return proposedTopic;
+}

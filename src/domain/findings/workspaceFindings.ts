@@ -1,0 +1,56 @@
+import {isChangedSinceApproval} from '../decisions/decisionStatus';
+import {groupByKey} from '../groupByKey';
+import {summarizeRecovery} from '../recovery/summarizeRecovery';
+import type {AssumptionValues, ConsumerGroup, Decision, Topic} from '../schemas';
+import {createEntityLookup, findLinkedTopic} from '../workspace/workspaceData';
+import type {EntityLookup, WorkspaceData} from '../workspace/workspaceData';
+import {createGroupFinding, createTopicFinding} from './findings';
+import type {Finding} from './findings';
+import {compareByName, sortForReview} from './reviewOrder';
+
+/** Everything besides the record itself that its finding depends on. */
+export type FindingContext = {
+  assumptions: AssumptionValues;
+  lookup: EntityLookup;
+  decisionsByEntityId: ReadonlyMap<string | null, readonly Decision[]>;
+};
+
+/** Returns the findings of `topics` and `groups`, unsorted. */
+export function deriveFindings(
+  topics: readonly Topic[],
+  groups: readonly ConsumerGroup[],
+  {assumptions, lookup, decisionsByEntityId}: FindingContext,
+): Finding[] {
+  function hasOutdatedApproval(entityId: string): boolean {
+    const decisions = decisionsByEntityId.get(entityId);
+    return decisions !== undefined && isChangedSinceApproval(decisions, lookup);
+  }
+
+  const findings: Finding[] = [];
+  for (const topic of topics) {
+    findings.push(createTopicFinding(topic, assumptions, hasOutdatedApproval(topic.id)));
+  }
+  for (const group of groups) {
+    const recovery = summarizeRecovery(group, findLinkedTopic(group, lookup), 'current');
+    findings.push(createGroupFinding(group, recovery, assumptions, hasOutdatedApproval(group.id)));
+  }
+  return findings;
+}
+
+/** Returns `finding` under other `assumptions`, reusing the parts that no assumption affects. */
+export function rescoreFinding(finding: Finding, assumptions: AssumptionValues): Finding {
+  const hasOutdatedApproval = finding.alerts.includes('changedSinceApproval');
+  return finding.entityType === 'topic'
+    ? createTopicFinding(finding.topic, assumptions, hasOutdatedApproval)
+    : createGroupFinding(finding.group, finding.recovery, assumptions, hasOutdatedApproval);
+}
+
+/** Computes every finding of `data` from scratch, in Review order. */
+export function listWorkspaceFindings(data: WorkspaceData): Finding[] {
+  const findings = deriveFindings(data.topics, data.groups, {
+    assumptions: data.assumptions,
+    lookup: createEntityLookup(data),
+    decisionsByEntityId: groupByKey(data.decisions, decision => decision.entityId),
+  });
+  return sortForReview(findings.sort(compareByName));
+}

@@ -1,0 +1,282 @@
+import {act, screen} from '@testing-library/react-native';
+import {
+  buildDecision,
+  buildEvidence,
+  buildGroup,
+  buildTopic,
+} from '../../../../test/support/builders';
+import {
+  buildAcceptedDecision,
+  buildChange,
+  buildRejectedDecision,
+} from '../../../../test/support/decisionBuilders';
+import {
+  enterText,
+  failNextWrite,
+  pressButton,
+  pressByRole,
+  readStoredWorkspace,
+  renderWorkspace,
+} from '../../../../test/support/renderApp';
+
+const TOPIC = buildTopic({proposedPartitions: 12});
+const PARTITION_CHANGE = buildChange('partitions', 8, 12);
+const ACCEPTED_DECISION = buildAcceptedDecision([PARTITION_CHANGE]);
+
+async function openStoredDecision(records = {}) {
+  const services = await renderWorkspace(
+    {topics: [TOPIC], decisions: [buildDecision()], ...records},
+    'Decisions',
+  );
+  await pressButton(/^Raise orders.v1 to 12 partitions,/);
+  await screen.findByRole('button', {name: 'Delete decision'});
+  return services;
+}
+
+async function openNewDecision() {
+  const services = await renderWorkspace(
+    {topics: [TOPIC], groups: [buildGroup({proposedConsumers: 12})]},
+    'Decisions',
+  );
+  await pressButton('Log decision');
+  return services;
+}
+
+async function linkEntity(name) {
+  await pressButton(/^Topic or group:/);
+  await pressByRole('radio', name);
+}
+
+async function readSavedDecisions(services) {
+  await screen.findByRole('heading', {name: 'Decisions'});
+  return (await readStoredWorkspace(services)).decisions;
+}
+
+describe('a new decision', () => {
+  test('requires a title', async () => {
+    await openNewDecision();
+
+    await pressButton('Save');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent('Enter a title.');
+  });
+
+  test('is drafted from the entity that was linked last', async () => {
+    const services = await openNewDecision();
+
+    await linkEntity('billing-sync');
+    await linkEntity('orders.v1');
+    await pressButton('Save');
+
+    expect(await readSavedDecisions(services)).toMatchObject([
+      {
+        title: 'Raise orders.v1 to 12 partitions',
+        entityType: 'topic',
+        entityId: 'topic-1',
+        owner: 'payments-team',
+      },
+    ]);
+  });
+
+  test('keeps a typed title when an entity is linked', async () => {
+    await openNewDecision();
+    await enterText('Title', 'Prepare for the sale');
+
+    await linkEntity('orders.v1');
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Prepare for the sale');
+  });
+
+  test('is stored once after a double tap on Save', async () => {
+    const services = await openNewDecision();
+    await enterText('Title', 'Prepare for the sale');
+    const {executeBatch} = services.databaseService;
+    let resumeWrite;
+    jest
+      .spyOn(services.databaseService, 'executeBatch')
+      .mockImplementationOnce(async statements => {
+        await new Promise(resolve => (resumeWrite = resolve));
+        return executeBatch(statements);
+      });
+
+    await pressButton('Save');
+    await pressButton('Save');
+    await act(() => resumeWrite());
+
+    expect(await readSavedDecisions(services)).toHaveLength(1);
+  });
+});
+
+describe('an open decision', () => {
+  test('shows a partition increase with the share of keys that it moves', async () => {
+    await openStoredDecision();
+
+    expect(
+      screen.getByLabelText('Partitions: from 8 to 12. Moves 66.7% of keys'),
+    ).toBeOnTheScreen();
+  });
+
+  test("shows a group's drain time by the assignment estimate", async () => {
+    await openStoredDecision({
+      topics: [buildTopic({proposedPartitions: 16})],
+      groups: [buildGroup({proposedConsumers: 8})],
+      decisions: [buildDecision({entityType: 'group', entityId: 'group-1'})],
+    });
+
+    expect(screen.getByLabelText(/^Time to drain: from 60 min to 40 min/)).toBeOnTheScreen();
+  });
+
+  test('warns about a partition decrease', async () => {
+    await openStoredDecision({topics: [buildTopic({proposedPartitions: 4})]});
+
+    expect(screen.getByText('Kafka cannot reduce partitions')).toBeOnTheScreen();
+  });
+
+  test("shows the entity's evidence", async () => {
+    await openStoredDecision({evidence: [buildEvidence()]});
+
+    expect(screen.getByText('Peak of 50 MB/s during the November sale.')).toBeOnTheScreen();
+  });
+
+  test('keeps the id of a removed entity when it is saved', async () => {
+    const services = await openStoredDecision({topics: []});
+    await screen.findByRole('button', {name: 'Topic or group: Entity removed'});
+
+    await enterText('Owner', 'sre-team');
+    await pressButton('Save');
+
+    expect(await readSavedDecisions(services)).toMatchObject([
+      {entityId: 'topic-1', owner: 'sre-team'},
+    ]);
+  });
+
+  test.each([
+    ['Accept', 'accepted'],
+    ['Reject', 'rejected'],
+  ])('is decided with "%s" and its confirmation', async (buttonName, disposition) => {
+    const services = await openStoredDecision({decisions: [buildDecision({owner: 'sre-team'})]});
+
+    await pressButton(buttonName);
+    await screen.findByText(`${buttonName} this decision?`);
+    await pressButton(buttonName);
+
+    expect(await readSavedDecisions(services)).toMatchObject([{disposition}]);
+  });
+
+  test('requires an owner on "Accept"', async () => {
+    await openStoredDecision();
+
+    await pressButton('Accept');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/^Enter an owner/);
+  });
+
+  test('stays open when the confirmation of a rejection is cancelled', async () => {
+    const services = await openStoredDecision({decisions: [buildDecision({owner: 'sre-team'})]});
+    await pressByRole('radio', 'Rejected');
+    await pressButton('Save');
+
+    await pressButton('Cancel');
+
+    expect((await readStoredWorkspace(services)).decisions).toMatchObject([
+      {disposition: 'proposed'},
+    ]);
+  });
+
+  test('asks before discarding an edit', async () => {
+    await openStoredDecision();
+    await enterText('Rationale', 'The sale doubles traffic.');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+  });
+
+  test('Retry saves the edits made after a failed save', async () => {
+    const services = await openStoredDecision();
+    await enterText('Owner', 'sre-team');
+    failNextWrite(services);
+    await pressButton('Save');
+    await screen.findByText('Could not save the decision');
+
+    await enterText('Rationale', 'The sale doubles traffic.');
+    await pressButton('Retry');
+
+    expect(await readSavedDecisions(services)).toMatchObject([
+      {owner: 'sre-team', rationale: 'The sale doubles traffic.'},
+    ]);
+  });
+
+  test('Retry asks before a final disposition that was chosen after the failure', async () => {
+    const services = await openStoredDecision();
+    await enterText('Owner', 'sre-team');
+    failNextWrite(services);
+    await pressButton('Save');
+    await screen.findByText('Could not save the decision');
+
+    await pressByRole('radio', 'Accepted');
+    await pressButton('Retry');
+
+    expect(await screen.findByText('Accept this decision?')).toBeOnTheScreen();
+  });
+
+  test('is deleted after confirmation', async () => {
+    const services = await openStoredDecision();
+
+    await pressButton('Delete decision');
+    await pressButton('Delete');
+
+    expect(await readSavedDecisions(services)).toEqual([]);
+  });
+});
+
+describe('a final decision', () => {
+  test('is read-only', async () => {
+    await openStoredDecision({decisions: [ACCEPTED_DECISION]});
+
+    expect(screen.getByText('This decision is final')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', {name: 'Save'})).not.toBeOnTheScreen();
+  });
+
+  test('shows the accepted and the present proposal after a change', async () => {
+    await openStoredDecision({
+      topics: [buildTopic({proposedPartitions: 16})],
+      decisions: [ACCEPTED_DECISION],
+    });
+
+    expect(screen.getByLabelText(/^Partitions: from 8 to 12/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Partitions: from 8 to 16/)).toBeOnTheScreen();
+  });
+
+  test('offers a new decision on the present proposal', async () => {
+    await openStoredDecision({
+      topics: [buildTopic({proposedPartitions: 16})],
+      decisions: [ACCEPTED_DECISION],
+    });
+
+    await pressButton('Log new decision');
+
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue(
+      'Raise orders.v1 to 16 partitions',
+    );
+  });
+
+  test("warns when a group's later decision overrides it", async () => {
+    const groupDecision = buildRejectedDecision([PARTITION_CHANGE], {
+      id: 'decision-2',
+      title: 'Scale billing-sync',
+      entityType: 'group',
+      entityId: 'group-1',
+      decidedAt: '2027-01-10T03:00:00.000Z',
+    });
+
+    await openStoredDecision({
+      groups: [buildGroup()],
+      decisions: [ACCEPTED_DECISION, groupDecision],
+    });
+
+    expect(
+      screen.getByText('“Scale billing-sync” is rejected. Exports follow it.'),
+    ).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,92 @@
+import Unlink from 'lucide-react-native/icons/unlink';
+import {useState} from 'react';
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {listEntityChanges} from '../../../domain/decisions/entityChanges';
+import type {Finding} from '../../../domain/findings/findings';
+import type {EntityLookup} from '../../../domain/workspace/workspaceData';
+import {DECISION_STATUS_LABELS} from '../../../presentation/decisions/decisionText';
+import {formatCount} from '../../../presentation/formatting';
+import {ENTITY_ICONS} from '../../../records/entityIcons';
+import {ScoreBadge} from '../../../records/risk';
+import type {WorkspaceQueries} from '../../../store/types';
+import {CodeBlock} from '../../../ui/controls/CodeBlock';
+import {Field, SelectButton} from '../../../ui/forms/fields';
+import {Column} from '../../../ui/layout/flex';
+import {ListRow} from '../../../ui/layout/ListRow';
+import {PickerSheet} from '../../../ui/overlays/PickerSheet';
+import {SPACING} from '../../../ui/theme';
+
+const LABEL = 'Topic or group';
+
+/** The button truncates a longer name at 320 pt, so it is also shown in full. */
+const MAX_BUTTON_NAME_LENGTH = 28;
+
+type EntityFieldProps = {
+  entityId: string | null;
+  queries: WorkspaceQueries;
+  onChange: (entityId: string | null) => void;
+};
+
+function describeEntity({entityType, id}: Finding, lookup: EntityLookup): string {
+  const typeLabel = entityType === 'topic' ? 'Topic' : 'Group';
+  const changeCount = listEntityChanges(entityType, id, lookup).length;
+  return changeCount === 0
+    ? typeLabel
+    : `${typeLabel} · ${formatCount(changeCount, 'proposed change')}`;
+}
+
+export function EntityField({entityId, queries, onChange}: EntityFieldProps): ReactNode {
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const finding = entityId === null ? undefined : queries.getFinding(entityId);
+  const isRemoved = entityId !== null && !finding;
+  const fullName =
+    finding && finding.name.length > MAX_BUTTON_NAME_LENGTH ? finding.name : undefined;
+
+  function unlinkEntity(): void {
+    setIsPickerOpen(false);
+    onChange(null);
+  }
+
+  return (
+    <Field label={LABEL} hint={isRemoved ? 'It was deleted. You can link another one.' : undefined}>
+      <SelectButton
+        label={LABEL}
+        value={finding?.name ?? null}
+        placeholder={isRemoved ? DECISION_STATUS_LABELS.entityRemoved : 'Not linked'}
+        isName
+        onPress={() => setIsPickerOpen(true)}
+      />
+      {fullName !== undefined && (
+        <Column style={styles.fullName}>
+          <CodeBlock text={fullName} />
+        </Column>
+      )}
+      {isPickerOpen && (
+        <PickerSheet
+          title="Link a topic or group"
+          noun="topics and groups"
+          items={queries.listReviewFindings()}
+          selectedId={entityId}
+          getDetails={item => ({
+            icon: ENTITY_ICONS[item.entityType],
+            description: describeEntity(item, queries),
+            trailing: <ScoreBadge score={item.risk.score} hasAlerts={item.alerts.length > 0} />,
+          })}
+          listHeader={
+            <ListRow
+              title="No topic or group"
+              icon={Unlink}
+              trailing={null}
+              onPress={unlinkEntity}
+            />
+          }
+          onSelect={item => onChange(item.id)}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({fullName: {paddingTop: SPACING.sm}});

@@ -1,0 +1,92 @@
+import {parseInput, parseLines, readSample} from '../../../../test/support/kafkaSamples';
+
+const TABLE_HEADER =
+  'TOPIC PARTITION CURRENT-OFFSET LOG-START-OFFSET LOG-END-OFFSET LAG MEMBER-ID CLIENT-ID HOST ERROR';
+
+describe('rpk group describe', () => {
+  test.each([
+    ['range', 'range'],
+    ['roundrobin', 'roundrobin'],
+    ['cooperative-sticky', null],
+  ])('BALANCER %s gives assignor %s', (balancer, expectedAssignor) => {
+    const {groups} = parseLines(
+      'GROUP billing',
+      `BALANCER ${balancer}`,
+      TABLE_HEADER,
+      'orders 0 1 0 3 2',
+    );
+
+    expect(groups[0].assignor).toBe(expectedAssignor);
+  });
+
+  test('takes the state and the member count from the summary', () => {
+    expect(parseInput(readSample('rpk-group-describe-current.txt')).groups).toMatchObject([
+      {groupState: 'stable', totalMemberCount: 3},
+      {groupState: 'stable', totalMemberCount: 3},
+      {groupState: 'empty', totalMemberCount: 0},
+    ]);
+  });
+
+  test('a lag of -1 with an error is unknown', () => {
+    const parsed = parseLines(
+      'GROUP billing',
+      TABLE_HEADER,
+      'orders 0 10 -1 -1 -1      NOT_LEADER_FOR_PARTITION: Wrong leader.',
+      'orders 1 10 -1 -1 -1      missing from list offsets',
+    );
+
+    expect(parsed).toMatchObject({
+      groups: [{consumers: null, partitionLags: {0: null, 1: null}}],
+      rowErrors: [],
+    });
+  });
+
+  test('a table without a summary has no group id', () => {
+    expect(parseLines(TABLE_HEADER, 'orders 0 1 0 3 2').groups[0].groupId).toBeNull();
+  });
+
+  test('warns when MEMBERS includes members without a partition', () => {
+    const {warnings} = parseLines(
+      'GROUP billing',
+      'MEMBERS 3',
+      TABLE_HEADER,
+      'orders 0 1 0 3 2 worker-1  worker  192.0.2.1',
+    );
+
+    expect(warnings).toEqual([
+      'The consumer count of billing leaves out 2 members without a partition.',
+    ]);
+  });
+
+  test('warns when the rows add up to less than TOTAL-LAG', () => {
+    const {warnings} = parseLines(
+      'GROUP billing',
+      'TOTAL-LAG 900',
+      TABLE_HEADER,
+      'orders 0 1 0 3 2',
+    );
+
+    expect(warnings).toEqual([
+      'Rows of billing are missing: TOTAL-LAG is 900, but the rows add up to 2.',
+    ]);
+  });
+});
+
+describe('rpk topic list', () => {
+  test('a row that ends at its partition count is a row error', () => {
+    const parsed = parseInput('NAME PARTITIONS REPLICAS\norders 6 3\npayments 4');
+
+    expect(parsed).toMatchObject({topics: [{name: 'orders'}], rowErrors: [{name: 'payments'}]});
+  });
+
+  test('chat text below the table is not a row', () => {
+    const parsed = parseLines(
+      'NAME PARTITIONS REPLICAS',
+      'ORDERS 6 3',
+      'oncall 3:05 AM',
+      'only 6 partitions for orders?',
+    );
+
+    expect(parsed).toMatchObject({topics: [{name: 'ORDERS'}], rowErrors: []});
+  });
+});

@@ -1,0 +1,108 @@
+import {matchesConvention} from '../../../domain/parseNumber';
+import type {DecimalSeparator} from '../../../domain/parseNumber';
+import type {IncrementalTask} from '../../../tasks/runTask';
+import type {FieldColumn} from './columnMapping';
+import {isNumericField} from './fields';
+import type {SpreadsheetField} from './fields';
+import {splitUnitSuffix} from './parseCell';
+import type {RawTable} from './readTable';
+import {MESSAGE_RATE_UNITS} from './units';
+
+/** The decimal separator that a file's numbers use. It is `mixed` when they disagree. */
+export type DecimalConvention = DecimalSeparator | 'mixed' | 'unknown';
+
+type SeparatorEvidence = {separator: DecimalSeparator; isConclusive: boolean};
+
+const ROWS_PER_SLICE = 100;
+
+/** Spreadsheets write semicolons where the comma is the decimal separator. */
+function getCustomarySeparator({delimiter}: RawTable): DecimalSeparator {
+  return delimiter === ';' ? ',' : '.';
+}
+
+/** A cell such as "500" shows that the number format of `columns` adds no trailing zeros. */
+function hasPlainInteger({rows}: RawTable, columns: readonly FieldColumn[]): boolean {
+  return rows.some(({cells}) =>
+    columns.some(({columnIndex}) => /^\s*\d+\s*$/.test(cells[columnIndex] ?? '')),
+  );
+}
+
+/** Returns a function that finds the decimal separator that one number points to, if any. */
+function createEvidenceFinder(
+  table: RawTable,
+  columns: readonly FieldColumn[],
+): (text: string, field: SpreadsheetField) => SeparatorEvidence | null {
+  const countColumns = columns.filter(({field}) => field.valueType === 'integer');
+  const rateColumns = columns.filter(({field}) => field.units === MESSAGE_RATE_UNITS);
+  const hasUnpaddedCounts =
+    countColumns.every(({field}) => field.name === 'lag') || hasPlainInteger(table, countColumns);
+  const hasUnpaddedRates = hasPlainInteger(table, rateColumns);
+
+  return (text, field) => {
+    const isValidWithPoint = matchesConvention(text, '.');
+    if (isValidWithPoint !== matchesConvention(text, ',')) {
+      return {separator: isValidWithPoint ? '.' : ',', isConclusive: true};
+    }
+    if (!isValidWithPoint) {
+      return null;
+    }
+    // A count has no decimals and an unpadded rate no trailing zero, so "45,000" is grouped.
+    const separator = text.includes(',') ? '.' : ',';
+    if (field.valueType === 'integer' && hasUnpaddedCounts) {
+      return {separator, isConclusive: separator === getCustomarySeparator(table)};
+    }
+    const isGroupedRate =
+      field.units === MESSAGE_RATE_UNITS && hasUnpaddedRates && text.endsWith('0');
+    return isGroupedRate ? {separator, isConclusive: false} : null;
+  };
+}
+
+/** Inconclusive evidence decides only where there is no other, and the delimiter agrees. */
+export function* detectDecimalConvention(
+  table: RawTable,
+  columns: readonly FieldColumn[],
+): IncrementalTask<DecimalConvention> {
+  const numericColumns = columns.filter(({field}) => isNumericField(field));
+  const findEvidence = createEvidenceFinder(table, numericColumns);
+  let provenSeparator: DecimalSeparator | undefined;
+  let likelyConvention: DecimalConvention = 'unknown';
+  for (let startIndex = 0; startIndex < table.rows.length; startIndex += ROWS_PER_SLICE) {
+    yield startIndex / table.rows.length;
+    for (const row of table.rows.slice(startIndex, startIndex + ROWS_PER_SLICE)) {
+      for (const {field, columnIndex} of numericColumns) {
+        const text = row.cells[columnIndex] ?? '';
+        const hasSeparator = text.includes('.') || text.includes(',');
+        const evidence =
+          hasSeparator && findEvidence(splitUnitSuffix(text.trim()).numberText, field);
+        if (!evidence) {
+          continue;
+        }
+        const {separator, isConclusive} = evidence;
+        if (isConclusive) {
+          provenSeparator ??= separator;
+          if (separator !== provenSeparator) {
+            return 'mixed';
+          }
+        } else if (likelyConvention !== 'mixed') {
+          likelyConvention = separator === getCustomarySeparator(table) ? separator : 'mixed';
+        }
+      }
+    }
+  }
+  return provenSeparator ?? likelyConvention;
+}
+
+/** Returns the decimal separator of ambiguous `text`, such as "1.250", if the file decides it. */
+export function resolveSeparator(
+  text: string,
+  field: SpreadsheetField,
+  convention: DecimalConvention,
+  delimiter: string,
+): DecimalSeparator | undefined {
+  if (convention === '.' || convention === ',') {
+    return convention;
+  }
+  const isStandardCsvDecimal =
+    delimiter === ',' && field.valueType === 'decimal' && text.includes('.');
+  return convention === 'unknown' && isStandardCsvDecimal ? '.' : undefined;
+}

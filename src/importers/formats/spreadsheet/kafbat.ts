@@ -1,0 +1,50 @@
+import {parseWithSeparator} from '../../../domain/parseNumber';
+import {formatBytes} from '../../../presentation/formatting';
+import type {IncrementalTask} from '../../../tasks/runTask';
+import {detectColumnMapping} from './columnMapping';
+import type {ColumnMapping} from './columnMapping';
+import type {RawTable} from './readTable';
+import {normalizeLabel} from './units';
+
+const ROWS_PER_SLICE = 100;
+
+const DISTINCTIVE_HEADERS = ['insyncreplicas', 'underreplicatedpartitions', 'bytesinpersec'];
+
+export function isKafbatTable(headers: readonly string[]): boolean {
+  const normalizedHeaders = headers.map(normalizeLabel);
+  return (
+    normalizedHeaders.includes('partitioncount') &&
+    DISTINCTIVE_HEADERS.some(header => normalizedHeaders.includes(header))
+  );
+}
+
+/** Kafbat's `replicas` totals all partitions, so it never supplies the replication factor. */
+export function detectKafbatMapping(headers: readonly string[]): ColumnMapping {
+  const usableHeaders = headers.map(header =>
+    normalizeLabel(header) === 'replicas' ? '' : header,
+  );
+  return detectColumnMapping(usableHeaders, 'topic');
+}
+
+/**
+ * Blanks each `retentionMs` of 0, Kafbat's value for "unavailable", and adds `bytesInPerSec` to the
+ * evidence, because an average is not a peak.
+ */
+export function* normalizeKafbatRows({headers, rows}: RawTable): IncrementalTask<void> {
+  const normalizedHeaders = headers.map(normalizeLabel);
+  const retentionIndex = normalizedHeaders.indexOf('retentionms');
+  const byteRateIndex = normalizedHeaders.indexOf('bytesinpersec');
+
+  for (let startIndex = 0; startIndex < rows.length; startIndex += ROWS_PER_SLICE) {
+    yield startIndex / rows.length;
+    for (const row of rows.slice(startIndex, startIndex + ROWS_PER_SLICE)) {
+      if (row.cells[retentionIndex]?.trim() === '0') {
+        row.cells[retentionIndex] = '';
+      }
+      const byteRate = parseWithSeparator(row.cells[byteRateIndex]?.trim() ?? '', '.');
+      if (byteRate !== null) {
+        row.sourceText += `\nFifteen-minute average: ${formatBytes(byteRate)}/s in. Not a peak.`;
+      }
+    }
+  }
+}

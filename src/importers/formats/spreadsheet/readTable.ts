@@ -1,0 +1,96 @@
+import type {IncrementalTask} from '../../../tasks/runTask';
+import {ImportError} from '../../ImportError';
+import {assertRecordCount} from '../../validateRecords';
+import {countKnownHeaders} from './columnMapping';
+import {findHeader} from './findHeader';
+import {readRows, START_CURSOR} from './readRows';
+import type {SpreadsheetRow} from './readRows';
+import {endsWithColumnSum, isTotalsRow} from './totalsRows';
+import {appendUnit, isUnitsRow, normalizeLabel} from './units';
+
+export type RawTable = {
+  delimiter: string;
+  headers: string[];
+  rows: SpreadsheetRow[];
+  /** Rows that sum or average others. They are not among `rows`. */
+  totalsRows: SpreadsheetRow[];
+};
+
+const KEY_HEADER_PATTERN = /^(name|topic([ _]?name)?|(consumer[ _]?)?group([ _]?id)?)$/i;
+
+/** Detects comments, code fences and rules such as "---|---". */
+function isDecoration({sourceText}: SpreadsheetRow): boolean {
+  return '#`-+|: '.includes(sourceText.charAt(0)) && /^(# |```|[-+|: ]+$)/.test(sourceText);
+}
+
+function isHeaderRow({cells, sourceText}: SpreadsheetRow, headerRow: SpreadsheetRow): boolean {
+  return (
+    sourceText === headerRow.sourceText ||
+    (KEY_HEADER_PATTERN.test(cells[0] ?? '') &&
+      !/\d/.test(sourceText) &&
+      countKnownHeaders(cells) > 1)
+  );
+}
+
+/** Throws `ImportError` at a second table, whose rows `headerRow` would misread. */
+function assertSameHeaders(row: SpreadsheetRow, headerRow: SpreadsheetRow): void {
+  if (normalizeLabel(row.cells.join()) !== normalizeLabel(headerRow.cells.join())) {
+    throw new ImportError(
+      'unreadable',
+      `Line ${row.lineNumber} starts a second table with other columns.`,
+      'Import one table at a time.',
+    );
+  }
+}
+
+/** Splits delimited text into its headers and data rows. Throws `ImportError` without any. */
+export function* readTable(text: string): IncrementalTask<RawTable> {
+  const header = findHeader(text);
+  if (header === null) {
+    throw new ImportError(
+      'unreadable',
+      'This is not a table with a header row, planning JSON or the output of a supported Kafka tool.',
+      'Include the header line, or save the spreadsheet as CSV UTF-8.',
+    );
+  }
+
+  const rows: SpreadsheetRow[] = [];
+  const totalsRows: SpreadsheetRow[] = [];
+  let cursor = START_CURSOR;
+  while (cursor.offset < text.length) {
+    yield cursor.offset / text.length;
+    const chunk = readRows(text, header.delimiter, cursor);
+    chunk.rows.forEach(row => {
+      if (row.lineNumber <= header.row.lineNumber || isDecoration(row)) {
+        return;
+      }
+      if (isHeaderRow(row, header.row)) {
+        assertSameHeaders(row, header.row);
+      } else if (isTotalsRow(row)) {
+        totalsRows.push(row);
+      } else {
+        rows.push(row);
+      }
+    });
+    // A units row and a totals row are not records.
+    assertRecordCount(Math.max(rows.length - 2, totalsRows.length));
+    cursor = chunk.nextCursor;
+  }
+
+  const unitsRow = isUnitsRow(rows[0]?.cells ?? []) ? rows.shift() : undefined;
+  if (endsWithColumnSum(rows)) {
+    totalsRows.push(...rows.splice(-1));
+  }
+  assertRecordCount(rows.length);
+  if (rows.length === 0) {
+    throw new ImportError(
+      'unreadable',
+      `There are no rows below the header on line ${header.row.lineNumber}.`,
+      'Add one row for each topic or group.',
+    );
+  }
+  const headers = header.row.cells.map((cell, index) =>
+    appendUnit(cell.trim(), unitsRow?.cells[index]?.trim() ?? ''),
+  );
+  return {delimiter: header.delimiter, headers, rows, totalsRows};
+}

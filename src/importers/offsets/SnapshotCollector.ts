@@ -1,0 +1,170 @@
+import {MAX_PARTITION_COUNT} from '../../domain/limits';
+import type {ImportKind} from '../../domain/schemas';
+import {formatNumber} from '../../presentation/formatting';
+import type {IncrementalTask} from '../../tasks/runTask';
+import {ImportError} from '../ImportError';
+import type {SourceTimestamp} from '../text/parseTimestamp';
+import type {Line} from '../text/scanLines';
+import type {ParsedGroup, ParsedRecords, RowError} from '../types';
+import {assertRecordCount} from '../validateRecords';
+import {MIN_INTERVAL_SECONDS} from './measureRates';
+import {summarizeGroup} from './summarizeGroup';
+import type {Capture, PartitionRow, RowSnapshot, SnapshotSeries} from './types';
+
+const PARTITIONS_PER_SLICE = 500;
+const MAX_INTERVAL_DIFFERENCE = 0.1;
+
+export function assertPartitionNumber(partition: number, lineNumber: number): void {
+  if (partition >= MAX_PARTITION_COUNT) {
+    throw new ImportError(
+      'tooLarge',
+      `Line ${formatNumber(lineNumber)} has partition ${formatNumber(partition)}, and the highest that the app supports is ${formatNumber(MAX_PARTITION_COUNT - 1)}.`,
+      'Correct or remove that line.',
+    );
+  }
+}
+
+/** Moves the rows that belong to `capture` from `snapshot` to a new snapshot. */
+function splitSnapshot(snapshot: RowSnapshot, capture: Capture): RowSnapshot {
+  const rows = new Map<number, PartitionRow>();
+  snapshot.rows.forEach((row, partition) => {
+    if (row.capture === capture) {
+      rows.set(partition, row);
+      snapshot.rows.delete(partition);
+    }
+  });
+  return {capture, rows};
+}
+
+/** Sorts the partition rows of any tool into snapshots of each group on each topic. */
+export class SnapshotCollector {
+  private readonly seriesByGroupId = new Map<string | null, Map<string, SnapshotSeries>>();
+  private readonly timestamps: SourceTimestamp[] = [];
+  private readonly rowErrors: RowError[] = [];
+  private seriesCount = 0;
+  private firstCapture: Capture | null = null;
+  private lastCapture: Capture | null = null;
+
+  /** Ignores null. */
+  addTimestamp(timestamp: SourceTimestamp | null): void {
+    if (timestamp !== null) {
+      this.timestamps.push(timestamp);
+    }
+  }
+
+  createCapture(groupId: string | null, headerText: string): Capture {
+    this.lastCapture = {
+      groupId,
+      headerText,
+      timestampCount: this.timestamps.length,
+      reportedState: 'unknown',
+      reportedMemberCount: null,
+      reportedLag: null,
+      memberIds: new Set(),
+      assignor: null,
+    };
+    this.firstCapture ??= this.lastCapture;
+    return this.lastCapture;
+  }
+
+  addRowError({text, lineNumber}: Line, name: string | null, message: string): void {
+    this.rowErrors.push({lineNumber, sourceText: text.trim(), entityType: 'group', name, message});
+    assertRecordCount(this.rowErrors.length);
+  }
+
+  addPartition(topicName: string, row: PartitionRow): void {
+    const {capture, line, values} = row;
+    assertPartitionNumber(values.partition, line.lineNumber);
+    if (values.partition < 0 || !Number.isSafeInteger(values.lag ?? 0)) {
+      this.addRowError(line, capture.groupId, 'The partition or lag of this row is out of range.');
+      return;
+    }
+    const {snapshots} = this.getSeries(capture.groupId, topicName);
+    let snapshot = snapshots[snapshots.length - 1];
+    const repeatedRow = snapshot?.rows.get(values.partition);
+    if (
+      snapshot?.capture.timestampCount !== capture.timestampCount ||
+      repeatedRow?.capture === capture
+    ) {
+      snapshot = {capture, rows: new Map()};
+      snapshots.push(snapshot);
+    } else if (repeatedRow) {
+      // Rows are unsorted, so this table's earlier rows may have filled gaps of the previous one.
+      snapshot = splitSnapshot(snapshot, capture);
+      snapshots.push(snapshot);
+    }
+    snapshot.rows.set(values.partition, row);
+  }
+
+  /** Records that a partition exists although its row is unreadable, so its lag is unknown. */
+  addUnknownPartition(capture: Capture, topicName: string, partition: number, line: Line): void {
+    const values = {partition, currentOffset: null, logEndOffset: null, lag: null, memberId: null};
+    this.addPartition(topicName, {capture, line, values, completeness: 'partitionOnly'});
+  }
+
+  *buildRecords(kind: ImportKind): IncrementalTask<ParsedRecords> {
+    const groups: ParsedGroup[] = [];
+    const warnings: string[] = [];
+    let partitionCount = 0;
+    for (const seriesByTopic of Array.from(this.seriesByGroupId.values())) {
+      const summaries = summarizeGroup(Array.from(seriesByTopic.values()), kind, capture =>
+        this.getTimestamp(capture),
+      );
+      for (const group of summaries.groups) {
+        groups.push(group);
+        partitionCount += group.snapshot?.partitions.length ?? 0;
+      }
+      summaries.warnings.forEach(warning => warnings.push(warning));
+      if (partitionCount >= PARTITIONS_PER_SLICE) {
+        partitionCount = 0;
+        yield groups.length / this.seriesCount;
+      }
+    }
+    const intervalSeconds = groups.find(group => group.previousSnapshot)?.intervalSeconds;
+    return {kind, topics: [], groups, intervalSeconds, rowErrors: this.rowErrors, warnings};
+  }
+
+  private getSeries(groupId: string | null, topicName: string): SnapshotSeries {
+    const seriesByTopic = this.seriesByGroupId.get(groupId) ?? new Map<string, SnapshotSeries>();
+    let series = seriesByTopic.get(topicName);
+    if (series === undefined) {
+      series = {topicName, snapshots: []};
+      this.seriesByGroupId.set(groupId, seriesByTopic.set(topicName, series));
+      this.seriesCount += 1;
+      assertRecordCount(this.seriesCount);
+    }
+    return series;
+  }
+
+  /**
+   * With timestamps above, between and below two snapshots, the middle one can date either. That is
+   * ambiguous when the two possible intervals differ by more than `MAX_INTERVAL_DIFFERENCE`.
+   */
+  private hasAmbiguousTimestamps(): boolean {
+    const middleIndex = this.firstCapture?.timestampCount ?? 0;
+    const above = this.timestamps[middleIndex - 1];
+    const middle = this.timestamps[middleIndex];
+    const below = this.timestamps[middleIndex + 1];
+    if (!above || !middle || !below || this.lastCapture?.timestampCount !== middleIndex + 1) {
+      return false;
+    }
+    const firstIntervalMs = middle.epochMs - above.epochMs;
+    const secondIntervalMs = below.epochMs - middle.epochMs;
+    // A timestamp that follows within the minimum interval marks the end of the second run.
+    return (
+      secondIntervalMs >= MIN_INTERVAL_SECONDS * 1_000 &&
+      Math.abs(secondIntervalMs / firstIntervalMs - 1) > MAX_INTERVAL_DIFFERENCE
+    );
+  }
+
+  /** A capture has the timestamp above it, unless the input shows that `date` ran after the tool. */
+  private getTimestamp({timestampCount}: Capture): SourceTimestamp | null {
+    if (this.hasAmbiguousTimestamps()) {
+      return null;
+    }
+    const areTimestampsBelow =
+      this.firstCapture?.timestampCount === 0 &&
+      this.lastCapture?.timestampCount !== this.timestamps.length;
+    return this.timestamps[areTimestampsBelow ? timestampCount : timestampCount - 1] ?? null;
+  }
+}

@@ -1,0 +1,84 @@
+import type {SourceTimestamp} from '../text/parseTimestamp';
+import {isUsableInterval} from './measureRates';
+import type {Capture, PartitionRow, SnapshotSeries} from './types';
+
+export type TimedSnapshot = {
+  capture: Capture;
+  timestamp: SourceTimestamp | null;
+  /** In input order. */
+  rows: PartitionRow[];
+};
+
+export type SnapshotPair = {
+  topicName: string;
+  latest: TimedSnapshot;
+  previous: TimedSnapshot | null;
+  intervalSeconds: number | null;
+  /** The number of snapshots that the pair was selected from. */
+  snapshotCount: number;
+};
+
+export type TimestampLookup = (capture: Capture) => SourceTimestamp | null;
+
+/** Two readings of one clock give an interval even when the clock's zone is unknown. */
+function subtractTimestamps(later: TimedSnapshot, earlier: TimedSnapshot): number | null {
+  return later.timestamp && later.timestamp.unresolvedZone === earlier.timestamp?.unresolvedZone
+    ? (later.timestamp.epochMs - earlier.timestamp.epochMs) / 1000
+    : null;
+}
+
+function listTimedSnapshots(
+  series: SnapshotSeries,
+  getTimestamp: TimestampLookup,
+): TimedSnapshot[] {
+  const snapshots = series.snapshots.map(({capture, rows}, index) => {
+    // A timestamp describes only the first of the snapshots that share it.
+    const isShared = series.snapshots[index - 1]?.capture.timestampCount === capture.timestampCount;
+    const timestamp = isShared ? null : getTimestamp(capture);
+    return {capture, timestamp, rows: Array.from(rows.values())};
+  });
+  return snapshots.filter(({rows}) => rows.some(row => row.completeness !== 'partitionOnly'));
+}
+
+function serializeRows({rows}: TimedSnapshot): string {
+  return JSON.stringify(rows.map(row => row.values));
+}
+
+/** A reply in a chat can quote a table without its timestamp. That copy is not a later snapshot. */
+function removeUntimedDuplicates(snapshots: TimedSnapshot[]): TimedSnapshot[] {
+  const timedSnapshots = snapshots.filter(snapshot => snapshot.timestamp !== null);
+  if (timedSnapshots.length < 2 || timedSnapshots.length === snapshots.length) {
+    return snapshots;
+  }
+  const timedKeys = new Set(timedSnapshots.map(serializeRows));
+  return snapshots.filter(
+    snapshot => snapshot.timestamp !== null || !timedKeys.has(serializeRows(snapshot)),
+  );
+}
+
+/**
+ * Selects the latest snapshot, and the nearest earlier one that is far enough from it to give
+ * rates. Returns null when `series` has no readable row.
+ */
+export function selectSnapshots(
+  series: SnapshotSeries,
+  getTimestamp: TimestampLookup,
+): SnapshotPair | null {
+  const snapshots = removeUntimedDuplicates(listTimedSnapshots(series, getTimestamp));
+  const snapshotCount = snapshots.length;
+  const firstSnapshot = snapshots[0];
+  if (firstSnapshot === undefined) {
+    return null;
+  }
+  if (snapshots.every(snapshot => subtractTimestamps(snapshot, firstSnapshot) !== null)) {
+    snapshots.sort((left, right) => subtractTimestamps(left, right) ?? 0);
+  }
+  const latest = snapshots.pop() ?? firstSnapshot;
+  snapshots.reverse();
+  const previous =
+    snapshots.find(snapshot => isUsableInterval(subtractTimestamps(latest, snapshot) ?? 0)) ??
+    snapshots[0] ??
+    null;
+  const intervalSeconds = previous && subtractTimestamps(latest, previous);
+  return {topicName: series.topicName, latest, previous, intervalSeconds, snapshotCount};
+}

@@ -1,0 +1,89 @@
+import {buildGroup, buildTopic, buildWorkspaceData} from '../../../test/support/builders';
+import {listWorkspaceFindings} from '../../domain/findings/workspaceFindings';
+import {createEntityLookup} from '../../domain/workspace/workspaceData';
+import {compareRecord, filterChangedRows} from './compareRecord';
+
+function compareDefaultRecord(recordId, {topic = {}, group = {}}) {
+  const data = buildWorkspaceData({topics: [buildTopic(topic)], groups: [buildGroup(group)]});
+  const finding = listWorkspaceFindings(data).find(({id}) => id === recordId);
+  return compareRecord(finding, createEntityLookup(data), data.assumptions);
+}
+
+/** Returns the current, proposed and delta texts of the row with `label`. */
+function findCells({rows}, label) {
+  const row = rows.find(candidate => candidate.label === label);
+  return row && [row.currentText, row.proposedText, row.deltaText];
+}
+
+describe('a topic', () => {
+  test.each([
+    ['Partitions', {partitions: 6, proposedPartitions: 8}, ['6', '8', '+2']],
+    ['Partitions', {partitions: 12, proposedPartitions: 8}, ['12', '8', '−4']],
+    ['Partitions', {}, ['8', '8', '']],
+    ['Replication factor', {replicationFactor: null, proposedReplicationFactor: 3}, ['–', '3', '']],
+    ['Headroom', {partitions: 6, proposedPartitions: 8}, ['−16%', '12%', '+28']],
+    ['Headroom', {peakMBps: null}, ['–', '–', '']],
+    [
+      'Disk at peak, TB',
+      {replicationFactor: 2, proposedReplicationFactor: 3},
+      ['60.48', '90.72', '+30.24'],
+    ],
+    ['Disk at peak, GB', {peakMBps: 1, retentionHours: 1}, ['10.8', '10.8', '']],
+    ['Disk at peak', {cleanupPolicy: 'compact'}, ['–', '–', '']],
+    ['Keys moved', {partitions: 6, proposedPartitions: 8}, ['', '75%', '']],
+    ['Keys moved', {partitions: 12, proposedPartitions: 8}, undefined],
+  ])('row "%s" with %j is %j', (label, topic, expectedCells) => {
+    expect(findCells(compareDefaultRecord('topic-1', {topic}), label)).toEqual(expectedCells);
+  });
+
+  test('is scored with its proposals in the proposed scenario', () => {
+    const comparison = compareDefaultRecord('topic-1', {
+      topic: {partitions: 6, proposedPartitions: 8},
+    });
+
+    expect(comparison).toMatchObject({currentRisk: {score: 40}, proposedRisk: {score: 0}});
+  });
+
+  test('scores a partition decrease in the proposed scenario only', () => {
+    const comparison = compareDefaultRecord('topic-1', {
+      topic: {partitions: 12, proposedPartitions: 8},
+    });
+
+    expect(comparison).toMatchObject({currentRisk: {score: 0}, proposedRisk: {score: 15}});
+  });
+
+  test('reports a partition decrease as a blocker', () => {
+    const comparison = compareDefaultRecord('topic-1', {topic: {proposedPartitions: 4}});
+
+    expect(comparison.blockers).toEqual(['partitionDecrease']);
+  });
+});
+
+describe('a group', () => {
+  test.each([
+    [{group: {proposedConsumers: 8}}, ['60 min', '20 min', '−40 min']],
+    [{group: {proposedConsumers: 7}}, ['60 min', '60 min', '']],
+    [{group: {produceRate: 3_000, proposedConsumers: 8}}, ['Never', '60 min', '']],
+    [{group: {consumers: 8}, topic: {proposedPartitions: 16}}, ['20 min', '40 min', '+20 min']],
+    [{topic: {proposedPartitions: 2}}, ['60 min', '60 min', '']],
+    [{group: {lag: null, proposedConsumers: 8}}, ['–', '–', '']],
+  ])('with %j has the assignment estimates %j', (overrides, expectedCells) => {
+    expect(findCells(compareDefaultRecord('group-1', overrides), 'Time to drain')).toEqual(
+      expectedCells,
+    );
+  });
+
+  test('is scored by the aggregate estimate', () => {
+    const comparison = compareDefaultRecord('group-1', {
+      group: {produceRate: 3_000, proposedConsumers: 7},
+    });
+
+    expect(comparison).toMatchObject({currentRisk: {score: 80}, proposedRisk: {score: 30}});
+  });
+
+  test('keeps an unchanged drain time among its changed rows', () => {
+    const {rows} = compareDefaultRecord('group-1', {group: {proposedConsumers: 7}});
+
+    expect(filterChangedRows(rows).map(row => row.label)).toEqual(['Consumers', 'Time to drain']);
+  });
+});

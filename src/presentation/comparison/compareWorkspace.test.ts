@@ -1,0 +1,93 @@
+import {
+  buildAssumptions,
+  buildGroup,
+  buildTopic,
+  buildWorkspaceData,
+} from '../../../test/support/builders';
+import {listWorkspaceFindings} from '../../domain/findings/workspaceFindings';
+import {createEntityLookup} from '../../domain/workspace/workspaceData';
+import {compareWorkspace} from './compareWorkspace';
+
+function compareRecords(records) {
+  const data = buildWorkspaceData(records);
+  return compareWorkspace(listWorkspaceFindings(data), createEntityLookup(data), data.assumptions);
+}
+
+test.each([
+  ['no record without proposals', {}, {}, []],
+  ['a group with a proposal', {}, {proposedConsumers: 8}, ['billing-sync']],
+  [
+    'a topic and its group after an increase',
+    {proposedPartitions: 12},
+    {},
+    ['billing-sync', 'orders.v1'],
+  ],
+  ['only the topic after a decrease', {proposedPartitions: 4}, {}, ['orders.v1']],
+])('lists as changed %s', (_description, topic, group, expectedNames) => {
+  const {changedFindings} = compareRecords({
+    topics: [buildTopic(topic)],
+    groups: [buildGroup(group)],
+  });
+
+  expect(changedFindings.map(finding => finding.name)).toEqual(expectedNames);
+});
+
+test('totals partition replicas and disk over changed and unchanged topics', () => {
+  const topics = [
+    buildTopic(),
+    buildTopic({
+      id: 'topic-2',
+      name: 'refunds.v1',
+      partitions: 6,
+      proposedPartitions: 8,
+      replicationFactor: 2,
+      proposedReplicationFactor: 3,
+    }),
+  ];
+
+  expect(compareRecords({topics}).totalRows).toMatchObject([
+    {label: 'Partition replicas', currentText: '36', proposedText: '48', deltaText: '+12'},
+    {label: 'Disk at peak, TB', currentText: '151.2', proposedText: '181.44', deltaText: '+30.24'},
+  ]);
+});
+
+test('a partition decrease does not lower the replica total', () => {
+  const {totalRows} = compareRecords({topics: [buildTopic({proposedPartitions: 4})]});
+
+  expect(totalRows[0]).toMatchObject({currentText: '24', proposedText: '24'});
+});
+
+test('a total is unknown, not 0, when no topic has the figure', () => {
+  const {totalRows} = compareRecords({topics: [buildTopic({replicationFactor: null})]});
+
+  expect(totalRows).toMatchObject([{proposedText: '–'}, {proposedText: '–'}]);
+});
+
+test('the notes count the topics that each total omits', () => {
+  const topics = [
+    buildTopic(),
+    buildTopic({id: 'topic-2', name: 'unlimited', retentionHours: -1}),
+    buildTopic({id: 'topic-3', name: 'unknown', replicationFactor: null}),
+  ];
+
+  expect(compareRecords({topics}).totalNotes.slice(1)).toEqual([
+    'No disk figure for 2 topics.',
+    'No replica count for 1 topic.',
+  ]);
+});
+
+test('the notes state the growth assumption', () => {
+  const {totalNotes} = compareRecords({
+    topics: [buildTopic()],
+    assumptions: buildAssumptions({growthPercent: 50}),
+  });
+
+  expect(totalNotes).toEqual(['Disk is an upper bound at sustained peak, with 50% growth.']);
+});
+
+test('a workspace without topics has no totals', () => {
+  expect(compareRecords({groups: [buildGroup({topicId: null})]})).toMatchObject({
+    totalRows: [],
+    totalNotes: [],
+  });
+});

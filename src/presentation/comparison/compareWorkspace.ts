@@ -1,0 +1,102 @@
+import {calculateDiskBytes} from '../../domain/capacity/capacity';
+import type {Finding} from '../../domain/findings/findings';
+import type {AssumptionValues} from '../../domain/schemas';
+import type {EntityLookup} from '../../domain/workspace/workspaceData';
+import {formatCount, formatNumber} from '../formatting';
+import {isChangedRecord} from './compareRecord';
+import {createDiskRow, createNumberRow} from './comparisonRows';
+import type {ComparisonRow} from './comparisonRows';
+
+export type WorkspaceComparison = {
+  /** In the order of the input. Call `compareRecord` for each one that is displayed. */
+  changedFindings: Finding[];
+  /** Partition replicas and disk over all topics. Empty in a workspace without topics. */
+  totalRows: ComparisonRow[];
+  /** Sentences that state the growth assumption and the topics that the totals omit. */
+  totalNotes: string[];
+};
+
+/** Sums over the same `topicCount` topics in both scenarios, so that the difference is real. */
+type Total = {current: number; proposed: number; topicCount: number};
+type Totals = {topicCount: number; replicas: Total; diskBytes: Total};
+
+function addToTotal(total: Total, current: number | null, proposed: number | null): void {
+  if (current !== null && proposed !== null) {
+    total.current += current;
+    total.proposed += proposed;
+    total.topicCount += 1;
+  }
+}
+
+function calculateTotals(findings: readonly Finding[], assumptions: AssumptionValues): Totals {
+  const replicas: Total = {current: 0, proposed: 0, topicCount: 0};
+  const diskBytes: Total = {current: 0, proposed: 0, topicCount: 0};
+  let topicCount = 0;
+  for (const finding of findings) {
+    if (finding.entityType !== 'topic') {
+      continue;
+    }
+    topicCount += 1;
+    const {topic} = finding;
+    if (topic.replicationFactor === null) {
+      continue;
+    }
+    // Kafka cannot apply a partition decrease, so it frees no replicas.
+    const partitionCount = Math.max(topic.partitions, topic.proposedPartitions ?? 0);
+    const replicationFactor = topic.proposedReplicationFactor ?? topic.replicationFactor;
+    addToTotal(
+      replicas,
+      topic.partitions * topic.replicationFactor,
+      partitionCount * replicationFactor,
+    );
+    addToTotal(
+      diskBytes,
+      calculateDiskBytes(topic, topic.replicationFactor, assumptions),
+      calculateDiskBytes(topic, replicationFactor, assumptions),
+    );
+  }
+  return {topicCount, replicas, diskBytes};
+}
+
+function createTotalRows({replicas, diskBytes}: Totals): ComparisonRow[] {
+  const hasReplicas = replicas.topicCount > 0;
+  const hasDisk = diskBytes.topicCount > 0;
+  return [
+    createNumberRow(
+      'partitionReplicas',
+      'Partition replicas',
+      hasReplicas ? replicas.current : null,
+      hasReplicas ? replicas.proposed : null,
+    ),
+    createDiskRow(hasDisk ? diskBytes.current : null, hasDisk ? diskBytes.proposed : null),
+  ];
+}
+
+function listTotalNotes(
+  {topicCount, replicas, diskBytes}: Totals,
+  growthPercent: number,
+): string[] {
+  const growthText = growthPercent === 0 ? 'no' : `${formatNumber(growthPercent)}%`;
+  const notes = [`Disk is an upper bound at sustained peak, with ${growthText} growth.`];
+  if (diskBytes.topicCount < topicCount) {
+    notes.push(`No disk figure for ${formatCount(topicCount - diskBytes.topicCount, 'topic')}.`);
+  }
+  if (replicas.topicCount < topicCount) {
+    notes.push(`No replica count for ${formatCount(topicCount - replicas.topicCount, 'topic')}.`);
+  }
+  return notes;
+}
+
+export function compareWorkspace(
+  findings: readonly Finding[],
+  lookup: EntityLookup,
+  assumptions: AssumptionValues,
+): WorkspaceComparison {
+  const totals = calculateTotals(findings, assumptions);
+  const hasTopics = totals.topicCount > 0;
+  return {
+    changedFindings: findings.filter(finding => isChangedRecord(finding, lookup)),
+    totalRows: hasTopics ? createTotalRows(totals) : [],
+    totalNotes: hasTopics ? listTotalNotes(totals, assumptions.growthPercent) : [],
+  };
+}

@@ -1,0 +1,81 @@
+import type {RecoveryEstimate} from '../../domain/recovery/estimateRecovery';
+import {formatNumber} from '../formatting';
+
+type TimeTick = {seconds: number; text: string};
+
+/** The axis ends at `stepSeconds` × `stepCount`. Curves have a sample at each step. */
+export type TimeAxis = {stepSeconds: number; stepCount: number; ticks: TimeTick[]};
+
+const SECONDS_PER_DAY = 86_400;
+const TIME_UNITS = [
+  {symbol: 's', seconds: 1, intervals: [1, 2, 5, 10, 20, 30]},
+  {symbol: 'min', seconds: 60, intervals: [1, 2, 5, 10, 20, 30]},
+  {symbol: 'h', seconds: 3_600, intervals: [1, 2, 3, 6, 12]},
+];
+const MAX_TICK_INTERVAL_COUNT = 4.5;
+const STEPS_PER_TICK = 20;
+const MIN_HORIZON_SECONDS = 4;
+const MAX_HORIZON_SECONDS = 3_650 * SECONDS_PER_DAY;
+const HORIZON_MARGIN = 1.08;
+
+/** A marker beyond this multiple of the drain time would leave the curve too narrow to read. */
+const MAX_MARKER_RATIO = 8;
+
+const ROUND_MANTISSAS = [1, 2, 5, 10];
+
+/** Returns the smallest product of a mantissa and a power of 10 that is at least `value` > 0. */
+export function ceilToRoundNumber(value: number, mantissas = ROUND_MANTISSAS): number {
+  const magnitude = 10 ** Math.floor(Math.log10(value));
+  return (mantissas.find(mantissa => mantissa * magnitude >= value) ?? 10) * magnitude;
+}
+
+/** Returns the time span in which the curves of `estimate` show their shape, or 0 if there is none. */
+function getCurveSeconds({aggregate, assignment, retention}: RecoveryEstimate): number {
+  if (assignment.kind === 'drains') {
+    return assignment.drainSeconds;
+  }
+  return aggregate.kind === 'drains'
+    ? aggregate.drainSeconds * 1.5
+    : (retention?.deadlineSeconds ?? 0);
+}
+
+function calculateHorizonSeconds(estimate: RecoveryEstimate, targetSeconds: number): number {
+  const curveSeconds = getCurveSeconds(estimate) || targetSeconds * 2;
+  const markerTimes = [targetSeconds, estimate.retention?.deadlineSeconds ?? 0].filter(
+    seconds => seconds <= curveSeconds * MAX_MARKER_RATIO,
+  );
+  const horizonSeconds = Math.max(MIN_HORIZON_SECONDS, curveSeconds, ...markerTimes);
+  return Math.min(MAX_HORIZON_SECONDS, horizonSeconds * HORIZON_MARGIN);
+}
+
+function selectTickInterval(minSeconds: number): {amount: number; symbol: string; seconds: number} {
+  for (const {symbol, seconds, intervals} of TIME_UNITS) {
+    const amount = intervals.find(interval => interval * seconds >= minSeconds);
+    if (amount !== undefined) {
+      return {amount, symbol, seconds: amount * seconds};
+    }
+  }
+  const dayCount = ceilToRoundNumber(minSeconds / SECONDS_PER_DAY);
+  return {amount: dayCount, symbol: 'd', seconds: dayCount * SECONDS_PER_DAY};
+}
+
+export function createTimeAxis(estimate: RecoveryEstimate, targetSeconds: number): TimeAxis {
+  const horizonSeconds = calculateHorizonSeconds(estimate, targetSeconds);
+  const interval = selectTickInterval(horizonSeconds / MAX_TICK_INTERVAL_COUNT);
+  const stepSeconds = interval.seconds / STEPS_PER_TICK;
+  const stepCount = Math.ceil(horizonSeconds / stepSeconds);
+  const lastTickIndex = Math.floor(stepCount / STEPS_PER_TICK);
+
+  const ticks = [{seconds: 0, text: 'Now'}];
+  for (let index = 1; index <= lastTickIndex; index += 1) {
+    const amountText = formatNumber(index * interval.amount);
+    const text = index === lastTickIndex ? `${amountText} ${interval.symbol}` : amountText;
+    ticks.push({seconds: index * interval.seconds, text});
+  }
+  return {stepSeconds, stepCount, ticks};
+}
+
+/** Returns the top of the lag axis. Half of it is also a round number, for the middle tick. */
+export function calculateLagAxisMaximum(peakLag: number): number {
+  return 2 * ceilToRoundNumber(Math.max(5, peakLag / 2), [1, 1.5, 2, 2.5, 3, 4, 5, 6, 8, 10]);
+}

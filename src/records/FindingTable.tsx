@@ -1,0 +1,98 @@
+import {useCallback, useMemo, useState} from 'react';
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {openEntityEditor, useAppNavigation} from '../app/routes';
+import {countFindings} from '../domain/findings/findings';
+import type {Finding} from '../domain/findings/findings';
+import {RISK_BANDS} from '../domain/findings/risk';
+import type {RiskBand} from '../domain/findings/risk';
+import type {EntityType} from '../domain/schemas';
+import {RISK_BAND_LABELS} from '../presentation/findings/findingLabels';
+import {formatCount, formatNumber} from '../presentation/formatting';
+import {FilterChips} from '../ui/controls/FilterChips';
+import {FloatingButton} from '../ui/controls/FloatingButton';
+import {SearchField} from '../ui/controls/SearchField';
+import {NoMatchState} from '../ui/layout/EmptyState';
+import {Column} from '../ui/layout/flex';
+import {VirtualList} from '../ui/layout/VirtualList';
+import {SPACING} from '../ui/theme';
+import {FindingTableHeader} from './FindingTableHeader';
+import {FindingTableRow} from './FindingTableRow';
+import {useFindingTable} from './useFindingTable';
+import type {ValueColumn} from './useFindingTable';
+
+export type FindingTableProps<F extends Finding> = {
+  entityType: EntityType;
+  /** Sorted by name. */
+  findings: readonly F[];
+  valueColumns: readonly ValueColumn<F>[];
+};
+
+export function FindingTable<F extends Finding>({
+  entityType,
+  findings,
+  valueColumns,
+}: FindingTableProps<F>): ReactNode {
+  const navigation = useAppNavigation();
+  const [band, setBand] = useState<RiskBand | 'all'>('all');
+  const {table, rows, searchText} = useFindingTable(
+    findings,
+    valueColumns,
+    band === 'all' ? null : band,
+  );
+  const {bandCounts} = useMemo(() => countFindings(findings), [findings]);
+  const bandOptions = RISK_BANDS.map(value => ({
+    value,
+    label: `${RISK_BAND_LABELS[value]} ${formatNumber(bandCounts[value])}`,
+  }));
+  const renderRow = useCallback(
+    ({item}: {item: F}) => <FindingTableRow finding={item} valueColumns={valueColumns} />,
+    [valueColumns],
+  );
+
+  function clearFilters(): void {
+    table.setGlobalFilter('');
+    setBand('all');
+  }
+
+  return (
+    <>
+      <Column gap="xs" style={styles.controls}>
+        <SearchField
+          label={`Search ${entityType}s`}
+          placeholder={`Search ${formatCount(findings.length, entityType)}`}
+          value={searchText}
+          onChangeText={text => table.setGlobalFilter(text)}
+        />
+        <FilterChips
+          options={[{value: 'all', label: 'All'}, ...bandOptions]}
+          value={band}
+          onChange={setBand}
+        />
+      </Column>
+      {rows.length === 0 ? (
+        <NoMatchState noun={`${entityType}s`} onClear={clearFilters} />
+      ) : (
+        <>
+          <FindingTableHeader table={table} valueColumns={valueColumns} />
+          <VirtualList
+            data={rows}
+            keyExtractor={finding => finding.id}
+            renderItem={renderRow}
+            scrollResetKey={JSON.stringify([table.state.sorting, searchText, band])}
+            isFullWidth
+            hasFloatingButton
+          />
+          <FloatingButton
+            label={`Add ${entityType}`}
+            onPress={() => openEntityEditor(navigation, entityType)}
+          />
+        </>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs},
+});

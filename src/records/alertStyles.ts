@@ -1,0 +1,25 @@
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Server from 'lucide-react-native/icons/server';
+import Split from 'lucide-react-native/icons/split';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Unlink from 'lucide-react-native/icons/unlink';
+import UserX from 'lucide-react-native/icons/user-x';
+import type {Alert} from '../domain/findings/alerts';
+import {ALERT_TONES} from '../presentation/tones';
+import type {IconComponent} from '../ui/controls/Icon';
+import type {Tone} from '../ui/theme';
+
+export const ALERT_STYLES: Record<Alert, {tone: Tone; icon: IconComponent}> = {
+  dataExpires: {tone: ALERT_TONES.dataExpires, icon: Hourglass},
+  stalledPartition: {tone: ALERT_TONES.stalledPartition, icon: CirclePause},
+  noActiveConsumers: {tone: ALERT_TONES.noActiveConsumers, icon: UserX},
+  slowestConsumerOverTarget: {tone: ALERT_TONES.slowestConsumerOverTarget, icon: TriangleAlert},
+  singleReplica: {tone: ALERT_TONES.singleReplica, icon: Server},
+  changedSinceApproval: {tone: ALERT_TONES.changedSinceApproval, icon: Pencil},
+  needsData: {tone: ALERT_TONES.needsData, icon: CircleDashed},
+  unlinkedTopic: {tone: ALERT_TONES.unlinkedTopic, icon: Unlink},
+  sharedConsumers: {tone: ALERT_TONES.sharedConsumers, icon: Split},
+};

@@ -1,0 +1,97 @@
+import ArrowDownRight from 'lucide-react-native/icons/arrow-down-right';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {getRiskBand, RISK_BANDS} from '../domain/findings/risk';
+import type {BandCounts} from '../domain/findings/risk';
+import {Icon} from '../ui/controls/Icon';
+import {Text} from '../ui/controls/Text';
+import {Row} from '../ui/layout/flex';
+import {createStyleHook, RADIUS, SPACING, useColors} from '../ui/theme';
+
+type ScoreBadgeProps = {
+  score: number;
+  size?: 'small' | 'large';
+  /** Draws a low score in neutral colors, so that a record with alerts does not look healthy. */
+  hasAlerts?: boolean;
+};
+
+export function ScoreBadge({score, size = 'small', hasAlerts = false}: ScoreBadgeProps): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  const band = getRiskBand(score);
+  const tone = band === 'low' && hasAlerts ? 'neutral' : band;
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Score ${score}, ${band}`}
+      style={[styles.badge, styles[size], {backgroundColor: colors.tones[tone].background}]}
+    >
+      <Text
+        variant={size === 'large' ? 'heading' : 'secondaryStrong'}
+        color={tone}
+        isNumeric
+        isCompact
+      >
+        {score}
+      </Text>
+    </View>
+  );
+}
+
+type RiskChangeProps = Omit<ScoreBadgeProps, 'score'> & {
+  currentScore: number;
+  proposedScore: number;
+};
+
+export function RiskChange({
+  currentScore,
+  proposedScore,
+  ...badgeProps
+}: RiskChangeProps): ReactNode {
+  return (
+    <Row gap={badgeProps.size === 'large' ? 'sm' : 'xs'}>
+      <ScoreBadge score={currentScore} {...badgeProps} />
+      {proposedScore < currentScore && <Icon icon={ArrowDownRight} size={18} color="low" />}
+      {proposedScore === currentScore && <Icon icon={ArrowRight} size={18} />}
+      {proposedScore > currentScore && <Icon icon={ArrowUpRight} size={18} color="critical" />}
+      <ScoreBadge score={proposedScore} {...badgeProps} />
+    </Row>
+  );
+}
+
+/** The share of records in each band, most severe first. */
+export function RiskBar({bandCounts}: {bandCounts: BandCounts}): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  const populatedBands = RISK_BANDS.filter(band => bandCounts[band] > 0);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={RISK_BANDS.map(band => `${bandCounts[band]} ${band}`).join(', ')}
+      style={[styles.bar, populatedBands.length === 0 && styles.emptyBar]}
+    >
+      {populatedBands.map(band => (
+        <View
+          key={band}
+          style={[
+            styles.barSegment,
+            {flexGrow: bandCounts[band], backgroundColor: colors.tones[band].fill},
+          ]}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  badge: {alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACING.xs},
+  small: {minWidth: 36, minHeight: 26, borderRadius: RADIUS.badge},
+  large: {minWidth: 40, minHeight: 40, borderRadius: RADIUS.control},
+  bar: {height: 7, flexDirection: 'row', gap: 3, borderRadius: 4},
+  emptyBar: {backgroundColor: colors.surfaceMuted},
+  barSegment: {minWidth: 7, borderRadius: 4},
+}));

@@ -1,0 +1,41 @@
+import type {LucideIcon} from 'lucide-react-native';
+import {memo} from 'react';
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {getForegroundColor, RADIUS, useColors} from '../theme';
+import type {ForegroundColor, Tone} from '../theme';
+
+export type IconComponent = LucideIcon;
+
+type IconProps = {icon: IconComponent; size?: number; color?: ForegroundColor};
+
+/** Decorative: the adjacent text or the enclosing control supplies the label. */
+function UnmemoizedIcon({icon: Glyph, size = 20, color = 'muted'}: IconProps): ReactNode {
+  const colors = useColors();
+  return (
+    <View aria-hidden>
+      <Glyph size={size} color={getForegroundColor(colors, color)} />
+    </View>
+  );
+}
+
+export const Icon = memo(UnmemoizedIcon);
+
+export function IconTile({icon, tone = 'accent'}: {icon: IconComponent; tone?: Tone}): ReactNode {
+  const colors = useColors();
+  return (
+    <View style={[styles.tile, {backgroundColor: colors.tones[tone].background}]}>
+      <Icon icon={icon} color={tone} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    width: 40,
+    height: 40,
+    borderRadius: RADIUS.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

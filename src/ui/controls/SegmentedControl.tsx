@@ -1,0 +1,57 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {createStyleHook, RADIUS, SPACING, useIsLargeText} from '../theme';
+import type {ChoiceProps} from './choice';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value> & {label: string}): ReactNode {
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={isLargeText ? styles.contentSizedTarget : styles.target}
+          >
+            <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+              <Text
+                variant="secondaryStrong"
+                color={isSelected ? 'default' : 'muted'}
+                align="center"
+                isCompact
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.surfaceMuted,
+  },
+  target: {flex: 1, padding: 3},
+  contentSizedTarget: {flexGrow: 1, padding: 3},
+  segment: {flexGrow: 1, justifyContent: 'center', padding: SPACING.xs, borderRadius: 9},
+  selectedSegment: {borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface},
+}));

@@ -1,0 +1,59 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, Text as NativeText} from 'react-native';
+import type {TextProps as NativeTextProps} from 'react-native';
+import {COMPACT_FONT_SCALE, getForegroundColor, TYPOGRAPHY, useColors} from '../theme';
+import type {ForegroundColor} from '../theme';
+
+export type TextProps = NativeTextProps & {
+  variant?: keyof typeof TYPOGRAPHY;
+  color?: ForegroundColor;
+  align?: 'center' | 'right';
+  /** Uses tabular digits. */
+  isNumeric?: boolean;
+  /** Limits system text scaling, for fixed-size areas. */
+  isCompact?: boolean;
+  /** Takes the remaining width of a row. */
+  isFlexible?: boolean;
+};
+
+export function Text({
+  variant = 'body',
+  color = 'default',
+  align,
+  isNumeric = false,
+  isCompact = false,
+  isFlexible = false,
+  style,
+  ...textProps
+}: TextProps): ReactNode {
+  const colors = useColors();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={isCompact ? COMPACT_FONT_SCALE : undefined}
+      {...textProps}
+      style={[
+        styles.text,
+        styles[variant],
+        {color: getForegroundColor(colors, color)},
+        align && styles[align],
+        isNumeric && styles.numeric,
+        isFlexible && styles.flexible,
+        style,
+      ]}
+    />
+  );
+}
+
+/** A topic name or group id on one line. */
+export function NameText(props: TextProps): ReactNode {
+  return <Text variant="mono" numberOfLines={1} ellipsizeMode="middle" {...props} />;
+}
+
+const styles = StyleSheet.create({
+  ...TYPOGRAPHY,
+  text: {flexShrink: 1},
+  center: {textAlign: 'center'},
+  right: {textAlign: 'right'},
+  numeric: {fontVariant: ['tabular-nums']},
+  flexible: {flex: 1},
+});

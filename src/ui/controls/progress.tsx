@@ -1,0 +1,50 @@
+import type {ReactNode} from 'react';
+import {ActivityIndicator, View} from 'react-native';
+import {Column} from '../layout/flex';
+import {createStyleHook, MIN_TOUCH_SIZE, useColors} from '../theme';
+import {Text} from './Text';
+
+/** Fills the body of a screen during work of unknown duration. */
+export function LoadingState({label}: {label: string}): ReactNode {
+  const colors = useColors();
+  return (
+    <Column isFlexible align="center" justify="center" gap="md">
+      <ActivityIndicator aria-label={label} size="large" color={colors.accent} />
+      <Text color="muted">{label}</Text>
+    </Column>
+  );
+}
+
+/** Sits among a header's actions during work of unknown duration. */
+export function BusyIndicator({label}: {label: string}): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <ActivityIndicator aria-label={label} color={colors.accent} style={styles.busyIndicator} />
+  );
+}
+
+/** `fraction` is from 0 to 1. */
+export function ProgressBar({label, fraction}: {label: string; fraction: number}): ReactNode {
+  const styles = useStyles();
+  const percent = Math.round(fraction * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
+      <View style={[styles.fill, {width: `${percent}%`}]} />
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  busyIndicator: {width: MIN_TOUCH_SIZE},
+  track: {height: 8, borderRadius: 4, backgroundColor: colors.accentMuted},
+  fill: {height: 8, borderRadius: 4, backgroundColor: colors.accent},
+}));

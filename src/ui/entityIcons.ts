@@ -1,6 +1,0 @@
-import Layers from 'lucide-react-native/icons/layers';
-import Users from 'lucide-react-native/icons/users';
-import type {EntityType} from '../domain/schemas';
-import type {IconComponent} from './Icon';
-
-export const ENTITY_ICONS: Record<EntityType, IconComponent> = {topic: Layers, group: Users};

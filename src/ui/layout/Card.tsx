@@ -1,0 +1,85 @@
+import {Children} from 'react';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import type {StyleProp, ViewStyle} from 'react-native';
+import {Card as PaperCard} from 'react-native-paper';
+import {Text} from '../controls/Text';
+import {createStyleHook, RADIUS, SPACING} from '../theme';
+
+type CardProps = {children: ReactNode; isPadded?: boolean; style?: StyleProp<ViewStyle>};
+
+export function Card({children, isPadded = false, style}: CardProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <PaperCard mode="contained" style={styles.card}>
+      <View style={[styles.content, isPadded && styles.padded, style]}>{children}</View>
+    </PaperCard>
+  );
+}
+
+export function Divider(): ReactNode {
+  const styles = useStyles();
+  return <View style={styles.divider} />;
+}
+
+/** A card with a divider between its children. */
+export function CardList({children}: {children: ReactNode}): ReactNode {
+  const styles = useStyles();
+  return (
+    <Card>
+      {/* The negative margin moves the first row's border outside the card's clipping area. */}
+      <View style={styles.list}>
+        {Children.map(children, child => child && <View style={styles.divider}>{child}</View>)}
+      </View>
+    </Card>
+  );
+}
+
+/** The only row of a `CardList` that has no items. */
+export function CardNote({text}: {text: string}): ReactNode {
+  const styles = useStyles();
+  return (
+    <Text variant="secondary" color="muted" style={styles.note}>
+      {text}
+    </Text>
+  );
+}
+
+type CardSegmentProps = {children: ReactNode; isFirst: boolean; isLast: boolean};
+
+/** One row of a virtualized list whose rows together look like a `CardList`. */
+export function CardSegment({children, isFirst, isLast}: CardSegmentProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.segment, isFirst && styles.firstSegment, isLast && styles.lastSegment]}>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  card: {
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+  },
+  content: {borderRadius: RADIUS.card - 1, overflow: 'hidden'},
+  padded: {padding: SPACING.lg, gap: SPACING.md},
+  note: {paddingHorizontal: SPACING.lg, paddingVertical: 14},
+  list: {marginTop: -1},
+  divider: {borderTopWidth: 1, borderTopColor: colors.border},
+  segment: {
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
+  },
+  firstSegment: {borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card},
+  lastSegment: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: RADIUS.card,
+    borderBottomRightRadius: RADIUS.card,
+  },
+}));

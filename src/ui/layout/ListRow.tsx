@@ -1,0 +1,113 @@
+import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {Icon} from '../controls/Icon';
+import type {IconComponent} from '../controls/Icon';
+import {NameText, Text} from '../controls/Text';
+import {Touchable} from '../controls/Touchable';
+import {createStyleHook, SPACING} from '../theme';
+import type {ForegroundColor} from '../theme';
+import {Column, Row} from './flex';
+
+type RowContentProps = {
+  title: string;
+  description?: string;
+  icon?: IconComponent;
+  /** Color of the title and the icon. */
+  color?: ForegroundColor;
+  /** Renders `title` as a topic name or group id. */
+  isName?: boolean;
+  trailing?: ReactNode;
+};
+
+export function RowContent({
+  title,
+  description,
+  icon,
+  color,
+  isName = false,
+  trailing,
+}: RowContentProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Row gap="md" style={styles.row}>
+      {icon && <Icon icon={icon} color={color} />}
+      <Column isFlexible>
+        {isName ? (
+          <NameText color={color}>{title}</NameText>
+        ) : (
+          <Text variant={description === undefined ? 'body' : 'bodyStrong'} color={color}>
+            {title}
+          </Text>
+        )}
+        {description !== undefined && (
+          <Text variant="secondary" color="muted">
+            {description}
+          </Text>
+        )}
+      </Column>
+      {trailing}
+    </Row>
+  );
+}
+
+/** A pressable row. `trailing` defaults to a chevron; pass null for none. */
+export function ListRow({
+  onPress,
+  trailing = <Icon icon={ChevronRight} size={18} />,
+  ...contentProps
+}: RowContentProps & {onPress: () => void}): ReactNode {
+  return (
+    <Touchable
+      aria-label={contentProps.title}
+      accessibilityHint={contentProps.description}
+      onPress={() => onPress()}
+    >
+      <RowContent {...contentProps} trailing={trailing} />
+    </Touchable>
+  );
+}
+
+/** Decorative: the enclosing control has the checkbox role and state. */
+export function CheckboxMark({isChecked}: {isChecked: boolean}): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.checkbox, isChecked && styles.checkedCheckbox]}>
+      {isChecked && <Icon icon={Check} size={16} color="onAccent" />}
+    </View>
+  );
+}
+
+type CheckboxRowProps = Omit<RowContentProps, 'trailing'> & {
+  isChecked: boolean;
+  onChange: (isChecked: boolean) => void;
+};
+
+export function CheckboxRow({isChecked, onChange, ...contentProps}: CheckboxRowProps): ReactNode {
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={contentProps.title}
+      accessibilityHint={contentProps.description}
+      aria-checked={isChecked}
+      onPress={() => onChange(!isChecked)}
+    >
+      <RowContent {...contentProps} trailing={<CheckboxMark isChecked={isChecked} />} />
+    </Touchable>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  row: {minHeight: 48, paddingHorizontal: SPACING.lg, paddingVertical: 10},
+  checkbox: {
+    width: 22,
+    height: 22,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1.5,
+    borderColor: colors.textMuted,
+    borderRadius: 7,
+  },
+  checkedCheckbox: {borderColor: colors.accent, backgroundColor: colors.accent},
+}));

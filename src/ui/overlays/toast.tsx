@@ -1,0 +1,96 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import X from 'lucide-react-native/icons/x';
+import type {ReactNode} from 'react';
+import {AccessibilityInfo} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import type {ToastConfig, ToastConfigParams} from 'react-native-toast-message';
+import {IconButton, LinkButton} from '../controls/Button';
+import {Icon} from '../controls/Icon';
+import {Text} from '../controls/Text';
+import {Column, Row} from '../layout/flex';
+import {createStyleHook, MAX_CONTENT_WIDTH, RADIUS, SPACING} from '../theme';
+
+const SUCCESS_VISIBILITY_MS = 2_500;
+
+function announceToast(title: string, message: string | undefined): void {
+  AccessibilityInfo.announceForAccessibility(
+    message === undefined ? title : `${title}. ${message}`,
+  );
+}
+
+export function showSuccessToast(title: string, message?: string): void {
+  const visibilityTime = SUCCESS_VISIBILITY_MS * (message === undefined ? 1 : 2);
+  Toast.show({type: 'success', text1: title, text2: message, visibilityTime});
+  announceToast(title, message);
+}
+
+/** The toast stays until the user retries or dismisses it. */
+export function showErrorToast(title: string, message: string, onRetry?: () => void): void {
+  Toast.show({type: 'error', text1: title, text2: message, autoHide: false, props: {onRetry}});
+  announceToast(title, message);
+}
+
+export function hideToast(): void {
+  Toast.hide();
+}
+
+function ToastCard({
+  type,
+  text1,
+  text2,
+  props,
+}: ToastConfigParams<{onRetry?: () => void}>): ReactNode {
+  const styles = useStyles();
+  const isError = type === 'error';
+
+  function retryAction(): void {
+    hideToast();
+    props.onRetry?.();
+  }
+
+  return (
+    <Row style={[styles.toast, !isError && styles.successToast]}>
+      <Icon icon={isError ? CircleAlert : CircleCheck} color={isError ? 'critical' : 'low'} />
+      <Column isFlexible style={styles.text}>
+        <Text variant="bodyStrong" numberOfLines={2} isCompact>
+          {text1}
+        </Text>
+        {text2 !== undefined && (
+          <Text variant="secondary" color="muted" numberOfLines={5} isCompact>
+            {text2}
+          </Text>
+        )}
+      </Column>
+      {props.onRetry && <LinkButton label="Retry" onPress={retryAction} />}
+      {isError && <IconButton icon={X} label="Dismiss message" color="muted" onPress={hideToast} />}
+    </Row>
+  );
+}
+
+// The library keeps a hidden toast mounted off screen, where screen readers would still reach it.
+const renderToast: ToastConfig[string] = params => params.isVisible && <ToastCard {...params} />;
+const TOAST_CONFIG: ToastConfig = {success: renderToast, error: renderToast};
+
+export function ToastHost(): ReactNode {
+  const {top} = useSafeAreaInsets();
+  return <Toast config={TOAST_CONFIG} topOffset={top + SPACING.xs} />;
+}
+
+const useStyles = createStyleHook(colors => ({
+  toast: {
+    width: '94%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    minHeight: 54,
+    paddingLeft: SPACING.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+    boxShadow: '0 8px 24px rgba(12, 15, 21, 0.22)',
+  },
+  // Touches pass through to the header below.
+  successToast: {pointerEvents: 'none'},
+  text: {paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm},
+}));
