@@ -5,7 +5,11 @@ module.exports = {
   env: {
     // Metro has no tree shaking; this plugin limits the bundle to the imported Paper components.
     production: {plugins: ['react-native-paper/babel']},
-    // Jest's CommonJS runtime does not support `import()`.
-    test: {plugins: ['@babel/plugin-transform-dynamic-import']},
+    test: {
+      // Like Metro's inline requires, this loads a module on first use.
+      presets: [['module:@react-native/babel-preset', {lazyImportExportTransform: () => true}]],
+      // Jest's CommonJS runtime does not support `import()`.
+      plugins: ['@babel/plugin-transform-dynamic-import'],
+    },
   },
 };

@@ -27,7 +27,9 @@ export default defineConfig({
     launchOptions: {executablePath: findChromium()},
   },
   webServer: {
-    command: `npm run dev -- --mode e2e --port ${port} --strictPort`,
+    // One bundle loads faster than the dev server's modules. A development build keeps React's warnings.
+    command: `npm run dev:bundled -- --port ${port} --strictPort`,
+    env: {NODE_ENV: 'development'},
     cwd: __dirname,
     url: baseURL,
     timeout: 180_000,

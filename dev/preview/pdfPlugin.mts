@@ -1,7 +1,7 @@
 import type {IncomingMessage, ServerResponse} from 'node:http';
 import {text as readText} from 'node:stream/consumers';
 import {require as requireTypeScript} from 'tsx/cjs/api';
-import type {Plugin} from 'vite';
+import type {Plugin, PreviewServer, ViteDevServer} from 'vite';
 import {PDF_ENDPOINT_PATH} from './pdfEndpoint.mts';
 
 type PrintPdfModule = typeof import('../printPdf');
@@ -18,13 +18,16 @@ async function handlePdfRequest(request: IncomingMessage, response: ServerRespon
   response.writeHead(200, {'Content-Type': 'application/pdf'}).end(pdfBytes);
 }
 
+function addPdfEndpoint({middlewares}: ViteDevServer | PreviewServer): void {
+  middlewares.use(PDF_ENDPOINT_PATH, (request, response, next) => {
+    handlePdfRequest(request, response).catch(next);
+  });
+}
+
 export function createPdfPlugin(): Plugin {
   return {
     name: 'print-pdf',
-    configureServer(server) {
-      server.middlewares.use(PDF_ENDPOINT_PATH, (request, response, next) => {
-        handlePdfRequest(request, response).catch(next);
-      });
-    },
+    configureServer: addPdfEndpoint,
+    configurePreviewServer: addPdfEndpoint,
   };
 }
