@@ -1,4 +1,4 @@
-import {useCallback} from 'react';
+import {useCallback, useState} from 'react';
 import type {ReactNode} from 'react';
 import {useColorScheme} from 'react-native';
 import {ServicesContext} from '../services/ServicesContext';
@@ -41,7 +41,10 @@ export function App({services}: AppProps): ReactNode {
 }
 
 function CatalogLoader({services}: AppProps): ReactNode {
-  const catalog = useAsyncValue(useCallback(() => openCatalog(services), [services]));
+  const [migrationProgress, setMigrationProgress] = useState<number>();
+  const catalog = useAsyncValue(
+    useCallback(() => openCatalog(services, setMigrationProgress), [services]),
+  );
 
   if (catalog.status === 'loaded') {
     return (
@@ -53,7 +56,12 @@ function CatalogLoader({services}: AppProps): ReactNode {
   return (
     <Screen>
       {catalog.status === 'loading' ? (
-        <LoadingState label="Opening your workspaces" />
+        <LoadingState
+          label={
+            migrationProgress === undefined ? 'Opening your workspaces' : 'Updating your workspaces'
+          }
+          fraction={migrationProgress}
+        />
       ) : (
         <LoadFailure
           title="Could not open your data"

@@ -1,11 +1,13 @@
-import {useCallback} from 'react';
+import {useCallback, useSyncExternalStore} from 'react';
 import type {ReactNode} from 'react';
 import {useCatalog, WorkspaceStoreContext} from '../store/hooks';
 import {LoadingState} from '../ui/controls/progress';
 import {useAsyncValue} from '../ui/hooks/useAsyncValue';
+import {useCloseWhenDeleted} from '../ui/hooks/useCloseWhenDeleted';
 import {Header} from '../ui/layout/Header';
 import {Screen} from '../ui/layout/Screen';
 import {LoadFailure} from './LoadFailure';
+import {useAppNavigation} from './routes';
 import type {ScreenProps} from './routes';
 import {WorkspaceNavigator} from './WorkspaceNavigator';
 
@@ -16,6 +18,16 @@ export function WorkspaceLoader({route}: ScreenProps<'Workspace'>): ReactNode {
     useCallback(() => catalog.openWorkspace(workspaceId), [catalog, workspaceId]),
   );
 
+  const navigation = useAppNavigation();
+  const isDeleted = useSyncExternalStore(
+    catalog.subscribe,
+    () => !catalog.listWorkspaces().some(({id}) => id === workspaceId),
+  );
+  useCloseWhenDeleted(isDeleted, () => navigation.popTo('Workspaces'));
+
+  if (isDeleted) {
+    return null;
+  }
   if (store.status === 'loaded') {
     return (
       <WorkspaceStoreContext value={store.value}>

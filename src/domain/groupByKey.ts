@@ -1,4 +1,4 @@
-/** `Map.groupBy`, which the benchmark's Hermes version lacks. */
+/** `Map.groupBy`, which Node 20 lacks. */
 export function groupByKey<Item, Key>(
   items: readonly Item[],
   getKey: (item: Item) => Key,

@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-import {strToU8} from 'fflate';
 import {
   buildEvidence,
   buildGroup,
@@ -36,7 +35,7 @@ function buildWorkspaceWithEvidence(entryCount, text) {
 test('identifies the file by format and schemaVersion', () => {
   const file = JSON.parse(serializeWorkspace(buildWorkspaceData(), TEST_TIMESTAMP));
 
-  expect(file).toMatchObject({format: 'kafka-capacity-planner/workspace', schemaVersion: 1});
+  expect(file).toMatchObject({format: 'kafka-capacity-planner/workspace', schemaVersion: 2});
 });
 
 test('includes the score and band of each topic and group', () => {
@@ -54,9 +53,7 @@ test('includes the score and band of each topic and group', () => {
 test('round-trips every record of a generated workspace', () => {
   fc.assert(
     fc.property(workspaceArbitrary, data => {
-      const restored = runTask(
-        parseWorkspaceJson(strToU8(serializeWorkspace(data, TEST_TIMESTAMP))),
-      );
+      const restored = runTask(parseWorkspaceJson(serializeWorkspace(data, TEST_TIMESTAMP)));
 
       expect(sortRecordsById(restored)).toEqual(data);
     }),
@@ -69,9 +66,7 @@ test('writes the same text again after a restore', () => {
     fc.property(workspaceArbitrary, data => {
       const json = serializeWorkspace(data, TEST_TIMESTAMP);
 
-      expect(serializeWorkspace(runTask(parseWorkspaceJson(strToU8(json))), TEST_TIMESTAMP)).toBe(
-        json,
-      );
+      expect(serializeWorkspace(runTask(parseWorkspaceJson(json)), TEST_TIMESTAMP)).toBe(json);
     }),
     {seed: 311},
   );
@@ -80,9 +75,7 @@ test('writes the same text again after a restore', () => {
 test('round-trips an unpaired surrogate', () => {
   const data = buildWorkspaceData({topics: [buildTopic({notes: 'truncated \uD83D'})]});
 
-  expect(runTask(parseWorkspaceJson(strToU8(serializeWorkspace(data, TEST_TIMESTAMP))))).toEqual(
-    data,
-  );
+  expect(runTask(parseWorkspaceJson(serializeWorkspace(data, TEST_TIMESTAMP)))).toEqual(data);
 });
 
 test('refuses a file above 100 MB, counted in UTF-8 bytes', () => {

@@ -2,11 +2,11 @@ import {strToU8} from 'fflate';
 import type {Finding} from '../domain/findings/findings';
 import type {RiskBand} from '../domain/findings/risk';
 import {listWorkspaceFindings} from '../domain/findings/workspaceFindings';
-import {groupByKey} from '../domain/groupByKey';
 import {MAX_WORKSPACE_FILE_BYTES} from '../domain/limits';
 import {createGroup, createTopic, SCHEMA_VERSION} from '../domain/schemas';
-import type {Evidence} from '../domain/schemas';
 import {compareCodeUnits} from '../domain/text';
+import {mapTables, TABLE_IDS} from '../domain/workspace/tables';
+import type {RecordLists, TableId} from '../domain/workspace/tables';
 import type {WorkspaceData} from '../domain/workspace/workspaceData';
 import {WORKSPACE_FILE_FORMAT} from '../domain/workspace/workspaceFile';
 import {DISCLAIMER} from '../presentation/disclaimer';
@@ -50,16 +50,11 @@ export function serializeWorkspace(
 ): string {
   const topics: ScoredRecord[] = [];
   const groups: ScoredRecord[] = [];
-  const evidence: Evidence[] = [];
-  // Writing evidence in the order of its entities avoids a sort of the whole table.
-  const evidenceByEntityId = groupByKey(data.evidence, entry => entry.entityId);
   for (const finding of findings) {
     const records = finding.entityType === 'topic' ? topics : groups;
     records.push(createScoredRecord(finding));
-    for (const entry of evidenceByEntityId.get(finding.id)?.sort(compareIds) ?? []) {
-      evidence.push(entry);
-    }
   }
+  const otherTableIds = TABLE_IDS.filter(tableId => tableId !== 'topics' && tableId !== 'groups');
   const json = JSON.stringify({
     format: WORKSPACE_FILE_FORMAT,
     schemaVersion: SCHEMA_VERSION,
@@ -69,9 +64,9 @@ export function serializeWorkspace(
     assumptions: data.assumptions,
     topics,
     groups,
-    evidence,
-    decisions: data.decisions.slice().sort(compareIds),
-    imports: data.imports.slice().sort(compareIds),
+    ...mapTables<Partial<RecordLists<TableId>>>(otherTableIds, tableId =>
+      data[tableId].slice().sort(compareIds),
+    ),
   });
   assertRestorableSize(json);
   return json;

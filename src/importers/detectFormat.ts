@@ -1,9 +1,9 @@
 import type {IncrementalTask} from '../tasks/runTask';
+import {LINE_SYNTAXES} from './formats';
 import {countKnownHeaders} from './formats/spreadsheet/columnMapping';
+import type {LineSyntax} from './formats/types';
 import {findUnsupportedOutputError} from './formats/unsupportedOutput';
 import type {ImportError} from './ImportError';
-import {LINE_FORMATS} from './parseToolOutput';
-import type {LineFormat} from './parseToolOutput';
 import {isJsonStart} from './text/jsonDocuments';
 import {scanLines} from './text/scanLines';
 
@@ -18,20 +18,20 @@ const JSON_LINE_PATTERN = /^\s*["{[]/;
 
 type DetectedFormat =
   | {kind: 'json' | 'spreadsheet'}
-  | {kind: 'toolOutput'; lineFormat: LineFormat}
+  | {kind: 'toolOutput'; lineSyntax: LineSyntax}
   | {kind: 'unsupported'; error: ImportError};
 
-function findLineFormat(lineText: string): LineFormat | undefined {
-  return LINE_FORMATS.find(format => format.isSignatureLine(lineText));
+function findLineSyntax(lineText: string): LineSyntax | undefined {
+  return LINE_SYNTAXES.find(format => format.isSignatureLine(lineText));
 }
 
 function detectSignature(lineText: string): DetectedFormat | null {
   if (isJsonStart(lineText)) {
     return {kind: 'json'};
   }
-  const lineFormat = findLineFormat(lineText);
-  if (lineFormat) {
-    return {kind: 'toolOutput', lineFormat};
+  const lineSyntax = findLineSyntax(lineText);
+  if (lineSyntax) {
+    return {kind: 'toolOutput', lineSyntax};
   }
   const error = findUnsupportedOutputError(lineText);
   return error ? {kind: 'unsupported', error} : null;
@@ -71,7 +71,7 @@ export function* hasToolOutputOutsideJson(text: string): IncrementalTask<boolean
   let hasToolOutput = false;
   yield* scanLines(text, line => {
     const lineText = line.text.slice(0, SIGNATURE_LENGTH);
-    hasToolOutput = !JSON_LINE_PATTERN.test(lineText) && findLineFormat(lineText) !== undefined;
+    hasToolOutput = !JSON_LINE_PATTERN.test(lineText) && findLineSyntax(lineText) !== undefined;
     return hasToolOutput || line.lineNumber >= MAX_SEARCHED_LINE_COUNT;
   });
   return hasToolOutput;

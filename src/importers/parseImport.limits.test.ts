@@ -73,7 +73,11 @@ describe.each(Object.entries(GENERATORS))('%s output', (_toolName, generateText)
   });
 
   test('yields progress in ascending order from 0 to 1', () => {
-    const progressValues = [...parseImport(generateText(5_000))];
+    let timeMs = 0;
+    const clockSpy = jest.spyOn(Date, 'now').mockImplementation(() => (timeMs += 1));
+
+    const progressValues = [...parseImport(generateText(500))];
+    clockSpy.mockRestore();
 
     expect(progressValues.length).toBeGreaterThan(20);
     expect([0, ...progressValues, 1]).toEqual(

@@ -1,15 +1,18 @@
 import {MAX_IMPORT_BYTES} from '../domain/limits';
 import {WORKSPACE_FILE_FORMAT} from '../domain/workspace/workspaceFile';
 import {formatBytes} from '../presentation/formatting';
+import {runPasses} from '../tasks/passes';
 import {scaleProgress} from '../tasks/runTask';
 import type {IncrementalTask} from '../tasks/runTask';
 import {detectFormat, hasToolOutputOutsideJson} from './detectFormat';
+import {JSON_SYNTAXES} from './formats';
 import {parsePlanningJson} from './formats/planningJson/planningJson';
-import {parseSpreadsheet} from './formats/spreadsheet/parseSpreadsheet';
+import {createSpreadsheetReader} from './formats/spreadsheet/parseSpreadsheet';
 import type {SpreadsheetOptions, SpreadsheetTable} from './formats/spreadsheet/parseSpreadsheet';
+import {createTableReader} from './formats/spreadsheet/readTable';
+import type {LineSyntax, Reader} from './formats/types';
 import {ImportError} from './ImportError';
 import {hasLineFormatMarker, isToolDocument, parseToolOutput} from './parseToolOutput';
-import type {LineFormat} from './parseToolOutput';
 import {decodeText} from './text/decodeText';
 import {getProperty} from './text/documentValues';
 import {findJsonSources, parseJson} from './text/jsonDocuments';
@@ -19,15 +22,12 @@ import {validateRecords} from './validateRecords';
 /** `table` is present when the input is a spreadsheet. */
 export type ParsedImport = ParsedRecords & {table?: SpreadsheetTable};
 
-/** Substrings of the JSON that kcat and kubectl print. */
-const TOOL_DOCUMENT_MARKERS = ['"originating_broker"', '"KafkaTopic"'];
-
 function readText(input: Uint8Array | string): string {
   // Tool output is ASCII, so a pasted character counts as one byte.
   if (input.length > MAX_IMPORT_BYTES) {
     throw new ImportError(
       'tooLarge',
-      `It is larger than ${formatBytes(MAX_IMPORT_BYTES)}.`,
+      `It has ${formatBytes(input.length)}, and the limit is ${formatBytes(MAX_IMPORT_BYTES)}.`,
       'Split it into smaller files and import them one at a time.',
     );
   }
@@ -43,7 +43,12 @@ function readText(input: Uint8Array | string): string {
 }
 
 function hasToolDocumentMarker(text: string): boolean {
-  return TOOL_DOCUMENT_MARKERS.some(marker => text.includes(marker));
+  return JSON_SYNTAXES.some(({marker}) => text.includes(marker));
+}
+
+function* runReader<Records>({passes = [], getRecords}: Reader<Records>): IncrementalTask<Records> {
+  yield* runPasses(passes);
+  return getRecords();
 }
 
 function* parseJsonDocument(document: unknown): IncrementalTask<ParsedRecords> {
@@ -62,13 +67,13 @@ function* parseJsonDocument(document: unknown): IncrementalTask<ParsedRecords> {
 /** Parses a terminal session, which can hold the output of several tools. */
 function* parseTranscript(
   text: string,
-  leadingFormat: LineFormat | null,
+  leadingSyntax: LineSyntax | null,
 ): IncrementalTask<ParsedRecords> {
   const sources = hasToolDocumentMarker(text)
     ? yield* scaleProgress(findJsonSources(text), 0, 0.1)
     : [];
   const documents = sources.filter(hasToolDocumentMarker).map(parseJson);
-  return yield* scaleProgress(parseToolOutput(text, leadingFormat, documents), 0.1, 1);
+  return yield* scaleProgress(parseToolOutput(text, leadingSyntax, documents), 0.1, 1);
 }
 
 /** Parses text whose first output is JSON, alone or between prompts and code fences. */
@@ -106,13 +111,15 @@ function* parseText(
     case 'unsupported':
       throw format.error;
     case 'toolOutput': {
-      const transcript = isFile && format.lineFormat.isHandEdited ? `${text}\n` : text;
-      return yield* scaleProgress(parseTranscript(transcript, format.lineFormat), 0.05, 1);
+      const transcript = isFile && format.lineSyntax.isHandEdited ? `${text}\n` : text;
+      return yield* scaleProgress(parseTranscript(transcript, format.lineSyntax), 0.05, 1);
     }
     case 'json':
       return yield* scaleProgress(parseJsonText(text), 0.05, 1);
-    case 'spreadsheet':
-      return yield* scaleProgress(parseSpreadsheet(text, options), 0.05, 1);
+    case 'spreadsheet': {
+      const table = yield* scaleProgress(runReader(createTableReader(text)), 0.05, 0.4);
+      return yield* scaleProgress(runReader(createSpreadsheetReader(table, options)), 0.4, 1);
+    }
   }
 }
 

@@ -1,69 +1,27 @@
 import {formatCount} from '../presentation/formatting';
+import {runPasses} from '../tasks/passes';
 import {scaleProgress} from '../tasks/runTask';
 import type {IncrementalTask} from '../tasks/runTask';
 import {combineRecords, isEmptyResult} from './combineRecords';
-import {isGroupsDescribeLine, parseGroupsDescribe} from './formats/groupsDescribe/groupsDescribe';
-import {isExporterLine} from './formats/kafkaExporter/exporterSample';
-import {parseKafkaExporter} from './formats/kafkaExporter/kafkaExporter';
-import {
-  isKubernetesDocument,
-  parseStrimziJson,
-} from './formats/kafkaTopicResource/strimziResources';
-import {isStrimziLine, parseStrimziYaml} from './formats/kafkaTopicResource/strimziYaml';
-import {isKcatMetadata, parseKcatMetadata} from './formats/kcatMetadata/kcatMetadata';
-import {isRpkGroupHeader, parseRpkGroupDescribe} from './formats/rpk/rpkGroupDescribe';
-import {isRpkTopicListHeader, parseRpkTopicList} from './formats/rpk/rpkTopicList';
-import {isTopicsDescribeLine, parseTopicsDescribe} from './formats/topicsDescribe/topicsDescribe';
+import {IMPORT_FORMATS, JSON_SYNTAXES, LINE_SYNTAXES} from './formats';
+import type {LineReader, LineSyntax, Reader} from './formats/types';
 import {ImportError} from './ImportError';
+import {scanLines} from './text/scanLines';
 import type {ParsedRecords} from './types';
 import {assertRecordCount} from './validateRecords';
 
 const MAX_WARNING_COUNT = 10;
 
-export type LineFormat = {
-  /** True for a line that only this format has. */
-  isSignatureLine: (lineText: string) => boolean;
-  /** Substrings that show cheaply whether the format may follow another one in the input. */
-  markers: string[];
-  /** Reads the whole input and ignores the lines of other formats. */
-  parseText: (text: string) => IncrementalTask<ParsedRecords>;
-  /** True for a format that people edit, whose files are complete without a final line break. */
-  isHandEdited?: boolean;
-};
-
-/** Where two formats describe one topic, the later entry wins: observed state after desired. */
-export const LINE_FORMATS: readonly LineFormat[] = [
-  {
-    isSignatureLine: isStrimziLine,
-    markers: ['KafkaTopic'],
-    parseText: parseStrimziYaml,
-    isHandEdited: true,
-  },
-  {isSignatureLine: isRpkTopicListHeader, markers: ['REPLICAS'], parseText: parseRpkTopicList},
-  {isSignatureLine: isTopicsDescribeLine, markers: ['Topic:'], parseText: parseTopicsDescribe},
-  {
-    isSignatureLine: isExporterLine,
-    markers: ['kafka_topic_partition', 'kafka_consumergroup_'],
-    parseText: parseKafkaExporter,
-  },
-  {isSignatureLine: isRpkGroupHeader, markers: ['MEMBER-ID'], parseText: parseRpkGroupDescribe},
-  {
-    isSignatureLine: isGroupsDescribeLine,
-    markers: ['CURRENT-OFFSET'],
-    parseText: parseGroupsDescribe,
-  },
-];
-
-function hasMarker(text: string, format: LineFormat): boolean {
-  return format.markers.some(marker => text.includes(marker));
+function hasMarker(text: string, syntax: LineSyntax): boolean {
+  return syntax.markers.some(marker => text.includes(marker));
 }
 
 export function hasLineFormatMarker(text: string): boolean {
-  return LINE_FORMATS.some(format => hasMarker(text, format));
+  return LINE_SYNTAXES.some(syntax => hasMarker(text, syntax));
 }
 
 export function isToolDocument(document: unknown): boolean {
-  return isKcatMetadata(document) || isKubernetesDocument(document);
+  return JSON_SYNTAXES.some(syntax => syntax.isDocument(document));
 }
 
 function summarizeWarnings(warnings: string[]): string[] {
@@ -77,40 +35,39 @@ function summarizeWarnings(warnings: string[]): string[] {
     : distinctWarnings;
 }
 
-/** Returns `leadingFormat` and the other formats that `text` may contain. */
-function* listLineFormats(
+/** Returns a reader for `leadingSyntax`, and for each other format that the input may contain. */
+function createReaders(
   text: string,
-  leadingFormat: LineFormat | null,
-): IncrementalTask<LineFormat[]> {
-  const lineFormats: LineFormat[] = [];
-  for (const format of LINE_FORMATS) {
-    if (format === leadingFormat || hasMarker(text, format)) {
-      lineFormats.push(format);
+  leadingSyntax: LineSyntax | null,
+  documents: unknown[],
+): (Reader | LineReader)[] {
+  const readers: Reader[] = [];
+  for (const {json, lines} of IMPORT_FORMATS) {
+    if (json && documents.some(json.isDocument)) {
+      readers.push(json.createReader(documents.filter(json.isDocument)));
     }
-    yield 0;
+    if (lines && (lines === leadingSyntax || hasMarker(text, lines))) {
+      readers.push(lines.createReader());
+    }
   }
-  return lineFormats;
+  return readers;
 }
 
 /** Parses every tool's output in `text`, and the JSON `documents`, into one result. */
 export function* parseToolOutput(
   text: string,
-  leadingFormat: LineFormat | null,
+  leadingSyntax: LineSyntax | null,
   documents: unknown[],
 ): IncrementalTask<ParsedRecords> {
-  const documentTasks = [
-    parseStrimziJson(documents.filter(isKubernetesDocument)),
-    parseKcatMetadata(documents.filter(isKcatMetadata)),
-  ];
-  const lineFormats = yield* listLineFormats(text, leadingFormat);
-  const lineTasks = lineFormats.map(format => format.parseText(text));
-  const tasks = documents.length > 0 ? documentTasks.concat(lineTasks) : lineTasks;
-  const results: ParsedRecords[] = [];
-  for (const task of tasks) {
-    const start = results.length / tasks.length;
-    results.push(yield* scaleProgress(task, start, start + 1 / tasks.length));
-  }
+  const readers = createReaders(text, leadingSyntax, documents);
+  const lineReaders = readers.filter(reader => 'readLine' in reader);
+  const scan = scanLines(lineReaders.length > 0 ? text : '', line =>
+    lineReaders.forEach(reader => reader.readLine(line)),
+  );
+  yield* scaleProgress(scan, 0, 0.8);
+  yield* scaleProgress(runPasses(readers.flatMap(reader => reader.passes ?? [])), 0.8, 1);
 
+  const results = readers.map(reader => reader.getRecords());
   const resultsWithRows = results.filter(result => !isEmptyResult(result));
   const warnings = summarizeWarnings(results.flatMap(result => result.warnings));
   if (resultsWithRows.length === 0) {

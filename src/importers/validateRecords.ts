@@ -4,20 +4,15 @@ import {groupSchema, topicSchema} from '../domain/schemas';
 import type {EntityType, ImportKind} from '../domain/schemas';
 import {formatPerTopicId} from '../domain/workspace/kafkaGroupId';
 import {formatNumber} from '../presentation/formatting';
-import {scaleProgress} from '../tasks/runTask';
+import {createItemPass, runPasses} from '../tasks/passes';
+import type {Pass} from '../tasks/passes';
 import type {IncrementalTask} from '../tasks/runTask';
 import {ImportError} from './ImportError';
-import type {ParsedRecords, RowError, RowSource} from './types';
+import type {ParsedGroup, ParsedRecords, ParsedTopic, RowError, RowSource} from './types';
 
 /** A topic or group whose fields may hold values of any type. */
 export type UnvalidatedRecord = RowSource & Record<string, unknown>;
 export type FieldError = {field?: string; message: string};
-
-/** Records and per-partition entries that are validated between two yields. */
-const ENTRIES_PER_SLICE = 500;
-
-/** Building a zod error takes about as long as validating this many entries. */
-const FAILURE_COST = 25;
 
 const KEY_FIELDS = {
   topic: {field: 'name', missingMessage: 'This row has no topic name.'},
@@ -121,58 +116,37 @@ function createRecordValidator(
   };
 }
 
-function countEntries({partitionLags, partitionProduceRates}: UnvalidatedRecord): number {
-  const lagCount = partitionLags ? Object.keys(partitionLags).length : 0;
-  return 1 + lagCount + (partitionProduceRates ? Object.keys(partitionProduceRates).length : 0);
-}
-
-function* partitionByValidity<ParsedRecord extends UnvalidatedRecord>(
-  records: readonly ParsedRecord[],
-  entityType: EntityType,
-  kind: ImportKind,
-): IncrementalTask<{validRecords: ParsedRecord[]; rowErrors: RowError[]}> {
-  const findError = createRecordValidator(entityType, kind);
-  const validRecords: ParsedRecord[] = [];
-  const rowErrors: RowError[] = [];
-  let entryCount = 0;
-  for (const record of records) {
-    const error = findError(record);
-    if (error === null) {
-      validRecords.push(record);
-    } else {
-      rowErrors.push(createRowError(record, entityType, error));
-    }
-    entryCount += countEntries(record) * (error === null ? 1 : FAILURE_COST);
-    if (entryCount >= ENTRIES_PER_SLICE) {
-      entryCount = 0;
-      yield (validRecords.length + rowErrors.length) / records.length;
-    }
-  }
-  return {validRecords, rowErrors};
-}
-
 /** Moves each record that breaks a schema rule, or repeats a name, to `rowErrors`. */
 export function* validateRecords<Records extends ParsedRecords>(
   records: Records,
 ): IncrementalTask<Records> {
-  const {kind} = records;
-  const topicShare = records.topics.length / (records.topics.length + records.groups.length || 1);
-  const topics = yield* scaleProgress(
-    partitionByValidity(records.topics, 'topic', kind),
-    0,
-    topicShare,
-  );
-  const groups = yield* scaleProgress(
-    partitionByValidity(records.groups, 'group', kind),
-    topicShare,
-    1,
-  );
-  return {
-    ...records,
-    topics: topics.validRecords,
-    groups: groups.validRecords,
-    rowErrors: records.rowErrors
-      .concat(topics.rowErrors, groups.rowErrors)
-      .sort((left, right) => left.lineNumber - right.lineNumber),
-  };
+  const topics: ParsedTopic[] = [];
+  const groups: ParsedGroup[] = [];
+  const rowErrors = [...records.rowErrors];
+
+  function createValidationPass<Row extends UnvalidatedRecord>(
+    entityType: EntityType,
+    rows: readonly Row[],
+    validRows: Row[],
+  ): Pass {
+    const findError = createRecordValidator(entityType, records.kind);
+    return createItemPass(
+      () => rows,
+      row => {
+        const error = findError(row);
+        if (error === null) {
+          validRows.push(row);
+        } else {
+          rowErrors.push(createRowError(row, entityType, error));
+        }
+      },
+    );
+  }
+
+  yield* runPasses([
+    createValidationPass('topic', records.topics, topics),
+    createValidationPass('group', records.groups, groups),
+  ]);
+  rowErrors.sort((left, right) => left.lineNumber - right.lineNumber);
+  return {...records, topics, groups, rowErrors};
 }

@@ -1,7 +1,6 @@
 import type {ReactNode} from 'react';
 import {useController, useFieldArray} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
-import type {Evidence} from '../domain/schemas';
 import {LinkButton} from '../ui/controls/Button';
 import {FormTextField} from '../ui/forms/FormTextField';
 import {CardList, CardNote} from '../ui/layout/Card';
@@ -10,16 +9,18 @@ import {Section} from '../ui/layout/Section';
 import {SPACING} from '../ui/theme';
 import {EvidenceItem} from './EvidenceItem';
 import type {RecordFormValues} from './recordForm';
+import {useEvidence} from './useEvidence';
 import {usePagedItems} from './usePagedItems';
 
 /** Edits `evidenceEdits` of the enclosing record form. */
-export function EvidenceSection({evidence}: {evidence: readonly Evidence[]}): ReactNode {
+export function EvidenceSection({entityId}: {entityId: string | undefined}): ReactNode {
+  const {entries, isEmpty, problemText} = useEvidence(entityId);
   const drafts = useFieldArray<RecordFormValues>({name: 'evidenceEdits.added'});
   const {field: removedIds} = useController<RecordFormValues, 'evidenceEdits.removedIds'>({
     name: 'evidenceEdits.removedIds',
   });
   const {visibleItems, showMoreRow} = usePagedItems(
-    evidence.filter(({id}) => !removedIds.value.includes(id)),
+    entries.filter(({id}) => !removedIds.value.includes(id)),
   );
 
   return (
@@ -62,7 +63,8 @@ export function EvidenceSection({evidence}: {evidence: readonly Evidence[]}): Re
           />
         ))}
         {showMoreRow}
-        {visibleItems.length + drafts.fields.length === 0 && (
+        {problemText !== null && <CardNote text={problemText} />}
+        {(isEmpty || entries.length > 0) && visibleItems.length + drafts.fields.length === 0 && (
           <CardNote text="No evidence yet. Add the measurement behind these numbers." />
         )}
       </CardList>

@@ -4,29 +4,32 @@ import {FormProvider} from 'react-hook-form';
 import type {UseFormReturn} from 'react-hook-form';
 import {useAppNavigation} from '../app/routes';
 import type {DecisionLookup} from '../domain/decisions/decisionCoverage';
-import type {EntityType, Evidence} from '../domain/schemas';
+import {findEntityName} from '../domain/decisions/entityChanges';
+import type {EntityType} from '../domain/schemas';
 import {truncateText} from '../domain/text';
+import type {Commit} from '../store/types';
 import {Button, IconButton} from '../ui/controls/Button';
 import {NameText} from '../ui/controls/Text';
 import {FormTextField} from '../ui/forms/FormTextField';
 import {useAsyncAction} from '../ui/hooks/useAsyncAction';
+import {useCloseWhenDeleted} from '../ui/hooks/useCloseWhenDeleted';
 import {useDiscardConfirmation} from '../ui/hooks/useDiscardConfirmation';
 import {Header} from '../ui/layout/Header';
 import {Screen, ScrollContent} from '../ui/layout/Screen';
 import {useConfirmation} from '../ui/overlays/ConfirmationProvider';
-import {showSuccessToast} from '../ui/overlays/toast';
 import {DecisionSection} from './DecisionSection';
 import {EvidenceSection} from './EvidenceSection';
 import type {RecordFormValues} from './recordForm';
+import {showUndoToast} from './undoToast';
 
-export type DeleteOption = {label: string; deleteRecord: () => Promise<void>};
+export type DeleteOption = {label: string; deleteRecord: () => Promise<Commit | null>};
 
 type RecordEditorProps<Values extends RecordFormValues, Output> = {
   entityType: EntityType;
   /** Undefined for a new record. */
   record: {id: string; name: string} | undefined;
   form: UseFormReturn<Values, unknown, Output>;
-  lookup: DecisionLookup & {listEntityEvidence(entityId: string): readonly Evidence[]};
+  lookup: DecisionLookup;
   saveRecord: (output: Output) => Promise<void>;
   /** Returns the consequences of deleting the record `recordId`, and the ways to delete it. */
   describeDeletion: (recordId: string) => {message: string; options: DeleteOption[]};
@@ -48,6 +51,8 @@ export function RecordEditor<Values extends RecordFormValues, Output>({
   const requestConfirmation = useConfirmation();
   const {isDirty} = form.formState;
   const leaveScreen = useDiscardConfirmation(isDirty);
+  const isDeleted = record !== undefined && findEntityName(entityType, record.id, lookup) === null;
+  useCloseWhenDeleted(isDeleted, leaveScreen);
 
   const saveAction = useAsyncAction('Could not save', (onSaved: () => void) =>
     form.handleSubmit(async output => {
@@ -61,9 +66,7 @@ export function RecordEditor<Values extends RecordFormValues, Output>({
   );
 
   const deleteAction = useAsyncAction('Could not delete', async ({deleteRecord}: DeleteOption) => {
-    await deleteRecord();
-    showSuccessToast('Deleted');
-    leaveScreen();
+    showUndoToast(await deleteRecord(), 'Deleted');
   });
 
   function confirmDeletion(recordId: string, name: string): void {
@@ -124,7 +127,7 @@ export function RecordEditor<Values extends RecordFormValues, Output>({
         <ScrollContent>
           {children}
           <FormTextField name="notes" label="Notes" multiline />
-          <EvidenceSection evidence={record ? lookup.listEntityEvidence(record.id) : []} />
+          <EvidenceSection entityId={record?.id} />
           {record && (
             <DecisionSection
               decisions={lookup.listEntityDecisions(record.id)}

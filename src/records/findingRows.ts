@@ -8,27 +8,15 @@ export type SortValue = number | string | null;
 /** Returns the findings in `band` whose name or owner contains `searchText`, in any letter case. */
 export type FindingSearch<F extends Finding> = (filter: FindingFilter) => F[];
 
-/** A search that extends the previous one, as a keystroke does, scans only the previous matches. */
 export function createFindingSearch<F extends Finding>(findings: readonly F[]): FindingSearch<F> {
-  const entries = findings.map(finding => ({
-    finding,
-    // The line break keeps a match from spanning the name and the owner.
-    searchKey: `${finding.name}\n${finding.owner}`.toLowerCase(),
-  }));
-  let previousTerm = '';
-  let previousMatches = entries;
-
+  // The line break keeps a match from spanning the name and the owner.
+  const searchKeys = findings.map(({name, owner}) => `${name}\n${owner}`.toLowerCase());
   return ({searchText, band}) => {
     const searchTerm = searchText.trim().toLowerCase();
-    const candidates = searchTerm.includes(previousTerm) ? previousMatches : entries;
-    const matches = candidates.filter(entry => entry.searchKey.includes(searchTerm));
-    previousTerm = searchTerm;
-    previousMatches = matches;
-
-    const matchingFindings = matches.map(entry => entry.finding);
-    return band === null
-      ? matchingFindings
-      : matchingFindings.filter(finding => finding.risk.band === band);
+    return findings.filter(
+      (finding, index) =>
+        (band === null || finding.risk.band === band) && searchKeys[index]?.includes(searchTerm),
+    );
   };
 }
 

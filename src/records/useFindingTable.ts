@@ -42,7 +42,7 @@ const RISK_COLUMN: SortColumn<Finding> = {
 
 /**
  * react-table holds the columns and the sort and search state. Sorting and filtering are manual,
- * because its row models take a second at 20,000 rows on Hermes. `findings` is sorted by name.
+ * because its row models take a second at 20,000 rows on Hermes. Ties keep the order of `findings`.
  */
 export function useFindingTable<F extends Finding>(
   findings: readonly F[],

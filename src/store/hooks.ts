@@ -1,5 +1,14 @@
 import {NavigationContext} from '@react-navigation/native';
-import {createContext, useCallback, useContext, useSyncExternalStore} from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useState,
+  useSyncExternalStore,
+} from 'react';
+import type {OnDemandTableId, TableRecords} from '../domain/workspace/tables';
+import type {ReadResult} from './database/recordRows';
 import type {WorkspaceCatalog, WorkspaceQueries, WorkspaceStore, WorkspaceSummary} from './types';
 
 export const CatalogContext = createContext<WorkspaceCatalog | null>(null);
@@ -53,4 +62,41 @@ export function useWorkspaceSummaries(): readonly WorkspaceSummary[] {
 export function useWorkspaceQueries(): WorkspaceQueries {
   const store = useWorkspaceStore();
   return useSnapshotWhileFocused(store, store.getQueries);
+}
+
+export type OnDemandRecords<Id extends OnDemandTableId> = ReadResult<
+  readonly TableRecords[Id][]
+> & {
+  status: 'loading' | 'loaded' | 'failed';
+};
+
+const NO_RECORDS = {data: [], unreadableRecordCount: 0};
+
+/** Loads the records of `entityId`, or the whole table, and again after each commit. */
+export function useOnDemandRecords<Id extends OnDemandTableId>(
+  tableId: Id,
+  entityId?: string,
+): OnDemandRecords<Id> {
+  const store = useWorkspaceStore();
+  const queries = useWorkspaceQueries();
+  const [result, setResult] = useState<{entityId?: string; records: OnDemandRecords<Id>}>();
+
+  useEffect(() => {
+    let isCurrent = true;
+    store.loadRecords(tableId, entityId === undefined ? undefined : [entityId]).then(
+      records => isCurrent && setResult({entityId, records: {status: 'loaded', ...records}}),
+      (error: unknown) => {
+        console.error(`loadRecords failed: tableId=${tableId} entityId=${entityId}`, error);
+        return isCurrent && setResult({entityId, records: {status: 'failed', ...NO_RECORDS}});
+      },
+    );
+    return () => {
+      isCurrent = false;
+    };
+  }, [store, queries, tableId, entityId]);
+
+  // A recycled list row must not show the records of its previous entity.
+  return result !== undefined && result.entityId === entityId
+    ? result.records
+    : {status: 'loading', ...NO_RECORDS};
 }

@@ -9,6 +9,7 @@ import {openCatalog} from '../../src/store/catalog/openCatalog';
 import {saveTopic} from '../../src/store/commands/topics';
 import {runTask} from '../../src/tasks/runTask';
 import {createFakeServices} from '../support/fakeServices';
+import {readWorkspaceData} from '../support/testWorkspace';
 
 function readFixture(fileName) {
   return readFileSync(path.join(__dirname, '../fixtures/version-1', fileName));
@@ -28,7 +29,7 @@ async function openDatabaseFixture() {
 async function restoreJsonFixture() {
   const catalog = await openCatalog(await createFakeServices());
   await catalog.addWorkspace(() =>
-    runTask(parseWorkspaceJson(new Uint8Array(readFixture('workspace.json')))),
+    runTask(parseWorkspaceJson(readFixture('workspace.json').toString())),
   );
   return catalog;
 }
@@ -65,7 +66,7 @@ describe.each([
     async tableId => {
       const store = await openFixtureStore();
 
-      const records = store.getQueries().getWorkspaceData()[tableId];
+      const records = (await readWorkspaceData(store))[tableId];
 
       expect(sortById(records)).toMatchObject(sortById(EXPECTED_DATA[tableId]));
     },

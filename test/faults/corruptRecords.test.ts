@@ -14,7 +14,7 @@ import {
   WORKSPACE_ID,
 } from '../support/builders';
 import {dumpDatabase, executeSql} from '../support/databaseFaults';
-import {openTestWorkspace, reopenWorkspace} from '../support/testWorkspace';
+import {openTestWorkspace, readWorkspaceData, reopenWorkspace} from '../support/testWorkspace';
 
 const READABLE_TOPIC = buildTopic({id: 'topic-0', name: 'returns'});
 
@@ -28,8 +28,9 @@ function openPopulatedWorkspace() {
 }
 
 async function openWithCorruptTopic(json = '{"id":') {
-  const {services, catalog} = await openPopulatedWorkspace();
+  const {services} = await openPopulatedWorkspace();
   await executeSql(services, "UPDATE records SET json = ? WHERE row_id = 'topic-1'", [json]);
+  const catalog = await openCatalog(services);
   return {services, catalog, store: await catalog.openWorkspace(WORKSPACE_ID)};
 }
 
@@ -58,7 +59,9 @@ describe('a corrupt record', () => {
       const {services} = await openPopulatedWorkspace();
       await executeSql(services, "UPDATE records SET json = '{}' WHERE table_id = ?", [tableId]);
 
-      expect((await reopenWorkspace(services)).unreadableRecordCount).toBe(1);
+      const store = await reopenWorkspace(services);
+
+      expect((await store.loadWorkspaceData()).unreadableRecordCount).toBe(1);
     },
   );
 
@@ -89,15 +92,15 @@ describe('a corrupt record', () => {
   test('has its evidence omitted', async () => {
     const {store} = await openWithCorruptTopic();
 
-    expect(store.getQueries().getWorkspaceData().evidence).toEqual([]);
+    expect((await readWorkspaceData(store)).evidence).toEqual([]);
   });
 
   test('does not prevent exporting and restoring the readable records', async () => {
     const {store} = await openWithCorruptTopic();
 
-    const json = serializeWorkspace(store.getQueries().getWorkspaceData(), TEST_TIMESTAMP);
+    const json = serializeWorkspace(await readWorkspaceData(store), TEST_TIMESTAMP);
 
-    expect(runTask(parseWorkspaceJson(new Uint8Array(Buffer.from(json))))).toMatchObject({
+    expect(runTask(parseWorkspaceJson(json))).toMatchObject({
       topics: [READABLE_TOPIC],
       groups: [buildGroup({topicId: null})],
       decisions: [buildDecision()],
@@ -107,7 +110,7 @@ describe('a corrupt record', () => {
   test('is absent from a duplicate, which is writable', async () => {
     const {catalog} = await openWithCorruptTopic();
 
-    const copyId = await catalog.duplicateWorkspace(WORKSPACE_ID);
+    const {workspaceId: copyId} = await catalog.duplicateWorkspace(WORKSPACE_ID);
 
     expect((await catalog.openWorkspace(copyId)).unreadableRecordCount).toBe(0);
   });

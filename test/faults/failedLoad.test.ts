@@ -39,14 +39,15 @@ test('opens the workspace on a retry', async () => {
   expect(store.getQueries().getTopic('topic-1')).toEqual(buildTopic());
 });
 
-test('keeps an open store usable when reloading it fails', async () => {
+test('keeps an open store usable when another workspace fails to load', async () => {
   const {services, catalog, store} = await openTestWorkspace({topics: [buildTopic()]});
+  const copy = await catalog.duplicateWorkspace(WORKSPACE_ID);
   failNextQuery(services, 'FROM records');
-  await expect(catalog.openWorkspace(WORKSPACE_ID)).rejects.toThrow('disk I/O error');
+  await expect(catalog.openWorkspace(copy.workspaceId)).rejects.toThrow('disk I/O error');
 
   await saveTopic(store, {fields: {name: 'returns', partitions: 6}});
 
-  expect(catalog.listWorkspaces()[0].topicCount).toBe(2);
+  expect(store.getQueries().listTopicFindings()).toHaveLength(2);
 });
 
 test('creates no copy when the source workspace fails to load', async () => {

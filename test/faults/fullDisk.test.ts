@@ -49,7 +49,7 @@ test('does not store a failed import together with the next command', async () =
   await saveTopic(store, {recordId: 'topic-1', fields: {partitions: 12}});
 
   const queries = (await reopenWorkspace(services)).getQueries();
-  expect(queries.getWorkspaceData().topics).toEqual([buildTopic({partitions: 12})]);
+  expect(queries.getResidentData().topics).toEqual([buildTopic({partitions: 12})]);
 });
 
 test('deletes a workspace without allocating a page', async () => {

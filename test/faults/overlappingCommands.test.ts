@@ -3,7 +3,7 @@ import {openCatalog} from '../../src/store/catalog/openCatalog';
 import {saveTopic} from '../../src/store/commands/topics';
 import {buildTopic, WORKSPACE_ID} from '../support/builders';
 import {dumpDatabase, failNextTransaction, suspendNextTransaction} from '../support/databaseFaults';
-import {openTestWorkspace, reopenWorkspace} from '../support/testWorkspace';
+import {openTestWorkspace, readWorkspaceData, reopenWorkspace} from '../support/testWorkspace';
 import {buildTopicsCsv, importText} from './csvImport';
 
 function patchTopic(store, fields) {
@@ -49,7 +49,7 @@ describe('overlapping commands', () => {
         importText(store, buildTopicsCsv(3)),
       ]);
 
-      expect(store.getQueries().getWorkspaceData()[tableId]).toHaveLength(3);
+      expect((await readWorkspaceData(store))[tableId]).toHaveLength(3);
     },
   );
 
@@ -109,7 +109,10 @@ describe('during a save', () => {
   test('a duplicate includes the saved change', async () => {
     const {catalog, finishSave} = await startSuspendedSave();
 
-    const [copyId] = await Promise.all([catalog.duplicateWorkspace(WORKSPACE_ID), finishSave()]);
+    const [{workspaceId: copyId}] = await Promise.all([
+      catalog.duplicateWorkspace(WORKSPACE_ID),
+      finishSave(),
+    ]);
 
     const copy = await catalog.openWorkspace(copyId);
     expect(copy.getQueries().findTopicByName('orders.v1').partitions).toBe(12);

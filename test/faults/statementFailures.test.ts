@@ -12,7 +12,7 @@ import {
   WORKSPACE_ID,
 } from '../support/builders';
 import {dumpDatabase, failNextTransaction, INJECTED_ERROR_MESSAGE} from '../support/databaseFaults';
-import {openTestWorkspace} from '../support/testWorkspace';
+import {openTestWorkspace, readWorkspaceData} from '../support/testWorkspace';
 import {buildTopicsCsv, importText} from './csvImport';
 
 /** Enough rows for several INSERT or DELETE statements per operation. */
@@ -22,11 +22,9 @@ const OPERATIONS = {
   'a merge import': ({store}) => importText(store, buildTopicsCsv(TOPIC_COUNT, 300), 'merge'),
   'a replace import': ({store}) => importText(store, buildTopicsCsv(TOPIC_COUNT, 300), 'replace'),
   'a topic deletion': ({store}) => deleteTopic(store, 'topic-1', 'unlink'),
-  'a restore': ({store, catalog}) => {
-    const json = serializeWorkspace(store.getQueries().getWorkspaceData(), TEST_TIMESTAMP);
-    return catalog.addWorkspace(() =>
-      runTask(parseWorkspaceJson(new Uint8Array(Buffer.from(json)))),
-    );
+  'a restore': async ({store, catalog}) => {
+    const json = serializeWorkspace(await readWorkspaceData(store), TEST_TIMESTAMP);
+    return catalog.addWorkspace(() => runTask(parseWorkspaceJson(json)));
   },
   'a duplication': ({catalog}) => catalog.duplicateWorkspace(WORKSPACE_ID),
   'a rename': ({catalog}) => catalog.renameWorkspace(WORKSPACE_ID, 'Renamed'),

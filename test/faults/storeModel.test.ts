@@ -6,7 +6,7 @@ import {compareCodeUnits} from '../../src/domain/text';
 import {openCatalog} from '../../src/store/catalog/openCatalog';
 import {WORKSPACE_ID} from '../support/builders';
 import {dumpDatabase, failNextTransaction, INJECTED_ERROR_MESSAGE} from '../support/databaseFaults';
-import {openTestWorkspace} from '../support/testWorkspace';
+import {openTestWorkspace, readWorkspaceData} from '../support/testWorkspace';
 import {ACTIONS, createEmptyModel} from './storeModelActions';
 
 const stepArbitrary = fc.oneof(
@@ -53,7 +53,7 @@ async function expectDatabaseMatch(services, data) {
 }
 
 function expectRecomputedFindings(queries, summary) {
-  const data = queries.getWorkspaceData();
+  const data = queries.getResidentData();
   const expectedFindings = listWorkspaceFindings(data);
   expect(queries.listReviewFindings()).toEqual(expectedFindings);
   expect(queries.getFindingCounts()).toEqual(countFindings(expectedFindings));
@@ -102,7 +102,7 @@ async function verifySteps(steps) {
     if (step.restartsAfterward) {
       store = await reopenedCatalog.openWorkspace(WORKSPACE_ID);
     }
-    const data = store.getQueries().getWorkspaceData();
+    const data = await readWorkspaceData(store);
     expectModelMatch(data, model);
     expectValidReferences(data);
     await expectDatabaseMatch(services, data);

@@ -48,6 +48,7 @@ export function buildEvidence(overrides = {}) {
     text: 'Peak of 50 MB/s during the November sale.',
     sourceFile: null,
     addedAt: TEST_TIMESTAMP,
+    isPinned: true,
     ...overrides,
   };
 }

@@ -4,7 +4,7 @@ import {planImport} from '../../src/importers/plan/planImport';
 import {applyImport} from '../../src/store/commands/applyImport';
 import {runTask} from '../../src/tasks/runTask';
 import {buildCreationContext} from './builders';
-import {openTestWorkspace} from './testWorkspace';
+import {openTestWorkspace, readWorkspaceData} from './testWorkspace';
 
 export function parseText(text, spreadsheetOptions) {
   return runTask(parseImport(text, spreadsheetOptions));
@@ -37,10 +37,10 @@ export async function importAfter(earlierText, text, optionOverrides = {}) {
 async function importIntoStore(store, text, optionOverrides = {}) {
   const parsed = parseText(text);
   const options = buildImportOptions(optionOverrides);
-  const storedData = store.getQueries().getWorkspaceData();
-  const plan = planImport(parsed, storedData, options, buildCreationContext('preview'));
+  const storedData = await readWorkspaceData(store);
+  const plan = runTask(planImport(parsed, storedData, options, buildCreationContext('preview')));
   await applyImport(store, parsed, options);
-  const data = store.getQueries().getWorkspaceData();
+  const data = await readWorkspaceData(store);
   const groups = [...data.groups].sort((left, right) =>
     compareCodeUnits(left.groupId, right.groupId),
   );

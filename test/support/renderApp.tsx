@@ -5,6 +5,7 @@ import {openCatalog} from '../../src/store/catalog/openCatalog';
 import {buildWorkspaceData} from './builders';
 import {allowConsoleError} from './consoleErrors';
 import {createFakeServices} from './fakeServices';
+import {readWorkspaceData} from './testWorkspace';
 
 /** Renders the whole app. Without `existingServices` it is a fresh install. */
 export async function renderApp(existingServices?) {
@@ -57,7 +58,7 @@ export async function enterText(label, text) {
 export async function readStoredWorkspace(services) {
   const catalog = await openCatalog(services);
   const store = await catalog.openWorkspace(catalog.listWorkspaces()[0].id);
-  return store.getQueries().getWorkspaceData();
+  return await readWorkspaceData(store);
 }
 
 export function failNextWrite(services) {

@@ -1,3 +1,4 @@
+import {sortEvidenceNewestFirst} from '../../src/domain/workspace/evidenceRetention';
 import {openCatalog} from '../../src/store/catalog/openCatalog';
 import {buildWorkspaceData, WORKSPACE_ID} from './builders';
 import {createFakeServices} from './fakeServices';
@@ -14,4 +15,13 @@ export async function openTestWorkspace(dataOverrides = {}) {
 export async function reopenWorkspace(services, workspaceId = WORKSPACE_ID) {
   const catalog = await openCatalog(services);
   return catalog.openWorkspace(workspaceId);
+}
+
+/** Resolves to every record of `store`, the on-demand ones included. */
+export async function readWorkspaceData(store) {
+  return (await store.loadWorkspaceData()).data;
+}
+
+export async function readEvidence(store, entityId) {
+  return sortEvidenceNewestFirst((await store.loadRecords('evidence', [entityId])).data);
 }

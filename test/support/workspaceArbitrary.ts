@@ -87,6 +87,7 @@ const evidenceFields = createRecordArbitrary({
   text,
   sourceFile: fc.option(text),
   addedAt: timestamp,
+  isPinned: fc.boolean(),
 });
 
 const decisionFields = createRecordArbitrary({

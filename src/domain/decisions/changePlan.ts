@@ -1,7 +1,7 @@
 import type {Change, Decision, Disposition} from '../schemas';
 import {compareCodeUnits} from '../text';
 import {createEntityLookup} from '../workspace/workspaceData';
-import type {EntityLookup, WorkspaceData} from '../workspace/workspaceData';
+import type {EntityLookup, ResidentData} from '../workspace/workspaceData';
 import {findChangeBlocker} from './changeBlockers';
 import type {ChangeBlocker} from './changeBlockers';
 import {findCoveringDecision, listDecisionChanges} from './decisionCoverage';
@@ -39,7 +39,7 @@ function indexDecisionsByChangedEntity(
  * Returns every proposed change that is not yet applied: topics by name, then groups by group id,
  * each in field order.
  */
-export function buildChangePlan(data: WorkspaceData): PlannedChange[] {
+export function buildChangePlan(data: ResidentData): PlannedChange[] {
   const lookup = createEntityLookup(data);
   const decisionsByEntityId = indexDecisionsByChangedEntity(data.decisions, lookup);
 

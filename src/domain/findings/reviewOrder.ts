@@ -1,9 +1,7 @@
 import type {Finding} from './findings';
 
-export type NameKey = Pick<Finding, 'name' | 'entityType'>;
-
 /** Orders by name, by UTF-16 code unit, and a topic before a group of the same name. */
-export function compareByName(left: NameKey, right: NameKey): number {
+export function compareByName(left: Finding, right: Finding): number {
   if (left.name !== right.name) {
     return left.name < right.name ? -1 : 1;
   }
@@ -13,11 +11,23 @@ export function compareByName(left: NameKey, right: NameKey): number {
   return left.entityType === 'topic' ? -1 : 1;
 }
 
-/** Sorts by score descending, in linear time. Equal scores keep the order of `findingsByName`. */
-export function sortForReview(findingsByName: readonly Finding[]): Finding[] {
-  const findingsByScore: Finding[][] = [];
-  for (const finding of findingsByName) {
-    (findingsByScore[finding.risk.score] ??= []).push(finding);
-  }
-  return findingsByScore.reduceRight((sorted, findings) => sorted.concat(findings), []);
+/** Orders by score descending, then by name. */
+export function compareForReview(left: Finding, right: Finding): number {
+  return right.risk.score - left.risk.score || compareByName(left, right);
+}
+
+/** Merges two lists that are in Review order. */
+export function mergeForReview(left: readonly Finding[], right: readonly Finding[]): Finding[] {
+  const merged: Finding[] = [];
+  let rightIndex = 0;
+  left.forEach(leftFinding => {
+    let rightFinding = right[rightIndex];
+    while (rightFinding !== undefined && compareForReview(rightFinding, leftFinding) < 0) {
+      merged.push(rightFinding);
+      rightIndex += 1;
+      rightFinding = right[rightIndex];
+    }
+    merged.push(leftFinding);
+  });
+  return merged.concat(right.slice(rightIndex));
 }

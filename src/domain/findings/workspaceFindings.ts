@@ -3,10 +3,10 @@ import {groupByKey} from '../groupByKey';
 import {summarizeRecovery} from '../recovery/summarizeRecovery';
 import type {AssumptionValues, ConsumerGroup, Decision, Topic} from '../schemas';
 import {createEntityLookup, findLinkedTopic} from '../workspace/workspaceData';
-import type {EntityLookup, WorkspaceData} from '../workspace/workspaceData';
+import type {EntityLookup, ResidentData} from '../workspace/workspaceData';
 import {createGroupFinding, createTopicFinding} from './findings';
 import type {Finding} from './findings';
-import {compareByName, sortForReview} from './reviewOrder';
+import {compareForReview} from './reviewOrder';
 
 /** Everything besides the record itself that its finding depends on. */
 export type FindingContext = {
@@ -46,11 +46,11 @@ export function rescoreFinding(finding: Finding, assumptions: AssumptionValues):
 }
 
 /** Computes every finding of `data` from scratch, in Review order. */
-export function listWorkspaceFindings(data: WorkspaceData): Finding[] {
+export function listWorkspaceFindings(data: ResidentData): Finding[] {
   const findings = deriveFindings(data.topics, data.groups, {
     assumptions: data.assumptions,
     lookup: createEntityLookup(data),
     decisionsByEntityId: groupByKey(data.decisions, decision => decision.entityId),
   });
-  return sortForReview(findings.sort(compareByName));
+  return findings.sort(compareForReview);
 }

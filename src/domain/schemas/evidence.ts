@@ -9,5 +9,7 @@ export const evidenceSchema = z.object({
   text: createTextSchema('Evidence', MAX_EVIDENCE_LENGTH),
   sourceFile: z.string().nullable(),
   addedAt: timestampSchema,
+  /** A pinned entry is never removed automatically. Only an import adds unpinned entries. */
+  isPinned: z.boolean(),
 });
 export type Evidence = z.infer<typeof evidenceSchema>;

@@ -1,26 +1,14 @@
 import {z} from 'zod';
 import {idSchema, timestampSchema} from './fields';
 
-const importKindSchema = z.enum([
-  'topicsCsv',
-  'groupsCsv',
-  'planningJson',
-  'topicsDescribe',
-  'groupsDescribe',
-  'rpkTopicList',
-  'rpkGroupDescribe',
-  'kcatMetadata',
-  'strimziYaml',
-  'kafkaExporter',
-  'kafbatCsv',
-]);
-export type ImportKind = z.infer<typeof importKindSchema>;
+/** The `kind` of an import format, such as `topicsCsv`. */
+export type ImportKind = string;
 
 export const importRecordSchema = z.object({
   id: idSchema,
   workspaceId: idSchema,
   fileName: z.string(),
-  kind: importKindSchema,
+  kind: z.string().min(1),
   rowsOk: z.int().min(0),
   rowsFailed: z.int().min(0),
   importedAt: timestampSchema,

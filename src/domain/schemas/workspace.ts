@@ -3,7 +3,7 @@ import {MAX_WORKSPACE_NAME_LENGTH} from '../limits';
 import {createTextSchema, idSchema, timestampSchema} from './fields';
 
 /** Version of the record schemas, in the database and in workspace JSON. */
-export const SCHEMA_VERSION = 1;
+export const SCHEMA_VERSION = 2;
 
 export const workspaceSchema = z.object({
   id: idSchema,

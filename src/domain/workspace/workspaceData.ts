@@ -1,36 +1,30 @@
 import {DEFAULT_ASSUMPTIONS, SCHEMA_VERSION} from '../schemas';
+import type {Assumptions, ConsumerGroup, Topic, Workspace} from '../schemas';
+import {mapTables, RESIDENT_TABLE_IDS, TABLE_IDS} from './tables';
 import type {
-  Assumptions,
-  ConsumerGroup,
-  Decision,
-  Evidence,
-  ImportRecord,
-  Topic,
-  Workspace,
-} from '../schemas';
+  OnDemandTableId,
+  RecordLists,
+  ResidentTableId,
+  StoredRecord,
+  TableId,
+  TableRecords,
+} from './tables';
 
-/** Every stored record of one workspace. Array order has no meaning. */
-export type WorkspaceData = {
+/** The records that are in memory while a workspace is open. Array order has no meaning. */
+export type ResidentData = {
   workspace: Workspace;
   assumptions: Assumptions;
-  topics: readonly Topic[];
-  groups: readonly ConsumerGroup[];
-  evidence: readonly Evidence[];
-  decisions: readonly Decision[];
-  imports: readonly ImportRecord[];
-};
+} & RecordLists<ResidentTableId>;
+
+/** Every stored record of one workspace. */
+export type WorkspaceData = ResidentData & RecordLists<OnDemandTableId>;
 
 export type TableChanges<Row> = {upserts?: readonly Row[]; deletedIds?: readonly string[]};
 
+export type ChangesByTable = {[Id in TableId]?: TableChanges<TableRecords[Id]>};
+
 /** The writes of one command, applied atomically. */
-export type RecordChanges = {
-  assumptions?: Assumptions;
-  topics?: TableChanges<Topic>;
-  groups?: TableChanges<ConsumerGroup>;
-  evidence?: TableChanges<Evidence>;
-  decisions?: TableChanges<Decision>;
-  imports?: TableChanges<ImportRecord>;
-};
+export type RecordChanges = ChangesByTable & {assumptions?: Assumptions};
 
 /** The non-deterministic inputs of a function that creates records. `timestamp` is ISO 8601. */
 export type CreationContext = {timestamp: string; createId: () => string};
@@ -54,11 +48,7 @@ export function createEmptyWorkspaceData(name: string, context: CreationContext)
       schemaVersion: SCHEMA_VERSION,
     },
     assumptions: {workspaceId: id, ...DEFAULT_ASSUMPTIONS},
-    topics: [],
-    groups: [],
-    evidence: [],
-    decisions: [],
-    imports: [],
+    ...mapTables<RecordLists<TableId>>(TABLE_IDS, () => []),
   };
 }
 
@@ -70,4 +60,21 @@ export function createEntityLookup(data: Pick<WorkspaceData, 'topics' | 'groups'
 
 export function findLinkedTopic(group: ConsumerGroup, lookup: EntityLookup): Topic | null {
   return group.topicId === null ? null : (lookup.getTopic(group.topicId) ?? null);
+}
+
+/** Record ids are scoped to their workspace, so a copy keeps them and every reference to them. */
+export function replaceWorkspaceId(data: WorkspaceData, workspaceId: string): WorkspaceData {
+  return {
+    workspace: {...data.workspace, id: workspaceId},
+    assumptions: {...data.assumptions, workspaceId},
+    ...mapTables<RecordLists<TableId>>(TABLE_IDS, tableId =>
+      data[tableId].map(record => ('workspaceId' in record ? {...record, workspaceId} : record)),
+    ),
+  };
+}
+
+/** Returns a predicate that is true for an on-demand record whose entity is not in `data`. */
+export function createOrphanPredicate(data: ResidentData): (record: StoredRecord) => boolean {
+  const entityIds = new Set(RESIDENT_TABLE_IDS.flatMap(tableId => data[tableId].map(({id}) => id)));
+  return ({entityId}) => typeof entityId === 'string' && !entityIds.has(entityId);
 }

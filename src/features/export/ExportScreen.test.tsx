@@ -156,7 +156,7 @@ test('exports the readable records of a read-only workspace as restorable JSON',
   await waitUntilIdle();
 
   const [, workspaceFile] = services.shareService.sharedFiles;
-  expect(runTask(parseWorkspaceJson(strToU8(workspaceFile.content)))).toMatchObject({
+  expect(runTask(parseWorkspaceJson(workspaceFile.content))).toMatchObject({
     topics: [],
     groups: [{groupId: 'billing-sync'}],
   });

@@ -36,11 +36,11 @@ export function useExport(): ExportController {
     return waitForPaint();
   }
 
-  function captureSource(): ExportSource {
-    const queries = store.getQueries();
-    return createExportSource(queries.getWorkspaceData(), clock.getCurrentTime().toISOString(), {
+  async function loadSource(): Promise<ExportSource> {
+    const {data, queries, unreadableRecordCount} = await store.loadWorkspaceData();
+    return createExportSource(data, clock.getCurrentTime().toISOString(), {
       findings: queries.listReviewFindings(),
-      unreadableRecordCount: store.unreadableRecordCount,
+      unreadableRecordCount,
     });
   }
 
@@ -49,7 +49,7 @@ export function useExport(): ExportController {
     destination: ExportDestination,
   ): Promise<void> {
     await reportProgress('Preparing…', 0);
-    const source = captureSource();
+    const source = await loadSource();
     const artifacts: Artifact[] = [];
     for (const kind of kinds) {
       const fraction = (artifacts.length + 1) / (kinds.length + 1);

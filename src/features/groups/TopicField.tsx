@@ -3,6 +3,7 @@ import {useState} from 'react';
 import type {ReactNode} from 'react';
 import {useFormContext} from 'react-hook-form';
 import type {TopicFinding} from '../../domain/findings/findings';
+import {compareByName} from '../../domain/findings/reviewOrder';
 import {formatCount} from '../../presentation/formatting';
 import {NameField} from '../../records/NameField';
 import {IconButton} from '../../ui/controls/Button';
@@ -39,7 +40,7 @@ export function TopicField({topicFindings, selectedTopicId}: TopicFieldProps): R
         <PickerSheet
           title="Choose a topic"
           noun="topics"
-          items={topicFindings}
+          items={topicFindings.slice().sort(compareByName)}
           selectedId={selectedTopicId}
           getDetails={({topic}) => ({description: formatCount(topic.partitions, 'partition')})}
           onSelect={({name}) =>

@@ -1,14 +1,14 @@
 import {useState} from 'react';
 import type {ReactNode} from 'react';
-import type {ParsedImport} from '../../importers/parseImport';
-import {useServices} from '../../services/ServicesContext';
+import {useAppNavigation} from '../../app/routes';
+import {showUndoToast} from '../../records/undoToast';
 import {Button} from '../../ui/controls/Button';
 import {useAsyncAction} from '../../ui/hooks/useAsyncAction';
 import {useDiscardConfirmation} from '../../ui/hooks/useDiscardConfirmation';
 import {waitForPaint} from '../../ui/hooks/waitForPaint';
 import {Header} from '../../ui/layout/Header';
-import {hideToast, showSuccessToast} from '../../ui/overlays/toast';
-import {createImportRequest, DEFAULT_IMPORT_OPTIONS, isCompleteGroupOutput} from './importRequest';
+import {hideToast} from '../../ui/overlays/toast';
+import {isCompleteGroupOutput} from './importRequest';
 import type {ImportRequest} from './importRequest';
 import type {ImportTarget} from './ImportTarget';
 import {describeFailedRows, formatAcceptedCounts} from './importText';
@@ -24,11 +24,11 @@ type ImportFlowProps = {overline: string; target: ImportTarget};
 
 /** The steps from choosing a source to saving it, for an open or a new workspace. */
 export function ImportFlow({overline, target}: ImportFlowProps): ReactNode {
-  const {restoreWorkspace} = target;
+  const navigation = useAppNavigation();
   const isNewIncident = target.isIncident && target.isNewWorkspace;
-  const {clock} = useServices();
+
   const {state, readFile, readText, remapColumns, resetReader} = useImportReader(
-    restoreWorkspace !== undefined,
+    target,
     saveCompleteOutput,
   );
   const [pastedText, setPastedText] = useState('');
@@ -42,26 +42,18 @@ export function ImportFlow({overline, target}: ImportFlowProps): ReactNode {
     'Could not import',
     async ({parsed, options, plan}: ImportRequest) => {
       await waitForPaint();
-      leaveScreen(await target.saveImport(parsed, options));
+      const {commit, openRecords} = await target.saveImport(parsed, options);
+      leaveScreen(openRecords);
       // A toast would cover the name of the group that Recovery selects.
       if (!isNewIncident) {
-        showSuccessToast(`Imported ${formatAcceptedCounts(plan)}`, describeFailedRows(plan));
+        showUndoToast(commit, `Imported ${formatAcceptedCounts(plan)}`, describeFailedRows(plan));
       }
     },
   );
 
   // A new workspace overwrites nothing, so an incident needs a preview only to report a problem.
-  function saveCompleteOutput(parsed: ParsedImport, {fileName}: ImportSource): void {
-    if (!isNewIncident) {
-      return;
-    }
-    const request = createImportRequest(
-      parsed,
-      {...DEFAULT_IMPORT_OPTIONS, fileName},
-      target,
-      clock,
-    );
-    if (isCompleteGroupOutput(request)) {
+  function saveCompleteOutput(request: ImportRequest): void {
+    if (isNewIncident && isCompleteGroupOutput(request)) {
       saveImport(request);
     }
   }
@@ -99,7 +91,7 @@ export function ImportFlow({overline, target}: ImportFlowProps): ReactNode {
           header={header}
           isIncident={target.isIncident}
           submitLabel={isNewIncident ? 'Estimate' : 'Preview'}
-          acceptsWorkspaceFile={restoreWorkspace !== undefined}
+          mentionsWorkspaceFile={target.isNewWorkspace && !target.isIncident}
           text={pastedText}
           onChangeText={setPastedText}
           onReadText={() => readText(pastedText)}
@@ -132,7 +124,9 @@ export function ImportFlow({overline, target}: ImportFlowProps): ReactNode {
           header={header}
           fileName={state.source.fileName}
           data={state.data}
-          onRestore={async () => leaveScreen(await restoreWorkspace?.(state.data))}
+          onRestored={workspaceId =>
+            leaveScreen(() => navigation.replace('Workspace', {workspaceId}))
+          }
         />
       );
     case 'parsed':
@@ -141,7 +135,7 @@ export function ImportFlow({overline, target}: ImportFlowProps): ReactNode {
           key={state.source.fileName}
           header={header}
           source={state.source}
-          parsed={state.parsed}
+          defaultRequest={state.request}
           isBusy={isPending || state.isStale}
           target={target}
           onRemapColumns={remapColumns}

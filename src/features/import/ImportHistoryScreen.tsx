@@ -1,27 +1,49 @@
 import FileClock from 'lucide-react-native/icons/file-clock';
 import {useMemo} from 'react';
 import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {useAppNavigation} from '../../app/routes';
+import type {ImportRecord} from '../../domain/schemas';
+import {compareCodeUnits} from '../../domain/text';
 import {formatDateTime} from '../../presentation/dateFormatting';
-import {useWorkspaceQueries} from '../../store/hooks';
+import {undoCommit} from '../../records/undoToast';
+import {useOnDemandRecords, useWorkspaceQueries, useWorkspaceStore} from '../../store/hooks';
 import {Button} from '../../ui/controls/Button';
+import {useAsyncAction} from '../../ui/hooks/useAsyncAction';
 import {useCurrentTime} from '../../ui/hooks/useCurrentTime';
 import {CardSegment} from '../../ui/layout/Card';
 import {EmptyState} from '../../ui/layout/EmptyState';
 import {Header} from '../../ui/layout/Header';
 import {Screen} from '../../ui/layout/Screen';
 import {VirtualList} from '../../ui/layout/VirtualList';
+import {SPACING} from '../../ui/theme';
 import {SourceSummary} from './SourceSummary';
+
+/** Newest first. */
+function compareImports(left: ImportRecord, right: ImportRecord): number {
+  return compareCodeUnits(right.importedAt, left.importedAt) || compareCodeUnits(right.id, left.id);
+}
 
 export function ImportHistoryScreen(): ReactNode {
   const queries = useWorkspaceQueries();
   const navigation = useAppNavigation();
   const now = useCurrentTime();
-  const importRecords = useMemo(() => queries.listImports(), [queries]);
+  const {status, data} = useOnDemandRecords('imports');
+  const importRecords = useMemo(() => data.slice().sort(compareImports), [data]);
+  const commit = useWorkspaceStore().getUndoableCommit();
+  const undoAction = useAsyncAction('Could not undo', undoCommit);
 
   return (
     <Screen header={<Header title="Import history" overline={queries.getWorkspace().name} />}>
-      {importRecords.length === 0 ? (
+      {status === 'failed' && (
+        <EmptyState
+          icon={FileClock}
+          tone="high"
+          title="Could not load the history"
+          message="Nothing was changed. Open this screen again to retry."
+        />
+      )}
+      {status === 'loaded' && importRecords.length === 0 ? (
         <EmptyState
           icon={FileClock}
           title="No imports yet"
@@ -44,6 +66,16 @@ export function ImportHistoryScreen(): ReactNode {
                 errorCount={record.rowsFailed}
                 isStacked
               />
+              {commit?.importId === record.id && (
+                <View style={styles.undo}>
+                  <Button
+                    label="Undo this import"
+                    variant="secondary"
+                    isLoading={undoAction.isPending}
+                    onPress={() => undoAction.runAction(commit)}
+                  />
+                </View>
+              )}
             </CardSegment>
           )}
         />
@@ -51,3 +83,7 @@ export function ImportHistoryScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  undo: {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md},
+});

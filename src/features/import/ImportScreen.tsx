@@ -16,11 +16,14 @@ export function ImportScreen({route}: ScreenProps<'Import'>): ReactNode {
     () => ({
       isNewWorkspace: false,
       isIncident,
-      getWorkspaceData: () => store.getQueries().getWorkspaceData(),
+      getResidentData: () => store.getQueries().getResidentData(),
       saveImport: async (parsed, options) => {
-        await applyImport(store, parsed, options);
+        const commit = await applyImport(store, parsed, options);
         const screen = parsed.topics.length > 0 ? 'Topics' : 'Groups';
-        return isIncident ? navigation.goBack : () => openTab(navigation, {screen});
+        return {
+          commit,
+          openRecords: isIncident ? navigation.goBack : () => openTab(navigation, {screen}),
+        };
       },
     }),
     [store, navigation, isIncident],

@@ -1,6 +1,7 @@
-import type {WorkspaceData} from '../../domain/workspace/workspaceData';
+import type {ResidentData} from '../../domain/workspace/workspaceData';
 import type {ImportOptions} from '../../importers/plan/types';
 import type {ParsedRecords} from '../../importers/types';
+import type {Commit} from '../../store/types';
 
 /** The workspace that receives an import. */
 export type ImportTarget = {
@@ -8,9 +9,10 @@ export type ImportTarget = {
   /** Leads with pasted consumer group output instead of files. */
   isIncident: boolean;
   /** Returns the records that the preview plans against. */
-  getWorkspaceData: (parsed: ParsedRecords) => WorkspaceData;
-  /** Resolves after the commit, to the function that opens the imported records. */
-  saveImport: (parsed: ParsedRecords, options: ImportOptions) => Promise<() => void>;
-  /** Like `saveImport`, for a target that accepts an exported workspace. */
-  restoreWorkspace?: (data: WorkspaceData) => Promise<() => void>;
+  getResidentData: (parsed: ParsedRecords) => ResidentData;
+  /** Resolves after the commit. */
+  saveImport: (parsed: ParsedRecords, options: ImportOptions) => Promise<SavedImport>;
 };
+
+/** `commit` is null for a new workspace, which replaced nothing. */
+type SavedImport = {commit: Commit | null; openRecords: () => void};

@@ -52,7 +52,7 @@ test.each([
   ['a truncated file', WORKSPACE_JSON.slice(0, -20), /damaged or cut short/],
   [
     'a newer version',
-    WORKSPACE_JSON.replace('"schemaVersion":1', '"schemaVersion":2'),
+    WORKSPACE_JSON.replace('"schemaVersion":2', '"schemaVersion":3'),
     /Update the app to open this file/,
   ],
 ])('refuses %s', async (_description, content, expectedMessage) => {

@@ -10,6 +10,7 @@ import {
 import {formatDateTime} from '../../presentation/dateFormatting';
 import {useServices} from '../../services/ServicesContext';
 import {useCatalog} from '../../store/hooks';
+import {runTaskInSlices} from '../../tasks/runTask';
 import {ImportFlow} from './ImportFlow';
 import {createPreviewContext} from './importRequest';
 import type {ImportTarget} from './ImportTarget';
@@ -28,27 +29,24 @@ export function NewWorkspaceImportScreen({route}: ScreenProps<'NewWorkspaceImpor
     () => ({
       isNewWorkspace: true,
       isIncident,
-      getWorkspaceData: parsed =>
+      getResidentData: parsed =>
         createTargetWorkspace('Preview', parsed, createPreviewContext(clock)),
       saveImport: async (parsed, options) => {
         let recoveryRecordId: string | undefined;
-        const workspaceId = await catalog.addWorkspace(context => {
+        const workspaceId = await catalog.addWorkspace(async context => {
           const name = formatWorkspaceName(
             isIncident && parsed.groups.length > 0,
             context.timestamp,
           );
-          const data = planWorkspace(name, parsed, options, context);
+          const data = await runTaskInSlices(planWorkspace(name, parsed, options, context));
           recoveryRecordId = isIncident ? findGroupWithMostLag(data.groups)?.id : undefined;
           return data;
         });
-        return () => navigation.replace('Workspace', {workspaceId, recoveryRecordId});
+        return {
+          commit: null,
+          openRecords: () => navigation.replace('Workspace', {workspaceId, recoveryRecordId}),
+        };
       },
-      restoreWorkspace: isIncident
-        ? undefined
-        : async data => {
-            const workspaceId = await catalog.addWorkspace(() => data);
-            return () => navigation.replace('Workspace', {workspaceId});
-          },
     }),
     [catalog, navigation, clock, isIncident],
   );

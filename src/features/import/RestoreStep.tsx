@@ -4,6 +4,7 @@ import type {ReactNode} from 'react';
 import type {WorkspaceData} from '../../domain/workspace/workspaceData';
 import {formatDateTime} from '../../presentation/dateFormatting';
 import {formatNumber} from '../../presentation/formatting';
+import {getRestoredName} from '../../store/catalog/workspaceNames';
 import {useCatalog} from '../../store/hooks';
 import {Button} from '../../ui/controls/Button';
 import {IconTile} from '../../ui/controls/Icon';
@@ -22,20 +23,21 @@ type RestoreStepProps = {
   header: ReactNode;
   fileName: string;
   data: WorkspaceData;
-  onRestore: () => Promise<void>;
+  onRestored: (workspaceId: string) => void;
 };
 
 /** The preview of an exported workspace. */
-export function RestoreStep({header, fileName, data, onRestore}: RestoreStepProps): ReactNode {
+export function RestoreStep({header, fileName, data, onRestored}: RestoreStepProps): ReactNode {
   const {workspace} = data;
   const now = useCurrentTime();
   const catalog = useCatalog();
-  const [existingWorkspace] = useState(() =>
-    catalog.listWorkspaces().find(({id}) => id === workspace.id),
+  const [workspaces] = useState(catalog.listWorkspaces);
+  const existingWorkspace = workspaces.find(
+    ({id, name}) => id === workspace.id || name === workspace.name,
   );
   const restoreAction = useAsyncAction('Could not add the workspace', async () => {
     await waitForPaint();
-    await onRestore();
+    onRestored(await catalog.restoreWorkspace(data));
   });
   const tables = [
     {title: 'Topics', rowCount: data.topics.length},
@@ -74,7 +76,7 @@ export function RestoreStep({header, fileName, data, onRestore}: RestoreStepProp
           <Banner
             tone="accent"
             title="This adds a second copy"
-            message={`“${existingWorkspace.name}” is already on this phone and stays as it is.`}
+            message={`“${existingWorkspace.name}” is already on this phone and stays as it is. The copy is named “${getRestoredName(workspace.name, workspaces)}”.`}
           />
         )}
         <Section title="Contents">

@@ -16,7 +16,7 @@ import {
 type SourceStepProps = {
   header: ReactNode;
   isIncident: boolean;
-  acceptsWorkspaceFile: boolean;
+  mentionsWorkspaceFile: boolean;
   submitLabel: string;
   text: string;
   onChangeText: (text: string) => void;
@@ -27,7 +27,7 @@ type SourceStepProps = {
 export function SourceStep({
   header,
   isIncident,
-  acceptsWorkspaceFile,
+  mentionsWorkspaceFile,
   submitLabel,
   text,
   onChangeText,
@@ -89,7 +89,7 @@ export function SourceStep({
           <GroupCommandGuide />
         ) : (
           <>
-            {acceptsWorkspaceFile && <WorkspaceFileGuide />}
+            {mentionsWorkspaceFile && <WorkspaceFileGuide />}
             <FileFormatGuide />
             <ToolCommandGuide />
           </>

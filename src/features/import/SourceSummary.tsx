@@ -4,6 +4,7 @@ import SquareTerminal from 'lucide-react-native/icons/square-terminal';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import type {ImportKind} from '../../domain/schemas';
+import {getFormatLabel} from '../../importers/formats';
 import {formatCount, formatNumber} from '../../presentation/formatting';
 import {Badge} from '../../ui/controls/Badge';
 import {IconTile} from '../../ui/controls/Icon';
@@ -11,7 +12,6 @@ import type {IconComponent} from '../../ui/controls/Icon';
 import {NameText, Text} from '../../ui/controls/Text';
 import {Column, Row} from '../../ui/layout/flex';
 import {SPACING} from '../../ui/theme';
-import {IMPORT_KIND_LABELS} from './importText';
 
 const FILE_ICONS: Partial<Record<ImportKind, IconComponent>> = {
   topicsCsv: FileSpreadsheet,
@@ -48,7 +48,7 @@ export function SourceSummary({
         <Column style={isStacked ? styles.stackedText : styles.text}>
           <NameText isCompact>{fileName}</NameText>
           <Text variant="caption" color="muted" isCompact>
-            {IMPORT_KIND_LABELS[kind]} · {detail}
+            {getFormatLabel(kind)} · {detail}
           </Text>
         </Column>
         <Row isWrapping gap="xs" style={styles.badges}>

@@ -3,6 +3,7 @@ import type {ParsedImport} from '../../importers/parseImport';
 import {hasUnnamedGroup, planImport} from '../../importers/plan/planImport';
 import type {ImportOptions, ImportPlan} from '../../importers/plan/types';
 import type {Clock} from '../../services/types';
+import type {IncrementalTask} from '../../tasks/runTask';
 import type {ImportTarget} from './ImportTarget';
 
 export type ImportRequest = {parsed: ParsedImport; options: ImportOptions; plan: ImportPlan};
@@ -20,18 +21,19 @@ export function createPreviewContext(clock: Clock): CreationContext {
   return {timestamp: clock.getCurrentTime().toISOString(), createId: () => `preview-${++idCount}`};
 }
 
-export function createImportRequest(
+export function* createImportRequest(
   parsed: ParsedImport,
   options: ImportOptions,
   target: ImportTarget,
   clock: Clock,
-): ImportRequest {
-  const workspaceData = target.getWorkspaceData(parsed);
-  return {
+): IncrementalTask<ImportRequest> {
+  const plan = yield* planImport(
     parsed,
+    target.getResidentData(parsed),
     options,
-    plan: planImport(parsed, workspaceData, options, createPreviewContext(clock)),
-  };
+    createPreviewContext(clock),
+  );
+  return {parsed, options, plan};
 }
 
 /** Returns true for group output whose preview would have no error, warning or question. */

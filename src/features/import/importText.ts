@@ -13,20 +13,6 @@ import {
 const MAX_LISTED_NAME_COUNT = 3;
 const MAX_LISTED_NAME_LENGTH = 40;
 
-export const IMPORT_KIND_LABELS: Record<ImportKind, string> = {
-  topicsCsv: 'Topics CSV',
-  groupsCsv: 'Groups CSV',
-  planningJson: 'Planning JSON',
-  topicsDescribe: 'Kafka topics',
-  groupsDescribe: 'Kafka groups',
-  rpkTopicList: 'rpk topics',
-  rpkGroupDescribe: 'rpk groups',
-  kcatMetadata: 'kcat metadata',
-  strimziYaml: 'Strimzi topics',
-  kafkaExporter: 'kafka_exporter',
-  kafbatCsv: 'Kafbat UI CSV',
-};
-
 const ASSUMPTION_FORMATTERS: Record<keyof AssumptionValues, (value: number) => string> = {
   perPartitionMBps: value => `${formatNumber(value)} MB/s per partition`,
   targetUtilization: value => `utilization ${formatPercent(value)}`,

@@ -1,23 +1,26 @@
 import {useEffect, useRef, useState} from 'react';
-import {MAX_IMPORT_BYTES, MAX_WORKSPACE_FILE_BYTES} from '../../domain/limits';
+import {MAX_WORKSPACE_FILE_BYTES} from '../../domain/limits';
 import type {WorkspaceData} from '../../domain/workspace/workspaceData';
 import type {SpreadsheetOptions} from '../../importers/formats/spreadsheet/parseSpreadsheet';
 import {ImportError} from '../../importers/ImportError';
 import {parseImport} from '../../importers/parseImport';
-import type {ParsedImport} from '../../importers/parseImport';
-import {isWorkspaceFile, parseWorkspaceJson} from '../../importers/workspaceFile/workspaceJson';
+import {findWorkspaceJson} from '../../importers/workspaceFile/findWorkspaceJson';
+import {parseWorkspaceJson} from '../../importers/workspaceFile/workspaceJson';
 import {formatBytes} from '../../presentation/formatting';
 import {useServices} from '../../services/ServicesContext';
-import {runTaskInSlices} from '../../tasks/runTask';
+import {runTaskInSlices, scaleProgress} from '../../tasks/runTask';
 import type {IncrementalTask} from '../../tasks/runTask';
+import {createImportRequest, DEFAULT_IMPORT_OPTIONS} from './importRequest';
+import type {ImportRequest} from './importRequest';
+import type {ImportTarget} from './ImportTarget';
 
 export type ImportSource = {fileName: string; content: Uint8Array | string; isPasted: boolean};
 
 type ReaderState =
   | {status: 'idle'}
   | {status: 'reading'; source: ImportSource; progress: number}
-  /** While `isStale`, the source is being parsed again with other spreadsheet options. */
-  | {status: 'parsed'; source: ImportSource; parsed: ParsedImport; isStale: boolean}
+  /** `request` has the default options. While `isStale`, the source is being parsed again. */
+  | {status: 'parsed'; source: ImportSource; request: ImportRequest; isStale: boolean}
   | {status: 'parsedWorkspace'; source: ImportSource; data: WorkspaceData}
   | {status: 'refused'; error: ImportError; isPasted: boolean};
 
@@ -44,10 +47,10 @@ function convertToImportError(error: unknown): ImportError {
 
 /** `onParsed` is called when records have been parsed, before their preview renders. */
 export function useImportReader(
-  acceptsWorkspaceFile: boolean,
-  onParsed: (parsed: ParsedImport, source: ImportSource) => void,
+  target: ImportTarget,
+  onParsed: (request: ImportRequest) => void,
 ): ImportReader {
-  const {filePickerService} = useServices();
+  const {clock, filePickerService} = useServices();
   const [state, setState] = useState<ReaderState>({status: 'idle'});
   // Identifies the only task that may update the state. Changing it cancels that task.
   const activeTaskRef = useRef<object | null>(null);
@@ -64,11 +67,24 @@ export function useImportReader(
     source: ImportSource,
     options?: SpreadsheetOptions,
   ): IncrementalTask<ReaderState> {
-    const {content} = source;
-    if (acceptsWorkspaceFile && typeof content !== 'string' && isWorkspaceFile(content)) {
-      return {status: 'parsedWorkspace', source, data: yield* parseWorkspaceJson(content)};
+    const {content, fileName} = source;
+    const workspaceJson = findWorkspaceJson(content);
+    if (workspaceJson !== null) {
+      return {status: 'parsedWorkspace', source, data: yield* parseWorkspaceJson(workspaceJson)};
     }
-    return {status: 'parsed', source, parsed: yield* parseImport(content, options), isStale: false};
+    const parsed = yield* scaleProgress(parseImport(content, options), 0, 0.8);
+    const planning = createImportRequest(
+      parsed,
+      {...DEFAULT_IMPORT_OPTIONS, fileName},
+      target,
+      clock,
+    );
+    return {
+      status: 'parsed',
+      source,
+      request: yield* scaleProgress(planning, 0.8, 1),
+      isStale: false,
+    };
   }
 
   async function parseSource(source: ImportSource, options?: SpreadsheetOptions): Promise<void> {
@@ -84,7 +100,7 @@ export function useImportReader(
         setState(parsedState);
       }
       if (parsedState?.status === 'parsed') {
-        onParsed(parsedState.parsed, source);
+        onParsed(parsedState.request);
       }
     } catch (error) {
       setState({status: 'refused', error: convertToImportError(error), isPasted: source.isPasted});
@@ -97,12 +113,11 @@ export function useImportReader(
   }
 
   async function pickSource(): Promise<ImportSource | null> {
-    const maxByteCount = acceptsWorkspaceFile ? MAX_WORKSPACE_FILE_BYTES : MAX_IMPORT_BYTES;
-    const file = await filePickerService.pickFile(maxByteCount);
+    const file = await filePickerService.pickFile(MAX_WORKSPACE_FILE_BYTES);
     if (file.kind === 'tooLarge') {
       throw new ImportError(
         'tooLarge',
-        `${file.fileName} has ${formatBytes(file.byteCount)}, and the limit is ${formatBytes(maxByteCount)}.`,
+        `${file.fileName} has ${formatBytes(file.byteCount)}, and the limit is ${formatBytes(MAX_WORKSPACE_FILE_BYTES)}.`,
         'Split it into smaller files and import them one at a time.',
       );
     }

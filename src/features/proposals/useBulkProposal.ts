@@ -2,14 +2,15 @@ import {useMemo, useState} from 'react';
 import {useAppNavigation} from '../../app/routes';
 import {planBulkProposal} from '../../domain/capacity/bulkProposal';
 import type {BulkProposal} from '../../domain/capacity/bulkProposal';
+import {compareByName} from '../../domain/findings/reviewOrder';
 import {formatCount} from '../../presentation/formatting';
+import {showUndoToast} from '../../records/undoToast';
 import {saveBulkProposal} from '../../store/commands/bulkProposal';
 import {useWorkspaceStore} from '../../store/hooks';
 import type {WorkspaceQueries} from '../../store/types';
 import {useAsyncAction} from '../../ui/hooks/useAsyncAction';
 import {useDiscardConfirmation} from '../../ui/hooks/useDiscardConfirmation';
 import {waitForPaint} from '../../ui/hooks/waitForPaint';
-import {showSuccessToast} from '../../ui/overlays/toast';
 
 type BulkProposalForm = BulkProposal & {
   deselectedIds: ReadonlySet<string>;
@@ -31,7 +32,11 @@ export function useBulkProposal(queries: WorkspaceQueries): BulkProposalForm {
   const [logsDecisions, setLogsDecisions] = useState(false);
 
   const {proposals, skippedCounts} = useMemo(() => {
-    const topics = queries.listTopicFindings().map(finding => finding.topic);
+    const topics = queries
+      .listTopicFindings()
+      .slice()
+      .sort(compareByName)
+      .map(finding => finding.topic);
     return planBulkProposal(topics, queries.getAssumptions());
   }, [queries]);
   const topicIds = useMemo(() => proposals.map(({topic}) => topic.id), [proposals]);
@@ -47,8 +52,8 @@ export function useBulkProposal(queries: WorkspaceQueries): BulkProposalForm {
 
   const {runAction, isPending} = useAsyncAction('Could not save the proposals', async () => {
     await waitForPaint();
-    await saveBulkProposal(store, {topicIds: selectedIds, logsDecisions});
-    showSuccessToast(`Proposed changes for ${formatCount(selectedIds.length, 'topic')}`);
+    const commit = await saveBulkProposal(store, {topicIds: selectedIds, logsDecisions});
+    showUndoToast(commit, `Proposed changes for ${formatCount(selectedIds.length, 'topic')}`);
     // Without Compare in the stack, `popTo` replaces this screen with it.
     leaveScreen(() => navigation.popTo('Compare'));
   });

@@ -42,7 +42,7 @@ export function FindingList({queries}: {queries: WorkspaceQueries}): ReactNode {
           <FindingRow
             finding={item}
             assumptions={queries.getAssumptions()}
-            evidenceCount={queries.listEntityEvidence(item.id).length}
+
             onPress={() => openEntityEditor(navigation, item.entityType, item.id)}
           />
         </CardSegment>

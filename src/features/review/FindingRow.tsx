@@ -11,6 +11,7 @@ import {formatCount} from '../../presentation/formatting';
 import {ALERT_STYLES} from '../../records/alertStyles';
 import {ENTITY_ICONS} from '../../records/entityIcons';
 import {ScoreBadge} from '../../records/risk';
+import {useOnDemandRecords} from '../../store/hooks';
 import {Badge} from '../../ui/controls/Badge';
 import {Icon} from '../../ui/controls/Icon';
 import type {IconComponent} from '../../ui/controls/Icon';
@@ -25,17 +26,12 @@ type Detail = {icon: IconComponent; text: string; color: ForegroundColor};
 type FindingRowProps = {
   finding: Finding;
   assumptions: Assumptions;
-  evidenceCount: number;
   onPress: () => void;
 };
 
-export function FindingRow({
-  finding,
-  assumptions,
-  evidenceCount,
-  onPress,
-}: FindingRowProps): ReactNode {
+export function FindingRow({finding, assumptions, onPress}: FindingRowProps): ReactNode {
   const isLargeText = useIsLargeText();
+  const evidenceCount = useOnDemandRecords('evidence', finding.id).data.length;
   const {name, entityType, risk, alerts} = finding;
   const hasAlerts = alerts.length > 0;
   const reason = describeFinding(finding, assumptions);

@@ -8,7 +8,6 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import type {ReactNode} from 'react';
 import {useAppNavigation} from '../../app/routes';
-import {formatCount} from '../../presentation/formatting';
 import {useWorkspaceQueries} from '../../store/hooks';
 import {CardList} from '../../ui/layout/Card';
 import {Header} from '../../ui/layout/Header';
@@ -18,7 +17,6 @@ import {Screen, ScrollContent} from '../../ui/layout/Screen';
 export function MoreScreen(): ReactNode {
   const navigation = useAppNavigation();
   const queries = useWorkspaceQueries();
-  const importCount = queries.listImports().length;
 
   const sections = [
     [
@@ -52,7 +50,7 @@ export function MoreScreen(): ReactNode {
         routeName: 'ImportHistory',
         icon: FileClock,
         title: 'Import history',
-        description: importCount === 0 ? 'No imports yet' : formatCount(importCount, 'import'),
+        description: 'Past imports, and Undo',
       },
       {
         routeName: 'Export',

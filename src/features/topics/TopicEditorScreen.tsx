@@ -8,6 +8,7 @@ import {RecordEditor} from '../../records/RecordEditor';
 import type {DeleteOption} from '../../records/RecordEditor';
 import {deleteTopic, saveTopic} from '../../store/commands/topics';
 import {useWorkspaceQueries, useWorkspaceStore} from '../../store/hooks';
+import type {Commit} from '../../store/types';
 import {useLastDefinedValue} from '../../ui/hooks/useLastDefinedValue';
 import {showErrorToast, showSuccessToast} from '../../ui/overlays/toast';
 import {TopicFields} from './TopicFields';
@@ -50,7 +51,7 @@ export function TopicEditorScreen({route}: ScreenProps<'TopicEditor'>): ReactNod
 
   function describeDeletion(topicId: string): {message: string; options: DeleteOption[]} {
     const groupCount = queries.listTopicGroups(topicId).length;
-    const unlinkGroups = (): Promise<void> => deleteTopic(store, topicId, 'unlink');
+    const unlinkGroups = (): Promise<Commit | null> => deleteTopic(store, topicId, 'unlink');
     if (groupCount === 0) {
       return {
         message: 'Its evidence is deleted too.',

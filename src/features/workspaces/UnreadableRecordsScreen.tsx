@@ -17,7 +17,7 @@ export function UnreadableRecordsScreen(): ReactNode {
   const workspace = store.getQueries().getWorkspace();
 
   const copyAction = useAsyncAction('Could not copy the workspace', async () => {
-    const workspaceId = await catalog.duplicateWorkspace(workspace.id);
+    const {workspaceId} = await catalog.duplicateWorkspace(workspace.id);
     navigation.replace('Workspace', {workspaceId});
   });
 

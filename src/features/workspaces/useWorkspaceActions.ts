@@ -1,6 +1,7 @@
 import {useAppNavigation} from '../../app/routes';
 import {createEmptyWorkspaceData} from '../../domain/workspace/workspaceData';
 import type {CreationContext, WorkspaceData} from '../../domain/workspace/workspaceData';
+import {formatCount} from '../../presentation/formatting';
 import {useCatalog} from '../../store/hooks';
 import {useAsyncAction} from '../../ui/hooks/useAsyncAction';
 import {showSuccessToast} from '../../ui/overlays/toast';
@@ -47,8 +48,13 @@ export function useWorkspaceActions(onNameSaved: () => void): WorkspaceActions {
   const duplicateAction = useAsyncAction(
     'Could not duplicate the workspace',
     async (workspaceId: string) => {
-      await catalog.duplicateWorkspace(workspaceId);
-      showSuccessToast('Workspace duplicated');
+      const {unreadableRecordCount} = await catalog.duplicateWorkspace(workspaceId);
+      showSuccessToast(
+        'Workspace duplicated',
+        unreadableRecordCount > 0
+          ? `The copy omits ${formatCount(unreadableRecordCount, 'unreadable record')}.`
+          : undefined,
+      );
     },
   );
 

@@ -1,17 +1,17 @@
 import {MAX_PARTITION_COUNT} from '../../domain/limits';
 import type {ImportKind} from '../../domain/schemas';
 import {formatNumber} from '../../presentation/formatting';
-import type {IncrementalTask} from '../../tasks/runTask';
+import {createItemPass} from '../../tasks/passes';
+import type {Pass} from '../../tasks/passes';
 import {ImportError} from '../ImportError';
 import type {SourceTimestamp} from '../text/parseTimestamp';
 import type {Line} from '../text/scanLines';
-import type {ParsedGroup, ParsedRecords, RowError} from '../types';
+import type {ParsedRecords, RowError} from '../types';
 import {assertRecordCount} from '../validateRecords';
 import {MIN_INTERVAL_SECONDS} from './measureRates';
 import {summarizeGroup} from './summarizeGroup';
 import type {Capture, PartitionRow, RowSnapshot, SnapshotSeries} from './types';
 
-const PARTITIONS_PER_SLICE = 500;
 const MAX_INTERVAL_DIFFERENCE = 0.1;
 
 export function assertPartitionNumber(partition: number, lineNumber: number): void {
@@ -40,6 +40,7 @@ function splitSnapshot(snapshot: RowSnapshot, capture: Capture): RowSnapshot {
 export class SnapshotCollector {
   private readonly seriesByGroupId = new Map<string | null, Map<string, SnapshotSeries>>();
   private readonly timestamps: SourceTimestamp[] = [];
+  private readonly summaries: ReturnType<typeof summarizeGroup>[] = [];
   private readonly rowErrors: RowError[] = [];
   private seriesCount = 0;
   private firstCapture: Capture | null = null;
@@ -102,24 +103,22 @@ export class SnapshotCollector {
     this.addPartition(topicName, {capture, line, values, completeness: 'partitionOnly'});
   }
 
-  *buildRecords(kind: ImportKind): IncrementalTask<ParsedRecords> {
-    const groups: ParsedGroup[] = [];
-    const warnings: string[] = [];
-    let partitionCount = 0;
-    for (const seriesByTopic of Array.from(this.seriesByGroupId.values())) {
-      const summaries = summarizeGroup(Array.from(seriesByTopic.values()), kind, capture =>
-        this.getTimestamp(capture),
-      );
-      for (const group of summaries.groups) {
-        groups.push(group);
-        partitionCount += group.snapshot?.partitions.length ?? 0;
-      }
-      summaries.warnings.forEach(warning => warnings.push(warning));
-      if (partitionCount >= PARTITIONS_PER_SLICE) {
-        partitionCount = 0;
-        yield groups.length / this.seriesCount;
-      }
-    }
+  /** Returns the pass that must run between the last row and `buildRecords`. */
+  createSummaryPass(kind: ImportKind): Pass {
+    return createItemPass(
+      () => Array.from(this.seriesByGroupId.values()),
+      seriesByTopic =>
+        this.summaries.push(
+          summarizeGroup(Array.from(seriesByTopic.values()), kind, capture =>
+            this.getTimestamp(capture),
+          ),
+        ),
+    );
+  }
+
+  buildRecords(kind: ImportKind): ParsedRecords {
+    const groups = this.summaries.flatMap(summary => summary.groups);
+    const warnings = this.summaries.flatMap(summary => summary.warnings);
     const intervalSeconds = groups.find(group => group.previousSnapshot)?.intervalSeconds;
     return {kind, topics: [], groups, intervalSeconds, rowErrors: this.rowErrors, warnings};
   }

@@ -5,6 +5,8 @@ import {
   getKafkaGroupId,
   parseKafkaGroupId,
 } from '../../domain/workspace/kafkaGroupId';
+import {visitItems} from '../../tasks/passes';
+import type {IncrementalTask} from '../../tasks/runTask';
 import {mergeSnapshot} from '../offsets/mergeSnapshot';
 import type {ParsedGroup, RowError} from '../types';
 import {createRowError, isPlanningFile} from '../validateRecords';
@@ -61,11 +63,11 @@ function planSnapshot(
  * group id and the topic. A planning file's row matches by group id first, so that it can move the
  * group to another topic or omit the topic.
  */
-export function planGroups(
+export function* planGroups(
   storedGroups: readonly ConsumerGroup[],
   topicDraftsByName: ReadonlyMap<string, Draft<Topic>>,
   context: PlanContext,
-): GroupPlan {
+): IncrementalTask<GroupPlan> {
   const plan: GroupPlan = {
     drafts: storedGroups.map(createStoredDraft),
     acceptedRows: [],
@@ -82,7 +84,7 @@ export function planGroups(
     draftsByPerTopicId.set(formatPerTopicId(getKafkaGroupId(record), record.topicName), draft);
   });
 
-  context.parsed.groups.forEach(parsedRow => {
+  yield* visitItems(context.parsed.groups, parsedRow => {
     const groupId = parsedRow.groupId ?? context.options.groupId ?? '';
     const draftWithSameId = isToolOutput ? undefined : draftsByGroupId.get(groupId);
     const topicName = parsedRow.topicName || (draftWithSameId?.record.topicName ?? '');

@@ -2,10 +2,12 @@ import {getKafkaGroupId} from '../../domain/workspace/kafkaGroupId';
 import type {
   CreationContext,
   RecordChanges,
+  ResidentData,
   TableChanges,
-  WorkspaceData,
 } from '../../domain/workspace/workspaceData';
 import {formatCount} from '../../presentation/formatting';
+import {scaleProgress} from '../../tasks/runTask';
+import type {IncrementalTask} from '../../tasks/runTask';
 import type {ParsedRecords} from '../types';
 import {assignGroupIds} from './groupIds';
 import {applyObservedPartitions} from './observedPartitions';
@@ -58,19 +60,19 @@ function formatRecordWarnings(note: string, names: readonly string[]): string[] 
  * Calculates the changes that importing validated records makes to `data`. The store completes
  * them: it links and unlinks groups, and deletes the evidence of deleted records.
  */
-export function planImport(
+export function* planImport(
   parsed: ParsedRecords,
-  data: WorkspaceData,
+  data: ResidentData,
   options: ImportOptions,
   {timestamp, createId}: CreationContext,
-): ImportPlan {
+): IncrementalTask<ImportPlan> {
   const workspaceId = data.workspace.id;
   const assumptions = {...data.assumptions, ...parsed.assumptions};
   const context: PlanContext = {parsed, options, workspaceId, assumptions, timestamp, createId};
 
-  const topicPlan = planTopics(data.topics, context);
+  const topicPlan = yield* scaleProgress(planTopics(data.topics, context), 0, 0.4);
   const {draftsByName} = topicPlan;
-  const groupPlan = planGroups(data.groups, draftsByName, context);
+  const groupPlan = yield* scaleProgress(planGroups(data.groups, draftsByName, context), 0.4, 1);
   const missingTopicNames = applyObservedPartitions(groupPlan.acceptedRows, draftsByName, context);
   const rowErrors = parsed.rowErrors
     .concat(topicPlan.rowErrors, groupPlan.rowErrors)
@@ -99,8 +101,8 @@ export function planImport(
     topics: listTableChanges(topics),
     groups: listTableChanges(groups),
     evidence: {
-      upserts: planEvidence(topics.keptDrafts, 'topic', data.evidence, context).concat(
-        planEvidence(groups.keptDrafts, 'group', data.evidence, context),
+      upserts: planEvidence(topics.keptDrafts, 'topic', context).concat(
+        planEvidence(groups.keptDrafts, 'group', context),
       ),
     },
     imports: {

@@ -1,6 +1,8 @@
 import {createTopic} from '../../domain/schemas';
 import type {Topic} from '../../domain/schemas';
 import {formatNumber} from '../../presentation/formatting';
+import {visitItems} from '../../tasks/passes';
+import type {IncrementalTask} from '../../tasks/runTask';
 import type {ParsedTopic, RowError} from '../types';
 import {createRowError} from '../validateRecords';
 import type {FieldError} from '../validateRecords';
@@ -61,14 +63,17 @@ function createImportedTopic(row: ParsedTopic, context: PlanContext): Topic {
 }
 
 /** Applies the input's topic rows to drafts of `storedTopics`. */
-export function planTopics(storedTopics: readonly Topic[], context: PlanContext): TopicPlan {
+export function* planTopics(
+  storedTopics: readonly Topic[],
+  context: PlanContext,
+): IncrementalTask<TopicPlan> {
   const draftsByName = new Map<string, Draft<Topic>>();
   storedTopics.forEach(topic => draftsByName.set(topic.name, createStoredDraft(topic)));
   const acceptedRows: ParsedTopic[] = [];
   const rowErrors: RowError[] = [];
   const decreasedTopicNames: string[] = [];
 
-  context.parsed.topics.forEach(row => {
+  yield* visitItems(context.parsed.topics, row => {
     const draft = draftsByName.get(row.name);
     const error = findRowError(row, draft?.record, context);
     if (error !== null) {

@@ -4,11 +4,12 @@ import {
   formatGroupDescription,
   parseText,
 } from '../../../test/support/importText';
+import {runTask} from '../../tasks/runTask';
 import {findGroupWithMostLag, planWorkspace} from './planWorkspace';
 
 function planIncident(rows) {
   const parsed = parseText(formatGroupDescription(rows));
-  return planWorkspace('Incident', parsed, buildImportOptions(), buildCreationContext());
+  return runTask(planWorkspace('Incident', parsed, buildImportOptions(), buildCreationContext()));
 }
 
 test('puts the imported records in the new workspace', () => {

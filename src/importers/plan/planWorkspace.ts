@@ -1,7 +1,10 @@
 import {DEFAULT_ASSUMPTIONS} from '../../domain/schemas';
 import type {ConsumerGroup} from '../../domain/schemas';
+import {mapTables, TABLE_IDS} from '../../domain/workspace/tables';
+import type {RecordLists, TableId} from '../../domain/workspace/tables';
 import {createEmptyWorkspaceData} from '../../domain/workspace/workspaceData';
 import type {CreationContext, WorkspaceData} from '../../domain/workspace/workspaceData';
+import type {IncrementalTask} from '../../tasks/runTask';
 import type {ParsedRecords} from '../types';
 import {countObservedPartitions} from './observedPartitions';
 import {planImport} from './planImport';
@@ -22,14 +25,14 @@ export function createTargetWorkspace(
 }
 
 /** Returns a new workspace that holds the result of importing `parsed`. */
-export function planWorkspace(
+export function* planWorkspace(
   name: string,
   parsed: ParsedRecords,
   options: ImportOptions,
   context: CreationContext,
-): WorkspaceData {
+): IncrementalTask<WorkspaceData> {
   const data = createTargetWorkspace(name, parsed, context);
-  const {changes} = planImport(parsed, data, options, context);
+  const {changes} = yield* planImport(parsed, data, options, context);
   const topics = changes.topics?.upserts ?? [];
   const topicIdsByName = new Map(topics.map(topic => [topic.name, topic.id]));
   const groups = (changes.groups?.upserts ?? []).map(group => ({
@@ -39,10 +42,8 @@ export function planWorkspace(
   return {
     ...data,
     assumptions: changes.assumptions ?? data.assumptions,
-    topics,
+    ...mapTables<RecordLists<TableId>>(TABLE_IDS, tableId => changes[tableId]?.upserts ?? []),
     groups,
-    evidence: changes.evidence?.upserts ?? [],
-    imports: changes.imports?.upserts ?? [],
   };
 }
 

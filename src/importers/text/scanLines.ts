@@ -1,11 +1,11 @@
 import {formatNumber} from '../../presentation/formatting';
+import {runPasses} from '../../tasks/passes';
+import type {Pass} from '../../tasks/passes';
 import type {IncrementalTask} from '../../tasks/runTask';
 import {ImportError} from '../ImportError';
 
 /** A topic header that lists throttled replicas can have several hundred thousand characters. */
 const MAX_LINE_LENGTH = 1_000_000;
-
-const CHARACTERS_PER_SLICE = 8_192;
 
 // Hermes tests these two patterns much faster than their alternation.
 /** Any character outside printable ASCII, or one of >, ` and |. */
@@ -85,8 +85,8 @@ function assertLineLength(lineText: string, lineNumber: number): void {
   }
 }
 
-/** Calls `visitLine` for each line of `text` that is not blank. */
-export function* scanLines(text: string, visitLine: LineVisitor): IncrementalTask<void> {
+/** Returns a pass that calls `visitLine` for each line of `text` that is not blank. */
+export function createLinePass(text: string, visitLine: LineVisitor): Pass {
   const lineBreak = text.includes('\n') ? '\n' : '\r';
   let startIndex = 0;
   let lineNumber = 0;
@@ -117,21 +117,16 @@ export function* scanLines(text: string, visitLine: LineVisitor): IncrementalTas
     );
   }
 
-  /** Returns true when the scan has ended. */
-  function visitSlice(): boolean {
-    const sliceEndIndex = Math.min(startIndex + CHARACTERS_PER_SLICE, text.length);
-    while (startIndex < sliceEndIndex) {
-      if (text[startIndex] === lineBreak) {
-        startIndex += 1;
-        lineNumber += 1;
-      } else if (visitNextLine()) {
-        return true;
-      }
+  return () => {
+    while (text[startIndex] === lineBreak) {
+      startIndex += 1;
+      lineNumber += 1;
     }
-    return startIndex >= text.length;
-  }
+    const hasEnded = visitNextLine() || startIndex >= text.length;
+    return hasEnded ? 1 : startIndex / text.length;
+  };
+}
 
-  while (!visitSlice()) {
-    yield startIndex / text.length;
-  }
+export function scanLines(text: string, visitLine: LineVisitor): IncrementalTask<void> {
+  return runPasses([createLinePass(text, visitLine)]);
 }

@@ -9,20 +9,21 @@ import {
 } from '../../../test/support/builders';
 import {WORKSPACE_FILE_FORMAT} from '../../domain/workspace/workspaceFile';
 import {runTask} from '../../tasks/runTask';
-import {isWorkspaceFile, parseWorkspaceJson} from './workspaceJson';
+import {findWorkspaceJson} from './findWorkspaceJson';
+import {parseWorkspaceJson} from './workspaceJson';
 
 function buildFileText(overrides = {}) {
-  const header = {format: WORKSPACE_FILE_FORMAT, schemaVersion: 1};
+  const header = {format: WORKSPACE_FILE_FORMAT, schemaVersion: 2};
   return JSON.stringify({...header, ...buildWorkspaceData(overrides)});
 }
 
 function parseFile(overrides) {
-  return runTask(parseWorkspaceJson(strToU8(buildFileText(overrides))));
+  return runTask(parseWorkspaceJson(buildFileText(overrides)));
 }
 
 function captureError(input) {
   try {
-    runTask(parseWorkspaceJson(typeof input === 'string' ? strToU8(input) : input));
+    runTask(parseWorkspaceJson(typeof input === 'string' ? input : findWorkspaceJson(input)));
   } catch (error) {
     return error;
   }
@@ -50,9 +51,9 @@ describe('accepted files', () => {
   });
 
   test('reads a file that an editor saved with a BOM', () => {
-    expect(runTask(parseWorkspaceJson(strToU8(`\uFEFF${buildFileText()}`)))).toEqual(
-      buildWorkspaceData(),
-    );
+    expect(
+      runTask(parseWorkspaceJson(findWorkspaceJson(strToU8(`\uFEFF${buildFileText()}`)))),
+    ).toEqual(buildWorkspaceData());
   });
 });
 
@@ -61,11 +62,11 @@ describe('other files', () => {
     ['a CSV', 'name,partitions\norders.v1,6\n'],
     ['planning JSON', '{"topics": [{"name": "orders.v1", "partitions": 6}], "groups": []}'],
   ])('does not identify %s as a workspace file', (_kind, text) => {
-    expect(isWorkspaceFile(strToU8(text))).toBe(false);
+    expect(findWorkspaceJson(strToU8(text))).toBeNull();
   });
 
   test('identifies a truncated workspace file', () => {
-    expect(isWorkspaceFile(strToU8(buildFileText().slice(0, 100)))).toBe(true);
+    expect(findWorkspaceJson(strToU8(buildFileText().slice(0, 100)))).not.toBeNull();
   });
 
   test.each([
@@ -82,7 +83,7 @@ describe('other files', () => {
   });
 
   test('refuses a newer schemaVersion before it validates records', () => {
-    const error = captureError(buildFileText({schemaVersion: 2, topics: 'new layout'}));
+    const error = captureError(buildFileText({schemaVersion: 3, topics: 'new layout'}));
 
     expect(error).toMatchObject({
       kind: 'newerVersion',
@@ -126,7 +127,17 @@ test.each([
   [
     'evidence of a missing entity',
     {evidence: [buildEvidence()]},
-    'The evidence "evidence-1" belongs to a topic that is not in the file.',
+    'The evidence entry "evidence-1" belongs to a record that is not in the file.',
+  ],
+  [
+    'NUL in an id',
+    {topics: [buildTopic({id: 'id\u0000suffix'})]},
+    'A record id has a character that cannot be stored.',
+  ],
+  [
+    'a lone surrogate in an id',
+    {topics: [buildTopic({id: 'id\uD83D'})]},
+    'A record id has a character that cannot be stored.',
   ],
   [
     'a deferred decision without an owner',

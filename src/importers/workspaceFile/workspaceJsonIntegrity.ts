@@ -1,10 +1,19 @@
 import {isOwnerMissing} from '../../domain/decisions/decisionRules';
 import {isFinalDisposition} from '../../domain/decisions/decisionStatus';
 import type {Decision} from '../../domain/schemas';
-import {createEntityLookup} from '../../domain/workspace/workspaceData';
+import {ON_DEMAND_TABLE_IDS, TABLE_IDS} from '../../domain/workspace/tables';
+import type {StoredRecord} from '../../domain/workspace/tables';
+import {createEntityLookup, createOrphanPredicate} from '../../domain/workspace/workspaceData';
 import type {WorkspaceData} from '../../domain/workspace/workspaceData';
 
 // Each function returns a user-visible description of the first violation that it finds.
+
+/** Ids are bound as SQL text, where drivers truncate at NUL and replace lone surrogates. */
+const STORABLE_ID_PATTERN = /^(?:[ -\uD7FF\uE000-\uFFFC]|[\uD800-\uDBFF][\uDC00-\uDFFF])+$/;
+
+function listRecords(data: WorkspaceData): StoredRecord[] {
+  return TABLE_IDS.flatMap((tableId): readonly StoredRecord[] => data[tableId]);
+}
 
 function findDuplicate(values: string[], subject: string): string | undefined {
   const seenValues = new Set<string>();
@@ -18,8 +27,11 @@ function findDuplicate(values: string[], subject: string): string | undefined {
 }
 
 function findUniquenessViolation(data: WorkspaceData): string | undefined {
-  const {topics, groups, evidence, decisions, imports} = data;
-  const ids = [...topics, ...groups, ...evidence, ...decisions, ...imports].map(row => row.id);
+  const {topics, groups} = data;
+  const ids = listRecords(data).map(record => record.id);
+  if (!ids.concat(data.workspace.id).every(id => STORABLE_ID_PATTERN.test(id))) {
+    return 'A record id has a character that cannot be stored.';
+  }
   const topicNames = topics.map(topic => topic.name);
   const groupIds = groups.map(group => group.groupId);
   return (
@@ -30,13 +42,13 @@ function findUniquenessViolation(data: WorkspaceData): string | undefined {
 }
 
 function findReferenceViolation(data: WorkspaceData): string | undefined {
-  const {workspace, assumptions, topics, groups, evidence, decisions, imports} = data;
-  const ownedRows = [assumptions, ...topics, ...groups, ...decisions, ...imports];
-  if (ownedRows.some(row => row.workspaceId !== workspace.id)) {
+  const {workspace, assumptions, groups} = data;
+  const records = [assumptions, ...listRecords(data)];
+  if (records.some(({workspaceId = workspace.id}) => workspaceId !== workspace.id)) {
     return 'The file has records of another workspace.';
   }
 
-  const {getTopic, getGroup} = createEntityLookup(data);
+  const {getTopic} = createEntityLookup(data);
   const danglingGroup = groups.find(
     ({topicId, topicName}) => topicId !== null && getTopic(topicId)?.name !== topicName,
   );
@@ -44,13 +56,12 @@ function findReferenceViolation(data: WorkspaceData): string | undefined {
     return `The group "${danglingGroup.groupId}" is linked to a topic that is not in the file.`;
   }
 
-  const danglingEvidence = evidence.find(
-    ({entityType, entityId}) =>
-      (entityType === 'topic' ? getTopic(entityId) : getGroup(entityId)) === undefined,
-  );
-  if (danglingEvidence !== undefined) {
-    const {id, entityType} = danglingEvidence;
-    return `The evidence "${id}" belongs to a ${entityType} that is not in the file.`;
+  const isOrphan = createOrphanPredicate(data);
+  for (const tableId of ON_DEMAND_TABLE_IDS) {
+    const orphan = data[tableId].find(isOrphan);
+    if (orphan !== undefined) {
+      return `The ${tableId} entry "${orphan.id}" belongs to a record that is not in the file.`;
+    }
   }
   return undefined;
 }

@@ -1,6 +1,6 @@
 import {createNativeServices} from './createNativeServices';
 
-jest.mock('@dr.pogodin/react-native-fs', () => ({}));
+jest.mock('@dr.pogodin/react-native-fs', () => ({mkdir: jest.fn(), writeFile: jest.fn()}));
 jest.mock('@op-engineering/op-sqlite', () => ({}));
 jest.mock('react-native-get-random-values', () => ({}));
 
@@ -20,5 +20,7 @@ test.each([
 ])('%s loads its native module on the first call of %s', async (serviceName, methodName) => {
   const services = createNativeServices();
 
-  await expect(services[serviceName][methodName]()).rejects.toThrow('Native module loaded');
+  await expect(
+    services[serviceName][methodName]('name', [{fileName: 'runbook.md', content: ''}]),
+  ).rejects.toThrow('Native module loaded');
 });

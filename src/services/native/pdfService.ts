@@ -1,5 +1,6 @@
 import {generatePDF} from 'react-native-html-to-pdf';
 import type {PDFResult} from 'react-native-html-to-pdf';
+import {createTaskQueue} from '../../tasks/createTaskQueue';
 import {deleteTemporaryPath, readBytes} from './fileSystem';
 
 // A4 in points. `padding` and `bgColor` apply on iOS; Android uses the CSS `@page` margins.
@@ -8,7 +9,7 @@ const PAGE_OPTIONS = {width: 595, height: 842, padding: 36, bgColor: '#FFFFFF'};
 // On iOS a failed page load never settles. Android stays busy until its own 30-second timeout.
 const CONVERSION_TIMEOUT_MS = 35_000;
 
-let previousConversion: Promise<unknown> = Promise.resolve();
+const enqueueConversion = createTaskQueue();
 
 function generatePdfWithTimeout(html: string): Promise<PDFResult> {
   return new Promise((resolve, reject) => {
@@ -33,7 +34,5 @@ async function convertHtml(html: string): Promise<Uint8Array> {
 
 /** Serializes conversions, because the native module holds the state of only one. */
 export function renderPdf(html: string): Promise<Uint8Array> {
-  const conversion = previousConversion.then(() => convertHtml(html));
-  previousConversion = conversion.catch(() => undefined);
-  return conversion;
+  return enqueueConversion(() => convertHtml(html));
 }

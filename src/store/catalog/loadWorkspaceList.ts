@@ -1,13 +1,14 @@
+import {createStore} from 'tinybase/store';
 import {SCHEMA_VERSION, workspaceSchema} from '../../domain/schemas';
 import type {Workspace} from '../../domain/schemas';
 import {compareCodeUnits} from '../../domain/text';
-import {createObservable} from '../createObservable';
-import {selectRecordRows} from '../database/recordsTable';
+import {parseResidentRows} from '../database/recordRows';
+import {selectResidentRows} from '../database/recordsTable';
 import {selectWorkspaceRows} from '../database/workspacesTable';
 import {NewerSchemaError} from '../errors';
 import type {StoreServices, WorkspaceCatalog, WorkspaceSummary} from '../types';
-import {createQueries, summarizeWorkspace} from '../workspace/createQueries';
-import {parseWorkspaceRows} from '../workspace/parseWorkspaceRows';
+import {summarizeWorkspace} from '../workspace/createQueries';
+import {createView} from '../workspace/workspaceView';
 
 /** The committed contents of the `workspaces` table, in memory. */
 export interface WorkspaceList extends Pick<WorkspaceCatalog, 'listWorkspaces' | 'subscribe'> {
@@ -34,8 +35,7 @@ async function recoverSummary(
   {databaseService, clock}: StoreServices,
   workspaceId: string,
 ): Promise<WorkspaceSummary> {
-  const rows = await selectRecordRows(databaseService, workspaceId);
-  const {state} = parseWorkspaceRows(workspaceId, rows);
+  const rows = await selectResidentRows(databaseService, workspaceId);
   const timestamp = clock.getCurrentTime().toISOString();
   const workspace: Workspace = {
     id: workspaceId,
@@ -44,7 +44,7 @@ async function recoverSummary(
     updatedAt: timestamp,
     schemaVersion: SCHEMA_VERSION,
   };
-  return summarizeWorkspace(state, createQueries(workspace, state));
+  return summarizeWorkspace(createView(parseResidentRows(workspace, rows).data));
 }
 
 export async function loadWorkspaceList(services: StoreServices): Promise<WorkspaceList> {
@@ -52,10 +52,16 @@ export async function loadWorkspaceList(services: StoreServices): Promise<Worksp
   for (const {workspaceId, summary} of await selectWorkspaceRows(services.databaseService)) {
     storedSummaries.push(summary ?? (await recoverSummary(services, workspaceId)));
   }
-  const summaries = createObservable(storedSummaries.sort(compareSummaries));
+  // Each value is one workspace's summary, under its id.
+  const store = createStore();
+  let summaries: WorkspaceSummary[] = [];
+  store.addValuesListener(() => {
+    summaries = (Object.values(store.getValues()) as WorkspaceSummary[]).sort(compareSummaries);
+  });
+  store.transaction(() => storedSummaries.forEach(summary => store.setValue(summary.id, summary)));
 
   function getSummary(workspaceId: string): WorkspaceSummary {
-    const summary = summaries.getValue().find(({id}) => id === workspaceId);
+    const summary = summaries.find(({id}) => id === workspaceId);
     if (summary === undefined) {
       throw new Error(`Workspace does not exist: workspaceId=${workspaceId}`);
     }
@@ -65,17 +71,15 @@ export async function loadWorkspaceList(services: StoreServices): Promise<Worksp
     return summary;
   }
 
-  function listOtherSummaries(workspaceId: string): WorkspaceSummary[] {
-    return summaries.getValue().filter(({id}) => id !== workspaceId);
-  }
-
   return {
-    listWorkspaces: summaries.getValue,
-    subscribe: summaries.subscribe,
+    listWorkspaces: () => summaries,
+    subscribe(listener) {
+      const listenerId = store.addValuesListener(listener);
+      return () => store.delListener(listenerId);
+    },
     getSummary,
     getWorkspace: workspaceId => workspaceSchema.parse(getSummary(workspaceId)),
-    setSummary: summary =>
-      summaries.setValue([...listOtherSummaries(summary.id), summary].sort(compareSummaries)),
-    deleteSummary: workspaceId => summaries.setValue(listOtherSummaries(workspaceId)),
+    setSummary: summary => store.setValue(summary.id, summary),
+    deleteSummary: workspaceId => store.delValue(workspaceId),
   };
 }

@@ -1,38 +1,31 @@
-import {MAX_WORKSPACE_NAME_LENGTH} from '../../domain/limits';
-import {truncateText} from '../../domain/text';
+import {replaceWorkspaceId} from '../../domain/workspace/workspaceData';
 import type {CreationContext, WorkspaceData} from '../../domain/workspace/workspaceData';
-import {remapWorkspaceIds} from '../../domain/workspace/workspaceIds';
 import {createTaskQueue} from '../../tasks/createTaskQueue';
-import {buildDeleteAllRecordsStatement, selectRecordRows} from '../database/recordsTable';
+import {addOnDemandRows, parseResidentRows} from '../database/recordRows';
+import {
+  buildDeleteRecordsStatement,
+  selectOnDemandRows,
+  selectResidentRows,
+} from '../database/recordsTable';
 import {
   buildDeleteWorkspaceStatement,
   buildSaveWorkspaceStatement,
 } from '../database/workspacesTable';
 import {migrateDatabase} from '../migrations/migrateDatabase';
-import type {StoreServices, WorkspaceCatalog, WorkspaceStore, WorkspaceSummary} from '../types';
-import {createQueries} from '../workspace/createQueries';
+import type {StoreServices, WorkspaceCatalog, WorkspaceCopy, WorkspaceStore} from '../types';
 import {openWorkspaceStore} from '../workspace/openWorkspaceStore';
 import type {ManagedWorkspaceStore} from '../workspace/openWorkspaceStore';
-import {parseWorkspaceRows} from '../workspace/parseWorkspaceRows';
-import {hasStorableIds, insertWorkspace} from './insertWorkspace';
+import {insertWorkspace} from './insertWorkspace';
 import {loadWorkspaceList} from './loadWorkspaceList';
-
-/** Returns the first of "name copy", "name copy 2", ... that no workspace has. */
-function createCopyName(name: string, workspaces: readonly WorkspaceSummary[]): string {
-  const usedNames = new Set(workspaces.map(workspace => workspace.name));
-  for (let copyNumber = 1; ; copyNumber++) {
-    const suffix = copyNumber === 1 ? ' copy' : ` copy ${copyNumber}`;
-    const copyName = truncateText(name, MAX_WORKSPACE_NAME_LENGTH - suffix.length) + suffix;
-    if (!usedNames.has(copyName)) {
-      return copyName;
-    }
-  }
-}
+import {createCopyName, getRestoredName} from './workspaceNames';
 
 /** Migrates the database and loads the workspace list. Rejects with `NewerSchemaError`. */
-export async function openCatalog(services: StoreServices): Promise<WorkspaceCatalog> {
+export async function openCatalog(
+  services: StoreServices,
+  onMigrationProgress?: (progress: number) => void,
+): Promise<WorkspaceCatalog> {
   const {databaseService, clock, idGenerator} = services;
-  await migrateDatabase(databaseService);
+  await migrateDatabase(databaseService, onMigrationProgress);
   const workspaceList = await loadWorkspaceList(services);
 
   // The catalog and its stores share one queue, so no read or write overlaps another.
@@ -49,45 +42,54 @@ export async function openCatalog(services: StoreServices): Promise<WorkspaceCat
   }
 
   async function addWorkspace(
-    buildData: (context: CreationContext) => WorkspaceData,
+    buildData: (context: CreationContext) => WorkspaceData | Promise<WorkspaceData>,
   ): Promise<string> {
     const context = createContext();
-    const data = buildData(context);
-    // Record ids are scoped to their workspace, so only the workspace id can collide.
+    const data = await buildData(context);
+
     const hasCollision = workspaceList.listWorkspaces().some(({id}) => id === data.workspace.id);
     const summary = await insertWorkspace(
       databaseService,
-      hasCollision || !hasStorableIds(data) ? remapWorkspaceIds(data, context.createId) : data,
+      hasCollision ? replaceWorkspaceId(data, context.createId()) : data,
     );
     workspaceList.setSummary(summary);
     return summary.id;
   }
 
+  function restoreWorkspace(data: WorkspaceData): Promise<string> {
+    const name = getRestoredName(data.workspace.name, workspaceList.listWorkspaces());
+    return addWorkspace(() => ({...data, workspace: {...data.workspace, name}}));
+  }
+
   async function renameWorkspace(workspaceId: string, name: string): Promise<void> {
+    if (lastOpenedStore?.workspaceId === workspaceId) {
+      return lastOpenedStore.renameWorkspace(name);
+    }
     const updatedAt = createContext().timestamp;
     const summary = {...workspaceList.getSummary(workspaceId), name, updatedAt};
     await databaseService.executeBatch([buildSaveWorkspaceStatement(summary)]);
+    writeTokens.delete(workspaceId);
     workspaceList.setSummary(summary);
-    if (lastOpenedStore?.workspaceId === workspaceId) {
-      lastOpenedStore.refreshQueries();
-    }
   }
 
-  async function duplicateWorkspace(workspaceId: string): Promise<string> {
-    const source = workspaceList.getWorkspace(workspaceId);
-    const rows = await selectRecordRows(databaseService, workspaceId);
-    const {state} = parseWorkspaceRows(workspaceId, rows);
+  async function duplicateWorkspace(sourceId: string): Promise<WorkspaceCopy> {
+    const source = workspaceList.getWorkspace(sourceId);
+    const {data, unreadableRecordCount} = addOnDemandRows(
+      parseResidentRows(source, await selectResidentRows(databaseService, sourceId)),
+      await selectOnDemandRows(databaseService, sourceId),
+    );
     const name = createCopyName(source.name, workspaceList.listWorkspaces());
-    // The copy collides with its source, which gives it new ids.
-    return addWorkspace(({timestamp}) => {
-      const workspace = {...source, name, createdAt: timestamp, updatedAt: timestamp};
-      return createQueries(workspace, state).getWorkspaceData();
-    });
+    // The copy collides with its source, which gives it a new id.
+    const workspaceId = await addWorkspace(({timestamp}) => ({
+      ...data,
+      workspace: {...source, name, createdAt: timestamp, updatedAt: timestamp},
+    }));
+    return {workspaceId, unreadableRecordCount};
   }
 
   async function deleteWorkspace(workspaceId: string): Promise<void> {
     await databaseService.executeBatch([
-      buildDeleteAllRecordsStatement(workspaceId),
+      buildDeleteRecordsStatement(workspaceId),
       buildDeleteWorkspaceStatement(workspaceId),
     ]);
     writeTokens.delete(workspaceId);
@@ -98,18 +100,17 @@ export async function openCatalog(services: StoreServices): Promise<WorkspaceCat
   }
 
   async function openWorkspace(workspaceId: string): Promise<WorkspaceStore> {
-    // Reusing the store keeps a Retry action from the previous visit valid.
+    // Reusing the store keeps Undo and a Retry action from the previous visit valid.
     if (lastOpenedStore?.workspaceId === workspaceId) {
-      await lastOpenedStore.reloadRecords();
       return lastOpenedStore;
     }
     const writeToken = Symbol(workspaceId);
     lastOpenedStore = await openWorkspaceStore({
-      workspaceId,
+      workspace: workspaceList.getWorkspace(workspaceId),
       databaseService,
-      workspaceList,
       enqueueTask,
       createContext,
+      onCommit: workspaceList.setSummary,
       isClosed: () => writeTokens.get(workspaceId) !== writeToken,
     });
     writeTokens.set(workspaceId, writeToken);
@@ -120,6 +121,7 @@ export async function openCatalog(services: StoreServices): Promise<WorkspaceCat
     listWorkspaces: workspaceList.listWorkspaces,
     subscribe: workspaceList.subscribe,
     addWorkspace: buildData => enqueueTask(() => addWorkspace(buildData)),
+    restoreWorkspace: data => enqueueTask(() => restoreWorkspace(data)),
     renameWorkspace: (workspaceId, name) => enqueueTask(() => renameWorkspace(workspaceId, name)),
     duplicateWorkspace: workspaceId => enqueueTask(() => duplicateWorkspace(workspaceId)),
     deleteWorkspace: workspaceId => enqueueTask(() => deleteWorkspace(workspaceId)),

@@ -1,18 +1,28 @@
+import {addImportedEvidence} from '../../domain/workspace/evidenceRetention';
 import {hasUnnamedGroup, planImport} from '../../importers/plan/planImport';
 import type {ImportOptions} from '../../importers/plan/types';
 import type {ParsedRecords} from '../../importers/types';
-import type {WorkspaceStore} from '../types';
+import {runTaskInSlices} from '../../tasks/runTask';
+import type {Commit, WorkspaceStore} from '../types';
 
 /** Plans inside the command queue, so that the import sees every earlier command's changes. */
 export async function applyImport(
   store: WorkspaceStore,
   parsed: ParsedRecords,
   options: ImportOptions,
-): Promise<void> {
+): Promise<Commit | null> {
   if (options.groupId === null && hasUnnamedGroup(parsed)) {
     throw new Error(`options.groupId is null, but the input names no group: kind=${parsed.kind}`);
   }
-  await store.runCommand(
-    context => planImport(parsed, context.queries.getWorkspaceData(), options, context).changes,
-  );
+  return store.runCommand(async context => {
+    const {changes} = await runTaskInSlices(
+      planImport(parsed, context.queries.getResidentData(), options, context),
+    );
+    const upserts = changes.evidence?.upserts ?? [];
+    const storedEvidence = await context.loadRecords(
+      'evidence',
+      upserts.map(entry => entry.entityId),
+    );
+    return {...changes, evidence: addImportedEvidence(upserts, storedEvidence)};
+  });
 }

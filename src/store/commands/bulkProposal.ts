@@ -1,7 +1,7 @@
 import {applyTopicProposal, planBulkProposal} from '../../domain/capacity/bulkProposal';
 import {createDecision} from '../../domain/decisions/decisionRules';
 import {draftTopicDecision} from '../../presentation/decisions/decisionDraft';
-import type {WorkspaceStore} from '../types';
+import type {Commit, WorkspaceStore} from '../types';
 
 export type BulkProposalOptions = {
   topicIds: readonly string[];
@@ -13,7 +13,7 @@ export type BulkProposalOptions = {
 export function saveBulkProposal(
   store: WorkspaceStore,
   {topicIds, logsDecisions}: BulkProposalOptions,
-): Promise<void> {
+): Promise<Commit | null> {
   return store.runCommand(context => {
     const {queries} = context;
     const assumptions = queries.getAssumptions();

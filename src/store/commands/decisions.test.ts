@@ -153,7 +153,7 @@ describe.each([
     test(`the change plan has the dispositions [${expectedDispositions}]`, async () => {
       const queries = await importPartitionCount();
 
-      const plan = buildChangePlan(queries.getWorkspaceData());
+      const plan = buildChangePlan(queries.getResidentData());
 
       expect(plan.map(change => change.disposition)).toEqual(expectedDispositions);
     });

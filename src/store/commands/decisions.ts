@@ -4,13 +4,13 @@ import {isOpenDecision} from '../../domain/decisions/decisionStatus';
 import {listUndecidedFindings} from '../../domain/decisions/undecidedFindings';
 import type {Disposition} from '../../domain/schemas';
 import {draftFindingDecision} from '../../presentation/decisions/decisionDraft';
-import type {WorkspaceStore} from '../types';
+import type {Commit, WorkspaceStore} from '../types';
 
 /** Creates a decision, or updates the open decision `recordId`. */
 export function saveDecision(
   store: WorkspaceStore,
   {recordId, fields}: {recordId?: string; fields: DecisionFields},
-): Promise<void> {
+): Promise<Commit | null> {
   return store.runCommand(context => {
     const {queries, timestamp} = context;
     if (recordId === undefined) {
@@ -26,7 +26,7 @@ export function saveDecision(
 }
 
 /** Creates a proposed decision for each undecided record, so a repeated call changes nothing. */
-export function createMissingDecisions(store: WorkspaceStore): Promise<void> {
+export function createMissingDecisions(store: WorkspaceStore): Promise<Commit | null> {
   return store.runCommand(context => {
     const {queries} = context;
     const assumptions = queries.getAssumptions();
@@ -49,7 +49,7 @@ export type DispositionUpdate = {
 export function saveDispositions(
   store: WorkspaceStore,
   {recordIds, disposition, owner}: DispositionUpdate,
-): Promise<void> {
+): Promise<Commit | null> {
   return store.runCommand(({queries, timestamp}) => {
     const upserts = recordIds
       .map(recordId => queries.getDecision(recordId))
@@ -70,6 +70,6 @@ export function saveDispositions(
   });
 }
 
-export function deleteDecision(store: WorkspaceStore, recordId: string): Promise<void> {
+export function deleteDecision(store: WorkspaceStore, recordId: string): Promise<Commit | null> {
   return store.runCommand(() => ({decisions: {deletedIds: [recordId]}}));
 }

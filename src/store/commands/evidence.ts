@@ -18,6 +18,7 @@ export function buildEvidenceChanges(
       text,
       sourceFile,
       addedAt: timestamp,
+      isPinned: true,
     })),
     deletedIds: edits?.removedIds,
   };

@@ -1,5 +1,5 @@
 import {buildEvidence, buildGroup, buildTopic} from '../../../test/support/builders';
-import {openTestWorkspace} from '../../../test/support/testWorkspace';
+import {openTestWorkspace, readWorkspaceData} from '../../../test/support/testWorkspace';
 import {DuplicateNameError} from '../errors';
 import {deleteGroup, saveGroup} from './groups';
 
@@ -73,5 +73,5 @@ test('deleteGroup deletes the group with its evidence', async () => {
 
   await deleteGroup(store, 'group-1');
 
-  expect(store.getQueries().getWorkspaceData()).toMatchObject({groups: [], evidence: []});
+  expect(await readWorkspaceData(store)).toMatchObject({groups: [], evidence: []});
 });

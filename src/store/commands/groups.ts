@@ -1,6 +1,6 @@
 import {createGroup} from '../../domain/schemas';
 import type {ConsumerGroup, GroupFields} from '../../domain/schemas';
-import type {CommandContext, WorkspaceStore} from '../types';
+import type {CommandContext, Commit, WorkspaceStore} from '../types';
 import {applyPatch} from './applyPatch';
 import {buildEvidenceChanges} from './evidence';
 import type {EvidenceEdits} from './evidence';
@@ -42,7 +42,7 @@ function buildGroup(
 }
 
 /** Links the group by `topicName`. Rejects with `DuplicateNameError` if `groupId` is in use. */
-export function saveGroup(store: WorkspaceStore, edit: GroupEdit): Promise<void> {
+export function saveGroup(store: WorkspaceStore, edit: GroupEdit): Promise<Commit | null> {
   return store.runCommand(context => {
     const group = buildGroup(edit, context);
     return {
@@ -52,6 +52,6 @@ export function saveGroup(store: WorkspaceStore, edit: GroupEdit): Promise<void>
   });
 }
 
-export function deleteGroup(store: WorkspaceStore, recordId: string): Promise<void> {
+export function deleteGroup(store: WorkspaceStore, recordId: string): Promise<Commit | null> {
   return store.runCommand(() => ({groups: {deletedIds: [recordId]}}));
 }

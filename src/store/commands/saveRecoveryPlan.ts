@@ -1,14 +1,14 @@
 import {hasPartitionDecrease} from '../../domain/capacity/capacity';
 import type {RecoveryPlan} from '../../domain/recovery/recoveryTypes';
 import {findLinkedTopic} from '../../domain/workspace/workspaceData';
-import type {WorkspaceStore} from '../types';
+import type {Commit, WorkspaceStore} from '../types';
 
 /** Stores `plan` as the proposed values of the group `recordId` and of its topic. */
 export function saveRecoveryPlan(
   store: WorkspaceStore,
   recordId: string,
   plan: RecoveryPlan,
-): Promise<void> {
+): Promise<Commit | null> {
   return store.runCommand(({queries}) => {
     const group = queries.getGroup(recordId);
     const topic = group && findLinkedTopic(group, queries);

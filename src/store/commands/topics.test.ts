@@ -1,5 +1,10 @@
 import {buildDecision, buildEvidence, buildGroup, buildTopic} from '../../../test/support/builders';
-import {openTestWorkspace, reopenWorkspace} from '../../../test/support/testWorkspace';
+import {
+  openTestWorkspace,
+  readEvidence,
+  readWorkspaceData,
+  reopenWorkspace,
+} from '../../../test/support/testWorkspace';
 import {DuplicateNameError} from '../errors';
 import {deleteTopic, saveTopic} from './topics';
 
@@ -116,7 +121,7 @@ describe('saveTopic', () => {
 
     await saveTopic(store, {recordId: 'topic-1', fields: {}, evidenceEdits});
 
-    const evidence = store.getQueries().listEntityEvidence('topic-1');
+    const evidence = await readEvidence(store, 'topic-1');
     expect(evidence.map(entry => entry.text)).toEqual(['Later', 'Earlier']);
   });
 
@@ -130,8 +135,9 @@ describe('saveTopic', () => {
 
     await saveTopic(store, {recordId: 'topic-1', fields: {}, evidenceEdits});
 
-    const queries = (await reopenWorkspace(services)).getQueries();
-    expect(queries.listEntityEvidence('topic-1')).toEqual([retainedEvidence]);
+    expect(await readEvidence(await reopenWorkspace(services), 'topic-1')).toEqual([
+      retainedEvidence,
+    ]);
   });
 });
 
@@ -165,7 +171,7 @@ describe('deleteTopic', () => {
 
     await deleteTopic(store, 'topic-1', 'unlink');
 
-    expect(store.getQueries().getWorkspaceData().evidence).toEqual([groupEvidence]);
+    expect((await readWorkspaceData(store)).evidence).toEqual([groupEvidence]);
   });
 
   test('deletes the evidence of the deleted groups', async () => {
@@ -173,7 +179,7 @@ describe('deleteTopic', () => {
 
     await deleteTopic(store, 'topic-1', 'delete');
 
-    expect(store.getQueries().getWorkspaceData().evidence).toEqual([]);
+    expect((await readWorkspaceData(store)).evidence).toEqual([]);
   });
 
   test('keeps the decisions about the topic', async () => {

@@ -1,6 +1,6 @@
 import {createTopic} from '../../domain/schemas';
 import type {Topic, TopicFields} from '../../domain/schemas';
-import type {CommandContext, WorkspaceStore} from '../types';
+import type {CommandContext, Commit, WorkspaceStore} from '../types';
 import {applyPatch} from './applyPatch';
 import {buildEvidenceChanges} from './evidence';
 import type {EvidenceEdits} from './evidence';
@@ -29,7 +29,7 @@ function buildTopic({recordId, fields}: TopicEdit, {queries, createId}: CommandC
 }
 
 /** Rejects with `DuplicateNameError` if another topic has the name. */
-export function saveTopic(store: WorkspaceStore, edit: TopicEdit): Promise<void> {
+export function saveTopic(store: WorkspaceStore, edit: TopicEdit): Promise<Commit | null> {
   return store.runCommand(context => {
     const topic = buildTopic(edit, context);
     return {
@@ -43,7 +43,7 @@ export function deleteTopic(
   store: WorkspaceStore,
   recordId: string,
   linkedGroupAction: 'delete' | 'unlink',
-): Promise<void> {
+): Promise<Commit | null> {
   return store.runCommand(({queries}) => {
     const deletedGroups = linkedGroupAction === 'delete' ? queries.listTopicGroups(recordId) : [];
     return {

@@ -1,58 +1,79 @@
 import {groupByKey} from '../../domain/groupByKey';
+import {ON_DEMAND_TABLE_IDS} from '../../domain/workspace/tables';
 import type {DatabaseService, SqlStatement, SqlValue} from '../../services/types';
-import type {RowWrite, SerializedRow} from '../tables';
+
+/** A row of the `records` table. `entityId` is set only in on-demand tables. */
+export type RecordRow = {tableId: string; rowId: string; entityId: string | null; json: string};
+
+/** An undefined `json` is a deletion. */
+export type RowWrite = Omit<RecordRow, 'json'> & {json: string | undefined};
+
+/** A row must match each list that is given. */
+export type RowFilter = {
+  tableIds?: readonly string[];
+  rowIds?: readonly string[];
+  entityIds?: readonly string[];
+  excludedTableIds?: readonly string[];
+};
+
+/** Has one row per workspace, whose id is the workspace id. */
+export const ASSUMPTIONS_TABLE_ID = 'assumptions';
 
 /** Keeps a statement far below SQLite's limit of 32,766 parameters. */
 const MAX_ROWS_PER_STATEMENT = 200;
 
+/** A list that is bound as one JSON parameter. */
+const LIST_PARAMETER = '(SELECT value FROM json_each(?))';
+
+function buildCondition(workspaceId: string, filter: RowFilter): Required<SqlStatement> {
+  const lists = Object.entries({
+    'table_id IN': filter.tableIds,
+    'table_id NOT IN': filter.excludedTableIds,
+    'row_id IN': filter.rowIds,
+    'entity_id IN': filter.entityIds,
+  }).filter(([, values]) => values !== undefined);
+  return {
+    sql: ['workspace_id = ?', ...lists.map(([test]) => `${test} ${LIST_PARAMETER}`)].join(' AND '),
+    parameters: [workspaceId, ...lists.map(([, values]) => JSON.stringify(values))],
+  };
+}
+
 export async function selectRecordRows(
   databaseService: DatabaseService,
   workspaceId: string,
-): Promise<SerializedRow[]> {
+  filter: RowFilter = {},
+): Promise<RecordRow[]> {
+  const {sql, parameters} = buildCondition(workspaceId, filter);
+  // `*` also reads the table of version 1, which has no `entity_id`.
   const rows = await databaseService.execute({
-    sql: 'SELECT table_id, row_id, json FROM records WHERE workspace_id = ?',
-    parameters: [workspaceId],
+    sql: `SELECT * FROM records WHERE ${sql}`,
+    parameters,
   });
   return rows.map(row => ({
     tableId: String(row.table_id),
     rowId: String(row.row_id),
+    entityId: typeof row.entity_id === 'string' ? row.entity_id : null,
     json: String(row.json),
   }));
 }
 
-function splitIntoChunks(writes: readonly RowWrite[]): RowWrite[][] {
-  const chunks: RowWrite[][] = [];
-  for (let index = 0; index < writes.length; index += MAX_ROWS_PER_STATEMENT) {
-    chunks.push(writes.slice(index, index + MAX_ROWS_PER_STATEMENT));
-  }
-  return chunks;
-}
-
-function repeatPlaceholder(placeholder: string, count: number): string {
-  return new Array(count).fill(placeholder).join(', ');
+export function buildDeleteRecordsStatement(
+  workspaceId: string,
+  filter: RowFilter = {},
+): SqlStatement {
+  const {sql, parameters} = buildCondition(workspaceId, filter);
+  return {sql: `DELETE FROM records WHERE ${sql}`, parameters};
 }
 
 function buildUpsertStatement(workspaceId: string, writes: readonly RowWrite[]): SqlStatement {
   const parameters: SqlValue[] = [];
-  for (const {tableId, rowId, json} of writes) {
-    parameters.push(workspaceId, tableId, rowId, json ?? null);
-  }
+  writes.forEach(({tableId, rowId, entityId, json}) => {
+    parameters.push(workspaceId, tableId, rowId, entityId, json ?? null);
+  });
   return {
-    sql: `INSERT OR REPLACE INTO records (workspace_id, table_id, row_id, json)
-      VALUES ${repeatPlaceholder('(?, ?, ?, ?)', writes.length)}`,
+    sql: `INSERT OR REPLACE INTO records (workspace_id, table_id, row_id, entity_id, json)
+      VALUES ${writes.map(() => '(?, ?, ?, ?, ?)').join(', ')}`,
     parameters,
-  };
-}
-
-function buildDeleteStatement(
-  workspaceId: string,
-  tableId: string,
-  writes: readonly RowWrite[],
-): SqlStatement {
-  return {
-    sql: `DELETE FROM records WHERE workspace_id = ? AND table_id = ?
-      AND row_id IN (${repeatPlaceholder('?', writes.length)})`,
-    parameters: [workspaceId, tableId, ...writes.map(write => write.rowId)],
   };
 }
 
@@ -64,16 +85,30 @@ export function buildRecordStatements(
   // Deletions come first, so that the upserts reuse their pages on a nearly full disk.
   const deletions = writes.filter(write => write.json === undefined);
   groupByKey(deletions, write => write.tableId).forEach((tableDeletions, tableId) => {
-    for (const chunk of splitIntoChunks(tableDeletions)) {
-      statements.push(buildDeleteStatement(workspaceId, tableId, chunk));
-    }
+    const rowIds = tableDeletions.map(write => write.rowId);
+    statements.push(buildDeleteRecordsStatement(workspaceId, {tableIds: [tableId], rowIds}));
   });
-  for (const chunk of splitIntoChunks(writes.filter(write => write.json !== undefined))) {
-    statements.push(buildUpsertStatement(workspaceId, chunk));
+  const upserts = writes.filter(write => write.json !== undefined);
+  for (let index = 0; index < upserts.length; index += MAX_ROWS_PER_STATEMENT) {
+    statements.push(
+      buildUpsertStatement(workspaceId, upserts.slice(index, index + MAX_ROWS_PER_STATEMENT)),
+    );
   }
   return statements;
 }
 
-export function buildDeleteAllRecordsStatement(workspaceId: string): SqlStatement {
-  return {sql: 'DELETE FROM records WHERE workspace_id = ?', parameters: [workspaceId]};
+/** Includes the assumptions, and any row whose table id is corrupt. */
+export function selectResidentRows(
+  databaseService: DatabaseService,
+  workspaceId: string,
+): Promise<RecordRow[]> {
+  return selectRecordRows(databaseService, workspaceId, {excludedTableIds: ON_DEMAND_TABLE_IDS});
+}
+
+export function selectOnDemandRows(
+  databaseService: DatabaseService,
+  workspaceId: string,
+  filter: Omit<RowFilter, 'tableIds'> = {},
+): Promise<RecordRow[]> {
+  return selectRecordRows(databaseService, workspaceId, {...filter, tableIds: ON_DEMAND_TABLE_IDS});
 }

@@ -1,13 +1,13 @@
 import {isOpenDecision} from '../../domain/decisions/decisionStatus';
 import {countFindings} from '../../domain/findings/findings';
-import {sortForReview} from '../../domain/findings/reviewOrder';
+import type {Finding} from '../../domain/findings/findings';
 import {groupByKey} from '../../domain/groupByKey';
-import type {Decision, ImportRecord, Workspace} from '../../domain/schemas';
+import type {Decision} from '../../domain/schemas';
 import {compareCodeUnits} from '../../domain/text';
-import {getEvidenceRowId} from '../tables';
+import {mapTables, RESIDENT_TABLE_IDS} from '../../domain/workspace/tables';
+import type {RecordLists, ResidentTableId, StoredRecord} from '../../domain/workspace/tables';
 import type {WorkspaceQueries, WorkspaceSummary} from '../types';
-import {findFinding} from './findingList';
-import type {WorkspaceState} from './workspaceState';
+import type {WorkspaceView} from './workspaceView';
 
 const EMPTY_LIST: readonly never[] = [];
 
@@ -26,84 +26,77 @@ function compareDecisions(left: Decision, right: Decision): number {
   );
 }
 
-function compareImports(left: ImportRecord, right: ImportRecord): number {
-  return compareCodeUnits(right.importedAt, left.importedAt) || compareCodeUnits(right.id, left.id);
+function indexByName<F extends Finding>(findings: readonly F[]): Map<string, F> {
+  const findingsByName = new Map<string, F>();
+  findings.forEach(finding => findingsByName.set(finding.name, finding));
+  return findingsByName;
 }
 
-/** Each list is computed on first use, so a commit costs nothing for screens that are hidden. */
-export function createQueries(workspace: Workspace, state: WorkspaceState): WorkspaceQueries {
-  const {findingsByName} = state;
+/** Each list and index is computed on first use, so a commit costs nothing for hidden screens. */
+export function createQueries(view: WorkspaceView): WorkspaceQueries {
+  const {workspace, assumptions, records, findings} = view;
   const listTopicFindings = memoizeResult(() =>
-    findingsByName.filter(finding => finding.entityType === 'topic'),
+    findings.filter(finding => finding.entityType === 'topic'),
   );
   const listGroupFindings = memoizeResult(() =>
-    findingsByName.filter(finding => finding.entityType === 'group'),
+    findings.filter(finding => finding.entityType === 'group'),
   );
+  const getTopicFindingsByName = memoizeResult(() => indexByName(listTopicFindings()));
+  const getGroupFindingsByName = memoizeResult(() => indexByName(listGroupFindings()));
   const getGroupsByTopicId = memoizeResult(() =>
-    groupByKey(
-      listGroupFindings().map(finding => finding.group),
-      group => group.topicId,
-    ),
+    groupByKey(Array.from(records.groups.values()), group => group.topicId),
   );
 
   return {
     getWorkspace: () => workspace,
-    getAssumptions: () => state.assumptions,
-    getTopic: id => state.topics.get(id),
-    getGroup: id => state.groups.get(id),
-    getDecision: id => state.decisions.get(id),
+    getAssumptions: () => assumptions,
+    getTopic: id => records.topics.get(id),
+    getGroup: id => records.groups.get(id),
+    getDecision: id => records.decisions.get(id),
+    hasRecord: (tableId, id) => records[tableId].has(id),
     getFinding(id) {
-      const topic = state.topics.get(id);
-      if (topic !== undefined) {
-        return findFinding(findingsByName, {entityType: 'topic', name: topic.name});
-      }
-      const group = state.groups.get(id);
-      return group && findFinding(findingsByName, {entityType: 'group', name: group.groupId});
+      const topic = records.topics.get(id);
+      const group = records.groups.get(id);
+      return topic
+        ? getTopicFindingsByName().get(topic.name)
+        : group && getGroupFindingsByName().get(group.groupId);
     },
-    getFindingCounts: memoizeResult(() => countFindings(findingsByName)),
-    getWorkspaceData: memoizeResult(() => ({
+    getFindingCounts: memoizeResult(() => countFindings(findings)),
+    getResidentData: memoizeResult(() => ({
       workspace,
-      assumptions: state.assumptions,
-      topics: listTopicFindings().map(finding => finding.topic),
-      groups: listGroupFindings().map(finding => finding.group),
-      evidence: state.evidence.listValues().flat(),
-      decisions: state.decisions.listValues(),
-      imports: state.imports.listValues(),
+      assumptions,
+      ...mapTables<RecordLists<ResidentTableId>>(RESIDENT_TABLE_IDS, tableId =>
+        Array.from<StoredRecord>(records[tableId].values()),
+      ),
     })),
-    findTopicByName(name) {
-      const finding = findFinding(findingsByName, {entityType: 'topic', name});
-      return finding?.entityType === 'topic' ? finding.topic : undefined;
-    },
-    findGroupByGroupId(groupId) {
-      const finding = findFinding(findingsByName, {entityType: 'group', name: groupId});
-      return finding?.entityType === 'group' ? finding.group : undefined;
-    },
+    findTopicByName: name => getTopicFindingsByName().get(name)?.topic,
+    findGroupByGroupId: groupId => getGroupFindingsByName().get(groupId)?.group,
     listTopicFindings,
     listGroupFindings,
-    listReviewFindings: memoizeResult(() => sortForReview(findingsByName)),
-    listTopicGroups: topicId => getGroupsByTopicId().get(topicId) ?? EMPTY_LIST,
-    listEntityEvidence: entityId =>
-      (state.evidence.get(getEvidenceRowId(entityId)) ?? EMPTY_LIST)
-        .filter(entry => entry.entityId === entityId)
-        .reverse()
-        .sort((left, right) => compareCodeUnits(right.addedAt, left.addedAt)),
+    listReviewFindings: () => findings,
+    listTopicGroups: topicId =>
+      getGroupsByTopicId()
+        .get(topicId)
+        ?.sort((left, right) => compareCodeUnits(left.groupId, right.groupId)) ?? EMPTY_LIST,
     listEntityDecisions: entityId =>
-      state.decisionsByEntityId.get(entityId)?.slice().sort(compareDecisions) ?? EMPTY_LIST,
-    listDecisions: memoizeResult(() => state.decisions.listValues().sort(compareDecisions)),
-    listImports: memoizeResult(() => state.imports.listValues().sort(compareImports)),
+      view.decisionsByEntityId.get(entityId)?.slice().sort(compareDecisions) ?? EMPTY_LIST,
+    listDecisions: memoizeResult(() =>
+      Array.from(records.decisions.values()).sort(compareDecisions),
+    ),
   };
 }
 
-/** `queries` must have been created from `state`. */
+/** `queries` must have been created from `view`. */
 export function summarizeWorkspace(
-  state: WorkspaceState,
-  queries: WorkspaceQueries,
+  view: WorkspaceView,
+  queries: WorkspaceQueries = createQueries(view),
 ): WorkspaceSummary {
+  const {topics, groups, decisions} = view.records;
   return {
-    ...queries.getWorkspace(),
-    topicCount: state.topics.size,
-    groupCount: state.groups.size,
-    openDecisionCount: state.decisions.listValues().filter(isOpenDecision).length,
+    ...view.workspace,
+    topicCount: topics.size,
+    groupCount: groups.size,
+    openDecisionCount: Array.from(decisions.values()).filter(isOpenDecision).length,
     bandCounts: queries.getFindingCounts().bandCounts,
   };
 }

@@ -1,82 +1,215 @@
-import type {CreationContext, RecordChanges} from '../../domain/workspace/workspaceData';
+import {createCheckpoints} from 'tinybase/checkpoints';
+import {isFinalDisposition} from '../../domain/decisions/decisionStatus';
+import type {Workspace} from '../../domain/schemas';
+import type {OnDemandTableId, TableRecords} from '../../domain/workspace/tables';
+import type {CreationContext} from '../../domain/workspace/workspaceData';
 import type {DatabaseService} from '../../services/types';
 import type {EnqueueTask} from '../../tasks/createTaskQueue';
-import type {WorkspaceList} from '../catalog/loadWorkspaceList';
-import {createObservable} from '../createObservable';
-import {TABLE_IDS} from '../tables';
-import type {CommandContext, WorkspaceStore} from '../types';
-import {createQueries} from './createQueries';
-import {loadWorkspaceTables} from './loadWorkspaceTables';
+import {addOnDemandRows, parseTableRows, serializeResidentChanges} from '../database/recordRows';
+import type {ReadResult} from '../database/recordRows';
+import {
+  buildRecordStatements,
+  selectOnDemandRows,
+  selectRecordRows,
+} from '../database/recordsTable';
+import type {RowWrite} from '../database/recordsTable';
+import {buildSaveWorkspaceStatement} from '../database/workspacesTable';
+import type {
+  BuildChanges,
+  CommandContext,
+  Commit,
+  LoadedWorkspace,
+  WorkspaceQueries,
+  WorkspaceStore,
+  WorkspaceSummary,
+} from '../types';
+import {createQueries, summarizeWorkspace} from './createQueries';
+import {createRowPersister} from './createRowPersister';
+import {loadTinybaseStore} from './loadTinybaseStore';
+import {planOnDemandWrites} from './onDemandWrites';
+import {pinDecisionEvidence} from './pinDecisionEvidence';
 import {resolveChanges} from './resolveChanges';
+import type {ResolvedChanges} from './resolveChanges';
+import {serializeWorkspaceRow, writeRows} from './tinybaseRows';
 
 export type WorkspaceStoreOptions = {
-  workspaceId: string;
+  workspace: Workspace;
   databaseService: DatabaseService;
-  workspaceList: WorkspaceList;
   enqueueTask: EnqueueTask;
   createContext: () => CreationContext;
+  /** Receives the workspace's new counts after each commit. */
+  onCommit: (summary: WorkspaceSummary) => void;
   /** True once the workspace is deleted or another store has loaded it. */
   isClosed: () => boolean;
 };
 
-/** The methods for the catalog, which calls them from inside the task queue. */
+/** The members for the catalog, which calls them from inside the task queue. */
 export interface ManagedWorkspaceStore extends WorkspaceStore {
   readonly workspaceId: string;
-  reloadRecords(): Promise<void>;
-  /** Publishes the workspace's entry in the workspace list, after a rename. */
-  refreshQueries(): void;
+  renameWorkspace(name: string): Promise<void>;
+}
+
+/** Changes with every commit, so that one that writes only on-demand records has a checkpoint too. */
+const REVISION_VALUE_ID = 'revision';
+
+/** One step to revert a failed save, and one to undo the commit before it. */
+const CHECKPOINT_COUNT = 2;
+
+/** True when `changes` accepts or rejects a decision, or deletes one that is final. */
+function changesFinalDisposition(queries: WorkspaceQueries, {records}: ResolvedChanges): boolean {
+  return Array.from(records.decisions).some(([id, decision]) => {
+    const dispositions = [queries.getDecision(id)?.disposition, decision?.disposition];
+    return (
+      dispositions[0] !== dispositions[1] &&
+      dispositions.some(disposition => disposition !== undefined && isFinalDisposition(disposition))
+    );
+  });
 }
 
 export async function openWorkspaceStore({
-  workspaceId,
+  workspace: initialWorkspace,
   databaseService,
-  workspaceList,
   enqueueTask,
   createContext,
+  onCommit,
   isClosed,
 }: WorkspaceStoreOptions): Promise<ManagedWorkspaceStore> {
-  const initialWorkspace = workspaceList.getWorkspace(workspaceId);
-  let tables = await loadWorkspaceTables(databaseService, workspaceId);
-  const committedQueries = createObservable(createQueries(initialWorkspace, tables.getState()));
+  const workspaceId = initialWorkspace.id;
+  const {store, getView, unreadableRecordCount} = await loadTinybaseStore(
+    databaseService,
+    initialWorkspace,
+  );
+  const saveRows = createRowPersister(store, databaseService, workspaceId);
+  const checkpoints = createCheckpoints(store).setSize(CHECKPOINT_COUNT);
+  let committedQueries = createQueries(getView());
+  let undoableCommit: Commit | null = null;
 
-  function refreshQueries(): void {
-    const workspace = workspaceList.getWorkspace(workspaceId);
-    committedQueries.setValue(createQueries(workspace, tables.getState()));
+  /** Saves the store's latest transaction, or reverts it to `checkpointId` and rejects. */
+  async function saveTransaction(
+    checkpointId: string,
+    onDemandWrites: readonly RowWrite[],
+    commit: Commit | null,
+  ): Promise<void> {
+    const queries = createQueries(getView());
+    const summary = summarizeWorkspace(getView(), queries);
+    try {
+      if (isClosed()) {
+        throw new Error(`Store is closed: workspaceId=${workspaceId}`);
+      }
+      await saveRows([
+        ...buildRecordStatements(workspaceId, onDemandWrites),
+        buildSaveWorkspaceStatement(summary),
+      ]);
+    } catch (error) {
+      checkpoints.goTo(checkpointId).clearForward();
+      throw error;
+    }
+    committedQueries = queries;
+    undoableCommit = commit;
+    // Either call notifies the subscribers: the first after a command, the second after Undo.
+    checkpoints.addCheckpoint();
+    checkpoints.clearForward();
+    onCommit(summary);
   }
 
-  async function executeCommand(
-    buildChanges: (context: CommandContext) => RecordChanges,
+  function commitWrites(
+    residentWrites: readonly RowWrite[],
+    onDemandWrites: readonly RowWrite[],
+    commit: Commit | null,
   ): Promise<void> {
-    if (isClosed()) {
-      throw new Error(`Store is closed: workspaceId=${workspaceId}`);
-    }
-    if (tables.unreadableRecordCount > 0) {
-      throw new Error(`Store is read-only: unreadableRecordCount=${tables.unreadableRecordCount}`);
-    }
-    const context = {...createContext(), queries: committedQueries.getValue()};
-    const rowChanges = resolveChanges(tables.getState(), buildChanges(context));
-    if (TABLE_IDS.every(tableId => rowChanges[tableId].size === 0)) {
-      return;
-    }
+    // The store is unchanged since its last checkpoint, so this only returns that one's id.
+    const checkpointId = checkpoints.addCheckpoint();
+    store.transaction(() => {
+      writeRows(store, residentWrites);
+      store.setValue(REVISION_VALUE_ID, revision => Number(revision ?? 0) + 1);
+    });
+    return saveTransaction(checkpointId, onDemandWrites, commit);
+  }
 
-    const workspace = {...workspaceList.getWorkspace(workspaceId), updatedAt: context.timestamp};
-    const {queries, summary} = await tables.commitChanges(rowChanges, workspace);
-    committedQueries.setValue(queries);
-    workspaceList.setSummary(summary);
+  function createCommit(importId: string | null, undoWrites: readonly RowWrite[]): Commit {
+    const commit: Commit = {
+      importId,
+      undoChanges: () =>
+        enqueueTask(async () => {
+          if (undoableCommit !== commit || isClosed()) {
+            return false;
+          }
+          const checkpointId = checkpoints.addCheckpoint();
+          checkpoints.goBackward();
+          await saveTransaction(checkpointId, undoWrites, null);
+          return true;
+        }),
+    };
+    return commit;
+  }
+
+  async function readRecords<Id extends OnDemandTableId>(
+    tableId: Id,
+    entityIds?: readonly string[],
+  ): Promise<ReadResult<TableRecords[Id][]>> {
+    const rows = await selectRecordRows(databaseService, workspaceId, {
+      tableIds: [tableId],
+      entityIds,
+    });
+    const data = parseTableRows(workspaceId, tableId, rows);
+    return {data, unreadableRecordCount: rows.length - data.length};
+  }
+
+  async function executeCommand(buildChanges: BuildChanges): Promise<Commit | null> {
+    if (unreadableRecordCount > 0) {
+      throw new Error(`Store is read-only: unreadableRecordCount=${unreadableRecordCount}`);
+    }
+    const queries = committedQueries;
+    const context: CommandContext = {
+      ...createContext(),
+      queries,
+      loadRecords: async (tableId, entityIds) => (await readRecords(tableId, entityIds)).data,
+    };
+    const changes = resolveChanges(
+      queries,
+      await pinDecisionEvidence(await buildChanges(context), context),
+    );
+    const residentWrites = serializeResidentChanges(changes);
+    const {writes, undoWrites} = await planOnDemandWrites(databaseService, workspaceId, changes);
+    if (residentWrites.length + writes.length === 0) {
+      return null;
+    }
+    residentWrites.push(
+      serializeWorkspaceRow({...queries.getWorkspace(), updatedAt: context.timestamp}),
+    );
+    const [importId = null] = changes.records.imports.keys();
+    const commit = changesFinalDisposition(queries, changes)
+      ? null
+      : createCommit(importId, undoWrites);
+    await commitWrites(residentWrites, writes, commit);
+    return commit;
+  }
+
+  async function readWorkspaceData(): Promise<LoadedWorkspace> {
+    const rows = await selectOnDemandRows(databaseService, workspaceId);
+    const resident = {data: committedQueries.getResidentData(), unreadableRecordCount};
+    return {...addOnDemandRows(resident, rows), queries: committedQueries};
   }
 
   return {
     workspaceId,
-    get unreadableRecordCount() {
-      return tables.unreadableRecordCount;
+    unreadableRecordCount,
+    getQueries: () => committedQueries,
+    getUndoableCommit: () => undoableCommit,
+    subscribe(listener) {
+      const listenerId = checkpoints.addCheckpointIdsListener(listener);
+      return () => checkpoints.delListener(listenerId);
     },
-    getQueries: committedQueries.getValue,
-    subscribe: committedQueries.subscribe,
     runCommand: buildChanges => enqueueTask(() => executeCommand(buildChanges)),
-    async reloadRecords() {
-      tables = await loadWorkspaceTables(databaseService, workspaceId);
-      refreshQueries();
+    loadRecords: (tableId, entityIds) => enqueueTask(() => readRecords(tableId, entityIds)),
+    loadWorkspaceData: () => enqueueTask(readWorkspaceData),
+    renameWorkspace(name) {
+      const workspace = {
+        ...committedQueries.getWorkspace(),
+        name,
+        updatedAt: createContext().timestamp,
+      };
+      return commitWrites([serializeWorkspaceRow(workspace)], [], null);
     },
-    refreshQueries,
   };
 }

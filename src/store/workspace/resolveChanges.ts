@@ -1,35 +1,46 @@
-import type {z} from 'zod';
-import type {ConsumerGroup, EntityType, Topic} from '../../domain/schemas';
+import {assumptionsSchema} from '../../domain/schemas';
+import type {Assumptions, ConsumerGroup, EntityType, Topic} from '../../domain/schemas';
+import {
+  mapTables,
+  ON_DEMAND_TABLE_IDS,
+  RESIDENT_TABLE_IDS,
+  TABLE_IDS,
+  TABLE_SCHEMAS,
+} from '../../domain/workspace/tables';
+import type {StoredRecord, TableId, TableRecords} from '../../domain/workspace/tables';
 import type {RecordChanges, TableChanges} from '../../domain/workspace/workspaceData';
 import {DuplicateNameError} from '../errors';
-import {ROW_SCHEMAS} from '../tables';
-import type {ChangedRows, RowChanges} from '../tables';
-import {findFinding} from './findingList';
-import {resolveEvidence} from './resolveEvidence';
-import type {WorkspaceState} from './workspaceState';
+import type {WorkspaceQueries} from '../types';
 
-type StoredRecord = {id: string; workspaceId: string};
+/** New records by id. An undefined record is a deletion. */
+export type ChangedRecords<Row> = Map<string, Row | undefined>;
 
-function validateRows<Row extends StoredRecord>(
-  tableChanges: TableChanges<Row> | undefined,
-  schema: z.ZodType<Row>,
+export type ChangedRecordMaps<Ids extends TableId> = {
+  [Id in Ids]: ChangedRecords<TableRecords[Id]>;
+};
+
+export type ResolvedChanges = {
+  assumptions: Assumptions | undefined;
+  records: ChangedRecordMaps<TableId>;
+};
+
+function validateRecords(
+  tableId: TableId,
+  tableChanges: TableChanges<StoredRecord> | undefined,
   workspaceId: string,
-  normalizeRow: (row: Row) => Row = row => row,
-): ChangedRows<Row> {
-  const rows: ChangedRows<Row> = new Map();
-  for (const id of tableChanges?.deletedIds ?? []) {
-    rows.set(id, undefined);
-  }
-  for (const upsert of tableChanges?.upserts ?? []) {
-    const row = schema.parse(upsert);
-    if (row.workspaceId !== workspaceId) {
+): ChangedRecords<StoredRecord> {
+  const records: ChangedRecords<StoredRecord> = new Map();
+  tableChanges?.deletedIds?.forEach(id => records.set(id, undefined));
+  tableChanges?.upserts?.forEach(upsert => {
+    const record: StoredRecord = TABLE_SCHEMAS[tableId].parse(upsert);
+    if ((record.workspaceId ?? workspaceId) !== workspaceId) {
       throw new Error(
-        `Record id=${row.id} has workspaceId=${row.workspaceId}, expected ${workspaceId}`,
+        `Record id=${record.id} has workspaceId=${record.workspaceId}, expected ${workspaceId}`,
       );
     }
-    rows.set(row.id, normalizeRow(row));
-  }
-  return rows;
+    records.set(record.id, record);
+  });
+  return records;
 }
 
 function clearIfEqual<Row>(row: Row, proposedField: keyof Row, currentField: keyof Row): Row {
@@ -53,10 +64,10 @@ function clearRedundantGroupProposals(group: ConsumerGroup): ConsumerGroup {
  * null. Throws `DuplicateNameError` if two records would share a name.
  */
 function indexUniqueNames<Row>(
-  state: WorkspaceState,
   entityType: EntityType,
-  changedRows: ChangedRows<Row>,
+  changedRows: ChangedRecords<Row>,
   getName: (row: Row) => string,
+  findStoredRecord: (name: string) => StoredRecord | undefined,
 ): (name: string) => string | null {
   const changedIdsByName = new Map<string, string>();
   function findIdByName(name: string): string | null {
@@ -64,7 +75,7 @@ function indexUniqueNames<Row>(
     if (changedId !== undefined) {
       return changedId;
     }
-    const stored = findFinding(state.findingsByName, {entityType, name});
+    const stored = findStoredRecord(name);
     return stored === undefined || changedRows.has(stored.id) ? null : stored.id;
   }
 
@@ -82,15 +93,15 @@ function indexUniqueNames<Row>(
 
 /** Adds to `groups` each group whose `topicId` or `topicName` no longer matches the topics. */
 function relinkGroups(
-  state: WorkspaceState,
-  topics: ChangedRows<Topic>,
-  groups: ChangedRows<ConsumerGroup>,
+  queries: WorkspaceQueries,
+  topics: ChangedRecords<Topic>,
+  groups: ChangedRecords<ConsumerGroup>,
   findTopicId: (name: string) => string | null,
 ): void {
   /** Added, renamed and deleted topics. A deleted topic has no name. */
   const newNamesByTopicId = new Map<string | null, string | undefined>();
   topics.forEach((topic, id) => {
-    if (topic?.name !== state.topics.get(id)?.name) {
+    if (topic?.name !== queries.getTopic(id)?.name) {
       newNamesByTopicId.set(id, topic?.name);
     }
   });
@@ -108,7 +119,7 @@ function relinkGroups(
 
   groups.forEach(relinkGroup);
   if (newNamesByTopicId.size > 0) {
-    for (const group of state.groups.listValues()) {
+    for (const {group} of queries.listGroupFindings()) {
       const isAffected = group.topicId === null || newNamesByTopicId.has(group.topicId);
       if (isAffected && !groups.has(group.id)) {
         relinkGroup(group);
@@ -117,46 +128,53 @@ function relinkGroups(
   }
 }
 
+function assertEntitiesExist(queries: WorkspaceQueries, records: ResolvedChanges['records']): void {
+  function hasEntity(id: string): boolean {
+    return RESIDENT_TABLE_IDS.some(tableId =>
+      records[tableId].has(id)
+        ? records[tableId].get(id) !== undefined
+        : queries.hasRecord(tableId, id),
+    );
+  }
+
+  for (const tableId of ON_DEMAND_TABLE_IDS) {
+    records[tableId].forEach((record: StoredRecord | undefined) => {
+      if (typeof record?.entityId === 'string' && !hasEntity(record.entityId)) {
+        throw new Error(
+          `Record id=${record.id} of tableId=${tableId} refers to a missing entityId=${record.entityId}`,
+        );
+      }
+    });
+  }
+}
+
 /**
  * Validates `changes` and completes them, so that these invariants hold after every command:
  * - Each record matches its schema, and names are unique. Otherwise this function throws.
  * - A proposed value equal to the current one is null.
  * - A group is linked to the topic named `topicName`, and follows a rename of that topic.
- * - Evidence exists only for existing records. Decisions outlive their entity.
+ * - An on-demand record is added only to an existing entity. Decisions outlive their entity.
  */
-export function resolveChanges(state: WorkspaceState, changes: RecordChanges): RowChanges {
-  const {workspaceId} = state.assumptions;
-  const assumptions: RowChanges['assumptions'] = new Map();
-  if (changes.assumptions !== undefined) {
-    assumptions.set(
-      workspaceId,
-      ROW_SCHEMAS.assumptions.parse({...changes.assumptions, workspaceId}),
-    );
-  }
-
-  const topics = validateRows(
-    changes.topics,
-    ROW_SCHEMAS.topics,
-    workspaceId,
-    clearRedundantTopicProposals,
+export function resolveChanges(queries: WorkspaceQueries, changes: RecordChanges): ResolvedChanges {
+  const workspaceId = queries.getWorkspace().id;
+  const assumptions =
+    changes.assumptions && assumptionsSchema.parse({...changes.assumptions, workspaceId});
+  const records = mapTables<ResolvedChanges['records']>(TABLE_IDS, tableId =>
+    validateRecords(tableId, changes[tableId], workspaceId),
   );
-  const groups = validateRows(
-    changes.groups,
-    ROW_SCHEMAS.groups,
-    workspaceId,
-    clearRedundantGroupProposals,
-  );
-  const findTopicId = indexUniqueNames(state, 'topic', topics, topic => topic.name);
-  relinkGroups(state, topics, groups, findTopicId);
-  // Nothing refers to a group by name, so only the uniqueness check is needed.
-  indexUniqueNames(state, 'group', groups, group => group.groupId);
+  const {topics, groups} = records;
+  topics.forEach((topic, id) => topics.set(id, topic && clearRedundantTopicProposals(topic)));
+  groups.forEach((group, id) => groups.set(id, group && clearRedundantGroupProposals(group)));
 
-  return {
-    assumptions,
+  const findTopicId = indexUniqueNames(
+    'topic',
     topics,
-    groups,
-    evidence: resolveEvidence(state, changes.evidence, {topics, groups}),
-    decisions: validateRows(changes.decisions, ROW_SCHEMAS.decisions, workspaceId),
-    imports: validateRows(changes.imports, ROW_SCHEMAS.imports, workspaceId),
-  };
+    topic => topic.name,
+    queries.findTopicByName,
+  );
+  relinkGroups(queries, topics, groups, findTopicId);
+  // Nothing refers to a group by name, so only the uniqueness check is needed.
+  indexUniqueNames('group', groups, group => group.groupId, queries.findGroupByGroupId);
+  assertEntitiesExist(queries, records);
+  return {assumptions, records};
 }

@@ -4,13 +4,19 @@ import {Column} from '../layout/flex';
 import {createStyleHook, MIN_TOUCH_SIZE, useColors} from '../theme';
 import {Text} from './Text';
 
-/** Fills the body of a screen during work of unknown duration. */
-export function LoadingState({label}: {label: string}): ReactNode {
+/** Fills the body of a screen during work. `fraction`, from 0 to 1, adds a progress bar. */
+export function LoadingState({label, fraction}: {label: string; fraction?: number}): ReactNode {
+  const styles = useStyles();
   const colors = useColors();
   return (
     <Column isFlexible align="center" justify="center" gap="md">
       <ActivityIndicator aria-label={label} size="large" color={colors.accent} />
       <Text color="muted">{label}</Text>
+      {fraction !== undefined && (
+        <View style={styles.loadingBar}>
+          <ProgressBar label={`${label}: progress`} fraction={fraction} />
+        </View>
+      )}
     </Column>
   );
 }
@@ -44,6 +50,7 @@ export function ProgressBar({label, fraction}: {label: string; fraction: number}
 }
 
 const useStyles = createStyleHook(colors => ({
+  loadingBar: {width: 200},
   busyIndicator: {width: MIN_TOUCH_SIZE},
   track: {height: 8, borderRadius: 4, backgroundColor: colors.accentMuted},
   fill: {height: 8, borderRadius: 4, backgroundColor: colors.accent},

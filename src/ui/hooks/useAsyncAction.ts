@@ -8,7 +8,7 @@ type AsyncAction<Arguments extends unknown[]> = {
   isPending: boolean;
 };
 
-function describeFailure(error: unknown, failureMessage: string): string {
+export function describeFailure(error: unknown, failureMessage = 'Nothing was changed.'): string {
   return isDiskFullError(error)
     ? 'This phone is out of storage. Free some space, then retry.'
     : failureMessage;
@@ -21,7 +21,7 @@ function describeFailure(error: unknown, failureMessage: string): string {
 export function useAsyncAction<Arguments extends unknown[]>(
   failureTitle: string,
   action: (...args: Arguments) => Promise<unknown>,
-  failureMessage = 'Nothing was changed.',
+  failureMessage?: string,
 ): AsyncAction<Arguments> {
   const navigation = useNavigation();
   const [isPending, setIsPending] = useState(false);

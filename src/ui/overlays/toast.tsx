@@ -13,6 +13,11 @@ import {Column, Row} from '../layout/flex';
 import {createStyleHook, MAX_CONTENT_WIDTH, RADIUS, SPACING} from '../theme';
 
 const SUCCESS_VISIBILITY_MS = 2_500;
+const ACTION_VISIBILITY_MS = 8_000;
+/** Clears the tab bar and a floating button or footer above it. */
+const ACTION_TOAST_OFFSET = 136;
+
+type ToastAction = {label: string; onPress: () => void};
 
 function announceToast(title: string, message: string | undefined): void {
   AccessibilityInfo.announceForAccessibility(
@@ -26,9 +31,27 @@ export function showSuccessToast(title: string, message?: string): void {
   announceToast(title, message);
 }
 
+/** A toast with a button takes touches, so it appears near the bottom, clear of the header. */
+export function showActionToast(
+  title: string,
+  message: string | undefined,
+  action: ToastAction,
+): void {
+  Toast.show({
+    type: 'success',
+    text1: title,
+    text2: message,
+    position: 'bottom',
+    visibilityTime: ACTION_VISIBILITY_MS,
+    props: {action},
+  });
+  announceToast(title, message);
+}
+
 /** The toast stays until the user retries or dismisses it. */
 export function showErrorToast(title: string, message: string, onRetry?: () => void): void {
-  Toast.show({type: 'error', text1: title, text2: message, autoHide: false, props: {onRetry}});
+  const action = onRetry && {label: 'Retry', onPress: onRetry};
+  Toast.show({type: 'error', text1: title, text2: message, autoHide: false, props: {action}});
   announceToast(title, message);
 }
 
@@ -41,17 +64,19 @@ function ToastCard({
   text1,
   text2,
   props,
-}: ToastConfigParams<{onRetry?: () => void}>): ReactNode {
+}: ToastConfigParams<{action?: ToastAction}>): ReactNode {
   const styles = useStyles();
   const isError = type === 'error';
+  const {action} = props;
+  const isInteractive = isError || action !== undefined;
 
-  function retryAction(): void {
+  function runAction(): void {
     hideToast();
-    props.onRetry?.();
+    action?.onPress();
   }
 
   return (
-    <Row style={[styles.toast, !isError && styles.successToast]}>
+    <Row style={[styles.toast, !isInteractive && styles.passiveToast]}>
       <Icon icon={isError ? CircleAlert : CircleCheck} color={isError ? 'critical' : 'low'} />
       <Column isFlexible style={styles.text}>
         <Text variant="bodyStrong" numberOfLines={2} isCompact>
@@ -63,8 +88,10 @@ function ToastCard({
           </Text>
         )}
       </Column>
-      {props.onRetry && <LinkButton label="Retry" onPress={retryAction} />}
-      {isError && <IconButton icon={X} label="Dismiss message" color="muted" onPress={hideToast} />}
+      {action && <LinkButton label={action.label} onPress={runAction} />}
+      {isInteractive && (
+        <IconButton icon={X} label="Dismiss message" color="muted" onPress={hideToast} />
+      )}
     </Row>
   );
 }
@@ -74,8 +101,14 @@ const renderToast: ToastConfig[string] = params => params.isVisible && <ToastCar
 const TOAST_CONFIG: ToastConfig = {success: renderToast, error: renderToast};
 
 export function ToastHost(): ReactNode {
-  const {top} = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={top + SPACING.xs} />;
+  const {top, bottom} = useSafeAreaInsets();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      topOffset={top + SPACING.xs}
+      bottomOffset={bottom + ACTION_TOAST_OFFSET}
+    />
+  );
 }
 
 const useStyles = createStyleHook(colors => ({
@@ -91,6 +124,6 @@ const useStyles = createStyleHook(colors => ({
     boxShadow: '0 8px 24px rgba(12, 15, 21, 0.22)',
   },
   // Touches pass through to the header below.
-  successToast: {pointerEvents: 'none'},
+  passiveToast: {pointerEvents: 'none'},
   text: {paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm},
 }));

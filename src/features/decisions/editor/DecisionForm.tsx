@@ -83,9 +83,7 @@ export function DecisionForm(options: DecisionFormOptions): ReactNode {
             placeholder="Why, with the numbers"
             multiline
           />
-          {finding && (
-            <LinkedEvidence key={finding.id} evidence={queries.listEntityEvidence(finding.id)} />
-          )}
+          {finding && <LinkedEvidence key={finding.id} entityId={finding.id} />}
           <OtherDecisionBanner decision={decision} changes={changes} lookup={queries} />
           <DispositionField value={disposition} hint={decidedDateHint} onChange={setDisposition} />
           <FormTextField name="owner" label="Owner" kind="verbatim" placeholder="Team or person" />

@@ -109,7 +109,7 @@ export function FinalDecisionView({decision, queries}: FinalDecisionViewProps): 
             showsEffects
           />
         )}
-        {finding && <LinkedEvidence evidence={queries.listEntityEvidence(finding.id)} />}
+        {finding && <LinkedEvidence entityId={finding.id} />}
       </ScrollContent>
     </Screen>
   );

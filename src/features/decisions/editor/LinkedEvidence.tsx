@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
-import type {Evidence} from '../../../domain/schemas';
 import {formatNumber} from '../../../presentation/formatting';
 import {EvidenceItem} from '../../../records/EvidenceItem';
+import {useEvidence} from '../../../records/useEvidence';
 import {usePagedItems} from '../../../records/usePagedItems';
 import {CardList, CardNote} from '../../../ui/layout/Card';
 import {Section} from '../../../ui/layout/Section';
@@ -9,14 +9,14 @@ import {Section} from '../../../ui/layout/Section';
 const INITIAL_ENTRY_COUNT = 3;
 
 /** The read-only evidence of a decision's topic or group. */
-export function LinkedEvidence({evidence}: {evidence: readonly Evidence[]}): ReactNode {
-  const {visibleItems, showMoreRow} = usePagedItems(evidence, INITIAL_ENTRY_COUNT);
+export function LinkedEvidence({entityId}: {entityId: string}): ReactNode {
+  const {entries, isEmpty, problemText} = useEvidence(entityId);
+  const {visibleItems, showMoreRow} = usePagedItems(entries, INITIAL_ENTRY_COUNT);
   return (
-    <Section
-      title={evidence.length > 1 ? `Evidence · ${formatNumber(evidence.length)}` : 'Evidence'}
-    >
+    <Section title={entries.length > 1 ? `Evidence · ${formatNumber(entries.length)}` : 'Evidence'}>
       <CardList>
-        {evidence.length === 0 && <CardNote text="No evidence attached." />}
+        {problemText !== null && <CardNote text={problemText} />}
+        {isEmpty && <CardNote text="No evidence attached." />}
         {visibleItems.map(entry => (
           <EvidenceItem key={entry.id} evidence={entry} />
         ))}

@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import type {ReactNode} from 'react';
 import type {SpreadsheetOptions} from '../../../importers/formats/spreadsheet/parseSpreadsheet';
-import type {ParsedImport} from '../../../importers/parseImport';
 import {hasUnnamedGroup} from '../../../importers/plan/planImport';
 import type {ImportPlan} from '../../../importers/plan/types';
 import {formatCount} from '../../../presentation/formatting';
@@ -36,8 +35,9 @@ import {useImportPlan} from './useImportPlan';
 type PreviewStepProps = {
   header: ReactNode;
   source: ImportSource;
-  parsed: ParsedImport;
-  /** True during a save, and while `parsed` predates a change of the column mapping. */
+  /** The import with the default options. */
+  defaultRequest: ImportRequest;
+  /** True during a save, and while `defaultRequest` predates a change of the column mapping. */
   isBusy: boolean;
   target: ImportTarget;
   onRemapColumns: (options: SpreadsheetOptions) => void;
@@ -57,15 +57,15 @@ function getSubmitLabel(plan: ImportPlan, target: ImportTarget): string {
 export function PreviewStep({
   header,
   source,
-  parsed,
+  defaultRequest,
   isBusy,
   target,
   onRemapColumns,
   onSave,
 }: PreviewStepProps): ReactNode {
   const requestConfirmation = useConfirmation();
-  const {values, errors, updateValues, request} = useImportPlan(parsed, source.fileName, target);
-  const {plan} = request;
+  const {values, errors, updateValues, request, isPlanning} = useImportPlan(defaultRequest, target);
+  const {parsed, plan} = request;
   const [blockedSubmitCount, setBlockedSubmitCount] = useState(0);
   const visibleErrors = blockedSubmitCount > 0 ? errors : {};
   const acceptedCount = plan.acceptedTopics.length + plan.acceptedGroups.length;
@@ -89,7 +89,7 @@ export function PreviewStep({
     <Button
       label={getSubmitLabel(plan, target)}
       isDisabled={acceptedCount === 0}
-      isLoading={isBusy}
+      isLoading={isBusy || isPlanning}
       onPress={submitImport}
     />
   );

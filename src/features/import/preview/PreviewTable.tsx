@@ -9,7 +9,7 @@ import {Column, Row} from '../../../ui/layout/flex';
 import {Section} from '../../../ui/layout/Section';
 import {VirtualList} from '../../../ui/layout/VirtualList';
 import {createStyleHook, SPACING} from '../../../ui/theme';
-import {formatCell, formatRowDetails, formatRowName, usePreviewColumns} from './previewColumns';
+import {formatCell, formatRowDetails, formatRowName, PREVIEW_COLUMNS} from './previewColumns';
 import type {PreviewColumn} from './previewColumns';
 import {listPreviewItems} from './previewItems';
 import type {PreviewRow} from './previewItems';
@@ -29,7 +29,7 @@ type PreviewTableProps = {
 
 export function PreviewTable({plan, kind, scrollResetKey, children}: PreviewTableProps): ReactNode {
   const styles = useStyles();
-  const columns = usePreviewColumns();
+
   const items = useMemo(() => listPreviewItems(plan), [plan]);
   const positionLabel = DOCUMENT_KINDS.includes(kind) ? 'Entry' : 'Line';
 
@@ -50,13 +50,13 @@ export function PreviewTable({plan, kind, scrollResetKey, children}: PreviewTabl
             <HeaderRow
               nameLabel={item.entityType === 'topic' ? 'Topic' : 'Group'}
               positionLabel={positionLabel}
-              columns={columns[item.entityType]}
+              columns={PREVIEW_COLUMNS[item.entityType]}
             />
           ) : (
             <RecordRow
               row={item}
               positionLabel={positionLabel}
-              columns={columns[item.entityType]}
+              columns={PREVIEW_COLUMNS[item.entityType]}
             />
           )}
         </CardSegment>
@@ -77,16 +77,16 @@ function HeaderRow({nameLabel, positionLabel, columns}: RowProps & {nameLabel: s
       <Text variant="captionStrong" color="muted" isCompact isFlexible>
         {nameLabel}
       </Text>
-      {columns.map(({id, columnDef}) => (
+      {columns.map(({accessorKey, header, meta}) => (
         <Text
-          key={id}
+          key={accessorKey}
           variant="captionStrong"
           color="muted"
           align="right"
           isCompact
-          style={[styles.cell, {minWidth: columnDef.meta?.width}]}
+          style={[styles.cell, {minWidth: meta?.width}]}
         >
-          {String(columnDef.header)}
+          {String(header)}
         </Text>
       ))}
     </Row>
@@ -100,7 +100,7 @@ function RecordRow({row, positionLabel, columns}: RowProps & {row: PreviewRow}):
   const accessibilityLabel = [
     `${positionLabel} ${row.lineNumber}`,
     name,
-    ...columns.map(column => `${column.columnDef.meta?.label} ${formatCell(column, row)}`),
+    ...columns.map(column => `${column.meta?.label} ${formatCell(column, row)}`),
     row.error ? `Error: ${note}` : note,
   ].join(', ');
 
@@ -119,17 +119,17 @@ function RecordRow({row, positionLabel, columns}: RowProps & {row: PreviewRow}):
           {name}
         </NameText>
         {columns.map(column => {
-          const isInvalid = column.id === row.error?.field;
+          const isInvalid = column.accessorKey === row.error?.field;
           return (
             <Text
-              key={column.id}
+              key={column.accessorKey}
               variant={isInvalid ? 'bodyStrong' : 'body'}
               color={isInvalid ? 'critical' : 'default'}
               align="right"
               numberOfLines={1}
               isNumeric
               isCompact
-              style={[styles.cell, {minWidth: column.columnDef.meta?.width}]}
+              style={[styles.cell, {minWidth: column.meta?.width}]}
             >
               {formatCell(column, row)}
             </Text>

@@ -1,5 +1,4 @@
-import {createColumnHelper, metaHelper, tableFeatures, useTable} from '@tanstack/react-table';
-import type {Column} from '@tanstack/react-table';
+import {createColumnHelper, metaHelper, tableFeatures} from '@tanstack/react-table';
 import type {EntityType} from '../../../domain/schemas';
 import {truncateText} from '../../../domain/text';
 import {
@@ -23,7 +22,7 @@ function formatThroughput(value: number): string {
   return value < 100 ? formatNumber(value) : formatCompactNumber(value);
 }
 
-const TOPIC_COLUMNS = columnHelper.columns([
+const TOPIC_COLUMNS = [
   columnHelper.accessor('partitions', {
     header: 'Parts',
     meta: {label: 'partitions', width: 42, formatValue: formatNumber},
@@ -36,9 +35,9 @@ const TOPIC_COLUMNS = columnHelper.columns([
     header: 'MB/s',
     meta: {label: 'peak MB/s', width: 48, formatValue: formatThroughput},
   }),
-]);
+];
 
-const GROUP_COLUMNS = columnHelper.columns([
+const GROUP_COLUMNS = [
   columnHelper.accessor('consumers', {
     header: 'Cons.',
     meta: {label: 'consumers', width: 42, formatValue: formatNumber},
@@ -47,24 +46,20 @@ const GROUP_COLUMNS = columnHelper.columns([
     header: 'Lag',
     meta: {label: 'lag', width: 58, formatValue: formatCompactNumber},
   }),
-]);
+];
 
-// The list reads each visible row through the columns. A row model of 20,000 rows takes a second.
-const NO_ROWS: PreviewValues[] = [];
+export type PreviewColumn = (typeof TOPIC_COLUMNS)[number];
 
-export type PreviewColumn = Column<typeof FEATURES, PreviewValues, unknown>;
-
-/** Returns the numeric columns of each kind of row. A column's id is its field name. */
-export function usePreviewColumns(): Record<EntityType, PreviewColumn[]> {
-  const topicTable = useTable({features: FEATURES, columns: TOPIC_COLUMNS, data: NO_ROWS});
-  const groupTable = useTable({features: FEATURES, columns: GROUP_COLUMNS, data: NO_ROWS});
-  return {topic: topicTable.getAllLeafColumns(), group: groupTable.getAllLeafColumns()};
-}
+/** The list reads each visible row through these. A row model of 20,000 rows takes a second. */
+export const PREVIEW_COLUMNS: Record<EntityType, PreviewColumn[]> = {
+  topic: TOPIC_COLUMNS,
+  group: GROUP_COLUMNS,
+};
 
 export function formatCell(column: PreviewColumn, row: PreviewRow): string {
-  const value = column.accessorFn?.(row.values, 0);
-  if (typeof value === 'number' && column.id !== row.error?.field) {
-    return column.columnDef.meta?.formatValue(value) ?? String(value);
+  const value = row.values[column.accessorKey];
+  if (typeof value === 'number' && column.accessorKey !== row.error?.field) {
+    return column.meta?.formatValue(value) ?? String(value);
   }
   return value === undefined || value === null
     ? UNKNOWN_VALUE_TEXT

@@ -1,11 +1,11 @@
-import {useMemo, useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import {parseTypedNumber} from '../../../domain/parseNumber';
 import {groupSchema} from '../../../domain/schemas';
 import {describeUnusableInterval} from '../../../importers/offsets/measureRates';
-import type {ParsedImport} from '../../../importers/parseImport';
 import {hasUnnamedGroup} from '../../../importers/plan/planImport';
 import type {ImportMode} from '../../../importers/plan/types';
 import {useServices} from '../../../services/ServicesContext';
+import {runTaskInSlices} from '../../../tasks/runTask';
 import {createImportRequest, DEFAULT_IMPORT_OPTIONS} from '../importRequest';
 import type {ImportRequest} from '../importRequest';
 import type {ImportTarget} from '../ImportTarget';
@@ -24,6 +24,8 @@ type ImportPlanState = {
   errors: ImportFormErrors;
   updateValues: (patch: Partial<ImportFormValues>) => void;
   request: ImportRequest;
+  /** True while `request` predates `values`. */
+  isPlanning: boolean;
 };
 
 const DEFAULT_VALUES: ImportFormValues = {
@@ -44,11 +46,12 @@ function validateInterval(intervalSeconds: number | null): string | undefined {
 
 /** Holds the user's choices in the preview, and the plan that follows from them. */
 export function useImportPlan(
-  parsed: ParsedImport,
-  fileName: string,
+  defaultRequest: ImportRequest,
   target: ImportTarget,
 ): ImportPlanState {
   const {clock} = useServices();
+  const {parsed, options: defaultOptions} = defaultRequest;
+  const [request, setRequest] = useState(defaultRequest);
   const [values, setValues] = useState(DEFAULT_VALUES);
   const groupId = values.groupIdText.trim();
   const typedInterval = parseTypedNumber(values.intervalText);
@@ -59,23 +62,37 @@ export function useImportPlan(
     interval: validateInterval(typedInterval),
   };
 
-  const {mode, createsMissingTopics} = values;
   const intervalSeconds = errors.interval === undefined ? typedInterval : null;
-  const request = useMemo(() => {
-    const options = {
-      fileName,
-      mode,
-      createsMissingTopics,
-      groupId: groupId || null,
-      intervalSeconds,
+  const options = useMemo(
+    () =>
+      values === DEFAULT_VALUES
+        ? defaultOptions
+        : {
+            ...defaultOptions,
+            mode: values.mode,
+            createsMissingTopics: values.createsMissingTopics,
+            groupId: groupId || null,
+            intervalSeconds,
+          },
+    [defaultOptions, values, groupId, intervalSeconds],
+  );
+  const isPlanning = request.options !== options;
+
+  useEffect(() => {
+    let isCancelled = !isPlanning;
+    runTaskInSlices(createImportRequest(parsed, options, target, clock), {
+      isCancelled: () => isCancelled,
+    }).then(plannedRequest => plannedRequest && setRequest(plannedRequest));
+    return () => {
+      isCancelled = true;
     };
-    return createImportRequest(parsed, options, target, clock);
-  }, [parsed, target, clock, fileName, mode, createsMissingTopics, groupId, intervalSeconds]);
+  }, [isPlanning, parsed, options, target, clock]);
 
   return {
     values,
     errors,
     updateValues: patch => setValues(current => ({...current, ...patch})),
     request,
+    isPlanning,
   };
 }

@@ -35,6 +35,7 @@ export function createSampleWorkspaceData(context: CreationContext): WorkspaceDa
     ...findEntity(entityName),
     ...fields,
     addedAt: timestamp,
+    isPinned: true,
   }));
 
   const decisions = SAMPLE_DECISIONS.map(({entityName, ageHours, ...fields}): Decision => {

@@ -1,14 +1,13 @@
 import type {GroupState} from '../../../domain/schemas';
-import {scaleProgress} from '../../../tasks/runTask';
-import type {IncrementalTask} from '../../../tasks/runTask';
+import {createItemPass} from '../../../tasks/passes';
 import {MAX_SEARCH_LENGTH, parseOffsetHeader, parseOffsetRow} from '../../offsets/offsetTable';
 import type {OffsetTable} from '../../offsets/offsetTable';
 import {OffsetTableReader} from '../../offsets/OffsetTableReader';
 import {SnapshotCollector} from '../../offsets/SnapshotCollector';
 import type {Capture} from '../../offsets/types';
 import {parseTimestampLine} from '../../text/parseTimestamp';
-import {scanLines} from '../../text/scanLines';
-import type {ParsedRecords} from '../../types';
+import type {Line} from '../../text/scanLines';
+import type {ImportFormat, LineReader} from '../types';
 
 const NOTICE_PATTERN =
   /Consumer group ['‘`](.{1,512}?)['’`] (has no active members|is rebalancing)/;
@@ -43,8 +42,8 @@ function parseGroupArgument(commandText: string): string | null {
   return argument === undefined || UNRESOLVED_ARGUMENT_PATTERN.test(argument) ? null : argument;
 }
 
-/** Parses `kafka-consumer-groups.sh --describe`, of any CLI version. */
-export function* parseGroupsDescribe(text: string): IncrementalTask<ParsedRecords> {
+/** Reads `kafka-consumer-groups.sh --describe`, of any CLI version. */
+function createReader(): LineReader {
   const collector = new SnapshotCollector();
   // A notice goes to stderr, so it can be several tables above its own, or below it.
   const noticeStates = new Map<string | null, GroupState>();
@@ -90,7 +89,7 @@ export function* parseGroupsDescribe(text: string): IncrementalTask<ParsedRecord
     return mentionsGroup || timestamp !== null;
   }
 
-  const scan = scanLines(text, line => {
+  function readLine(line: Line): void {
     if (reader === null && HEADERLESS_ROW_PATTERN.test(line.text)) {
       inferredTable = inferTable(line.text);
       reader = createReader(inferredTable);
@@ -108,13 +107,32 @@ export function* parseGroupsDescribe(text: string): IncrementalTask<ParsedRecord
       // Without headers, a timestamp, a command or a notice starts the next run of the tool.
       reader = createReader(inferredTable);
     }
-  });
-  yield* scaleProgress(scan, 0, 0.8);
-  noticeStates.forEach((state, groupId) => {
+  }
+
+  function applyTrailingNotice([groupId, state]: [string | null, GroupState]): void {
     const capture = latestCaptures.get(groupId);
     if (capture?.memberIds.size === 0) {
       capture.reportedState = state;
     }
-  });
-  return yield* scaleProgress(collector.buildRecords('groupsDescribe'), 0.8, 1);
+  }
+
+  return {
+    readLine,
+    passes: [
+      createItemPass(() => Array.from(noticeStates), applyTrailingNotice),
+      collector.createSummaryPass('groupsDescribe'),
+    ],
+    getRecords: () => collector.buildRecords('groupsDescribe'),
+  };
 }
+
+export const GROUPS_DESCRIBE_FORMAT: ImportFormat = {
+  kind: 'groupsDescribe',
+  label: 'Kafka groups',
+  commandLines: [
+    'date -u; kafka-consumer-groups.sh',
+    '--bootstrap-server "$BOOTSTRAP"',
+    '--describe --group "$GROUP"',
+  ],
+  lines: {isSignatureLine: isGroupsDescribeLine, markers: ['CURRENT-OFFSET'], createReader},
+};

@@ -1,4 +1,3 @@
-import type {IncrementalTask} from '../../../tasks/runTask';
 import {ImportError} from '../../ImportError';
 import {clampLag} from '../../offsets/compareSnapshots';
 import {assertPartitionNumber} from '../../offsets/SnapshotCollector';
@@ -7,8 +6,6 @@ import type {Capture} from '../../offsets/types';
 import type {Line} from '../../text/scanLines';
 import type {TopicCollector} from '../../topics/TopicCollector';
 import type {ExporterSample} from './exporterSample';
-
-const ROWS_PER_SLICE = 500;
 
 type TopicMetrics = {
   partitionCount: {value: number; line: Line} | null;
@@ -104,7 +101,7 @@ export class ExporterScrape {
     }
   }
 
-  *collectRecords(topicCollector: TopicCollector): IncrementalTask<void> {
+  collectTopics(topicCollector: TopicCollector): void {
     this.topicsByName.forEach(({partitionCount, replicas}, name) => {
       if (partitionCount !== null) {
         topicCollector.addTopic({
@@ -117,16 +114,13 @@ export class ExporterScrape {
         });
       }
     });
-    const consumedPartitions = Array.from(this.consumedPartitionsByKey.values());
-    for (let index = 0; index < consumedPartitions.length; index += ROWS_PER_SLICE) {
-      consumedPartitions
-        .slice(index, index + ROWS_PER_SLICE)
-        .forEach(consumed => this.collectPartition(consumed));
-      yield index / consumedPartitions.length;
-    }
   }
 
-  private collectPartition(consumed: ConsumedPartition): void {
+  listPartitions(): ConsumedPartition[] {
+    return Array.from(this.consumedPartitionsByKey.values());
+  }
+
+  collectPartition(consumed: ConsumedPartition): void {
     const {capture, topicName, partition, line, currentOffset = -1, lag = null} = consumed;
     const values = {
       partition,

@@ -1,18 +1,16 @@
-import {scaleProgress} from '../../../tasks/runTask';
-import type {IncrementalTask} from '../../../tasks/runTask';
+import {createItemPass} from '../../../tasks/passes';
 import {combineRecords} from '../../combineRecords';
 import {SnapshotCollector} from '../../offsets/SnapshotCollector';
 import {parseTimestampLine} from '../../text/parseTimestamp';
-import {scanLines} from '../../text/scanLines';
 import type {Line} from '../../text/scanLines';
 import {TopicCollector} from '../../topics/TopicCollector';
-import type {ParsedRecords} from '../../types';
-import {parseExporterSample} from './exporterSample';
+import type {ImportFormat, LineReader} from '../types';
+import {isExporterLine, parseExporterSample} from './exporterSample';
 import type {ExporterSample} from './exporterSample';
 import {ExporterScrape} from './ExporterScrape';
 
-/** Parses one or more scrapes of kafka_exporter's `/metrics`. */
-export function* parseKafkaExporter(text: string): IncrementalTask<ParsedRecords> {
+/** Reads one or more scrapes of kafka_exporter's `/metrics`. */
+function createReader(): LineReader {
   const snapshotCollector = new SnapshotCollector();
   const topicCollector = new TopicCollector();
   const scrapes: ExporterScrape[] = [];
@@ -31,7 +29,7 @@ export function* parseKafkaExporter(text: string): IncrementalTask<ParsedRecords
     }
   }
 
-  const scan = scanLines(text, line => {
+  function readLine(line: Line): void {
     const sample = parseExporterSample(line.text);
     if (sample === null) {
       const timestamp = parseTimestampLine(line.text);
@@ -50,18 +48,39 @@ export function* parseKafkaExporter(text: string): IncrementalTask<ParsedRecords
       addRowError(sample, line);
     }
     currentScrape.addSample(sample, value, line);
-  });
-  yield* scaleProgress(scan, 0, 0.8);
-
-  const scrapeShare = 0.1 / scrapes.length;
-  for (const [index, scrape] of scrapes.entries()) {
-    const start = 0.8 + index * scrapeShare;
-    yield* scaleProgress(scrape.collectRecords(topicCollector), start, start + scrapeShare);
   }
-  const groupRecords = yield* scaleProgress(
-    snapshotCollector.buildRecords('kafkaExporter'),
-    0.9,
-    1,
-  );
-  return combineRecords(topicCollector.buildRecords('kafkaExporter'), groupRecords);
+
+  return {
+    readLine,
+    passes: [
+      createItemPass(
+        () => scrapes,
+        scrape => scrape.collectTopics(topicCollector),
+      ),
+      createItemPass(
+        () =>
+          scrapes.flatMap(scrape =>
+            scrape.listPartitions().map(partition => ({scrape, partition})),
+          ),
+        ({scrape, partition}) => scrape.collectPartition(partition),
+      ),
+      snapshotCollector.createSummaryPass('kafkaExporter'),
+    ],
+    getRecords: () =>
+      combineRecords(
+        topicCollector.buildRecords('kafkaExporter'),
+        snapshotCollector.buildRecords('kafkaExporter'),
+      ),
+  };
 }
+
+export const KAFKA_EXPORTER_FORMAT: ImportFormat = {
+  kind: 'kafkaExporter',
+  label: 'kafka_exporter',
+  commandLines: ['date -u; curl -s', '"$EXPORTER_HOST:9308/metrics"'],
+  lines: {
+    isSignatureLine: isExporterLine,
+    markers: ['kafka_topic_partition', 'kafka_consumergroup_'],
+    createReader,
+  },
+};

@@ -1,5 +1,3 @@
-import type {IncrementalTask} from '../../../tasks/runTask';
-import {scanLines} from '../../text/scanLines';
 import type {Line} from '../../text/scanLines';
 
 const TOP_LEVEL_KEY_PATTERN =
@@ -15,13 +13,13 @@ const UNUSED_SCALAR_PATTERN =
 type ManifestVisitor = (lines: Line[], endsDocument: boolean) => void;
 
 /**
- * Calls `visitManifest` with each Kubernetes YAML document in `text`, without the prompts between
+ * Calls `visitManifest` with each Kubernetes YAML document  of the input, without the prompts between
  * them. A list is passed as one single-item list per item, which keeps each slice of work short.
  */
-export function* scanManifests(
-  text: string,
-  visitManifest: ManifestVisitor,
-): IncrementalTask<void> {
+export function createManifestScanner(visitManifest: ManifestVisitor): {
+  readLine(line: Line): void;
+  endInput(): void;
+} {
   let lines: Line[] = [];
   let documentIndent = 0;
   let itemIndent: number | null = null;
@@ -58,7 +56,7 @@ export function* scanManifests(
     return true;
   }
 
-  yield* scanLines(text, line => {
+  function readLine(line: Line): void {
     const content = line.text.trimStart();
     const indent = line.text.length - content.length;
     const definesAnchor = content.includes('&') && ANCHOR_PATTERN.test(content);
@@ -70,6 +68,7 @@ export function* scanManifests(
       hasAnchor ||= definesAnchor;
       lines.push(line);
     }
-  });
-  flushLines(true);
+  }
+
+  return {readLine, endInput: () => flushLines(true)};
 }

@@ -1,10 +1,8 @@
-import type {IncrementalTask} from '../../../tasks/runTask';
+import {createItemPass} from '../../../tasks/passes';
 import {formatScalar, getProperty, getTextProperty} from '../../text/documentValues';
 import {TopicCollector} from '../../topics/TopicCollector';
 import {describeTruncatedValue, parseToolNumber, readTopicConfig} from '../../topics/topicConfig';
-import type {ParsedRecords} from '../../types';
-
-const RESOURCES_PER_SLICE = 100;
+import type {Reader} from '../types';
 
 const TRUNCATED_NAME_MESSAGE =
   'The text ends inside this KafkaTopic, so its topicName may be cut off. Include the rest, or a final line break.';
@@ -75,15 +73,12 @@ export function readKafkaTopic(
   });
 }
 
-/** Parses the documents that `kubectl get kafkatopics -o json` prints. */
-export function* parseStrimziJson(documents: unknown[]): IncrementalTask<ParsedRecords> {
+/** Reads the documents that `kubectl get kafkatopics -o json` prints. */
+export function createResourceJsonReader(documents: unknown[]): Reader {
   const collector = new TopicCollector();
-  const resources = documents.flatMap(listKafkaTopics);
-  for (let index = 0; index < resources.length; index += 1) {
-    readKafkaTopic(resources[index], index + 1, null, collector);
-    if (index % RESOURCES_PER_SLICE === 0) {
-      yield index / resources.length;
-    }
-  }
-  return collector.buildRecords('strimziYaml');
+  const pass = createItemPass(
+    () => documents.flatMap(listKafkaTopics),
+    (resource, index) => readKafkaTopic(resource, index + 1, null, collector),
+  );
+  return {passes: [pass], getRecords: () => collector.buildRecords('strimziYaml')};
 }

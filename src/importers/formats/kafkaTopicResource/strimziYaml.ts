@@ -1,13 +1,17 @@
 import {CORE_SCHEMA, load, mergeTag, YAMLException} from 'js-yaml';
 import {formatNumber} from '../../../presentation/formatting';
-import type {IncrementalTask} from '../../../tasks/runTask';
 import {ImportError} from '../../ImportError';
 import {getProperty} from '../../text/documentValues';
 import type {Line} from '../../text/scanLines';
 import {TopicCollector} from '../../topics/TopicCollector';
-import type {ParsedRecords} from '../../types';
-import {scanManifests} from './scanManifests';
-import {listKafkaTopics, readKafkaTopic} from './strimziResources';
+import type {ImportFormat, LineReader} from '../types';
+import {createManifestScanner} from './scanManifests';
+import {
+  createResourceJsonReader,
+  isKubernetesDocument,
+  listKafkaTopics,
+  readKafkaTopic,
+} from './strimziResources';
 
 /** Kubernetes accepts merge keys (`<<`), which the core schema lacks. */
 const MANIFEST_SCHEMA = CORE_SCHEMA.withTags(mergeTag);
@@ -78,12 +82,12 @@ function findTruncatedKey(document: unknown, resource: unknown, lastLine: Line):
     : null;
 }
 
-/** Parses KafkaTopic manifests, and the lists that `kubectl get kafkatopics -o yaml` prints. */
-export function* parseStrimziYaml(text: string): IncrementalTask<ParsedRecords> {
+/** Reads KafkaTopic manifests, and the lists that `kubectl get kafkatopics -o yaml` prints. */
+function createReader(): LineReader {
   const collector = new TopicCollector();
   let resourceCount = 0;
 
-  yield* scanManifests(text, (lines, endsDocument) => {
+  const scanner = createManifestScanner((lines, endsDocument) => {
     const document = loadDocument(lines);
     const lastLine = lines[lines.length - 1];
     listKafkaTopics(document).forEach((resource, index, resources) => {
@@ -94,5 +98,28 @@ export function* parseStrimziYaml(text: string): IncrementalTask<ParsedRecords> 
       readKafkaTopic(resource, resourceCount, truncatedKey, collector);
     });
   });
-  return collector.buildRecords('strimziYaml');
+  return {
+    readLine: scanner.readLine,
+    getRecords() {
+      scanner.endInput();
+      return collector.buildRecords('strimziYaml');
+    },
+  };
 }
+
+export const KAFKA_TOPIC_RESOURCE_FORMAT: ImportFormat = {
+  kind: 'strimziYaml',
+  label: 'Strimzi topics',
+  commandLines: ['kubectl get kafkatopics', '-n "$NAMESPACE" -o yaml'],
+  lines: {
+    isSignatureLine: isStrimziLine,
+    markers: ['KafkaTopic'],
+    createReader,
+    isHandEdited: true,
+  },
+  json: {
+    marker: '"KafkaTopic"',
+    isDocument: isKubernetesDocument,
+    createReader: createResourceJsonReader,
+  },
+};

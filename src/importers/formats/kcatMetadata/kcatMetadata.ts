@@ -1,9 +1,7 @@
-import type {IncrementalTask} from '../../../tasks/runTask';
+import {createItemPass} from '../../../tasks/passes';
 import {getArrayProperty, getProperty, getTextProperty} from '../../text/documentValues';
 import {TopicCollector} from '../../topics/TopicCollector';
-import type {ParsedRecords} from '../../types';
-
-const TOPICS_PER_SLICE = 250;
+import type {ImportFormat, Reader} from '../types';
 
 export function isKcatMetadata(document: unknown): boolean {
   return getProperty(document, 'originating_broker') !== undefined;
@@ -31,15 +29,19 @@ function readTopic(entry: unknown, lineNumber: number, collector: TopicCollector
   });
 }
 
-/** Parses the JSON documents that `kcat -L -J` prints. */
-export function* parseKcatMetadata(documents: unknown[]): IncrementalTask<ParsedRecords> {
+/** Reads the JSON documents that `kcat -L -J` prints. */
+function createReader(documents: unknown[]): Reader {
   const collector = new TopicCollector();
-  const entries = documents.flatMap(document => getArrayProperty(document, 'topics'));
-  for (let index = 0; index < entries.length; index += 1) {
-    readTopic(entries[index], index + 1, collector);
-    if (index % TOPICS_PER_SLICE === 0) {
-      yield index / entries.length;
-    }
-  }
-  return collector.buildRecords('kcatMetadata');
+  const pass = createItemPass(
+    () => documents.flatMap(document => getArrayProperty(document, 'topics')),
+    (entry, index) => readTopic(entry, index + 1, collector),
+  );
+  return {passes: [pass], getRecords: () => collector.buildRecords('kcatMetadata')};
 }
+
+export const KCAT_METADATA_FORMAT: ImportFormat = {
+  kind: 'kcatMetadata',
+  label: 'kcat metadata',
+  commandLines: ['kcat -b "$BOOTSTRAP" -L -J'],
+  json: {marker: '"originating_broker"', isDocument: isKcatMetadata, createReader},
+};

@@ -7,6 +7,7 @@ import {formatList} from '../../../presentation/formatting';
 import {ImportError} from '../../ImportError';
 import type {ParsedGroup, ParsedRecords, ParsedTopic} from '../../types';
 import {assertRecordCount} from '../../validateRecords';
+import type {ImportFormat} from '../types';
 import {isJsonObject, parseGroupEntries, parseTopicEntries} from './planningJsonEntries';
 import type {JsonObject} from './planningJsonEntries';
 
@@ -96,3 +97,5 @@ export function parsePlanningJson(document: unknown): ParsedRecords {
         : [truncateText(`Unknown keys are left out: ${ignoredKeysText}.`, MAX_WARNING_LENGTH)],
   };
 }
+
+export const PLANNING_JSON_FORMAT: ImportFormat = {kind: 'planningJson', label: 'Planning JSON'};

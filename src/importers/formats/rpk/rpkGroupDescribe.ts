@@ -1,13 +1,11 @@
 import type {GroupState} from '../../../domain/schemas';
-import {scaleProgress} from '../../../tasks/runTask';
-import type {IncrementalTask} from '../../../tasks/runTask';
 import {parseOffsetHeader} from '../../offsets/offsetTable';
 import {OffsetTableReader} from '../../offsets/OffsetTableReader';
 import {SnapshotCollector} from '../../offsets/SnapshotCollector';
 import type {Capture} from '../../offsets/types';
 import {parseTimestampLine} from '../../text/parseTimestamp';
-import {scanLines} from '../../text/scanLines';
-import type {ParsedRecords} from '../../types';
+import type {Line} from '../../text/scanLines';
+import type {ImportFormat, LineReader} from '../types';
 import {isRpkTopicListHeader} from './rpkTopicList';
 
 const SUMMARY_KEY_PATTERN =
@@ -40,13 +38,13 @@ function applySummary(summary: Map<string, string>, capture: Capture): Capture {
   return capture;
 }
 
-/** Parses `rpk group describe`: for each group, a summary of keys and values, then a table. */
-export function* parseRpkGroupDescribe(text: string): IncrementalTask<ParsedRecords> {
+/** Reads `rpk group describe`: for each group, a summary of keys and values, then a table. */
+function createReader(): LineReader {
   const collector = new SnapshotCollector();
   let nextSummary = new Map<string, string>();
   let reader: OffsetTableReader | null = null;
 
-  const scan = scanLines(text, line => {
+  function readLine(line: Line): void {
     if (reader?.readRow(line)) {
       return;
     }
@@ -70,7 +68,18 @@ export function* parseRpkGroupDescribe(text: string): IncrementalTask<ParsedReco
     } else {
       reader?.readMalformedRow(line);
     }
-  });
-  yield* scaleProgress(scan, 0, 0.8);
-  return yield* scaleProgress(collector.buildRecords('rpkGroupDescribe'), 0.8, 1);
+  }
+
+  return {
+    readLine,
+    passes: [collector.createSummaryPass('rpkGroupDescribe')],
+    getRecords: () => collector.buildRecords('rpkGroupDescribe'),
+  };
 }
+
+export const RPK_GROUP_DESCRIBE_FORMAT: ImportFormat = {
+  kind: 'rpkGroupDescribe',
+  label: 'rpk groups',
+  commandLines: ['date -u; rpk group describe "$GROUP"'],
+  lines: {isSignatureLine: isRpkGroupHeader, markers: ['MEMBER-ID'], createReader},
+};

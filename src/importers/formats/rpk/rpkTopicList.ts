@@ -1,8 +1,8 @@
-import type {IncrementalTask} from '../../../tasks/runTask';
-import {isLogLine, scanLines, splitTokens} from '../../text/scanLines';
+import {isLogLine, splitTokens} from '../../text/scanLines';
+import type {Line} from '../../text/scanLines';
 import {TopicCollector} from '../../topics/TopicCollector';
 import {parseToolNumber} from '../../topics/topicConfig';
-import type {ParsedRecords} from '../../types';
+import type {ImportFormat, LineReader} from '../types';
 
 const HEADER_PATTERN = /^\s*NAME\s+PARTITIONS\s+REPLICAS$/;
 const ROW_START_PATTERN = /^\s*[\w.-]+\s+-?\d+(?:[\s.…]|$)/;
@@ -15,12 +15,12 @@ export function isRpkTopicListHeader(text: string): boolean {
   return HEADER_PATTERN.test(text);
 }
 
-/** Parses `rpk topic list`. */
-export function* parseRpkTopicList(text: string): IncrementalTask<ParsedRecords> {
+/** Reads `rpk topic list`. */
+function createReader(): LineReader {
   const collector = new TopicCollector();
   let isInTable = false;
 
-  yield* scanLines(text, line => {
+  function readLine(line: Line): void {
     if (OTHER_OUTPUT_PATTERN.test(line.text)) {
       isInTable = isRpkTopicListHeader(line.text);
       return;
@@ -50,6 +50,14 @@ export function* parseRpkTopicList(text: string): IncrementalTask<ParsedRecords>
       replicationFactor,
       retentionHours: null,
     });
-  });
-  return collector.buildRecords('rpkTopicList');
+  }
+
+  return {readLine, getRecords: () => collector.buildRecords('rpkTopicList')};
 }
+
+export const RPK_TOPIC_LIST_FORMAT: ImportFormat = {
+  kind: 'rpkTopicList',
+  label: 'rpk topics',
+  commandLines: ['rpk topic list'],
+  lines: {isSignatureLine: isRpkTopicListHeader, markers: ['REPLICAS'], createReader},
+};

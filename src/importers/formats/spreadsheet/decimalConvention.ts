@@ -1,10 +1,10 @@
 import {matchesConvention} from '../../../domain/parseNumber';
 import type {DecimalSeparator} from '../../../domain/parseNumber';
-import type {IncrementalTask} from '../../../tasks/runTask';
 import type {FieldColumn} from './columnMapping';
 import {isNumericField} from './fields';
 import type {SpreadsheetField} from './fields';
 import {splitUnitSuffix} from './parseCell';
+import type {SpreadsheetRow} from './readRows';
 import type {RawTable} from './readTable';
 import {MESSAGE_RATE_UNITS} from './units';
 
@@ -12,8 +12,6 @@ import {MESSAGE_RATE_UNITS} from './units';
 export type DecimalConvention = DecimalSeparator | 'mixed' | 'unknown';
 
 type SeparatorEvidence = {separator: DecimalSeparator; isConclusive: boolean};
-
-const ROWS_PER_SLICE = 100;
 
 /** Spreadsheets write semicolons where the comma is the decimal separator. */
 function getCustomarySeparator({delimiter}: RawTable): DecimalSeparator {
@@ -57,39 +55,40 @@ function createEvidenceFinder(
   };
 }
 
+type ConventionDetector = {readRow(row: SpreadsheetRow): void; getConvention(): DecimalConvention};
+
 /** Inconclusive evidence decides only where there is no other, and the delimiter agrees. */
-export function* detectDecimalConvention(
+export function createConventionDetector(
   table: RawTable,
   columns: readonly FieldColumn[],
-): IncrementalTask<DecimalConvention> {
+): ConventionDetector {
   const numericColumns = columns.filter(({field}) => isNumericField(field));
   const findEvidence = createEvidenceFinder(table, numericColumns);
-  let provenSeparator: DecimalSeparator | undefined;
+  let provenConvention: DecimalConvention | undefined;
   let likelyConvention: DecimalConvention = 'unknown';
-  for (let startIndex = 0; startIndex < table.rows.length; startIndex += ROWS_PER_SLICE) {
-    yield startIndex / table.rows.length;
-    for (const row of table.rows.slice(startIndex, startIndex + ROWS_PER_SLICE)) {
+
+  function addEvidence({separator, isConclusive}: SeparatorEvidence): void {
+    if (isConclusive) {
+      provenConvention = separator === (provenConvention ?? separator) ? separator : 'mixed';
+    } else if (likelyConvention !== 'mixed') {
+      likelyConvention = separator === getCustomarySeparator(table) ? separator : 'mixed';
+    }
+  }
+
+  return {
+    readRow({cells}) {
       for (const {field, columnIndex} of numericColumns) {
-        const text = row.cells[columnIndex] ?? '';
+        const text = cells[columnIndex] ?? '';
         const hasSeparator = text.includes('.') || text.includes(',');
         const evidence =
           hasSeparator && findEvidence(splitUnitSuffix(text.trim()).numberText, field);
-        if (!evidence) {
-          continue;
-        }
-        const {separator, isConclusive} = evidence;
-        if (isConclusive) {
-          provenSeparator ??= separator;
-          if (separator !== provenSeparator) {
-            return 'mixed';
-          }
-        } else if (likelyConvention !== 'mixed') {
-          likelyConvention = separator === getCustomarySeparator(table) ? separator : 'mixed';
+        if (evidence) {
+          addEvidence(evidence);
         }
       }
-    }
-  }
-  return provenSeparator ?? likelyConvention;
+    },
+    getConvention: () => provenConvention ?? likelyConvention,
+  };
 }
 
 /** Returns the decimal separator of ambiguous `text`, such as "1.250", if the file decides it. */

@@ -1,12 +1,11 @@
 import {parseWithSeparator} from '../../../domain/parseNumber';
 import {formatBytes} from '../../../presentation/formatting';
-import type {IncrementalTask} from '../../../tasks/runTask';
+import {createItemPass} from '../../../tasks/passes';
+import type {Pass} from '../../../tasks/passes';
 import {detectColumnMapping} from './columnMapping';
 import type {ColumnMapping} from './columnMapping';
 import type {RawTable} from './readTable';
 import {normalizeLabel} from './units';
-
-const ROWS_PER_SLICE = 100;
 
 const DISTINCTIVE_HEADERS = ['insyncreplicas', 'underreplicatedpartitions', 'bytesinpersec'];
 
@@ -30,14 +29,14 @@ export function detectKafbatMapping(headers: readonly string[]): ColumnMapping {
  * Blanks each `retentionMs` of 0, Kafbat's value for "unavailable", and adds `bytesInPerSec` to the
  * evidence, because an average is not a peak.
  */
-export function* normalizeKafbatRows({headers, rows}: RawTable): IncrementalTask<void> {
+export function createKafbatPass({headers, rows}: RawTable): Pass {
   const normalizedHeaders = headers.map(normalizeLabel);
   const retentionIndex = normalizedHeaders.indexOf('retentionms');
   const byteRateIndex = normalizedHeaders.indexOf('bytesinpersec');
 
-  for (let startIndex = 0; startIndex < rows.length; startIndex += ROWS_PER_SLICE) {
-    yield startIndex / rows.length;
-    for (const row of rows.slice(startIndex, startIndex + ROWS_PER_SLICE)) {
+  return createItemPass(
+    () => rows,
+    row => {
       if (row.cells[retentionIndex]?.trim() === '0') {
         row.cells[retentionIndex] = '';
       }
@@ -45,6 +44,6 @@ export function* normalizeKafbatRows({headers, rows}: RawTable): IncrementalTask
       if (byteRate !== null) {
         row.sourceText += `\nFifteen-minute average: ${formatBytes(byteRate)}/s in. Not a peak.`;
       }
-    }
-  }
+    },
+  );
 }

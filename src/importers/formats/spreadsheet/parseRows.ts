@@ -1,11 +1,11 @@
 import type {EntityType} from '../../../domain/schemas';
-import {scaleProgress} from '../../../tasks/runTask';
-import type {IncrementalTask} from '../../../tasks/runTask';
+import {createItemPass} from '../../../tasks/passes';
 import type {RowError} from '../../types';
 import {createRowError} from '../../validateRecords';
 import type {FieldError, UnvalidatedRecord} from '../../validateRecords';
+import type {Reader} from '../types';
 import type {FieldColumn} from './columnMapping';
-import {detectDecimalConvention, resolveSeparator} from './decimalConvention';
+import {createConventionDetector, resolveSeparator} from './decimalConvention';
 import type {DecimalConvention} from './decimalConvention';
 import {describeAmbiguousNumber, parseCell} from './parseCell';
 import type {SpreadsheetRow} from './readRows';
@@ -17,8 +17,6 @@ type ParsedRows = {
   /** Columns with numbers that were skipped because their unit is unknown. */
   columnsWithoutUnit: FieldColumn[];
 };
-
-const ROWS_PER_SLICE = 50;
 
 const INVALID_QUOTES_MESSAGE =
   'A quotation mark is not closed. Write a quotation mark inside a quoted cell twice.';
@@ -60,19 +58,21 @@ function findStructureError(
   };
 }
 
-export function* parseRows(
+export function createRowReader(
   table: RawTable,
   entityType: EntityType,
   columns: readonly FieldColumn[],
-): IncrementalTask<ParsedRows> {
-  const records: UnvalidatedRecord[] = [];
-  const rowErrors: RowError[] = [];
+): Required<Reader<ParsedRows>> {
+  const results: ReturnType<typeof parseRow>[] = [];
+  const detector = createConventionDetector(table, columns);
   const columnsWithoutUnit = new Set<FieldColumn>();
   const expectedCellCount = getExpectedCellCount(table);
-  let convention: DecimalConvention | undefined;
   let hasAmbiguousNumber = false;
 
-  function parseRow(row: SpreadsheetRow): {record: UnvalidatedRecord; error: FieldError | null} {
+  function parseRow(
+    row: SpreadsheetRow,
+    convention?: DecimalConvention,
+  ): {record: UnvalidatedRecord; error: FieldError | null} {
     const record: UnvalidatedRecord = {lineNumber: row.lineNumber, sourceText: row.sourceText};
     let error = findStructureError(row, table, expectedCellCount);
     columns.forEach(column => {
@@ -93,27 +93,25 @@ export function* parseRows(
     return {record, error};
   }
 
-  for (let startIndex = 0; startIndex < table.rows.length; startIndex += ROWS_PER_SLICE) {
-    const progress = startIndex / table.rows.length;
-    yield progress;
-    const rows = table.rows.slice(startIndex, startIndex + ROWS_PER_SLICE);
-    let results = rows.map(parseRow);
-    // Detection reads the whole table, so it runs only for a file that needs it.
-    if (hasAmbiguousNumber && convention === undefined) {
-      convention = yield* scaleProgress(
-        detectDecimalConvention(table, columns),
-        progress,
-        progress,
-      );
-      results = rows.map(parseRow);
-    }
-    results.forEach(({record, error}) => {
-      if (error === null) {
-        records.push(record);
-      } else {
-        rowErrors.push(createRowError(record, entityType, error));
-      }
-    });
-  }
-  return {records, rowErrors, columnsWithoutUnit: [...columnsWithoutUnit]};
+  // Detection reads the whole table again, so it runs only for a file that needs it.
+  const listRowsIfAmbiguous = (): SpreadsheetRow[] => (hasAmbiguousNumber ? table.rows : []);
+  return {
+    passes: [
+      createItemPass(
+        () => table.rows,
+        row => results.push(parseRow(row)),
+      ),
+      createItemPass(listRowsIfAmbiguous, detector.readRow),
+      createItemPass(listRowsIfAmbiguous, (row, index) => {
+        results[index] = parseRow(row, detector.getConvention());
+      }),
+    ],
+    getRecords: () => ({
+      records: results.filter(({error}) => error === null).map(({record}) => record),
+      rowErrors: results.flatMap(({record, error}) =>
+        error ? createRowError(record, entityType, error) : [],
+      ),
+      columnsWithoutUnit: [...columnsWithoutUnit],
+    }),
+  };
 }

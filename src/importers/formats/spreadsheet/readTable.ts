@@ -1,6 +1,7 @@
-import type {IncrementalTask} from '../../../tasks/runTask';
+import type {Pass} from '../../../tasks/passes';
 import {ImportError} from '../../ImportError';
 import {assertRecordCount} from '../../validateRecords';
+import type {Reader} from '../types';
 import {countKnownHeaders} from './columnMapping';
 import {findHeader} from './findHeader';
 import {readRows, START_CURSOR} from './readRows';
@@ -43,40 +44,11 @@ function assertSameHeaders(row: SpreadsheetRow, headerRow: SpreadsheetRow): void
   }
 }
 
-/** Splits delimited text into its headers and data rows. Throws `ImportError` without any. */
-export function* readTable(text: string): IncrementalTask<RawTable> {
-  const header = findHeader(text);
-  if (header === null) {
-    throw new ImportError(
-      'unreadable',
-      'This is not a table with a header row, planning JSON or the output of a supported Kafka tool.',
-      'Include the header line, or save the spreadsheet as CSV UTF-8.',
-    );
-  }
-
-  const rows: SpreadsheetRow[] = [];
-  const totalsRows: SpreadsheetRow[] = [];
-  let cursor = START_CURSOR;
-  while (cursor.offset < text.length) {
-    yield cursor.offset / text.length;
-    const chunk = readRows(text, header.delimiter, cursor);
-    chunk.rows.forEach(row => {
-      if (row.lineNumber <= header.row.lineNumber || isDecoration(row)) {
-        return;
-      }
-      if (isHeaderRow(row, header.row)) {
-        assertSameHeaders(row, header.row);
-      } else if (isTotalsRow(row)) {
-        totalsRows.push(row);
-      } else {
-        rows.push(row);
-      }
-    });
-    // A units row and a totals row are not records.
-    assertRecordCount(Math.max(rows.length - 2, totalsRows.length));
-    cursor = chunk.nextCursor;
-  }
-
+function completeTable(
+  header: NonNullable<ReturnType<typeof findHeader>>,
+  rows: SpreadsheetRow[],
+  totalsRows: SpreadsheetRow[],
+): RawTable {
   const unitsRow = isUnitsRow(rows[0]?.cells ?? []) ? rows.shift() : undefined;
   if (endsWithColumnSum(rows)) {
     totalsRows.push(...rows.splice(-1));
@@ -93,4 +65,41 @@ export function* readTable(text: string): IncrementalTask<RawTable> {
     appendUnit(cell.trim(), unitsRow?.cells[index]?.trim() ?? ''),
   );
   return {delimiter: header.delimiter, headers, rows, totalsRows};
+}
+
+/** Splits delimited text into its headers and data rows. Throws `ImportError` without any. */
+export function createTableReader(text: string): Reader<RawTable> {
+  const header = findHeader(text);
+  if (header === null) {
+    throw new ImportError(
+      'unreadable',
+      'This is not a table with a header row, planning JSON or the output of a supported Kafka tool.',
+      'Include the header line, or save the spreadsheet as CSV UTF-8.',
+    );
+  }
+
+  const rows: SpreadsheetRow[] = [];
+  const totalsRows: SpreadsheetRow[] = [];
+  let cursor = START_CURSOR;
+  const readChunk: Pass = () => {
+    const chunk = readRows(text, header.delimiter, cursor);
+    chunk.rows.forEach(row => {
+      if (row.lineNumber <= header.row.lineNumber || isDecoration(row)) {
+        return;
+      }
+      if (isHeaderRow(row, header.row)) {
+        assertSameHeaders(row, header.row);
+      } else if (isTotalsRow(row)) {
+        totalsRows.push(row);
+      } else {
+        rows.push(row);
+      }
+    });
+    // A units row and a totals row are not records.
+    assertRecordCount(Math.max(rows.length - 2, totalsRows.length));
+    cursor = chunk.nextCursor;
+    return cursor.offset / text.length;
+  };
+
+  return {passes: [readChunk], getRecords: () => completeTable(header, rows, totalsRows)};
 }

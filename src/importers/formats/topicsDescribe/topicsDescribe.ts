@@ -1,10 +1,8 @@
-import type {IncrementalTask} from '../../../tasks/runTask';
-import {scanLines} from '../../text/scanLines';
 import type {Line} from '../../text/scanLines';
 import {TopicCollector} from '../../topics/TopicCollector';
 import {describeTruncatedValue, parseToolNumber, readTopicConfig} from '../../topics/topicConfig';
 import type {ConfigKey} from '../../topics/topicConfig';
-import type {ParsedRecords} from '../../types';
+import type {ImportFormat, LineReader} from '../types';
 
 /** Captures the topic name, and the next label where it identifies the kind of line. */
 const TOPIC_LINE_PATTERN = /^\s*Topic:\s*(\S+)(?:\s+(TopicId|PartitionCount|Partition):)?/;
@@ -108,8 +106,8 @@ function splitJoinedLines(line: Line): Line[] {
   }));
 }
 
-/** Parses `kafka-topics.sh --describe`. */
-export function* parseTopicsDescribe(text: string): IncrementalTask<ParsedRecords> {
+/** Reads `kafka-topics.sh --describe`. */
+function createReader(): LineReader {
   const collector = new TopicCollector();
   // A header is read at the next line of output, which proves that it was not truncated.
   let pendingHeader: {line: Line; name: string} | null = null;
@@ -148,7 +146,18 @@ export function* parseTopicsDescribe(text: string): IncrementalTask<ParsedRecord
     }
   }
 
-  yield* scanLines(text, line => splitJoinedLines(line).forEach(readLine));
-  readPendingHeader(hasPartitionRows);
-  return collector.buildRecords('topicsDescribe');
+  return {
+    readLine: line => splitJoinedLines(line).forEach(readLine),
+    getRecords() {
+      readPendingHeader(hasPartitionRows);
+      return collector.buildRecords('topicsDescribe');
+    },
+  };
 }
+
+export const TOPICS_DESCRIBE_FORMAT: ImportFormat = {
+  kind: 'topicsDescribe',
+  label: 'Kafka topics',
+  commandLines: ['kafka-topics.sh --describe', '--bootstrap-server "$BOOTSTRAP"'],
+  lines: {isSignatureLine: isTopicsDescribeLine, markers: ['Topic:'], createReader},
+};

@@ -1,0 +1,31 @@
+import type {ImportKind} from '../../domain/schemas';
+import {GROUPS_DESCRIBE_FORMAT} from './groupsDescribe/groupsDescribe';
+import {KAFKA_EXPORTER_FORMAT} from './kafkaExporter/kafkaExporter';
+import {KAFKA_TOPIC_RESOURCE_FORMAT} from './kafkaTopicResource/strimziYaml';
+import {KCAT_METADATA_FORMAT} from './kcatMetadata/kcatMetadata';
+import {PLANNING_JSON_FORMAT} from './planningJson/planningJson';
+import {RPK_GROUP_DESCRIBE_FORMAT} from './rpk/rpkGroupDescribe';
+import {RPK_TOPIC_LIST_FORMAT} from './rpk/rpkTopicList';
+import {SPREADSHEET_FORMATS} from './spreadsheet/parseSpreadsheet';
+import {TOPICS_DESCRIBE_FORMAT} from './topicsDescribe/topicsDescribe';
+import type {ImportFormat} from './types';
+
+/** Where two formats describe one topic, the later entry wins: observed state after desired. */
+export const IMPORT_FORMATS: readonly ImportFormat[] = [
+  ...SPREADSHEET_FORMATS,
+  PLANNING_JSON_FORMAT,
+  KAFKA_TOPIC_RESOURCE_FORMAT,
+  KCAT_METADATA_FORMAT,
+  RPK_TOPIC_LIST_FORMAT,
+  TOPICS_DESCRIBE_FORMAT,
+  KAFKA_EXPORTER_FORMAT,
+  RPK_GROUP_DESCRIBE_FORMAT,
+  GROUPS_DESCRIBE_FORMAT,
+];
+
+export const LINE_SYNTAXES = IMPORT_FORMATS.flatMap(format => format.lines ?? []);
+export const JSON_SYNTAXES = IMPORT_FORMATS.flatMap(format => format.json ?? []);
+
+export function getFormatLabel(kind: ImportKind): string {
+  return IMPORT_FORMATS.find(format => format.kind === kind)?.label ?? kind;
+}

@@ -1,0 +1,132 @@
+import type {Finding} from '../../domain/findings/findings';
+import {compareForReview, mergeForReview} from '../../domain/findings/reviewOrder';
+import {deriveFindings, rescoreFinding} from '../../domain/findings/workspaceFindings';
+import type {FindingContext} from '../../domain/findings/workspaceFindings';
+import {groupByKey} from '../../domain/groupByKey';
+import type {Assumptions, Decision, Workspace} from '../../domain/schemas';
+import {mapTables, RESIDENT_TABLE_IDS} from '../../domain/workspace/tables';
+import type {ResidentTableId, StoredRecord, TableRecords} from '../../domain/workspace/tables';
+import type {ResidentData} from '../../domain/workspace/workspaceData';
+import type {ChangedRecordMaps, ChangedRecords} from './resolveChanges';
+
+type RecordMaps = {[Id in ResidentTableId]: ReadonlyMap<string, TableRecords[Id]>};
+
+/** The decoded rows of the tinybase store after one transaction, with the risk derived from them. */
+export type WorkspaceView = {
+  workspace: Workspace;
+  assumptions: Assumptions;
+  records: RecordMaps;
+  decisionsByEntityId: ReadonlyMap<string | null, readonly Decision[]>;
+  /** In Review order. */
+  findings: readonly Finding[];
+};
+
+export type ViewChanges = Partial<Pick<WorkspaceView, 'workspace' | 'assumptions'>> & {
+  records: ChangedRecordMaps<ResidentTableId>;
+};
+
+function indexById(records: readonly StoredRecord[]): Map<string, StoredRecord> {
+  const recordsById = new Map<string, StoredRecord>();
+  records.forEach(record => recordsById.set(record.id, record));
+  return recordsById;
+}
+
+function applyChangedRecords(
+  records: ReadonlyMap<string, StoredRecord>,
+  changedRecords: ChangedRecords<StoredRecord>,
+): ReadonlyMap<string, StoredRecord> {
+  if (changedRecords.size === 0) {
+    return records;
+  }
+  const result = new Map(records);
+  changedRecords.forEach((record, id) =>
+    record === undefined ? result.delete(id) : result.set(id, record),
+  );
+  return result;
+}
+
+function createFindingContext({
+  assumptions,
+  records,
+  decisionsByEntityId,
+}: Omit<WorkspaceView, 'findings'>): FindingContext {
+  return {
+    assumptions,
+    lookup: {getTopic: id => records.topics.get(id), getGroup: id => records.groups.get(id)},
+    decisionsByEntityId,
+  };
+}
+
+/** Returns the ids of the changed topics and groups, and of those whose findings depend on a change. */
+function collectAffectedIds(
+  {records}: WorkspaceView,
+  changes: ViewChanges['records'],
+): Set<string> {
+  const affectedIds = new Set([...changes.topics.keys(), ...changes.groups.keys()]);
+  function addDecisionEntity(decision: Decision | undefined): void {
+    if (decision !== undefined && decision.entityId !== null) {
+      affectedIds.add(decision.entityId);
+    }
+  }
+
+  changes.decisions.forEach((decision, id) => {
+    addDecisionEntity(decision);
+    addDecisionEntity(records.decisions.get(id));
+  });
+  if (changes.topics.size > 0) {
+    records.groups.forEach(group => {
+      if (group.topicId !== null && changes.topics.has(group.topicId)) {
+        affectedIds.add(group.id);
+      }
+    });
+    // A group's decision can cover a topic that the group no longer consumes.
+    records.decisions.forEach(decision => {
+      if (decision.decidedChanges?.some(change => changes.topics.has(change.entityId))) {
+        addDecisionEntity(decision);
+      }
+    });
+  }
+  return affectedIds;
+}
+
+export function createView(data: ResidentData): WorkspaceView {
+  const view = {
+    workspace: data.workspace,
+    assumptions: data.assumptions,
+    records: mapTables<RecordMaps>(RESIDENT_TABLE_IDS, tableId => indexById(data[tableId])),
+    decisionsByEntityId: groupByKey(data.decisions, decision => decision.entityId),
+  };
+  const findings = deriveFindings(data.topics, data.groups, createFindingContext(view));
+  return {...view, findings: findings.sort(compareForReview)};
+}
+
+/** Returns the view after `changes`. Only the affected findings are recomputed. */
+export function updateView(previousView: WorkspaceView, changes: ViewChanges): WorkspaceView {
+  const {workspace = previousView.workspace, assumptions = previousView.assumptions} = changes;
+  const records = mapTables<RecordMaps>(RESIDENT_TABLE_IDS, tableId =>
+    applyChangedRecords(previousView.records[tableId], changes.records[tableId]),
+  );
+  const decisionsByEntityId =
+    changes.records.decisions.size === 0
+      ? previousView.decisionsByEntityId
+      : groupByKey(Array.from(records.decisions.values()), decision => decision.entityId);
+  const view = {workspace, assumptions, records, decisionsByEntityId};
+
+  const affectedIds = collectAffectedIds(previousView, changes.records);
+  const idList = Array.from(affectedIds);
+  const affectedFindings = deriveFindings(
+    idList.map(id => records.topics.get(id)).filter(topic => topic !== undefined),
+    idList.map(id => records.groups.get(id)).filter(group => group !== undefined),
+    createFindingContext(view),
+  );
+  let otherFindings = previousView.findings.filter(finding => !affectedIds.has(finding.id));
+  if (assumptions !== previousView.assumptions) {
+    otherFindings = otherFindings
+      .map(finding => rescoreFinding(finding, assumptions))
+      .sort(compareForReview);
+  }
+  return {
+    ...view,
+    findings: mergeForReview(otherFindings, affectedFindings.sort(compareForReview)),
+  };
+}
