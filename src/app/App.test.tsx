@@ -50,7 +50,7 @@ test('opens a workspace after a retry of a failed load', async () => {
 test('asks for an update when the database has a newer schema version', async () => {
   allowConsoleError(/NewerSchemaError/);
   const services = await createServicesWithWorkspace();
-  await services.databaseService.executeBatch([{sql: 'PRAGMA user_version = 2'}]);
+  await services.databaseService.executeBatch([{sql: 'PRAGMA user_version = 999'}]);
 
   await renderApp(services);
 

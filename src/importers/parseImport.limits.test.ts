@@ -34,8 +34,8 @@ const ALIAS_EXPANSION_YAML = [
 ].join('\n');
 
 test.each([
-  ['an 11 MB file', () => new Uint8Array(11_000_000), 'larger than 10 MB'],
-  ['11 MB of pasted text', () => 'a'.repeat(11_000_000), 'larger than 10 MB'],
+  ['an 11 MB file', () => new Uint8Array(11_000_000), 'the limit is 10 MB'],
+  ['11 MB of pasted text', () => 'a'.repeat(11_000_000), 'the limit is 10 MB'],
   ['one 10 MB line', () => 'a'.repeat(10_000_000), 'Line 1 has more than 1,000,000 characters'],
   ['deeply nested arrays', () => '['.repeat(1_000_000) + ']'.repeat(1_000_000), 'nested'],
   [

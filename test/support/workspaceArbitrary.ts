@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {createTopic} from '../../src/domain/schemas';
 import {buildWorkspaceData, WORKSPACE_ID} from './builders';
 
 // `grapheme` covers emoji and combining marks; `binary` covers control characters.
@@ -34,6 +35,7 @@ const topicFields = createRecordArbitrary({
   peakMBps: fc.option(rate),
   retentionHours: fc.option(fc.oneof(rate, fc.constant(-1))),
   cleanupPolicy: fc.constantFrom(null, 'delete', 'compact', 'compact,delete'),
+  retentionBytes: fc.option(count),
   minInSyncReplicas: fc.option(count),
   strimziResource: fc.option(
     createRecordArbitrary({name: nonEmptyText, namespace: fc.option(text)}),
@@ -134,11 +136,13 @@ function linkDecision(fields, index, entities) {
 }
 
 function linkRecords(fields) {
-  const topics = fields.topics.map((topic, index) => ({
-    id: `topic-${index}`,
-    workspaceId: WORKSPACE_ID,
-    ...topic,
-  }));
+  const topics = fields.topics.map((topic, index) =>
+    createTopic({
+      id: `topic-${index}`,
+      workspaceId: WORKSPACE_ID,
+      ...topic,
+    }),
+  );
   const groups = fields.groups.map(({topicIndex, ...group}, index) => ({
     id: `group-${index}`,
     workspaceId: WORKSPACE_ID,

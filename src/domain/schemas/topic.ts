@@ -9,13 +9,32 @@ import {
   ownerSchema,
 } from './fields';
 
-/** The value of `retentionHours` for a topic without a time limit. */
+/** The value of `retentionHours` or `retentionBytes` for a topic without that limit. */
 export const UNLIMITED_RETENTION = -1;
+
+/** The value of a local retention that equals the topic's total retention. */
+export const INHERITED_RETENTION = -2;
 
 /** The largest `retention.ms`, a signed 64-bit integer, in hours. */
 const MAX_RETENTION_HOURS = 2 ** 63 / 3_600_000;
 
+const RETENTION_BYTES_MESSAGE = 'The size limit must be 0 bytes or more, or -1 for unlimited.';
 const RETENTION_MESSAGE = 'Retention must be 0 hours or more, or -1 for unlimited.';
+
+export const retentionHoursSchema = z
+  .number(RETENTION_MESSAGE)
+  .max(MAX_RETENTION_HOURS, 'Retention is longer than Kafka allows. Use -1 for unlimited.')
+  .refine(hours => hours >= 0 || hours === UNLIMITED_RETENTION, RETENTION_MESSAGE);
+
+export const retentionBytesSchema = z
+  .number(RETENTION_BYTES_MESSAGE)
+  .max(2 ** 63, RETENTION_BYTES_MESSAGE)
+  .refine(
+    byteCount => byteCount >= 0 || byteCount === UNLIMITED_RETENTION,
+    RETENTION_BYTES_MESSAGE,
+  );
+
+export const segmentBytesSchema = createCountSchema('Segment size', Number.MAX_SAFE_INTEGER);
 
 export const topicNameSchema = createTextSchema('Topic name', MAX_TOPIC_NAME_LENGTH)
   .min(1, 'Enter a topic name.')
@@ -34,11 +53,28 @@ export const topicSchema = z.object({
     MAX_REPLICATION_FACTOR,
   ).nullable(),
   peakMBps: createRateSchema('Peak MB/s').nullable(),
-  retentionHours: z
-    .number(RETENTION_MESSAGE)
-    .max(MAX_RETENTION_HOURS, 'Retention is longer than Kafka allows. Use -1 for unlimited.')
-    .refine(hours => hours >= 0 || hours === UNLIMITED_RETENTION, RETENTION_MESSAGE)
-    .nullable(),
+  /** The mean size of a message on the broker. */
+  messageSizeBytes: createRateSchema('Message size')
+    .positive('Message size must be above 0.')
+    .nullable()
+    .default(null),
+  retentionHours: retentionHoursSchema.nullable(),
+  proposedRetentionHours: retentionHoursSchema.nullable().default(null),
+  /** `retention.bytes`, which limits each partition. */
+  retentionBytes: retentionBytesSchema.nullable().default(null),
+  proposedRetentionBytes: retentionBytesSchema.nullable().default(null),
+  segmentBytes: segmentBytesSchema.nullable().default(null),
+  /** `segment.ms` in hours. */
+  segmentHours: z.number().positive().nullable().default(null),
+  remoteStorageEnabled: z.boolean().nullable().default(null),
+  localRetentionHours: retentionHoursSchema
+    .or(z.literal(INHERITED_RETENTION))
+    .nullable()
+    .default(null),
+  localRetentionBytes: retentionBytesSchema
+    .or(z.literal(INHERITED_RETENTION))
+    .nullable()
+    .default(null),
   cleanupPolicy: z
     .enum(
       ['delete', 'compact', 'compact,delete'],
@@ -67,7 +103,16 @@ export function createTopic(
     replicationFactor: fields.replicationFactor ?? null,
     proposedReplicationFactor: fields.proposedReplicationFactor ?? null,
     peakMBps: fields.peakMBps ?? null,
+    messageSizeBytes: fields.messageSizeBytes ?? null,
     retentionHours: fields.retentionHours ?? null,
+    proposedRetentionHours: fields.proposedRetentionHours ?? null,
+    retentionBytes: fields.retentionBytes ?? null,
+    proposedRetentionBytes: fields.proposedRetentionBytes ?? null,
+    segmentBytes: fields.segmentBytes ?? null,
+    segmentHours: fields.segmentHours ?? null,
+    remoteStorageEnabled: fields.remoteStorageEnabled ?? null,
+    localRetentionHours: fields.localRetentionHours ?? null,
+    localRetentionBytes: fields.localRetentionBytes ?? null,
     cleanupPolicy: fields.cleanupPolicy ?? null,
     minInSyncReplicas: fields.minInSyncReplicas ?? null,
     strimziResource: fields.strimziResource ?? null,

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {
+  clusterSchema,
   decisionSchema,
   evidenceSchema,
   groupSchema,
@@ -12,6 +13,7 @@ const RESIDENT_SCHEMAS = {
   topics: topicSchema,
   groups: groupSchema,
   decisions: decisionSchema,
+  clusters: clusterSchema,
 };
 
 /**

@@ -1,5 +1,5 @@
 import {DEFAULT_ASSUMPTIONS, SCHEMA_VERSION} from '../schemas';
-import type {Assumptions, ConsumerGroup, Topic, Workspace} from '../schemas';
+import type {Assumptions, Cluster, ConsumerGroup, Topic, Workspace} from '../schemas';
 import {mapTables, RESIDENT_TABLE_IDS, TABLE_IDS} from './tables';
 import type {
   OnDemandTableId,
@@ -32,6 +32,7 @@ export type CreationContext = {timestamp: string; createId: () => string};
 export interface EntityLookup {
   getTopic(id: string): Topic | undefined;
   getGroup(id: string): ConsumerGroup | undefined;
+  getCluster(): Cluster | undefined;
 }
 
 /** `current` ignores every proposal; `proposed` applies each one that is set. */
@@ -52,10 +53,16 @@ export function createEmptyWorkspaceData(name: string, context: CreationContext)
   };
 }
 
-export function createEntityLookup(data: Pick<WorkspaceData, 'topics' | 'groups'>): EntityLookup {
+export function createEntityLookup(
+  data: Pick<WorkspaceData, 'topics' | 'groups'> & Partial<Pick<WorkspaceData, 'clusters'>>,
+): EntityLookup {
   const topicsById = new Map(data.topics.map(topic => [topic.id, topic]));
   const groupsById = new Map(data.groups.map(group => [group.id, group]));
-  return {getTopic: id => topicsById.get(id), getGroup: id => groupsById.get(id)};
+  return {
+    getTopic: id => topicsById.get(id),
+    getGroup: id => groupsById.get(id),
+    getCluster: () => data.clusters?.[0],
+  };
 }
 
 export function findLinkedTopic(group: ConsumerGroup, lookup: EntityLookup): Topic | null {

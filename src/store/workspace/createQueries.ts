@@ -2,6 +2,7 @@ import {isOpenDecision} from '../../domain/decisions/decisionStatus';
 import {countFindings} from '../../domain/findings/findings';
 import type {Finding} from '../../domain/findings/findings';
 import {groupByKey} from '../../domain/groupByKey';
+import {CLUSTER_ID} from '../../domain/schemas';
 import type {Decision} from '../../domain/schemas';
 import {compareCodeUnits} from '../../domain/text';
 import {mapTables, RESIDENT_TABLE_IDS} from '../../domain/workspace/tables';
@@ -52,6 +53,7 @@ export function createQueries(view: WorkspaceView): WorkspaceQueries {
     getAssumptions: () => assumptions,
     getTopic: id => records.topics.get(id),
     getGroup: id => records.groups.get(id),
+    getCluster: () => records.clusters.get(CLUSTER_ID),
     getDecision: id => records.decisions.get(id),
     hasRecord: (tableId, id) => records[tableId].has(id),
     getFinding(id) {

@@ -3,6 +3,7 @@ import {compareForReview, mergeForReview} from '../../domain/findings/reviewOrde
 import {deriveFindings, rescoreFinding} from '../../domain/findings/workspaceFindings';
 import type {FindingContext} from '../../domain/findings/workspaceFindings';
 import {groupByKey} from '../../domain/groupByKey';
+import {CLUSTER_ID} from '../../domain/schemas';
 import type {Assumptions, Decision, Workspace} from '../../domain/schemas';
 import {mapTables, RESIDENT_TABLE_IDS} from '../../domain/workspace/tables';
 import type {ResidentTableId, StoredRecord, TableRecords} from '../../domain/workspace/tables';
@@ -52,7 +53,11 @@ function createFindingContext({
 }: Omit<WorkspaceView, 'findings'>): FindingContext {
   return {
     assumptions,
-    lookup: {getTopic: id => records.topics.get(id), getGroup: id => records.groups.get(id)},
+    lookup: {
+      getTopic: id => records.topics.get(id),
+      getGroup: id => records.groups.get(id),
+      getCluster: () => records.clusters.get(CLUSTER_ID),
+    },
     decisionsByEntityId,
   };
 }
@@ -69,6 +74,9 @@ function collectAffectedIds(
     }
   }
 
+  if (changes.clusters.size > 0) {
+    return new Set([...affectedIds, ...records.topics.keys(), ...records.groups.keys()]);
+  }
   changes.decisions.forEach((decision, id) => {
     addDecisionEntity(decision);
     addDecisionEntity(records.decisions.get(id));
