@@ -22,7 +22,9 @@ const REPORT = {
 };
 
 function listSharedPaths() {
-  return Share.open.mock.calls.flatMap(([{urls}]) => urls.map(url => fileURLToPath(url)));
+  return Share.open.mock.calls
+    .flatMap(([{url, urls}]) => urls ?? [url])
+    .map(url => fileURLToPath(url));
 }
 
 function listSharedBytes() {
@@ -46,6 +48,21 @@ describe('shareFiles', () => {
     await shareFiles('packet', [REPORT]);
 
     expect(listSharedBytes()).toEqual([Buffer.from([0x00, 0xff])]);
+  });
+
+  test('passes one file as `url`', async () => {
+    await shareFiles('packet', [REPORT]);
+
+    expect(Share.open).toHaveBeenCalledWith({
+      url: expect.stringMatching(/report\.pdf$/),
+      failOnCancel: false,
+    });
+  });
+
+  test('passes several files as `urls`', async () => {
+    await shareFiles('packet', [REPORT, RUNBOOK]);
+
+    expect(Share.open.mock.calls[0][0].urls).toHaveLength(2);
   });
 
   test('percent-encodes reserved characters in URIs', async () => {

@@ -10,8 +10,10 @@ export async function shareFiles(directoryName: string, files: ExportFile[]): Pr
     throw new Error(`Expected at least one file: directoryName=${directoryName}`);
   }
   const urls = await writeExportFiles(directoryName, files);
+  // Android sends `urls` as ACTION_SEND_MULTIPLE, which apps that take one file do not receive.
+  const content = urls.length === 1 ? {url: urls[0]} : {urls};
   // The result is ignored because Android can report `success: false` after sharing.
-  await Share.open({urls, failOnCancel: false});
+  await Share.open({...content, failOnCancel: false});
 }
 
 export async function shareText(text: string): Promise<void> {
