@@ -14,7 +14,7 @@ export function NameField(props: TextFieldProps & {name: string}): ReactNode {
   return (
     <Column gap="sm">
       <FormTextField {...props} kind="code" />
-      {text.length > VISIBLE_CHARACTER_COUNT && <CodeBlock text={text} />}
+      {text.length > VISIBLE_CHARACTER_COUNT && <CodeBlock text={text} hasCopyButton={false} />}
     </Column>
   );
 }

@@ -36,6 +36,12 @@ export interface ShareService {
   saveFile(file: ExportFile): Promise<'saved' | 'cancelled'>;
 }
 
+export interface ClipboardService {
+  /** Resolves to an empty string when the clipboard holds no text. The system tells the user. */
+  readText(): Promise<string>;
+  writeText(text: string): Promise<void>;
+}
+
 export interface Clock {
   getCurrentTime(): Date;
 }
@@ -49,6 +55,7 @@ export type Services = {
   filePickerService: FilePickerService;
   pdfService: PdfService;
   shareService: ShareService;
+  clipboardService: ClipboardService;
   clock: Clock;
   idGenerator: IdGenerator;
 };

@@ -68,6 +68,17 @@ function createFakeShareService() {
   };
 }
 
+function createFakeClipboardService() {
+  let clipboardText = '';
+  return {
+    readText: async () => clipboardText,
+
+    async writeText(text) {
+      clipboardText = text;
+    },
+  };
+}
+
 function createFakeClock() {
   let currentTime = new Date(TEST_TIMESTAMP);
   return {
@@ -92,6 +103,7 @@ export async function createFakeServices(overrides = {}) {
     filePickerService: createFakeFilePickerService(),
     pdfService: createFakePdfService(),
     shareService: createFakeShareService(),
+    clipboardService: createFakeClipboardService(),
     clock: createFakeClock(),
     idGenerator: createSequentialIdGenerator(),
     ...overrides,

@@ -10,6 +10,10 @@ export function createBrowserServices(): Services {
     filePickerService,
     pdfService,
     shareService,
+    clipboardService: {
+      readText: () => navigator.clipboard.readText(),
+      writeText: text => navigator.clipboard.writeText(text),
+    },
     clock: {getCurrentTime: () => new Date()},
     idGenerator: {createId: () => crypto.randomUUID()},
   };

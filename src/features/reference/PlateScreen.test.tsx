@@ -1,15 +1,18 @@
 import {NavigationContainer} from '@react-navigation/native';
-import {render, screen} from '@testing-library/react-native';
+import {render, screen, userEvent} from '@testing-library/react-native';
+import {ServicesContext} from '../../services/ServicesContext';
 import {DIAGRAMS} from './diagrams';
 import {PlateDiagram, PlateThumbnail} from './PlateDiagram';
 import {PLATES} from './plates';
 import {PlateScreen} from './PlateScreen';
 
-function renderPlate(plateId) {
+function renderPlate(plateId, clipboardService = {}) {
   return render(
-    <NavigationContainer>
-      <PlateScreen route={{key: 'plate', name: 'Plate', params: {plateId}}} />
-    </NavigationContainer>,
+    <ServicesContext value={{clipboardService}}>
+      <NavigationContainer>
+        <PlateScreen route={{key: 'plate', name: 'Plate', params: {plateId}}} />
+      </NavigationContainer>
+    </ServicesContext>,
   );
 }
 
@@ -37,6 +40,18 @@ test('makes a command selectable', async () => {
   await renderPlate(1);
 
   expect(screen.getByText(/^kafka-topics\.sh --describe/)).toHaveProp('selectable', true);
+});
+
+test('copies a command with its line continuations', async () => {
+  const writeText = jest.fn();
+  await renderPlate(1, {writeText});
+
+  await userEvent.press(screen.getByRole('button', {name: 'Copy'}));
+
+  expect(await screen.findByText('Copied')).toBeOnTheScreen();
+  expect(writeText).toHaveBeenCalledWith(
+    'kafka-topics.sh --describe \\\n  --bootstrap-server "$BOOTSTRAP" \\\n  --topic orders',
+  );
 });
 
 test('gives each plate its own diagram component', () => {

@@ -2,7 +2,7 @@ import type {Services} from '../types';
 import {createDatabaseService} from './databaseService';
 import {createId} from './idGenerator';
 
-/** The picker, PDF and share modules load on first use. On iOS, loading PDF creates a web view. */
+/** Most native modules load on first use. On iOS, loading PDF creates a web view. */
 export function createNativeServices(): Services {
   return {
     databaseService: createDatabaseService(),
@@ -17,6 +17,10 @@ export function createNativeServices(): Services {
         (await import('./shareService')).shareFiles(directoryName, files),
       shareText: async text => (await import('./shareService')).shareText(text),
       saveFile: async file => (await import('./shareService')).saveFile(file),
+    },
+    clipboardService: {
+      readText: async () => (await import('./clipboardService')).readText(),
+      writeText: async text => (await import('./clipboardService')).writeText(text),
     },
     clock: {getCurrentTime: () => new Date()},
     idGenerator: {createId},

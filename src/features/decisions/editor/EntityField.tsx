@@ -59,7 +59,7 @@ export function EntityField({entityId, queries, onChange}: EntityFieldProps): Re
       />
       {fullName !== undefined && (
         <Column style={styles.fullName}>
-          <CodeBlock text={fullName} />
+          <CodeBlock text={fullName} hasCopyButton={false} />
         </Column>
       )}
       {isPickerOpen && (
