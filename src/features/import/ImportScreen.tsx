@@ -19,7 +19,7 @@ export function ImportScreen({route}: ScreenProps<'Import'>): ReactNode {
       getResidentData: () => store.getQueries().getResidentData(),
       saveImport: async (parsed, options) => {
         const commit = await applyImport(store, parsed, options);
-        const screen = parsed.topics.length > 0 ? 'Topics' : 'Groups';
+        const screen = parsed.topics.length === 0 && parsed.groups.length > 0 ? 'Groups' : 'Topics';
         return {
           commit,
           openRecords: isIncident ? navigation.goBack : () => openTab(navigation, {screen}),

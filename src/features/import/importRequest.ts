@@ -43,6 +43,7 @@ export function isCompleteGroupOutput({parsed, plan}: ImportRequest): boolean {
     plan.acceptedGroups.length > 0 &&
     plan.rowErrors.length === 0 &&
     plan.warnings.length === 0 &&
+    plan.openQuestions.length === 0 &&
     !plan.needsInterval &&
     !hasUnnamedGroup(parsed)
   );

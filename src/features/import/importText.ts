@@ -1,5 +1,6 @@
 import type {AssumptionValues, ImportKind} from '../../domain/schemas';
 import {truncateText} from '../../domain/text';
+import {listPartPlans} from '../../importers/plan/planParts';
 import type {ChangeSummary, ImportMode, ImportPlan} from '../../importers/plan/types';
 import {isPlanningFile} from '../../importers/validateRecords';
 import {
@@ -27,23 +28,28 @@ export function formatNames(names: readonly string[]): string {
   return formatTruncatedList(shortNames, MAX_LISTED_NAME_COUNT);
 }
 
-/** Returns "2 topics and 1 group", omitting a count of 0. */
-function formatRecordCounts(topicCount: number, groupCount: number): string {
-  return formatList([
+/** Returns "2 topics" and "1 group", omitting a count of 0. */
+function listRecordCounts(topicCount: number, groupCount: number): string[] {
+  return [
     ...(topicCount > 0 ? [formatCount(topicCount, 'topic')] : []),
     ...(groupCount > 0 ? [formatCount(groupCount, 'group')] : []),
-  ]);
+  ];
 }
 
 function formatSummaryCounts(
   plan: ImportPlan,
   getCount: (summary: ChangeSummary) => number,
 ): string {
-  return formatRecordCounts(getCount(plan.summaries.topic), getCount(plan.summaries.group));
+  return formatList(
+    listRecordCounts(getCount(plan.summaries.topic), getCount(plan.summaries.group)),
+  );
 }
 
 export function formatAcceptedCounts(plan: ImportPlan): string {
-  return formatRecordCounts(plan.acceptedTopics.length, plan.acceptedGroups.length);
+  return formatList([
+    ...listRecordCounts(plan.acceptedTopics.length, plan.acceptedGroups.length),
+    ...listPartPlans(plan.parts).flatMap(part => part.acceptedLabels),
+  ]);
 }
 
 /** Returns an empty string when `plan` deletes nothing. */
@@ -78,7 +84,8 @@ export function describeAssumptions(assumptions: Partial<AssumptionValues>): str
 }
 
 export function describeNewWorkspace(plan: ImportPlan): string {
-  return `Creates a workspace with ${formatSummaryCounts(plan, summary => summary.resultingCount)}.`;
+  const recordCounts = formatSummaryCounts(plan, summary => summary.resultingCount);
+  return `Creates a workspace with ${recordCounts || formatAcceptedCounts(plan)}.`;
 }
 
 export function describeDeletions({summaries: {topic, group}}: ImportPlan): string {

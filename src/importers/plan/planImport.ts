@@ -15,6 +15,7 @@ import {keepAllDrafts, planDeletions} from './planDeletions';
 import type {Deletions} from './planDeletions';
 import {planEvidence} from './planEvidence';
 import {planGroups} from './planGroups';
+import {addPartChanges, listPartPlans, planParts} from './planParts';
 import {planTopics} from './planTopics';
 import type {ChangeSummary, ImportOptions, ImportPlan, PlanContext} from './types';
 
@@ -68,12 +69,23 @@ export function* planImport(
 ): IncrementalTask<ImportPlan> {
   const workspaceId = data.workspace.id;
   const assumptions = {...data.assumptions, ...parsed.assumptions};
-  const context: PlanContext = {parsed, options, workspaceId, assumptions, timestamp, createId};
+  const context: PlanContext = {
+    parsed,
+    options,
+    data,
+    workspaceId,
+    assumptions,
+    timestamp,
+    createId,
+  };
 
   const topicPlan = yield* scaleProgress(planTopics(data.topics, context), 0, 0.4);
   const {draftsByName} = topicPlan;
-  const groupPlan = yield* scaleProgress(planGroups(data.groups, draftsByName, context), 0.4, 1);
+  const groupPlan = yield* scaleProgress(planGroups(data.groups, draftsByName, context), 0.4, 0.8);
   const missingTopicNames = applyObservedPartitions(groupPlan.acceptedRows, draftsByName, context);
+  const partContext = {...context, topicDraftsByName: draftsByName, groupDrafts: groupPlan.drafts};
+  const parts = yield* scaleProgress(planParts(partContext), 0.8, 1);
+  const partPlans = listPartPlans(parts);
   const rowErrors = parsed.rowErrors
     .concat(topicPlan.rowErrors, groupPlan.rowErrors)
     .sort((left, right) => left.lineNumber - right.lineNumber);
@@ -94,7 +106,10 @@ export function* planImport(
       : keepAllDrafts(groupPlan.drafts);
   assignGroupIds(groups.keptDrafts, context);
 
-  const rowsOk = topicPlan.acceptedRows.length + groupPlan.acceptedRows.length;
+  const acceptedCount = partPlans.reduce(
+    (count, part) => count + part.acceptedCount,
+    topicPlan.acceptedRows.length + groupPlan.acceptedRows.length,
+  );
   const hasSameAssumptions = JSON.stringify(assumptions) === JSON.stringify(data.assumptions);
   const changes: RecordChanges = {
     assumptions: hasSameAssumptions ? undefined : assumptions,
@@ -112,7 +127,7 @@ export function* planImport(
           workspaceId,
           fileName: options.fileName,
           kind: parsed.kind,
-          rowsOk,
+          rowsOk: acceptedCount,
           rowsFailed: rowErrors.length,
           importedAt: timestamp,
         },
@@ -121,17 +136,21 @@ export function* planImport(
   };
 
   return {
-    changes: rowsOk === 0 ? {} : changes,
+    changes: acceptedCount === 0 ? {} : addPartChanges(changes, partPlans),
     summaries: {
       topic: summarizeChanges(topics, topic => topic.name),
       group: summarizeChanges(groups, group => group.groupId),
     },
+    acceptedCount,
     acceptedTopics: topicPlan.acceptedRows,
     acceptedGroups: groupPlan.acceptedRows,
+    parts,
+    openQuestions: partPlans.flatMap(part => part.openQuestion ?? []),
     rowErrors,
     warnings: topics.warnings.concat(
       groups.warnings,
       parsed.warnings,
+      partPlans.flatMap(part => part.warnings),
       formatRecordWarnings(PARTITION_DECREASE_NOTE, topicPlan.decreasedTopicNames),
       Array.from(groupPlan.groupIdsByNote).flatMap(([note, groupIds]) =>
         formatRecordWarnings(note, Array.from(groupIds)),

@@ -1,5 +1,10 @@
-import type {AssumptionValues, EntityType} from '../../domain/schemas';
-import type {CreationContext, RecordChanges} from '../../domain/workspace/workspaceData';
+import type {AssumptionValues, ConsumerGroup, EntityType, Topic} from '../../domain/schemas';
+import type {
+  ChangesByTable,
+  CreationContext,
+  RecordChanges,
+  ResidentData,
+} from '../../domain/workspace/workspaceData';
 import type {ParsedGroup, ParsedRecords, ParsedTopic, RowError} from '../types';
 
 export type ImportMode = 'merge' | 'replace';
@@ -23,12 +28,37 @@ export type ChangeSummary = {
   resultingCount: number;
 };
 
+/** The plan of what an input holds besides topic and group rows. */
+export type PartPlan = {
+  /** Writes to any table but `topics` and `groups`, which change through their drafts. */
+  changes: ChangesByTable;
+  /** Accepted rows or entries. They count as ready, and allow the import to be saved. */
+  acceptedCount: number;
+  /** Names them on the Import button and in the toast, as in "3 brokers". May be empty. */
+  acceptedLabels: string[];
+  warnings: string[];
+  /** Disables the Import button and replaces its label, as in "Choose the unit". */
+  openQuestion?: string;
+};
+
+/** A part's type extends `PartPlan` with what its preview section shows. */
+export type PartPlans = {
+  cluster?: PartPlan;
+
+  traffic?: PartPlan;
+};
+
 export type ImportPlan = {
-  /** Empty when no row is accepted. */
+  /** Empty when `acceptedCount` is 0. */
   changes: RecordChanges;
   summaries: Record<EntityType, ChangeSummary>;
+  /** Accepted topic rows, group rows and entries of parts. */
+  acceptedCount: number;
   acceptedTopics: ParsedTopic[];
   acceptedGroups: ParsedGroup[];
+  parts: PartPlans;
+  /** User-visible requests for the answers without which the import cannot be saved. */
+  openQuestions: string[];
   rowErrors: RowError[];
   /** User-visible notes that do not prevent the import. */
   warnings: string[];
@@ -53,6 +83,14 @@ export type Draft<Row> = {
 export type PlanContext = CreationContext & {
   parsed: ParsedRecords;
   options: ImportOptions;
+  /** The workspace before the import. */
+  data: ResidentData;
   workspaceId: string;
   assumptions: AssumptionValues;
+};
+
+export type PartContext = PlanContext & {
+  /** Every topic, with the input's rows applied. A part can update these drafts and add others. */
+  topicDraftsByName: Map<string, Draft<Topic>>;
+  groupDrafts: readonly Draft<ConsumerGroup>[];
 };

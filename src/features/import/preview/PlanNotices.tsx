@@ -70,7 +70,7 @@ export function PlanNotices({
 }: PlanNoticesProps): ReactNode {
   return (
     <>
-      {plan.acceptedTopics.length + plan.acceptedGroups.length === 0 && (
+      {plan.acceptedCount === 0 && (table !== undefined || plan.rowErrors.length > 0) && (
         <NoValidRowsBanner table={table} />
       )}
       {plan.changes.assumptions && (

@@ -28,6 +28,7 @@ import {
   ModeField,
   OutcomeText,
 } from './optionFields';
+import {PartSections} from './PartSections';
 import {PlanNotices} from './PlanNotices';
 import {PreviewTable} from './PreviewTable';
 import {useImportPlan} from './useImportPlan';
@@ -64,11 +65,18 @@ export function PreviewStep({
   onSave,
 }: PreviewStepProps): ReactNode {
   const requestConfirmation = useConfirmation();
-  const {values, errors, updateValues, request, isPlanning} = useImportPlan(defaultRequest, target);
+  const {values, errors, updateValues, options, updateOptions, request, isPlanning} = useImportPlan(
+    defaultRequest,
+    target,
+  );
   const {parsed, plan} = request;
   const [blockedSubmitCount, setBlockedSubmitCount] = useState(0);
   const visibleErrors = blockedSubmitCount > 0 ? errors : {};
-  const acceptedCount = plan.acceptedTopics.length + plan.acceptedGroups.length;
+  const {
+    acceptedCount,
+    openQuestions: [openQuestion],
+  } = plan;
+  const hasRecordRows = plan.acceptedTopics.length + plan.acceptedGroups.length > 0;
 
   function submitImport(): void {
     const deletedCounts = formatDeletedCounts(plan);
@@ -87,8 +95,8 @@ export function PreviewStep({
 
   const footer = (
     <Button
-      label={getSubmitLabel(plan, target)}
-      isDisabled={acceptedCount === 0}
+      label={openQuestion ?? getSubmitLabel(plan, target)}
+      isDisabled={acceptedCount === 0 || openQuestion !== undefined}
       isLoading={isBusy || isPlanning}
       onPress={submitImport}
     />
@@ -126,19 +134,25 @@ export function PreviewStep({
         )}
         <PlanNotices plan={plan} parsed={parsed} />
         {parsed.table && <ColumnSection table={parsed.table} onChange={onRemapColumns} />}
+        <PartSections
+          parsed={parsed}
+          plan={plan}
+          options={options}
+          onChangeOptions={updateOptions}
+        />
         {!target.isNewWorkspace && plan.missingTopicNames.length > 0 && (
           <MissingTopicsField
             names={plan.missingTopicNames}
-            isChecked={values.createsMissingTopics}
-            onChange={createsMissingTopics => updateValues({createsMissingTopics})}
+            isChecked={options.createsMissingTopics}
+            onChange={createsMissingTopics => updateOptions({createsMissingTopics})}
           />
         )}
-        {!target.isNewWorkspace && acceptedCount > 0 && (
+        {!target.isNewWorkspace && hasRecordRows && (
           <Column gap="sm">
             {!target.isIncident && (
-              <ModeField value={values.mode} onChange={mode => updateValues({mode})} />
+              <ModeField value={options.mode} onChange={mode => updateOptions({mode})} />
             )}
-            <OutcomeText text={describeChanges(plan, values.mode, parsed.kind)} />
+            <OutcomeText text={describeChanges(plan, options.mode, parsed.kind)} />
           </Column>
         )}
       </PreviewTable>

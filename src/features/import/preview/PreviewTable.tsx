@@ -41,7 +41,7 @@ export function PreviewTable({plan, kind, scrollResetKey, children}: PreviewTabl
       ListHeaderComponent={
         <Column gap="xs" style={styles.listHeader}>
           <Column gap="md">{children}</Column>
-          <Section title="Preview" />
+          {items.length > 0 && <Section title="Preview" />}
         </Column>
       }
       renderItem={({item, index}) => (

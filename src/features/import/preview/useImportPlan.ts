@@ -3,16 +3,16 @@ import {parseTypedNumber} from '../../../domain/parseNumber';
 import {groupSchema} from '../../../domain/schemas';
 import {describeUnusableInterval} from '../../../importers/offsets/measureRates';
 import {hasUnnamedGroup} from '../../../importers/plan/planImport';
-import type {ImportMode} from '../../../importers/plan/types';
+import type {ImportOptions} from '../../../importers/plan/types';
 import {useServices} from '../../../services/ServicesContext';
 import {runTaskInSlices} from '../../../tasks/runTask';
-import {createImportRequest, DEFAULT_IMPORT_OPTIONS} from '../importRequest';
+import {createImportRequest} from '../importRequest';
 import type {ImportRequest} from '../importRequest';
 import type {ImportTarget} from '../ImportTarget';
 
 type ImportFormValues = {
-  mode: ImportMode;
-  createsMissingTopics: boolean;
+  /** The options that the user has changed. */
+  changedOptions: Partial<ImportOptions>;
   groupIdText: string;
   intervalText: string;
 };
@@ -23,14 +23,15 @@ type ImportPlanState = {
   values: ImportFormValues;
   errors: ImportFormErrors;
   updateValues: (patch: Partial<ImportFormValues>) => void;
+  options: ImportOptions;
+  updateOptions: (patch: Partial<ImportOptions>) => void;
   request: ImportRequest;
   /** True while `request` predates `values`. */
   isPlanning: boolean;
 };
 
 const DEFAULT_VALUES: ImportFormValues = {
-  mode: DEFAULT_IMPORT_OPTIONS.mode,
-  createsMissingTopics: DEFAULT_IMPORT_OPTIONS.createsMissingTopics,
+  changedOptions: {},
   groupIdText: '',
   intervalText: '',
 };
@@ -69,8 +70,7 @@ export function useImportPlan(
         ? defaultOptions
         : {
             ...defaultOptions,
-            mode: values.mode,
-            createsMissingTopics: values.createsMissingTopics,
+            ...values.changedOptions,
             groupId: groupId || null,
             intervalSeconds,
           },
@@ -92,6 +92,9 @@ export function useImportPlan(
     values,
     errors,
     updateValues: patch => setValues(current => ({...current, ...patch})),
+    options,
+    updateOptions: patch =>
+      setValues(current => ({...current, changedOptions: {...current.changedOptions, ...patch}})),
     request,
     isPlanning,
   };
