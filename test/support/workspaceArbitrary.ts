@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {createTopic} from '../../src/domain/schemas';
 import {buildWorkspaceData, WORKSPACE_ID} from './builders';
+import {buildTraffic} from './trafficBuilders';
 
 // `grapheme` covers emoji and combining marks; `binary` covers control characters.
 function createTextArbitrary(minLength = 0) {
@@ -33,6 +34,8 @@ const topicFields = createRecordArbitrary({
   replicationFactor: fc.option(count),
   proposedReplicationFactor: fc.option(count),
   peakMBps: fc.option(rate),
+  traffic: fc.option(rate.map(bytesIn => buildTraffic({bytesIn}))),
+  isPendingCreation: fc.boolean(),
   retentionHours: fc.option(fc.oneof(rate, fc.constant(-1))),
   cleanupPolicy: fc.constantFrom(null, 'delete', 'compact', 'compact,delete'),
   retentionBytes: fc.option(count),

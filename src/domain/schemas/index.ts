@@ -6,5 +6,6 @@ export * from './group';
 export * from './importRecord';
 export * from './topic';
 export * from './topicResource';
+export * from './traffic';
 export * from './workspace';
 export type {EntityType} from './fields';

@@ -8,6 +8,7 @@ import {
   notesSchema,
   ownerSchema,
 } from './fields';
+import {topicTrafficSchema} from './traffic';
 
 /** The value of `retentionHours` or `retentionBytes` for a topic without that limit. */
 export const UNLIMITED_RETENTION = -1;
@@ -45,6 +46,8 @@ export const topicSchema = z.object({
   id: idSchema,
   workspaceId: idSchema,
   name: topicNameSchema,
+  /** True for a topic that is planned but does not exist in the cluster. */
+  isPendingCreation: z.boolean().default(false),
   partitions: createCountSchema('Partitions', MAX_PARTITION_COUNT),
   proposedPartitions: createCountSchema('Proposed partitions', MAX_PARTITION_COUNT).nullable(),
   replicationFactor: createCountSchema('Replication factor', MAX_REPLICATION_FACTOR).nullable(),
@@ -58,6 +61,7 @@ export const topicSchema = z.object({
     .positive('Message size must be above 0.')
     .nullable()
     .default(null),
+  traffic: topicTrafficSchema.nullable().default(null),
   retentionHours: retentionHoursSchema.nullable(),
   proposedRetentionHours: retentionHoursSchema.nullable().default(null),
   /** `retention.bytes`, which limits each partition. */
@@ -98,12 +102,14 @@ export function createTopic(
     id: fields.id,
     workspaceId: fields.workspaceId,
     name: fields.name,
+    isPendingCreation: fields.isPendingCreation ?? false,
     partitions: fields.partitions,
     proposedPartitions: fields.proposedPartitions ?? null,
     replicationFactor: fields.replicationFactor ?? null,
     proposedReplicationFactor: fields.proposedReplicationFactor ?? null,
     peakMBps: fields.peakMBps ?? null,
     messageSizeBytes: fields.messageSizeBytes ?? null,
+    traffic: fields.traffic ?? null,
     retentionHours: fields.retentionHours ?? null,
     proposedRetentionHours: fields.proposedRetentionHours ?? null,
     retentionBytes: fields.retentionBytes ?? null,
