@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {createTopic} from '../../src/domain/schemas';
 import {buildWorkspaceData, WORKSPACE_ID} from './builders';
+import {buildCluster, buildPlacement} from './clusterBuilders';
 import {buildTraffic} from './trafficBuilders';
 
 // `grapheme` covers emoji and combining marks; `binary` covers control characters.
@@ -169,6 +170,12 @@ function linkRecords(fields) {
         ...entry,
       })),
     decisions: fields.decisions.map((decision, index) => linkDecision(decision, index, entities)),
+    clusters: fields.racks === null ? [] : [buildCluster(fields.racks)],
+    placements: topics
+      .slice(0, 2)
+      .map(topic =>
+        buildPlacement({topicId: topic.id, replicas: [[1, 2]], partitionSizes: [7e11]}),
+      ),
     imports: fields.imports.map((record, index) => ({
       id: `import-${index}`,
       workspaceId: WORKSPACE_ID,
@@ -184,5 +191,6 @@ export const workspaceArbitrary = createRecordArbitrary({
   groups: fc.uniqueArray(groupFields, {maxLength: 6, selector: group => group.groupId}),
   evidence: fc.array(evidenceFields, {maxLength: 6}),
   decisions: fc.array(decisionFields, {maxLength: 6}),
+  racks: fc.option(fc.array(fc.option(text), {maxLength: 3})),
   imports: fc.array(importFields, {maxLength: 3}),
 }).map(linkRecords);

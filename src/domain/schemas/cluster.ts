@@ -1,9 +1,11 @@
 import {z} from 'zod';
-import {createCountSchema} from './fields';
+import {createCountSchema, createTextSchema} from './fields';
 import {retentionBytesSchema, retentionHoursSchema} from './topic';
 
 /** A workspace has at most one cluster, and it has this id. */
 export const CLUSTER_ID = 'cluster';
+
+export const MAX_BROKER_COUNT = 10_000;
 
 export const brokerIdSchema = createCountSchema('Broker id', 2 ** 31 - 1, 0);
 
@@ -13,7 +15,7 @@ export type KafkaPlatform = z.infer<typeof platformSchema>;
 
 export const brokerSchema = z.object({
   id: brokerIdSchema,
-  rack: z.string().nullable(),
+  rack: createTextSchema('Rack', 255).nullable(),
   isFenced: z.boolean(),
   /** Overrides the cluster's `diskBytes`. */
   diskBytes: z.number().positive().nullable(),
@@ -22,6 +24,11 @@ export const brokerSchema = z.object({
 });
 
 export type Broker = z.infer<typeof brokerSchema>;
+
+/** Returns a running broker in which every omitted field is unset. */
+export function createBroker(fields: Pick<Broker, 'id'> & Partial<Broker>): Broker {
+  return {rack: null, isFenced: false, diskBytes: null, networkMBps: null, ...fields};
+}
 
 export const clusterSchema = z.object({
   id: z.literal(CLUSTER_ID),
@@ -37,6 +44,14 @@ export const clusterSchema = z.object({
   networkMBps: brokerSchema.shape.networkMBps.default(null),
   /** Sorted by id. */
   brokers: z.array(brokerSchema).default([]),
+  /** The typed counts apply while `brokers` is empty. */
+  typedBrokerCount: createCountSchema('Brokers', MAX_BROKER_COUNT).nullable().default(null),
+  typedRackCount: createCountSchema('Racks', MAX_BROKER_COUNT).nullable().default(null),
+  proposedBrokerCount: createCountSchema('Proposed brokers', MAX_BROKER_COUNT)
+    .nullable()
+    .default(null),
+  /** Replaced by every command that writes placements, so that loaded ones can be reused. */
+  placementRevision: z.string().nullable().default(null),
 });
 
 export type Cluster = z.infer<typeof clusterSchema>;

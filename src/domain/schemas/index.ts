@@ -4,6 +4,7 @@ export * from './decision';
 export * from './evidence';
 export * from './group';
 export * from './importRecord';
+export * from './placement';
 export * from './topic';
 export * from './topicResource';
 export * from './traffic';

@@ -8,6 +8,7 @@ import {
   notesSchema,
   ownerSchema,
 } from './fields';
+import {placementSummarySchema} from './placement';
 import {topicTrafficSchema} from './traffic';
 
 /** The value of `retentionHours` or `retentionBytes` for a topic without that limit. */
@@ -88,6 +89,7 @@ export const topicSchema = z.object({
   minInSyncReplicas: createCountSchema('min.insync.replicas', MAX_REPLICATION_FACTOR).nullable(),
   /** `metadata.name` and `metadata.namespace` of the KafkaTopic that manages the topic. */
   strimziResource: z.object({name: z.string().min(1), namespace: z.string().nullable()}).nullable(),
+  placementSummary: placementSummarySchema.nullable().default(null),
   owner: ownerSchema,
   notes: notesSchema,
 });
@@ -122,6 +124,7 @@ export function createTopic(
     cleanupPolicy: fields.cleanupPolicy ?? null,
     minInSyncReplicas: fields.minInSyncReplicas ?? null,
     strimziResource: fields.strimziResource ?? null,
+    placementSummary: fields.placementSummary ?? null,
     owner: fields.owner ?? '',
     notes: fields.notes ?? '',
   };

@@ -5,6 +5,7 @@ import {
   evidenceSchema,
   groupSchema,
   importRecordSchema,
+  placementSchema,
   topicSchema,
 } from '../schemas';
 
@@ -23,6 +24,7 @@ const RESIDENT_SCHEMAS = {
 const ON_DEMAND_SCHEMAS = {
   evidence: evidenceSchema,
   imports: importRecordSchema,
+  placements: placementSchema,
 };
 
 const SCHEMAS = {...RESIDENT_SCHEMAS, ...ON_DEMAND_SCHEMAS};

@@ -61,7 +61,7 @@ export function AssumptionsScreen(): ReactNode {
                 label="Target utilization"
                 kind="decimal"
                 unit="%"
-                hint="How much of that you plan to use."
+                hint="How much of that, and of a broker's network, you plan to use."
               />
               <NumberFieldRow
                 name="growthPercent"
@@ -96,6 +96,36 @@ export function AssumptionsScreen(): ReactNode {
                 label="Partition limit"
                 kind="integer"
                 unit="per topic"
+              />
+            </CardList>
+          </Section>
+          <Section title="Cluster">
+            <CardList>
+              <NumberFieldRow
+                name="diskLimit"
+                label="Disk limit"
+                kind="decimal"
+                unit="%"
+                hint="How full a broker's disk may get."
+              />
+              <NumberFieldRow
+                name="maxReplicasPerBroker"
+                label="Replica limit"
+                kind="integer"
+                unit="per broker"
+              />
+              <NumberFieldRow
+                name="monthlyPricePerBroker"
+                label="Price of a broker"
+                kind="decimal"
+                unit="a month"
+                hint="Optional, in your currency."
+              />
+              <NumberFieldRow
+                name="monthlyPricePerTB"
+                label="Price of 1 TB of disk"
+                kind="decimal"
+                unit="a month"
               />
             </CardList>
           </Section>

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {parseTypedNumber} from '../../domain/parseNumber';
 import {assumptionsSchema} from '../../domain/schemas';
-import type {AssumptionValues} from '../../domain/schemas';
+import type {AssumptionValues, ClusterAssumptions} from '../../domain/schemas';
 import {
   createNumberFieldSchema,
   createThroughputFieldSchema,
@@ -13,23 +13,31 @@ function scaleDecimal(value: number, factor: number): number {
   return Number((value * factor).toPrecision(12));
 }
 
+/** For a value that is typed as a percentage and stored as a fraction. */
+function createPercentFieldSchema(valueSchema: z.ZodNumber): z.ZodType<number, string> {
+  return z
+    .string()
+    .transform(text => scaleDecimal(parseTypedNumber(text) ?? NaN, 0.01))
+    .pipe(valueSchema);
+}
+
 const {shape} = assumptionsSchema;
 
 export const assumptionsFormSchema = z.object({
   perPartitionMBps: createThroughputFieldSchema(shape.perPartitionMBps),
-  /** Typed as a percentage and stored as a fraction. */
-  targetUtilization: z
-    .string()
-    .transform(text => scaleDecimal(parseTypedNumber(text) ?? NaN, 0.01))
-    .pipe(shape.targetUtilization),
+  targetUtilization: createPercentFieldSchema(shape.targetUtilization),
   growthPercent: createNumberFieldSchema(shape.growthPercent),
   recoveryTargetMinutes: createNumberFieldSchema(shape.recoveryTargetMinutes),
   maxPartitionsPerTopic: createNumberFieldSchema(shape.maxPartitionsPerTopic),
   minReplication: createNumberFieldSchema(shape.minReplication),
+  diskLimit: createPercentFieldSchema(shape.diskLimit.unwrap()),
+  maxReplicasPerBroker: createNumberFieldSchema(shape.maxReplicasPerBroker),
+  monthlyPricePerBroker: createThroughputFieldSchema(shape.monthlyPricePerBroker),
+  monthlyPricePerTB: createThroughputFieldSchema(shape.monthlyPricePerTB),
 });
 
 export function createAssumptionsFormValues(
-  assumptions: AssumptionValues,
+  assumptions: AssumptionValues & ClusterAssumptions,
 ): z.input<typeof assumptionsFormSchema> {
   return {
     perPartitionMBps: formatFieldNumber(assumptions.perPartitionMBps),
@@ -38,5 +46,9 @@ export function createAssumptionsFormValues(
     recoveryTargetMinutes: formatFieldNumber(assumptions.recoveryTargetMinutes),
     maxPartitionsPerTopic: formatFieldNumber(assumptions.maxPartitionsPerTopic),
     minReplication: formatFieldNumber(assumptions.minReplication),
+    diskLimit: formatFieldNumber(scaleDecimal(assumptions.diskLimit, 100)),
+    maxReplicasPerBroker: formatFieldNumber(assumptions.maxReplicasPerBroker),
+    monthlyPricePerBroker: formatFieldNumber(assumptions.monthlyPricePerBroker),
+    monthlyPricePerTB: formatFieldNumber(assumptions.monthlyPricePerTB),
   };
 }

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {parseNumber} from '../../../domain/parseNumber';
-import {assumptionsSchema} from '../../../domain/schemas';
+import {scoringAssumptionsSchema} from '../../../domain/schemas';
 import type {AssumptionValues} from '../../../domain/schemas';
 import {truncateText} from '../../../domain/text';
 import {formatList} from '../../../presentation/formatting';
@@ -15,7 +15,7 @@ const MAX_WARNING_LENGTH = 200;
 
 const DOCUMENT_KEYS = ['topics', 'groups', 'assumptions'];
 
-const partialAssumptionsSchema = z.strictObject(assumptionsSchema.shape).partial();
+const partialAssumptionsSchema = z.strictObject(scoringAssumptionsSchema.shape).partial();
 
 function createShapeError(reason: string): ImportError {
   return new ImportError(
