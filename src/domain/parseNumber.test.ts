@@ -21,6 +21,7 @@ describe('parseNumber', () => {
     ['1.250E+6', 1_250_000],
     ['1,25E+06', 1_250_000],
     ['−1', -1],
+    ['１２．５', 12.5],
     ['-0', 0],
   ])('reads %j as %d', (text, value) => {
     expect(parseNumber(text)).toEqual({kind: 'number', value});
@@ -49,7 +50,9 @@ describe('parseNumber', () => {
 describe('parseTypedNumber', () => {
   test.each([
     ['1,000', 1000],
-    ['1.000', 1],
+    ['1.000', NaN],
+    ['1.000.000', 1_000_000],
+    ['0.125', 0.125],
     ['0,7', 0.7],
     ['12,', 12],
     ['', null],

@@ -19,6 +19,16 @@ const GROUP_SEPARATOR_PATTERNS = {'.': /[,\s'’_]/g, ',': /[.\s'’_]/g};
 /** Longer than any 64-bit number with separators. It bounds the cost of pattern matching. */
 const MAX_NUMBER_LENGTH = 64;
 
+const FULL_WIDTH_PATTERN = /[\uff01-\uff5e]/g;
+const FULL_WIDTH_OFFSET = 0xfee0;
+
+/** Converts the full-width forms that East Asian keyboards type, such as "１２．５", to ASCII. */
+export function convertFullWidthCharacters(text: string): string {
+  return text.replace(FULL_WIDTH_PATTERN, character =>
+    String.fromCharCode(character.charCodeAt(0) - FULL_WIDTH_OFFSET),
+  );
+}
+
 /** True when trimmed `text` is a number in the convention that uses `decimalSeparator`. */
 export function matchesConvention(text: string, decimalSeparator: DecimalSeparator): boolean {
   return text.length <= MAX_NUMBER_LENGTH && NUMBER_PATTERNS[decimalSeparator].test(text);
@@ -43,7 +53,7 @@ export function parseWithSeparator(
  * that is valid in both conventions, such as "1,250".
  */
 export function parseNumber(text: string, decimalSeparator?: DecimalSeparator): ParsedNumber {
-  const trimmedText = text.trim();
+  const trimmedText = convertFullWidthCharacters(text).trim();
   if (trimmedText === '') {
     return {kind: 'empty'};
   }
@@ -64,11 +74,11 @@ export function parseNumber(text: string, decimalSeparator?: DecimalSeparator): 
 
 /**
  * Parses a form field: null when empty, NaN when invalid. The app displays "1,000.5", so "1,000"
- * is one thousand and "1.000" is one, while "0,7" and "12,5" have decimal commas. Spaces are
- * ignored at any position.
+ * is one thousand, while "0,7" and "12,5" have decimal commas. "1.000" is invalid, because it is
+ * one thousand to some users and one to others. Spaces are ignored at any position.
  */
 export function parseTypedNumber(text: string): number | null {
-  const result = parseNumber(text.replace(/\s/g, ''), '.');
+  const result = parseNumber(text.replace(/\s/g, ''), text.includes(',') ? '.' : undefined);
   if (result.kind === 'empty') {
     return null;
   }

@@ -22,5 +22,17 @@ test.each([2_000, 20_000, 3_600_000])('deleting the last digit of %d divides it 
 test('a throughput with an ambiguous comma is an error', () => {
   const {error} = createThroughputFieldSchema(z.number()).safeParse('1,250');
 
-  expect(error.issues[0].message).toContain('thousands or decimals');
+  expect(error.issues[0].message).toBe('This could mean 1250 or 1.25. Write 1250 or 1.25.');
+});
+
+test('a count of "250.000" is an error that names both readings', () => {
+  const {error} = createNumberFieldSchema(z.int()).safeParse('250.000');
+
+  expect(error.issues).toMatchObject([
+    {message: 'This could mean 250000 or 250. Write 250000 or 250.'},
+  ]);
+});
+
+test('a count of "250,000" is grouped, as the app displays it', () => {
+  expect(createNumberFieldSchema(z.int()).parse('250,000')).toBe(250_000);
 });
