@@ -1,10 +1,15 @@
 export const BYTES_PER_MEGABYTE = 1_000_000;
 
+/** The limit of a spreadsheet or planning JSON. */
 export const MAX_IMPORT_BYTES = 10 * BYTES_PER_MEGABYTE;
+/** The limit of tool output and metrics. */
+export const MAX_TOOL_OUTPUT_BYTES = 64 * BYTES_PER_MEGABYTE;
 export const MAX_WORKSPACE_FILE_BYTES = 100 * BYTES_PER_MEGABYTE;
 
 /** Maximum number of topics and groups that one import may produce. */
 export const MAX_IMPORT_RECORD_COUNT = 20_000;
+/** Maximum number of partitions that one tool's output may list. */
+export const MAX_IMPORT_PARTITION_COUNT = 250_000;
 
 /** Upper bound of `maxPartitionsPerTopic`. It bounds the memory of per-partition calculations. */
 export const MAX_PARTITION_COUNT = 100_000;

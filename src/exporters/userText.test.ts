@@ -18,7 +18,7 @@ function renderWithText(kind, text) {
     topics: [
       buildTopic({
         ...textFields,
-        strimziResource: {name: text, namespace: text},
+        topicResource: {operator: 'strimzi', name: text, namespace: text, isManaged: true},
         partitions: 6,
         proposedPartitions: 12,
         proposedReplicationFactor: 4,

@@ -1,7 +1,26 @@
-import type {ParsedGroup, ParsedRecords, ParsedTopic} from './types';
+import {mergeTopics} from './topics/topicConflicts';
+import type {ParsedGroup, ParsedRecords} from './types';
 
-export function isEmptyResult({topics, groups, rowErrors}: ParsedRecords): boolean {
-  return topics.length + groups.length + rowErrors.length === 0;
+/** The keys that describe a result. Every other key is a part: rows, or other imported data. */
+const DESCRIPTIVE_KEYS = new Set(['kind', 'intervalSeconds', 'warnings']);
+
+export function isEmptyResult(records: ParsedRecords): boolean {
+  return Object.entries(records).every(
+    ([key, part]) =>
+      DESCRIPTIVE_KEYS.has(key) || part === undefined || (Array.isArray(part) && part.length === 0),
+  );
+}
+
+/** Appends the lists of `second` to those of `first`. Any other value of `second` wins. */
+function combineParts(first: ParsedRecords, second: ParsedRecords): ParsedRecords {
+  const parts: Record<string, unknown> = {...first};
+  Object.entries(second).forEach(([key, part]) => {
+    const firstPart = parts[key];
+    if (part !== undefined) {
+      parts[key] = Array.isArray(firstPart) ? firstPart.concat(part) : part;
+    }
+  });
+  return {...first, ...parts};
 }
 
 /** Appends `second` to `first`. `mergeRecords` resolves two records with the same key. */
@@ -23,12 +42,6 @@ function combineByKey<ParsedRecord>(
   return Array.from(recordsByKey.values());
 }
 
-/** Each tool reports different fields of a topic, so `first` supplies those that `second` lacks. */
-function mergeTopics(first: ParsedTopic, second: ParsedTopic): ParsedTopic {
-  const knownEntries = Object.entries(second).filter(([, value]) => value !== null);
-  return {...first, ...Object.fromEntries(knownEntries)};
-}
-
 function selectLaterGroup(first: ParsedGroup, second: ParsedGroup): ParsedGroup {
   return second.lineNumber > first.lineNumber ? second : first;
 }
@@ -36,7 +49,7 @@ function selectLaterGroup(first: ParsedGroup, second: ParsedGroup): ParsedGroup 
 /** Combines the results of two parsers for one input. The result has the `kind` of `second`. */
 export function combineRecords(first: ParsedRecords, second: ParsedRecords): ParsedRecords {
   return {
-    kind: second.kind,
+    ...combineParts(first, second),
     topics: combineByKey(first.topics, second.topics, topic => topic.name, mergeTopics),
     groups: combineByKey(
       first.groups,
@@ -44,9 +57,5 @@ export function combineRecords(first: ParsedRecords, second: ParsedRecords): Par
       group => `${group.topicName} ${group.groupId}`,
       selectLaterGroup,
     ),
-    intervalSeconds:
-      second.intervalSeconds === undefined ? first.intervalSeconds : second.intervalSeconds,
-    rowErrors: first.rowErrors.concat(second.rowErrors),
-    warnings: first.warnings.concat(second.warnings),
   };
 }

@@ -1,9 +1,10 @@
 import type {IncrementalTask} from '../tasks/runTask';
-import {LINE_SYNTAXES} from './formats';
+import {JSON_SYNTAXES, LINE_SYNTAXES} from './formats';
 import {countKnownHeaders} from './formats/spreadsheet/columnMapping';
 import type {LineSyntax} from './formats/types';
 import {findUnsupportedOutputError} from './formats/unsupportedOutput';
 import type {ImportError} from './ImportError';
+import type {OutputRecognizer} from './text/decoration/linePrefixes';
 import {isJsonStart} from './text/jsonDocuments';
 import {scanLines} from './text/scanLines';
 
@@ -24,6 +25,16 @@ type DetectedFormat =
 function findLineSyntax(lineText: string): LineSyntax | undefined {
   return LINE_SYNTAXES.find(format => format.isSignatureLine(lineText));
 }
+
+const MARKERS = [
+  ...LINE_SYNTAXES.flatMap(syntax => syntax.markers),
+  ...JSON_SYNTAXES.map(syntax => syntax.marker),
+];
+
+export const TOOL_OUTPUT_RECOGNIZER: OutputRecognizer = {
+  hasMarker: text => MARKERS.some(marker => text.includes(marker)),
+  isSignatureLine: lineText => isJsonStart(lineText) || findLineSyntax(lineText) !== undefined,
+};
 
 function detectSignature(lineText: string): DetectedFormat | null {
   if (isJsonStart(lineText)) {

@@ -34,8 +34,18 @@ const ALIAS_EXPANSION_YAML = [
 ].join('\n');
 
 test.each([
-  ['an 11 MB file', () => new Uint8Array(11_000_000), 'the limit is 10 MB'],
-  ['11 MB of pasted text', () => 'a'.repeat(11_000_000), 'the limit is 10 MB'],
+  ['a 65 MB file', () => new Uint8Array(65_000_000), 'the limit is 64 MB'],
+  ['65 MB of pasted text', () => 'a'.repeat(65_000_000), 'the limit is 64 MB'],
+  [
+    'an 11 MB spreadsheet',
+    () => `name,partitions\n${'orders,600\n'.repeat(1_000_000)}`,
+    'the limit is 10 MB',
+  ],
+  [
+    '11 MB of planning JSON',
+    () => JSON.stringify({topics: [{notes: 'a'.repeat(11_000_000)}]}),
+    'the limit is 10 MB',
+  ],
   ['one 10 MB line', () => 'a'.repeat(10_000_000), 'Line 1 has more than 1,000,000 characters'],
   ['deeply nested arrays', () => '['.repeat(1_000_000) + ']'.repeat(1_000_000), 'nested'],
   [
@@ -76,7 +86,7 @@ describe.each(Object.entries(GENERATORS))('%s output', (_toolName, generateText)
     let timeMs = 0;
     const clockSpy = jest.spyOn(Date, 'now').mockImplementation(() => (timeMs += 1));
 
-    const progressValues = [...parseImport(generateText(500))];
+    const progressValues = [...parseImport(generateText(2_000))];
     clockSpy.mockRestore();
 
     expect(progressValues.length).toBeGreaterThan(20);

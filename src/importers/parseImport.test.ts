@@ -92,7 +92,7 @@ describe('format detection', () => {
     );
 
     expect(parsed.topics).toMatchObject([
-      {partitions: 6, retentionHours: 1, strimziResource: {name: 'orders'}},
+      {partitions: 6, retentionHours: 1, topicResource: {name: 'orders'}},
     ]);
   });
 });

@@ -1,10 +1,10 @@
-import {MAX_IMPORT_BYTES} from '../domain/limits';
 import {WORKSPACE_FILE_FORMAT} from '../domain/workspace/workspaceFile';
-import {formatBytes} from '../presentation/formatting';
+import {formatTruncatedList} from '../presentation/formatting';
+import {mapTasks} from '../tasks/mapTasks';
 import {runPasses} from '../tasks/passes';
 import {scaleProgress} from '../tasks/runTask';
 import type {IncrementalTask} from '../tasks/runTask';
-import {detectFormat, hasToolOutputOutsideJson} from './detectFormat';
+import {detectFormat, hasToolOutputOutsideJson, TOOL_OUTPUT_RECOGNIZER} from './detectFormat';
 import {JSON_SYNTAXES} from './formats';
 import {parsePlanningJson} from './formats/planningJson/planningJson';
 import {createSpreadsheetReader} from './formats/spreadsheet/parseSpreadsheet';
@@ -12,35 +12,23 @@ import type {SpreadsheetOptions, SpreadsheetTable} from './formats/spreadsheet/p
 import {createTableReader} from './formats/spreadsheet/readTable';
 import type {LineSyntax, Reader} from './formats/types';
 import {ImportError} from './ImportError';
+import {assertPlanningFileSize} from './importLimits';
+import {readInputFiles} from './input/readInputFiles';
+import type {InputFile} from './input/readInputFiles';
 import {hasLineFormatMarker, isToolDocument, parseToolOutput} from './parseToolOutput';
-import {decodeText} from './text/decodeText';
+import {removeDecoration} from './text/decoration/removeDecoration';
 import {getProperty} from './text/documentValues';
 import {findJsonSources, parseJson} from './text/jsonDocuments';
+import {validateTopicConflicts} from './topics/validateTopicConflicts';
 import type {ParsedRecords} from './types';
 import {validateRecords} from './validateRecords';
 
 /** `table` is present when the input is a spreadsheet. */
 export type ParsedImport = ParsedRecords & {table?: SpreadsheetTable};
 
-function readText(input: Uint8Array | string): string {
-  // Tool output is ASCII, so a pasted character counts as one byte.
-  if (input.length > MAX_IMPORT_BYTES) {
-    throw new ImportError(
-      'tooLarge',
-      `It has ${formatBytes(input.length)}, and the limit is ${formatBytes(MAX_IMPORT_BYTES)}.`,
-      'Split it into smaller files and import them one at a time.',
-    );
-  }
-  const text = typeof input === 'string' ? input : decodeText(input);
-  if (text.trim() === '') {
-    throw new ImportError(
-      'unreadable',
-      'It is empty.',
-      'Choose another file, or paste the output.',
-    );
-  }
-  return text;
-}
+/** Ends a YAML document, and is ignored by the other formats. */
+const FILE_SEPARATOR = '\n---\n';
+const MAX_LISTED_FILE_COUNT = 3;
 
 function hasToolDocumentMarker(text: string): boolean {
   return JSON_SYNTAXES.some(({marker}) => text.includes(marker));
@@ -51,7 +39,7 @@ function* runReader<Records>({passes = [], getRecords}: Reader<Records>): Increm
   return getRecords();
 }
 
-function* parseJsonDocument(document: unknown): IncrementalTask<ParsedRecords> {
+function* parseJsonDocument(document: unknown, textLength: number): IncrementalTask<ParsedRecords> {
   if (getProperty(document, 'format') === WORKSPACE_FILE_FORMAT) {
     throw new ImportError(
       'unreadable',
@@ -59,9 +47,11 @@ function* parseJsonDocument(document: unknown): IncrementalTask<ParsedRecords> {
       'Go to the Workspaces screen and import it there.',
     );
   }
-  return isToolDocument(document)
-    ? yield* parseToolOutput('', null, [document])
-    : parsePlanningJson(document);
+  if (isToolDocument(document)) {
+    return yield* parseToolOutput('', null, [document]);
+  }
+  assertPlanningFileSize(textLength);
+  return parsePlanningJson(document);
 }
 
 /** Parses a terminal session, which can hold the output of several tools. */
@@ -98,7 +88,7 @@ function* parseJsonText(text: string): IncrementalTask<ParsedRecords> {
     document = parseJson(source);
   }
   yield 0.5;
-  return yield* scaleProgress(parseJsonDocument(document), 0.5, 1);
+  return yield* scaleProgress(parseJsonDocument(document, text.length), 0.5, 1);
 }
 
 function* parseText(
@@ -117,22 +107,81 @@ function* parseText(
     case 'json':
       return yield* scaleProgress(parseJsonText(text), 0.05, 1);
     case 'spreadsheet': {
+      assertPlanningFileSize(text.length);
       const table = yield* scaleProgress(runReader(createTableReader(text)), 0.05, 0.4);
       return yield* scaleProgress(runReader(createSpreadsheetReader(table, options)), 0.4, 1);
     }
   }
 }
 
+function* isToolOutput(text: string): IncrementalTask<boolean> {
+  const {kind} = yield* detectFormat(text);
+  return kind === 'toolOutput' || (kind === 'json' && hasToolDocumentMarker(text));
+}
+
+/** Parses the tool output among the files of a zip as one transcript. */
+function* parseSeveralFiles(files: readonly InputFile[]): IncrementalTask<ParsedImport> {
+  const areToolOutputs = yield* scaleProgress(
+    mapTasks(files, file => isToolOutput(file.text)),
+    0,
+    0.05,
+  );
+  const toolTexts = files.filter((_, index) => areToolOutputs[index]).map(file => file.text);
+  const otherNames = files.filter((_, index) => !areToolOutputs[index]).map(file => file.name);
+  const otherNamesText = formatTruncatedList(otherNames, MAX_LISTED_FILE_COUNT);
+  if (toolTexts.length === 0) {
+    throw new ImportError(
+      'unreadable',
+      `This zip has no workspace JSON and no tool output. It has ${otherNamesText}.`,
+      'Import each spreadsheet by itself, or export the workspace again with Workspace JSON selected.',
+    );
+  }
+  const records = yield* scaleProgress(
+    parseText(`${toolTexts.join(FILE_SEPARATOR)}\n`, true),
+    0.05,
+    1,
+  );
+  const omissionWarning = `Not read from the zip: ${otherNamesText}. Import a spreadsheet or metrics file by itself.`;
+  return otherNames.length === 0
+    ? records
+    : {...records, warnings: [omissionWarning, ...records.warnings]};
+}
+
+function* cleanFile(file: InputFile): IncrementalTask<InputFile> {
+  return {...file, text: yield* removeDecoration(file.text, TOOL_OUTPUT_RECOGNIZER)};
+}
+
 /**
- * Reads a file's bytes or pasted text in any supported format, and validates its records. Throws
- * `ImportError` when the input as a whole is unreadable or exceeds a limit.
+ * Reads `files` in any supported format, and validates their records. Throws `ImportError` when the
+ * input as a whole is unreadable or exceeds a limit.
  */
+export function* parseInputFiles(
+  files: readonly InputFile[],
+  options?: SpreadsheetOptions,
+): IncrementalTask<ParsedImport> {
+  const cleanFiles = yield* scaleProgress(mapTasks(files, cleanFile), 0, 0.05);
+  const [file, ...furtherFiles] = cleanFiles.filter(({text}) => /\S/.test(text));
+  if (file === undefined) {
+    throw new ImportError(
+      'unreadable',
+      'It is empty.',
+      'Choose another file, or paste the output.',
+    );
+  }
+  const parsing =
+    furtherFiles.length === 0
+      ? parseText(file.text, !file.isPasted, options)
+      : parseSeveralFiles([file, ...furtherFiles]);
+  const records = yield* scaleProgress(parsing, 0.05, 0.85);
+  const checkedRecords = yield* scaleProgress(validateTopicConflicts(records), 0.85, 0.85);
+  return yield* scaleProgress(validateRecords(checkedRecords), 0.85, 1);
+}
+
+/** `parseInputFiles` for a file's bytes or pasted text. */
 export function* parseImport(
   input: Uint8Array | string,
   options?: SpreadsheetOptions,
 ): IncrementalTask<ParsedImport> {
-  const text = readText(input);
-  yield 0;
-  const records = yield* scaleProgress(parseText(text, typeof input !== 'string', options), 0, 0.8);
-  return yield* scaleProgress(validateRecords(records), 0.8, 1);
+  const files = yield* scaleProgress(readInputFiles(input), 0, 0.125);
+  return yield* scaleProgress(parseInputFiles(files, options), 0.125, 1);
 }

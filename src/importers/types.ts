@@ -6,6 +6,7 @@ import type {
   SnapshotPartition,
   TopicFields,
 } from '../domain/schemas';
+import type {TopicConflict} from './topics/topicConflicts';
 
 export type RowSource = {
   /** 1-based line in the input; for JSON and YAML, the 1-based position among the entries. */
@@ -61,6 +62,8 @@ export type RowError = RowSource & {
 export type ParsedRecords = {
   kind: ImportKind;
   topics: ParsedTopic[];
+  /** Names with conflicting descriptions. `resolveTopicConflicts` moves them to `topics`. */
+  topicConflicts?: TopicConflict[];
   groups: ParsedGroup[];
   assumptions?: Partial<AssumptionValues>;
   /** Time between two snapshots. Absent with one snapshot; null without timestamps. */

@@ -19,6 +19,10 @@ const DERIVED_KEYS = ['riskScore', 'riskBand'];
 const EXPECTED_DATA = JSON.parse(readFixture('workspace.json').toString(), (key, value) =>
   DERIVED_KEYS.includes(key) ? undefined : value,
 );
+EXPECTED_DATA.topics = EXPECTED_DATA.topics.map(({strimziResource, ...fields}) => ({
+  ...fields,
+  topicResource: strimziResource && {...strimziResource, operator: 'strimzi', isManaged: true},
+}));
 
 async function openDatabaseFixture() {
   const {Database} = await initSqlJs();

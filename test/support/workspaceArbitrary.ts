@@ -41,8 +41,13 @@ const topicFields = createRecordArbitrary({
   cleanupPolicy: fc.constantFrom(null, 'delete', 'compact', 'compact,delete'),
   retentionBytes: fc.option(count),
   minInSyncReplicas: fc.option(count),
-  strimziResource: fc.option(
-    createRecordArbitrary({name: nonEmptyText, namespace: fc.option(text)}),
+  topicResource: fc.option(
+    createRecordArbitrary({
+      operator: fc.constantFrom('strimzi', 'confluent', 'koperator', 'aiven'),
+      isManaged: fc.boolean(),
+      name: nonEmptyText,
+      namespace: fc.option(text),
+    }),
   ),
   owner: text,
   notes: text,

@@ -9,6 +9,7 @@ import {
   ownerSchema,
 } from './fields';
 import {placementSummarySchema} from './placement';
+import {topicResourceSchema} from './topicResource';
 import {topicTrafficSchema} from './traffic';
 
 /** The value of `retentionHours` or `retentionBytes` for a topic without that limit. */
@@ -87,8 +88,7 @@ export const topicSchema = z.object({
     )
     .nullable(),
   minInSyncReplicas: createCountSchema('min.insync.replicas', MAX_REPLICATION_FACTOR).nullable(),
-  /** `metadata.name` and `metadata.namespace` of the KafkaTopic that manages the topic. */
-  strimziResource: z.object({name: z.string().min(1), namespace: z.string().nullable()}).nullable(),
+  topicResource: topicResourceSchema.nullable().default(null),
   placementSummary: placementSummarySchema.nullable().default(null),
   owner: ownerSchema,
   notes: notesSchema,
@@ -123,7 +123,7 @@ export function createTopic(
     localRetentionBytes: fields.localRetentionBytes ?? null,
     cleanupPolicy: fields.cleanupPolicy ?? null,
     minInSyncReplicas: fields.minInSyncReplicas ?? null,
-    strimziResource: fields.strimziResource ?? null,
+    topicResource: fields.topicResource ?? null,
     placementSummary: fields.placementSummary ?? null,
     owner: fields.owner ?? '',
     notes: fields.notes ?? '',

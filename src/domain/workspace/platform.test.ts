@@ -7,7 +7,7 @@ function buildManagedTopic(operator) {
     workspaceId: 'w1',
     name: 'orders',
     partitions: 3,
-    strimziResource: {name: 'orders', namespace: 'kafka', operator},
+    topicResource: {operator, name: 'orders', namespace: 'kafka', isManaged: true},
   });
 }
 
@@ -22,7 +22,7 @@ test.each([
 });
 
 test.each([
-  [undefined, 'strimzi'],
+  ['strimzi', 'strimzi'],
   ['koperator', 'kafka'],
 ])('infers the platform of a KafkaTopic with operator %s as %s', (operator, expectedPlatform) => {
   expect(inferPlatform({topics: [buildManagedTopic(operator)], imports: []})).toBe(

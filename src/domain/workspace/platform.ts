@@ -1,4 +1,3 @@
-import {getTopicOperator} from '../schemas';
 import type {ImportKind, KafkaPlatform} from '../schemas';
 import type {WorkspaceData} from './workspaceData';
 
@@ -20,8 +19,7 @@ export function inferPlatform({topics, imports}: PlatformEvidence): KafkaPlatfor
   if (hostedPlatform !== undefined) {
     return hostedPlatform;
   }
-  const resources = topics.flatMap(topic => topic.strimziResource ?? []);
-  if (resources.some(resource => getTopicOperator(resource) === 'strimzi')) {
+  if (topics.some(topic => topic.topicResource?.operator === 'strimzi')) {
     return 'strimzi';
   }
   return hasImport('rpk') ? 'redpanda' : 'kafka';

@@ -76,7 +76,11 @@ test('passes a topic name that starts with "-" as the value of --topic', () => {
 });
 
 test('patches a Strimzi topic by its resource name', () => {
-  expect(runIncrease({strimziResource: {name: 'orders', namespace: 'kafka'}})).toEqual([
+  expect(
+    runIncrease({
+      topicResource: {operator: 'strimzi', name: 'orders', namespace: 'kafka', isManaged: true},
+    }),
+  ).toEqual([
     'kubectl',
     'patch',
     'kafkatopic',
@@ -91,11 +95,17 @@ test('patches a Strimzi topic by its resource name', () => {
 });
 
 test('omits -n when the namespace is unknown', () => {
-  expect(runIncrease({strimziResource: {name: 'orders', namespace: null}})).not.toContain('-n');
+  expect(
+    runIncrease({
+      topicResource: {operator: 'strimzi', name: 'orders', namespace: null, isManaged: true},
+    }),
+  ).not.toContain('-n');
 });
 
 test('does not let a resource name become a kubectl option', () => {
-  const words = runIncrease({strimziResource: {name: '--all', namespace: null}});
+  const words = runIncrease({
+    topicResource: {operator: 'strimzi', name: '--all', namespace: null, isManaged: true},
+  });
 
   expect(words.slice(2, 4)).toEqual(['kafkatopic/--all', '--type']);
 });

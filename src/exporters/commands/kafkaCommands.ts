@@ -1,7 +1,8 @@
-import type {Topic} from '../../domain/schemas';
+import {getStrimziResource} from '../../domain/schemas';
+import type {Topic, TopicResource} from '../../domain/schemas';
 import {quoteShellArgument, wrapInSingleQuotes} from './shellQuoting';
 
-export type StrimziResource = NonNullable<Topic['strimziResource']>;
+export type StrimziResource = Pick<TopicResource, 'name' | 'namespace'>;
 
 const BOOTSTRAP_OPTION = '--bootstrap-server "$BOOTSTRAP"';
 
@@ -55,7 +56,8 @@ export function buildPatchResourceCommand(
 
 /** `partitionCount` is the new total. */
 export function buildPartitionIncreaseCommand(topic: Topic, partitionCount: number): string {
-  return topic.strimziResource === null
+  const strimziResource = getStrimziResource(topic);
+  return strimziResource === null
     ? `kafka-topics.sh ${BOOTSTRAP_OPTION} --alter ${buildTopicOption(topic.name)} --partitions ${partitionCount}`
-    : buildPatchResourceCommand(topic.strimziResource, {partitions: partitionCount});
+    : buildPatchResourceCommand(strimziResource, {partitions: partitionCount});
 }

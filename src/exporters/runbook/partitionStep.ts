@@ -1,5 +1,6 @@
 import {calculateMovedKeyFraction} from '../../domain/capacity/capacity';
 import type {PlannedChange} from '../../domain/decisions/changePlan';
+import {getStrimziResource} from '../../domain/schemas';
 import type {ConsumerGroup, Topic} from '../../domain/schemas';
 import {listKafkaGroupIds} from '../../domain/workspace/kafkaGroupId';
 import {formatList, formatNumber, formatPercent} from '../../presentation/formatting';
@@ -27,7 +28,8 @@ function describeOffsetResetCheck(kafkaGroupIds: string[]): string {
   );
 }
 
-function describeAction({strimziResource}: Topic): string {
+function describeAction(topic: Topic): string {
+  const strimziResource = getStrimziResource(topic);
   if (strimziResource === null) {
     return 'The count is the new total. `--topic` is a regular expression, so copy it exactly.';
   }
@@ -54,10 +56,11 @@ export function createPartitionStep(
 ): RunbookStep {
   const partitionCount = change.proposedValue;
   const topicCommands = [buildDescribeTopicCommand(topic.name)];
-  if (topic.strimziResource !== null) {
-    topicCommands.push(buildGetResourceCommand(topic.strimziResource));
+  const strimziResource = getStrimziResource(topic);
+  if (strimziResource !== null) {
+    topicCommands.push(buildGetResourceCommand(strimziResource));
   }
-  const readinessNote = topic.strimziResource === null ? '' : ' The KafkaTopic must be ready.';
+  const readinessNote = strimziResource === null ? '' : ' The KafkaTopic must be ready.';
 
   return {
     title: `Raise ${formatCodeSpan(topic.name)} from ${formatNumber(topic.partitions)} to ${formatNumber(partitionCount)} partitions`,

@@ -102,7 +102,10 @@ describe('partition increase', () => {
 
   test('uses kubectl patch instead of --alter for a Strimzi topic', () => {
     const runbook = renderAccepted([
-      {...INCREASED_TOPIC, strimziResource: {name: 'orders', namespace: 'kafka'}},
+      {
+        ...INCREASED_TOPIC,
+        topicResource: {operator: 'strimzi', name: 'orders', namespace: 'kafka', isManaged: true},
+      },
     ]);
 
     expect(runbook).toContain(
@@ -115,7 +118,10 @@ describe('partition increase', () => {
 describe.each([{proposedPartitions: 16}, {proposedReplicationFactor: 4}])(
   'kubectl patch for %j',
   proposal => {
-    const topic = buildTopic({...proposal, strimziResource: {name: 'orders', namespace: null}});
+    const topic = buildTopic({
+      ...proposal,
+      topicResource: {operator: 'strimzi', name: 'orders', namespace: null, isManaged: true},
+    });
     const textBeforePatch = renderAccepted([topic]).split('kubectl patch kafkatopic')[0];
 
     test('follows a check of the kubectl context', () => {

@@ -1,6 +1,7 @@
 import {calculateDiskBytes} from '../../domain/capacity/capacity';
 import type {PlannedChange} from '../../domain/decisions/changePlan';
 import {isDecrease} from '../../domain/decisions/entityChanges';
+import {getStrimziResource} from '../../domain/schemas';
 import type {AssumptionValues, Topic} from '../../domain/schemas';
 import {formatBytes, formatCount} from '../../presentation/formatting';
 import {
@@ -31,11 +32,8 @@ function describePrerequisites(
   return `The cluster needs at least ${formatCount(proposedValue, 'broker')} and free disk for the new replicas${diskText}.`;
 }
 
-function addStrimziBlocks(
-  reassignmentBlocks: string[],
-  {strimziResource}: Topic,
-  replicas: number,
-): string[] {
+function addStrimziBlocks(reassignmentBlocks: string[], topic: Topic, replicas: number): string[] {
+  const strimziResource = getStrimziResource(topic);
   if (strimziResource === null) {
     return reassignmentBlocks;
   }
@@ -96,7 +94,7 @@ export function createReplicationStep(
     ],
     isReversible: true,
     rollback: [
-      topic.strimziResource === null
+      getStrimziResource(topic) === null
         ? 'Execute and verify the saved assignment.'
         : 'Execute and verify the saved assignment, unless Cruise Control made the change. Then restore `spec.replicas`.',
     ],

@@ -3,7 +3,8 @@ import {MAX_WORKSPACE_FILE_BYTES} from '../../domain/limits';
 import type {WorkspaceData} from '../../domain/workspace/workspaceData';
 import type {SpreadsheetOptions} from '../../importers/formats/spreadsheet/parseSpreadsheet';
 import {ImportError} from '../../importers/ImportError';
-import {parseImport} from '../../importers/parseImport';
+import {readInputFiles} from '../../importers/input/readInputFiles';
+import {parseInputFiles} from '../../importers/parseImport';
 import {findWorkspaceJson} from '../../importers/workspaceFile/findWorkspaceJson';
 import {parseWorkspaceJson} from '../../importers/workspaceFile/workspaceJson';
 import {formatBytes} from '../../presentation/formatting';
@@ -68,11 +69,16 @@ export function useImportReader(
     options?: SpreadsheetOptions,
   ): IncrementalTask<ReaderState> {
     const {content, fileName} = source;
-    const workspaceJson = findWorkspaceJson(content);
+    const files = yield* scaleProgress(readInputFiles(content), 0, 0.1);
+    const workspaceJson = findWorkspaceJson(files);
     if (workspaceJson !== null) {
-      return {status: 'parsedWorkspace', source, data: yield* parseWorkspaceJson(workspaceJson)};
+      return {
+        status: 'parsedWorkspace',
+        source,
+        data: yield* scaleProgress(parseWorkspaceJson(workspaceJson), 0.1, 1),
+      };
     }
-    const parsed = yield* scaleProgress(parseImport(content, options), 0, 0.8);
+    const parsed = yield* scaleProgress(parseInputFiles(files, options), 0.1, 0.8);
     const planning = createImportRequest(
       parsed,
       {...DEFAULT_IMPORT_OPTIONS, fileName},

@@ -1,20 +1,37 @@
 import type {ImportKind} from '../../domain/schemas';
+import {ImportError} from '../ImportError';
 import type {ParsedRecords, ParsedTopic, RowError, RowSource} from '../types';
 import {assertRecordCount} from '../validateRecords';
+import {buildTopicConflicts, findConflictCause} from './topicConflicts';
+import type {TopicDescription, TopicOrigin} from './topicConflicts';
 
-/** Collects the topics of one tool's output. The last description of a topic wins. */
+/** Bounds the comparisons for one name, and the options of one question. */
+const MAX_DESCRIPTION_COUNT = 20;
+
+/** Collects the topics of one tool's output. The last description wins, unless they conflict. */
 export class TopicCollector {
-  private readonly topicsByName = new Map<string, ParsedTopic>();
+  private readonly descriptionsByName = new Map<string, TopicDescription[]>();
   private readonly rowErrors: RowError[] = [];
   private readonly warnings: string[] = [];
 
   hasTopic(name: string): boolean {
-    return this.topicsByName.has(name);
+    return this.descriptionsByName.has(name);
   }
 
-  addTopic(topic: ParsedTopic): void {
-    this.topicsByName.set(topic.name, topic);
-    assertRecordCount(this.topicsByName.size);
+  addTopic(topic: ParsedTopic, origin: TopicOrigin = {}): void {
+    const description = {topic, origin};
+    const descriptions = (this.descriptionsByName.get(topic.name) ?? [])
+      .filter(earlier => findConflictCause(earlier, description) !== null)
+      .concat(description);
+    if (descriptions.length > MAX_DESCRIPTION_COUNT) {
+      throw new ImportError(
+        'unreadable',
+        `It has more than ${MAX_DESCRIPTION_COUNT} different topics named ${topic.name}.`,
+        'Import the output of one cluster or namespace at a time.',
+      );
+    }
+    this.descriptionsByName.set(topic.name, descriptions);
+    assertRecordCount(this.descriptionsByName.size);
   }
 
   addRowError({lineNumber, sourceText}: RowSource, name: string | null, message: string): void {
@@ -27,7 +44,18 @@ export class TopicCollector {
   }
 
   buildRecords(kind: ImportKind): ParsedRecords {
-    const topics = Array.from(this.topicsByName.values());
-    return {kind, topics, groups: [], rowErrors: this.rowErrors, warnings: this.warnings};
+    const topics: ParsedTopic[] = [];
+    const conflictingLists: TopicDescription[][] = [];
+    this.descriptionsByName.forEach(descriptions => {
+      if (descriptions.length > 1) {
+        conflictingLists.push(descriptions);
+      } else if (descriptions[0] !== undefined) {
+        topics.push(descriptions[0].topic);
+      }
+    });
+    const records = {kind, topics, groups: [], rowErrors: this.rowErrors, warnings: this.warnings};
+    return conflictingLists.length === 0
+      ? records
+      : {...records, topicConflicts: buildTopicConflicts(conflictingLists)};
   }
 }

@@ -9,6 +9,7 @@ import {
 } from '../../../test/support/builders';
 import {WORKSPACE_FILE_FORMAT} from '../../domain/workspace/workspaceFile';
 import {runTask} from '../../tasks/runTask';
+import {readInputFiles} from '../input/readInputFiles';
 import {findWorkspaceJson} from './findWorkspaceJson';
 import {parseWorkspaceJson} from './workspaceJson';
 
@@ -21,9 +22,13 @@ function parseFile(overrides) {
   return runTask(parseWorkspaceJson(buildFileText(overrides)));
 }
 
+function readWorkspaceJson(content) {
+  return findWorkspaceJson(runTask(readInputFiles(content)));
+}
+
 function captureError(input) {
   try {
-    runTask(parseWorkspaceJson(typeof input === 'string' ? input : findWorkspaceJson(input)));
+    runTask(parseWorkspaceJson(typeof input === 'string' ? input : readWorkspaceJson(input)));
   } catch (error) {
     return error;
   }
@@ -52,7 +57,7 @@ describe('accepted files', () => {
 
   test('reads a file that an editor saved with a BOM', () => {
     expect(
-      runTask(parseWorkspaceJson(findWorkspaceJson(strToU8(`\uFEFF${buildFileText()}`)))),
+      runTask(parseWorkspaceJson(readWorkspaceJson(strToU8(`\uFEFF${buildFileText()}`)))),
     ).toEqual(buildWorkspaceData());
   });
 });
@@ -62,11 +67,11 @@ describe('other files', () => {
     ['a CSV', 'name,partitions\norders.v1,6\n'],
     ['planning JSON', '{"topics": [{"name": "orders.v1", "partitions": 6}], "groups": []}'],
   ])('does not identify %s as a workspace file', (_kind, text) => {
-    expect(findWorkspaceJson(strToU8(text))).toBeNull();
+    expect(readWorkspaceJson(strToU8(text))).toBeNull();
   });
 
   test('identifies a truncated workspace file', () => {
-    expect(findWorkspaceJson(strToU8(buildFileText().slice(0, 100)))).not.toBeNull();
+    expect(readWorkspaceJson(strToU8(buildFileText().slice(0, 100)))).not.toBeNull();
   });
 
   test.each([

@@ -11,7 +11,7 @@ const MANIFEST_START = 'kind: KafkaTopic\nmetadata:\n  name: orders\nspec:';
 test('keeps the resource name and namespace beside the topic name', () => {
   expect(parseInput(readSample('strimzi-multi-document.yaml')).topics[1]).toMatchObject({
     name: 'Depot_State',
-    strimziResource: {name: 'depot-state', namespace: 'streaming'},
+    topicResource: {name: 'depot-state', namespace: 'streaming'},
   });
 });
 

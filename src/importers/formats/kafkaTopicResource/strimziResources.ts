@@ -60,17 +60,20 @@ export function readKafkaTopic(
     collector.addRowError(source, name || null, 'This KafkaTopic has no metadata.name.');
     return;
   }
-  collector.addTopic({
-    lineNumber: position,
-    sourceText,
-    name,
-    partitions,
-    replicationFactor,
-    retentionHours: configFields.retentionHours,
-    cleanupPolicy: configFields.cleanupPolicy,
-    minInSyncReplicas: configFields.minInSyncReplicas,
-    strimziResource: {name: resourceName, namespace},
-  });
+  collector.addTopic(
+    {
+      lineNumber: position,
+      sourceText,
+      name,
+      partitions,
+      replicationFactor,
+      retentionHours: configFields.retentionHours,
+      cleanupPolicy: configFields.cleanupPolicy,
+      minInSyncReplicas: configFields.minInSyncReplicas,
+      topicResource: {operator: 'strimzi', name: resourceName, namespace, isManaged: true},
+    },
+    {namespace},
+  );
 }
 
 /** Reads the documents that `kubectl get kafkatopics -o json` prints. */
