@@ -22,6 +22,7 @@ export default defineConfig({
     viewport: {width: 390, height: 844},
     locale: 'en-US',
     timezoneId: 'UTC',
+    permissions: ['clipboard-read', 'clipboard-write'],
     actionTimeout: 60_000,
     screenshot: 'only-on-failure',
     launchOptions: {executablePath: findChromium()},

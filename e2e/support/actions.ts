@@ -42,6 +42,24 @@ export async function chooseFile(
   ).setFiles({name: fileName, mimeType: 'text/plain', buffer: Buffer.from(content)});
 }
 
+/** Copies `text` to the clipboard and presses Paste. */
+export async function pasteText(page: Page, text: string) {
+  await page.evaluate(copiedText => navigator.clipboard.writeText(copiedText), text);
+  await pressButton(page, 'Paste');
+}
+
+/** In the preview, a dropped file stands in for one that another app opens with this one. */
+export function dropFile(page: Page, fileName: string, text: string) {
+  return page.evaluate(
+    file => {
+      const dataTransfer = new DataTransfer();
+      dataTransfer.items.add(new File([file.text], file.fileName));
+      window.dispatchEvent(new DragEvent('drop', {dataTransfer}));
+    },
+    {fileName, text},
+  );
+}
+
 export async function openSampleWorkspace(page: Page, tabName = 'Review') {
   await pressButton(page, 'Explore a sample workspace');
   await pressTab(page, tabName);

@@ -6,6 +6,7 @@ import {NewWorkspaceImportScreen} from '../features/import/NewWorkspaceImportScr
 import {PlateScreen} from '../features/reference/PlateScreen';
 import {ReferenceScreen} from '../features/reference/ReferenceScreen';
 import {AboutScreen} from '../features/settings/AboutScreen';
+import {ReceivedFilePrompt} from '../features/workspaces/ReceivedFilePrompt';
 import {WorkspacesScreen} from '../features/workspaces/WorkspacesScreen';
 import {useColors, useIsDarkTheme} from '../ui/theme';
 import type {RootStackParamList} from './routes';
@@ -40,6 +41,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Plate" getComponent={() => PlateScreen} />
         <Stack.Screen name="About" getComponent={() => AboutScreen} />
       </Stack.Navigator>
+      <ReceivedFilePrompt />
     </NavigationContainer>
   );
 }

@@ -4,8 +4,12 @@ import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
 import type {RecoveryPlan} from '../domain/recovery/recoveryTypes';
 import type {EntityType} from '../domain/schemas';
 import type {PlateId} from '../presentation/plateIds';
+import type {ReceivedFile} from '../services/types';
 
 // `recordId` is the `id` of a record, never a topic name or Kafka's group id.
+
+/** With `receivedFile`, the screen opens on that file's preview. */
+type ImportParams = {isIncident: boolean; receivedFile?: ReceivedFile};
 
 export type TabParamList = {
   Review: undefined;
@@ -28,7 +32,7 @@ export type WorkspaceStackParamList = {
   Compare: undefined;
   Assumptions: undefined;
   /** With `isIncident`, it asks for group output and returns to the calling screen. */
-  Import: {isIncident: boolean} | undefined;
+  Import: ImportParams | undefined;
   ImportHistory: undefined;
   Export: undefined;
   UnreadableRecords: undefined;
@@ -39,7 +43,7 @@ export type RootStackParamList = {
   /** With `recoveryRecordId`, the workspace opens on that group's Recovery tab. */
   Workspace: {workspaceId: string; recoveryRecordId?: string};
   /** With `isIncident`, the new workspace opens on the Recovery tab of the group with most lag. */
-  NewWorkspaceImport: {isIncident: boolean};
+  NewWorkspaceImport: ImportParams;
   Reference: undefined;
   Plate: {plateId: PlateId};
   About: undefined;

@@ -19,6 +19,16 @@ export interface FilePickerService {
   pickFile(maxByteCount: number): Promise<FilePickResult>;
 }
 
+/** A file that another app opened with this one. Shared text arrives as a file too. */
+export type ReceivedFile = {uri: string; fileName: string};
+
+export interface ReceivedFileService {
+  /** Also reports the file that launched the app, once. Returns the function that unsubscribes. */
+  subscribe(listener: (file: ReceivedFile) => void): () => void;
+  /** Does not read a file larger than `maxByteCount`. Rejects if the file cannot be read. */
+  readFile(file: ReceivedFile, maxByteCount: number): Promise<FilePickResult>;
+}
+
 export interface PdfService {
   /** Renders `html` on A4 pages. Rejects on failure or timeout. */
   renderPdf(html: string): Promise<Uint8Array>;
@@ -53,6 +63,7 @@ interface IdGenerator {
 export type Services = {
   databaseService: DatabaseService;
   filePickerService: FilePickerService;
+  receivedFileService: ReceivedFileService;
   pdfService: PdfService;
   shareService: ShareService;
   clipboardService: ClipboardService;

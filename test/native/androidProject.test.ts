@@ -93,3 +93,17 @@ test('MainActivity starts the component that index.js registers', () => {
     readProjectFile(`${MAIN_DIRECTORY}/java/app/kafkacapacityplanner/MainActivity.kt`),
   ).toContain(`getMainComponentName(): String = "${appName}"`);
 });
+
+function findIntentFilter(actionName) {
+  return readCompactXml(MAIN_MANIFEST_PATH)
+    .match(/<intent-filter>.*?<\/intent-filter>/gs)
+    .find(filter => filter.includes(`"android.intent.action.${actionName}"`));
+}
+
+test.each(['VIEW', 'SEND'])('the activity receives text through %s', actionName => {
+  expect(findIntentFilter(actionName)).toContain('<data android:mimeType="text/*" />');
+});
+
+test('the activity opens only content URIs', () => {
+  expect(findIntentFilter('VIEW').match(/scheme="\w+"/g)).toEqual(['scheme="content"']);
+});

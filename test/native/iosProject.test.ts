@@ -75,3 +75,12 @@ test('SceneDelegate starts the component that index.js registers', () => {
     `withModuleName: "${appName}"`,
   );
 });
+
+test('other apps can open text files with the app', () => {
+  expect(infoPlist).toContain('<key>LSItemContentTypes</key><array><string>public.text</string>');
+});
+
+// Reading a received file moves it.
+test("a received file is a copy of the user's file", () => {
+  expect(infoPlist).toContain('<key>LSSupportsOpeningDocumentsInPlace</key><false/>');
+});

@@ -29,6 +29,25 @@ function createFakeFilePickerService() {
   };
 }
 
+/** `sendFile` acts as another app that opens a file with this one. */
+function createFakeReceivedFileService() {
+  const listeners = new Set();
+  const {enqueueFile, pickFile} = createFakeFilePickerService();
+  return {
+    sendFile(fileName, textOrBytes) {
+      enqueueFile(fileName, textOrBytes);
+      listeners.forEach(listener => listener({uri: `content://chat/${fileName}`, fileName}));
+    },
+
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+
+    readFile: (_file, maxByteCount) => pickFile(maxByteCount),
+  };
+}
+
 function createFakePdfService() {
   const renderedHtml = [];
   return {
@@ -101,6 +120,7 @@ export async function createFakeServices(overrides = {}) {
   return {
     databaseService: createSqlJsDatabaseService(new Database()),
     filePickerService: createFakeFilePickerService(),
+    receivedFileService: createFakeReceivedFileService(),
     pdfService: createFakePdfService(),
     shareService: createFakeShareService(),
     clipboardService: createFakeClipboardService(),

@@ -1,4 +1,4 @@
-import type {FilePickerService} from '../../../src/services/types';
+import type {FilePickerService, FilePickResult} from '../../../src/services/types';
 
 function openFileDialog(): Promise<File | undefined> {
   const input = document.createElement('input');
@@ -13,15 +13,19 @@ function openFileDialog(): Promise<File | undefined> {
   }).finally(() => input.remove());
 }
 
+export async function readBrowserFile(
+  file: File | undefined,
+  maxByteCount: number,
+): Promise<FilePickResult> {
+  if (file === undefined) {
+    return {kind: 'cancelled'};
+  }
+  if (file.size > maxByteCount) {
+    return {kind: 'tooLarge', fileName: file.name, byteCount: file.size};
+  }
+  return {kind: 'picked', fileName: file.name, bytes: new Uint8Array(await file.arrayBuffer())};
+}
+
 export const filePickerService: FilePickerService = {
-  async pickFile(maxByteCount) {
-    const file = await openFileDialog();
-    if (file === undefined) {
-      return {kind: 'cancelled'};
-    }
-    if (file.size > maxByteCount) {
-      return {kind: 'tooLarge', fileName: file.name, byteCount: file.size};
-    }
-    return {kind: 'picked', fileName: file.name, bytes: new Uint8Array(await file.arrayBuffer())};
-  },
+  pickFile: async maxByteCount => readBrowserFile(await openFileDialog(), maxByteCount),
 };

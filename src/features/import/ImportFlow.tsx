@@ -1,10 +1,12 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import type {ReactNode} from 'react';
 import {useAppNavigation} from '../../app/routes';
 import {showUndoToast} from '../../records/undoToast';
+import type {ReceivedFile} from '../../services/types';
 import {Button} from '../../ui/controls/Button';
 import {useAsyncAction} from '../../ui/hooks/useAsyncAction';
 import {useDiscardConfirmation} from '../../ui/hooks/useDiscardConfirmation';
+import {useStableCallback} from '../../ui/hooks/useStableCallback';
 import {waitForPaint} from '../../ui/hooks/waitForPaint';
 import {Header} from '../../ui/layout/Header';
 import {hideToast} from '../../ui/overlays/toast';
@@ -18,19 +20,32 @@ import {RefusalStep} from './RefusalStep';
 import {RestoreStep} from './RestoreStep';
 import {SourceStep} from './SourceStep';
 import {useImportReader} from './useImportReader';
-import type {ImportSource} from './useImportReader';
+import type {ImportSource, SourceOrigin} from './useImportReader';
 
-type ImportFlowProps = {overline: string; target: ImportTarget};
+const CHANGE_SOURCE_LABELS: Record<SourceOrigin, string> = {
+  file: 'Change file',
+  field: 'Edit text',
+  clipboard: 'Start over',
+};
+
+type ImportFlowProps = {overline: string; target: ImportTarget; receivedFile?: ReceivedFile};
 
 /** The steps from choosing a source to saving it, for an open or a new workspace. */
-export function ImportFlow({overline, target}: ImportFlowProps): ReactNode {
+export function ImportFlow({overline, target, receivedFile}: ImportFlowProps): ReactNode {
   const navigation = useAppNavigation();
   const isNewIncident = target.isIncident && target.isNewWorkspace;
 
-  const {state, readFile, readText, remapColumns, resetReader} = useImportReader(
+  const {state, readFile, readClipboard, readText, remapColumns, resetReader} = useImportReader(
     target,
     saveCompleteOutput,
   );
+  const readReceivedFile = useStableCallback(readFile);
+  useEffect(() => {
+    if (receivedFile) {
+      readReceivedFile(receivedFile);
+    }
+  }, [receivedFile, readReceivedFile]);
+
   const [pastedText, setPastedText] = useState('');
   const leaveScreen = useDiscardConfirmation(
     pastedText !== '',
@@ -51,20 +66,22 @@ export function ImportFlow({overline, target}: ImportFlowProps): ReactNode {
     },
   );
 
-  // A new workspace overwrites nothing, so an incident needs a preview only to report a problem.
-  function saveCompleteOutput(request: ImportRequest): void {
-    if (isNewIncident && isCompleteGroupOutput(request)) {
+  // An incident needs a preview only to report a problem: a new workspace overwrites nothing,
+  // and a pasted snapshot has Undo.
+  function saveCompleteOutput(request: ImportRequest, origin: SourceOrigin): void {
+    const skipsPreview = isNewIncident || (target.isIncident && origin === 'clipboard');
+    if (skipsPreview && isCompleteGroupOutput(request)) {
       saveImport(request);
     }
   }
 
-  function changeSource({isPasted}: ImportSource): void {
+  function changeSource({origin}: ImportSource): void {
     // The Retry button of a failed save would import the previous source.
     hideToast();
-    if (isPasted) {
-      resetReader();
-    } else {
+    if (origin === 'file') {
       readFile();
+    } else {
+      resetReader();
     }
   }
 
@@ -76,7 +93,7 @@ export function ImportFlow({overline, target}: ImportFlowProps): ReactNode {
     >
       {(state.status === 'parsed' || state.status === 'parsedWorkspace') && (
         <Button
-          label={state.source.isPasted ? 'Edit text' : 'Change file'}
+          label={CHANGE_SOURCE_LABELS[state.source.origin]}
           variant="text"
           onPress={() => changeSource(state.source)}
         />
@@ -94,6 +111,7 @@ export function ImportFlow({overline, target}: ImportFlowProps): ReactNode {
           mentionsWorkspaceFile={target.isNewWorkspace && !target.isIncident}
           text={pastedText}
           onChangeText={setPastedText}
+          onPaste={readClipboard}
           onReadText={() => readText(pastedText)}
           onChooseFile={readFile}
         />
@@ -112,7 +130,8 @@ export function ImportFlow({overline, target}: ImportFlowProps): ReactNode {
         <RefusalStep
           header={header}
           error={state.error}
-          isPasted={state.isPasted}
+          origin={state.origin}
+          onPaste={readClipboard}
           onChooseFile={readFile}
           onReset={resetReader}
         />

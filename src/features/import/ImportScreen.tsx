@@ -29,5 +29,11 @@ export function ImportScreen({route}: ScreenProps<'Import'>): ReactNode {
     [store, navigation, isIncident],
   );
 
-  return <ImportFlow overline={store.getQueries().getWorkspace().name} target={target} />;
+  return (
+    <ImportFlow
+      overline={store.getQueries().getWorkspace().name}
+      target={target}
+      receivedFile={route.params?.receivedFile}
+    />
+  );
 }

@@ -21,7 +21,7 @@ function formatWorkspaceName(isIncident: boolean, timestamp: string): string {
 }
 
 export function NewWorkspaceImportScreen({route}: ScreenProps<'NewWorkspaceImport'>): ReactNode {
-  const {isIncident} = route.params;
+  const {isIncident, receivedFile} = route.params;
   const catalog = useCatalog();
   const navigation = useAppNavigation();
   const {clock} = useServices();
@@ -51,5 +51,5 @@ export function NewWorkspaceImportScreen({route}: ScreenProps<'NewWorkspaceImpor
     [catalog, navigation, clock, isIncident],
   );
 
-  return <ImportFlow overline="New workspace" target={target} />;
+  return <ImportFlow overline="New workspace" target={target} receivedFile={receivedFile} />;
 }

@@ -14,7 +14,7 @@ type ReadingStepProps = {
 };
 
 export function ReadingStep({header, source, progress, onCancel}: ReadingStepProps): ReactNode {
-  const title = source.isPasted ? 'Reading text' : 'Reading file';
+  const title = source.origin === 'file' ? 'Reading file' : 'Reading text';
   return (
     <Screen header={header} footer={<Button label="Cancel" variant="neutral" onPress={onCancel} />}>
       <EmptyState icon={FileSearch} title={title} message="Nothing has been saved yet.">

@@ -3,13 +3,16 @@ import type {ReactNode} from 'react';
 import {attachUnits} from '../../domain/text';
 import type {ImportError} from '../../importers/ImportError';
 import {Button} from '../../ui/controls/Button';
+import type {Action} from '../../ui/controls/Button';
 import {EmptyState} from '../../ui/layout/EmptyState';
 import {Screen} from '../../ui/layout/Screen';
+import type {SourceOrigin} from './useImportReader';
 
 type RefusalStepProps = {
   header: ReactNode;
   error: ImportError;
-  isPasted: boolean;
+  origin: SourceOrigin;
+  onPaste: () => void;
   onChooseFile: () => void;
   onReset: () => void;
 };
@@ -24,24 +27,27 @@ function getTitle(error: ImportError, isPasted: boolean): string {
 export function RefusalStep({
   header,
   error,
-  isPasted,
+  origin,
+  onPaste,
   onChooseFile,
   onReset,
 }: RefusalStepProps): ReactNode {
-  const footer = isPasted ? (
-    <Button label="Edit text" onPress={onReset} />
-  ) : (
-    <Button label="Choose another file" onPress={onChooseFile} />
-  );
+  const retryActions: Record<SourceOrigin, Action> = {
+    file: {label: 'Choose another file', onPress: onChooseFile},
+    field: {label: 'Edit text', onPress: onReset},
+    clipboard: {label: 'Paste again', onPress: onPaste},
+  };
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={header} footer={<Button {...retryActions[origin]} />}>
       <EmptyState
         icon={FileX}
         tone="critical"
-        title={getTitle(error, isPasted)}
+        title={getTitle(error, origin !== 'file')}
         message={attachUnits(`${error.reason} ${error.remedy}`)}
       >
-        {!isPasted && <Button label="See supported formats" variant="text" onPress={onReset} />}
+        {origin !== 'field' && (
+          <Button label="See supported formats" variant="text" onPress={onReset} />
+        )}
       </EmptyState>
     </Screen>
   );

@@ -1,3 +1,4 @@
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
@@ -20,6 +21,8 @@ type SourceStepProps = {
   submitLabel: string;
   text: string;
   onChangeText: (text: string) => void;
+  /** Reads the clipboard without showing its text, which can have megabytes. */
+  onPaste: () => void;
   onReadText: () => void;
   onChooseFile: () => void;
 };
@@ -31,6 +34,7 @@ export function SourceStep({
   submitLabel,
   text,
   onChangeText,
+  onPaste,
   onReadText,
   onChooseFile,
 }: SourceStepProps): ReactNode {
@@ -57,11 +61,20 @@ export function SourceStep({
     <ButtonRow>
       <Button
         label="Choose file"
-        icon={isTextPrimary ? undefined : FolderOpen}
+        icon={FolderOpen}
         variant={isTextPrimary ? 'secondary' : 'primary'}
         onPress={hasText ? confirmDiscardingText : onChooseFile}
       />
-      {isTextPrimary && <Button label={submitLabel} isDisabled={!hasText} onPress={onReadText} />}
+      {hasText ? (
+        <Button label={submitLabel} onPress={onReadText} />
+      ) : (
+        <Button
+          label="Paste"
+          icon={ClipboardPaste}
+          variant={isIncident ? 'primary' : 'secondary'}
+          onPress={onPaste}
+        />
+      )}
     </ButtonRow>
   );
 
@@ -80,7 +93,6 @@ export function SourceStep({
           }
           kind="code"
           multiline
-          autoFocus={isIncident}
           value={text}
           onChangeText={onChangeText}
           style={isTextPrimary ? styles.tallInput : styles.input}

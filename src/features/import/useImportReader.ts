@@ -9,13 +9,17 @@ import {findWorkspaceJson} from '../../importers/workspaceFile/findWorkspaceJson
 import {parseWorkspaceJson} from '../../importers/workspaceFile/workspaceJson';
 import {formatBytes} from '../../presentation/formatting';
 import {useServices} from '../../services/ServicesContext';
+import type {ReceivedFile} from '../../services/types';
 import {runTaskInSlices, scaleProgress} from '../../tasks/runTask';
 import type {IncrementalTask} from '../../tasks/runTask';
 import {createImportRequest, DEFAULT_IMPORT_OPTIONS} from './importRequest';
 import type {ImportRequest} from './importRequest';
 import type {ImportTarget} from './ImportTarget';
 
-export type ImportSource = {fileName: string; content: Uint8Array | string; isPasted: boolean};
+/** `field` is the text field of the first step. */
+export type SourceOrigin = 'file' | 'field' | 'clipboard';
+
+export type ImportSource = {fileName: string; content: Uint8Array | string; origin: SourceOrigin};
 
 type ReaderState =
   | {status: 'idle'}
@@ -23,18 +27,22 @@ type ReaderState =
   /** `request` has the default options. While `isStale`, the source is being parsed again. */
   | {status: 'parsed'; source: ImportSource; request: ImportRequest; isStale: boolean}
   | {status: 'parsedWorkspace'; source: ImportSource; data: WorkspaceData}
-  | {status: 'refused'; error: ImportError; isPasted: boolean};
+  | {status: 'refused'; error: ImportError; origin: SourceOrigin};
 
 type ImportReader = {
   state: ReaderState;
-  readFile: () => Promise<void>;
+  /** Without `receivedFile`, it opens the file picker. */
+  readFile: (receivedFile?: ReceivedFile) => Promise<void>;
+  readClipboard: () => Promise<void>;
   readText: (text: string) => Promise<void>;
   remapColumns: (options: SpreadsheetOptions) => Promise<void>;
   /** Cancels any reading and returns to the idle state. */
   resetReader: () => void;
 };
 
-function convertToImportError(error: unknown): ImportError {
+const PASTED_SOURCE_NAME = 'Pasted text';
+
+function convertToImportError(error: unknown, origin: SourceOrigin): ImportError {
   if (error instanceof ImportError) {
     return error;
   }
@@ -42,20 +50,22 @@ function convertToImportError(error: unknown): ImportError {
   return new ImportError(
     'unreadable',
     'Its contents could not be loaded.',
-    'If it is in cloud storage, download it to this phone and try again.',
+    origin === 'file'
+      ? 'If it is in cloud storage, download it to this phone and try again.'
+      : 'Copy it and paste it again.',
   );
 }
 
 /** `onParsed` is called when records have been parsed, before their preview renders. */
 export function useImportReader(
   target: ImportTarget,
-  onParsed: (request: ImportRequest) => void,
+  onParsed: (request: ImportRequest, origin: SourceOrigin) => void,
 ): ImportReader {
-  const {clock, filePickerService} = useServices();
+  const {clock, clipboardService, filePickerService, receivedFileService} = useServices();
   const [state, setState] = useState<ReaderState>({status: 'idle'});
   // Identifies the only task that may update the state. Changing it cancels that task.
   const activeTaskRef = useRef<object | null>(null);
-  const isPickingRef = useRef(false);
+  const isLoadingRef = useRef(false);
 
   useEffect(
     () => () => {
@@ -106,10 +116,14 @@ export function useImportReader(
         setState(parsedState);
       }
       if (parsedState?.status === 'parsed') {
-        onParsed(parsedState.request);
+        onParsed(parsedState.request, source.origin);
       }
     } catch (error) {
-      setState({status: 'refused', error: convertToImportError(error), isPasted: source.isPasted});
+      setState({
+        status: 'refused',
+        error: convertToImportError(error, source.origin),
+        origin: source.origin,
+      });
     }
   }
 
@@ -118,8 +132,10 @@ export function useImportReader(
     return parseSource(source);
   }
 
-  async function pickSource(): Promise<ImportSource | null> {
-    const file = await filePickerService.pickFile(MAX_WORKSPACE_FILE_BYTES);
+  async function loadFile(receivedFile: ReceivedFile | undefined): Promise<ImportSource | null> {
+    const file = receivedFile
+      ? await receivedFileService.readFile(receivedFile, MAX_WORKSPACE_FILE_BYTES)
+      : await filePickerService.pickFile(MAX_WORKSPACE_FILE_BYTES);
     if (file.kind === 'tooLarge') {
       throw new ImportError(
         'tooLarge',
@@ -128,20 +144,36 @@ export function useImportReader(
       );
     }
     return file.kind === 'picked'
-      ? {fileName: file.fileName, content: file.bytes, isPasted: false}
+      ? {fileName: file.fileName, content: file.bytes, origin: 'file'}
       : null;
   }
 
-  async function readFile(): Promise<void> {
-    if (isPickingRef.current) {
+  async function loadClipboard(): Promise<ImportSource> {
+    const content = await clipboardService.readText();
+    if (!/\S/.test(content)) {
+      throw new ImportError(
+        'unreadable',
+        'The clipboard has no text.',
+        'Copy the text in another app, and allow pasting if the phone asks.',
+      );
+    }
+    return {fileName: PASTED_SOURCE_NAME, content, origin: 'clipboard'};
+  }
+
+  /** `loadSource` resolves to null when the user cancels. A double tap loads once. */
+  async function readExternalSource(
+    origin: SourceOrigin,
+    loadSource: () => Promise<ImportSource | null>,
+  ): Promise<void> {
+    if (isLoadingRef.current) {
       return;
     }
-    isPickingRef.current = true;
-    const source = await pickSource().catch((error: unknown) => {
-      setState({status: 'refused', error: convertToImportError(error), isPasted: false});
+    isLoadingRef.current = true;
+    const source = await loadSource().catch((error: unknown) => {
+      setState({status: 'refused', error: convertToImportError(error, origin), origin});
       return null;
     });
-    isPickingRef.current = false;
+    isLoadingRef.current = false;
     if (source !== null) {
       await readSource(source);
     }
@@ -161,8 +193,9 @@ export function useImportReader(
 
   return {
     state,
-    readFile,
-    readText: text => readSource({fileName: 'Pasted text', content: text, isPasted: true}),
+    readFile: receivedFile => readExternalSource('file', () => loadFile(receivedFile)),
+    readClipboard: () => readExternalSource('clipboard', loadClipboard),
+    readText: text => readSource({fileName: PASTED_SOURCE_NAME, content: text, origin: 'field'}),
     remapColumns,
     resetReader,
   };

@@ -2,6 +2,7 @@ import {createNativeServices} from './createNativeServices';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({mkdir: jest.fn(), writeFile: jest.fn()}));
 jest.mock('@op-engineering/op-sqlite', () => ({}));
+jest.mock('react-native', () => ({}));
 jest.mock('react-native-get-random-values', () => ({}));
 
 // These factories throw, so an eager import of any of them fails the whole file.

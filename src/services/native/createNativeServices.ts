@@ -1,6 +1,7 @@
 import type {Services} from '../types';
 import {createDatabaseService} from './databaseService';
 import {createId} from './idGenerator';
+import {subscribeToReceivedFiles} from './receivedFiles';
 
 /** Most native modules load on first use. On iOS, loading PDF creates a web view. */
 export function createNativeServices(): Services {
@@ -8,6 +9,11 @@ export function createNativeServices(): Services {
     databaseService: createDatabaseService(),
     filePickerService: {
       pickFile: async maxByteCount => (await import('./filePickerService')).pickFile(maxByteCount),
+    },
+    receivedFileService: {
+      subscribe: subscribeToReceivedFiles,
+      readFile: async (file, maxByteCount) =>
+        (await import('./filePickerService')).readReceivedFile(file, maxByteCount),
     },
     pdfService: {
       renderPdf: async html => (await import('./pdfService')).renderPdf(html),

@@ -1,7 +1,7 @@
 import {stat} from '@dr.pogodin/react-native-fs';
 import {keepLocalCopy, pick, types} from '@react-native-documents/picker';
 import type {DocumentPickerResponse} from '@react-native-documents/picker';
-import type {FilePickResult} from '../types';
+import type {FilePickResult, ReceivedFile} from '../types';
 import {decodeFileUri, deleteTemporaryPath, readBytes} from './fileSystem';
 import {catchCancellation} from './pickerCancellation';
 
@@ -9,7 +9,7 @@ const COPY_FILE_NAME = 'import';
 const FALLBACK_FILE_NAME = 'Unnamed file';
 
 async function readDocument(
-  {uri, name, size: reportedByteCount}: DocumentPickerResponse,
+  {uri, name, size: reportedByteCount}: Pick<DocumentPickerResponse, 'uri' | 'name' | 'size'>,
   maxByteCount: number,
 ): Promise<FilePickResult> {
   // Android document providers can omit the name and the size.
@@ -47,4 +47,11 @@ export async function pickFile(maxByteCount: number): Promise<FilePickResult> {
   // No narrower type covers .yaml and .prom files.
   const documents = await pick({mode: 'import', type: [types.allFiles]}).catch(catchCancellation);
   return documents === null ? {kind: 'cancelled'} : readDocument(documents[0], maxByteCount);
+}
+
+export function readReceivedFile(
+  {uri, fileName}: ReceivedFile,
+  maxByteCount: number,
+): Promise<FilePickResult> {
+  return readDocument({uri, name: fileName, size: null}, maxByteCount);
 }

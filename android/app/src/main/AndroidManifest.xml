@@ -25,6 +25,28 @@
             <action android:name="android.intent.action.MAIN" />
             <category android:name="android.intent.category.LAUNCHER" />
         </intent-filter>
+        <!-- Chat and mail apps give .prom and .yaml files the type application/octet-stream. -->
+        <intent-filter>
+            <action android:name="android.intent.action.VIEW" />
+            <category android:name="android.intent.category.DEFAULT" />
+            <data android:scheme="content" />
+            <data android:mimeType="text/*" />
+            <data android:mimeType="application/json" />
+            <data android:mimeType="application/yaml" />
+            <data android:mimeType="application/zip" />
+            <data android:mimeType="application/gzip" />
+            <data android:mimeType="application/octet-stream" />
+        </intent-filter>
+        <intent-filter>
+            <action android:name="android.intent.action.SEND" />
+            <category android:name="android.intent.category.DEFAULT" />
+            <data android:mimeType="text/*" />
+            <data android:mimeType="application/json" />
+            <data android:mimeType="application/yaml" />
+            <data android:mimeType="application/zip" />
+            <data android:mimeType="application/gzip" />
+            <data android:mimeType="application/octet-stream" />
+        </intent-filter>
       </activity>
     </application>
 </manifest>
