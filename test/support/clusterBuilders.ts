@@ -1,5 +1,7 @@
+import {analyzeCluster} from '../../src/domain/cluster/analyzeCluster';
 import {createBroker, createCluster, createPlacement} from '../../src/domain/schemas';
-import {TEST_TIMESTAMP} from './builders';
+import {runTask} from '../../src/tasks/runTask';
+import {buildAssumptions, buildTopic, TEST_TIMESTAMP} from './builders';
 
 /** Returns a cluster of brokers 1, 2, and so on, with one broker for each entry of `racks`. */
 export function buildCluster(racks = ['a', 'b', 'c'], overrides = {}) {
@@ -35,4 +37,24 @@ export function buildPlacement({
     sizes: partitionSizes && buildSizes(replicas, partitionSizes),
     ...overrides,
   });
+}
+
+export function buildClusterModel({
+  cluster = buildCluster(),
+  topics = [buildTopic()],
+  placements = [],
+  groupCount = 0,
+  assumptions = {},
+} = {}) {
+  return {
+    cluster,
+    assumptions: buildAssumptions(assumptions),
+    topics,
+    placements: new Map(placements.map(placement => [placement.entityId, placement])),
+    groupCounts: new Map(topics.map(topic => [topic.id, groupCount])),
+  };
+}
+
+export function analyzeTestCluster(fields) {
+  return runTask(analyzeCluster(buildClusterModel(fields)));
 }

@@ -21,13 +21,22 @@ export const brokerSchema = z.object({
   diskBytes: z.number().positive().nullable(),
   /** Overrides the cluster's `networkMBps`. */
   networkMBps: z.number().positive().nullable(),
+  /** The size of all replicas in the latest log directory listing, whichever topic they belong to. */
+  measuredBytes: z.number().min(0).nullable().default(null),
 });
 
 export type Broker = z.infer<typeof brokerSchema>;
 
 /** Returns a running broker in which every omitted field is unset. */
 export function createBroker(fields: Pick<Broker, 'id'> & Partial<Broker>): Broker {
-  return {rack: null, isFenced: false, diskBytes: null, networkMBps: null, ...fields};
+  return {
+    rack: null,
+    isFenced: false,
+    diskBytes: null,
+    networkMBps: null,
+    measuredBytes: null,
+    ...fields,
+  };
 }
 
 export const clusterSchema = z.object({
