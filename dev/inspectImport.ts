@@ -18,6 +18,10 @@ function inspectImport(filePath: string | undefined): number {
     parsedImport.rowErrors.forEach(({lineNumber, message}) => {
       console.error(`${filePath}:${lineNumber}: ${message}`);
     });
+    parsedImport.topicConflicts?.forEach(({cause, options}) => {
+      const names = options[0]?.topics.map(topic => topic.name).join();
+      console.error(`${filePath}: conflicting descriptions: cause=${cause} names=${names}`);
+    });
     console.log(JSON.stringify(parsedImport, null, 2));
     return 0;
   } catch (error) {

@@ -1,8 +1,9 @@
+import {scaleProgress} from '../tasks/runTask';
 import type {IncrementalTask} from '../tasks/runTask';
 import {JSON_SYNTAXES, LINE_SYNTAXES} from './formats';
 import {countKnownHeaders} from './formats/spreadsheet/columnMapping';
 import type {LineSyntax} from './formats/types';
-import {findUnsupportedOutputError} from './formats/unsupportedOutput';
+import {findUnsupportedJsonError, findUnsupportedOutputError} from './formats/unsupportedOutput';
 import type {ImportError} from './ImportError';
 import type {OutputRecognizer} from './text/decoration/linePrefixes';
 import {isJsonStart} from './text/jsonDocuments';
@@ -11,6 +12,8 @@ import {scanLines} from './text/scanLines';
 /** Every signature is within this many leading characters of its line. */
 const SIGNATURE_LENGTH = 1_000;
 const MAX_SEARCHED_LINE_COUNT = 20_000;
+/** Rows that lost their header have no marker, and are searched for in fewer lines. */
+const MAX_UNMARKED_LINE_COUNT = 500;
 
 /** Matches a common key column, and captures the delimiter after it. */
 const KEY_COLUMN_PATTERN =
@@ -36,16 +39,12 @@ export const TOOL_OUTPUT_RECOGNIZER: OutputRecognizer = {
   isSignatureLine: lineText => isJsonStart(lineText) || findLineSyntax(lineText) !== undefined,
 };
 
-function detectSignature(lineText: string): DetectedFormat | null {
+function detectSignature(lineText: string, syntaxes = LINE_SYNTAXES): DetectedFormat | null {
   if (isJsonStart(lineText)) {
     return {kind: 'json'};
   }
-  const lineSyntax = findLineSyntax(lineText);
-  if (lineSyntax) {
-    return {kind: 'toolOutput', lineSyntax};
-  }
-  const error = findUnsupportedOutputError(lineText);
-  return error ? {kind: 'unsupported', error} : null;
+  const lineSyntax = syntaxes.find(syntax => syntax.isSignatureLine(lineText));
+  return lineSyntax ? {kind: 'toolOutput', lineSyntax} : null;
 }
 
 /** Requires a row below the header, because a sentence can list column names too. */
@@ -59,22 +58,52 @@ function isSpreadsheetStart(headerText: string, rowText: string): boolean {
   );
 }
 
-/** Returns the format of the first supported output in `text`. The default is a spreadsheet. */
-export function* detectFormat(text: string): IncrementalTask<DetectedFormat> {
-  let detectedFormat: DetectedFormat = {kind: 'spreadsheet'};
-  let headerCandidate = '';
+/** Returns the format of the first supported output in `text`, and the line that identifies it. */
+function* findFirstFormat(
+  text: string,
+): IncrementalTask<{format: DetectedFormat | null; lineNumber: number}> {
+  const markedSyntaxes = LINE_SYNTAXES.filter(({markers}) =>
+    markers.some(marker => text.includes(marker)),
+  );
+  let format: DetectedFormat | null = null;
+  let lineNumber = 0;
+  let previousText = '';
   yield* scanLines(text, line => {
     const lineText = line.text.slice(0, SIGNATURE_LENGTH);
+    lineNumber = line.lineNumber;
+    const syntaxes = lineNumber <= MAX_UNMARKED_LINE_COUNT ? LINE_SYNTAXES : markedSyntaxes;
     // A spreadsheet takes precedence, because one of its cells can quote tool output.
-    const format: DetectedFormat | null = isSpreadsheetStart(headerCandidate, lineText)
+    format = isSpreadsheetStart(previousText, lineText)
       ? {kind: 'spreadsheet'}
-      : detectSignature(lineText);
-    headerCandidate = format === null ? lineText : '';
-    detectedFormat = format ?? detectedFormat;
-    const isSupported = format !== null && format.kind !== 'unsupported';
-    return isSupported || line.lineNumber >= MAX_SEARCHED_LINE_COUNT;
+      : detectSignature(lineText, syntaxes);
+    previousText = lineText;
+    return format !== null || lineNumber >= MAX_SEARCHED_LINE_COUNT;
   });
-  return detectedFormat;
+  return {format, lineNumber};
+}
+
+/** A line of Terraform or YAML can start like JSON, so the text above it decides. */
+function* findJsonRefusal(
+  text: string,
+  startLineNumber: number,
+): IncrementalTask<ImportError | null> {
+  const hasDocumentMarker = JSON_SYNTAXES.some(({marker}) => text.includes(marker));
+  const precedingText = hasDocumentMarker ? '' : text.split('\n', startLineNumber - 1).join('\n');
+  const error = findUnsupportedJsonError(text) ?? findUnsupportedOutputError(precedingText);
+  return error === null || (yield* hasToolOutputOutsideJson(text)) ? null : error;
+}
+
+/** Returns the format of the first supported output in `text`. The default is a spreadsheet. */
+export function* detectFormat(text: string): IncrementalTask<DetectedFormat> {
+  const {format, lineNumber} = yield* scaleProgress(findFirstFormat(text), 0, 0.5);
+  if (format !== null && format.kind !== 'json') {
+    return format;
+  }
+  const error =
+    format === null
+      ? findUnsupportedOutputError(text)
+      : yield* scaleProgress(findJsonRefusal(text, lineNumber), 0.5, 1);
+  return error === null ? (format ?? {kind: 'spreadsheet'}) : {kind: 'unsupported', error};
 }
 
 /** True when `text` has tool output that is not inside a JSON string. */

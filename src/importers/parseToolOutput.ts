@@ -6,6 +6,7 @@ import {combineRecords, isEmptyResult} from './combineRecords';
 import {IMPORT_FORMATS, JSON_SYNTAXES, LINE_SYNTAXES} from './formats';
 import type {LineReader, LineSyntax, Reader} from './formats/types';
 import {ImportError} from './ImportError';
+import {handleInterruptedLines} from './text/interruptedLines';
 import {scanLines} from './text/scanLines';
 import type {ParsedRecords} from './types';
 import {assertRecordCount} from './validateRecords';
@@ -18,6 +19,12 @@ function hasMarker(text: string, syntax: LineSyntax): boolean {
 
 export function hasLineFormatMarker(text: string): boolean {
   return LINE_SYNTAXES.some(syntax => hasMarker(text, syntax));
+}
+
+function isOutputStart(lineText: string): boolean {
+  return LINE_SYNTAXES.some(
+    syntax => hasMarker(lineText, syntax) && syntax.isSignatureLine(lineText),
+  );
 }
 
 export function isToolDocument(document: unknown): boolean {
@@ -61,15 +68,21 @@ export function* parseToolOutput(
 ): IncrementalTask<ParsedRecords> {
   const readers = createReaders(text, leadingSyntax, documents);
   const lineReaders = readers.filter(reader => 'readLine' in reader);
-  const scan = scanLines(lineReaders.length > 0 ? text : '', line =>
-    lineReaders.forEach(reader => reader.readLine(line)),
+  const lineWarnings: string[] = [];
+  const visitLine = handleInterruptedLines(
+    line => lineReaders.forEach(reader => reader.readLine(line)),
+    isOutputStart,
+    warning => lineWarnings.push(warning),
   );
+  const scan = scanLines(lineReaders.length > 0 ? text : '', visitLine);
   yield* scaleProgress(scan, 0, 0.8);
   yield* scaleProgress(runPasses(readers.flatMap(reader => reader.passes ?? [])), 0.8, 1);
 
   const results = readers.map(reader => reader.getRecords());
   const resultsWithRows = results.filter(result => !isEmptyResult(result));
-  const warnings = summarizeWarnings(results.flatMap(result => result.warnings));
+  const warnings = summarizeWarnings(
+    lineWarnings.concat(results.flatMap(result => result.warnings)),
+  );
   if (resultsWithRows.length === 0) {
     throw new ImportError(
       'unreadable',

@@ -58,6 +58,9 @@ export type RowError = RowSource & {
   values?: Readonly<Record<string, unknown>>;
 };
 
+/** The retention of topics without their own setting. Null is unknown. */
+export type BrokerDefaults = {retentionHours: number | null; retentionBytes: number | null};
+
 /** The records that one format's parser extracts, before validation against the schemas. */
 export type ParsedRecords = {
   kind: ImportKind;
@@ -66,6 +69,7 @@ export type ParsedRecords = {
   topicConflicts?: TopicConflict[];
   groups: ParsedGroup[];
   assumptions?: Partial<AssumptionValues>;
+  brokerDefaults?: BrokerDefaults;
   /** Time between two snapshots. Absent with one snapshot; null without timestamps. */
   intervalSeconds?: number | null;
   rowErrors: RowError[];

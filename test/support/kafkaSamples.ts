@@ -18,6 +18,11 @@ export function readSample(fileName) {
   return readFileSync(path.join(SAMPLE_DIRECTORY, fileName), 'utf8');
 }
 
+/** `filePath` is relative to test/fixtures/kafka. */
+export function readKafkaFixture(filePath) {
+  return readSample(path.join('..', filePath));
+}
+
 export function parseInput(input) {
   return runTask(parseImport(input));
 }

@@ -1,10 +1,13 @@
 import type {ImportKind} from '../../domain/schemas';
 import {GROUPS_DESCRIBE_FORMAT} from './groupsDescribe/groupsDescribe';
+import {KAFKA_CONFIGS_FORMAT} from './kafkaConfigs/kafkaConfigs';
 import {KAFKA_EXPORTER_FORMAT} from './kafkaExporter/kafkaExporter';
-import {KAFKA_TOPIC_RESOURCE_FORMAT} from './kafkaTopicResource/strimziYaml';
+import {KAFKA_TOPIC_RESOURCE_FORMAT} from './kafkaTopicResource/kafkaTopicResource';
 import {KCAT_METADATA_FORMAT} from './kcatMetadata/kcatMetadata';
+import {KUBECTL_TABLE_FORMAT} from './kubectlTable/kubectlTable';
 import {PLANNING_JSON_FORMAT} from './planningJson/planningJson';
 import {RPK_GROUP_DESCRIBE_FORMAT} from './rpk/rpkGroupDescribe';
+import {RPK_TOPIC_DESCRIBE_FORMAT} from './rpk/rpkTopicDescribe';
 import {RPK_TOPIC_LIST_FORMAT} from './rpk/rpkTopicList';
 import {SPREADSHEET_FORMATS} from './spreadsheet/parseSpreadsheet';
 import {TOPICS_DESCRIBE_FORMAT} from './topicsDescribe/topicsDescribe';
@@ -14,9 +17,12 @@ import type {ImportFormat} from './types';
 export const IMPORT_FORMATS: readonly ImportFormat[] = [
   ...SPREADSHEET_FORMATS,
   PLANNING_JSON_FORMAT,
+  KUBECTL_TABLE_FORMAT,
   KAFKA_TOPIC_RESOURCE_FORMAT,
+  KAFKA_CONFIGS_FORMAT,
   KCAT_METADATA_FORMAT,
   RPK_TOPIC_LIST_FORMAT,
+  RPK_TOPIC_DESCRIBE_FORMAT,
   TOPICS_DESCRIBE_FORMAT,
   KAFKA_EXPORTER_FORMAT,
   RPK_GROUP_DESCRIBE_FORMAT,

@@ -3,6 +3,7 @@ import {runPasses} from '../../tasks/passes';
 import type {Pass} from '../../tasks/passes';
 import type {IncrementalTask} from '../../tasks/runTask';
 import {ImportError} from '../ImportError';
+import type {RowSource} from '../types';
 
 /** A topic header that lists throttled replicas can have several hundred thousand characters. */
 const MAX_LINE_LENGTH = 1_000_000;
@@ -75,4 +76,17 @@ export function createLinePass(text: string, visitLine: LineVisitor): Pass {
 
 export function scanLines(text: string, visitLine: LineVisitor): IncrementalTask<void> {
   return runPasses([createLinePass(text, visitLine)]);
+}
+
+/** Markdown joins the lines of a paragraph. Splits `line` again wherever `separatorPattern` matches. */
+export function splitJoinedLines(line: Line, separatorPattern: RegExp): Line[] {
+  return line.text.split(separatorPattern).map((segment, index, segments) => ({
+    text: segment.trim(),
+    lineNumber: line.lineNumber,
+    mayBeTruncated: line.mayBeTruncated && index === segments.length - 1,
+  }));
+}
+
+export function getRowSource({text, lineNumber}: Line): RowSource {
+  return {lineNumber, sourceText: text.trim()};
 }

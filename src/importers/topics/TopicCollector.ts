@@ -2,6 +2,8 @@ import type {ImportKind} from '../../domain/schemas';
 import {ImportError} from '../ImportError';
 import type {ParsedRecords, ParsedTopic, RowError, RowSource} from '../types';
 import {assertRecordCount} from '../validateRecords';
+import {readTopicConfig} from './topicConfig';
+import type {ConfigFields, ConfigValues} from './topicConfig';
 import {buildTopicConflicts, findConflictCause} from './topicConflicts';
 import type {TopicDescription, TopicOrigin} from './topicConflicts';
 
@@ -41,6 +43,15 @@ export class TopicCollector {
 
   addWarning(warning: string): void {
     this.warnings.push(warning);
+  }
+
+  countWarnings(): number {
+    return this.warnings.length;
+  }
+
+  /** Returns the fields that `values` set, and keeps the warnings about them. */
+  readConfig(values: ConfigValues, topicName: string): ConfigFields {
+    return readTopicConfig(values, topicName, warning => this.addWarning(warning));
   }
 
   buildRecords(kind: ImportKind): ParsedRecords {

@@ -27,8 +27,14 @@ export function findConflictCause(
   const originKey = ORIGIN_KEYS.find(
     key => earlier.origin[key] && later.origin[key] && earlier.origin[key] !== later.origin[key],
   );
+  // Two addresses can lead to one cluster, which equal topic ids prove.
+  const isSameTopic =
+    Boolean(earlier.origin.topicId) && earlier.origin.topicId === later.origin.topicId;
+  if (originKey !== undefined && !isSameTopic) {
+    return originKey;
+  }
   const isDecrease = (later.topic.partitions ?? Infinity) < (earlier.topic.partitions ?? 0);
-  return originKey ?? (isDecrease ? 'partitionDecrease' : null);
+  return isDecrease ? 'partitionDecrease' : null;
 }
 
 /** Each tool reports different fields of a topic, so `first` supplies those that `second` lacks. */

@@ -6,14 +6,14 @@ const ANCHOR_PATTERN = /[:-] &\w/;
 
 // js-yaml takes most of the import time, so the keys that no record uses are omitted.
 const UNUSED_BLOCK_KEYS = new Set(['status:', 'annotations:', 'labels:', 'managedFields:']);
-const UNUSED_SCALAR_PATTERN =
-  /^(?:apiVersion|creationTimestamp|generation|resourceVersion): [\w":./-]+$/;
+const USED_METADATA_PATTERN = /^["']?strimzi\.io\/(?:managed|cluster)["']?:/;
+const UNUSED_SCALAR_PATTERN = /^(?:creationTimestamp|generation|resourceVersion): [\w":./-]+$/;
 
 /** `endsDocument` is false for a list item that another item follows. */
 type ManifestVisitor = (lines: Line[], endsDocument: boolean) => void;
 
 /**
- * Calls `visitManifest` with each Kubernetes YAML document  of the input, without the prompts between
+ * Calls `visitManifest` with each Kubernetes YAML document of the input, without the prompts between
  * them. A list is passed as one single-item list per item, which keeps each slice of work short.
  */
 export function createManifestScanner(visitManifest: ManifestVisitor): {
@@ -60,7 +60,13 @@ export function createManifestScanner(visitManifest: ManifestVisitor): {
     const content = line.text.trimStart();
     const indent = line.text.length - content.length;
     const definesAnchor = content.includes('&') && ANCHOR_PATTERN.test(content);
-    if (content.startsWith('#') || (indent > unusedBlockIndent && !definesAnchor)) {
+    if (content.startsWith('#')) {
+      return;
+    }
+    if (indent > unusedBlockIndent && !definesAnchor) {
+      if (USED_METADATA_PATTERN.test(content)) {
+        lines.push(line);
+      }
       return;
     }
     unusedBlockIndent = UNUSED_BLOCK_KEYS.has(content) ? indent : Infinity;

@@ -2,6 +2,7 @@ import {createItemPass} from '../../../tasks/passes';
 import {getArrayProperty, getProperty, getTextProperty} from '../../text/documentValues';
 import {TopicCollector} from '../../topics/TopicCollector';
 import type {ImportFormat, Reader} from '../types';
+import {KCAT_TEXT_SYNTAX} from './kcatText';
 
 export function isKcatMetadata(document: unknown): boolean {
   return getProperty(document, 'originating_broker') !== undefined;
@@ -43,5 +44,6 @@ export const KCAT_METADATA_FORMAT: ImportFormat = {
   kind: 'kcatMetadata',
   label: 'kcat metadata',
   commandLines: ['kcat -b "$BOOTSTRAP" -L -J'],
+  lines: KCAT_TEXT_SYNTAX,
   json: {marker: '"originating_broker"', isDocument: isKcatMetadata, createReader},
 };

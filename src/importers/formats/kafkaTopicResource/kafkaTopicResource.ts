@@ -5,13 +5,13 @@ import {getProperty} from '../../text/documentValues';
 import type {Line} from '../../text/scanLines';
 import {TopicCollector} from '../../topics/TopicCollector';
 import type {ImportFormat, LineReader} from '../types';
-import {createManifestScanner} from './scanManifests';
 import {
   createResourceJsonReader,
   isKubernetesDocument,
   listKafkaTopics,
   readKafkaTopic,
-} from './strimziResources';
+} from './readKafkaTopic';
+import {createManifestScanner} from './scanManifests';
 
 /** Kubernetes accepts merge keys (`<<`), which the core schema lacks. */
 const MANIFEST_SCHEMA = CORE_SCHEMA.withTags(mergeTag);
@@ -26,9 +26,9 @@ const SIGNATURE_PATTERN =
 
 /** An unquoted value whose prefix is valid too. Replica counts have one digit, so they are complete. */
 const TRUNCATABLE_VALUE_PATTERN =
-  /^\s*["']?(topicName|partitions|retention\.ms|cleanup\.policy)["']?:\s+(?!\S*delete$)[\w.,+-]+$/;
+  /^\s*["']?(topicName|name|partitions|partitionCount|\w+[._][\w.]+)["']?:\s+(?!\S*delete$)[\w.,+-]+$/;
 
-export function isStrimziLine(text: string): boolean {
+function isManifestLine(text: string): boolean {
   return SIGNATURE_PATTERN.test(text);
 }
 
@@ -109,10 +109,10 @@ function createReader(): LineReader {
 
 export const KAFKA_TOPIC_RESOURCE_FORMAT: ImportFormat = {
   kind: 'strimziYaml',
-  label: 'Strimzi topics',
+  label: 'KafkaTopic resources',
   commandLines: ['kubectl get kafkatopics', '-n "$NAMESPACE" -o yaml'],
   lines: {
-    isSignatureLine: isStrimziLine,
+    isSignatureLine: isManifestLine,
     markers: ['KafkaTopic'],
     createReader,
     isHandEdited: true,

@@ -1,0 +1,166 @@
+import {createItemPass} from '../../../tasks/passes';
+import {createArgumentReader, isCommandLine} from '../../text/commandLine';
+import {getRowSource, splitJoinedLines} from '../../text/scanLines';
+import type {Line} from '../../text/scanLines';
+import {TopicCollector} from '../../topics/TopicCollector';
+import {parseConfigList} from '../../topics/topicConfig';
+import type {ConfigValues} from '../../topics/topicConfig';
+import type {ImportFormat, LineReader} from '../types';
+import {readBrokerDefaults} from './brokerDefaults';
+
+/** Captures the entity's type and name. Before Kafka 2.5, its configs follow on the same line. */
+const HEADER_PATTERN =
+  /^(?:(?:Dynamic|All|Default)\s+c|C)onfigs\s+for\s+([\w-]+)\s+(?:in\s+the\s+cluster|['‘]?([^\s'’]+)['’]?)\s+are:?\s*(.*)/;
+const HEADER_START_PATTERN = /^(?:(?:Dynamic|All|Default)\s+c|C)onfigs\s+for\s+topic/;
+/** Captures a key, its value, and the start of `sensitive=`, which proves that the value is whole. */
+const ENTRY_PATTERN = /^([a-z][\w.-]*)=([^\s{}]*)(?:(\s+s)|$)/;
+const SIGNATURE_ENTRY_PATTERN = /^\s*[a-z][\w.-]*=\S*\s+sensitive=/;
+const JOINED_LINE_SEPARATOR_PATTERN = /\}|(?=(?:Dynamic|All|Default) configs for)/;
+
+const BROKER_KEY_PREFIX = 'log.retention.';
+
+const UNNAMED_TOPIC_WARNING =
+  'Some topic configs have no line above them that names their topic, so they are left out.';
+
+const readTopicArgument = createArgumentReader(
+  /--topic|--entity-type[\s=]+topics?\b.*--entity-name/,
+);
+
+type ConfigEntry = {key: string; value: string; line: Line; isProvenWhole: boolean};
+
+type Entity = {type: string; name: string; firstLine: Line; entries: Map<string, ConfigEntry>};
+
+/** Reads `kafka-configs.sh --describe`, for topics and for brokers. */
+function createReader(): LineReader {
+  const collector = new TopicCollector();
+  const entities: Entity[] = [];
+  const brokerValues: ConfigValues[] = [];
+  let current: Entity | null = null;
+  let commandTopicName: string | null = null;
+  let longestLength = 0;
+
+  function startEntity(type: string, name: string, firstLine: Line): Entity {
+    const entity = {type, name, firstLine, entries: new Map<string, ConfigEntry>()};
+    entities.push(entity);
+    commandTopicName = null;
+    return entity;
+  }
+
+  /** After `grep`, there is no header, so the key or the command identifies the entity. */
+  function startEntityWithoutHeader({key, line}: ConfigEntry): Entity | null {
+    if (key.startsWith(BROKER_KEY_PREFIX)) {
+      return startEntity('broker', '', line);
+    }
+    return commandTopicName === null ? null : startEntity('topic', commandTopicName, line);
+  }
+
+  function addEntry(entry: ConfigEntry): void {
+    // A repeated key belongs to the next entity.
+    if (entry.isProvenWhole && (current === null || current.entries.has(entry.key))) {
+      current = startEntityWithoutHeader(entry);
+      if (current === null && entry.key.startsWith('retention.')) {
+        collector.addWarning(UNNAMED_TOPIC_WARNING);
+      }
+    }
+    if (current?.entries.has(entry.key) === false) {
+      current.entries.set(entry.key, entry);
+    }
+  }
+
+  function readEntries(entryText: string, line: Line): void {
+    const [, key, value = '', proof] = ENTRY_PATTERN.exec(entryText) ?? [];
+    if (key !== undefined) {
+      addEntry({key, value, line, isProvenWhole: proof !== undefined});
+    } else if (HEADER_START_PATTERN.test(entryText)) {
+      current = startEntity('unknown', '', line);
+      collector.addRowError(
+        getRowSource(line),
+        null,
+        'This line is cut off, so the name of its topic may be too.',
+      );
+    } else if (isCommandLine(entryText) || entryText.startsWith('--')) {
+      current = null;
+      const continuedName = entryText.startsWith('--') ? commandTopicName : null;
+      commandTopicName = readTopicArgument(entryText) ?? continuedName;
+    }
+  }
+
+  function readSingleLine(line: Line): void {
+    const [, type, name = '', entryText = ''] = HEADER_PATTERN.exec(line.text.trim()) ?? [];
+    if (type === undefined) {
+      readEntries(line.text.trim(), line);
+      return;
+    }
+    current = startEntity(type, name, line);
+    if (entryText.includes(' s')) {
+      readEntries(entryText, line);
+      return;
+    }
+    parseConfigList(entryText, !line.mayBeTruncated).forEach((value, key) =>
+      addEntry({key, value: value ?? '', line, isProvenWhole: value !== null}),
+    );
+  }
+
+  function readLine(line: Line): void {
+    const {text} = line;
+    longestLength = Math.max(longestLength, text.includes('--') ? 0 : text.length);
+    const isJoined =
+      text.slice(0, -1).includes('}') || text.trim().lastIndexOf(' configs for') > 'Dynamic'.length;
+    (isJoined ? splitJoinedLines(line, JOINED_LINE_SEPARATOR_PATTERN) : [line]).forEach(
+      readSingleLine,
+    );
+  }
+
+  /** A longer line shows that the terminal was wide enough for this one. */
+  function getWholeValue({value, line, isProvenWhole}: ConfigEntry): string | null {
+    return isProvenWhole || (!line.mayBeTruncated && line.text.length < longestLength)
+      ? value
+      : null;
+  }
+
+  function readEntity({type, name, firstLine, entries}: Entity): void {
+    const values: ConfigValues = new Map(
+      Array.from(entries, ([key, entry]) => [key, getWholeValue(entry)]),
+    );
+    if (type === 'broker' || type === 'brokers') {
+      brokerValues.push(values);
+    } else if (type === 'topic') {
+      const entryTexts = Array.from(entries.values(), ({key, value}) => `  ${key}=${value}`);
+      collector.addTopic({
+        lineNumber: firstLine.lineNumber,
+        sourceText: [`Configs for topic ${name}:`, ...entryTexts].join('\n'),
+        name,
+        partitions: null,
+        replicationFactor: null,
+        ...collector.readConfig(values, name),
+      });
+    }
+  }
+
+  return {
+    readLine,
+    passes: [createItemPass(() => entities, readEntity)],
+    getRecords() {
+      const brokerDefaults = readBrokerDefaults(brokerValues, warning =>
+        collector.addWarning(warning),
+      );
+      return {...collector.buildRecords('kafkaConfigs'), brokerDefaults};
+    },
+  };
+}
+
+export const KAFKA_CONFIGS_FORMAT: ImportFormat = {
+  kind: 'kafkaConfigs',
+  label: 'Kafka configs',
+  commandLines: [
+    'kafka-configs.sh --describe --all',
+    '--bootstrap-server "$BOOTSTRAP"',
+    '--entity-type brokers',
+  ],
+  lines: {
+    isSignatureLine: lineText =>
+      HEADER_PATTERN.test(lineText.trim()) || SIGNATURE_ENTRY_PATTERN.test(lineText),
+    markers: ['onfigs for ', 'sensitive='],
+    createReader,
+  },
+};

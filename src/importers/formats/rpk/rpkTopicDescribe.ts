@@ -1,0 +1,186 @@
+import {createItemPass} from '../../../tasks/passes';
+import {assertPartitionCount} from '../../importLimits';
+import {isCommandLine, parseClusterName} from '../../text/commandLine';
+import {getRowSource, splitTokens} from '../../text/scanLines';
+import type {Line} from '../../text/scanLines';
+import {TopicCollector} from '../../topics/TopicCollector';
+import {describeTruncatedValue, parseToolNumber} from '../../topics/topicConfig';
+import type {ConfigValues} from '../../topics/topicConfig';
+import type {ImportFormat, LineReader} from '../types';
+import {parseDescribedName} from './rpkCommand';
+
+const SUMMARY_PATTERN = /^\s*(NAME|PARTITIONS|REPLICAS)\s+([\w.-]+)$/;
+const SECTION_HEADER_PATTERN =
+  /^\s*(?:PARTITIONS +\d+$|KEY\s+VALUE\s+SOURCE$|PARTITION\s+LEADER\s+EPOCH\s+REPLICAS\s)/;
+/** Captures a key, its value, and its source, which proves that the value is whole. */
+const CONFIG_ROW_PATTERN = /^\s*([a-z]+(?:\.[a-z]+)+)(?:\s+(\S+))?(?:\s+([A-Z_]+))?(\s.*)?$/;
+const PARTITION_ROW_PATTERN = /^\s*(\d+)\s+-?\d+\s+-?\d+\s+\[([\d\s]*)\]/;
+const NAME_FRAGMENT_PATTERN = /^[\w.-]+$/;
+
+/** The sections that rpk printed for one topic. Each of them is optional. */
+type TopicSections = {
+  name: string | null;
+  clusterName: string | null;
+  lines: Line[];
+  summary: Map<string, string | null>;
+  configValues: ConfigValues;
+  /** The number of replicas by partition number. */
+  replicaCounts: Map<number, number>;
+  /** The length of the longest config row that visibly lacks its end. */
+  clippedLength: number;
+};
+
+function addTopic(sections: TopicSections, collector: TopicCollector): void {
+  const {name, lines, summary, replicaCounts, clippedLength} = sections;
+  const source = {
+    lineNumber: lines[0]?.lineNumber ?? 1,
+    sourceText: lines.map(line => line.text.trim()).join('\n'),
+  };
+  const isNameClipped =
+    summary.has('NAME') && clippedLength > 0 && (lines[0]?.text.length ?? 0) >= clippedLength;
+  if (name === null || isNameClipped) {
+    collector.addRowError(
+      source,
+      null,
+      'The name of this topic is missing or cut off. Run rpk topic describe with -a.',
+    );
+    return;
+  }
+  if (summary.get('PARTITIONS') === '0') {
+    collector.addWarning(`${name} is left out: it has no partitions.`);
+    return;
+  }
+  ['PARTITIONS', 'REPLICAS']
+    .filter(key => summary.size > 0 && !summary.get(key))
+    .forEach(key => collector.addWarning(describeTruncatedValue(key, name)));
+  const hasEveryRow =
+    replicaCounts.size > 0 &&
+    Array.from(replicaCounts.keys()).every(partition => partition < replicaCounts.size);
+  const countsRows = summary.size === 0 && hasEveryRow;
+  if (countsRows) {
+    collector.addWarning(
+      `The partition count of ${name} is the number of its rows. Check that none is missing.`,
+    );
+  }
+  collector.addTopic(
+    {
+      ...source,
+      name,
+      partitions: countsRows ? replicaCounts.size : parseToolNumber(summary.get('PARTITIONS')),
+      replicationFactor: parseToolNumber(summary.get('REPLICAS')) ?? replicaCounts.get(0) ?? null,
+      ...collector.readConfig(sections.configValues, name),
+    },
+    {cluster: sections.clusterName},
+  );
+}
+
+/** Reads `rpk topic describe`. Without the summary section, the command names the topic. */
+function createReader(): LineReader {
+  const collector = new TopicCollector();
+  const topics: TopicSections[] = [];
+  let current: TopicSections | null = null;
+  let commandName: string | null = null;
+  let clusterName: string | null = null;
+  let partitionRowCount = 0;
+
+  function startTopic(name: string | null): TopicSections {
+    const sections: TopicSections = {
+      name,
+      clusterName,
+      lines: [],
+      summary: new Map(),
+      configValues: new Map(),
+      replicaCounts: new Map(),
+      clippedLength: 0,
+    };
+    topics.push(sections);
+    commandName = null;
+    return sections;
+  }
+
+  function readSummaryLine(line: Line, key: string, printedValue: string): void {
+    // A replica count has one digit, so it is complete.
+    const value = line.mayBeTruncated && key !== 'REPLICAS' ? null : printedValue;
+    if (key === 'NAME') {
+      current = startTopic(value);
+    } else if (current === null || current.summary.has(key)) {
+      current = startTopic(commandName);
+    }
+    current.summary.set(key, value);
+    current.lines.push(line);
+  }
+
+  function readSectionRow(line: Line, sections: TopicSections): void {
+    const partitionRow = PARTITION_ROW_PATTERN.exec(line.text);
+    if (partitionRow !== null) {
+      partitionRowCount += 1;
+      assertPartitionCount(partitionRowCount);
+      sections.replicaCounts.set(
+        Number(partitionRow[1]),
+        splitTokens(partitionRow[2] ?? '').length,
+      );
+      return;
+    }
+    const [, key, value = null, source, furtherText] = CONFIG_ROW_PATTERN.exec(line.text) ?? [];
+    if (
+      sections.summary.size === 1 &&
+      sections.lines.length === 1 &&
+      NAME_FRAGMENT_PATTERN.test(line.text)
+    ) {
+      sections.name = null;
+    } else if (key !== undefined && furtherText === undefined) {
+      sections.configValues.set(key, source === undefined ? null : value);
+      sections.lines.push(line);
+      if (!line.text.endsWith('_CONFIG') && !line.mayBeTruncated) {
+        sections.clippedLength = Math.max(sections.clippedLength, line.text.length);
+      }
+    } else if (/_CONFIG\b(?!:)/.test(line.text) && splitTokens(line.text).length > 3) {
+      collector.addRowError(
+        getRowSource(line),
+        sections.name,
+        'This line has several rows, so line breaks were lost.',
+      );
+    }
+  }
+
+  function readLine(line: Line): void {
+    const [, key, value = ''] = SUMMARY_PATTERN.exec(line.text) ?? [];
+    if (key !== undefined) {
+      readSummaryLine(line, key, value);
+    } else if (SECTION_HEADER_PATTERN.test(line.text)) {
+      const sectionRows = line.text.includes('KEY')
+        ? current?.configValues
+        : current?.replicaCounts;
+      current = current !== null && sectionRows?.size === 0 ? current : startTopic(commandName);
+      current.lines.push(line);
+    } else if (isCommandLine(line.text)) {
+      current = null;
+      commandName = parseDescribedName(line.text, 'topic') ?? null;
+      clusterName = parseClusterName(line.text);
+    } else if (current !== null) {
+      readSectionRow(line, current);
+    }
+  }
+
+  // Other tools also print a line of NAME and one word.
+  const listTopics = (): TopicSections[] =>
+    topics.filter(
+      ({name, lines, replicaCounts}) => name === null || lines.length + replicaCounts.size > 1,
+    );
+  return {
+    readLine,
+    passes: [createItemPass(listTopics, sections => addTopic(sections, collector))],
+    getRecords: () => collector.buildRecords('rpkTopicDescribe'),
+  };
+}
+
+export const RPK_TOPIC_DESCRIBE_FORMAT: ImportFormat = {
+  kind: 'rpkTopicDescribe',
+  label: 'rpk topic details',
+  commandLines: ['rpk topic describe -a "$TOPIC"'],
+  lines: {
+    isSignatureLine: lineText => SECTION_HEADER_PATTERN.test(lineText),
+    markers: ['PARTITIONS', 'SOURCE', 'HIGH-WATERMARK'],
+    createReader,
+  },
+};

@@ -1,0 +1,46 @@
+/** No command is longer. The limit bounds the cost of unanchored patterns. */
+const MAX_COMMAND_LENGTH = 2_000;
+
+const TOOL_NAME_PATTERN =
+  /kafka-(?:topics|configs|consumer-groups)|\b(?:rpk|kcat|kafkacat|kubectl|oc) /;
+const PROMPT_PATTERN = /^\s*(?:\S+@\S+(?: \S+)? ?[$#%]|[$❯])(?: |$)/;
+const ARGUMENT_SOURCE = `[\\s=]+(?:["'“‘]([^"'”’]{1,512})["'”’]|([^\\s;|&]+))`;
+/** A shell variable, a placeholder, or an argument that `watch` shortened. */
+const UNRESOLVED_ARGUMENT_PATTERN = /^%.*%$|\$|^<.*>$|\.\.\.$|…$/;
+
+/** True for a shell prompt, and for a line that runs a Kafka tool. */
+export function isCommandLine(lineText: string): boolean {
+  const commandText = lineText.slice(0, MAX_COMMAND_LENGTH);
+  return PROMPT_PATTERN.test(commandText) || TOOL_NAME_PATTERN.test(commandText);
+}
+
+/**
+ * Returns a function that finds the argument after `optionPattern` in a command. Its result is
+ * undefined without that option, and null when the argument is not a literal.
+ */
+export function createArgumentReader(
+  optionPattern: RegExp,
+): (commandText: string) => string | null | undefined {
+  const pattern = new RegExp(`(?:${optionPattern.source})${ARGUMENT_SOURCE}`);
+  return commandText => {
+    const match = pattern.exec(commandText.slice(0, MAX_COMMAND_LENGTH));
+    const argument = match?.[1] ?? match?.[2];
+    return argument !== undefined && UNRESOLVED_ARGUMENT_PATTERN.test(argument) ? null : argument;
+  };
+}
+
+const readBrokerArgument = createArgumentReader(/--bootstrap-server|--brokers|-X brokers/);
+
+/**
+ * Names the cluster that a command connects to. The brokers of a cluster differ in the number in
+ * their first label, which becomes `*`. An IP address or `localhost` identifies none, and gives null.
+ */
+export function parseClusterName(commandText: string): string | null {
+  const hostName =
+    readBrokerArgument(commandText)
+      ?.replace(/^\w+:\/\//, '')
+      .split(/[:,]/)[0] ?? '';
+  return /^[a-z]/i.test(hostName) && hostName !== 'localhost'
+    ? hostName.toLowerCase().replace(/^([^.]*?)\d+(?=\.|$)/, '$1*')
+    : null;
+}
