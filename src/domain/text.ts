@@ -14,6 +14,14 @@ export function truncateText(text: string, maxLength: number): string {
   return `${text.slice(0, maxLength - 1).replace(/[\uD800-\uDBFF]$/, '')}…`;
 }
 
+/** Embeddings, overrides and isolates, which reorder the text that follows them. */
+export const BIDI_CONTROL_PATTERN = /[\u202A-\u202E\u2066-\u2069]/g;
+
+/** Replaces each bidirectional control with its escape, `\u202e`, which is also valid in JSON. */
+export function revealBidiControls(text: string): string {
+  return text.replace(BIDI_CONTROL_PATTERN, control => `\\u${control.charCodeAt(0).toString(16)}`);
+}
+
 /** Joins each number to its unit, and the parts of "2 h 10 min", with no-break spaces. */
 export function attachUnits(text: string): string {
   return text

@@ -75,7 +75,7 @@ test('zips several artifacts into one directory', async () => {
   });
 });
 
-test.each(['report', 'runbook'])('says in the %s that records were unreadable', kind => {
+test.each(ARTIFACT_KINDS)('says in the %s that records were unreadable', kind => {
   const source = buildExportSource({}, {unreadableRecordCount: 1});
 
   expect(renderArtifactText(kind, source)).toContain('1 stored record could not be read');

@@ -17,7 +17,12 @@ export function renderArtifactText(kind: ArtifactKind, source: ExportSource): st
     case 'report':
       return renderReport(source);
     case 'workspaceJson':
-      return serializeWorkspace(source.data, source.exportedAt, source.findings);
+      return serializeWorkspace(
+        source.data,
+        source.exportedAt,
+        source.findings,
+        source.unreadableRecordCount,
+      );
     case 'topicChangeCsv':
       return serializeTopicChanges(source);
     case 'partitionPlanJson':

@@ -4,11 +4,12 @@ import type {PlannedChange} from '../domain/decisions/changePlan';
 import {findMovedKeyFraction} from '../domain/decisions/entityChanges';
 import {groupByKey} from '../domain/groupByKey';
 import type {AssumptionValues, ConsumerGroup, Decision, Topic} from '../domain/schemas';
+import {revealBidiControls} from '../domain/text';
 import {listKafkaGroupIds} from '../domain/workspace/kafkaGroupId';
 import {describeExclusion} from '../presentation/decisions/changeText';
-import {DISCLAIMER} from '../presentation/disclaimer';
 import {buildPartitionIncreaseCommand} from './commands/kafkaCommands';
 import type {ExportSource} from './exportSource';
+import {formatDisclaimer} from './exportText';
 
 const PLAN_FORMAT = 'kafka-capacity-planner/partition-plan';
 const PLAN_SCHEMA_VERSION = 1;
@@ -64,11 +65,11 @@ export function serializePartitionPlan(source: ExportSource): string {
     format: PLAN_FORMAT,
     schemaVersion: PLAN_SCHEMA_VERSION,
     exportedAt,
-    disclaimer: DISCLAIMER,
+    disclaimer: formatDisclaimer(unreadableRecordCount),
     workspace: {id: data.workspace.id, name: data.workspace.name},
     assumptions: {perPartitionMBps, targetUtilization, growthPercent},
     unreadableRecordCount,
     changes: entries,
   };
-  return `${JSON.stringify(plan, null, 2)}\n`;
+  return `${revealBidiControls(JSON.stringify(plan, null, 2))}\n`;
 }

@@ -3,9 +3,10 @@ import type {PlannedChange} from '../domain/decisions/changePlan';
 import {findMovedKeyFraction} from '../domain/decisions/entityChanges';
 import {calculateTopicRisk} from '../domain/findings/risk';
 import type {AssumptionValues, Topic} from '../domain/schemas';
+import {revealBidiControls} from '../domain/text';
 import {describeExclusion} from '../presentation/decisions/changeText';
-import {DISCLAIMER} from '../presentation/disclaimer';
 import type {ExportSource} from './exportSource';
+import {formatDisclaimer} from './exportText';
 
 const COLUMNS = [
   'topic',
@@ -32,6 +33,13 @@ const BYTE_ORDER_MARK = '\uFEFF';
 /** papaparse's default pattern misses a formula that contains a line break. */
 const FORMULA_PATTERN = /^(\s*[=+\-@]|[\t\r])/;
 
+/** A spreadsheet that splits at semicolons or tabs ignores the quotes of a comma-separated cell. */
+const EMBEDDED_FORMULA_PATTERN = /(;|(?!^)[\t\r\n])(?=[\s"]*[=+\-@])/g;
+
+function escapeText(text: string): string {
+  return revealBidiControls(text).replace(EMBEDDED_FORMULA_PATTERN, "$1'");
+}
+
 function createRow(change: PlannedChange, topic: Topic, assumptions: AssumptionValues): Row {
   const movedKeyFraction = findMovedKeyFraction(change);
   return {
@@ -43,25 +51,31 @@ function createRow(change: PlannedChange, topic: Topic, assumptions: AssumptionV
       movedKeyFraction === null ? null : Number((movedKeyFraction * 100).toFixed(1)),
     current_risk_score: calculateTopicRisk(topic, assumptions, 'current').score,
     proposed_risk_score: calculateTopicRisk(topic, assumptions, 'proposed').score,
-    topic_owner: topic.owner,
+    topic_owner: escapeText(topic.owner),
     disposition: change.disposition,
-    owner: change.owner,
-    decision: change.decision?.title,
+    owner: escapeText(change.owner),
+    decision: escapeText(change.decision?.title ?? ''),
     decided_at: change.decision?.decidedAt,
     excluded: change.exclusion !== null,
     exclusion_reason: describeExclusion(change),
-    disclaimer: DISCLAIMER,
   };
 }
 
 /** Writes one row per changed topic field, or one row with only the disclaimer. */
-export function serializeTopicChanges({changes, data, lookup}: ExportSource): string {
+export function serializeTopicChanges({
+  changes,
+  data,
+  lookup,
+  unreadableRecordCount,
+}: ExportSource): string {
+  const disclaimer = formatDisclaimer(unreadableRecordCount);
   const rows = changes.flatMap(change => {
     const topic = lookup.getTopic(change.entityId);
-    return topic ? [createRow(change, topic, data.assumptions)] : [];
+    return topic ? [Object.assign(createRow(change, topic, data.assumptions), {disclaimer})] : [];
   });
-  const csv = Papa.unparse(rows.length > 0 ? rows : [{disclaimer: DISCLAIMER}], {
+  const csv = Papa.unparse(rows.length > 0 ? rows : [{disclaimer}], {
     columns: [...COLUMNS],
+    quotes: value => typeof value === 'string' && /[;\t]/.test(value),
     escapeFormulae: FORMULA_PATTERN,
   });
   return `${BYTE_ORDER_MARK}${csv}\r\n`;

@@ -9,7 +9,7 @@ import {mapTables, TABLE_IDS} from '../domain/workspace/tables';
 import type {RecordLists, TableId} from '../domain/workspace/tables';
 import type {WorkspaceData} from '../domain/workspace/workspaceData';
 import {WORKSPACE_FILE_FORMAT} from '../domain/workspace/workspaceFile';
-import {DISCLAIMER} from '../presentation/disclaimer';
+import {formatDisclaimer} from './exportText';
 import {ExportTooLargeError} from './ExportTooLargeError';
 
 type ScoredRecord = {id: string; riskScore?: number; riskBand?: RiskBand};
@@ -47,6 +47,7 @@ export function serializeWorkspace(
   data: WorkspaceData,
   exportedAt: string,
   findings: readonly Finding[] = listWorkspaceFindings(data),
+  unreadableRecordCount = 0,
 ): string {
   const topics: ScoredRecord[] = [];
   const groups: ScoredRecord[] = [];
@@ -59,7 +60,8 @@ export function serializeWorkspace(
     format: WORKSPACE_FILE_FORMAT,
     schemaVersion: SCHEMA_VERSION,
     exportedAt,
-    disclaimer: DISCLAIMER,
+    disclaimer: formatDisclaimer(unreadableRecordCount),
+    unreadableRecordCount,
     workspace: data.workspace,
     assumptions: data.assumptions,
     topics,

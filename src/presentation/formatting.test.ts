@@ -2,6 +2,7 @@ import {
   formatBytes,
   formatCompactNumber,
   formatDuration,
+  formatMessageRate,
   formatNumber,
   formatRetention,
   formatTruncatedList,
@@ -48,4 +49,14 @@ test.each([
   [1, 'a and 2 more'],
 ])('formatTruncatedList with maxItemCount %i returns "%s"', (maxItemCount, expectedText) => {
   expect(formatTruncatedList(['a', 'b', 'c'], maxItemCount)).toBe(expectedText);
+});
+
+test.each([
+  [0, '0 msgs/s'],
+  [0.1, '0.1 msgs/s'],
+  [10 / 3_600, '10 msgs/h'],
+  [1 / 86_400, '1 msgs/d'],
+  [1e-12, '<0.01 msgs/d'],
+])('formatMessageRate(%p) returns "%s"', (rate, expectedText) => {
+  expect(formatMessageRate(rate)).toBe(expectedText);
 });

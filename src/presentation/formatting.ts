@@ -60,8 +60,17 @@ export function formatPercent(fraction: number): string {
   return `${formatNumber(fraction * 100, 1)}%`;
 }
 
+/** A rate that two decimals would round by over 5% is given per hour or per day: "10 msgs/h". */
 export function formatMessageRate(messagesPerSecond: number): string {
-  return `${formatNumber(messagesPerSecond)} msgs/s`;
+  const magnitude = Math.abs(messagesPerSecond);
+  if (magnitude === 0 || magnitude >= 0.1) {
+    return `${formatNumber(messagesPerSecond)} msgs/s`;
+  }
+  if (magnitude * SECONDS_PER_HOUR >= 0.1) {
+    return `${formatNumber(messagesPerSecond * SECONDS_PER_HOUR)} msgs/h`;
+  }
+  const dailyText = formatNumber(messagesPerSecond * SECONDS_PER_DAY);
+  return `${dailyText === '0' ? '<0.01' : dailyText} msgs/d`;
 }
 
 /** Formats a count with its noun: "1 topic", "1,200 topics". */

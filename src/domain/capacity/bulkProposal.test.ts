@@ -24,7 +24,13 @@ test('applies the growth assumption', () => {
 test('neither changes nor counts a topic with spare capacity', () => {
   expect(planTopic({partitions: 24, replicationFactor: 5})).toEqual({
     proposals: [],
-    skippedCounts: {internalTopic: 0, existingProposal: 0, partitionLimit: 0, needsData: 0},
+    skippedCounts: {
+      internalTopic: 0,
+      streamsTopic: 0,
+      existingProposal: 0,
+      partitionLimit: 0,
+      needsData: 0,
+    },
   });
 });
 
@@ -66,3 +72,12 @@ test('applyTopicProposal does not mutate the stored topic', () => {
 
   expect(proposal.topic.proposedPartitions).toBeNull();
 });
+
+test.each(['fraud-counts-changelog', 'fraud-by-card-repartition'])(
+  'skips the Kafka Streams topic %s',
+  name => {
+    const result = planBulkProposal([buildTopic({name, partitions: 1})], buildAssumptions());
+
+    expect(result).toMatchObject({proposals: [], skippedCounts: {streamsTopic: 1}});
+  },
+);

@@ -11,7 +11,8 @@ export type TopicProposal = {
   requiredPartitions: number | null;
 };
 
-export type SkipReason = 'internalTopic' | 'existingProposal' | 'partitionLimit' | 'needsData';
+export type SkipReason =
+  'internalTopic' | 'streamsTopic' | 'existingProposal' | 'partitionLimit' | 'needsData';
 
 export type BulkProposal = {
   /** In the order of the input. */
@@ -19,6 +20,11 @@ export type BulkProposal = {
   /** Counts the topics that get no proposal although they are, or may be, short. */
   skippedCounts: Record<SkipReason, number>;
 };
+
+/** Kafka Streams creates these topics, and stops when their partition count differs from its own. */
+function isStreamsTopic(topicName: string): boolean {
+  return topicName.endsWith('-changelog') || topicName.endsWith('-repartition');
+}
 
 function hasProposal(currentValue: number | null, proposedValue: number | null): boolean {
   return proposedValue !== null && proposedValue !== currentValue;
@@ -37,6 +43,9 @@ function planTopicProposal(
 
   if (isInternalTopic(topic.name)) {
     return needsPartitions || needsReplicas ? 'internalTopic' : null;
+  }
+  if (isStreamsTopic(topic.name)) {
+    return needsPartitions || needsReplicas ? 'streamsTopic' : null;
   }
   if (!needsPartitions && !needsReplicas) {
     return requiredPartitions === null || topic.replicationFactor === null ? 'needsData' : null;
@@ -66,7 +75,13 @@ export function planBulkProposal(
   assumptions: AssumptionValues,
 ): BulkProposal {
   const proposals: TopicProposal[] = [];
-  const skippedCounts = {internalTopic: 0, existingProposal: 0, partitionLimit: 0, needsData: 0};
+  const skippedCounts = {
+    internalTopic: 0,
+    streamsTopic: 0,
+    existingProposal: 0,
+    partitionLimit: 0,
+    needsData: 0,
+  };
   for (const topic of topics) {
     const result = planTopicProposal(topic, assumptions);
     if (typeof result === 'string') {

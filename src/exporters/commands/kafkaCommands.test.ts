@@ -119,6 +119,7 @@ test.each([
   '--all-groups',
   '-x\nkubectl\r\n%s \\n',
   'trailing newlines\n\n',
+  'billing\u202Ecnys',
   '支付\t😀',
 ])('passes the group id %j as one unchanged argument', groupId => {
   expectGroupArgument(groupId);

@@ -21,6 +21,7 @@ import {
   renderExcerpt,
   renderOmissionNotice,
   renderOwner,
+  renderRisk,
   renderSection,
   renderTable,
 } from './components';
@@ -28,7 +29,10 @@ import {listFindingFigures} from './findingFigures';
 import {buildHtml} from './html';
 import type {Html} from './html';
 
+/** The findings with figures and evidence. Any others get one line each. */
+const MAX_DETAILED_COUNT = 20;
 const MAX_FINDING_COUNT = 100;
+const MAX_OTHER_RECORD_COUNT = 40;
 const MAX_EVIDENCE_COUNT = 3;
 const MAX_EVIDENCE_LENGTH = 360;
 const MAX_EVIDENCE_LINE_COUNT = 4;
@@ -70,23 +74,59 @@ ${finding.alerts.map(alert => renderAlert(alert, finding))}
 <p class="caption">${listFindingFigures(finding, assumptions).join(' · ')}</p>`;
 }
 
-/** Omits healthy records first, because an alert adds no points. Keeps the order of `findings`. */
-function selectFindings(findings: readonly Finding[]): Finding[] {
-  const selectedFindings = new Set(
-    findings
-      .filter(needsAttention)
-      .concat(findings.slice(0, MAX_FINDING_COUNT).filter(finding => !needsAttention(finding)))
-      .slice(0, MAX_FINDING_COUNT),
+function renderCompactTable(findings: readonly Finding[], assumptions: AssumptionValues): Html {
+  return renderTable<Finding>(
+    [
+      {
+        title: 'Risk',
+        widthPercent: 13,
+        renderCell: ({risk, alerts}) => renderRisk(risk, alerts.length > 0),
+      },
+      {
+        title: 'Topic or group',
+        widthPercent: 29,
+        renderCell: ({name}) => buildHtml`<p class="name">${name}</p>`,
+      },
+      {
+        title: 'Finding',
+        widthPercent: 40,
+        renderCell: finding => [
+          finding.alerts.map(alert => renderBadge(ALERT_DETAILS[alert].label, ALERT_TONES[alert])),
+          describeFinding(finding, assumptions),
+        ],
+      },
+      {title: 'Owner', widthPercent: 18, renderCell: ({owner}) => renderOwner(owner)},
+    ],
+    findings,
+    'compact',
   );
-  return findings.filter(finding => selectedFindings.has(finding));
 }
 
-export function renderFindingsSection(source: ExportSource): Html | null {
-  const {data, findings} = source;
+/** The records that need no attention, at one line each. */
+export function renderOtherRecordsSection(source: ExportSource): Html | null {
+  const findings = source.findings.filter(finding => !needsAttention(finding));
   if (findings.length === 0) {
     return null;
   }
-  const listedFindings = selectFindings(findings);
+  const listedFindings = findings.slice(0, MAX_OTHER_RECORD_COUNT);
+  const counts = {
+    listedCount: listedFindings.length,
+    totalCount: findings.length,
+    noun: 'other record',
+  };
+  return renderSection({title: 'Other topics and groups'}, [
+    renderOmissionNotice(counts, source),
+    renderCompactTable(listedFindings, source.data.assumptions),
+  ]);
+}
+
+export function renderFindingsSection(source: ExportSource): Html | null {
+  const {data} = source;
+  const findings = source.findings.filter(needsAttention);
+  if (findings.length === 0) {
+    return null;
+  }
+  const listedFindings = findings.slice(0, MAX_FINDING_COUNT);
   const evidenceByEntityId = groupByKey(data.evidence, entry => entry.entityId);
   const table = renderTable<Finding>(
     [
@@ -105,11 +145,19 @@ export function renderFindingsSection(source: ExportSource): Html | null {
         renderCell: ({owner}) => renderOwner(owner),
       },
     ],
-    listedFindings,
+    listedFindings.slice(0, MAX_DETAILED_COUNT),
   );
   const counts = {listedCount: listedFindings.length, totalCount: findings.length, noun: 'finding'};
-  return renderSection({title: 'Findings', note: 'Current values, highest risk first.'}, [
-    renderOmissionNotice(counts, source),
-    table,
-  ]);
+  return renderSection(
+    {
+      title: 'Findings',
+      note: 'What needs attention, by its score in Review: current values, plus any proposed partition decrease.',
+    },
+    [
+      renderOmissionNotice(counts, source),
+      table,
+      listedFindings.length > MAX_DETAILED_COUNT &&
+        buildHtml`<h3>Further findings</h3>${renderCompactTable(listedFindings.slice(MAX_DETAILED_COUNT), data.assumptions)}`,
+    ],
+  );
 }

@@ -1,3 +1,5 @@
+import {revealBidiControls} from '../../domain/text';
+
 /** Markup that needs no further escaping. */
 export type Html = {readonly markup: string};
 
@@ -5,7 +7,7 @@ export type Html = {readonly markup: string};
 export type HtmlContent = Html | string | number | false | null | readonly HtmlContent[];
 
 function escapeHtml(text: string): string {
-  return text.replace(/[&<>"']/g, character => `&#${character.charCodeAt(0)};`);
+  return revealBidiControls(text).replace(/[&<>"']/g, character => `&#${character.charCodeAt(0)};`);
 }
 
 function renderContent(content: HtmlContent): string {

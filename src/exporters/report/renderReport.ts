@@ -6,7 +6,7 @@ import {renderAssumptionsSection} from './assumptionsSection';
 import {renderComparisonSection} from './comparisonSection';
 import {renderDecisionsSection} from './decisionsSection';
 import {renderDrainSection} from './drainSection';
-import {renderFindingsSection} from './findingsSection';
+import {renderFindingsSection, renderOtherRecordsSection} from './findingsSection';
 import {buildHtml} from './html';
 import type {Html} from './html';
 import {renderSignOffSection} from './signOffSection';
@@ -41,12 +41,13 @@ ${STYLE_ELEMENT}
 <body>
 ${renderHeader(source)}
 ${renderSummarySection(source)}
-${renderAssumptionsSection(data.assumptions)}
+${renderSignOffSection(source)}
 ${renderFindingsSection(source)}
 ${renderComparisonSection(comparison, source)}
 ${renderDrainSection(comparison.changedFindings, source)}
 ${renderDecisionsSection(source)}
-${renderSignOffSection(source)}
+${renderOtherRecordsSection(source)}
+${renderAssumptionsSection(data.assumptions)}
 </body>
 </html>
 `.markup;

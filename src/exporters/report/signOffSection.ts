@@ -88,7 +88,7 @@ export function renderSignOffSection(source: ExportSource): Html {
     totalCount: acceptedChanges.length,
     noun: 'accepted change',
   };
-  return renderSection({title: 'Sign-off', isUnsplit: true}, [
+  return renderSection({title: 'Sign-off'}, [
     renderOmissionNotice(counts, source),
     listedChanges.length > 0 && renderTable(COLUMNS, listedChanges, 'compact'),
     renderForm(acceptedChanges, source),

@@ -84,7 +84,7 @@ header { padding-top: 12px; border-top: 4px solid ${accent}; }
 .legend svg { display: inline-block; width: 16px; height: 8px; margin-right: 5px; }
 .form { margin-top: 12px; }
 .checkbox { display: inline-block; width: 11px; height: 11px; margin-right: 7px; border: 1px solid ${text}; border-radius: 3px; vertical-align: -1px; }
-.signature-line { margin-top: 40px; padding-top: 3px; border-top: 1px solid ${text}; }
+.signature-line { margin-top: 28px; padding-top: 3px; border-top: 1px solid ${text}; }
 ${TONE_RULES.join('\n')}
 ${WEBKIT_HEADER_RULES}
 `;

@@ -12,6 +12,7 @@ const SKIP_REASON_TEXTS: {reason: SkipReason; text: string}[] = [
   {reason: 'existingProposal', text: 'with a proposal already'},
   {reason: 'partitionLimit', text: 'at the partition limit'},
   {reason: 'internalTopic', text: 'internal to Kafka'},
+  {reason: 'streamsTopic', text: 'managed by Kafka Streams'},
   {reason: 'needsData', text: 'with missing data'},
 ];
 

@@ -49,8 +49,9 @@ export const STORAGE_PLATES: PlateSource[] = [
 
       Raising retention needs no restart. The command below goes from 6 h to 24 h, which takes up to
       4 times the disk. Check the free space and the current value first: on a topic that keeps more
-      than 24 h, it deletes data. Check \`retention.bytes\` too: it can delete sooner, and this app
-      does not model it.`,
+      than 24 h, it deletes data. Check \`retention.bytes\` too: it can delete sooner.
+
+      Strimzi reverts the command within two minutes: set \`spec.config\` on the KafkaTopic instead.`,
     codeLines: [
       'kafka-configs.sh --alter \\',
       '  --bootstrap-server "$BOOTSTRAP" \\',
