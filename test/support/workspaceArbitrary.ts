@@ -44,9 +44,9 @@ const topicFields = createRecordArbitrary({
   topicResource: fc.option(
     createRecordArbitrary({
       operator: fc.constantFrom('strimzi', 'confluent', 'koperator', 'aiven'),
-      isManaged: fc.boolean(),
       name: nonEmptyText,
       namespace: fc.option(text),
+      isManaged: fc.boolean(),
     }),
   ),
   owner: text,

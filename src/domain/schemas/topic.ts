@@ -44,6 +44,14 @@ export const topicNameSchema = createTextSchema('Topic name', MAX_TOPIC_NAME_LEN
   .regex(/^[a-zA-Z0-9._-]*$/, 'Topic names use only letters, digits, ".", "_" and "-".')
   .regex(/^(?!\.\.?$)/, 'Kafka does not allow "." or ".." as a topic name.');
 
+/** Which planner proposed `proposedValue`: a group's recovery plan, or Propose capacity for null. */
+const proposalOriginSchema = z.object({
+  field: z.string(),
+  proposedValue: z.number(),
+  groupRecordId: idSchema.nullable(),
+});
+export type ProposalOrigin = z.infer<typeof proposalOriginSchema>;
+
 export const topicSchema = z.object({
   id: idSchema,
   workspaceId: idSchema,
@@ -90,6 +98,7 @@ export const topicSchema = z.object({
   minInSyncReplicas: createCountSchema('min.insync.replicas', MAX_REPLICATION_FACTOR).nullable(),
   topicResource: topicResourceSchema.nullable().default(null),
   placementSummary: placementSummarySchema.nullable().default(null),
+  proposalOrigins: z.array(proposalOriginSchema).default([]),
   owner: ownerSchema,
   notes: notesSchema,
 });
@@ -125,6 +134,7 @@ export function createTopic(
     minInSyncReplicas: fields.minInSyncReplicas ?? null,
     topicResource: fields.topicResource ?? null,
     placementSummary: fields.placementSummary ?? null,
+    proposalOrigins: fields.proposalOrigins ?? [],
     owner: fields.owner ?? '',
     notes: fields.notes ?? '',
   };
