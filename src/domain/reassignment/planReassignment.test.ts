@@ -1,0 +1,274 @@
+import {buildPlannerInput, runPlanner} from '../../../test/support/plannerBuilders';
+import {runTaskInSlices} from '../../tasks/runTask';
+import {planReassignment} from './planReassignment';
+
+/** Returns each batch as an object of target replicas by partition. */
+function planBatches(fields) {
+  const {plan} = runPlanner(buildPlannerInput(fields));
+  return plan.batches.map(batch =>
+    Object.fromEntries(batch.map(move => [move.partition, move.targetReplicas])),
+  );
+}
+
+function planUsage(fields, key) {
+  return runPlanner(buildPlannerInput(fields)).plan.brokers.map(broker => broker.after[key]);
+}
+
+function findReason(fields) {
+  return runPlanner(buildPlannerInput(fields)).reason;
+}
+
+const repeatPartition = (count, partition) => Array.from({length: count}, () => partition);
+
+describe('plans', () => {
+  test('moves nothing when the goal is met', () => {
+    expect(planBatches({racks: 'ab', partitions: [[[1, 2], 50]], balanceTolerance: 0.05})).toEqual(
+      [],
+    );
+  });
+
+  test('moves nothing in a cluster without partitions', () => {
+    expect(planBatches({racks: 'ab', partitions: [], balanceTolerance: 0.05})).toEqual([]);
+  });
+
+  test('relieves a disk at 90 of 85 with the smallest partition that is enough', () => {
+    const partitions = [
+      [[1], 50],
+      [[1], 30],
+      [[1], 6],
+      [[1], 4],
+    ];
+
+    expect(planBatches({racks: '--', partitions})).toEqual([{2: [2]}]);
+  });
+
+  test('replaces a removed broker within its rack and at its index', () => {
+    expect(planBatches({racks: 'abab', partitions: [[[2, 1], 10]], removedBrokerIds: [2]})).toEqual(
+      [{0: [4, 1]}],
+    );
+  });
+
+  test('appends a new replica in the unused rack', () => {
+    expect(
+      planBatches({racks: 'abac', partitions: [[[2, 1], 10]], replicationFactors: {orders: 3}}),
+    ).toEqual([{0: [2, 1, 4]}]);
+  });
+
+  test('drops the replica on the full disk, so that nothing is copied', () => {
+    const partitions = [
+      [[1, 2, 3], 20],
+      [[2], 70, 'payments'],
+    ];
+
+    expect(planBatches({racks: '---', partitions, replicationFactors: {orders: 2}})).toEqual([
+      {0: [1, 3]},
+    ]);
+  });
+
+  test('frees a disk in an earlier batch than the copy that needs the space', () => {
+    // Only broker 2 can hold 60 bytes, and only after its 30 have left.
+    const fields = {
+      racks: '---',
+      diskBytes: [100, 100, 50],
+      partitions: [
+        [[1], 60],
+        [[2], 30],
+      ],
+      removedBrokerIds: [1],
+    };
+
+    expect(planBatches(fields)).toEqual([{1: [3]}, {0: [2]}]);
+  });
+
+  test('keeps batches within maxBatchSize', () => {
+    const batches = planBatches({
+      racks: '--',
+      partitions: repeatPartition(25, [[1], 1]),
+      removedBrokerIds: [1],
+      maxBatchSize: 10,
+    });
+
+    expect(batches.map(batch => Object.keys(batch).length)).toEqual([10, 10, 5]);
+  });
+
+  test('gives a new broker half of each topic', () => {
+    const partitions = [
+      ...repeatPartition(4, [[1], 10]),
+      ...repeatPartition(4, [[1], 10, 'payments']),
+    ];
+    const {plan} = runPlanner(buildPlannerInput({racks: '--', partitions, balanceTolerance: 0.05}));
+
+    expect(
+      plan.batches
+        .flat()
+        .map(move => move.topic)
+        .sort(),
+    ).toEqual(['orders', 'orders', 'payments', 'payments']);
+  });
+
+  test('balances replica counts when sizes are unknown', () => {
+    const partitions = repeatPartition(9, [[1, 2], null]);
+
+    expect(planUsage({racks: '---', partitions, balanceTolerance: 0.05}, 'replicaCount')).toEqual([
+      6, 6, 6,
+    ]);
+  });
+
+  test('balances bytes when disk sizes are unknown', () => {
+    const partitions = [
+      [[1], 600],
+      [[1], 300],
+      [[1], 200],
+      [[1], 100],
+    ];
+
+    expect(
+      planUsage({racks: '--', diskBytes: null, partitions, balanceTolerance: 0.05}, 'sizeBytes'),
+    ).toEqual([600, 600]);
+  });
+
+  test('spreads the preferred leaders of the partitions that it changes', () => {
+    const fields = {
+      racks: '---',
+      partitions: repeatPartition(6, [[1, 2], 10]),
+      replicationFactors: {orders: 3},
+      balancesLeaders: true,
+    };
+
+    expect(planUsage(fields, 'leaderCount')).toEqual([2, 2, 2]);
+  });
+
+  test('never copies to a fenced broker', () => {
+    const partitions = [
+      [[1], 10],
+      [[3], 60],
+    ];
+
+    expect(planBatches({racks: '---', partitions, removedBrokerIds: [1], fencedIds: [2]})).toEqual([
+      {0: [3]},
+    ]);
+  });
+
+  test('does not move a partition that keeps a replica on a fenced broker', () => {
+    const partitions = [
+      [[1, 2], 10],
+      [[1], 80],
+    ];
+
+    expect(planBatches({racks: '---', partitions, fencedIds: [2]})).toEqual([{1: [3]}]);
+  });
+
+  test('leaves other topics, full disks and shared racks alone when the goal is only replication', () => {
+    const fields = {
+      racks: 'aab',
+      partitions: [
+        [[2], 5],
+        [[1, 2], 50, 'payments'],
+        [[1], 40, 'payments'],
+      ],
+      replicationFactors: {orders: 2},
+      relievesDisks: false,
+      repairsRackSpread: false,
+    };
+
+    expect(planBatches(fields)).toEqual([{0: [2, 3]}]);
+  });
+
+  test('stops when cancelled', async () => {
+    const task = planReassignment(buildPlannerInput({racks: '--', partitions: [[[1], 10]]}));
+    const isCancelled = jest.fn().mockReturnValueOnce(false).mockReturnValue(true);
+
+    expect(await runTaskInSlices(task, {isCancelled})).toBeNull();
+  });
+});
+
+describe('refusals', () => {
+  test('names the topic that has more replicas than brokers remain', () => {
+    expect(findReason({racks: 'abc', partitions: [[[1, 2, 3], 1]], removedBrokerIds: [3]})).toEqual(
+      {kind: 'tooFewBrokers', topic: 'orders', replicationFactor: 3, brokerCount: 2},
+    );
+  });
+
+  test('refuses a factor below min.insync.replicas', () => {
+    const fields = {
+      racks: 'abc',
+      partitions: [[[1, 2, 3], 1]],
+      replicationFactors: {orders: 1},
+      minInSyncReplicas: {orders: 2},
+    };
+
+    expect(findReason(fields)).toEqual({
+      kind: 'belowMinInSync',
+      topic: 'orders',
+      replicationFactor: 1,
+      minInSyncReplicas: 2,
+    });
+  });
+
+  test('gives the space that the cluster lacks', () => {
+    expect(
+      findReason({
+        racks: '--',
+        partitions: [
+          [[1], 50],
+          [[2], 50],
+        ],
+        removedBrokerIds: [2],
+      }),
+    ).toEqual({kind: 'diskSpace', rack: null, requiredBytes: 100, availableBytes: 85});
+  });
+
+  test('names the one rack that lacks space', () => {
+    expect(
+      findReason({
+        racks: 'aab',
+        partitions: [
+          [[1, 3], 45],
+          [[2, 3], 45],
+        ],
+      }),
+    ).toEqual({kind: 'diskSpace', rack: 'b', requiredBytes: 90, availableBytes: 85});
+  });
+
+  test.each([
+    [90, null, 'disk'],
+    [60, 0.05, 'balance'],
+  ])(
+    'names a partition of %d bytes that no broker can hold at tolerance %s',
+    (sizeBytes, balanceTolerance, limit) => {
+      expect(
+        findReason({racks: '--', partitions: [[[1], sizeBytes]], balanceTolerance}),
+      ).toMatchObject({kind: 'partitionSize', partition: {partition: 0}, limit});
+    },
+  );
+
+  test('refuses a change that cannot finish without a fenced broker', () => {
+    expect(
+      findReason({
+        racks: '----',
+        partitions: [[[1, 2], 1]],
+        replicationFactors: {orders: 3},
+        fencedIds: [2],
+      }),
+    ).toEqual({kind: 'fencedBrokers', topic: 'orders', brokerIds: [2]});
+  });
+
+  test('refuses a cluster in which only some brokers have a rack', () => {
+    expect(findReason({racks: 'ab-', partitions: [[[1, 2], 1]]})).toEqual({
+      kind: 'missingRacks',
+      brokerIds: [3],
+    });
+  });
+
+  test('reports "not found" when the data fits in total but it finds no placement', () => {
+    const partitions = [
+      [[1], 50],
+      [[2], 50],
+      [[3], 50],
+    ];
+
+    expect(
+      runPlanner(buildPlannerInput({racks: '---', partitions, removedBrokerIds: [3]})).kind,
+    ).toBe('notFound');
+  });
+});

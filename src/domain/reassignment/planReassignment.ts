@@ -1,0 +1,76 @@
+import {visitItems} from '../../tasks/passes';
+import {scaleProgress} from '../../tasks/runTask';
+import type {IncrementalTask} from '../../tasks/runTask';
+import {sumBy} from '../sumBy';
+import {balanceLeaders, restoreReplicaOrder} from './planner/balanceLeaders';
+import {makeBalancingMoves} from './planner/balancingMoves';
+import {buildModel} from './planner/buildModel';
+import {buildPlan} from './planner/buildPlan';
+import {findLoadInfeasibility, findReplicaInfeasibility} from './planner/feasibility';
+import {improvePlacement} from './planner/improvePlacement';
+import {assignLoadLimits, calculateLoadDemand} from './planner/loadLimits';
+import {getViolation, listViolatingBrokers} from './planner/model';
+import type {PartitionNode, PlacementModel} from './planner/model';
+import {keepsFencedReplica} from './planner/replicaRules';
+import {makeRequiredMoves} from './planner/requiredMoves';
+import {listConstrainedBrokers} from './planner/scheduleCopies';
+import {sortBySize} from './planner/sortBySize';
+import type {PlannerGoal, PlannerInput, PlannerResult} from './types';
+
+/** A goal that sets no load target changes only the partitions that it names. */
+function listMovablePartitions(model: PlacementModel, goal: PlannerGoal): PartitionNode[] {
+  if (!goal.relievesDisks && goal.balanceTolerance === null) {
+    return model.invalidPartitions;
+  }
+  return model.brokers.some(broker => broker.input.isFenced)
+    ? model.partitions.filter(partition => !keepsFencedReplica(partition))
+    : model.partitions;
+}
+
+function describeNotFound(model: PlacementModel): PlannerResult {
+  const brokers =
+    getViolation(model) > 0 ? listViolatingBrokers(model) : listConstrainedBrokers(model);
+  return {kind: 'notFound', brokerIds: brokers.map(broker => broker.input.id)};
+}
+
+/** Plans the fewest copied bytes that reach `input.goal`. The same input gives the same plan. */
+export function* planReassignment(input: PlannerInput): IncrementalTask<PlannerResult> {
+  const {goal} = input;
+  const model = yield* scaleProgress(buildModel(input), 0, 0.2);
+  const replicaReason = findReplicaInfeasibility(model, input);
+  if (replicaReason !== null) {
+    return {kind: 'impossible', reason: replicaReason};
+  }
+  const demand = calculateLoadDemand(model);
+  assignLoadLimits(model, goal, demand);
+  const loadReason = findLoadInfeasibility(model, demand);
+  if (loadReason !== null) {
+    return {kind: 'impossible', reason: loadReason};
+  }
+
+  // Copies must fill every deficit, and supply whatever the destinations cannot keep.
+  const keptLoad = sumBy(model.destinations, broker => Math.min(broker.load, broker.maxLoad));
+  const loadBound = Math.max(model.deficit, demand.totalLoad - keptLoad);
+
+  const invalidPartitions = yield* scaleProgress(sortBySize(model.invalidPartitions), 0.2, 0.22);
+  yield* scaleProgress(makeRequiredMoves(model, invalidPartitions), 0.22, 0.35);
+  const lowerBound = Math.max(loadBound, model.copiedSize);
+
+  const partitions = yield* scaleProgress(
+    sortBySize(listMovablePartitions(model, goal)),
+    0.35,
+    0.4,
+  );
+  yield* scaleProgress(makeBalancingMoves(model, partitions), 0.4, 0.5);
+  const notFound = describeNotFound(model);
+  if (!(yield* scaleProgress(improvePlacement(model, partitions, lowerBound), 0.5, 0.85))) {
+    return notFound;
+  }
+
+  yield* scaleProgress(visitItems(partitions, restoreReplicaOrder), 0.85, 0.88);
+  if (goal.balancesLeaders) {
+    yield* scaleProgress(balanceLeaders(model, partitions), 0.88, 0.95);
+  }
+  const plan = yield* scaleProgress(buildPlan(model, partitions, input.maxBatchSize), 0.95, 1);
+  return {kind: 'planned', plan};
+}

@@ -1,0 +1,165 @@
+import {
+  applyMove,
+  calculateCopyChange,
+  calculateViolationChange,
+  getViolation,
+  listViolatingBrokers,
+} from './model';
+import type {PartitionNode, PlacementModel, ReplicaMove} from './model';
+import type {MoveSampler} from './MoveSampler';
+import {canScheduleCopies} from './scheduleCopies';
+import {calculateRackSkew} from './topicSpread';
+
+export type SearchOptions = {
+  /** The partitions that may differ from the initial placement, largest first. */
+  partitions: readonly PartitionNode[];
+  /** The present skew and the most that is free of penalty. Null ignores topic spread. */
+  skew: {initial: number; limit: number} | null;
+};
+
+const MAX_CHAIN_LENGTH = 4;
+
+/** Each copy costs this share of the mean partition size, so that ties go to the shorter plan. */
+const COPY_OVERHEAD_SHARE = 0.005;
+
+/** The cost of a byte of skew above its limit. Above 1, removing it is worth a copy. */
+const SKEW_WEIGHT = 2;
+
+// The cost of a byte outside a broker's range rises while the placement is invalid, and falls
+// while it is valid. Past the maximum it restarts, which lets the search leave a dead end.
+const MIN_VIOLATION_WEIGHT = 1.5;
+const MAX_VIOLATION_WEIGHT = 1e9;
+const VIOLATION_WEIGHT_FACTOR = 1.1;
+
+/** Smaller gains are not worth checking that the copies can be ordered. */
+const MIN_GAIN_SHARE = 0.0003;
+
+/**
+ * Threshold accepting over chains of moves. A chain starts with a random move and continues with
+ * moves that repair the brokers that are then outside their range.
+ */
+export class LocalSearch {
+  private skew: number;
+  private violationWeight = MIN_VIOLATION_WEIGHT;
+  private bestCost = Infinity;
+  private movesSinceBest: ReplicaMove[] = [];
+
+  constructor(
+    private readonly model: PlacementModel,
+    private readonly sampler: MoveSampler,
+    private readonly options: SearchOptions,
+  ) {
+    this.skew = options.skew?.initial ?? 0;
+    this.recordIfBest();
+  }
+
+  hasValidPlacement(): boolean {
+    return this.bestCost < Infinity;
+  }
+
+  getSkewAboveLimit(): number {
+    return Math.max(0, this.skew - (this.options.skew?.limit ?? 0));
+  }
+
+  /** Keeps one chain of moves if it adds less than a random share of `threshold` to the cost. */
+  tryChain(threshold: number): void {
+    const maxCost = this.calculatePenalizedCost() + threshold * this.sampler.drawFraction();
+    const startLength = this.movesSinceBest.length;
+    let move =
+      (this.sampler.drawFraction() < 0.5 ? this.drawRepair(null) : null) ?? this.sampler.drawMove();
+    for (let length = 1; move !== null; length += 1) {
+      this.applyTrackedMove(move);
+      this.movesSinceBest.push(move);
+      if (this.recordIfBest() || this.calculatePenalizedCost() <= maxCost) {
+        this.adaptViolationWeight();
+        return;
+      }
+      move = length < MAX_CHAIN_LENGTH ? this.drawRepair(move) : null;
+    }
+    this.revertMoves(startLength);
+    this.adaptViolationWeight();
+  }
+
+  /** Returns the model to the cheapest valid placement so far, if there is one. */
+  restoreBest(): void {
+    if (this.hasValidPlacement()) {
+      this.revertMoves(0);
+    }
+  }
+
+  private calculateCost(): number {
+    const {copiedSize, copyCount, meanSize} = this.model;
+    return (
+      copiedSize +
+      copyCount * meanSize * COPY_OVERHEAD_SHARE +
+      this.getSkewAboveLimit() * SKEW_WEIGHT
+    );
+  }
+
+  private calculatePenalizedCost(): number {
+    return this.calculateCost() + getViolation(this.model) * this.violationWeight;
+  }
+
+  private adaptViolationWeight(): void {
+    const factor =
+      getViolation(this.model) > 0 ? VIOLATION_WEIGHT_FACTOR : 1 / VIOLATION_WEIGHT_FACTOR;
+    const weight = this.violationWeight * factor;
+    this.violationWeight =
+      weight < MIN_VIOLATION_WEIGHT || weight > MAX_VIOLATION_WEIGHT
+        ? MIN_VIOLATION_WEIGHT
+        : weight;
+  }
+
+  private drawRepair(previousMove: ReplicaMove | null): ReplicaMove | null {
+    const broker =
+      getViolation(this.model) > 0 && this.sampler.drawItem(listViolatingBrokers(this.model));
+    if (!broker) {
+      return null;
+    }
+    return this.sampler.drawRepair(broker, move =>
+      move.partition === previousMove?.partition &&
+      move.destination === previousMove.source &&
+      move.source === previousMove.destination
+        ? Infinity
+        : calculateCopyChange(move) + calculateViolationChange(move) * this.violationWeight,
+    );
+  }
+
+  private recordIfBest(): boolean {
+    const isBest =
+      getViolation(this.model) === 0 &&
+      this.calculateCost() < this.bestCost * (1 - MIN_GAIN_SHARE) &&
+      canScheduleCopies(this.model, this.options.partitions);
+    if (isBest) {
+      this.bestCost = this.calculateCost();
+      this.movesSinceBest = [];
+    }
+    return isBest;
+  }
+
+  private calculateAffectedSkew({partition, source, destination}: ReplicaMove): number {
+    if (this.options.skew === null) {
+      return 0;
+    }
+    const sourceSkew = calculateRackSkew(partition.topic, source.rack);
+    return source.rack === destination.rack
+      ? sourceSkew
+      : sourceSkew + calculateRackSkew(partition.topic, destination.rack);
+  }
+
+  private applyTrackedMove(move: ReplicaMove): void {
+    this.skew -= this.calculateAffectedSkew(move);
+    applyMove(this.model, move);
+    this.skew += this.calculateAffectedSkew(move);
+    this.sampler.recordMove(move);
+  }
+
+  /** Reverts all but the first `keptCount` of the moves since the best placement. */
+  private revertMoves(keptCount: number): void {
+    for (const {partition, source, destination} of this.movesSinceBest
+      .splice(keptCount)
+      .reverse()) {
+      this.applyTrackedMove({partition, source: destination, destination: source});
+    }
+  }
+}

@@ -1,0 +1,122 @@
+import {runPasses, visitItems} from '../../../tasks/passes';
+import {scaleProgress} from '../../../tasks/runTask';
+import type {IncrementalTask} from '../../../tasks/runTask';
+import {sumBy} from '../../sumBy';
+import {LocalSearch} from './LocalSearch';
+import type {SearchOptions} from './LocalSearch';
+import {isNearEmpty, setReplicas} from './model';
+import type {PartitionNode, PlacementModel} from './model';
+import {MoveSampler} from './MoveSampler';
+import {calculateTotalSkew, listNewBrokers} from './topicSpread';
+
+/** The search stops at a plan that copies at most this multiple of the lower bound. */
+const SUFFICIENT_RATIO = 1.004;
+
+/** With new brokers, the share of all data that may lie outside an even spread of its topic. */
+const MAX_SKEW_SHARE = 0.045;
+
+/** An even spread may cost this multiple of the cheapest plan found. */
+const MAX_SPREAD_RATIO = 1.09;
+
+/** In a larger cluster, the search is too short to add to the spread that the sweeps reach. */
+const MAX_SPREAD_PARTITION_COUNT = 10_000;
+
+const ROUND_COUNT = 24;
+
+/** A round tries this many chains of moves for each partition, up to the maximum. */
+const CHAINS_PER_PARTITION = 15;
+const MAX_CHAINS_PER_ROUND = 1_000;
+
+/** The thresholds that rounds start with, in turn, as shares of the mean size of a copy. */
+const START_THRESHOLD_SHARES = [0.02, 0.2, 2];
+
+/** Below this many partitions, even the near-empty ones are worth trying. */
+const SMALL_CLUSTER_PARTITION_COUNT = 30;
+
+/** Leaves the best valid placement in `model`, and returns false if it found none. */
+function* runSearch(
+  model: PlacementModel,
+  options: SearchOptions,
+  lowerBound: number,
+): IncrementalTask<boolean> {
+  const sampler = new MoveSampler(model);
+  const search = new LocalSearch(model, sampler, options);
+
+  function isSufficient(): boolean {
+    return (
+      search.hasValidPlacement() &&
+      search.getSkewAboveLimit() === 0 &&
+      model.copiedSize <= lowerBound * SUFFICIENT_RATIO
+    );
+  }
+
+  if (isSufficient()) {
+    return true;
+  }
+  const isSmallCluster = options.partitions.length < SMALL_CLUSTER_PARTITION_COUNT;
+  const indexing = visitItems(options.partitions, partition => {
+    if (isSmallCluster || !isNearEmpty(model, partition)) {
+      sampler.addPartition(partition);
+    }
+  });
+  yield* scaleProgress(indexing, 0, 0);
+
+  const chainsPerRound = Math.min(
+    MAX_CHAINS_PER_ROUND,
+    (options.partitions.length + 1) * CHAINS_PER_PARTITION,
+  );
+  for (let round = 0; round < ROUND_COUNT && !isSufficient(); round += 1) {
+    const copySize = Math.max(model.meanSize, model.copiedSize / Math.max(1, model.copyCount));
+    const startThreshold =
+      copySize * (START_THRESHOLD_SHARES[round % START_THRESHOLD_SHARES.length] ?? 0);
+    let chainCount = 0;
+    const task = runPasses([
+      () => {
+        chainCount += 1;
+        const remainingShare = 1 - chainCount / chainsPerRound;
+        search.tryChain(startThreshold * remainingShare * remainingShare * remainingShare);
+        return 1 - remainingShare;
+      },
+    ]);
+    yield* scaleProgress(task, round / ROUND_COUNT, (round + 1) / ROUND_COUNT);
+    search.restoreBest();
+  }
+  return search.hasValidPlacement();
+}
+
+/**
+ * Removes the remaining violations and needless copies by local search, and returns false if it
+ * finds no valid placement. No plan copies less than `lowerBound`.
+ */
+export function* improvePlacement(
+  model: PlacementModel,
+  partitions: readonly PartitionNode[],
+  lowerBound: number,
+): IncrementalTask<boolean> {
+  const cheapestSearch = runSearch(model, {partitions, skew: null}, lowerBound);
+  const fillsNewBrokers = listNewBrokers(model).some(broker => broker.minLoad > 0);
+  if (!fillsNewBrokers || partitions.length > MAX_SPREAD_PARTITION_COUNT) {
+    return yield* cheapestSearch;
+  }
+
+  const skew = {
+    initial: yield* scaleProgress(calculateTotalSkew(model), 0, 0.1),
+    limit: sumBy(model.destinations, broker => broker.load) * MAX_SKEW_SHARE,
+  };
+  const hasSpreadPlan = yield* scaleProgress(
+    runSearch(model, {partitions, skew}, lowerBound),
+    0.1,
+    0.6,
+  );
+  const spreadSize = hasSpreadPlan ? model.copiedSize : Infinity;
+  if (spreadSize <= lowerBound * MAX_SPREAD_RATIO) {
+    return true;
+  }
+
+  const spreadReplicas = new Map(partitions.map(partition => [partition, partition.replicas]));
+  const hasPlan = yield* scaleProgress(cheapestSearch, 0.6, 1);
+  if (spreadSize <= model.copiedSize * MAX_SPREAD_RATIO) {
+    spreadReplicas.forEach((replicas, partition) => setReplicas(model, partition, replicas));
+  }
+  return hasPlan;
+}
