@@ -1,37 +1,52 @@
+import type {DecimalSeparator} from '../../../domain/parseNumber';
 import type {EntityType} from '../../../domain/schemas';
-import {isNumericField, SPREADSHEET_FIELDS} from './fields';
+import {APPLICATION_HEADERS, isNumericField, SPREADSHEET_FIELDS} from './fields';
 import type {FieldName, SpreadsheetField} from './fields';
-import {findUnit, hasAmbiguousByteUnit, normalizeLabel} from './units';
+import {resolveHeaderUnit} from './headerUnit';
+import {countsMessages, findUnit, normalizeLabel} from './units';
 import type {Unit} from './units';
 
-/** `unit` is null when the field has no units, or when the user must choose one. */
-export type MappedColumn = {columnIndex: number; unit: Unit | null};
+export type MappedColumn = {
+  columnIndex: number;
+  /** Null when the field has no units, or when the user must choose one. */
+  unit: Unit | null;
+  /** True when the user chose `unit`. It then also decides cells such as "400 Mbps". */
+  isUnitChosen?: boolean;
+  /** The user's answer for the numbers that have two readings, such as "1.250". */
+  decimalSeparator?: DecimalSeparator;
+};
 export type FieldColumn = MappedColumn & {field: SpreadsheetField};
 export type ColumnMapping = Partial<Record<FieldName, MappedColumn>>;
 
-/** A lower `rank` is a better match. `unit` is set when the header names one. */
-type HeaderMatch = {rank: number; unit?: Unit};
+const KEY_HEADER_PATTERN =
+  /^\s*(name|(kafka[ _]?)?topic([ _]?name)?|(consumer[ _]?)?group([ _]?(id|name))?)\s*$/i;
+const SCALE_PREFIX_PATTERN = /^(in)?(thousands?|millions?|k|m)/;
 
-function matchHeader(normalizedHeader: string, field: SpreadsheetField): HeaderMatch | null {
-  if (normalizedHeader === '') {
-    return null;
+/** True for the common headers of a column of topic names or group ids. */
+export function isKeyHeader(header: string): boolean {
+  return KEY_HEADER_PATTERN.test(header);
+}
+
+/** True when normalized `text` is a unit of `field`, with or without a scale. */
+function isUnitLabel(text: string, {units = []}: SpreadsheetField): boolean {
+  const unscaledText = countsMessages(units) ? text.replace(SCALE_PREFIX_PATTERN, '') : text;
+  return unscaledText === '' || [text, unscaledText].some(label => findUnit(label, units));
+}
+
+/** A header matches as an alias, with or without a unit. A lower rank is better; no match is Infinity. */
+function rankHeader(normalizedHeader: string, field: SpreadsheetField): number {
+  if (
+    normalizedHeader === normalizeLabel(field.header) &&
+    !field.aliases.includes(normalizedHeader)
+  ) {
+    return -1;
   }
-  const aliasIndex = field.aliases.indexOf(normalizedHeader);
-  if (aliasIndex >= 0) {
-    return {rank: aliasIndex};
-  }
-  if (normalizedHeader === normalizeLabel(field.header)) {
-    return {rank: -1, unit: field.units?.[0]};
-  }
-  for (const [rank, alias] of field.aliases.entries()) {
-    const unit =
+  const aliasIndex = field.aliases.findIndex(
+    alias =>
       normalizedHeader.startsWith(alias) &&
-      findUnit(normalizedHeader.slice(alias.length), field.units ?? []);
-    if (unit) {
-      return {rank, unit};
-    }
-  }
-  return null;
+      isUnitLabel(normalizedHeader.slice(alias.length), field),
+  );
+  return aliasIndex < 0 || normalizedHeader === '' ? Infinity : aliasIndex;
 }
 
 /** Maps `field` to the column at `columnIndex`, in the unit that its header names. */
@@ -40,16 +55,7 @@ export function mapColumn(
   headers: readonly string[],
   columnIndex: number,
 ): MappedColumn {
-  const header = headers[columnIndex] ?? '';
-  // The documented header means MB/s in any letter case.
-  if (hasAmbiguousByteUnit(header) && !/^peak_?mbps$/i.test(header)) {
-    return {columnIndex, unit: null};
-  }
-  const defaultUnit = field.requiresUnit ? undefined : field.units?.[0];
-  return {
-    columnIndex,
-    unit: matchHeader(normalizeLabel(header), field)?.unit ?? defaultUnit ?? null,
-  };
+  return {columnIndex, unit: resolveHeaderUnit(headers[columnIndex] ?? '', field)};
 }
 
 export function detectColumnMapping(
@@ -61,14 +67,19 @@ export function detectColumnMapping(
   for (const field of SPREADSHEET_FIELDS[entityType]) {
     let bestRank = Infinity;
     normalizedHeaders.forEach((header, columnIndex) => {
-      const match = matchHeader(header, field);
-      if (match !== null && match.rank < bestRank) {
-        bestRank = match.rank;
+      const rank = rankHeader(header, field);
+      if (rank < bestRank) {
+        bestRank = rank;
         mapping[field.name] = mapColumn(field, headers, columnIndex);
       }
     });
   }
   return mapping;
+}
+
+/** Blanks each of `headers` whose normalized text is among `labels`, so that it matches no field. */
+export function hideHeaders(headers: readonly string[], labels: readonly string[]): string[] {
+  return headers.map(header => (labels.includes(normalizeLabel(header)) ? '' : header));
 }
 
 export function listFieldColumns(mapping: ColumnMapping, entityType: EntityType): FieldColumn[] {
@@ -98,10 +109,12 @@ function hasNumericColumn(mapping: ColumnMapping, entityType: EntityType): boole
  * The kind that has figures decides. With figures of both kinds the leftmost key column does,
  * because a table of groups may also describe their topics.
  */
-export function detectEntityType(headers: readonly string[]): EntityType {
+export function detectEntityType(allHeaders: readonly string[]): EntityType {
+  const headers = hideHeaders(allHeaders, APPLICATION_HEADERS);
   const groupMapping = detectColumnMapping(headers, 'group');
   const {groupId} = groupMapping;
-  const {name, partitions} = detectColumnMapping(headers, 'topic');
+  const topicMapping = detectColumnMapping(headers, 'topic');
+  const {name, partitions} = topicMapping;
   const describesGroups = groupId !== undefined && hasNumericColumn(groupMapping, 'group');
   if (name !== undefined && partitions !== undefined && !describesGroups) {
     return 'topic';
@@ -109,6 +122,8 @@ export function detectEntityType(headers: readonly string[]): EntityType {
   if (groupId !== undefined && groupId.columnIndex < (name?.columnIndex ?? Infinity)) {
     return 'group';
   }
-  const groupMatchCount = countMatchedColumns(headers, 'group');
+  const hasOnlyGroupFigures =
+    hasNumericColumn(groupMapping, 'group') && !hasNumericColumn(topicMapping, 'topic');
+  const groupMatchCount = countMatchedColumns(hasOnlyGroupFigures ? allHeaders : headers, 'group');
   return groupMatchCount > countMatchedColumns(headers, 'topic') ? 'group' : 'topic';
 }

@@ -3,7 +3,7 @@ import type {DecimalSeparator} from '../../../domain/parseNumber';
 import type {FieldColumn} from './columnMapping';
 import {isNumericField} from './fields';
 import type {SpreadsheetField} from './fields';
-import {splitUnitSuffix} from './parseCell';
+import {splitQuantity} from './parseCell';
 import type {SpreadsheetRow} from './readRows';
 import type {RawTable} from './readTable';
 import {MESSAGE_RATE_UNITS} from './units';
@@ -80,8 +80,7 @@ export function createConventionDetector(
       for (const {field, columnIndex} of numericColumns) {
         const text = cells[columnIndex] ?? '';
         const hasSeparator = text.includes('.') || text.includes(',');
-        const evidence =
-          hasSeparator && findEvidence(splitUnitSuffix(text.trim()).numberText, field);
+        const evidence = hasSeparator && findEvidence(splitQuantity(text.trim()).numberText, field);
         if (evidence) {
           addEvidence(evidence);
         }
@@ -91,17 +90,17 @@ export function createConventionDetector(
   };
 }
 
-/** Returns the decimal separator of ambiguous `text`, such as "1.250", if the file decides it. */
+/**
+ * Returns the decimal separator of ambiguous `text`, such as "1.250", if the file decides it. Other
+ * numbers never make a count of "250.000" into 250.
+ */
 export function resolveSeparator(
   text: string,
   field: SpreadsheetField,
   convention: DecimalConvention,
-  delimiter: string,
 ): DecimalSeparator | undefined {
-  if (convention === '.' || convention === ',') {
-    return convention;
+  if (convention === 'mixed' || convention === 'unknown') {
+    return undefined;
   }
-  const isStandardCsvDecimal =
-    delimiter === ',' && field.valueType === 'decimal' && text.includes('.');
-  return convention === 'unknown' && isStandardCsvDecimal ? '.' : undefined;
+  return field.valueType === 'integer' && text.includes(convention) ? undefined : convention;
 }

@@ -1,5 +1,11 @@
 import type {EntityType, GroupFields, TopicFields} from '../../../domain/schemas';
-import {DURATION_UNITS, MESSAGE_COUNT_UNITS, MESSAGE_RATE_UNITS, THROUGHPUT_UNITS} from './units';
+import {
+  DURATION_UNITS,
+  MESSAGE_COUNT_UNITS,
+  MESSAGE_RATE_UNITS,
+  SIZE_UNITS,
+  THROUGHPUT_UNITS,
+} from './units';
 import type {Unit} from './units';
 
 export type FieldName = keyof TopicFields | keyof GroupFields;
@@ -17,6 +23,10 @@ export type SpreadsheetField = {
   units?: readonly Unit[];
   /** True when no unit is customary, so that a header without one is ambiguous. */
   requiresUnit?: boolean;
+  /** A new record needs it, so text that is not a valid value is a row error. */
+  isRequired?: boolean;
+  /** True when -1 and "unlimited" mean no limit. */
+  canBeUnlimited?: boolean;
   /** True for a field that a complete file does not need. */
   isExtra?: boolean;
 };
@@ -56,6 +66,7 @@ const TOPIC_FIELDS: readonly SpreadsheetField[] = [
     valueType: 'text',
     header: 'name',
     aliases: splitWords('topicname topic kafkatopic topics name'),
+    isRequired: true,
   },
   {
     name: 'partitions',
@@ -64,6 +75,7 @@ const TOPIC_FIELDS: readonly SpreadsheetField[] = [
     header: 'partitions',
     aliases: splitWords(`partitioncount partitionscount numpartitions numberofpartitions
       noofpartitions ofpartitions currentpartitions partitionscurrent parts partitionen`),
+    isRequired: true,
   },
   {
     name: 'replicationFactor',
@@ -93,6 +105,7 @@ const TOPIC_FIELDS: readonly SpreadsheetField[] = [
     aliases: splitWords('retention retentiontime retentionperiod logretention'),
     units: DURATION_UNITS,
     requiresUnit: true,
+    canBeUnlimited: true,
   },
   createOwnerField('topic'),
   {
@@ -112,11 +125,33 @@ const TOPIC_FIELDS: readonly SpreadsheetField[] = [
     isExtra: true,
   },
   {
+    name: 'retentionBytes',
+    label: 'Size limit per partition',
+    valueType: 'decimal',
+    header: 'retention_bytes',
+    aliases: splitWords('sizelimitperpartition retentionsizeperpartition retentionsize'),
+    units: SIZE_UNITS,
+    requiresUnit: true,
+    canBeUnlimited: true,
+    isExtra: true,
+  },
+  {
+    name: 'messageSizeBytes',
+    label: 'Message size',
+    valueType: 'decimal',
+    header: 'message_size_bytes',
+    aliases: splitWords(`messagesize avgmessagesize averagemessagesize meanmessagesize msgsize
+      avgmsgsize recordsize avgrecordsize averagerecordsize eventsize avgeventsize`),
+    units: SIZE_UNITS,
+    requiresUnit: true,
+    isExtra: true,
+  },
+  {
     name: 'cleanupPolicy',
     label: 'Cleanup policy',
     valueType: 'keyword',
     header: 'cleanup_policy',
-    aliases: [],
+    aliases: ['cleanup'],
     isExtra: true,
   },
   {
@@ -130,20 +165,28 @@ const TOPIC_FIELDS: readonly SpreadsheetField[] = [
   NOTES_FIELD,
 ];
 
+/** These name the group in a table of groups, but a producer or an owner in a table of topics. */
+export const APPLICATION_HEADERS = splitWords('applicationid application app service consumer');
+
 const GROUP_FIELDS: readonly SpreadsheetField[] = [
   {
     name: 'groupId',
     label: 'Group id',
     valueType: 'text',
     header: 'group_id',
-    aliases: splitWords('consumergroupid consumergroup consumergroupname groupname group name'),
+    aliases: [
+      ...splitWords('consumergroupid consumergroup consumergroupname groupname group name'),
+      ...APPLICATION_HEADERS,
+    ],
+    isRequired: true,
   },
   {
     name: 'topicName',
     label: 'Topic',
     valueType: 'text',
     header: 'topic',
-    aliases: splitWords('topicname kafkatopic consumedtopic sourcetopic'),
+    aliases: splitWords('topicname kafkatopic consumedtopic sourcetopic topics'),
+    isRequired: true,
   },
   {
     name: 'consumers',
@@ -151,7 +194,7 @@ const GROUP_FIELDS: readonly SpreadsheetField[] = [
     valueType: 'integer',
     header: 'consumers',
     aliases: splitWords(`consumercount numconsumers numberofconsumers noofconsumers ofconsumers
-      currentconsumers members membercount instances`),
+      currentconsumers members membercount instances pods`),
   },
   {
     name: 'perConsumerRate',

@@ -1,8 +1,13 @@
-import {countKnownHeaders} from './columnMapping';
-import {readRows, START_CURSOR} from './readRows';
+import {countKnownHeaders, isKeyHeader} from './columnMapping';
+import {countUsedCells, hasContent, readRows, START_CURSOR} from './readRows';
 import type {SpreadsheetRow} from './readRows';
 
-type HeaderCandidate = {delimiter: string; row: SpreadsheetRow; matchCount: number};
+export type TableHeader = {
+  delimiter: string;
+  row: SpreadsheetRow;
+  /** Rows above the header that have too many cells to be titles. */
+  wideRowsAbove: SpreadsheetRow[];
+};
 
 const DELIMITERS = [',', ';', '\t', '|'];
 
@@ -12,6 +17,10 @@ const MAX_COLUMN_COUNT = 500;
 
 /** A title or a data row is unlikely to contain this many known headers. */
 const CONCLUSIVE_MATCH_COUNT = 3;
+
+const NUMERIC_CELL_PATTERN = /^\s*\d[\d.,]*( [\w/]{1,8})?\s*$/;
+/** Matches a column name, but not the part of a sentence or a log line around a comma. */
+const LABEL_PATTERN = /^([^\s.?!:="{}[\]<>][^.?!:="{}<>]{0,39})?$/;
 
 /** Excel's `sep=` line names the delimiter. Otherwise the most frequent one comes first. */
 function listDelimiters(sampleText: string): string[] {
@@ -25,45 +34,85 @@ function listDelimiters(sampleText: string): string[] {
     .map(({delimiter}) => delimiter);
 }
 
-function hasNumericCell(row: SpreadsheetRow): boolean {
-  return row.cells.some(cell => /^\d[\d.,]*$/.test(cell.trim()));
+function hasNumericCell({cells}: SpreadsheetRow): boolean {
+  return cells.some(cell => NUMERIC_CELL_PATTERN.test(cell));
 }
 
-/** Detects unknown headers: several texts above a row of as many cells that has a number. */
-function startsTable(row: SpreadsheetRow, nextRow: SpreadsheetRow | undefined): boolean {
-  return (
-    row.cells.filter(cell => cell.trim() !== '').length > 1 &&
-    nextRow?.cells.length === row.cells.length &&
-    !hasNumericCell(row) &&
-    hasNumericCell(nextRow)
+function countFilledCells({cells}: SpreadsheetRow): number {
+  return cells.filter(hasContent).length;
+}
+
+function isTrueForHalf(
+  rows: readonly SpreadsheetRow[],
+  predicate: (row: SpreadsheetRow) => boolean,
+): boolean {
+  return rows.filter(predicate).length * 2 >= rows.length;
+}
+
+function readLeadingRows(sampleText: string, delimiter: string): SpreadsheetRow[] {
+  let rows: SpreadsheetRow[] = [];
+  let cursor = START_CURSOR;
+  while (cursor.offset < sampleText.length && rows.length < HEADER_SEARCH_ROW_COUNT) {
+    const chunk = readRows(sampleText, delimiter, cursor);
+    rows = rows.concat(chunk.rows);
+    cursor = chunk.nextCursor;
+  }
+  return rows.slice(0, HEADER_SEARCH_ROW_COUNT);
+}
+
+/**
+ * Finds a header by its position: the first row that is as wide as the rows below it, which a title
+ * is not. No later row qualifies, because the rows above that one would vanish.
+ */
+function findUnknownHeader(rows: readonly SpreadsheetRow[]): SpreadsheetRow | undefined {
+  const index = rows.findIndex(
+    (row, rowIndex) =>
+      countFilledCells(row) > 1 &&
+      isTrueForHalf(
+        rows.slice(rowIndex + 1),
+        ({cells}) => countUsedCells(cells) <= countUsedCells(row.cells),
+      ),
   );
+  const row = rows[index];
+  const rowsBelow = rows.slice(index + 1);
+  if (row === undefined || rowsBelow.length === 0) {
+    return undefined;
+  }
+  if (row.cells.some(isKeyHeader)) {
+    return row;
+  }
+  const isRectangular = isTrueForHalf(rowsBelow, ({cells}) => cells.length === row.cells.length);
+  const hasLabels = row.cells.every(cell => LABEL_PATTERN.test(cell));
+  return isRectangular && !hasNumericCell(row) && (hasLabels || rowsBelow.some(hasNumericCell))
+    ? row
+    : undefined;
 }
 
 /** Returns the row and delimiter that give the most known headers. */
-export function findHeader(text: string): HeaderCandidate | null {
+export function findHeader(text: string): TableHeader | null {
   const sampleText = text.slice(0, HEADER_SEARCH_LENGTH);
-  let bestCandidate: HeaderCandidate | null = null;
+  let bestHeader: TableHeader | null = null;
+  let bestMatchCount = -1;
   for (const delimiter of listDelimiters(sampleText)) {
-    let rows: SpreadsheetRow[] = [];
-    let cursor = START_CURSOR;
-    while (cursor.offset < sampleText.length && rows.length < HEADER_SEARCH_ROW_COUNT) {
-      const chunk = readRows(sampleText, delimiter, cursor);
-      rows = rows.concat(chunk.rows);
-      cursor = chunk.nextCursor;
-    }
-    for (const [rowIndex, row] of rows.slice(0, HEADER_SEARCH_ROW_COUNT).entries()) {
-      if (row.cells.length > MAX_COLUMN_COUNT) {
-        continue;
-      }
+    const rows = readLeadingRows(sampleText, delimiter).filter(
+      row => row.cells.length <= MAX_COLUMN_COUNT,
+    );
+    const unknownHeader = findUnknownHeader(rows);
+    for (const [rowIndex, row] of rows.entries()) {
       const matchCount = countKnownHeaders(row.cells);
-      if (matchCount >= CONCLUSIVE_MATCH_COUNT) {
-        return {delimiter, row, matchCount};
+      const hasKnownHeaders =
+        matchCount > 1 && (!hasNumericCell(row) || row.cells.some(isKeyHeader));
+      if ((hasKnownHeaders || row === unknownHeader) && matchCount > bestMatchCount) {
+        const wideRowsAbove = rows
+          .slice(0, rowIndex)
+          .filter(rowAbove => countFilledCells(rowAbove) >= countFilledCells(row));
+        bestHeader = {delimiter, row, wideRowsAbove};
+        bestMatchCount = matchCount;
       }
-      const isCandidate = matchCount > 1 || startsTable(row, rows[rowIndex + 1]);
-      if (isCandidate && matchCount > (bestCandidate?.matchCount ?? -1)) {
-        bestCandidate = {delimiter, row, matchCount};
+      if (bestMatchCount >= CONCLUSIVE_MATCH_COUNT) {
+        return bestHeader;
       }
     }
   }
-  return bestCandidate;
+  return bestHeader;
 }

@@ -1,43 +1,61 @@
-import {parseNumber} from '../../../domain/parseNumber';
+import {convertFullWidthCharacters, parseNumber} from '../../../domain/parseNumber';
 import type {DecimalSeparator} from '../../../domain/parseNumber';
 import {UNLIMITED_RETENTION} from '../../../domain/schemas';
+import type {FieldColumn} from './columnMapping';
 import type {SpreadsheetField} from './fields';
-import {findUnit, hasAmbiguousByteUnit, normalizeLabel} from './units';
+import {mentionsUnit} from './headerUnit';
+import {findUnit, hasAmbiguousByteUnit, MESSAGE_RATE_UNITS, THROUGHPUT_UNITS} from './units';
 import type {Unit} from './units';
 
-type ParsedCell =
-  /** Invalid text stays a string, so that validation rejects it with the field's own message. */
-  | {kind: 'value'; value: string | number | null}
+export type ParsedCell =
+  /** The invalid text of a required field stays a string, which validation then rejects. */
+  | {kind: 'value'; value: string | number | null; hasRemark?: true}
+  /** A word, or a number in a unit that the field cannot have. */
+  | {kind: 'unreadable'}
   | {kind: 'ambiguousNumber'; readings: [number, number]}
   | {kind: 'missingUnit'};
 
-const UNKNOWN_VALUE_PATTERN = /^([-–—?]*|#?n\/?a|nan|null|none|unknown|tbd)$/i;
-const UNLIMITED_PATTERN = /^([-−]1([.,]0+)?|unlimited|infinite|forever|∞)$/i;
-const UNIT_SUFFIX_PATTERN = /^([^a-z]{0,40}\d)\s?([a-z/][a-z/. ]{0,40})$/i;
+const UNKNOWN_VALUE_PATTERN =
+  /^[(<]?([-–—−?]*|#?n[/.]?a\.?|#[a-z/0]+[!?]|nan|nil|null|none|undefined|unknown|unassigned|not set|tb[acd]|\\N)[)>]?$/i;
+/** Words such as "null" and "unknown" are valid names. */
+const UNKNOWN_NAME_PATTERN = /^([-–—−?]*|#?n\/a|#[a-z/0]+[!?])$/i;
+const UNLIMITED_PATTERN = /^([-−]1([.,]0+)?|unlimited|infinite|indefinite|forever|∞)$/i;
+const REMARK_PATTERN = /^([^()]{1,80})\(([^()]{1,80})\)$/;
+const QUANTITY_PATTERN = /^[~≈]? ?([^a-z]{0,40}\d(?:e[-+]?\d{1,3})?)\s?([a-z/][a-z/. ]{0,40})?$/i;
+const COUNTED_NOUN_PATTERN = /^(x|(partition|replica|consumer|member|instance|pod)s?)$/i;
+/** Tells the rate "msg/s" from the count "msgs", which have the same letters. */
+const RATE_MARKER_PATTERN = /\/|per|p[sm]$/i;
 
-/** `Long.MAX_VALUE` milliseconds, lowered to cover a spreadsheet's rounding to "9.22E+18". */
-const UNLIMITED_RETENTION_MILLISECONDS = 9.22e18;
+/** `Long.MAX_VALUE`, lowered to cover a spreadsheet's rounding to "9.22E+18". */
+const MAX_LONG_VALUE = 9.22e18;
+/** Rounding to this precision removes the binary error of a product such as 1.1 × 1,000,000. */
+const SIGNIFICANT_DIGIT_COUNT = 15;
 
-const KEYWORDS = new Map([
-  ['delete', 'delete'],
-  ['compact', 'compact'],
-  ['compactdelete', 'compact,delete'],
-  ['deletecompact', 'compact,delete'],
-  ['range', 'range'],
-  ['rangeassignor', 'range'],
-  ['roundrobin', 'roundrobin'],
-  ['roundrobinassignor', 'roundrobin'],
-]);
+const KEYWORDS: Record<string, ReadonlyMap<string, string> | undefined> = {
+  cleanupPolicy: new Map([
+    ['delete', 'delete'],
+    ['compact', 'compact'],
+    ['compacted', 'compact'],
+    ['compactdelete', 'compact,delete'],
+    ['deletecompact', 'compact,delete'],
+  ]),
+  assignor: new Map([
+    ['range', 'range'],
+    ['roundrobin', 'roundrobin'],
+    ['sticky', 'sticky'],
+    ['cooperativesticky', 'sticky'],
+  ]),
+};
 
-function endsWithDigit(text: string): boolean {
-  const lastCharacter = text.charAt(text.length - 1);
-  return lastCharacter >= '0' && lastCharacter <= '9';
-}
+type Quantity = {numberText: string; unitText?: string; remark?: string};
 
-/** Splits "7 days" into "7" and "days". */
-export function splitUnitSuffix(text: string): {numberText: string; unitText: string | undefined} {
-  const match = endsWithDigit(text) ? null : UNIT_SUFFIX_PATTERN.exec(text);
-  return {numberText: match?.[1] ?? text, unitText: match?.[2]};
+/** Splits "~7 days (staging)" into "7", "days" and "staging". */
+export function splitQuantity(text: string): Quantity {
+  const asciiText = convertFullWidthCharacters(text);
+  const [, quantityText = asciiText, remark] = REMARK_PATTERN.exec(asciiText) ?? [];
+  const trimmedText = quantityText.trim();
+  const [, numberText = trimmedText, unitText] = QUANTITY_PATTERN.exec(trimmedText) ?? [];
+  return {numberText, unitText, remark};
 }
 
 export function convertToStoredUnit(
@@ -45,73 +63,102 @@ export function convertToStoredUnit(
   field: SpreadsheetField,
   unit: Unit | null,
 ): ParsedCell {
+  if (field.canBeUnlimited && (value === UNLIMITED_RETENTION || value >= MAX_LONG_VALUE)) {
+    return {kind: 'value', value: UNLIMITED_RETENTION};
+  }
   if (unit === null) {
     return field.units === undefined ? {kind: 'value', value} : {kind: 'missingUnit'};
   }
-  if (value >= UNLIMITED_RETENTION_MILLISECONDS && unit.label === 'milliseconds') {
-    return {kind: 'value', value: UNLIMITED_RETENTION};
+  // Scaling an invalid negative value could turn it into the unlimited marker.
+  if (value < 0) {
+    return {kind: 'value', value};
   }
-  // A negative value is either the unlimited marker or invalid; scaling would confuse the two.
-  return {kind: 'value', value: value < 0 ? value : (value * unit.multiplier) / unit.divisor};
+  const product =
+    unit.multiplier === 1
+      ? value
+      : Number((value * unit.multiplier).toPrecision(SIGNIFICANT_DIGIT_COUNT));
+  return {kind: 'value', value: product / unit.divisor};
 }
 
-function parseNumericCell(
+/** Returns null when the user must choose the unit, and undefined when the field cannot have it. */
+function resolveCellUnit(unitText: string, column: FieldColumn): Unit | null | undefined {
+  const {units} = column.field;
+  if (units === undefined) {
+    return COUNTED_NOUN_PATTERN.test(unitText) ? null : undefined;
+  }
+  const isScaleOnly =
+    findUnit(unitText, units) === null && findUnit(unitText, units, units[0]) !== null;
+  if (isScaleOnly) {
+    return findUnit(unitText, units, column.unit);
+  }
+  const unit = findUnit(unitText, units);
+  if (unit === null || (units === MESSAGE_RATE_UNITS && !RATE_MARKER_PATTERN.test(unitText))) {
+    return undefined;
+  }
+  if (units !== THROUGHPUT_UNITS || !hasAmbiguousByteUnit(unitText)) {
+    return unit;
+  }
+  if (!column.isUnitChosen) {
+    return null;
+  }
+  // The choice of Mbit/s decides "400 Mbps", but not "2 Gbps".
+  const hasSamePrefix = column.unit?.label[0]?.toLowerCase() === unitText[0]?.toLowerCase();
+  return hasSamePrefix ? column.unit : undefined;
+}
+
+function parseQuantity(
   text: string,
-  field: SpreadsheetField,
-  columnUnit: Unit | null,
+  column: FieldColumn,
   decimalSeparator: DecimalSeparator | undefined,
 ): ParsedCell {
-  if (field.name === 'retentionHours' && UNLIMITED_PATTERN.test(text)) {
+  const {field} = column;
+  const {numberText, unitText, remark} = splitQuantity(text);
+  if (field.canBeUnlimited && UNLIMITED_PATTERN.test(numberText)) {
     return {kind: 'value', value: UNLIMITED_RETENTION};
   }
-  const {numberText, unitText} = splitUnitSuffix(text);
-  const unit =
-    unitText === undefined || hasAmbiguousByteUnit(unitText)
-      ? undefined
-      : findUnit(normalizeLabel(unitText), field.units ?? []);
-  const number = parseNumber(unit === undefined ? text : numberText, decimalSeparator);
+  // "(days)" and "(per partition)" belong to the unit. "(7 days)" only restates the value.
+  const isUnitRemark = remark !== undefined && !/\b[1-9]/.test(remark) && mentionsUnit(remark);
+  const fullUnitText = isUnitRemark ? `${unitText ?? ''} ${remark}`.trim() : unitText;
+  const unit = fullUnitText === undefined ? column.unit : resolveCellUnit(fullUnitText, column);
+  const number = parseNumber(numberText, decimalSeparator);
+  if (unit === undefined || number.kind === 'invalid' || number.kind === 'empty') {
+    return field.isRequired ? {kind: 'value', value: text} : {kind: 'unreadable'};
+  }
   if (number.kind === 'ambiguous') {
     return {kind: 'ambiguousNumber', readings: number.readings};
   }
-  return number.kind === 'number'
-    ? convertToStoredUnit(number.value, field, unit ?? columnUnit)
-    : {kind: 'value', value: text};
+  const cell = convertToStoredUnit(number.value, field, unit);
+  const hasRemark = remark !== undefined && !isUnitRemark;
+  return cell.kind === 'value' && hasRemark ? {...cell, hasRemark} : cell;
 }
 
-/** Converts trimmed `text` to the value of `field`. A unit in `text` overrides `columnUnit`. */
+/** Accepts a Java class name too, such as "org.apache.kafka.clients.consumer.RangeAssignor". */
+function parseKeyword(text: string, field: SpreadsheetField): ParsedCell {
+  const label = text.toLowerCase().replace(/^org\..*\.|assignor$|[^a-z]/g, '');
+  const value = KEYWORDS[field.name]?.get(label);
+  return value === undefined ? {kind: 'unreadable'} : {kind: 'value', value};
+}
+
+/** Converts trimmed `text` to the value of the column's field. A unit in `text` overrides the column's. */
 export function parseCell(
   text: string,
-  field: SpreadsheetField,
-  columnUnit: Unit | null,
+  column: FieldColumn,
   decimalSeparator?: DecimalSeparator,
 ): ParsedCell {
+  const {field} = column;
   if (field.valueType === 'text') {
-    return {kind: 'value', value: text === '' ? null : text};
+    const unknownPattern = field.isRequired ? UNKNOWN_NAME_PATTERN : UNKNOWN_VALUE_PATTERN;
+    return {kind: 'value', value: unknownPattern.test(text) ? null : text};
   }
   // Most cells are plain numbers, which need no pattern matching. Three decimals are ambiguous.
-  const plainValue = Number(text);
+  const plainValue = field.valueType === 'keyword' ? NaN : Number(text);
   if (plainValue >= 0 && String(plainValue) === text && text[text.length - 4] !== '.') {
-    return convertToStoredUnit(plainValue, field, columnUnit);
+    return convertToStoredUnit(plainValue, field, column.unit);
   }
-  if (!endsWithDigit(text) && UNKNOWN_VALUE_PATTERN.test(text)) {
+  if (UNKNOWN_VALUE_PATTERN.test(text)) {
     return {kind: 'value', value: null};
   }
   return field.valueType === 'keyword'
-    ? {kind: 'value', value: KEYWORDS.get(normalizeLabel(text)) ?? text}
-    : parseNumericCell(text, field, columnUnit, decimalSeparator);
-}
-
-export function describeAmbiguousNumber(
-  text: string,
-  field: SpreadsheetField,
-  [pointValue, commaValue]: [number, number],
-): string {
-  const decimalValue = Math.min(pointValue, commaValue);
-  const groupedValue = Math.max(pointValue, commaValue);
-  const decimalText =
-    field.valueType === 'integer' ? Math.round(decimalValue) : decimalValue.toFixed(4);
-  return (
-    `${field.label} "${text}" is ambiguous: it could mean ${groupedValue} or ${decimalValue}. ` +
-    `Write ${groupedValue} or ${decimalText}.`
-  );
+    ? parseKeyword(text, field)
+    : parseQuantity(text, column, decimalSeparator);
 }

@@ -1,61 +1,55 @@
-import type {EntityType} from '../../../domain/schemas';
+import type {EntityType} from '../../../domain/schemas/fields';
 import {createItemPass} from '../../../tasks/passes';
 import type {RowError} from '../../types';
 import {createRowError} from '../../validateRecords';
 import type {FieldError, UnvalidatedRecord} from '../../validateRecords';
 import type {Reader} from '../types';
+import {assignCell} from './assignCell';
 import type {FieldColumn} from './columnMapping';
 import {createConventionDetector, resolveSeparator} from './decimalConvention';
-import type {DecimalConvention} from './decimalConvention';
-import {describeAmbiguousNumber, parseCell} from './parseCell';
+import type {FieldName} from './fields';
+import {parseCell, splitQuantity} from './parseCell';
+import type {ParsedCell} from './parseCell';
 import type {SpreadsheetRow} from './readRows';
 import type {RawTable} from './readTable';
+import {createAlignmentCheck} from './rowAlignment';
+import {RowWarnings} from './RowWarnings';
+
+/** The first number of a column that has two readings, such as "1.250". */
+export type AmbiguousNumber = {
+  fieldName: FieldName;
+  text: string;
+  /** The value with a decimal point, then the value with a decimal comma. */
+  readings: [number, number];
+};
 
 type ParsedRows = {
   records: UnvalidatedRecord[];
   rowErrors: RowError[];
+  warnings: RowWarnings;
   /** Columns with numbers that were skipped because their unit is unknown. */
-  columnsWithoutUnit: FieldColumn[];
+  columnsWithoutUnit: Set<FieldColumn>;
+  /** Has an entry for each column that the file does not decide, even if the user has. */
+  ambiguousNumbers: Map<FieldName, AmbiguousNumber>;
 };
 
-const INVALID_QUOTES_MESSAGE =
-  'A quotation mark is not closed. Write a quotation mark inside a quoted cell twice.';
-
-/** Returns the cell count that the header or every row has; a trailing delimiter adds a cell. */
-function getExpectedCellCount({headers, rows}: RawTable): number {
-  const minCellCount = rows.reduce((count, row) => Math.min(count, row.cells.length), Infinity);
-  return Math.max(headers.length, minCellCount);
-}
-
-/** papaparse keeps the quotes of a cell that starts with a space. */
-function trimCell(cell: string): string {
-  return cell[0] === ' ' ? cell.trim().replace(/^"(.*)"$/, '$1') : cell.trim();
-}
-
-/** Detects a row whose cells cannot be matched to the headers. */
-function findStructureError(
-  row: SpreadsheetRow,
-  table: RawTable,
-  expectedCellCount: number,
-): FieldError | null {
-  if (row.hasInvalidQuotes) {
-    return {message: INVALID_QUOTES_MESSAGE};
-  }
-  if (row.cells.length <= table.headers.length) {
-    return null;
-  }
-  // An unquoted "12,5" shifts the cells after it, even when the last of them is empty.
-  const isShifted =
-    (table.delimiter === ',' && row.cells.length > expectedCellCount) ||
-    row.cells.slice(table.headers.length).some(cell => cell.trim() !== '');
-  if (!isShifted) {
-    return null;
-  }
+function createEmptyResult(): ParsedRows {
   return {
-    message:
-      `This row has ${row.cells.length} cells, but the header has ${table.headers.length}. ` +
-      'Put quotation marks around a cell that contains the separator.',
+    records: [],
+    rowErrors: [],
+    warnings: new RowWarnings(),
+    columnsWithoutUnit: new Set(),
+    ambiguousNumbers: new Map(),
   };
+}
+
+/** papaparse keeps the quotes after a space, and Excel's `="007"` keeps a cell as text. */
+const WRAPPED_CELL_PATTERN = /^(?:=?"([^"]*)"|`([^`]*)`)$/;
+
+function trimCell(cell: string): string {
+  return ' =`'.includes(cell.charAt(0))
+    ? cell.trim().replace(WRAPPED_CELL_PATTERN, '$1$2')
+    : cell.trim();
 }
 
 export function createRowReader(
@@ -63,55 +57,70 @@ export function createRowReader(
   entityType: EntityType,
   columns: readonly FieldColumn[],
 ): Required<Reader<ParsedRows>> {
-  const results: ReturnType<typeof parseRow>[] = [];
   const detector = createConventionDetector(table, columns);
-  const columnsWithoutUnit = new Set<FieldColumn>();
-  const expectedCellCount = getExpectedCellCount(table);
-  let hasAmbiguousNumber = false;
+  const findMisalignment = createAlignmentCheck(table, columns);
+  const firstResult = createEmptyResult();
+  const secondResult = createEmptyResult();
 
-  function parseRow(
-    row: SpreadsheetRow,
-    convention?: DecimalConvention,
-  ): {record: UnvalidatedRecord; error: FieldError | null} {
+  /** The file's convention decides an ambiguous number. Without one, the user's answer does. */
+  function parseColumnCell(text: string, column: FieldColumn, result: ParsedRows): ParsedCell {
+    const cell = parseCell(text, column);
+    if (cell.kind !== 'ambiguousNumber') {
+      return cell;
+    }
+    const fieldName = column.field.name;
+    const separator = resolveSeparator(text, column.field, detector.getConvention());
+    if (separator === undefined && !result.ambiguousNumbers.has(fieldName)) {
+      const {numberText} = splitQuantity(text);
+      result.ambiguousNumbers.set(fieldName, {
+        fieldName,
+        text: numberText,
+        readings: cell.readings,
+      });
+    }
+    return parseCell(text, column, separator ?? column.decimalSeparator);
+  }
+
+  function parseRow(row: SpreadsheetRow, result: ParsedRows): void {
     const record: UnvalidatedRecord = {lineNumber: row.lineNumber, sourceText: row.sourceText};
-    let error = findStructureError(row, table, expectedCellCount);
+    let error: FieldError | null = null;
+    let hasUnreadableCell = false;
     columns.forEach(column => {
-      const {field, unit} = column;
       const text = trimCell(row.cells[column.columnIndex] ?? '');
-      const separator = convention && resolveSeparator(text, field, convention, table.delimiter);
-      const cell = parseCell(text, field, unit, separator);
-      if (cell.kind === 'value') {
-        record[field.name] = cell.value;
-      } else if (cell.kind === 'missingUnit') {
-        columnsWithoutUnit.add(column);
-      } else {
-        hasAmbiguousNumber = true;
-        record[field.name] = text;
-        error ??= {field: field.name, message: describeAmbiguousNumber(text, field, cell.readings)};
+      const cell = parseColumnCell(text, column, result);
+      const cellError = assignCell(record, column.field, text, cell, result.warnings);
+      error ??= cellError;
+      hasUnreadableCell ||= cell.kind === 'unreadable';
+      if (cell.kind === 'missingUnit') {
+        result.columnsWithoutUnit.add(column);
       }
     });
-    return {record, error};
+
+    const misalignment = findMisalignment(row, hasUnreadableCell);
+    if (misalignment?.isError) {
+      error = {message: misalignment.message};
+    } else if (misalignment) {
+      result.warnings.addWarning(record, misalignment.cause, misalignment.message);
+    }
+    if (error === null) {
+      result.records.push(record);
+    } else {
+      result.rowErrors.push(createRowError(record, entityType, error));
+    }
   }
 
   // Detection reads the whole table again, so it runs only for a file that needs it.
-  const listRowsIfAmbiguous = (): SpreadsheetRow[] => (hasAmbiguousNumber ? table.rows : []);
+  const needsConvention = (): boolean => firstResult.ambiguousNumbers.size > 0;
+  const listRowsIfAmbiguous = (): SpreadsheetRow[] => (needsConvention() ? table.rows : []);
   return {
     passes: [
       createItemPass(
         () => table.rows,
-        row => results.push(parseRow(row)),
+        row => parseRow(row, firstResult),
       ),
       createItemPass(listRowsIfAmbiguous, detector.readRow),
-      createItemPass(listRowsIfAmbiguous, (row, index) => {
-        results[index] = parseRow(row, detector.getConvention());
-      }),
+      createItemPass(listRowsIfAmbiguous, row => parseRow(row, secondResult)),
     ],
-    getRecords: () => ({
-      records: results.filter(({error}) => error === null).map(({record}) => record),
-      rowErrors: results.flatMap(({record, error}) =>
-        error ? createRowError(record, entityType, error) : [],
-      ),
-      columnsWithoutUnit: [...columnsWithoutUnit],
-    }),
+    getRecords: () => (needsConvention() ? secondResult : firstResult),
   };
 }

@@ -1,15 +1,27 @@
 import type {EntityType} from '../../../domain/schemas';
 import {truncateText} from '../../../domain/text';
-import {ImportError} from '../../ImportError';
 import type {ParsedGroup, ParsedRecords, ParsedTopic} from '../../types';
 import type {ImportFormat, Reader} from '../types';
-import {detectColumnMapping, detectEntityType, listFieldColumns} from './columnMapping';
+import {
+  detectColumnMapping,
+  detectEntityType,
+  hideHeaders,
+  listFieldColumns,
+} from './columnMapping';
 import type {ColumnMapping} from './columnMapping';
 import type {FieldName} from './fields';
-import {createKafbatPass, detectKafbatMapping, isKafbatTable} from './kafbat';
+import {createKafbatPass, isKafbatTable} from './kafbat';
 import {createRowReader} from './parseRows';
+import type {AmbiguousNumber} from './parseRows';
+import {assertRecordRows, hasPartitionColumns} from './partitionRows';
+import {hasContent} from './readRows';
 import type {RawTable} from './readTable';
-import {describeMissingUnit, describeTotalsRows, describeUnreadColumns} from './tableWarnings';
+import {
+  describeMissingUnit,
+  describeRowsAboveHeader,
+  describeTotalsRows,
+  describeUnreadColumns,
+} from './tableWarnings';
 import {getRowLabel} from './totalsRows';
 
 /** Each option overrides what the headers suggest. */
@@ -18,17 +30,25 @@ export type SpreadsheetOptions = {entityType?: EntityType; columnMapping?: Colum
 /** How the columns were interpreted. */
 export type SpreadsheetTable = {
   headers: string[];
-  /** The shortened cells of the first data row. */
+  /** The first value of each column, shortened. */
   sampleCells: string[];
   entityType: EntityType;
   columnMapping: ColumnMapping;
   /** Fields whose numbers were skipped because `columnMapping` has no unit for them. */
   fieldsWithoutUnit: FieldName[];
+  /** One for each column that needs a `decimalSeparator` in `columnMapping`. */
+  ambiguousNumbers: AmbiguousNumber[];
 };
 
 const MAX_SAMPLE_LENGTH = 60;
+const SAMPLE_ROW_COUNT = 50;
 
 const CSV_KINDS = {topic: 'topicsCsv', group: 'groupsCsv'} as const;
+
+function findFirstValue({rows}: RawTable, columnIndex: number): string {
+  const cells = rows.slice(0, SAMPLE_ROW_COUNT).map(row => row.cells[columnIndex] ?? '');
+  return cells.find(hasContent)?.trim() ?? '';
+}
 
 /** Parses a topics, groups or Kafbat table. The records still need `validateRecords`. */
 export function createSpreadsheetReader(
@@ -37,23 +57,20 @@ export function createSpreadsheetReader(
 ): Reader<ParsedRecords & {table: SpreadsheetTable}> {
   const {headers} = table;
   const entityType = options.entityType ?? detectEntityType(headers);
-  if (entityType === 'group' && headers.some(header => /^partition([ _-]?id)?$/i.test(header))) {
-    throw new ImportError(
-      'unreadable',
-      'This table has one row for each partition, not one for each group.',
-      "Paste the Kafka tool's own output, or add up the lag of each group in one row.",
-    );
-  }
+  assertRecordRows(table, entityType);
   const isKafbat = entityType === 'topic' && isKafbatTable(headers);
+  // Kafbat's `replicas` totals all partitions, and those of one partition are broker ids.
+  const misleadingHeaders = isKafbat || hasPartitionColumns(headers) ? ['replicas'] : [];
   const columnMapping =
     options.columnMapping ??
-    (isKafbat ? detectKafbatMapping(headers) : detectColumnMapping(headers, entityType));
+    detectColumnMapping(hideHeaders(headers, misleadingHeaders), entityType);
   const columns = listFieldColumns(columnMapping, entityType);
 
   const rowReader = createRowReader(table, entityType, columns);
 
   function getRecords(): ParsedRecords & {table: SpreadsheetTable} {
-    const {records, rowErrors, columnsWithoutUnit} = rowReader.getRecords();
+    const {records, rowErrors, warnings, ...questions} = rowReader.getRecords();
+    const columnsWithoutUnit = Array.from(questions.columnsWithoutUnit);
     return {
       kind: isKafbat ? 'kafbatCsv' : CSV_KINDS[entityType],
       topics: entityType === 'topic' ? (records as ParsedTopic[]) : [],
@@ -62,17 +79,20 @@ export function createSpreadsheetReader(
       skippedNames: table.totalsRows.map(getRowLabel),
       warnings: [
         ...columnsWithoutUnit.map(column => describeMissingUnit(headers, column)),
+        ...warnings.listSummaries('Line'),
+        describeRowsAboveHeader(table.wideRowsAbove),
         isKafbat ? null : describeUnreadColumns(headers, columns, entityType),
         describeTotalsRows(table.totalsRows),
       ].filter(warning => warning !== null),
       table: {
         headers,
         sampleCells: headers.map((_, index) =>
-          truncateText(table.rows[0]?.cells[index]?.trim() ?? '', MAX_SAMPLE_LENGTH),
+          truncateText(findFirstValue(table, index), MAX_SAMPLE_LENGTH),
         ),
         entityType,
         columnMapping,
         fieldsWithoutUnit: columnsWithoutUnit.map(({field}) => field.name),
+        ambiguousNumbers: Array.from(questions.ambiguousNumbers.values()),
       },
     };
   }

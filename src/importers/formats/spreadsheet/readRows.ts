@@ -26,8 +26,13 @@ function skipLines(text: string, offset: number, lineCount: number): number {
   return endOffset;
 }
 
-function hasContent(cell: string): boolean {
+export function hasContent(cell: string): boolean {
   return cell.trim() !== '';
+}
+
+/** Counts the cells up to the last one that has content. */
+export function countUsedCells(cells: readonly string[]): number {
+  return cells.map(hasContent).lastIndexOf(true) + 1;
 }
 
 /**

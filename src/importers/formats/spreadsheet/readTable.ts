@@ -1,13 +1,16 @@
+import {convertFullWidthCharacters} from '../../../domain/parseNumber';
 import type {Pass} from '../../../tasks/passes';
 import {ImportError} from '../../ImportError';
 import {assertRecordCount} from '../../validateRecords';
 import type {Reader} from '../types';
-import {countKnownHeaders} from './columnMapping';
+import {countKnownHeaders, isKeyHeader} from './columnMapping';
 import {findHeader} from './findHeader';
+import type {TableHeader} from './findHeader';
 import {readRows, START_CURSOR} from './readRows';
 import type {SpreadsheetRow} from './readRows';
 import {endsWithColumnSum, isTotalsRow} from './totalsRows';
-import {appendUnit, isUnitsRow, normalizeLabel} from './units';
+import {normalizeLabel} from './units';
+import {appendUnit, isUnitsRow} from './unitsRow';
 
 export type RawTable = {
   delimiter: string;
@@ -15,20 +18,21 @@ export type RawTable = {
   rows: SpreadsheetRow[];
   /** Rows that sum or average others. They are not among `rows`. */
   totalsRows: SpreadsheetRow[];
+  wideRowsAbove: SpreadsheetRow[];
 };
-
-const KEY_HEADER_PATTERN = /^(name|topic([ _]?name)?|(consumer[ _]?)?group([ _]?id)?)$/i;
 
 /** Detects comments, code fences and rules such as "---|---". */
 function isDecoration({sourceText}: SpreadsheetRow): boolean {
   return '#`-+|: '.includes(sourceText.charAt(0)) && /^(# |```|[-+|: ]+$)/.test(sourceText);
 }
 
-function isHeaderRow({cells, sourceText}: SpreadsheetRow, headerRow: SpreadsheetRow): boolean {
+/** `isAfterGap` is true for a row below an empty line. */
+function isHeaderRow(row: SpreadsheetRow, headerRow: SpreadsheetRow, isAfterGap: boolean): boolean {
+  const {cells, sourceText} = row;
   return (
     sourceText === headerRow.sourceText ||
-    (KEY_HEADER_PATTERN.test(cells[0] ?? '') &&
-      !/\d/.test(sourceText) &&
+    (!/\b\d/.test(sourceText) &&
+      (isAfterGap || cells.some(isKeyHeader)) &&
       countKnownHeaders(cells) > 1)
   );
 }
@@ -45,11 +49,11 @@ function assertSameHeaders(row: SpreadsheetRow, headerRow: SpreadsheetRow): void
 }
 
 function completeTable(
-  header: NonNullable<ReturnType<typeof findHeader>>,
+  header: TableHeader,
   rows: SpreadsheetRow[],
   totalsRows: SpreadsheetRow[],
 ): RawTable {
-  const unitsRow = isUnitsRow(rows[0]?.cells ?? []) ? rows.shift() : undefined;
+  const unitsRow = isUnitsRow(rows[0]?.cells ?? [], header.row.cells) ? rows.shift() : undefined;
   if (endsWithColumnSum(rows)) {
     totalsRows.push(...rows.splice(-1));
   }
@@ -62,9 +66,15 @@ function completeTable(
     );
   }
   const headers = header.row.cells.map((cell, index) =>
-    appendUnit(cell.trim(), unitsRow?.cells[index]?.trim() ?? ''),
+    appendUnit(convertFullWidthCharacters(cell).trim(), unitsRow?.cells[index]?.trim() ?? ''),
   );
-  return {delimiter: header.delimiter, headers, rows, totalsRows};
+  return {
+    delimiter: header.delimiter,
+    headers,
+    rows,
+    totalsRows,
+    wideRowsAbove: header.wideRowsAbove,
+  };
 }
 
 /** Splits delimited text into its headers and data rows. Throws `ImportError` without any. */
@@ -81,13 +91,16 @@ export function createTableReader(text: string): Reader<RawTable> {
   const rows: SpreadsheetRow[] = [];
   const totalsRows: SpreadsheetRow[] = [];
   let cursor = START_CURSOR;
+  let previousLineNumber = 0;
   const readChunk: Pass = () => {
     const chunk = readRows(text, header.delimiter, cursor);
     chunk.rows.forEach(row => {
+      const isAfterGap = row.lineNumber > previousLineNumber + 1;
+      previousLineNumber = row.lineNumber;
       if (row.lineNumber <= header.row.lineNumber || isDecoration(row)) {
         return;
       }
-      if (isHeaderRow(row, header.row)) {
+      if (isHeaderRow(row, header.row, isAfterGap)) {
         assertSameHeaders(row, header.row);
       } else if (isTotalsRow(row)) {
         totalsRows.push(row);

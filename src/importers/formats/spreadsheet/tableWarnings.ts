@@ -1,11 +1,12 @@
 import type {EntityType} from '../../../domain/schemas';
 import {truncateText} from '../../../domain/text';
-import {formatCount, formatList} from '../../../presentation/formatting';
+import {formatCount, formatList, formatTruncatedList} from '../../../presentation/formatting';
 import type {FieldColumn} from './columnMapping';
 import {SPREADSHEET_FIELDS} from './fields';
 import type {SpreadsheetRow} from './readRows';
 
 const MAX_HEADER_LIST_LENGTH = 160;
+const MAX_LISTED_LINE_COUNT = 5;
 
 export function describeMissingUnit(headers: readonly string[], column: FieldColumn): string {
   return `The unit of the column "${headers[column.columnIndex]}" is unclear. Choose it to import these numbers.`;
@@ -41,4 +42,11 @@ export function describeTotalsRows(totalsRows: readonly SpreadsheetRow[]): strin
   return totalsRows.length === 1
     ? `Line ${firstRow.lineNumber} is a totals row, so it is left out.`
     : `Line ${firstRow.lineNumber} and ${formatCount(totalsRows.length - 1, 'other')} are totals rows, so they are left out.`;
+}
+
+export function describeRowsAboveHeader(rows: readonly SpreadsheetRow[]): string | null {
+  const lineNumbers = rows.map(row => String(row.lineNumber));
+  return rows.length === 0
+    ? null
+    : `Above the header, so left out: line ${formatTruncatedList(lineNumbers, MAX_LISTED_LINE_COUNT)}.`;
 }

@@ -1,0 +1,56 @@
+import {truncateText} from '../../../domain/text';
+import {describeReadings} from '../../../presentation/ambiguousNumberText';
+import type {FieldError, UnvalidatedRecord} from '../../validateRecords';
+import type {SpreadsheetField} from './fields';
+import type {ParsedCell} from './parseCell';
+import {RowWarnings} from './RowWarnings';
+
+const MAX_QUOTED_LENGTH = 40;
+
+/** Returns `Retention "default"`. */
+function quoteCell(field: SpreadsheetField, text: string): string {
+  return `${field.label} "${truncateText(text, MAX_QUOTED_LENGTH)}"`;
+}
+
+/**
+ * Writes `cell`, which was parsed from `text`, to `record`, and returns its error if it has one. A
+ * number without a unit leaves the field absent, so that Replace keeps the stored value.
+ */
+export function assignCell(
+  record: UnvalidatedRecord,
+  field: SpreadsheetField,
+  text: string,
+  cell: ParsedCell,
+  warnings: RowWarnings,
+): FieldError | null {
+  switch (cell.kind) {
+    case 'value':
+      record[field.name] = cell.value;
+      if (cell.hasRemark) {
+        const message = `${quoteCell(field, text)} is read without its remark.`;
+        warnings.addWarning(record, `remark ${field.name}`, message);
+      }
+      return null;
+    case 'unreadable': {
+      record[field.name] = null;
+      const message = `${quoteCell(field, text)} is not ${describeExpectedValue(field)}, so it is left out.`;
+      warnings.addWarning(record, `unreadable ${field.name}`, message);
+      return null;
+    }
+    case 'ambiguousNumber':
+      record[field.name] = text;
+      return {
+        field: field.name,
+        message: `${quoteCell(field, text)} ${describeReadings(cell.readings)}`,
+      };
+    case 'missingUnit':
+      return null;
+  }
+}
+
+function describeExpectedValue({valueType, units}: SpreadsheetField): string {
+  if (valueType === 'keyword') {
+    return 'a known one';
+  }
+  return units === undefined ? 'a number' : `a number of ${units[0]?.label}`;
+}
