@@ -6,7 +6,7 @@ import {scaleProgress} from '../tasks/runTask';
 import type {IncrementalTask} from '../tasks/runTask';
 import {detectFormat, hasToolOutputOutsideJson, TOOL_OUTPUT_RECOGNIZER} from './detectFormat';
 import {JSON_SYNTAXES} from './formats';
-import {parsePlanningJson} from './formats/planningJson/planningJson';
+import {createPlanningJsonReader} from './formats/planningJson/planningJson';
 import {createSpreadsheetReader} from './formats/spreadsheet/parseSpreadsheet';
 import type {SpreadsheetOptions, SpreadsheetTable} from './formats/spreadsheet/parseSpreadsheet';
 import {createTableReader} from './formats/spreadsheet/readTable';
@@ -51,7 +51,7 @@ function* parseJsonDocument(document: unknown, textLength: number): IncrementalT
     return yield* parseToolOutput('', null, [document]);
   }
   assertPlanningFileSize(textLength);
-  return parsePlanningJson(document);
+  return yield* runReader(createPlanningJsonReader(document));
 }
 
 /** Parses a terminal session, which can hold the output of several tools. */

@@ -13,6 +13,8 @@ export type RowSource = {
   lineNumber: number;
   /** The input text that defined the record. It becomes the record's evidence. */
   sourceText: string;
+  /** A user-visible problem of a row that is still imported. */
+  warning?: string;
 };
 
 /**
@@ -73,7 +75,7 @@ export type ParsedRecords = {
   /** Time between two snapshots. Absent with one snapshot; null without timestamps. */
   intervalSeconds?: number | null;
   rowErrors: RowError[];
-  /** Labels of the rows that were left out as totals. Replace keeps records with these names. */
+  /** Names of the rows that were left out, such as totals. Replace keeps these records. */
   skippedNames?: string[];
   /** User-visible notes that do not prevent a row from being imported. */
   warnings: string[];

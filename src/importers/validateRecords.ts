@@ -97,7 +97,8 @@ function createRecordValidator(
 
   return record => {
     const name = record[keyField] ?? null;
-    if (requiresUniqueName && name === null) {
+    // The preview asks for the id of a group that tool output does not name.
+    if (name === null && (requiresUniqueName || entityType === 'topic')) {
       return {field: keyField, message: missingMessage};
     }
     const schemaError = findSchemaError(record, IMPORT_SCHEMAS[entityType]);

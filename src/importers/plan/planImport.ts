@@ -9,6 +9,7 @@ import {formatCount} from '../../presentation/formatting';
 import {scaleProgress} from '../../tasks/runTask';
 import type {IncrementalTask} from '../../tasks/runTask';
 import type {ParsedRecords} from '../types';
+import {describeUnknownTopics} from './describeUnknownTopics';
 import {assignGroupIds} from './groupIds';
 import {applyObservedPartitions} from './observedPartitions';
 import {keepAllDrafts, planDeletions} from './planDeletions';
@@ -17,10 +18,8 @@ import {planEvidence} from './planEvidence';
 import {planGroups} from './planGroups';
 import {addPartChanges, listPartPlans, planParts} from './planParts';
 import {planTopics} from './planTopics';
+import {resolveConflicts} from './resolveConflicts';
 import type {ChangeSummary, ImportOptions, ImportPlan, PlanContext} from './types';
-
-const PARTITION_DECREASE_NOTE =
-  'This lowers the stored partition count. Kafka cannot remove partitions, so the input may be out of date.';
 
 /** True when `options.groupId` must name some of the groups before they can be stored. */
 export function hasUnnamedGroup(parsed: ParsedRecords): boolean {
@@ -62,11 +61,12 @@ function formatRecordWarnings(note: string, names: readonly string[]): string[] 
  * them: it links and unlinks groups, and deletes the evidence of deleted records.
  */
 export function* planImport(
-  parsed: ParsedRecords,
+  input: ParsedRecords,
   data: ResidentData,
   options: ImportOptions,
   {timestamp, createId}: CreationContext,
 ): IncrementalTask<ImportPlan> {
+  const {parsed, storedConflicts, openQuestions} = resolveConflicts(input, data.topics, options);
   const workspaceId = data.workspace.id;
   const assumptions = {...data.assumptions, ...parsed.assumptions};
   const context: PlanContext = {
@@ -83,6 +83,7 @@ export function* planImport(
   const {draftsByName} = topicPlan;
   const groupPlan = yield* scaleProgress(planGroups(data.groups, draftsByName, context), 0.4, 0.8);
   const missingTopicNames = applyObservedPartitions(groupPlan.acceptedRows, draftsByName, context);
+  const offeredTopicNames = new Set(missingTopicNames);
   const partContext = {...context, topicDraftsByName: draftsByName, groupDrafts: groupPlan.drafts};
   const parts = yield* scaleProgress(planParts(partContext), 0.8, 1);
   const partPlans = listPartPlans(parts);
@@ -144,14 +145,18 @@ export function* planImport(
     acceptedCount,
     acceptedTopics: topicPlan.acceptedRows,
     acceptedGroups: groupPlan.acceptedRows,
+    storedConflicts,
     parts,
-    openQuestions: partPlans.flatMap(part => part.openQuestion ?? []),
+    openQuestions: openQuestions.concat(partPlans.flatMap(part => part.openQuestion ?? [])),
     rowErrors,
     warnings: topics.warnings.concat(
       groups.warnings,
       parsed.warnings,
       partPlans.flatMap(part => part.warnings),
-      formatRecordWarnings(PARTITION_DECREASE_NOTE, topicPlan.decreasedTopicNames),
+      describeUnknownTopics(
+        groupPlan.acceptedRows,
+        name => draftsByName.has(name) || offeredTopicNames.has(name),
+      ),
       Array.from(groupPlan.groupIdsByNote).flatMap(([note, groupIds]) =>
         formatRecordWarnings(note, Array.from(groupIds)),
       ),

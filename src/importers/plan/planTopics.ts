@@ -14,8 +14,6 @@ type TopicPlan = {
   draftsByName: Map<string, Draft<Topic>>;
   acceptedRows: ParsedTopic[];
   rowErrors: RowError[];
-  /** Stored topics to which the input gives a lower partition count. */
-  decreasedTopicNames: string[];
 };
 
 /** Returns null for a count within the limit. A stored count stays valid under a lower limit. */
@@ -71,7 +69,6 @@ export function* planTopics(
   storedTopics.forEach(topic => draftsByName.set(topic.name, createStoredDraft(topic)));
   const acceptedRows: ParsedTopic[] = [];
   const rowErrors: RowError[] = [];
-  const decreasedTopicNames: string[] = [];
 
   yield* visitItems(context.parsed.topics, row => {
     const draft = draftsByName.get(row.name);
@@ -84,12 +81,9 @@ export function* planTopics(
     if (draft === undefined) {
       draftsByName.set(row.name, createNewDraft(createImportedTopic(row, context), row.sourceText));
     } else {
-      if (row.partitions && row.partitions < draft.record.partitions) {
-        decreasedTopicNames.push(row.name);
-      }
       const patch = createPatch(draft.record, row, context);
       updateDraft(draft, applyPatch(draft.record, patch), row.sourceText);
     }
   });
-  return {draftsByName, acceptedRows, rowErrors, decreasedTopicNames};
+  return {draftsByName, acceptedRows, rowErrors};
 }

@@ -6,6 +6,7 @@ import type {
   ResidentData,
 } from '../../domain/workspace/workspaceData';
 import type {ParsedGroup, ParsedRecords, ParsedTopic, RowError} from '../types';
+import type {StoredConflict} from './resolveConflicts';
 
 export type ImportMode = 'merge' | 'replace';
 
@@ -18,6 +19,10 @@ export type ImportOptions = {
   groupId: string | null;
   /** Time between snapshots that have no timestamps. */
   intervalSeconds: number | null;
+  /** The chosen option of each of the input's `topicConflicts`, by the conflict's index. */
+  conflictOptionIndexes?: Readonly<Record<number, number>>;
+  /** The answer to `storedConflicts`. True leaves their rows out. */
+  keepsStoredTopics?: boolean;
 };
 
 export type ChangeSummary = {
@@ -56,6 +61,7 @@ export type ImportPlan = {
   acceptedCount: number;
   acceptedTopics: ParsedTopic[];
   acceptedGroups: ParsedGroup[];
+  storedConflicts: StoredConflict[];
   parts: PartPlans;
   /** User-visible requests for the answers without which the import cannot be saved. */
   openQuestions: string[];

@@ -1,3 +1,4 @@
+import {mapTasks} from '../../tasks/mapTasks';
 import type {IncrementalTask} from '../../tasks/runTask';
 import type {ParsedRecords} from '../types';
 import {validateRecords} from '../validateRecords';
@@ -7,14 +8,12 @@ export function* validateTopicConflicts<Records extends ParsedRecords>(
   records: Records,
 ): IncrementalTask<Records> {
   const {kind, topicConflicts = []} = records;
-  const topics = topicConflicts.flatMap(({options}) => options.flatMap(option => option.topics));
-  const {rowErrors} = yield* validateRecords<ParsedRecords>({
-    kind,
-    topics,
-    groups: [],
-    rowErrors: [],
-    warnings: [],
-  });
+  const results = yield* mapTasks(
+    topicConflicts.flatMap(({options}) => options),
+    ({topics}) =>
+      validateRecords<ParsedRecords>({kind, topics, groups: [], rowErrors: [], warnings: []}),
+  );
+  const rowErrors = results.flatMap(result => result.rowErrors);
   if (rowErrors.length === 0) {
     return records;
   }

@@ -81,7 +81,7 @@ export function ColumnRow({field, table, onChange}: ColumnRowProps): ReactNode {
           noun="units"
           items={unitItems}
           selectedId={column.unit?.label ?? null}
-          onSelect={({unit}) => onChange({...column, unit})}
+          onSelect={({unit}) => onChange({...column, unit, isUnitChosen: true})}
           onClose={() => setOpenPicker(null)}
         />
       )}

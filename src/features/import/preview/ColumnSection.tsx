@@ -71,16 +71,14 @@ export function ColumnSection({table, onChange}: ColumnSectionProps): ReactNode 
       }}
     >
       <CardList>
-        {(isExpanded || !columnMapping[keyFieldName]) && (
-          <View style={styles.kindControl}>
-            <SegmentedControl
-              label="Kind of file"
-              options={ENTITY_TYPE_OPTIONS}
-              value={entityType}
-              onChange={value => onChange({entityType: value})}
-            />
-          </View>
-        )}
+        <View style={styles.kindControl}>
+          <SegmentedControl
+            label="Kind of file"
+            options={ENTITY_TYPE_OPTIONS}
+            value={entityType}
+            onChange={value => onChange({entityType: value})}
+          />
+        </View>
         {fields.filter(isVisible).map(field => (
           <ColumnRow
             key={field.name}

@@ -62,15 +62,16 @@ function NoValidRowsBanner({table}: {table: SpreadsheetTable | undefined}): Reac
   );
 }
 
-type PlanNoticesProps = {plan: ImportPlan; parsed: ParsedImport};
+type PlanNoticesProps = {plan: ImportPlan; parsed: ParsedImport; hasOpenQuestion: boolean};
 
 export function PlanNotices({
   plan,
   parsed: {table, assumptions = {}},
+  hasOpenQuestion,
 }: PlanNoticesProps): ReactNode {
   return (
     <>
-      {plan.acceptedCount === 0 && (table !== undefined || plan.rowErrors.length > 0) && (
+      {plan.acceptedCount === 0 && plan.rowErrors.length > 0 && !hasOpenQuestion && (
         <NoValidRowsBanner table={table} />
       )}
       {plan.changes.assumptions && (

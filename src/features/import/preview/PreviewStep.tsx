@@ -21,6 +21,8 @@ import {
 import {SourceSummary} from '../SourceSummary';
 import type {ImportSource} from '../useImportReader';
 import {ColumnSection} from './ColumnSection';
+import {ConflictQuestions} from './ConflictQuestions';
+import {hasOpenNumberQuestion, NumberQuestions} from './NumberQuestions';
 import {
   GroupIdField,
   IntervalField,
@@ -72,10 +74,12 @@ export function PreviewStep({
   const {parsed, plan} = request;
   const [blockedSubmitCount, setBlockedSubmitCount] = useState(0);
   const visibleErrors = blockedSubmitCount > 0 ? errors : {};
-  const {
-    acceptedCount,
-    openQuestions: [openQuestion],
-  } = plan;
+  const {acceptedCount} = plan;
+  const openQuestion =
+    parsed.table && hasOpenNumberQuestion(parsed.table)
+      ? 'Choose what the number means'
+      : plan.openQuestions[0];
+  const sectionProps = {parsed, plan, options, onChangeOptions: updateOptions};
   const hasRecordRows = plan.acceptedTopics.length + plan.acceptedGroups.length > 0;
 
   function submitImport(): void {
@@ -132,14 +136,11 @@ export function PreviewStep({
             onChangeText={intervalText => updateValues({intervalText})}
           />
         )}
-        <PlanNotices plan={plan} parsed={parsed} />
+        {parsed.table && <NumberQuestions table={parsed.table} onChange={onRemapColumns} />}
+        <ConflictQuestions {...sectionProps} />
+        <PlanNotices plan={plan} parsed={parsed} hasOpenQuestion={openQuestion !== undefined} />
         {parsed.table && <ColumnSection table={parsed.table} onChange={onRemapColumns} />}
-        <PartSections
-          parsed={parsed}
-          plan={plan}
-          options={options}
-          onChangeOptions={updateOptions}
-        />
+        <PartSections {...sectionProps} />
         {!target.isNewWorkspace && plan.missingTopicNames.length > 0 && (
           <MissingTopicsField
             names={plan.missingTopicNames}

@@ -97,11 +97,13 @@ function RecordRow({row, positionLabel, columns}: RowProps & {row: PreviewRow}):
   const styles = useStyles();
   const name = formatRowName(row);
   const note = row.error?.message ?? formatRowDetails(row);
+  const warning = !row.error && typeof row.values.warning === 'string' ? row.values.warning : null;
   const accessibilityLabel = [
     `${positionLabel} ${row.lineNumber}`,
     name,
     ...columns.map(column => `${column.meta?.label} ${formatCell(column, row)}`),
     row.error ? `Error: ${note}` : note,
+    ...(warning === null ? [] : [`Warning: ${warning}`]),
   ].join(', ');
 
   return (
@@ -144,6 +146,11 @@ function RecordRow({row, positionLabel, columns}: RowProps & {row: PreviewRow}):
           style={styles.note}
         >
           {note}
+        </Text>
+      )}
+      {warning !== null && (
+        <Text variant="caption" color="medium" style={styles.note}>
+          {warning}
         </Text>
       )}
     </View>

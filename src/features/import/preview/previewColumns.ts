@@ -2,6 +2,7 @@ import {createColumnHelper, metaHelper, tableFeatures} from '@tanstack/react-tab
 import type {EntityType} from '../../../domain/schemas';
 import {truncateText} from '../../../domain/text';
 import {
+  formatBytes,
   formatCompactNumber,
   formatNumber,
   formatRetention,
@@ -76,13 +77,25 @@ export function formatRowName({values, error}: PreviewRow): string {
 
 /** Lists the known values that have no column. */
 export function formatRowDetails({values}: PreviewRow): string {
-  const {topicName, perConsumerRate, produceRate, retentionHours, owner} = values;
+  const {
+    topicName,
+    perConsumerRate,
+    produceRate,
+    retentionHours,
+    retentionBytes,
+    messageSizeBytes,
+    owner,
+  } = values;
   return [
     topicName,
     typeof produceRate === 'number' && `${formatNumber(produceRate)}\u00a0msgs/s\u00a0in`,
     typeof perConsumerRate === 'number' &&
       `${formatNumber(perConsumerRate)}\u00a0per\u00a0consumer`,
     typeof retentionHours === 'number' && `${formatRetention(retentionHours)} retention`,
+    typeof retentionBytes === 'number' &&
+      retentionBytes >= 0 &&
+      `${formatBytes(retentionBytes)} per partition`,
+    typeof messageSizeBytes === 'number' && `${formatBytes(messageSizeBytes)} per message`,
     owner,
   ]
     .filter(Boolean)

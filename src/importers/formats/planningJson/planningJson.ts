@@ -7,9 +7,11 @@ import {formatList} from '../../../presentation/formatting';
 import {ImportError} from '../../ImportError';
 import type {ParsedGroup, ParsedRecords, ParsedTopic} from '../../types';
 import {assertRecordCount} from '../../validateRecords';
-import type {ImportFormat} from '../types';
-import {isJsonObject, parseGroupEntries, parseTopicEntries} from './planningJsonEntries';
-import type {JsonObject} from './planningJsonEntries';
+import type {ImportFormat, Reader} from '../types';
+import {readPartitionFields, readTopicId} from './groupEntryFields';
+import {isJsonObject} from './jsonValues';
+import type {JsonObject} from './jsonValues';
+import {createEntryReader} from './planningJsonEntries';
 
 const MAX_WARNING_LENGTH = 200;
 
@@ -66,8 +68,15 @@ function parseAssumptions(value: unknown): Partial<AssumptionValues> {
   return result.data;
 }
 
+function describeIgnoredKeys(keys: readonly string[]): string[] {
+  const keysText = formatList([...new Set(keys)].map(key => `"${key}"`));
+  return keys.length === 0
+    ? []
+    : [truncateText(`Unknown keys are left out: ${keysText}.`, MAX_WARNING_LENGTH)];
+}
+
 /** Parses `{topics, groups, assumptions?}`. The records still need `validateRecords`. */
-export function parsePlanningJson(document: unknown): ParsedRecords {
+export function createPlanningJsonReader(document: unknown): Reader {
   if (!isJsonObject(document)) {
     throw createShapeError('The JSON is not an object.');
   }
@@ -78,24 +87,43 @@ export function parsePlanningJson(document: unknown): ParsedRecords {
   }
   assertRecordCount(topicEntries.length + groupEntries.length);
 
-  const topics = parseTopicEntries(topicEntries);
-  const groups = parseGroupEntries(groupEntries, topicEntries);
+  const assumptions = parseAssumptions(document.assumptions ?? {});
   const ignoredDocumentKeys = Object.keys(document).filter(key => !DOCUMENT_KEYS.includes(key));
-  const ignoredKeys = [
-    ...new Set(ignoredDocumentKeys.concat(topics.ignoredKeys, groups.ignoredKeys)),
-  ];
-  const ignoredKeysText = formatList(ignoredKeys.map(key => `"${key}"`));
-  return {
-    kind: 'planningJson',
-    topics: topics.records as ParsedTopic[],
-    groups: groups.records as ParsedGroup[],
-    assumptions: parseAssumptions(document.assumptions ?? {}),
-    rowErrors: topics.rowErrors.concat(groups.rowErrors),
-    warnings:
-      ignoredKeys.length === 0
-        ? []
-        : [truncateText(`Unknown keys are left out: ${ignoredKeysText}.`, MAX_WARNING_LENGTH)],
-  };
+
+  const topicNamesById = new Map<unknown, unknown>();
+  const topicReader = createEntryReader(topicEntries, 'topic', (entry, record) => {
+    topicNamesById.set(entry.id, record.name);
+    return null;
+  });
+  const groupReader = createEntryReader(
+    groupEntries,
+    'group',
+    (entry, record) =>
+      readTopicId(entry, record, topicNamesById) ?? readPartitionFields(entry, record),
+  );
+
+  function getRecords(): ParsedRecords {
+    const topics = topicReader.getRecords();
+    const groups = groupReader.getRecords();
+    return {
+      kind: 'planningJson',
+      topics: topics.records as ParsedTopic[],
+      groups: groups.records as ParsedGroup[],
+      assumptions,
+      rowErrors: topics.rowErrors.concat(groups.rowErrors),
+      warnings: [
+        ...topics.warnings.listSummaries('Topic entry'),
+        ...groups.warnings.listSummaries('Group entry'),
+        ...describeIgnoredKeys([
+          ...ignoredDocumentKeys,
+          ...topics.ignoredKeys,
+          ...groups.ignoredKeys,
+        ]),
+      ],
+    };
+  }
+
+  return {passes: [...topicReader.passes, ...groupReader.passes], getRecords};
 }
 
 export const PLANNING_JSON_FORMAT: ImportFormat = {kind: 'planningJson', label: 'Planning JSON'};

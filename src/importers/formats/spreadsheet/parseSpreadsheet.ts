@@ -2,6 +2,7 @@ import type {EntityType} from '../../../domain/schemas';
 import {truncateText} from '../../../domain/text';
 import type {ParsedGroup, ParsedRecords, ParsedTopic} from '../../types';
 import type {ImportFormat, Reader} from '../types';
+import {separateTopicConflicts} from './clusterColumn';
 import {
   detectColumnMapping,
   detectEntityType,
@@ -73,7 +74,7 @@ export function createSpreadsheetReader(
     const columnsWithoutUnit = Array.from(questions.columnsWithoutUnit);
     return {
       kind: isKafbat ? 'kafbatCsv' : CSV_KINDS[entityType],
-      topics: entityType === 'topic' ? (records as ParsedTopic[]) : [],
+      ...separateTopicConflicts(entityType === 'topic' ? (records as ParsedTopic[]) : [], table),
       groups: entityType === 'group' ? (records as ParsedGroup[]) : [],
       rowErrors,
       skippedNames: table.totalsRows.map(getRowLabel),
