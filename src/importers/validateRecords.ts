@@ -2,7 +2,6 @@ import {z} from 'zod';
 import {MAX_IMPORT_RECORD_COUNT, MAX_PARTITION_COUNT} from '../domain/limits';
 import {groupSchema, topicSchema} from '../domain/schemas';
 import type {EntityType, ImportKind} from '../domain/schemas';
-import {formatPerTopicId} from '../domain/workspace/kafkaGroupId';
 import {formatNumber} from '../presentation/formatting';
 import {createItemPass, runPasses} from '../tasks/passes';
 import type {Pass} from '../tasks/passes';
@@ -75,16 +74,6 @@ function findSchemaError(record: UnvalidatedRecord, schema: z.ZodType): FieldErr
   return {field: String(issue.path[0]), message};
 }
 
-/** Returns an empty text unless the two records are one group on different topics. */
-function suggestPerTopicId(
-  {groupId, topicName}: UnvalidatedRecord,
-  earlierRecord: UnvalidatedRecord,
-): string {
-  return typeof topicName === 'string' && topicName !== earlierRecord.topicName
-    ? ` For a second topic, write its id as "${formatPerTopicId(String(groupId), topicName)}".`
-    : '';
-}
-
 /** Returns a function that finds a record's first error. It remembers the names that it has seen. */
 function createRecordValidator(
   entityType: EntityType,
@@ -93,7 +82,7 @@ function createRecordValidator(
   const {field: keyField, missingMessage} = KEY_FIELDS[entityType];
   const requiresUniqueName = isPlanningFile(kind);
   const positionLabel = kind === 'planningJson' ? 'in entry' : 'on line';
-  const recordsByName = new Map<unknown, UnvalidatedRecord>();
+  const recordsByKey = new Map<unknown, UnvalidatedRecord>();
 
   return record => {
     const name = record[keyField] ?? null;
@@ -106,12 +95,14 @@ function createRecordValidator(
       return schemaError;
     }
     if (requiresUniqueName) {
-      const earlierRecord = recordsByName.get(name);
+      // A group has one row for each of its topics.
+      const key = entityType === 'group' ? `${record.topicName} ${name}` : name;
+      const earlierRecord = recordsByKey.get(key);
       if (earlierRecord !== undefined) {
         const message = `This ${entityType} is already ${positionLabel} ${earlierRecord.lineNumber}.`;
-        return {field: keyField, message: message + suggestPerTopicId(record, earlierRecord)};
+        return {field: keyField, message};
       }
-      recordsByName.set(name, record);
+      recordsByKey.set(key, record);
     }
     return null;
   };

@@ -1,4 +1,4 @@
-import {useCallback, useMemo, useState} from 'react';
+import {useCallback, useEffect, useMemo, useState} from 'react';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {openEntityEditor, useAppNavigation} from '../app/routes';
@@ -9,9 +9,11 @@ import type {RiskBand} from '../domain/findings/risk';
 import type {EntityType} from '../domain/schemas';
 import {RISK_BAND_LABELS} from '../presentation/findings/findingLabels';
 import {formatCount, formatNumber} from '../presentation/formatting';
+import {useWorkspaceStore} from '../store/hooks';
 import {FilterChips} from '../ui/controls/FilterChips';
 import {FloatingButton} from '../ui/controls/FloatingButton';
 import {SearchField} from '../ui/controls/SearchField';
+import {useStableCallback} from '../ui/hooks/useStableCallback';
 import {NoMatchState} from '../ui/layout/EmptyState';
 import {Column} from '../ui/layout/flex';
 import {VirtualList} from '../ui/layout/VirtualList';
@@ -50,10 +52,22 @@ export function FindingTable<F extends Finding>({
     [valueColumns],
   );
 
-  function clearFilters(): void {
+  const clearFilters = useStableCallback(() => {
     table.setGlobalFilter('');
     setBand('all');
-  }
+  });
+
+  // A filter from before an import would hide the imported rows.
+  const store = useWorkspaceStore();
+  useEffect(
+    () =>
+      store.subscribe(() => {
+        if (store.getUndoableCommit()?.importId) {
+          clearFilters();
+        }
+      }),
+    [store, clearFilters],
+  );
 
   return (
     <>

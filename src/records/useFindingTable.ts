@@ -31,7 +31,7 @@ export type FindingTableModel<F extends Finding> = ReactTable<typeof FEATURES, F
 type SortColumn<F> = {id: string; header: string; getValue: (finding: F) => SortValue};
 
 const TEXT_COLUMNS: SortColumn<Finding>[] = [
-  {id: 'name', header: 'Name', getValue: finding => finding.name},
+  {id: 'name', header: 'Name', getValue: finding => finding.name.toLowerCase()},
   {id: 'owner', header: 'Owner', getValue: finding => finding.owner.toLowerCase() || null},
 ];
 const RISK_COLUMN: SortColumn<Finding> = {

@@ -15,3 +15,11 @@ export class DuplicateNameError extends Error {
     this.name = 'DuplicateNameError';
   }
 }
+
+/** A commit followed the preview of an import, so the import could differ from that preview. */
+export class OutdatedPreviewError extends Error {
+  constructor(fileName: string) {
+    super(`Workspace changed after the preview: fileName=${fileName}`);
+    this.name = 'OutdatedPreviewError';
+  }
+}

@@ -3,13 +3,14 @@ import type {ReactNode} from 'react';
 import {useAppNavigation} from '../../app/routes';
 import {showUndoToast} from '../../records/undoToast';
 import type {ReceivedFile} from '../../services/types';
+import {OutdatedPreviewError} from '../../store/errors';
 import {Button} from '../../ui/controls/Button';
 import {useAsyncAction} from '../../ui/hooks/useAsyncAction';
 import {useDiscardConfirmation} from '../../ui/hooks/useDiscardConfirmation';
 import {useStableCallback} from '../../ui/hooks/useStableCallback';
 import {waitForPaint} from '../../ui/hooks/waitForPaint';
 import {Header} from '../../ui/layout/Header';
-import {hideToast} from '../../ui/overlays/toast';
+import {hideToast, showErrorToast} from '../../ui/overlays/toast';
 import {isCompleteGroupOutput} from './importRequest';
 import type {ImportRequest} from './importRequest';
 import type {ImportTarget} from './ImportTarget';
@@ -52,18 +53,29 @@ export function ImportFlow({overline, target, receivedFile}: ImportFlowProps): R
     'The text that you pasted has not been imported.',
   );
 
-  // Retry repeats the submitted request, so it cannot run a Replace that was not confirmed.
+  const [outdatedSaveCount, setOutdatedSaveCount] = useState(0);
+
+  async function saveRequest({parsed, options, plan}: ImportRequest): Promise<void> {
+    await waitForPaint();
+    const {commit, openRecords} = await target.saveImport(parsed, options, plan.basis);
+    leaveScreen(openRecords);
+    // A toast would cover the name of the group that Recovery selects.
+    if (!isNewIncident) {
+      showUndoToast(commit, `Imported ${formatAcceptedCounts(plan)}`, describeFailedRows(plan));
+    }
+  }
+
+  function refreshOutdatedPreview(error: unknown): void {
+    if (!(error instanceof OutdatedPreviewError)) {
+      throw error;
+    }
+    setOutdatedSaveCount(count => count + 1);
+    showErrorToast('The workspace has changed', 'Nothing was imported. Check the updated preview.');
+  }
+
   const {runAction: saveImport, isPending} = useAsyncAction(
     'Could not import',
-    async ({parsed, options, plan}: ImportRequest) => {
-      await waitForPaint();
-      const {commit, openRecords} = await target.saveImport(parsed, options);
-      leaveScreen(openRecords);
-      // A toast would cover the name of the group that Recovery selects.
-      if (!isNewIncident) {
-        showUndoToast(commit, `Imported ${formatAcceptedCounts(plan)}`, describeFailedRows(plan));
-      }
-    },
+    (request: ImportRequest) => saveRequest(request).catch(refreshOutdatedPreview),
   );
 
   // An incident needs a preview only to report a problem: a new workspace overwrites nothing,
@@ -155,7 +167,9 @@ export function ImportFlow({overline, target, receivedFile}: ImportFlowProps): R
           header={header}
           source={state.source}
           defaultRequest={state.request}
-          isBusy={isPending || state.isStale}
+          isStale={state.isStale}
+          isSaving={isPending}
+          outdatedSaveCount={outdatedSaveCount}
           target={target}
           onRemapColumns={remapColumns}
           onSave={saveImport}

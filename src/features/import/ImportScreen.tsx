@@ -17,8 +17,8 @@ export function ImportScreen({route}: ScreenProps<'Import'>): ReactNode {
       isNewWorkspace: false,
       isIncident,
       getResidentData: () => store.getQueries().getResidentData(),
-      saveImport: async (parsed, options) => {
-        const commit = await applyImport(store, parsed, options);
+      saveImport: async (parsed, options, basis) => {
+        const commit = await applyImport(store, parsed, options, basis);
         const screen = parsed.topics.length === 0 && parsed.groups.length > 0 ? 'Groups' : 'Topics';
         return {
           commit,

@@ -1,5 +1,5 @@
 import type {ResidentData} from '../../domain/workspace/workspaceData';
-import type {ImportOptions} from '../../importers/plan/types';
+import type {ImportOptions, PlanBasis} from '../../importers/plan/types';
 import type {ParsedRecords} from '../../importers/types';
 import type {Commit} from '../../store/types';
 
@@ -10,8 +10,12 @@ export type ImportTarget = {
   isIncident: boolean;
   /** Returns the records that the preview plans against. */
   getResidentData: (parsed: ParsedRecords) => ResidentData;
-  /** Resolves after the commit. */
-  saveImport: (parsed: ParsedRecords, options: ImportOptions) => Promise<SavedImport>;
+  /** Resolves after the commit. Rejects with `OutdatedPreviewError` if `basis` no longer holds. */
+  saveImport: (
+    parsed: ParsedRecords,
+    options: ImportOptions,
+    basis: PlanBasis,
+  ) => Promise<SavedImport>;
 };
 
 /** `commit` is null for a new workspace, which replaced nothing. */

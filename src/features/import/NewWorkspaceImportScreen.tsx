@@ -31,14 +31,16 @@ export function NewWorkspaceImportScreen({route}: ScreenProps<'NewWorkspaceImpor
       isIncident,
       getResidentData: parsed =>
         createTargetWorkspace('Preview', parsed, createPreviewContext(clock)),
-      saveImport: async (parsed, options) => {
+      saveImport: async (parsed, options, {timestamp}) => {
         let recoveryRecordId: string | undefined;
         const workspaceId = await catalog.addWorkspace(async context => {
           const name = formatWorkspaceName(
             isIncident && parsed.groups.length > 0,
             context.timestamp,
           );
-          const data = await runTaskInSlices(planWorkspace(name, parsed, options, context));
+          const data = await runTaskInSlices(
+            planWorkspace(name, parsed, options, {...context, timestamp}),
+          );
           recoveryRecordId = isIncident ? findGroupWithMostLag(data.groups)?.id : undefined;
           return data;
         });

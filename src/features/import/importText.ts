@@ -53,7 +53,7 @@ export function formatAcceptedCounts(plan: ImportPlan): string {
 }
 
 /** Returns an empty string when `plan` deletes nothing. */
-export function formatDeletedCounts(plan: ImportPlan): string {
+function formatDeletedCounts(plan: ImportPlan): string {
   return formatSummaryCounts(plan, summary => summary.deletedNames.length);
 }
 
@@ -61,12 +61,11 @@ export function describeChanges(plan: ImportPlan, mode: ImportMode, kind: Import
   const changeSentences = [
     {verb: 'Adds', counts: formatSummaryCounts(plan, summary => summary.addedCount)},
     {verb: 'Updates', counts: formatSummaryCounts(plan, summary => summary.updatedCount)},
-    {verb: 'Deletes', counts: formatDeletedCounts(plan)},
   ]
     .filter(({counts}) => counts !== '')
     .map(({verb, counts}) => `${verb} ${counts}.`);
   return [
-    changeSentences.join(' ') || 'Changes no topic or group.',
+    changeSentences.join(' ') || 'Adds or updates no topic or group.',
     `The workspace will have ${formatSummaryCounts(plan, summary => summary.resultingCount)}.`,
     mode === 'replace' && isPlanningFile(kind)
       ? 'An empty cell clears the stored value.'
@@ -88,11 +87,40 @@ export function describeNewWorkspace(plan: ImportPlan): string {
   return `Creates a workspace with ${recordCounts || formatAcceptedCounts(plan)}.`;
 }
 
-export function describeDeletions({summaries: {topic, group}}: ImportPlan): string {
+type RemovalTexts = {summary: string; question: string; details: string; confirmLabel: string};
+
+/** Returns null when `plan` deletes no record and clears no value. */
+export function describeRemovals(plan: ImportPlan): RemovalTexts | null {
+  const {
+    summaries: {topic, group},
+    clearedValues,
+  } = plan;
+  const deletedCounts = formatDeletedCounts(plan);
+  const clearedCount =
+    clearedValues.length > 0 ? formatCount(clearedValues.length, 'stored value') : '';
+  if (deletedCounts === '') {
+    return clearedCount === ''
+      ? null
+      : {
+          summary: `Clears ${clearedCount}`,
+          question: `Clear ${clearedCount}?`,
+          details: 'Replace clears each value whose cell is empty or cannot be read.',
+          confirmLabel: 'Clear and import',
+        };
+  }
   const namesText = formatNames(topic.deletedNames.concat(group.deletedNames));
-  const unlinkText =
-    topic.deletedNames.length > 0 ? ' Groups on a deleted topic become unlinked.' : '';
-  return `Replace deletes what this import does not list, with its evidence: ${namesText}.${unlinkText} This cannot be undone.`;
+  return {
+    summary: `Deletes ${deletedCounts}${clearedCount && `, clears ${clearedCount}`}`,
+    question: `Delete ${deletedCounts}?`,
+    details: [
+      `Replace deletes what this import does not list, with its evidence: ${namesText}.`,
+      topic.deletedNames.length > 0 && 'Groups on a deleted topic become unlinked.',
+      clearedCount && `It also clears ${clearedCount}.`,
+    ]
+      .filter(Boolean)
+      .join(' '),
+    confirmLabel: 'Delete and import',
+  };
 }
 
 export function describeFailedRows({rowErrors}: ImportPlan): string | undefined {

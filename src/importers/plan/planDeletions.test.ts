@@ -90,7 +90,7 @@ test('still deletes unlisted topics when the row of another topic fails', async 
 
 test('keeps every per-topic record of a group whose row failed', async () => {
   const description = formatGroupDescription([{topicName: 'a'}, {topicName: 'b'}]);
-  const csv = 'group_id,topic,lag\nnew,a,1\ninvoicing,a,abc';
+  const csv = 'group_id,topic,lag\nnew,a,1\ninvoicing,a,-1';
 
   const {plan} = await importAfter(description, csv, {mode: 'replace'});
 

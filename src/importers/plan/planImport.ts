@@ -9,8 +9,10 @@ import {formatCount} from '../../presentation/formatting';
 import {scaleProgress} from '../../tasks/runTask';
 import type {IncrementalTask} from '../../tasks/runTask';
 import type {ParsedRecords} from '../types';
+import {isPlanningFile} from '../validateRecords';
 import {describeUnknownTopics} from './describeUnknownTopics';
 import {assignGroupIds} from './groupIds';
+import {listClearedValues} from './listClearedValues';
 import {applyObservedPartitions} from './observedPartitions';
 import {keepAllDrafts, planDeletions} from './planDeletions';
 import type {Deletions} from './planDeletions';
@@ -85,7 +87,7 @@ export function* planImport(
   const missingTopicNames = applyObservedPartitions(groupPlan.acceptedRows, draftsByName, context);
   const offeredTopicNames = new Set(missingTopicNames);
   const partContext = {...context, topicDraftsByName: draftsByName, groupDrafts: groupPlan.drafts};
-  const parts = yield* scaleProgress(planParts(partContext), 0.8, 1);
+  const parts = yield* scaleProgress(planParts(partContext), 0.8, 0.95);
   const partPlans = listPartPlans(parts);
   const rowErrors = parsed.rowErrors
     .concat(topicPlan.rowErrors, groupPlan.rowErrors)
@@ -107,6 +109,10 @@ export function* planImport(
       : keepAllDrafts(groupPlan.drafts);
   assignGroupIds(groups.keptDrafts, context);
 
+  const clearedValues =
+    isReplace && isPlanningFile(parsed.kind)
+      ? yield* scaleProgress(listClearedValues(topics.keptDrafts, groups.keptDrafts), 0.95, 1)
+      : [];
   const acceptedCount = partPlans.reduce(
     (count, part) => count + part.acceptedCount,
     topicPlan.acceptedRows.length + groupPlan.acceptedRows.length,
@@ -137,11 +143,13 @@ export function* planImport(
   };
 
   return {
+    basis: {data, timestamp},
     changes: acceptedCount === 0 ? {} : addPartChanges(changes, partPlans),
     summaries: {
       topic: summarizeChanges(topics, topic => topic.name),
       group: summarizeChanges(groups, group => group.groupId),
     },
+    clearedValues,
     acceptedCount,
     acceptedTopics: topicPlan.acceptedRows,
     acceptedGroups: groupPlan.acceptedRows,

@@ -16,7 +16,9 @@ export function createTargetWorkspace(
   parsed: ParsedRecords,
   context: CreationContext,
 ): WorkspaceData {
+  const conflictOptions = (parsed.topicConflicts ?? []).flatMap(conflict => conflict.options);
   const maxPartitionsPerTopic = parsed.topics
+    .concat(conflictOptions.flatMap(option => option.topics))
     .map(topic => topic.partitions ?? 0)
     .concat(parsed.groups.map(countObservedPartitions))
     .reduce((limit, count) => Math.max(limit, count), DEFAULT_ASSUMPTIONS.maxPartitionsPerTopic);

@@ -6,6 +6,7 @@ import type {
   ResidentData,
 } from '../../domain/workspace/workspaceData';
 import type {ParsedGroup, ParsedRecords, ParsedTopic, RowError} from '../types';
+import type {ClearedValue} from './listClearedValues';
 import type {StoredConflict} from './resolveConflicts';
 
 export type ImportMode = 'merge' | 'replace';
@@ -53,10 +54,15 @@ export type PartPlans = {
   traffic?: PartPlan;
 };
 
+/** Besides the input and the options, these decide a plan. Only its new ids can then differ. */
+export type PlanBasis = {data: ResidentData; timestamp: string};
+
 export type ImportPlan = {
+  basis: PlanBasis;
   /** Empty when `acceptedCount` is 0. */
   changes: RecordChanges;
   summaries: Record<EntityType, ChangeSummary>;
+  clearedValues: ClearedValue[];
   /** Accepted topic rows, group rows and entries of parts. */
   acceptedCount: number;
   acceptedTopics: ParsedTopic[];

@@ -1,22 +1,32 @@
 import {addImportedEvidence} from '../../domain/workspace/evidenceRetention';
 import {hasUnnamedGroup, planImport} from '../../importers/plan/planImport';
-import type {ImportOptions} from '../../importers/plan/types';
+import type {ImportOptions, PlanBasis} from '../../importers/plan/types';
 import type {ParsedRecords} from '../../importers/types';
 import {runTaskInSlices} from '../../tasks/runTask';
+import {OutdatedPreviewError} from '../errors';
 import type {Commit, WorkspaceStore} from '../types';
 
-/** Plans inside the command queue, so that the import sees every earlier command's changes. */
+/**
+ * Plans inside the command queue, so that the import sees every earlier command's changes. With
+ * `previewBasis`, it saves the previewed changes or rejects with `OutdatedPreviewError`.
+ */
 export async function applyImport(
   store: WorkspaceStore,
   parsed: ParsedRecords,
   options: ImportOptions,
+  previewBasis?: PlanBasis,
 ): Promise<Commit | null> {
   if (options.groupId === null && hasUnnamedGroup(parsed)) {
     throw new Error(`options.groupId is null, but the input names no group: kind=${parsed.kind}`);
   }
   return store.runCommand(async context => {
+    const data = context.queries.getResidentData();
+    if (previewBasis !== undefined && previewBasis.data !== data) {
+      throw new OutdatedPreviewError(options.fileName);
+    }
+    const {timestamp} = previewBasis ?? context;
     const {changes} = await runTaskInSlices(
-      planImport(parsed, context.queries.getResidentData(), options, context),
+      planImport(parsed, data, options, {timestamp, createId: context.createId}),
     );
     const upserts = changes.evidence?.upserts ?? [];
     const storedEvidence = await context.loadRecords(

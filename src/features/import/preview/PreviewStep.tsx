@@ -2,21 +2,22 @@ import {useState} from 'react';
 import type {ReactNode} from 'react';
 import type {SpreadsheetOptions} from '../../../importers/formats/spreadsheet/parseSpreadsheet';
 import {hasUnnamedGroup} from '../../../importers/plan/planImport';
-import type {ImportPlan} from '../../../importers/plan/types';
+import type {ImportOptions, ImportPlan} from '../../../importers/plan/types';
 import {formatCount} from '../../../presentation/formatting';
 import {Button} from '../../../ui/controls/Button';
+import {Banner} from '../../../ui/layout/Banner';
 import {Card} from '../../../ui/layout/Card';
 import {Column} from '../../../ui/layout/flex';
 import {Screen} from '../../../ui/layout/Screen';
 import {useConfirmation} from '../../../ui/overlays/ConfirmationProvider';
+import {hideToast} from '../../../ui/overlays/toast';
 import type {ImportRequest} from '../importRequest';
 import type {ImportTarget} from '../ImportTarget';
 import {
   describeChanges,
-  describeDeletions,
   describeNewWorkspace,
+  describeRemovals,
   formatAcceptedCounts,
-  formatDeletedCounts,
 } from '../importText';
 import {SourceSummary} from '../SourceSummary';
 import type {ImportSource} from '../useImportReader';
@@ -31,8 +32,10 @@ import {
   OutcomeText,
 } from './optionFields';
 import {PartSections} from './PartSections';
+import {PlanningNotice} from './PlanningNotice';
 import {PlanNotices} from './PlanNotices';
 import {PreviewTable} from './PreviewTable';
+import {RemovalSheet} from './RemovalSheet';
 import {useImportPlan} from './useImportPlan';
 
 type PreviewStepProps = {
@@ -40,8 +43,11 @@ type PreviewStepProps = {
   source: ImportSource;
   /** The import with the default options. */
   defaultRequest: ImportRequest;
-  /** True during a save, and while `defaultRequest` predates a change of the column mapping. */
-  isBusy: boolean;
+  /** True while `defaultRequest` predates a change of the column mapping. */
+  isStale: boolean;
+  isSaving: boolean;
+  /** Saves that were refused because the workspace changed after their preview. */
+  outdatedSaveCount: number;
   target: ImportTarget;
   onRemapColumns: (options: SpreadsheetOptions) => void;
   onSave: (request: ImportRequest) => void;
@@ -61,16 +67,20 @@ export function PreviewStep({
   header,
   source,
   defaultRequest,
-  isBusy,
+  isStale,
+  isSaving,
+  outdatedSaveCount,
   target,
   onRemapColumns,
   onSave,
 }: PreviewStepProps): ReactNode {
   const requestConfirmation = useConfirmation();
-  const {values, errors, updateValues, options, updateOptions, request, isPlanning} = useImportPlan(
+  const {values, errors, updateValues, options, request, status, cancelPlanning} = useImportPlan(
     defaultRequest,
     target,
+    outdatedSaveCount,
   );
+  const [isRemovalListOpen, setIsRemovalListOpen] = useState(false);
   const {parsed, plan} = request;
   const [blockedSubmitCount, setBlockedSubmitCount] = useState(0);
   const visibleErrors = blockedSubmitCount > 0 ? errors : {};
@@ -79,31 +89,52 @@ export function PreviewStep({
     parsed.table && hasOpenNumberQuestion(parsed.table)
       ? 'Choose what the number means'
       : plan.openQuestions[0];
-  const sectionProps = {parsed, plan, options, onChangeOptions: updateOptions};
-  const hasRecordRows = plan.acceptedTopics.length + plan.acceptedGroups.length > 0;
+  const removals = describeRemovals(plan);
+
+  /** A running save, or the Retry button of a failed one, must not differ from the preview. */
+  function guardChange<Change>(applyChange: (change: Change) => void): (change: Change) => void {
+    return change => {
+      if (!isSaving) {
+        hideToast();
+        applyChange(change);
+      }
+    };
+  }
+
+  const changeValues = guardChange(updateValues);
+  const changeColumns = guardChange(onRemapColumns);
+  const changeOptions = (patch: Partial<ImportOptions>): void =>
+    changeValues({changedOptions: {...values.changedOptions, ...patch}});
+  const sectionProps = {parsed, plan, options, onChangeOptions: changeOptions};
+  const openRemovalList = (): void => setIsRemovalListOpen(true);
 
   function submitImport(): void {
-    const deletedCounts = formatDeletedCounts(plan);
     if ((errors.groupId ?? errors.interval) !== undefined) {
       setBlockedSubmitCount(count => count + 1);
-    } else if (deletedCounts === '') {
+    } else if (removals === null) {
       onSave(request);
     } else {
       requestConfirmation({
-        title: `Delete ${deletedCounts}?`,
-        message: describeDeletions(plan),
-        actions: [{label: 'Delete and import', variant: 'danger', onPress: () => onSave(request)}],
+        title: removals.question,
+        message: removals.details,
+        actions: [
+          {label: removals.confirmLabel, variant: 'danger', onPress: () => onSave(request)},
+          {label: 'Show the full list', variant: 'neutral', onPress: openRemovalList},
+        ],
       });
     }
   }
 
   const footer = (
-    <Button
-      label={openQuestion ?? getSubmitLabel(plan, target)}
-      isDisabled={acceptedCount === 0 || openQuestion !== undefined}
-      isLoading={isBusy || isPlanning}
-      onPress={submitImport}
-    />
+    <>
+      <PlanningNotice status={status} onCancel={cancelPlanning} onRetry={() => updateValues({})} />
+      <Button
+        label={openQuestion ?? getSubmitLabel(plan, target)}
+        isDisabled={acceptedCount === 0 || openQuestion !== undefined || status.kind === 'failed'}
+        isLoading={isSaving || isStale || status.kind === 'planning'}
+        onPress={submitImport}
+      />
+    </>
   );
 
   return (
@@ -126,37 +157,51 @@ export function PreviewStep({
           <GroupIdField
             value={values.groupIdText}
             error={visibleErrors.groupId}
-            onChangeText={groupIdText => updateValues({groupIdText})}
+            onChangeText={groupIdText => changeValues({groupIdText})}
           />
         )}
         {(plan.needsInterval || values.intervalText !== '') && (
           <IntervalField
             value={values.intervalText}
             error={visibleErrors.interval}
-            onChangeText={intervalText => updateValues({intervalText})}
+            onChangeText={intervalText => changeValues({intervalText})}
           />
         )}
-        {parsed.table && <NumberQuestions table={parsed.table} onChange={onRemapColumns} />}
+        {parsed.table && <NumberQuestions table={parsed.table} onChange={changeColumns} />}
         <ConflictQuestions {...sectionProps} />
         <PlanNotices plan={plan} parsed={parsed} hasOpenQuestion={openQuestion !== undefined} />
-        {parsed.table && <ColumnSection table={parsed.table} onChange={onRemapColumns} />}
+        {parsed.table && <ColumnSection table={parsed.table} onChange={changeColumns} />}
         <PartSections {...sectionProps} />
         {!target.isNewWorkspace && plan.missingTopicNames.length > 0 && (
           <MissingTopicsField
             names={plan.missingTopicNames}
             isChecked={options.createsMissingTopics}
-            onChange={createsMissingTopics => updateOptions({createsMissingTopics})}
+            onChange={createsMissingTopics => changeOptions({createsMissingTopics})}
           />
         )}
         {!target.isNewWorkspace && hasRecordRows && (
           <Column gap="sm">
             {!target.isIncident && (
-              <ModeField value={options.mode} onChange={mode => updateOptions({mode})} />
+              <ModeField value={options.mode} onChange={mode => changeOptions({mode})} />
             )}
             <OutcomeText text={describeChanges(plan, options.mode, parsed.kind)} />
+            {removals && (
+              <Banner
+                tone="critical"
+                title={removals.summary}
+                action={{
+                  label: 'List',
+                  accessibilityLabel: 'List what Replace removes',
+                  onPress: openRemovalList,
+                }}
+              />
+            )}
           </Column>
         )}
       </PreviewTable>
+      {isRemovalListOpen && (
+        <RemovalSheet plan={plan} onClose={() => setIsRemovalListOpen(false)} />
+      )}
     </Screen>
   );
 }

@@ -1,14 +1,13 @@
-import {useEffect, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {parseTypedNumber} from '../../../domain/parseNumber';
 import {groupSchema} from '../../../domain/schemas';
 import {describeUnusableInterval} from '../../../importers/offsets/measureRates';
 import {hasUnnamedGroup} from '../../../importers/plan/planImport';
 import type {ImportOptions} from '../../../importers/plan/types';
-import {useServices} from '../../../services/ServicesContext';
-import {runTaskInSlices} from '../../../tasks/runTask';
-import {createImportRequest} from '../importRequest';
 import type {ImportRequest} from '../importRequest';
 import type {ImportTarget} from '../ImportTarget';
+import {usePlannedRequest} from './usePlannedRequest';
+import type {PlanningStatus} from './usePlannedRequest';
 
 type ImportFormValues = {
   /** The options that the user has changed. */
@@ -24,10 +23,10 @@ type ImportPlanState = {
   errors: ImportFormErrors;
   updateValues: (patch: Partial<ImportFormValues>) => void;
   options: ImportOptions;
-  updateOptions: (patch: Partial<ImportOptions>) => void;
   request: ImportRequest;
-  /** True while `request` predates `values`. */
-  isPlanning: boolean;
+  status: PlanningStatus;
+  /** Returns to the values of `request`. */
+  cancelPlanning: () => void;
 };
 
 const DEFAULT_VALUES: ImportFormValues = {
@@ -45,15 +44,18 @@ function validateInterval(intervalSeconds: number | null): string | undefined {
     : 'Enter a number of seconds, such as 60.';
 }
 
-/** Holds the user's choices in the preview, and the plan that follows from them. */
+/**
+ * Holds the user's choices in the preview, and the plan that follows from them. A change of
+ * `outdatedSaveCount` plans again, against the current workspace.
+ */
 export function useImportPlan(
   defaultRequest: ImportRequest,
   target: ImportTarget,
+  outdatedSaveCount: number,
 ): ImportPlanState {
-  const {clock} = useServices();
   const {parsed, options: defaultOptions} = defaultRequest;
-  const [request, setRequest] = useState(defaultRequest);
   const [values, setValues] = useState(DEFAULT_VALUES);
+  const [plannedValues, setPlannedValues] = useState(DEFAULT_VALUES);
   const groupId = values.groupIdText.trim();
   const typedInterval = parseTypedNumber(values.intervalText);
   const errors = {
@@ -66,7 +68,7 @@ export function useImportPlan(
   const intervalSeconds = errors.interval === undefined ? typedInterval : null;
   const options = useMemo(
     () =>
-      values === DEFAULT_VALUES
+      values === DEFAULT_VALUES && outdatedSaveCount === 0
         ? defaultOptions
         : {
             ...defaultOptions,
@@ -76,26 +78,17 @@ export function useImportPlan(
           },
     [defaultOptions, values, groupId, intervalSeconds],
   );
-  const isPlanning = request.options !== options;
-
-  useEffect(() => {
-    let isCancelled = !isPlanning;
-    runTaskInSlices(createImportRequest(parsed, options, target, clock), {
-      isCancelled: () => isCancelled,
-    }).then(plannedRequest => plannedRequest && setRequest(plannedRequest));
-    return () => {
-      isCancelled = true;
-    };
-  }, [isPlanning, parsed, options, target, clock]);
+  const {request, status} = usePlannedRequest(defaultRequest, options, target, () =>
+    setPlannedValues(values),
+  );
 
   return {
     values,
     errors,
     updateValues: patch => setValues(current => ({...current, ...patch})),
     options,
-    updateOptions: patch =>
-      setValues(current => ({...current, changedOptions: {...current.changedOptions, ...patch}})),
     request,
-    isPlanning,
+    status,
+    cancelPlanning: () => setValues(plannedValues),
   };
 }

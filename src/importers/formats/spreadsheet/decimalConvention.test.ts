@@ -10,8 +10,31 @@ test.each([
   expect(parseText(text).topics[0].peakMBps).toBe(expected);
 });
 
-test('reads three decimals in a standard CSV as decimals', () => {
-  expect(parseText('name,peak_mbps\na,1.125').topics[0].peakMBps).toBe(1.125);
+describe('"1.250" with no other evidence', () => {
+  const TEXT = 'name,peak_mbps\na,1.250\nb,40';
+
+  test('is a question, and its row waits for the answer', () => {
+    expect(parseText(TEXT)).toMatchObject({
+      topics: [{name: 'b'}],
+      table: {ambiguousNumbers: [{fieldName: 'peakMBps', text: '1.250', readings: [1.25, 1250]}]},
+    });
+  });
+
+  test.each([
+    ['.', 1.25],
+    [',', 1250],
+  ])('with the decimal separator %j is %d', (decimalSeparator, expected) => {
+    const {columnMapping} = parseText(TEXT).table;
+    columnMapping.peakMBps.decimalSeparator = decimalSeparator;
+
+    expect(parseText(TEXT, {columnMapping}).topics[0].peakMBps).toBe(expected);
+  });
+});
+
+test('asks about a lag of "250.000" although a rate has a decimal point', () => {
+  const {table} = parseText('group_id,topic,produce_rate,lag\ng,t,12.5,250.000');
+
+  expect(table.ambiguousNumbers).toMatchObject([{fieldName: 'lag'}]);
 });
 
 test.each(['group_id,topic,lag\ng,t,"45,000"', 'group_id;topic;lag\ng;t;45.000'])(
@@ -23,7 +46,7 @@ test.each(['group_id,topic,lag\ng,t,"45,000"', 'group_id;topic;lag\ng;t;45.000']
 
 test('reports both readings when the file has no other evidence', () => {
   expect(parseText('name;peak_mbps\na;1,250').rowErrors[0].message).toBe(
-    'Peak throughput "1,250" is ambiguous: it could mean 1250 or 1.25. Write 1250 or 1.2500.',
+    'Peak throughput "1,250" could mean 1250 or 1.25. Write 1250 or 1.25.',
   );
 });
 
@@ -45,11 +68,11 @@ test.each([
   ['a count', 'group_id,topic,produce_rate,lag\ng,t,2.000,5\nh,t,,45.000'],
   ['a rate without decimals', 'group_id,topic,produce_rate\ng,t,2.000\nh,t,500'],
 ])('rejects "2.000" in a comma-delimited file where %s suggests grouping points', (_kind, text) => {
-  expect(parseText(text).rowErrors[0].message).toContain('"2.000" is ambiguous');
+  expect(parseText(text).rowErrors[0].message).toContain('"2.000" could mean 2000 or 2');
 });
 
 test('rejects counts that all have three decimals instead of multiplying them by 1,000', () => {
   expect(parseText('name;partitions;rf\na;6.000;3.000').rowErrors[0].message).toBe(
-    'Partitions "6.000" is ambiguous: it could mean 6000 or 6. Write 6000 or 6.',
+    'Partitions "6.000" could mean 6000 or 6. Write 6000 or 6.',
   );
 });

@@ -16,7 +16,7 @@ export type ParsedCell =
   | {kind: 'missingUnit'};
 
 const UNKNOWN_VALUE_PATTERN =
-  /^[(<]?([-–—−?]*|#?n[/.]?a\.?|#[a-z/0]+[!?]|nan|nil|null|none|undefined|unknown|unassigned|not set|tb[acd]|\\N)[)>]?$/i;
+  /^$|^[(<]?([-–—−?]+|#?n[/.]?a\.?|#[a-z/0]+[!?]|nan|nil|null|none|undefined|unknown|unassigned|not set|tb[acd]|\\N)[)>]?$/i;
 /** Words such as "null" and "unknown" are valid names. */
 const UNKNOWN_NAME_PATTERN = /^([-–—−?]*|#?n\/a|#[a-z/0]+[!?])$/i;
 const UNLIMITED_PATTERN = /^([-−]1([.,]0+)?|unlimited|infinite|indefinite|forever|∞)$/i;

@@ -1,0 +1,59 @@
+import type {ConsumerGroup, Topic} from '../../domain/schemas';
+import type {EntityType} from '../../domain/schemas/fields';
+import {createItemPass, runPasses} from '../../tasks/passes';
+import type {Pass} from '../../tasks/passes';
+import type {IncrementalTask} from '../../tasks/runTask';
+import {SPREADSHEET_FIELDS} from '../formats/spreadsheet/fields';
+import type {FieldName, SpreadsheetField} from '../formats/spreadsheet/fields';
+import type {Draft} from './types';
+
+/** A stored value that Replace removes, because its cell is empty. */
+export type ClearedValue = {recordName: string; field: SpreadsheetField; value: unknown};
+
+type FieldValues = Partial<Record<FieldName, unknown>>;
+
+function isEmptyValue(value: unknown): boolean {
+  return value === null || value === '';
+}
+
+function compareFields(
+  recordName: string,
+  entityType: EntityType,
+  stored: FieldValues,
+  record: FieldValues,
+): ClearedValue[] {
+  return SPREADSHEET_FIELDS[entityType]
+    .filter(({name}) => isEmptyValue(record[name]) && !isEmptyValue(stored[name]))
+    .map(field => ({recordName, field, value: stored[field.name]}));
+}
+
+export function* listClearedValues(
+  topicDrafts: readonly Draft<Topic>[],
+  groupDrafts: readonly Draft<ConsumerGroup>[],
+): IncrementalTask<ClearedValue[]> {
+  const clearedValues: ClearedValue[] = [];
+
+  function createComparisonPass<Row>(
+    drafts: readonly Draft<Row>[],
+    compareRecords: (stored: Row, record: Row) => ClearedValue[],
+  ): Pass {
+    return createItemPass(
+      () => drafts,
+      ({stored, record}) => {
+        if (stored !== undefined && stored !== record) {
+          clearedValues.push(...compareRecords(stored, record));
+        }
+      },
+    );
+  }
+
+  yield* runPasses([
+    createComparisonPass(topicDrafts, (stored, record) =>
+      compareFields(stored.name, 'topic', stored, record),
+    ),
+    createComparisonPass(groupDrafts, (stored, record) =>
+      compareFields(stored.groupId, 'group', stored, record),
+    ),
+  ]);
+  return clearedValues;
+}

@@ -1,0 +1,26 @@
+import {buildCreationContext, buildTopic} from '../../../test/support/builders';
+import {buildImportOptions, parseText} from '../../../test/support/importText';
+import {openTestWorkspace} from '../../../test/support/testWorkspace';
+import {planImport} from '../../importers/plan/planImport';
+import {runTask} from '../../tasks/runTask';
+import {OutdatedPreviewError} from '../errors';
+import {applyImport} from './applyImport';
+
+test('a previewed Replace does not delete a topic that was added after the preview', async () => {
+  const {store} = await openTestWorkspace({topics: [buildTopic()]});
+  const parsed = parseText('name,partitions\norders.v1,12');
+  const options = buildImportOptions({mode: 'replace'});
+  const {basis} = runTask(
+    planImport(
+      parsed,
+      store.getQueries().getResidentData(),
+      options,
+      buildCreationContext('preview'),
+    ),
+  );
+  await applyImport(store, parseText('name,partitions\nreturns,6'), buildImportOptions());
+
+  await expect(applyImport(store, parsed, options, basis)).rejects.toThrow(OutdatedPreviewError);
+
+  expect(store.getQueries().findTopicByName('returns')).toBeDefined();
+});
