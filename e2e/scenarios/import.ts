@@ -19,7 +19,7 @@ const STORED_RECORDS = {
 
 const TOPICS_CSV = [
   'Topic,partitions,replication_factor,peak_mbps,retention_hours,owner',
-  'orders.v1,6,3,50,168,payments-team',
+  'orders.v1,8,3,50,168,',
   'invoices.v2,8,3,6,720,billing-team',
   'card.events,8,3,18,72,risk-team',
   'refunds.v1,abc,3,4,168,payments-team',
@@ -133,7 +133,7 @@ export const SCENARIOS: Scenario[] = [
     setUp: page =>
       previewFile(
         page,
-        'name;partitions;peak_mbps\norders v1;6;5\nrefunds.v1;4;1,250\n;3;2',
+        'name;partitions;peak_mbps\norders v1;6;5\nrefunds.v1;0;1,25\n;3;2',
         'No valid rows',
       ),
   },
@@ -156,7 +156,24 @@ export const SCENARIOS: Scenario[] = [
   },
   {
     name: 'unclear-unit',
-    setUp: page => previewFile(page, 'name,partitions,Retention\norders.v1,6,7', 'Choose unit'),
+    setUp: page =>
+      previewFile(
+        page,
+        'name,partitions,Retention\norders.v1,8,7\nreturns,6,default',
+        'Choose unit',
+      ),
+  },
+  {
+    name: 'questions',
+    setUp: async page => {
+      await previewFile(
+        page,
+        'cluster,name,partitions,rf,peak_mbps\nprod,returns,24,3,1.250\nstaging,returns,3,1,2\nprod,orders.v1,2,3,50',
+        'What does 1.250 mean?',
+      );
+      await page.getByRole('radio', {name: '1.25', exact: true}).click();
+      await waitForText(page, 'Which cluster?');
+    },
   },
   {
     name: 'planning-json',
@@ -184,6 +201,15 @@ export const SCENARIOS: Scenario[] = [
       await page.getByRole('radio', {name: 'Replace'}).click();
       await pressButton(page, 'Import 3 topics');
       await waitForText(page, 'Delete 1 topic?');
+    },
+  },
+  {
+    name: 'replace-list',
+    setUp: async page => {
+      await previewFile(page, TOPICS_CSV, '1 error');
+      await page.getByRole('radio', {name: 'Replace'}).click();
+      await pressButton(page, 'List what Replace removes');
+      await waitForText(page, 'The topic is deleted');
     },
   },
   {

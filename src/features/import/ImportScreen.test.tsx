@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {buildTopic} from '../../../test/support/builders';
 import {allowConsoleError} from '../../../test/support/consoleErrors';
 import {
   chooseImportFile,
@@ -103,6 +104,19 @@ describe('saving', () => {
     await pressButton(/^Import 1/);
 
     expect(await screen.findByRole('tab', {name: tabName, selected: true})).toBeVisible();
+  });
+
+  test('clears a search that would hide the imported rows', async () => {
+    const services = await renderWorkspace({topics: [buildTopic()]}, 'Topics');
+    await enterText('Search topics', 'orders');
+    services.filePickerService.enqueueFile('input.csv', TOPICS_CSV);
+    await pressButton('Import');
+    await pressButton('Choose file');
+
+    await pressButton('Import 1 topic');
+
+    await screen.findByText('Imported 1 topic');
+    expect(screen.getByLabelText('Search topics')).toHaveDisplayValue('');
   });
 
   test('imports once on a double tap', async () => {

@@ -89,6 +89,7 @@ export function PreviewStep({
     parsed.table && hasOpenNumberQuestion(parsed.table)
       ? 'Choose what the number means'
       : plan.openQuestions[0];
+  const hasRecordRows = plan.acceptedTopics.length + plan.acceptedGroups.length > 0;
   const removals = describeRemovals(plan);
 
   /** A running save, or the Retry button of a failed one, must not differ from the preview. */

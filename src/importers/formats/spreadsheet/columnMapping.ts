@@ -85,9 +85,7 @@ export function hideHeaders(headers: readonly string[], labels: readonly string[
 export function listFieldColumns(mapping: ColumnMapping, entityType: EntityType): FieldColumn[] {
   return SPREADSHEET_FIELDS[entityType].flatMap(field => {
     const column = mapping[field.name];
-    return column === undefined
-      ? []
-      : [{field, columnIndex: column.columnIndex, unit: column.unit}];
+    return column === undefined ? [] : [{...column, field}];
   });
 }
 
