@@ -6,6 +6,7 @@ import type {
   SnapshotPartition,
   TopicFields,
 } from '../domain/schemas';
+import type {ParsedClusterParts, ParsedPlacement} from './cluster/types';
 import type {TopicConflict} from './topics/topicConflicts';
 
 export type RowSource = {
@@ -23,7 +24,8 @@ export type RowSource = {
  */
 type ImportedFields<Fields> = {[Key in keyof Fields]?: Fields[Key] | null};
 
-export type ParsedTopic = RowSource & ImportedFields<TopicFields> & {name: string};
+export type ParsedTopic = RowSource &
+  ImportedFields<TopicFields> & {name: string; placement?: ParsedPlacement};
 
 /** One observation of one group on one topic. */
 export type ParsedSnapshot = {
@@ -64,7 +66,7 @@ export type RowError = RowSource & {
 export type BrokerDefaults = {retentionHours: number | null; retentionBytes: number | null};
 
 /** The records that one format's parser extracts, before validation against the schemas. */
-export type ParsedRecords = {
+export type ParsedRecords = ParsedClusterParts & {
   kind: ImportKind;
   topics: ParsedTopic[];
   /** Names with conflicting descriptions. `resolveTopicConflicts` moves them to `topics`. */

@@ -1,4 +1,4 @@
-import type {Topic} from '../schemas';
+import type {Cluster, Topic} from '../schemas';
 import {calculateOutRate} from './clusterModel';
 import type {NetworkRates} from './evenTraffic';
 import {getMinInSyncReplicas} from './health';
@@ -23,15 +23,22 @@ export type FailureDraft = {
   rateChanges: Map<number, NetworkRates>;
 };
 
-/** Unclean leader election is assumed to be off, which is Kafka's default. */
-function classifyPartition(
-  inSyncCount: number,
-  minInSyncCount: number,
-): keyof StoppedCounts | null {
-  if (inSyncCount === 0) {
+/** The in-sync replicas that a partition needs to have a leader, and to accept `acks=all` writes. */
+export type Quorum = {onlineCount: number; writableCount: number};
+
+/** Kafka's unclean leader election is assumed to be off, as by default. Redpanda uses Raft. */
+export function getQuorum(topic: Topic, replicaCount: number, {platform}: Cluster): Quorum {
+  const majorityCount = Math.floor(replicaCount / 2) + 1;
+  return platform === 'redpanda'
+    ? {onlineCount: majorityCount, writableCount: majorityCount}
+    : {onlineCount: 1, writableCount: Math.min(getMinInSyncReplicas(topic), replicaCount)};
+}
+
+function classifyPartition(inSyncCount: number, quorum: Quorum): keyof StoppedCounts | null {
+  if (inSyncCount < quorum.onlineCount) {
     return 'offlineCount';
   }
-  return inSyncCount < minInSyncCount ? 'belowMinInSyncCount' : null;
+  return inSyncCount < quorum.writableCount ? 'belowMinInSyncCount' : null;
 }
 
 function addStoppedPartitions(
@@ -63,17 +70,17 @@ type OnlinePartition = {
   runningReplicas: readonly number[];
   inSyncReplicas: readonly number[];
   leader: number;
-  minInSyncCount: number;
+  quorum: Quorum;
   peakRate: number;
   readCount: number;
 };
 
 export function applyFailure(draft: FailureDraft, partition: OnlinePartition): void {
-  const {runningReplicas, inSyncReplicas, leader, minInSyncCount, peakRate, readCount} = partition;
+  const {runningReplicas, inSyncReplicas, leader, quorum, peakRate, readCount} = partition;
   const survivors = runningReplicas.filter(brokerId => !draft.brokerIds.has(brokerId));
   const inSyncSurvivors = survivors.filter(brokerId => inSyncReplicas.includes(brokerId));
-  const state = classifyPartition(inSyncSurvivors.length, minInSyncCount);
-  if (state !== null && state !== classifyPartition(inSyncReplicas.length, minInSyncCount)) {
+  const state = classifyPartition(inSyncSurvivors.length, quorum);
+  if (state !== null && state !== classifyPartition(inSyncReplicas.length, quorum)) {
     addStoppedPartitions(draft, partition.topic, state, 1);
   }
 
@@ -84,7 +91,7 @@ export function applyFailure(draft: FailureDraft, partition: OnlinePartition): v
   );
   // Kafka elects the first in-sync replica in replica order.
   const newLeader = inSyncSurvivors.includes(leader) ? leader : inSyncSurvivors[0];
-  if (newLeader === undefined) {
+  if (newLeader === undefined || state === 'offlineCount') {
     survivors.forEach(brokerId => {
       getRateChange(draft, brokerId).inRate -= peakRate;
     });
@@ -103,9 +110,9 @@ export function applyEvenFailure(
   topic: Topic,
   partitionCount: number,
   domainCount: number,
+  quorum: Quorum,
 ): void {
   const replicaCount = topic.replicationFactor ?? 0;
-  const minInSyncCount = Math.min(getMinInSyncReplicas(topic), replicaCount);
   const minLostCount = Math.floor(replicaCount / domainCount);
   const extraLossCount = Math.ceil((partitionCount * (replicaCount % domainCount)) / domainCount);
   const losses = [
@@ -113,7 +120,7 @@ export function applyEvenFailure(
     {lostCount: minLostCount, affectedCount: partitionCount - extraLossCount},
   ];
   for (const {lostCount, affectedCount} of losses) {
-    const state = classifyPartition(replicaCount - lostCount, minInSyncCount);
+    const state = classifyPartition(replicaCount - lostCount, quorum);
     if (state !== null && affectedCount > 0) {
       addStoppedPartitions(draft, topic, state, affectedCount);
     }

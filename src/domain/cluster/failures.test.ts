@@ -33,6 +33,16 @@ test('puts the rack that takes a partition offline before one that only stops wr
   ]);
 });
 
+test('takes a Redpanda partition offline when it loses its majority', () => {
+  const [worstFailure] = listFailures({
+    cluster: buildCluster(['a', 'a', 'b'], {platform: 'redpanda'}),
+    topics: [buildTopic({partitions: 1})],
+    placements: [buildPlacement({replicas: [[1, 2, 3]]})],
+  });
+
+  expect(worstFailure).toMatchObject({domain: {rack: 'a'}, offlineCount: 1});
+});
+
 describe('with typed counts', () => {
   function findRackFailure(typedRackCount, topicFields = {}) {
     return listFailures({

@@ -16,10 +16,9 @@ import {
 import {getNetworkFraction} from './diskStatus';
 import {calculateEvenRates} from './evenTraffic';
 import type {NetworkRates} from './evenTraffic';
-import {applyEvenFailure, applyFailure} from './failureDraft';
+import {applyEvenFailure, applyFailure, getQuorum} from './failureDraft';
 import type {FailureDomain, FailureDraft, StoppedCounts, StoppedTopic} from './failureDraft';
 import {findMaxItem} from './findMaxItem';
-import {getMinInSyncReplicas} from './health';
 import {listPartitionLoads} from './partitionLoads';
 import type {PartitionLoad} from './partitionLoads';
 
@@ -125,7 +124,7 @@ export function* simulateFailures(analysis: ClusterAnalysis): IncrementalTask<Fa
       runningReplicas,
       inSyncReplicas: load.inSyncReplicas ?? runningReplicas,
       leader: findLeader(load, runningReplicas),
-      minInSyncCount: Math.min(getMinInSyncReplicas(topic), replicas.length),
+      quorum: getQuorum(topic, replicas.length, model.cluster),
       peakRate: load.peakBytesPerSecond ?? 0,
       readCount,
     };
@@ -150,8 +149,9 @@ export function* simulateFailures(analysis: ClusterAnalysis): IncrementalTask<Fa
       }
     }
     if (unplacedCount > 0 && topic.replicationFactor !== null) {
+      const quorum = getQuorum(topic, topic.replicationFactor, model.cluster);
       drafts.forEach(draft =>
-        applyEvenFailure(draft, topic, unplacedCount, domainCounts[draft.domain.kind]),
+        applyEvenFailure(draft, topic, unplacedCount, domainCounts[draft.domain.kind], quorum),
       );
     }
   }

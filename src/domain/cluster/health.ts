@@ -61,6 +61,18 @@ export function createPlacementSummarizer(brokers: readonly Broker[]): Summarize
   };
 }
 
+/** The returned function gives `topic` with the summary of `placement`, or `topic` itself if it has it. */
+export function createTopicSummarizer(
+  brokers: readonly Broker[],
+): (topic: Topic, placement: Placement) => Topic {
+  const summarizePlacement = createPlacementSummarizer(brokers);
+  return (topic, placement) => {
+    const placementSummary = summarizePlacement(placement, topic.partitions);
+    const isCurrent = JSON.stringify(placementSummary) === JSON.stringify(topic.placementSummary);
+    return isCurrent ? topic : {...topic, placementSummary};
+  };
+}
+
 function sumCounts(counts: readonly number[]): number {
   return counts.reduce((sum, count) => sum + count, 0);
 }
@@ -107,4 +119,9 @@ export function listHealthProblems(topics: readonly Topic[]): HealthProblem[] {
     }
   }
   return problems.filter(problem => problem.partitionCount > 0);
+}
+
+/** True for partitions that are offline or refuse writes. */
+export function isOutage({measure}: HealthProblem): boolean {
+  return measure === 'offlineCount' || measure === 'belowMinInSyncCount';
 }

@@ -12,10 +12,11 @@ export type SizeTerm = {byteCount: number; maxBytes: number};
  * - `rate`: the steady size follows from a mean rate and the retention.
  * - `constant`: a compacted or idle partition keeps its measured size.
  * - `unbounded`: it has traffic and no retention limit.
+ * - `steady`: two measurements show that it has stopped growing.
  * - `measured`: its rate or retention is unknown, so it is assumed to be steady.
  * - `peak`: only the peak rate is known, which gives an upper bound.
  */
-export type SizeBasis = 'rate' | 'constant' | 'unbounded' | 'measured' | 'peak';
+export type SizeBasis = 'rate' | 'constant' | 'unbounded' | 'steady' | 'measured' | 'peak';
 
 /** The size of one replica over time. */
 export type PartitionSize = {
@@ -31,6 +32,9 @@ export type PartitionSize = {
 };
 
 export type EstimatePartitionSize = (load: PartitionLoad) => PartitionSize | null;
+
+/** A topic that grows by less than this fraction in one retention period is steady. */
+const MAX_STEADY_GROWTH = 0.05;
 
 export function sumSizeTerms(terms: readonly SizeTerm[], trafficFactor = 1): number {
   return terms.reduce(
@@ -117,6 +121,10 @@ export function createSizeEstimator(
   const growthRate = calculateSizeGrowthRate(sizes, topic.partitions);
   const growthRatePerByte =
     growthRate && growthRate / (sumPartitionSizes(sizes, topic.partitions) ?? Infinity);
+  const isSteady =
+    growthRatePerByte === 0 ||
+    (growthRatePerByte ?? Infinity) * (currentPolicy.retentionSeconds ?? Infinity) <
+      MAX_STEADY_GROWTH;
 
   /** Net growth equals the mean rate only while retention has deleted nothing yet. */
   function findFillRate(sizeBytes: number): number | null {
@@ -134,7 +142,7 @@ export function createSizeEstimator(
     return retentionFactor === null || !isScalable
       ? null
       : createSteadySize(
-          'measured',
+          isSteady ? 'steady' : 'measured',
           sizeBytes,
           sizeBytes * retentionFactor,
           policy.retentionBytes + policy.segmentBytes,

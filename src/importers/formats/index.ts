@@ -1,11 +1,16 @@
 import type {ImportKind} from '../../domain/schemas';
+import {BROKER_API_VERSIONS_FORMAT} from './brokerList/brokerApiVersions';
+import {CLUSTER_ENDPOINTS_FORMAT, RPK_CLUSTER_INFO_FORMAT} from './brokerList/brokerTable';
 import {GROUPS_DESCRIBE_FORMAT} from './groupsDescribe/groupsDescribe';
 import {KAFKA_CONFIGS_FORMAT} from './kafkaConfigs/kafkaConfigs';
 import {KAFKA_EXPORTER_FORMAT} from './kafkaExporter/kafkaExporter';
 import {KAFKA_TOPIC_RESOURCE_FORMAT} from './kafkaTopicResource/kafkaTopicResource';
 import {KCAT_METADATA_FORMAT} from './kcatMetadata/kcatMetadata';
 import {KUBECTL_TABLE_FORMAT} from './kubectlTable/kubectlTable';
+import {KAFKA_LOG_DIRS_FORMAT} from './logDirs/kafkaLogDirs';
+import {RPK_LOG_DIRS_FORMAT} from './logDirs/rpkLogDirs';
 import {PLANNING_JSON_FORMAT} from './planningJson/planningJson';
+import {REPLICA_ASSIGNMENT_FORMAT} from './replicaAssignment/replicaAssignment';
 import {RPK_GROUP_DESCRIBE_FORMAT} from './rpk/rpkGroupDescribe';
 import {RPK_TOPIC_DESCRIBE_FORMAT} from './rpk/rpkTopicDescribe';
 import {RPK_TOPIC_LIST_FORMAT} from './rpk/rpkTopicList';
@@ -17,6 +22,12 @@ import type {ImportFormat} from './types';
 export const IMPORT_FORMATS: readonly ImportFormat[] = [
   ...SPREADSHEET_FORMATS,
   PLANNING_JSON_FORMAT,
+  REPLICA_ASSIGNMENT_FORMAT,
+  RPK_CLUSTER_INFO_FORMAT,
+  RPK_LOG_DIRS_FORMAT,
+  CLUSTER_ENDPOINTS_FORMAT,
+  BROKER_API_VERSIONS_FORMAT,
+  KAFKA_LOG_DIRS_FORMAT,
   KUBECTL_TABLE_FORMAT,
   KAFKA_TOPIC_RESOURCE_FORMAT,
   KAFKA_CONFIGS_FORMAT,

@@ -2,7 +2,6 @@ import {getKafkaGroupId} from '../../domain/workspace/kafkaGroupId';
 import type {
   CreationContext,
   RecordChanges,
-  ResidentData,
   TableChanges,
 } from '../../domain/workspace/workspaceData';
 import {formatCount} from '../../presentation/formatting';
@@ -21,7 +20,7 @@ import {planGroups} from './planGroups';
 import {addPartChanges, listPartPlans, planParts} from './planParts';
 import {planTopics} from './planTopics';
 import {resolveConflicts} from './resolveConflicts';
-import type {ChangeSummary, ImportOptions, ImportPlan, PlanContext} from './types';
+import type {ChangeSummary, ImportOptions, ImportPlan, PlanContext, StoredData} from './types';
 
 /** True when `options.groupId` must name some of the groups before they can be stored. */
 export function hasUnnamedGroup(parsed: ParsedRecords): boolean {
@@ -64,7 +63,7 @@ function formatRecordWarnings(note: string, names: readonly string[]): string[] 
  */
 export function* planImport(
   input: ParsedRecords,
-  data: ResidentData,
+  data: StoredData,
   options: ImportOptions,
   {timestamp, createId}: CreationContext,
 ): IncrementalTask<ImportPlan> {

@@ -4,8 +4,10 @@ import type {
   CreationContext,
   RecordChanges,
   ResidentData,
+  WorkspaceData,
 } from '../../domain/workspace/workspaceData';
 import type {ParsedGroup, ParsedRecords, ParsedTopic, RowError} from '../types';
+import type {ClusterPlan} from './cluster/planCluster';
 import type {ClearedValue} from './listClearedValues';
 import type {StoredConflict} from './resolveConflicts';
 
@@ -49,7 +51,7 @@ export type PartPlan = {
 
 /** A part's type extends `PartPlan` with what its preview section shows. */
 export type PartPlans = {
-  cluster?: PartPlan;
+  cluster?: ClusterPlan;
 
   traffic?: PartPlan;
 };
@@ -92,11 +94,14 @@ export type Draft<Row> = {
   isListed: boolean;
 };
 
+/** A preview omits `placements`, which affect only how imported ones are merged. */
+export type StoredData = ResidentData & Partial<Pick<WorkspaceData, 'placements'>>;
+
 export type PlanContext = CreationContext & {
   parsed: ParsedRecords;
   options: ImportOptions;
   /** The workspace before the import. */
-  data: ResidentData;
+  data: StoredData;
   workspaceId: string;
   assumptions: AssumptionValues;
 };

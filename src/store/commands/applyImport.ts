@@ -1,4 +1,5 @@
 import {addImportedEvidence} from '../../domain/workspace/evidenceRetention';
+import {hasClusterParts} from '../../importers/plan/cluster/planCluster';
 import {hasUnnamedGroup, planImport} from '../../importers/plan/planImport';
 import type {ImportOptions, PlanBasis} from '../../importers/plan/types';
 import type {ParsedRecords} from '../../importers/types';
@@ -20,7 +21,8 @@ export async function applyImport(
     throw new Error(`options.groupId is null, but the input names no group: kind=${parsed.kind}`);
   }
   return store.runCommand(async context => {
-    const data = context.queries.getResidentData();
+    const placements = hasClusterParts(parsed) ? await context.loadRecords('placements') : [];
+    const data = {...context.queries.getResidentData(), placements};
     if (previewBasis !== undefined && previewBasis.data !== data) {
       throw new OutdatedPreviewError(options.fileName);
     }

@@ -1,8 +1,9 @@
 import type {ComponentType, ReactNode} from 'react';
+import {ClusterSection} from './ClusterSection';
 import type {PreviewSectionProps} from './PreviewSectionProps';
 
 /** The preview of each part of the plan. A section renders null when its part is absent. */
-const PART_SECTIONS: readonly ComponentType<PreviewSectionProps>[] = [];
+const PART_SECTIONS: readonly ComponentType<PreviewSectionProps>[] = [ClusterSection];
 
 export function PartSections(props: PreviewSectionProps): ReactNode {
   return PART_SECTIONS.map((PartSection, index) => <PartSection key={index} {...props} />);

@@ -1,4 +1,7 @@
 import {createItemPass} from '../../../tasks/passes';
+import {isBrokerId} from '../../cluster/clusterParts';
+import {addPlacement} from '../../cluster/placementRows';
+import type {PlacementRow} from '../../cluster/placementRows';
 import {getArrayProperty, getProperty, getTextProperty} from '../../text/documentValues';
 import {TopicCollector} from '../../topics/TopicCollector';
 import type {ImportFormat, Reader} from '../types';
@@ -6,6 +9,21 @@ import {KCAT_TEXT_SYNTAX} from './kcatText';
 
 export function isKcatMetadata(document: unknown): boolean {
   return getProperty(document, 'originating_broker') !== undefined;
+}
+
+/** Reads a list of the form `[{"id": 1}]`. Null if it is absent or has an invalid id. */
+function readBrokerIds(entry: unknown, key: string): number[] | null {
+  const brokerIds = getArrayProperty(entry, key).map(broker => getProperty(broker, 'id'));
+  return getProperty(entry, key) !== undefined && brokerIds.every(isBrokerId) ? brokerIds : null;
+}
+
+function readPartition(entry: unknown): PlacementRow {
+  return {
+    partition: Number(getTextProperty(entry, 'partition') ?? NaN),
+    leader: Number(getTextProperty(entry, 'leader') ?? NaN),
+    replicas: readBrokerIds(entry, 'replicas') ?? [],
+    inSyncReplicas: readBrokerIds(entry, 'isrs'),
+  };
 }
 
 function readTopic(entry: unknown, lineNumber: number, collector: TopicCollector): void {
@@ -20,14 +38,8 @@ function readTopic(entry: unknown, lineNumber: number, collector: TopicCollector
   const firstPartition = partitionEntries.find(item => getTextProperty(item, 'partition') === '0');
   const replicationFactor = getArrayProperty(firstPartition, 'replicas').length || null;
   const sourceText = JSON.stringify({topic: name, partitions, replicas: replicationFactor});
-  collector.addTopic({
-    lineNumber,
-    sourceText,
-    name,
-    partitions,
-    replicationFactor,
-    retentionHours: null,
-  });
+  const topic = {lineNumber, sourceText, name, partitions, replicationFactor, retentionHours: null};
+  collector.addTopic(addPlacement(topic, partitionEntries.map(readPartition)));
 }
 
 /** Reads the JSON documents that `kcat -L -J` prints. */
@@ -37,7 +49,10 @@ function createReader(documents: unknown[]): Reader {
     () => documents.flatMap(document => getArrayProperty(document, 'topics')),
     (entry, index) => readTopic(entry, index + 1, collector),
   );
-  return {passes: [pass], getRecords: () => collector.buildRecords('kcatMetadata')};
+  const brokers = documents
+    .flatMap(document => readBrokerIds(document, 'brokers') ?? [])
+    .map(id => ({id}));
+  return {passes: [pass], getRecords: () => ({...collector.buildRecords('kcatMetadata'), brokers})};
 }
 
 export const KCAT_METADATA_FORMAT: ImportFormat = {

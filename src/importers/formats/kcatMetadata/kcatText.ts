@@ -1,4 +1,9 @@
 import {createItemPass} from '../../../tasks/passes';
+import {isBrokerId} from '../../cluster/clusterParts';
+import {addPlacement, parseBrokerIds} from '../../cluster/placementRows';
+import type {PlacementRow} from '../../cluster/placementRows';
+import {RowEndChecker} from '../../cluster/RowEndChecker';
+import type {ParsedBroker} from '../../cluster/types';
 import {assertPartitionCount} from '../../importLimits';
 import {getRowSource, splitJoinedLines} from '../../text/scanLines';
 import type {Line} from '../../text/scanLines';
@@ -9,9 +14,11 @@ import type {LineReader, LineSyntax} from '../types';
 /** Captures the name, the partition count and the broker's error, if any. */
 const TOPIC_PATTERN = /^\s*topic\s+["“]([^"”]+)["”]\s+with\s+(\d+)\s+partitions:\s*(.*)/;
 const TOPIC_START_PATTERN = /^\s*topic\s+["“]/;
-/** Captures the partition number and its replicas. `isrs` proves that their list is whole. */
+/** Captures the partition, leader, replicas, in-sync replicas and the broker's error, if any. */
 const PARTITION_PATTERN =
-  /^\s*partition\s+(\d+),\s+leader\s+-?\d+,\s+replicas:\s*([\d,]*),\s+isrs:/;
+  /^\s*partition\s+(\d+),\s+leader\s+(-?\d+),\s+replicas:\s*([\d,]*),\s+isrs:\s*([\d,]*?)(?:(,\s+\S.*)|[^\d,].*)?$/;
+const PARTITION_START_PATTERN = /^\s*partition\s+\d/;
+const BROKER_PATTERN = /^\s*broker\s+(\d+)\s+at\s/;
 const JOINED_LINE_SEPARATOR_PATTERN = /(?=topic ["“]|partition \d+, leader)/;
 
 function hasJoinedLines(lineText: string): boolean {
@@ -22,7 +29,11 @@ function hasJoinedLines(lineText: string): boolean {
 /** Reads the text that `kcat -L` prints. */
 function createReader(): LineReader {
   const collector = new TopicCollector();
-  const topics: ParsedTopic[] = [];
+  const checker = new RowEndChecker();
+  const rowsByTopic = new Map<ParsedTopic, PlacementRow[]>();
+  const brokers: ParsedBroker[] = [];
+  let longestRowLength = 0;
+  let titleLength = 0;
   let currentTopic: ParsedTopic | null = null;
   let partitionRowCount = 0;
 
@@ -45,25 +56,51 @@ function createReader(): LineReader {
         replicationFactor: null,
         retentionHours: null,
       };
-      topics.push(currentTopic);
+      rowsByTopic.set(currentTopic, []);
+    }
+  }
+
+  function readPartitionLine(line: Line): void {
+    partitionRowCount += 1;
+    assertPartitionCount(partitionRowCount);
+    longestRowLength = Math.max(longestRowLength, line.text.length);
+    const match = PARTITION_PATTERN.exec(line.text);
+    const replicas = match && parseBrokerIds(match[3] ?? '');
+    const row = match &&
+      replicas && {
+        partition: Number(match[1]),
+        leader: Number(match[2]),
+        replicas,
+        inSyncReplicas: parseBrokerIds(match[4] ?? ''),
+      };
+    checker.checkRow(row, line, match?.[5] === undefined);
+    if (row !== null && currentTopic !== null) {
+      rowsByTopic.get(currentTopic)?.push(row);
+      if (row.partition === 0) {
+        currentTopic.replicationFactor ??= row.replicas.length || null;
+      }
     }
   }
 
   function readSingleLine(line: Line): void {
-    const partitionRow = PARTITION_PATTERN.exec(line.text);
-    if (partitionRow !== null) {
-      partitionRowCount += 1;
-      assertPartitionCount(partitionRowCount);
-      if (currentTopic !== null && partitionRow[1] === '0' && partitionRow[2]) {
-        currentTopic.replicationFactor ??= partitionRow[2].split(',').length;
-      }
+    if (PARTITION_START_PATTERN.test(line.text)) {
+      readPartitionLine(line);
+      return;
+    }
+    checker.checkOtherLine(line);
+    const brokerId = Number(BROKER_PATTERN.exec(line.text)?.[1]);
+    if (isBrokerId(brokerId)) {
+      brokers.push({id: brokerId});
     } else if (TOPIC_START_PATTERN.test(line.text)) {
       readTopicLine(line);
+    } else if (line.text.includes('Metadata for ')) {
+      titleLength = line.text.length;
     }
   }
 
-  function addTopic(topic: ParsedTopic): void {
-    collector.addTopic(topic);
+  function addTopic([topic, rows]: [ParsedTopic, PlacementRow[]]): void {
+    checker.checkWidth(rows, Math.max(longestRowLength, titleLength), titleLength);
+    collector.addTopic(addPlacement(topic, rows));
     if (topic.replicationFactor === null) {
       collector.addWarning(
         `Partition 0 of ${topic.name} is missing or cut off, so its replication factor is unknown.`,
@@ -78,8 +115,11 @@ function createReader(): LineReader {
         : [line];
       lines.forEach(readSingleLine);
     },
-    passes: [createItemPass(() => topics, addTopic)],
-    getRecords: () => collector.buildRecords('kcatMetadata'),
+    passes: [createItemPass(() => Array.from(rowsByTopic), addTopic)],
+    getRecords() {
+      checker.addWarning(collector);
+      return {...collector.buildRecords('kcatMetadata'), brokers};
+    },
   };
 }
 

@@ -1,4 +1,6 @@
 import {createItemPass} from '../../../tasks/passes';
+import {addPlacement, parseBrokerIds} from '../../cluster/placementRows';
+import type {PlacementRow} from '../../cluster/placementRows';
 import {assertPartitionCount} from '../../importLimits';
 import {isCommandLine, parseClusterName} from '../../text/commandLine';
 import {getRowSource, splitTokens} from '../../text/scanLines';
@@ -14,7 +16,7 @@ const SECTION_HEADER_PATTERN =
   /^\s*(?:PARTITIONS +\d+$|KEY\s+VALUE\s+SOURCE$|PARTITION\s+LEADER\s+EPOCH\s+REPLICAS\s)/;
 /** Captures a key, its value, and its source, which proves that the value is whole. */
 const CONFIG_ROW_PATTERN = /^\s*([a-z]+(?:\.[a-z]+)+)(?:\s+(\S+))?(?:\s+([A-Z_]+))?(\s.*)?$/;
-const PARTITION_ROW_PATTERN = /^\s*(\d+)\s+-?\d+\s+-?\d+\s+\[([\d\s]*)\]/;
+const PARTITION_ROW_PATTERN = /^\s*(\d+)\s+(-?\d+)\s+-?\d+\s+\[([\d\s]*)\]/;
 const NAME_FRAGMENT_PATTERN = /^[\w.-]+$/;
 
 /** The sections that rpk printed for one topic. Each of them is optional. */
@@ -24,14 +26,14 @@ type TopicSections = {
   lines: Line[];
   summary: Map<string, string | null>;
   configValues: ConfigValues;
-  /** The number of replicas by partition number. */
-  replicaCounts: Map<number, number>;
+  /** rpk sorts the replicas, and prints no in-sync replicas. */
+  rowsByPartition: Map<number, PlacementRow>;
   /** The length of the longest config row that visibly lacks its end. */
   clippedLength: number;
 };
 
 function addTopic(sections: TopicSections, collector: TopicCollector): void {
-  const {name, lines, summary, replicaCounts, clippedLength} = sections;
+  const {name, lines, summary, rowsByPartition, clippedLength} = sections;
   const source = {
     lineNumber: lines[0]?.lineNumber ?? 1,
     sourceText: lines.map(line => line.text.trim()).join('\n'),
@@ -54,24 +56,25 @@ function addTopic(sections: TopicSections, collector: TopicCollector): void {
     .filter(key => summary.size > 0 && !summary.get(key))
     .forEach(key => collector.addWarning(describeTruncatedValue(key, name)));
   const hasEveryRow =
-    replicaCounts.size > 0 &&
-    Array.from(replicaCounts.keys()).every(partition => partition < replicaCounts.size);
+    rowsByPartition.size > 0 &&
+    Array.from(rowsByPartition.keys()).every(partition => partition < rowsByPartition.size);
   const countsRows = summary.size === 0 && hasEveryRow;
   if (countsRows) {
     collector.addWarning(
       `The partition count of ${name} is the number of its rows. Check that none is missing.`,
     );
   }
-  collector.addTopic(
-    {
-      ...source,
-      name,
-      partitions: countsRows ? replicaCounts.size : parseToolNumber(summary.get('PARTITIONS')),
-      replicationFactor: parseToolNumber(summary.get('REPLICAS')) ?? replicaCounts.get(0) ?? null,
-      ...collector.readConfig(sections.configValues, name),
-    },
-    {cluster: sections.clusterName},
-  );
+  const topic = {
+    ...source,
+    name,
+    partitions: countsRows ? rowsByPartition.size : parseToolNumber(summary.get('PARTITIONS')),
+    replicationFactor:
+      parseToolNumber(summary.get('REPLICAS')) ?? rowsByPartition.get(0)?.replicas.length ?? null,
+    ...collector.readConfig(sections.configValues, name),
+  };
+  collector.addTopic(addPlacement(topic, Array.from(rowsByPartition.values())), {
+    cluster: sections.clusterName,
+  });
 }
 
 /** Reads `rpk topic describe`. Without the summary section, the command names the topic. */
@@ -90,7 +93,7 @@ function createReader(): LineReader {
       lines: [],
       summary: new Map(),
       configValues: new Map(),
-      replicaCounts: new Map(),
+      rowsByPartition: new Map(),
       clippedLength: 0,
     };
     topics.push(sections);
@@ -115,10 +118,13 @@ function createReader(): LineReader {
     if (partitionRow !== null) {
       partitionRowCount += 1;
       assertPartitionCount(partitionRowCount);
-      sections.replicaCounts.set(
-        Number(partitionRow[1]),
-        splitTokens(partitionRow[2] ?? '').length,
-      );
+      const partition = Number(partitionRow[1]);
+      sections.rowsByPartition.set(partition, {
+        partition,
+        leader: Number(partitionRow[2]),
+        replicas: parseBrokerIds(splitTokens(partitionRow[3] ?? '').join()) ?? [],
+        inSyncReplicas: null,
+      });
       return;
     }
     const [, key, value = null, source, furtherText] = CONFIG_ROW_PATTERN.exec(line.text) ?? [];
@@ -150,7 +156,7 @@ function createReader(): LineReader {
     } else if (SECTION_HEADER_PATTERN.test(line.text)) {
       const sectionRows = line.text.includes('KEY')
         ? current?.configValues
-        : current?.replicaCounts;
+        : current?.rowsByPartition;
       current = current !== null && sectionRows?.size === 0 ? current : startTopic(commandName);
       current.lines.push(line);
     } else if (isCommandLine(line.text)) {
@@ -165,7 +171,7 @@ function createReader(): LineReader {
   // Other tools also print a line of NAME and one word.
   const listTopics = (): TopicSections[] =>
     topics.filter(
-      ({name, lines, replicaCounts}) => name === null || lines.length + replicaCounts.size > 1,
+      ({name, lines, rowsByPartition}) => name === null || lines.length + rowsByPartition.size > 1,
     );
   return {
     readLine,

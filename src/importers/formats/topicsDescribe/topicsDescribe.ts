@@ -1,10 +1,15 @@
 import {createItemPass} from '../../../tasks/passes';
+import {addPlacement} from '../../cluster/placementRows';
+import type {PlacementRow} from '../../cluster/placementRows';
+import {RowEndChecker} from '../../cluster/RowEndChecker';
 import {assertPartitionCount} from '../../importLimits';
 import {isCommandLine, parseClusterName} from '../../text/commandLine';
 import {getRowSource, isLogLine, splitJoinedLines} from '../../text/scanLines';
 import type {Line} from '../../text/scanLines';
 import {TopicCollector} from '../../topics/TopicCollector';
+import type {ParsedTopic} from '../../types';
 import type {ImportFormat, LineReader} from '../types';
+import {readPlacementRow} from './partitionRow';
 import {extendHeader, isVisiblyClipped, readTopicHeader} from './topicHeader';
 import type {OutputWidth, TopicHeader} from './topicHeader';
 
@@ -15,7 +20,7 @@ const COUNT_LINE_PATTERN = /^\s*(?:PartitionCount:\s*\d+,?\s*)?ReplicationFactor
 const JOINED_LINE_SEPARATOR_PATTERN = /(?=Topic:)/;
 
 /** A header and the rows below it. Filters such as `--under-replicated-partitions` print no header. */
-type TopicBlock = {name: string; header: TopicHeader | null; firstLine: Line};
+type TopicBlock = {name: string; header: TopicHeader | null; firstLine: Line; rows: PlacementRow[]};
 
 function isTopicsDescribeLine(text: string): boolean {
   return TOPIC_LINE_PATTERN.exec(text)?.[2] !== undefined || COUNT_LINE_PATTERN.test(text);
@@ -30,6 +35,8 @@ function createReader(): LineReader {
   let openHeader: TopicHeader | null = null;
   let clusterName: string | null = null;
   let partitionRowCount = 0;
+  const checker = new RowEndChecker();
+  let longestHeaderLength = 0;
 
   function closeHeader(): void {
     if (openHeader?.text.includes('Count:') && isVisiblyClipped(openHeader)) {
@@ -42,6 +49,7 @@ function createReader(): LineReader {
   }
 
   function readOtherLine(line: Line): void {
+    checker.checkOtherLine(line);
     if (isLogLine(line.text) || (openHeader !== null && extendHeader(openHeader, line))) {
       return;
     }
@@ -61,7 +69,11 @@ function createReader(): LineReader {
     partitionRowCount += 1;
     assertPartitionCount(partitionRowCount);
     if (blocks[blocks.length - 1]?.name !== name) {
-      blocks.push({name, header: null, firstLine: line});
+      blocks.push({name, header: null, firstLine: line, rows: []});
+    }
+    const row = readPlacementRow(line, checker);
+    if (row !== null) {
+      blocks[blocks.length - 1]?.rows.push(row);
     }
   }
 
@@ -83,7 +95,8 @@ function createReader(): LineReader {
         lastLine: line,
         clusterName,
       };
-      blocks.push({name, header: openHeader, firstLine: line});
+      blocks.push({name, header: openHeader, firstLine: line, rows: []});
+      longestHeaderLength = Math.max(longestHeaderLength, line.text.length);
     }
   }
 
@@ -110,16 +123,27 @@ function createReader(): LineReader {
     return blocks;
   }
 
-  function readBlock({name, header, firstLine}: TopicBlock): void {
+  function addRows(topic: ParsedTopic, rows: readonly PlacementRow[]): ParsedTopic {
+    checker.checkWidth(rows, width.longestLength, longestHeaderLength);
+    // Without its end, a row with extra replicas hides the reassignment that added them.
+    const maxReplicaCount = topic.replicationFactor ?? Infinity;
+    return addPlacement(
+      topic,
+      rows.filter(row => row.inSyncReplicas !== null || row.replicas.length <= maxReplicaCount),
+    );
+  }
+
+  function readBlock({name, header, firstLine, rows}: TopicBlock): void {
     if (header === null) {
       if (!collector.hasTopic(name)) {
-        collector.addTopic({
+        const topic = {
           ...getRowSource(firstLine),
           name,
           partitions: null,
           replicationFactor: null,
           retentionHours: null,
-        });
+        };
+        collector.addTopic(addRows(topic, rows));
       }
       return;
     }
@@ -128,14 +152,17 @@ function createReader(): LineReader {
       /TopicId|PartitionC/.test(header.text) || firstLine.text.length >= width.longestLength - 1;
     const description = isHeader ? readTopicHeader(header, width, collector) : null;
     if (description !== null) {
-      collector.addTopic(description.topic, description.origin);
+      collector.addTopic(addRows(description.topic, rows), description.origin);
     }
   }
 
   return {
     readLine,
     passes: [createItemPass(listBlocks, readBlock)],
-    getRecords: () => collector.buildRecords('topicsDescribe'),
+    getRecords() {
+      checker.addWarning(collector);
+      return collector.buildRecords('topicsDescribe');
+    },
   };
 }
 
