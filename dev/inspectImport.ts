@@ -4,6 +4,7 @@ import path from 'node:path';
 import {ImportError} from '../src/importers/ImportError';
 import {parseImport} from '../src/importers/parseImport';
 import {runTask} from '../src/tasks/runTask';
+import {inspectClusterParts} from './inspectClusterParts';
 
 /** Returns the process exit code. */
 function inspectImport(filePath: string | undefined): number {
@@ -22,7 +23,7 @@ function inspectImport(filePath: string | undefined): number {
       const names = options[0]?.topics.map(topic => topic.name).join();
       console.error(`${filePath}: conflicting descriptions: cause=${cause} names=${names}`);
     });
-    console.log(JSON.stringify(parsedImport, null, 2));
+    console.log(JSON.stringify({...parsedImport, ...inspectClusterParts(parsedImport)}, null, 2));
     return 0;
   } catch (error) {
     const cause = error instanceof ImportError ? `${error.reason} ${error.remedy}` : String(error);
