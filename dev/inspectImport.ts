@@ -5,6 +5,7 @@ import {ImportError} from '../src/importers/ImportError';
 import {parseImport} from '../src/importers/parseImport';
 import {runTask} from '../src/tasks/runTask';
 import {inspectClusterParts} from './inspectClusterParts';
+import {describeTopicSeries} from './describeTopicSeries';
 
 /** Returns the process exit code. */
 function inspectImport(filePath: string | undefined): number {
@@ -15,7 +16,7 @@ function inspectImport(filePath: string | undefined): number {
   try {
     // npm runs scripts in the project root, and keeps the caller's directory in INIT_CWD.
     const bytes = readFileSync(path.resolve(process.env.INIT_CWD ?? '.', filePath));
-    const parsedImport = runTask(parseImport(bytes));
+    const {metrics, ...parsedImport} = runTask(parseImport(bytes));
     parsedImport.rowErrors.forEach(({lineNumber, message}) => {
       console.error(`${filePath}:${lineNumber}: ${message}`);
     });
@@ -23,7 +24,17 @@ function inspectImport(filePath: string | undefined): number {
       const names = options[0]?.topics.map(topic => topic.name).join();
       console.error(`${filePath}: conflicting descriptions: cause=${cause} names=${names}`);
     });
-    console.log(JSON.stringify({...parsedImport, ...inspectClusterParts(parsedImport)}, null, 2));
+    console.log(
+      JSON.stringify(
+        {
+          ...parsedImport,
+          ...inspectClusterParts(parsedImport),
+          series: metrics?.series.map(describeTopicSeries),
+        },
+        null,
+        2,
+      ),
+    );
     return 0;
   } catch (error) {
     const cause = error instanceof ImportError ? `${error.reason} ${error.remedy}` : String(error);

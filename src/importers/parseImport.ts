@@ -4,9 +4,12 @@ import {mapTasks} from '../tasks/mapTasks';
 import {runPasses} from '../tasks/passes';
 import {scaleProgress} from '../tasks/runTask';
 import type {IncrementalTask} from '../tasks/runTask';
+import {combineRecords} from './combineRecords';
 import {detectFormat, hasToolOutputOutsideJson, TOOL_OUTPUT_RECOGNIZER} from './detectFormat';
 import {JSON_SYNTAXES} from './formats';
 import {createPlanningJsonReader} from './formats/planningJson/planningJson';
+import {findMetricsReader} from './formats/metrics/findMetricsReader';
+import {parsePlanningJson} from './formats/planningJson/planningJson';
 import {createSpreadsheetReader} from './formats/spreadsheet/parseSpreadsheet';
 import type {SpreadsheetOptions, SpreadsheetTable} from './formats/spreadsheet/parseSpreadsheet';
 import {createTableReader} from './formats/spreadsheet/readTable';
@@ -29,6 +32,8 @@ export type ParsedImport = ParsedRecords & {table?: SpreadsheetTable};
 /** Ends a YAML document, and is ignored by the other formats. */
 const FILE_SEPARATOR = '\n---\n';
 const MAX_LISTED_FILE_COUNT = 3;
+/** Longer metrics were saved by their tool, often as one line that a line scan would block on. */
+const MAX_TRANSCRIBED_METRICS_LENGTH = 2_000_000;
 
 function hasToolDocumentMarker(text: string): boolean {
   return JSON_SYNTAXES.some(({marker}) => text.includes(marker));
@@ -91,11 +96,28 @@ function* parseJsonText(text: string): IncrementalTask<ParsedRecords> {
   return yield* scaleProgress(parseJsonDocument(document, text.length), 0.5, 1);
 }
 
+/** Parses metrics, and any tool output that was pasted with them. */
+function* parseMetrics(text: string, reader: Reader): IncrementalTask<ParsedRecords> {
+  const records = yield* scaleProgress(runReader(reader), 0, 0.98);
+  const hasToolOutput =
+    text.length <= MAX_TRANSCRIBED_METRICS_LENGTH &&
+    (yield* scaleProgress(hasToolOutputOutsideJson(text), 0.98, 0.99));
+  if (!hasToolOutput) {
+    return records;
+  }
+  const toolRecords = yield* scaleProgress(parseTranscript(text, null), 0.99, 1);
+  return combineRecords(toolRecords, records);
+}
+
 function* parseText(
   text: string,
   isFile: boolean,
   options?: SpreadsheetOptions,
 ): IncrementalTask<ParsedImport> {
+  const metricsReader = findMetricsReader(text);
+  if (metricsReader !== null) {
+    return yield* parseMetrics(text, metricsReader);
+  }
   const format = yield* scaleProgress(detectFormat(text), 0, 0.05);
   switch (format.kind) {
     case 'unsupported':
@@ -148,6 +170,9 @@ function* parseSeveralFiles(files: readonly InputFile[]): IncrementalTask<Parsed
 }
 
 function* cleanFile(file: InputFile): IncrementalTask<InputFile> {
+  if (file.text.length > MAX_TRANSCRIBED_METRICS_LENGTH && findMetricsReader(file.text) !== null) {
+    return file;
+  }
   return {...file, text: yield* removeDecoration(file.text, TOOL_OUTPUT_RECOGNIZER)};
 }
 

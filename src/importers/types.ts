@@ -7,6 +7,7 @@ import type {
   TopicFields,
 } from '../domain/schemas';
 import type {ParsedClusterParts, ParsedPlacement} from './cluster/types';
+import type {ParsedMetrics} from './formats/metrics/types';
 import type {TopicConflict} from './topics/topicConflicts';
 
 export type RowSource = {
@@ -74,6 +75,7 @@ export type ParsedRecords = ParsedClusterParts & {
   groups: ParsedGroup[];
   assumptions?: Partial<AssumptionValues>;
   brokerDefaults?: BrokerDefaults;
+  metrics?: ParsedMetrics;
   /** Time between two snapshots. Absent with one snapshot; null without timestamps. */
   intervalSeconds?: number | null;
   rowErrors: RowError[];

@@ -9,6 +9,11 @@ import {KCAT_METADATA_FORMAT} from './kcatMetadata/kcatMetadata';
 import {KUBECTL_TABLE_FORMAT} from './kubectlTable/kubectlTable';
 import {KAFKA_LOG_DIRS_FORMAT} from './logDirs/kafkaLogDirs';
 import {RPK_LOG_DIRS_FORMAT} from './logDirs/rpkLogDirs';
+import {CLOUDWATCH_FORMAT} from './metrics/cloudWatch';
+import {CONFLUENT_METRICS_FORMAT} from './metrics/confluentCloud';
+import {DATADOG_FORMAT} from './metrics/datadog';
+import {GRAFANA_FORMAT} from './metrics/grafana';
+import {PROMETHEUS_FORMAT} from './metrics/prometheus';
 import {PLANNING_JSON_FORMAT} from './planningJson/planningJson';
 import {REPLICA_ASSIGNMENT_FORMAT} from './replicaAssignment/replicaAssignment';
 import {RPK_GROUP_DESCRIBE_FORMAT} from './rpk/rpkGroupDescribe';
@@ -29,6 +34,11 @@ export const IMPORT_FORMATS: readonly ImportFormat[] = [
   BROKER_API_VERSIONS_FORMAT,
   KAFKA_LOG_DIRS_FORMAT,
   KUBECTL_TABLE_FORMAT,
+  CONFLUENT_METRICS_FORMAT,
+  DATADOG_FORMAT,
+  CLOUDWATCH_FORMAT,
+  PROMETHEUS_FORMAT,
+  GRAFANA_FORMAT,
   KAFKA_TOPIC_RESOURCE_FORMAT,
   KAFKA_CONFIGS_FORMAT,
   KCAT_METADATA_FORMAT,

@@ -26,7 +26,10 @@ export type JsonSyntax = {
   createReader: (documents: unknown[]) => Reader;
 };
 
-/** A format with neither `lines` nor `json` is read when no other one matches. */
+/** The kinds of data that a workspace needs. The import guide lists the formats by them. */
+export type ImportNeed = 'topics' | 'lag' | 'traffic' | 'brokers';
+
+/** A format without `lines`, `json` and `findTextReader` is read when no other one matches. */
 export type ImportFormat = {
   /** Stored in import records, so it never changes. */
   kind: ImportKind;
@@ -34,6 +37,13 @@ export type ImportFormat = {
   label: string;
   /** The shell command that prints the format, in lines short enough for a narrow phone. */
   commandLines?: string[];
+  /** A script, query or header row to show as it is, in place of `commandLines`. */
+  script?: string;
+  /** User-visible steps or notes that accompany the command. */
+  instructions?: string;
+  needs: readonly ImportNeed[];
   lines?: LineSyntax;
   json?: JsonSyntax;
+  /** For metrics, which are too large for one `JSON.parse`. Returns null for another format. */
+  findTextReader?: (text: string) => Reader | null;
 };

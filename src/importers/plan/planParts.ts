@@ -3,13 +3,14 @@ import type {RecordChanges, TableChanges} from '../../domain/workspace/workspace
 import {scaleProgress} from '../../tasks/runTask';
 import type {IncrementalTask} from '../../tasks/runTask';
 import {planCluster} from './cluster/planCluster';
+import {planTraffic} from './traffic/planTraffic';
 import type {PartContext, PartPlan, PartPlans} from './types';
 
 /** Returns the part's own key of `PartPlans`, or no key when the input has nothing for it. */
 export type PartPlanner = (context: PartContext) => IncrementalTask<PartPlans>;
 
 /** The planners of what an input holds besides topic and group rows. They run in this order. */
-const PART_PLANNERS: readonly PartPlanner[] = [planCluster];
+const PART_PLANNERS: readonly PartPlanner[] = [planCluster, planTraffic];
 
 export function* planParts(context: PartContext): IncrementalTask<PartPlans> {
   const parts: PartPlans = {};

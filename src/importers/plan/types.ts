@@ -10,11 +10,13 @@ import type {ParsedGroup, ParsedRecords, ParsedTopic, RowError} from '../types';
 import type {ClusterPlan} from './cluster/planCluster';
 import type {ClearedValue} from './listClearedValues';
 import type {StoredConflict} from './resolveConflicts';
+import type {TrafficOptions, TrafficPlan} from './traffic/types';
 
 export type ImportMode = 'merge' | 'replace';
 
 export type ImportOptions = {
   fileName: string;
+  traffic?: TrafficOptions;
   mode: ImportMode;
   /** Creates the topics that groups report partitions of, when the workspace lacks them. */
   createsMissingTopics: boolean;
@@ -53,7 +55,7 @@ export type PartPlan = {
 export type PartPlans = {
   cluster?: ClusterPlan;
 
-  traffic?: PartPlan;
+  traffic?: TrafficPlan;
 };
 
 /** Besides the input and the options, these decide a plan. Only its new ids can then differ. */

@@ -145,7 +145,11 @@ export function PreviewStep({
           <SourceSummary
             fileName={source.fileName}
             kind={parsed.kind}
-            detail={formatCount(acceptedCount + plan.rowErrors.length, 'row')}
+            detail={
+              parsed.metrics
+                ? formatCount(parsed.metrics.series.length, 'series', 'series')
+                : formatCount(acceptedCount + plan.rowErrors.length, 'row')
+            }
             acceptedCount={acceptedCount}
             acceptedLabel="ready"
             errorCount={plan.rowErrors.length}

@@ -28,6 +28,7 @@ function createReader(): LineReader {
 export const BROKER_API_VERSIONS_FORMAT: ImportFormat = {
   kind: KIND,
   label: 'Kafka brokers',
+  needs: ['brokers'],
   commandLines: ['kafka-broker-api-versions.sh', '--bootstrap-server "$BOOTSTRAP"'],
   lines: {isSignatureLine: text => BROKER_PATTERN.test(text), markers: [MARKER], createReader},
 };

@@ -105,6 +105,7 @@ function createTableSyntax(
 export const CLUSTER_ENDPOINTS_FORMAT: ImportFormat = {
   kind: 'clusterEndpoints',
   label: 'Kafka endpoints',
+  needs: ['brokers'],
   commandLines: [
     'kafka-cluster.sh list-endpoints',
     '--bootstrap-server "$BOOTSTRAP"',
@@ -116,6 +117,7 @@ export const CLUSTER_ENDPOINTS_FORMAT: ImportFormat = {
 export const RPK_CLUSTER_INFO_FORMAT: ImportFormat = {
   kind: 'rpkClusterInfo',
   label: 'rpk brokers',
+  needs: ['brokers'],
   commandLines: ['rpk cluster info -b'],
   lines: createTableSyntax('rpkClusterInfo', isRpkHeader, readRpkCells),
 };

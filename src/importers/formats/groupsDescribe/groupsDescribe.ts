@@ -129,6 +129,7 @@ function createReader(): LineReader {
 export const GROUPS_DESCRIBE_FORMAT: ImportFormat = {
   kind: 'groupsDescribe',
   label: 'Kafka groups',
+  needs: ['lag'],
   commandLines: [
     'date -u; kafka-consumer-groups.sh',
     '--bootstrap-server "$BOOTSTRAP"',

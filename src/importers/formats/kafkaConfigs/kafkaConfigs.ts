@@ -152,6 +152,7 @@ function createReader(): LineReader {
 export const KAFKA_CONFIGS_FORMAT: ImportFormat = {
   kind: 'kafkaConfigs',
   label: 'Kafka configs',
+  needs: ['topics'],
   commandLines: [
     'kafka-configs.sh --describe --all',
     '--bootstrap-server "$BOOTSTRAP"',

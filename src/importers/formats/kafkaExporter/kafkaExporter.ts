@@ -77,6 +77,7 @@ function createReader(): LineReader {
 export const KAFKA_EXPORTER_FORMAT: ImportFormat = {
   kind: 'kafkaExporter',
   label: 'kafka_exporter',
+  needs: ['lag'],
   commandLines: ['date -u; curl -s', '"$EXPORTER_HOST:9308/metrics"'],
   lines: {
     isSignatureLine: isExporterLine,

@@ -110,6 +110,7 @@ function createReader(): LineReader {
 export const KAFKA_TOPIC_RESOURCE_FORMAT: ImportFormat = {
   kind: 'strimziYaml',
   label: 'KafkaTopic resources',
+  needs: ['topics'],
   commandLines: ['kubectl get kafkatopics', '-n "$NAMESPACE" -o yaml'],
   lines: {
     isSignatureLine: isManifestLine,

@@ -58,6 +58,7 @@ function createReader(documents: unknown[]): Reader {
 export const KCAT_METADATA_FORMAT: ImportFormat = {
   kind: 'kcatMetadata',
   label: 'kcat metadata',
+  needs: ['topics'],
   commandLines: ['kcat -b "$BOOTSTRAP" -L -J'],
   lines: KCAT_TEXT_SYNTAX,
   json: {marker: '"originating_broker"', isDocument: isKcatMetadata, createReader},

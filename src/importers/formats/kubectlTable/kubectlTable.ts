@@ -108,6 +108,7 @@ function createReader(): LineReader {
 export const KUBECTL_TABLE_FORMAT: ImportFormat = {
   kind: 'kubectlTable',
   label: 'KafkaTopic table',
+  needs: ['topics'],
   lines: {
     isSignatureLine: lineText => parseHeader(lineText) !== null,
     markers: ['REPLICATION', 'CLUSTERID'],

@@ -72,6 +72,7 @@ function createTimeReader(): LineReader {
 export const KAFKA_LOG_DIRS_FORMAT: ImportFormat = {
   kind: KIND,
   label: 'Kafka log directories',
+  needs: ['brokers'],
   commandLines: ['date -u; kafka-log-dirs.sh', '--bootstrap-server "$BOOTSTRAP"', '--describe'],
   json: {marker: '"logDirs"', isDocument: isLogDirsDocument, createReader: createDocumentReader},
   lines: {

@@ -84,6 +84,7 @@ function createReader(): LineReader {
 export const RPK_LOG_DIRS_FORMAT: ImportFormat = {
   kind: KIND,
   label: 'rpk log directories',
+  needs: ['brokers'],
   commandLines: ['rpk cluster logdirs describe'],
   lines: {isSignatureLine: text => HEADER_PATTERN.test(text), markers: ['BROKER'], createReader},
 };

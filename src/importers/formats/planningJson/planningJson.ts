@@ -126,4 +126,8 @@ export function createPlanningJsonReader(document: unknown): Reader {
   return {passes: [...topicReader.passes, ...groupReader.passes], getRecords};
 }
 
-export const PLANNING_JSON_FORMAT: ImportFormat = {kind: 'planningJson', label: 'Planning JSON'};
+export const PLANNING_JSON_FORMAT: ImportFormat = {
+  kind: 'planningJson',
+  label: 'Planning JSON',
+  needs: ['topics', 'lag'],
+};

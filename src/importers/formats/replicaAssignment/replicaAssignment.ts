@@ -73,5 +73,6 @@ function createReader(): LineReader {
 export const REPLICA_ASSIGNMENT_FORMAT: ImportFormat = {
   kind: KIND,
   label: 'Kafka replica assignment',
+  needs: ['brokers'],
   lines: {isSignatureLine: isTitleLine, markers: [CURRENT_TITLE, PROPOSED_TITLE], createReader},
 };

@@ -80,6 +80,7 @@ function createReader(): LineReader {
 export const RPK_GROUP_DESCRIBE_FORMAT: ImportFormat = {
   kind: 'rpkGroupDescribe',
   label: 'rpk groups',
+  needs: ['lag'],
   commandLines: ['date -u; rpk group describe "$GROUP"'],
   lines: {isSignatureLine: isRpkGroupHeader, markers: ['MEMBER-ID'], createReader},
 };

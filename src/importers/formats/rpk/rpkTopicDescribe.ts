@@ -183,6 +183,7 @@ function createReader(): LineReader {
 export const RPK_TOPIC_DESCRIBE_FORMAT: ImportFormat = {
   kind: 'rpkTopicDescribe',
   label: 'rpk topic details',
+  needs: ['topics'],
   commandLines: ['rpk topic describe -a "$TOPIC"'],
   lines: {
     isSignatureLine: lineText => SECTION_HEADER_PATTERN.test(lineText),

@@ -33,6 +33,7 @@ function createReader(): LineReader {
 export const RPK_TOPIC_LIST_FORMAT: ImportFormat = {
   kind: 'rpkTopicList',
   label: 'rpk topics',
+  needs: ['topics'],
   commandLines: ['rpk topic list'],
   lines: {isSignatureLine: isRpkTopicListHeader, markers: ['REPLICAS'], createReader},
 };

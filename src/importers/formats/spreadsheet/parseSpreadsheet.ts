@@ -105,7 +105,7 @@ export function createSpreadsheetReader(
 }
 
 export const SPREADSHEET_FORMATS: readonly ImportFormat[] = [
-  {kind: 'topicsCsv', label: 'Topics CSV'},
-  {kind: 'groupsCsv', label: 'Groups CSV'},
-  {kind: 'kafbatCsv', label: 'Kafbat UI CSV'},
+  {kind: 'topicsCsv', label: 'Topics CSV', needs: ['topics']},
+  {kind: 'groupsCsv', label: 'Groups CSV', needs: ['lag']},
+  {kind: 'kafbatCsv', label: 'Kafbat UI CSV', needs: ['topics']},
 ];

@@ -169,6 +169,7 @@ function createReader(): LineReader {
 export const TOPICS_DESCRIBE_FORMAT: ImportFormat = {
   kind: 'topicsDescribe',
   label: 'Kafka topics',
+  needs: ['topics'],
   commandLines: ['kafka-topics.sh --describe', '--bootstrap-server "$BOOTSTRAP"'],
   lines: {
     isSignatureLine: isTopicsDescribeLine,

@@ -1,0 +1,24 @@
+import type {TopicSeries} from '../src/importers/formats/metrics/types';
+
+type SeriesFigures = Pick<TopicSeries, 'topicName' | 'measure' | 'peak'> & {
+  pointCount: number;
+  mean: number | null;
+};
+
+/** Returns the figures of `series` without its points. A maximum without times has no mean. */
+export function describeTopicSeries({
+  topicName,
+  measure,
+  values,
+  peak,
+  mean,
+  stepSeconds,
+}: TopicSeries): SeriesFigures {
+  return {
+    topicName,
+    measure,
+    pointCount: values.length,
+    peak,
+    mean: stepSeconds === null ? null : mean,
+  };
+}

@@ -1,0 +1,124 @@
+import {getImportError, parseInput} from '../../../../test/support/kafkaSamples';
+import {formatGrafanaTable, parseSeriesFigures} from '../../../../test/support/metricsText';
+
+test.each([
+  ['2 kB/s', 2_000],
+  ['2GiB', 2_147_483_648],
+  ['16 Mb/s', 2_000_000],
+  ['16 Mbps', 2_000_000],
+  ['8 Kib/s', 1_024],
+  ['2 MBs', 2_000_000],
+  ['500 mB/s', 0.5],
+  ['2.50 B', 2.5],
+  ['2.50B msg/s', 2_500_000_000],
+  ['3 Mil', 3_000_000],
+  ['1.5e+3', 1_500],
+  ['"1,234,567"', 1_234_567],
+])('reads %s as %d', (cell, peak) => {
+  expect(parseSeriesFigures(formatGrafanaTable(['orders'], [cell], [0]))).toMatchObject([{peak}]);
+});
+
+test.each([
+  ['orders BytesInPerSec 3', '5', 'bytesIn'],
+  ['Bytes Out - orders', '5', 'bytesOut'],
+  ['broker 2 - orders: messages_in', '5', 'messagesIn'],
+  ['orders - in', '5 msg/s', 'messagesIn'],
+  ['orders - in', '5', null],
+  ['orders', '5 MB/s', null],
+  ['orders bytesIn', '5 msg/s', null],
+  ['orders messagesIn', '5 ops/m', null],
+  ['sum(rate(kafka_server_brokertopicmetrics_bytesin_total{topic="orders"}[5m]))', '5', 'bytesIn'],
+  ['increase(kafka_server_brokertopicmetrics_bytesin_total{topic="orders"}[5m])', '5', null],
+])('the legend %s with the value %s has the measure %s', (legend, cell, measure) => {
+  const series = parseSeriesFigures(formatGrafanaTable([legend], [cell], [cell]));
+
+  expect(series).toMatchObject([{topicName: 'orders', measure, pointCount: 2}]);
+});
+
+test('applies the unit in a legend', () => {
+  expect(parseSeriesFigures(formatGrafanaTable(['orders in (MB/s)'], [5], [4]))).toMatchObject([
+    {measure: 'bytesIn', peak: 5_000_000},
+  ]);
+});
+
+test('never adds in to out', () => {
+  const table = formatGrafanaTable(['orders - in', 'orders - out'], [1, 20], [2, 10]);
+
+  expect(parseSeriesFigures(table)).toMatchObject([{peak: 2}, {peak: 20}]);
+});
+
+test('adds columns that have the same legend', () => {
+  expect(
+    parseSeriesFigures(formatGrafanaTable(['orders', 'orders'], [1, 20], [2, 10])),
+  ).toMatchObject([{peak: 21}]);
+});
+
+test('converts a counter to rates', () => {
+  const table = formatGrafanaTable(
+    ['kafka_topic_partition_current_offset{topic="orders"}'],
+    [1_000],
+    [4_000],
+    [4_600],
+  );
+
+  expect(parseSeriesFigures(table)).toMatchObject([{measure: 'messagesIn', peak: 10, mean: 6}]);
+});
+
+test('a time that daylight saving repeats is two points', () => {
+  const text = [
+    'Time,orders,orders',
+    '2026-10-25 02:00:00,1,1',
+    '2026-10-25 02:30:00,2,',
+    '2026-10-25 02:00:00,3,3',
+    '2026-10-25 02:30:00,4,4',
+  ].join('\n');
+
+  expect(parseSeriesFigures(text)).toMatchObject([{pointCount: 4, peak: 8, mean: 4.5}]);
+});
+
+test.each([
+  ['a sep= line', 'sep=,\r\n"Time","orders"\r\n2026-11-17 10:00:00,1.5\r\n2026-11-17 10:05:00,2.5'],
+  [
+    'a title and empty rows',
+    'Traffic\n\ntime,orders\n2026-11-17 10:00,1.5\n,\n2026-11-17 10:05,2.5\n',
+  ],
+  ['semicolons and decimal commas', 'Time;orders\n17.11.2026 10:00;1,5\n17.11.2026 10:05;2,5'],
+  ['the newest row first', 'Time,orders\n2026-11-17T10:05:00Z,2.5\n2026-11-17T10:00:00Z,1.5'],
+  [
+    'series as rows',
+    'Series;Time;Value\norders;2026-11-17T10:00:00+01:00;1.5\norders;2026-11-17T10:05:00+01:00;2.5',
+  ],
+  [
+    'labels as columns',
+    'Time,pod,topic,Value\n1794906000000,a,orders,1\n1794906000000,b,orders,0.5\n1794906300000,a,orders,2.5',
+  ],
+])('reads a file with %s', (_description, text) => {
+  expect(parseSeriesFigures(text)).toEqual([
+    {topicName: 'orders', measure: null, pointCount: 2, peak: 2.5, mean: 2},
+  ]);
+});
+
+test('reads the maximums of a Reduce transformation', () => {
+  expect(parseSeriesFigures('"Field","Max","Mean"\norders - in,12 MB/s,5 MB/s')).toMatchObject([
+    {measure: 'bytesIn', peak: 12_000_000},
+  ]);
+});
+
+test('leaves a spreadsheet that starts with a time to the spreadsheet reader', () => {
+  expect(parseInput('Timestamp,name,partitions\n2026-11-17 10:00:00,orders,6\n').kind).toBe(
+    'topicsCsv',
+  );
+});
+
+test.each([
+  ['one row', 'Time,orders\n1794906000000,5', 'not a peak'],
+  ['a row that is cut off', 'Time,a,b\n1794906000000,5,6\n1794906300000,5', 'Line 3'],
+  ['an ambiguous date', 'Time,orders\n03/04/2026 10:00,5\n03/04/2026 10:05,6', 'is ambiguous'],
+  [
+    'a word among the values',
+    'Time,orders\n1794906000000,5\n1794906300000,high',
+    '"high" on line 3',
+  ],
+])('refuses a file with %s', (_description, text, expectedReason) => {
+  expect(getImportError(text).reason).toContain(expectedReason);
+});
