@@ -60,7 +60,7 @@ function buildLargeCsv() {
 async function openImport(page: Page) {
   await openWorkspace(page, STORED_RECORDS, 'More');
   await pressButton(page, 'Import');
-  await waitForText(page, 'Topics CSV');
+  await waitForText(page, 'What do you need?');
 }
 
 async function previewFile(

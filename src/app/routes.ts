@@ -3,13 +3,14 @@ import type {NavigatorScreenParams, RouteProp} from '@react-navigation/native';
 import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
 import type {RecoveryPlan} from '../domain/recovery/recoveryTypes';
 import type {EntityType} from '../domain/schemas';
+import type {ImportNeed} from '../importers/formats/types';
 import type {PlateId} from '../presentation/plateIds';
 import type {ReceivedFile} from '../services/types';
 
 // `recordId` is the `id` of a record, never a topic name or Kafka's group id.
 
 /** With `receivedFile`, the screen opens on that file's preview. */
-type ImportParams = {isIncident: boolean; receivedFile?: ReceivedFile};
+type ImportParams = {isIncident: boolean; need?: ImportNeed; receivedFile?: ReceivedFile};
 
 export type TabParamList = {
   Review: undefined;

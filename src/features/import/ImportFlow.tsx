@@ -11,6 +11,7 @@ import {useStableCallback} from '../../ui/hooks/useStableCallback';
 import {waitForPaint} from '../../ui/hooks/waitForPaint';
 import {Header} from '../../ui/layout/Header';
 import {hideToast, showErrorToast} from '../../ui/overlays/toast';
+import {ImportGuide, LagCommandGuide} from './guide/ImportGuide';
 import {isCompleteGroupOutput} from './importRequest';
 import type {ImportRequest} from './importRequest';
 import type {ImportTarget} from './ImportTarget';
@@ -120,7 +121,7 @@ export function ImportFlow({overline, target, receivedFile}: ImportFlowProps): R
           header={header}
           isIncident={target.isIncident}
           submitLabel={isNewIncident ? 'Estimate' : 'Preview'}
-          mentionsWorkspaceFile={target.isNewWorkspace && !target.isIncident}
+          guide={target.isIncident ? <LagCommandGuide /> : <ImportGuide target={target} />}
           text={pastedText}
           onChangeText={setPastedText}
           onPaste={readClipboard}

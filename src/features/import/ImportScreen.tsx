@@ -9,6 +9,7 @@ import type {ImportTarget} from './ImportTarget';
 
 export function ImportScreen({route}: ScreenProps<'Import'>): ReactNode {
   const isIncident = route.params?.isIncident ?? false;
+  const need = route.params?.need;
   // The screen does not subscribe to the store: the commit would plan the import a second time.
   const store = useWorkspaceStore();
   const navigation = useAppNavigation();
@@ -16,6 +17,7 @@ export function ImportScreen({route}: ScreenProps<'Import'>): ReactNode {
     () => ({
       isNewWorkspace: false,
       isIncident,
+      need,
       getResidentData: () => store.getQueries().getResidentData(),
       saveImport: async (parsed, options, basis) => {
         const commit = await applyImport(store, parsed, options, basis);
@@ -26,7 +28,7 @@ export function ImportScreen({route}: ScreenProps<'Import'>): ReactNode {
         };
       },
     }),
-    [store, navigation, isIncident],
+    [store, navigation, isIncident, need],
   );
 
   return (

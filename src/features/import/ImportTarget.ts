@@ -1,4 +1,5 @@
 import type {ResidentData} from '../../domain/workspace/workspaceData';
+import type {ImportNeed} from '../../importers/formats/types';
 import type {ImportOptions, PlanBasis} from '../../importers/plan/types';
 import type {ParsedRecords} from '../../importers/types';
 import type {Commit} from '../../store/types';
@@ -8,6 +9,8 @@ export type ImportTarget = {
   isNewWorkspace: boolean;
   /** Leads with pasted consumer group output instead of files. */
   isIncident: boolean;
+  /** The data that the guide opens on. The default is the first that the workspace lacks. */
+  need?: ImportNeed;
   /** Returns the records that the preview plans against. */
   getResidentData: (parsed: ParsedRecords) => ResidentData;
   /** Resolves after the commit. Rejects with `OutdatedPreviewError` if `basis` no longer holds. */

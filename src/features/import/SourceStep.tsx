@@ -7,17 +7,12 @@ import {TextField} from '../../ui/forms/fields';
 import {ButtonRow} from '../../ui/layout/ButtonRow';
 import {Screen, ScrollContent} from '../../ui/layout/Screen';
 import {useConfirmation} from '../../ui/overlays/ConfirmationProvider';
-import {
-  FileFormatGuide,
-  GroupCommandGuide,
-  ToolCommandGuide,
-  WorkspaceFileGuide,
-} from './formatGuides';
 
 type SourceStepProps = {
   header: ReactNode;
   isIncident: boolean;
-  mentionsWorkspaceFile: boolean;
+  /** Explains how to get the input. */
+  guide: ReactNode;
   submitLabel: string;
   text: string;
   onChangeText: (text: string) => void;
@@ -30,7 +25,7 @@ type SourceStepProps = {
 export function SourceStep({
   header,
   isIncident,
-  mentionsWorkspaceFile,
+  guide,
   submitLabel,
   text,
   onChangeText,
@@ -97,15 +92,7 @@ export function SourceStep({
           onChangeText={onChangeText}
           style={isTextPrimary ? styles.tallInput : styles.input}
         />
-        {isIncident ? (
-          <GroupCommandGuide />
-        ) : (
-          <>
-            {mentionsWorkspaceFile && <WorkspaceFileGuide />}
-            <FileFormatGuide />
-            <ToolCommandGuide />
-          </>
-        )}
+        {guide}
       </ScrollContent>
     </Screen>
   );

@@ -9,7 +9,7 @@ import {
 import {importAfter, importText} from '../../../test/support/importText';
 import {groupSchema, topicSchema} from '../../domain/schemas';
 
-test.each(['topics.csv', 'groups.csv', 'planning.json'])(
+test.each(['topics.csv', 'groups.csv', 'planning.json', 'traffic.csv'])(
   'turns examples/%s into valid records without errors or warnings',
   async fileName => {
     const {plan, topics, groups} = await importAfter(
