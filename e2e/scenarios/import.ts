@@ -109,10 +109,10 @@ function suspendReading(page: Page) {
 export const SCENARIOS: Scenario[] = [
   {name: 'start', setUp: openImport},
   {
-    name: 'start-commands',
+    name: 'start-topics',
     setUp: async page => {
       await openImport(page);
-      await locateText(page, 'kcat metadata').scrollIntoViewIfNeeded();
+      await page.getByRole('radio', {name: /^Topics/}).click();
     },
   },
   {
