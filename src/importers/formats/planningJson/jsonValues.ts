@@ -1,6 +1,6 @@
 import {removeInvisibleCharacters} from '../../text/decoration/invisibleCharacters';
 import type {FieldColumn} from '../spreadsheet/columnMapping';
-import {parseCell} from '../spreadsheet/parseCell';
+import {isWholeNumberCell, parseCell} from '../spreadsheet/parseCell';
 import type {ParsedCell} from '../spreadsheet/parseCell';
 
 export type JsonObject = Record<string, unknown>;
@@ -13,7 +13,7 @@ export function isJsonObject(value: unknown): value is JsonObject {
 export function parseJsonString(value: string, column: FieldColumn): ParsedCell {
   const text = (/[^ -~]/.test(value) ? removeInvisibleCharacters(value) : value).trim();
   // JSON has decimal points, so the comma of a count marks thousands.
-  const isGroupedCount = column.field.valueType === 'integer' && text.includes(',');
+  const isGroupedCount = text.includes(',') && isWholeNumberCell(text, column);
   return parseCell(text, column, isGroupedCount ? '.' : undefined);
 }
 

@@ -2,8 +2,7 @@ import {matchesConvention} from '../../../domain/parseNumber';
 import type {DecimalSeparator} from '../../../domain/parseNumber';
 import type {FieldColumn} from './columnMapping';
 import {isNumericField} from './fields';
-import type {SpreadsheetField} from './fields';
-import {splitQuantity} from './parseCell';
+import {isWholeNumberCell, splitQuantity} from './parseCell';
 import type {SpreadsheetRow} from './readRows';
 import type {RawTable} from './readTable';
 import {MESSAGE_RATE_UNITS} from './units';
@@ -29,14 +28,15 @@ function hasPlainInteger({rows}: RawTable, columns: readonly FieldColumn[]): boo
 function createEvidenceFinder(
   table: RawTable,
   columns: readonly FieldColumn[],
-): (text: string, field: SpreadsheetField) => SeparatorEvidence | null {
+): (cellText: string, column: FieldColumn) => SeparatorEvidence | null {
   const countColumns = columns.filter(({field}) => field.valueType === 'integer');
   const rateColumns = columns.filter(({field}) => field.units === MESSAGE_RATE_UNITS);
   const hasUnpaddedCounts =
     countColumns.every(({field}) => field.name === 'lag') || hasPlainInteger(table, countColumns);
   const hasUnpaddedRates = hasPlainInteger(table, rateColumns);
 
-  return (text, field) => {
+  return (cellText, column) => {
+    const text = splitQuantity(cellText).numberText;
     const isValidWithPoint = matchesConvention(text, '.');
     if (isValidWithPoint !== matchesConvention(text, ',')) {
       return {separator: isValidWithPoint ? '.' : ',', isConclusive: true};
@@ -46,11 +46,11 @@ function createEvidenceFinder(
     }
     // A count has no decimals and an unpadded rate no trailing zero, so "45,000" is grouped.
     const separator = text.includes(',') ? '.' : ',';
-    if (field.valueType === 'integer' && hasUnpaddedCounts) {
+    if (isWholeNumberCell(cellText, column) && hasUnpaddedCounts) {
       return {separator, isConclusive: separator === getCustomarySeparator(table)};
     }
     const isGroupedRate =
-      field.units === MESSAGE_RATE_UNITS && hasUnpaddedRates && text.endsWith('0');
+      column.field.units === MESSAGE_RATE_UNITS && hasUnpaddedRates && text.endsWith('0');
     return isGroupedRate ? {separator, isConclusive: false} : null;
   };
 }
@@ -77,10 +77,10 @@ export function createConventionDetector(
 
   return {
     readRow({cells}) {
-      for (const {field, columnIndex} of numericColumns) {
-        const text = cells[columnIndex] ?? '';
+      for (const column of numericColumns) {
+        const text = cells[column.columnIndex] ?? '';
         const hasSeparator = text.includes('.') || text.includes(',');
-        const evidence = hasSeparator && findEvidence(splitQuantity(text.trim()).numberText, field);
+        const evidence = hasSeparator && findEvidence(text.trim(), column);
         if (evidence) {
           addEvidence(evidence);
         }
@@ -96,11 +96,11 @@ export function createConventionDetector(
  */
 export function resolveSeparator(
   text: string,
-  field: SpreadsheetField,
+  column: FieldColumn,
   convention: DecimalConvention,
 ): DecimalSeparator | undefined {
   if (convention === 'mixed' || convention === 'unknown') {
     return undefined;
   }
-  return field.valueType === 'integer' && text.includes(convention) ? undefined : convention;
+  return isWholeNumberCell(text, column) && text.includes(convention) ? undefined : convention;
 }

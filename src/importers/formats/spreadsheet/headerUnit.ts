@@ -66,6 +66,7 @@ function findUnitInWords(
 function contradictsUnit(word: string, units: readonly Unit[]): boolean {
   return (
     SCALE_WORD_PATTERN.test(word) ||
+    /bits?$/i.test(word) ||
     findUnit(word, countsMessages(units) ? [...SIZE_UNITS, ...DURATION_UNITS] : units) !== null
   );
 }

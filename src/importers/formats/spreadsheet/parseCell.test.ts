@@ -1,4 +1,5 @@
 import {parseText} from '../../../../test/support/importText';
+import {THROUGHPUT_UNITS} from './units';
 
 describe('units', () => {
   test.each([
@@ -61,4 +62,63 @@ describe('units', () => {
 
 test.each(['', '-', 'N/A', '#N/A', 'null', '?'])('reads the cell %j as unknown', cell => {
   expect(parseText(`name,partitions,peak_mbps\na,1,${cell}`).topics[0].peakMBps).toBeNull();
+});
+
+describe('cells with more than a number', () => {
+  function parseRecord(header, cell) {
+    const keyHeaders = /rate|lag|assignor/i.test(header) ? 'group_id\ttopic' : 'name\tpartitions';
+    const {topics, groups} = parseText(`${keyHeaders}\t${header}\na\t1\t${cell}`);
+    return topics[0] ?? groups[0];
+  }
+
+  test.each([
+    ['Throughput', '135 B/s', {peakMBps: 0.000135}],
+    ['peak_mbps', '１２．５', {peakMBps: 12.5}],
+    ['peak_mbps', '~50', {peakMBps: 50}],
+    ['retention_hours', '7 (days)', {retentionHours: 168}],
+    ['retention.ms', '604800000 (7 days)', {retentionHours: 168}],
+    ['Retention', 'Forever (compacted)', {retentionHours: -1}],
+    ['RF', '3x', {replicationFactor: 3}],
+    ['retention.bytes', '2 GiB', {retentionBytes: 2_147_483_648}],
+    ['retention.bytes', '-1', {retentionBytes: -1}],
+    ['Avg message size (KB)', '1.5', {messageSizeBytes: 1500}],
+    ['produce_rate', '35K msg/s', {produceRate: 35_000}],
+    ['Produce rate (msgs/min)', '6k', {produceRate: 100}],
+    ['lag', '1.1M', {lag: 1_100_000}],
+    ['Lag (k)', '35K', {lag: 35_000}],
+    ['assignor', 'org.apache.kafka.clients.consumer.RoundRobinAssignor', {assignor: 'roundrobin'}],
+  ])('converts %j with the cell %j', (header, cell, expected) => {
+    expect(parseRecord(header, cell)).toMatchObject(expected);
+  });
+
+  test.each([
+    ['Throughput', '35K msg/s', 'peakMBps'],
+    ['peak_mbps', '10-20', 'peakMBps'],
+    ['peak_mbps', '5 (per partition)', 'peakMBps'],
+    ['peak_mbps', '5 GB/day', 'peakMBps'],
+    ['retention_hours', 'default', 'retentionHours'],
+    ['retention_hours', '100 GB', 'retentionHours'],
+    ['retention_hours', '6m', 'retentionHours'],
+    ['RF', '3 (prod) / 1 (dev)', 'replicationFactor'],
+    ['cleanup_policy', 'range', 'cleanupPolicy'],
+    ['Produce rate (msgs/min)', '500 msgs', 'produceRate'],
+    ['produce_rate', '5 MB/s', 'produceRate'],
+    ['per_consumer_rate', '20 ms', 'perConsumerRate'],
+    ['lag', '5m', 'lag'],
+  ])('leaves %j unknown for the cell %j, with a warning', (header, cell, field) => {
+    expect(parseRecord(header, cell)).toMatchObject({
+      [field]: null,
+      warning: expect.stringContaining(cell),
+    });
+  });
+
+  test('reads "400 Mbps" only in the unit that the user chooses', () => {
+    const text = 'name,partitions,peak_mbps\na,1,400 Mbps';
+    const {columnMapping, fieldsWithoutUnit} = parseText(text).table;
+    const unit = THROUGHPUT_UNITS.find(({label}) => label === 'Mbit/s');
+    columnMapping.peakMBps = {columnIndex: 2, unit, isUnitChosen: true};
+
+    expect(fieldsWithoutUnit).toEqual(['peakMBps']);
+    expect(parseText(text, {columnMapping}).topics[0].peakMBps).toBe(50);
+  });
 });

@@ -4,7 +4,13 @@ import {UNLIMITED_RETENTION} from '../../../domain/schemas';
 import type {FieldColumn} from './columnMapping';
 import type {SpreadsheetField} from './fields';
 import {mentionsUnit} from './headerUnit';
-import {findUnit, hasAmbiguousByteUnit, MESSAGE_RATE_UNITS, THROUGHPUT_UNITS} from './units';
+import {
+  findScale,
+  findUnit,
+  hasAmbiguousByteUnit,
+  MESSAGE_RATE_UNITS,
+  THROUGHPUT_UNITS,
+} from './units';
 import type {Unit} from './units';
 
 export type ParsedCell =
@@ -56,6 +62,16 @@ export function splitQuantity(text: string): Quantity {
   const trimmedText = quantityText.trim();
   const [, numberText = trimmedText, unitText] = QUANTITY_PATTERN.exec(trimmedText) ?? [];
   return {numberText, unitText, remark};
+}
+
+/** True for a cell that cannot have decimals: a count, unless it is in thousands or millions. */
+export function isWholeNumberCell(text: string, {field, unit}: FieldColumn): boolean {
+  if (field.valueType !== 'integer') {
+    return false;
+  }
+  const {unitText, remark} = splitQuantity(text);
+  const isUnscaledColumn = field.units === undefined || unit?.multiplier === 1;
+  return isUnscaledColumn && findScale(unitText ?? remark ?? '') === undefined;
 }
 
 export function convertToStoredUnit(

@@ -69,7 +69,7 @@ export function createRowReader(
       return cell;
     }
     const fieldName = column.field.name;
-    const separator = resolveSeparator(text, column.field, detector.getConvention());
+    const separator = resolveSeparator(text, column, detector.getConvention());
     if (separator === undefined && !result.ambiguousNumbers.has(fieldName)) {
       const {numberText} = splitQuantity(text);
       result.ambiguousNumbers.set(fieldName, {
@@ -109,6 +109,13 @@ export function createRowReader(
     }
   }
 
+  /** A decimal that moved into a column of counts would be false evidence. */
+  function collectEvidence(row: SpreadsheetRow): void {
+    if (findMisalignment(row, false) === null) {
+      detector.readRow(row);
+    }
+  }
+
   // Detection reads the whole table again, so it runs only for a file that needs it.
   const needsConvention = (): boolean => firstResult.ambiguousNumbers.size > 0;
   const listRowsIfAmbiguous = (): SpreadsheetRow[] => (needsConvention() ? table.rows : []);
@@ -118,7 +125,7 @@ export function createRowReader(
         () => table.rows,
         row => parseRow(row, firstResult),
       ),
-      createItemPass(listRowsIfAmbiguous, detector.readRow),
+      createItemPass(listRowsIfAmbiguous, collectEvidence),
       createItemPass(listRowsIfAmbiguous, row => parseRow(row, secondResult)),
     ],
     getRecords: () => (needsConvention() ? secondResult : firstResult),

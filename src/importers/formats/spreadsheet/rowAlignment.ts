@@ -39,10 +39,13 @@ export function createAlignmentCheck(
   const minCellCount = rows.reduce((count, row) => Math.min(count, row.cells.length), Infinity);
   const maxCellCount = Math.max(headers.length, minCellCount);
   const sampleRows = rows.slice(0, SAMPLE_ROW_COUNT);
+  const hasWordOrGap = headers.map((_, index) =>
+    sampleRows.some(({cells}) => cells.length <= index || /^[a-z]{2}/i.test(cells[index] ?? '')),
+  );
   const isTextColumn = headers.map((_, index) =>
     columns.some(column => column.columnIndex === index)
       ? !numericIndexes.includes(index)
-      : sampleRows.some(({cells}) => /^[a-z]{2}/i.test(cells[index] ?? 'missing')),
+      : hasWordOrGap[index],
   );
 
   /** Some programs omit empty cells at the end of a row. That is harmless only after the numbers. */
@@ -93,7 +96,7 @@ export function createAlignmentCheck(
         const message =
           `"${cell}" is under "${headers[index]}", so a comma may have split a number. ` +
           'Put quotation marks around each number.';
-        const isError = GROUPED_NUMBER_PATTERN.test(joinedText) || minCellCount < namedHeaderCount;
+        const isError = GROUPED_NUMBER_PATTERN.test(joinedText) || hasWordOrGap[index] === true;
         return {cause: 'splitNumber', message, isError};
       }
     }
