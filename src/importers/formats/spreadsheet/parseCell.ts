@@ -22,10 +22,12 @@ export type ParsedCell =
   | {kind: 'missingUnit'};
 
 const UNKNOWN_VALUE_PATTERN =
-  /^$|^[(<]?([-–—−?]+|#?n[/.]?a\.?|#[a-z/0]+[!?]|nan|nil|null|none|undefined|unknown|unassigned|not set|tb[acd]|\\N)[)>]?$/i;
+  /^$|^[(<]?([-–—−?]+|#?n[/.]?a\.?|nan|nil|null|none|undefined|unknown|unassigned|not set|tb[acd]|\\N)[)>]?$/i;
 /** Words such as "null" and "unknown" are valid names. */
-const UNKNOWN_NAME_PATTERN = /^([-–—−?]*|#?n\/a|#[a-z/0]+[!?])$/i;
-const UNLIMITED_PATTERN = /^([-−]1([.,]0+)?|unlimited|infinite|indefinite|forever|∞)$/i;
+const UNKNOWN_NAME_PATTERN = /^([-–—−?]*|#?n\/a)$/i;
+const FORMULA_ERROR_PATTERN = /^#[A-Z/0]+[!?]$/;
+/** Accounting formats write -1 as "(1)" or "1-". */
+const UNLIMITED_PATTERN = /^([-−]1([.,]0+)?|\(1\)|1-|unlimited|infinite|indefinite|forever|∞)$/i;
 const REMARK_PATTERN = /^([^()]{1,80})\(([^()]{1,80})\)$/;
 const QUANTITY_PATTERN = /^[~≈]? ?([^a-z]{0,40}\d(?:e[-+]?\d{1,3})?)\s?([a-z/][a-z/. ]{0,40})?$/i;
 const COUNTED_NOUN_PATTERN = /^(x|(partition|replica|consumer|member|instance|pod)s?)$/i;
@@ -148,9 +150,19 @@ function parseQuantity(
   return cell.kind === 'value' && hasRemark ? {...cell, hasRemark} : cell;
 }
 
+function parseTextCell(text: string, field: SpreadsheetField): ParsedCell {
+  if (text[0] === '#' && FORMULA_ERROR_PATTERN.test(text)) {
+    return {kind: 'unreadable'};
+  }
+  const unknownPattern = field.isRequired ? UNKNOWN_NAME_PATTERN : UNKNOWN_VALUE_PATTERN;
+  return {kind: 'value', value: unknownPattern.test(text) ? null : text};
+}
+
 /** Accepts a Java class name too, such as "org.apache.kafka.clients.consumer.RangeAssignor". */
 function parseKeyword(text: string, field: SpreadsheetField): ParsedCell {
-  const label = text.toLowerCase().replace(/^org\..*\.|assignor$|[^a-z]/g, '');
+  const label = convertFullWidthCharacters(text)
+    .toLowerCase()
+    .replace(/^org\..*\.|assignor$|[^a-z]/g, '');
   const value = KEYWORDS[field.name]?.get(label);
   return value === undefined ? {kind: 'unreadable'} : {kind: 'value', value};
 }
@@ -163,8 +175,7 @@ export function parseCell(
 ): ParsedCell {
   const {field} = column;
   if (field.valueType === 'text') {
-    const unknownPattern = field.isRequired ? UNKNOWN_NAME_PATTERN : UNKNOWN_VALUE_PATTERN;
-    return {kind: 'value', value: unknownPattern.test(text) ? null : text};
+    return parseTextCell(text, field);
   }
   // Most cells are plain numbers, which need no pattern matching. Three decimals are ambiguous.
   const plainValue = field.valueType === 'keyword' ? NaN : Number(text);

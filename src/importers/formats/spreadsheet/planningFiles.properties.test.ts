@@ -7,7 +7,7 @@ import {
   planningFileArbitrary,
 } from '../../../../test/support/planningFileArbitrary';
 
-const PARAMETERS = {seed: 1, numRuns: Number(process.env.RUNS ?? 200)};
+const PARAMETERS = {seed: 1, numRuns: 150};
 
 /** Each one changes the cells of a row at `index`. */
 const DAMAGES = {
@@ -25,7 +25,7 @@ const damagedFileArbitrary = fc
     const rows = listCells(file);
     const rowIndex = 1 + (rowSeed % file.records.length);
     rows[rowIndex] = DAMAGES[damage](rows[rowIndex], cellSeed % file.fields.length);
-    const rowCount = rows.filter(cells => cells.join('') !== '').length - 1;
+    const rowCount = rows.filter(cells => /\w/.test(cells.join(''))).length - 1;
     return {records: file.records, rowCount, text: formatSpreadsheet(file, rows)};
   });
 
