@@ -68,7 +68,7 @@ export interface WorkspaceStore {
   getQueries(): WorkspaceQueries;
   /** Returns the latest commit, or null when it cannot be undone. */
   getUndoableCommit(): Commit | null;
-  /** Calls `listener` whenever `getQueries` may have changed. Returns the function that unsubscribes. */
+  /** Calls `listener` after each commit. Returns the function that unsubscribes. */
   subscribe(listener: () => void): () => void;
   /**
    * Calls `buildChanges` after all earlier commands have finished, and resolves when its changes

@@ -62,5 +62,5 @@ export const TABLE_SCHEMAS = mapTables<{[Id in TableId]: z.ZodType<TableRecords[
 );
 
 export function isOnDemandTable(tableId: string): boolean {
-  return ON_DEMAND_TABLE_IDS.some(id => id === tableId);
+  return Object.hasOwn(ON_DEMAND_SCHEMAS, tableId);
 }

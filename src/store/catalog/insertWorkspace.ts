@@ -1,8 +1,13 @@
-import {mapTables, RESIDENT_TABLE_IDS, TABLE_IDS} from '../../domain/workspace/tables';
+import {
+  mapTables,
+  ON_DEMAND_TABLE_IDS,
+  RESIDENT_TABLE_IDS,
+  TABLE_IDS,
+} from '../../domain/workspace/tables';
 import type {RecordLists, ResidentTableId} from '../../domain/workspace/tables';
 import type {ChangesByTable, WorkspaceData} from '../../domain/workspace/workspaceData';
 import type {DatabaseService} from '../../services/types';
-import {serializeOnDemandChanges, serializeResidentChanges} from '../database/recordRows';
+import {serializeResidentChanges, serializeTableChanges} from '../database/recordRows';
 import {buildRecordStatements} from '../database/recordsTable';
 import {buildSaveWorkspaceStatement} from '../database/workspacesTable';
 import type {WorkspaceSummary} from '../types';
@@ -26,7 +31,9 @@ export async function insertWorkspace(
     ...mapTables<ChangesByTable>(TABLE_IDS, tableId => ({upserts: data[tableId]})),
   });
   const summary = summarizeWorkspace(updateView(emptyView, changes));
-  const writes = serializeResidentChanges(changes).concat(serializeOnDemandChanges(changes));
+  const writes = serializeResidentChanges(changes).concat(
+    serializeTableChanges(ON_DEMAND_TABLE_IDS, changes),
+  );
   await databaseService.executeBatch([
     ...buildRecordStatements(workspace.id, writes),
     buildSaveWorkspaceStatement(summary),

@@ -2,6 +2,7 @@ import {groupByKey} from '../../domain/groupByKey';
 import {assumptionsSchema, DEFAULT_ASSUMPTIONS} from '../../domain/schemas';
 import type {Workspace} from '../../domain/schemas';
 import {
+  isOnDemandTable,
   mapTables,
   ON_DEMAND_TABLE_IDS,
   RESIDENT_TABLE_IDS,
@@ -29,50 +30,51 @@ export type ReadResult<Data> = {data: Data; unreadableRecordCount: number};
  * JSON escapes NUL and lone surrogates, which SQLite drivers truncate or replace, and never starts
  * with U+FFFD, which tinybase reserves.
  */
-export function serializeResidentChanges({assumptions, records}: ResolvedChanges): RowWrite[] {
+export function serializeRecord(
+  tableId: string,
+  rowId: string,
+  record: Partial<StoredRecord>,
+): RecordRow {
+  const entityId = isOnDemandTable(tableId) ? (record.entityId ?? null) : null;
+  return {tableId, rowId, entityId, json: JSON.stringify(record)};
+}
+
+export function createDeletion({tableId, rowId}: Pick<RowWrite, 'tableId' | 'rowId'>): RowWrite {
+  return {tableId, rowId, entityId: null, json: undefined};
+}
+
+export function serializeTableChanges(
+  tableIds: readonly TableId[],
+  {records}: ResolvedChanges,
+): RowWrite[] {
   const writes: RowWrite[] = [];
-  if (assumptions !== undefined) {
-    const json = JSON.stringify(assumptions);
-    writes.push({
-      tableId: ASSUMPTIONS_TABLE_ID,
-      rowId: assumptions.workspaceId,
-      entityId: null,
-      json,
-    });
-  }
-  for (const tableId of RESIDENT_TABLE_IDS) {
+  for (const tableId of tableIds) {
     records[tableId].forEach((record: StoredRecord | undefined, rowId: string) => {
-      writes.push({tableId, rowId, entityId: null, json: record && JSON.stringify(record)});
+      writes.push(
+        record ? serializeRecord(tableId, rowId, record) : createDeletion({tableId, rowId}),
+      );
     });
   }
   return writes;
 }
 
-export function serializeOnDemandChanges({records}: ResolvedChanges): RowWrite[] {
-  const writes: RowWrite[] = [];
-  for (const tableId of ON_DEMAND_TABLE_IDS) {
-    records[tableId].forEach((record: StoredRecord | undefined, rowId: string) => {
-      writes.push({
-        tableId,
-        rowId,
-        entityId: record?.entityId ?? null,
-        json: record && JSON.stringify(record),
-      });
-    });
-  }
-  return writes;
+export function serializeResidentChanges(changes: ResolvedChanges): RowWrite[] {
+  const {assumptions} = changes;
+  return serializeTableChanges(RESIDENT_TABLE_IDS, changes).concat(
+    assumptions ? serializeRecord(ASSUMPTIONS_TABLE_ID, assumptions.workspaceId, assumptions) : [],
+  );
 }
 
 /** Returns the records of the `rows` that match the table's schema and their own key. */
 export function parseTableRows<Id extends TableId>(
   workspaceId: string,
   tableId: Id,
-  rows: readonly Pick<RecordRow, 'rowId' | 'json'>[],
+  rows: readonly RecordRow[],
 ): TableRecords[Id][] {
   const schema = TABLE_SCHEMAS[tableId];
   const records: TableRecords[Id][] = [];
-  rows.forEach(({rowId, json}) => {
-    const record = parseStoredJson(json, schema);
+  rows.forEach(({rowId, json, isUnmigrated}) => {
+    const record = isUnmigrated ? undefined : parseStoredJson(json, schema);
     if (record !== undefined && matchesKey(record, workspaceId, rowId)) {
       records.push(record);
     }
@@ -80,7 +82,7 @@ export function parseTableRows<Id extends TableId>(
   return records;
 }
 
-export function matchesKey(record: StoredRecord, workspaceId: string, rowId: string): boolean {
+function matchesKey(record: StoredRecord, workspaceId: string, rowId: string): boolean {
   return record.id === rowId && (record.workspaceId ?? workspaceId) === workspaceId;
 }
 
@@ -121,7 +123,9 @@ export function parseResidentRows(
     .get(ASSUMPTIONS_TABLE_ID)
     ?.find(row => row.rowId === workspaceId);
   const storedAssumptions =
-    assumptionsRow && parseStoredJson(assumptionsRow.json, assumptionsSchema);
+    assumptionsRow && !assumptionsRow.isUnmigrated
+      ? parseStoredJson(assumptionsRow.json, assumptionsSchema)
+      : undefined;
   const hasAssumptions = storedAssumptions?.workspaceId === workspaceId;
   const assumptions = hasAssumptions ? storedAssumptions : {workspaceId, ...DEFAULT_ASSUMPTIONS};
 

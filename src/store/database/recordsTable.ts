@@ -1,9 +1,18 @@
 import {groupByKey} from '../../domain/groupByKey';
+import {splitIntoBatches} from '../../domain/splitIntoBatches';
 import {ON_DEMAND_TABLE_IDS} from '../../domain/workspace/tables';
 import type {DatabaseService, SqlStatement, SqlValue} from '../../services/types';
 
-/** A row of the `records` table. `entityId` is set only in on-demand tables. */
-export type RecordRow = {tableId: string; rowId: string; entityId: string | null; json: string};
+/** A row of the `records` table. */
+export type RecordRow = {
+  tableId: string;
+  rowId: string;
+  /** Set only in on-demand tables. */
+  entityId: string | null;
+  json: string;
+  /** A migration could not read `json`, which therefore must not be read as the current format. */
+  isUnmigrated?: boolean;
+};
 
 /** An undefined `json` is a deletion. */
 export type RowWrite = Omit<RecordRow, 'json'> & {json: string | undefined};
@@ -44,7 +53,7 @@ export async function selectRecordRows(
   filter: RowFilter = {},
 ): Promise<RecordRow[]> {
   const {sql, parameters} = buildCondition(workspaceId, filter);
-  // `*` also reads the table of version 1, which has no `entity_id`.
+  // `*` also reads the table of version 1, which has fewer columns.
   const rows = await databaseService.execute({
     sql: `SELECT * FROM records WHERE ${sql}`,
     parameters,
@@ -54,6 +63,7 @@ export async function selectRecordRows(
     rowId: String(row.row_id),
     entityId: typeof row.entity_id === 'string' ? row.entity_id : null,
     json: String(row.json),
+    isUnmigrated: row.is_unmigrated === 1,
   }));
 }
 
@@ -67,12 +77,13 @@ export function buildDeleteRecordsStatement(
 
 function buildUpsertStatement(workspaceId: string, writes: readonly RowWrite[]): SqlStatement {
   const parameters: SqlValue[] = [];
-  writes.forEach(({tableId, rowId, entityId, json}) => {
-    parameters.push(workspaceId, tableId, rowId, entityId, json ?? null);
+  writes.forEach(({tableId, rowId, entityId, json, isUnmigrated}) => {
+    parameters.push(workspaceId, tableId, rowId, entityId, json ?? null, isUnmigrated ? 1 : 0);
   });
   return {
-    sql: `INSERT OR REPLACE INTO records (workspace_id, table_id, row_id, entity_id, json)
-      VALUES ${writes.map(() => '(?, ?, ?, ?, ?)').join(', ')}`,
+    sql: `INSERT OR REPLACE INTO records
+      (workspace_id, table_id, row_id, entity_id, json, is_unmigrated)
+      VALUES ${writes.map(() => '(?, ?, ?, ?, ?, ?)').join(', ')}`,
     parameters,
   };
 }
@@ -81,20 +92,23 @@ export function buildRecordStatements(
   workspaceId: string,
   writes: readonly RowWrite[],
 ): SqlStatement[] {
-  const statements: SqlStatement[] = [];
-  // Deletions come first, so that the upserts reuse their pages on a nearly full disk.
-  const deletions = writes.filter(write => write.json === undefined);
-  groupByKey(deletions, write => write.tableId).forEach((tableDeletions, tableId) => {
-    const rowIds = tableDeletions.map(write => write.rowId);
-    statements.push(buildDeleteRecordsStatement(workspaceId, {tableIds: [tableId], rowIds}));
-  });
+  const deletions = groupByKey(
+    writes.filter(write => write.json === undefined),
+    write => write.tableId,
+  );
   const upserts = writes.filter(write => write.json !== undefined);
-  for (let index = 0; index < upserts.length; index += MAX_ROWS_PER_STATEMENT) {
-    statements.push(
-      buildUpsertStatement(workspaceId, upserts.slice(index, index + MAX_ROWS_PER_STATEMENT)),
-    );
-  }
-  return statements;
+  // Deletions come first, so that the upserts reuse their pages on a nearly full disk.
+  return [
+    ...Array.from(deletions, ([tableId, rows]) =>
+      buildDeleteRecordsStatement(workspaceId, {
+        tableIds: [tableId],
+        rowIds: rows.map(row => row.rowId),
+      }),
+    ),
+    ...splitIntoBatches(upserts, MAX_ROWS_PER_STATEMENT).map(batch =>
+      buildUpsertStatement(workspaceId, batch),
+    ),
+  ];
 }
 
 /** Includes the assumptions, and any row whose table id is corrupt. */

@@ -29,6 +29,7 @@ const TABLE_MIGRATIONS: readonly (readonly string[])[] = [
   ],
   [
     'ALTER TABLE records ADD COLUMN entity_id TEXT',
+    'ALTER TABLE records ADD COLUMN is_unmigrated INTEGER NOT NULL DEFAULT 0',
     `CREATE INDEX records_by_entity ON records (workspace_id, table_id, entity_id)
       WHERE entity_id IS NOT NULL`,
   ],

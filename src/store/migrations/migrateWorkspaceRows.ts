@@ -1,12 +1,12 @@
 import {z} from 'zod';
 import {groupByKey} from '../../domain/groupByKey';
-import {isOnDemandTable} from '../../domain/workspace/tables';
 import type {StoredRecord} from '../../domain/workspace/tables';
 import {migrateRecords} from '../../migrations/migrateRecords';
 import {createItemPass, runPasses, visitItems} from '../../tasks/passes';
 import {scaleProgress} from '../../tasks/runTask';
 import type {IncrementalTask} from '../../tasks/runTask';
 import {parseStoredJson} from '../database/parseStoredJson';
+import {serializeRecord} from '../database/recordRows';
 import type {RecordRow} from '../database/recordsTable';
 
 const anyValueSchema = z.any();
@@ -28,8 +28,8 @@ function splitEvidenceBucket(row: RecordRow): RecordRow[] {
 }
 
 /** Returns undefined, which no schema accepts, for malformed JSON or a record under another key. */
-function decodeRow({tableId, rowId, json}: RecordRow, workspaceId: string): unknown {
-  const value = parseStoredJson(json, anyValueSchema);
+function decodeRow({tableId, rowId, json, isUnmigrated}: RecordRow, workspaceId: string): unknown {
+  const value = isUnmigrated ? undefined : parseStoredJson(json, anyValueSchema);
   const hasOwnKey = (value?.id ?? workspaceId) === rowId && value?.workspaceId === workspaceId;
   return hasOwnKey || tableId === 'evidence' ? value : undefined;
 }
@@ -60,22 +60,14 @@ export function* migrateWorkspaceRows(
 
   const rows = decodedRows
     .map(({row}) => row)
-    .filter(row => unreadableRows.has(row) || !migratedTables.has(row.tableId));
-  const encodingPasses = Array.from(migratedTables, ([tableId, records]) => {
-    const isOnDemand = isOnDemandTable(tableId);
-    return createItemPass(
+    .filter(row => unreadableRows.has(row) || !migratedTables.has(row.tableId))
+    .map<RecordRow>(row => ({...row, isUnmigrated: true}));
+  const encodingPasses = Array.from(migratedTables, ([tableId, records]) =>
+    createItemPass(
       () => records as Partial<StoredRecord>[],
-      record => {
-        const entityId = isOnDemand ? (record.entityId ?? null) : null;
-        rows.push({
-          tableId,
-          rowId: record.id ?? workspaceId,
-          entityId,
-          json: JSON.stringify(record),
-        });
-      },
-    );
-  });
+      record => rows.push(serializeRecord(tableId, record.id ?? workspaceId, record)),
+    ),
+  );
   yield* scaleProgress(runPasses(encodingPasses), 0.8, 1);
   return rows;
 }

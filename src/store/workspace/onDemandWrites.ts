@@ -1,17 +1,13 @@
-import {RESIDENT_TABLE_IDS} from '../../domain/workspace/tables';
+import {ON_DEMAND_TABLE_IDS, RESIDENT_TABLE_IDS} from '../../domain/workspace/tables';
 import type {StoredRecord} from '../../domain/workspace/tables';
 import type {DatabaseService} from '../../services/types';
-import {serializeOnDemandChanges} from '../database/recordRows';
+import {createDeletion, serializeTableChanges} from '../database/recordRows';
 import {selectOnDemandRows} from '../database/recordsTable';
 import type {RowWrite} from '../database/recordsTable';
 import type {ResolvedChanges} from './resolveChanges';
 
 /** `undoWrites` restore the rows that `writes` replace or delete. */
 export type OnDemandWrites = {writes: RowWrite[]; undoWrites: RowWrite[]};
-
-function convertToDeletion({tableId, rowId}: RowWrite): RowWrite {
-  return {tableId, rowId, entityId: null, json: undefined};
-}
 
 function listDeletedEntityIds({records}: ResolvedChanges): string[] {
   const ids: string[] = [];
@@ -31,7 +27,7 @@ export async function planOnDemandWrites(
   workspaceId: string,
   changes: ResolvedChanges,
 ): Promise<OnDemandWrites> {
-  const changedRows = serializeOnDemandChanges(changes);
+  const changedRows = serializeTableChanges(ON_DEMAND_TABLE_IDS, changes);
   const rowIds = changedRows.map(write => write.rowId);
   const entityIds = listDeletedEntityIds(changes);
   const replacedRows =
@@ -39,8 +35,8 @@ export async function planOnDemandWrites(
   const orphanedRows =
     entityIds.length > 0 ? await selectOnDemandRows(databaseService, workspaceId, {entityIds}) : [];
   return {
-    writes: changedRows.concat(orphanedRows.map(convertToDeletion)),
+    writes: changedRows.concat(orphanedRows.map(createDeletion)),
     // Deletions run before upserts, so a replaced row ends with its previous content.
-    undoWrites: changedRows.map(convertToDeletion).concat(replacedRows, orphanedRows),
+    undoWrites: changedRows.map(createDeletion).concat(replacedRows, orphanedRows),
   };
 }

@@ -5,6 +5,7 @@ import type {OnDemandTableId, TableRecords} from '../../domain/workspace/tables'
 import type {CreationContext} from '../../domain/workspace/workspaceData';
 import type {DatabaseService} from '../../services/types';
 import type {EnqueueTask} from '../../tasks/createTaskQueue';
+import {runTaskInSlices} from '../../tasks/runTask';
 import {addOnDemandRows, parseTableRows, serializeResidentChanges} from '../database/recordRows';
 import type {ReadResult} from '../database/recordRows';
 import {
@@ -24,13 +25,12 @@ import type {
   WorkspaceSummary,
 } from '../types';
 import {createQueries, summarizeWorkspace} from './createQueries';
-import {createRowPersister} from './createRowPersister';
 import {loadTinybaseStore} from './loadTinybaseStore';
 import {planOnDemandWrites} from './onDemandWrites';
 import {pinDecisionEvidence} from './pinDecisionEvidence';
 import {resolveChanges} from './resolveChanges';
 import type {ResolvedChanges} from './resolveChanges';
-import {serializeWorkspaceRow, writeRows} from './tinybaseRows';
+import {serializeWorkspaceRow, writeRevision} from './tinybaseRows';
 
 export type WorkspaceStoreOptions = {
   workspace: Workspace;
@@ -48,9 +48,6 @@ export interface ManagedWorkspaceStore extends WorkspaceStore {
   readonly workspaceId: string;
   renameWorkspace(name: string): Promise<void>;
 }
-
-/** Changes with every commit, so that one that writes only on-demand records has a checkpoint too. */
-const REVISION_VALUE_ID = 'revision';
 
 /** One step to revert a failed save, and one to undo the commit before it. */
 const CHECKPOINT_COUNT = 2;
@@ -75,55 +72,48 @@ export async function openWorkspaceStore({
   isClosed,
 }: WorkspaceStoreOptions): Promise<ManagedWorkspaceStore> {
   const workspaceId = initialWorkspace.id;
-  const {store, getView, unreadableRecordCount} = await loadTinybaseStore(
+  const {store, persister, getView, unreadableRecordCount} = await loadTinybaseStore(
     databaseService,
     initialWorkspace,
   );
-  const saveRows = createRowPersister(store, databaseService, workspaceId);
   const checkpoints = createCheckpoints(store).setSize(CHECKPOINT_COUNT);
   let committedQueries = createQueries(getView());
   let undoableCommit: Commit | null = null;
 
-  /** Saves the store's latest transaction, or reverts it to `checkpointId` and rejects. */
-  async function saveTransaction(
-    checkpointId: string,
+  /** Saves the revision that `changeStore` leaves. On any failure, reverts the store and rejects. */
+  async function commitRevision(
+    changeStore: () => unknown,
     onDemandWrites: readonly RowWrite[],
     commit: Commit | null,
   ): Promise<void> {
-    const queries = createQueries(getView());
-    const summary = summarizeWorkspace(getView(), queries);
+    if (isClosed()) {
+      throw new Error(`Store is closed: workspaceId=${workspaceId}`);
+    }
+    // The store is unchanged since its last checkpoint, so this only returns that one's id.
+    const checkpointId = checkpoints.addCheckpoint();
+    let summary: WorkspaceSummary;
     try {
-      if (isClosed()) {
-        throw new Error(`Store is closed: workspaceId=${workspaceId}`);
-      }
-      await saveRows([
+      await changeStore();
+      const queries = createQueries(getView());
+      summary = summarizeWorkspace(getView(), queries);
+      await persister.saveRows([
         ...buildRecordStatements(workspaceId, onDemandWrites),
         buildSaveWorkspaceStatement(summary),
       ]);
+      committedQueries = queries;
+      undoableCommit = commit;
     } catch (error) {
       checkpoints.goTo(checkpointId).clearForward();
       throw error;
     }
-    committedQueries = queries;
-    undoableCommit = commit;
+    onCommit(summary);
     // Either call notifies the subscribers: the first after a command, the second after Undo.
     checkpoints.addCheckpoint();
     checkpoints.clearForward();
-    onCommit(summary);
   }
 
-  function commitWrites(
-    residentWrites: readonly RowWrite[],
-    onDemandWrites: readonly RowWrite[],
-    commit: Commit | null,
-  ): Promise<void> {
-    // The store is unchanged since its last checkpoint, so this only returns that one's id.
-    const checkpointId = checkpoints.addCheckpoint();
-    store.transaction(() => {
-      writeRows(store, residentWrites);
-      store.setValue(REVISION_VALUE_ID, revision => Number(revision ?? 0) + 1);
-    });
-    return saveTransaction(checkpointId, onDemandWrites, commit);
+  function writeResidentRows(writes: readonly RowWrite[], workspace: Workspace): Promise<void> {
+    return runTaskInSlices(writeRevision(store, writes.concat(serializeWorkspaceRow(workspace))));
   }
 
   function createCommit(importId: string | null, undoWrites: readonly RowWrite[]): Commit {
@@ -134,9 +124,7 @@ export async function openWorkspaceStore({
           if (undoableCommit !== commit || isClosed()) {
             return false;
           }
-          const checkpointId = checkpoints.addCheckpoint();
-          checkpoints.goBackward();
-          await saveTransaction(checkpointId, undoWrites, null);
+          await commitRevision(checkpoints.goBackward, undoWrites, null);
           return true;
         }),
     };
@@ -174,14 +162,12 @@ export async function openWorkspaceStore({
     if (residentWrites.length + writes.length === 0) {
       return null;
     }
-    residentWrites.push(
-      serializeWorkspaceRow({...queries.getWorkspace(), updatedAt: context.timestamp}),
-    );
+    const workspace = {...queries.getWorkspace(), updatedAt: context.timestamp};
     const [importId = null] = changes.records.imports.keys();
     const commit = changesFinalDisposition(queries, changes)
       ? null
       : createCommit(importId, undoWrites);
-    await commitWrites(residentWrites, writes, commit);
+    await commitRevision(() => writeResidentRows(residentWrites, workspace), writes, commit);
     return commit;
   }
 
@@ -197,7 +183,14 @@ export async function openWorkspaceStore({
     getQueries: () => committedQueries,
     getUndoableCommit: () => undoableCommit,
     subscribe(listener) {
-      const listenerId = checkpoints.addCheckpointIdsListener(listener);
+      let reportedQueries = committedQueries;
+      // The checkpoint ids also change at the first write of a revision, which is not saved yet.
+      const listenerId = checkpoints.addCheckpointIdsListener(() => {
+        if (reportedQueries !== committedQueries) {
+          reportedQueries = committedQueries;
+          listener();
+        }
+      });
       return () => checkpoints.delListener(listenerId);
     },
     runCommand: buildChanges => enqueueTask(() => executeCommand(buildChanges)),
@@ -209,7 +202,7 @@ export async function openWorkspaceStore({
         name,
         updatedAt: createContext().timestamp,
       };
-      return commitWrites([serializeWorkspaceRow(workspace)], [], null);
+      return commitRevision(() => writeResidentRows([], workspace), [], null);
     },
   };
 }

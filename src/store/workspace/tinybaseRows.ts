@@ -1,8 +1,11 @@
-import {createStore} from 'tinybase/store';
-import type {Store, Tables} from 'tinybase/store';
+import type {Content, Store, Tables} from 'tinybase/store';
 import {groupByKey} from '../../domain/groupByKey';
 import type {Assumptions, Workspace} from '../../domain/schemas';
+import {splitIntoBatches} from '../../domain/splitIntoBatches';
 import {mapTables, RESIDENT_TABLE_IDS} from '../../domain/workspace/tables';
+import {visitItems} from '../../tasks/passes';
+import type {IncrementalTask} from '../../tasks/runTask';
+import {serializeRecord} from '../database/recordRows';
 import {ASSUMPTIONS_TABLE_ID} from '../database/recordsTable';
 import type {RecordRow, RowWrite} from '../database/recordsTable';
 import type {ChangedRecords} from './resolveChanges';
@@ -14,25 +17,26 @@ export const WORKSPACE_TABLE_ID = 'workspace';
 /** A row has one cell, because a cell per field makes an import two to three times slower. */
 const CELL_ID = 'json';
 
+/** Ends the transactions of one command, and gives one with no resident rows a checkpoint too. */
+const REVISION_VALUE_ID = 'revision';
+
+/** The screen updates between transactions, and tinybase's change log stays small. */
+const MAX_ROWS_PER_TRANSACTION = 200;
+
 export function serializeWorkspaceRow(workspace: Workspace): RecordRow {
-  return {
-    tableId: WORKSPACE_TABLE_ID,
-    rowId: workspace.id,
-    entityId: null,
-    json: JSON.stringify(workspace),
-  };
+  return serializeRecord(WORKSPACE_TABLE_ID, workspace.id, workspace);
 }
 
-export function createStoreWithRows(rows: readonly RecordRow[]): Store {
+export function buildContent(rows: readonly RecordRow[]): Content {
   // Without a prototype, `__proto__` is an ordinary id.
   const tables: Tables = Object.create(null);
   rows.forEach(({tableId, rowId, json}) => {
     (tables[tableId] ??= Object.create(null))[rowId] = {json};
   });
-  return createStore().setTables(tables);
+  return [tables, {}];
 }
 
-export function writeRows(store: Store, writes: readonly RowWrite[]): void {
+function writeRows(store: Store, writes: readonly RowWrite[]): void {
   store.transaction(() =>
     writes.forEach(({tableId, rowId, json}) => {
       if (json === undefined) {
@@ -44,9 +48,18 @@ export function writeRows(store: Store, writes: readonly RowWrite[]): void {
   );
 }
 
-/** Calls `listener` after each transaction, Undo included, with the rows that it changed. */
-export function addRowWritesListener(store: Store, listener: (writes: RowWrite[]) => void): void {
+/** Applies `writes` to `store` as its next revision. */
+export function* writeRevision(store: Store, writes: readonly RowWrite[]): IncrementalTask<void> {
+  yield* visitItems(splitIntoBatches(writes, MAX_ROWS_PER_TRANSACTION), batch =>
+    writeRows(store, batch),
+  );
+  store.setValue(REVISION_VALUE_ID, revision => Number(revision ?? 0) + 1);
+}
+
+/** Calls `listener` after each change of revision, Undo included, with the rows that differ. */
+export function addRevisionListener(store: Store, listener: (writes: RowWrite[]) => void): void {
   const writes: RowWrite[] = [];
+  let revision = store.getValue(REVISION_VALUE_ID);
   store.addCellListener(null, null, null, (_store, tableId, rowId, _cellId, cell) => {
     writes.push({
       tableId,
@@ -55,7 +68,13 @@ export function addRowWritesListener(store: Store, listener: (writes: RowWrite[]
       json: typeof cell === 'string' ? cell : undefined,
     });
   });
-  store.addDidFinishTransactionListener(() => listener(writes.splice(0)));
+  // Unlike a value listener, this one cannot keep a change from the checkpoints by throwing.
+  store.addDidFinishTransactionListener(() => {
+    if (revision !== store.getValue(REVISION_VALUE_ID)) {
+      revision = store.getValue(REVISION_VALUE_ID);
+      listener(writes.splice(0));
+    }
+  });
 }
 
 /** Skips validation, because every row was validated when it was loaded or written. */
