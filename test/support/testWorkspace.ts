@@ -1,4 +1,6 @@
+import {compareCodeUnits} from '../../src/domain/text';
 import {sortEvidenceNewestFirst} from '../../src/domain/workspace/evidenceRetention';
+import {mapTables, TABLE_IDS} from '../../src/domain/workspace/tables';
 import {openCatalog} from '../../src/store/catalog/openCatalog';
 import {buildWorkspaceData, WORKSPACE_ID} from './builders';
 import {createFakeServices} from './fakeServices';
@@ -24,4 +26,10 @@ export async function readWorkspaceData(store) {
 
 export async function readEvidence(store, entityId) {
   return sortEvidenceNewestFirst((await store.loadRecords('evidence', [entityId])).data);
+}
+
+/** Returns `data` with each table in one order, for comparison. */
+export function sortTablesById(data) {
+  const compareIds = (left, right) => compareCodeUnits(left.id, right.id);
+  return {...data, ...mapTables(TABLE_IDS, tableId => [...data[tableId]].sort(compareIds))};
 }

@@ -6,12 +6,14 @@ import {useAppNavigation} from '../../app/routes';
 import type {ImportRecord} from '../../domain/schemas';
 import {compareCodeUnits} from '../../domain/text';
 import {formatDateTime} from '../../presentation/dateFormatting';
+import {formatCount} from '../../presentation/formatting';
 import {undoCommit} from '../../records/undoToast';
 import {useOnDemandRecords, useWorkspaceQueries, useWorkspaceStore} from '../../store/hooks';
 import {Button} from '../../ui/controls/Button';
+import {LoadingState} from '../../ui/controls/progress';
 import {useAsyncAction} from '../../ui/hooks/useAsyncAction';
 import {useCurrentTime} from '../../ui/hooks/useCurrentTime';
-import {CardSegment} from '../../ui/layout/Card';
+import {CardNote, CardSegment} from '../../ui/layout/Card';
 import {EmptyState} from '../../ui/layout/EmptyState';
 import {Header} from '../../ui/layout/Header';
 import {Screen} from '../../ui/layout/Screen';
@@ -28,8 +30,9 @@ export function ImportHistoryScreen(): ReactNode {
   const queries = useWorkspaceQueries();
   const navigation = useAppNavigation();
   const now = useCurrentTime();
-  const {status, data} = useOnDemandRecords('imports');
+  const {status, data, unreadableRecordCount} = useOnDemandRecords('imports');
   const importRecords = useMemo(() => data.slice().sort(compareImports), [data]);
+  const storedCount = data.length + unreadableRecordCount;
   const commit = useWorkspaceStore().getUndoableCommit();
   const undoAction = useAsyncAction('Could not undo', undoCommit);
 
@@ -43,7 +46,8 @@ export function ImportHistoryScreen(): ReactNode {
           message="Nothing was changed. Open this screen again to retry."
         />
       )}
-      {status === 'loaded' && importRecords.length === 0 ? (
+      {status === 'loading' && <LoadingState label="Loading the history" />}
+      {status === 'loaded' && storedCount === 0 && (
         <EmptyState
           icon={FileClock}
           title="No imports yet"
@@ -51,8 +55,16 @@ export function ImportHistoryScreen(): ReactNode {
         >
           <Button label="Import" onPress={() => navigation.navigate('Import')} />
         </EmptyState>
-      ) : (
+      )}
+      {storedCount > 0 && (
         <VirtualList
+          ListFooterComponent={
+            unreadableRecordCount > 0 ? (
+              <CardNote
+                text={`${formatCount(unreadableRecordCount, 'stored entry', 'stored entries')} cannot be read.`}
+              />
+            ) : undefined
+          }
           data={importRecords}
           keyExtractor={record => record.id}
           renderItem={({item: record, index}) => (

@@ -32,9 +32,8 @@ export function RestoreStep({header, fileName, data, onRestored}: RestoreStepPro
   const now = useCurrentTime();
   const catalog = useCatalog();
   const [workspaces] = useState(catalog.listWorkspaces);
-  const existingWorkspace = workspaces.find(
-    ({id, name}) => id === workspace.id || name === workspace.name,
-  );
+  const original = workspaces.find(({id}) => id === workspace.id);
+  const restoredName = getRestoredName(workspace.name, workspaces);
   const restoreAction = useAsyncAction('Could not add the workspace', async () => {
     await waitForPaint();
     onRestored(await catalog.restoreWorkspace(data));
@@ -72,11 +71,11 @@ export function RestoreStep({header, fileName, data, onRestored}: RestoreStepPro
             </Column>
           </Row>
         </Card>
-        {existingWorkspace && (
+        {(original || restoredName !== workspace.name) && (
           <Banner
             tone="accent"
-            title="This adds a second copy"
-            message={`“${existingWorkspace.name}” is already on this phone and stays as it is. The copy is named “${getRestoredName(workspace.name, workspaces)}”.`}
+            title={original ? 'This adds a second copy' : 'This name is in use'}
+            message={`“${(original ?? workspace).name}” is already on this phone and stays as it is. The new workspace is named “${restoredName}”.`}
           />
         )}
         <Section title="Contents">

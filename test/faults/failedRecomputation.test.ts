@@ -1,0 +1,51 @@
+import {deriveFindings} from '../../src/domain/findings/workspaceFindings';
+import {saveTopic} from '../../src/store/commands/topics';
+import {buildTopic} from '../support/builders';
+import {openTestWorkspace, readWorkspaceData, reopenWorkspace} from '../support/testWorkspace';
+import {buildTopicsCsv, importText} from './csvImport';
+
+jest.mock('../../src/domain/findings/workspaceFindings', () => {
+  const actualModule = jest.requireActual('../../src/domain/findings/workspaceFindings');
+  return {...actualModule, deriveFindings: jest.fn(actualModule.deriveFindings)};
+});
+
+/** The import spans several tinybase transactions, and the listener throws after the last. */
+async function failImport(store) {
+  deriveFindings.mockImplementationOnce(() => {
+    throw new Error('Injected failure');
+  });
+  await expect(importText(store, buildTopicsCsv(450), 'replace')).rejects.toThrow(
+    'Injected failure',
+  );
+}
+
+test('a listener that throws leaves nothing of its command to the next one', async () => {
+  const {services, store} = await openTestWorkspace({topics: [buildTopic()]});
+  await failImport(store);
+
+  await saveTopic(store, {recordId: 'topic-1', fields: {partitions: 12}});
+
+  const expectedData = {topics: [buildTopic({partitions: 12})], evidence: [], imports: []};
+  expect(await readWorkspaceData(store)).toMatchObject(expectedData);
+  expect(await readWorkspaceData(await reopenWorkspace(services))).toMatchObject(expectedData);
+});
+
+test('a listener that throws does not affect Undo of the previous command', async () => {
+  const {store} = await openTestWorkspace({topics: [buildTopic()]});
+  const commit = await importText(store, 'name,partitions\ninvoices,6');
+  await failImport(store);
+
+  await commit.undoChanges();
+
+  expect((await readWorkspaceData(store)).topics).toEqual([buildTopic()]);
+});
+
+test('a command that fails notifies no subscriber', async () => {
+  const {store} = await openTestWorkspace({topics: [buildTopic()]});
+  const listener = jest.fn();
+  store.subscribe(listener);
+
+  await failImport(store);
+
+  expect(listener).not.toHaveBeenCalled();
+});
