@@ -1,5 +1,6 @@
-import {enterText, pressButton, waitForText} from './support/actions';
+import {enterText, pressButton, pressTab, waitForText} from './support/actions';
 import {expect, test} from './support/fixtures';
+import {storeVersion1Database} from './support/storedDatabase';
 
 async function submitNewWorkspace(page, name) {
   await enterText(page, 'Name', name);
@@ -71,4 +72,18 @@ test('keeps the writes of two browser tabs', async ({page, context}) => {
   await page.reload();
 
   await expect(locateWorkspaceCards(page)).toHaveCount(2);
+});
+
+test('keeps the data that version 1 stored', async ({page}) => {
+  await storeVersion1Database(page);
+  await page.reload();
+  await waitForText(page, 'Groups on several topics');
+
+  // The second load reads what the migration saved.
+  await page.reload();
+  await pressButton(page, 'Open Groups on several topics');
+  await pressTab(page, 'Topics');
+  await pressButton(page, /^payments/);
+
+  await expect(page.getByRole('textbox', {name: 'Owner'})).toHaveValue('payments-team');
 });

@@ -1,7 +1,8 @@
 import type {Page} from '@playwright/test';
 import {openSampleWorkspace, pressButton, waitForText} from '../support/actions';
 import type {Scenario} from '../support/scenario';
-import {editStoredDatabase} from '../support/storedDatabase';
+import {editStoredDatabase, storeVersion1Database} from '../support/storedDatabase';
+import {suspendProgress} from '../support/suspendProgress';
 
 async function reloadWithScript(page: Page, script: () => void, expectedText: string) {
   await page.addInitScript(script);
@@ -20,6 +21,13 @@ export const SCENARIOS: Scenario[] = [
         },
         'Opening your workspaces',
       ),
+  },
+  {
+    name: 'migrating',
+    setUp: async page => {
+      await storeVersion1Database(page);
+      await reloadWithScript(page, suspendProgress, 'Updating your workspaces');
+    },
   },
   {
     name: 'database-cannot-open',

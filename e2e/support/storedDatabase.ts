@@ -1,5 +1,7 @@
+import {readFileSync} from 'node:fs';
 import type {Page} from '@playwright/test';
 import initSqlJs from 'sql.js';
+import {waitForText} from './actions';
 
 /** Reads the preview's SQLite file from IndexedDB, after replacing it if `newBytes` is given. */
 function accessStoredBytes(page: Page, newBytes?: number[]): Promise<number[]> {
@@ -28,4 +30,11 @@ export async function editStoredDatabase(page: Page, sql: string) {
   database.run(sql);
   await accessStoredBytes(page, Array.from(database.export()));
   await page.reload();
+}
+
+/** From a fresh install, replaces the stored database with one that version 1 wrote. */
+export async function storeVersion1Database(page: Page) {
+  await waitForText(page, 'No workspaces yet');
+  const bytes = readFileSync('test/fixtures/version-1/multi-topic-groups/database.sqlite');
+  await accessStoredBytes(page, Array.from(bytes));
 }

@@ -1,0 +1,18 @@
+/** Runs in the page. Ends a task's slice after each step, and drops the next slice's timer at 10%. */
+export function suspendProgress() {
+  const {setTimeout} = window;
+  const {now} = Date;
+  let currentMs = now();
+  Date.now = () => (currentMs += 20);
+  Object.assign(window, {
+    setTimeout: (callback: () => void, delayMs: number) => {
+      const percent = Number(document.querySelector('[role=progressbar]')?.ariaValueNow ?? 0);
+      if (delayMs !== 0 || percent < 10) {
+        return setTimeout(callback, delayMs);
+      }
+      Date.now = now;
+      window.setTimeout = setTimeout;
+      return 0;
+    },
+  });
+}
