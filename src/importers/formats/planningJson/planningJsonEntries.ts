@@ -101,6 +101,7 @@ export function createEntryReader(
     if (error === null) {
       result.records.push(record);
     } else {
+      result.warnings.discardWarnings(record);
       result.rowErrors.push(createRowError(record, entityType, error));
     }
   }

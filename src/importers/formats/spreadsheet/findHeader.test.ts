@@ -21,7 +21,7 @@ test.each([
 
 test('names the lines of rows that sorting moved above the header', () => {
   expect(parseText('audit,3\nbilling,6\nname,partitions\norders,12').warnings).toEqual([
-    'Above the header, so left out: line 1 and 2.',
+    'Above the header, so left out: line 1 and line 2.',
   ]);
 });
 
@@ -31,4 +31,39 @@ test.each([
   ['Service,Topic,Partitions,Consumers', 'topicsCsv'],
 ])('reads a table headed %j as %s', (header, expectedKind) => {
   expect(parseText(`${header}\nbilling,orders,4,`).kind).toBe(expectedKind);
+});
+
+test('skips a block of titles that is as wide as the table', () => {
+  const {table} = parseText('Name,Kafka inventory\nOwner,platform\n\nTopic,Squad\norders,blue');
+
+  expect(table.headers).toEqual(['Topic', 'Squad']);
+});
+
+test('tells repeated headers apart by the merged cells above them', () => {
+  const {topics} = parseText(',Proposed,,Current,\nTopic,Partitions,RF,Partitions,RF\na,12,3,6,2');
+
+  expect(topics).toMatchObject([
+    {partitions: 6, replicationFactor: 2, proposedPartitions: 12, proposedReplicationFactor: 3},
+  ]);
+});
+
+test('asks for a unit when a title names one that the header does not', () => {
+  const {table} = parseText('All rates in msgs/min\nGroup,Topic,Produce rate\ng,t,600');
+
+  expect(table.fieldsWithoutUnit).toEqual(['produceRate']);
+});
+
+test.each([
+  ['Unit,,msgs/min,thousands', {produceRate: 10, lag: 5_000}],
+  ['name,name,per minute,count', {produceRate: 10, lag: 5}],
+])('reads %j as a units row', (unitsRow, expected) => {
+  expect(parseText(`Group,Topic,Produce rate,Lag\n${unitsRow}\ng,t,600,5`).groups).toMatchObject([
+    expected,
+  ]);
+});
+
+test('does not read a rate whose units row has an unknown unit', () => {
+  const {groups} = parseText('Group,Topic,Produce rate\n,,msgs/month\ng,t,600');
+
+  expect(groups[0]).not.toHaveProperty('produceRate');
 });

@@ -5,8 +5,7 @@ import type {SpreadsheetRow} from './readRows';
 export type TableHeader = {
   delimiter: string;
   row: SpreadsheetRow;
-  /** Rows above the header that have too many cells to be titles. */
-  wideRowsAbove: SpreadsheetRow[];
+  rowsAbove: SpreadsheetRow[];
 };
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -38,7 +37,7 @@ function hasNumericCell({cells}: SpreadsheetRow): boolean {
   return cells.some(cell => NUMERIC_CELL_PATTERN.test(cell));
 }
 
-function countFilledCells({cells}: SpreadsheetRow): number {
+export function countFilledCells({cells}: SpreadsheetRow): number {
   return cells.filter(hasContent).length;
 }
 
@@ -58,6 +57,18 @@ function readLeadingRows(sampleText: string, delimiter: string): SpreadsheetRow[
     cursor = chunk.nextCursor;
   }
   return rows.slice(0, HEADER_SEARCH_ROW_COUNT);
+}
+
+/** A block of titles such as "Name,Kafka inventory" ends at an empty line above a key header. */
+function skipTitleBlock(rows: readonly SpreadsheetRow[]): readonly SpreadsheetRow[] {
+  const index = rows.findIndex(
+    ({cells, lineNumber}, rowIndex) =>
+      lineNumber > (rows[rowIndex - 1]?.lineNumber ?? Infinity) + 1 && cells.some(isKeyHeader),
+  );
+  const isRepeatedHeader = rows
+    .slice(0, index)
+    .some(row => row.sourceText === rows[index]?.sourceText);
+  return index < 0 || isRepeatedHeader ? rows : rows.slice(index);
 }
 
 /**
@@ -97,16 +108,13 @@ export function findHeader(text: string): TableHeader | null {
     const rows = readLeadingRows(sampleText, delimiter).filter(
       row => row.cells.length <= MAX_COLUMN_COUNT,
     );
-    const unknownHeader = findUnknownHeader(rows);
+    const unknownHeader = findUnknownHeader(skipTitleBlock(rows));
     for (const [rowIndex, row] of rows.entries()) {
       const matchCount = countKnownHeaders(row.cells);
       const hasKnownHeaders =
         matchCount > 1 && (!hasNumericCell(row) || row.cells.some(isKeyHeader));
       if ((hasKnownHeaders || row === unknownHeader) && matchCount > bestMatchCount) {
-        const wideRowsAbove = rows
-          .slice(0, rowIndex)
-          .filter(rowAbove => countFilledCells(rowAbove) >= countFilledCells(row));
-        bestHeader = {delimiter, row, wideRowsAbove};
+        bestHeader = {delimiter, row, rowsAbove: rows.slice(0, rowIndex)};
         bestMatchCount = matchCount;
       }
       if (bestMatchCount >= CONCLUSIVE_MATCH_COUNT) {

@@ -105,6 +105,7 @@ export function createRowReader(
     if (error === null) {
       result.records.push(record);
     } else {
+      result.warnings.discardWarnings(record);
       result.rowErrors.push(createRowError(record, entityType, error));
     }
   }

@@ -23,6 +23,7 @@ import {
   describeTotalsRows,
   describeUnreadColumns,
 } from './tableWarnings';
+import {removeAssumedUnits} from './titleRows';
 import {getRowLabel} from './totalsRows';
 
 /** Each option overrides what the headers suggest. */
@@ -64,7 +65,11 @@ export function createSpreadsheetReader(
   const misleadingHeaders = isKafbat || hasPartitionColumns(headers) ? ['replicas'] : [];
   const columnMapping =
     options.columnMapping ??
-    detectColumnMapping(hideHeaders(headers, misleadingHeaders), entityType);
+    removeAssumedUnits(
+      detectColumnMapping(hideHeaders(headers, misleadingHeaders), entityType),
+      table,
+      entityType,
+    );
   const columns = listFieldColumns(columnMapping, entityType);
 
   const rowReader = createRowReader(table, entityType, columns);
@@ -81,7 +86,7 @@ export function createSpreadsheetReader(
       warnings: [
         ...columnsWithoutUnit.map(column => describeMissingUnit(headers, column)),
         ...warnings.listSummaries('Line'),
-        describeRowsAboveHeader(table.wideRowsAbove),
+        describeRowsAboveHeader(table),
         isKafbat ? null : describeUnreadColumns(headers, columns, entityType),
         describeTotalsRows(table.totalsRows),
       ].filter(warning => warning !== null),

@@ -4,7 +4,7 @@ import {isKeyHeader} from './columnMapping';
 import type {RawTable} from './readTable';
 
 const PARTITION_HEADER_PATTERN = /^partition([ _-]?(id|no\.?|number|#))?$/i;
-const BROKER_HEADER_PATTERN = /^(leader|broker)([ _-]?id)?$/i;
+const BROKER_HEADER_PATTERN = /^((leader|broker)([ _-]?id)?|isrs?|in[ _-]?sync[ _-]?replicas)$/i;
 
 /** True when a row can describe one partition, whose "Replicas" are then broker ids. */
 export function hasPartitionColumns(headers: readonly string[]): boolean {

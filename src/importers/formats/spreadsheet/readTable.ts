@@ -8,9 +8,10 @@ import {findHeader} from './findHeader';
 import type {TableHeader} from './findHeader';
 import {readRows, START_CURSOR} from './readRows';
 import type {SpreadsheetRow} from './readRows';
+import {qualifyRepeatedHeaders} from './titleRows';
 import {endsWithColumnSum, isTotalsRow} from './totalsRows';
 import {normalizeLabel} from './units';
-import {appendUnit, isUnitsRow} from './unitsRow';
+import {appendUnit, startsWithUnitsRow} from './unitsRow';
 
 export type RawTable = {
   delimiter: string;
@@ -18,7 +19,8 @@ export type RawTable = {
   rows: SpreadsheetRow[];
   /** Rows that sum or average others. They are not among `rows`. */
   totalsRows: SpreadsheetRow[];
-  wideRowsAbove: SpreadsheetRow[];
+  /** The rows above the header, such as titles. */
+  rowsAbove: SpreadsheetRow[];
 };
 
 /** Detects comments, code fences and rules such as "---|---". */
@@ -53,7 +55,7 @@ function completeTable(
   rows: SpreadsheetRow[],
   totalsRows: SpreadsheetRow[],
 ): RawTable {
-  const unitsRow = isUnitsRow(rows[0]?.cells ?? [], header.row.cells) ? rows.shift() : undefined;
+  const unitsRow = startsWithUnitsRow(rows, header.row.cells) ? rows.shift() : undefined;
   if (endsWithColumnSum(rows)) {
     totalsRows.push(...rows.splice(-1));
   }
@@ -65,15 +67,16 @@ function completeTable(
       'Add one row for each topic or group.',
     );
   }
-  const headers = header.row.cells.map((cell, index) =>
-    appendUnit(convertFullWidthCharacters(cell).trim(), unitsRow?.cells[index]?.trim() ?? ''),
-  );
+  const headers = qualifyRepeatedHeaders(
+    header.row.cells.map(cell => convertFullWidthCharacters(cell).trim()),
+    header.rowsAbove[header.rowsAbove.length - 1]?.cells ?? [],
+  ).map((text, index) => appendUnit(text, unitsRow?.cells[index]?.trim() ?? ''));
   return {
     delimiter: header.delimiter,
     headers,
     rows,
     totalsRows,
-    wideRowsAbove: header.wideRowsAbove,
+    rowsAbove: header.rowsAbove,
   };
 }
 

@@ -3,7 +3,10 @@ import {truncateText} from '../../../domain/text';
 import {formatCount, formatList, formatTruncatedList} from '../../../presentation/formatting';
 import type {FieldColumn} from './columnMapping';
 import {SPREADSHEET_FIELDS} from './fields';
+import {countFilledCells} from './findHeader';
+import {hasContent} from './readRows';
 import type {SpreadsheetRow} from './readRows';
+import type {RawTable} from './readTable';
 
 const MAX_HEADER_LIST_LENGTH = 160;
 const MAX_LISTED_LINE_COUNT = 5;
@@ -44,9 +47,12 @@ export function describeTotalsRows(totalsRows: readonly SpreadsheetRow[]): strin
     : `Line ${firstRow.lineNumber} and ${formatCount(totalsRows.length - 1, 'other')} are totals rows, so they are left out.`;
 }
 
-export function describeRowsAboveHeader(rows: readonly SpreadsheetRow[]): string | null {
-  const lineNumbers = rows.map(row => String(row.lineNumber));
-  return rows.length === 0
+/** Names the rows above the header that have too many cells to be titles. */
+export function describeRowsAboveHeader({headers, rowsAbove}: RawTable): string | null {
+  const positions = rowsAbove
+    .filter(row => countFilledCells(row) >= headers.filter(hasContent).length)
+    .map(row => `line ${row.lineNumber}`);
+  return positions.length === 0
     ? null
-    : `Above the header, so left out: line ${formatTruncatedList(lineNumbers, MAX_LISTED_LINE_COUNT)}.`;
+    : `Above the header, so left out: ${formatTruncatedList(positions, MAX_LISTED_LINE_COUNT)}.`;
 }
