@@ -63,6 +63,19 @@ function getSubmitLabel(plan: ImportPlan, target: ImportTarget): string {
     : 'Create workspace';
 }
 
+/** Includes the conflicting descriptions that the plan leaves out. */
+function countRows({parsed, plan}: ImportRequest): number {
+  const conflictOptions = (parsed.topicConflicts ?? []).flatMap(conflict => conflict.options);
+  const topicRowCount = conflictOptions.reduce(
+    (count, option) => count + option.topics.length,
+    parsed.topics.length,
+  );
+  return Math.max(
+    topicRowCount + parsed.groups.length + parsed.rowErrors.length,
+    plan.acceptedCount + plan.rowErrors.length,
+  );
+}
+
 export function PreviewStep({
   header,
   source,
@@ -148,7 +161,7 @@ export function PreviewStep({
             detail={
               parsed.metrics
                 ? formatCount(parsed.metrics.series.length, 'series', 'series')
-                : formatCount(acceptedCount + plan.rowErrors.length, 'row')
+                : formatCount(countRows(request), 'row')
             }
             acceptedCount={acceptedCount}
             acceptedLabel="ready"

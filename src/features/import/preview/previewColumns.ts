@@ -1,9 +1,10 @@
 import {createColumnHelper, metaHelper, tableFeatures} from '@tanstack/react-table';
 import type {EntityType} from '../../../domain/schemas';
-import {truncateText} from '../../../domain/text';
+import {attachUnits, truncateText} from '../../../domain/text';
 import {
   formatBytes,
   formatCompactNumber,
+  formatMessageRate,
   formatNumber,
   formatRetention,
   UNKNOWN_VALUE_TEXT,
@@ -15,11 +16,15 @@ type ColumnMeta = {label: string; width: number; formatValue: (value: number) =>
 
 /** Longer than any valid name. It bounds the text that a failed row renders. */
 const MAX_CELL_LENGTH = 512;
+const MIN_PRINTED_THROUGHPUT = 0.01;
 
 const FEATURES = tableFeatures({columnMeta: metaHelper<ColumnMeta>()});
 const columnHelper = createColumnHelper<typeof FEATURES, PreviewValues>();
 
 function formatThroughput(value: number): string {
+  if (value > 0 && value < MIN_PRINTED_THROUGHPUT) {
+    return `<${MIN_PRINTED_THROUGHPUT}`;
+  }
   return value < 100 ? formatNumber(value) : formatCompactNumber(value);
 }
 
@@ -88,9 +93,9 @@ export function formatRowDetails({values}: PreviewRow): string {
   } = values;
   return [
     topicName,
-    typeof produceRate === 'number' && `${formatNumber(produceRate)}\u00a0msgs/s\u00a0in`,
+    typeof produceRate === 'number' && `${attachUnits(formatMessageRate(produceRate))}\u00a0in`,
     typeof perConsumerRate === 'number' &&
-      `${formatNumber(perConsumerRate)}\u00a0per\u00a0consumer`,
+      `${attachUnits(formatMessageRate(perConsumerRate))} per\u00a0consumer`,
     typeof retentionHours === 'number' && `${formatRetention(retentionHours)} retention`,
     typeof retentionBytes === 'number' &&
       retentionBytes >= 0 &&

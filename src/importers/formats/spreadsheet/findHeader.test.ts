@@ -8,7 +8,7 @@ test.each([
   ['an empty first value', 'Topic,Ingress MB/s', 'a,\nb,5\nc,7'],
   ['no numbers', 'Topic,Squad', 'orders,payments\nnotes,docs\nlag,sre'],
   ['no numbers and no known header', 'Stream;Squad', 'orders;payments\nb;docs\nc;sre'],
-  ['units in its values', 'Field,Max,Mean', 'a,N/A,N/A\nb,12.5 MB/s,3 MB/s\nc,1,2'],
+  ['units in its values', 'Stream,Highest,Typical', 'a,N/A,N/A\nb,12.5 MB/s,3 MB/s\nc,1,2'],
   ['a first topic named like a unit', 'Topic,Peak MB/s', 'events,\nb,5\nc,7'],
   ['a row of words that are headers', 'Topic,Squad,Tier', 'a,blue,1\nnotes,team,2\nc,red,3'],
   ['years as headers', 'Topic,2025,2026', 'a,1,2\nb,,\nc,5,6'],
