@@ -9,13 +9,13 @@ test.beforeEach(async ({page}) => {
   await waitForText(page, 'Meets the target');
 });
 
-test('keeps a stepper at its position when suggestions appear above it', async ({page}) => {
+test('keeps a stepper at its position when the verdict changes', async ({page}) => {
   const button = page.getByRole('button', {name: 'Decrease consumers'});
   const initialBox = await button.boundingBox();
 
   await button.click();
 
-  await waitForText(page, 'Ways to drain within 60 min');
+  await waitForText(page, /^This plan would miss/);
   await expect.poll(() => button.boundingBox()).toEqual(initialBox);
 });
 
@@ -26,7 +26,7 @@ test('updates the result during a slider drag', async ({page}) => {
   await page.mouse.down();
   await page.mouse.move(x + width, y + height / 2, {steps: 4});
 
-  await expect(page.getByLabel('Time to drain: 20 min')).toBeInViewport();
+  await expect(page.getByLabel('With this plan: 20 min')).toBeInViewport();
 });
 
 test('reads out the lag during a drag across the chart', async ({page}) => {
@@ -43,7 +43,7 @@ test('shows the result and the last control in the height that a keyboard leaves
   page,
 }) => {
   await page.setViewportSize({width: 320, height: 390});
-  await expect(page.getByLabel(/^Net: /)).toBeHidden();
+  await expect(page.getByRole('button', {name: 'Add a snapshot'})).toBeHidden();
   const input = page.getByRole('textbox', {name: 'Partitions'});
 
   await input.scrollIntoViewIfNeeded();

@@ -5,7 +5,6 @@ import {
   chooseFile,
   enterText,
   failDatabaseWrites,
-  locateText,
   openWorkspace,
   pressButton,
   waitForText,
@@ -259,7 +258,7 @@ export const SCENARIOS: Scenario[] = [
     name: 'paste-new-snapshot',
     setUp: async page => {
       await openWorkspace(page, STORED_RECORDS, 'Recovery');
-      await pressButton(page, 'Paste a new snapshot');
+      await pressButton(page, 'Add a snapshot');
       await enterText(page, 'Kafka output', readSample('groups-describe-two-snapshots'));
       await pressButton(page, 'Preview');
       await waitForText(page, '1 ready');

@@ -7,7 +7,6 @@ import {GroupEditorScreen} from '../features/groups/GroupEditorScreen';
 import {ImportHistoryScreen} from '../features/import/ImportHistoryScreen';
 import {ImportScreen} from '../features/import/ImportScreen';
 import {BulkProposalScreen} from '../features/proposals/BulkProposalScreen';
-import {ConsumerAssignmentsScreen} from '../features/recovery/consumers/ConsumerAssignmentsScreen';
 import {AssumptionsScreen} from '../features/settings/AssumptionsScreen';
 import {TopicEditorScreen} from '../features/topics/TopicEditorScreen';
 import {UnreadableRecordsScreen} from '../features/workspaces/UnreadableRecordsScreen';
@@ -37,7 +36,6 @@ export function WorkspaceNavigator({
       <Stack.Screen name="TopicEditor" getComponent={() => TopicEditorScreen} />
       <Stack.Screen name="GroupEditor" getComponent={() => GroupEditorScreen} />
       <Stack.Screen name="DecisionEditor" getComponent={() => DecisionEditorScreen} />
-      <Stack.Screen name="ConsumerAssignments" getComponent={() => ConsumerAssignmentsScreen} />
       <Stack.Screen name="BulkProposal" getComponent={() => BulkProposalScreen} />
       <Stack.Screen name="Compare" getComponent={() => CompareScreen} />
       <Stack.Screen name="Assumptions" getComponent={() => AssumptionsScreen} />

@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {NavigatorScreenParams, RouteProp} from '@react-navigation/native';
 import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
-import type {RecoveryPlan} from '../domain/recovery/recoveryTypes';
 import type {EntityType} from '../domain/schemas';
 import type {ImportNeed} from '../importers/formats/types';
 import type {PlateId} from '../presentation/plateIds';
@@ -10,7 +9,13 @@ import type {ReceivedFile} from '../services/types';
 // `recordId` is the `id` of a record, never a topic name or Kafka's group id.
 
 /** With `receivedFile`, the screen opens on that file's preview. */
-type ImportParams = {isIncident: boolean; need?: ImportNeed; receivedFile?: ReceivedFile};
+type ImportParams = {
+  isIncident: boolean;
+  /** The group whose new snapshot the user expects to paste. */
+  groupId?: string;
+  need?: ImportNeed;
+  receivedFile?: ReceivedFile;
+};
 
 export type TabParamList = {
   Review: undefined;
@@ -28,7 +33,6 @@ export type WorkspaceStackParamList = {
   /** With `entity`, a new decision is prefilled from that record's proposed changes. */
   DecisionEditor:
     {recordId?: string; entity?: {entityType: EntityType; entityId: string}} | undefined;
-  ConsumerAssignments: {recordId: string; plan: RecoveryPlan};
   BulkProposal: undefined;
   Compare: undefined;
   Assumptions: undefined;

@@ -21,5 +21,5 @@ export function formatDisclaimer(unreadableRecordCount: number): string {
 export function describeRetentionDeadline(deadlineSeconds: number): string {
   const timing =
     deadlineSeconds === 0 ? 'is already expiring' : `expires in ${formatDuration(deadlineSeconds)}`;
-  return `Unread data ${timing}. retention.bytes is not modelled.`;
+  return `Unread data ${timing}.`;
 }

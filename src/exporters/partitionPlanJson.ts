@@ -2,10 +2,9 @@ import {calculateRequiredPartitions} from '../domain/capacity/capacity';
 import {isRunnableChange} from '../domain/decisions/changePlan';
 import type {PlannedChange} from '../domain/decisions/changePlan';
 import {findMovedKeyFraction} from '../domain/decisions/entityChanges';
-import {groupByKey} from '../domain/groupByKey';
 import type {AssumptionValues, ConsumerGroup, Decision, Topic} from '../domain/schemas';
 import {revealBidiControls} from '../domain/text';
-import {listKafkaGroupIds} from '../domain/workspace/kafkaGroupId';
+import {indexGroupsByTopicId, listGroupIds} from '../domain/workspace/subscriptions';
 import {describeExclusion} from '../presentation/decisions/changeText';
 import {buildPartitionIncreaseCommand} from './commands/kafkaCommands';
 import type {ExportSource} from './exportSource';
@@ -41,7 +40,7 @@ function createEntry(
     proposedPartitions: proposedValue,
     requiredPartitions: calculateRequiredPartitions(topic.peakMBps, assumptions),
     movedKeyFraction: findMovedKeyFraction(change),
-    consumerGroups: listKafkaGroupIds(groups),
+    consumerGroups: listGroupIds(groups),
     disposition: change.disposition,
     owner: change.owner === '' ? null : change.owner,
     decision: decision && {id: decision.id, title: decision.title, decidedAt: decision.decidedAt},
@@ -53,7 +52,7 @@ function createEntry(
 
 export function serializePartitionPlan(source: ExportSource): string {
   const {changes, data, exportedAt, lookup, unreadableRecordCount} = source;
-  const groupsByTopicId = groupByKey(data.groups, group => group.topicId);
+  const groupsByTopicId = indexGroupsByTopicId(data.groups);
   const entries = changes.flatMap(change => {
     const topic = lookup.getTopic(change.entityId);
     return topic && change.field === 'partitions'

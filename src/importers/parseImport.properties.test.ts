@@ -9,7 +9,7 @@ import {
   summarizeRecords,
 } from '../../test/support/kafkaSamples';
 import {groupSchema} from '../domain/schemas';
-import {mergeSnapshot} from './offsets/mergeSnapshot';
+import {mergeToolRows} from './plan/mergeToolRows';
 
 const PROPERTY_OPTIONS = {seed: 20270109, numRuns: 1_000};
 
@@ -154,13 +154,11 @@ describe('a corrupted sample', () => {
     fc.assert(
       fc.property(corruptedText, text => {
         fc.pre(getImportError(text) === null);
-        for (const group of parseInput(text).groups) {
-          const {fields} = mergeSnapshot(undefined, group, {
-            importedAt: TEST_TIMESTAMP,
-            intervalSeconds: 60,
-          });
+        for (const row of parseInput(text).groups) {
+          const context = {timestamp: TEST_TIMESTAMP, options: {intervalSeconds: 60}};
+          const {group} = mergeToolRows(buildGroup({subscriptions: []}), [row], new Map(), context);
 
-          expect(groupSchema.safeParse(buildGroup(fields)).error).toBeUndefined();
+          expect(groupSchema.safeParse(group).error).toBeUndefined();
         }
       }),
       PROPERTY_OPTIONS,

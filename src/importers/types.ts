@@ -1,6 +1,6 @@
 import type {
   AssumptionValues,
-  GroupFields,
+  GroupRowFields,
   GroupState,
   ImportKind,
   SnapshotPartition,
@@ -32,12 +32,14 @@ export type ParsedTopic = RowSource &
 export type ParsedSnapshot = {
   /** ISO 8601 in UTC; null when the input has no timestamp, or its time zone is unknown. */
   capturedAt: string | null;
+  /** The cluster that the input names, if any. */
+  clusterName?: string | null;
   /** Sorted by partition number. */
   partitions: SnapshotPartition[];
 };
 
 export type ParsedGroup = RowSource &
-  ImportedFields<Omit<GroupFields, 'groupId' | 'kafkaGroupId' | 'snapshot'>> & {
+  ImportedFields<Omit<GroupRowFields, 'groupId'>> & {
     /** Null when the tool output does not name the group, so the user must supply it. */
     groupId: string | null;
     topicName: string;

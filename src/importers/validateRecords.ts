@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {MAX_IMPORT_RECORD_COUNT, MAX_PARTITION_COUNT} from '../domain/limits';
-import {groupSchema, topicSchema} from '../domain/schemas';
+import {groupRowSchema, topicSchema} from '../domain/schemas';
 import type {EntityType, ImportKind} from '../domain/schemas';
 import {formatNumber} from '../presentation/formatting';
 import {createItemPass, runPasses} from '../tasks/passes';
@@ -61,8 +61,7 @@ function compileImportSchema({shape}: z.ZodObject): z.ZodType {
 
 const IMPORT_SCHEMAS = {
   topic: compileImportSchema(topicSchema),
-  // A parsed snapshot is not yet a stored one. Its parser checks each row of offsets.
-  group: compileImportSchema(groupSchema.omit({snapshot: true})),
+  group: compileImportSchema(groupRowSchema),
 };
 
 function findSchemaError(record: UnvalidatedRecord, schema: z.ZodType): FieldError | null {

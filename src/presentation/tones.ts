@@ -6,12 +6,14 @@ export const ALERT_TONES: Record<Alert, Tone> = {
   dataExpires: 'critical',
   stalledPartition: 'critical',
   noActiveConsumers: 'critical',
+  nearRetention: 'high',
   slowestConsumerOverTarget: 'high',
+  unreadTopic: 'high',
   singleReplica: 'high',
   changedSinceApproval: 'medium',
+  needsSnapshot: 'medium',
   needsData: 'medium',
   unlinkedTopic: 'medium',
-  sharedConsumers: 'neutral',
 };
 
 export const DISPOSITION_TONES: Record<Disposition | 'undecided', Tone> = {

@@ -10,7 +10,7 @@ const VISIBLE_CHARACTER_COUNT = 30;
 
 /** The input for a topic name or group id. A name that may not fit is also shown in full. */
 export function NameField(props: TextFieldProps & {name: string}): ReactNode {
-  const text = useWatch<Record<string, string>>({name: props.name});
+  const text = useWatch<Record<string, string>>({name: props.name}) ?? '';
   return (
     <Column gap="sm">
       <FormTextField {...props} kind="code" />

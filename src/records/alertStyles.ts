@@ -1,9 +1,10 @@
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
+import Clock from 'lucide-react-native/icons/clock';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Server from 'lucide-react-native/icons/server';
-import Split from 'lucide-react-native/icons/split';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Unlink from 'lucide-react-native/icons/unlink';
 import UserX from 'lucide-react-native/icons/user-x';
@@ -16,10 +17,12 @@ export const ALERT_STYLES: Record<Alert, {tone: Tone; icon: IconComponent}> = {
   dataExpires: {tone: ALERT_TONES.dataExpires, icon: Hourglass},
   stalledPartition: {tone: ALERT_TONES.stalledPartition, icon: CirclePause},
   noActiveConsumers: {tone: ALERT_TONES.noActiveConsumers, icon: UserX},
+  nearRetention: {tone: ALERT_TONES.nearRetention, icon: Hourglass},
+  unreadTopic: {tone: ALERT_TONES.unreadTopic, icon: EyeOff},
   slowestConsumerOverTarget: {tone: ALERT_TONES.slowestConsumerOverTarget, icon: TriangleAlert},
   singleReplica: {tone: ALERT_TONES.singleReplica, icon: Server},
   changedSinceApproval: {tone: ALERT_TONES.changedSinceApproval, icon: Pencil},
+  needsSnapshot: {tone: ALERT_TONES.needsSnapshot, icon: Clock},
   needsData: {tone: ALERT_TONES.needsData, icon: CircleDashed},
   unlinkedTopic: {tone: ALERT_TONES.unlinkedTopic, icon: Unlink},
-  sharedConsumers: {tone: ALERT_TONES.sharedConsumers, icon: Split},
 };

@@ -1,7 +1,14 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {SHORT_DISCLAIMER} from '../../src/presentation/disclaimer';
 import {buildGroup} from '../support/builders';
-import {enterText, pressButton, readStoredWorkspace, renderWorkspace} from '../support/renderApp';
+import {buildStalledSnapshots} from '../support/recoveryBuilders';
+import {
+  enterText,
+  pressButton,
+  pressByRole,
+  readStoredWorkspace,
+  renderWorkspace,
+} from '../support/renderApp';
 import {renderRecovery} from '../support/renderRecovery';
 
 test('check 5: shows a consume rate of 2,000, a net rate of 1,000 and 60 minutes', async () => {
@@ -26,8 +33,8 @@ test('check 7: a produce rate of 3,000 never drains and is critical', async () =
 
   await enterText('Produce rate', '3,000');
 
-  expect(screen.getByLabelText('Time to drain: Never')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Plan score 80, critical')).toBeOnTheScreen();
+  expect(screen.getByLabelText('With this plan: Never')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Score: 80, critical')).toBeOnTheScreen();
 });
 
 test('shows both estimates and their cause when they differ', async () => {
@@ -35,8 +42,8 @@ test('shows both estimates and their cause when they differ', async () => {
 
   await pressButton('Increase consumers');
 
-  expect(screen.getByLabelText('Time to drain, even load: 40 min')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Slowest consumer: 60 min')).toBeOnTheScreen();
+  expect(screen.getByText('At even load 40 min')).toBeOnTheScreen();
+  expect(screen.getByLabelText('With this plan: 60 min')).toBeOnTheScreen();
   expect(screen.getByText('3 of 5 consumers hold 2 partitions each.')).toBeOnTheScreen();
 });
 
@@ -45,7 +52,30 @@ test('updates the estimate from a slider', async () => {
 
   await fireEvent(screen.getByLabelText('Consumers slider'), 'valueChange', 7);
 
-  expect(screen.getByLabelText('Time to drain: 20 min')).toBeOnTheScreen();
+  expect(screen.getByLabelText('With this plan: 20 min')).toBeOnTheScreen();
+});
+
+test('ignores a vertical drag that starts on a slider', async () => {
+  await renderRecovery();
+  const slider = screen.getByLabelText('Consumers slider');
+
+  await fireEvent(slider, 'touchStart', {nativeEvent: {pageX: 200, pageY: 500}});
+  await fireEvent(slider, 'touchMove', {nativeEvent: {pageX: 201, pageY: 490}});
+  await fireEvent(slider, 'valueChange', 7);
+
+  expect(screen.getByLabelText('Time to drain: 60 min')).toBeOnTheScreen();
+});
+
+test('keeps the current expiry in view beside a plan that avoids it', async () => {
+  await renderRecovery({produceRate: 3_000, proposedConsumers: 8}, {retentionHours: 6});
+
+  expect(screen.getByText('Unread data expires in 17 h without it.')).toBeOnTheScreen();
+});
+
+test('shows a stall although rates are missing', async () => {
+  await renderRecovery({perConsumerRate: null, snapshots: buildStalledSnapshots(3)});
+
+  expect(screen.getByText('Partition 3 is stalled')).toBeOnTheScreen();
 });
 
 test('shows the retention deadline beside the drain time', async () => {
@@ -57,15 +87,15 @@ test('shows the retention deadline beside the drain time', async () => {
 test('meets the target after one press on a suggestion', async () => {
   await renderRecovery({produceRate: 3_000});
 
-  await pressButton('Run 8 consumers');
+  await pressByRole('checkbox', 'Run 8 consumers');
 
-  expect(screen.getByText('Meets the target')).toBeOnTheScreen();
+  expect(screen.getByText('This plan would meet the target')).toBeOnTheScreen();
 });
 
 test('opens the reference plate of a warning', async () => {
   await renderRecovery({consumers: 12});
 
-  await pressButton('Why: 4 idle consumers');
+  await pressButton('Why: Meets the target');
 
   expect(await screen.findByRole('heading', {name: 'Idle consumers'})).toBeOnTheScreen();
 });
@@ -74,9 +104,9 @@ test('lists the partitions of each consumer under the unsaved plan', async () =>
   await renderRecovery();
   await pressButton('Decrease consumers');
 
-  await pressButton('Per-consumer view');
+  await pressByRole('radio', 'Consumers');
 
-  expect(await screen.findByText('Partitions 0–2')).toBeOnTheScreen();
+  expect(await screen.findByText('3 partitions each')).toBeOnTheScreen();
 });
 
 test('shares a summary with the disclaimer', async () => {
@@ -114,7 +144,7 @@ describe('without an estimate', () => {
     await renderRecovery({perConsumerRate: null});
 
     expect(screen.getByText('Needs data')).toBeOnTheScreen();
-    expect(screen.queryByLabelText(/^Plan score/)).toBeNull();
+    expect(screen.queryByLabelText(/^Current score/)).toBeNull();
   });
 
   test('rejects an empty missing value', async () => {
@@ -128,6 +158,6 @@ describe('without an estimate', () => {
   test('reports growing lag while the lag is unknown', async () => {
     await renderRecovery({lag: null, produceRate: 3_000});
 
-    expect(screen.getByText('Lag grows by 1,000 msgs/s.')).toBeOnTheScreen();
+    expect(screen.getByText('Lag grows by 1,000 msgs/s')).toBeOnTheScreen();
   });
 });

@@ -65,7 +65,7 @@ describe.each([
     expect(store.getQueries().getAssumptions()).toMatchObject(EXPECTED_DATA.assumptions);
   });
 
-  test.each(['topics', 'groups', 'evidence', 'decisions', 'imports'])(
+  test.each(['topics', 'evidence', 'decisions', 'imports'])(
     'keeps every field of its %s',
     async tableId => {
       const store = await openFixtureStore();
@@ -75,6 +75,22 @@ describe.each([
       expect(sortById(records)).toMatchObject(sortById(EXPECTED_DATA[tableId]));
     },
   );
+
+  test('keeps the fields of its groups, which each have one topic', async () => {
+    const store = await openFixtureStore();
+
+    const {groups} = await readWorkspaceData(store);
+
+    const flatGroups = sortById(groups).map(group => ({...group, ...group.subscriptions[0]}));
+    const expectedGroups = sortById(EXPECTED_DATA.groups).map(group =>
+      Object.fromEntries(
+        Object.entries({...group, groupId: group.kafkaGroupId ?? group.groupId}).filter(
+          ([key]) => key !== 'kafkaGroupId' && key !== 'snapshot',
+        ),
+      ),
+    );
+    expect(flatGroups).toMatchObject(expectedGroups);
+  });
 
   test('accepts a new topic', async () => {
     const store = await openFixtureStore();

@@ -29,14 +29,17 @@ function expectModelMatch(data, model) {
     assumptions: data.assumptions,
     topics: Object.fromEntries(data.topics.map(({name, partitions}) => [name, {partitions}])),
     groups: Object.fromEntries(
-      data.groups.map(({groupId, topicName, consumers}) => [groupId, {topicName, consumers}]),
+      data.groups.map(({groupId, subscriptions, consumers}) => [
+        groupId,
+        {topicNames: subscriptions.map(({topicName}) => topicName), consumers},
+      ]),
     ),
   }).toEqual({...model, assumptions: {...model.assumptions, workspaceId: WORKSPACE_ID}});
 }
 
 function expectValidReferences({topics, groups, evidence}) {
-  for (const group of groups) {
-    expect(group.topicId).toBe(topics.find(topic => topic.name === group.topicName)?.id ?? null);
+  for (const {topicId, topicName} of groups.flatMap(group => group.subscriptions)) {
+    expect(topicId).toBe(topics.find(topic => topic.name === topicName)?.id ?? null);
   }
   const entityIds = [...topics, ...groups].map(({id}) => id);
   expect(evidence.filter(entry => !entityIds.includes(entry.entityId))).toEqual([]);

@@ -5,6 +5,7 @@ import {saveBulkProposal} from '../../src/store/commands/bulkProposal';
 import {deleteDecision, saveDecision, saveDispositions} from '../../src/store/commands/decisions';
 import {deleteGroup, saveGroup} from '../../src/store/commands/groups';
 import {deleteTopic, saveTopic} from '../../src/store/commands/topics';
+import {buildSubscription} from '../support/builders';
 import {importText} from './csvImport';
 
 /** An independent account of the records by name, without ids, proposals or decisions. */
@@ -65,7 +66,11 @@ export const ACTIONS = {
       model.topics[newName] = model.topics[name];
       delete model.topics[name];
       for (const group of Object.values(model.groups)) {
-        group.topicName = group.topicName === name ? newName : group.topicName;
+        if (!group.topicNames.includes(newName)) {
+          group.topicNames = group.topicNames.map(topicName =>
+            topicName === name ? newName : topicName,
+          );
+        }
       }
     },
   },
@@ -77,8 +82,9 @@ export const ACTIONS = {
       deleteTopic(store, findTopicId(store, name), groupAction),
     updateModel(model, {name, groupAction}) {
       delete model.topics[name];
-      for (const [groupId, {topicName}] of Object.entries(model.groups)) {
-        if (groupAction === 'delete' && topicName === name) {
+      for (const [groupId, group] of groupAction === 'delete' ? Object.entries(model.groups) : []) {
+        group.topicNames = group.topicNames.filter(topicName => topicName !== name);
+        if (group.topicNames.length === 0) {
           delete model.groups[groupId];
         }
       }
@@ -95,11 +101,11 @@ export const ACTIONS = {
     runCommand: (store, fields) =>
       saveGroup(store, {
         recordId: findGroupId(store, fields.groupId),
-        fields: {...fields, perConsumerRate: 500, produceRate: 1_000, lag: 3_600_000},
+        fields: {...fields, perConsumerRate: 500, subscriptions: [buildSubscription(fields)]},
         evidenceEdits,
       }),
     updateModel(model, {groupId, topicName, consumers}) {
-      model.groups[groupId] = {topicName, consumers};
+      model.groups[groupId] = {topicNames: [topicName], consumers};
     },
   },
 
@@ -153,7 +159,9 @@ export const ACTIONS = {
     runCommand: (store, {groupId, topicName, consumers, mode}) =>
       importText(store, `group_id,topic,consumers\n${groupId},${topicName},${consumers}`, mode),
     updateModel(model, {groupId, topicName, consumers, mode}) {
-      model.groups = {...(mode === 'merge' && model.groups), [groupId]: {topicName, consumers}};
+      const keptGroups = mode === 'merge' ? model.groups : {};
+      const topicNames = [...new Set([...(keptGroups[groupId]?.topicNames ?? []), topicName])];
+      model.groups = {...keptGroups, [groupId]: {topicNames, consumers}};
     },
   },
 

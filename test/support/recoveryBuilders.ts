@@ -1,18 +1,14 @@
 import fc from 'fast-check';
 import {MAX_CONSUMER_COUNT, MAX_RATE} from '../../src/domain/limits';
-import {estimateRecovery} from '../../src/domain/recovery/estimateRecovery';
-import {getPlanValues} from '../../src/domain/recovery/planValues';
-import {createWorkload} from '../../src/domain/recovery/workload';
-import {buildGroup, buildTopic, TEST_TIMESTAMP} from './builders';
+import {estimateScenario} from '../../src/domain/recovery/summarizeRecovery';
+import {createSnapshot} from '../../src/domain/snapshots/snapshotRows';
+import {createEntityLookup} from '../../src/domain/workspace/workspaceData';
+import {buildAssumptions, buildGroup, buildTopic, TEST_TIMESTAMP} from './builders';
 
 /** Returns the estimate of the proposed scenario of the default group and topic. */
-export function buildEstimate(groupOverrides = {}, topicOverrides = {}) {
-  const group = buildGroup(groupOverrides);
-  const topic = buildTopic(topicOverrides);
-  return estimateRecovery(
-    createWorkload(group, topic, group.lag),
-    getPlanValues(group, topic, 'proposed'),
-  );
+export function buildEstimate(groupOverrides = {}, topicOverrides = {}, clusters = []) {
+  const lookup = createEntityLookup({topics: [buildTopic(topicOverrides)], groups: [], clusters});
+  return estimateScenario(buildGroup(groupOverrides), lookup, buildAssumptions(), 'proposed');
 }
 
 /** Converts an array to the record that `partitionLags` and `partitionProduceRates` store. */
@@ -22,21 +18,14 @@ export function indexByPartition(values) {
 
 /** `memberIds` has the member of each partition. */
 export function buildAssignmentSnapshot(memberIds, overrides = {}) {
-  return {
-    capturedAt: TEST_TIMESTAMP,
-    hasSourceTimestamp: true,
-    groupState: 'stable',
-    totalMemberCount: new Set(memberIds).size,
-    partitions: memberIds.map((memberId, partition) => ({
-      partition,
-      currentOffset: '0',
-      logEndOffset: '450000',
-      lag: 450_000,
-      memberId,
-    })),
-    stalledPartitions: [],
-    ...overrides,
-  };
+  const partitions = memberIds.map((memberId, partition) => ({partition, currentOffset: '0', logEndOffset: '450000', lag: 450_000, memberId}));
+  return createSnapshot(partitions, {capturedAt: TEST_TIMESTAMP, hasSourceTimestamp: true, groupState: 'stable', totalMemberCount: new Set(memberIds).size, ...overrides});
+}
+
+/** Returns the snapshots of the default group, with a stall on each of `partitions`. */
+export function buildStalledSnapshots(...partitions) {
+  const stalls = partitions.map(partition => ({partition, offset: 0, observedSeconds: 60, isConfirmed: true}));
+  return [buildAssignmentSnapshot(['a', 'a', 'b', 'b', 'c', 'c', 'd', 'd'], {stalls})];
 }
 
 function createDistributionArbitrary(valueArbitrary, length) {
@@ -58,10 +47,10 @@ export const estimateArbitrary = fc.integer({min: 1, max: 24}).chain(partitions 
         assignor: assignorArbitrary,
         partitionLags: createDistributionArbitrary(fc.nat(1_000), partitions),
         partitionProduceRates: createDistributionArbitrary(fc.nat(100), partitions),
-        snapshot: fc.option(
+        snapshots: fc.option(
           fc
             .array(fc.constantFrom('a', 'b', 'c'), {minLength: partitions, maxLength: partitions})
-            .map(memberIds => buildAssignmentSnapshot(memberIds)),
+            .map(memberIds => [buildAssignmentSnapshot(memberIds)]),
         ),
       }),
       fc.record({

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {createTopic} from '../../src/domain/schemas';
+import {createSnapshot} from '../../src/domain/snapshots/snapshotRows';
 import {buildWorkspaceData, WORKSPACE_ID} from './builders';
 import {buildCluster, buildPlacement} from './clusterBuilders';
 import {buildTraffic} from './trafficBuilders';
@@ -69,26 +70,37 @@ const snapshot = createRecordArbitrary({
       {maxLength: 4},
     )
     .map(partitions => partitions.map((fields, partition) => ({partition, ...fields}))),
-  stalledPartitions: fc.subarray([0, 1]),
-});
+  stalls: fc.subarray([{partition: 0, offset: 7, observedSeconds: 60, isConfirmed: true}]),
+}).map(({partitions, ...fields}) => createSnapshot(partitions, fields));
 
-const groupFields = createRecordArbitrary({
-  groupId: nonEmptyText,
-  kafkaGroupId: fc.option(nonEmptyText),
+const subscriptionFields = createRecordArbitrary({
   topicIndex: fc.nat(6),
-  consumers: fc.option(fc.nat(64)),
-  proposedConsumers: fc.option(count),
-  perConsumerRate: fc.option(rate),
-  proposedPerConsumerRate: fc.option(rate),
   produceRate: fc.option(rate),
-  proposedProduceRate: fc.option(rate),
   lag: fc.option(lag),
-  assignor: fc.constantFrom('range', 'roundrobin'),
   partitionLags: fc.option(fc.dictionary(partitionKey, fc.option(lag), {noNullPrototype: true})),
   partitionProduceRates: fc.option(
     fc.dictionary(partitionKey, fc.option(rate), {noNullPrototype: true}),
   ),
-  snapshot: fc.option(snapshot),
+  snapshots: fc.array(snapshot, {maxLength: 2}),
+  isRetired: fc.boolean(),
+});
+
+const groupFields = createRecordArbitrary({
+  groupId: nonEmptyText,
+  subscriptions: fc.uniqueArray(subscriptionFields, {
+    minLength: 1,
+    maxLength: 2,
+    selector: fields => fields.topicIndex,
+  }),
+  consumers: fc.option(fc.nat(64)),
+  proposedConsumers: fc.option(count),
+  consumersPerInstance: fc.option(count),
+  perConsumerRate: fc.option(rate),
+  proposedPerConsumerRate: fc.option(rate),
+  proposedProduceRate: fc.option(rate),
+  assignor: fc.constantFrom('range', 'roundrobin'),
+  proposedAssignor: fc.constantFrom(null, 'sticky'),
+  slowMembers: fc.array(createRecordArbitrary({id: text, rate}), {maxLength: 1}),
   owner: text,
   notes: text,
 });
@@ -152,12 +164,15 @@ function linkRecords(fields) {
       ...topic,
     }),
   );
-  const groups = fields.groups.map(({topicIndex, ...group}, index) => ({
+  const groups = fields.groups.map((group, index) => ({
     id: `group-${index}`,
     workspaceId: WORKSPACE_ID,
-    topicId: topics[topicIndex]?.id ?? null,
-    topicName: topics[topicIndex]?.name ?? 'topic.not.in.workspace',
     ...group,
+    subscriptions: group.subscriptions.map(({topicIndex, ...subscription}) => ({
+      topicId: topics[topicIndex]?.id ?? null,
+      topicName: topics[topicIndex]?.name ?? `topic.not.in.workspace.${topicIndex}`,
+      ...subscription,
+    })),
   }));
   const entities = [
     ...topics.map(topic => ({entityType: 'topic', entityId: topic.id})),

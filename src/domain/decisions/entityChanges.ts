@@ -1,7 +1,7 @@
 import {calculateMovedKeyFraction} from '../capacity/capacity';
 import type {Change, ConsumerGroup, EntityType, Topic} from '../schemas';
 import {exceedsLimit} from '../tolerance';
-import {findLinkedTopic} from '../workspace/workspaceData';
+import {getGroupProduceRate, listLinkedTopics} from '../workspace/subscriptions';
 import type {EntityLookup} from '../workspace/workspaceData';
 
 export type ChangeField = Change['field'];
@@ -16,6 +16,13 @@ const GROUP_PROPOSAL_FIELDS = [
   {field: 'perConsumerRate', proposedField: 'proposedPerConsumerRate'},
   {field: 'produceRate', proposedField: 'proposedProduceRate'},
 ] as const;
+
+function getGroupValue(
+  group: ConsumerGroup,
+  field: (typeof GROUP_PROPOSAL_FIELDS)[number]['field'],
+): number | null {
+  return field === 'produceRate' ? getGroupProduceRate(group) : group[field];
+}
 
 export function listTopicChanges(topic: Topic): Change[] {
   const changes: Change[] = [];
@@ -33,7 +40,7 @@ export function listTopicChanges(topic: Topic): Change[] {
 export function listGroupChanges(group: ConsumerGroup): Change[] {
   const changes: Change[] = [];
   for (const {field, proposedField} of GROUP_PROPOSAL_FIELDS) {
-    const currentValue = group[field];
+    const currentValue = getGroupValue(group, field);
     const proposedValue = group[proposedField];
     if (proposedValue !== null && proposedValue !== currentValue) {
       changes.push({entityType: 'group', entityId: group.id, field, currentValue, proposedValue});
@@ -59,8 +66,7 @@ export function listEntityChanges(
   if (!group) {
     return [];
   }
-  const topic = findLinkedTopic(group, lookup);
-  const topicChanges = topic ? listTopicChanges(topic) : [];
+  const topicChanges = listLinkedTopics(group, lookup).flatMap(listTopicChanges);
   return listGroupChanges(group).concat(topicChanges.filter(({field}) => field === 'partitions'));
 }
 
@@ -97,10 +103,11 @@ export function hasSameTarget(left: Change, right: Change): boolean {
 }
 
 function findCurrentValue({entityId, field}: Change, lookup: EntityLookup): number | null {
+  const group = lookup.getGroup(entityId);
   const value =
     field === 'partitions' || field === 'replicationFactor'
       ? lookup.getTopic(entityId)?.[field]
-      : lookup.getGroup(entityId)?.[field];
+      : group && getGroupValue(group, field);
   return value ?? null;
 }
 

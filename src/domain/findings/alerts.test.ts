@@ -1,20 +1,7 @@
-import {
-  buildAssumptions,
-  buildGroup,
-  buildTopic,
-  TEST_TIMESTAMP,
-} from '../../../test/support/builders';
-import {summarizeRecovery} from '../recovery/summarizeRecovery';
+import {buildTopic} from '../../../test/support/builders';
+import {buildEstimate, buildStalledSnapshots} from '../../../test/support/recoveryBuilders';
+import {summarizeEstimate} from '../recovery/summarizeRecovery';
 import {listGroupAlerts, listTopicAlerts} from './alerts';
-
-const STALLED_SNAPSHOT = {
-  capturedAt: TEST_TIMESTAMP,
-  hasSourceTimestamp: true,
-  groupState: 'stable',
-  totalMemberCount: 4,
-  partitions: [],
-  stalledPartitions: [2],
-};
 
 test.each([
   [[], {}],
@@ -27,16 +14,15 @@ test.each([
 test.each([
   [[], {}],
   [['dataExpires'], {produceRate: 3_000}],
-  [['dataExpires', 'stalledPartition'], {snapshot: STALLED_SNAPSHOT}],
+  [['dataExpires', 'stalledPartition'], {snapshots: buildStalledSnapshots(2)}],
   [['noActiveConsumers'], {consumers: 0, produceRate: 0}],
   [['slowestConsumerOverTarget'], {consumers: 7, lag: 7_200_000}],
   [['needsData'], {lag: null}],
   [['slowestConsumerOverTarget', 'needsData'], {consumers: 7, produceRate: 3_000, lag: null}],
   [['unlinkedTopic'], {topicId: null}],
-  [['sharedConsumers'], {kafkaGroupId: 'billing'}],
+  [['nearRetention'], {produceRate: 7}],
 ])('a group has the alerts %j', (expectedAlerts, overrides) => {
-  const group = buildGroup(overrides);
-  const recovery = summarizeRecovery(group, buildTopic(), 'current');
+  const estimate = buildEstimate(overrides);
 
-  expect(listGroupAlerts(group, recovery, buildAssumptions(), false)).toEqual(expectedAlerts);
+  expect(listGroupAlerts(estimate.workload.group, summarizeEstimate(estimate), false)).toEqual(expectedAlerts);
 });

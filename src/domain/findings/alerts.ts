@@ -1,33 +1,46 @@
-import type {RecoverySummary} from '../recovery/recoveryTypes';
-import type {AssumptionValues, ConsumerGroup, Topic} from '../schemas';
-import {isOverTarget} from './risk';
+import {isOverTarget} from '../recovery/drainFormula';
+import type {RecoverySummary} from '../recovery/summarizeRecovery';
+import type {EstimateInput} from '../recovery/verdict';
+import type {ConsumerGroup, Topic} from '../schemas';
+import {listUnlinkedTopicNames} from '../workspace/subscriptions';
 
 /** In descending order of urgency. */
 export const ALERTS = [
   'dataExpires',
   'stalledPartition',
   'noActiveConsumers',
+  'nearRetention',
   'slowestConsumerOverTarget',
+  'unreadTopic',
   'singleReplica',
   'changedSinceApproval',
+  'needsSnapshot',
   'needsData',
   'unlinkedTopic',
-  'sharedConsumers',
 ] as const;
 export type Alert = (typeof ALERTS)[number];
 
+/** The alerts that mean data loss or an outage. Summaries list them above the ranked findings. */
+export const URGENT_ALERTS: readonly Alert[] = [
+  'dataExpires',
+  'stalledPartition',
+  'noActiveConsumers',
+];
+
+/** The alerts that ask for an import, and report nothing wrong. */
+export const MISSING_DATA_ALERTS: readonly Alert[] = [
+  'needsSnapshot',
+  'needsData',
+  'unlinkedTopic',
+];
+
 const SCORED_TOPIC_FIELDS = ['peakMBps', 'replicationFactor'] as const;
-const SCORED_GROUP_FIELDS = ['consumers', 'perConsumerRate', 'produceRate', 'lag'] as const;
 
 /** A nullable field that a score depends on. */
-export type ScoredField = (typeof SCORED_TOPIC_FIELDS | typeof SCORED_GROUP_FIELDS)[number];
+export type ScoredField = (typeof SCORED_TOPIC_FIELDS)[number] | EstimateInput;
 
 export function listMissingTopicFields(topic: Topic): ScoredField[] {
   return SCORED_TOPIC_FIELDS.filter(field => topic[field] === null);
-}
-
-export function listMissingGroupFields(group: ConsumerGroup): ScoredField[] {
-  return SCORED_GROUP_FIELDS.filter(field => group[field] === null);
 }
 
 export function listTopicAlerts(topic: Topic, isChangedSinceApproval: boolean): Alert[] {
@@ -44,48 +57,26 @@ export function listTopicAlerts(topic: Topic, isChangedSinceApproval: boolean): 
   return alerts;
 }
 
-/** Returns true when only the assignment estimate is over the target, so the score omits it. */
-function isOnlySlowestConsumerOverTarget(
-  {aggregate, assignment}: RecoverySummary,
-  recoveryTargetMinutes: number,
-): boolean {
-  return (
-    assignment !== null &&
-    isOverTarget(assignment, recoveryTargetMinutes) &&
-    (aggregate === null || !isOverTarget(aggregate, recoveryTargetMinutes))
-  );
-}
-
 export function listGroupAlerts(
   group: ConsumerGroup,
-  recovery: RecoverySummary,
-  assumptions: AssumptionValues,
+  {verdict, scoredDrain, missingInputs, isNearRetention, unreadTopicNames}: RecoverySummary,
   isChangedSinceApproval: boolean,
 ): Alert[] {
-  const alerts: Alert[] = [];
-  if (recovery.retentionDeadlineSeconds !== null) {
-    alerts.push('dataExpires');
-  }
-  if (group.snapshot !== null && group.snapshot.stalledPartitions.length > 0) {
-    alerts.push('stalledPartition');
-  }
-  if (group.consumers === 0) {
-    alerts.push('noActiveConsumers');
-  }
-  if (isOnlySlowestConsumerOverTarget(recovery, assumptions.recoveryTargetMinutes)) {
-    alerts.push('slowestConsumerOverTarget');
-  }
-  if (isChangedSinceApproval) {
-    alerts.push('changedSinceApproval');
-  }
-  if (listMissingGroupFields(group).length > 0) {
-    alerts.push('needsData');
-  }
-  if (group.topicId === null) {
-    alerts.push('unlinkedTopic');
-  }
-  if (group.kafkaGroupId !== null) {
-    alerts.push('sharedConsumers');
-  }
-  return alerts;
+  const {state, drain, expiry, targetSeconds, isLowerBound} = verdict;
+  const alerts: (Alert | false)[] = [
+    expiry !== null && 'dataExpires',
+    state.kind === 'stalled' && 'stalledPartition',
+    state.kind === 'noConsumers' && 'noActiveConsumers',
+    isNearRetention && expiry === null && 'nearRetention',
+    // The score of a group that is known only by its totals assumes an even load.
+    isOverTarget(drain, targetSeconds) &&
+      !isOverTarget(scoredDrain, targetSeconds) &&
+      'slowestConsumerOverTarget',
+    unreadTopicNames.length > 0 && 'unreadTopic',
+    isChangedSinceApproval && 'changedSinceApproval',
+    (state.kind === 'possiblyStalled' || state.kind === 'tooEarly') && 'needsSnapshot',
+    (missingInputs.length > 0 || isLowerBound || state.kind === 'unknownDeadline') && 'needsData',
+    listUnlinkedTopicNames(group).length > 0 && 'unlinkedTopic',
+  ];
+  return alerts.filter(alert => alert !== false);
 }

@@ -1,6 +1,6 @@
-import type {RecoverySummary} from '../recovery/recoveryTypes';
+import type {RecoverySummary} from '../recovery/summarizeRecovery';
 import type {AssumptionValues, ConsumerGroup, Topic} from '../schemas';
-import {listGroupAlerts, listTopicAlerts} from './alerts';
+import {listGroupAlerts, listTopicAlerts, MISSING_DATA_ALERTS} from './alerts';
 import type {Alert} from './alerts';
 import {calculateGroupRisk, calculateTopicRisk} from './risk';
 import type {BandCounts, Risk} from './risk';
@@ -29,7 +29,12 @@ export type Finding = TopicFinding | GroupFinding;
 export type FindingCounts = {
   bandCounts: BandCounts;
   alertCounts: Partial<Record<Alert, number>>;
+  /** Records at medium risk or above, plus `alertOnlyCount`. */
   attentionCount: number;
+  /** Records at low risk with an alert that is not about missing data. */
+  alertOnlyCount: number;
+  /** Records that need no attention, but lack data. */
+  missingDataCount: number;
 };
 
 export function createTopicFinding(
@@ -51,7 +56,6 @@ export function createTopicFinding(
 export function createGroupFinding(
   group: ConsumerGroup,
   recovery: RecoverySummary,
-  assumptions: AssumptionValues,
   isChangedSinceApproval: boolean,
 ): GroupFinding {
   return {
@@ -59,29 +63,40 @@ export function createGroupFinding(
     id: group.id,
     name: group.groupId,
     owner: group.owner,
-    risk: calculateGroupRisk(recovery, group.owner, assumptions),
-    alerts: listGroupAlerts(group, recovery, assumptions, isChangedSinceApproval),
+    risk: calculateGroupRisk(recovery, group.owner),
+    alerts: listGroupAlerts(group, recovery, isChangedSinceApproval),
     group,
     recovery,
   };
 }
 
 export function needsAttention(finding: Finding): boolean {
-  return finding.risk.band !== 'low' || finding.alerts.length > 0;
+  return (
+    finding.risk.band !== 'low' ||
+    finding.alerts.some(alert => !MISSING_DATA_ALERTS.includes(alert))
+  );
+}
+
+export function onlyLacksData(finding: Finding): boolean {
+  return finding.alerts.length > 0 && !needsAttention(finding);
 }
 
 export function countFindings(findings: readonly Finding[]): FindingCounts {
   const bandCounts: BandCounts = {critical: 0, high: 0, medium: 0, low: 0};
   const alertCounts: FindingCounts['alertCounts'] = {};
   let attentionCount = 0;
+  let missingDataCount = 0;
   for (const finding of findings) {
     bandCounts[finding.risk.band] += 1;
     if (needsAttention(finding)) {
       attentionCount += 1;
+    } else if (finding.alerts.length > 0) {
+      missingDataCount += 1;
     }
     for (const alert of finding.alerts) {
       alertCounts[alert] = (alertCounts[alert] ?? 0) + 1;
     }
   }
-  return {bandCounts, alertCounts, attentionCount};
+  const alertOnlyCount = attentionCount - (findings.length - bandCounts.low);
+  return {bandCounts, alertCounts, attentionCount, alertOnlyCount, missingDataCount};
 }

@@ -1,18 +1,16 @@
 import {buildAssumptions, buildGroup, buildTopic} from '../../../test/support/builders';
 import {summarizeRecovery} from '../recovery/summarizeRecovery';
+import {createEntityLookup} from '../workspace/workspaceData';
 import {calculateGroupRisk, calculateTopicRisk, getRiskBand} from './risk';
 
 function scoreTopic(overrides, scenario = 'review') {
   return calculateTopicRisk(buildTopic(overrides), buildAssumptions(), scenario).score;
 }
 
-function scoreGroup(overrides, topic = buildTopic()) {
+function scoreGroup(overrides) {
   const group = buildGroup(overrides);
-  return calculateGroupRisk(
-    summarizeRecovery(group, topic, 'current'),
-    group.owner,
-    buildAssumptions(),
-  ).score;
+  const lookup = createEntityLookup({topics: [buildTopic()], groups: []});
+  return calculateGroupRisk(summarizeRecovery(group, lookup, buildAssumptions(), 'current'), group.owner).score;
 }
 
 test.each([
@@ -73,6 +71,8 @@ describe('group score', () => {
     ['a drain time over the target', 30, {lag: 3_600_001}],
     ['a negative net rate', 80, {produceRate: 3_000}],
     ['a net rate of 0', 80, {produceRate: 2_000}],
+    ['totals whose slowest consumer is late', 0, {consumers: 7, lag: 7_200_000}],
+    ['partition lags whose slowest consumer is late', 30, {partitionLags: {0: 3_600_000}}],
     ['idle consumers', 10, {consumers: 12}],
     ['no owner', 10, {owner: ''}],
     ['every risk factor', 100, {consumers: 12, produceRate: 5_000, owner: ''}],
@@ -83,6 +83,6 @@ describe('group score', () => {
   });
 
   test('gives every consumer of an unlinked group a partition', () => {
-    expect(scoreGroup({topicId: null, consumers: 12, produceRate: 5_000}, null)).toBe(0);
+    expect(scoreGroup({topicId: null, consumers: 12, produceRate: 5_000})).toBe(0);
   });
 });

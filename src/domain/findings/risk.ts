@@ -1,7 +1,7 @@
 import {calculateRequiredPartitions, hasPartitionDecrease} from '../capacity/capacity';
-import type {DrainResult, RecoverySummary} from '../recovery/recoveryTypes';
+import {isOverTarget} from '../recovery/drainFormula';
+import type {RecoverySummary} from '../recovery/summarizeRecovery';
 import type {AssumptionValues, Topic} from '../schemas';
-import {exceedsLimit} from '../tolerance';
 import type {Scenario} from '../workspace/workspaceData';
 
 /** In descending order of severity. */
@@ -81,23 +81,15 @@ export function calculateTopicRisk(
   return getRisk(factors);
 }
 
-/** A drain time equal to `recoveryTargetMinutes` is on time. */
-export function isOverTarget(drain: DrainResult, recoveryTargetMinutes: number): boolean {
-  return (
-    drain.kind === 'neverDrains' || exceedsLimit(drain.drainSeconds, recoveryTargetMinutes * 60)
-  );
-}
-
 export function calculateGroupRisk(
-  {aggregate, idleConsumerCount}: Pick<RecoverySummary, 'aggregate' | 'idleConsumerCount'>,
+  {scoredDrain, idleConsumerCount, verdict}: RecoverySummary,
   owner: string,
-  assumptions: AssumptionValues,
 ): Risk {
   const factors: RiskFactor[] = [];
-  if (aggregate?.kind === 'neverDrains') {
+  if (scoredDrain?.kind === 'neverDrains') {
     factors.push('neverDrains');
   }
-  if (aggregate !== null && isOverTarget(aggregate, assumptions.recoveryTargetMinutes)) {
+  if (isOverTarget(scoredDrain, verdict.targetSeconds)) {
     factors.push('overTarget');
   }
   if (idleConsumerCount > 0) {

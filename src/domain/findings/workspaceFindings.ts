@@ -2,7 +2,7 @@ import {isChangedSinceApproval} from '../decisions/decisionStatus';
 import {groupByKey} from '../groupByKey';
 import {summarizeRecovery} from '../recovery/summarizeRecovery';
 import type {AssumptionValues, ConsumerGroup, Decision, Topic} from '../schemas';
-import {createEntityLookup, findLinkedTopic} from '../workspace/workspaceData';
+import {createEntityLookup} from '../workspace/workspaceData';
 import type {EntityLookup, ResidentData} from '../workspace/workspaceData';
 import {createGroupFinding, createTopicFinding} from './findings';
 import type {Finding} from './findings';
@@ -31,18 +31,18 @@ export function deriveFindings(
     findings.push(createTopicFinding(topic, assumptions, hasOutdatedApproval(topic.id)));
   }
   for (const group of groups) {
-    const recovery = summarizeRecovery(group, findLinkedTopic(group, lookup), 'current');
-    findings.push(createGroupFinding(group, recovery, assumptions, hasOutdatedApproval(group.id)));
+    const recovery = summarizeRecovery(group, lookup, assumptions, 'current');
+    findings.push(createGroupFinding(group, recovery, hasOutdatedApproval(group.id)));
   }
   return findings;
 }
 
-/** Returns `finding` under other `assumptions`, reusing the parts that no assumption affects. */
+/** Returns `finding` under other `assumptions`, which must have the same recovery target. */
 export function rescoreFinding(finding: Finding, assumptions: AssumptionValues): Finding {
   const hasOutdatedApproval = finding.alerts.includes('changedSinceApproval');
   return finding.entityType === 'topic'
     ? createTopicFinding(finding.topic, assumptions, hasOutdatedApproval)
-    : createGroupFinding(finding.group, finding.recovery, assumptions, hasOutdatedApproval);
+    : finding;
 }
 
 /** Computes every finding of `data` from scratch, in Review order. */

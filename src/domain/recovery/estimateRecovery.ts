@@ -1,83 +1,175 @@
-import {isOverTarget} from '../findings/risk';
-import {calculateAggregateDrain, countIdleConsumers, getDrainSeconds} from './drainFormula';
-import type {DrainResult, RecoveryPlan} from './recoveryTypes';
-import {findRetentionDeadline} from './retention';
-import type {RetentionDeadline} from './retention';
-import {simulateDrain} from './simulateDrain';
-import type {ConsumerLoad, DrainSimulation, ObservedMember} from './simulateDrain';
-import {distributeProduceRate} from './workload';
+import {sumBy} from '../sumBy';
+import {exceedsLimit} from '../tolerance';
+import {listAssignedLoads} from './assignedLoads';
+import type {LoadRange} from './assignedLoads';
+import {countUsableConsumers} from './assignors';
+import type {TopicRuns} from './assignors';
+import {
+  combineDrains,
+  createLoad,
+  createShares,
+  isStalledLoad,
+  listStalledLoads,
+} from './consumerLoad';
+import {calculateDrain, calculateNetRate, getDrainSeconds} from './drainFormula';
+import {keepsObservedAssignment, listObservedLoads} from './observedLoads';
+import {planTopicRuns} from './plannedRuns';
+import {listChangedFields} from './recoveryPlan';
+import type {RecoveryPlan} from './recoveryPlan';
+import type {ConsumerLoad, DrainResult} from './recoveryTypes';
+import {assessRetention} from './retention';
+import type {RetentionOutlook} from './retention';
+import {selectVerdictState} from './verdict';
+import type {EstimateInput, Verdict} from './verdict';
 import type {Workload} from './workload';
 
 export type RecoveryEstimate = {
   workload: Workload;
   plan: RecoveryPlan;
-  aggregate: DrainResult;
-  assignment: DrainResult;
-  /** True when a stalled partition or an unknown partition value makes drain times minimums. */
-  isLowerBound: boolean;
-  idleConsumerCount: number;
+  verdict: Verdict;
+  /** Total lag ÷ total net rate, as if all active consumers shared the load equally. */
+  aggregate: DrainResult | null;
+  /** The consumers that have a partition, in the slowest possible assignment. */
   loads: readonly ConsumerLoad[];
-  retention: RetentionDeadline | null;
+  usesObservedAssignment: boolean;
+  idleConsumerCount: number;
+  retention: RetentionOutlook;
+  /** The unknown values that the estimate depends on. */
+  missingInputs: readonly EstimateInput[];
 };
 
-/** `unconfirmed` is a lower bound that is within the target. */
-export type TargetStatus = 'meetsTarget' | 'unconfirmed' | 'missesTarget' | 'neverDrains';
+function simulateLoads(
+  workload: Workload,
+  plan: RecoveryPlan,
+  topics: TopicRuns,
+  usesObservedAssignment: boolean,
+): LoadRange {
+  if (!usesObservedAssignment && plan.consumerCount !== null) {
+    return listAssignedLoads(workload, plan, topics, plan.consumerCount);
+  }
+  const runs = topics.flat();
+  const loads =
+    usesObservedAssignment && workload.observation !== null
+      ? listObservedLoads(workload, workload.observation, plan, topics)
+      : [
+          ...listStalledLoads(runs),
+          createLoad(createShares(runs.filter(run => !run.isStalled)), null),
+        ];
+  return {slowestLoads: loads, fastestLoads: loads};
+}
 
-/** Returns the snapshot's assignment while the counts of `plan` match the snapshot. */
-export function findObservedMembers(
-  {observedMembers, partitionCount}: Workload,
-  plan: Pick<RecoveryPlan, 'consumerCount' | 'partitionCount'>,
-): readonly ObservedMember[] | null {
-  return observedMembers?.length === plan.consumerCount && partitionCount === plan.partitionCount
-    ? observedMembers
+/** A measured member needs neither a consumer count nor a rate per consumer. */
+function listMissingInputs(
+  {lag}: Workload,
+  plan: RecoveryPlan,
+  loads: readonly ConsumerLoad[],
+): EstimateInput[] {
+  const hasUnknownRate = loads.some(
+    load => load.consumeRate === null && !load.needsSnapshot && load.shares.length > 0,
+  );
+  const missingInputs: EstimateInput[] = [];
+  if (hasUnknownRate && plan.consumerCount === null) {
+    missingInputs.push('consumers');
+  }
+  if ((hasUnknownRate || plan.consumerCount === 0) && plan.perConsumerRate === null) {
+    missingInputs.push('perConsumerRate');
+  }
+  if (plan.produceRate === null) {
+    missingInputs.push('produceRate');
+  }
+  if (lag === null) {
+    missingInputs.push('lag');
+  }
+  return missingInputs;
+}
+
+/** Unknown values count as 0, so that only "never" is certain when one is missing. */
+function keepCertainDrain(
+  drain: DrainResult | null,
+  {lag, observation}: Workload,
+  {consumerCount, produceRate}: RecoveryPlan,
+): DrainResult | null {
+  if (consumerCount === 0) {
+    // Old offsets on a topic without traffic are not an incident.
+    const isAbandoned = produceRate === 0 && observation !== null;
+    const hasWork = Boolean(produceRate) || (Boolean(lag) && !isAbandoned);
+    return hasWork ? {kind: 'neverDrains', lagGrowthRate: produceRate} : null;
+  }
+  if (drain?.kind === 'neverDrains') {
+    return produceRate === null ? {kind: 'neverDrains', lagGrowthRate: null} : drain;
+  }
+  return lag === null || produceRate === null ? null : drain;
+}
+
+function countActiveConsumers(
+  {observation}: Workload,
+  {consumerCount, assignor}: RecoveryPlan,
+  topics: TopicRuns,
+  assignedLoads: readonly ConsumerLoad[] | null,
+): number {
+  const usableCount = assignedLoads
+    ? sumBy(assignedLoads, load => (isStalledLoad(load) ? 0 : load.consumerCount))
+    : Math.max(observation?.namedMemberCount ?? 0, countUsableConsumers(topics, assignor));
+  return Math.min(consumerCount ?? 0, usableCount);
+}
+
+function findMinDrainSeconds(drain: DrainResult | null, range: LoadRange): number | null {
+  const fastestDrain =
+    range.fastestLoads === range.slowestLoads ? null : combineDrains(range.fastestLoads);
+  return drain !== null &&
+    fastestDrain?.kind === 'drains' &&
+    exceedsLimit(getDrainSeconds(drain), fastestDrain.drainSeconds)
+    ? fastestDrain.drainSeconds
     : null;
 }
 
-/** Requires that `plan.partitionCount` is at least `workload.partitionCount`. */
-export function simulatePlan(workload: Workload, plan: RecoveryPlan): DrainSimulation {
-  return simulateDrain({
-    partitionLags: workload.partitionLags,
-    partitionProduceRates: distributeProduceRate(workload, plan.produceRate, plan.partitionCount),
-    consumerCount: plan.consumerCount,
-    perConsumerRate: plan.perConsumerRate,
-    assignor: workload.assignor,
-    observedMembers: findObservedMembers(workload, plan),
-  });
-}
-
-/** Omits `loads`, so that a retained result holds no per-consumer data. */
-function extractDrainResult(simulation: DrainSimulation): DrainResult {
-  return simulation.kind === 'drains'
-    ? {kind: 'drains', drainSeconds: simulation.drainSeconds}
-    : {kind: 'neverDrains', lagGrowthRate: simulation.lagGrowthRate};
-}
-
+/** The one source of a group's verdict. With `workload.currentPlan` it is as the group runs now. */
 export function estimateRecovery(workload: Workload, plan: RecoveryPlan): RecoveryEstimate {
-  const simulation = simulatePlan(workload, plan);
+  const topics = planTopicRuns(workload, plan);
+  const usesObservedAssignment = keepsObservedAssignment(workload, plan, topics);
+  const range = simulateLoads(workload, plan, topics, usesObservedAssignment);
+  const loads = range.slowestLoads;
+  const drain = keepCertainDrain(combineDrains(loads), workload, plan);
+  const retention = assessRetention(workload, plan, workload.lag === null && workload.observation === null ? [] : loads);
+  const missingInputs = listMissingInputs(workload, plan, loads);
+
+  const {consumerCount, perConsumerRate, produceRate} = plan;
+  const activeCount = countActiveConsumers(
+    workload,
+    plan,
+    topics,
+    usesObservedAssignment ? null : loads,
+  );
+  const evenDrain =
+    consumerCount === null || perConsumerRate === null
+      ? null
+      : calculateDrain(
+          workload.lag ?? 0,
+          calculateNetRate(activeCount * perConsumerRate, produceRate ?? 0),
+        );
+  const input = {workload, plan, loads, drain, retention, missingInputs, usesObservedAssignment};
   return {
     workload,
     plan,
-    aggregate: calculateAggregateDrain(workload.lag, plan),
-    assignment: extractDrainResult(simulation),
-    isLowerBound:
-      workload.stalledPartitions.length > 0 ||
-      workload.unknownLagPartitionCount > 0 ||
-      workload.unknownRatePartitionCount > 0,
-    idleConsumerCount: countIdleConsumers(plan.consumerCount, plan.partitionCount),
-    loads: simulation.loads,
-    retention: findRetentionDeadline(workload, simulation.loads, getDrainSeconds(simulation)),
+    verdict: {
+      state: selectVerdictState(input),
+      isPlan: listChangedFields(plan, workload.currentPlan).length > 0,
+      drain,
+      minDrainSeconds: findMinDrainSeconds(drain, range),
+      isLowerBound: workload.topics.some(
+        topic => topic.unknownLagCount + topic.unknownRateCount > 0,
+      ),
+      expiry: retention.expiry,
+      lag: workload.lag,
+      topicCount: workload.topics.length,
+      startedAt: workload.startedAt,
+      targetSeconds: workload.targetSeconds,
+    },
+    aggregate: keepCertainDrain(evenDrain, workload, plan),
+    loads,
+    usesObservedAssignment,
+    idleConsumerCount: (consumerCount ?? 0) - activeCount,
+    retention,
+    missingInputs,
   };
-}
-
-export function getTargetStatus(
-  {assignment, isLowerBound}: Pick<RecoveryEstimate, 'assignment' | 'isLowerBound'>,
-  recoveryTargetMinutes: number,
-): TargetStatus {
-  if (assignment.kind === 'neverDrains') {
-    return 'neverDrains';
-  }
-  if (isOverTarget(assignment, recoveryTargetMinutes)) {
-    return 'missesTarget';
-  }
-  return isLowerBound ? 'unconfirmed' : 'meetsTarget';
 }

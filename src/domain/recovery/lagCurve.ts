@@ -1,36 +1,24 @@
-import {calculateConsumeRate, calculateNetRate, getDrainSeconds} from './drainFormula';
-import type {RecoveryEstimate} from './estimateRecovery';
-import type {ConsumerLoad} from './simulateDrain';
-
-/** A lag that changes at a constant rate until it drains, repeated `consumerCount` times. */
-export type LagComponent = Pick<ConsumerLoad, 'consumerCount' | 'lag' | 'netRate' | 'drain'>;
-
-/** Returns the whole group as one component, as the aggregate estimate treats it. */
-export function getAggregateComponent({workload, plan, aggregate}: RecoveryEstimate): LagComponent {
-  return {
-    consumerCount: 1,
-    lag: workload.lag,
-    netRate: calculateNetRate(calculateConsumeRate(plan), plan.produceRate),
-    drain: aggregate,
-  };
-}
+import {getNetRate} from './consumerLoad';
+import type {ConsumerLoad} from './recoveryTypes';
 
 /**
- * Returns the total lag at each multiple of `stepSeconds` from 0 to `stepCount`. Components are
- * summed by their last step with lag, so the cost is components + steps and not their product.
+ * Returns the total lag at each multiple of `stepSeconds` from 0 to `stepCount`. Loads are summed
+ * by their last step with lag, so the cost is loads + steps and not their product. The lag of a
+ * consumer that keeps up, or whose rate is unknown, stays as it is.
  */
 export function sampleTotalLag(
-  components: readonly LagComponent[],
+  loads: readonly ConsumerLoad[],
   stepSeconds: number,
   stepCount: number,
 ): number[] {
   const lagSums = new Array<number>(stepCount + 1).fill(0);
   const netRateSums = new Array<number>(stepCount + 1).fill(0);
-  for (const {consumerCount, lag, netRate, drain} of components) {
-    const endSeconds = netRate > 0 ? getDrainSeconds(drain) : Infinity;
+  for (const load of loads) {
+    const loadNetRate = load.keepsUp ? 0 : getNetRate(load);
+    const endSeconds = loadNetRate > 0 ? load.lag / loadNetRate : Infinity;
     const lastStep = Math.min(stepCount, Math.floor(endSeconds / stepSeconds));
-    lagSums[lastStep] = (lagSums[lastStep] ?? 0) + consumerCount * lag;
-    netRateSums[lastStep] = (netRateSums[lastStep] ?? 0) + consumerCount * netRate;
+    lagSums[lastStep] = (lagSums[lastStep] ?? 0) + load.consumerCount * load.lag;
+    netRateSums[lastStep] = (netRateSums[lastStep] ?? 0) + load.consumerCount * loadNetRate;
   }
   const samples: number[] = [];
   let initialLag = 0;

@@ -1,49 +1,39 @@
-import {isOverTarget} from '../findings/risk';
-import {MAX_RATE} from '../limits';
-import {assignPartitions, findConsumerIndex} from './assignors';
-import type {Assignment} from './assignors';
-import {findObservedMembers, simulatePlan} from './estimateRecovery';
-import type {RecoveryEstimate} from './estimateRecovery';
-import {getPartitionValue, isEvenSplit, sumNumbers, sumPartitionValues} from './partitionValues';
-import type {RecoveryPlan} from './recoveryTypes';
-import {distributeProduceRate} from './workload';
+import type {IncrementalTask} from '../../tasks/runTask';
+import {MAX_CONSUMER_COUNT, MAX_RATE} from '../limits';
+import {sumBy} from '../sumBy';
+import {countUsableConsumers} from './assignors';
+import {isOverTarget} from './drainFormula';
+import {estimateRecovery} from './estimateRecovery';
+import {planTopicRuns} from './plannedRuns';
+import type {RecoveryPlan} from './recoveryPlan';
 import type {Workload} from './workload';
 
-// Each search excludes values by their required rate, which is cheap, and then simulates the first
-// remaining ones. A result therefore always agrees with the estimate that the screen shows.
+// Every search tests its candidates with `estimateRecovery`, so its result agrees with the screen.
 
-export type PlanSearch = Pick<RecoveryEstimate, 'workload' | 'plan'> & {targetMinutes: number};
+/** The partitions that the linear part of a search may visit. */
+const MAX_RUN_VISIT_COUNT = 20_000;
 
-/** Keeps rounding error from excluding a value that the simulation accepts. */
-const EXCLUSION_MARGIN = 1 + 1e-9;
+/** A sticky estimate samples up to this many times more assignments than another. */
+const STICKY_COST_FACTOR = 16;
 
-/** Enough to test every consumer count on 1,000 partitions. */
-const MAX_PARTITION_VISIT_COUNT = 1_100_000;
-
-/** Returns the consume rate that drains `lag` in exactly `targetMinutes`. */
-function calculateRequiredRate(lag: number, produceRate: number, targetMinutes: number): number {
-  return produceRate + lag / (targetMinutes * 60);
+export function drainsInTime(workload: Workload, plan: RecoveryPlan): boolean {
+  const {drain} = estimateRecovery(workload, plan).verdict;
+  return drain !== null && !isOverTarget(drain, workload.targetSeconds);
 }
 
-/** Exponential search for the integer at which `predicate` changes from false to true. */
-function findFirstInteger(
+/** Bisects for the integer at which `predicate` changes from false to true. */
+export function* findFirstInteger(
   minimum: number,
   maximum: number,
   predicate: (value: number) => boolean,
-): number | null {
-  if (minimum > maximum) {
+): IncrementalTask<number | null> {
+  if (minimum > maximum || !predicate(maximum)) {
     return null;
   }
   let low = minimum;
-  let high = minimum;
-  while (!predicate(high)) {
-    if (high === maximum) {
-      return null;
-    }
-    low = high + 1;
-    high = Math.min(maximum, 2 * high - minimum + 1);
-  }
+  let high = maximum;
   while (low < high) {
+    yield 0;
     const middle = Math.floor((low + high) / 2);
     if (predicate(middle)) {
       high = middle;
@@ -54,139 +44,107 @@ function findFirstInteger(
   return high;
 }
 
-function meetsTarget(search: PlanSearch, changes: Partial<RecoveryPlan>): boolean {
-  const simulation = simulatePlan(search.workload, {...search.plan, ...changes});
-  return !isOverTarget(simulation, search.targetMinutes);
+/** Returns the count at which every partition that can have its own consumer has one. */
+export function getMaxUsefulConsumerCount(workload: Workload, plan: RecoveryPlan): number {
+  const topics = planTopicRuns(workload, plan);
+  const {pools = [], namedMemberCount = 0} = workload.observation ?? {};
+  const poolCounts = pools.map(({members, topicNames}) => {
+    const poolTopics = topics.filter(([run]) => run && topicNames.has(run.topicName));
+    const scale = countUsableConsumers(poolTopics, plan.assignor) / members.length;
+    return Math.ceil(scale) * namedMemberCount;
+  });
+  const usableCount = countUsableConsumers(topics, plan.assignor);
+  return Math.min(
+    MAX_CONSUMER_COUNT,
+    poolCounts.reduce((max, count) => Math.max(max, count), usableCount),
+  );
 }
 
-/** An even split simulates in constant time, and its drain time is monotonic in both counts. */
-function hasEvenSplit(workload: Workload): boolean {
-  return isEvenSplit(workload.partitionLags) && isEvenSplit(workload.produceShares);
-}
-
-type RequiredRates = {rates: number[]; maxRatePartition: number; maxRate: number};
-
-function calculateRequiredRates(search: PlanSearch, partitionCount: number): RequiredRates {
-  const {workload, plan, targetMinutes} = search;
-  const produceRates = distributeProduceRate(workload, plan.produceRate, partitionCount);
-  const rates: number[] = [];
-  let maxRate = 0;
-  for (let partition = 0; partition < partitionCount; partition += 1) {
-    const lag = getPartitionValue(workload.partitionLags, partition);
-    const produceRate = getPartitionValue(produceRates, partition);
-    const rate = calculateRequiredRate(lag, produceRate, targetMinutes);
-    rates.push(rate);
-    maxRate = rate > maxRate ? rate : maxRate;
+/** No assignment is faster than an even one. Pools differ in rate, so they have no such bound. */
+function calculateMinConsumerCount(workload: Workload, plan: RecoveryPlan): number {
+  if (workload.observation?.pools.length || workload.isRateLowerBound || !plan.perConsumerRate) {
+    return 1;
   }
-  return {rates, maxRatePartition: rates.indexOf(maxRate), maxRate};
+  const requiredRate = sumBy(
+    planTopicRuns(workload, plan).flat(),
+    run => (run.produceRate + run.lag / workload.targetSeconds) * run.partitionCount,
+  );
+  return Math.floor(requiredRate / plan.perConsumerRate);
 }
 
 /**
- * Counts the consumers before the first one that requires more than `rateLimit`. It starts at the
- * consumer of `maxRatePartition`, which is the most likely to do so.
+ * Returns the fewest consumers, from `minCount` in multiples of `step`, that meet the target.
+ * Under skew more consumers can be slower, so counts are tested in order. After
+ * `MAX_RUN_VISIT_COUNT` the search bisects: its result still meets the target while one step less
+ * does not, but a lower count may meet it too.
  */
-function countConsumersWithinLimit(
-  {rates, maxRatePartition}: RequiredRates,
-  assignment: Assignment,
-  rateLimit: number,
-): number {
-  const startIndex = findConsumerIndex(assignment, maxRatePartition);
-  for (let count = 0; count < assignment.consumerCount; count += 1) {
-    const consumerIndex = (startIndex + count) % assignment.consumerCount;
-    if (sumPartitionValues(rates, assignPartitions(assignment, consumerIndex)) > rateLimit) {
-      return count;
-    }
-  }
-  return assignment.consumerCount;
-}
-
-/**
- * Under skew, drain time is not monotonic in the consumer count, so counts are tested in order.
- * After `MAX_PARTITION_VISIT_COUNT` the search bisects: its result still meets the target while
- * one consumer less does not, but a lower count may meet it too.
- */
-export function findFewestConsumers(search: PlanSearch): number | null {
-  const {workload, plan} = search;
-  const {partitionCount} = plan;
-  const isSufficient = (consumerCount: number): boolean => meetsTarget(search, {consumerCount});
-  if (hasEvenSplit(workload)) {
-    return findFirstInteger(1, partitionCount, isSufficient);
-  }
-  if (!isSufficient(partitionCount)) {
+export function* findFewestConsumers(
+  workload: Workload,
+  plan: RecoveryPlan,
+  minCount: number,
+  step: number,
+): IncrementalTask<number | null> {
+  const isSufficient = (stepCount: number): boolean =>
+    drainsInTime(workload, {...plan, consumerCount: stepCount * step});
+  const firstStepCount = Math.ceil(Math.max(1, minCount) / step);
+  const maxCount = Math.max(minCount, getMaxUsefulConsumerCount(workload, plan));
+  const maxStepCount = Math.min(Math.ceil(maxCount / step), Math.floor(MAX_CONSUMER_COUNT / step));
+  if (firstStepCount > maxStepCount || !isSufficient(maxStepCount)) {
     return null;
   }
-
-  const requiredRates = calculateRequiredRates(search, partitionCount);
-  const rateLimit = plan.perConsumerRate * EXCLUSION_MARGIN;
-  let visitCount = 0;
-  function isFeasible(consumerCount: number): boolean {
-    if (findObservedMembers(workload, {consumerCount, partitionCount}) !== null) {
-      return true;
+  const runCount = sumBy(workload.topics, topic => topic.runs.length);
+  const visitsPerTest = (runCount + 10) * (plan.assignor === 'sticky' ? STICKY_COST_FACTOR : 1);
+  const boundStepCount = Math.floor(calculateMinConsumerCount(workload, plan) / step);
+  let stepCount = Math.min(maxStepCount, Math.max(firstStepCount, boundStepCount));
+  const linearEnd = Math.min(maxStepCount, stepCount + MAX_RUN_VISIT_COUNT / visitsPerTest);
+  for (; stepCount < linearEnd; stepCount += 1) {
+    yield 0;
+    if (isSufficient(stepCount)) {
+      return stepCount * step;
     }
-    const assignment = {assignor: workload.assignor, partitionCount, consumerCount};
-    const passedCount = countConsumersWithinLimit(requiredRates, assignment, rateLimit);
-    visitCount += ((passedCount + 1) * partitionCount) / consumerCount;
-    return passedCount === consumerCount;
   }
+  return ((yield* findFirstInteger(stepCount, maxStepCount, isSufficient)) ?? maxStepCount) * step;
+}
 
-  let consumerCount = Math.max(1, Math.ceil(sumNumbers(requiredRates.rates) / rateLimit));
-  while (consumerCount < partitionCount && visitCount < MAX_PARTITION_VISIT_COUNT) {
-    if (isFeasible(consumerCount) && isSufficient(consumerCount)) {
-      return consumerCount;
+/** Whole messages per second, or finer steps for a `rate` that those cannot resolve. */
+function getStepsPerUnit(rate: number): number {
+  return rate > 0 && rate < 10 ? Math.min(10_000, 10 ** Math.ceil(2 - Math.log10(rate))) : 1;
+}
+
+export function* findLowestPerConsumerRate(
+  workload: Workload,
+  plan: RecoveryPlan,
+  presentRate: number,
+): IncrementalTask<number | null> {
+  const stepsPerUnit = getStepsPerUnit(presentRate);
+  const isSufficient = (stepCount: number): boolean =>
+    drainsInTime(workload, {...plan, perConsumerRate: stepCount / stepsPerUnit});
+  let low = Math.floor(presentRate * stepsPerUnit) + 1;
+  while (low <= MAX_RATE * stepsPerUnit) {
+    const high = Math.min(low * 4, MAX_RATE * stepsPerUnit);
+    const stepCount = yield* findFirstInteger(low, high, isSufficient);
+    if (stepCount !== null) {
+      return stepCount / stepsPerUnit;
     }
-    consumerCount += 1;
+    yield 0;
+    low = high + 1;
   }
-  const feasibleCount = findFirstInteger(consumerCount, partitionCount, isFeasible);
-  return findFirstInteger(feasibleCount ?? partitionCount, partitionCount, isSufficient);
+  return null;
 }
 
-/** Returns the fewest partitions above the plan's that meet the target with one consumer each. */
-export function findFewestPartitions(search: PlanSearch, maxCount: number): number | null {
-  const rateLimit = search.plan.perConsumerRate * EXCLUSION_MARGIN;
-  const isFeasible = (count: number): boolean =>
-    hasEvenSplit(search.workload) || calculateRequiredRates(search, count).maxRate <= rateLimit;
-  const minCount = isFeasible(Math.max(maxCount, search.plan.partitionCount))
-    ? findFirstInteger(search.plan.partitionCount + 1, maxCount, isFeasible)
-    : null;
-  if (minCount === null) {
-    return null;
-  }
-  return findFirstInteger(minCount, maxCount, count =>
-    meetsTarget(search, {partitionCount: count, consumerCount: count}),
+/** Several topics are throttled by one whole percentage. */
+export function* findHighestProduceRate(
+  workload: Workload,
+  plan: RecoveryPlan,
+  presentRate: number,
+): IncrementalTask<number | null> {
+  const stepsPerUnit = getStepsPerUnit(presentRate);
+  const isPercentage = workload.topics.length > 1;
+  const stepCount = isPercentage ? 100 : Math.ceil(presentRate * stepsPerUnit);
+  const getRate = (reduction: number): number =>
+    isPercentage ? (presentRate * (100 - reduction)) / 100 : (stepCount - reduction) / stepsPerUnit;
+  const reduction = yield* findFirstInteger(1, stepCount, value =>
+    drainsInTime(workload, {...plan, produceRate: getRate(value)}),
   );
-}
-
-/** `loads` are those of `search.plan`. */
-export function findLowestPerConsumerRate(
-  search: PlanSearch,
-  loads: RecoveryEstimate['loads'],
-): number | null {
-  const requiredRate = loads.reduce(
-    (rate, load) =>
-      Math.max(rate, calculateRequiredRate(load.lag, load.produceRate, search.targetMinutes)),
-    0,
-  );
-  return findFirstInteger(Math.ceil(requiredRate / EXCLUSION_MARGIN), MAX_RATE, perConsumerRate =>
-    meetsTarget(search, {perConsumerRate}),
-  );
-}
-
-/** `loads` are those of `search.plan`. */
-export function findHighestProduceRate(
-  search: PlanSearch,
-  loads: RecoveryEstimate['loads'],
-): number | null {
-  if (!meetsTarget(search, {produceRate: 0})) {
-    return null;
-  }
-  const rateLimit = search.plan.perConsumerRate * EXCLUSION_MARGIN;
-  const maxFraction = loads.reduce((fraction, {lag, produceRate}) => {
-    const availableRate = rateLimit - calculateRequiredRate(lag, 0, search.targetMinutes);
-    return produceRate === 0 ? fraction : Math.min(fraction, availableRate / produceRate);
-  }, 1);
-  const maxRate = Math.floor(search.plan.produceRate * maxFraction);
-  const reduction = findFirstInteger(0, maxRate, value =>
-    meetsTarget(search, {produceRate: maxRate - value}),
-  );
-  return reduction === null ? null : maxRate - reduction;
+  return reduction === null ? null : getRate(reduction);
 }

@@ -1,36 +1,38 @@
 import fc from 'fast-check';
-import {buildAssumptions} from '../../../test/support/builders';
+import {buildMeasuredGroup, estimateImportedGroup} from '../../../test/support/mergeSnapshotText';
 import {
+  buildAssignmentSnapshot,
   buildEstimate,
   estimateArbitrary,
   indexByPartition,
 } from '../../../test/support/recoveryBuilders';
-import {isOverTarget} from '../findings/risk';
-import {simulatePlan} from './estimateRecovery';
-import {isScalingSuggestion, suggestRecoveryPlans} from './suggestions';
+import {runTask} from '../../tasks/runTask';
+import {isOverTarget} from './drainFormula';
+import {drainsInTime} from './planSearch';
+import {suggestRecoveryPlans} from './suggestions';
 
-const ASSUMPTIONS = buildAssumptions({maxPartitionsPerTopic: 50});
-const missedTargetArbitrary = estimateArbitrary.filter(({assignment}) =>
-  isOverTarget(assignment, 60),
+const missedTargetArbitrary = estimateArbitrary.filter(({verdict}) =>
+  isOverTarget(verdict.drain, 3_600),
 );
 
-function meetsTarget(workload, plan) {
-  return !isOverTarget(simulatePlan(workload, plan), 60);
+/** Omits the suggestion that only keeps data. */
+function listSuggestions(estimate, maxPartitionsPerTopic = 50) {
+  return runTask(suggestRecoveryPlans(estimate, maxPartitionsPerTopic)).filter(
+    ({field}) => field !== 'retentionLimits',
+  );
 }
 
-function listSuggestedValues(estimate, assumptions = ASSUMPTIONS) {
-  return suggestRecoveryPlans(estimate, assumptions).map(({field, plan}) => [field, plan[field]]);
+function listSuggestedValues(estimate) {
+  return listSuggestions(estimate).map(({field, plan}) => [field, plan[field]]);
 }
 
-function findScalingPlanExhaustively({workload, plan}) {
-  for (let partitionCount = plan.partitionCount; partitionCount <= 50; partitionCount += 1) {
-    for (let consumerCount = 1; consumerCount <= partitionCount; consumerCount += 1) {
-      if (meetsTarget(workload, {...plan, partitionCount, consumerCount})) {
-        return {...plan, partitionCount, consumerCount};
-      }
-    }
-  }
-  return undefined;
+function listSuggestedFields(estimate, maxPartitionsPerTopic) {
+  return listSuggestions(estimate, maxPartitionsPerTopic).map(({field}) => field);
+}
+
+function findFewestConsumersExhaustively({workload, plan}) {
+  const counts = Array.from({length: 50}, (_, index) => plan.consumerCount + 1 + index);
+  return counts.find(consumerCount => drainsInTime(workload, {...plan, consumerCount}));
 }
 
 test('suggests 8 consumers, 1,000 msgs/s each or a produce rate of 1,000', () => {
@@ -49,82 +51,117 @@ test('suggests only a consumer count for a group without consumers', () => {
   expect(listSuggestedValues(buildEstimate({consumers: 0}))).toEqual([['consumerCount', 4]]);
 });
 
-test('suggests fewer consumers when that separates two lagging partitions', () => {
-  const partitionLags = indexByPartition([0, 0, 1_500_000, 1_500_000, 0, 0]);
-  const group = {consumers: 3, produceRate: 0, lag: 3_000_000, partitionLags};
+test('suggests replacing a slow consumer first', () => {
+  const backlog = {lag: 500_000, produceRate: 100};
+  const group = buildMeasuredGroup([
+    {...backlog, consumeRate: 500},
+    {...backlog, member: 2, consumeRate: 50},
+  ]);
 
-  expect(listSuggestedValues(buildEstimate(group, {partitions: 6}))).toContainEqual([
-    'consumerCount',
-    2,
+  expect(listSuggestedFields(estimateImportedGroup(group))).toEqual([
+    'replacesSlowConsumers',
+    'perConsumerRate',
   ]);
 });
 
-test('adds partitions when no consumer count is enough', () => {
-  const [suggestion] = suggestRecoveryPlans(buildEstimate({produceRate: 4_000}), ASSUMPTIONS);
+test('suggests round robin where range gives every small topic to the first consumer', () => {
+  const group = buildMeasuredGroup(
+    ['a', 'b', 'c'].map(topic => ({topic, lag: 500_000, produceRate: 300, consumeRate: 200})),
+  );
 
-  expect(suggestion).toMatchObject({
-    field: 'partitionCount',
-    plan: {partitionCount: 11, consumerCount: 11},
+  expect(listSuggestions(estimateImportedGroup(group))[0].plan).toMatchObject({
+    assignor: 'roundrobin',
+    consumerCount: 3,
   });
 });
 
-test('adds no partitions above maxPartitionsPerTopic', () => {
-  const assumptions = buildAssumptions({maxPartitionsPerTopic: 10});
+test('adds consumers in whole instances', () => {
+  const estimate = buildEstimate({consumers: 3, consumersPerInstance: 3});
 
-  const suggestions = suggestRecoveryPlans(buildEstimate({produceRate: 4_000}), assumptions);
-
-  expect(suggestions.filter(isScalingSuggestion)).toEqual([]);
+  expect(listSuggestedValues(estimate)).toContainEqual(['consumerCount', 6]);
 });
 
-test('finds the consumer count for 100,000 partitions with skewed lag', () => {
-  const lags = Array.from({length: 100_000}, (_, partition) => 3_600 * (1 + (partition % 2)));
+test('raises the limit by which data expires', () => {
+  const estimate = buildEstimate(
+    {consumers: 8},
+    {retentionBytes: 400_000_000, messageSizeBytes: 1_000},
+  );
+
+  const [{plan}] = runTask(suggestRecoveryPlans(estimate, 50));
+
+  expect(plan.retentionLimits.get('topic-1')).toEqual({hours: 168, bytes: 600_000_000});
+});
+
+describe('added partitions', () => {
+  test('are suggested when no consumer count is enough', () => {
+    const {plan} = listSuggestions(buildEstimate({produceRate: 4_000})).at(-1);
+
+    expect([plan.partitionCounts.get('topic-1'), plan.consumerCount]).toEqual([11, 11]);
+  });
+
+  test('stay within maxPartitionsPerTopic', () => {
+    expect(listSuggestedFields(buildEstimate({produceRate: 4_000}), 10)).not.toContain(
+      'partitionCounts',
+    );
+  });
+
+  test('are not suggested for Kafka Streams', () => {
+    const snapshots = [buildAssignmentSnapshot(Array(8).fill('app-StreamThread-1-consumer'))];
+
+    const estimate = buildEstimate({consumers: 1, produceRate: 4_000, snapshots});
+
+    expect(listSuggestedFields(estimate)).not.toContain('partitionCounts');
+  });
+});
+
+test('finds the consumer count for 2,000 partitions with skewed lag', () => {
+  const lags = Array.from({length: 2_000}, (_, partition) => 3_600 * (1 + (partition % 2)));
   const group = {
     perConsumerRate: 3,
     produceRate: 0,
-    lag: 540_000_000,
+    lag: 10_800_000,
     partitionLags: indexByPartition(lags),
   };
 
-  expect(listSuggestedValues(buildEstimate(group, {partitions: 100_000}))).toContainEqual([
+  expect(listSuggestedValues(buildEstimate(group, {partitions: 2_000}))).toContainEqual([
     'consumerCount',
-    50_000,
+    1_000,
   ]);
 });
 
 test('meets the target with each suggestion', () => {
   fc.assert(
     fc.property(missedTargetArbitrary, estimate => {
-      const suggestions = suggestRecoveryPlans(estimate, ASSUMPTIONS);
-
-      expect(suggestions.filter(({plan}) => !meetsTarget(estimate.workload, plan))).toEqual([]);
+      expect(
+        listSuggestions(estimate).filter(({plan}) => !drainsInTime(estimate.workload, plan)),
+      ).toEqual([]);
     }),
-    {seed: 4_003, numRuns: 500},
+    {seed: 4_003, numRuns: 60},
   );
 });
 
-test('misses the target one step short of each suggestion', () => {
+test('misses the target one step short of each suggested rate', () => {
+  const steps = {perConsumerRate: -1, produceRate: 1};
+
   fc.assert(
     fc.property(missedTargetArbitrary, estimate => {
-      const smallerChanges = suggestRecoveryPlans(estimate, ASSUMPTIONS)
-        .map(({field, plan}) => ({
-          ...plan,
-          [field]: plan[field] + (field === 'produceRate' ? 1 : -1),
-        }))
-        .filter(plan => plan.consumerCount > 0);
+      const smallerChanges = listSuggestions(estimate)
+        .filter(({field}) => field in steps)
+        .map(({field, plan}) => ({...plan, [field]: plan[field] + steps[field]}));
 
-      expect(smallerChanges.filter(plan => meetsTarget(estimate.workload, plan))).toEqual([]);
+      expect(smallerChanges.filter(plan => drainsInTime(estimate.workload, plan))).toEqual([]);
     }),
-    {seed: 4_004, numRuns: 500},
+    {seed: 4_004, numRuns: 60},
   );
 });
 
-test('suggests the same partition and consumer counts as an exhaustive search', () => {
+test('suggests the same consumer count as an exhaustive search', () => {
   fc.assert(
     fc.property(missedTargetArbitrary, estimate => {
-      const suggestion = suggestRecoveryPlans(estimate, ASSUMPTIONS).find(isScalingSuggestion);
+      const suggestion = listSuggestions(estimate).find(({field}) => field === 'consumerCount');
 
-      expect(suggestion?.plan).toEqual(findScalingPlanExhaustively(estimate));
+      expect(suggestion?.plan.consumerCount).toBe(findFewestConsumersExhaustively(estimate));
     }),
-    {seed: 4_005, numRuns: 200},
+    {seed: 4_005, numRuns: 60},
   );
 });

@@ -1,66 +1,177 @@
-import {isOverTarget} from '../findings/risk';
-import type {AssumptionValues} from '../schemas';
+import type {IncrementalTask} from '../../tasks/runTask';
+import {isInternalTopic} from '../capacity/capacity';
+import {ASSIGNORS} from '../schemas';
+import {isKafkaStreamsGroup} from '../workspace/subscriptions';
+import {isOverTarget} from './drainFormula';
 import {estimateRecovery} from './estimateRecovery';
 import type {RecoveryEstimate} from './estimateRecovery';
+import {getPlannedPartitionCount} from './plannedRuns';
 import {
+  drainsInTime,
   findFewestConsumers,
-  findFewestPartitions,
+  findFirstInteger,
   findHighestProduceRate,
   findLowestPerConsumerRate,
+  getMaxUsefulConsumerCount,
 } from './planSearch';
-import type {PlanSearch} from './planSearch';
-import type {PlanField} from './planValues';
-import type {DrainResult, RecoveryPlan} from './recoveryTypes';
+import type {PlanField, RecoveryPlan} from './recoveryPlan';
+import type {Verdict} from './verdict';
+import {getConsumersPerInstance} from './workload';
+import type {Workload} from './workload';
 
-/** `plan` changes `field`. With `partitionCount` it may change the consumer count too. */
-export type Suggestion = {field: PlanField; plan: RecoveryPlan; drain: DrainResult};
+/** `plan` changes `field`. With an assignor or partitions it may change the consumer count too. */
+export type Suggestion = {field: PlanField; plan: RecoveryPlan; verdict: Verdict};
 
-function createSuggestion(
-  search: PlanSearch,
-  field: PlanField,
-  value: number | null,
-): Suggestion | null {
-  if (value === null) {
-    return null;
-  }
-  const plan = {...search.plan, [field]: value};
-  return {field, plan, drain: estimateRecovery(search.workload, plan).assignment};
+type Search = {workload: Workload; plan: RecoveryPlan};
+type PlanTask = IncrementalTask<RecoveryPlan | null>;
+
+const RETENTION_FACTORS = [1.5, 2, 3, 5, 10, 25, 50, 100, 1_000];
+
+/** Where the lag never drains, more retention only delays the loss. This is the delay to aim for. */
+const MIN_GAINED_SECONDS = 8 * 3_600;
+
+function* addConsumers({workload, plan}: Search, minCount: number): PlanTask {
+  const step = getConsumersPerInstance(workload);
+  const consumerCount = yield* findFewestConsumers(workload, plan, minCount, step);
+  return consumerCount === null ? null : {...plan, consumerCount};
 }
 
-function suggestMorePartitions(search: PlanSearch, maxPartitionCount: number): Suggestion | null {
-  const partitionCount = findFewestPartitions(search, maxPartitionCount);
-  if (partitionCount === null) {
-    return null;
+/** Returns the assignor that needs the fewest consumers, if that is below `countToBeat`. */
+function* changeAssignor({workload, plan}: Search, countToBeat: number): PlanTask {
+  let bestPlan: RecoveryPlan | null = null;
+  for (const assignor of ASSIGNORS.filter(candidate => candidate !== plan.assignor)) {
+    const search = {workload, plan: {...plan, assignor}};
+    const scaledPlan = yield* addConsumers(search, plan.consumerCount ?? 1);
+    if (
+      scaledPlan?.consumerCount &&
+      scaledPlan.consumerCount < (bestPlan?.consumerCount ?? countToBeat)
+    ) {
+      bestPlan = scaledPlan;
+    }
   }
-  const suggestion = suggestConsumerCount({...search, plan: {...search.plan, partitionCount}});
-  return suggestion && {...suggestion, field: 'partitionCount'};
+  return bestPlan;
 }
 
-function suggestConsumerCount(search: PlanSearch): Suggestion | null {
-  return createSuggestion(search, 'consumerCount', findFewestConsumers(search));
+function maximizeConsumers(workload: Workload, plan: RecoveryPlan): RecoveryPlan {
+  return {...plan, consumerCount: getMaxUsefulConsumerCount(workload, plan)};
 }
 
-/** Lists each smallest single change that meets the target. It is empty for a plan on time. */
-export function suggestRecoveryPlans(
-  {workload, plan, assignment, loads}: RecoveryEstimate,
-  {recoveryTargetMinutes, maxPartitionsPerTopic}: AssumptionValues,
-): Suggestion[] {
-  if (!isOverTarget(assignment, recoveryTargetMinutes)) {
-    return [];
-  }
-  const search = {workload, plan, targetMinutes: recoveryTargetMinutes};
-  const suggestions = [
-    suggestConsumerCount(search) ?? suggestMorePartitions(search, maxPartitionsPerTopic),
-  ];
-  if (plan.consumerCount > 0) {
-    suggestions.push(
-      createSuggestion(search, 'perConsumerRate', findLowestPerConsumerRate(search, loads)),
-      createSuggestion(search, 'produceRate', findHighestProduceRate(search, loads)),
+/** Grows the topics that stay late with the most consumers, all by the same ratio. */
+function* addPartitions({workload, plan}: Search, maxPartitionCount: number): PlanTask {
+  const {loads} = estimateRecovery(
+    workload,
+    maximizeConsumers(workload, {...plan, assignor: 'roundrobin'}),
+  );
+  const lateTopicNames = new Set(
+    loads
+      .filter(load => isOverTarget(load.drain, workload.targetSeconds))
+      .flatMap(load => load.shares.map(({run}) => run.topicName)),
+  );
+  const lateTopics = workload.topics
+    .filter(({topicName}) => lateTopicNames.has(topicName) && !isInternalTopic(topicName))
+    .flatMap(topic =>
+      topic.topic ? {id: topic.topic.id, count: getPlannedPartitionCount(topic, plan)} : [],
     );
+  const largestCount = lateTopics.reduce((max, {count}) => Math.max(max, count), 0);
+
+  function growTopics(largestGrownCount: number): RecoveryPlan {
+    const partitionCounts = new Map(plan.partitionCounts);
+    lateTopics.forEach(({id, count}) =>
+      partitionCounts.set(id, Math.ceil((count * largestGrownCount) / largestCount)),
+    );
+    return {...plan, partitionCounts};
   }
-  return suggestions.filter(suggestion => suggestion !== null);
+
+  const grownCount = yield* findFirstInteger(
+    largestCount + 1,
+    lateTopics.length === 0 ? 0 : maxPartitionCount,
+    count => drainsInTime(workload, maximizeConsumers(workload, growTopics(count))),
+  );
+  return grownCount === null
+    ? null
+    : yield* addConsumers({workload, plan: growTopics(grownCount)}, 1);
 }
 
-export function isScalingSuggestion({field}: Suggestion): boolean {
-  return field === 'consumerCount' || field === 'partitionCount';
+function* raiseRetention({workload, plan, retention}: RecoveryEstimate): PlanTask {
+  const topicNames = new Set(retention.endangeredTopicNames);
+  const topics = workload.topics.filter(topic => topicNames.has(topic.topicName));
+  const minDeadline = (retention.expiry?.deadlineSeconds ?? 0) + MIN_GAINED_SECONDS;
+  for (const factor of topics.length === 0 ? [] : RETENTION_FACTORS) {
+    yield 0;
+    const scaleLimit = (limit: number | null): number | null =>
+      limit && Math.min(Number.MAX_SAFE_INTEGER, Math.ceil(limit * factor));
+    // The smallest change comes first: one kind of limit, and then both.
+    for (const fields of [['bytes'], ['hours'], ['bytes', 'hours']] as const) {
+      const retentionLimits = new Map(plan.retentionLimits);
+      for (const {topic, retention: currentLimits} of topics) {
+        const limits = {...((topic && plan.retentionLimits.get(topic.id)) ?? currentLimits)};
+        fields.forEach(field => (limits[field] = scaleLimit(limits[field])));
+        retentionLimits.set(topic?.id ?? '', limits);
+      }
+      const raisedPlan = {...plan, retentionLimits};
+      const {verdict, retention: outlook} = estimateRecovery(workload, raisedPlan);
+      const isDelayed =
+        verdict.drain?.kind === 'neverDrains' &&
+        (verdict.expiry?.deadlineSeconds ?? 0) >= minDeadline;
+      if (outlook.endangeredTopicNames.length === 0 || isDelayed) {
+        return raisedPlan;
+      }
+    }
+  }
+  return null;
+}
+
+/** Lists the smallest changes that meet the target or keep the data, reversible ones first. */
+export function* suggestRecoveryPlans(
+  estimate: RecoveryEstimate,
+  maxPartitionsPerTopic: number,
+): IncrementalTask<Suggestion[]> {
+  const {workload, plan, verdict} = estimate;
+  const {consumerCount, perConsumerRate, produceRate} = plan;
+  const plansByField = new Map<PlanField, RecoveryPlan | null>();
+  // No change of capacity moves a stalled partition.
+  const needsCapacity =
+    isOverTarget(verdict.drain, workload.targetSeconds) && verdict.state.kind !== 'stalled';
+  const isStreams = isKafkaStreamsGroup(workload.group);
+
+  if (workload.group.slowMembers.length > 0 && !plan.replacesSlowConsumers) {
+    plansByField.set('replacesSlowConsumers', {...plan, replacesSlowConsumers: true});
+  }
+  if (needsCapacity) {
+    const scaledPlan = yield* addConsumers(estimate, (consumerCount ?? 0) + 1);
+    plansByField.set('consumerCount', scaledPlan);
+    if (!isStreams && !workload.observation?.commitsWithoutMembers) {
+      const countToBeat = scaledPlan?.consumerCount ?? Infinity;
+      plansByField.set('assignor', yield* changeAssignor(estimate, countToBeat));
+    }
+  }
+  if (needsCapacity && consumerCount !== 0 && perConsumerRate !== null) {
+    const rate = yield* findLowestPerConsumerRate(workload, plan, perConsumerRate);
+    plansByField.set('perConsumerRate', rate === null ? null : {...plan, perConsumerRate: rate});
+  }
+  if (needsCapacity && consumerCount !== 0 && produceRate) {
+    const rate = yield* findHighestProduceRate(workload, plan, produceRate);
+    plansByField.set('produceRate', rate === null ? null : {...plan, produceRate: rate});
+  }
+  plansByField.set('retentionLimits', yield* raiseRetention(estimate));
+  const canScale = plansByField.get('consumerCount') ?? plansByField.get('assignor');
+  if (needsCapacity && !canScale && !isStreams && !workload.isRateLowerBound) {
+    // Partitions are permanent, so they never make up for a consumer that can be replaced.
+    const healthyPlan = {...plan, replacesSlowConsumers: workload.group.slowMembers.length > 0};
+    const search = {workload, plan: healthyPlan};
+    const scaledPlan = healthyPlan.replacesSlowConsumers
+      ? yield* addConsumers(search, consumerCount ?? 1)
+      : null;
+    if (scaledPlan === null) {
+      plansByField.set('partitionCounts', yield* addPartitions(search, maxPartitionsPerTopic));
+    } else if (scaledPlan.consumerCount !== consumerCount) {
+      plansByField.set('consumerCount', scaledPlan);
+    }
+  }
+
+  return Array.from(plansByField).flatMap(([field, suggestedPlan]) =>
+    suggestedPlan === null
+      ? []
+      : {field, plan: suggestedPlan, verdict: estimateRecovery(workload, suggestedPlan).verdict},
+  );
 }

@@ -1,8 +1,14 @@
-import {buildGroup, buildTopic} from '../../../test/support/builders';
+import {buildAssumptions, buildGroup, buildTopic} from '../../../test/support/builders';
+import {createEntityLookup} from '../workspace/workspaceData';
 import {summarizeRecovery} from './summarizeRecovery';
 
+function summarizeScenario(scenario, groupOverrides, topicOverrides = {}) {
+  const lookup = createEntityLookup({topics: [buildTopic(topicOverrides)], groups: []});
+  return summarizeRecovery(buildGroup(groupOverrides), lookup, buildAssumptions(), scenario);
+}
+
 function summarizeCurrent(groupOverrides) {
-  return summarizeRecovery(buildGroup(groupOverrides), buildTopic(), 'current');
+  return summarizeScenario('current', groupOverrides);
 }
 
 test('ignores proposals in the current scenario', () => {
@@ -10,19 +16,19 @@ test('ignores proposals in the current scenario', () => {
 });
 
 test('applies proposals in the proposed scenario', () => {
-  const summary = summarizeRecovery(buildGroup({proposedConsumers: 8}), buildTopic(), 'proposed');
+  const summary = summarizeScenario('proposed', {proposedConsumers: 8});
 
   expect(summary.aggregate.drainSeconds).toBe(1_200);
 });
 
 test('uses the current partition count for a proposed decrease', () => {
-  const summary = summarizeRecovery(buildGroup(), buildTopic({proposedPartitions: 2}), 'proposed');
+  const summary = summarizeScenario('proposed', {}, {proposedPartitions: 2});
 
-  expect(summary.assignment.drainSeconds).toBe(3_600);
+  expect(summary.verdict.drain.drainSeconds).toBe(3_600);
 });
 
 test('gives every consumer of an unlinked group a partition', () => {
-  const summary = summarizeRecovery(buildGroup({topicId: null, consumers: 12}), null, 'current');
+  const summary = summarizeCurrent({topicId: null, consumers: 12});
 
   expect(summary).toMatchObject({aggregate: {drainSeconds: 720}, idleConsumerCount: 0});
 });
@@ -41,7 +47,10 @@ describe('unknown values', () => {
   test.each(['consumers', 'perConsumerRate', 'produceRate', 'lag'])(
     'gives no estimate when %s is null',
     field => {
-      expect(summarizeCurrent({[field]: null})).toMatchObject({aggregate: null, assignment: null});
+      expect(summarizeCurrent({[field]: null})).toMatchObject({
+        aggregate: null,
+        verdict: {drain: null},
+      });
     },
   );
 
@@ -52,7 +61,7 @@ describe('unknown values', () => {
   });
 
   test('gives no retention deadline with unknown lag', () => {
-    expect(summarizeCurrent({lag: null, produceRate: 3_000}).retentionDeadlineSeconds).toBeNull();
+    expect(summarizeCurrent({lag: null, produceRate: 3_000}).verdict.expiry).toBeNull();
   });
 
   test('counts idle consumers with unknown rates', () => {
@@ -67,14 +76,15 @@ describe('0 consumers', () => {
     expect(aggregate).toEqual({kind: 'neverDrains', lagGrowthRate: null});
   });
 
-  test('has nothing to drain without lag', () => {
-    expect(summarizeCurrent({consumers: 0, lag: 0}).aggregate).toEqual({
-      kind: 'drains',
-      drainSeconds: 0,
-    });
+  test('never drains the messages that still arrive', () => {
+    expect(summarizeCurrent({consumers: 0, lag: 0}).aggregate.kind).toBe('neverDrains');
   });
 
-  test('gives no estimate with unknown lag', () => {
-    expect(summarizeCurrent({consumers: 0, lag: null}).aggregate).toBeNull();
+  test('has no drain without lag or traffic', () => {
+    expect(summarizeCurrent({consumers: 0, lag: 0, produceRate: 0}).aggregate).toBeNull();
+  });
+
+  test('gives no estimate with unknown lag and traffic', () => {
+    expect(summarizeCurrent({consumers: 0, lag: null, produceRate: null}).aggregate).toBeNull();
   });
 });

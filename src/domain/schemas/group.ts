@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {MAX_CONSUMER_COUNT, MAX_GROUP_ID_LENGTH, MAX_PARTITION_COUNT} from '../limits';
+import {MAX_CONSUMER_COUNT, MAX_GROUP_ID_LENGTH} from '../limits';
 import {
   createCountSchema,
   createRateSchema,
@@ -7,100 +7,116 @@ import {
   idSchema,
   notesSchema,
   ownerSchema,
-  timestampSchema,
 } from './fields';
+import {lagSchema, snapshotSchema} from './snapshot';
 import {topicNameSchema} from './topic';
 
-const assignorSchema = z.enum(['range', 'roundrobin'], 'Assignor must be "range" or "roundrobin".');
+export const ASSIGNORS = ['range', 'roundrobin', 'sticky'] as const;
+export const assignorSchema = z.enum(
+  ASSIGNORS,
+  'Assignor must be "range", "roundrobin" or "sticky".',
+);
 export type Assignor = z.infer<typeof assignorSchema>;
-
-const groupStateSchema = z.enum(['stable', 'empty', 'rebalancing', 'unknown']);
-export type GroupState = z.infer<typeof groupStateSchema>;
-
-const lagSchema = createCountSchema('Lag', Number.MAX_SAFE_INTEGER, 0);
 
 /** A partition number below `MAX_PARTITION_COUNT`, as an object key. */
 const partitionKeySchema = z.string().regex(/^(0|[1-9]\d{0,4})$/);
 
-/** Offsets are 64-bit integers, so they are stored as decimal strings. */
-const offsetSchema = z.string().regex(/^\d{1,19}$/);
-
-const snapshotPartitionSchema = z.object({
-  partition: z.int().min(0).lt(MAX_PARTITION_COUNT),
-  currentOffset: offsetSchema.nullable(),
-  logEndOffset: offsetSchema.nullable(),
+/** One topic of a group. */
+export const subscriptionSchema = z.object({
+  /** Null while no topic named `topicName` exists in the workspace. */
+  topicId: idSchema.nullable(),
+  topicName: topicNameSchema,
+  produceRate: createRateSchema('Produce rate').nullable(),
   lag: lagSchema.nullable(),
-  memberId: z.string().nullable(),
+  /** Distribution of `lag`, where `snapshots` do not give it. A null or absent entry is unknown. */
+  partitionLags: z.record(partitionKeySchema, lagSchema.nullable()).nullable(),
+  /** Distribution of `produceRate`, with the same rules. */
+  partitionProduceRates: z
+    .record(partitionKeySchema, createRateSchema('Produce rate').nullable())
+    .nullable(),
+  /** Oldest first. Rates are measured from the first to the last. */
+  snapshots: z.array(snapshotSchema),
+  /** True once the user has confirmed that the group no longer reads the topic. */
+  isRetired: z.boolean(),
 });
-export type SnapshotPartition = z.infer<typeof snapshotPartitionSchema>;
+export type Subscription = z.infer<typeof subscriptionSchema>;
 
-const groupSnapshotSchema = z.object({
-  capturedAt: timestampSchema,
-  /** False when the source had no timestamp and `capturedAt` is the import time. */
-  hasSourceTimestamp: z.boolean(),
-  groupState: groupStateSchema,
-  /** Members of the Kafka group across all of its topics. */
-  totalMemberCount: z.int().min(0).nullable(),
-  /** Sorted by partition number. */
-  partitions: z.array(snapshotPartitionSchema),
-  stalledPartitions: z.array(snapshotPartitionSchema.shape.partition),
-});
-export type GroupSnapshot = z.infer<typeof groupSnapshotSchema>;
+/** Only an import can show that a group has no members. */
+export const typedConsumersSchema = createCountSchema('Consumers', MAX_CONSUMER_COUNT);
 
 export const groupSchema = z.object({
   id: idSchema,
   workspaceId: idSchema,
   groupId: createTextSchema('Group id', MAX_GROUP_ID_LENGTH).min(1, 'Enter a group id.'),
-  /** Kafka's id of a group that is stored as one record per topic; otherwise null. */
-  kafkaGroupId: z.string().min(1).nullable(),
-  /** Null while no topic named `topicName` exists in the workspace. */
-  topicId: idSchema.nullable(),
-  topicName: topicNameSchema,
+  subscriptions: z.array(subscriptionSchema).min(1),
   /** 0 means that the group has no active members. */
   consumers: createCountSchema('Consumers', MAX_CONSUMER_COUNT, 0).nullable(),
   proposedConsumers: createCountSchema('Proposed consumers', MAX_CONSUMER_COUNT).nullable(),
+  /** Set by the user. Null means that it is inferred from the hosts of the members. */
+  consumersPerInstance: createCountSchema('Consumers per instance', MAX_CONSUMER_COUNT).nullable(),
   perConsumerRate: createRateSchema('Rate per consumer').nullable(),
   proposedPerConsumerRate: createRateSchema('Proposed rate per consumer').nullable(),
-  produceRate: createRateSchema('Produce rate').nullable(),
+  /** The total over all topics. Each topic changes by the same percentage. */
   proposedProduceRate: createRateSchema('Proposed produce rate').nullable(),
-  lag: lagSchema.nullable(),
   assignor: assignorSchema,
-  /** Distribution of `lag` by partition number. A null or absent entry is unknown. */
-  partitionLags: z.record(partitionKeySchema, lagSchema.nullable()).nullable(),
-  /** Distribution of `produceRate` by partition number. A null or absent entry is unknown. */
-  partitionProduceRates: z
-    .record(partitionKeySchema, createRateSchema('Produce rate').nullable())
-    .nullable(),
-  snapshot: groupSnapshotSchema.nullable(),
+  proposedAssignor: assignorSchema.nullable(),
+  /** The members that were slow when they were last measured, with that rate. */
+  slowMembers: z.array(z.object({id: z.string(), rate: createRateSchema('Rate per consumer')})),
   owner: ownerSchema,
   notes: notesSchema,
 });
 export type ConsumerGroup = z.infer<typeof groupSchema>;
-export type GroupFields = Omit<ConsumerGroup, 'id' | 'workspaceId' | 'topicId'>;
+export type GroupFields = Omit<ConsumerGroup, 'id' | 'workspaceId'>;
+
+/** A group with one of its topics, as one row of an imported file describes it. */
+export const groupRowSchema = z.object({
+  ...groupSchema.omit({
+    id: true,
+    workspaceId: true,
+    subscriptions: true,
+    consumersPerInstance: true,
+    proposedAssignor: true,
+    slowMembers: true,
+  }).shape,
+  ...subscriptionSchema.omit({topicId: true, snapshots: true, isRetired: true}).shape,
+});
+export type GroupRowFields = z.infer<typeof groupRowSchema>;
+
+/** Returns a subscription in which every omitted field is unknown or empty. */
+export function createSubscription(
+  fields: Pick<Subscription, 'topicName'> & Partial<Subscription>,
+): Subscription {
+  return {
+    topicId: fields.topicId ?? null,
+    topicName: fields.topicName,
+    produceRate: fields.produceRate ?? null,
+    lag: fields.lag ?? null,
+    partitionLags: fields.partitionLags ?? null,
+    partitionProduceRates: fields.partitionProduceRates ?? null,
+    snapshots: fields.snapshots ?? [],
+    isRetired: fields.isRetired ?? false,
+  };
+}
 
 /** Returns a group in which every omitted field is unknown, empty or Kafka's default. */
 export function createGroup(
-  fields: Pick<ConsumerGroup, 'id' | 'workspaceId' | 'groupId' | 'topicName'> &
+  fields: Pick<ConsumerGroup, 'id' | 'workspaceId' | 'groupId' | 'subscriptions'> &
     Partial<ConsumerGroup>,
 ): ConsumerGroup {
   return {
     id: fields.id,
     workspaceId: fields.workspaceId,
     groupId: fields.groupId,
-    kafkaGroupId: fields.kafkaGroupId ?? null,
-    topicId: fields.topicId ?? null,
-    topicName: fields.topicName,
+    subscriptions: fields.subscriptions,
     consumers: fields.consumers ?? null,
     proposedConsumers: fields.proposedConsumers ?? null,
+    consumersPerInstance: fields.consumersPerInstance ?? null,
     perConsumerRate: fields.perConsumerRate ?? null,
     proposedPerConsumerRate: fields.proposedPerConsumerRate ?? null,
-    produceRate: fields.produceRate ?? null,
     proposedProduceRate: fields.proposedProduceRate ?? null,
-    lag: fields.lag ?? null,
     assignor: fields.assignor ?? 'range',
-    partitionLags: fields.partitionLags ?? null,
-    partitionProduceRates: fields.partitionProduceRates ?? null,
-    snapshot: fields.snapshot ?? null,
+    proposedAssignor: fields.proposedAssignor ?? null,
+    slowMembers: fields.slowMembers ?? [],
     owner: fields.owner ?? '',
     notes: fields.notes ?? '',
   };

@@ -5,6 +5,7 @@ export * from './evidence';
 export * from './group';
 export * from './importRecord';
 export * from './placement';
+export * from './snapshot';
 export * from './topic';
 export * from './topicResource';
 export * from './traffic';

@@ -65,10 +65,6 @@ export function createEntityLookup(
   };
 }
 
-export function findLinkedTopic(group: ConsumerGroup, lookup: EntityLookup): Topic | null {
-  return group.topicId === null ? null : (lookup.getTopic(group.topicId) ?? null);
-}
-
 /** Record ids are scoped to their workspace, so a copy keeps them and every reference to them. */
 export function replaceWorkspaceId(data: WorkspaceData, workspaceId: string): WorkspaceData {
   return {

@@ -101,7 +101,9 @@ function compareRecords(
   return findings.map(finding => {
     // A group's rows include the partition count of its topic.
     const entityIds =
-      finding.entityType === 'group' ? [finding.id, finding.group.topicId] : [finding.id];
+      finding.entityType === 'group'
+        ? [finding.id, ...finding.group.subscriptions.map(({topicId}) => topicId)]
+        : [finding.id];
     return {
       ...compareRecord(finding, lookup, data.assumptions),
       finding,

@@ -1,18 +1,18 @@
 import {listGroupChanges} from '../../domain/decisions/entityChanges';
 import type {Finding, GroupFinding} from '../../domain/findings/findings';
-import {getTargetStatus} from '../../domain/recovery/estimateRecovery';
-import type {TargetStatus} from '../../domain/recovery/estimateRecovery';
-import type {RecoverySummary} from '../../domain/recovery/recoveryTypes';
-import {summarizeRecovery} from '../../domain/recovery/summarizeRecovery';
-import {findLinkedTopic} from '../../domain/workspace/workspaceData';
+import {estimateRecovery} from '../../domain/recovery/estimateRecovery';
+import {getProposedPlan} from '../../domain/recovery/recoveryPlan';
+import type {Verdict} from '../../domain/recovery/verdict';
+import {createWorkload} from '../../domain/recovery/workload';
+import {hasLinkedTopic} from '../../domain/workspace/subscriptions';
 import {LIGHT_PALETTE} from '../../presentation/palette';
-import {getTargetTone} from '../../presentation/recovery/chartSeries';
-import {layoutGroupDrainChart} from '../../presentation/recovery/drainChart';
+import {CURRENT_LABEL, hasDrainCurve, PLAN_LABEL} from '../../presentation/recovery/chartSeries';
+import {layoutDrainChart} from '../../presentation/recovery/drainChart';
 import type {ChartCurve, DrainChartLayout} from '../../presentation/recovery/drainChart';
-import {formatDrain} from '../../presentation/recovery/drainText';
+import {describeExpiry} from '../../presentation/recovery/timeText';
+import {formatVerdict} from '../../presentation/recovery/verdictText';
 import type {ExportSource} from '../exportSource';
-import {describeRetentionDeadline} from '../exportText';
-import {renderBadge, renderColumns, renderOmissionNotice, renderSection} from './components';
+import {renderColumns, renderOmissionNotice, renderSection} from './components';
 import {buildHtml} from './html';
 import type {Html} from './html';
 
@@ -21,15 +21,8 @@ const CHART_SIZE = {width: 312, height: 132, fontSize: 10};
 
 const {border, tones} = LIGHT_PALETTE;
 
-const TARGET_STATUS_LABELS: Record<TargetStatus, string> = {
-  meetsTarget: 'Meets the target',
-  unconfirmed: 'May miss the target',
-  missesTarget: 'Misses the target',
-  neverDrains: 'Misses the target',
-};
-
-function renderLine(path: string, {tone, isDashed}: ChartCurve): Html {
-  return buildHtml`<path d="${path}" fill="none" stroke="${tones[tone].fill}" stroke-width="${isDashed ? 1.25 : 2}" stroke-dasharray="${isDashed ? '4 3' : 'none'}" stroke-linejoin="round"/>`;
+function renderLine(path: string, {tone}: ChartCurve): Html {
+  return buildHtml`<path d="${path}" fill="none" stroke="${tones[tone].fill}" stroke-width="2" stroke-linejoin="round"/>`;
 }
 
 function renderCurve(curve: ChartCurve): Html {
@@ -61,32 +54,30 @@ ${gridLines}${markers}${layout.curves.map(renderCurve)}${labels}</svg>
 <p class="caption spaced">${legend}</p>`;
 }
 
-function renderOutcome(
-  current: RecoverySummary,
-  proposed: RecoverySummary,
-  recoveryTargetMinutes: number,
-): Html | null {
-  const {assignment, isLowerBound, retentionDeadlineSeconds} = proposed;
-  if (assignment === null) {
-    return null;
-  }
-  const status = getTargetStatus({assignment, isLowerBound}, recoveryTargetMinutes);
-  const tone = getTargetTone({assignment, isLowerBound}, recoveryTargetMinutes);
-  const targetBadge = renderBadge(TARGET_STATUS_LABELS[status], tone);
-  return buildHtml`<p><span class="muted">${formatDrain(current.assignment, current.isLowerBound)} →</span>
-<span class="figure">${formatDrain(assignment, isLowerBound)}</span>&ensp;${targetBadge}</p>
-${retentionDeadlineSeconds !== null && buildHtml`<p class="caption text-critical">${describeRetentionDeadline(retentionDeadlineSeconds)}</p>`}`;
+function renderVerdict(label: string, verdict: Verdict, now: Date): Html {
+  const {figure, title, tone} = formatVerdict(verdict);
+  const expiryText = describeExpiry(verdict, now);
+  return buildHtml`<p class="spaced"><span class="muted">${label}</span> <b>${figure}</b></p>
+<p class="caption text-${tone}">${title}.</p>
+${expiryText !== null && buildHtml`<p class="caption text-critical">${expiryText}.</p>`}`;
 }
 
-function renderCard({group, recovery}: GroupFinding, {data, lookup}: ExportSource): Html {
-  const topic = findLinkedTopic(group, lookup);
-  const layout = layoutGroupDrainChart(group, topic, data.assumptions, CHART_SIZE);
-  const proposedRecovery = summarizeRecovery(group, topic, 'proposed');
-  const missingInput =
-    topic === null ? 'its topic is not in the workspace' : 'the group needs data';
+function renderCard({group}: GroupFinding, {data, lookup, exportedAt}: ExportSource): Html {
+  const now = new Date(exportedAt);
+  const workload = createWorkload(group, lookup, data.assumptions);
+  const currentEstimate = estimateRecovery(workload, workload.currentPlan);
+  const estimate = estimateRecovery(workload, getProposedPlan(workload));
+  const missingInput = hasLinkedTopic(group)
+    ? 'the group needs data'
+    : 'its topic is not in the workspace';
+  const chart =
+    hasLinkedTopic(group) && hasDrainCurve(estimate)
+      ? renderChart(layoutDrainChart({estimate, currentEstimate}, CHART_SIZE))
+      : buildHtml`<p class="muted spaced">No chart: ${missingInput}.</p>`;
   return buildHtml`<div class="card"><p class="name">${group.groupId}</p>
-${renderOutcome(recovery, proposedRecovery, data.assumptions.recoveryTargetMinutes)}
-${layout ? renderChart(layout) : buildHtml`<p class="muted spaced">No chart: ${missingInput}.</p>`}</div>`;
+${renderVerdict(CURRENT_LABEL, currentEstimate.verdict, now)}
+${renderVerdict(PLAN_LABEL, estimate.verdict, now)}
+${chart}</div>`;
 }
 
 /** Groups with a proposal of their own precede those that only a partition increase affects. */

@@ -2,12 +2,19 @@ import {calculateDiskBytes, calculateHeadroom} from '../../domain/capacity/capac
 import type {Finding} from '../../domain/findings/findings';
 import type {AssumptionValues, ConsumerGroup, Topic} from '../../domain/schemas';
 import {
+  findLatestGroupSnapshot,
+  getGroupLag,
+  getGroupProduceRate,
+  listTopicNames,
+} from '../../domain/workspace/subscriptions';
+import {
   formatBytes,
   formatCount,
   formatMessageRate,
   formatNumber,
   formatPercent,
 } from '../../presentation/formatting';
+import {formatTopicNames} from '../../presentation/recovery/partitionText';
 import {formatUtcTime} from '../exportText';
 
 /** `false` stands for a value that is unknown or does not apply. */
@@ -27,9 +34,12 @@ function listTopicFigures(topic: Topic, assumptions: AssumptionValues): Optional
 }
 
 function listGroupFigures(group: ConsumerGroup): OptionalText[] {
-  const {consumers, lag, perConsumerRate, produceRate, snapshot} = group;
+  const {consumers, perConsumerRate} = group;
+  const lag = getGroupLag(group);
+  const produceRate = getGroupProduceRate(group);
+  const snapshot = findLatestGroupSnapshot(group);
   return [
-    `Reads ${group.topicName}`,
+    `Reads ${formatTopicNames(listTopicNames(group))}`,
     consumers !== null && formatCount(consumers, 'consumer'),
     perConsumerRate !== null && `${formatMessageRate(perConsumerRate)} each`,
     produceRate !== null && `produce ${formatMessageRate(produceRate)}`,

@@ -60,17 +60,17 @@ ${renderExcerpt(text, MAX_EVIDENCE_LENGTH, MAX_EVIDENCE_LINE_COUNT)}</div>`,
   return buildHtml`${excerpts}${omittedCount > 0 && buildHtml`<p class="evidence muted">The workspace JSON has ${formatCount(omittedCount, 'older entry', 'older entries')}.</p>`}`;
 }
 
-function renderAlert(alert: Alert, finding: Finding): Html {
+function renderAlert(alert: Alert, finding: Finding, now: Date): Html {
   // The finding's reason already names the missing fields.
   const explanation =
-    alert === 'needsData' ? 'The score may be too low.' : describeAlert(alert, finding);
+    alert === 'needsData' ? 'The score may be too low.' : describeAlert(alert, finding, now);
   return buildHtml`<p>${renderBadge(ALERT_DETAILS[alert].label, ALERT_TONES[alert])}${explanation ?? null}</p>`;
 }
 
-function renderReason(finding: Finding, assumptions: AssumptionValues): Html {
+function renderReason(finding: Finding, assumptions: AssumptionValues, now: Date): Html {
   return buildHtml`<p><span class="name">${finding.name}</span>&ensp;<span class="caption">${ENTITY_TYPE_LABELS[finding.entityType]}</span></p>
 <p>${describeFinding(finding, assumptions)} <span class="caption">Assumes ${describeAssumptionsUsed(finding, assumptions)}.</span></p>
-${finding.alerts.map(alert => renderAlert(alert, finding))}
+${finding.alerts.map(alert => renderAlert(alert, finding, now))}
 <p class="caption">${listFindingFigures(finding, assumptions).join(' · ')}</p>`;
 }
 
@@ -135,7 +135,7 @@ export function renderFindingsSection(source: ExportSource): Html | null {
         title: 'Finding and evidence',
         widthPercent: 72,
         renderCell: finding => [
-          renderReason(finding, data.assumptions),
+          renderReason(finding, data.assumptions, new Date(source.exportedAt)),
           renderEvidence(evidenceByEntityId.get(finding.id) ?? []),
         ],
       },

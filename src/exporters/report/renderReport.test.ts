@@ -153,7 +153,7 @@ describe('drain charts', () => {
 
   test('states the drain time of the slowest consumer', () => {
     expect(renderSectionText('Lag recovery', records)).toContain(
-      'billing-sync 3 h → 60 min Meets the target',
+      'billing-sync As it runs now 3 h Misses the target by 2 h. With this plan 60 min',
     );
   });
 

@@ -28,7 +28,7 @@ export function createScalingStep(
   target: ScalingTarget,
   estimateRecovery: RecoveryEstimator,
 ): RunbookStep {
-  const {kafkaGroupId, groupChanges, currentCount, targetCount, isMultiTopic} = target;
+  const {kafkaGroupId, groupChanges, currentCount, targetCount} = target;
   const groups = groupChanges.map(({group}) => group);
   const stateCommand = formatCodeBlock([buildDescribeGroupCommand(kafkaGroupId, 'state')]);
   const action = [
@@ -37,12 +37,6 @@ export function createScalingStep(
   ];
   const earlierCountText =
     currentCount === null ? 'the count that you noted' : formatCount(currentCount, 'consumer');
-  if (isMultiTopic) {
-    action.push(
-      'This group reads several topics. The count is the highest one accepted for any of them, and not below its present member count. ' +
-        'Its consumers divide their time between those topics, which the estimate does not model.',
-    );
-  }
   return {
     title: formatScalingTitle(target),
     changes: groupChanges.map(({change}) => change),

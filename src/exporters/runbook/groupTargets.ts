@@ -1,11 +1,10 @@
 import type {PlannedChange} from '../../domain/decisions/changePlan';
 import type {ChangeField} from '../../domain/decisions/entityChanges';
 import {groupByKey} from '../../domain/groupByKey';
-import type {RecoverySummary} from '../../domain/recovery/recoveryTypes';
 import {summarizeRecovery} from '../../domain/recovery/summarizeRecovery';
-import type {ConsumerGroup} from '../../domain/schemas';
-import {getKafkaGroupId} from '../../domain/workspace/kafkaGroupId';
-import {findLinkedTopic} from '../../domain/workspace/workspaceData';
+import type {RecoverySummary} from '../../domain/recovery/summarizeRecovery';
+import type {ConsumerGroup, Topic} from '../../domain/schemas';
+import {listTopicNames} from '../../domain/workspace/subscriptions';
 import type {ExportSource} from '../exportSource';
 
 export type GroupChange = {change: PlannedChange; group: ConsumerGroup};
@@ -48,12 +47,8 @@ function createScalingTarget(
   groupChanges: GroupChange[],
   records: ConsumerGroup[],
 ): ScalingTarget {
-  const isMultiTopic = records.some(
-    group => group.kafkaGroupId !== null || group.groupId !== kafkaGroupId,
-  );
-  const memberCounts = isMultiTopic
-    ? records.flatMap(group => [group.consumers, group.snapshot?.totalMemberCount ?? null])
-    : records.map(group => group.consumers);
+  const isMultiTopic = records.some(group => group.subscriptions.length > 1);
+  const memberCounts = records.map(group => group.consumers);
   const currentCount = findMaximum(memberCounts);
   // A count that was planned for one topic must not remove members that serve the others.
   const minCount = isMultiTopic ? (currentCount ?? 0) : 0;
@@ -78,7 +73,7 @@ export function resolveGroupTargets(
 ): GroupTargets {
   const changesByField = groupByKey(acceptedChanges, change => change.field);
   const changesByEntityId = groupByKey(acceptedChanges, change => change.entityId);
-  const recordsByKafkaId = groupByKey(data.groups, getKafkaGroupId);
+  const recordsByKafkaId = groupByKey(data.groups, group => group.groupId);
 
   function listGroupChanges(field: ChangeField): GroupChange[] {
     return (changesByField.get(field) ?? []).flatMap(change => {
@@ -93,29 +88,38 @@ export function resolveGroupTargets(
   }
 
   const scalingTargets = new Map<string, ScalingTarget>();
-  groupByKey(listGroupChanges('consumers'), ({group}) => getKafkaGroupId(group)).forEach(
+  groupByKey(listGroupChanges('consumers'), ({group}) => group.groupId).forEach(
     (groupChanges, id) =>
       scalingTargets.set(id, createScalingTarget(id, groupChanges, recordsByKafkaId.get(id) ?? [])),
   );
 
   const produceTargets = new Map<string, ProduceTarget>();
-  groupByKey(listGroupChanges('produceRate'), ({group}) => group.topicName).forEach(
-    (groupChanges, name) => produceTargets.set(name, createProduceTarget(name, groupChanges)),
+  groupByKey(listGroupChanges('produceRate'), ({group}) =>
+    listTopicNames(group).join(', '),
+  ).forEach((groupChanges, name) =>
+    produceTargets.set(name, createProduceTarget(name, groupChanges)),
   );
 
   function estimateRecovery(group: ConsumerGroup): RecoverySummary {
-    const topic = findLinkedTopic(group, lookup);
-    const acceptedTopic = topic && {
-      ...topic,
-      proposedPartitions: findAcceptedValue(topic.id, 'partitions'),
-    };
+    function getTopic(id: string): Topic | undefined {
+      const topic = lookup.getTopic(id);
+      return (
+        topic && {
+          ...topic,
+          proposedPartitions: findAcceptedValue(id, 'partitions'),
+          proposedRetentionHours: null,
+          proposedRetentionBytes: null,
+        }
+      );
+    }
     const acceptedGroup = {
       ...group,
-      proposedConsumers: scalingTargets.get(getKafkaGroupId(group))?.targetCount ?? null,
+      proposedConsumers: scalingTargets.get(group.groupId)?.targetCount ?? null,
       proposedPerConsumerRate: findAcceptedValue(group.id, 'perConsumerRate'),
-      proposedProduceRate: produceTargets.get(group.topicName)?.lowestChange.proposedValue ?? null,
+      proposedProduceRate:
+        produceTargets.get(listTopicNames(group).join(', '))?.lowestChange.proposedValue ?? null,
     };
-    return summarizeRecovery(acceptedGroup, acceptedTopic, 'proposed');
+    return summarizeRecovery(acceptedGroup, {...lookup, getTopic}, data.assumptions, 'proposed');
   }
 
   return {

@@ -1,5 +1,5 @@
 import {isRunnableChange} from '../../domain/decisions/changePlan';
-import {groupByKey} from '../../domain/groupByKey';
+import {indexGroupsByTopicId} from '../../domain/workspace/subscriptions';
 import type {ExportSource} from '../exportSource';
 import {createConsumerRateStep, createScalingStep} from './consumerSteps';
 import {resolveGroupTargets} from './groupTargets';
@@ -16,7 +16,7 @@ export const STEP_ORDER_TEXT =
 export function listSteps(source: ExportSource): RunbookStep[] {
   const {data, lookup} = source;
   const acceptedChanges = source.changes.filter(isRunnableChange);
-  const groupsByTopicId = groupByKey(data.groups, group => group.topicId);
+  const groupsByTopicId = indexGroupsByTopicId(data.groups);
   const {produceTargets, scalingTargets, consumerRateChanges, estimateRecovery} =
     resolveGroupTargets(acceptedChanges, source);
 

@@ -2,7 +2,7 @@ import {calculateMovedKeyFraction} from '../../domain/capacity/capacity';
 import type {PlannedChange} from '../../domain/decisions/changePlan';
 import {getStrimziResource} from '../../domain/schemas';
 import type {ConsumerGroup, Topic} from '../../domain/schemas';
-import {listKafkaGroupIds} from '../../domain/workspace/kafkaGroupId';
+import {listGroupIds} from '../../domain/workspace/subscriptions';
 import {formatList, formatNumber, formatPercent} from '../../presentation/formatting';
 import {
   buildDescribeTopicCommand,
@@ -69,7 +69,7 @@ export function createPartitionStep(
     checkBefore: [
       `Expect exactly one topic, with \`PartitionCount: ${topic.partitions}\`, every replica in \`Isr\` and no reassignment in progress.${readinessNote}`,
       formatCodeBlock(topicCommands),
-      describeOffsetResetCheck(listKafkaGroupIds(groups)),
+      describeOffsetResetCheck(listGroupIds(groups)),
     ],
     action: [
       describeAction(topic),

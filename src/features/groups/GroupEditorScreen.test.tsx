@@ -1,5 +1,6 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {buildGroup, buildTopic} from '../../../test/support/builders';
+import {buildStalledSnapshots} from '../../../test/support/recoveryBuilders';
 import {
   enterText,
   pressButton,
@@ -30,7 +31,33 @@ test('links a new group to the topic chosen in the picker', async () => {
   await pressByRole('radio', 'orders.v1');
   await saveForm();
 
-  expect(await readStoredGroup(services)).toMatchObject({topicId: 'topic-1'});
+  expect(await readStoredGroup(services)).toMatchObject({subscriptions: [{topicId: 'topic-1'}]});
+});
+
+test('adds a second topic with its own lag', async () => {
+  const services = await openEditor();
+
+  await pressButton('Add another topic');
+  await fireEvent.changeText(screen.getAllByLabelText('Topic')[1], 'returns');
+  await fireEvent.changeText(screen.getAllByLabelText('Lag')[1], '70');
+  await saveForm();
+
+  expect((await readStoredGroup(services)).subscriptions).toMatchObject([
+    {topicName: 'orders.v1', lag: 3_600_000},
+    {topicName: 'returns', lag: 70},
+  ]);
+});
+
+test('keeps the snapshots of a topic whose name is edited', async () => {
+  const snapshots = buildStalledSnapshots(3);
+  const services = await openEditor({snapshots});
+
+  await enterText('Topic', 'order.v1');
+  await saveForm();
+
+  expect((await readStoredGroup(services)).subscriptions).toMatchObject([
+    {topicName: 'order.v1', snapshots},
+  ]);
 });
 
 test('stores the assignor', async () => {
@@ -44,6 +71,8 @@ test('stores the assignor', async () => {
 
 test.each([
   ['Consumers', '0', 'Consumers must be a whole number, 1 or more.'],
+  ['Consumers', '2.5', 'Consumers must be a whole number, 1 or more.'],
+  ['Lag', '-1', 'Lag must be a whole number, 0 or more.'],
   ['Group id', 'dispatch', 'Another group has this id.'],
 ])('shows an error while %s is "%s"', async (label, text, expectedMessage) => {
   await openEditor();
@@ -77,7 +106,9 @@ test('links an unlinked group after "Add topic"', async () => {
   await enterText('Partitions', '4');
   await saveForm();
 
-  expect(await readStoredGroup(services)).toMatchObject({topicId: expect.any(String)});
+  expect(await readStoredGroup(services)).toMatchObject({
+    subscriptions: [{topicId: expect.any(String)}],
+  });
 });
 
 test('opens Recovery on the group', async () => {

@@ -9,7 +9,7 @@ import {useWorkspaceQueries, useWorkspaceStore} from '../../store/hooks';
 import {useLastDefinedValue} from '../../ui/hooks/useLastDefinedValue';
 import {showSuccessToast} from '../../ui/overlays/toast';
 import {GroupFields} from './GroupFields';
-import {createGroupFormSchema, createGroupFormValues} from './groupForm';
+import {createGroupFormSchema, createGroupFormValues, createSubscriptions} from './groupForm';
 import type {GroupFormOutput} from './groupForm';
 
 export function GroupEditorScreen({route}: ScreenProps<'GroupEditor'>): ReactNode {
@@ -30,7 +30,13 @@ export function GroupEditorScreen({route}: ScreenProps<'GroupEditor'>): ReactNod
   });
 
   async function saveRecord({evidenceEdits, ...fields}: GroupFormOutput): Promise<void> {
-    await saveGroup(store, {recordId, fields, evidenceEdits});
+    const subscriptions = createSubscriptions(fields.subscriptions, group);
+    await saveGroup(store, {recordId, fields: {...fields, subscriptions}, evidenceEdits});
+    subscriptions.forEach(({topicName}, index) => {
+      if (fields.subscriptions[index]?.storedTopicName !== topicName) {
+        form.setValue(`subscriptions.${index}.storedTopicName`, topicName);
+      }
+    });
     showSuccessToast('Saved');
   }
 

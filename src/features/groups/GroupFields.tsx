@@ -1,39 +1,39 @@
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import type {ReactNode} from 'react';
-import {useController, useFormContext, useWatch} from 'react-hook-form';
+import {useFieldArray, useFormContext, useWatch} from 'react-hook-form';
 import {openTab, useAppNavigation} from '../../app/routes';
 import {createGroupFinding} from '../../domain/findings/findings';
 import {calculateGroupRisk} from '../../domain/findings/risk';
-import {summarizeRecovery} from '../../domain/recovery/summarizeRecovery';
+import {estimateRecovery} from '../../domain/recovery/estimateRecovery';
+import {getProposedPlan} from '../../domain/recovery/recoveryPlan';
+import {summarizeEstimate} from '../../domain/recovery/summarizeRecovery';
+import {createWorkload} from '../../domain/recovery/workload';
 import type {ConsumerGroup} from '../../domain/schemas';
-import {formatAge} from '../../presentation/dateFormatting';
 import {
-  AGGREGATE_LABEL,
-  ASSIGNMENT_LABEL,
-  formatDrain,
-} from '../../presentation/recovery/drainText';
+  findLatestGroupSnapshot,
+  hasLinkedTopic,
+  listTopicNames,
+} from '../../domain/workspace/subscriptions';
+import {formatAge} from '../../presentation/dateFormatting';
+import {formatDrain, hasDistinctEstimates} from '../../presentation/recovery/drainText';
+import {formatOptionalRate} from '../../presentation/recovery/planText';
+import {formatVerdict} from '../../presentation/recovery/verdictText';
 import {AlertBanners} from '../../records/AlertBanners';
 import {NameField} from '../../records/NameField';
 import {OwnerField} from '../../records/OwnerField';
 import {RiskBreakdown} from '../../records/RiskBreakdown';
 import {RiskSummary} from '../../records/RiskSummary';
 import type {WorkspaceQueries} from '../../store/types';
-import {SegmentedControl} from '../../ui/controls/SegmentedControl';
 import {DerivedValueRow} from '../../ui/forms/DerivedValueRow';
-import {Field} from '../../ui/forms/fields';
 import {NumberFieldRow} from '../../ui/forms/NumberFieldRow';
 import {ProposalSection} from '../../ui/forms/ProposalSection';
 import {useCurrentTime} from '../../ui/hooks/useCurrentTime';
 import {CardList} from '../../ui/layout/Card';
 import {ListRow} from '../../ui/layout/ListRow';
+import {AssignorFields} from './AssignorFields';
 import {createDraftGroup} from './groupForm';
 import type {GroupFormValues} from './groupForm';
-import {TopicField} from './TopicField';
-
-const ASSIGNOR_OPTIONS = [
-  {value: 'range', label: 'Range'},
-  {value: 'roundrobin', label: 'Round robin'},
-] as const;
+import {SubscriptionFields} from './SubscriptionFields';
 
 type GroupFieldsProps = {queries: WorkspaceQueries; storedGroup: ConsumerGroup | undefined};
 
@@ -41,37 +41,47 @@ export function GroupFields({queries, storedGroup}: GroupFieldsProps): ReactNode
   const navigation = useAppNavigation();
   const now = useCurrentTime();
   const {control} = useFormContext<GroupFormValues>();
-  const {field: assignorField} = useController({control, name: 'assignor'});
-  const draft = useWatch({
+  const subscriptionArray = useFieldArray({control, name: 'subscriptions'});
+  // Notes and evidence do not affect the estimate, so editing them does not render this component.
+  const values = useWatch({
     control,
-    compute: (values: GroupFormValues) => createDraftGroup(values, storedGroup),
+    compute: (formValues: GroupFormValues) => ({
+      ...formValues,
+      subscriptions: formValues.subscriptions.map(subscription => ({...subscription})),
+      notes: undefined,
+      evidenceEdits: undefined,
+    }),
   });
 
-  const topic = queries.findTopicByName(draft.topicName) ?? null;
-  const group = {...draft, topicId: topic?.id ?? null};
-  const assumptions = queries.getAssumptions();
-  const current = summarizeRecovery(group, topic, 'current');
-  const proposed = summarizeRecovery(group, topic, 'proposed');
+  const group = createDraftGroup(values, storedGroup, queries);
+  const workload = createWorkload(group, queries, queries.getAssumptions());
+  const current = summarizeEstimate(estimateRecovery(workload, workload.currentPlan));
+  const proposed = summarizeEstimate(estimateRecovery(workload, getProposedPlan(workload)));
+  const snapshot = findLatestGroupSnapshot(group);
+  const hasOneTopic = subscriptionArray.fields.length === 1;
   const storedAlerts = storedGroup ? queries.getFinding(storedGroup.id)?.alerts : undefined;
   const finding = createGroupFinding(
     group,
     current,
-    assumptions,
     storedAlerts?.includes('changedSinceApproval') ?? false,
   );
 
   const risks = {
     currentRisk: finding.risk,
-    proposedRisk: calculateGroupRisk(proposed, group.owner, assumptions),
+    proposedRisk: calculateGroupRisk(proposed, group.owner),
   };
 
   const groupIdField = <NameField name="groupId" label="Group id" placeholder="billing-sync" />;
-  const topicField = (
-    <TopicField topicFindings={queries.listTopicFindings()} selectedTopicId={group.topicId} />
+  const topicFields = (
+    <SubscriptionFields
+      queries={queries}
+      storedGroup={storedGroup}
+      subscriptionArray={subscriptionArray}
+    />
   );
   const riskSummary = (
     <RiskSummary alerts={finding.alerts} {...risks}>
-      {storedGroup && storedGroup.topicId !== null && (
+      {storedGroup && hasLinkedTopic(storedGroup) && (
         <ListRow
           icon={TrendingDown}
           color="accent"
@@ -84,12 +94,12 @@ export function GroupFields({queries, storedGroup}: GroupFieldsProps): ReactNode
     </RiskSummary>
   );
   const isNew = storedGroup === undefined;
-  const hasTopicName = group.topicName !== '';
+  const hasTopicName = !listTopicNames(group).includes('');
 
   return (
     <>
       {isNew ? groupIdField : riskSummary}
-      {isNew && topicField}
+      {isNew && topicFields}
       <ProposalSection title="Load">
         <CardList>
           <NumberFieldRow
@@ -103,58 +113,61 @@ export function GroupFields({queries, storedGroup}: GroupFieldsProps): ReactNode
             name="perConsumerRate"
             proposedName="proposedPerConsumerRate"
             label="Rate per consumer"
+            hint={snapshot ? 'Plans use it. Measured consumers keep their own rate.' : undefined}
             kind="decimal"
             unit="msgs/s"
             placeholder="–"
           />
-          <NumberFieldRow
-            name="produceRate"
-            proposedName="proposedProduceRate"
-            label="Produce rate"
-            kind="decimal"
-            unit="msgs/s"
-            placeholder="–"
-          />
-          <NumberFieldRow
-            name="lag"
-            label="Lag"
-            kind="integer"
-            unit="msgs"
-            placeholder="Unknown"
-            hint={
-              group.snapshot
-                ? `Last snapshot: ${formatAge(group.snapshot.capturedAt, now)}`
-                : undefined
-            }
-          />
+          {hasOneTopic ? (
+            <NumberFieldRow
+              key={subscriptionArray.fields[0]?.id}
+              name="subscriptions.0.produceRate"
+              proposedName="proposedProduceRate"
+              label="Produce rate"
+              kind="decimal"
+              unit="msgs/s"
+              placeholder="–"
+            />
+          ) : (
+            <NumberFieldRow
+              name="proposedProduceRate"
+              label="Proposed produce rate"
+              kind="decimal"
+              unit="msgs/s"
+              placeholder="Same"
+              hint={`For all topics together, now ${formatOptionalRate(workload.currentPlan.produceRate)}.`}
+            />
+          )}
+          {hasOneTopic && (
+            <NumberFieldRow
+              name="subscriptions.0.lag"
+              label="Lag"
+              kind="integer"
+              unit="msgs"
+              placeholder="Unknown"
+              hint={snapshot ? `Last snapshot: ${formatAge(snapshot.capturedAt, now)}` : undefined}
+            />
+          )}
         </CardList>
       </ProposalSection>
-      {(current.aggregate ?? proposed.aggregate) !== null && (
+      {[current, proposed].some(({verdict}) => verdict.state.kind !== 'needsData') && (
         <CardList>
           <DerivedValueRow
-            label={AGGREGATE_LABEL}
-            currentText={formatDrain(current.aggregate, current.isLowerBound)}
-            proposedText={formatDrain(proposed.aggregate, proposed.isLowerBound)}
+            label="Time to drain"
+            currentText={formatVerdict(current.verdict).figure}
+            proposedText={formatVerdict(proposed.verdict).figure}
           />
-          <DerivedValueRow
-            label={ASSIGNMENT_LABEL}
-            currentText={formatDrain(current.assignment, current.isLowerBound)}
-            proposedText={formatDrain(proposed.assignment, proposed.isLowerBound)}
-          />
+          {[current, proposed].some(hasDistinctEstimates) && (
+            <DerivedValueRow
+              label="At even load"
+              currentText={formatDrain(current.aggregate)}
+              proposedText={formatDrain(proposed.aggregate)}
+            />
+          )}
         </CardList>
       )}
-      {!isNew && topicField}
-      <Field
-        label="Assignor"
-        hint="Decides which partitions each consumer gets. Range is Kafka's default."
-      >
-        <SegmentedControl
-          label="Assignor"
-          options={ASSIGNOR_OPTIONS}
-          value={assignorField.value}
-          onChange={assignorField.onChange}
-        />
-      </Field>
+      {!isNew && topicFields}
+      <AssignorFields />
       {hasTopicName && <AlertBanners finding={finding} />}
       <OwnerField />
       {isNew && hasTopicName && riskSummary}

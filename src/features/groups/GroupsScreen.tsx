@@ -1,16 +1,16 @@
 import type {ReactNode} from 'react';
 import type {GroupFinding} from '../../domain/findings/findings';
 import {getDrainSeconds} from '../../domain/recovery/drainFormula';
-import {formatDuration, formatTableNumber, UNKNOWN_VALUE_TEXT} from '../../presentation/formatting';
+import {getGroupLag} from '../../domain/workspace/subscriptions';
+import {formatTableNumber} from '../../presentation/formatting';
+import {formatVerdict} from '../../presentation/recovery/verdictText';
 import {FindingTableScreen} from '../../records/FindingTableScreen';
 import type {ValueColumn} from '../../records/useFindingTable';
 import {useWorkspaceQueries} from '../../store/hooks';
 
-function formatDrainCell({recovery: {assignment, isLowerBound}}: GroupFinding): string {
-  if (assignment?.kind === 'drains') {
-    return `${isLowerBound ? '≥' : ''}${formatDuration(assignment.drainSeconds)}`;
-  }
-  return assignment === null ? UNKNOWN_VALUE_TEXT : 'Never';
+/** The column is too narrow for a range, so it shows the end that the verdict uses. */
+function formatDrainCell({recovery: {verdict}}: GroupFinding): string {
+  return formatVerdict({...verdict, minDrainSeconds: null}).figure.replace('At least ', '≥');
 }
 
 const GROUP_COLUMNS: ValueColumn<GroupFinding>[] = [
@@ -18,14 +18,14 @@ const GROUP_COLUMNS: ValueColumn<GroupFinding>[] = [
     id: 'lag',
     header: 'Lag',
     width: 52,
-    getValue: ({group}) => group.lag,
-    formatCell: ({group}) => formatTableNumber(group.lag),
+    getValue: ({group}) => getGroupLag(group),
+    formatCell: ({group}) => formatTableNumber(getGroupLag(group)),
   },
   {
     id: 'time to drain',
     header: 'Drain',
-    width: 88,
-    getValue: ({recovery: {assignment}}) => assignment && getDrainSeconds(assignment),
+    width: 96,
+    getValue: ({recovery: {verdict}}) => verdict.drain && getDrainSeconds(verdict.drain),
     formatCell: formatDrainCell,
     riskFactor: 'overTarget',
   },

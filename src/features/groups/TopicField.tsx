@@ -2,27 +2,25 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {useState} from 'react';
 import type {ReactNode} from 'react';
 import {useFormContext} from 'react-hook-form';
-import type {TopicFinding} from '../../domain/findings/findings';
 import {compareByName} from '../../domain/findings/reviewOrder';
 import {formatCount} from '../../presentation/formatting';
 import {NameField} from '../../records/NameField';
+import type {WorkspaceQueries} from '../../store/types';
 import {IconButton} from '../../ui/controls/Button';
 import {PickerSheet} from '../../ui/overlays/PickerSheet';
 import type {GroupFormValues} from './groupForm';
 
-type TopicFieldProps = {
-  topicFindings: readonly TopicFinding[];
-  selectedTopicId: string | null;
-};
+type TopicFieldProps = {name: `subscriptions.${number}.topicName`; queries: WorkspaceQueries};
 
-/** The group's topic, which can be picked or, for an unlinked group, typed. */
-export function TopicField({topicFindings, selectedTopicId}: TopicFieldProps): ReactNode {
-  const {setValue} = useFormContext<GroupFormValues>();
+/** One topic of the group. It can be picked or, when the workspace lacks it, typed. */
+export function TopicField({name, queries}: TopicFieldProps): ReactNode {
+  const {getValues, setValue} = useFormContext<GroupFormValues>();
+  const topicFindings = queries.listTopicFindings();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <>
       <NameField
-        name="topicName"
+        name={name}
         label="Topic"
         placeholder="orders.v1"
         trailing={
@@ -41,10 +39,10 @@ export function TopicField({topicFindings, selectedTopicId}: TopicFieldProps): R
           title="Choose a topic"
           noun="topics"
           items={topicFindings.slice().sort(compareByName)}
-          selectedId={selectedTopicId}
+          selectedId={queries.findTopicByName(getValues(name))?.id ?? null}
           getDetails={({topic}) => ({description: formatCount(topic.partitions, 'partition')})}
-          onSelect={({name}) =>
-            setValue('topicName', name, {shouldDirty: true, shouldValidate: true})
+          onSelect={({topic}) =>
+            setValue(name, topic.name, {shouldDirty: true, shouldValidate: true})
           }
           onClose={() => setIsPickerOpen(false)}
         />

@@ -1,6 +1,13 @@
 import {z} from 'zod';
-import {createGroup, groupSchema} from '../../domain/schemas';
-import type {ConsumerGroup} from '../../domain/schemas';
+import {
+  assignorSchema,
+  createGroup,
+  createSubscription,
+  groupRowSchema,
+  typedConsumersSchema,
+} from '../../domain/schemas';
+import type {ConsumerGroup, Subscription} from '../../domain/schemas';
+import {linkGroup} from '../../domain/workspace/subscriptions';
 import {createRecordFormValues, recordFormSchema} from '../../records/recordForm';
 import type {WorkspaceQueries} from '../../store/types';
 import {
@@ -9,27 +16,56 @@ import {
   parseDraftNumber,
 } from '../../ui/forms/numberField';
 
-const {shape} = groupSchema;
+const {shape} = groupRowSchema;
+
+const subscriptionFormSchema = z.object({
+  topicName: z.string().trim().pipe(shape.topicName),
+  produceRate: createNumberFieldSchema(shape.produceRate),
+  lag: createNumberFieldSchema(shape.lag),
+  isRetired: z.boolean(),
+  /** The stored subscription whose snapshots and per-partition values this one keeps. */
+  storedTopicName: z.string().nullable(),
+});
 
 const groupFormSchema = recordFormSchema.extend({
   groupId: z.string().trim().pipe(shape.groupId),
-  topicName: z.string().trim().pipe(shape.topicName),
-  consumers: createNumberFieldSchema(shape.consumers),
+  subscriptions: z.array(subscriptionFormSchema).superRefine((subscriptions, context) => {
+    const topicNames = new Set<string>();
+    subscriptions.forEach(({topicName}, index) => {
+      if (topicNames.has(topicName)) {
+        context.addIssue({
+          code: 'custom',
+          path: [index, 'topicName'],
+          message: 'The group already has this topic.',
+        });
+      }
+      topicNames.add(topicName);
+    });
+  }),
+  consumers: createNumberFieldSchema(typedConsumersSchema.nullable()),
   proposedConsumers: createNumberFieldSchema(shape.proposedConsumers),
   perConsumerRate: createNumberFieldSchema(shape.perConsumerRate),
   proposedPerConsumerRate: createNumberFieldSchema(shape.proposedPerConsumerRate),
-  produceRate: createNumberFieldSchema(shape.produceRate),
   proposedProduceRate: createNumberFieldSchema(shape.proposedProduceRate),
-  lag: createNumberFieldSchema(shape.lag),
-  assignor: shape.assignor,
+  assignor: assignorSchema,
+  proposedAssignor: assignorSchema.nullable(),
 });
 
 export type GroupFormValues = z.input<typeof groupFormSchema>;
 export type GroupFormOutput = z.output<typeof groupFormSchema>;
+export type SubscriptionFormValues = GroupFormValues['subscriptions'][number];
+
+export const EMPTY_SUBSCRIPTION_VALUES: SubscriptionFormValues = {
+  topicName: '',
+  produceRate: '',
+  lag: '',
+  isRetired: false,
+  storedTopicName: null,
+};
 
 /** Adds the rules that depend on stored records: a unique id, and 0 consumers only if imported. */
 export function createGroupFormSchema(
-  queries: WorkspaceQueries,
+  queries: Pick<WorkspaceQueries, 'findGroupByGroupId'>,
   storedGroup: ConsumerGroup | undefined,
 ): z.ZodType<GroupFormOutput, GroupFormValues> {
   const fields = groupFormSchema.shape;
@@ -39,10 +75,8 @@ export function createGroupFormSchema(
         groupId === storedGroup?.groupId || queries.findGroupByGroupId(groupId) === undefined,
       'Another group has this id.',
     ),
-    consumers: fields.consumers.refine(
-      count => count !== 0 || storedGroup?.consumers === 0,
-      'Consumers must be a whole number, 1 or more.',
-    ),
+    consumers:
+      storedGroup?.consumers === 0 ? createNumberFieldSchema(shape.consumers) : fields.consumers,
   });
 }
 
@@ -50,32 +84,67 @@ export function createGroupFormValues(group: ConsumerGroup | undefined): GroupFo
   return {
     ...createRecordFormValues(group),
     groupId: group?.groupId ?? '',
-    topicName: group?.topicName ?? '',
+    subscriptions: group?.subscriptions.map(({topicName, produceRate, lag, isRetired}) => ({
+      topicName,
+      produceRate: formatFieldNumber(produceRate),
+      lag: formatFieldNumber(lag),
+      isRetired,
+      storedTopicName: topicName,
+    })) ?? [EMPTY_SUBSCRIPTION_VALUES],
     consumers: formatFieldNumber(group?.consumers),
     proposedConsumers: formatFieldNumber(group?.proposedConsumers),
     perConsumerRate: formatFieldNumber(group?.perConsumerRate),
     proposedPerConsumerRate: formatFieldNumber(group?.proposedPerConsumerRate),
-    produceRate: formatFieldNumber(group?.produceRate),
     proposedProduceRate: formatFieldNumber(group?.proposedProduceRate),
-    lag: formatFieldNumber(group?.lag),
     assignor: group?.assignor ?? 'range',
+    proposedAssignor: group?.proposedAssignor ?? null,
   };
 }
 
-/** Returns the group that the valid fields describe. Its `topicId` is not resolved. */
-export function createDraftGroup(
-  values: GroupFormValues,
+/** Measured values follow a change of the topic name, so that correcting a typo loses nothing. */
+export function createSubscriptions(
+  rows: GroupFormOutput['subscriptions'],
   storedGroup: ConsumerGroup | undefined,
+): Subscription[] {
+  const storedByName = new Map<string | null, Subscription>(
+    storedGroup?.subscriptions.map(item => [item.topicName, item]),
+  );
+  const readsAnyTopic = rows.some(row => !row.isRetired);
+  return rows.map(({storedTopicName, isRetired, ...fields}) =>
+    createSubscription({
+      ...storedByName.get(storedTopicName),
+      ...fields,
+      isRetired: isRetired && readsAnyTopic,
+    }),
+  );
+}
+
+export function hasMeasurements(subscription: Subscription | undefined): boolean {
+  return Boolean(
+    subscription?.snapshots.length ||
+    subscription?.partitionLags ||
+    subscription?.partitionProduceRates,
+  );
+}
+
+/** Returns the group that the valid fields describe, linked to the topics of `queries`. */
+export function createDraftGroup(
+  values: Omit<GroupFormValues, 'notes' | 'evidenceEdits'>,
+  storedGroup: ConsumerGroup | undefined,
+  queries: WorkspaceQueries,
 ): ConsumerGroup {
-  const topicName = values.topicName.trim();
-  // Per-partition figures apply only to the topic on which they were measured.
-  const keepsPartitionData = storedGroup?.topicId === null || storedGroup?.topicName === topicName;
-  return createGroup({
-    ...(keepsPartitionData ? storedGroup : undefined),
+  const rows = values.subscriptions.map(row => ({
+    ...row,
+    topicName: row.topicName.trim(),
+    produceRate: parseDraftNumber(shape.produceRate, row.produceRate),
+    lag: parseDraftNumber(shape.lag, row.lag),
+  }));
+  const group = createGroup({
+    ...storedGroup,
     id: '',
     workspaceId: '',
     groupId: values.groupId,
-    topicName,
+    subscriptions: createSubscriptions(rows, storedGroup),
     owner: values.owner,
     consumers: parseDraftNumber(shape.consumers, values.consumers),
     proposedConsumers: parseDraftNumber(shape.proposedConsumers, values.proposedConsumers),
@@ -84,9 +153,9 @@ export function createDraftGroup(
       shape.proposedPerConsumerRate,
       values.proposedPerConsumerRate,
     ),
-    produceRate: parseDraftNumber(shape.produceRate, values.produceRate),
     proposedProduceRate: parseDraftNumber(shape.proposedProduceRate, values.proposedProduceRate),
-    lag: parseDraftNumber(shape.lag, values.lag),
     assignor: values.assignor,
+    proposedAssignor: values.proposedAssignor,
   });
+  return linkGroup(group, topicName => queries.findTopicByName(topicName)?.id);
 }

@@ -1,7 +1,9 @@
 import type {ReactNode} from 'react';
 import type {GroupFinding} from '../../domain/findings/findings';
 import {attachUnits} from '../../domain/text';
-import {describeDrain} from '../../presentation/recovery/drainText';
+import {listTopicNames} from '../../domain/workspace/subscriptions';
+import {summarizeTopicNames} from '../../presentation/recovery/partitionText';
+import {formatVerdict} from '../../presentation/recovery/verdictText';
 import {ScoreBadge} from '../../records/risk';
 import {PickerSheet} from '../../ui/overlays/PickerSheet';
 
@@ -16,11 +18,9 @@ function getGroupDetails({group, recovery, risk, alerts}: GroupFinding): {
   description: string;
   trailing: ReactNode;
 } {
-  const {assignment, isLowerBound} = recovery;
-  const drainText = assignment === null ? 'needs data' : describeDrain(assignment, isLowerBound);
-  const isCaughtUp = group.lag === 0 && assignment?.kind === 'drains' && !isLowerBound;
+  const {figure} = formatVerdict(recovery.verdict);
   return {
-    description: `${group.topicName} · ${isCaughtUp ? 'no lag' : attachUnits(drainText)}`,
+    description: `${summarizeTopicNames(listTopicNames(group))} · ${attachUnits(figure.toLowerCase())}`,
     trailing: <ScoreBadge score={risk.score} hasAlerts={alerts.length > 0} />,
   };
 }

@@ -1,10 +1,14 @@
+import Share from 'lucide-react-native/icons/share';
 import type {ReactNode} from 'react';
 import {Keyboard} from 'react-native';
 import {useAppNavigation} from '../../app/routes';
 import {hasPartitionDecrease} from '../../domain/capacity/capacity';
-import type {RecoveryPlan} from '../../domain/recovery/recoveryTypes';
-import type {Topic} from '../../domain/schemas';
+import type {RecoveryPlan} from '../../domain/recovery/recoveryPlan';
+import type {TopicWorkload} from '../../domain/recovery/recoveryTypes';
+import {getProposedRetentionLimits} from '../../domain/recovery/retentionLimits';
+import {listLinkedTopics} from '../../domain/workspace/subscriptions';
 import {formatCount, formatOptionalNumber} from '../../presentation/formatting';
+import {formatTopicNames} from '../../presentation/recovery/partitionText';
 import {saveRecoveryPlan} from '../../store/commands/saveRecoveryPlan';
 import {useWorkspaceStore} from '../../store/hooks';
 import {Button} from '../../ui/controls/Button';
@@ -13,34 +17,46 @@ import {ButtonRow} from '../../ui/layout/ButtonRow';
 import {useConfirmation} from '../../ui/overlays/ConfirmationProvider';
 import {showSuccessToast} from '../../ui/overlays/toast';
 import {useIsLargeText} from '../../ui/theme';
-import {describeOtherGroups} from './planText';
+import {describeOtherGroups} from './planNotices';
+import type {RecoverySession} from './useRecoverySession';
 
 type PlanActionsProps = {
-  recordId: string;
-  topic: Topic;
-  plan: RecoveryPlan;
-  otherGroupIds: readonly string[];
-  hasUnsavedEdits: boolean;
+  session: RecoverySession;
   isDisabled: boolean;
+  /** Replaces Save as the primary action. */
+  onShare: (() => void) | undefined;
   onSaved: (plan: RecoveryPlan) => void;
 };
 
-/** The topic's proposal may serve its capacity or another group. Raising it takes nothing away. */
-function discardsPartitionProposal(topic: Topic, partitionCount: number): boolean {
-  return hasPartitionDecrease(topic)
+/** A topic's proposal may serve its capacity or another group. Raising it takes nothing away. */
+function describeDiscardedProposal(
+  {topic, retention}: TopicWorkload,
+  plan: RecoveryPlan,
+): string | null {
+  if (topic === null) {
+    return null;
+  }
+  const partitionCount = plan.partitionCounts.get(topic.id) ?? topic.partitions;
+  const discardsPartitions = hasPartitionDecrease(topic)
     ? partitionCount > topic.partitions
-    : topic.proposedPartitions !== null && partitionCount < topic.proposedPartitions;
+    : partitionCount < (topic.proposedPartitions ?? 0);
+  if (discardsPartitions) {
+    return `The proposed partition count of ${topic.name} is ${formatOptionalNumber(topic.proposedPartitions)}. This plan has ${formatCount(partitionCount, 'partition')}.`;
+  }
+  const proposed = getProposedRetentionLimits(topic, retention);
+  const planned = plan.retentionLimits.get(topic.id);
+  return proposed && (proposed.hours !== planned?.hours || proposed.bytes !== planned.bytes)
+    ? `${topic.name} has another proposed retention than this plan.`
+    : null;
 }
 
-export function PlanActions({
-  recordId,
-  topic,
-  plan,
-  otherGroupIds,
-  hasUnsavedEdits,
-  isDisabled,
-  onSaved,
-}: PlanActionsProps): ReactNode {
+export function PlanActions({session, isDisabled, onShare, onSaved}: PlanActionsProps): ReactNode {
+  const {
+    workload: {group, topics},
+    estimate: {plan},
+    queries,
+    isUnsaved,
+  } = session;
   const navigation = useAppNavigation();
   const isLargeText = useIsLargeText();
   const store = useWorkspaceStore();
@@ -49,34 +65,41 @@ export function PlanActions({
   const {runAction: savePlan, isPending} = useAsyncAction(
     'Could not save the plan',
     async (onSuccess?: () => void) => {
-      await saveRecoveryPlan(store, recordId, plan);
+      await saveRecoveryPlan(store, group.id, plan);
       onSaved(plan);
-      showSuccessToast('Saved as proposed', describeOtherGroups(otherGroupIds));
+      showSuccessToast(
+        'Saved as proposed',
+        describeOtherGroups(group, listLinkedTopics(group, queries), queries),
+      );
       onSuccess?.();
     },
   );
 
   function requestSave(onSuccess?: () => void): void {
     Keyboard.dismiss();
-    if (!discardsPartitionProposal(topic, plan.partitionCount)) {
+    const [firstTopic, ...otherTopics] = topics.filter(
+      topic => describeDiscardedProposal(topic, plan) !== null,
+    );
+    if (!firstTopic?.topic) {
       savePlan(onSuccess);
       return;
     }
     const sentences = [
-      `The proposed partition count of ${topic.name} is ${formatOptionalNumber(topic.proposedPartitions)}.`,
-      `This plan has ${formatCount(plan.partitionCount, 'partition')}.`,
-      describeOtherGroups(otherGroupIds),
+      describeDiscardedProposal(firstTopic, plan),
+      describeOtherGroups(group, [firstTopic.topic], queries),
+      otherTopics.length > 0 &&
+        `It also replaces the proposals of ${formatTopicNames(otherTopics.map(topic => topic.topicName))}.`,
     ];
     requestConfirmation({
       title: 'Replace the topic’s proposal?',
-      message: sentences.join(' ').trim(),
+      message: sentences.filter(Boolean).join(' '),
       actions: [{label: 'Replace and save', onPress: () => savePlan(onSuccess)}],
     });
   }
 
   function openDecisionEditor(): void {
     if (navigation.isFocused()) {
-      navigation.navigate('DecisionEditor', {entity: {entityType: 'group', entityId: recordId}});
+      navigation.navigate('DecisionEditor', {entity: {entityType: 'group', entityId: group.id}});
     }
   }
 
@@ -86,14 +109,23 @@ export function PlanActions({
         label="Log decision"
         variant="secondary"
         isDisabled={isDisabled}
-        onPress={hasUnsavedEdits ? () => requestSave(openDecisionEditor) : openDecisionEditor}
+        onPress={isUnsaved ? () => requestSave(openDecisionEditor) : openDecisionEditor}
       />
-      <Button
-        label={isLargeText ? 'Save' : 'Save as proposed'}
-        accessibilityLabel="Save as proposed"
-        isDisabled={isDisabled || isPending}
-        onPress={hasUnsavedEdits ? requestSave : () => showSuccessToast('No unsaved changes')}
-      />
+      {onShare ? (
+        <Button
+          label={isLargeText ? 'Share' : 'Share summary'}
+          accessibilityLabel="Share summary"
+          icon={Share}
+          onPress={onShare}
+        />
+      ) : (
+        <Button
+          label={isLargeText ? 'Save' : 'Save as proposed'}
+          accessibilityLabel="Save as proposed"
+          isDisabled={isDisabled || isPending}
+          onPress={isUnsaved ? requestSave : () => showSuccessToast('No unsaved changes')}
+        />
+      )}
     </ButtonRow>
   );
 }

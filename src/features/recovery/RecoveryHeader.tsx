@@ -1,11 +1,14 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Share from 'lucide-react-native/icons/share';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import type {Risk} from '../../domain/findings/risk';
-import type {ConsumerGroup} from '../../domain/schemas';
+import type {GroupFinding} from '../../domain/findings/findings';
+import {listTopicNames} from '../../domain/workspace/subscriptions';
 import {ALERT_DETAILS, RISK_BAND_LABELS} from '../../presentation/findings/findingLabels';
+import {summarizeTopicNames} from '../../presentation/recovery/partitionText';
 import {ALERT_TONES} from '../../presentation/tones';
 import {Badge} from '../../ui/controls/Badge';
+import {IconButton} from '../../ui/controls/Button';
 import {Icon} from '../../ui/controls/Icon';
 import {NameText, Text} from '../../ui/controls/Text';
 import {Touchable} from '../../ui/controls/Touchable';
@@ -13,10 +16,15 @@ import {Column, Row} from '../../ui/layout/flex';
 import {Header} from '../../ui/layout/Header';
 import {SPACING} from '../../ui/theme';
 
-function PlanScore({risk: {score, band}}: {risk: Risk}): ReactNode {
+function ScoreLabel({finding: {risk, recovery}}: {finding: GroupFinding}): ReactNode {
+  const {score, band} = risk;
+  if (recovery.verdict.state.kind === 'needsData') {
+    // The score would understate the risk.
+    return <Badge label={ALERT_DETAILS.needsData.label} tone={ALERT_TONES.needsData} />;
+  }
   return (
-    <Column accessible role="img" aria-label={`Plan score ${score}, ${band}`}>
-      {/* The score ignores the slowest consumer, so a low one must not look like a verdict. */}
+    <Column accessible role="img" aria-label={`Current score ${score}, ${band}`}>
+      {/* The score ignores alerts, so a low one must not look like a verdict. */}
       {band === 'low' ? (
         <Badge label={`Score ${score}`} tone="neutral" />
       ) : (
@@ -27,17 +35,18 @@ function PlanScore({risk: {score, band}}: {risk: Risk}): ReactNode {
 }
 
 type RecoveryHeaderProps = {
-  group: ConsumerGroup;
-  /** Null for a group that needs data, whose score would understate its risk. */
-  risk: Risk | null;
+  finding: GroupFinding;
   onOpenPicker: () => void;
+  /** Undefined while the footer offers it. */
+  onShare: (() => void) | undefined;
 };
 
-export function RecoveryHeader({group, risk, onOpenPicker}: RecoveryHeaderProps): ReactNode {
+export function RecoveryHeader({finding, onOpenPicker, onShare}: RecoveryHeaderProps): ReactNode {
+  const {group} = finding;
   const pickerButton = (
     <Touchable aria-label={`Group: ${group.groupId}`} onPress={onOpenPicker}>
       <Text variant="caption" color="muted" numberOfLines={1} isCompact>
-        Recovery · {group.topicName}
+        Recovery · {summarizeTopicNames(listTopicNames(group))}
       </Text>
       <Row gap="xs">
         <NameText variant="monoTitle" isCompact>
@@ -49,15 +58,12 @@ export function RecoveryHeader({group, risk, onOpenPicker}: RecoveryHeaderProps)
   );
   return (
     <Header title={pickerButton}>
-      <Column style={styles.badge}>
-        {risk === null ? (
-          <Badge label={ALERT_DETAILS.needsData.label} tone={ALERT_TONES.needsData} />
-        ) : (
-          <PlanScore risk={risk} />
-        )}
+      <Column style={[styles.badge, !onShare && styles.lastBadge]}>
+        <ScoreLabel finding={finding} />
       </Column>
+      {onShare && <IconButton icon={Share} label="Share summary" onPress={onShare} />}
     </Header>
   );
 }
 
-const styles = StyleSheet.create({badge: {marginLeft: SPACING.xs, marginRight: 10}});
+const styles = StyleSheet.create({badge: {marginLeft: SPACING.xs}, lastBadge: {marginRight: 10}});

@@ -1,182 +1,149 @@
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useState} from 'react';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {calculateGroupRisk} from '../../domain/findings/risk';
-import type {RecoveryEstimate} from '../../domain/recovery/estimateRecovery';
-import type {RecoveryPlan} from '../../domain/recovery/recoveryTypes';
-import {createWorkload} from '../../domain/recovery/workload';
-import type {ConsumerGroup, Topic} from '../../domain/schemas';
-import {getTargetTone} from '../../presentation/recovery/chartSeries';
+import type {GroupFinding} from '../../domain/findings/findings';
+import {isGreenVerdict} from '../../domain/recovery/verdict';
+import type {Verdict} from '../../domain/recovery/verdict';
+import {SHORT_DISCLAIMER} from '../../presentation/disclaimer';
 import {useServices} from '../../services/ServicesContext';
 import type {WorkspaceQueries} from '../../store/types';
+import {Button} from '../../ui/controls/Button';
+import {SegmentedControl} from '../../ui/controls/SegmentedControl';
+import {Text} from '../../ui/controls/Text';
 import {useAsyncAction} from '../../ui/hooks/useAsyncAction';
-import {useStableCallback} from '../../ui/hooks/useStableCallback';
-import {PlateBanner} from '../../ui/layout/Banner';
-import {Card} from '../../ui/layout/Card';
+import {useDiscardConfirmation} from '../../ui/hooks/useDiscardConfirmation';
 import {Column} from '../../ui/layout/flex';
 import {Screen, ScrollContent} from '../../ui/layout/Screen';
+import {useConfirmation} from '../../ui/overlays/ConfirmationProvider';
 import {SPACING} from '../../ui/theme';
-import {createControlScales} from './controlScales';
-import {DrainChart} from './DrainChart';
-import {DrainFigures} from './DrainFigures';
-import {EstimateDetailList} from './EstimateDetailList';
+import {AdjustSegment} from './adjust/AdjustSegment';
+import {MissingValuesSegment} from './adjust/MissingValuesSegment';
+import {useMissingValuesForm} from './adjust/useMissingValuesForm';
+import {ConsumersSegment} from './consumers/ConsumersSegment';
+import {describeEstimateBasis} from './estimateText';
+import {FixesSegment} from './fixes/FixesSegment';
 import {buildIncidentSummary} from './incidentSummary';
-import {listWarnings} from './notices';
-import {createPartitionNotice} from './partitionNotice';
 import {PlanActions} from './PlanActions';
-import type {TypedEntry} from './PlanControl';
-import {PlanControls} from './PlanControls';
-import {RateRow} from './RateRow';
 import {RecoveryHeader} from './RecoveryHeader';
-import {SuggestionList} from './SuggestionList';
-import {useEstimate} from './useEstimate';
+import {ResultCard} from './result/ResultCard';
+import {ResultChart} from './result/ResultChart';
 import {usePinnedLayout} from './usePinnedLayout';
 import type {PlanDrafts} from './usePlanDrafts';
-import {useScrollAnchor} from './useScrollAnchor';
-import {createVerdict, selectVerdictRemark} from './verdict';
-import {VerdictBar} from './VerdictBar';
+import {useRecoverySession} from './useRecoverySession';
+
+const SEGMENTS = [
+  {value: 'fixes', label: 'Fixes'},
+  {value: 'adjust', label: 'Adjust'},
+  {value: 'consumers', label: 'Consumers'},
+] as const;
+type Segment = (typeof SEGMENTS)[number]['value'];
 
 type RecoveryPlannerProps = {
-  group: ConsumerGroup;
-  topic: Topic;
-  lag: number;
-  currentPlan: RecoveryPlan;
-  plan: RecoveryPlan;
+  finding: GroupFinding;
   drafts: PlanDrafts;
   queries: WorkspaceQueries;
   onOpenPicker: () => void;
 };
 
+function getDefaultSegment(verdict: Verdict): Segment {
+  return isGreenVerdict(verdict) || verdict.state.kind === 'needsData' ? 'adjust' : 'fixes';
+}
+
 export function RecoveryPlanner({
-  group,
-  topic,
-  lag,
-  currentPlan,
-  plan,
+  finding,
   drafts,
   queries,
   onOpenPicker,
 }: RecoveryPlannerProps): ReactNode {
+  const {group} = finding;
   const {clock, shareService} = useServices();
-  const {cardWidth, isChartPinned, showsRates, showsVerdict, onBodyLayout} = usePinnedLayout();
-  const scrollAnchor = useScrollAnchor();
-  const [typedEntry, setTypedEntry] = useState<TypedEntry | null>(null);
-
-  const assumptions = queries.getAssumptions();
-  const {recoveryTargetMinutes, maxPartitionsPerTopic} = assumptions;
-  const workload = useMemo(() => createWorkload(group, topic, lag), [group, topic, lag]);
-  const currentEstimate = useEstimate(workload, currentPlan);
-  const estimate = useEstimate(workload, plan);
-  const result = {estimate, currentEstimate, recoveryTargetMinutes};
-  const verdict = createVerdict(estimate, recoveryTargetMinutes);
-  const remark = selectVerdictRemark(estimate);
-  const warnings = listWarnings(estimate, group).filter(
-    ({title}) => title !== remark?.notice.title,
-  );
-  const otherGroupIds = useMemo(
-    () =>
-      queries
-        .listTopicGroups(topic.id)
-        .flatMap(other => (other.id === group.id ? [] : other.groupId)),
-    [queries, topic.id, group.id],
-  );
-
-  // Suggestions and slider ranges keep the estimate from the start of a drag until its end.
-  const [dragStartEstimate, setDragStartEstimate] = useState<RecoveryEstimate | null>(null);
-  const settledEstimate = dragStartEstimate ?? estimate;
-  const suggestionEstimate = useDeferredValue(settledEstimate);
-  const scales = useMemo(
-    () => createControlScales(currentEstimate.plan, settledEstimate.plan, maxPartitionsPerTopic),
-    [currentEstimate, settledEstimate, maxPartitionsPerTopic],
-  );
+  const requestConfirmation = useConfirmation();
+  const layout = usePinnedLayout();
+  const session = useRecoverySession(group, queries, drafts);
+  const missingValues = useMissingValuesForm(session.workload);
+  const [hasInvalidEntry, setHasInvalidEntry] = useState(false);
+  const [selectedSegment, setSelectedSegment] = useState<Segment | null>(null);
+  const segment = selectedSegment ?? getDefaultSegment(session.currentEstimate.verdict);
+  const asksForValues = segment === 'adjust' && missingValues.fields.length > 0;
+  const sharesFromFooter = segment !== 'adjust' && !session.isUnsaved;
 
   const {runAction: shareSummary} = useAsyncAction('Could not share the summary', () =>
-    shareService.shareText(buildIncidentSummary({...result, group, now: clock.getCurrentTime()})),
+    shareService.shareText(buildIncidentSummary(session, clock.getCurrentTime())),
   );
 
-  function changePlan(changedPlan: RecoveryPlan, isDragging = false): void {
-    scrollAnchor.setAnchor();
-    setTypedEntry(null);
-    setDragStartEstimate(isDragging ? settledEstimate : null);
-    drafts.setDraft(group, topic, changedPlan);
+  const discardMessage = `The values that you typed for ${group.groupId} have not been saved.`;
+  useDiscardConfirmation(missingValues.isDirty, discardMessage);
+
+  function confirmGroupChange(): void {
+    requestConfirmation({
+      title: 'Choose another group?',
+      message: discardMessage,
+      actions: [{label: 'Choose another group', variant: 'danger', onPress: onOpenPicker}],
+      cancelLabel: 'Keep editing',
+    });
   }
 
-  const applySuggestion = useStableCallback((suggestedPlan: RecoveryPlan) => {
-    changePlan(suggestedPlan);
-    scrollAnchor.clearAnchor();
-  });
-  const showControls = useStableCallback(scrollAnchor.scrollPastLeadingContent);
-
-  const chart = <DrainChart {...result} width={cardWidth} />;
-  const partitionNotice = createPartitionNotice(topic, plan.partitionCount, otherGroupIds);
-  const hasUnsavedEdits = drafts.hasUnsavedEdits(group, topic);
+  function renderSegment(): ReactNode {
+    switch (segment) {
+      case 'fixes':
+        return (
+          <FixesSegment session={session} onEnterValues={() => setSelectedSegment('adjust')} />
+        );
+      case 'adjust':
+        return asksForValues ? (
+          <MissingValuesSegment workload={session.workload} missingValues={missingValues} />
+        ) : (
+          <AdjustSegment session={session} onErrorChange={setHasInvalidEntry} />
+        );
+      case 'consumers':
+        return <ConsumersSegment session={session} />;
+    }
+  }
 
   return (
     <Screen
       header={
         <RecoveryHeader
-          group={group}
-          risk={calculateGroupRisk(estimate, group.owner, assumptions)}
-          onOpenPicker={onOpenPicker}
+          finding={finding}
+          onOpenPicker={missingValues.isDirty ? confirmGroupChange : onOpenPicker}
+          onShare={sharesFromFooter ? undefined : shareSummary}
         />
       }
       footer={
-        <PlanActions
-          recordId={group.id}
-          topic={topic}
-          plan={plan}
-          otherGroupIds={otherGroupIds}
-          hasUnsavedEdits={hasUnsavedEdits}
-          isDisabled={typedEntry?.error !== undefined}
-          onSaved={savedPlan => drafts.clearSavedEdits(group, savedPlan)}
-        />
+        asksForValues && missingValues.isTypable ? (
+          <Button
+            label="Save and estimate"
+            isLoading={missingValues.isPending}
+            onPress={missingValues.submitForm}
+          />
+        ) : (
+          <PlanActions
+            session={session}
+            isDisabled={hasInvalidEntry}
+            onShare={sharesFromFooter ? shareSummary : undefined}
+            onSaved={savedPlan => drafts.clearSavedEdits(group.id, savedPlan)}
+          />
+        )
       }
     >
-      <Column isFlexible onLayout={onBodyLayout}>
+      <Column isFlexible onLayout={layout.onBodyLayout}>
         <View style={styles.pinnedResult}>
-          <Card>
-            <DrainFigures
-              estimate={estimate}
-              tone={getTargetTone(estimate, recoveryTargetMinutes)}
-              width={cardWidth}
-            />
-            {isChartPinned && chart}
-            {showsRates && <RateRow plan={plan} width={cardWidth} />}
-            {showsVerdict && (
-              <VerdictBar
-                verdict={verdict}
-                remark={remark}
-                group={group}
-                width={cardWidth}
-                onShare={shareSummary}
-              />
-            )}
-          </Card>
+          <ResultCard session={session} layout={layout} />
         </View>
-        <ScrollContent {...scrollAnchor.scrollProps} contentContainerStyle={styles.scrollContent}>
-          <Column gap="sm" onLayout={scrollAnchor.onLeadingLayout}>
-            {warnings.map(warning => (
-              <PlateBanner key={`${warning.plateId}-${warning.tone}`} {...warning} />
-            ))}
-            <SuggestionList
-              estimate={suggestionEstimate}
-              assumptions={assumptions}
-              onApply={applySuggestion}
-              onShowControls={showControls}
-            />
-          </Column>
-          <PlanControls
-            plan={plan}
-            currentPlan={currentPlan}
-            scales={scales}
-            hasUnsavedEdits={hasUnsavedEdits}
-            onChange={changePlan}
-            typedEntry={typedEntry}
-            onTypedEntryChange={setTypedEntry}
+        <ScrollContent contentContainerStyle={styles.scrollContent}>
+          <SegmentedControl
+            label="View"
+            options={SEGMENTS}
+            value={segment}
+            onChange={setSelectedSegment}
           />
-          {partitionNotice && <PlateBanner {...partitionNotice} />}
-          {!isChartPinned && <Card style={styles.chartCard}>{chart}</Card>}
-          <EstimateDetailList estimate={estimate} group={group} topic={topic} />
+          {renderSegment()}
+          {!layout.isChartPinned && (
+            <ResultChart session={session} width={layout.cardWidth} isStandalone />
+          )}
+          <Text variant="caption" color="muted" align="center">
+            {describeEstimateBasis(session.estimate)} {SHORT_DISCLAIMER}
+          </Text>
         </ScrollContent>
       </Column>
     </Screen>
@@ -186,5 +153,4 @@ export function RecoveryPlanner({
 const styles = StyleSheet.create({
   pinnedResult: {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm},
   scrollContent: {paddingTop: 0, gap: SPACING.sm},
-  chartCard: {paddingTop: SPACING.md},
 });

@@ -5,16 +5,14 @@ import {useMemo, useState} from 'react';
 import type {ReactNode} from 'react';
 import type {ScreenProps, TabParamList} from '../../app/routes';
 import type {GroupFinding} from '../../domain/findings/findings';
-import {getPlanValues, isCompletePlan} from '../../domain/recovery/planValues';
 import type {ConsumerGroup} from '../../domain/schemas';
-import {findLinkedTopic} from '../../domain/workspace/workspaceData';
+import {hasLinkedTopic} from '../../domain/workspace/subscriptions';
 import {NoRecordsState} from '../../records/NoRecordsState';
 import {useWorkspaceQueries} from '../../store/hooks';
 import type {WorkspaceQueries} from '../../store/types';
 import {Header} from '../../ui/layout/Header';
 import {Screen} from '../../ui/layout/Screen';
 import {GroupPicker} from './GroupPicker';
-import {MissingValuesForm} from './MissingValuesForm';
 import {RecoveryPlanner} from './RecoveryPlanner';
 import {UnlinkedGroupState} from './UnlinkedGroupState';
 import {usePlanDrafts} from './usePlanDrafts';
@@ -24,7 +22,7 @@ function listLinkedGroupFindings(queries: WorkspaceQueries): GroupFinding[] {
     .listReviewFindings()
     .filter(
       (finding): finding is GroupFinding =>
-        finding.entityType === 'group' && finding.group.topicId !== null,
+        finding.entityType === 'group' && hasLinkedTopic(finding.group),
     );
 }
 
@@ -35,7 +33,8 @@ function useDefaultGroup(
 ): ConsumerGroup | undefined {
   const [recordId, setRecordId] = useState<string>();
   const previousGroup = recordId === undefined ? undefined : queries.getGroup(recordId);
-  const group = previousGroup?.topicId ? previousGroup : linkedFindings[0]?.group;
+  const group =
+    previousGroup && hasLinkedTopic(previousGroup) ? previousGroup : linkedFindings[0]?.group;
   if (group?.id !== recordId) {
     setRecordId(group?.id);
   }
@@ -57,8 +56,8 @@ export function RecoveryScreen({route}: ScreenProps<'Recovery'>): ReactNode {
   }
 
   function renderContent(): ReactNode {
-    const topic = group && findLinkedTopic(group, queries);
-    if (!group || !topic) {
+    const finding = linkedFindings.find(({id}) => id === group?.id);
+    if (finding === undefined) {
       return (
         <Screen header={<Header overline={queries.getWorkspace().name} title="Recovery" />}>
           {group ? (
@@ -74,21 +73,14 @@ export function RecoveryScreen({route}: ScreenProps<'Recovery'>): ReactNode {
         </Screen>
       );
     }
-    const currentPlan = getPlanValues(group, topic, 'current');
-    const plan = drafts.getDraft(group, topic);
-    const groupProps = {group, topic, onOpenPicker: openPicker};
-    return group.lag !== null && isCompletePlan(currentPlan) && isCompletePlan(plan) ? (
+    return (
       <RecoveryPlanner
-        key={group.id}
-        {...groupProps}
-        lag={group.lag}
-        currentPlan={currentPlan}
-        plan={plan}
+        key={finding.id}
+        finding={finding}
         drafts={drafts}
         queries={queries}
+        onOpenPicker={openPicker}
       />
-    ) : (
-      <MissingValuesForm key={group.id} {...groupProps} />
     );
   }
 

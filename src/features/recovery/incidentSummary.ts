@@ -1,63 +1,65 @@
 import {format} from 'date-fns/format';
 import type {RecoveryEstimate} from '../../domain/recovery/estimateRecovery';
-import {listChangedFields} from '../../domain/recovery/planValues';
-import type {RecoveryPlan} from '../../domain/recovery/recoveryTypes';
-import type {ConsumerGroup} from '../../domain/schemas';
 import {SHORT_DISCLAIMER} from '../../presentation/disclaimer';
-import {formatDuration} from '../../presentation/formatting';
-import {describeDrain} from '../../presentation/recovery/drainText';
-import {describeEvenSplit, describeLag, formatRecoveryTime} from './estimateDetails';
-import {listWarnings} from './notices';
-import {formatPlanValue, PLAN_FIELD_DETAILS} from './planText';
-import {createVerdict} from './verdict';
+import {formatCount, formatDuration, formatNumber} from '../../presentation/formatting';
+import {findDifferenceCause} from '../../presentation/recovery/differenceCause';
+import {formatTopicNames} from '../../presentation/recovery/partitionText';
+import {listPlanChanges} from '../../presentation/recovery/planText';
+import {describeSlowestMember} from '../../presentation/recovery/slowMemberText';
+import {describeExpiry, formatCatchUpTime} from '../../presentation/recovery/timeText';
+import {describeVerdict, formatVerdict} from '../../presentation/recovery/verdictText';
+import type {WorkspaceQueries} from '../../store/types';
+import {describeEvenSplit, describeLagAge} from './estimateText';
+import {listPlanNotices} from './planNotices';
+import type {RecoverySession} from './useRecoverySession';
 
-type IncidentSummaryInput = {
-  group: ConsumerGroup;
-  estimate: RecoveryEstimate;
-  currentEstimate: RecoveryEstimate;
-  recoveryTargetMinutes: number;
-  now: Date;
+type SummarySource = Pick<RecoverySession, 'currentEstimate' | 'estimate'> & {
+  queries: Pick<WorkspaceQueries, 'listTopicGroups'>;
 };
 
-/** Returns "Meets the target (drains in 20 min, caught up at 03:20)". */
-function describeResult(estimate: RecoveryEstimate, targetMinutes: number, now: Date): string {
-  const {aggregate, assignment, isLowerBound, workload} = estimate;
-  const {title} = createVerdict(estimate, targetMinutes);
-  // These verdicts already state the drain result.
-  if (workload.lag === 0 || assignment.kind !== aggregate.kind) {
-    return title;
-  }
-  const recoveryTime = isLowerBound ? null : formatRecoveryTime(estimate, now);
-  const timeText = recoveryTime === null ? '' : `, caught up at ${recoveryTime}`;
-  return `${title} (${describeDrain(assignment, isLowerBound)}${timeText})`;
-}
-
-/** Returns "Consumers 4 → 8" for each field that differs. */
-function listPlanChanges(currentPlan: RecoveryPlan, plan: RecoveryPlan): string[] {
-  return listChangedFields(currentPlan, plan).map(
-    field =>
-      `${PLAN_FIELD_DETAILS[field].label} ${formatPlanValue(field, currentPlan[field])} → ${formatPlanValue(field, plan[field])}`,
-  );
+function describeResult({verdict, idleConsumerCount}: RecoveryEstimate, now: Date): string {
+  const catchUpTime = formatCatchUpTime(verdict, now);
+  const expiryText = describeExpiry(verdict, now);
+  return [
+    describeVerdict(verdict),
+    formatVerdict(verdict).message,
+    catchUpTime && `Caught up at ${catchUpTime}.`,
+    expiryText && `${expiryText}.`,
+    idleConsumerCount > 0 && `${formatCount(idleConsumerCount, 'idle consumer')}.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 /** Returns a few plain lines for a chat channel, whose readers may be in other time zones. */
-export function buildIncidentSummary({
-  group,
-  estimate,
-  currentEstimate,
-  recoveryTargetMinutes,
-  now,
-}: IncidentSummaryInput): string {
-  const changes = listPlanChanges(currentEstimate.plan, estimate.plan);
-  const warningTitles = listWarnings(estimate, group).map(({title}) => title);
+export function buildIncidentSummary(
+  {currentEstimate, estimate, queries}: SummarySource,
+  now: Date,
+): string {
+  const {workload, plan, verdict} = estimate;
+  const topicsText = formatTopicNames(workload.topics.map(topic => topic.topicName));
+  const slowMemberText = describeSlowestMember(workload);
+  const cause = slowMemberText
+    ? `${slowMemberText}.`
+    : findDifferenceCause(currentEstimate)?.sentence;
+  const facts = [
+    workload.lag === null
+      ? 'Lag unknown'
+      : `Lag ${verdict.isLowerBound ? 'at least ' : ''}${formatNumber(workload.lag)} msgs`,
+    describeLagAge(workload, now),
+    `Target ${formatDuration(workload.targetSeconds)}`,
+  ];
   return [
-    `${group.groupId} on ${group.topicName}, ${format(now, "d MMM HH:mm 'UTC'xxx")}`,
-    `${describeLag(group, now)} · Target ${formatDuration(recoveryTargetMinutes * 60)}`,
-    `Now: ${describeResult(currentEstimate, recoveryTargetMinutes, now)}`,
-    changes.length > 0 && `Plan: ${changes.join(', ')}`,
-    changes.length > 0 && `With the plan: ${describeResult(estimate, recoveryTargetMinutes, now)}`,
-    warningTitles.length > 0 && `Note: ${warningTitles.join(' · ')}`,
-    `${describeEvenSplit(estimate) ?? ''} ${SHORT_DISCLAIMER}`.trim(),
+    `${workload.group.groupId} on ${topicsText}, ${format(now, "d MMM HH:mm 'UTC'xxx")}`,
+    facts.filter(Boolean).join(' · '),
+    `Now: ${describeResult(currentEstimate, now)}`,
+    cause && `Cause: ${cause}`,
+    verdict.isPlan && `Plan: ${listPlanChanges(workload, plan).join(', ')}`,
+    verdict.isPlan && `With the plan: ${describeResult(estimate, now)}`,
+    ...listPlanNotices(estimate, queries).map(({title, message = ''}) =>
+      `Note: ${title}. ${message}`.trim(),
+    ),
+    `${describeEvenSplit(workload) ?? ''} ${SHORT_DISCLAIMER}`.trim(),
   ]
     .filter(Boolean)
     .join('\n');

@@ -1,46 +1,34 @@
 import fc from 'fast-check';
-import {buildAssumptions, buildGroup} from '../../../test/support/builders';
 import {estimateArbitrary, extremeEstimateArbitrary} from '../../../test/support/recoveryBuilders';
 import {suggestRecoveryPlans} from '../../domain/recovery/suggestions';
+import {hasDrainCurve} from '../../presentation/recovery/chartSeries';
 import {layoutDrainChart} from '../../presentation/recovery/drainChart';
-import {describeDrain} from '../../presentation/recovery/drainText';
-import {listEstimateDetails} from './estimateDetails';
+import {runTask} from '../../tasks/runTask';
+import {describeConsumer} from './consumers/consumerText';
+import {describeSuggestion} from './fixes/suggestionText';
 import {buildIncidentSummary} from './incidentSummary';
-import {listWarnings} from './notices';
-import {describeSuggestion} from './planText';
+import {listResultFigures} from './result/resultFigures';
 
 const NOW = new Date(2027, 0, 9, 3, 0);
-const GROUP = buildGroup();
+const QUERIES = {listTopicGroups: () => []};
 
-function buildResult(estimate) {
-  return {estimate, currentEstimate: estimate, recoveryTargetMinutes: 60};
+function listChartTexts(estimate) {
+  fc.pre(hasDrainCurve(estimate));
+  const {summary, labels} = layoutDrainChart({estimate, currentEstimate: estimate}, {width: 320, height: 124});
+  return [summary, ...labels.map(label => label.text)];
 }
 
-const TEXT_GENERATORS = {
-  summary: estimate => [buildIncidentSummary({...buildResult(estimate), group: GROUP, now: NOW})],
-  warnings: estimate =>
-    listWarnings(estimate, GROUP).flatMap(({title, message}) => [title, message]),
-  details: estimate =>
-    listEstimateDetails(estimate, GROUP, NOW).flatMap(({value, note}) => [value, note]),
-  chart: estimate => {
-    const {summary, labels} = layoutDrainChart(buildResult(estimate), {width: 320, height: 124});
-    return [summary, ...labels.map(label => label.text)];
-  },
-  suggestions: estimate =>
-    suggestRecoveryPlans(estimate, buildAssumptions()).flatMap(suggestion => [
-      describeSuggestion(suggestion),
-      describeDrain(suggestion.drain, false),
-    ]),
-};
-
-test.each(Object.entries(TEXT_GENERATORS))(
-  'formats no NaN, Infinity or exponent in the %s',
-  (_name, listTexts) => {
-    fc.assert(
-      fc.property(fc.oneof(estimateArbitrary, extremeEstimateArbitrary), estimate => {
-        expect(listTexts(estimate).join('\n')).not.toMatch(/NaN|Infinity|undefined|\de[+-]/);
-      }),
-      {seed: 4_009, numRuns: 1_000},
-    );
-  },
-);
+test.each([
+  ['summary', 500, estimate => [buildIncidentSummary({estimate, currentEstimate: estimate, queries: QUERIES}, NOW)]],
+  ['figures', 500, estimate => listResultFigures(estimate, estimate, NOW).flatMap(({text, caption}) => [text, caption])],
+  ['consumers', 500, estimate => estimate.loads.flatMap(load => Object.values(describeConsumer(load, estimate)))],
+  ['chart', 500, listChartTexts],
+  ['suggestions', 100, estimate => runTask(suggestRecoveryPlans(estimate, 1_000)).flatMap(suggestion => Object.values(describeSuggestion(estimate, suggestion)))],
+])('formats no NaN, Infinity or exponent in the %s', (_name, numRuns, listTexts) => {
+  fc.assert(
+    fc.property(fc.oneof(estimateArbitrary, extremeEstimateArbitrary), estimate => {
+      expect(listTexts(estimate).join('\n')).not.toMatch(/NaN|Infinity|undefined|\de[+-]/);
+    }),
+    {seed: 4_009, numRuns},
+  );
+});

@@ -1,14 +1,14 @@
 import {useState} from 'react';
 import type {LayoutChangeEvent} from 'react-native';
 import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useCompactFontScale} from '../../ui/hooks/useCompactFontScale';
 import {MAX_CONTENT_WIDTH, SPACING} from '../../ui/theme';
-import {useCompactFontScale} from './useCompactFontScale';
 
-type PinnedLayout = {
+export type PinnedLayout = {
   /** The width inside the border of a card. */
   cardWidth: number;
   isChartPinned: boolean;
-  showsRates: boolean;
+  showsSnapshot: boolean;
   showsVerdict: boolean;
   /** The `onLayout` handler of the area between the header and the footer. */
   onBodyLayout: (event: LayoutChangeEvent) => void;
@@ -19,7 +19,7 @@ const ESTIMATED_BARS_HEIGHT = 180;
 
 // Each minimum leaves room for the control in use below the pinned result.
 const MIN_BODY_HEIGHT_FOR_CHART = 510;
-const MIN_BODY_HEIGHT_FOR_RATES = 290;
+const MIN_BODY_HEIGHT_FOR_SNAPSHOT = 310;
 const MIN_BODY_HEIGHT_FOR_VERDICT = 220;
 
 /** Decides how much of the result stays pinned. A short screen or the keyboard reduces it. */
@@ -43,7 +43,7 @@ export function usePinnedLayout(): PinnedLayout {
   return {
     cardWidth: bodySize.width - 2 * (SPACING.lg + 1),
     isChartPinned: scaledHeight >= MIN_BODY_HEIGHT_FOR_CHART,
-    showsRates: scaledHeight >= MIN_BODY_HEIGHT_FOR_RATES,
+    showsSnapshot: scaledHeight >= MIN_BODY_HEIGHT_FOR_SNAPSHOT,
     showsVerdict: scaledHeight >= MIN_BODY_HEIGHT_FOR_VERDICT,
     onBodyLayout,
   };

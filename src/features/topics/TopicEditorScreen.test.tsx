@@ -266,7 +266,7 @@ describe('after a second editor saves the same topic', () => {
 });
 
 test.each([
-  ['Delete topic, unlink 1 group', [{topicId: null, topicName: 'orders.v1'}]],
+  ['Delete topic, unlink 1 group', [{subscriptions: [{topicId: null, topicName: 'orders.v1'}]}]],
   ['Delete topic and 1 group', []],
 ])('applies the choice "%s"', async (choice, expectedGroups) => {
   const services = await openEditor({groups: [buildGroup()]});

@@ -1,5 +1,6 @@
 import {MAX_PARTITION_COUNT} from '../../domain/limits';
 import type {ImportKind} from '../../domain/schemas';
+import {MIN_INTERVAL_SECONDS} from '../../domain/snapshots/thresholds';
 import {formatNumber} from '../../presentation/formatting';
 import {createItemPass} from '../../tasks/passes';
 import type {Pass} from '../../tasks/passes';
@@ -8,7 +9,6 @@ import type {SourceTimestamp} from '../text/parseTimestamp';
 import type {Line} from '../text/scanLines';
 import type {ParsedRecords, RowError} from '../types';
 import {assertRecordCount} from '../validateRecords';
-import {MIN_INTERVAL_SECONDS} from './measureRates';
 import {summarizeGroup} from './summarizeGroup';
 import type {Capture, PartitionRow, RowSnapshot, SnapshotSeries} from './types';
 

@@ -1,5 +1,6 @@
+import {subtractOffsets} from '../../domain/snapshots/offsets';
 import {splitTokens} from '../text/scanLines';
-import {clampLag, subtractOffsets} from './compareSnapshots';
+import {clampLag} from './compareSnapshots';
 
 // kafka-consumer-groups.sh and rpk print the same table of offsets, with different columns.
 

@@ -1,5 +1,5 @@
+import {isUsableInterval} from '../../domain/snapshots/thresholds';
 import type {SourceTimestamp} from '../text/parseTimestamp';
-import {isUsableInterval} from './measureRates';
 import type {Capture, PartitionRow, SnapshotSeries} from './types';
 
 export type TimedSnapshot = {

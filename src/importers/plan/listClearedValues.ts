@@ -27,6 +27,23 @@ function compareFields(
     .map(field => ({recordName, field, value: stored[field.name]}));
 }
 
+function compareGroups(stored: ConsumerGroup, record: ConsumerGroup): ClearedValue[] {
+  const {groupId, subscriptions} = stored;
+  const subscriptionsByName = new Map(record.subscriptions.map(item => [item.topicName, item]));
+  return compareFields(groupId, 'group', stored, record).concat(
+    subscriptions.flatMap(subscription => {
+      const {topicName} = subscription;
+      const name = subscriptions.length > 1 ? `${groupId} on ${topicName}` : groupId;
+      return compareFields(
+        name,
+        'group',
+        subscription,
+        subscriptionsByName.get(topicName) ?? {topicName: null},
+      );
+    }),
+  );
+}
+
 export function* listClearedValues(
   topicDrafts: readonly Draft<Topic>[],
   groupDrafts: readonly Draft<ConsumerGroup>[],
@@ -51,9 +68,7 @@ export function* listClearedValues(
     createComparisonPass(topicDrafts, (stored, record) =>
       compareFields(stored.name, 'topic', stored, record),
     ),
-    createComparisonPass(groupDrafts, (stored, record) =>
-      compareFields(stored.groupId, 'group', stored, record),
-    ),
+    createComparisonPass(groupDrafts, compareGroups),
   ]);
   return clearedValues;
 }

@@ -1,4 +1,4 @@
-import type {ConsumerGroup, Topic} from '../../domain/schemas';
+import type {ConsumerGroup, Subscription, Topic} from '../../domain/schemas';
 import {isPlanningFile} from '../validateRecords';
 import type {PlanContext} from './types';
 
@@ -23,7 +23,7 @@ const REQUIRED_FIELDS = new Set(['partitions', 'topicName']);
  * Returns the values of `row` for the fields of `stored`. An empty cell clears its field only when
  * a planning file replaces the record; in tool output it means that the value is unknown.
  */
-export function createPatch<Row extends Topic | ConsumerGroup>(
+export function createPatch<Row extends Topic | ConsumerGroup | Subscription>(
   stored: Row,
   row: FieldValues,
   {parsed, options}: PlanContext,

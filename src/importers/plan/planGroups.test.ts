@@ -4,20 +4,17 @@ import {formatGroupDescription, importAfter, importText} from '../../../test/sup
 const ONE_TOPIC = formatGroupDescription([{topicName: 'orders.v1'}]);
 const TWO_TOPICS = formatGroupDescription([{topicName: 'orders.v1'}, {topicName: 'returns'}]);
 
-describe('record per topic', () => {
-  test("stores a group on one topic under Kafka's id", async () => {
-    const {groups} = await importText(ONE_TOPIC);
+describe('a group with several topics', () => {
+  const BOTH_SUBSCRIPTIONS = [{topicName: 'orders.v1'}, {topicName: 'returns'}];
 
-    expect(groups).toMatchObject([{groupId: 'invoicing', kafkaGroupId: null}]);
-  });
+  test.each([
+    ['tool output', TWO_TOPICS],
+    ['a CSV', 'group_id,topic\ninvoicing,orders.v1\ninvoicing,returns'],
+    ['planning JSON', JSON.stringify({groups: BOTH_SUBSCRIPTIONS.map(row => ({...row, groupId: 'invoicing'}))})],
+  ])('is one record when it comes from %s', async (_format, text) => {
+    const {groups} = await importText(text);
 
-  test('stores a group on two topics as two records', async () => {
-    const {groups} = await importText(TWO_TOPICS);
-
-    expect(groups).toMatchObject([
-      {groupId: 'invoicing [orders.v1]', kafkaGroupId: 'invoicing'},
-      {groupId: 'invoicing [returns]', kafkaGroupId: 'invoicing'},
-    ]);
+    expect(groups).toMatchObject([{groupId: 'invoicing', subscriptions: BOTH_SUBSCRIPTIONS}]);
   });
 
   test('changes nothing when the same output is imported again', async () => {
@@ -30,55 +27,51 @@ describe('record per topic', () => {
     });
   });
 
-  test.each([
-    ['both topics', TWO_TOPICS],
-    ['only the second topic', formatGroupDescription([{topicName: 'returns'}])],
-  ])('renames the stored record when later output lists %s', async (_topics, laterText) => {
+  test('gains the topic of a later row', async () => {
     const stored = {topics: [buildTopic()], groups: [buildGroup({groupId: 'invoicing'})]};
 
-    const {groups} = await importText(laterText, stored);
+    const {groups} = await importText('group_id,topic\ninvoicing,returns', stored);
 
-    expect(groups).toMatchObject([
-      {id: 'group-1', groupId: 'invoicing [orders.v1]', kafkaGroupId: 'invoicing'},
-      {groupId: 'invoicing [returns]'},
-    ]);
+    expect(groups).toMatchObject([{id: 'group-1', subscriptions: BOTH_SUBSCRIPTIONS}]);
   });
 
   test.each([
     ['tool output', formatGroupDescription([{topicName: 'returns', lag: 70}])],
-    ["a CSV with Kafka's id", 'group_id,topic,lag\ninvoicing,returns,70'],
-    ['a CSV with the per-topic id', 'group_id,lag\ninvoicing [returns],70'],
-  ])('updates one per-topic record from %s', async (_format, text) => {
+    ['a CSV', 'group_id,topic,lag\ninvoicing,returns,70'],
+  ])('updates one topic from %s', async (_format, text) => {
     const {groups} = await importAfter(TWO_TOPICS, text);
 
-    expect(groups).toMatchObject([
-      {groupId: 'invoicing [orders.v1]', lag: 50},
-      {groupId: 'invoicing [returns]', lag: 70},
-    ]);
+    expect(groups[0].subscriptions).toMatchObject([{lag: 50}, {lag: 70}]);
   });
 
-  test("derives Kafka's id from a per-topic id in a CSV", async () => {
-    const {groups} = await importText('group_id,topic\ninvoicing [returns],returns');
+  test('takes an owner from a row without a topic', async () => {
+    const {groups} = await importAfter(TWO_TOPICS, 'group_id,owner\ninvoicing,billing-team');
 
-    expect(groups).toMatchObject([{groupId: 'invoicing [returns]', kafkaGroupId: 'invoicing'}]);
+    expect(groups).toMatchObject([{owner: 'billing-team', subscriptions: BOTH_SUBSCRIPTIONS}]);
   });
 
-  test("restores Kafka's id when Replace leaves one topic", async () => {
+  test('rejects a lag without a topic', async () => {
+    const {plan} = await importAfter(TWO_TOPICS, 'group_id,lag\ninvoicing,70');
+
+    expect(plan.rowErrors[0].message).toContain('reads several topics');
+  });
+
+  test('warns when its rows state different consumer counts', async () => {
+    const {plan} = await importAfter(TWO_TOPICS, 'group_id,topic,consumers\ninvoicing,orders.v1,4\ninvoicing,returns,2');
+
+    expect(plan.warnings).toEqual([expect.stringContaining('Its rows differ in consumers')]);
+  });
+
+  test('loses the topics that Replace does not list', async () => {
     const {groups} = await importAfter(TWO_TOPICS, ONE_TOPIC, {mode: 'replace'});
 
-    expect(groups).toMatchObject([{groupId: 'invoicing', kafkaGroupId: null}]);
+    expect(groups[0].subscriptions).toMatchObject([{topicName: 'orders.v1'}]);
   });
 
-  test('keeps group ids unique when another record has the per-topic id', async () => {
-    const stored = {groups: [buildGroup({groupId: 'invoicing [returns]', topicName: 'other'})]};
+  test('is not matched by an id with a topic suffix', async () => {
+    const {groups} = await importAfter(TWO_TOPICS, 'group_id,topic\ninvoicing [returns],returns');
 
-    const {groups} = await importText(TWO_TOPICS, stored);
-
-    expect(groups.map(group => group.groupId)).toEqual([
-      'invoicing [orders.v1]',
-      'invoicing [returns]',
-      'invoicing [returns] (2)',
-    ]);
+    expect(groups.map(group => group.groupId)).toEqual(['invoicing', 'invoicing [returns]']);
   });
 });
 
@@ -88,13 +81,13 @@ describe('observed partitions', () => {
   test('creates a missing topic with the highest partition number + 1', async () => {
     const {topics, groups} = await importText(SIX_PARTITIONS);
 
-    expect(topics).toMatchObject([{id: groups[0].topicId, name: 'orders.v1', partitions: 6}]);
+    expect(topics).toMatchObject([{id: groups[0].subscriptions[0].topicId, name: 'orders.v1', partitions: 6}]);
   });
 
   test('only offers a missing topic when createsMissingTopics is false', async () => {
     expect(await importText(SIX_PARTITIONS, {}, {createsMissingTopics: false})).toMatchObject({
       topics: [],
-      groups: [{topicId: null}],
+      groups: [{subscriptions: [{topicId: null}]}],
       plan: {missingTopicNames: ['orders.v1']},
     });
   });
@@ -143,7 +136,7 @@ describe('snapshots', () => {
   test('measures rates over options.intervalSeconds', async () => {
     const {groups} = await importAfter(ONE_TOPIC, LATER_SNAPSHOT, {intervalSeconds: 60});
 
-    expect(groups[0].produceRate).toBe(10);
+    expect(groups[0].subscriptions[0].produceRate).toBe(10);
   });
 
   test('names the group in the note about an older snapshot', async () => {

@@ -1,73 +1,93 @@
 import {createGroup} from '../../domain/schemas';
 import type {ConsumerGroup, Topic} from '../../domain/schemas';
-import {
-  formatPerTopicId,
-  getKafkaGroupId,
-  parseKafkaGroupId,
-} from '../../domain/workspace/kafkaGroupId';
-import {visitItems} from '../../tasks/passes';
+import {listTopicNames} from '../../domain/workspace/subscriptions';
+import {formatTopicNames} from '../../presentation/recovery/partitionText';
+import {createItemPass, runPasses} from '../../tasks/passes';
 import type {IncrementalTask} from '../../tasks/runTask';
-import {mergeSnapshot} from '../offsets/mergeSnapshot';
 import type {ParsedGroup, RowError} from '../types';
 import {createRowError, isPlanningFile} from '../validateRecords';
 import type {FieldError} from '../validateRecords';
 import {createNewDraft, createStoredDraft, updateDraft} from './drafts';
-import {applyPatch, clearReachedProposals, createPatch} from './mergeFields';
+import {mergePlanningRows} from './mergePlanningRows';
+import {mergeToolRows} from './mergeToolRows';
 import {findPartitionError} from './observedPartitions';
 import type {Draft, PlanContext} from './types';
 
-type GroupDraft = Draft<ConsumerGroup>;
-
 type GroupPlan = {
-  drafts: GroupDraft[];
+  drafts: Draft<ConsumerGroup>[];
   acceptedRows: ParsedGroup[];
   rowErrors: RowError[];
-  /** The ids of the groups that each snapshot note applies to. */
+  /** The ids of the groups that each note applies to. */
   groupIdsByNote: Map<string, Set<string>>;
   needsInterval: boolean;
 };
 
-function findRowError(row: ParsedGroup, draft: GroupDraft | undefined): FieldError | null {
-  if (!row.topicName) {
+type RowsByTopicName = Map<string, ParsedGroup>;
+
+/** Supplies the typed group id, and the topic of a stored group that has only one. */
+function completeRow(
+  row: ParsedGroup,
+  groupId: string,
+  stored: ConsumerGroup | undefined,
+): ParsedGroup {
+  if (row.groupId && row.topicName) {
+    return row;
+  }
+  const onlySubscription = stored?.subscriptions.length === 1 ? stored.subscriptions[0] : undefined;
+  return {
+    ...row,
+    groupId: groupId || null,
+    topicName: row.topicName || (onlySubscription?.topicName ?? ''),
+  };
+}
+
+function hasTopicValues(row: ParsedGroup): boolean {
+  const {lag, produceRate, proposedProduceRate, partitionLags, partitionProduceRates} = row;
+  return (
+    (lag ??
+      produceRate ??
+      proposedProduceRate ??
+      partitionLags ??
+      partitionProduceRates ??
+      null) !== null
+  );
+}
+
+function findRowError(
+  row: ParsedGroup,
+  isStored: boolean,
+  earlierRows: RowsByTopicName,
+): FieldError | null {
+  if (!row.topicName && !isStored) {
     return {field: 'topicName', message: 'A new group needs a topic.'};
   }
-  if (draft?.isListed) {
+  if (!row.topicName && hasTopicValues(row)) {
+    return {
+      field: 'topicName',
+      message: 'This group reads several topics, so a lag or produce rate needs its topic.',
+    };
+  }
+  if (earlierRows.has(row.topicName)) {
     return {field: 'groupId', message: 'An earlier row describes the same group and topic.'};
   }
   return null;
 }
 
-/** Returns the fields that the snapshots of `row` change, and adds their notes to `plan`. */
-function planSnapshot(
-  row: ParsedGroup,
-  stored: ConsumerGroup | undefined,
-  topic: Topic | undefined,
-  plan: GroupPlan,
-  {timestamp, options}: PlanContext,
-): Partial<ConsumerGroup> {
-  const {fields, notes, needsInterval} = mergeSnapshot(stored, row, {
-    importedAt: timestamp,
-    intervalSeconds: options.intervalSeconds,
-    topicPartitionCount: topic?.partitions,
-  });
-  plan.needsInterval ||= needsInterval;
-  notes.forEach(note => {
-    const groupIds = plan.groupIdsByNote.get(note) ?? new Set();
-    plan.groupIdsByNote.set(note, groupIds.add(row.groupId ?? row.topicName));
-  });
-  return fields;
+/** Returns the topics of `group` that Replace removes. A row without a topic stands for all. */
+function listOmittedTopicNames(group: ConsumerGroup, rows: RowsByTopicName): string[] {
+  return rows.has('') ? [] : listTopicNames(group).filter(topicName => !rows.has(topicName));
 }
 
 /**
- * Applies the input's group rows to drafts of `storedGroups`. A row matches a record by Kafka's
- * group id and the topic. A planning file's row matches by group id first, so that it can move the
- * group to another topic or omit the topic.
+ * Applies the input's group rows to drafts of `storedGroups`. Rows with one group id form one
+ * group. Merge adds their topics to the stored ones; Replace also removes the others.
  */
 export function* planGroups(
   storedGroups: readonly ConsumerGroup[],
   topicDraftsByName: ReadonlyMap<string, Draft<Topic>>,
   context: PlanContext,
 ): IncrementalTask<GroupPlan> {
+  const {parsed, options, workspaceId, createId} = context;
   const plan: GroupPlan = {
     drafts: storedGroups.map(createStoredDraft),
     acceptedRows: [],
@@ -75,67 +95,72 @@ export function* planGroups(
     groupIdsByNote: new Map(),
     needsInterval: false,
   };
-  const isToolOutput = !isPlanningFile(context.parsed.kind);
-  const draftsByGroupId = new Map<string, GroupDraft>();
-  const draftsByPerTopicId = new Map<string, GroupDraft>();
-  plan.drafts.forEach(draft => {
-    const {record} = draft;
-    draftsByGroupId.set(record.groupId, draft);
-    draftsByPerTopicId.set(formatPerTopicId(getKafkaGroupId(record), record.topicName), draft);
-  });
+  const draftsByGroupId = new Map(plan.drafts.map(draft => [draft.record.groupId, draft]));
+  const rowsByGroupId = new Map<string, RowsByTopicName>();
+  const failedGroupIds = new Set(parsed.rowErrors.map(error => error.name));
 
-  yield* visitItems(context.parsed.groups, parsedRow => {
-    const groupId = parsedRow.groupId ?? context.options.groupId ?? '';
-    const draftWithSameId = isToolOutput ? undefined : draftsByGroupId.get(groupId);
-    const topicName = parsedRow.topicName || (draftWithSameId?.record.topicName ?? '');
-    const row =
-      parsedRow.groupId && parsedRow.topicName
-        ? parsedRow
-        : {...parsedRow, groupId: groupId || null, topicName};
-    const perTopicId = formatPerTopicId(parseKafkaGroupId(groupId, topicName), topicName);
-    const draft = draftWithSameId ?? draftsByPerTopicId.get(perTopicId);
-    const topicDraft = topicDraftsByName.get(topicName);
-
-    const error = findRowError(row, draft) ?? findPartitionError(row, topicDraft, context);
-    if (error !== null) {
+  function collectRow(parsedRow: ParsedGroup): void {
+    const groupId = parsedRow.groupId ?? options.groupId ?? '';
+    const stored = draftsByGroupId.get(groupId)?.record;
+    const row = completeRow(parsedRow, groupId, stored);
+    const rows = rowsByGroupId.get(groupId) ?? new Map<string, ParsedGroup>();
+    const error =
+      findRowError(row, stored !== undefined, rows) ??
+      findPartitionError(row, topicDraftsByName.get(row.topicName), context);
+    if (error === null) {
+      rowsByGroupId.set(groupId, rows.set(row.topicName, row));
+    } else {
       plan.rowErrors.push(createRowError(row, 'group', error));
-      return;
+      failedGroupIds.add(groupId);
     }
+  }
 
-    const snapshotFields = isToolOutput
-      ? planSnapshot(row, draft?.record, topicDraft?.record, plan, context)
-      : null;
-    plan.acceptedRows.push(snapshotFields ? applyMeasuredRates(row, snapshotFields) : row);
-    if (draft !== undefined) {
-      const patch = snapshotFields ?? createPatch(draft.record, row, context);
-      patch.groupId = draft.record.groupId;
-      const record = applyPatch(moveToTopic(draft.record, topicName), patch);
-      updateDraft(draft, record, row.sourceText);
-      return;
+  function addNote(note: string, groupId: string): void {
+    const groupIds = plan.groupIdsByNote.get(note) ?? new Set();
+    plan.groupIdsByNote.set(note, groupIds.add(groupId || 'This group'));
+  }
+
+  /** A failed row could describe any topic of its group, so that group keeps all of them. */
+  function removeOmittedTopics(group: ConsumerGroup, rows: RowsByTopicName): ConsumerGroup {
+    const mayHaveFailedRow = failedGroupIds.has(group.groupId) || failedGroupIds.has(null);
+    const topicNames =
+      options.mode === 'replace' && !mayHaveFailedRow ? listOmittedTopicNames(group, rows) : [];
+    if (topicNames.length === 0) {
+      return group;
     }
-    // `createGroup` copies only group fields, and replaces null with each field's default.
-    const group = createGroup((snapshotFields ?? row) as ConsumerGroup);
-    group.id = context.createId();
-    group.workspaceId = context.workspaceId;
-    group.groupId = groupId;
-    group.topicId = topicDraft?.record.id ?? null;
-    group.topicName = topicName;
-    clearReachedProposals(group);
-    const newDraft = createNewDraft(group, row.sourceText);
-    plan.drafts.push(newDraft);
-    draftsByPerTopicId.set(perTopicId, newDraft);
-  });
+    addNote(
+      `Replace removes ${formatTopicNames(topicNames)} from the group, with the lag and snapshots.`,
+      group.groupId,
+    );
+    return {
+      ...group,
+      subscriptions: group.subscriptions.filter(({topicName}) => rows.has(topicName)),
+    };
+  }
+
+  function mergeGroup([groupId, rowsByTopicName]: [string, RowsByTopicName]): void {
+    const draft = draftsByGroupId.get(groupId);
+    const rows = Array.from(rowsByTopicName.values());
+    const group = draft
+      ? removeOmittedTopics(draft.record, rowsByTopicName)
+      : createGroup({id: createId(), workspaceId, groupId, subscriptions: []});
+    const merge = isPlanningFile(parsed.kind)
+      ? mergePlanningRows(group, rows, context)
+      : mergeToolRows(group, rows, topicDraftsByName, context);
+    const sourceText = rows.map(row => row.sourceText).join('\n');
+    if (draft) {
+      updateDraft(draft, merge.group, sourceText);
+    } else {
+      plan.drafts.push(createNewDraft(merge.group, sourceText));
+    }
+    merge.rows.forEach(row => plan.acceptedRows.push(row));
+    merge.notes.forEach(note => addNote(note, groupId));
+    plan.needsInterval ||= merge.needsInterval;
+  }
+
+  yield* runPasses([
+    createItemPass(() => parsed.groups, collectRow),
+    createItemPass(() => Array.from(rowsByGroupId), mergeGroup),
+  ]);
   return plan;
-}
-
-/** The preview shows the rates that are stored, which the parser's unchecked ones may not be. */
-function applyMeasuredRates(row: ParsedGroup, fields: Partial<ConsumerGroup>): ParsedGroup {
-  return {...row, produceRate: fields.produceRate, perConsumerRate: fields.perConsumerRate};
-}
-
-/** Per-partition values describe one topic, so a group loses them when its topic changes. */
-function moveToTopic(group: ConsumerGroup, topicName: string): ConsumerGroup {
-  return group.topicName === topicName
-    ? group
-    : {...group, topicName, partitionLags: null, partitionProduceRates: null, snapshot: null};
 }

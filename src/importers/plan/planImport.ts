@@ -1,4 +1,3 @@
-import {getKafkaGroupId} from '../../domain/workspace/kafkaGroupId';
 import type {
   CreationContext,
   RecordChanges,
@@ -10,7 +9,6 @@ import type {IncrementalTask} from '../../tasks/runTask';
 import type {ParsedRecords} from '../types';
 import {isPlanningFile} from '../validateRecords';
 import {describeUnknownTopics} from './describeUnknownTopics';
-import {assignGroupIds} from './groupIds';
 import {listClearedValues} from './listClearedValues';
 import {applyObservedPartitions} from './observedPartitions';
 import {keepAllDrafts, planDeletions} from './planDeletions';
@@ -101,12 +99,8 @@ export function* planImport(
       : keepAllDrafts(topicDrafts);
   const groups =
     isReplace && groupPlan.acceptedRows.length > 0
-      ? planDeletions(groupPlan.drafts, 'group', omittedRows, group => [
-          group.groupId,
-          getKafkaGroupId(group),
-        ])
+      ? planDeletions(groupPlan.drafts, 'group', omittedRows, group => [group.groupId])
       : keepAllDrafts(groupPlan.drafts);
-  assignGroupIds(groups.keptDrafts, context);
 
   const clearedValues =
     isReplace && isPlanningFile(parsed.kind)

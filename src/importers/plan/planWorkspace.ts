@@ -1,5 +1,7 @@
 import {DEFAULT_ASSUMPTIONS} from '../../domain/schemas';
 import type {ConsumerGroup} from '../../domain/schemas';
+import {sumBy} from '../../domain/sumBy';
+import {hasLinkedTopic, linkGroup} from '../../domain/workspace/subscriptions';
 import {mapTables, TABLE_IDS} from '../../domain/workspace/tables';
 import type {RecordLists, TableId} from '../../domain/workspace/tables';
 import {createEmptyWorkspaceData} from '../../domain/workspace/workspaceData';
@@ -37,10 +39,9 @@ export function* planWorkspace(
   const {changes} = yield* planImport(parsed, data, options, context);
   const topics = changes.topics?.upserts ?? [];
   const topicIdsByName = new Map(topics.map(topic => [topic.name, topic.id]));
-  const groups = (changes.groups?.upserts ?? []).map(group => ({
-    ...group,
-    topicId: topicIdsByName.get(group.topicName) ?? null,
-  }));
+  const groups = (changes.groups?.upserts ?? []).map(group =>
+    linkGroup(group, name => topicIdsByName.get(name)),
+  );
   return {
     ...data,
     assumptions: changes.assumptions ?? data.assumptions,
@@ -51,10 +52,11 @@ export function* planWorkspace(
 
 /** Recovery excludes unlinked groups, so they are not candidates. */
 export function findGroupWithMostLag(groups: readonly ConsumerGroup[]): ConsumerGroup | undefined {
+  const getLag = ({subscriptions}: ConsumerGroup): number => sumBy(subscriptions, ({lag}) => lag);
   return groups
-    .filter(group => group.topicId !== null)
+    .filter(hasLinkedTopic)
     .reduce<ConsumerGroup | undefined>(
-      (best, group) => (best && (best.lag ?? -1) >= (group.lag ?? -1) ? best : group),
+      (best, group) => (best && getLag(best) >= getLag(group) ? best : group),
       undefined,
     );
 }

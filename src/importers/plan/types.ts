@@ -113,3 +113,14 @@ export type PartContext = PlanContext & {
   topicDraftsByName: Map<string, Draft<Topic>>;
   groupDrafts: readonly Draft<ConsumerGroup>[];
 };
+
+/** The result of applying an input's rows about one group. */
+export type GroupMerge = {
+  group: ConsumerGroup;
+  /** The rows as the preview shows them. */
+  rows: readonly ParsedGroup[];
+  /** User-visible explanations. They do not name the group. */
+  notes: string[];
+  /** True when two snapshots would give rates if the options had `intervalSeconds`. */
+  needsInterval: boolean;
+};

@@ -49,8 +49,10 @@ function findReferenceViolation(data: WorkspaceData): string | undefined {
   }
 
   const {getTopic} = createEntityLookup(data);
-  const danglingGroup = groups.find(
-    ({topicId, topicName}) => topicId !== null && getTopic(topicId)?.name !== topicName,
+  const danglingGroup = groups.find(group =>
+    group.subscriptions.some(
+      ({topicId, topicName}) => topicId !== null && getTopic(topicId)?.name !== topicName,
+    ),
   );
   if (danglingGroup !== undefined) {
     return `The group "${danglingGroup.groupId}" is linked to a topic that is not in the file.`;

@@ -22,14 +22,14 @@ describe('a topic', () => {
     ['Partitions', {}, ['8', '8', '']],
     ['Replication factor', {replicationFactor: null, proposedReplicationFactor: 3}, ['–', '3', '']],
     ['Headroom', {partitions: 6, proposedPartitions: 8}, ['−16%', '12%', '+28']],
-    ['Headroom', {peakMBps: null}, ['–', '–', '']],
+    ['Headroom', {peakMBps: null}, ['Unknown', 'Unknown', '']],
     [
       'Disk at peak, TB',
       {replicationFactor: 2, proposedReplicationFactor: 3},
       ['60.48', '90.72', '+30.24'],
     ],
     ['Disk at peak, GB', {peakMBps: 1, retentionHours: 1}, ['10.8', '10.8', '']],
-    ['Disk at peak', {cleanupPolicy: 'compact'}, ['–', '–', '']],
+    ['Disk at peak', {cleanupPolicy: 'compact'}, ['Unknown', 'Unknown', '']],
     ['Keys moved', {partitions: 6, proposedPartitions: 8}, ['', '75%', '']],
     ['Keys moved', {partitions: 12, proposedPartitions: 8}, undefined],
   ])('row "%s" with %j is %j', (label, topic, expectedCells) => {
@@ -66,7 +66,7 @@ describe('a group', () => {
     [{group: {produceRate: 3_000, proposedConsumers: 8}}, ['Never', '60 min', '']],
     [{group: {consumers: 8}, topic: {proposedPartitions: 16}}, ['20 min', '40 min', '+20 min']],
     [{topic: {proposedPartitions: 2}}, ['60 min', '60 min', '']],
-    [{group: {lag: null, proposedConsumers: 8}}, ['–', '–', '']],
+    [{group: {lag: null, proposedConsumers: 8}}, ['Unknown', 'Unknown', '']],
   ])('with %j has the assignment estimates %j', (overrides, expectedCells) => {
     expect(findCells(compareDefaultRecord('group-1', overrides), 'Time to drain')).toEqual(
       expectedCells,

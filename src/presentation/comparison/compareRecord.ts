@@ -7,7 +7,7 @@ import {calculateGroupRisk, calculateTopicRisk} from '../../domain/findings/risk
 import type {Risk} from '../../domain/findings/risk';
 import {summarizeRecovery} from '../../domain/recovery/summarizeRecovery';
 import type {AssumptionValues, Topic} from '../../domain/schemas';
-import {findLinkedTopic} from '../../domain/workspace/workspaceData';
+import {getGroupProduceRate, listLinkedTopics} from '../../domain/workspace/subscriptions';
 import type {EntityLookup} from '../../domain/workspace/workspaceData';
 import {
   createDiskRow,
@@ -59,16 +59,17 @@ function compareTopic(topic: Topic, assumptions: AssumptionValues): RecordCompar
 
 function compareGroup(
   {group, recovery, risk}: GroupFinding,
-  topic: Topic | null,
+  lookup: EntityLookup,
   assumptions: AssumptionValues,
 ): RecordComparison {
-  const proposedRecovery = summarizeRecovery(group, topic, 'proposed');
+  const proposedRecovery = summarizeRecovery(group, lookup, assumptions, 'proposed');
   const rows = [
     createFieldRow('consumers', group.consumers, group.proposedConsumers),
     createFieldRow('perConsumerRate', group.perConsumerRate, group.proposedPerConsumerRate),
-    createFieldRow('produceRate', group.produceRate, group.proposedProduceRate),
+    createFieldRow('produceRate', getGroupProduceRate(group), group.proposedProduceRate),
   ];
-  if (topic !== null && hasPartitionIncrease(topic)) {
+  const topic = listLinkedTopics(group, lookup).find(hasPartitionIncrease);
+  if (topic !== undefined) {
     rows.push(
       createNumberRow('partitions', 'Topic partitions', topic.partitions, topic.proposedPartitions),
       createMovedKeysRow(topic.partitions, topic.proposedPartitions),
@@ -77,7 +78,7 @@ function compareGroup(
   rows.push(createDrainRow(recovery, proposedRecovery));
   return {
     currentRisk: risk,
-    proposedRisk: calculateGroupRisk(proposedRecovery, group.owner, assumptions),
+    proposedRisk: calculateGroupRisk(proposedRecovery, group.owner),
     rows,
     blockers: [],
   };
@@ -90,7 +91,7 @@ export function compareRecord(
 ): RecordComparison {
   return finding.entityType === 'topic'
     ? compareTopic(finding.topic, assumptions)
-    : compareGroup(finding, findLinkedTopic(finding.group, lookup), assumptions);
+    : compareGroup(finding, lookup, assumptions);
 }
 
 /** A partition increase changes the topic's groups too, because it changes their drain time. */
@@ -98,9 +99,9 @@ export function isChangedRecord(finding: Finding, lookup: EntityLookup): boolean
   if (finding.entityType === 'topic') {
     return listTopicChanges(finding.topic).length > 0;
   }
-  const topic = findLinkedTopic(finding.group, lookup);
   return (
-    (topic !== null && hasPartitionIncrease(topic)) || listGroupChanges(finding.group).length > 0
+    listLinkedTopics(finding.group, lookup).some(hasPartitionIncrease) ||
+    listGroupChanges(finding.group).length > 0
   );
 }
 

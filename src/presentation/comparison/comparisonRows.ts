@@ -1,6 +1,6 @@
 import {calculateMovedKeyFraction} from '../../domain/capacity/capacity';
 import type {ChangeField} from '../../domain/decisions/entityChanges';
-import type {RecoverySummary} from '../../domain/recovery/recoveryTypes';
+import type {RecoverySummary} from '../../domain/recovery/summarizeRecovery';
 import {CHANGE_FIELD_LABELS, isRateField} from '../decisions/changeText';
 import {
   formatDelta,
@@ -9,7 +9,7 @@ import {
   formatPercent,
   UNKNOWN_VALUE_TEXT,
 } from '../formatting';
-import {formatDrain} from '../recovery/drainText';
+import {formatVerdict} from '../recovery/verdictText';
 
 /** One figure in both scenarios, formatted for display. A text that does not apply is empty. */
 export type ComparisonRow = {
@@ -101,21 +101,21 @@ export function createMovedKeysRow(currentCount: number, proposedCount: number):
 /** Returns an empty text unless both drain times are exact: two lower bounds have no difference. */
 function formatDrainDelta(current: RecoverySummary, proposed: RecoverySummary): string {
   if (
-    current.assignment?.kind !== 'drains' ||
-    proposed.assignment?.kind !== 'drains' ||
-    current.isLowerBound ||
-    proposed.isLowerBound
+    current.verdict.drain?.kind !== 'drains' ||
+    proposed.verdict.drain?.kind !== 'drains' ||
+    current.verdict.isLowerBound ||
+    proposed.verdict.isLowerBound
   ) {
     return '';
   }
-  const deltaSeconds = proposed.assignment.drainSeconds - current.assignment.drainSeconds;
+  const deltaSeconds = proposed.verdict.drain.drainSeconds - current.verdict.drain.drainSeconds;
   return `${deltaSeconds < 0 ? '−' : '+'}${formatDuration(Math.abs(deltaSeconds))}`;
 }
 
 /** Uses the assignment estimate. */
 export function createDrainRow(current: RecoverySummary, proposed: RecoverySummary): ComparisonRow {
-  const currentText = formatDrain(current.assignment, current.isLowerBound);
-  const proposedText = formatDrain(proposed.assignment, proposed.isLowerBound);
+  const currentText = formatVerdict(current.verdict).figure;
+  const proposedText = formatVerdict(proposed.verdict).figure;
   const isChanged = currentText !== proposedText;
   return {
     metric: 'drainTime',

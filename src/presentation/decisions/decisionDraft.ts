@@ -11,7 +11,7 @@ import {MAX_DECISION_TITLE_LENGTH} from '../../domain/limits';
 import {summarizeRecovery} from '../../domain/recovery/summarizeRecovery';
 import type {AssumptionValues, Change, ConsumerGroup, Topic} from '../../domain/schemas';
 import {truncateText} from '../../domain/text';
-import {findLinkedTopic} from '../../domain/workspace/workspaceData';
+import {listTopicNames} from '../../domain/workspace/subscriptions';
 import type {EntityLookup} from '../../domain/workspace/workspaceData';
 import {
   formatCount,
@@ -21,7 +21,8 @@ import {
   formatNumber,
   formatPercent,
 } from '../formatting';
-import {formatDrain} from '../recovery/drainText';
+import {formatTopicNames} from '../recovery/partitionText';
+import {formatVerdict} from '../recovery/verdictText';
 import {describeChange} from './changeText';
 
 /** Leaves room in a title for the proposed values. */
@@ -60,7 +61,7 @@ function formatTopicTitle(topic: Topic, changes: readonly Change[]): string {
 function formatGroupTitle(group: ConsumerGroup, changes: readonly Change[]): string {
   const [change] = changes;
   if (changes.length === 1 && change?.field === 'produceRate' && isDecrease(change)) {
-    return formatTitle('Throttle producers of', group.topicName, [
+    return formatTitle('Throttle producers of', formatTopicNames(listTopicNames(group)), [
       formatMessageRate(change.proposedValue),
     ]);
   }
@@ -87,23 +88,23 @@ function listCapacitySentences({peakMBps}: Topic, assumptions: AssumptionValues)
 
 function listDrainSentences(
   group: ConsumerGroup,
-  topic: Topic | null,
-  {recoveryTargetMinutes}: AssumptionValues,
+  lookup: EntityLookup,
+  assumptions: AssumptionValues,
 ): string[] {
-  const current = summarizeRecovery(group, topic, 'current');
-  const proposed = summarizeRecovery(group, topic, 'proposed');
-  if (group.lag === null || proposed.assignment === null) {
+  const current = summarizeRecovery(group, lookup, assumptions, 'current').verdict;
+  const proposed = summarizeRecovery(group, lookup, assumptions, 'proposed').verdict;
+  if (current.lag === null || proposed.drain === null) {
     return [];
   }
-  const currentText = formatDrain(current.assignment, current.isLowerBound).toLowerCase();
-  const proposedText = formatDrain(proposed.assignment, proposed.isLowerBound).toLowerCase();
+  const currentText = formatVerdict(current).figure.toLowerCase();
+  const proposedText = formatVerdict(proposed).figure.toLowerCase();
   const drainText =
-    current.assignment === null || currentText === proposedText
+    current.drain === null || currentText === proposedText
       ? `is ${proposedText}`
       : `goes from ${currentText} to ${proposedText}`;
   return [
-    `With a lag of ${formatCount(group.lag, 'message')}, time to drain ${drainText}.`,
-    `The target is ${formatDuration(recoveryTargetMinutes * 60)}.`,
+    `With a lag of ${formatCount(current.lag, 'message')}, time to drain ${drainText}.`,
+    `The target is ${formatDuration(assumptions.recoveryTargetMinutes * 60)}.`,
   ];
 }
 
@@ -134,7 +135,7 @@ export function draftGroupDecision(
     title: formatGroupTitle(group, changes),
     rationale: changes
       .map(describeChangeWithMovedKeys)
-      .concat(listDrainSentences(group, findLinkedTopic(group, lookup), assumptions))
+      .concat(listDrainSentences(group, lookup, assumptions))
       .join(' '),
     entityType: 'group',
     entityId: group.id,

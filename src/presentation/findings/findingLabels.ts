@@ -8,15 +8,17 @@ export const ALERT_DETAILS: Record<Alert, {label: string; plateId: PlateId | nul
   dataExpires: {label: 'Unread data expires', plateId: PLATE_IDS.lagOutlivesRetention},
   stalledPartition: {label: 'Stalled partition', plateId: PLATE_IDS.stalledPartitions},
   noActiveConsumers: {label: 'No active consumers', plateId: PLATE_IDS.lagIncident},
+  nearRetention: {label: 'Close to retention', plateId: PLATE_IDS.lagOutlivesRetention},
+  unreadTopic: {label: 'Topic no longer read', plateId: PLATE_IDS.readingLag},
   slowestConsumerOverTarget: {
     label: 'Slowest consumer misses the target',
     plateId: PLATE_IDS.unevenAssignment,
   },
   singleReplica: {label: 'Single replica', plateId: PLATE_IDS.brokerLoss},
   changedSinceApproval: {label: 'Changed since approval', plateId: null},
+  needsSnapshot: {label: 'Needs a later snapshot', plateId: PLATE_IDS.ratesFromSnapshots},
   needsData: {label: 'Needs data', plateId: PLATE_IDS.ratesFromSnapshots},
   unlinkedTopic: {label: 'Unlinked topic', plateId: null},
-  sharedConsumers: {label: 'Shares consumers with other topics', plateId: PLATE_IDS.assignors},
 };
 
 export const RISK_BAND_LABELS: Record<RiskBand, string> = {

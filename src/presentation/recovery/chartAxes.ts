@@ -1,4 +1,6 @@
-import type {RecoveryEstimate} from '../../domain/recovery/estimateRecovery';
+import {addSeconds} from 'date-fns/addSeconds';
+import {format} from 'date-fns/format';
+import type {Verdict} from '../../domain/recovery/verdict';
 import {formatNumber} from '../formatting';
 
 type TimeTick = {seconds: number; text: string};
@@ -29,19 +31,10 @@ export function ceilToRoundNumber(value: number, mantissas = ROUND_MANTISSAS): n
   return (mantissas.find(mantissa => mantissa * magnitude >= value) ?? 10) * magnitude;
 }
 
-/** Returns the time span in which the curves of `estimate` show their shape, or 0 if there is none. */
-function getCurveSeconds({aggregate, assignment, retention}: RecoveryEstimate): number {
-  if (assignment.kind === 'drains') {
-    return assignment.drainSeconds;
-  }
-  return aggregate.kind === 'drains'
-    ? aggregate.drainSeconds * 1.5
-    : (retention?.deadlineSeconds ?? 0);
-}
-
-function calculateHorizonSeconds(estimate: RecoveryEstimate, targetSeconds: number): number {
-  const curveSeconds = getCurveSeconds(estimate) || targetSeconds * 2;
-  const markerTimes = [targetSeconds, estimate.retention?.deadlineSeconds ?? 0].filter(
+function calculateHorizonSeconds({drain, expiry, targetSeconds}: Verdict): number {
+  const endSeconds = drain?.kind === 'drains' ? drain.drainSeconds : expiry?.deadlineSeconds;
+  const curveSeconds = endSeconds || targetSeconds * 2;
+  const markerTimes = [targetSeconds, expiry?.deadlineSeconds ?? 0].filter(
     seconds => seconds <= curveSeconds * MAX_MARKER_RATIO,
   );
   const horizonSeconds = Math.max(MIN_HORIZON_SECONDS, curveSeconds, ...markerTimes);
@@ -59,18 +52,22 @@ function selectTickInterval(minSeconds: number): {amount: number; symbol: string
   return {amount: dayCount, symbol: 'd', seconds: dayCount * SECONDS_PER_DAY};
 }
 
-export function createTimeAxis(estimate: RecoveryEstimate, targetSeconds: number): TimeAxis {
-  const horizonSeconds = calculateHorizonSeconds(estimate, targetSeconds);
+/** With `startTime`, ticks that are minutes or hours apart show clock times. */
+export function createTimeAxis(verdict: Verdict, startTime: string | null): TimeAxis {
+  const horizonSeconds = calculateHorizonSeconds(verdict);
   const interval = selectTickInterval(horizonSeconds / MAX_TICK_INTERVAL_COUNT);
   const stepSeconds = interval.seconds / STEPS_PER_TICK;
   const stepCount = Math.ceil(horizonSeconds / stepSeconds);
   const lastTickIndex = Math.floor(stepCount / STEPS_PER_TICK);
 
-  const ticks = [{seconds: 0, text: 'Now'}];
+  const ticks = [{seconds: 0, text: verdict.startedAt === null ? 'Now' : '0'}];
   for (let index = 1; index <= lastTickIndex; index += 1) {
     const amountText = formatNumber(index * interval.amount);
     const text = index === lastTickIndex ? `${amountText} ${interval.symbol}` : amountText;
     ticks.push({seconds: index * interval.seconds, text});
+  }
+  if (startTime !== null && interval.seconds >= 60 && horizonSeconds < SECONDS_PER_DAY) {
+    ticks.forEach(tick => (tick.text = format(addSeconds(startTime, tick.seconds), 'HH:mm')));
   }
   return {stepSeconds, stepCount, ticks};
 }

@@ -1,97 +1,70 @@
-import {getTargetStatus} from '../../domain/recovery/estimateRecovery';
-import type {RecoveryEstimate, TargetStatus} from '../../domain/recovery/estimateRecovery';
-import {getAggregateComponent, sampleTotalLag} from '../../domain/recovery/lagCurve';
-import {listChangedFields} from '../../domain/recovery/planValues';
-import type {DrainResult} from '../../domain/recovery/recoveryTypes';
+import type {RecoveryEstimate} from '../../domain/recovery/estimateRecovery';
+import {sampleTotalLag} from '../../domain/recovery/lagCurve';
+import type {Verdict} from '../../domain/recovery/verdict';
 import {formatCount, formatDuration} from '../formatting';
 import type {Tone} from '../palette';
 import type {TimeAxis} from './chartAxes';
-import {ASSIGNMENT_LABEL, describeDrain, hasDistinctEstimates} from './drainText';
-
-const TARGET_STATUS_TONES: Record<TargetStatus, Tone> = {
-  meetsTarget: 'low',
-  unconfirmed: 'medium',
-  missesTarget: 'high',
-  neverDrains: 'critical',
-};
-
-export function getTargetTone(
-  estimate: Pick<RecoveryEstimate, 'assignment' | 'isLowerBound'>,
-  recoveryTargetMinutes: number,
-): Tone {
-  return TARGET_STATUS_TONES[getTargetStatus(estimate, recoveryTargetMinutes)];
-}
+import {formatVerdict} from './verdictText';
 
 export type DrainChartInput = {
+  /** It has a known drain. Without a plan it is `currentEstimate`. */
   estimate: RecoveryEstimate;
-  /** Null when a current value is unknown. */
-  currentEstimate: RecoveryEstimate | null;
-  recoveryTargetMinutes: number;
+  currentEstimate: RecoveryEstimate;
+  /** With it, the time axis shows clock times. */
+  startTime?: string | null;
 };
 
 export type ChartSeries = {
-  id: 'current' | 'assignment' | 'aggregate';
+  id: 'current' | 'plan';
   /** The legend text. */
   label: string;
   tone: Tone;
-  drain: DrainResult;
+  verdict: Verdict;
   /** Total lag at each step of the time axis. */
   lags: number[];
 };
 
-/** Returns the series in drawing order. The last one is the lowest curve of the plan. */
+export const CURRENT_LABEL = 'As it runs now';
+export const PLAN_LABEL = 'With this plan';
+
+/** Returns the series in drawing order. */
 export function listChartSeries(
-  {estimate, currentEstimate, recoveryTargetMinutes}: DrainChartInput,
+  {estimate, currentEstimate}: DrainChartInput,
   {stepSeconds, stepCount}: TimeAxis,
 ): ChartSeries[] {
-  const series: ChartSeries[] = [];
-  if (currentEstimate && listChangedFields(currentEstimate.plan, estimate.plan).length > 0) {
-    series.push({
-      id: 'current',
-      label: 'Current',
-      tone: 'neutral',
-      drain: currentEstimate.assignment,
-      lags: sampleTotalLag(currentEstimate.loads, stepSeconds, stepCount),
-    });
-  }
-  const hasAggregateSeries = hasDistinctEstimates(estimate);
-  const singleLabel = series.length > 0 ? 'Plan' : 'Total lag';
-  series.push({
-    id: 'assignment',
-    label: hasAggregateSeries ? ASSIGNMENT_LABEL : singleLabel,
-    tone: getTargetTone(estimate, recoveryTargetMinutes),
-    drain: estimate.assignment,
-    lags: sampleTotalLag(estimate.loads, stepSeconds, stepCount),
-  });
-  if (hasAggregateSeries) {
-    series.push({
-      id: 'aggregate',
-      label: 'Even load',
-      tone: 'accent',
-      drain: estimate.aggregate,
-      lags: sampleTotalLag([getAggregateComponent(estimate)], stepSeconds, stepCount),
-    });
-  }
-  return series;
+  const estimates = estimate.verdict.isPlan ? [currentEstimate, estimate] : [estimate];
+  return estimates
+    .filter(({verdict}) => verdict.drain !== null)
+    .map(({verdict, loads}) => ({
+      id: verdict.isPlan ? 'plan' : 'current',
+      label: verdict.isPlan ? PLAN_LABEL : CURRENT_LABEL,
+      tone: verdict.isPlan ? 'accent' : formatVerdict(verdict).tone,
+      verdict,
+      lags: sampleTotalLag(loads, stepSeconds, stepCount),
+    }));
 }
 
 /** Returns the text alternative of the chart. */
 export function describeChart(
-  {estimate, recoveryTargetMinutes}: DrainChartInput,
+  {lag, targetSeconds, expiry}: Verdict,
   series: readonly ChartSeries[],
 ): string {
   const sentences = [
-    `Lag over time, starting at ${formatCount(estimate.workload.lag, 'message')}.`,
-    ...series.map(({label, drain}) => `${label}: ${describeDrain(drain, estimate.isLowerBound)}.`),
-    `The target is ${formatDuration(recoveryTargetMinutes * 60)}.`,
+    `Lag over time, starting at ${formatCount(lag ?? 0, 'message')}.`,
+    ...series.map(({label, verdict}) => `${label}: ${formatVerdict(verdict).figure}.`),
+    `The target is ${formatDuration(targetSeconds)}.`,
   ];
-  if (estimate.retention !== null) {
-    const {deadlineSeconds} = estimate.retention;
+  if (expiry !== null) {
     sentences.push(
-      deadlineSeconds === 0
+      expiry.deadlineSeconds === 0
         ? 'Retention is already reached.'
-        : `Retention is reached in ${formatDuration(deadlineSeconds)}.`,
+        : `Retention is reached after ${formatDuration(expiry.deadlineSeconds)}.`,
     );
   }
   return sentences.join(' ');
+}
+
+/** False when a value that the curve depends on is unknown. */
+export function hasDrainCurve({verdict, plan}: RecoveryEstimate): boolean {
+  return verdict.drain !== null && verdict.lag !== null && plan.produceRate !== null;
 }

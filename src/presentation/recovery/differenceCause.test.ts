@@ -40,3 +40,9 @@ test.each([
 ])('explains %s', (_, group, topic, expectedSentence) => {
   expect(findDifferenceCause(buildEstimate(group, topic)).sentence).toBe(expectedSentence);
 });
+
+test('finds no skew among 48 partitions whose lags differ by 4%', () => {
+  const partitionLags = indexByPartition([104, ...Array(47).fill(100)]);
+
+  expect(findDifferenceCause(buildEstimate({consumers: 48, partitionLags}, {partitions: 48}))).toBeNull();
+});

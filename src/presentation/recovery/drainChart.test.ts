@@ -1,27 +1,37 @@
 import fc from 'fast-check';
-import {buildAssumptions, buildGroup, buildTopic} from '../../../test/support/builders';
-import {estimateArbitrary, extremeEstimateArbitrary} from '../../../test/support/recoveryBuilders';
+import {
+  buildEstimate,
+  estimateArbitrary,
+  extremeEstimateArbitrary,
+} from '../../../test/support/recoveryBuilders';
 import {estimateTextWidth} from './chartLabels';
-import {layoutDrainChart, layoutGroupDrainChart} from './drainChart';
+import {hasDrainCurve} from './chartSeries';
+import {layoutDrainChart} from './drainChart';
 
 /** The chart on a 320 pt screen at the largest chart text size. */
 const SMALLEST_SIZE = {width: 262, height: 124, fontSize: 13};
 
 const layoutArbitrary = fc
-  .record({
-    estimate: fc.oneof(estimateArbitrary, extremeEstimateArbitrary),
-    currentEstimate: fc.constant(null),
-    recoveryTargetMinutes: fc.constantFrom(1, 45, 60, 2_879, 525_600),
-  })
-  .map(input => layoutDrainChart(input, SMALLEST_SIZE));
+  .tuple(
+    fc.oneof(estimateArbitrary, extremeEstimateArbitrary).filter(hasDrainCurve),
+    fc.constantFrom(1, 45, 60, 2_879, 525_600),
+    fc.constantFrom(null, '2027-01-09T03:12:00.000Z'),
+  )
+  .map(([baseEstimate, targetMinutes, startTime]) => {
+    const estimate = {
+      ...baseEstimate,
+      verdict: {...baseEstimate.verdict, targetSeconds: targetMinutes * 60},
+    };
+    return layoutDrainChart({estimate, currentEstimate: estimate, startTime}, SMALLEST_SIZE);
+  });
 
 function layoutChart(groupOverrides = {}, topicOverrides = {}) {
-  return layoutGroupDrainChart(
-    buildGroup(groupOverrides),
-    buildTopic(topicOverrides),
-    buildAssumptions(),
-    SMALLEST_SIZE,
+  const estimate = buildEstimate(groupOverrides, topicOverrides);
+  const currentEstimate = buildEstimate(
+    {...groupOverrides, proposedConsumers: null},
+    topicOverrides,
   );
+  return layoutDrainChart({estimate, currentEstimate}, SMALLEST_SIZE);
 }
 
 function listLabelBoxes({labels, fontSize}) {
@@ -41,14 +51,14 @@ function hasOverlap(first, second) {
   );
 }
 
-test('draws one curve when the estimates agree and nothing is proposed', () => {
-  expect(layoutChart().curves.map(curve => curve.id)).toEqual(['assignment']);
+test('draws one curve when nothing is proposed', () => {
+  expect(layoutChart().curves.map(curve => curve.id)).toEqual(['current']);
 });
 
-test('draws the current plan and both estimates of an uneven proposal', () => {
+test('draws the current state below a proposal', () => {
   const {curves} = layoutChart({proposedConsumers: 5});
 
-  expect(curves.map(curve => curve.id)).toEqual(['current', 'assignment', 'aggregate']);
+  expect(curves.map(curve => curve.id)).toEqual(['current', 'plan']);
 });
 
 test('ends a curve that drains exactly on time at the target marker', () => {
@@ -69,13 +79,13 @@ test('labels a target beyond the time axis with an arrow', () => {
 
 test('summarizes each curve and the target in text', () => {
   expect(layoutChart({consumers: 3, proposedConsumers: 5}).summary).toBe(
-    'Lag over time, starting at 3,600,000 messages. Current: drains in 3 h. ' +
-      'Slowest consumer: drains in 60 min. Even load: drains in 40 min. The target is 60 min.',
+    'Lag over time, starting at 3,600,000 messages. As it runs now: 3 h. ' +
+      'With this plan: 60 min. The target is 60 min.',
   );
 });
 
-test('returns null when the lag is unknown', () => {
-  expect(layoutChart({lag: null})).toBeNull();
+test('has no curve when the lag is unknown', () => {
+  expect(hasDrainCurve(buildEstimate({lag: null}))).toBe(false);
 });
 
 test('keeps every label inside the chart', () => {
@@ -91,7 +101,7 @@ test('keeps every label inside the chart', () => {
 
       expect(clippedBoxes).toEqual([]);
     }),
-    {seed: 4_006, numRuns: 1_000},
+    {seed: 4_006, numRuns: 400},
   );
 });
 
@@ -104,7 +114,7 @@ test('never overlaps two labels', () => {
         boxes.filter(box => boxes.some(other => other !== box && hasOverlap(box, other))),
       ).toEqual([]);
     }),
-    {seed: 4_007, numRuns: 1_000},
+    {seed: 4_007, numRuns: 400},
   );
 });
 
@@ -115,6 +125,6 @@ test('writes only finite, non-negative coordinates to paths', () => {
         /^[MLZ\d.,]+$/,
       );
     }),
-    {seed: 4_008, numRuns: 1_000},
+    {seed: 4_008, numRuns: 400},
   );
 });

@@ -1,8 +1,5 @@
 import {getDrainSeconds} from '../../domain/recovery/drainFormula';
-import {estimateRecovery} from '../../domain/recovery/estimateRecovery';
-import {getPlanValues, isCompletePlan} from '../../domain/recovery/planValues';
-import {createWorkload} from '../../domain/recovery/workload';
-import type {AssumptionValues, ConsumerGroup, Topic} from '../../domain/schemas';
+import type {Verdict} from '../../domain/recovery/verdict';
 import {formatCompactNumber, formatDuration} from '../formatting';
 import type {Tone} from '../palette';
 import {calculateLagAxisMaximum, createTimeAxis} from './chartAxes';
@@ -25,7 +22,6 @@ export type ChartCurve = ChartSeries & {
   linePath: string;
   /** The region under the curve. Only the last curve has one. */
   areaPath: string | null;
-  isDashed: boolean;
   /** Where the curve reaches a lag of 0. Null when it does not within the plot. */
   drainPoint: ChartPoint | null;
 };
@@ -74,7 +70,8 @@ function layoutCurve(series: ChartSeries, scale: ChartScale, hasArea: boolean): 
   const {stepSeconds, stepCount} = scale.timeAxis;
   const horizonSeconds = stepSeconds * stepCount;
   const finalLag = series.lags[stepCount] ?? 0;
-  const drainSeconds = getDrainSeconds(series.drain);
+  const drainSeconds =
+    series.verdict.drain === null ? Infinity : getDrainSeconds(series.verdict.drain);
   const endsInPlot = drainSeconds > 0 && drainSeconds <= horizonSeconds;
   const endSeconds = endsInPlot ? drainSeconds : horizonSeconds;
 
@@ -87,17 +84,15 @@ function layoutCurve(series: ChartSeries, scale: ChartScale, hasArea: boolean): 
     ...series,
     linePath,
     areaPath: hasArea ? linePath + baselinePath : null,
-    isDashed: series.id === 'current',
     drainPoint: endsInPlot ? {x: scaleTime(scale, drainSeconds), y: scale.plot.bottom} : null,
   };
 }
 
 /** The `x` of a marker beyond the time axis is to the right of the plot. */
 function listMarkers(
-  {estimate, recoveryTargetMinutes}: DrainChartInput,
+  {targetSeconds, expiry}: Verdict,
   scale: ChartScale,
 ): (ChartMarker & {text: string})[] {
-  const targetSeconds = recoveryTargetMinutes * 60;
   const markers: (ChartMarker & {text: string})[] = [
     {
       id: 'target',
@@ -106,8 +101,8 @@ function listMarkers(
       text: `Target ${formatDuration(targetSeconds)}`,
     },
   ];
-  if (estimate.retention !== null) {
-    const x = scaleTime(scale, estimate.retention.deadlineSeconds);
+  if (expiry !== null) {
+    const x = scaleTime(scale, expiry.deadlineSeconds);
     markers.push({id: 'retention', x, tone: 'critical', text: 'Retention'});
   }
   return markers.sort((left, right) => left.x - right.x);
@@ -115,7 +110,8 @@ function listMarkers(
 
 export function layoutDrainChart(input: DrainChartInput, size: ChartSize): DrainChartLayout {
   const {width, height, fontSize = CHART_FONT_SIZE} = size;
-  const timeAxis = createTimeAxis(input.estimate, input.recoveryTargetMinutes * 60);
+  const {verdict} = input.estimate;
+  const timeAxis = createTimeAxis(verdict, input.startTime ?? null);
   const series = listChartSeries(input, timeAxis);
   const maxLag = calculateLagAxisMaximum(Math.max(...series.map(({lags}) => Math.max(...lags))));
   const lagTicks = [0, maxLag / 2, maxLag].map(lag => ({lag, text: formatCompactNumber(lag)}));
@@ -127,7 +123,7 @@ export function layoutDrainChart(input: DrainChartInput, size: ChartSize): Drain
     bottom: height - fontSize * 2,
   };
   const scale = {plot, timeAxis, maxLag};
-  const markers = listMarkers(input, scale);
+  const markers = listMarkers(verdict, scale);
 
   const lagLabels = lagTicks.map(({lag, text}): ChartLabel => {
     const y = scaleLag(scale, lag) + fontSize * 0.35;
@@ -154,26 +150,6 @@ export function layoutDrainChart(input: DrainChartInput, size: ChartSize): Drain
       ...separateLabels(timeLabels, width, fontSize),
       ...separateLabels(markerLabels, width, fontSize),
     ],
-    summary: describeChart(input, series),
+    summary: describeChart(verdict, series),
   };
-}
-
-/** Charts the proposed scenario against the current one. Returns null when a value is unknown. */
-export function layoutGroupDrainChart(
-  group: ConsumerGroup,
-  topic: Topic | null,
-  {recoveryTargetMinutes}: AssumptionValues,
-  size: ChartSize,
-): DrainChartLayout | null {
-  const plan = getPlanValues(group, topic, 'proposed');
-  if (topic === null || group.lag === null || !isCompletePlan(plan)) {
-    return null;
-  }
-  const workload = createWorkload(group, topic, group.lag);
-  const currentPlan = getPlanValues(group, topic, 'current');
-  const estimate = estimateRecovery(workload, plan);
-  const currentEstimate = isCompletePlan(currentPlan)
-    ? estimateRecovery(workload, currentPlan)
-    : null;
-  return layoutDrainChart({estimate, currentEstimate, recoveryTargetMinutes}, size);
 }

@@ -1,56 +1,31 @@
-import type {DrainResult, RecoverySummary} from '../../domain/recovery/recoveryTypes';
-import {exceedsLimit} from '../../domain/tolerance';
+import type {DrainResult} from '../../domain/recovery/recoveryTypes';
+import type {RecoverySummary} from '../../domain/recovery/summarizeRecovery';
 import {formatDuration, formatMessageRate, formatNumber, UNKNOWN_VALUE_TEXT} from '../formatting';
 
-export const AGGREGATE_LABEL = 'Time to drain, even load';
-export const ASSIGNMENT_LABEL = 'Slowest consumer';
+/** A smaller difference between the two estimates is within the error of a measurement. */
+const MIN_DISTINCT_RATIO = 1.02;
 
-/** The smallest rate that `formatMessageRate` shows exactly. */
-const MIN_DISPLAYED_RATE = 0.01;
-
-/** A lower bound of 0 s carries no information. */
-export function isUnknownDrain(drain: DrainResult, isLowerBound: boolean): boolean {
-  return isLowerBound && drain.kind === 'drains' && drain.drainSeconds === 0;
-}
-
-/** Returns "60 min", "At least 60 min", "Never", "Unknown", or a dash when `drain` is null. */
-export function formatDrain(drain: DrainResult | null, isLowerBound = false): string {
+/** Returns "60 min", "Never", or a dash when `drain` is null. */
+export function formatDrain(drain: DrainResult | null): string {
   if (drain === null) {
     return UNKNOWN_VALUE_TEXT;
   }
-  if (drain.kind === 'neverDrains') {
-    return 'Never';
-  }
-  if (isUnknownDrain(drain, isLowerBound)) {
-    return 'Unknown';
-  }
-  const duration = formatDuration(drain.drainSeconds);
-  return isLowerBound ? `At least ${duration}` : duration;
+  return drain.kind === 'neverDrains' ? 'Never' : formatDuration(drain.drainSeconds);
 }
 
-/** Returns "drains in 60 min", "drains in at least 60 min", "never drains" or "drain time unknown". */
-export function describeDrain(drain: DrainResult, isLowerBound: boolean): string {
-  if (isUnknownDrain(drain, isLowerBound)) {
-    return 'drain time unknown';
-  }
-  return drain.kind === 'neverDrains'
-    ? 'never drains'
-    : `drains in ${formatDrain(drain, isLowerBound).toLowerCase()}`;
-}
-
-/** Returns true when the two estimates display differently, so that both must be shown. */
+/** Returns true when an even load would drain noticeably sooner than the verdict says. */
 export function hasDistinctEstimates({
   aggregate,
-  assignment,
-}: Pick<RecoverySummary, 'aggregate' | 'assignment'>): boolean {
-  if (aggregate?.kind === 'drains' && assignment?.kind === 'drains') {
-    // Floating-point error alone can put equal times on opposite sides of a rounding boundary.
-    return (
-      exceedsLimit(assignment.drainSeconds, aggregate.drainSeconds) &&
-      formatDrain(aggregate) !== formatDrain(assignment)
-    );
+  verdict: {drain, state, isLowerBound},
+}: Pick<RecoverySummary, 'aggregate' | 'verdict'>): boolean {
+  if (aggregate?.kind !== 'drains' || drain === null || isLowerBound || state.kind === 'stalled') {
+    return false;
   }
-  return aggregate?.kind !== assignment?.kind;
+  return (
+    drain.kind === 'neverDrains' ||
+    (drain.drainSeconds > aggregate.drainSeconds * MIN_DISTINCT_RATIO &&
+      formatDrain(aggregate) !== formatDrain(drain))
+  );
 }
 
 /** Describes the lag of a group that never drains, without a final period. */
@@ -58,11 +33,8 @@ export function describeLagTrend(lagGrowthRate: number | null, lag: number | nul
   if (lagGrowthRate === null) {
     return 'Lag cannot fall';
   }
-  if (lagGrowthRate >= MIN_DISPLAYED_RATE) {
-    return `Lag grows by ${formatMessageRate(lagGrowthRate)}`;
-  }
   if (lagGrowthRate > 0) {
-    return `Lag grows by less than ${formatMessageRate(MIN_DISPLAYED_RATE)}`;
+    return `Lag grows by ${formatMessageRate(lagGrowthRate)}`;
   }
   if (lag === null) {
     return 'No spare capacity';

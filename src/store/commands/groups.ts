@@ -1,26 +1,17 @@
 import {createGroup} from '../../domain/schemas';
 import type {ConsumerGroup, GroupFields} from '../../domain/schemas';
+import {mapSubscriptions} from '../../domain/workspace/subscriptions';
 import type {CommandContext, Commit, WorkspaceStore} from '../types';
 import {applyPatch} from './applyPatch';
 import {buildEvidenceChanges} from './evidence';
 import type {EvidenceEdits} from './evidence';
 
-/** Without `recordId` the group is new, and `fields` must have `groupId` and `topicName`. */
+/** Without `recordId` the group is new, and `fields` must have `groupId` and `subscriptions`. */
 export type GroupEdit = {
   recordId?: string;
   fields: Partial<GroupFields>;
   evidenceEdits?: EvidenceEdits;
 };
-
-function patchGroup(storedGroup: ConsumerGroup, fields: Partial<GroupFields>): ConsumerGroup {
-  const group = applyPatch(storedGroup, fields);
-  const hasLeftLinkedTopic =
-    storedGroup.topicId !== null && group.topicName !== storedGroup.topicName;
-  // Per-partition figures describe the previous topic and would distort estimates on the new one.
-  return hasLeftLinkedTopic
-    ? {...group, partitionLags: null, partitionProduceRates: null, snapshot: null}
-    : group;
-}
 
 function buildGroup(
   {recordId, fields}: GroupEdit,
@@ -31,17 +22,19 @@ function buildGroup(
     if (storedGroup === undefined) {
       throw new Error(`Group does not exist: recordId=${recordId}`);
     }
-    return patchGroup(storedGroup, fields);
+    return applyPatch(storedGroup, fields);
   }
-  const {groupId, topicName} = fields;
-  if (groupId === undefined || topicName === undefined) {
-    throw new Error(`New group lacks a required field: groupId=${groupId} topicName=${topicName}`);
+  const {groupId, subscriptions} = fields;
+  if (groupId === undefined || subscriptions === undefined) {
+    throw new Error(
+      `New group lacks a required field: groupId=${groupId} subscriptionCount=${subscriptions?.length}`,
+    );
   }
   const workspaceId = queries.getWorkspace().id;
-  return createGroup({...fields, id: createId(), workspaceId, groupId, topicName});
+  return createGroup({...fields, id: createId(), workspaceId, groupId, subscriptions});
 }
 
-/** Links the group by `topicName`. Rejects with `DuplicateNameError` if `groupId` is in use. */
+/** Links the group by `subscriptions`. Rejects with `DuplicateNameError` if `groupId` is in use. */
 export function saveGroup(store: WorkspaceStore, edit: GroupEdit): Promise<Commit | null> {
   return store.runCommand(context => {
     const group = buildGroup(edit, context);
@@ -54,4 +47,19 @@ export function saveGroup(store: WorkspaceStore, edit: GroupEdit): Promise<Commi
 
 export function deleteGroup(store: WorkspaceStore, recordId: string): Promise<Commit | null> {
   return store.runCommand(() => ({groups: {deletedIds: [recordId]}}));
+}
+
+/** Records that the group no longer reads `topicNames`. Their values stay stored. */
+export function retireTopics(
+  store: WorkspaceStore,
+  recordId: string,
+  topicNames: readonly string[],
+): Promise<Commit | null> {
+  const retiredNames = new Set(topicNames);
+  return store.runCommand(context => {
+    const group = mapSubscriptions(buildGroup({recordId, fields: {}}, context), subscription =>
+      retiredNames.has(subscription.topicName) ? {...subscription, isRetired: true} : subscription,
+    );
+    return {groups: {upserts: [group]}};
+  });
 }

@@ -1,9 +1,39 @@
 import {hasPartitionDecrease} from '../../domain/capacity/capacity';
-import type {RecoveryPlan} from '../../domain/recovery/recoveryTypes';
-import {findLinkedTopic} from '../../domain/workspace/workspaceData';
+import type {RecoveryPlan} from '../../domain/recovery/recoveryPlan';
+import {getProposedRetentionLimits} from '../../domain/recovery/retentionLimits';
+import type {RetentionLimits} from '../../domain/recovery/retentionLimits';
+import {createWorkload} from '../../domain/recovery/workload';
+import {UNLIMITED_RETENTION} from '../../domain/schemas';
+import type {Topic} from '../../domain/schemas';
 import type {Commit, WorkspaceStore} from '../types';
 
-/** Stores `plan` as the proposed values of the group `recordId` and of its topic. */
+function selectChangedValue<Value>(plannedValue: Value, currentValue: Value): Value | null {
+  return plannedValue === currentValue ? null : plannedValue;
+}
+
+function proposePartitions(topic: Topic, plan: RecoveryPlan): Topic {
+  const proposedPartitions = plan.partitionCounts.get(topic.id) ?? null;
+  // A plan cannot express a decrease, so a plan without an increase keeps a stored one.
+  const keepsDecrease = proposedPartitions === null && hasPartitionDecrease(topic);
+  return keepsDecrease || proposedPartitions === topic.proposedPartitions
+    ? topic
+    : {...topic, proposedPartitions};
+}
+
+function proposeRetention(topic: Topic, current: RetentionLimits, plan: RecoveryPlan): Topic {
+  const {hours, bytes} = plan.retentionLimits.get(topic.id) ?? current;
+  const stored = getProposedRetentionLimits(topic, current) ?? current;
+  if (hours === stored.hours && bytes === stored.bytes) {
+    return topic;
+  }
+  return {
+    ...topic,
+    proposedRetentionHours: hours === current.hours ? null : (hours ?? UNLIMITED_RETENTION),
+    proposedRetentionBytes: bytes === current.bytes ? null : (bytes ?? UNLIMITED_RETENTION),
+  };
+}
+
+/** Stores `plan` as the proposed values of the group `recordId` and of its topics. */
 export function saveRecoveryPlan(
   store: WorkspaceStore,
   recordId: string,
@@ -11,21 +41,25 @@ export function saveRecoveryPlan(
 ): Promise<Commit | null> {
   return store.runCommand(({queries}) => {
     const group = queries.getGroup(recordId);
-    const topic = group && findLinkedTopic(group, queries);
-    if (!group || !topic) {
-      throw new Error(`saveRecoveryPlan requires a group with a topic: recordId=${recordId}`);
+    if (group === undefined) {
+      throw new Error(`Group does not exist: recordId=${recordId}`);
     }
+    const {currentPlan, topics} = createWorkload(group, queries, queries.getAssumptions());
     const updatedGroup = {
       ...group,
-      proposedConsumers: plan.consumerCount > 0 ? plan.consumerCount : null,
-      proposedPerConsumerRate: plan.perConsumerRate,
-      proposedProduceRate: plan.produceRate,
+      proposedConsumers: selectChangedValue(plan.consumerCount, currentPlan.consumerCount) || null,
+      proposedPerConsumerRate: selectChangedValue(
+        plan.perConsumerRate,
+        currentPlan.perConsumerRate,
+      ),
+      proposedProduceRate: selectChangedValue(plan.produceRate, currentPlan.produceRate),
+      proposedAssignor: selectChangedValue(plan.assignor, currentPlan.assignor),
     };
-    // A plan cannot express a decrease, so a plan without an increase keeps a stored one.
-    const keepsDecrease = hasPartitionDecrease(topic) && plan.partitionCount === topic.partitions;
-    const updatedTopics = keepsDecrease
-      ? []
-      : [{...topic, proposedPartitions: plan.partitionCount}];
+    const updatedTopics = topics.flatMap(({topic, retention}) => {
+      const updatedTopic =
+        topic && proposeRetention(proposePartitions(topic, plan), retention, plan);
+      return updatedTopic === null || updatedTopic === topic ? [] : updatedTopic;
+    });
     return {groups: {upserts: [updatedGroup]}, topics: {upserts: updatedTopics}};
   });
 }

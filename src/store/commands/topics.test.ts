@@ -78,7 +78,9 @@ describe('saveTopic', () => {
     await saveTopic(store, {fields: {name: 'orders.v1', partitions: 8}});
 
     const queries = store.getQueries();
-    expect(queries.getGroup('group-1').topicId).toBe(queries.findTopicByName('orders.v1').id);
+    expect(queries.getGroup('group-1').subscriptions[0].topicId).toBe(
+      queries.findTopicByName('orders.v1').id,
+    );
   });
 
   test('links an unlinked group when a topic is renamed to its topicName', async () => {
@@ -89,7 +91,7 @@ describe('saveTopic', () => {
 
     await saveTopic(store, {recordId: 'topic-1', fields: {name: 'orders.v2'}});
 
-    expect(store.getQueries().getGroup('group-1').topicId).toBe('topic-1');
+    expect(store.getQueries().getGroup('group-1').subscriptions[0].topicId).toBe('topic-1');
   });
 
   test('updates topicName of the linked groups on a rename', async () => {
@@ -101,7 +103,10 @@ describe('saveTopic', () => {
     await saveTopic(store, {recordId: 'topic-1', fields: {name: 'orders.v2'}});
 
     const queries = (await reopenWorkspace(services)).getQueries();
-    expect(queries.getGroup('group-1')).toMatchObject({topicId: 'topic-1', topicName: 'orders.v2'});
+    expect(queries.getGroup('group-1').subscriptions[0]).toMatchObject({
+      topicId: 'topic-1',
+      topicName: 'orders.v2',
+    });
   });
 
   test('rescores the linked groups when the partition count changes', async () => {

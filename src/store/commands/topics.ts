@@ -45,10 +45,20 @@ export function deleteTopic(
   linkedGroupAction: 'delete' | 'unlink',
 ): Promise<Commit | null> {
   return store.runCommand(({queries}) => {
-    const deletedGroups = linkedGroupAction === 'delete' ? queries.listTopicGroups(recordId) : [];
+    const linkedGroups = linkedGroupAction === 'delete' ? queries.listTopicGroups(recordId) : [];
+    // A group that also reads other topics loses only this one.
+    const remainingGroups = linkedGroups.map(group => ({
+      ...group,
+      subscriptions: group.subscriptions.filter(({topicId}) => topicId !== recordId),
+    }));
     return {
       topics: {deletedIds: [recordId]},
-      groups: {deletedIds: deletedGroups.map(group => group.id)},
+      groups: {
+        upserts: remainingGroups.filter(group => group.subscriptions.length > 0),
+        deletedIds: remainingGroups.flatMap(group =>
+          group.subscriptions.length > 0 ? [] : group.id,
+        ),
+      },
     };
   });
 }

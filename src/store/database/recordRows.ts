@@ -1,6 +1,7 @@
 import {groupByKey} from '../../domain/groupByKey';
 import {assumptionsSchema, DEFAULT_ASSUMPTIONS} from '../../domain/schemas';
 import type {Workspace} from '../../domain/schemas';
+import {linkGroup} from '../../domain/workspace/subscriptions';
 import {
   isOnDemandTable,
   mapTables,
@@ -115,9 +116,9 @@ export function parseResidentRows(
   const topicsByName = removeRepeatedNames(records.topics, topic => topic.name);
   records.topics = Array.from(topicsByName.values());
   records.groups = Array.from(removeRepeatedNames(records.groups, group => group.groupId).values());
-  records.groups.forEach(group => {
-    group.topicId = topicsByName.get(group.topicName)?.id ?? null;
-  });
+  records.groups = records.groups.map(group =>
+    linkGroup(group, name => topicsByName.get(name)?.id),
+  );
 
   const assumptionsRow = rowsByTableId
     .get(ASSUMPTIONS_TABLE_ID)

@@ -1,10 +1,10 @@
 import {isOpenDecision} from '../../domain/decisions/decisionStatus';
 import {countFindings} from '../../domain/findings/findings';
 import type {Finding} from '../../domain/findings/findings';
-import {groupByKey} from '../../domain/groupByKey';
 import {CLUSTER_ID} from '../../domain/schemas';
 import type {Decision} from '../../domain/schemas';
 import {compareCodeUnits} from '../../domain/text';
+import {indexGroupsByTopicId} from '../../domain/workspace/subscriptions';
 import {mapTables, RESIDENT_TABLE_IDS} from '../../domain/workspace/tables';
 import type {RecordLists, ResidentTableId, StoredRecord} from '../../domain/workspace/tables';
 import type {WorkspaceQueries, WorkspaceSummary} from '../types';
@@ -44,9 +44,7 @@ export function createQueries(view: WorkspaceView): WorkspaceQueries {
   );
   const getTopicFindingsByName = memoizeResult(() => indexByName(listTopicFindings()));
   const getGroupFindingsByName = memoizeResult(() => indexByName(listGroupFindings()));
-  const getGroupsByTopicId = memoizeResult(() =>
-    groupByKey(Array.from(records.groups.values()), group => group.topicId),
-  );
+  const getGroupsByTopicId = memoizeResult(() => indexGroupsByTopicId(records.groups.values()));
 
   return {
     getWorkspace: () => workspace,

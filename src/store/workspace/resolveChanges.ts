@@ -1,6 +1,12 @@
 import {assumptionsSchema} from '../../domain/schemas';
 import type {Assumptions, ConsumerGroup, EntityType, Topic} from '../../domain/schemas';
 import {
+  getGroupProduceRate,
+  linkGroup,
+  listTopicNames,
+  mapSubscriptions,
+} from '../../domain/workspace/subscriptions';
+import {
   mapTables,
   ON_DEMAND_TABLE_IDS,
   RESIDENT_TABLE_IDS,
@@ -56,7 +62,10 @@ function clearRedundantTopicProposals(topic: Topic): Topic {
 function clearRedundantGroupProposals(group: ConsumerGroup): ConsumerGroup {
   let row = clearIfEqual(group, 'proposedConsumers', 'consumers');
   row = clearIfEqual(row, 'proposedPerConsumerRate', 'perConsumerRate');
-  return clearIfEqual(row, 'proposedProduceRate', 'produceRate');
+  row = clearIfEqual(row, 'proposedAssignor', 'assignor');
+  const isRedundant =
+    row.proposedProduceRate !== null && row.proposedProduceRate === getGroupProduceRate(row);
+  return isRedundant ? {...row, proposedProduceRate: null} : row;
 }
 
 /**
@@ -91,7 +100,7 @@ function indexUniqueNames<Row>(
   return findIdByName;
 }
 
-/** Adds to `groups` each group whose `topicId` or `topicName` no longer matches the topics. */
+/** Adds to `groups` each group with a subscription that no longer matches the topics. */
 function relinkGroups(
   queries: WorkspaceQueries,
   topics: ChangedRecords<Topic>,
@@ -110,17 +119,25 @@ function relinkGroups(
     if (group === undefined) {
       return;
     }
-    const topicName = newNamesByTopicId.get(group.topicId) ?? group.topicName;
-    const topicId = findTopicId(topicName);
-    if (topicName !== group.topicName || topicId !== group.topicId) {
-      groups.set(group.id, {...group, topicId, topicName});
+    const renamedGroup = mapSubscriptions(group, subscription => {
+      const topicName = newNamesByTopicId.get(subscription.topicId);
+      // A group lists each name once, so the subscription that already has it takes the link.
+      return topicName === undefined || listTopicNames(group).includes(topicName)
+        ? subscription
+        : {...subscription, topicName};
+    });
+    const linkedGroup = linkGroup(renamedGroup, findTopicId);
+    if (linkedGroup !== group) {
+      groups.set(group.id, linkedGroup);
     }
   }
 
   groups.forEach(relinkGroup);
   if (newNamesByTopicId.size > 0) {
     for (const {group} of queries.listGroupFindings()) {
-      const isAffected = group.topicId === null || newNamesByTopicId.has(group.topicId);
+      const isAffected = group.subscriptions.some(
+        ({topicId}) => topicId === null || newNamesByTopicId.has(topicId),
+      );
       if (isAffected && !groups.has(group.id)) {
         relinkGroup(group);
       }
@@ -152,7 +169,7 @@ function assertEntitiesExist(queries: WorkspaceQueries, records: ResolvedChanges
  * Validates `changes` and completes them, so that these invariants hold after every command:
  * - Each record matches its schema, and names are unique. Otherwise this function throws.
  * - A proposed value equal to the current one is null.
- * - A group is linked to the topic named `topicName`, and follows a rename of that topic.
+ * - A subscription is linked to the topic named `topicName`, and follows a rename of that topic.
  * - An on-demand record is added only to an existing entity. Decisions outlive their entity.
  */
 export function resolveChanges(queries: WorkspaceQueries, changes: RecordChanges): ResolvedChanges {

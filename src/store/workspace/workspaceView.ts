@@ -83,7 +83,9 @@ function collectAffectedIds(
   });
   if (changes.topics.size > 0) {
     records.groups.forEach(group => {
-      if (group.topicId !== null && changes.topics.has(group.topicId)) {
+      if (
+        group.subscriptions.some(({topicId}) => topicId !== null && changes.topics.has(topicId))
+      ) {
         affectedIds.add(group.id);
       }
     });
@@ -121,6 +123,9 @@ export function updateView(previousView: WorkspaceView, changes: ViewChanges): W
   const view = {workspace, assumptions, records, decisionsByEntityId};
 
   const affectedIds = collectAffectedIds(previousView, changes.records);
+  if (assumptions.recoveryTargetMinutes !== previousView.assumptions.recoveryTargetMinutes) {
+    records.groups.forEach(group => affectedIds.add(group.id));
+  }
   const idList = Array.from(affectedIds);
   const affectedFindings = deriveFindings(
     idList.map(id => records.topics.get(id)).filter(topic => topic !== undefined),

@@ -1,7 +1,8 @@
-import {useState} from 'react';
+import {useImperativeHandle, useState} from 'react';
 import type {ReactNode, Ref} from 'react';
 import {TextInput, View} from 'react-native';
 import type {StyleProp, TextInputInstance, TextInputProps, ViewStyle} from 'react-native';
+import {useSelectOnFocus} from '../hooks/useSelectOnFocus';
 import {createStyleHook, MIN_TOUCH_SIZE, RADIUS, SPACING, TYPOGRAPHY, useColors} from '../theme';
 import {Text} from './Text';
 
@@ -19,8 +20,8 @@ const KEYBOARD_PROPS = {
   verbatim: VERBATIM_PROPS,
   /** Topic names, group ids and tool output, in monospace. */
   code: VERBATIM_PROPS,
-  integer: {inputMode: 'numeric', selectTextOnFocus: true},
-  decimal: {inputMode: 'decimal', selectTextOnFocus: true},
+  integer: {inputMode: 'numeric'},
+  decimal: {inputMode: 'decimal'},
 } satisfies Record<string, TextInputProps>;
 
 export type InputProps = Omit<TextInputProps, 'style'> & {
@@ -48,17 +49,30 @@ export function Input({
   style,
   onFocus,
   onBlur,
+  ref,
   ...inputProps
 }: InputProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
+  const isNumber = kind === 'integer' || kind === 'decimal';
+  const {inputRef, selectTextOnFocus, selectText} = useSelectOnFocus(
+    inputProps.value ?? '',
+    isNumber,
+  );
+  useImperativeHandle<TextInputInstance | null, TextInputInstance | null>(
+    ref,
+    () => inputRef.current,
+    [inputRef],
+  );
   return (
     <View
       style={[styles.box, isFocused && styles.focusedBox, hasError && styles.invalidBox, style]}
     >
       {leading}
       <TextInput
+        ref={inputRef}
+        selectTextOnFocus={selectTextOnFocus}
         aria-label={label}
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.accent}
@@ -67,6 +81,7 @@ export function Input({
         {...inputProps}
         onFocus={event => {
           setIsFocused(true);
+          selectText();
           onFocus?.(event);
         }}
         onBlur={event => {
@@ -76,7 +91,7 @@ export function Input({
         style={[
           styles.input,
           kind === 'code' && styles.code,
-          (kind === 'integer' || kind === 'decimal') && styles.number,
+          isNumber && styles.number,
           unit !== undefined && styles.inputBeforeUnit,
           inputProps.multiline && styles.multiline,
           isShort && styles.short,

@@ -21,7 +21,6 @@ export function SegmentedControl<Value extends string>({
           <Touchable
             key={option.value}
             role="radio"
-            aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
             style={isLargeText ? styles.contentSizedTarget : styles.target}

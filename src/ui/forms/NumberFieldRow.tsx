@@ -1,6 +1,6 @@
 import {memo} from 'react';
 import type {ReactNode} from 'react';
-import {useController, useFormState} from 'react-hook-form';
+import {useController, useFormContext, useFormState} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
 import {Input} from '../controls/Input';
 import type {InputProps} from '../controls/Input';
@@ -35,7 +35,10 @@ function UnmemoizedNumberFieldRow({
   hint,
   proposalError,
 }: NumberFieldRowProps): ReactNode {
-  const {errors} = useFormState<Record<string, string>>();
+  const formState = useFormState<Record<string, string>>();
+  const {errors} = formState;
+  // `name` can be a path, which `errors` stores as nested objects.
+  const {error} = useFormContext<Record<string, string>>().getFieldState(name, formState);
   const hasProposal = proposedName !== undefined;
   const labelContent = (
     <>
@@ -67,9 +70,9 @@ function UnmemoizedNumberFieldRow({
           />
         )}
       </ValueColumns>
-      <FieldError message={errors[name]?.message} />
+      <FieldError message={error?.message} />
       {hasProposal && <FieldError message={errors[proposedName]?.message ?? proposalError} />}
-      {hint !== undefined && !errors[name] && (
+      {hint !== undefined && !error && (
         <Text variant="caption" color="muted">
           {hint}
         </Text>

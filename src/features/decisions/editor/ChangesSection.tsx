@@ -5,7 +5,7 @@ import {listChangeBlockers} from '../../../domain/decisions/changeBlockers';
 import {findMovedKeyFraction} from '../../../domain/decisions/entityChanges';
 import type {Finding} from '../../../domain/findings/findings';
 import type {Change, Topic} from '../../../domain/schemas';
-import {findLinkedTopic} from '../../../domain/workspace/workspaceData';
+import {listLinkedTopics} from '../../../domain/workspace/subscriptions';
 import {compareRecord, filterChangedRows} from '../../../presentation/comparison/compareRecord';
 import {createFieldRow} from '../../../presentation/comparison/comparisonRows';
 import type {ComparisonRow} from '../../../presentation/comparison/comparisonRows';
@@ -38,7 +38,9 @@ function describeMovedKeys(change: Change): string | undefined {
 }
 
 function findAffectedTopic(finding: Finding, queries: WorkspaceQueries): Topic | null {
-  return finding.entityType === 'topic' ? finding.topic : findLinkedTopic(finding.group, queries);
+  return finding.entityType === 'topic'
+    ? finding.topic
+    : (listLinkedTopics(finding.group, queries)[0] ?? null);
 }
 
 export function ChangesSection({

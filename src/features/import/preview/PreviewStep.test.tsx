@@ -205,6 +205,9 @@ describe('group output', () => {
 
     await pressByRole('checkbox', 'Create 1 missing topic');
 
-    expect(await importPreview(services)).toMatchObject({topics: [], groups: [{topicId: null}]});
+    expect(await importPreview(services)).toMatchObject({
+      topics: [],
+      groups: [{subscriptions: [{topicId: null}]}],
+    });
   });
 });

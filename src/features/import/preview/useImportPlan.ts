@@ -1,8 +1,8 @@
 import {useMemo, useState} from 'react';
 import {parseTypedNumber} from '../../../domain/parseNumber';
 import {groupSchema} from '../../../domain/schemas';
-import {describeUnusableInterval} from '../../../importers/offsets/measureRates';
 import {hasUnnamedGroup} from '../../../importers/plan/planImport';
+import {describeUnusableInterval} from '../../../importers/plan/snapshotNotes';
 import type {ImportOptions} from '../../../importers/plan/types';
 import type {ImportRequest} from '../importRequest';
 import type {ImportTarget} from '../ImportTarget';

@@ -1,55 +1,48 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import type {ConsumerAssignment} from '../../../domain/recovery/consumerAssignments';
 import {getDrainSeconds} from '../../../domain/recovery/drainFormula';
-import {
-  formatCompactNumber,
-  formatMessageRate,
-  formatNumber,
-} from '../../../presentation/formatting';
-import {getTargetTone} from '../../../presentation/recovery/chartSeries';
-import {formatDrain} from '../../../presentation/recovery/drainText';
-import {describePartitions} from '../../../presentation/recovery/partitionText';
+import type {RecoveryEstimate} from '../../../domain/recovery/estimateRecovery';
+import type {ConsumerLoad} from '../../../domain/recovery/recoveryTypes';
+import {attachUnits} from '../../../domain/text';
+import {Badge} from '../../../ui/controls/Badge';
 import {NameText, Text} from '../../../ui/controls/Text';
 import {Column, Row} from '../../../ui/layout/flex';
 import {createStyleHook, SPACING, useColors} from '../../../ui/theme';
+import {describeConsumer} from './consumerText';
 
 type ConsumerRowProps = {
-  consumer: ConsumerAssignment;
-  isLowerBound: boolean;
-  recoveryTargetMinutes: number;
-  /** The drain time that fills the bar. It is above the target. */
+  load: ConsumerLoad;
+  estimate: RecoveryEstimate;
+  /** The drain time that fills the bar. It is above the target, which the bar marks. */
   barSeconds: number;
 };
 
-export function ConsumerRow({
-  consumer,
-  isLowerBound,
-  recoveryTargetMinutes,
-  barSeconds,
-}: ConsumerRowProps): ReactNode {
+export function ConsumerRow({load, estimate, barSeconds}: ConsumerRowProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
-  const {consumerIndex, memberId, partitions, stalledPartitions, load} = consumer;
-  const tone = getTargetTone({assignment: load.drain, isLowerBound}, recoveryTargetMinutes);
-  const isCaughtUp = getDrainSeconds(load.drain) === 0 && !isLowerBound;
-  const drainPercent = Math.min(1, getDrainSeconds(load.drain) / barSeconds) * 100;
-  const targetPercent = ((recoveryTargetMinutes * 60) / barSeconds) * 100;
+  const {title, isName, result, tone, partitions, figures, isSlow} = describeConsumer(
+    load,
+    estimate,
+  );
+  const drainPercent =
+    load.drain === null ? 0 : Math.min(1, getDrainSeconds(load.drain) / barSeconds) * 100;
+  const targetPercent = (estimate.verdict.targetSeconds / barSeconds) * 100;
 
   return (
     <Column accessible style={styles.row}>
       <Row gap="md" justify="space-between">
-        {memberId === null ? (
-          <Text variant="bodyStrong" isCompact isFlexible>
-            Consumer {formatNumber(consumerIndex + 1)}
-          </Text>
-        ) : (
-          <NameText isCompact isFlexible>
-            {memberId}
-          </NameText>
-        )}
+        <Row gap="sm" isFlexible>
+          {isName ? (
+            <NameText isCompact>{title}</NameText>
+          ) : (
+            <Text variant="bodyStrong" isCompact>
+              {title}
+            </Text>
+          )}
+          {isSlow && <Badge label="Slow" tone="high" />}
+        </Row>
         <Text variant="bodyStrong" color={tone} isNumeric isCompact>
-          {isCaughtUp ? 'No lag' : formatDrain(load.drain, isLowerBound)}
+          {result}
         </Text>
       </Row>
       <View style={styles.track}>
@@ -61,16 +54,14 @@ export function ConsumerRow({
         />
         <View style={[styles.targetMark, {left: `${targetPercent}%`}]} />
       </View>
-      <Row justify="space-between" isWrapping style={styles.details}>
-        <Text variant="secondary">{describePartitions(partitions)}</Text>
-        <Text variant="secondary" color="muted" isNumeric>
-          Lag {formatCompactNumber(Math.round(load.lag))} · net {formatMessageRate(load.netRate)}
-        </Text>
-      </Row>
-      {stalledPartitions.length > 0 && (
-        <Text variant="secondaryStrong" color="critical">
-          {describePartitions(stalledPartitions)} stalled
-        </Text>
+      <Text variant="secondary">{partitions}</Text>
+      <Text variant="secondary" color="muted" isNumeric>
+        {attachUnits(figures)}
+      </Text>
+      {Boolean(load.member?.host) && (
+        <NameText variant="monoSmall" color="muted" isCompact>
+          {load.member?.id}
+        </NameText>
       )}
     </Column>
   );
@@ -88,5 +79,4 @@ const useStyles = createStyleHook(colors => ({
     borderRadius: 1,
     backgroundColor: colors.textMuted,
   },
-  details: {columnGap: SPACING.md},
 }));

@@ -1,11 +1,11 @@
-import {buildAssumptions, buildGroup, buildTopic} from '../../../../test/support/builders';
+import {buildAssumptions, buildTopic} from '../../../../test/support/builders';
+import {buildEstimate} from '../../../../test/support/recoveryBuilders';
 import {
   calculateDiskBytes,
   calculateHeadroom,
   calculateMovedKeyFraction,
   calculateRequiredPartitions,
 } from '../../../domain/capacity/capacity';
-import {summarizeRecovery} from '../../../domain/recovery/summarizeRecovery';
 import {PLATE_IDS} from '../../../presentation/plateIds';
 import {getPlate} from '.';
 
@@ -13,7 +13,8 @@ const assumptions = buildAssumptions();
 
 /** The default is 8 partitions, 4 consumers at 500 msgs/s, produce 1,000 and lag 3,600,000. */
 function summarizeExample(groupOverrides, topicOverrides = {}) {
-  return summarizeRecovery(buildGroup(groupOverrides), buildTopic(topicOverrides), 'proposed');
+  const {aggregate, verdict} = buildEstimate(groupOverrides, topicOverrides);
+  return {aggregate, assignment: verdict.drain, retentionDeadlineSeconds: verdict.expiry?.deadlineSeconds};
 }
 
 function formatMinutes({drainSeconds}) {

@@ -1,9 +1,11 @@
-import type {ConsumerGroup, Decision, Topic} from '../../../domain/schemas';
+import type {ConsumerGroup, Decision, Subscription, Topic} from '../../../domain/schemas';
 
 // The records of the sample workspace. All names and values are invented.
 
 type SampleTopic = Pick<Topic, 'name' | 'partitions'> & Partial<Topic>;
-type SampleGroup = Pick<ConsumerGroup, 'groupId' | 'topicName'> & Partial<ConsumerGroup>;
+type SampleSubscription = Pick<Subscription, 'topicName'> & Partial<Subscription>;
+type SampleGroup = Pick<ConsumerGroup, 'groupId'> &
+  Partial<ConsumerGroup> & {topics: SampleSubscription[]};
 type SampleEvidence = {entityName: string; text: string; sourceFile: string | null};
 type SampleDecision = Pick<Decision, 'title' | 'rationale' | 'disposition' | 'owner'> & {
   entityName: string;
@@ -30,20 +32,23 @@ export const SAMPLE_TOPICS: SampleTopic[] = [
 
 // prettier-ignore
 export const SAMPLE_GROUPS: SampleGroup[] = [
-  {groupId: 'fraud-scoring', topicName: 'card.events', consumers: 4, perConsumerRate: 500, produceRate: 3_000, lag: 3_600_000},
-  {groupId: 'search-indexer', topicName: 'search.documents', consumers: 12, perConsumerRate: 250, proposedPerConsumerRate: 350, proposedConsumers: 8, produceRate: 1_500, lag: 3_900_000, owner: 'search-team'},
-  {groupId: 'billing-sync', topicName: 'invoices.v2', consumers: 3, proposedConsumers: 5, perConsumerRate: 500, produceRate: 1_000, lag: 3_600_000, owner: 'billing-team'},
+  {groupId: 'fraud-scoring', topics: [{topicName: 'card.events', produceRate: 3_000, lag: 3_600_000}], consumers: 4, perConsumerRate: 500},
+  {groupId: 'search-indexer', topics: [{topicName: 'search.documents', produceRate: 1_500, lag: 3_900_000}], consumers: 12, perConsumerRate: 250, proposedPerConsumerRate: 350, proposedConsumers: 8, owner: 'search-team'},
+  {groupId: 'billing-sync', topics: [{topicName: 'invoices.v2', produceRate: 1_000, lag: 3_600_000}], consumers: 3, proposedConsumers: 5, perConsumerRate: 500, owner: 'billing-team'},
   {
-    groupId: 'price-cache', topicName: 'prices.updates', consumers: 6, perConsumerRate: 400, produceRate: 900, lag: 1_500_000, owner: 'catalog-team',
-    partitionLags: {0: 60_000, 1: 55_000, 2: 1_200_000, 3: 65_000, 4: 58_000, 5: 62_000},
-    partitionProduceRates: {0: 130, 1: 128, 2: 250, 3: 132, 4: 129, 5: 131},
+    groupId: 'price-cache', consumers: 6, perConsumerRate: 400, owner: 'catalog-team',
+    topics: [{
+      topicName: 'prices.updates', produceRate: 900, lag: 1_500_000,
+      partitionLags: {0: 60_000, 1: 55_000, 2: 1_200_000, 3: 65_000, 4: 58_000, 5: 62_000},
+      partitionProduceRates: {0: 130, 1: 128, 2: 250, 3: 132, 4: 129, 5: 131},
+    }],
   },
-  {groupId: 'order-fulfilment', topicName: 'orders.v1', consumers: 6, perConsumerRate: 900, produceRate: 2_400, lag: 540_000, owner: 'payments-team'},
-  {groupId: 'clickstream-archiver', topicName: 'clickstream.raw', consumers: 6, perConsumerRate: 15_000, produceRate: 60_000, lag: 21_600_000, assignor: 'roundrobin', owner: 'data-platform'},
-  {groupId: 'stock-projector', topicName: 'inventory.changes', consumers: 3, perConsumerRate: 1_200, produceRate: 2_100, lag: 270_000, owner: 'supply-team'},
-  {groupId: 'email-sender', topicName: 'email.outbox', consumers: 3, perConsumerRate: 120, produceRate: 150, lag: 0, owner: 'growth-team'},
-  {groupId: 'refund-reconciler', topicName: 'refunds.v1', consumers: 2, lag: 48_000, owner: 'payments-team'},
-  {groupId: 'loyalty-points', topicName: 'loyalty.events', consumers: 2, perConsumerRate: 300, produceRate: 220, lag: 12_000, owner: 'growth-team'},
+  {groupId: 'order-fulfilment', topics: [{topicName: 'orders.v1', produceRate: 2_400, lag: 540_000}], consumers: 6, perConsumerRate: 900, owner: 'payments-team'},
+  {groupId: 'clickstream-archiver', topics: [{topicName: 'clickstream.raw', produceRate: 60_000, lag: 21_600_000}], consumers: 6, perConsumerRate: 15_000, assignor: 'roundrobin', owner: 'data-platform'},
+  {groupId: 'stock-projector', topics: [{topicName: 'inventory.changes', produceRate: 2_100, lag: 270_000}, {topicName: 'shipments.status', produceRate: 400, lag: 60_000}], consumers: 3, perConsumerRate: 1_200, owner: 'supply-team'},
+  {groupId: 'email-sender', topics: [{topicName: 'email.outbox', produceRate: 150, lag: 0}], consumers: 3, perConsumerRate: 120, owner: 'growth-team'},
+  {groupId: 'refund-reconciler', topics: [{topicName: 'refunds.v1', lag: 48_000}], consumers: 2, owner: 'payments-team'},
+  {groupId: 'loyalty-points', topics: [{topicName: 'loyalty.events', produceRate: 220, lag: 12_000}], consumers: 2, perConsumerRate: 300, owner: 'growth-team'},
 ];
 
 // prettier-ignore

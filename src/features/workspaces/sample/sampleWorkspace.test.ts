@@ -8,13 +8,12 @@ const SAMPLE_COUNTS = countFindings(
 );
 
 test('covers every risk band', () => {
-  expect(SAMPLE_COUNTS.bandCounts).toEqual({critical: 1, high: 2, medium: 5, low: 16});
+  expect(SAMPLE_COUNTS.bandCounts).toEqual({critical: 1, high: 2, medium: 6, low: 15});
 });
 
 test('has alerts', () => {
   expect(SAMPLE_COUNTS.alertCounts).toEqual({
     dataExpires: 1,
-    slowestConsumerOverTarget: 1,
     singleReplica: 1,
     needsData: 2,
     unlinkedTopic: 1,

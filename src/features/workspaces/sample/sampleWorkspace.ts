@@ -1,6 +1,6 @@
 import {subHours} from 'date-fns/subHours';
 import {listEntityChanges} from '../../../domain/decisions/entityChanges';
-import {createGroup, createTopic} from '../../../domain/schemas';
+import {createGroup, createSubscription, createTopic} from '../../../domain/schemas';
 import type {Decision, Evidence} from '../../../domain/schemas';
 import {
   createEmptyWorkspaceData,
@@ -17,7 +17,14 @@ export function createSampleWorkspaceData(context: CreationContext): WorkspaceDa
   const topics = SAMPLE_TOPICS.map(fields => createTopic({...fields, id: createId(), workspaceId}));
   const topicIds = new Map(topics.map(topic => [topic.name, topic.id]));
   const groups = SAMPLE_GROUPS.map(fields =>
-    createGroup({...fields, id: createId(), workspaceId, topicId: topicIds.get(fields.topicName)}),
+    createGroup({
+      ...fields,
+      id: createId(),
+      workspaceId,
+      subscriptions: fields.topics.map(values =>
+        createSubscription({...values, topicId: topicIds.get(values.topicName)}),
+      ),
+    }),
   );
   const lookup = createEntityLookup({topics, groups});
 

@@ -1,4 +1,4 @@
-import type {EntityType, GroupFields, TopicFields} from '../../../domain/schemas';
+import type {EntityType, GroupRowFields, TopicFields} from '../../../domain/schemas';
 import {
   DURATION_UNITS,
   MESSAGE_COUNT_UNITS,
@@ -8,7 +8,7 @@ import {
 } from './units';
 import type {Unit} from './units';
 
-export type FieldName = keyof TopicFields | keyof GroupFields;
+export type FieldName = keyof TopicFields | keyof GroupRowFields;
 
 /** A record field that a spreadsheet column can supply. */
 export type SpreadsheetField = {

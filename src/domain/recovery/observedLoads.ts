@@ -1,0 +1,165 @@
+import {groupByKey} from '../groupByKey';
+import {matchesAssignor} from '../snapshots/inferAssignor';
+import {isAtCapacity} from '../snapshots/measureMembers';
+import type {MemberMeasurement, MemberRates} from '../snapshots/measureMembers';
+import {countUnreadMessages} from '../snapshots/measureTopic';
+import {
+  MIN_BACKLOG_SECONDS,
+  MIN_SIGNIFICANT_LAG,
+  TRANSACTION_MARKER_LAG,
+} from '../snapshots/thresholds';
+import {sumBy} from '../sumBy';
+import {countUsableConsumers} from './assignors';
+import type {TopicRuns} from './assignors';
+import {
+  applyLowerBoundRate,
+  createLoad,
+  createShares,
+  listStalledLoads,
+  markAsKeepingUp,
+  markAsUnknown,
+} from './consumerLoad';
+import {isOverTarget} from './drainFormula';
+import {getPoolRate, getRateScale, hasLowerBoundRate, indexSlowRates} from './planRates';
+import type {RecoveryPlan} from './recoveryPlan';
+import type {ConsumerLoad, ConsumerShares} from './recoveryTypes';
+import type {Observation, Workload} from './workload';
+
+/** One member's load at its measured rate, and at the rate that the group's values give it. */
+type LoadCandidates = {measuredLoad: ConsumerLoad; assumedLoad: ConsumerLoad};
+
+/** True when `plan` leaves every partition with the consumer that the snapshot shows. */
+export function keepsObservedAssignment(
+  {observation, currentPlan}: Workload,
+  plan: RecoveryPlan,
+  topics: TopicRuns,
+): boolean {
+  if (observation === null || plan.partitionCounts.size > 0) {
+    return false;
+  }
+  const {members, namedMemberCount, pools} = observation;
+  if (namedMemberCount === 0) {
+    return (
+      currentPlan.consumerCount !== 0 &&
+      members.some(({rates}) => rates !== null) &&
+      plan.consumerCount === currentPlan.consumerCount &&
+      plan.perConsumerRate === currentPlan.perConsumerRate &&
+      plan.assignor === currentPlan.assignor
+    );
+  }
+  const consumerCount = plan.consumerCount ?? namedMemberCount;
+  // Tool output omits idle members, so a higher count can mean the same assignment.
+  const hasOnlyIdleAdditions =
+    pools.length === 0 &&
+    consumerCount > namedMemberCount &&
+    namedMemberCount >= countUsableConsumers(topics, plan.assignor);
+  // The count is kept, and not measured, while the output shows only some of the members.
+  const isKeptCount =
+    consumerCount === currentPlan.consumerCount &&
+    (members.length > namedMemberCount || topics.some(runs => runs.some(run => !run.owner)));
+  return (
+    (consumerCount === namedMemberCount || hasOnlyIdleAdditions || isKeptCount) &&
+    (plan.assignor === currentPlan.assignor || matchesAssignor(members, plan.assignor))
+  );
+}
+
+/** Compares lags only, so it also works for snapshots whose interval is unknown. */
+function hasGrownLag({readings}: MemberMeasurement, produceRate: number): boolean {
+  const growth = sumBy(
+    readings,
+    ({row, earlierRow}) => earlierRow && countUnreadMessages(row) - countUnreadMessages(earlierRow),
+  );
+  return growth >= MIN_SIGNIFICANT_LAG && growth > produceRate * MIN_BACKLOG_SECONDS;
+}
+
+function selectUnmeasuredLoad(owner: MemberMeasurement, assumedLoad: ConsumerLoad): ConsumerLoad {
+  return assumedLoad.drain?.kind === 'drains' && hasGrownLag(owner, assumedLoad.produceRate)
+    ? {...markAsUnknown(assumedLoad), needsSnapshot: true}
+    : assumedLoad;
+}
+
+/** A backlog that grew is never shown as draining, nor one that fell as growing. */
+function selectRebalancedLoad({measuredLoad, assumedLoad}: LoadCandidates): ConsumerLoad {
+  if (measuredLoad.drain?.kind === assumedLoad.drain?.kind) {
+    return assumedLoad;
+  }
+  return measuredLoad.drain?.kind === 'drains' ? measuredLoad : markAsUnknown(assumedLoad);
+}
+
+function selectMeasuredLoad(
+  rates: MemberRates,
+  candidates: LoadCandidates,
+  targetSeconds: number,
+): ConsumerLoad {
+  const {measuredLoad, assumedLoad} = candidates;
+  if (rates.mayBeCaughtUp) {
+    const isCommitLag = rates.isWithinCommitLag && isOverTarget(measuredLoad.drain, targetSeconds);
+    const load = rates.isBacklogged && !isCommitLag ? measuredLoad : markAsKeepingUp(measuredLoad);
+    return {...load, needsSnapshot: rates.hasLagGrowth || !rates.isRepresentative};
+  }
+  if (rates.consumeRate === 0) {
+    // A possible stall: its next commit decides.
+    return {...markAsUnknown(assumedLoad), needsSnapshot: true};
+  }
+  return rates.isRepresentative
+    ? measuredLoad
+    : {...selectRebalancedLoad(candidates), needsSnapshot: true};
+}
+
+/** Returns the load of each member under the observed assignment, at its own measured rate. */
+export function listObservedLoads(
+  workload: Workload,
+  observation: Observation,
+  plan: RecoveryPlan,
+  topics: TopicRuns,
+): ConsumerLoad[] {
+  const {currentPlan, group, targetSeconds} = workload;
+  const rateScale = getRateScale(workload, plan);
+  const slowRatesById = indexSlowRates(workload, plan);
+  const replacedIds = new Set(
+    plan.replacesSlowConsumers ? group.slowMembers.map(({id}) => id) : [],
+  );
+  const isEdited = observation.isLagEdited || observation.isProduceRateEdited;
+  const addsLoad = rateScale < 1 || (plan.produceRate ?? 0) > (currentPlan.produceRate ?? Infinity);
+  const hasNamedMembers = observation.namedMemberCount > 0;
+
+  function createMemberLoad(owner: MemberMeasurement, shares: ConsumerShares): ConsumerLoad {
+    const {member, rates, readings} = owner;
+    const pool = observation.pools.find(item => item.topicNames.has(readings[0]?.topicName ?? ''));
+    const assumedRate =
+      member && (slowRatesById.get(member.id) ?? getPoolRate(pool, workload, plan));
+    const assumedLoad = createLoad(shares, assumedRate, member);
+    if (member !== null && replacedIds.has(member.id)) {
+      return assumedLoad;
+    }
+    if (rates === null) {
+      return selectUnmeasuredLoad(owner, assumedLoad);
+    }
+    const measuredRate = rates.consumeRate * rateScale;
+    if ((isEdited || addsLoad) && !isAtCapacity(rates) && rates.mayBeCaughtUp) {
+      // What it consumed while it kept up does not limit it under more load.
+      const load = createLoad(shares, Math.max(measuredRate, assumedRate ?? 0), member);
+      return assumedRate === null || hasLowerBoundRate(pool, workload, plan)
+        ? applyLowerBoundRate(load, targetSeconds)
+        : load;
+    }
+    const measuredLoad = createLoad(shares, measuredRate, member);
+    return selectMeasuredLoad(rates, {measuredLoad, assumedLoad}, targetSeconds);
+  }
+
+  const runs = topics.flat();
+  const loads = listStalledLoads(runs);
+  groupByKey(runs, run => (run.isStalled ? null : run.owner)).forEach((ownedRuns, owner) => {
+    if (owner !== null) {
+      const load = createMemberLoad(owner, createShares(ownedRuns));
+      const hasMessages = load.produceRate > 0 || load.lag > TRANSACTION_MARKER_LAG;
+      const isUnassigned = owner.member === null && hasNamedMembers;
+      if (isUnassigned) {
+        loads.push(hasMessages ? {...load, needsSnapshot: true} : markAsKeepingUp(load));
+      } else {
+        loads.push(load);
+      }
+    }
+  });
+  return loads;
+}

@@ -1,0 +1,161 @@
+import type {GroupMember, Stall} from '../schemas';
+import {sumBy} from '../sumBy';
+import {isStalledLoad} from './consumerLoad';
+import {isOverTarget} from './drainFormula';
+import type {RecoveryPlan} from './recoveryPlan';
+import type {ConsumerLoad, DrainResult} from './recoveryTypes';
+import type {Expiry, OldPartition, RetentionOutlook} from './retention';
+import type {Workload} from './workload';
+
+export type EstimateInput = 'consumers' | 'perConsumerRate' | 'produceRate' | 'lag';
+
+export type StalledPartition = Stall & {topicName: string; member: GroupMember | null};
+
+/** The first state that applies wins. Only the last two are green. */
+export type VerdictState =
+  | {kind: 'noConsumers'}
+  | {kind: 'stalled'; stalls: StalledPartition[]; keepingUpCount: number | null}
+  | {kind: 'possiblyStalled'; stalls: StalledPartition[]}
+  | {kind: 'neverDrains'}
+  | {kind: 'missesTarget'}
+  | {kind: 'dataExpires'}
+  | {kind: 'needsData'; missingInputs: readonly EstimateInput[]}
+  | {kind: 'tooEarly'; cause: 'rebalance' | 'lagGrowth'}
+  | {kind: 'unknownCapacity'}
+  | {kind: 'unknownPartitions'; field: 'lag' | 'produceRate'; partitionCount: number}
+  | {kind: 'nearRetention'; oldPartition: OldPartition}
+  | {kind: 'unknownDeadline'; topicName: string}
+  | {kind: 'unreadTopics'; topicNames: string[]}
+  | {kind: 'unlinkedTopics'; topicNames: string[]}
+  | {kind: 'keepingUp'}
+  | {kind: 'meetsTarget'};
+
+/** The figures that every state has. Durations start at `startedAt`. */
+export type VerdictFigures = {
+  /** False for the group as it runs now. */
+  isPlan: boolean;
+  /** The upper end of a range. Null when it is unknown, or when nothing needs to be read. */
+  drain: DrainResult | null;
+  /** The lower end, where the assignment is not determined. Otherwise null. */
+  minDrainSeconds: number | null;
+  /** True when a partition's lag or produce rate is unknown, so that `drain` is a minimum. */
+  isLowerBound: boolean;
+  expiry: Expiry | null;
+  lag: number | null;
+  topicCount: number;
+  startedAt: string | null;
+  targetSeconds: number;
+};
+
+export type Verdict = VerdictFigures & {state: VerdictState};
+
+export type VerdictInput = {
+  workload: Workload;
+  plan: RecoveryPlan;
+  loads: readonly ConsumerLoad[];
+  drain: DrainResult | null;
+  retention: RetentionOutlook;
+  missingInputs: readonly EstimateInput[];
+  usesObservedAssignment: boolean;
+};
+
+export function isGreenVerdict({state}: Verdict): boolean {
+  return state.kind === 'meetsTarget' || state.kind === 'keepingUp';
+}
+
+function findStallState({workload, loads}: VerdictInput): VerdictState | null {
+  // Without consumers nothing moves, and a plan that starts some ends that.
+  if (workload.observation === null || workload.currentPlan.consumerCount === 0) {
+    return null;
+  }
+  const {readings} = workload.observation;
+  const stalls = readings.flatMap(({stall, topicName, row}) =>
+    stall === null ? [] : {...stall, topicName, member: row.member},
+  );
+  const confirmedStalls = stalls.filter(stall => stall.isConfirmed);
+  if (confirmedStalls.length === 0) {
+    return stalls.length === 0 ? null : {kind: 'possiblyStalled', stalls};
+  }
+  const othersKeepUp = loads.every(load => load.keepsUp || isStalledLoad(load));
+  const keepingUpCount = othersKeepUp ? readings.length - confirmedStalls.length : null;
+  return {kind: 'stalled', stalls: confirmedStalls, keepingUpCount};
+}
+
+function findDrainState({workload, drain, retention}: VerdictInput): VerdictState | null {
+  if (drain?.kind === 'neverDrains') {
+    return {kind: 'neverDrains'};
+  }
+  if (isOverTarget(drain, workload.targetSeconds)) {
+    return {kind: 'missesTarget'};
+  }
+  return retention.expiry === null ? null : {kind: 'dataExpires'};
+}
+
+function hasRebalanced({observation}: Workload): boolean {
+  return (
+    observation !== null &&
+    (observation.snapshot.groupState === 'rebalancing' ||
+      observation.readings.some(({row, earlierRow}) =>
+        earlierRow ? row.member?.id !== earlierRow.member?.id : false,
+      ) ||
+      (observation.namedMemberCount > 0 &&
+        observation.members.length > observation.namedMemberCount))
+  );
+}
+
+/** Returns the first reason why a drain time is unknown or cannot be trusted yet. */
+function findUnknownState(input: VerdictInput): VerdictState | null {
+  const {workload, loads, drain, missingInputs, usesObservedAssignment, plan} = input;
+  if (missingInputs.length > 0) {
+    return {kind: 'needsData', missingInputs};
+  }
+  const isRebalancing =
+    workload.observation?.snapshot.groupState === 'rebalancing' &&
+    (usesObservedAssignment || plan.consumerCount === workload.currentPlan.consumerCount);
+  if (isRebalancing || loads.some(load => load.needsSnapshot)) {
+    return {kind: 'tooEarly', cause: hasRebalanced(workload) ? 'rebalance' : 'lagGrowth'};
+  }
+  if (drain === null) {
+    return {kind: 'unknownCapacity'};
+  }
+  const unknownLagCount = sumBy(workload.topics, topic => topic.unknownLagCount);
+  const partitionCount = unknownLagCount || sumBy(workload.topics, topic => topic.unknownRateCount);
+  return partitionCount === 0
+    ? null
+    : {
+        kind: 'unknownPartitions',
+        field: unknownLagCount > 0 ? 'lag' : 'produceRate',
+        partitionCount,
+      };
+}
+
+/** Returns the first reason why a drain within the target is still not safe. */
+function findCautionState({workload, retention}: VerdictInput): VerdictState | null {
+  if (retention.oldPartition !== null) {
+    return {kind: 'nearRetention', oldPartition: retention.oldPartition};
+  }
+  if (retention.unsizedTopicName !== null) {
+    return {kind: 'unknownDeadline', topicName: retention.unsizedTopicName};
+  }
+  const unreadTopics = workload.unreadTopics.filter(topic => topic.needsConfirmation);
+  if (unreadTopics.length > 0) {
+    return {kind: 'unreadTopics', topicNames: unreadTopics.map(topic => topic.topicName)};
+  }
+  const unlinkedTopics = workload.topics.filter(topic => topic.partitionCount === null);
+  return unlinkedTopics.length === 0
+    ? null
+    : {kind: 'unlinkedTopics', topicNames: unlinkedTopics.map(topic => topic.topicName)};
+}
+
+export function selectVerdictState(input: VerdictInput): VerdictState {
+  if (input.plan.consumerCount === 0) {
+    return {kind: 'noConsumers'};
+  }
+  const hasBacklog = input.drain?.kind === 'drains' && input.drain.drainSeconds > 0;
+  return (
+    findStallState(input) ??
+    findDrainState(input) ??
+    findUnknownState(input) ??
+    findCautionState(input) ?? {kind: hasBacklog ? 'meetsTarget' : 'keepingUp'}
+  );
+}

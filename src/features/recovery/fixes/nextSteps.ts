@@ -1,0 +1,161 @@
+import type {RecoveryEstimate} from '../../../domain/recovery/estimateRecovery';
+import type {StalledPartition} from '../../../domain/recovery/verdict';
+import {MAX_FETCH_WAIT_SECONDS} from '../../../domain/snapshots/thresholds';
+import {formatScoredFields} from '../../../presentation/findings/findingLabels';
+import {formatNumber, formatTruncatedList} from '../../../presentation/formatting';
+import {PLATE_IDS} from '../../../presentation/plateIds';
+import type {PlateId} from '../../../presentation/plateIds';
+import {
+  describePartitions,
+  formatMember,
+  formatTopicNames,
+} from '../../../presentation/recovery/partitionText';
+import {hasOldSnapshot} from '../../../presentation/recovery/timeText';
+import {getObservedStallSeconds} from '../../../presentation/recovery/verdictText';
+
+export type StepAction =
+  | {kind: 'openPlate'; plateId: PlateId}
+  | {kind: 'importSnapshot'}
+  | {kind: 'enterValues'}
+  | {kind: 'editTopic'; topicName: string}
+  | {kind: 'retireTopics'; topicNames: string[]};
+
+/** Something to check, measure or enter, as opposed to a change that a plan can try. */
+export type NextStep = {title: string; description: string; action: StepAction};
+
+function createStallStep(
+  [stall, ...otherStalls]: readonly StalledPartition[],
+  topicCount: number,
+): NextStep | null {
+  if (stall === undefined) {
+    return null;
+  }
+  const action = {kind: 'openPlate', plateId: PLATE_IDS.stalledPartitions} as const;
+  const offsetText = `stuck at ${typeof stall.offset === 'number' ? formatNumber(stall.offset) : stall.offset}`;
+  const partitionText = describePartitions([stall], topicCount);
+  const hosts = new Set(
+    [stall, ...otherStalls].flatMap(({member}) => (member ? formatMember(member) : [])),
+  );
+  if (hosts.size === 0) {
+    return {
+      title: 'Find out why nothing reads it',
+      description: `${partitionText} · ${offsetText}`,
+      action,
+    };
+  }
+  const hostsText = formatTruncatedList(Array.from(hosts), 2);
+  return otherStalls.length === 0
+    ? {title: 'Check its consumer', description: `${hostsText} · ${offsetText}`, action}
+    : {
+        title: hosts.size === 1 ? 'Check their consumer' : 'Check their consumers',
+        description: hostsText,
+        action,
+      };
+}
+
+function createSnapshotStep(title: string, description: string): NextStep {
+  return {title, description, action: {kind: 'importSnapshot'}};
+}
+
+function findSnapshotStep(
+  {verdict, missingInputs, workload}: RecoveryEstimate,
+  now: Date,
+): NextStep | null {
+  if (hasOldSnapshot(verdict, now)) {
+    return createSnapshotStep('Take a new snapshot', 'The group may have changed since this one');
+  }
+  switch (verdict.state.kind) {
+    case 'stalled':
+      return getObservedStallSeconds(verdict.state.stalls) < MAX_FETCH_WAIT_SECONDS
+        ? createSnapshotStep(
+            'Confirm with a later snapshot',
+            'Some sinks commit only every few minutes',
+          )
+        : null;
+    case 'possiblyStalled':
+      return createSnapshotStep(
+        'Take another snapshot',
+        'A consumer may be between two commits or fetches',
+      );
+    case 'tooEarly':
+      return createSnapshotStep('Take a later snapshot', 'In a few minutes, the trend shows');
+    default:
+      return workload.observation !== null &&
+        (verdict.isLowerBound || missingInputs.includes('produceRate'))
+        ? createSnapshotStep('Take another snapshot', 'Rates need two that list every partition')
+        : null;
+  }
+}
+
+function createTopicStep(
+  topicName: string | null | undefined,
+  title: string,
+  description: string,
+): NextStep | null {
+  return topicName ? {title, description, action: {kind: 'editTopic', topicName}} : null;
+}
+
+/** Without a rate, no suggestion can say how many consumers to start. */
+export function findStartStep({verdict, missingInputs}: RecoveryEstimate): NextStep | null {
+  if (
+    verdict.state.kind !== 'noConsumers' ||
+    (missingInputs.length === 0 && verdict.drain !== null)
+  ) {
+    return null;
+  }
+  return {
+    title: 'Start the consumers',
+    description:
+      missingInputs.length > 0
+        ? `Enter the ${formatScoredFields(missingInputs)} to see how many`
+        : 'Nothing reads this group’s topics',
+    action: {kind: 'enterValues'},
+  };
+}
+
+/** Lists the steps for the group as it runs now. */
+export function listNextSteps(estimate: RecoveryEstimate, now: Date): NextStep[] {
+  const {verdict, workload, retention} = estimate;
+  const unreadNames = workload.unreadTopics.flatMap(topic =>
+    topic.needsConfirmation ? topic.topicName : [],
+  );
+  const unlinkedName = workload.topics.find(({topic}) => topic === null)?.topicName;
+  const unknownRetentionTopic = workload.topics.find(
+    ({topic, lag, retention: limits}) =>
+      lag &&
+      limits.hours === null &&
+      topic?.retentionHours === null &&
+      topic.cleanupPolicy !== 'compact',
+  );
+  const steps: (NextStep | null)[] = [
+    verdict.state.kind === 'stalled'
+      ? createStallStep(verdict.state.stalls, verdict.topicCount)
+      : null,
+    findSnapshotStep(estimate, now),
+    unreadNames.length === 0
+      ? null
+      : {
+          title: `No longer read: ${formatTopicNames(unreadNames)}`,
+          description: 'Left out of the estimate. Confirm only if no listener has crashed.',
+          action: {kind: 'retireTopics', topicNames: unreadNames},
+        },
+    createTopicStep(
+      unlinkedName,
+      `Add the topic ${unlinkedName}`,
+      'The estimate needs its partition count',
+    ),
+    createTopicStep(
+      retention.unsizedTopicName,
+      'Enter the message size',
+      `${retention.unsizedTopicName} has a size limit, so its deadline is unknown`,
+    ),
+    verdict.state.kind === 'keepingUp'
+      ? null
+      : createTopicStep(
+          unknownRetentionTopic?.topicName,
+          'Add the topic’s retention',
+          `See whether unread data of ${unknownRetentionTopic?.topicName} expires`,
+        ),
+  ];
+  return steps.filter(step => step !== null);
+}

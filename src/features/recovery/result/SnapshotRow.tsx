@@ -1,0 +1,57 @@
+import {memo} from 'react';
+import type {ReactNode} from 'react';
+import {useAppNavigation} from '../../../app/routes';
+import type {RecoveryEstimate} from '../../../domain/recovery/estimateRecovery';
+import {formatCompactNumber} from '../../../presentation/formatting';
+import {hasOldSnapshot} from '../../../presentation/recovery/timeText';
+import {LinkButton} from '../../../ui/controls/Button';
+import {Text} from '../../../ui/controls/Text';
+import {useCurrentTime} from '../../../ui/hooks/useCurrentTime';
+import {Row} from '../../../ui/layout/flex';
+import {createStyleHook, SPACING} from '../../../ui/theme';
+import {describeLagAge} from '../estimateText';
+
+/** The lag with its age, and the way to update both. */
+function UnmemoizedSnapshotRow({
+  estimate: {workload, verdict},
+}: {
+  estimate: RecoveryEstimate;
+}): ReactNode {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const now = useCurrentTime();
+  const lagText =
+    workload.lag === null
+      ? 'Lag unknown'
+      : `Lag ${verdict.isLowerBound ? '≥ ' : ''}${formatCompactNumber(workload.lag)}`;
+  const ageText = describeLagAge(workload, now);
+  return (
+    <Row gap="xs" style={styles.row}>
+      <Text
+        variant="secondary"
+        color={hasOldSnapshot(verdict, now) ? 'medium' : 'muted'}
+        isCompact
+        isFlexible
+      >
+        {ageText === null ? lagText : `${lagText} · ${ageText.replace(/ /g, '\u00a0')}`}
+      </Text>
+      <LinkButton
+        label={workload.observation === null ? 'Add a snapshot' : 'New snapshot'}
+        onPress={() =>
+          navigation.navigate('Import', {isIncident: true, groupId: workload.group.groupId})
+        }
+      />
+    </Row>
+  );
+}
+
+export const SnapshotRow = memo(UnmemoizedSnapshotRow);
+
+const useStyles = createStyleHook(colors => ({
+  row: {
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+}));

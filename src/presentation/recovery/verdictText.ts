@@ -1,0 +1,238 @@
+import {isOverTarget} from '../../domain/recovery/drainFormula';
+import type {StalledPartition, Verdict} from '../../domain/recovery/verdict';
+import {formatScoredFields} from '../findings/findingLabels';
+import {formatCount, formatDuration, formatNumber} from '../formatting';
+import type {Tone} from '../palette';
+import {PLATE_IDS} from '../plateIds';
+import type {PlateId} from '../plateIds';
+import {describeLagTrend, formatDrain} from './drainText';
+import {describePartitions, formatTopicNames, lowerFirstLetter} from './partitionText';
+
+export type VerdictText = {
+  /** The drain time or the state: "4 h 9 min", "20 min to 35 min", "Never", "Stalled". */
+  figure: string;
+  /** The conclusion, without a final period. */
+  title: string;
+  /** Sentences that explain `title`. */
+  message: string | undefined;
+  tone: Tone;
+  plateId: PlateId;
+};
+
+type StateText = Omit<VerdictText, 'figure' | 'message'> & {message?: string};
+
+/** Returns the duration that is the verdict's figure, or null when the figure is a word. */
+export function getFigureSeconds({state, drain}: Verdict): number | null {
+  const hasDuration =
+    state.kind !== 'stalled' && drain?.kind === 'drains' && drain.drainSeconds > 0;
+  return hasDuration ? drain.drainSeconds : null;
+}
+
+function formatFigure(verdict: Verdict): string {
+  const {state, drain, minDrainSeconds, isLowerBound, lag} = verdict;
+  if (state.kind === 'noConsumers' || state.kind === 'stalled') {
+    return state.kind === 'stalled' ? 'Stalled' : 'No consumers';
+  }
+  if (drain?.kind === 'neverDrains' || getFigureSeconds(verdict) !== null) {
+    if (isLowerBound && drain?.kind === 'drains') {
+      return `At least ${formatDuration(minDrainSeconds ?? drain.drainSeconds)}`;
+    }
+    return minDrainSeconds === null || formatDuration(minDrainSeconds) === formatDrain(drain)
+      ? formatDrain(drain)
+      : `${formatDuration(minDrainSeconds)} to ${formatDrain(drain).toLowerCase()}`;
+  }
+  if (
+    drain === null ||
+    isLowerBound ||
+    state.kind === 'tooEarly' ||
+    state.kind === 'possiblyStalled'
+  ) {
+    return 'Unknown';
+  }
+  return lag === 0 ? 'No lag' : 'Keeping up';
+}
+
+function describeStalls(stalls: readonly StalledPartition[], {topicCount}: Verdict): string {
+  return describePartitions(stalls, topicCount);
+}
+
+export function getObservedStallSeconds(stalls: readonly StalledPartition[]): number {
+  return stalls.reduce((seconds, stall) => Math.max(seconds, stall.observedSeconds), 0);
+}
+
+function describeOtherPartitions(keepingUpCount: number | null): string {
+  if (!keepingUpCount) {
+    return '';
+  }
+  return keepingUpCount === 1
+    ? ' The other one keeps up.'
+    : ` The other ${formatNumber(keepingUpCount)} keep up.`;
+}
+
+function describeLateDrain({
+  drain,
+  lag,
+  isPlan,
+  isLowerBound,
+  minDrainSeconds,
+  targetSeconds,
+}: Verdict): string {
+  const mayBeOnTime = minDrainSeconds !== null && minDrainSeconds <= targetSeconds;
+  if (drain?.kind !== 'drains') {
+    const trend = describeLagTrend(drain?.lagGrowthRate ?? null, lag);
+    if (minDrainSeconds !== null) {
+      return `At worst, ${lowerFirstLetter(trend)}`;
+    }
+    return isPlan ? `With this plan, ${lowerFirstLetter(trend)}` : trend;
+  }
+  const subject = isPlan
+    ? `This plan ${mayBeOnTime ? 'could' : 'would'} miss`
+    : mayBeOnTime
+      ? 'May miss'
+      : 'Misses';
+  const bound = minDrainSeconds === null ? '' : 'up to ';
+  const excess = formatDuration(drain.drainSeconds - targetSeconds);
+  return `${subject} the target by ${isLowerBound ? 'at least ' : bound}${excess}`;
+}
+
+function getPossibleStallTone({drain, expiry, targetSeconds}: Verdict): Tone {
+  if (drain?.kind === 'neverDrains' || expiry !== null) {
+    return 'critical';
+  }
+  return isOverTarget(drain, targetSeconds) ? 'high' : 'medium';
+}
+
+function describeState(verdict: Verdict): StateText {
+  const {state, drain, lag, isPlan} = verdict;
+  switch (state.kind) {
+    case 'noConsumers':
+      return {
+        title: 'No active consumers',
+        message:
+          drain?.kind === 'neverDrains'
+            ? `${describeLagTrend(drain.lagGrowthRate, lag)}.`
+            : undefined,
+        tone: drain === null ? 'medium' : 'critical',
+        plateId: PLATE_IDS.lagIncident,
+      };
+    case 'stalled':
+      return {
+        title: `${describeStalls(state.stalls, verdict)} ${state.stalls.length === 1 ? 'is' : 'are'} stalled`,
+        message: `No commit in ${formatDuration(getObservedStallSeconds(state.stalls))}.${describeOtherPartitions(state.keepingUpCount)} Scaling won’t help.`,
+        tone: 'critical',
+        plateId: PLATE_IDS.stalledPartitions,
+      };
+    case 'possiblyStalled':
+      return {
+        title: `${describeStalls(state.stalls, verdict)} may be stalled`,
+        message: `No commit in ${formatDuration(getObservedStallSeconds(state.stalls))}. Another snapshot will tell.`,
+        tone: getPossibleStallTone(verdict),
+        plateId: PLATE_IDS.stalledPartitions,
+      };
+    case 'neverDrains':
+      return {
+        title: describeLateDrain(verdict),
+        tone: 'critical',
+        plateId: PLATE_IDS.drainEquation,
+      };
+    case 'missesTarget':
+      return {title: describeLateDrain(verdict), tone: 'high', plateId: PLATE_IDS.drainEquation};
+    case 'dataExpires':
+      return {
+        title: isPlan ? 'This plan would still lose data' : 'Data expires before it is read',
+        tone: 'critical',
+        plateId: PLATE_IDS.lagOutlivesRetention,
+      };
+    case 'needsData':
+      return {
+        title: `Missing ${formatScoredFields(state.missingInputs)}`,
+        tone: 'medium',
+        plateId: PLATE_IDS.ratesFromSnapshots,
+      };
+    case 'tooEarly':
+      return {
+        title: 'Too early to tell',
+        message: `${state.cause === 'rebalance' ? 'Partitions changed consumers' : 'The lag grew'}. Take a later snapshot.`,
+        tone: 'medium',
+        plateId: PLATE_IDS.ratesFromSnapshots,
+      };
+    case 'unknownCapacity':
+      return {
+        title: 'The consumers’ full speed is unknown',
+        message: 'None was measured with this much load.',
+        tone: 'medium',
+        plateId: PLATE_IDS.ratesFromSnapshots,
+      };
+    case 'unknownPartitions':
+      return {
+        title: `Unknown ${formatScoredFields([state.field])} on ${formatCount(state.partitionCount, 'partition')}`,
+        message: 'It may miss the target.',
+        tone: 'medium',
+        plateId: PLATE_IDS.readingLag,
+      };
+    case 'nearRetention':
+      return {
+        title: 'Unread data is close to expiring',
+        message: `${describePartitions([state.oldPartition], verdict.topicCount)} is at ${formatDuration(state.oldPartition.ageSeconds)} of its ${formatDuration(state.oldPartition.retentionSeconds)} retention.`,
+        tone: 'high',
+        plateId: PLATE_IDS.lagOutlivesRetention,
+      };
+    case 'unknownDeadline':
+      return {
+        title: 'Unread data may expire',
+        message: `${state.topicName} has a size limit, and its message size is unknown.`,
+        tone: 'medium',
+        plateId: PLATE_IDS.lagOutlivesRetention,
+      };
+    case 'unreadTopics':
+      return {
+        title: `No longer read: ${formatTopicNames(state.topicNames)}`,
+        message: 'A crashed listener looks the same. Confirm that this is intended.',
+        tone: 'medium',
+        plateId: PLATE_IDS.readingLag,
+      };
+    case 'unlinkedTopics':
+      return {
+        title: `Unknown partitions: ${formatTopicNames(state.topicNames)}`,
+        message: 'The estimate gives every consumer one.',
+        tone: 'medium',
+        plateId: PLATE_IDS.idleConsumers,
+      };
+    case 'keepingUp':
+      return {
+        title: isPlan ? 'This plan would keep up' : 'No backlog to drain',
+        tone: 'low',
+        plateId: PLATE_IDS.readingLag,
+      };
+    case 'meetsTarget':
+      return {
+        title: isPlan ? 'This plan would meet the target' : 'Meets the target',
+        tone: 'low',
+        plateId: PLATE_IDS.drainEquation,
+      };
+  }
+}
+
+/** The wording of a verdict for every screen, summary and export. */
+export function formatVerdict(verdict: Verdict): VerdictText {
+  return {message: undefined, ...describeState(verdict), figure: formatFigure(verdict)};
+}
+
+/** Returns the verdict as sentences: "Drains in 2 h. Misses the target by 60 min." */
+export function describeVerdict(verdict: Verdict): string {
+  const {figure, title} = formatVerdict(verdict);
+  const {state, drain, minDrainSeconds} = verdict;
+  if (state.kind === 'keepingUp') {
+    return `${figure}.`;
+  }
+  const sentences = [`${title}.`];
+  if (state.kind === 'stalled' || state.kind === 'noConsumers') {
+    return sentences.join(' ');
+  }
+  if (getFigureSeconds(verdict) !== null || minDrainSeconds !== null) {
+    sentences.unshift(`Drains in ${lowerFirstLetter(figure)}.`);
+  } else if (drain?.kind === 'neverDrains') {
+    sentences.unshift('Never drains.');
+  }
+  return sentences.join(' ');
+}
