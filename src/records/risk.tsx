@@ -5,6 +5,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {getRiskBand, RISK_BANDS} from '../domain/findings/risk';
 import type {BandCounts} from '../domain/findings/risk';
+import type {Tone} from '../presentation/palette';
 import {Icon} from '../ui/controls/Icon';
 import {Text} from '../ui/controls/Text';
 import {Row} from '../ui/layout/flex';
@@ -62,28 +63,39 @@ export function RiskChange({
   );
 }
 
-/** The share of records in each band, most severe first. */
-export function RiskBar({bandCounts}: {bandCounts: BandCounts}): ReactNode {
+type ShareBarProps = {segments: readonly {count: number; label: string; tone: Tone}[]};
+
+/** Each segment's share of the records. */
+export function ShareBar({segments}: ShareBarProps): ReactNode {
   const styles = useStyles();
-  const colors = useColors();
-  const populatedBands = RISK_BANDS.filter(band => bandCounts[band] > 0);
+  const {tones, border} = useColors();
+  const populatedSegments = segments.filter(({count}) => count > 0);
   return (
     <View
       accessible
       role="img"
-      aria-label={RISK_BANDS.map(band => `${bandCounts[band]} ${band}`).join(', ')}
-      style={[styles.bar, populatedBands.length === 0 && styles.emptyBar]}
+      aria-label={segments.map(({count, label}) => `${count} ${label}`).join(', ')}
+      style={[styles.bar, populatedSegments.length === 0 && styles.emptyBar]}
     >
-      {populatedBands.map(band => (
+      {populatedSegments.map(({count, label, tone}) => (
         <View
-          key={band}
+          key={label}
           style={[
             styles.barSegment,
-            {flexGrow: bandCounts[band], backgroundColor: colors.tones[band].fill},
+            {flexGrow: count, backgroundColor: tone === 'neutral' ? border : tones[tone].fill},
           ]}
         />
       ))}
     </View>
+  );
+}
+
+/** The share of records in each band, most severe first. */
+export function RiskBar({bandCounts}: {bandCounts: BandCounts}): ReactNode {
+  return (
+    <ShareBar
+      segments={RISK_BANDS.map(band => ({count: bandCounts[band], label: band, tone: band}))}
+    />
   );
 }
 

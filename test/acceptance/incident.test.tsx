@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {formatGroupDescription} from '../support/importText';
 import {readSample} from '../support/kafkaSamples';
 import {enterText, failNextWrite, pressButton, renderApp} from '../support/renderApp';
+import {renderRecovery} from '../support/renderRecovery';
 
 const TWO_SNAPSHOTS = readSample('groups-describe-two-snapshots.txt');
 
@@ -71,4 +72,16 @@ test('creates no workspace when the save fails', async () => {
 
   await screen.findByText('Could not import');
   expect(await services.databaseService.execute({sql: 'SELECT * FROM workspaces'})).toEqual([]);
+});
+
+test('says that a new snapshot is of another group, and then opens that group', async () => {
+  await renderRecovery();
+  await pressButton('Add a snapshot');
+  await enterText('Kafka output', TWO_SNAPSHOTS);
+  await pressButton('Preview');
+  await screen.findByText(/describes dispatch, so billing-sync stays as it is/);
+
+  await pressButton('Estimate recovery');
+
+  expect(await screen.findByRole('button', {name: 'Group: dispatch'})).toBeVisible();
 });

@@ -50,7 +50,7 @@ describe('summary', () => {
   };
 
   test('shows the risk distribution', () => {
-    expect(renderSectionText('Summary', records)).toContain('1 critical 0 high 1 medium 1 low');
+    expect(renderSectionText('Summary', records)).toContain('1 critical 1 medium 1 alert only');
   });
 
   test('counts alerts', () => {

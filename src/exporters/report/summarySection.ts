@@ -3,12 +3,16 @@ import {isOpenDecision} from '../../domain/decisions/decisionStatus';
 import {ALERTS} from '../../domain/findings/alerts';
 import {countFindings} from '../../domain/findings/findings';
 import type {Finding, FindingCounts} from '../../domain/findings/findings';
-import {RISK_BANDS} from '../../domain/findings/risk';
-import type {BandCounts} from '../../domain/findings/risk';
 import type {AssumptionValues} from '../../domain/schemas';
-import {ALERT_DETAILS, RISK_BAND_LABELS} from '../../presentation/findings/findingLabels';
+import {ALERT_DETAILS} from '../../presentation/findings/findingLabels';
 import {describeFinding} from '../../presentation/findings/findingText';
-import {formatNumber} from '../../presentation/formatting';
+import {
+  describeAttentionCount,
+  listSummarySegments,
+  listUrgentAlerts,
+} from '../../presentation/findings/summaryText';
+import type {SummarySegment} from '../../presentation/findings/summaryText';
+import {formatNumber, formatTruncatedList} from '../../presentation/formatting';
 import {LIGHT_PALETTE} from '../../presentation/palette';
 import {ALERT_TONES} from '../../presentation/tones';
 import type {ExportSource} from '../exportSource';
@@ -28,25 +32,24 @@ const BAR_HEIGHT = 12;
 const SEGMENT_GAP = 3;
 
 /** Each segment is at least `BAR_HEIGHT` wide, so that one record among thousands stays visible. */
-function renderDistributionBar(bandCounts: BandCounts, totalCount: number): Html {
-  const bands = RISK_BANDS.filter(band => bandCounts[band] > 0);
-  const flexibleWidth = BAR_WIDTH + SEGMENT_GAP - bands.length * (BAR_HEIGHT + SEGMENT_GAP);
+function renderDistributionBar(shares: readonly SummarySegment[], totalCount: number): Html {
+  const flexibleWidth = BAR_WIDTH + SEGMENT_GAP - shares.length * (BAR_HEIGHT + SEGMENT_GAP);
   const segments: Html[] = [];
   let x = 0;
-  for (const band of bands) {
-    const width = BAR_HEIGHT + (flexibleWidth * bandCounts[band]) / totalCount;
+  for (const {count, tone} of shares) {
+    const width = BAR_HEIGHT + (flexibleWidth * count) / totalCount;
     segments.push(
-      buildHtml`<rect x="${x.toFixed(1)}" width="${width.toFixed(1)}" height="${BAR_HEIGHT}" rx="${BAR_HEIGHT / 2}" fill="${LIGHT_PALETTE.tones[band].fill}"/>`,
+      buildHtml`<rect x="${x.toFixed(1)}" width="${width.toFixed(1)}" height="${BAR_HEIGHT}" rx="${BAR_HEIGHT / 2}" fill="${LIGHT_PALETTE.tones[tone].fill}"/>`,
     );
     x += width + SEGMENT_GAP;
   }
   return buildHtml`<svg class="spaced" viewBox="0 0 ${BAR_WIDTH} ${BAR_HEIGHT}" role="img" aria-label="Risk distribution">${segments}</svg>`;
 }
 
-function renderDistributionLegend(bandCounts: BandCounts): Html {
-  const entries = RISK_BANDS.map(
-    band =>
-      buildHtml`<span class="legend"><svg viewBox="0 0 16 8"><rect width="16" height="8" rx="4" fill="${LIGHT_PALETTE.tones[band].fill}"/></svg><b>${formatNumber(bandCounts[band])}</b> ${RISK_BAND_LABELS[band].toLowerCase()}</span>`,
+function renderDistributionLegend(shares: readonly SummarySegment[]): Html {
+  const entries = shares.map(
+    ({count, label, tone}) =>
+      buildHtml`<span class="legend"><svg viewBox="0 0 16 8"><rect width="16" height="8" rx="4" fill="${LIGHT_PALETTE.tones[tone].fill}"/></svg><b>${formatNumber(count)}</b> ${label}</span>`,
   );
   return buildHtml`<p class="spaced">${entries}</p>`;
 }
@@ -61,6 +64,19 @@ function renderAlertCounts(alertCounts: FindingCounts['alertCounts']): Html | nu
   return badges.length === 0
     ? null
     : buildHtml`<div class="card-footer"><p class="caption">Alerts, which add no points</p>${badges}</div>`;
+}
+
+function renderUrgentAlerts(findings: readonly Finding[], now: Date): Html | null {
+  const rows = listUrgentAlerts(findings, now).map(({title, findings: alertedFindings}) => {
+    const names = formatTruncatedList(
+      alertedFindings.map(({name}) => name),
+      1,
+    );
+    return buildHtml`<p><b class="text-critical">${title}:</b> ${names}</p>`;
+  });
+  return rows.length === 0
+    ? null
+    : buildHtml`<div class="card-footer"><p class="caption">Data loss or outage</p>${rows}</div>`;
 }
 
 function renderTopFindings(
@@ -81,12 +97,13 @@ function renderTopFindings(
     : buildHtml`<div class="card-footer"><p class="caption">Highest risks</p>${rows}</div>`;
 }
 
-export function renderSummarySection({changes, data, findings}: ExportSource): Html {
+export function renderSummarySection({changes, data, exportedAt, findings}: ExportSource): Html {
   const title = 'Summary';
   if (findings.length === 0) {
     return renderEmptySection(title, 'This workspace has no topics or groups yet.');
   }
-  const {alertCounts, attentionCount, bandCounts} = countFindings(findings);
+  const counts = countFindings(findings);
+  const shares = listSummarySegments(counts);
   const figures = renderFigures([
     {label: 'Topics', value: formatNumber(data.topics.length)},
     {label: 'Consumer groups', value: formatNumber(data.groups.length)},
@@ -97,11 +114,12 @@ export function renderSummarySection({changes, data, findings}: ExportSource): H
   return renderSection(
     {title},
     buildHtml`<div class="card unsplit">
-<p><b class="verdict">${formatNumber(attentionCount)}</b> of ${formatNumber(findings.length)} ${attentionCount === 1 ? 'needs' : 'need'} attention <span class="muted">(medium risk or above, or an alert)</span></p>
-${renderDistributionBar(bandCounts, findings.length)}
-${renderDistributionLegend(bandCounts)}
+<p><b class="verdict">${formatNumber(counts.attentionCount)}</b> ${describeAttentionCount(counts, findings.length)}</p>
+${renderDistributionBar(shares, findings.length)}
+${renderDistributionLegend(shares)}
+${renderUrgentAlerts(findings, new Date(exportedAt))}
 ${renderTopFindings(findings, data.assumptions)}
-${renderAlertCounts(alertCounts)}
+${renderAlertCounts(counts.alertCounts)}
 <div class="card-footer">${figures}</div>
 </div>`,
   );

@@ -9,6 +9,8 @@ export type ImportTarget = {
   isNewWorkspace: boolean;
   /** Leads with pasted consumer group output instead of files. */
   isIncident: boolean;
+  /** The group whose new snapshot the user expects to paste. */
+  expectedGroupId?: string;
   /** The data that the guide opens on. The default is the first that the workspace lacks. */
   need?: ImportNeed;
   /** Returns the records that the preview plans against. */

@@ -2,6 +2,7 @@ import type {CreationContext} from '../../domain/workspace/workspaceData';
 import type {ParsedImport} from '../../importers/parseImport';
 import {hasUnnamedGroup, planImport} from '../../importers/plan/planImport';
 import type {ImportOptions, ImportPlan} from '../../importers/plan/types';
+import {formatTruncatedList} from '../../presentation/formatting';
 import type {Clock} from '../../services/types';
 import type {IncrementalTask} from '../../tasks/runTask';
 import type {ImportTarget} from './ImportTarget';
@@ -21,6 +22,20 @@ export function createPreviewContext(clock: Clock): CreationContext {
   return {timestamp: clock.getCurrentTime().toISOString(), createId: () => `preview-${++idCount}`};
 }
 
+function listOtherGroupWarnings(
+  {acceptedGroups}: ImportPlan,
+  {expectedGroupId}: ImportTarget,
+): string[] {
+  const groupIds = Array.from(new Set(acceptedGroups.flatMap(({groupId}) => groupId ?? [])));
+  return expectedGroupId === undefined ||
+    groupIds.length === 0 ||
+    groupIds.includes(expectedGroupId)
+    ? []
+    : [
+        `This output describes ${formatTruncatedList(groupIds, 3)}, so ${expectedGroupId} stays as it is.`,
+      ];
+}
+
 export function* createImportRequest(
   parsed: ParsedImport,
   options: ImportOptions,
@@ -33,7 +48,8 @@ export function* createImportRequest(
     options,
     createPreviewContext(clock),
   );
-  return {parsed, options, plan};
+  const warnings = listOtherGroupWarnings(plan, target).concat(plan.warnings);
+  return {parsed, options, plan: {...plan, warnings}};
 }
 
 /** Returns true for group output whose preview would have no error, warning or question. */

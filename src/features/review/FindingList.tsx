@@ -29,7 +29,7 @@ export function FindingList({queries}: {queries: WorkspaceQueries}): ReactNode {
       keyExtractor={finding => finding.id}
       ListHeaderComponent={
         <View style={styles.header}>
-          <ReviewSummary queries={queries} />
+          <ReviewSummary queries={queries} onSelectAlert={setSelectedFilter} />
           {filterOptions.length > 1 && (
             <View style={styles.filters}>
               <FilterChips options={filterOptions} value={filter} onChange={setSelectedFilter} />

@@ -19,9 +19,21 @@ test('states that nothing needs attention when every record is low risk without 
 });
 
 test('counts a low-risk record with an alert as needing attention', async () => {
-  await renderWorkspace({topics: [buildTopic(), TOPIC_WITHOUT_PEAK]});
+  const groups = [buildGroup({consumers: 7, lag: 7_200_000})];
+  await renderWorkspace({topics: [buildTopic(), TOPIC_WITHOUT_PEAK], groups});
 
-  expect(screen.getByLabelText('1 of 2 needs attention')).toBeOnTheScreen();
+  expect(screen.getByLabelText('1 of 3 needs attention · 1 lacks data')).toBeOnTheScreen();
+});
+
+test('opens Recovery from the summary alert of one group', async () => {
+  await renderWorkspace({
+    topics: [buildTopic({retentionHours: 6})],
+    groups: [buildGroup({produceRate: 3_000})],
+  });
+
+  await pressButton('Unread data expires in 17 h: billing-sync');
+
+  expect(await screen.findByRole('tab', {name: 'Recovery'})).toBeSelected();
 });
 
 test('shows the owner, evidence count and assumptions of a finding', async () => {

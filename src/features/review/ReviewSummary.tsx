@@ -2,22 +2,29 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import {useMemo} from 'react';
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useAppNavigation} from '../../app/routes';
 import {isInternalTopic} from '../../domain/capacity/capacity';
-import type {TopicFinding} from '../../domain/findings/findings';
-import {RISK_BANDS} from '../../domain/findings/risk';
+import type {Alert} from '../../domain/findings/alerts';
+import type {FindingCounts, TopicFinding} from '../../domain/findings/findings';
 import {describeAssumptions} from '../../presentation/findings/findingText';
+import {
+  describeAttentionCount,
+  formatSegments,
+  listSummarySegments,
+} from '../../presentation/findings/summaryText';
 import {formatCount, formatNumber} from '../../presentation/formatting';
-import {RiskBar} from '../../records/risk';
+import {ShareBar} from '../../records/risk';
 import type {WorkspaceQueries} from '../../store/types';
 import {LinkButton} from '../../ui/controls/Button';
 import {Icon} from '../../ui/controls/Icon';
 import {Text} from '../../ui/controls/Text';
-import {CardList} from '../../ui/layout/Card';
+import {Card, CardList} from '../../ui/layout/Card';
 import {Column, Row} from '../../ui/layout/flex';
 import {ListRow} from '../../ui/layout/ListRow';
-import {SPACING, useColors} from '../../ui/theme';
+import {SPACING} from '../../ui/theme';
+import {MissingDataRow} from './MissingDataRow';
+import {UrgentAlertList} from './UrgentAlertList';
 
 function needsProposal({topic, risk}: TopicFinding): boolean {
   const lacksPartitions =
@@ -35,67 +42,81 @@ function preventBreaksInItems(text: string): string {
     .join(' · ');
 }
 
-export function ReviewSummary({queries}: {queries: WorkspaceQueries}): ReactNode {
-  const colors = useColors();
+function AttentionCount({
+  counts,
+  recordCount,
+}: {
+  counts: FindingCounts;
+  recordCount: number;
+}): ReactNode {
+  const segments = listSummarySegments(counts);
+  const countText = formatNumber(counts.attentionCount);
+  const totalText = describeAttentionCount(counts, recordCount);
+  const isClear = counts.attentionCount === 0;
+  return (
+    <Column gap="sm" style={styles.summary}>
+      {isClear ? (
+        <Text variant="title" color={counts.missingDataCount === 0 ? 'low' : 'default'}>
+          Nothing needs attention
+        </Text>
+      ) : (
+        <Row
+          accessible
+          aria-label={`${countText} ${totalText}`}
+          role="group"
+          align="baseline"
+          gap="sm"
+        >
+          <Text variant="display" isCompact style={styles.count}>
+            {countText}
+          </Text>
+          <Text color="muted" isCompact isFlexible>
+            {preventBreaksInItems(totalText)}
+          </Text>
+        </Row>
+      )}
+      <ShareBar segments={segments} />
+      <Text aria-hidden variant="caption" color="muted">
+        {preventBreaksInItems(
+          formatSegments(segments.filter(segment => isClear || segment.needsAttention)),
+        )}
+      </Text>
+    </Column>
+  );
+}
+
+type ReviewSummaryProps = {queries: WorkspaceQueries; onSelectAlert: (alert: Alert) => void};
+
+export function ReviewSummary({queries, onSelectAlert}: ReviewSummaryProps): ReactNode {
   const navigation = useAppNavigation();
-  const {attentionCount, bandCounts} = queries.getFindingCounts();
-  const recordCount = queries.listReviewFindings().length;
-  const countText = formatNumber(attentionCount);
-  const totalText = `of ${formatNumber(recordCount)} ${attentionCount === 1 ? 'needs' : 'need'} attention`;
-  const canProposeCapacity = useMemo(
-    () => queries.listTopicFindings().some(needsProposal),
+  const counts = queries.getFindingCounts();
+  const findings = queries.listReviewFindings();
+  const undersizedCount = useMemo(
+    () => queries.listTopicFindings().filter(needsProposal).length,
     [queries],
   );
+  const actionRows = [
+    undersizedCount > 0 && (
+      <ListRow
+        key="proposal"
+        icon={WandSparkles}
+        title="Propose capacity"
+        description={`${formatCount(undersizedCount, 'topic needs', 'topics need')} more`}
+        onPress={() => navigation.navigate('BulkProposal')}
+      />
+    ),
+    counts.missingDataCount > 0 && <MissingDataRow key="missingData" findings={findings} />,
+  ];
 
   return (
     <>
-      <CardList>
-        <Column gap="md" style={styles.summary}>
-          {attentionCount === 0 ? (
-            <Column gap="xs">
-              <Text variant="title" color="low">
-                Nothing needs attention
-              </Text>
-              <Text color="muted">{`${formatCount(recordCount, 'record')} at low risk, no alerts`}</Text>
-            </Column>
-          ) : (
-            <Row
-              accessible
-              aria-label={`${countText} ${totalText}`}
-              role="group"
-              align="baseline"
-              isWrapping
-              style={styles.count}
-            >
-              <Text variant="display" isCompact>
-                {countText}
-              </Text>
-              <Text color="muted" isCompact>
-                {totalText}
-              </Text>
-            </Row>
-          )}
-          <RiskBar bandCounts={bandCounts} />
-          <Row aria-hidden justify="space-between" gap="xs" isWrapping>
-            {RISK_BANDS.map(band => (
-              <Row key={band} gap="xs">
-                <View style={[styles.legendDot, {backgroundColor: colors.tones[band].fill}]} />
-                <Text variant="caption" color="muted">
-                  <Text variant="captionStrong">{formatNumber(bandCounts[band])}</Text> {band}
-                </Text>
-              </Row>
-            ))}
-          </Row>
-        </Column>
-        {canProposeCapacity && (
-          <ListRow
-            icon={WandSparkles}
-            color="accent"
-            title="Propose capacity"
-            onPress={() => navigation.navigate('BulkProposal')}
-          />
-        )}
-      </CardList>
+      <Column gap="sm">
+        <Card>
+          <AttentionCount counts={counts} recordCount={findings.length} />
+          <UrgentAlertList findings={findings} onSelectAlert={onSelectAlert} />
+        </Card>
+        {actionRows.some(Boolean) && <CardList>{actionRows}</CardList>}
+      </Column>
       <Row gap="sm" style={styles.assumptions}>
         <Icon icon={SlidersHorizontal} size={16} />
         <Text variant="secondary" color="muted" isCompact isFlexible style={styles.assumptionsText}>
@@ -113,8 +134,7 @@ export function ReviewSummary({queries}: {queries: WorkspaceQueries}): ReactNode
 
 const styles = StyleSheet.create({
   summary: {paddingHorizontal: SPACING.lg, paddingVertical: 14},
-  count: {columnGap: SPACING.sm},
-  legendDot: {width: 8, height: 8, borderRadius: 4},
+  count: {flexShrink: 0},
   assumptions: {paddingHorizontal: SPACING.xs, paddingVertical: 2},
   assumptionsText: {paddingVertical: SPACING.sm},
 });

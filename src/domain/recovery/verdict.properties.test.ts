@@ -1,0 +1,124 @@
+import fc from 'fast-check';
+import {buildImportedGroup, estimateImportedGroup} from '../../../test/support/mergeSnapshotText';
+import {createGroupSimulation} from '../../../test/support/simulateGroup';
+import {listGroupAlerts} from '../findings/alerts';
+import {calculateGroupRisk} from '../findings/risk';
+import {summarizeEstimate} from './summarizeRecovery';
+import {isGreenVerdict} from './verdict';
+
+const TARGET_SECONDS = 3_600;
+
+function createGroupArbitrary(memberRates, partitionFields) {
+  const member = fc.record({rate: fc.constantFrom(...memberRates), commitPhase: fc.nat(11)});
+  const topic = fc.array(fc.record(partitionFields), {minLength: 1, maxLength: 4});
+  return fc.record({
+    members: fc.array(member, {minLength: 1, maxLength: 4}),
+    topics: fc.array(topic, {minLength: 1, maxLength: 3}),
+    commitSeconds: fc.constantFrom(5, 30, 60),
+  });
+}
+
+function startSimulation({members, topics, commitSeconds}) {
+  const partitions = topics.flatMap((topicPartitions, topicIndex) =>
+    topicPartitions.map((fields, number) => ({
+      ...fields,
+      topic: `topic-${topicIndex}`,
+      number,
+      owner: fields.isUnassigned ? null : number % members.length,
+    })),
+  );
+  const simulation = createGroupSimulation(members, partitions, commitSeconds);
+  simulation.advanceTime(120);
+  return simulation;
+}
+
+/** The first member leaves, and the last one takes its partitions. */
+function rebalanceGroup(simulation, memberCount) {
+  simulation
+    .listOwnedPartitions(0)
+    .forEach(partition => (partition.owner = memberCount > 1 ? memberCount - 1 : null));
+}
+
+/** Such a member falls behind by under 10 s a minute, which commit timing can also explain. */
+function isSlightlyOverloaded(simulation, {rate}, index) {
+  const produceRate = simulation
+    .listOwnedPartitions(index)
+    .reduce((sum, partition) => sum + partition.produceRate, 0);
+  return produceRate > rate && produceRate <= rate * 1.2;
+}
+
+test('is green only for a group that the simulation drains in time', () => {
+  const rarely = fc.nat(15).map(value => value === 7);
+  const groupArbitrary = createGroupArbitrary([700, 700, 700, 700, 610, 45, 0], {
+    lag: fc.constantFrom(0, 0, 150_000, 400_000, 1_100_000),
+    produceRate: fc.constantFrom(2, 30, 90, 260),
+    isStalled: rarely,
+    isUnassigned: rarely,
+  });
+  let greenCount = 0;
+
+  fc.assert(
+    fc.property(
+      groupArbitrary,
+      fc.constantFrom(60, 120, 300),
+      fc.nat(4),
+      (group, intervalSeconds, eventIndex) => {
+        const simulation = startSimulation(group);
+        const firstSnapshot = simulation.printSnapshot();
+        simulation.advanceTime(intervalSeconds - 10);
+        if (eventIndex === 2) {
+          rebalanceGroup(simulation, group.members.length);
+        }
+        simulation.advanceTime(10);
+        fc.pre(
+          !group.members.some((member, index) => isSlightlyOverloaded(simulation, member, index)),
+        );
+
+        const {verdict} = estimateImportedGroup(
+          buildImportedGroup(firstSnapshot, simulation.printSnapshot()),
+        );
+
+        if (!isGreenVerdict(verdict)) {
+          return true;
+        }
+        greenCount += 1;
+        simulation.advanceTime(TARGET_SECONDS);
+        return simulation.isDrained();
+      },
+    ),
+    {seed: 4_010, numRuns: 400},
+  );
+
+  expect(greenCount).toBeGreaterThan(40);
+});
+
+test('gives a healthy group no drain points, and no stall or expiry alert', () => {
+  const groupArbitrary = createGroupArbitrary([5_000], {
+    lag: fc.constant(0),
+    produceRate: fc.constantFrom(0, 0.004, 0.03, 0.2, 3, 150),
+    hasMarker: fc.boolean(),
+  });
+
+  fc.assert(
+    fc.property(
+      groupArbitrary,
+      fc.constantFrom(30, 35, 45, 60, 75, 100, 600),
+      (group, intervalSeconds) => {
+        const simulation = startSimulation(group);
+        const firstSnapshot = simulation.printSnapshot();
+        simulation.advanceTime(intervalSeconds);
+
+        const estimate = estimateImportedGroup(
+          buildImportedGroup(firstSnapshot, simulation.printSnapshot()),
+          {retentionHours: 0.25},
+        );
+
+        const summary = summarizeEstimate(estimate);
+        const alerts = listGroupAlerts(estimate.workload.group, summary, false);
+        expect(calculateGroupRisk(summary, 'billing-team').factors).toEqual([]);
+        expect(alerts.filter(alert => alert !== 'needsSnapshot')).toEqual([]);
+      },
+    ),
+    {seed: 4_011, numRuns: 400},
+  );
+});
