@@ -10,6 +10,7 @@ import {
   waitForText,
 } from '../support/actions';
 import type {Scenario} from '../support/scenario';
+import {suspendProgress} from '../support/suspendProgress';
 
 const STORED_RECORDS = {
   topics: [buildTopic(), buildTopic({id: 'topic-2', name: 'sessions.v3'})],
@@ -84,27 +85,6 @@ async function previewOutput(page: Page, text: string, expectedText: string) {
   await waitForText(page, expectedText);
 }
 
-/** Ends a slice of reading after each step, and drops the next slice's timer at 10% progress. */
-function suspendReading(page: Page) {
-  return page.evaluate(() => {
-    const {setTimeout} = window;
-    const {now} = Date;
-    let currentMs = now();
-    Date.now = () => (currentMs += 20);
-    Object.assign(window, {
-      setTimeout: (callback: () => void, delayMs: number) => {
-        const percent = Number(document.querySelector('[role=progressbar]')?.ariaValueNow ?? 0);
-        if (delayMs !== 0 || percent < 10) {
-          return setTimeout(callback, delayMs);
-        }
-        Date.now = now;
-        window.setTimeout = setTimeout;
-        return 0;
-      },
-    });
-  });
-}
-
 export const SCENARIOS: Scenario[] = [
   {name: 'start', setUp: openImport},
   {
@@ -118,7 +98,7 @@ export const SCENARIOS: Scenario[] = [
     name: 'reading',
     setUp: async page => {
       await openImport(page);
-      await suspendReading(page);
+      await page.evaluate(suspendProgress);
       await chooseFile(page, 'Choose file', 'topics-prod.csv', buildLargeCsv());
       await page.waitForFunction(
         () => Number(document.querySelector('[role=progressbar]')?.ariaValueNow) >= 10,

@@ -21,14 +21,14 @@ export async function applyImport(
     throw new Error(`options.groupId is null, but the input names no group: kind=${parsed.kind}`);
   }
   return store.runCommand(async context => {
-    const placements = hasClusterParts(parsed) ? await context.loadRecords('placements') : [];
-    const data = {...context.queries.getResidentData(), placements};
+    const data = context.queries.getResidentData();
     if (previewBasis !== undefined && previewBasis.data !== data) {
       throw new OutdatedPreviewError(options.fileName);
     }
+    const placements = hasClusterParts(parsed) ? await context.loadRecords('placements') : [];
     const {timestamp} = previewBasis ?? context;
     const {changes} = await runTaskInSlices(
-      planImport(parsed, data, options, {timestamp, createId: context.createId}),
+      planImport(parsed, {...data, placements}, options, {timestamp, createId: context.createId}),
     );
     const upserts = changes.evidence?.upserts ?? [];
     const storedEvidence = await context.loadRecords(
