@@ -30,6 +30,24 @@ async function openBulkProposal(page: Page, topics, expectedText: string) {
   await waitForText(page, expectedText);
 }
 
+async function openBulkResize(page: Page) {
+  const proposalOrigins = [{field: 'partitions', proposedValue: 8, groupRecordId: null}];
+  const topics = [
+    buildTopic({partitions: 6, proposedPartitions: 8, proposalOrigins}),
+    buildTopic({id: 'topic-2', name: 'returns.v1', partitions: 6, proposedPartitions: 9}),
+  ];
+  const decisions = [
+    buildDecisionOn([buildChange('partitions', 6, 8)], {title: 'Raise orders.v1 to 8 partitions'}),
+  ];
+  await openWorkspace(
+    page,
+    {topics, decisions, assumptions: buildAssumptions({growthPercent: 50})},
+    'More',
+  );
+  await pressButton(page, 'Propose capacity');
+  await waitForText(page, '2 proposals no longer fit');
+}
+
 export const SCENARIOS: Scenario[] = [
   {name: 'changed', setUp: openSampleCompare},
   {
@@ -87,6 +105,17 @@ export const SCENARIOS: Scenario[] = [
       await openSampleWorkspace(page, 'More');
       await pressButton(page, 'Propose capacity');
       await page.getByRole('checkbox', {name: 'audit.log'}).click();
+    },
+  },
+  {
+    name: 'bulk-resize',
+    setUp: openBulkResize,
+  },
+  {
+    name: 'bulk-withdraw',
+    async setUp(page) {
+      await openBulkResize(page);
+      await page.getByRole('radio', {name: 'Withdraw'}).click();
     },
   },
   {

@@ -1,3 +1,4 @@
+import {expect} from '@playwright/test';
 import type {Page} from '@playwright/test';
 import {buildDecision, buildEvidence, buildGroup, buildTopic} from '../../test/support/builders';
 import {
@@ -21,6 +22,8 @@ import type {Scenario} from '../support/scenario';
 
 const PARTITION_CHANGE = buildChange('partitions', 6, 12);
 
+const THROTTLE_CHANGE = buildChange('produceRate', 3_000, 1_000);
+
 function buildRecords(decision, topicOverrides = {}) {
   return {
     topics: [buildTopic({partitions: 6, proposedPartitions: 12, ...topicOverrides})],
@@ -29,7 +32,11 @@ function buildRecords(decision, topicOverrides = {}) {
   };
 }
 
-async function openDecision(page: Page, decision = buildDecision(), topicOverrides = {}) {
+async function openDecision(
+  page: Page,
+  decision = buildDecisionOn([PARTITION_CHANGE]),
+  topicOverrides = {},
+) {
   await openWorkspace(page, buildRecords(decision, topicOverrides), 'Decisions');
   await page.getByRole('button', {name: decision.title}).click();
   await page.getByRole('button', {name: 'Delete decision'}).waitFor();
@@ -97,8 +104,9 @@ const LOG_SCENARIOS: Scenario[] = [
     name: 'statuses',
     async setUp(page) {
       const decisions = [
-        buildAcceptedDecision([PARTITION_CHANGE]),
-        buildAcceptedDecision([buildChange('consumers', 2, 4)], {
+        buildAcceptedDecision([PARTITION_CHANGE], {outcome: buildOutcome('outdated')}),
+        buildAcceptedDecision([buildChange('consumers', 2, 4), THROTTLE_CHANGE], {
+          outcome: buildOutcome('applied'),
           id: 'decision-2',
           title: 'Scale billing-sync to 4 consumers',
         }),
@@ -106,6 +114,7 @@ const LOG_SCENARIOS: Scenario[] = [
           id: 'decision-3',
           title: 'Split the audit stream by region',
           entityId: 'deleted',
+          entityName: 'audit.log',
         }),
       ];
       const topics = [buildTopic({proposedPartitions: 16})];
@@ -134,15 +143,19 @@ const EDITOR_SCENARIOS: Scenario[] = [
     },
   },
   {
-    name: 'editor-prefilled',
+    name: 'editor-depends-on',
     async setUp(page) {
       const groups = [
         buildGroup({groupId: 'fraud-scoring', produceRate: 3_000, proposedConsumers: 8}),
       ];
-      await openWorkspace(page, {topics: [buildTopic()], groups});
+      const topicDecision = buildDecisionOn([PARTITION_CHANGE], {
+        disposition: 'deferred',
+        owner: 'sre-team',
+      });
+      await openWorkspace(page, {...buildRecords(topicDecision), groups}, 'More');
       await pressButton(page, 'Compare');
-      await pressButton(page, 'Log decision for fraud-scoring');
-      await waitForText(page, 'New decision');
+      await pressButton(page, /^Log decision for fraud-scoring/);
+      await locateText(page, 'This decision does not approve').scrollIntoViewIfNeeded();
     },
   },
   {name: 'editor-open', setUp: page => openDecision(page)},
@@ -176,15 +189,21 @@ const EDITOR_SCENARIOS: Scenario[] = [
     name: 'editor-owner-required',
     async setUp(page) {
       await openDecision(page);
-      await chooseAccepted(page);
-      await pressButton(page, 'Save');
-      await locateText(page, 'Enter an owner').scrollIntoViewIfNeeded();
+      await pressButton(page, 'Accept');
+      await expect(locateText(page, 'Enter an owner')).toBeInViewport({ratio: 1});
     },
   },
   {
     name: 'editor-confirm-final',
     async setUp(page) {
-      await openDecision(page, buildDecision({owner: 'payments-team'}));
+      await openDecision(
+        page,
+        buildDecisionOn([PARTITION_CHANGE], {
+          owner: 'payments-team',
+          title: 'Raise to 8',
+          titleBasis: [buildChange('partitions', 6, 8)],
+        }),
+      );
       await chooseAccepted(page);
       await pressButton(page, 'Save');
       await waitForText(page, 'Accept this decision?');
@@ -226,8 +245,8 @@ const EDITOR_SCENARIOS: Scenario[] = [
     name: 'editor-already-decided',
     async setUp(page) {
       await openDecision(page, buildAcceptedDecision([PARTITION_CHANGE]));
-      await pressButton(page, 'Log new decision');
-      await page.getByRole('textbox', {name: 'Owner'}).scrollIntoViewIfNeeded();
+      await pressButton(page, 'Decide again');
+      await waitForText(page, 'Already in the log');
     },
   },
   {
@@ -241,17 +260,41 @@ const EDITOR_SCENARIOS: Scenario[] = [
       ),
   },
   {
+    name: 'final-steps',
+    async setUp(page) {
+      await openDecision(page, buildAcceptedDecision([PARTITION_CHANGE]));
+      await locateText(page, 'Step 1 of 1').evaluate(element => element.scrollIntoView());
+    },
+  },
+  {
     name: 'final-changed-since-approval',
     setUp: page =>
-      openDecision(page, buildAcceptedDecision([PARTITION_CHANGE]), {proposedPartitions: 16}),
+      openDecision(
+        page,
+        buildAcceptedDecision([PARTITION_CHANGE], {outcome: buildOutcome('outdated')}),
+        {proposedPartitions: 16},
+      ),
+  },
+  {
+    name: 'final-superseded',
+    setUp: page =>
+      openDecision(
+        page,
+        buildAcceptedDecision([PARTITION_CHANGE], {outcome: buildOutcome('superseded')}),
+      ),
   },
   {
     name: 'final-applied',
-    setUp: page =>
-      openDecision(page, buildAcceptedDecision([PARTITION_CHANGE]), {
-        partitions: 12,
-        proposedPartitions: null,
-      }),
+    async setUp(page) {
+      const title = 'Throttle producers of orders.v1 to 1,000 msgs/s';
+      const decision = buildAcceptedDecision([THROTTLE_CHANGE], {
+        title,
+        outcome: buildOutcome('applied'),
+      });
+      await openWorkspace(page, {...buildRecords(decision), groups: [buildGroup()]}, 'Decisions');
+      await page.getByRole('button', {name: title}).click();
+      await waitForText(page, 'Mark as lifted');
+    },
   },
   {
     name: 'final-entity-removed',

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {NavigatorScreenParams, RouteProp} from '@react-navigation/native';
 import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
+import type {EntityLink} from '../domain/decisions/entities';
 import type {EntityType} from '../domain/schemas';
 import type {ImportNeed} from '../importers/formats/types';
 import type {PlateId} from '../presentation/plateIds';
@@ -30,9 +31,8 @@ export type WorkspaceStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   TopicEditor: {recordId?: string; initialName?: string} | undefined;
   GroupEditor: {recordId?: string} | undefined;
-  /** With `entity`, a new decision is prefilled from that record's proposed changes. */
-  DecisionEditor:
-    {recordId?: string; entity?: {entityType: EntityType; entityId: string}} | undefined;
+  /** A new decision is prefilled from `entity`, and decides the changes of `supersededId` again. */
+  DecisionEditor: {recordId?: string; entity?: EntityLink; supersededId?: string} | undefined;
   BulkProposal: undefined;
   Compare: undefined;
   Assumptions: undefined;

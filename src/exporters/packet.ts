@@ -5,7 +5,9 @@ import type {ProgressListener} from './createZip';
 import type {ExportSource} from './exportSource';
 import {serializePartitionPlan} from './partitionPlanJson';
 import {renderReport} from './report/renderReport';
+import {listSteps} from './runbook/listSteps';
 import {renderRunbook} from './runbook/renderRunbook';
+import {listStepFiles} from './runbook/stepSections';
 import {serializeTopicChanges} from './topicChangeCsv';
 import {serializeWorkspace} from './workspaceJson';
 
@@ -43,6 +45,11 @@ export async function buildArtifact(
     mimeType: getMimeType(kind),
     content: kind === 'report' ? await renderPdf(text) : text,
   };
+}
+
+/** Returns the files that the runbook's commands read, which are exported with it. */
+export function listRunbookAttachments(source: ExportSource): Artifact[] {
+  return listSteps(source.changes, source).flatMap(listStepFiles);
 }
 
 /** Returns a single artifact unchanged, and several as a zip that contains one directory. */

@@ -20,6 +20,7 @@ test('describes an accepted increase with its command', () => {
       movedKeyFraction: 0.5,
       consumerGroups: ['billing-sync'],
       disposition: 'accepted',
+      status: 'accepted',
       owner: 'sre-team',
       decision: {
         id: 'decision-topic-1',

@@ -1,8 +1,14 @@
 import {calculateRequiredPartitions} from '../domain/capacity/capacity';
-import {isRunnableChange} from '../domain/decisions/changePlan';
-import type {PlannedChange} from '../domain/decisions/changePlan';
-import {findMovedKeyFraction} from '../domain/decisions/entityChanges';
-import type {AssumptionValues, ConsumerGroup, Decision, Topic} from '../domain/schemas';
+import {findMovedKeyFraction} from '../domain/decisions/changeDirection';
+import {hasField, isRuledOut, isRunnable} from '../domain/decisions/changeStatus';
+import type {ChangeState, ChangeStatus} from '../domain/decisions/changeStatus';
+import type {
+  AssumptionValues,
+  ConsumerGroup,
+  Decision,
+  Disposition,
+  Topic,
+} from '../domain/schemas';
 import {revealBidiControls} from '../domain/text';
 import {indexGroupsByTopicId, listGroupIds} from '../domain/workspace/subscriptions';
 import {describeExclusion} from '../presentation/decisions/changeText';
@@ -13,7 +19,9 @@ import {formatDisclaimer} from './exportText';
 const PLAN_FORMAT = 'kafka-capacity-planner/partition-plan';
 const PLAN_SCHEMA_VERSION = 1;
 
-type PlanEntry = Pick<PlannedChange, 'disposition'> & {
+type PlanEntry = {
+  disposition: Disposition | 'undecided';
+  status: ChangeStatus;
   exclusionReason: string | null;
   topic: string;
   currentPartitions: number;
@@ -28,12 +36,13 @@ type PlanEntry = Pick<PlannedChange, 'disposition'> & {
 };
 
 function createEntry(
-  change: PlannedChange,
+  state: ChangeState<'partitions'>,
   topic: Topic,
   groups: readonly ConsumerGroup[],
   assumptions: AssumptionValues,
 ): PlanEntry {
-  const {decision, proposedValue} = change;
+  const {change, decision, status} = state;
+  const {proposedValue} = change;
   return {
     topic: topic.name,
     currentPartitions: topic.partitions,
@@ -41,22 +50,23 @@ function createEntry(
     requiredPartitions: calculateRequiredPartitions(topic.peakMBps, assumptions),
     movedKeyFraction: findMovedKeyFraction(change),
     consumerGroups: listGroupIds(groups),
-    disposition: change.disposition,
-    owner: change.owner === '' ? null : change.owner,
+    disposition: decision?.disposition ?? 'undecided',
+    status,
+    owner: decision?.owner || null,
     decision: decision && {id: decision.id, title: decision.title, decidedAt: decision.decidedAt},
-    excluded: change.exclusion !== null,
-    exclusionReason: describeExclusion(change),
-    command: isRunnableChange(change) ? buildPartitionIncreaseCommand(topic, proposedValue) : null,
+    excluded: isRuledOut(state),
+    exclusionReason: describeExclusion(state),
+    command: isRunnable(state) ? buildPartitionIncreaseCommand(topic, proposedValue) : null,
   };
 }
 
 export function serializePartitionPlan(source: ExportSource): string {
   const {changes, data, exportedAt, lookup, unreadableRecordCount} = source;
   const groupsByTopicId = indexGroupsByTopicId(data.groups);
-  const entries = changes.flatMap(change => {
-    const topic = lookup.getTopic(change.entityId);
-    return topic && change.field === 'partitions'
-      ? [createEntry(change, topic, groupsByTopicId.get(topic.id) ?? [], data.assumptions)]
+  const entries = changes.flatMap(state => {
+    const topic = lookup.getTopic(state.change.entityId);
+    return topic && hasField(state, 'partitions')
+      ? [createEntry(state, topic, groupsByTopicId.get(topic.id) ?? [], data.assumptions)]
       : [];
   });
   const {perPartitionMBps, targetUtilization, growthPercent} = data.assumptions;

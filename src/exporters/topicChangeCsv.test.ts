@@ -23,6 +23,7 @@ test('describes an accepted partition increase', () => {
       proposed_risk_score: '0',
       topic_owner: 'payments-team',
       disposition: 'accepted',
+      status: 'accepted',
       owner: 'sre-team',
       decision: 'Change topic-1',
       decided_at: '2027-01-09T03:00:00.000Z',

@@ -1,10 +1,11 @@
 import Papa from 'papaparse';
-import type {PlannedChange} from '../domain/decisions/changePlan';
-import {findMovedKeyFraction} from '../domain/decisions/entityChanges';
+import {findMovedKeyFraction} from '../domain/decisions/changeDirection';
+import {isRuledOut} from '../domain/decisions/changeStatus';
+import type {ChangeState} from '../domain/decisions/changeStatus';
 import {calculateTopicRisk} from '../domain/findings/risk';
-import type {AssumptionValues, Topic} from '../domain/schemas';
+import type {AssumptionValues, Change, Topic} from '../domain/schemas';
 import {revealBidiControls} from '../domain/text';
-import {describeExclusion} from '../presentation/decisions/changeText';
+import {describeExclusion, getChangeText} from '../presentation/decisions/changeText';
 import type {ExportSource} from './exportSource';
 import {formatDisclaimer} from './exportText';
 
@@ -24,6 +25,7 @@ const COLUMNS = [
   'excluded',
   'exclusion_reason',
   'disclaimer',
+  'status',
 ] as const;
 type Row = Partial<Record<(typeof COLUMNS)[number], string | number | boolean | null>>;
 
@@ -40,24 +42,33 @@ function escapeText(text: string): string {
   return revealBidiControls(text).replace(EMBEDDED_FORMULA_PATTERN, "$1'");
 }
 
-function createRow(change: PlannedChange, topic: Topic, assumptions: AssumptionValues): Row {
+/** A value that is not a number is written as the app shows it. */
+function formatCell({field}: Change, value: Change['currentValue']): string | number | null {
+  return value === null || typeof value === 'number'
+    ? value
+    : getChangeText(field).formatValue(value);
+}
+
+function createRow(state: ChangeState, topic: Topic, assumptions: AssumptionValues): Row {
+  const {change, decision, status} = state;
   const movedKeyFraction = findMovedKeyFraction(change);
   return {
     topic: topic.name,
-    field: change.field === 'partitions' ? 'partitions' : 'replication_factor',
-    current: change.currentValue,
-    proposed: change.proposedValue,
+    field: change.field.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`),
+    current: formatCell(change, change.currentValue),
+    proposed: formatCell(change, change.proposedValue),
     keys_moved_percent:
       movedKeyFraction === null ? null : Number((movedKeyFraction * 100).toFixed(1)),
     current_risk_score: calculateTopicRisk(topic, assumptions, 'current').score,
     proposed_risk_score: calculateTopicRisk(topic, assumptions, 'proposed').score,
     topic_owner: escapeText(topic.owner),
-    disposition: change.disposition,
-    owner: escapeText(change.owner),
-    decision: escapeText(change.decision?.title ?? ''),
-    decided_at: change.decision?.decidedAt,
-    excluded: change.exclusion !== null,
-    exclusion_reason: describeExclusion(change),
+    disposition: decision?.disposition ?? 'undecided',
+    owner: escapeText(decision?.owner ?? ''),
+    decision: escapeText(decision?.title ?? ''),
+    decided_at: decision?.decidedAt,
+    excluded: isRuledOut(state),
+    exclusion_reason: describeExclusion(state),
+    status,
   };
 }
 
@@ -69,9 +80,9 @@ export function serializeTopicChanges({
   unreadableRecordCount,
 }: ExportSource): string {
   const disclaimer = formatDisclaimer(unreadableRecordCount);
-  const rows = changes.flatMap(change => {
-    const topic = lookup.getTopic(change.entityId);
-    return topic ? [Object.assign(createRow(change, topic, data.assumptions), {disclaimer})] : [];
+  const rows = changes.flatMap(state => {
+    const topic = lookup.getTopic(state.change.entityId);
+    return topic ? [Object.assign(createRow(state, topic, data.assumptions), {disclaimer})] : [];
   });
   const csv = Papa.unparse(rows.length > 0 ? rows : [{disclaimer}], {
     columns: [...COLUMNS],

@@ -103,7 +103,7 @@ test('quotes a CSV cell with a semicolon, and escapes the formula after it', () 
   expect(renderWithText('topicChangeCsv', 'a;=1+1')).toContain(`,"a;'=1+1",`);
 });
 
-test.each(['report', 'topicChangeCsv', 'partitionPlanJson'])(
+test.each(['report', 'runbook', 'topicChangeCsv', 'partitionPlanJson'])(
   'the %s has no right-to-left override from user text',
   kind => {
     expect(renderWithText(kind, 'billing\u202Ecnys')).not.toContain('\u202E');

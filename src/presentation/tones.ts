@@ -1,5 +1,4 @@
 import type {Alert} from '../domain/findings/alerts';
-import type {Disposition} from '../domain/schemas';
 import type {Tone} from './palette';
 
 export const ALERT_TONES: Record<Alert, Tone> = {
@@ -14,12 +13,4 @@ export const ALERT_TONES: Record<Alert, Tone> = {
   needsSnapshot: 'medium',
   needsData: 'medium',
   unlinkedTopic: 'medium',
-};
-
-export const DISPOSITION_TONES: Record<Disposition | 'undecided', Tone> = {
-  proposed: 'accent',
-  accepted: 'low',
-  rejected: 'neutral',
-  deferred: 'medium',
-  undecided: 'neutral',
 };

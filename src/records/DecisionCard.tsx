@@ -3,14 +3,14 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Unlink from 'lucide-react-native/icons/unlink';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {findConflictingDecision, listDecisionChanges} from '../domain/decisions/decisionCoverage';
-import type {DecisionLookup} from '../domain/decisions/decisionCoverage';
-import {findDecisionEntityName} from '../domain/decisions/decisionLog';
-import {getDecisionStatus} from '../domain/decisions/decisionStatus';
+import {findActiveThrottle} from '../domain/decisions/changeStatus';
+import type {DecisionLookup} from '../domain/decisions/decisionLookup';
+import {listHeldChanges} from '../domain/decisions/decisionStatus';
+import {getChangeKey} from '../domain/decisions/entityChanges';
 import type {Decision} from '../domain/schemas';
 import {formatDate} from '../presentation/dateFormatting';
-import {describeChange} from '../presentation/decisions/changeText';
-import {DECISION_STATUS_LABELS, DISPOSITION_LABELS} from '../presentation/decisions/decisionText';
+import {describeChangeInContext} from '../presentation/decisions/changeText';
+import {STATUS_TEXTS, summarizeDecisionStatuses} from '../presentation/decisions/decisionText';
 import {useServices} from '../services/ServicesContext';
 import {Badge} from '../ui/controls/Badge';
 import {Icon} from '../ui/controls/Icon';
@@ -20,8 +20,10 @@ import {Card} from '../ui/layout/Card';
 import {Column, Row} from '../ui/layout/flex';
 import {CheckboxMark} from '../ui/layout/ListRow';
 import {SPACING, useIsLargeText} from '../ui/theme';
-import {DispositionBadge} from './DispositionBadge';
 import {ENTITY_ICONS} from './entityIcons';
+import {StatusBadge} from './StatusBadge';
+
+const THROTTLE_LABEL = 'Throttle not lifted';
 
 type DecisionCardProps = {
   decision: Decision;
@@ -49,18 +51,16 @@ export function DecisionCard({
 }: DecisionCardProps): ReactNode {
   const {clock} = useServices();
   const isLargeText = useIsLargeText();
-  const status = getDecisionStatus(decision, lookup);
-  const isSuperseded =
-    status === 'current' &&
-    findConflictingDecision(decision.decidedChanges ?? [], decision.disposition, lookup) !== null;
-  const statusLabel = isSuperseded ? 'Superseded' : DECISION_STATUS_LABELS[status];
-  const entityName = hidesEntity ? null : findDecisionEntityName(decision, lookup);
+  const statuses = summarizeDecisionStatuses(decision, lookup);
+  const hasActiveThrottle = findActiveThrottle(decision) !== undefined;
+  const entityName = hidesEntity ? null : decision.entityName;
   const ownerText = describeOwner(decision, clock.getCurrentTime());
   const labelParts = [
     decision.title,
     entityName,
-    DISPOSITION_LABELS[decision.disposition],
-    statusLabel,
+    STATUS_TEXTS[decision.disposition].label,
+    ...statuses.map(({label}) => label),
+    hasActiveThrottle && THROTTLE_LABEL,
     ownerText,
   ];
 
@@ -87,22 +87,14 @@ export function DecisionCard({
                 </NameText>
               </Row>
             )}
-            {status === 'entityRemoved' && (
-              <Row style={styles.entity}>
-                <Icon icon={Unlink} size={14} />
-                <Text variant="secondary" color="muted">
-                  {statusLabel}
-                </Text>
-              </Row>
-            )}
             {isSelected !== undefined &&
-              listDecisionChanges(decision, lookup).map(change => (
-                <Text key={change.field} variant="secondary">
-                  {describeChange(change)}
+              listHeldChanges(decision).map(change => (
+                <Text key={getChangeKey(change)} variant="secondary">
+                  {describeChangeInContext(change, decision.entityId)}
                 </Text>
               ))}
             <Row gap="sm" isWrapping style={styles.badges}>
-              <DispositionBadge disposition={decision.disposition} />
+              <StatusBadge status={decision.disposition} />
               <Text
                 variant="secondary"
                 color="muted"
@@ -112,12 +104,11 @@ export function DecisionCard({
               >
                 {ownerText}
               </Text>
-              {status === 'changedSinceApproval' && (
-                <Badge label={statusLabel} tone="high" icon={TriangleAlert} />
-              )}
-              {isSuperseded && <Badge label={statusLabel} tone="medium" icon={TriangleAlert} />}
-              {status === 'applied' && (
-                <Badge label={statusLabel} tone="neutral" icon={CheckCheck} />
+              {statuses.map(summary => (
+                <StatusBadge key={summary.status} {...summary} />
+              ))}
+              {hasActiveThrottle && (
+                <Badge label={THROTTLE_LABEL} tone="medium" icon={TriangleAlert} />
               )}
             </Row>
           </Column>

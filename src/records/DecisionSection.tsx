@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useAppNavigation} from '../app/routes';
-import type {DecisionLookup} from '../domain/decisions/decisionCoverage';
+import type {DecisionLookup} from '../domain/decisions/decisionLookup';
 import type {Decision} from '../domain/schemas';
 import {Card, CardNote} from '../ui/layout/Card';
 import {Section} from '../ui/layout/Section';

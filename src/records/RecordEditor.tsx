@@ -3,8 +3,8 @@ import type {ReactNode} from 'react';
 import {FormProvider} from 'react-hook-form';
 import type {UseFormReturn} from 'react-hook-form';
 import {useAppNavigation} from '../app/routes';
-import type {DecisionLookup} from '../domain/decisions/decisionCoverage';
-import {findEntityName} from '../domain/decisions/entityChanges';
+import type {DecisionLookup} from '../domain/decisions/decisionLookup';
+import {isEntityRemoved} from '../domain/decisions/entities';
 import type {EntityType} from '../domain/schemas';
 import {truncateText} from '../domain/text';
 import type {Commit} from '../store/types';
@@ -51,7 +51,8 @@ export function RecordEditor<Values extends RecordFormValues, Output>({
   const requestConfirmation = useConfirmation();
   const {isDirty} = form.formState;
   const leaveScreen = useDiscardConfirmation(isDirty);
-  const isDeleted = record !== undefined && findEntityName(entityType, record.id, lookup) === null;
+  const isDeleted =
+    record !== undefined && isEntityRemoved({entityType, entityId: record.id}, lookup);
   useCloseWhenDeleted(isDeleted, leaveScreen);
 
   const saveAction = useAsyncAction('Could not save', (onSaved: () => void) =>

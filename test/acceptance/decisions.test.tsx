@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {buildDecision, buildTopic} from '../support/builders';
+import {buildTopic} from '../support/builders';
+import {buildChange, buildDecisionOn} from '../support/decisionBuilders';
 import {
   enterText,
   pressButton,
@@ -10,7 +11,10 @@ import {
 
 async function acceptDecisionWithoutOwner() {
   const services = await renderWorkspace(
-    {topics: [buildTopic({proposedPartitions: 12})], decisions: [buildDecision({owner: ''})]},
+    {
+      topics: [buildTopic({proposedPartitions: 12})],
+      decisions: [buildDecisionOn([buildChange('partitions', 8, 12)], {owner: ''})],
+    },
     'Decisions',
   );
   await pressButton(/^Raise orders.v1 to 12 partitions,/);

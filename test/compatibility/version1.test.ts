@@ -24,6 +24,11 @@ EXPECTED_DATA.topics = EXPECTED_DATA.topics.map(({strimziResource, ...fields}) =
   topicResource: strimziResource && {...strimziResource, operator: 'strimzi', isManaged: true},
 }));
 
+EXPECTED_DATA.decisions = EXPECTED_DATA.decisions.map(({decidedChanges, ...fields}) => ({
+  ...fields,
+  entries: (decidedChanges ?? []).map(change => ({change})),
+}));
+
 async function openDatabaseFixture() {
   const {Database} = await initSqlJs();
   const databaseService = createSqlJsDatabaseService(new Database(readFixture('database.sqlite')));

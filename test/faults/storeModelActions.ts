@@ -175,7 +175,16 @@ export const ACTIONS = {
     runCommand(store, {entityType, name, disposition}) {
       const entityId = entityType === 'topic' ? findTopicId(store, name) : findGroupId(store, name);
       return saveDecision(store, {
-        fields: {title: name, rationale: '', entityType, entityId, disposition, owner: 'sre-team'},
+        fields: {
+          title: name,
+          titleBasis: null,
+          rationale: '',
+          rationaleBasis: null,
+          entityType,
+          entityId,
+          disposition,
+          owner: 'sre-team',
+        },
       });
     },
   },

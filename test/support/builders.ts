@@ -73,14 +73,17 @@ export function buildDecision(overrides = {}) {
     id: 'decision-1',
     workspaceId: WORKSPACE_ID,
     title: 'Raise orders.v1 to 12 partitions',
+    titleBasis: [],
     rationale: '',
+    rationaleBasis: [],
     entityType: 'topic',
     entityId: 'topic-1',
+    entityName: 'orders.v1',
     disposition: 'proposed',
     owner: '',
     createdAt: TEST_TIMESTAMP,
     decidedAt: null,
-    decidedChanges: null,
+    entries: [],
     ...overrides,
   };
 }

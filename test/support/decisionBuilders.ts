@@ -1,34 +1,64 @@
-import {createEntityLookup} from '../../src/domain/workspace/workspaceData';
+import {createDecisionLookup} from '../../src/domain/decisions/decisionLookup';
 import {buildDecision, buildGroup, buildTopic, TEST_TIMESTAMP} from './builders';
 
-const TOPIC_FIELDS = ['partitions', 'replicationFactor'];
+const TOPIC_FIELDS = ['partitions', 'replicationFactor', 'retentionHours', 'retentionBytes'];
 
 /** Returns a change to the default topic or the default group, whichever has `field`. */
 export function buildChange(field, currentValue, proposedValue) {
-  const entityType = TOPIC_FIELDS.includes(field) ? 'topic' : 'group';
-  return {entityType, entityId: `${entityType}-1`, field, currentValue, proposedValue};
+  const entity = TOPIC_FIELDS.includes(field)
+    ? {entityType: 'topic', entityId: 'topic-1', entityName: 'orders.v1'}
+    : {entityType: 'group', entityId: 'group-1', entityName: 'billing-sync'};
+  const topicValues =
+    field === 'produceRate' ? [{topicName: 'orders.v1', currentValue, proposedValue}] : [];
+  return {...entity, topicValues, field, currentValue, proposedValue};
 }
 
-/** Returns a decision that is linked to the entity of its first change, or to the default topic. */
-export function buildAcceptedDecision(decidedChanges, overrides = {}) {
+/**
+ * Returns a proposed decision whose text was written for `changes`. It is linked to the entity of
+ * the first change, or to the default topic. `outcome` is that of every change.
+ */
+export function buildDecisionOn(changes, {outcome = null, ...overrides} = {}) {
+  const {entityType, entityId, entityName} = changes[0] ?? buildDecision();
   return buildDecision({
-    entityType: decidedChanges[0]?.entityType ?? 'topic',
-    entityId: decidedChanges[0]?.entityId ?? 'topic-1',
-    disposition: 'accepted',
-    owner: 'platform-team',
-    decidedAt: TEST_TIMESTAMP,
-    decidedChanges,
+    entityType,
+    entityId,
+    entityName,
+    titleBasis: changes,
+    rationaleBasis: changes,
+    entries: changes.map(change => ({change, outcome})),
     ...overrides,
   });
 }
 
-export function buildRejectedDecision(decidedChanges, overrides = {}) {
-  return buildAcceptedDecision(decidedChanges, {disposition: 'rejected', ...overrides});
+export function buildAcceptedDecision(changes, overrides = {}) {
+  return buildDecisionOn(changes, {
+    disposition: 'accepted',
+    owner: 'platform-team',
+    decidedAt: TEST_TIMESTAMP,
+    ...overrides,
+  });
+}
+
+export function buildRejectedDecision(changes, overrides = {}) {
+  return buildAcceptedDecision(changes, {disposition: 'rejected', ...overrides});
+}
+
+export function buildOutcome(kind) {
+  const details = {
+    applied: {liftedAt: null},
+    superseded: {decisionTitle: 'Wait for the new brokers'},
+  };
+  return {kind, occurredAt: TEST_TIMESTAMP, ...details[kind]};
 }
 
 /** Returns a lookup of the default topic and the default group, each with its overrides. */
-export function buildLookup({topic = {}, group = {}} = {}) {
-  return createEntityLookup({topics: [buildTopic(topic)], groups: [buildGroup(group)]});
+export function buildLookup({topic = {}, group = {}, decisions = []} = {}) {
+  return createDecisionLookup({
+    topics: [buildTopic(topic)],
+    groups: [buildGroup(group)],
+    clusters: [],
+    decisions,
+  });
 }
 
 /** Returns `count` topics with distinct ids and names, each with `overrides`. */
@@ -46,6 +76,7 @@ export function buildDecisions(count) {
       title: `Change request ${index + 1}`,
       entityType: null,
       entityId: null,
+      entityName: null,
     }),
   );
 }

@@ -34,8 +34,11 @@ export async function openVersion1Database(fixtureName) {
   return openOnlyWorkspace(await createVersion1Services(fixtureName));
 }
 
-export async function restoreVersion1Json(fixtureName) {
-  const json = readFixtureFile(fixtureName, 'workspace.json').toString();
+/** `editRecords` changes the version 1 records before they are restored. */
+export async function restoreVersion1Json(fixtureName, editRecords = () => {}) {
+  const records = readVersion1Records(fixtureName);
+  editRecords(records);
+  const json = JSON.stringify(records);
   const catalog = await openCatalog(await createFakeServices());
   return catalog.openWorkspace(await catalog.restoreWorkspace(runTask(parseWorkspaceJson(json))));
 }

@@ -3,6 +3,7 @@ import {createTopic} from '../../src/domain/schemas';
 import {createSnapshot} from '../../src/domain/snapshots/snapshotRows';
 import {buildWorkspaceData, WORKSPACE_ID} from './builders';
 import {buildCluster, buildPlacement} from './clusterBuilders';
+import {buildOutcome} from './decisionBuilders';
 import {buildTraffic} from './trafficBuilders';
 
 // `grapheme` covers emoji and combining marks; `binary` covers control characters.
@@ -120,6 +121,10 @@ const decisionFields = createRecordArbitrary({
   disposition: fc.constantFrom('proposed', 'accepted', 'rejected', 'deferred'),
   owner: text.map(suffix => `team${suffix}`),
   createdAt: timestamp,
+  isDrafted: fc.boolean(),
+  outcome: fc.option(fc.constantFrom('applied', 'superseded', 'outdated').map(buildOutcome), {
+    freq: 2,
+  }),
   currentValue: fc.option(count),
   proposedValue: count,
 });
@@ -134,25 +139,43 @@ const importFields = createRecordArbitrary({
 
 /** An `entityIndex` past the end of `entities` gives a decision about a removed entity. */
 function linkDecision(fields, index, entities) {
-  const {entityIndex, title, rationale, disposition, owner, createdAt, ...values} = fields;
+  const {
+    entityIndex,
+    title,
+    rationale,
+    disposition,
+    owner,
+    createdAt,
+    isDrafted,
+    outcome,
+    ...values
+  } = fields;
   const entity =
     entityIndex === null
       ? {entityType: null, entityId: null}
       : (entities[entityIndex] ?? {entityType: 'topic', entityId: 'removed-topic'});
   const isFinal = disposition === 'accepted' || disposition === 'rejected';
   const field = entity.entityType === 'topic' ? 'partitions' : 'consumers';
-  const changes = entityIndex === null ? [] : [{...entity, field, ...values}];
+  const changes =
+    entityIndex === null ? [] : [{...entity, entityName: title, topicValues: [], field, ...values}];
   return {
     id: `decision-${index}`,
     workspaceId: WORKSPACE_ID,
     title,
+    titleBasis: isDrafted ? null : changes,
     rationale,
+    rationaleBasis: changes,
     ...entity,
+    entityName: changes[0]?.entityName ?? null,
     disposition,
     owner,
     createdAt,
     decidedAt: isFinal ? createdAt : null,
-    decidedChanges: isFinal ? changes : null,
+    // Only one decision may be in force on a change.
+    entries: changes.map(change => ({
+      change,
+      outcome: index === 0 ? outcome : (outcome ?? buildOutcome('withdrawn')),
+    })),
   };
 }
 

@@ -1,5 +1,4 @@
 import {buildDecision} from '../../../test/support/builders';
-import {buildLookup} from '../../../test/support/decisionBuilders';
 import {countDecisions, createDecisionSearchIndex, filterDecisions} from './decisionLog';
 
 const decisions = [
@@ -10,6 +9,7 @@ const decisions = [
     disposition: 'accepted',
     entityType: 'group',
     entityId: 'group-1',
+    entityName: 'billing-sync',
   }),
   buildDecision({id: 'rejected', disposition: 'rejected', owner: 'security-team'}),
 ];
@@ -25,7 +25,7 @@ test.each([
   ['owner', {searchText: 'security'}, ['deferred', 'rejected']],
   ['category and search text together', {searchText: 'security', category: 'open'}, ['deferred']],
 ])('filters by %s', (_criterion, filter, expectedIds) => {
-  const searchIndex = createDecisionSearchIndex(decisions, buildLookup());
+  const searchIndex = createDecisionSearchIndex(decisions);
 
   const matches = filterDecisions(searchIndex, {searchText: '', category: null, ...filter});
 

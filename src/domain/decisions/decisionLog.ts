@@ -1,6 +1,4 @@
 import type {Decision} from '../schemas';
-import type {EntityLookup} from '../workspace/workspaceData';
-import {findEntityName} from './entityChanges';
 
 export type DecisionCategory = 'open' | 'accepted' | 'rejected';
 
@@ -8,16 +6,6 @@ export type DecisionSearchEntry = {decision: Decision; searchKey: string};
 
 function getDecisionCategory({disposition}: Decision): DecisionCategory {
   return disposition === 'accepted' || disposition === 'rejected' ? disposition : 'open';
-}
-
-/** Returns null when the decision has no linked entity or the entity is deleted. */
-export function findDecisionEntityName(
-  {entityType, entityId}: Pick<Decision, 'entityType' | 'entityId'>,
-  lookup: EntityLookup,
-): string | null {
-  return entityType === null || entityId === null
-    ? null
-    : findEntityName(entityType, entityId, lookup);
 }
 
 export function countDecisions(decisions: readonly Decision[]): Record<DecisionCategory, number> {
@@ -29,17 +17,11 @@ export function countDecisions(decisions: readonly Decision[]): Record<DecisionC
 }
 
 /** Precomputes a lowercase key of each decision's title, entity name and owner. */
-export function createDecisionSearchIndex(
-  decisions: readonly Decision[],
-  lookup: EntityLookup,
-): DecisionSearchEntry[] {
-  return decisions.map(decision => {
-    const entityName = findDecisionEntityName(decision, lookup) ?? '';
-    return {
-      decision,
-      searchKey: `${decision.title}\n${entityName}\n${decision.owner}`.toLowerCase(),
-    };
-  });
+export function createDecisionSearchIndex(decisions: readonly Decision[]): DecisionSearchEntry[] {
+  return decisions.map(decision => ({
+    decision,
+    searchKey: `${decision.title}\n${decision.entityName ?? ''}\n${decision.owner}`.toLowerCase(),
+  }));
 }
 
 export function filterDecisions(

@@ -1,8 +1,6 @@
 import type {Change, Decision, Disposition} from '../schemas';
 import type {EntityLookup} from '../workspace/workspaceData';
-import {findEntityName, hasSameTarget, isChangeApplied, listEntityChanges} from './entityChanges';
-
-export type DecisionStatus = 'current' | 'entityRemoved' | 'changedSinceApproval' | 'applied';
+import {findCurrentProposal, hasSameKey, isSameChange} from './entityChanges';
 
 export function isFinalDisposition(disposition: Disposition): boolean {
   return disposition === 'accepted' || disposition === 'rejected';
@@ -17,53 +15,52 @@ export function getDecisionTime(decision: Decision): number {
   return Date.parse(decision.decidedAt ?? decision.createdAt);
 }
 
-function includesTarget(changes: readonly Change[], target: Change): boolean {
-  return changes.some(change => hasSameTarget(change, target));
+/** Returns the changes on which `decision` is in force. */
+export function listHeldChanges({entries}: Pick<Decision, 'entries'>): Change[] {
+  return entries.filter(({outcome}) => outcome === null).map(({change}) => change);
 }
 
-export function getDecisionStatus(decision: Decision, lookup: EntityLookup): DecisionStatus {
-  const {entityType, entityId} = decision;
-  if (entityType === null || entityId === null) {
-    return 'current';
-  }
-  if (findEntityName(entityType, entityId, lookup) === null) {
-    return 'entityRemoved';
-  }
-  if (isOpenDecision(decision)) {
-    return 'current';
-  }
-
-  const decidedChanges = decision.decidedChanges ?? [];
-  const pendingChanges = decidedChanges.filter(change => !isChangeApplied(change, lookup));
-  if (decidedChanges.length > 0 && pendingChanges.length === 0) {
-    return 'applied';
-  }
-
-  const proposedChanges = listEntityChanges(entityType, entityId, lookup);
-  const hasNewChange = proposedChanges.some(change => !includesTarget(decidedChanges, change));
-  // Withdrawing a rejected change complies with the decision, so it is not a difference.
-  const hasWithdrawnChange =
-    decision.disposition === 'accepted' &&
-    pendingChanges.some(change => !includesTarget(proposedChanges, change));
-  return hasNewChange || hasWithdrawnChange ? 'changedSinceApproval' : 'current';
+export function findHoldingDecision(
+  change: Change,
+  decisions: readonly Decision[],
+): Decision | null {
+  const holder = decisions.find(({entries}) =>
+    entries.some(entry => entry.outcome === null && isSameChange(entry.change, change)),
+  );
+  return holder ?? null;
 }
 
 /**
- * Returns true when the latest of one entity's decisions no longer matches its proposal. At equal
- * times, a decision that matches takes precedence.
+ * Returns true when an accepted change of the entity `entityId` was edited and no decision holds
+ * the edited proposal. `decisions` are those of that entity.
  */
 export function isChangedSinceApproval(
-  entityDecisions: readonly Decision[],
+  entityId: string,
+  decisions: readonly Decision[],
   lookup: EntityLookup,
 ): boolean {
-  let latestChangedTime = -Infinity;
-  let latestMatchingTime = -Infinity;
-  for (const decision of entityDecisions) {
-    if (getDecisionStatus(decision, lookup) === 'changedSinceApproval') {
-      latestChangedTime = Math.max(latestChangedTime, getDecisionTime(decision));
-    } else {
-      latestMatchingTime = Math.max(latestMatchingTime, getDecisionTime(decision));
-    }
+  function isLatestOnChange(decision: Decision, change: Change): boolean {
+    return !decisions.some(
+      other =>
+        getDecisionTime(other) > getDecisionTime(decision) &&
+        other.entries.some(entry => hasSameKey(entry.change, change)),
+    );
   }
-  return latestChangedTime > latestMatchingTime;
+
+  function isReplacedByUndecided(change: Change): boolean {
+    const proposal = findCurrentProposal(change, lookup);
+    return proposal !== undefined && findHoldingDecision(proposal, decisions) === null;
+  }
+
+  return decisions.some(
+    decision =>
+      decision.disposition === 'accepted' &&
+      decision.entries.some(
+        ({change, outcome}) =>
+          outcome?.kind === 'outdated' &&
+          change.entityId === entityId &&
+          isReplacedByUndecided(change) &&
+          isLatestOnChange(decision, change),
+      ),
+  );
 }

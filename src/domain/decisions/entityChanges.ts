@@ -1,123 +1,144 @@
-import {calculateMovedKeyFraction} from '../capacity/capacity';
-import type {Change, ConsumerGroup, EntityType, Topic} from '../schemas';
-import {exceedsLimit} from '../tolerance';
-import {getGroupProduceRate, listLinkedTopics} from '../workspace/subscriptions';
+import {groupByKey} from '../groupByKey';
+import type {Change, ChangedEntityType, ChangeField} from '../schemas';
 import type {EntityLookup} from '../workspace/workspaceData';
+import {isDecrease} from './changeDirection';
+import {CHANGE_KINDS, getChangeKind} from './changeKinds';
+import {findEntity, getEntityName} from './entities';
+import type {Entity, EntityLink} from './entities';
 
-export type ChangeField = Change['field'];
+const FIELDS_BY_ENTITY_TYPE = groupByKey(
+  Object.keys(CHANGE_KINDS) as ChangeField[],
+  field => CHANGE_KINDS[field].entityType,
+);
 
-const TOPIC_PROPOSAL_FIELDS = [
-  {field: 'partitions', proposedField: 'proposedPartitions'},
-  {field: 'replicationFactor', proposedField: 'proposedReplicationFactor'},
-] as const;
-
-const GROUP_PROPOSAL_FIELDS = [
-  {field: 'consumers', proposedField: 'proposedConsumers'},
-  {field: 'perConsumerRate', proposedField: 'proposedPerConsumerRate'},
-  {field: 'produceRate', proposedField: 'proposedProduceRate'},
-] as const;
-
-function getGroupValue(
-  group: ConsumerGroup,
-  field: (typeof GROUP_PROPOSAL_FIELDS)[number]['field'],
-): number | null {
-  return field === 'produceRate' ? getGroupProduceRate(group) : group[field];
+function isSameValue(left: unknown, right: unknown): boolean {
+  return (
+    left === right || (typeof left === 'object' && JSON.stringify(left) === JSON.stringify(right))
+  );
 }
 
-export function listTopicChanges(topic: Topic): Change[] {
+function isRedundant({currentValue, proposedValue}: Change): boolean {
+  return isSameValue(currentValue, proposedValue);
+}
+
+/** Includes the proposals that equal their current value. */
+function listProposals(entityType: ChangedEntityType, entity: Entity): Change[] {
   const changes: Change[] = [];
-  for (const {field, proposedField} of TOPIC_PROPOSAL_FIELDS) {
-    const currentValue = topic[field];
-    const proposedValue = topic[proposedField];
-    if (proposedValue !== null && proposedValue !== currentValue) {
-      changes.push({entityType: 'topic', entityId: topic.id, field, currentValue, proposedValue});
+  FIELDS_BY_ENTITY_TYPE.get(entityType)?.forEach(field => {
+    const proposal = getChangeKind(field).findProposal(entity);
+    if (proposal !== null) {
+      changes.push({
+        entityType,
+        entityId: entity.id,
+        entityName: getEntityName(entityType, entity),
+        topicValues: proposal.topicValues ?? [],
+        field,
+        currentValue: proposal.currentValue,
+        proposedValue: proposal.proposedValue,
+      } as Change);
     }
-  }
+  });
   return changes;
 }
 
-/** Returns the changes to the group's own fields, without its topic's partition count. */
-export function listGroupChanges(group: ConsumerGroup): Change[] {
-  const changes: Change[] = [];
-  for (const {field, proposedField} of GROUP_PROPOSAL_FIELDS) {
-    const currentValue = getGroupValue(group, field);
-    const proposedValue = group[proposedField];
-    if (proposedValue !== null && proposedValue !== currentValue) {
-      changes.push({entityType: 'group', entityId: group.id, field, currentValue, proposedValue});
-    }
-  }
-  return changes;
+/** Returns the changes to the entity's own fields. */
+export function listChanges(entityType: ChangedEntityType, entity: Entity): Change[] {
+  return listProposals(entityType, entity).filter(change => !isRedundant(change));
 }
 
-/**
- * Returns the changes that a decision on the entity applies to. For a group they include its
- * topic's partition count. A deleted entity has none.
- */
-export function listEntityChanges(
-  entityType: EntityType,
-  entityId: string,
-  lookup: EntityLookup,
-): Change[] {
-  if (entityType === 'topic') {
-    const topic = lookup.getTopic(entityId);
-    return topic ? listTopicChanges(topic) : [];
-  }
-  const group = lookup.getGroup(entityId);
-  if (!group) {
-    return [];
-  }
-  const topicChanges = listLinkedTopics(group, lookup).flatMap(listTopicChanges);
-  return listGroupChanges(group).concat(topicChanges.filter(({field}) => field === 'partitions'));
+/** An empty link and a deleted entity have no changes. */
+export function listEntityChanges(link: EntityLink, lookup: EntityLookup): Change[] {
+  const entity = findEntity(link, lookup);
+  return entity && link.entityType ? listChanges(link.entityType, entity) : [];
 }
 
-/** Returns the topic name or the group id, or null for a deleted entity. */
-export function findEntityName(
-  entityType: EntityType,
-  entityId: string,
-  lookup: EntityLookup,
-): string | null {
-  const name =
-    entityType === 'topic' ? lookup.getTopic(entityId)?.name : lookup.getGroup(entityId)?.groupId;
-  return name ?? null;
+/** Returns the changes to a group's topics that alter its recovery. Other entities have none. */
+export function listUpstreamChanges(link: EntityLink, lookup: EntityLookup): Change[] {
+  const group = link.entityId === null ? undefined : lookup.getGroup(link.entityId);
+  return (group?.subscriptions ?? [])
+    .flatMap(({topicId}) => listEntityChanges({entityType: 'topic', entityId: topicId}, lookup))
+    .filter(change => getChangeKind(change.field).affectsGroups?.(change));
 }
 
-/** With an unknown `currentValue`, a produce rate is a throttle and any other field an increase. */
-export function isDecrease({field, currentValue, proposedValue}: Change): boolean {
-  return currentValue === null ? field === 'produceRate' : proposedValue < currentValue;
+/** Identifies the value that `change` sets. An entity has at most one proposal for each key. */
+export function getChangeKey({entityId, field}: Change): string {
+  return `${field} ${entityId}`;
 }
 
-/** Returns null unless `change` is a partition increase. */
-export function findMovedKeyFraction(change: Change): number | null {
-  return change.field === 'partitions' && change.currentValue !== null && !isDecrease(change)
-    ? calculateMovedKeyFraction(change.currentValue, change.proposedValue)
-    : null;
+export function hasSameKey(left: Change, right: Change): boolean {
+  return left.field === right.field && left.entityId === right.entityId;
 }
 
 /** Ignores `currentValue`, which moves while a change is being applied. */
 export function hasSameTarget(left: Change, right: Change): boolean {
+  return hasSameKey(left, right) && isSameValue(left.proposedValue, right.proposedValue);
+}
+
+function formatTopicNames({topicValues}: Change): string {
+  return topicValues.length === 0
+    ? ''
+    : topicValues
+        .map(({topicName}) => topicName)
+        .sort()
+        .join();
+}
+
+/** After a rename, a command would address another topic or group than the one that was decided. */
+export function isSameChange(left: Change, right: Change): boolean {
   return (
-    left.entityId === right.entityId &&
-    left.field === right.field &&
-    left.proposedValue === right.proposedValue
+    hasSameTarget(left, right) &&
+    left.entityName === right.entityName &&
+    formatTopicNames(left) === formatTopicNames(right)
   );
 }
 
-function findCurrentValue({entityId, field}: Change, lookup: EntityLookup): number | null {
-  const group = lookup.getGroup(entityId);
-  const value =
-    field === 'partitions' || field === 'replicationFactor'
-      ? lookup.getTopic(entityId)?.[field]
-      : group && getGroupValue(group, field);
-  return value ?? null;
+/** Returns what is proposed now for the value that `change` sets. */
+export function findCurrentProposal(change: Change, lookup: EntityLookup): Change | undefined {
+  return listEntityChanges(change, lookup).find(proposal => hasSameKey(proposal, change));
 }
 
-/** Returns true when the entity's value is at or past `proposedValue`, in the change's direction. */
-export function isChangeApplied(change: Change, lookup: EntityLookup): boolean {
-  const currentValue = findCurrentValue(change, lookup);
-  if (currentValue === null) {
-    return false;
+export function isPermanentChange(change: Change): boolean {
+  return getChangeKind(change.field).isPermanent?.(change) ?? false;
+}
+
+export function isThrottle(change: Change): change is Change<'produceRate'> {
+  return change.field === 'produceRate' && isDecrease(change);
+}
+
+/** Returns `entity` itself when `shouldClear` is false for all of its proposals. */
+export function clearProposals<Row extends Entity>(
+  entityType: ChangedEntityType,
+  entity: Row,
+  shouldClear: (change: Change) => boolean,
+): Row {
+  return listProposals(entityType, entity)
+    .filter(change => isRedundant(change) || shouldClear(change))
+    .reduce((row, change) => getChangeKind(change.field).clearProposal(row) as Row, entity);
+}
+
+/** Clears each proposal that equals its current value. */
+export function clearRedundantProposals<Row extends Entity>(
+  entityType: ChangedEntityType,
+  entity: Row,
+): Row {
+  return clearProposals(entityType, entity, () => false);
+}
+
+/** Returns a lookup whose entities have only the proposals for which `isIncluded` is true. */
+export function filterProposals(
+  lookup: EntityLookup,
+  isIncluded: (change: Change) => boolean,
+): EntityLookup {
+  function filterEntity<Row extends Entity>(
+    entityType: ChangedEntityType,
+    entity: Row | undefined,
+  ): Row | undefined {
+    return entity && clearProposals(entityType, entity, change => !isIncluded(change));
   }
-  return isDecrease(change)
-    ? !exceedsLimit(currentValue, change.proposedValue)
-    : !exceedsLimit(change.proposedValue, currentValue);
+
+  return {
+    getTopic: id => filterEntity('topic', lookup.getTopic(id)),
+    getGroup: id => filterEntity('group', lookup.getGroup(id)),
+    getCluster: () => filterEntity('cluster', lookup.getCluster()),
+  };
 }

@@ -1,5 +1,5 @@
+import {indexDecisionsByEntity} from '../decisions/decisionLookup';
 import {isChangedSinceApproval} from '../decisions/decisionStatus';
-import {groupByKey} from '../groupByKey';
 import {summarizeRecovery} from '../recovery/summarizeRecovery';
 import type {AssumptionValues, ConsumerGroup, Decision, Topic} from '../schemas';
 import {createEntityLookup} from '../workspace/workspaceData';
@@ -23,7 +23,7 @@ export function deriveFindings(
 ): Finding[] {
   function hasOutdatedApproval(entityId: string): boolean {
     const decisions = decisionsByEntityId.get(entityId);
-    return decisions !== undefined && isChangedSinceApproval(decisions, lookup);
+    return decisions !== undefined && isChangedSinceApproval(entityId, decisions, lookup);
   }
 
   const findings: Finding[] = [];
@@ -50,7 +50,7 @@ export function listWorkspaceFindings(data: ResidentData): Finding[] {
   const findings = deriveFindings(data.topics, data.groups, {
     assumptions: data.assumptions,
     lookup: createEntityLookup(data),
-    decisionsByEntityId: groupByKey(data.decisions, decision => decision.entityId),
+    decisionsByEntityId: indexDecisionsByEntity(data.decisions),
   });
   return findings.sort(compareForReview);
 }

@@ -1,4 +1,5 @@
 export * from './assumptions';
+export * from './change';
 export * from './cluster';
 export * from './decision';
 export * from './evidence';

@@ -12,6 +12,12 @@ export const DESCRIBE_QUOTA_COMMAND = `${QUOTA_COMMAND} --describe`;
 export const SET_QUOTA_COMMAND = `${QUOTA_COMMAND} --alter --add-config "producer_byte_rate=\${QUOTA_BYTES_PER_SECOND:?}"`;
 export const DELETE_QUOTA_COMMAND = `${QUOTA_COMMAND} --alter --delete-config producer_byte_rate`;
 
+/** Lists the quotas of users, then those of pairs of a user and a client id. */
+export const DESCRIBE_USER_QUOTA_COMMANDS = [
+  `kafka-configs.sh ${BOOTSTRAP_OPTION} --describe --entity-type users`,
+  `kafka-configs.sh ${BOOTSTRAP_OPTION} --describe --entity-type users --entity-type clients`,
+];
+
 export const REASSIGNMENT_FILE_NAME = 'reassignment.json';
 const REASSIGNMENT_COMMAND = `kafka-reassign-partitions.sh ${BOOTSTRAP_OPTION}`;
 const REASSIGNMENT_FILE_OPTION = `--reassignment-json-file ${REASSIGNMENT_FILE_NAME}`;
@@ -42,16 +48,41 @@ function buildResourceArguments({name, namespace}: StrimziResource): string {
 }
 
 export function buildGetResourceCommand(resource: StrimziResource): string {
-  return `kubectl get ${buildResourceArguments(resource)}`;
+  return `kubectl get ${buildResourceArguments(resource)} -o yaml`;
+}
+
+export function buildPauseReconciliationCommand(resource: StrimziResource): string {
+  return `kubectl annotate ${buildResourceArguments(resource)} --overwrite strimzi.io/pause-reconciliation=true`;
+}
+
+export function buildResumeReconciliationCommand(resource: StrimziResource): string {
+  return `kubectl annotate ${buildResourceArguments(resource)} strimzi.io/pause-reconciliation-`;
 }
 
 /** A merge patch leaves `spec.config` intact; applying a partial manifest would reset it. */
 export function buildPatchResourceCommand(
   resource: StrimziResource,
-  spec: {partitions: number} | {replicas: number},
+  spec: {partitions: number} | {replicas: number} | {config: Record<string, number>},
 ): string {
   const patch = wrapInSingleQuotes(JSON.stringify({spec}));
   return `kubectl patch ${buildResourceArguments(resource)} --type merge -p ${patch}`;
+}
+
+/** `--all` includes the values that the topic inherits from the broker. */
+export function buildDescribeTopicConfigCommand(topicName: string): string {
+  return `kafka-configs.sh ${BOOTSTRAP_OPTION} --describe --all --entity-type topics --entity-name ${quoteShellArgument(topicName)}`;
+}
+
+/** Strimzi reverts a config that is set on the broker, so its topics are patched instead. */
+export function buildTopicConfigCommand(topic: Topic, configName: string, value: number): string {
+  const resource = getStrimziResource(topic);
+  return resource === null
+    ? `kafka-configs.sh ${BOOTSTRAP_OPTION} --alter --entity-type topics --entity-name ${quoteShellArgument(topic.name)} --add-config ${configName}=${value}`
+    : buildPatchResourceCommand(resource, {config: {[configName]: value}});
+}
+
+export function buildMessageTimestampCommand(topicName: string): string {
+  return `kafka-console-consumer.sh ${BOOTSTRAP_OPTION} --topic ${quoteShellArgument(topicName)} --partition "\${PARTITION:?}" --offset "\${OFFSET:?}" --max-messages 1 --timeout-ms 10000 --property print.timestamp=true --property print.value=false`;
 }
 
 /** `partitionCount` is the new total. */

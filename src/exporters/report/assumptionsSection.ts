@@ -15,7 +15,7 @@ function listDefinitions(assumptions: AssumptionValues): {term: string; text: st
     },
     {
       term: 'Group score',
-      text: `At even load: never drains +${points.neverDrains}, over the target +${points.overTarget}. Idle consumers +${points.idleConsumers}, no owner +${points.noOwner}.`,
+      text: `Never drains +${points.neverDrains} and over the target +${points.overTarget}, at even load unless the group has per-partition data. Idle consumers +${points.idleConsumers}, no owner +${points.noOwner}.`,
     },
     {
       term: 'Risk bands',

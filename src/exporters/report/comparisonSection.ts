@@ -1,18 +1,23 @@
-import type {PlannedChange} from '../../domain/decisions/changePlan';
+import {listRecordStates} from '../../domain/decisions/changeStatus';
+import type {ChangeState} from '../../domain/decisions/changeStatus';
+import {getChangeKey} from '../../domain/decisions/entityChanges';
 import type {Finding} from '../../domain/findings/findings';
-import {groupByKey} from '../../domain/groupByKey';
 import {compareRecord, filterChangedRows} from '../../presentation/comparison/compareRecord';
 import type {RecordComparison} from '../../presentation/comparison/compareRecord';
 import type {WorkspaceComparison} from '../../presentation/comparison/compareWorkspace';
 import type {ComparisonRow} from '../../presentation/comparison/comparisonRows';
 import {CHANGE_BLOCKER_DETAILS} from '../../presentation/decisions/changeText';
+import {getStatusText} from '../../presentation/decisions/decisionText';
+import {ALERT_DETAILS} from '../../presentation/findings/findingLabels';
+import {ALERT_TONES} from '../../presentation/tones';
 import type {ExportSource} from '../exportSource';
 import {
-  renderDisposition,
+  renderBadge,
   renderFigures,
   renderOmissionNotice,
   renderRisk,
   renderSection,
+  renderStatus,
   renderTable,
 } from './components';
 import type {Column} from './components';
@@ -21,7 +26,7 @@ import type {Html, HtmlContent} from './html';
 
 const MAX_RECORD_COUNT = 200;
 
-type ComparedRecord = RecordComparison & {finding: Finding; changes: PlannedChange[]};
+type ComparedRecord = RecordComparison & {finding: Finding; states: ChangeState[]};
 
 function renderMetricLine(cells: {
   label: string;
@@ -40,8 +45,8 @@ function renderMetricLine(cells: {
 <p style="width:16%">${cells.decision}</p></div>`;
 }
 
-function renderMetric(row: ComparisonRow, changes: PlannedChange[]): Html {
-  const change = changes.find(({field}) => field === row.metric);
+function renderMetric(row: ComparisonRow, states: ChangeState[]): Html {
+  const state = states.find(({change}) => getChangeKey(change) === row.changeKey);
   const deltaUnit = row.metric === 'headroom' && row.deltaText !== '' ? ' pts' : '';
   return renderMetricLine({
     label: row.label,
@@ -49,18 +54,28 @@ function renderMetric(row: ComparisonRow, changes: PlannedChange[]): Html {
     separator: row.currentText === '' ? '' : '→',
     proposed: buildHtml`<b>${row.proposedText}</b>`,
     delta: row.deltaText + deltaUnit,
-    decision: change !== undefined && renderDisposition(change.disposition),
+    decision: state !== undefined && renderStatus(getStatusText(state)),
   });
 }
 
-function renderRecord({finding, currentRisk, proposedRisk, blockers}: ComparedRecord): Html {
-  const needsData = finding.alerts.includes('needsData');
-  const warnings = blockers.map(
-    blocker =>
+function renderRecord({
+  finding,
+  currentRisk,
+  proposedRisk,
+  proposedAlerts,
+  states,
+}: ComparedRecord): Html {
+  const warnings = states.map(
+    ({blocker}) =>
+      blocker &&
       buildHtml`<p class="caption text-critical"><b>Excluded.</b> ${CHANGE_BLOCKER_DETAILS[blocker].label}.</p>`,
   );
+  const alerts = proposedAlerts.map(alert =>
+    renderBadge(ALERT_DETAILS[alert].label, ALERT_TONES[alert]),
+  );
   return buildHtml`<p class="name">${finding.name}</p>
-<p class="muted">${renderRisk(currentRisk, needsData)}→ ${renderRisk(proposedRisk, needsData)}</p>${warnings}`;
+<p class="muted">${renderRisk(currentRisk, finding.alerts.length > 0)}→ ${renderRisk(proposedRisk, alerts.length > 0)}</p>
+${alerts.length > 0 && buildHtml`<p class="caption">Afterwards: ${alerts}</p>`}${warnings}`;
 }
 
 const COLUMNS: Column<ComparedRecord>[] = [
@@ -75,7 +90,7 @@ const COLUMNS: Column<ComparedRecord>[] = [
       decision: 'Decision',
     }),
     widthPercent: 71,
-    renderCell: ({rows, changes}) => filterChangedRows(rows).map(row => renderMetric(row, changes)),
+    renderCell: ({rows, states}) => filterChangedRows(rows).map(row => renderMetric(row, states)),
   },
 ];
 
@@ -90,26 +105,12 @@ function renderTotals({totalRows, totalNotes}: WorkspaceComparison): Html | null
   return buildHtml`<div class="card unsplit">${renderFigures(figures)}<p class="caption spaced">${totalNotes.join(' ')}</p></div>`;
 }
 
-function compareRecords(
-  findings: Finding[],
-  {changes, data, lookup}: ExportSource,
-): ComparedRecord[] {
-  const changesByEntityId = groupByKey<PlannedChange, string | null>(
-    changes,
-    change => change.entityId,
-  );
-  return findings.map(finding => {
-    // A group's rows include the partition count of its topic.
-    const entityIds =
-      finding.entityType === 'group'
-        ? [finding.id, ...finding.group.subscriptions.map(({topicId}) => topicId)]
-        : [finding.id];
-    return {
-      ...compareRecord(finding, lookup, data.assumptions),
-      finding,
-      changes: entityIds.flatMap(entityId => changesByEntityId.get(entityId) ?? []),
-    };
-  });
+function compareRecords(findings: Finding[], {data, lookup}: ExportSource): ComparedRecord[] {
+  return findings.map(finding => ({
+    ...compareRecord(finding, lookup, data.assumptions),
+    finding,
+    states: listRecordStates({entityType: finding.entityType, entityId: finding.id}, lookup),
+  }));
 }
 
 export function renderComparisonSection(
@@ -131,7 +132,10 @@ export function renderComparisonSection(
     noun: 'changed record',
   };
   return renderSection(
-    {title, note: 'Proposed figures include every proposal, whether or not it is accepted.'},
+    {
+      title,
+      note: 'A current score ignores every proposal. A record’s proposed figures include each one, whether or not it is accepted.',
+    },
     buildHtml`${renderOmissionNotice(counts, source)}${renderTotals(comparison)}
 <div class="spaced">${renderTable(COLUMNS, records)}</div>`,
   );

@@ -1,12 +1,9 @@
-import type {PlannedChange} from '../../domain/decisions/changePlan';
 import type {Risk} from '../../domain/findings/risk';
-import type {EntityType} from '../../domain/schemas';
 import {truncateText} from '../../domain/text';
-import {DISPOSITION_LABELS} from '../../presentation/decisions/decisionText';
+import type {StatusText} from '../../presentation/decisions/decisionText';
 import {RISK_BAND_LABELS} from '../../presentation/findings/findingLabels';
 import {formatCount, formatNumber} from '../../presentation/formatting';
 import type {Tone} from '../../presentation/palette';
-import {DISPOSITION_TONES} from '../../presentation/tones';
 import {getFileName} from '../artifacts';
 import type {ExportSource} from '../exportSource';
 import {buildHtml} from './html';
@@ -20,14 +17,12 @@ export type Column<Row> = {
 
 type SectionOptions = {title: string; note?: string; isUnsplit?: boolean};
 
-export const ENTITY_TYPE_LABELS: Record<EntityType, string> = {topic: 'Topic', group: 'Group'};
-
 export function renderBadge(label: string, tone: Tone): Html {
   return buildHtml`<span class="badge tone-${tone}">${label}</span>`;
 }
 
-export function renderDisposition(disposition: PlannedChange['disposition']): Html {
-  return renderBadge(DISPOSITION_LABELS[disposition], DISPOSITION_TONES[disposition]);
+export function renderStatus({label, tone}: StatusText): Html {
+  return renderBadge(label, tone);
 }
 
 /** A low score beside an alert is neutral, so that the record cannot pass for healthy. */

@@ -1,22 +1,30 @@
-import {listDecisionChanges} from '../../domain/decisions/decisionCoverage';
-import {getDecisionStatus, getDecisionTime} from '../../domain/decisions/decisionStatus';
-import {findEntityName} from '../../domain/decisions/entityChanges';
+import {listDecisionStates} from '../../domain/decisions/changeStatus';
+import type {ChangeState} from '../../domain/decisions/changeStatus';
+import type {DecisionLookup} from '../../domain/decisions/decisionLookup';
+import {getDecisionTime} from '../../domain/decisions/decisionStatus';
+import {listTextDifferences} from '../../domain/decisions/textDifferences';
 import type {Decision} from '../../domain/schemas';
 import {compareCodeUnits} from '../../domain/text';
-import type {EntityLookup} from '../../domain/workspace/workspaceData';
-import {describeChange} from '../../presentation/decisions/changeText';
-import {DECISION_STATUS_LABELS} from '../../presentation/decisions/decisionText';
+import {
+  describeChangeInContext,
+  describeTextDifference,
+} from '../../presentation/decisions/changeText';
+import {
+  describeStatusDetail,
+  ENTITY_TYPE_LABELS,
+  getStatusText,
+  STATUS_TEXTS,
+  summarizeDecisionStatuses,
+} from '../../presentation/decisions/decisionText';
 import type {ExportSource} from '../exportSource';
 import {formatUtcTime} from '../exportText';
 import {
-  ENTITY_TYPE_LABELS,
-  renderBadge,
-  renderDisposition,
   renderEmptySection,
   renderExcerpt,
   renderOmissionNotice,
   renderOwner,
   renderSection,
+  renderStatus,
   renderTable,
 } from './components';
 import {buildHtml} from './html';
@@ -26,26 +34,24 @@ const MAX_DECISION_COUNT = 200;
 const MAX_RATIONALE_LENGTH = 1_200;
 const MAX_RATIONALE_LINE_COUNT = 12;
 
-function renderSubject(decision: Decision, lookup: EntityLookup): Html | null {
-  const {entityType, entityId} = decision;
-  const name = entityType && entityId && findEntityName(entityType, entityId, lookup);
-  const parts = listDecisionChanges(decision, lookup).map(describeChange);
-  if (entityType && name) {
-    parts.unshift(`${ENTITY_TYPE_LABELS[entityType]} ${name}`);
-  }
-  return parts.length === 0 ? null : buildHtml`<p class="caption">${parts.join(' · ')}</p>`;
+function renderChange(state: ChangeState, {entityId, disposition}: Decision): Html {
+  const statusText = [getStatusText(state).label, describeStatusDetail(state, formatUtcTime)]
+    .filter(Boolean)
+    .join('. ');
+  return buildHtml`<p class="caption">${describeChangeInContext(state.change, entityId)}${state.status !== disposition && buildHtml` · <b>${statusText}</b>`}</p>`;
 }
 
-function renderDetails(decision: Decision, lookup: EntityLookup): Html {
-  return buildHtml`<p><b>${decision.title}</b></p>${renderSubject(decision, lookup)}
-${renderExcerpt(decision.rationale, MAX_RATIONALE_LENGTH, MAX_RATIONALE_LINE_COUNT)}`;
+function renderDetails(decision: Decision, lookup: DecisionLookup): Html {
+  const {title, entityType, entityName, rationale} = decision;
+  const differences = listTextDifferences(decision).map(describeTextDifference);
+  return buildHtml`<p><b>${title}</b>${entityType && entityName && buildHtml`&ensp;<span class="caption">${ENTITY_TYPE_LABELS[entityType]} ${entityName}</span>`}</p>
+${listDecisionStates(decision, lookup).map(state => renderChange(state, decision))}
+${renderExcerpt(rationale, MAX_RATIONALE_LENGTH, MAX_RATIONALE_LINE_COUNT)}
+${differences.length > 0 && buildHtml`<p class="caption text-medium">Changed after this text was written. ${differences.join(' ')}</p>`}`;
 }
 
-function renderState(decision: Decision, lookup: EntityLookup): Html {
-  const status = getDecisionStatus(decision, lookup);
-  const statusTone = status === 'changedSinceApproval' ? 'high' : 'neutral';
-  return buildHtml`<p>${renderDisposition(decision.disposition)}</p>
-${status !== 'current' && renderBadge(DECISION_STATUS_LABELS[status], statusTone)}
+function renderState(decision: Decision, lookup: DecisionLookup): Html {
+  return buildHtml`<p>${renderStatus(STATUS_TEXTS[decision.disposition])}${summarizeDecisionStatuses(decision, lookup).map(renderStatus)}</p>
 ${decision.decidedAt !== null && buildHtml`<p class="caption">${formatUtcTime(decision.decidedAt)}</p>`}`;
 }
 

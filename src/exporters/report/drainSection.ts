@@ -1,4 +1,4 @@
-import {listGroupChanges} from '../../domain/decisions/entityChanges';
+import {listChanges} from '../../domain/decisions/entityChanges';
 import type {Finding, GroupFinding} from '../../domain/findings/findings';
 import {estimateRecovery} from '../../domain/recovery/estimateRecovery';
 import {getProposedPlan} from '../../domain/recovery/recoveryPlan';
@@ -84,8 +84,8 @@ ${chart}</div>`;
 function listChangedGroups(changedFindings: readonly Finding[]): GroupFinding[] {
   const groupFindings = changedFindings.filter(finding => finding.entityType === 'group');
   return [
-    ...groupFindings.filter(({group}) => listGroupChanges(group).length > 0),
-    ...groupFindings.filter(({group}) => listGroupChanges(group).length === 0),
+    ...groupFindings.filter(({group}) => listChanges('group', group).length > 0),
+    ...groupFindings.filter(({group}) => listChanges('group', group).length === 0),
   ];
 }
 

@@ -4,6 +4,7 @@ import type {Finding} from '../../domain/findings/findings';
 import {groupByKey} from '../../domain/groupByKey';
 import type {AssumptionValues, Evidence} from '../../domain/schemas';
 import {compareCodeUnits} from '../../domain/text';
+import {ENTITY_TYPE_LABELS} from '../../presentation/decisions/decisionText';
 import {ALERT_DETAILS, RISK_BAND_LABELS} from '../../presentation/findings/findingLabels';
 import {
   describeAlert,
@@ -15,7 +16,6 @@ import {ALERT_TONES} from '../../presentation/tones';
 import type {ExportSource} from '../exportSource';
 import {formatUtcTime} from '../exportText';
 import {
-  ENTITY_TYPE_LABELS,
   getRiskTone,
   renderBadge,
   renderExcerpt,

@@ -180,7 +180,7 @@ describe('decision log', () => {
     };
 
     expect(renderSectionText('Decision log', records)).toContain(
-      'Partitions from 6 to 8 Accepted Changed since approval',
+      'Partitions from 6 to 8 · Changed since approval Accepted Changed since approval',
     );
   });
 
@@ -204,7 +204,7 @@ describe('sign-off', () => {
     const text = renderSectionText('Sign-off', records);
 
     expect(text).toContain(
-      'orders.v1 Partitions from 6 to 8, moves 75% of keys Cannot be undone sre-team',
+      'orders.v1 Partitions from 6 to 8. Moves 75% of keys Cannot be undone sre-team',
     );
     expect(text).not.toContain('billing-sync');
   });

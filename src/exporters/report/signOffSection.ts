@@ -1,9 +1,9 @@
-import {isRunnableChange} from '../../domain/decisions/changePlan';
-import type {PlannedChange} from '../../domain/decisions/changePlan';
-import {findMovedKeyFraction} from '../../domain/decisions/entityChanges';
-import {describeChange} from '../../presentation/decisions/changeText';
+import {isRunnable} from '../../domain/decisions/changeStatus';
+import type {ChangeState} from '../../domain/decisions/changeStatus';
+import {isPermanentChange} from '../../domain/decisions/entityChanges';
+import {describeChange, describeChangeEffect} from '../../presentation/decisions/changeText';
 import {DISCLAIMER} from '../../presentation/disclaimer';
-import {formatCount, formatNumber, formatPercent} from '../../presentation/formatting';
+import {formatCount, formatNumber} from '../../presentation/formatting';
 import {getFileName} from '../artifacts';
 import type {ExportSource} from '../exportSource';
 import {formatUtcTime} from '../exportText';
@@ -23,32 +23,34 @@ const MAX_CHANGE_COUNT = 500;
 
 const OUTCOMES = ['Approved', 'Approved with conditions', 'Not approved'];
 
-function renderChange(change: PlannedChange): Html {
-  const movedKeyFraction = findMovedKeyFraction(change);
-  return movedKeyFraction === null
-    ? buildHtml`${describeChange(change)}`
-    : buildHtml`${describeChange(change)}, moves ${formatPercent(movedKeyFraction)} of keys&ensp;${renderBadge('Cannot be undone', 'high')}`;
+function renderChange({change}: ChangeState): Html {
+  const text = [describeChange(change), describeChangeEffect(change)].filter(Boolean).join('. ');
+  return buildHtml`${text}${isPermanentChange(change) && buildHtml`&ensp;${renderBadge('Cannot be undone', 'high')}`}`;
 }
 
-const COLUMNS: Column<PlannedChange>[] = [
+const COLUMNS: Column<ChangeState>[] = [
   {
     title: 'Topic or group',
     widthPercent: 27,
-    renderCell: ({entityName}) => buildHtml`<p class="name">${entityName}</p>`,
+    renderCell: ({change}) => buildHtml`<p class="name">${change.entityName}</p>`,
   },
   {
     title: 'Accepted change',
     widthPercent: 56,
     renderCell: renderChange,
   },
-  {title: 'Owner', widthPercent: 17, renderCell: ({owner}) => renderOwner(owner)},
+  {
+    title: 'Owner',
+    widthPercent: 17,
+    renderCell: ({decision}) => renderOwner(decision?.owner ?? ''),
+  },
 ];
 
-function describeScope(acceptedChanges: readonly PlannedChange[], source: ExportSource): string {
+function describeScope(acceptedChanges: readonly ChangeState[], source: ExportSource): string {
   if (acceptedChanges.length === 0) {
     return 'No accepted change is waiting to run, so a signature covers the review only.';
   }
-  const permanentCount = acceptedChanges.filter(({field}) => field === 'partitions').length;
+  const permanentCount = acceptedChanges.filter(({change}) => isPermanentChange(change)).length;
   const permanentText =
     permanentCount === 0 ? '' : `, of which ${formatNumber(permanentCount)} cannot be undone`;
   return (
@@ -64,7 +66,7 @@ function renderSignatureLines(labels: string[]): Html {
 }
 
 /** Names the workspace and export time, so that the signed page identifies its report. */
-function renderForm(acceptedChanges: readonly PlannedChange[], source: ExportSource): Html {
+function renderForm(acceptedChanges: readonly ChangeState[], source: ExportSource): Html {
   const outcomes = OUTCOMES.map(
     outcome => buildHtml`<p><span class="checkbox"></span>${outcome}</p>`,
   );
@@ -81,7 +83,7 @@ ${renderSignatureLines(['Approver', 'Signature', 'Date'])}
 }
 
 export function renderSignOffSection(source: ExportSource): Html {
-  const acceptedChanges = source.changes.filter(isRunnableChange);
+  const acceptedChanges = source.changes.filter(isRunnable);
   const listedChanges = acceptedChanges.slice(0, MAX_CHANGE_COUNT);
   const counts = {
     listedCount: listedChanges.length,

@@ -1,4 +1,4 @@
-import {isRunnableChange} from '../../domain/decisions/changePlan';
+import {isRunnable} from '../../domain/decisions/changeStatus';
 import {isOpenDecision} from '../../domain/decisions/decisionStatus';
 import {ALERTS} from '../../domain/findings/alerts';
 import {countFindings} from '../../domain/findings/findings';
@@ -108,7 +108,7 @@ export function renderSummarySection({changes, data, exportedAt, findings}: Expo
     {label: 'Topics', value: formatNumber(data.topics.length)},
     {label: 'Consumer groups', value: formatNumber(data.groups.length)},
     {label: 'Proposed changes', value: formatNumber(changes.length)},
-    {label: 'Accepted to run', value: formatNumber(changes.filter(isRunnableChange).length)},
+    {label: 'Accepted to run', value: formatNumber(changes.filter(isRunnable).length)},
     {label: 'Open decisions', value: formatNumber(data.decisions.filter(isOpenDecision).length)},
   ]);
   return renderSection(

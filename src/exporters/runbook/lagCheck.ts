@@ -1,49 +1,57 @@
-import type {RecoverySummary} from '../../domain/recovery/summarizeRecovery';
+import {createAcceptedLookup} from '../../domain/decisions/changeStatus';
+import {summarizeRecovery} from '../../domain/recovery/summarizeRecovery';
 import type {ConsumerGroup} from '../../domain/schemas';
 import {compareCodeUnits} from '../../domain/text';
-import {listGroupIds} from '../../domain/workspace/subscriptions';
 import {formatCount} from '../../presentation/formatting';
 import {describeVerdict} from '../../presentation/recovery/verdictText';
 import {buildDescribeGroupCommand} from '../commands/kafkaCommands';
 import {describeRetentionDeadline} from '../exportText';
-import type {RecoveryEstimator} from './groupTargets';
-import {escapeMarkdown, formatCodeBlock, formatCodeSpan} from './markdown';
+import {buildParagraph, buildText} from './blocks';
+import type {RichText, RunbookBlock, RunbookSource} from './types';
 
-export function formatGroupName(group: ConsumerGroup): string {
-  return formatCodeSpan(group.groupId);
-}
-
-function describeOutcome(group: ConsumerGroup, recovery: RecoverySummary): string {
+/** Applies the accepted changes, and no other proposal. */
+function describeOutcome(group: ConsumerGroup, {data, lookup}: RunbookSource): RichText {
+  const scenario = createAcceptedLookup(lookup);
+  const recovery = summarizeRecovery(
+    scenario.getGroup(group.id) ?? group,
+    scenario,
+    data.assumptions,
+    'proposed',
+  );
   const {idleConsumerCount, verdict} = recovery;
-  const sentences = [escapeMarkdown(describeVerdict(verdict))];
+  const sentences = [describeVerdict(verdict)];
   if (idleConsumerCount > 0) {
     sentences.push(`Expect ${formatCount(idleConsumerCount, 'idle consumer')}.`);
   }
   if (verdict.expiry !== null) {
-    sentences.push(`**${describeRetentionDeadline(verdict.expiry.deadlineSeconds)}**`);
+    sentences.push(describeRetentionDeadline(verdict.expiry.deadlineSeconds));
   }
-  return `- Group ${formatGroupName(group)}: ${sentences.join(' ')}`;
+  return buildText`Group \`${group.groupId}\`: ${sentences.join(' ')}`;
 }
 
-export function formatOffsetCommands(groups: readonly ConsumerGroup[]): string {
-  return formatCodeBlock(listGroupIds(groups).map(id => buildDescribeGroupCommand(id, 'offsets')));
+export function sortGroups(groups: readonly ConsumerGroup[]): ConsumerGroup[] {
+  return groups.slice().sort((left, right) => compareCodeUnits(left.groupId, right.groupId));
+}
+
+export function createOffsetCommands(groups: readonly ConsumerGroup[]): RunbookBlock {
+  return {
+    kind: 'commands',
+    commands: sortGroups(groups).map(({groupId}) => buildDescribeGroupCommand(groupId, 'offsets')),
+  };
 }
 
 /** Returns the blocks that tell the operator how to measure lag and which outcome to expect. */
 export function listLagCheckBlocks(
   groups: readonly ConsumerGroup[],
-  estimateRecovery: RecoveryEstimator,
-): string[] {
+  source: RunbookSource,
+): RunbookBlock[] {
   if (groups.length === 0) {
     return [];
   }
   return [
-    'Run this twice, a minute apart, and compare `LAG`.',
-    formatOffsetCommands(groups),
-    'Estimate once every step of this runbook is done:',
-    groups
-      .map(group => describeOutcome(group, estimateRecovery(group)))
-      .sort(compareCodeUnits)
-      .join('\n'),
+    buildParagraph`Run this twice, a minute apart, and compare \`LAG\`.`,
+    createOffsetCommands(groups),
+    buildParagraph`Estimate once every accepted change is made:`,
+    {kind: 'list', items: sortGroups(groups).map(group => describeOutcome(group, source))},
   ];
 }

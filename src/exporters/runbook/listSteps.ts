@@ -1,46 +1,86 @@
-import {isRunnableChange} from '../../domain/decisions/changePlan';
-import {indexGroupsByTopicId} from '../../domain/workspace/subscriptions';
-import type {ExportSource} from '../exportSource';
-import {createConsumerRateStep, createScalingStep} from './consumerSteps';
-import {resolveGroupTargets} from './groupTargets';
+import {getChangeState, hasField, isRunnable} from '../../domain/decisions/changeStatus';
+import type {ChangeState} from '../../domain/decisions/changeStatus';
+import {listHeldChanges} from '../../domain/decisions/decisionStatus';
+import {findCurrentProposal} from '../../domain/decisions/entityChanges';
+import type {ChangeField, ConsumerGroup, Decision, Topic} from '../../domain/schemas';
+import {buildParagraph} from './blocks';
+import {createAssignorStep, createConsumerRateStep, createScalingStep} from './consumerSteps';
 import {createPartitionStep} from './partitionStep';
-import {createProducerStep} from './producerStep';
+import {createProducerSteps} from './producerStep';
 import {createReplicationStep} from './replicationStep';
-import type {RunbookStep} from './types';
+import {createRetentionStep} from './retentionStep';
+import type {RunbookSource, RunbookStep, StepBuilder} from './types';
 
 export const STEP_ORDER_TEXT =
-  'Throttles come first, because they slow the growth of lag. Partitions come before the consumers that need them. ' +
-  'Replica copies follow, because they compete with consumers for bandwidth. Anything that adds load or removes capacity comes last.';
+  'Longer retention and throttles come first, because they protect unread data. Partitions come before the consumers that need them. ' +
+  'Replica copies follow, because they compete with consumers for bandwidth. Anything that adds load, removes capacity or deletes data comes last.';
 
-/** Returns the steps of all accepted changes, in the order that `STEP_ORDER_TEXT` explains. */
-export function listSteps(source: ExportSource): RunbookStep[] {
-  const {data, lookup} = source;
-  const acceptedChanges = source.changes.filter(isRunnableChange);
-  const groupsByTopicId = indexGroupsByTopicId(data.groups);
-  const {produceTargets, scalingTargets, consumerRateChanges, estimateRecovery} =
-    resolveGroupTargets(acceptedChanges, source);
+export const SHELL_SETUP_BLOCK = buildParagraph`Put Kafka's \`bin\` directory on \`PATH\` and set \`BOOTSTRAP\` to a broker's \`host:port\`. On a secured cluster, add \`--command-config\` with your client properties file to each Kafka command.`;
 
-  const partitionSteps: RunbookStep[] = [];
-  const replicationSteps: RunbookStep[] = [];
-  for (const change of acceptedChanges) {
-    const topic = lookup.getTopic(change.entityId);
-    if (topic && change.field === 'partitions') {
-      const groups = groupsByTopicId.get(topic.id) ?? [];
-      partitionSteps.push(createPartitionStep(change, topic, groups, estimateRecovery));
-    } else if (topic && change.field === 'replicationFactor') {
-      replicationSteps.push(createReplicationStep(change, topic, data.assumptions));
-    }
-  }
+type CreateStep<Field extends ChangeField, Row> = (
+  state: ChangeState<Field>,
+  entity: Row,
+  source: RunbookSource,
+) => RunbookStep;
 
-  const steps = [
-    ...produceTargets.map(target => createProducerStep(target, estimateRecovery)),
-    ...partitionSteps,
-    ...scalingTargets.map(target => createScalingStep(target, estimateRecovery)),
-    ...consumerRateChanges.map(change => createConsumerRateStep(change, estimateRecovery)),
-    ...replicationSteps,
-  ];
-  return [
-    ...steps.filter(step => !step.reducesHeadroom),
-    ...steps.filter(step => step.reducesHeadroom),
-  ];
+function createTopicStepBuilder<Field extends ChangeField>(
+  createStep: CreateStep<Field, Topic>,
+): StepBuilder<Field> {
+  return (states, source) =>
+    states.flatMap(state => {
+      const topic = source.lookup.getTopic(state.change.entityId);
+      return topic ? [createStep(state, topic, source)] : [];
+    });
+}
+
+function createGroupStepBuilder<Field extends ChangeField>(
+  createStep: CreateStep<Field, ConsumerGroup>,
+): StepBuilder<Field> {
+  return (states, source) =>
+    states.flatMap(state => {
+      const group = source.lookup.getGroup(state.change.entityId);
+      return group ? [createStep(state, group, source)] : [];
+    });
+}
+
+/** In the order that `STEP_ORDER_TEXT` explains. */
+const STEP_BUILDERS: {[Field in ChangeField]: StepBuilder<Field>} = {
+  retentionHours: createTopicStepBuilder<'retentionHours'>(createRetentionStep),
+  retentionBytes: createTopicStepBuilder<'retentionBytes'>(createRetentionStep),
+  produceRate: createProducerSteps,
+  partitions: createTopicStepBuilder(createPartitionStep),
+  assignor: createGroupStepBuilder(createAssignorStep),
+  consumers: createGroupStepBuilder(createScalingStep),
+  perConsumerRate: createGroupStepBuilder(createConsumerRateStep),
+  replicationFactor: createTopicStepBuilder(createReplicationStep),
+};
+
+function buildFieldSteps<Field extends ChangeField>(
+  field: Field,
+  states: readonly ChangeState[],
+  source: RunbookSource,
+): RunbookStep[] {
+  const fieldStates = states.filter(state => hasField(state, field));
+  return fieldStates.length === 0 ? [] : STEP_BUILDERS[field](fieldStates, source);
+}
+
+/** Returns the steps of the runnable changes among `states`, in the order in which to run them. */
+export function listSteps(states: readonly ChangeState[], source: RunbookSource): RunbookStep[] {
+  const runnableStates = states.filter(isRunnable);
+  const steps = (Object.keys(STEP_BUILDERS) as ChangeField[]).flatMap(field =>
+    buildFieldSteps(field, runnableStates, source),
+  );
+  return steps
+    .filter(step => !step.reducesHeadroom)
+    .concat(steps.filter(step => step.reducesHeadroom));
+}
+
+/** Returns the steps that the runbook has for the changes of `decision`. */
+export function listDecisionSteps(decision: Decision, source: RunbookSource): RunbookStep[] {
+  const {lookup} = source;
+  const states = listHeldChanges(decision)
+    .flatMap(change => findCurrentProposal(change, lookup) ?? [])
+    .map(change => getChangeState(change, lookup))
+    .filter(state => state.decision?.id === decision.id);
+  return listSteps(states, source);
 }

@@ -1,87 +1,69 @@
 import {calculateMovedKeyFraction} from '../../domain/capacity/capacity';
-import type {PlannedChange} from '../../domain/decisions/changePlan';
+import type {ChangeState} from '../../domain/decisions/changeStatus';
 import {getStrimziResource} from '../../domain/schemas';
 import type {ConsumerGroup, Topic} from '../../domain/schemas';
-import {listGroupIds} from '../../domain/workspace/subscriptions';
-import {formatList, formatNumber, formatPercent} from '../../presentation/formatting';
-import {
-  buildDescribeTopicCommand,
-  buildGetResourceCommand,
-  buildPartitionIncreaseCommand,
-} from '../commands/kafkaCommands';
-import type {RecoveryEstimator} from './groupTargets';
-import {describeKubectlTarget} from './kubectlTarget';
-import {listLagCheckBlocks} from './lagCheck';
-import {formatCodeBlock, formatCodeSpan} from './markdown';
-import type {RunbookStep} from './types';
+import {isKafkaStreamsGroup} from '../../domain/workspace/subscriptions';
+import {formatNumber, formatPercent} from '../../presentation/formatting';
+import {buildDescribeTopicCommand, buildPartitionIncreaseCommand} from '../commands/kafkaCommands';
+import {buildParagraph, buildText, createCommandBlock, joinNames} from './blocks';
+import {listLagCheckBlocks, sortGroups} from './lagCheck';
+import {describeResourcePatch, listResourceChecks} from './strimziText';
+import type {RunbookBlock, RunbookSource, RunbookStep} from './types';
 
-function describeOffsetResetCheck(kafkaGroupIds: string[]): string {
+function describeOffsetResetCheck(groups: readonly ConsumerGroup[]): RunbookBlock {
   const subject =
-    kafkaGroupIds.length === 0
+    groups.length === 0
       ? 'every group that reads the topic (the workspace lists none)'
-      : formatList([...kafkaGroupIds.map(formatCodeSpan), 'any other group that reads the topic']);
-  return (
-    `Check \`auto.offset.reset\` in the consumer configuration of ${subject}. ` +
-    'With `latest`, the default, a consumer skips the records that reach a new partition before it discovers that partition. ' +
-    'Deploy `earliest` first, or `by_duration:PT6M` on Java clients 4.0 and later. ' +
-    'With `earliest`, a consumer also reads all retained data of any partition that has no valid committed offset.'
-  );
+      : buildText`${joinNames(sortGroups(groups).map(({groupId}) => groupId))} and any other group that reads the topic`;
+  return buildParagraph`Check \`auto.offset.reset\` in the consumer configuration of ${subject}. With \`latest\`, a consumer skips the records that reach a new partition before it discovers that partition. That is the Java client's default; other clients have their own. Deploy \`earliest\` first, or \`by_duration:PT6M\` on Java clients 4.0 and later. With \`earliest\`, a consumer also reads all retained data of any partition that has no valid committed offset.`;
 }
 
-function describeAction(topic: Topic): string {
-  const strimziResource = getStrimziResource(topic);
-  if (strimziResource === null) {
-    return 'The count is the new total. `--topic` is a regular expression, so copy it exactly.';
-  }
-  return `Strimzi manages this topic. If its manifest is deployed from Git, set \`spec.partitions\` there instead. ${describeKubectlTarget(strimziResource)}`;
-}
-
-function describePermanentEffects(topic: Topic, partitionCount: number): string {
+function describePermanentEffects(topic: Topic, partitionCount: number): RunbookBlock {
   const movedKeys = formatPercent(calculateMovedKeyFraction(topic.partitions, partitionCount));
   const compactionNote = topic.cleanupPolicy?.includes('compact')
     ? ' Compaction works per partition, so it does not remove the old value of a moved key.'
     : '';
-  return (
-    `Kafka cannot remove partitions. About ${movedKeys} of keys move to another partition, while the backlog stays where it is. ` +
-    `If order per key matters, pause the producers and let the consumers catch up first.${compactionNote}`
+  return buildParagraph`Kafka cannot remove partitions. About ${movedKeys} of keys move to another partition, while the backlog stays where it is. If order per key matters, pause the producers and let the consumers catch up first.${compactionNote}`;
+}
+
+function listStreamsWarnings(groups: readonly ConsumerGroup[]): RunbookBlock[] {
+  return sortGroups(groups.filter(isKafkaStreamsGroup)).map(
+    ({groupId}) =>
+      buildParagraph`Group \`${groupId}\` is a Kafka Streams application. A stateful one stops when its input gains partitions, and must be reset.`,
   );
 }
 
-/** `groups` are the records that consume `topic`. */
 export function createPartitionStep(
-  change: PlannedChange,
+  state: ChangeState<'partitions'>,
   topic: Topic,
-  groups: readonly ConsumerGroup[],
-  estimateRecovery: RecoveryEstimator,
+  source: RunbookSource,
 ): RunbookStep {
-  const partitionCount = change.proposedValue;
-  const topicCommands = [buildDescribeTopicCommand(topic.name)];
-  const strimziResource = getStrimziResource(topic);
-  if (strimziResource !== null) {
-    topicCommands.push(buildGetResourceCommand(strimziResource));
-  }
-  const readinessNote = strimziResource === null ? '' : ' The KafkaTopic must be ready.';
+  const partitionCount = state.change.proposedValue;
+  const groups = source.lookup.listTopicGroups(topic.id);
+  const resource = getStrimziResource(topic);
+  const describeCommand = createCommandBlock(buildDescribeTopicCommand(topic.name));
 
   return {
-    title: `Raise ${formatCodeSpan(topic.name)} from ${formatNumber(topic.partitions)} to ${formatNumber(partitionCount)} partitions`,
-    changes: [change],
+    title: buildText`Raise \`${topic.name}\` from ${formatNumber(topic.partitions)} to ${formatNumber(partitionCount)} partitions`,
+    changes: [state],
     reducesHeadroom: false,
     checkBefore: [
-      `Expect exactly one topic, with \`PartitionCount: ${topic.partitions}\`, every replica in \`Isr\` and no reassignment in progress.${readinessNote}`,
-      formatCodeBlock(topicCommands),
-      describeOffsetResetCheck(listGroupIds(groups)),
+      buildParagraph`Expect exactly one topic, with \`PartitionCount: ${topic.partitions}\`, every replica in \`Isr\` and no reassignment in progress.`,
+      describeCommand,
+      ...listResourceChecks(resource),
+      describeOffsetResetCheck(groups),
     ],
     action: [
-      describeAction(topic),
-      formatCodeBlock([buildPartitionIncreaseCommand(topic, partitionCount)]),
+      resource === null
+        ? buildParagraph`The count is the new total. \`--topic\` is a regular expression, so copy it exactly.`
+        : describeResourcePatch('spec.partitions'),
+      createCommandBlock(buildPartitionIncreaseCommand(topic, partitionCount)),
     ],
     checkAfter: [
-      `Expect \`PartitionCount: ${partitionCount}\` and a leader for every partition.${readinessNote} ` +
-        'Each group gets a consumer on the new partitions once it refreshes its metadata (`metadata.max.age.ms`, 5 minutes by default).',
-      formatCodeBlock(topicCommands),
-      ...listLagCheckBlocks(groups, estimateRecovery),
+      buildParagraph`Expect \`PartitionCount: ${partitionCount}\` and a leader for every partition. Each group gets a consumer on the new partitions once it refreshes its metadata. The Java client does so every 5 minutes by default (\`metadata.max.age.ms\`); other clients have their own setting, and some need a restart.`,
+      describeCommand,
+      ...listLagCheckBlocks(groups, source),
     ],
-    isReversible: false,
-    rollback: [describePermanentEffects(topic, partitionCount)],
+    rollback: [describePermanentEffects(topic, partitionCount), ...listStreamsWarnings(groups)],
   };
 }

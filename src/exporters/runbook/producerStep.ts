@@ -1,74 +1,151 @@
-import {isDecrease} from '../../domain/decisions/entityChanges';
+import {isDecrease} from '../../domain/decisions/changeDirection';
+import {
+  findActiveThrottle,
+  getChangeState,
+  hasField,
+  isRunnable,
+} from '../../domain/decisions/changeStatus';
+import type {ChangeState} from '../../domain/decisions/changeStatus';
+import {listHeldChanges} from '../../domain/decisions/decisionStatus';
+import {hasSameKey, listChanges} from '../../domain/decisions/entityChanges';
+import {groupByKey} from '../../domain/groupByKey';
+import type {Decision, TopicValue} from '../../domain/schemas';
+import {compareCodeUnits} from '../../domain/text';
 import {formatMessageRate} from '../../presentation/formatting';
 import {
   DELETE_QUOTA_COMMAND,
   DESCRIBE_QUOTA_COMMAND,
+  DESCRIBE_USER_QUOTA_COMMANDS,
   SET_QUOTA_COMMAND,
 } from '../commands/kafkaCommands';
-import type {ProduceTarget, RecoveryEstimator} from './groupTargets';
-import {formatOffsetCommands, listLagCheckBlocks} from './lagCheck';
-import {formatCodeBlock, formatCodeSpan} from './markdown';
-import type {RunbookStep} from './types';
+import {buildParagraph, buildText, createCommandBlock, joinNames} from './blocks';
+import {createOffsetCommands, listLagCheckBlocks} from './lagCheck';
+import type {RichText, RunbookBlock, RunbookSource, RunbookStep} from './types';
+
+/** The rate that one group's accepted change sets for one topic. */
+type TopicTarget = TopicValue & {state: ChangeState<'produceRate'>};
 
 type Instructions = Pick<RunbookStep, 'title' | 'action' | 'rollback'>;
 
-function createInstructions({topicName, lowestChange}: ProduceTarget): Instructions {
-  const producers = `the producers of ${formatCodeSpan(topicName)}`;
-  const targetRate = formatMessageRate(lowestChange.proposedValue);
-  if (!isDecrease(lowestChange)) {
+function listLiftBlocks(throttledRate: number): RunbookBlock[] {
+  return throttledRate === 0
+    ? [buildParagraph`Start the producers again.`]
+    : [
+        buildParagraph`Lift the limit. If you set a quota, restore the earlier value. Delete the quota only if there was none before:`,
+        createCommandBlock(DELETE_QUOTA_COMMAND),
+      ];
+}
+
+function createInstructions({topicName, proposedValue, state}: TopicTarget): Instructions {
+  const producers = buildText`the producers of \`${topicName}\``;
+  const targetRate = formatMessageRate(proposedValue);
+  if (!isDecrease(state.change)) {
     return {
-      title: `Let ${producers} rise to ${targetRate}`,
+      title: buildText`Let ${producers} rise to ${targetRate}`,
       action: [
-        `Raise the traffic in stages to ${targetRate} in total, with any quota that caps it.`,
+        buildParagraph`Raise the traffic in stages to ${targetRate} in total, with any quota that caps it.`,
       ],
-      rollback: ['Return the producers to their earlier rate.'],
+      rollback: [buildParagraph`Return the producers to their earlier rate.`],
     };
   }
-  if (lowestChange.proposedValue === 0) {
+  if (proposedValue === 0) {
     return {
-      title: `Pause ${producers}`,
-      action: ['Stop the producing applications, once you know that their input can wait.'],
-      rollback: ['Start the producers again.'],
+      title: buildText`Pause ${producers}`,
+      action: [
+        buildParagraph`Stop the producing applications, once you know that their input can wait.`,
+      ],
+      rollback: listLiftBlocks(proposedValue),
     };
   }
   return {
-    title: `Throttle ${producers} to ${targetRate}`,
+    title: buildText`Throttle ${producers} to ${targetRate}`,
     action: [
-      `Limit the producing applications to ${targetRate} in total, once you know that their input can wait.`,
-      'If they have no such setting, use a quota. It counts bytes per broker and covers every topic that the client id writes to, and throttled sends can time out. ' +
-        "Set `CLIENT_ID`, and set `QUOTA_BYTES_PER_SECOND` to that client's share of the rate × its bytes per message ÷ the brokers that lead the topic. " +
-        'Note any quota that the first command prints.',
-      formatCodeBlock([DESCRIBE_QUOTA_COMMAND, SET_QUOTA_COMMAND]),
+      buildParagraph`Limit the producing applications to ${targetRate} in total, once you know that their input can wait.`,
+      buildParagraph`If they have no such setting, use a quota. First list the user quotas: a client-id quota has no effect under any of them, the default user's included. In that case, add \`--entity-type users --entity-name\` and the producer's user to each quota command of this step.`,
+      createCommandBlock(...DESCRIBE_USER_QUOTA_COMMANDS),
+      buildParagraph`A quota counts bytes per broker and covers every topic that the client id writes to, and throttled sends can time out. Set \`CLIENT_ID\`, and set \`QUOTA_BYTES_PER_SECOND\` to that client's share of the rate × its bytes per message ÷ the brokers that lead the topic. Note any quota that the first command prints.`,
+      createCommandBlock(DESCRIBE_QUOTA_COMMAND, SET_QUOTA_COMMAND),
     ],
-    rollback: [
-      'Lift the limit. If you set a quota, restore the earlier value. Delete the quota only if there was none before:',
-      formatCodeBlock([DELETE_QUOTA_COMMAND]),
+    rollback: listLiftBlocks(proposedValue),
+  };
+}
+
+/** Uses the rates that the decision froze: a later import must not shift them between topics. */
+function listTopicTargets(state: ChangeState<'produceRate'>): TopicTarget[] {
+  const heldChanges = state.decision ? listHeldChanges(state.decision) : [];
+  const topicValues = heldChanges.find(change => hasSameKey(change, state.change))?.topicValues;
+  return (topicValues ?? [])
+    .filter(({currentValue, proposedValue}) => currentValue !== proposedValue)
+    .map(topicValue => ({...topicValue, state}));
+}
+
+/** `targets` are those of one topic. The lowest rate satisfies every group's plan. */
+function createProducerStep(targets: readonly TopicTarget[], source: RunbookSource): RunbookStep {
+  const target = targets.reduce((lowest, other) =>
+    other.proposedValue < lowest.proposedValue ? other : lowest,
+  );
+  const {change} = target.state;
+  const groups = targets.flatMap(({state}) => source.lookup.getGroup(state.change.entityId) ?? []);
+  const currentRate =
+    change.topicValues.find(({topicName}) => topicName === target.topicName)?.currentValue ?? null;
+  const expectation =
+    currentRate === null ? '' : ` Expect about ${formatMessageRate(currentRate)}.`;
+  const sharingNote =
+    targets.length > 1
+      ? ' Several groups accepted a rate for this topic, and the step uses the lowest.'
+      : '';
+  return {
+    ...createInstructions(target),
+    changes: targets.map(({state}) => state),
+    reducesHeadroom: !isDecrease(change),
+    isTemporary: isDecrease(change),
+    checkBefore: [
+      buildParagraph`Run this twice, 60 seconds apart. For the produce rate, add up the growth of \`LOG-END-OFFSET\` over the topic's partitions and divide by 60.${expectation}${sharingNote}`,
+      createOffsetCommands(groups),
+    ],
+    checkAfter: [
+      buildParagraph`Measure the produce rate again. Expect at most ${formatMessageRate(target.proposedValue)}.`,
+      ...listLagCheckBlocks(groups, source),
     ],
   };
 }
 
-export function createProducerStep(
-  target: ProduceTarget,
-  estimateRecovery: RecoveryEstimator,
-): RunbookStep {
-  const {groupChanges, lowestChange} = target;
-  const groups = groupChanges.map(({group}) => group);
-  const {currentValue, proposedValue} = lowestChange;
-  const expectation =
-    currentValue === null ? '' : ` Expect about ${formatMessageRate(currentValue)}.`;
+/** Returns one step for each topic of `states`, which every group of that topic shares. */
+export function createProducerSteps(
+  states: readonly ChangeState<'produceRate'>[],
+  source: RunbookSource,
+): RunbookStep[] {
+  const topicNames = new Set(states.flatMap(listTopicTargets).map(({topicName}) => topicName));
+  const targets = source.data.groups
+    .filter(group => group.proposedProduceRate !== null)
+    .flatMap(group => listChanges('group', group))
+    .map(change => getChangeState(change, source.lookup))
+    .filter(isRunnable)
+    .filter(state => hasField(state, 'produceRate'))
+    .flatMap(listTopicTargets)
+    .filter(({topicName}) => topicNames.has(topicName))
+    .sort(
+      (left, right) =>
+        compareCodeUnits(left.topicName, right.topicName) ||
+        compareCodeUnits(left.state.change.entityName, right.state.change.entityName),
+    );
+  return Array.from(groupByKey(targets, ({topicName}) => topicName).values(), topicTargets =>
+    createProducerStep(topicTargets, source),
+  );
+}
+
+/** The instructions that end an applied throttle. */
+export type LiftStep = {title: RichText; blocks: RunbookBlock[]};
+
+/** Returns null unless `decision` has an applied throttle that is not marked as lifted. */
+export function createLiftStep(decision: Decision): LiftStep | null {
+  const throttle = findActiveThrottle(decision);
+  if (throttle === undefined) {
+    return null;
+  }
+  const topicNames = joinNames(throttle.topicValues.map(({topicName}) => topicName));
   return {
-    ...createInstructions(target),
-    changes: groupChanges.map(({change}) => change),
-    reducesHeadroom: !isDecrease(lowestChange),
-    isTemporary: isDecrease(lowestChange),
-    checkBefore: [
-      `Run this twice, 60 seconds apart. For the produce rate, add up the growth of \`LOG-END-OFFSET\` over the topic's partitions and divide by 60.${expectation}`,
-      formatOffsetCommands(groups),
-    ],
-    checkAfter: [
-      `Measure the produce rate again. Expect at most ${formatMessageRate(proposedValue)}.`,
-      ...listLagCheckBlocks(groups, estimateRecovery),
-    ],
-    isReversible: true,
+    title: buildText`Lift the limit of ${formatMessageRate(throttle.proposedValue)} on the producers of ${topicNames}`,
+    blocks: listLiftBlocks(throttle.proposedValue),
   };
 }

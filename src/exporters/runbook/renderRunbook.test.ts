@@ -23,7 +23,7 @@ describe('scope', () => {
     expect(renderRunbook(buildExportSource(records))).not.toContain('```');
   });
 
-  test('names a decision whose proposal changed, instead of running it', () => {
+  test('names an accepted change whose proposal changed, instead of running it', () => {
     const records = {
       ...addDecisions({topics: [INCREASED_TOPIC]}),
       topics: [buildTopic({proposedPartitions: 32})],
@@ -32,7 +32,7 @@ describe('scope', () => {
     const runbook = renderRunbook(buildExportSource(records));
 
     expect(listStepTitles(runbook)).toEqual([]);
-    expect(runbook).toContain('Changed since approval: "Change topic-1"');
+    expect(runbook).toContain('Changed since approval: `orders.v1`. Partitions from 8 to 16.');
   });
 
   test('has nothing to run once the change is applied', () => {

@@ -1,88 +1,122 @@
-import {isRunnableChange} from '../../domain/decisions/changePlan';
-import type {PlannedChange} from '../../domain/decisions/changePlan';
-import {getDecisionStatus} from '../../domain/decisions/decisionStatus';
+import {getChangeState, isRunnable, listDecisionStates} from '../../domain/decisions/changeStatus';
+import type {ChangeState} from '../../domain/decisions/changeStatus';
+import {findCurrentProposal} from '../../domain/decisions/entityChanges';
+import {isTitleOutdated} from '../../domain/decisions/textDifferences';
+import type {Decision} from '../../domain/schemas';
 import {compareCodeUnits} from '../../domain/text';
 import {describeChange, describeExclusion} from '../../presentation/decisions/changeText';
 import {DISCLAIMER} from '../../presentation/disclaimer';
 import {formatCount} from '../../presentation/formatting';
 import type {ExportSource} from '../exportSource';
 import {describeUnreadableRecords, formatUtcTime} from '../exportText';
-import {listSteps, STEP_ORDER_TEXT} from './listSteps';
-import {escapeMarkdown, formatCodeSpan} from './markdown';
+import {buildText} from './blocks';
+import {listSteps, SHELL_SETUP_BLOCK, STEP_ORDER_TEXT} from './listSteps';
+import {formatMarkdownBlock, formatMarkdownText} from './markdown';
+import {createLiftStep} from './producerStep';
+import {isPermanentStep, listStepSections} from './stepSections';
+import type {StepSection} from './stepSections';
 import type {RunbookStep} from './types';
 
-function formatApprovals(changes: readonly PlannedChange[]): string {
-  const decisions = changes.map(change => change.decision).filter(decision => decision !== null);
-  return Array.from(new Set(decisions))
-    .map(({owner, title, decidedAt}) => {
-      const timeText = decidedAt === null ? '' : ` on ${formatUtcTime(decidedAt)}`;
-      return `- **Owner:** ${escapeMarkdown(owner)}, who accepted "${escapeMarkdown(title)}"${timeText}`;
+/** A title that was written for other values is not quoted, so that a step states one value. */
+function describeDecision(decision: Decision): string {
+  return isTitleOutdated(decision) ? 'this change' : `"${decision.title}"`;
+}
+
+function formatApprovals(states: readonly ChangeState[]): string {
+  return Array.from(new Set(states.flatMap(({decision}) => decision ?? [])))
+    .map(decision => {
+      const timeText =
+        decision.decidedAt === null ? '' : ` on ${formatUtcTime(decision.decidedAt)}`;
+      const text = buildText`${decision.owner}, who accepted ${describeDecision(decision)}${timeText}`;
+      return `- **Owner:** ${formatMarkdownText(text)}`;
     })
     .join('\n');
 }
 
-function formatSection(label: string, blocks: string[]): string {
-  return `**${label}.** ${blocks.join('\n\n')}`;
+function formatSection({label, blocks}: StepSection): string {
+  const separator = blocks[0]?.kind === 'paragraph' ? ' ' : '\n\n';
+  return `**${label}.**${separator}${blocks.map(formatMarkdownBlock).join('\n\n')}`;
 }
 
-/** A permanent effect precedes the commands, so that the operator reads it in time. */
 function formatStep(step: RunbookStep, index: number): string {
-  const procedure = [
-    formatSection('Check before', step.checkBefore),
-    formatSection('Change', step.action),
-    formatSection('Check after', step.checkAfter),
-  ];
-  const sections = step.isReversible
-    ? [...procedure, formatSection('To undo', step.rollback)]
-    : [formatSection('Cannot be undone', step.rollback), ...procedure];
-  const heading = `## Step ${index + 1}: ${step.title}`;
-  return [heading, formatApprovals(step.changes), ...sections].join('\n\n');
+  return [
+    `## Step ${index + 1}: ${formatMarkdownText(step.title)}`,
+    formatApprovals(step.changes),
+    ...listStepSections(step).map(formatSection),
+  ].join('\n\n');
 }
 
-function listOverviewBlocks(steps: RunbookStep[]): string[] {
+function listOverviewBlocks(steps: readonly RunbookStep[]): string[] {
   if (steps.length === 0) {
     return ['There is nothing to run: no accepted change is waiting to be applied.'];
   }
   const titles = steps.map(
-    (step, index) => `${index + 1}. ${step.title}${step.isReversible ? '' : ' (cannot be undone)'}`,
+    (step, index) =>
+      `${index + 1}. ${formatMarkdownText(step.title)}${isPermanentStep(step) ? ' (cannot be undone)' : ''}`,
   );
   return [
     '## Overview',
     titles.join('\n'),
     `Run the steps in this order, and stop when a check gives another result. ${STEP_ORDER_TEXT}`,
-    "Put Kafka's `bin` directory on `PATH` and set `BOOTSTRAP` to a broker's `host:port`. " +
-      'On a secured cluster, add `--command-config` with your client properties file to each Kafka command.',
+    formatMarkdownBlock(SHELL_SETUP_BLOCK),
   ];
 }
 
-function listFollowUpBlocks(steps: RunbookStep[]): string[] {
+function listFollowUpBlocks(
+  steps: readonly RunbookStep[],
+  decisions: readonly Decision[],
+): string[] {
   const items = steps.flatMap((step, index) =>
-    step.isTemporary ? [`- Undo step ${index + 1}: ${step.title}.`] : [],
+    step.isTemporary ? [buildText`Undo step ${index + 1}: ${step.title}.`] : [],
   );
-  return items.length === 0
-    ? []
-    : [
-        '## When the lag has drained',
-        'Producers stay limited until you act. Check `LAG` afterwards: it grows again if the consumers cannot keep up with the full rate.',
-        items.join('\n'),
-      ];
+  const liftSections = decisions
+    .flatMap(decision => createLiftStep(decision) ?? [])
+    .map(({title, blocks}) =>
+      [
+        `### ${formatMarkdownText(title)}`,
+        ...blocks.map(formatMarkdownBlock),
+        'Then mark it as lifted on its decision in the app.',
+      ].join('\n\n'),
+    )
+    .sort(compareCodeUnits);
+  if (items.length + liftSections.length === 0) {
+    return [];
+  }
+  return [
+    '## When the lag has drained',
+    'Producers stay limited until you act. Check `LAG` afterwards: it grows again if the consumers cannot keep up with the full rate.',
+    ...(items.length > 0 ? [formatMarkdownBlock({kind: 'list', items})] : []),
+    ...liftSections,
+  ];
 }
 
-function listOmissionBlocks({changes, data, lookup}: ExportSource): string[] {
-  const omittedChanges = changes.filter(change => !isRunnableChange(change));
-  const blockedItems = omittedChanges
-    .filter(change => change.disposition === 'accepted')
-    .map(
-      change =>
-        `- Accepted but excluded: ${formatCodeSpan(change.entityName)}. ${describeChange(change)}. ${describeExclusion(change)}.`,
-    );
-  const outdatedItems = data.decisions
-    .filter(decision => decision.disposition === 'accepted')
-    .filter(decision => getDecisionStatus(decision, lookup) === 'changedSinceApproval')
-    .map(({title}) => `- Changed since approval: "${escapeMarkdown(title)}".`)
+/** Returns the accepted changes that cannot run, or whose edited proposal awaits a decision. */
+function listOmittedAcceptances({data, lookup}: ExportSource): string[] {
+  function awaitsDecision({change, status}: ChangeState): boolean {
+    const proposal = status === 'outdated' ? findCurrentProposal(change, lookup) : undefined;
+    return proposal !== undefined && !isRunnable(getChangeState(proposal, lookup));
+  }
+
+  return data.decisions
+    .filter(({disposition}) => disposition === 'accepted')
+    .flatMap(decision => listDecisionStates(decision, lookup))
+    .filter(state => state.status === 'excluded' || awaitsDecision(state))
+    .map(state => {
+      const subject = buildText`\`${state.change.entityName}\`. ${describeChange(state.change)}.`;
+      const reason = describeExclusion(state);
+      return reason === null
+        ? buildText`Changed since approval: ${subject}`
+        : buildText`Accepted but excluded: ${subject} ${reason}.`;
+    })
+    .map(text => `- ${formatMarkdownText(text)}`)
     .sort(compareCodeUnits);
-  const items = blockedItems.concat(outdatedItems);
-  const unacceptedCount = omittedChanges.length - blockedItems.length;
+}
+
+function listOmissionBlocks(source: ExportSource): string[] {
+  const items = listOmittedAcceptances(source);
+  const unacceptedCount = source.changes.filter(
+    ({decision}) => decision?.disposition !== 'accepted',
+  ).length;
   if (unacceptedCount > 0) {
     items.push(`- Not accepted: ${formatCount(unacceptedCount, 'proposed change')}.`);
   }
@@ -90,10 +124,10 @@ function listOmissionBlocks({changes, data, lookup}: ExportSource): string[] {
 }
 
 export function renderRunbook(source: ExportSource): string {
+  const steps = listSteps(source.changes, source);
   const {data, exportedAt, unreadableRecordCount} = source;
-  const steps = listSteps(source);
   const blocks = [
-    `# Runbook: ${escapeMarkdown(data.workspace.name)}`,
+    `# Runbook: ${formatMarkdownText(buildText`${data.workspace.name}`)}`,
     `Exported ${formatUtcTime(exportedAt)}.`,
     `> ${DISCLAIMER}`,
     ...(unreadableRecordCount > 0
@@ -101,7 +135,7 @@ export function renderRunbook(source: ExportSource): string {
       : []),
     ...listOverviewBlocks(steps),
     ...steps.map(formatStep),
-    ...listFollowUpBlocks(steps),
+    ...listFollowUpBlocks(steps, data.decisions),
     ...listOmissionBlocks(source),
   ];
   return `${blocks.join('\n\n')}\n`;

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {buildDecision, buildGroup, buildTopic} from '../../../test/support/builders';
-import {buildTopics} from '../../../test/support/decisionBuilders';
+import {buildGroup, buildTopic} from '../../../test/support/builders';
+import {buildChange, buildDecisionOn, buildTopics} from '../../../test/support/decisionBuilders';
 import {
   enterText,
   pressButton,
@@ -86,7 +86,9 @@ test('"Log decision" prefills the editor from the proposal', async () => {
 test('a record that a decision covers opens that decision', async () => {
   await renderCompare({
     topics: [CHANGED_TOPIC],
-    decisions: [buildDecision({title: 'Prepare for the sale'})],
+    decisions: [
+      buildDecisionOn([buildChange('partitions', 6, 8)], {title: 'Prepare for the sale'}),
+    ],
   });
 
   await pressButton('Open decision for orders.v1');

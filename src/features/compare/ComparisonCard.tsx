@@ -1,64 +1,24 @@
 import {useMemo} from 'react';
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {openEntityEditor, useAppNavigation} from '../../app/routes';
-import {findChangeDecision} from '../../domain/decisions/decisionCoverage';
-import {listEntityChanges} from '../../domain/decisions/entityChanges';
+import {listRecordStates} from '../../domain/decisions/changeStatus';
 import type {Finding} from '../../domain/findings/findings';
-import {
-  compareRecord,
-  filterChangedRows,
-  isChangedRecord,
-} from '../../presentation/comparison/compareRecord';
-import {CHANGE_BLOCKER_DETAILS} from '../../presentation/decisions/changeText';
-import {DispositionBadge} from '../../records/DispositionBadge';
+import {compareRecord, filterChangedRows} from '../../presentation/comparison/compareRecord';
+import {ExclusionBanners, ProposedAlerts} from '../../records/changeNotices';
 import {ENTITY_ICONS} from '../../records/entityIcons';
 import {RiskChange} from '../../records/risk';
 import type {WorkspaceQueries} from '../../store/types';
-import {LinkButton} from '../../ui/controls/Button';
 import {Icon} from '../../ui/controls/Icon';
 import {NameText, Text} from '../../ui/controls/Text';
 import {Touchable} from '../../ui/controls/Touchable';
-import {PlateBanner} from '../../ui/layout/Banner';
 import {Card, Divider} from '../../ui/layout/Card';
 import {Column, Row} from '../../ui/layout/flex';
 import {SPACING, useIsLargeText} from '../../ui/theme';
+import {ChangeStatusList} from './ChangeStatusList';
 import {ComparisonTable} from './ComparisonTable';
 
 type RecordProps = {finding: Finding; queries: WorkspaceQueries};
-
-function DecisionFooter({finding: {entityType, id, name}, queries}: RecordProps): ReactNode {
-  const navigation = useAppNavigation();
-  const decisions = listEntityChanges(entityType, id, queries).map(change =>
-    findChangeDecision(change, queries),
-  );
-  const [decision] = decisions;
-
-  if (decision && decisions.every(otherDecision => otherDecision === decision)) {
-    return (
-      <Row justify="space-between" style={styles.footer}>
-        <DispositionBadge disposition={decision.disposition} />
-        <LinkButton
-          label="Open decision"
-          accessibilityLabel={`Open decision for ${name}`}
-          onPress={() => navigation.navigate('DecisionEditor', {recordId: decision.id})}
-        />
-      </Row>
-    );
-  }
-  return (
-    <Row justify="space-between" style={styles.footer}>
-      <Text variant="secondary" color="muted" isCompact>
-        {decisions.some(Boolean) ? 'Decisions differ' : 'Undecided'}
-      </Text>
-      <LinkButton
-        label="Log decision"
-        accessibilityLabel={`Log decision for ${name}`}
-        onPress={() => navigation.navigate('DecisionEditor', {entity: {entityType, entityId: id}})}
-      />
-    </Row>
-  );
-}
 
 export function ComparisonCard({
   finding,
@@ -67,7 +27,7 @@ export function ComparisonCard({
 }: RecordProps & {showsAllRows: boolean}): ReactNode {
   const navigation = useAppNavigation();
   const isLargeText = useIsLargeText();
-  const {currentRisk, proposedRisk, rows, blockers} = useMemo(
+  const {currentRisk, proposedRisk, proposedAlerts, rows} = useMemo(
     () => compareRecord(finding, queries, queries.getAssumptions()),
     [finding, queries],
   );
@@ -75,6 +35,7 @@ export function ComparisonCard({
     () => (showsAllRows ? rows : filterChangedRows(rows)),
     [rows, showsAllRows],
   );
+  const states = listRecordStates({entityType: finding.entityType, entityId: finding.id}, queries);
   const needsData = finding.alerts.includes('needsData');
 
   function openEditor(): void {
@@ -100,7 +61,7 @@ export function ComparisonCard({
           <RiskChange
             currentScore={currentRisk.score}
             proposedScore={proposedRisk.score}
-            hasAlerts={needsData}
+            hasAlerts={needsData || proposedAlerts.length > 0}
           />
         </Row>
       </Touchable>
@@ -114,22 +75,18 @@ export function ComparisonCard({
       >
         <ComparisonTable rows={visibleRows} />
       </Touchable>
-      {blockers.map(blocker => (
-        <View key={blocker} style={styles.banner}>
-          <PlateBanner
-            tone="critical"
-            title={CHANGE_BLOCKER_DETAILS[blocker].label}
-            message="Left out of the change plan."
-            plateId={CHANGE_BLOCKER_DETAILS[blocker].plateId}
-          />
-        </View>
-      ))}
-      {isChangedRecord(finding, queries) && (
+      {states.length > 0 && proposedAlerts.length > 0 && (
         <>
           <Divider />
-          <DecisionFooter finding={finding} queries={queries} />
+          <ProposedAlerts alerts={proposedAlerts} style={styles.title} />
         </>
       )}
+      {states.some(({blocker}) => blocker !== null) && (
+        <Column gap="sm" style={styles.banner}>
+          <ExclusionBanners states={states} />
+        </Column>
+      )}
+      <ChangeStatusList finding={finding} states={states} lookup={queries} />
     </Card>
   );
 }
@@ -139,5 +96,4 @@ const styles = StyleSheet.create({
   wideName: {minWidth: '80%'},
   table: {minHeight: 0},
   banner: {paddingHorizontal: SPACING.sm, paddingBottom: SPACING.sm},
-  footer: {paddingHorizontal: SPACING.md},
 });

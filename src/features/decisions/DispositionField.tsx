@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import type {Disposition} from '../../domain/schemas';
-import {DISPOSITION_LABELS} from '../../presentation/decisions/decisionText';
-import {DISPOSITION_STYLES} from '../../records/DispositionBadge';
+import {STATUS_TEXTS} from '../../presentation/decisions/decisionText';
+import {STATUS_ICONS} from '../../records/StatusBadge';
 import {Icon} from '../../ui/controls/Icon';
 import {Text} from '../../ui/controls/Text';
 import {Touchable} from '../../ui/controls/Touchable';
@@ -25,14 +25,14 @@ export function DispositionField({value, hint, onChange}: DispositionFieldProps)
     <Field label="Disposition" hint={hint}>
       <Row role="radiogroup" aria-label="Disposition" gap="sm" isWrapping>
         {DISPOSITIONS.map(disposition => {
-          const {tone, icon} = DISPOSITION_STYLES[disposition];
+          const {label, tone} = STATUS_TEXTS[disposition];
           const {text, background} = colors.tones[tone];
           const isSelected = disposition === value;
           return (
             <Touchable
               key={disposition}
               role="radio"
-              aria-label={DISPOSITION_LABELS[disposition]}
+              aria-label={label}
               aria-checked={isSelected}
               onPress={() => onChange(disposition)}
               style={[
@@ -40,13 +40,17 @@ export function DispositionField({value, hint, onChange}: DispositionFieldProps)
                 isSelected && {borderColor: text, backgroundColor: background},
               ]}
             >
-              <Icon icon={icon} size={16} color={isSelected ? tone : 'muted'} />
+              <Icon
+                icon={STATUS_ICONS[disposition]}
+                size={16}
+                color={isSelected ? tone : 'muted'}
+              />
               <Text
                 variant={isSelected ? 'bodyStrong' : 'body'}
                 color={isSelected ? tone : 'default'}
                 isCompact
               >
-                {DISPOSITION_LABELS[disposition]}
+                {label}
               </Text>
             </Touchable>
           );

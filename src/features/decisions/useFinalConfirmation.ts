@@ -2,7 +2,7 @@ import type {Disposition} from '../../domain/schemas';
 import {formatCount} from '../../presentation/formatting';
 import {useConfirmation} from '../../ui/overlays/ConfirmationProvider';
 
-const FINAL_ACTIONS = {
+export const FINAL_ACTIONS = {
   accepted: {
     label: 'Accept',
     variant: 'primary',

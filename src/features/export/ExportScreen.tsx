@@ -32,7 +32,7 @@ export function ExportScreen(): ReactNode {
   const {startExport, progress} = useExport();
   const [selectedKinds, setSelectedKinds] = useState(DEFAULT_KINDS);
   const descriptions = useMemo(
-    () => describeArtifacts(buildChangePlan(queries.getResidentData())),
+    () => describeArtifacts(buildChangePlan(queries.getResidentData(), queries)),
     [queries],
   );
 

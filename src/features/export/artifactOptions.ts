@@ -3,8 +3,8 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Terminal from 'lucide-react-native/icons/terminal';
-import {isRunnableChange} from '../../domain/decisions/changePlan';
-import type {PlannedChange} from '../../domain/decisions/changePlan';
+import {isRuledOut, isRunnable} from '../../domain/decisions/changeStatus';
+import type {ChangeState} from '../../domain/decisions/changeStatus';
 import type {ArtifactKind} from '../../exporters/artifacts';
 import {formatCount, formatNumber} from '../../presentation/formatting';
 import type {IconComponent} from '../../ui/controls/Icon';
@@ -17,21 +17,21 @@ export const ARTIFACT_OPTIONS: Record<ArtifactKind, {title: string; icon: IconCo
   runbook: {title: 'Runbook', icon: Terminal},
 };
 
-function describePartitionPlan(changes: readonly PlannedChange[]): string {
-  const partitionChanges = changes.filter(({field}) => field === 'partitions');
+function describePartitionPlan(changes: readonly ChangeState[]): string {
+  const partitionChanges = changes.filter(({change}) => change.field === 'partitions');
   if (partitionChanges.length === 0) {
     return 'No partition changes';
   }
-  const excludedCount = partitionChanges.filter(change => change.exclusion !== null).length;
+  const excludedCount = partitionChanges.filter(isRuledOut).length;
   const increases = formatCount(partitionChanges.length - excludedCount, 'increase');
   return excludedCount === 0 ? increases : `${increases} · ${formatNumber(excludedCount)} excluded`;
 }
 
 /** Returns the line below each file's title, which says what the file will contain. */
-export function describeArtifacts(changes: readonly PlannedChange[]): Record<ArtifactKind, string> {
-  const topicChanges = changes.filter(({entityType}) => entityType === 'topic');
-  const topicCount = new Set(topicChanges.map(({entityId}) => entityId)).size;
-  const acceptedCount = changes.filter(isRunnableChange).length;
+export function describeArtifacts(changes: readonly ChangeState[]): Record<ArtifactKind, string> {
+  const topicChanges = changes.filter(({change}) => change.entityType === 'topic');
+  const topicCount = new Set(topicChanges.map(({change}) => change.entityId)).size;
+  const acceptedCount = changes.filter(isRunnable).length;
   return {
     report: 'Review, comparison and decision log',
     workspaceJson: 'A full copy that you can import again',

@@ -5,7 +5,7 @@ import type {Artifact, ArtifactKind} from '../../exporters/artifacts';
 import {createExportSource} from '../../exporters/exportSource';
 import type {ExportSource} from '../../exporters/exportSource';
 import {ExportTooLargeError} from '../../exporters/ExportTooLargeError';
-import {buildArtifact, bundleArtifacts} from '../../exporters/packet';
+import {buildArtifact, bundleArtifacts, listRunbookAttachments} from '../../exporters/packet';
 import {formatBytes} from '../../presentation/formatting';
 import {useServices} from '../../services/ServicesContext';
 import {useWorkspaceStore} from '../../store/hooks';
@@ -55,6 +55,9 @@ export function useExport(): ExportController {
       const fraction = (artifacts.length + 1) / (kinds.length + 1);
       await reportProgress(`Creating ${ARTIFACT_OPTIONS[kind].title}…`, fraction);
       artifacts.push(await buildArtifact(kind, source, html => pdfService.renderPdf(html)));
+      if (kind === 'runbook') {
+        artifacts.push(...listRunbookAttachments(source));
+      }
       // Leaving the screen cancels the export, so that no system sheet opens over another screen.
       if (!navigation.isFocused()) {
         return;

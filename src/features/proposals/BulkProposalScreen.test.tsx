@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {buildTopic} from '../../../test/support/builders';
-import {buildTopics} from '../../../test/support/decisionBuilders';
+import {buildAssumptions, buildTopic} from '../../../test/support/builders';
+import {buildChange, buildDecisionOn, buildTopics} from '../../../test/support/decisionBuilders';
 import {
   enterText,
   failNextWrite,
@@ -39,6 +39,22 @@ test('says which topics are left out when there is nothing to propose', async ()
       'Left out: 1 topic with a proposal already and 1 topic internal to Kafka.',
     ),
   ).toBeOnTheScreen();
+});
+
+test('offers to resize a proposal that growth has made too small, and names its decision', async () => {
+  const proposalOrigins = [{field: 'partitions', proposedValue: 8, groupRecordId: null}];
+  const records = {
+    topics: [buildTopic({partitions: 6, proposedPartitions: 8, proposalOrigins})],
+    assumptions: buildAssumptions({growthPercent: 50}),
+    decisions: [buildDecisionOn([buildChange('partitions', 6, 8)], {title: 'Prepare'})],
+  };
+  await renderWorkspace(records, 'More');
+  await pressButton('Propose capacity');
+  await screen.findByText('Partitions 6 → 11 instead of 8\nAffects “Prepare”');
+
+  await pressButton('Resize for 1 topic');
+
+  expect(await screen.findByLabelText(/^Partitions: current 6, proposed 11/)).toBeOnTheScreen();
 });
 
 test('saving opens Compare with the selected topics', async () => {

@@ -2,11 +2,13 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {useAppNavigation} from '../../app/routes';
+import type {AssumptionValues} from '../../domain/schemas';
 import {formatCount, formatNumber} from '../../presentation/formatting';
 import {ENTITY_ICONS} from '../../records/entityIcons';
 import {NoRecordsState} from '../../records/NoRecordsState';
 import {useWorkspaceQueries} from '../../store/hooks';
 import {Button} from '../../ui/controls/Button';
+import {SegmentedControl} from '../../ui/controls/SegmentedControl';
 import {CardSegment} from '../../ui/layout/Card';
 import {EmptyState} from '../../ui/layout/EmptyState';
 import {Column} from '../../ui/layout/flex';
@@ -16,9 +18,13 @@ import {Screen} from '../../ui/layout/Screen';
 import {Section} from '../../ui/layout/Section';
 import {VirtualList} from '../../ui/layout/VirtualList';
 import {SPACING} from '../../ui/theme';
+import type {BulkAction} from './bulkItems';
 import {ProposalSummary} from './ProposalSummary';
-import {describeSkippedTopics, describeTopicProposal} from './proposalText';
+import {BULK_ACTION_TEXTS, describeBulkItem, describeSkippedTopics} from './proposalText';
 import {useBulkProposal} from './useBulkProposal';
+import type {BulkProposalForm} from './useBulkProposal';
+
+const BULK_ACTIONS: readonly BulkAction[] = ['propose', 'resize', 'withdraw'];
 
 function NothingToProposeState({
   growthPercent,
@@ -48,59 +54,111 @@ function NothingToProposeState({
   );
 }
 
+function NoItemsState({
+  form,
+  growthPercent,
+}: {
+  form: BulkProposalForm;
+  growthPercent: number;
+}): ReactNode {
+  switch (form.action) {
+    case 'propose':
+      return (
+        <NothingToProposeState
+          growthPercent={growthPercent}
+          skippedText={describeSkippedTopics(form.skippedCounts)}
+        />
+      );
+    case 'resize':
+      return (
+        <EmptyState
+          icon={CheckCheck}
+          tone="neutral"
+          title="Nothing to resize"
+          message={`Every undecided proposal fits ${formatNumber(growthPercent)}% growth.`}
+        />
+      );
+    case 'withdraw':
+      return (
+        <EmptyState
+          icon={CheckCheck}
+          tone="neutral"
+          title="Nothing to withdraw"
+          message="No proposal for capacity is undecided."
+        />
+      );
+  }
+}
+
+function ItemList({
+  form,
+  assumptions,
+}: {
+  form: BulkProposalForm;
+  assumptions: AssumptionValues;
+}): ReactNode {
+  const {items, selectedItems} = form;
+  const areAllSelected = selectedItems.length === items.length;
+  const listHeader = (
+    <Column gap="md" style={styles.listHeader}>
+      <ProposalSummary form={form} assumptions={assumptions} />
+      <Section
+        title={`${formatNumber(selectedItems.length)} of ${formatNumber(items.length)} selected`}
+        action={{
+          label: areAllSelected ? 'Deselect all' : 'Select all',
+          onPress: () => form.setSelected(items, !areAllSelected),
+        }}
+      />
+    </Column>
+  );
+  return (
+    <VirtualList
+      data={items}
+      keyExtractor={item => item.topic.id}
+      scrollResetKey={form.action}
+      ListHeaderComponent={listHeader}
+      renderItem={({item, index}) => (
+        <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>
+          <CheckboxRow
+            title={item.topic.name}
+            isName
+            description={describeBulkItem(item)}
+            isChecked={form.isSelected(item)}
+            onChange={isChecked => form.setSelected([item], isChecked)}
+          />
+        </CardSegment>
+      )}
+    />
+  );
+}
+
 export function BulkProposalScreen(): ReactNode {
   const queries = useWorkspaceQueries();
   const assumptions = queries.getAssumptions();
   const form = useBulkProposal(queries);
-  const {proposals, skippedCounts, selectedCount} = form;
+  const hasItems = form.items.length > 0;
+  const selectedCount = form.selectedItems.length;
   const header = <Header title="Propose capacity" overline={queries.getWorkspace().name} />;
 
-  if (proposals.length === 0) {
+  if (queries.listTopicFindings().length === 0) {
     return (
       <Screen header={header}>
-        {queries.listTopicFindings().length === 0 ? (
-          <NoRecordsState
-            entityType="topic"
-            icon={ENTITY_ICONS.topic}
-            title="No topics yet"
-            message="Import topics with their peak throughput to see which need more partitions or replicas."
-          />
-        ) : (
-          <NothingToProposeState
-            growthPercent={assumptions.growthPercent}
-            skippedText={describeSkippedTopics(skippedCounts)}
-          />
-        )}
+        <NoRecordsState
+          entityType="topic"
+          icon={ENTITY_ICONS.topic}
+          title="No topics yet"
+          message="Import topics with their peak throughput to see which need more partitions or replicas."
+        />
       </Screen>
     );
   }
 
-  const listHeader = (
-    <Column gap="md" style={styles.listHeader}>
-      <ProposalSummary
-        proposals={proposals}
-        skippedCounts={skippedCounts}
-        assumptions={assumptions}
-        logsDecisions={form.logsDecisions}
-        onLogsDecisionsChange={form.setLogsDecisions}
-      />
-      <Section
-        title={`${formatNumber(selectedCount)} of ${formatNumber(proposals.length)} selected`}
-        action={
-          selectedCount === proposals.length
-            ? {label: 'Deselect all', onPress: form.deselectAll}
-            : {label: 'Select all', onPress: form.selectAll}
-        }
-      />
-    </Column>
-  );
-
-  const footer = (
+  const footer = hasItems && (
     <Button
       label={
         selectedCount === 0
           ? 'Select a topic'
-          : `Propose for ${formatCount(selectedCount, 'topic')}`
+          : `${BULK_ACTION_TEXTS[form.action].label} for ${formatCount(selectedCount, 'topic')}`
       }
       isDisabled={selectedCount === 0}
       isLoading={form.isSaving}
@@ -110,24 +168,26 @@ export function BulkProposalScreen(): ReactNode {
 
   return (
     <Screen header={header} footer={footer}>
-      <VirtualList
-        data={proposals}
-        keyExtractor={proposal => proposal.topic.id}
-        ListHeaderComponent={listHeader}
-        renderItem={({item, index}) => (
-          <CardSegment isFirst={index === 0} isLast={index === proposals.length - 1}>
-            <CheckboxRow
-              title={item.topic.name}
-              isName
-              description={describeTopicProposal(item)}
-              isChecked={!form.deselectedIds.has(item.topic.id)}
-              onChange={() => form.toggleTopic(item.topic.id)}
-            />
-          </CardSegment>
-        )}
-      />
+      {(form.itemsByAction.withdraw.length > 0 || form.action !== 'propose') && (
+        <Column style={styles.actions}>
+          <SegmentedControl<BulkAction>
+            label="Bulk action"
+            options={BULK_ACTIONS.map(value => ({value, label: BULK_ACTION_TEXTS[value].label}))}
+            value={form.action}
+            onChange={form.setAction}
+          />
+        </Column>
+      )}
+      {hasItems ? (
+        <ItemList form={form} assumptions={assumptions} />
+      ) : (
+        <NoItemsState form={form} growthPercent={assumptions.growthPercent} />
+      )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({listHeader: {paddingTop: SPACING.xs}});
+const styles = StyleSheet.create({
+  actions: {paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.sm},
+  listHeader: {paddingTop: SPACING.xs},
+});

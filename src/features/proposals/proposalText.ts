@@ -1,5 +1,7 @@
 import type {BulkProposal, SkipReason, TopicProposal} from '../../domain/capacity/bulkProposal';
 import {calculateMovedKeyFraction} from '../../domain/capacity/capacity';
+import type {ProposalRevision} from '../../domain/capacity/proposalRevisions';
+import {getChangeText} from '../../presentation/decisions/changeText';
 import {
   formatCount,
   formatList,
@@ -7,6 +9,50 @@ import {
   formatOptionalNumber,
   formatPercent,
 } from '../../presentation/formatting';
+import type {BulkAction, BulkItem} from './bulkItems';
+
+type BulkActionText = {
+  label: string;
+  pastTense: string;
+  /** Follow the number of topics, in the singular and the plural. */
+  headings: [string, string];
+  decisionEffect: string;
+};
+
+export const BULK_ACTION_TEXTS: Record<BulkAction, BulkActionText> = {
+  propose: {
+    label: 'Propose',
+    pastTense: 'Proposed',
+    headings: ['topic needs capacity', 'topics need capacity'],
+    decisionEffect: 'Each is named below, and will include the new change.',
+  },
+  resize: {
+    label: 'Resize',
+    pastTense: 'Resized',
+    headings: ['proposal no longer fits', 'proposals no longer fit'],
+    decisionEffect: 'Each is named below, and will follow the new value.',
+  },
+  withdraw: {
+    label: 'Withdraw',
+    pastTense: 'Withdrew',
+    headings: ['proposal can be withdrawn', 'proposals can be withdrawn'],
+    decisionEffect: 'Each is named below, and stays in the log without the change.',
+  },
+};
+
+export function describeRevision({edits, isOwnProposal}: ProposalRevision): string {
+  const lines = edits.map(({change: {field, currentValue, proposedValue}, revisedValue}) => {
+    const prefix = `${getChangeText(field).label} ${formatOptionalNumber(currentValue)} →`;
+    return revisedValue === null
+      ? `Withdraws: ${prefix} ${formatNumber(proposedValue)}`
+      : `${prefix} ${formatNumber(revisedValue)} instead of ${formatNumber(proposedValue)}`;
+  });
+  return lines.concat(isOwnProposal ? [] : 'Typed or imported, not proposed here').join('\n');
+}
+
+export function describeBulkItem({describeEdits, decisions}: BulkItem): string {
+  return [describeEdits(), ...decisions.map(({title}) => `Affects “${title}”`)].join('\n');
+}
 
 const SKIP_REASON_TEXTS: {reason: SkipReason; text: string}[] = [
   {reason: 'existingProposal', text: 'with a proposal already'},

@@ -2,7 +2,7 @@ import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {listGroupChanges, listTopicChanges} from '../../domain/decisions/entityChanges';
+import {listChanges} from '../../domain/decisions/entityChanges';
 import type {Finding} from '../../domain/findings/findings';
 import type {Assumptions} from '../../domain/schemas';
 import {ALERT_DETAILS, RISK_BAND_LABELS} from '../../presentation/findings/findingLabels';
@@ -38,10 +38,10 @@ export function FindingRow({finding, assumptions, onPress}: FindingRowProps): Re
   const ownerText = finding.owner || 'No owner';
   const sourceText = evidenceCount > 0 ? ` · ${formatCount(evidenceCount, 'source')}` : '';
   const assumptionsText = describeAssumptionsUsed(finding, assumptions);
-  const changes =
-    finding.entityType === 'topic'
-      ? listTopicChanges(finding.topic)
-      : listGroupChanges(finding.group);
+  const changes = listChanges(
+    finding.entityType,
+    finding.entityType === 'topic' ? finding.topic : finding.group,
+  );
   const details: Detail[] = [
     {icon: ENTITY_ICONS[entityType], text: ownerText + sourceText, color: 'muted'},
     {icon: SlidersHorizontal, text: assumptionsText, color: 'muted'},

@@ -1,17 +1,9 @@
+import {clearRedundantProposals} from '../../domain/decisions/entityChanges';
 import type {ConsumerGroup, Subscription, Topic} from '../../domain/schemas';
 import {isPlanningFile} from '../validateRecords';
 import type {PlanContext} from './types';
 
 type FieldValues = Record<string, unknown>;
-
-/** `isUsuallyIncrease` gives the direction of a proposal whose current value was unknown. */
-const PROPOSALS = [
-  {field: 'partitions', proposedField: 'proposedPartitions', isUsuallyIncrease: true},
-  {field: 'replicationFactor', proposedField: 'proposedReplicationFactor', isUsuallyIncrease: true},
-  {field: 'consumers', proposedField: 'proposedConsumers', isUsuallyIncrease: true},
-  {field: 'perConsumerRate', proposedField: 'proposedPerConsumerRate', isUsuallyIncrease: true},
-  {field: 'produceRate', proposedField: 'proposedProduceRate', isUsuallyIncrease: false},
-];
 
 /** The value that an empty cell stands for, where it is not null. */
 const EMPTY_VALUES: FieldValues = {owner: '', notes: '', assignor: 'range'};
@@ -44,24 +36,6 @@ export function createPatch<Row extends Topic | ConsumerGroup | Subscription>(
   return patch as Partial<Row>;
 }
 
-/** Clears each proposal of `record` that equals its current value, or is an increase now passed. */
-export function clearReachedProposals(record: FieldValues, stored?: FieldValues): void {
-  PROPOSALS.forEach(({field, proposedField, isUsuallyIncrease}) => {
-    const proposedValue = record[proposedField];
-    const currentValue = record[field];
-    if (typeof proposedValue !== 'number' || typeof currentValue !== 'number') {
-      return;
-    }
-    const storedValue = stored?.[field];
-    const wasIncrease =
-      proposedValue === stored?.[proposedField] &&
-      (typeof storedValue === 'number' ? proposedValue > storedValue : isUsuallyIncrease);
-    if (currentValue === proposedValue || (wasIncrease && currentValue > proposedValue)) {
-      record[proposedField] = null;
-    }
-  });
-}
-
 function isEqualValue(left: unknown, right: unknown): boolean {
   return (
     left === right || (typeof left === 'object' && JSON.stringify(left) === JSON.stringify(right))
@@ -73,8 +47,8 @@ export function applyPatch<Row extends Topic | ConsumerGroup>(
   stored: Row,
   patch: Partial<Row>,
 ): Row {
-  const record = Object.assign({}, stored, patch);
-  clearReachedProposals(record, stored);
+  const entityType = 'groupId' in stored ? 'group' : 'topic';
+  const record = clearRedundantProposals<Row>(entityType, Object.assign({}, stored, patch));
   for (const field in patch) {
     if (!isEqualValue(record[field], stored[field])) {
       return record;

@@ -1,3 +1,4 @@
+import {clearRedundantProposals} from '../../domain/decisions/entityChanges';
 import {createTopic} from '../../domain/schemas';
 import type {Topic} from '../../domain/schemas';
 import {formatNumber} from '../../presentation/formatting';
@@ -7,7 +8,7 @@ import type {ParsedTopic, RowError} from '../types';
 import {createRowError} from '../validateRecords';
 import type {FieldError} from '../validateRecords';
 import {createNewDraft, createStoredDraft, updateDraft} from './drafts';
-import {applyPatch, clearReachedProposals, createPatch} from './mergeFields';
+import {applyPatch, createPatch} from './mergeFields';
 import type {Draft, PlanContext} from './types';
 
 type TopicPlan = {
@@ -56,8 +57,7 @@ function createImportedTopic(row: ParsedTopic, context: PlanContext): Topic {
   const topic = createTopic(row as ParsedTopic & Topic);
   topic.id = context.createId();
   topic.workspaceId = context.workspaceId;
-  clearReachedProposals(topic);
-  return topic;
+  return clearRedundantProposals('topic', topic);
 }
 
 /** Applies the input's topic rows to drafts of `storedTopics`. */

@@ -1,5 +1,6 @@
 import {isOwnerMissing} from '../../domain/decisions/decisionRules';
-import {isFinalDisposition} from '../../domain/decisions/decisionStatus';
+import {isFinalDisposition, listHeldChanges} from '../../domain/decisions/decisionStatus';
+import {getChangeKey} from '../../domain/decisions/entityChanges';
 import type {Decision} from '../../domain/schemas';
 import {ON_DEMAND_TABLE_IDS, TABLE_IDS} from '../../domain/workspace/tables';
 import type {StoredRecord} from '../../domain/workspace/tables';
@@ -81,7 +82,10 @@ function findDecisionViolation(decisions: readonly Decision[]): string | undefin
       return `The decision "${title}" has an incomplete link to a topic or group.`;
     }
   }
-  return undefined;
+  const heldKeys = decisions.flatMap(listHeldChanges).map(getChangeKey);
+  return new Set(heldKeys).size < heldKeys.length
+    ? 'Two decisions are in force on the same change.'
+    : undefined;
 }
 
 /** Checks the constraints that span fields or records, which the record schemas do not cover. */

@@ -1,6 +1,7 @@
 import {visitItems} from '../../tasks/passes';
 import {scaleProgress} from '../../tasks/runTask';
 import type {RecordMigration} from '../types';
+import {migrateDecisions} from './migrateDecisions';
 import {migrateGroups} from './migrateGroups';
 import {migrateTopic} from './migrateTopic';
 import {VERSION_1_SCHEMAS} from './schemas';
@@ -21,16 +22,15 @@ export const VERSION_1_MIGRATION: RecordMigration = {
     const evidenceMigration = visitItems(tables.evidence, entry =>
       evidence.push({...entry, entityId: getEntityId(entry.entityId), isPinned: true}),
     );
-    yield* scaleProgress(evidenceMigration, 0.5, 1);
-    const decisions = tables.decisions.map(decision => ({
-      ...decision,
-      entityId: decision.entityId && getEntityId(decision.entityId),
-      decidedChanges:
-        decision.decidedChanges?.map(change => ({
-          ...change,
-          entityId: getEntityId(change.entityId),
-        })) ?? null,
-    }));
-    return {...tables, topics: tables.topics.map(migrateTopic), groups, evidence, decisions};
+    yield* scaleProgress(evidenceMigration, 0.5, 0.7);
+    const {decisions, originsByTopicId} = yield* scaleProgress(
+      migrateDecisions(tables, groupsByRecordId),
+      0.7,
+      1,
+    );
+    const topics = tables.topics.map(topic =>
+      Object.assign(migrateTopic(topic), {proposalOrigins: originsByTopicId.get(topic.id) ?? []}),
+    );
+    return {...tables, topics, groups, evidence, decisions};
   },
 };

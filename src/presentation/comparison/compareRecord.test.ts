@@ -52,10 +52,11 @@ describe('a topic', () => {
     expect(comparison).toMatchObject({currentRisk: {score: 0}, proposedRisk: {score: 15}});
   });
 
-  test('reports a partition decrease as a blocker', () => {
-    const comparison = compareDefaultRecord('topic-1', {topic: {proposedPartitions: 4}});
+  test('has a row for a proposed retention, which changes its disk', () => {
+    const comparison = compareDefaultRecord('topic-1', {topic: {proposedRetentionHours: 72}});
 
-    expect(comparison.blockers).toEqual(['partitionDecrease']);
+    expect(findCells(comparison, 'Retention')).toEqual(['7 d', '3 d', '−4 d']);
+    expect(findCells(comparison, 'Disk at peak, TB')).toEqual(['90.72', '38.88', '−51.84']);
   });
 });
 
@@ -79,6 +80,26 @@ describe('a group', () => {
     });
 
     expect(comparison).toMatchObject({currentRisk: {score: 80}, proposedRisk: {score: 30}});
+  });
+
+  test('has the alert of a proposal that scores 0 but drains in 9 hours', () => {
+    const comparison = compareDefaultRecord('group-1', {
+      topic: {partitions: 6, proposedPartitions: 11},
+      group: {consumers: 10, perConsumerRate: 200, lag: 1_800_000},
+    });
+
+    expect(comparison).toMatchObject({
+      proposedRisk: {score: 0},
+      proposedAlerts: ['slowestConsumerOverTarget'],
+    });
+  });
+
+  test('shows a small rate in its own unit', () => {
+    const comparison = compareDefaultRecord('group-1', {
+      group: {produceRate: 1, proposedProduceRate: 10 / 3_600},
+    });
+
+    expect(findCells(comparison, 'Produce rate').slice(0, 2)).toEqual(['1 msgs/s', '10 msgs/h']);
   });
 
   test('keeps an unchanged drain time among its changed rows', () => {

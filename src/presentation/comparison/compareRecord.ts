@@ -1,21 +1,28 @@
 import {calculateDiskBytes, calculateHeadroom} from '../../domain/capacity/capacity';
-import {listChangeBlockers} from '../../domain/decisions/changeBlockers';
-import type {ChangeBlocker} from '../../domain/decisions/changeBlockers';
-import {listGroupChanges, listTopicChanges} from '../../domain/decisions/entityChanges';
+import {findMovedKeyFraction} from '../../domain/decisions/changeDirection';
+import {
+  listChanges,
+  listEntityChanges,
+  listUpstreamChanges,
+} from '../../domain/decisions/entityChanges';
+import {listGroupAlerts, listTopicAlerts} from '../../domain/findings/alerts';
+import type {Alert} from '../../domain/findings/alerts';
 import type {Finding, GroupFinding} from '../../domain/findings/findings';
 import {calculateGroupRisk, calculateTopicRisk} from '../../domain/findings/risk';
 import type {Risk} from '../../domain/findings/risk';
 import {summarizeRecovery} from '../../domain/recovery/summarizeRecovery';
-import type {AssumptionValues, Topic} from '../../domain/schemas';
-import {getGroupProduceRate, listLinkedTopics} from '../../domain/workspace/subscriptions';
+import {createTopic} from '../../domain/schemas';
+import type {AssumptionValues, Change, ChangeField, Topic} from '../../domain/schemas';
+import {getGroupProduceRate} from '../../domain/workspace/subscriptions';
 import type {EntityLookup} from '../../domain/workspace/workspaceData';
 import {
+  createChangeRow,
   createDiskRow,
   createDrainRow,
   createFieldRow,
   createHeadroomRow,
   createMovedKeysRow,
-  createNumberRow,
+  getChangeLabel,
 } from './comparisonRows';
 import type {ComparisonRow} from './comparisonRows';
 
@@ -23,86 +30,115 @@ export type RecordComparison = {
   /** Ignores every proposal, unlike the score in Review. */
   currentRisk: Risk;
   proposedRisk: Risk;
+  proposedAlerts: readonly Alert[];
   rows: ComparisonRow[];
-  blockers: ChangeBlocker[];
 };
 
-function hasPartitionIncrease(topic: Topic): topic is Topic & {proposedPartitions: number} {
-  return topic.proposedPartitions !== null && topic.proposedPartitions > topic.partitions;
+/** Returns `topic` with its proposed values as the current ones. */
+export function applyTopicProposals(topic: Topic): Topic {
+  // `createTopic` copies faster than an object spread on Hermes.
+  const result = createTopic(topic);
+  result.partitions = topic.proposedPartitions ?? topic.partitions;
+  result.replicationFactor = topic.proposedReplicationFactor ?? topic.replicationFactor;
+  result.retentionHours = topic.proposedRetentionHours ?? topic.retentionHours;
+  result.retentionBytes = topic.proposedRetentionBytes ?? topic.retentionBytes;
+  return result;
+}
+
+/** Returns a row for each of `currentValues`, changed or not, and for every other change. */
+function listFieldRows(
+  currentValues: [ChangeField, number | null][],
+  changes: readonly Change[],
+): ComparisonRow[] {
+  const rowsByField = new Map(
+    currentValues.map(([field, value]) => [field, createFieldRow(field, value)]),
+  );
+  changes.forEach(change => rowsByField.set(change.field, createChangeRow(change)));
+  return Array.from(rowsByField.values());
+}
+
+function listMovedKeysRows(change: Change): ComparisonRow[] {
+  const fraction = findMovedKeyFraction(change);
+  return fraction === null ? [] : [createMovedKeysRow(fraction)];
 }
 
 function compareTopic(topic: Topic, assumptions: AssumptionValues): RecordComparison {
-  const partitionCount = topic.proposedPartitions ?? topic.partitions;
-  const replicationFactor = topic.proposedReplicationFactor ?? topic.replicationFactor;
+  const {growthPercent} = assumptions;
+  const proposed = applyTopicProposals(topic);
+  const changes = listChanges('topic', topic);
   const rows = [
-    createFieldRow('partitions', topic.partitions, partitionCount),
-    createFieldRow('replicationFactor', topic.replicationFactor, replicationFactor),
+    ...listFieldRows(
+      [
+        ['partitions', topic.partitions],
+        ['replicationFactor', topic.replicationFactor],
+      ],
+      changes,
+    ),
     createHeadroomRow(
       calculateHeadroom(topic.peakMBps, topic.partitions, assumptions),
-      calculateHeadroom(topic.peakMBps, partitionCount, assumptions),
+      calculateHeadroom(topic.peakMBps, proposed.partitions, assumptions),
+      growthPercent,
     ),
     createDiskRow(
       calculateDiskBytes(topic, topic.replicationFactor, assumptions),
-      calculateDiskBytes(topic, replicationFactor, assumptions),
+      calculateDiskBytes(proposed, proposed.replicationFactor, assumptions),
+      growthPercent,
     ),
+    ...changes.flatMap(listMovedKeysRows),
   ];
-  if (hasPartitionIncrease(topic)) {
-    rows.push(createMovedKeysRow(topic.partitions, partitionCount));
-  }
   return {
     currentRisk: calculateTopicRisk(topic, assumptions, 'current'),
     proposedRisk: calculateTopicRisk(topic, assumptions, 'proposed'),
+    proposedAlerts: listTopicAlerts(proposed, false),
     rows,
-    blockers: listChangeBlockers(listTopicChanges(topic), topic),
   };
 }
 
 function compareGroup(
-  {group, recovery, risk}: GroupFinding,
+  {id, recovery, risk, ...finding}: GroupFinding,
   lookup: EntityLookup,
   assumptions: AssumptionValues,
 ): RecordComparison {
+  const group = lookup.getGroup(id) ?? finding.group;
   const proposedRecovery = summarizeRecovery(group, lookup, assumptions, 'proposed');
   const rows = [
-    createFieldRow('consumers', group.consumers, group.proposedConsumers),
-    createFieldRow('perConsumerRate', group.perConsumerRate, group.proposedPerConsumerRate),
-    createFieldRow('produceRate', getGroupProduceRate(group), group.proposedProduceRate),
+    ...listFieldRows(
+      [
+        ['consumers', group.consumers],
+        ['perConsumerRate', group.perConsumerRate],
+        ['produceRate', getGroupProduceRate(group)],
+      ],
+      listChanges('group', group),
+    ),
+    ...listUpstreamChanges({entityType: 'group', entityId: id}, lookup).flatMap(change => [
+      {...createChangeRow(change), label: getChangeLabel(change, id)},
+      ...listMovedKeysRows(change),
+    ]),
+    createDrainRow(recovery.verdict, proposedRecovery.verdict),
   ];
-  const topic = listLinkedTopics(group, lookup).find(hasPartitionIncrease);
-  if (topic !== undefined) {
-    rows.push(
-      createNumberRow('partitions', 'Topic partitions', topic.partitions, topic.proposedPartitions),
-      createMovedKeysRow(topic.partitions, topic.proposedPartitions),
-    );
-  }
-  rows.push(createDrainRow(recovery, proposedRecovery));
   return {
     currentRisk: risk,
     proposedRisk: calculateGroupRisk(proposedRecovery, group.owner),
+    proposedAlerts: listGroupAlerts(group, proposedRecovery, false),
     rows,
-    blockers: [],
   };
 }
 
+/** The proposed scenario applies the proposals that the records of `lookup` have. */
 export function compareRecord(
   finding: Finding,
   lookup: EntityLookup,
   assumptions: AssumptionValues,
 ): RecordComparison {
   return finding.entityType === 'topic'
-    ? compareTopic(finding.topic, assumptions)
+    ? compareTopic(lookup.getTopic(finding.id) ?? finding.topic, assumptions)
     : compareGroup(finding, lookup, assumptions);
 }
 
-/** A partition increase changes the topic's groups too, because it changes their drain time. */
-export function isChangedRecord(finding: Finding, lookup: EntityLookup): boolean {
-  if (finding.entityType === 'topic') {
-    return listTopicChanges(finding.topic).length > 0;
-  }
-  return (
-    listLinkedTopics(finding.group, lookup).some(hasPartitionIncrease) ||
-    listGroupChanges(finding.group).length > 0
-  );
+/** A change to a topic that alters the recovery of its groups changes those too. */
+export function isChangedRecord({entityType, id}: Finding, lookup: EntityLookup): boolean {
+  const link = {entityType, entityId: id};
+  return listEntityChanges(link, lookup).length > 0 || listUpstreamChanges(link, lookup).length > 0;
 }
 
 /** Keeps an unchanged drain time too: it shows that the proposal does not speed up recovery. */

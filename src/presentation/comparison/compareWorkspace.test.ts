@@ -4,13 +4,18 @@ import {
   buildTopic,
   buildWorkspaceData,
 } from '../../../test/support/builders';
+import {addDecisions} from '../../../test/support/exportSources';
+import {createDecisionLookup} from '../../domain/decisions/decisionLookup';
 import {listWorkspaceFindings} from '../../domain/findings/workspaceFindings';
-import {createEntityLookup} from '../../domain/workspace/workspaceData';
 import {compareWorkspace} from './compareWorkspace';
 
 function compareRecords(records) {
   const data = buildWorkspaceData(records);
-  return compareWorkspace(listWorkspaceFindings(data), createEntityLookup(data), data.assumptions);
+  return compareWorkspace(
+    listWorkspaceFindings(data),
+    createDecisionLookup(data),
+    data.assumptions,
+  );
 }
 
 test.each([
@@ -55,6 +60,30 @@ test('a partition decrease does not lower the replica total', () => {
   const {totalRows} = compareRecords({topics: [buildTopic({proposedPartitions: 4})]});
 
   expect(totalRows[0]).toMatchObject({currentText: '24', proposedText: '24'});
+});
+
+test('the totals leave out a rejected change, and say so', () => {
+  const records = addDecisions(
+    {topics: [buildTopic({proposedPartitions: 16})]},
+    {disposition: 'rejected'},
+  );
+
+  const {totalRows, totalNotes} = compareRecords(records);
+
+  expect(totalRows[0]).toMatchObject({currentText: '24', proposedText: '24'});
+  expect(totalNotes).toContain('Leaves out 1 rejected or excluded change.');
+});
+
+test('the disk total names the growth that its current figure includes', () => {
+  const {totalRows} = compareRecords({
+    topics: [buildTopic()],
+    assumptions: buildAssumptions({growthPercent: 50}),
+  });
+
+  expect(totalRows[1]).toMatchObject({
+    label: 'Disk at peak with 50% growth, TB',
+    currentText: '136.08',
+  });
 });
 
 test('a total is unknown, not 0, when no topic has the figure', () => {

@@ -1,9 +1,11 @@
 import {calculateDiskBytes} from '../../domain/capacity/capacity';
+import {getChangeState, isRuledOut} from '../../domain/decisions/changeStatus';
+import type {DecisionLookup} from '../../domain/decisions/decisionLookup';
+import {clearProposals, listChanges} from '../../domain/decisions/entityChanges';
 import type {Finding} from '../../domain/findings/findings';
 import type {AssumptionValues} from '../../domain/schemas';
-import type {EntityLookup} from '../../domain/workspace/workspaceData';
 import {formatCount, formatNumber} from '../formatting';
-import {isChangedRecord} from './compareRecord';
+import {applyTopicProposals, isChangedRecord} from './compareRecord';
 import {createDiskRow, createNumberRow} from './comparisonRows';
 import type {ComparisonRow} from './comparisonRows';
 
@@ -18,7 +20,7 @@ export type WorkspaceComparison = {
 
 /** Sums over the same `topicCount` topics in both scenarios, so that the difference is real. */
 type Total = {current: number; proposed: number; topicCount: number};
-type Totals = {topicCount: number; replicas: Total; diskBytes: Total};
+type Totals = {topicCount: number; ruledOutCount: number; replicas: Total; diskBytes: Total};
 
 function addToTotal(total: Total, current: number | null, proposed: number | null): void {
   if (current !== null && proposed !== null) {
@@ -28,10 +30,15 @@ function addToTotal(total: Total, current: number | null, proposed: number | nul
   }
 }
 
-function calculateTotals(findings: readonly Finding[], assumptions: AssumptionValues): Totals {
+function calculateTotals(
+  findings: readonly Finding[],
+  lookup: DecisionLookup,
+  assumptions: AssumptionValues,
+): Totals {
   const replicas: Total = {current: 0, proposed: 0, topicCount: 0};
   const diskBytes: Total = {current: 0, proposed: 0, topicCount: 0};
   let topicCount = 0;
+  let ruledOutCount = 0;
   for (const finding of findings) {
     if (finding.entityType !== 'topic') {
       continue;
@@ -41,24 +48,30 @@ function calculateTotals(findings: readonly Finding[], assumptions: AssumptionVa
     if (topic.replicationFactor === null) {
       continue;
     }
-    // Kafka cannot apply a partition decrease, so it frees no replicas.
-    const partitionCount = Math.max(topic.partitions, topic.proposedPartitions ?? 0);
-    const replicationFactor = topic.proposedReplicationFactor ?? topic.replicationFactor;
+    const ruledOutFields = listChanges('topic', topic)
+      .filter(change => isRuledOut(getChangeState(change, lookup)))
+      .map(({field}) => field);
+    ruledOutCount += ruledOutFields.length;
+    const proposed = applyTopicProposals(
+      ruledOutFields.length === 0
+        ? topic
+        : clearProposals('topic', topic, ({field}) => ruledOutFields.includes(field)),
+    );
     addToTotal(
       replicas,
       topic.partitions * topic.replicationFactor,
-      partitionCount * replicationFactor,
+      proposed.partitions * (proposed.replicationFactor ?? topic.replicationFactor),
     );
     addToTotal(
       diskBytes,
       calculateDiskBytes(topic, topic.replicationFactor, assumptions),
-      calculateDiskBytes(topic, replicationFactor, assumptions),
+      calculateDiskBytes(proposed, proposed.replicationFactor, assumptions),
     );
   }
-  return {topicCount, replicas, diskBytes};
+  return {topicCount, ruledOutCount, replicas, diskBytes};
 }
 
-function createTotalRows({replicas, diskBytes}: Totals): ComparisonRow[] {
+function createTotalRows({replicas, diskBytes}: Totals, growthPercent: number): ComparisonRow[] {
   const hasReplicas = replicas.topicCount > 0;
   const hasDisk = diskBytes.topicCount > 0;
   return [
@@ -68,16 +81,23 @@ function createTotalRows({replicas, diskBytes}: Totals): ComparisonRow[] {
       hasReplicas ? replicas.current : null,
       hasReplicas ? replicas.proposed : null,
     ),
-    createDiskRow(hasDisk ? diskBytes.current : null, hasDisk ? diskBytes.proposed : null),
+    createDiskRow(
+      hasDisk ? diskBytes.current : null,
+      hasDisk ? diskBytes.proposed : null,
+      growthPercent,
+    ),
   ];
 }
 
 function listTotalNotes(
-  {topicCount, replicas, diskBytes}: Totals,
+  {topicCount, ruledOutCount, replicas, diskBytes}: Totals,
   growthPercent: number,
 ): string[] {
   const growthText = growthPercent === 0 ? 'no' : `${formatNumber(growthPercent)}%`;
   const notes = [`Disk is an upper bound at sustained peak, with ${growthText} growth.`];
+  if (ruledOutCount > 0) {
+    notes.push(`Leaves out ${formatCount(ruledOutCount, 'rejected or excluded change')}.`);
+  }
   if (diskBytes.topicCount < topicCount) {
     notes.push(`No disk figure for ${formatCount(topicCount - diskBytes.topicCount, 'topic')}.`);
   }
@@ -89,14 +109,14 @@ function listTotalNotes(
 
 export function compareWorkspace(
   findings: readonly Finding[],
-  lookup: EntityLookup,
+  lookup: DecisionLookup,
   assumptions: AssumptionValues,
 ): WorkspaceComparison {
-  const totals = calculateTotals(findings, assumptions);
+  const totals = calculateTotals(findings, lookup, assumptions);
   const hasTopics = totals.topicCount > 0;
   return {
     changedFindings: findings.filter(finding => isChangedRecord(finding, lookup)),
-    totalRows: hasTopics ? createTotalRows(totals) : [],
+    totalRows: hasTopics ? createTotalRows(totals, assumptions.growthPercent) : [],
     totalNotes: hasTopics ? listTotalNotes(totals, assumptions.growthPercent) : [],
   };
 }

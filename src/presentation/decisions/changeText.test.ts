@@ -7,7 +7,7 @@ test('states both values of a count', () => {
 
 test('states the unit of a rate', () => {
   expect(describeChange(buildChange('produceRate', 3_000, 1_000))).toBe(
-    'Produce rate from 3,000 to 1,000 msgs/s',
+    'Produce rate from 3,000 msgs/s to 1,000 msgs/s',
   );
 });
 

@@ -1,32 +1,151 @@
-import type {ChangeBlocker} from '../../domain/decisions/changeBlockers';
-import type {PlannedChange} from '../../domain/decisions/changePlan';
-import type {ChangeField} from '../../domain/decisions/entityChanges';
-import type {Change} from '../../domain/schemas';
-import {formatMessageRate, formatNumber} from '../formatting';
+import {findMovedKeyFraction, mayDeleteData} from '../../domain/decisions/changeDirection';
+import type {RetentionChange} from '../../domain/decisions/changeDirection';
+import type {ChangeBlocker} from '../../domain/decisions/changeKinds';
+import type {ChangeState} from '../../domain/decisions/changeStatus';
+import {hasSameTarget} from '../../domain/decisions/entityChanges';
+import type {TextDifference} from '../../domain/decisions/textDifferences';
+import {UNLIMITED_RETENTION} from '../../domain/schemas';
+import type {Change, ChangeField} from '../../domain/schemas';
+import {
+  formatBytes,
+  formatCount,
+  formatMessageRate,
+  formatNumber,
+  formatPercent,
+  formatRetention,
+  formatTruncatedList,
+} from '../formatting';
 import {PLATE_IDS} from '../plateIds';
 import type {PlateId} from '../plateIds';
 
-export const CHANGE_FIELD_LABELS: Record<ChangeField, string> = {
-  partitions: 'Partitions',
-  replicationFactor: 'Replication factor',
-  consumers: 'Consumers',
-  perConsumerRate: 'Rate per consumer',
-  produceRate: 'Produce rate',
+/** The wording of one `field`. Methods are bivariant, so each entry is a `ChangeText` of any change. */
+interface ChangeText<Kind extends Change = Change> {
+  label: string;
+  /** Returns the value with its unit: "8", "500 msgs/s". */
+  formatValue(value: Kind['proposedValue']): string;
+  /** Completes "Change orders.v1 to": "8 partitions". */
+  describeTarget(value: Kind['proposedValue']): string;
+  /** Returns a consequence that an approver must know, as a sentence without its period. */
+  describeEffect?(change: Kind): string | null;
+}
+
+const MAX_LISTED_TOPIC_COUNT = 5;
+
+function formatSizeLimit(byteCount: number): string {
+  return byteCount === UNLIMITED_RETENTION ? 'Unlimited' : formatBytes(byteCount);
+}
+
+function describeDataDeletion(change: RetentionChange): string | null {
+  if (!mayDeleteData(change)) {
+    return null;
+  }
+  return change.currentValue === null ? 'May delete data for good' : 'Deletes data for good';
+}
+
+function describeTopicRates({topicValues}: Change): string | null {
+  const rates = topicValues.map(
+    ({topicName, proposedValue}) => `${topicName} ${formatMessageRate(proposedValue)}`,
+  );
+  return rates.length > 1
+    ? `By topic: ${formatTruncatedList(rates, MAX_LISTED_TOPIC_COUNT)}`
+    : null;
+}
+
+const CHANGE_TEXTS: {[Field in ChangeField]: ChangeText<Change<Field>>} = {
+  partitions: {
+    label: 'Partitions',
+    formatValue: formatNumber,
+    describeTarget: count => formatCount(count, 'partition'),
+    describeEffect(change) {
+      const fraction = findMovedKeyFraction(change);
+      return fraction === null ? null : `Moves ${formatPercent(fraction)} of keys`;
+    },
+  },
+  replicationFactor: {
+    label: 'Replication factor',
+    formatValue: formatNumber,
+    describeTarget: count => formatCount(count, 'replica'),
+  },
+  retentionHours: {
+    label: 'Retention',
+    formatValue: formatRetention,
+    describeTarget: hours =>
+      hours === UNLIMITED_RETENTION
+        ? 'unlimited retention'
+        : `a retention of ${formatRetention(hours)}`,
+    describeEffect: describeDataDeletion,
+  },
+  retentionBytes: {
+    label: 'Size limit per partition',
+    formatValue: formatSizeLimit,
+    describeTarget: byteCount =>
+      byteCount === UNLIMITED_RETENTION
+        ? 'no size limit'
+        : `${formatBytes(byteCount)} per partition`,
+    describeEffect: describeDataDeletion,
+  },
+  consumers: {
+    label: 'Consumers',
+    formatValue: formatNumber,
+    describeTarget: count => formatCount(count, 'consumer'),
+  },
+  assignor: {
+    label: 'Assignor',
+    formatValue: assignor => assignor,
+    describeTarget: assignor => `the ${assignor} assignor`,
+    describeEffect: () => 'Needs a rolling restart',
+  },
+  perConsumerRate: {
+    label: 'Rate per consumer',
+    formatValue: formatMessageRate,
+    describeTarget: rate => `${formatMessageRate(rate)} per consumer`,
+  },
+  produceRate: {
+    label: 'Produce rate',
+    formatValue: formatMessageRate,
+    describeTarget: rate => `a produce rate of ${formatMessageRate(rate)}`,
+    describeEffect: describeTopicRates,
+  },
 };
 
-export function isRateField(field: ChangeField): boolean {
-  return field === 'perConsumerRate' || field === 'produceRate';
+export function getChangeText(field: ChangeField): ChangeText {
+  return CHANGE_TEXTS[field];
 }
 
 /** Returns "Partitions from 6 to 8", or "Produce rate to 1,000 msgs/s" for an unknown value. */
 export function describeChange({field, currentValue, proposedValue}: Change): string {
-  const currentText = currentValue === null ? '' : ` from ${formatNumber(currentValue)}`;
-  const proposedText = isRateField(field)
-    ? formatMessageRate(proposedValue)
-    : formatNumber(proposedValue);
-  return `${CHANGE_FIELD_LABELS[field]}${currentText} to ${proposedText}`;
+  const {label, formatValue} = getChangeText(field);
+  const currentText = currentValue === null ? '' : ` from ${formatValue(currentValue)}`;
+  return `${label}${currentText} to ${formatValue(proposedValue)}`;
 }
 
+/** Names the changed entity unless it is `contextEntityId`: "orders.v1: Partitions from 6 to 8". */
+export function describeChangeInContext(change: Change, contextEntityId: string | null): string {
+  const prefix = change.entityId === contextEntityId ? '' : `${change.entityName}: `;
+  return prefix + describeChange(change);
+}
+
+export function describeChangeEffect(change: Change): string | null {
+  return getChangeText(change.field).describeEffect?.(change) ?? null;
+}
+
+/** Returns a sentence: "Partitions: now 40, was 20." */
+export function describeTextDifference(difference: TextDifference): string {
+  const {change} = difference;
+  const {label, formatValue} = getChangeText(change.field);
+  switch (difference.kind) {
+    case 'added':
+      return `Added: ${describeChange(change)}.`;
+    case 'removed':
+      return `Removed: ${describeChange(change)}.`;
+    case 'edited':
+      return hasSameTarget(change, difference.previousChange)
+        ? `${label}: now for another name or topic.`
+        : `${label}: now ${formatValue(change.proposedValue)}, was ${formatValue(difference.previousChange.proposedValue)}.`;
+  }
+}
+
+/** `label` is a sentence without its period. */
 export const CHANGE_BLOCKER_DETAILS: Record<ChangeBlocker, {label: string; plateId: PlateId}> = {
   internalTopic: {label: 'This topic is internal to Kafka', plateId: PLATE_IDS.addingPartitions},
   partitionDecrease: {
@@ -37,14 +156,16 @@ export const CHANGE_BLOCKER_DETAILS: Record<ChangeBlocker, {label: string; plate
     label: 'Fewer replicas than min.insync.replicas',
     plateId: PLATE_IDS.acksAndMinIsr,
   },
+  compactedTopic: {
+    label: 'Retention has no effect on a compacted topic',
+    plateId: PLATE_IDS.logCompaction,
+  },
 };
 
-/** Returns a sentence without its final period, or null when the change may run. */
-export function describeExclusion({exclusion}: PlannedChange): string | null {
-  if (exclusion === null) {
-    return null;
+/** Returns why a proposal will not run, as a sentence without its period, or null when it may. */
+export function describeExclusion({status, blocker}: ChangeState): string | null {
+  if (blocker !== null) {
+    return CHANGE_BLOCKER_DETAILS[blocker].label;
   }
-  return exclusion === 'rejected'
-    ? 'The change was rejected'
-    : CHANGE_BLOCKER_DETAILS[exclusion].label;
+  return status === 'rejected' ? 'The change was rejected' : null;
 }

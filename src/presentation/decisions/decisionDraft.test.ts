@@ -1,11 +1,20 @@
-import {buildAssumptions, buildTopic} from '../../../test/support/builders';
+import {buildAssumptions, buildDecision, buildTopic} from '../../../test/support/builders';
 import {buildLookup} from '../../../test/support/decisionBuilders';
+import {listRecordStates} from '../../domain/decisions/changeStatus';
 import {decisionFieldsSchema} from '../../domain/decisions/decisionRules';
-import {draftGroupDecision, draftTopicDecision} from './decisionDraft';
+import {listChanges} from '../../domain/decisions/entityChanges';
+import {draftDecisionText} from './decisionDraft';
+
+function draftTopicDecision(topic, assumptions) {
+  const link = {entityType: 'topic', entityId: topic.id};
+  return draftDecisionText(link, listChanges('topic', topic), buildLookup({topic}), assumptions);
+}
 
 function draftDefaultGroupDecision(overrides) {
   const lookup = buildLookup(overrides);
-  return draftGroupDecision(lookup.getGroup('group-1'), lookup, buildAssumptions());
+  const link = {entityType: 'group', entityId: 'group-1'};
+  const changes = listRecordStates(link, lookup).map(({change}) => change);
+  return draftDecisionText(link, changes, lookup, buildAssumptions());
 }
 
 test.each([
@@ -53,14 +62,14 @@ test('a draft with a long name and every change is valid', () => {
     },
   });
 
-  expect(decisionFieldsSchema.safeParse(draft).success).toBe(true);
+  expect(decisionFieldsSchema.safeParse(buildDecision(draft)).success).toBe(true);
 });
 
 test("a topic's rationale states the moved keys and the required partitions", () => {
   const topic = buildTopic({partitions: 6, proposedPartitions: 12});
 
   expect(draftTopicDecision(topic, buildAssumptions({growthPercent: 50})).rationale).toBe(
-    'Partitions from 6 to 12, which moves 50% of keys. ' +
+    'Partitions from 6 to 12. Moves 50% of keys. ' +
       'A peak of 50 MB/s with 50% growth needs 11 partitions.',
   );
 });
@@ -70,7 +79,8 @@ test("a group's rationale states both drain times and the target", () => {
 
   expect(draft.rationale).toBe(
     'Consumers from 4 to 8. ' +
-      'With a lag of 3,600,000 messages, time to drain goes from never to 60 min. ' +
+      'Now, with a lag of 3,600,000 messages: Never drains. Lag grows by 1,000 msgs/s. ' +
+      'Afterwards: Drains in 60 min. This plan would meet the target. ' +
       'The target is 60 min.',
   );
 });
@@ -78,7 +88,7 @@ test("a group's rationale states both drain times and the target", () => {
 test("a group's rationale uses the assignment estimate", () => {
   const draft = draftDefaultGroupDecision({group: {proposedConsumers: 7}});
 
-  expect(draft.rationale).toContain('time to drain is 60 min.');
+  expect(draft.rationale).toContain('Afterwards: Drains in 60 min.');
 });
 
 test("a group's rationale omits an unknown drain time", () => {

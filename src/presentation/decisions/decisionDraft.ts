@@ -1,17 +1,15 @@
 import {calculateRequiredPartitions} from '../../domain/capacity/capacity';
-import type {DecisionFields} from '../../domain/decisions/decisionRules';
-import {
-  findMovedKeyFraction,
-  isDecrease,
-  listEntityChanges,
-  listTopicChanges,
-} from '../../domain/decisions/entityChanges';
-import type {Finding} from '../../domain/findings/findings';
-import {MAX_DECISION_TITLE_LENGTH} from '../../domain/limits';
+import {isDecrease, isNumericChange} from '../../domain/decisions/changeDirection';
+import {createAcceptedLookup} from '../../domain/decisions/changeStatus';
+import type {DecisionLookup} from '../../domain/decisions/decisionLookup';
+import type {DecisionContext, DraftedText} from '../../domain/decisions/decisionRules';
+import {findEntityName} from '../../domain/decisions/entities';
+import type {EntityLink} from '../../domain/decisions/entities';
+import {isThrottle} from '../../domain/decisions/entityChanges';
+import {MAX_DECISION_TITLE_LENGTH, MAX_NOTES_LENGTH} from '../../domain/limits';
 import {summarizeRecovery} from '../../domain/recovery/summarizeRecovery';
 import type {AssumptionValues, Change, ConsumerGroup, Topic} from '../../domain/schemas';
-import {truncateText} from '../../domain/text';
-import {listTopicNames} from '../../domain/workspace/subscriptions';
+import {revealBidiControls, truncateText} from '../../domain/text';
 import type {EntityLookup} from '../../domain/workspace/workspaceData';
 import {
   formatCount,
@@ -19,60 +17,49 @@ import {
   formatList,
   formatMessageRate,
   formatNumber,
-  formatPercent,
+  formatTruncatedList,
 } from '../formatting';
-import {formatTopicNames} from '../recovery/partitionText';
-import {formatVerdict} from '../recovery/verdictText';
-import {describeChange} from './changeText';
+import {describeVerdict} from '../recovery/verdictText';
+import {describeChangeEffect, describeChangeInContext, getChangeText} from './changeText';
 
 /** Leaves room in a title for the proposed values. */
 const MAX_TITLE_NAME_LENGTH = 60;
 
-function describeTarget({field, proposedValue}: Change): string {
-  switch (field) {
-    case 'partitions':
-      return formatCount(proposedValue, 'partition');
-    case 'replicationFactor':
-      return formatCount(proposedValue, 'replica');
-    case 'consumers':
-      return formatCount(proposedValue, 'consumer');
-    case 'perConsumerRate':
-      return `${formatMessageRate(proposedValue)} per consumer`;
-    case 'produceRate':
-      return `a produce rate of ${formatMessageRate(proposedValue)}`;
+function formatName(name: string): string {
+  return truncateText(revealBidiControls(name), MAX_TITLE_NAME_LENGTH);
+}
+
+function selectVerb(entityType: EntityLink['entityType'], changes: readonly Change[]): string {
+  if (!changes.every(isNumericChange)) {
+    return 'Change';
   }
-}
-
-function formatTitle(action: string, entityName: string, targets: readonly string[]): string {
-  const name = truncateText(entityName, MAX_TITLE_NAME_LENGTH);
-  const title =
-    targets.length === 0 ? `Keep ${name} unchanged` : `${action} ${name} to ${formatList(targets)}`;
-  return truncateText(title, MAX_DECISION_TITLE_LENGTH);
-}
-
-function formatTopicTitle(topic: Topic, changes: readonly Change[]): string {
-  const targets = changes.map(describeTarget);
+  if (entityType !== 'topic') {
+    return 'Scale';
+  }
   if (changes.every(isDecrease)) {
-    return formatTitle('Shrink', topic.name, targets);
+    return 'Shrink';
   }
-  return formatTitle(changes.some(isDecrease) ? 'Change' : 'Raise', topic.name, targets);
+  return changes.some(change => isDecrease(change) || change.currentValue === null)
+    ? 'Change'
+    : 'Raise';
 }
 
-function formatGroupTitle(group: ConsumerGroup, changes: readonly Change[]): string {
+function formatTitle(link: EntityLink, entityName: string, changes: readonly Change[]): string {
   const [change] = changes;
-  if (changes.length === 1 && change?.field === 'produceRate' && isDecrease(change)) {
-    return formatTitle('Throttle producers of', formatTopicNames(listTopicNames(group)), [
-      formatMessageRate(change.proposedValue),
-    ]);
+  if (change === undefined) {
+    return `Keep ${formatName(entityName)} unchanged`;
   }
-  return formatTitle('Scale', group.groupId, changes.map(describeTarget));
-}
-
-function describeChangeWithMovedKeys(change: Change): string {
-  const movedKeyFraction = findMovedKeyFraction(change);
-  return movedKeyFraction === null
-    ? `${describeChange(change)}.`
-    : `${describeChange(change)}, which moves ${formatPercent(movedKeyFraction)} of keys.`;
+  if (changes.length === 1 && isThrottle(change)) {
+    const topicNames = formatTruncatedList(
+      change.topicValues.map(({topicName}) => topicName),
+      2,
+    );
+    return `Throttle producers of ${formatName(topicNames)} to ${formatMessageRate(change.proposedValue)}`;
+  }
+  const targets = changes.map(({field, proposedValue}) =>
+    getChangeText(field).describeTarget(proposedValue),
+  );
+  return `${selectVerb(link.entityType, changes)} ${formatName(entityName)} to ${formatList(targets)}`;
 }
 
 function listCapacitySentences({peakMBps}: Topic, assumptions: AssumptionValues): string[] {
@@ -93,63 +80,41 @@ function listDrainSentences(
 ): string[] {
   const current = summarizeRecovery(group, lookup, assumptions, 'current').verdict;
   const proposed = summarizeRecovery(group, lookup, assumptions, 'proposed').verdict;
-  if (current.lag === null || proposed.drain === null) {
+  if (current.lag === null || proposed.state.kind === 'needsData') {
     return [];
   }
-  const currentText = formatVerdict(current).figure.toLowerCase();
-  const proposedText = formatVerdict(proposed).figure.toLowerCase();
-  const drainText =
-    current.drain === null || currentText === proposedText
-      ? `is ${proposedText}`
-      : `goes from ${currentText} to ${proposedText}`;
   return [
-    `With a lag of ${formatCount(current.lag, 'message')}, time to drain ${drainText}.`,
+    `Now, with a lag of ${formatCount(current.lag, 'message')}: ${describeVerdict(current)}`,
+    ...(proposed.isPlan ? [`Afterwards: ${describeVerdict(proposed)}`] : []),
     `The target is ${formatDuration(assumptions.recoveryTargetMinutes * 60)}.`,
   ];
 }
 
-/** Returns a proposed decision whose title and rationale state the topic's changes. */
-export function draftTopicDecision(topic: Topic, assumptions: AssumptionValues): DecisionFields {
-  const changes = listTopicChanges(topic);
+/** The figures assume `changes` and the accepted changes of other decisions, and no other proposal. */
+export function draftDecisionText(
+  link: EntityLink,
+  changes: readonly Change[],
+  lookup: DecisionLookup,
+  assumptions: AssumptionValues,
+): DraftedText {
+  const entityId = link.entityId ?? '';
+  const scenario = createAcceptedLookup(lookup, changes);
+  const topic = lookup.getTopic(entityId);
+  const group = scenario.getGroup(entityId);
+  const sentences = changes
+    .flatMap(change => [describeChangeInContext(change, entityId), describeChangeEffect(change)])
+    .flatMap(text => (text === null ? [] : `${text}.`))
+    .concat(
+      topic ? listCapacitySentences(topic, assumptions) : [],
+      group ? listDrainSentences(group, scenario, assumptions) : [],
+    );
+  const title = formatTitle(link, findEntityName(link, lookup) ?? '', changes);
   return {
-    title: formatTopicTitle(topic, changes),
-    rationale: changes
-      .map(describeChangeWithMovedKeys)
-      .concat(listCapacitySentences(topic, assumptions))
-      .join(' '),
-    entityType: 'topic',
-    entityId: topic.id,
-    disposition: 'proposed',
-    owner: topic.owner,
+    title: truncateText(title, MAX_DECISION_TITLE_LENGTH),
+    rationale: truncateText(sentences.join(' '), MAX_NOTES_LENGTH),
   };
 }
 
-/** Returns a proposed decision that states the group's changes and its assignment estimate. */
-export function draftGroupDecision(
-  group: ConsumerGroup,
-  lookup: EntityLookup,
-  assumptions: AssumptionValues,
-): DecisionFields {
-  const changes = listEntityChanges('group', group.id, lookup);
-  return {
-    title: formatGroupTitle(group, changes),
-    rationale: changes
-      .map(describeChangeWithMovedKeys)
-      .concat(listDrainSentences(group, lookup, assumptions))
-      .join(' '),
-    entityType: 'group',
-    entityId: group.id,
-    disposition: 'proposed',
-    owner: group.owner,
-  };
-}
-
-export function draftFindingDecision(
-  finding: Finding,
-  lookup: EntityLookup,
-  assumptions: AssumptionValues,
-): DecisionFields {
-  return finding.entityType === 'topic'
-    ? draftTopicDecision(finding.topic, assumptions)
-    : draftGroupDecision(finding.group, lookup, assumptions);
+export function createTextDrafter(assumptions: AssumptionValues): DecisionContext['draftText'] {
+  return (link, changes, lookup) => draftDecisionText(link, changes, lookup, assumptions);
 }

@@ -1,38 +1,49 @@
-import {createDecision, updateDecision} from '../../domain/decisions/decisionRules';
-import type {DecisionFields} from '../../domain/decisions/decisionRules';
-import {isOpenDecision} from '../../domain/decisions/decisionStatus';
-import {listUndecidedFindings} from '../../domain/decisions/undecidedFindings';
-import type {Disposition} from '../../domain/schemas';
-import {draftFindingDecision} from '../../presentation/decisions/decisionDraft';
-import type {Commit, WorkspaceStore} from '../types';
+import {buildChangePlan} from '../../domain/decisions/changePlan';
+import {
+  allowsBulkDisposition,
+  applyDecisionEdit,
+  createProposedFields,
+  markThrottleLifted,
+} from '../../domain/decisions/decisionRules';
+import type {DecisionEdit} from '../../domain/decisions/decisionRules';
+import {listUndecidedEntities} from '../../domain/decisions/decisionScope';
+import {createPendingLookup} from '../../domain/decisions/pendingLookup';
+import type {Decision, Disposition} from '../../domain/schemas';
+import type {Commit, WorkspaceQueries, WorkspaceStore} from '../types';
+import {createDecisionContext} from '../workspace/decisionContext';
+
+function getStoredDecision(queries: WorkspaceQueries, recordId: string): Decision {
+  const decision = queries.getDecision(recordId);
+  if (!decision) {
+    throw new Error(`decision not found: recordId=${recordId}`);
+  }
+  return decision;
+}
 
 /** Creates a decision, or updates the open decision `recordId`. */
 export function saveDecision(
   store: WorkspaceStore,
-  {recordId, fields}: {recordId?: string; fields: DecisionFields},
+  {recordId, ...edit}: Omit<DecisionEdit, 'storedDecision'> & {recordId?: string},
 ): Promise<Commit | null> {
   return store.runCommand(context => {
-    const {queries, timestamp} = context;
-    if (recordId === undefined) {
-      const decision = createDecision(queries.getWorkspace().id, fields, queries, context);
-      return {decisions: {upserts: [decision]}};
-    }
-    const storedDecision = queries.getDecision(recordId);
-    if (!storedDecision) {
-      throw new Error(`decision not found: recordId=${recordId}`);
-    }
-    return {decisions: {upserts: [updateDecision(storedDecision, fields, queries, timestamp)]}};
+    const storedDecision =
+      recordId === undefined ? undefined : getStoredDecision(context.queries, recordId);
+    const upserts = applyDecisionEdit({...edit, storedDecision}, createDecisionContext(context));
+    return {decisions: {upserts}};
   });
 }
 
 /** Creates a proposed decision for each undecided record, so a repeated call changes nothing. */
 export function createMissingDecisions(store: WorkspaceStore): Promise<Commit | null> {
-  return store.runCommand(context => {
-    const {queries} = context;
-    const assumptions = queries.getAssumptions();
-    const upserts = listUndecidedFindings(queries.listReviewFindings(), queries).map(finding => {
-      const fields = draftFindingDecision(finding, queries, assumptions);
-      return createDecision(assumptions.workspaceId, fields, queries, context);
+  return store.runCommand(commandContext => {
+    const {queries} = commandContext;
+    const lookup = createPendingLookup(queries, {});
+    const context = {...createDecisionContext(commandContext), lookup};
+    const plan = buildChangePlan(queries.getResidentData(), queries);
+    const upserts = listUndecidedEntities(plan, queries).map(link => {
+      const [decision] = applyDecisionEdit({fields: createProposedFields(link, lookup)}, context);
+      lookup.setDecision(decision);
+      return decision;
     });
     return {decisions: {upserts}};
   });
@@ -45,28 +56,39 @@ export type DispositionUpdate = {
   owner: string | null;
 };
 
-/** Updates all the open decisions among `recordIds`, or none if one of them would lack an owner. */
+/**
+ * Updates all the decisions among `recordIds` that allow it, or none if one of them would lack an
+ * owner. It supersedes nothing.
+ */
 export function saveDispositions(
   store: WorkspaceStore,
   {recordIds, disposition, owner}: DispositionUpdate,
 ): Promise<Commit | null> {
-  return store.runCommand(({queries, timestamp}) => {
+  return store.runCommand(commandContext => {
+    const {queries} = commandContext;
+    const lookup = createPendingLookup(queries, {});
+    const context = {...createDecisionContext(commandContext), lookup};
     const upserts = recordIds
-      .map(recordId => queries.getDecision(recordId))
-      .filter(decision => decision !== undefined)
-      .filter(isOpenDecision)
-      .map(decision => {
-        const fields: DecisionFields = {
-          title: decision.title,
-          rationale: decision.rationale,
-          entityType: decision.entityType,
-          entityId: decision.entityId,
-          disposition,
-          owner: owner ?? decision.owner,
-        };
-        return updateDecision(decision, fields, queries, timestamp);
+      .flatMap(recordId => queries.getDecision(recordId) ?? [])
+      .filter(decision => allowsBulkDisposition(decision, disposition))
+      .map(storedDecision => {
+        const fields = {...storedDecision, disposition, owner: owner ?? storedDecision.owner};
+        const [decision] = applyDecisionEdit({storedDecision, fields}, context);
+        lookup.setDecision(decision);
+        return decision;
       });
     return {decisions: {upserts}};
+  });
+}
+
+/** Removes the step that lifts the decision's throttle from the runbook. */
+export function saveLiftedThrottle(
+  store: WorkspaceStore,
+  recordId: string,
+): Promise<Commit | null> {
+  return store.runCommand(({queries, timestamp}) => {
+    const decision = getStoredDecision(queries, recordId);
+    return {decisions: {upserts: [markThrottleLifted(decision, timestamp)]}};
   });
 }
 

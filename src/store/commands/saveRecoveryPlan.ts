@@ -1,4 +1,5 @@
 import {hasPartitionDecrease} from '../../domain/capacity/capacity';
+import {recordProposalOrigins} from '../../domain/decisions/proposalOrigins';
 import type {RecoveryPlan} from '../../domain/recovery/recoveryPlan';
 import {getProposedRetentionLimits} from '../../domain/recovery/retentionLimits';
 import type {RetentionLimits} from '../../domain/recovery/retentionLimits';
@@ -58,7 +59,9 @@ export function saveRecoveryPlan(
     const updatedTopics = topics.flatMap(({topic, retention}) => {
       const updatedTopic =
         topic && proposeRetention(proposePartitions(topic, plan), retention, plan);
-      return updatedTopic === null || updatedTopic === topic ? [] : updatedTopic;
+      return topic && updatedTopic && updatedTopic !== topic
+        ? recordProposalOrigins(updatedTopic, topic, recordId)
+        : [];
     });
     return {groups: {upserts: [updatedGroup]}, topics: {upserts: updatedTopics}};
   });

@@ -4,9 +4,9 @@ import {
   buildEvidence,
   buildGroup,
   buildTopic,
-  TEST_TIMESTAMP,
 } from '../../../test/support/builders';
 import {dumpDatabase} from '../../../test/support/databaseFaults';
+import {buildAcceptedDecision, buildChange} from '../../../test/support/decisionBuilders';
 import {openTestWorkspace, reopenWorkspace} from '../../../test/support/testWorkspace';
 
 function upsertTopics(store, ...upserts) {
@@ -109,58 +109,34 @@ describe('runCommand', () => {
   });
 });
 
-describe('the changedSinceApproval alert of a group', () => {
-  const approval = buildDecision({
-    entityType: 'group',
-    entityId: 'group-1',
-    disposition: 'accepted',
-    owner: 'billing-team',
-    decidedAt: TEST_TIMESTAMP,
-    decidedChanges: [
-      {
-        entityType: 'topic',
-        entityId: 'topic-1',
-        field: 'partitions',
-        currentValue: 8,
-        proposedValue: 12,
-      },
-    ],
-  });
-
-  function openApprovedWorkspace(proposedPartitions) {
-    return openTestWorkspace({
-      topics: [buildTopic({proposedPartitions})],
+describe("the changedSinceApproval alert of a change that a group's decision holds", () => {
+  async function editApprovedProposal() {
+    const {store} = await openTestWorkspace({
+      topics: [buildTopic({proposedPartitions: 12})],
       groups: [buildGroup()],
-      decisions: [approval],
+      decisions: [
+        buildAcceptedDecision([buildChange('partitions', 8, 12)], {
+          entityType: 'group',
+          entityId: 'group-1',
+        }),
+      ],
     });
+    await upsertTopics(store, buildTopic({proposedPartitions: 16}));
+    return store;
   }
 
-  test('appears when the proposal on its topic changes', async () => {
-    const {store} = await openApprovedWorkspace(12);
+  test('appears on the topic when its proposal changes', async () => {
+    const store = await editApprovedProposal();
 
-    await upsertTopics(store, buildTopic({proposedPartitions: 16}));
-
-    expect(store.getQueries().getFinding('group-1').alerts).toEqual(['changedSinceApproval']);
-  });
-
-  test('disappears when the approved change is applied to its former topic', async () => {
-    const {store} = await openTestWorkspace({
-      topics: [buildTopic({proposedPartitions: 12}), buildTopic({id: 'topic-2', name: 'returns'})],
-      groups: [buildGroup({topicId: 'topic-2', topicName: 'returns'})],
-      decisions: [approval],
-    });
-
-    await upsertTopics(store, buildTopic({partitions: 12}));
-
-    expect(store.getQueries().getFinding('group-1').alerts).toEqual([]);
+    expect(store.getQueries().getFinding('topic-1').alerts).toEqual(['changedSinceApproval']);
   });
 
   test('disappears when the decision is deleted', async () => {
-    const {store} = await openApprovedWorkspace(16);
+    const store = await editApprovedProposal();
 
     await store.runCommand(() => ({decisions: {deletedIds: [approval.id]}}));
 
-    expect(store.getQueries().getFinding('group-1').alerts).toEqual([]);
+    expect(store.getQueries().getFinding('topic-1').alerts).toEqual([]);
   });
 });
 

@@ -25,6 +25,7 @@ import type {
   WorkspaceSummary,
 } from '../types';
 import {createQueries, summarizeWorkspace} from './createQueries';
+import {addDecisionUpdates} from './decisionContext';
 import {loadTinybaseStore} from './loadTinybaseStore';
 import {planOnDemandWrites} from './onDemandWrites';
 import {pinDecisionEvidence} from './pinDecisionEvidence';
@@ -157,6 +158,7 @@ export async function openWorkspaceStore({
       queries,
       await pinDecisionEvidence(await buildChanges(context), context),
     );
+    addDecisionUpdates(changes, context);
     const residentWrites = serializeResidentChanges(changes);
     const {writes, undoWrites} = await planOnDemandWrites(databaseService, workspaceId, changes);
     if (residentWrites.length + writes.length === 0) {

@@ -1,3 +1,4 @@
+import {listDecisionEntityIds} from '../../domain/decisions/decisionLookup';
 import type {RecordChanges} from '../../domain/workspace/workspaceData';
 import type {CommandContext} from '../types';
 
@@ -11,7 +12,7 @@ export async function pinDecisionEvidence(
       const storedDecision = queries.getDecision(id);
       return storedDecision?.disposition !== disposition || storedDecision.entityId !== entityId;
     })
-    .flatMap(decision => decision.entityId ?? []);
+    .flatMap(listDecisionEntityIds);
   if (entityIds.length === 0) {
     return changes;
   }

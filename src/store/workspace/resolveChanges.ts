@@ -1,11 +1,6 @@
 import {assumptionsSchema} from '../../domain/schemas';
 import type {Assumptions, ConsumerGroup, EntityType, Topic} from '../../domain/schemas';
-import {
-  getGroupProduceRate,
-  linkGroup,
-  listTopicNames,
-  mapSubscriptions,
-} from '../../domain/workspace/subscriptions';
+import {linkGroup, listTopicNames, mapSubscriptions} from '../../domain/workspace/subscriptions';
 import {
   mapTables,
   ON_DEMAND_TABLE_IDS,
@@ -47,25 +42,6 @@ function validateRecords(
     records.set(record.id, record);
   });
   return records;
-}
-
-function clearIfEqual<Row>(row: Row, proposedField: keyof Row, currentField: keyof Row): Row {
-  const isRedundant = row[proposedField] !== null && row[proposedField] === row[currentField];
-  return isRedundant ? {...row, [proposedField]: null} : row;
-}
-
-function clearRedundantTopicProposals(topic: Topic): Topic {
-  const row = clearIfEqual(topic, 'proposedPartitions', 'partitions');
-  return clearIfEqual(row, 'proposedReplicationFactor', 'replicationFactor');
-}
-
-function clearRedundantGroupProposals(group: ConsumerGroup): ConsumerGroup {
-  let row = clearIfEqual(group, 'proposedConsumers', 'consumers');
-  row = clearIfEqual(row, 'proposedPerConsumerRate', 'perConsumerRate');
-  row = clearIfEqual(row, 'proposedAssignor', 'assignor');
-  const isRedundant =
-    row.proposedProduceRate !== null && row.proposedProduceRate === getGroupProduceRate(row);
-  return isRedundant ? {...row, proposedProduceRate: null} : row;
 }
 
 /**
@@ -168,7 +144,6 @@ function assertEntitiesExist(queries: WorkspaceQueries, records: ResolvedChanges
 /**
  * Validates `changes` and completes them, so that these invariants hold after every command:
  * - Each record matches its schema, and names are unique. Otherwise this function throws.
- * - A proposed value equal to the current one is null.
  * - A subscription is linked to the topic named `topicName`, and follows a rename of that topic.
  * - An on-demand record is added only to an existing entity. Decisions outlive their entity.
  */
@@ -180,8 +155,6 @@ export function resolveChanges(queries: WorkspaceQueries, changes: RecordChanges
     validateRecords(tableId, changes[tableId], workspaceId),
   );
   const {topics, groups} = records;
-  topics.forEach((topic, id) => topics.set(id, topic && clearRedundantTopicProposals(topic)));
-  groups.forEach((group, id) => groups.set(id, group && clearRedundantGroupProposals(group)));
 
   const findTopicId = indexUniqueNames(
     'topic',

@@ -1,8 +1,8 @@
+import {indexDecisionsByEntity, listDecisionEntityIds} from '../../domain/decisions/decisionLookup';
 import type {Finding} from '../../domain/findings/findings';
 import {compareForReview, mergeForReview} from '../../domain/findings/reviewOrder';
 import {deriveFindings, rescoreFinding} from '../../domain/findings/workspaceFindings';
 import type {FindingContext} from '../../domain/findings/workspaceFindings';
-import {groupByKey} from '../../domain/groupByKey';
 import {CLUSTER_ID} from '../../domain/schemas';
 import type {Assumptions, Decision, Workspace} from '../../domain/schemas';
 import {mapTables, RESIDENT_TABLE_IDS} from '../../domain/workspace/tables';
@@ -69,8 +69,8 @@ function collectAffectedIds(
 ): Set<string> {
   const affectedIds = new Set([...changes.topics.keys(), ...changes.groups.keys()]);
   function addDecisionEntity(decision: Decision | undefined): void {
-    if (decision !== undefined && decision.entityId !== null) {
-      affectedIds.add(decision.entityId);
+    if (decision !== undefined) {
+      listDecisionEntityIds(decision).forEach(entityId => affectedIds.add(entityId));
     }
   }
 
@@ -89,12 +89,6 @@ function collectAffectedIds(
         affectedIds.add(group.id);
       }
     });
-    // A group's decision can cover a topic that the group no longer consumes.
-    records.decisions.forEach(decision => {
-      if (decision.decidedChanges?.some(change => changes.topics.has(change.entityId))) {
-        addDecisionEntity(decision);
-      }
-    });
   }
   return affectedIds;
 }
@@ -104,7 +98,7 @@ export function createView(data: ResidentData): WorkspaceView {
     workspace: data.workspace,
     assumptions: data.assumptions,
     records: mapTables<RecordMaps>(RESIDENT_TABLE_IDS, tableId => indexById(data[tableId])),
-    decisionsByEntityId: groupByKey(data.decisions, decision => decision.entityId),
+    decisionsByEntityId: indexDecisionsByEntity(data.decisions),
   };
   const findings = deriveFindings(data.topics, data.groups, createFindingContext(view));
   return {...view, findings: findings.sort(compareForReview)};
@@ -119,7 +113,7 @@ export function updateView(previousView: WorkspaceView, changes: ViewChanges): W
   const decisionsByEntityId =
     changes.records.decisions.size === 0
       ? previousView.decisionsByEntityId
-      : groupByKey(Array.from(records.decisions.values()), decision => decision.entityId);
+      : indexDecisionsByEntity(Array.from(records.decisions.values()));
   const view = {workspace, assumptions, records, decisionsByEntityId};
 
   const affectedIds = collectAffectedIds(previousView, changes.records);

@@ -1,66 +1,89 @@
 import {useMemo} from 'react';
 import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
 import {openEntityEditor, useAppNavigation} from '../../../app/routes';
-import {listChangeBlockers} from '../../../domain/decisions/changeBlockers';
-import {findMovedKeyFraction} from '../../../domain/decisions/entityChanges';
-import type {Finding} from '../../../domain/findings/findings';
-import type {Change, Topic} from '../../../domain/schemas';
-import {listLinkedTopics} from '../../../domain/workspace/subscriptions';
+import {
+  createAcceptedLookup,
+  getChangeState,
+  listDecisionStates,
+} from '../../../domain/decisions/changeStatus';
+import type {ChangeState} from '../../../domain/decisions/changeStatus';
+import {listHeldChanges} from '../../../domain/decisions/decisionStatus';
+import type {Decision} from '../../../domain/schemas';
 import {compareRecord, filterChangedRows} from '../../../presentation/comparison/compareRecord';
-import {createFieldRow} from '../../../presentation/comparison/comparisonRows';
+import {createChangeRow} from '../../../presentation/comparison/comparisonRows';
 import type {ComparisonRow} from '../../../presentation/comparison/comparisonRows';
-import {CHANGE_BLOCKER_DETAILS} from '../../../presentation/decisions/changeText';
-import {formatDuration, formatPercent} from '../../../presentation/formatting';
+import {formatDateTime} from '../../../presentation/dateFormatting';
+import {describeChangeEffect} from '../../../presentation/decisions/changeText';
+import {describeStatusDetail, getStatusText} from '../../../presentation/decisions/decisionText';
+import {formatDuration} from '../../../presentation/formatting';
+import {ExclusionBanners, ProposedAlerts} from '../../../records/changeNotices';
 import {RiskChange} from '../../../records/risk';
+import {StatusBadge} from '../../../records/StatusBadge';
+import {useServices} from '../../../services/ServicesContext';
 import type {WorkspaceQueries} from '../../../store/types';
-import {PlateBanner} from '../../../ui/layout/Banner';
+import {Text} from '../../../ui/controls/Text';
 import {CardList, CardNote} from '../../../ui/layout/Card';
-import {Column} from '../../../ui/layout/flex';
+import {Column, Row} from '../../../ui/layout/flex';
 import {RowContent} from '../../../ui/layout/ListRow';
 import {Section} from '../../../ui/layout/Section';
+import {SPACING} from '../../../ui/theme';
 import {ValueChangeRow} from './ValueChangeRow';
 
 const EFFECT_METRICS: ComparisonRow['metric'][] = ['drainTime', 'headroom', 'disk'];
 
 type ChangesSectionProps = {
   title: string;
-  changes: readonly Change[];
-  /** The linked entity. Without it, the section lists only `changes`. */
-  finding: Finding | undefined;
+  /** Saved or not. */
+  decision: Decision;
   queries: WorkspaceQueries;
-  /** Effects describe the entity's present proposal, so set this only when `changes` match it. */
-  showsEffects?: boolean;
 };
 
-function describeMovedKeys(change: Change): string | undefined {
-  const fraction = findMovedKeyFraction(change);
-  return fraction === null ? undefined : `Moves ${formatPercent(fraction)} of keys`;
+/** Shows the status only where it differs from the disposition of `decision`. */
+function ChangeRow({state, decision}: {state: ChangeState; decision: Decision}): ReactNode {
+  const now = useServices().clock.getCurrentTime();
+  const {change, status} = state;
+  const notes = [
+    change.entityId !== decision.entityId && change.entityName,
+    describeChangeEffect(change),
+  ];
+  const showsStatus = status !== decision.disposition && status !== 'excluded';
+  return (
+    <>
+      <ValueChangeRow
+        row={createChangeRow(change)}
+        note={notes.filter(Boolean).join(' · ') || undefined}
+      />
+      {showsStatus && (
+        <Row gap="sm" isWrapping style={styles.status}>
+          <StatusBadge status={status} {...getStatusText(state)} />
+          <Text variant="secondary" color="muted" style={styles.statusDetail}>
+            {describeStatusDetail(state, timestamp => formatDateTime(timestamp, now))}
+          </Text>
+        </Row>
+      )}
+    </>
+  );
 }
 
-function findAffectedTopic(finding: Finding, queries: WorkspaceQueries): Topic | null {
-  return finding.entityType === 'topic'
-    ? finding.topic
-    : (listLinkedTopics(finding.group, queries)[0] ?? null);
-}
-
-export function ChangesSection({
-  title,
-  changes,
-  finding,
-  queries,
-  showsEffects = false,
-}: ChangesSectionProps): ReactNode {
+/** The changes of a decision, and their effects together with the accepted changes of others. */
+export function ChangesSection({title, decision, queries}: ChangesSectionProps): ReactNode {
   const navigation = useAppNavigation();
   const assumptions = queries.getAssumptions();
-  const comparison = useMemo(
-    () => (showsEffects && finding ? compareRecord(finding, queries, assumptions) : null),
-    [showsEffects, finding, queries, assumptions],
-  );
-  const effectRows = filterChangedRows(comparison?.rows ?? []).filter(row =>
+  const {entityId, entries} = decision;
+  const finding = entityId === null ? undefined : queries.getFinding(entityId);
+  const states = listDecisionStates(decision, queries);
+  const effects = useMemo(() => {
+    const changes = listHeldChanges({entries}).filter(
+      change => getChangeState(change, queries).blocker === null,
+    );
+    return finding && changes.length > 0
+      ? compareRecord(finding, createAcceptedLookup(queries, changes), assumptions)
+      : null;
+  }, [entries, finding, queries, assumptions]);
+  const effectRows = filterChangedRows(effects?.rows ?? []).filter(row =>
     EFFECT_METRICS.includes(row.metric),
   );
-  const topic = finding && findAffectedTopic(finding, queries);
-  const blockers = topic ? listChangeBlockers(changes, topic) : [];
   const targetText = `Target ${formatDuration(assumptions.recoveryTargetMinutes * 60)}`;
 
   const openAction = finding && {
@@ -72,13 +95,9 @@ export function ChangesSection({
     <Section title={title} action={openAction}>
       <Column gap="sm">
         <CardList>
-          {changes.length === 0 && <CardNote text="No changes." />}
-          {changes.map(change => (
-            <ValueChangeRow
-              key={change.field}
-              row={createFieldRow(change.field, change.currentValue, change.proposedValue)}
-              note={describeMovedKeys(change)}
-            />
+          {states.length === 0 && <CardNote text="No changes." />}
+          {states.map((state, index) => (
+            <ChangeRow key={index} state={state} decision={decision} />
           ))}
           {effectRows.map(row => (
             <ValueChangeRow
@@ -87,29 +106,30 @@ export function ChangesSection({
               note={row.metric === 'drainTime' ? targetText : undefined}
             />
           ))}
-          {comparison && (
+          {effects && (
             <RowContent
               title="Risk"
               trailing={
                 <RiskChange
-                  currentScore={comparison.currentRisk.score}
-                  proposedScore={comparison.proposedRisk.score}
-                  hasAlerts={finding?.alerts.includes('needsData')}
+                  currentScore={effects.currentRisk.score}
+                  proposedScore={effects.proposedRisk.score}
+                  hasAlerts={effects.proposedAlerts.length > 0}
                 />
               }
             />
           )}
+          {effects && effects.proposedAlerts.length > 0 && (
+            <ProposedAlerts alerts={effects.proposedAlerts} style={styles.alerts} />
+          )}
         </CardList>
-        {blockers.map(blocker => (
-          <PlateBanner
-            key={blocker}
-            tone="critical"
-            title={CHANGE_BLOCKER_DETAILS[blocker].label}
-            message="Left out of the runbook, even if accepted."
-            plateId={CHANGE_BLOCKER_DETAILS[blocker].plateId}
-          />
-        ))}
+        <ExclusionBanners states={states} />
       </Column>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  status: {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md},
+  statusDetail: {flexShrink: 1},
+  alerts: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
+});

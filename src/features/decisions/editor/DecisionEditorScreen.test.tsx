@@ -8,7 +8,8 @@ import {
 import {
   buildAcceptedDecision,
   buildChange,
-  buildRejectedDecision,
+  buildDecisionOn,
+  buildOutcome,
 } from '../../../../test/support/decisionBuilders';
 import {
   enterText,
@@ -21,11 +22,12 @@ import {
 
 const TOPIC = buildTopic({proposedPartitions: 12});
 const PARTITION_CHANGE = buildChange('partitions', 8, 12);
+const OWNED_DECISION = buildDecisionOn([PARTITION_CHANGE], {owner: 'sre-team'});
 const ACCEPTED_DECISION = buildAcceptedDecision([PARTITION_CHANGE]);
 
 async function openStoredDecision(records = {}) {
   const services = await renderWorkspace(
-    {topics: [TOPIC], decisions: [buildDecision()], ...records},
+    {topics: [TOPIC], decisions: [buildDecisionOn([PARTITION_CHANGE])], ...records},
     'Decisions',
   );
   await pressButton(/^Raise orders.v1 to 12 partitions,/);
@@ -116,14 +118,17 @@ describe('an open decision', () => {
     ).toBeOnTheScreen();
   });
 
-  test("shows a group's drain time by the assignment estimate", async () => {
+  test("shows a group's drain time without the undecided increase that it depends on", async () => {
     await openStoredDecision({
       topics: [buildTopic({proposedPartitions: 16})],
       groups: [buildGroup({proposedConsumers: 8})],
-      decisions: [buildDecision({entityType: 'group', entityId: 'group-1'})],
+      decisions: [buildDecisionOn([buildChange('consumers', 4, 8)])],
     });
 
-    expect(screen.getByLabelText(/^Time to drain: from 60 min to 40 min/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Time to drain: from 60 min to 20 min/)).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText(/orders.v1: Partitions from 8 to 16, Undecided$/),
+    ).toBeOnTheScreen();
   });
 
   test('warns about a partition decrease', async () => {
@@ -154,7 +159,7 @@ describe('an open decision', () => {
     ['Accept', 'accepted'],
     ['Reject', 'rejected'],
   ])('is decided with "%s" and its confirmation', async (buttonName, disposition) => {
-    const services = await openStoredDecision({decisions: [buildDecision({owner: 'sre-team'})]});
+    const services = await openStoredDecision({decisions: [OWNED_DECISION]});
 
     await pressButton(buttonName);
     await screen.findByText(`${buttonName} this decision?`);
@@ -180,6 +185,33 @@ describe('an open decision', () => {
 
     expect((await readStoredWorkspace(services)).decisions).toMatchObject([
       {disposition: 'proposed'},
+    ]);
+  });
+
+  test('is unchanged after "Accept" and "Cancel"', async () => {
+    await openStoredDecision({decisions: [OWNED_DECISION]});
+    await pressButton('Accept');
+
+    await pressButton('Cancel');
+
+    expect(screen.getByRole('radio', {name: 'Proposed'})).toBeChecked();
+  });
+
+  test('shows what changed after its title was typed, and can redraft it', async () => {
+    const decision = {...OWNED_DECISION, titleBasis: null, rationaleBasis: null};
+    const services = await openStoredDecision({decisions: [decision]});
+    await enterText('Title', 'Raise to 12');
+    await pressButton('Open topic');
+    await enterText('Proposed partitions', '40');
+    await pressButton('Save');
+    await pressByRole('radio', 'Accepted');
+    await pressButton('Save');
+    await screen.findByText(/Partitions: now 40, was 12\./);
+
+    await pressButton('Accept with the new title');
+
+    expect(await readSavedDecisions(services)).toMatchObject([
+      {title: 'Raise orders.v1 to 40 partitions', rationale: expect.stringContaining('8 to 40')},
     ]);
   });
 
@@ -245,13 +277,13 @@ describe('a final decision', () => {
     });
 
     expect(screen.getByLabelText(/^Partitions: from 8 to 12/)).toBeOnTheScreen();
-    expect(screen.getByLabelText(/^Partitions: from 8 to 16/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/Partitions from 8 to 16, Undecided$/)).toBeOnTheScreen();
   });
 
   test('offers a new decision on the present proposal', async () => {
     await openStoredDecision({
       topics: [buildTopic({proposedPartitions: 16})],
-      decisions: [ACCEPTED_DECISION],
+      decisions: [buildAcceptedDecision([PARTITION_CHANGE], {outcome: buildOutcome('outdated')})],
     });
 
     await pressButton('Log new decision');
@@ -261,22 +293,20 @@ describe('a final decision', () => {
     );
   });
 
-  test("warns when a group's later decision overrides it", async () => {
-    const groupDecision = buildRejectedDecision([PARTITION_CHANGE], {
-      id: 'decision-2',
-      title: 'Scale billing-sync',
-      entityType: 'group',
-      entityId: 'group-1',
-      decidedAt: '2027-01-10T03:00:00.000Z',
-    });
+  test('shows its commands', async () => {
+    await openStoredDecision({decisions: [ACCEPTED_DECISION]});
 
-    await openStoredDecision({
-      groups: [buildGroup()],
-      decisions: [ACCEPTED_DECISION, groupDecision],
-    });
+    expect(screen.getByText(/--alter --topic 'orders\\\.v1' --partitions 12$/)).toBeOnTheScreen();
+  });
 
-    expect(
-      screen.getByText('“Scale billing-sync” is rejected. Exports follow it.'),
-    ).toBeOnTheScreen();
+  test('is superseded after a confirmation that names it', async () => {
+    await openStoredDecision({decisions: [ACCEPTED_DECISION]});
+    await pressButton('Decide again');
+    await pressButton('Save');
+    await screen.findByText(/^It supersedes “Raise orders.v1 to 12 partitions” \(accepted\)/);
+
+    await pressButton('Supersede and save');
+
+    expect(await screen.findByRole('button', {name: /Accepted, Superseded/})).toBeOnTheScreen();
   });
 });

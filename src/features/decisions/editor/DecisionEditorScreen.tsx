@@ -17,8 +17,15 @@ export function DecisionEditorScreen({route}: ScreenProps<'DecisionEditor'>): Re
   const recordId = route.params?.recordId;
 
   if (recordId === undefined) {
-    const entityId = route.params?.entity?.entityId;
-    return <DecisionForm key={entityId} initialEntityId={entityId} queries={queries} />;
+    const {entity, supersededId} = route.params ?? {};
+    return (
+      <DecisionForm
+        key={entity?.entityId}
+        initialLink={entity}
+        supersededId={supersededId}
+        queries={queries}
+      />
+    );
   }
 
   const decision = queries.getDecision(recordId);
@@ -37,7 +44,7 @@ export function DecisionEditorScreen({route}: ScreenProps<'DecisionEditor'>): Re
     );
   }
   return isOpenDecision(decision) ? (
-    <DecisionForm key={decision.id} decision={decision} queries={queries} />
+    <DecisionForm key={decision.id} storedDecision={decision} queries={queries} />
   ) : (
     <FinalDecisionView decision={decision} queries={queries} />
   );

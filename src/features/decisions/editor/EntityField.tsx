@@ -2,10 +2,13 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import {useState} from 'react';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {listEntityChanges} from '../../../domain/decisions/entityChanges';
+import {listChangesInScope} from '../../../domain/decisions/decisionScope';
+import {findEntityName, isEntityRemoved} from '../../../domain/decisions/entities';
+import type {EntityLink} from '../../../domain/decisions/entities';
 import type {Finding} from '../../../domain/findings/findings';
+import type {Decision} from '../../../domain/schemas';
 import type {EntityLookup} from '../../../domain/workspace/workspaceData';
-import {DECISION_STATUS_LABELS} from '../../../presentation/decisions/decisionText';
+import {ENTITY_TYPE_LABELS, STATUS_TEXTS} from '../../../presentation/decisions/decisionText';
 import {formatCount} from '../../../presentation/formatting';
 import {ENTITY_ICONS} from '../../../records/entityIcons';
 import {ScoreBadge} from '../../../records/risk';
@@ -23,37 +26,43 @@ const LABEL = 'Topic or group';
 const MAX_BUTTON_NAME_LENGTH = 28;
 
 type EntityFieldProps = {
-  entityId: string | null;
+  decision: Decision;
   queries: WorkspaceQueries;
-  onChange: (entityId: string | null) => void;
+  onChange: (link: EntityLink) => void;
 };
 
 function describeEntity({entityType, id}: Finding, lookup: EntityLookup): string {
-  const typeLabel = entityType === 'topic' ? 'Topic' : 'Group';
-  const changeCount = listEntityChanges(entityType, id, lookup).length;
+  const typeLabel = ENTITY_TYPE_LABELS[entityType];
+  const changeCount = listChangesInScope({entityType, entityId: id}, lookup).length;
   return changeCount === 0
     ? typeLabel
     : `${typeLabel} · ${formatCount(changeCount, 'proposed change')}`;
 }
 
-export function EntityField({entityId, queries, onChange}: EntityFieldProps): ReactNode {
+export function EntityField({decision, queries, onChange}: EntityFieldProps): ReactNode {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const finding = entityId === null ? undefined : queries.getFinding(entityId);
-  const isRemoved = entityId !== null && !finding;
-  const fullName =
-    finding && finding.name.length > MAX_BUTTON_NAME_LENGTH ? finding.name : undefined;
+  const name = findEntityName(decision, queries);
+  const isRemoved = isEntityRemoved(decision, queries);
+  const fullName = name !== null && name.length > MAX_BUTTON_NAME_LENGTH ? name : undefined;
 
   function unlinkEntity(): void {
     setIsPickerOpen(false);
-    onChange(null);
+    onChange({entityType: null, entityId: null});
   }
 
   return (
-    <Field label={LABEL} hint={isRemoved ? 'It was deleted. You can link another one.' : undefined}>
+    <Field
+      label={LABEL}
+      hint={
+        isRemoved
+          ? `${decision.entityName ?? 'It'} was deleted. You can link another one.`
+          : undefined
+      }
+    >
       <SelectButton
         label={LABEL}
-        value={finding?.name ?? null}
-        placeholder={isRemoved ? DECISION_STATUS_LABELS.entityRemoved : 'Not linked'}
+        value={name}
+        placeholder={isRemoved ? STATUS_TEXTS.entityRemoved.label : 'Not linked'}
         isName
         onPress={() => setIsPickerOpen(true)}
       />
@@ -67,7 +76,7 @@ export function EntityField({entityId, queries, onChange}: EntityFieldProps): Re
           title="Link a topic or group"
           noun="topics and groups"
           items={queries.listReviewFindings()}
-          selectedId={entityId}
+          selectedId={decision.entityId}
           getDetails={item => ({
             icon: ENTITY_ICONS[item.entityType],
             description: describeEntity(item, queries),
@@ -81,7 +90,7 @@ export function EntityField({entityId, queries, onChange}: EntityFieldProps): Re
               onPress={unlinkEntity}
             />
           }
-          onSelect={item => onChange(item.id)}
+          onSelect={item => onChange({entityType: item.entityType, entityId: item.id})}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

@@ -1,13 +1,18 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import {useMemo} from 'react';
 import type {ReactNode} from 'react';
-import {listDecisionChanges} from '../../../domain/decisions/decisionCoverage';
-import {isOwnerMissing, OWNER_REQUIRED_MESSAGE} from '../../../domain/decisions/decisionRules';
-import {isDecrease} from '../../../domain/decisions/entityChanges';
+import {
+  allowsBulkDisposition,
+  isOwnerMissing,
+  OWNER_REQUIRED_MESSAGE,
+} from '../../../domain/decisions/decisionRules';
+import {listHeldChanges} from '../../../domain/decisions/decisionStatus';
+import {isPermanentChange} from '../../../domain/decisions/entityChanges';
+import {groupByKey} from '../../../domain/groupByKey';
 import {MAX_OWNER_LENGTH} from '../../../domain/limits';
 import type {Decision, Disposition} from '../../../domain/schemas';
-import type {EntityLookup} from '../../../domain/workspace/workspaceData';
-import {formatCount} from '../../../presentation/formatting';
+import {describeChangeInContext} from '../../../presentation/decisions/changeText';
+import {formatCount, formatTruncatedList} from '../../../presentation/formatting';
 import {PLATE_IDS} from '../../../presentation/plateIds';
 import {saveDispositions} from '../../../store/commands/decisions';
 import type {DispositionUpdate} from '../../../store/commands/decisions';
@@ -16,36 +21,60 @@ import {Button} from '../../../ui/controls/Button';
 import {TextField} from '../../../ui/forms/fields';
 import {useAsyncAction} from '../../../ui/hooks/useAsyncAction';
 import {waitForPaint} from '../../../ui/hooks/waitForPaint';
-import {PlateBanner} from '../../../ui/layout/Banner';
+import {Banner, PlateBanner} from '../../../ui/layout/Banner';
 import {Header} from '../../../ui/layout/Header';
 import {Screen, ScrollContent} from '../../../ui/layout/Screen';
 import {showSuccessToast} from '../../../ui/overlays/toast';
 import {DispositionField} from '../DispositionField';
 import {useFinalConfirmation} from '../useFinalConfirmation';
 
+const MAX_LISTED_COUNT = 3;
+
 export type BulkDispositionValues = {disposition: Disposition | null; owner: string};
 
 type BulkDispositionFormProps = {
   decisions: readonly Decision[];
-  lookup: EntityLookup;
+
   values: BulkDispositionValues;
   onValuesChange: (values: BulkDispositionValues) => void;
   onBack: () => void;
   onSaved: () => void;
 };
 
-/** Counts distinct topics, because a topic and its groups can each have a decision on one change. */
-function countPartitionIncreases(decisions: readonly Decision[], lookup: EntityLookup): number {
-  const topicIds = decisions
-    .flatMap(decision => listDecisionChanges(decision, lookup))
-    .filter(change => change.field === 'partitions' && !isDecrease(change))
-    .map(change => change.entityId);
-  return new Set(topicIds).size;
+function PermanentChangeBanners({decisions}: {decisions: readonly Decision[]}): ReactNode {
+  const changes = useMemo(
+    () => decisions.flatMap(listHeldChanges).filter(isPermanentChange),
+    [decisions],
+  );
+  const increaseCount = changes.filter(({field}) => field === 'partitions').length;
+  const otherChanges = changes.filter(({field}) => field !== 'partitions');
+  return (
+    <>
+      {increaseCount > 0 && (
+        <PlateBanner
+          tone="accent"
+          icon={KeyRound}
+          title={`Includes ${formatCount(increaseCount, 'partition increase')}`}
+          message="Adding partitions moves keys and cannot be undone."
+          plateId={PLATE_IDS.addingPartitions}
+        />
+      )}
+      {otherChanges.length > 0 && (
+        <Banner
+          tone="high"
+          title={`Includes ${formatCount(otherChanges.length, 'change')} that cannot be undone`}
+          message={`${formatTruncatedList(
+            otherChanges.map(change => describeChangeInContext(change, null)),
+            MAX_LISTED_COUNT,
+          )}.`}
+        />
+      )}
+    </>
+  );
 }
 
 export function BulkDispositionForm({
-  decisions,
-  lookup,
+  decisions: selectedDecisions,
   values,
   onValuesChange,
   onBack,
@@ -54,10 +83,12 @@ export function BulkDispositionForm({
   const store = useWorkspaceStore();
   const confirmIfFinal = useFinalConfirmation();
   const {disposition, owner} = values;
-  const increaseCount = useMemo(
-    () => countPartitionIncreases(decisions, lookup),
-    [decisions, lookup],
-  );
+  const [decisions, skippedTitles] = useMemo(() => {
+    const groups = groupByKey(selectedDecisions, decision =>
+      allowsBulkDisposition(decision, disposition ?? 'proposed'),
+    );
+    return [groups.get(true) ?? [], groups.get(false)?.map(({title}) => `“${title}”`) ?? []];
+  }, [selectedDecisions, disposition]);
   const unownedCount = useMemo(
     () => decisions.filter(decision => decision.owner.trim() === '').length,
     [decisions],
@@ -89,7 +120,7 @@ export function BulkDispositionForm({
     <Screen
       header={
         <Header
-          title={formatCount(decisions.length, 'decision')}
+          title={formatCount(selectedDecisions.length, 'decision')}
           overline="Set owner and disposition"
           onBack={onBack}
         />
@@ -97,7 +128,7 @@ export function BulkDispositionForm({
       footer={
         <Button
           label="Save"
-          isDisabled={disposition === null || hasOwnerError}
+          isDisabled={disposition === null || hasOwnerError || decisions.length === 0}
           isLoading={isPending}
           onPress={submitForm}
         />
@@ -122,15 +153,14 @@ export function BulkDispositionForm({
               : `${formatCount(unownedCount, 'decision has', 'decisions have')} no owner yet.`
           }
         />
-        {increaseCount > 0 && (
-          <PlateBanner
-            tone="accent"
-            icon={KeyRound}
-            title={`Includes ${formatCount(increaseCount, 'partition increase')}`}
-            message="Adding partitions moves keys and cannot be undone."
-            plateId={PLATE_IDS.addingPartitions}
+        {skippedTitles.length > 0 && (
+          <Banner
+            tone="medium"
+            title={`${formatCount(skippedTitles.length, 'decision stays', 'decisions stay')} open`}
+            message={`Values changed after the text of ${formatTruncatedList(skippedTitles, MAX_LISTED_COUNT)} was written. Open each to see the difference and accept it.`}
           />
         )}
+        <PermanentChangeBanners decisions={decisions} />
       </ScrollContent>
     </Screen>
   );

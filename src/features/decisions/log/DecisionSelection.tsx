@@ -60,7 +60,6 @@ export function DecisionSelection({
     return (
       <BulkDispositionForm
         decisions={selectedDecisions}
-        lookup={queries}
         values={values}
         onValuesChange={setValues}
         onBack={() => setIsFormOpen(false)}

@@ -25,10 +25,7 @@ export function useDecisionLog(
   const [searchText, setSearchText] = useState('');
   const deferredSearchText = useDeferredValue(searchText);
   const counts = useMemo(() => countDecisions(queries.listDecisions()), [queries]);
-  const searchIndex = useMemo(
-    () => createDecisionSearchIndex(queries.listDecisions(), queries),
-    [queries],
-  );
+  const searchIndex = useMemo(() => createDecisionSearchIndex(queries.listDecisions()), [queries]);
   const decisions = useMemo(
     () => filterDecisions(searchIndex, {searchText: deferredSearchText, category}),
     [searchIndex, deferredSearchText, category],

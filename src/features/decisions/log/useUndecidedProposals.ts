@@ -1,5 +1,6 @@
 import {useMemo} from 'react';
-import {listUndecidedFindings} from '../../../domain/decisions/undecidedFindings';
+import {buildChangePlan} from '../../../domain/decisions/changePlan';
+import {listUndecidedEntities} from '../../../domain/decisions/decisionScope';
 import {formatCount} from '../../../presentation/formatting';
 import {createMissingDecisions} from '../../../store/commands/decisions';
 import {useWorkspaceStore} from '../../../store/hooks';
@@ -18,7 +19,8 @@ export type UndecidedProposals = {
 export function useUndecidedProposals(queries: WorkspaceQueries): UndecidedProposals {
   const store = useWorkspaceStore();
   const proposalCount = useMemo(
-    () => listUndecidedFindings(queries.listReviewFindings(), queries).length,
+    () =>
+      listUndecidedEntities(buildChangePlan(queries.getResidentData(), queries), queries).length,
     [queries],
   );
   const {runAction, isPending} = useAsyncAction('Could not log the decisions', async () => {

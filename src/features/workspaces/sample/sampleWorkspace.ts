@@ -48,6 +48,7 @@ export function createSampleWorkspaceData(context: CreationContext): WorkspaceDa
   const decisions = SAMPLE_DECISIONS.map(({entityName, ageHours, ...fields}): Decision => {
     const {entityType, entityId} = findEntity(entityName);
     const createdAt = subHours(timestamp, ageHours).toISOString();
+    const changes = listEntityChanges({entityType, entityId}, lookup);
     const isFinal = fields.disposition === 'accepted' || fields.disposition === 'rejected';
     return {
       id: createId(),
@@ -57,7 +58,10 @@ export function createSampleWorkspaceData(context: CreationContext): WorkspaceDa
       entityId,
       createdAt,
       decidedAt: isFinal ? createdAt : null,
-      decidedChanges: isFinal ? listEntityChanges(entityType, entityId, lookup) : null,
+      entityName,
+      titleBasis: changes,
+      rationaleBasis: changes,
+      entries: changes.map(change => ({change, outcome: null})),
     };
   });
 

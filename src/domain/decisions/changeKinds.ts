@@ -1,0 +1,150 @@
+import {isInternalTopic} from '../capacity/capacity';
+import type {
+  Change,
+  ChangedEntityType,
+  ChangeField,
+  ConsumerGroup,
+  Topic,
+  TopicValue,
+} from '../schemas';
+import {getGroupProduceRate} from '../workspace/subscriptions';
+import {
+  isDecrease,
+  isRateReached,
+  isRetentionReached,
+  isValueReached,
+  mayDeleteData,
+} from './changeDirection';
+import type {RetentionChange} from './changeDirection';
+import type {DecisionLookup} from './decisionLookup';
+import type {Entity, EntityRecords} from './entities';
+
+/** A reason why a change must not run, whatever its disposition. */
+export type ChangeBlocker =
+  'internalTopic' | 'partitionDecrease' | 'belowMinInSyncReplicas' | 'compactedTopic';
+
+type Proposal<Value> = {
+  currentValue: Value | null;
+  proposedValue: Value;
+  topicValues?: TopicValue[];
+};
+
+/** The rules of one `field`. Methods are bivariant, so each entry is a `ChangeKind` of any change. */
+export interface ChangeKind<Row extends Entity = Entity, Kind extends Change = Change> {
+  entityType: ChangedEntityType;
+
+  /** Returns null while nothing is proposed. */
+  findProposal(entity: Row): Proposal<Kind['proposedValue']> | null;
+  clearProposal(entity: Row): Row;
+  /** Returns true when the current values of `entity` show that `change` was carried out. */
+  isReached(change: Kind, entity: Row): boolean;
+  findBlocker?(change: Kind, entity: Row, lookup: DecisionLookup): ChangeBlocker | null;
+  /** Returns true when `change` cannot be undone. */
+  isPermanent?(change: Kind): boolean;
+  /** Returns true when `change` to a topic alters the recovery of its groups. */
+  affectsGroups?(change: Kind): boolean;
+}
+
+type ChangeKindOfField<Field extends ChangeField> = {
+  [Type in ChangedEntityType]: ChangeKind<EntityRecords[Type], Change<Field>> & {entityType: Type};
+}[ChangedEntityType];
+
+function createProposal<Value>(
+  currentValue: Value | null,
+  proposedValue: Value | null,
+): Proposal<Value> | null {
+  return proposedValue === null ? null : {currentValue, proposedValue};
+}
+
+/** Each topic changes by the same percentage. Without a measured total, the shares are equal. */
+function findProduceRateProposal(group: ConsumerGroup): Proposal<number> | null {
+  const proposedValue = group.proposedProduceRate;
+  if (proposedValue === null) {
+    return null;
+  }
+  const currentValue = getGroupProduceRate(group);
+  const subscriptions = group.subscriptions.filter(({isRetired}) => !isRetired);
+  const topicValues = subscriptions.map(({topicName, produceRate}) => ({
+    topicName,
+    currentValue: produceRate,
+    proposedValue:
+      proposedValue * (currentValue ? (produceRate ?? 0) / currentValue : 1 / subscriptions.length),
+  }));
+  return {currentValue, proposedValue, topicValues};
+}
+
+function findRetentionBlocker(_change: RetentionChange, topic: Topic): ChangeBlocker | null {
+  return topic.cleanupPolicy === 'compact' ? 'compactedTopic' : null;
+}
+
+/** An entity's changes are listed in this order. */
+export const CHANGE_KINDS: {[Field in ChangeField]: ChangeKindOfField<Field>} = {
+  partitions: {
+    entityType: 'topic',
+    affectsGroups: change => !isDecrease(change),
+    findProposal: topic => createProposal(topic.partitions, topic.proposedPartitions),
+    clearProposal: topic => ({...topic, proposedPartitions: null}),
+    isReached: (change, topic) => isValueReached(change, topic.partitions),
+    findBlocker(change, topic) {
+      if (isInternalTopic(topic.name)) {
+        return 'internalTopic';
+      }
+      return isDecrease(change) ? 'partitionDecrease' : null;
+    },
+    isPermanent: change => !isDecrease(change),
+  },
+  replicationFactor: {
+    entityType: 'topic',
+    findProposal: topic => createProposal(topic.replicationFactor, topic.proposedReplicationFactor),
+    clearProposal: topic => ({...topic, proposedReplicationFactor: null}),
+    isReached: (change, topic) => isValueReached(change, topic.replicationFactor),
+    findBlocker: (change, topic) =>
+      change.proposedValue < (topic.minInSyncReplicas ?? 1) ? 'belowMinInSyncReplicas' : null,
+  },
+  retentionHours: {
+    entityType: 'topic',
+    affectsGroups: () => true,
+    findProposal: topic => createProposal(topic.retentionHours, topic.proposedRetentionHours),
+    clearProposal: topic => ({...topic, proposedRetentionHours: null}),
+    isReached: (change, topic) => isRetentionReached(change, topic.retentionHours),
+    findBlocker: findRetentionBlocker,
+    isPermanent: mayDeleteData,
+  },
+  retentionBytes: {
+    entityType: 'topic',
+    affectsGroups: () => true,
+    findProposal: topic => createProposal(topic.retentionBytes, topic.proposedRetentionBytes),
+    clearProposal: topic => ({...topic, proposedRetentionBytes: null}),
+    isReached: (change, topic) => isRetentionReached(change, topic.retentionBytes),
+    findBlocker: findRetentionBlocker,
+    isPermanent: mayDeleteData,
+  },
+  consumers: {
+    entityType: 'group',
+    findProposal: group => createProposal(group.consumers, group.proposedConsumers),
+    clearProposal: group => ({...group, proposedConsumers: null}),
+    isReached: (change, group) => isValueReached(change, group.consumers),
+  },
+  assignor: {
+    entityType: 'group',
+    findProposal: group => createProposal(group.assignor, group.proposedAssignor),
+    clearProposal: group => ({...group, proposedAssignor: null}),
+    isReached: (change, group) => group.assignor === change.proposedValue,
+  },
+  perConsumerRate: {
+    entityType: 'group',
+    findProposal: group => createProposal(group.perConsumerRate, group.proposedPerConsumerRate),
+    clearProposal: group => ({...group, proposedPerConsumerRate: null}),
+    isReached: (change, group) => isRateReached(change, group.perConsumerRate),
+  },
+  produceRate: {
+    entityType: 'group',
+    findProposal: findProduceRateProposal,
+    clearProposal: group => ({...group, proposedProduceRate: null}),
+    isReached: (change, group) => isRateReached(change, getGroupProduceRate(group)),
+  },
+};
+
+export function getChangeKind(field: ChangeField): ChangeKind {
+  return CHANGE_KINDS[field];
+}

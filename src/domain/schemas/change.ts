@@ -1,0 +1,61 @@
+import {z} from 'zod';
+import {idSchema} from './fields';
+import {assignorSchema} from './group';
+
+export const changedEntityTypeSchema = z.enum(['topic', 'group', 'cluster']);
+export type ChangedEntityType = z.infer<typeof changedEntityTypeSchema>;
+
+const topicValueSchema = z.object({
+  topicName: z.string(),
+  currentValue: z.number().nullable(),
+  proposedValue: z.number(),
+});
+export type TopicValue = z.infer<typeof topicValueSchema>;
+
+const SUBJECT_SHAPE = {
+  entityType: changedEntityTypeSchema,
+  entityId: idSchema,
+  /** The topic name or the group id, which outlives the entity. */
+  entityName: z.string(),
+  /** How a group's change divides between its topics. Empty for a change that does not. */
+  topicValues: z.array(topicValueSchema),
+};
+
+type ChangeSchema<Field extends string, Value extends z.ZodType> = z.ZodObject<
+  typeof SUBJECT_SHAPE & {
+    field: z.ZodLiteral<Field>;
+    currentValue: z.ZodNullable<Value>;
+    proposedValue: Value;
+  }
+>;
+
+function createChangeSchema<Field extends string, Value extends z.ZodType>(
+  field: Field,
+  valueSchema: Value,
+): ChangeSchema<Field, Value> {
+  return z.object({
+    ...SUBJECT_SHAPE,
+    field: z.literal(field),
+    currentValue: valueSchema.nullable(),
+    proposedValue: valueSchema,
+  });
+}
+
+/**
+ * One field of one entity whose proposed value differs from its current value. A value is any
+ * JSON. Each field also needs an entry in `CHANGE_KINDS`, `CHANGE_TEXTS` and `STEP_BUILDERS`.
+ */
+export const changeSchema = z.discriminatedUnion('field', [
+  createChangeSchema('partitions', z.number()),
+  createChangeSchema('replicationFactor', z.number()),
+  createChangeSchema('retentionHours', z.number()),
+  createChangeSchema('retentionBytes', z.number()),
+  createChangeSchema('consumers', z.number()),
+  createChangeSchema('assignor', assignorSchema),
+  createChangeSchema('perConsumerRate', z.number()),
+  createChangeSchema('produceRate', z.number()),
+]);
+
+type AnyChange = z.infer<typeof changeSchema>;
+export type ChangeField = AnyChange['field'];
+export type Change<Field extends ChangeField = ChangeField> = AnyChange & {field: Field};

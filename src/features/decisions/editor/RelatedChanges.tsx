@@ -1,0 +1,88 @@
+import type {ReactNode} from 'react';
+import {useAppNavigation} from '../../../app/routes';
+import type {ChangeState} from '../../../domain/decisions/changeStatus';
+import type {DecisionLookup} from '../../../domain/decisions/decisionLookup';
+import {findProposer, listDependencies} from '../../../domain/decisions/decisionScope';
+import {listHeldChanges} from '../../../domain/decisions/decisionStatus';
+import {getChangeKey} from '../../../domain/decisions/entityChanges';
+import type {Decision} from '../../../domain/schemas';
+import type {EntityLookup} from '../../../domain/workspace/workspaceData';
+import {describeChangeInContext} from '../../../presentation/decisions/changeText';
+import {getStatusText} from '../../../presentation/decisions/decisionText';
+import {StatusBadge} from '../../../records/StatusBadge';
+import {usePagedItems} from '../../../records/usePagedItems';
+import {Touchable} from '../../../ui/controls/Touchable';
+import {CardList, CardNote} from '../../../ui/layout/Card';
+import {RowContent} from '../../../ui/layout/ListRow';
+import {Section} from '../../../ui/layout/Section';
+
+type RelatedChangesProps = {
+  title: string;
+  states: readonly ChangeState[];
+  /** Explains what the changes mean for the decision on screen. */
+  note: string;
+  lookup: EntityLookup;
+};
+
+/** Proposals that the decision on screen does not hold. Each opens its decision, or starts one. */
+export function RelatedChanges({title, states, note, lookup}: RelatedChangesProps): ReactNode {
+  const navigation = useAppNavigation();
+  const {visibleItems, showMoreRow} = usePagedItems(states);
+
+  function openDecision({change, decision}: ChangeState): void {
+    // A double tap must not push two screens.
+    if (navigation.isFocused()) {
+      navigation.push(
+        'DecisionEditor',
+        decision ? {recordId: decision.id} : {entity: findProposer(change, lookup)},
+      );
+    }
+  }
+
+  if (states.length === 0) {
+    return null;
+  }
+  return (
+    <Section title={title}>
+      <CardList>
+        {visibleItems.map(state => {
+          const changeText = describeChangeInContext(state.change, null);
+          const decisionText = state.decision?.title ?? 'Log a decision';
+          return (
+            <Touchable
+              key={getChangeKey(state.change)}
+              aria-label={`${decisionText}, ${changeText}, ${getStatusText(state).label}`}
+              onPress={() => openDecision(state)}
+            >
+              <RowContent
+                title={decisionText}
+                description={changeText}
+                trailing={<StatusBadge status={state.status} />}
+              />
+            </Touchable>
+          );
+        })}
+        {showMoreRow}
+        <CardNote text={note} />
+      </CardList>
+    </Section>
+  );
+}
+
+/** The changes to a group's topics that other decisions hold, or none does. */
+export function Dependencies({
+  decision,
+  lookup,
+}: {
+  decision: Decision;
+  lookup: DecisionLookup;
+}): ReactNode {
+  return (
+    <RelatedChanges
+      title="Depends on"
+      states={listDependencies(decision, listHeldChanges(decision), lookup)}
+      note="This decision does not approve these. Its figures include only those that are accepted."
+      lookup={lookup}
+    />
+  );
+}

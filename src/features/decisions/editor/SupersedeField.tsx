@@ -1,0 +1,45 @@
+import type {ReactNode} from 'react';
+import type {DecisionScope} from '../../../domain/decisions/decisionScope';
+import {describeChangeInContext} from '../../../presentation/decisions/changeText';
+import {STATUS_TEXTS} from '../../../presentation/decisions/decisionText';
+import {CardList} from '../../../ui/layout/Card';
+import {CheckboxRow} from '../../../ui/layout/ListRow';
+import {Section} from '../../../ui/layout/Section';
+
+type SupersedeFieldProps = {
+  conflicts: DecisionScope['conflicts'];
+  entityId: string | null;
+  supersededIds: readonly string[];
+  onChange: (supersededIds: string[]) => void;
+};
+
+/** Offers to decide again the changes that other decisions hold. */
+export function SupersedeField({
+  conflicts,
+  entityId,
+  supersededIds,
+  onChange,
+}: SupersedeFieldProps): ReactNode {
+  if (conflicts.length === 0) {
+    return null;
+  }
+  return (
+    <Section title="Already in the log">
+      <CardList>
+        {conflicts.map(({decision: {id, title, disposition}, changes}) => (
+          <CheckboxRow
+            key={id}
+            title={`Supersede “${title}”`}
+            description={`${STATUS_TEXTS[disposition].label} · ${changes.map(change => describeChangeInContext(change, entityId)).join(' · ')}`}
+            isChecked={supersededIds.includes(id)}
+            onChange={isChecked =>
+              onChange(
+                isChecked ? [...supersededIds, id] : supersededIds.filter(other => other !== id),
+              )
+            }
+          />
+        ))}
+      </CardList>
+    </Section>
+  );
+}

@@ -1,0 +1,69 @@
+import {planBulkProposal} from '../../domain/capacity/bulkProposal';
+import type {BulkProposal} from '../../domain/capacity/bulkProposal';
+import {planProposalRevisions} from '../../domain/capacity/proposalRevisions';
+import type {ProposalRevision, RevisionAction} from '../../domain/capacity/proposalRevisions';
+import {findAdoptingDecision} from '../../domain/decisions/decisionScope';
+import {compareByName} from '../../domain/findings/reviewOrder';
+import type {Decision, Topic} from '../../domain/schemas';
+import type {WorkspaceQueries} from '../../store/types';
+import {describeRevision, describeTopicProposal} from './proposalText';
+
+export type BulkAction = 'propose' | RevisionAction;
+
+/** One topic that a bulk action would change. */
+export type BulkItem = {
+  topic: Topic;
+  /** Call it only for a visible row. */
+  describeEdits: () => string;
+  /** The open decisions that would follow the edit. */
+  decisions: readonly Decision[];
+  addsPartitions: boolean;
+  isPreselected: boolean;
+};
+
+export type BulkPlan = Pick<BulkProposal, 'skippedCounts'> & {
+  itemsByAction: Record<BulkAction, BulkItem[]>;
+};
+
+function createRevisionItem(revision: ProposalRevision): BulkItem {
+  return {
+    topic: revision.topic,
+    describeEdits: () => describeRevision(revision),
+    decisions: revision.decisions,
+    addsPartitions: revision.edits.some(
+      ({change, revisedValue}) => change.field === 'partitions' && revisedValue !== null,
+    ),
+    isPreselected: revision.isOwnProposal,
+  };
+}
+
+/** Each list is sorted by topic name. */
+export function planBulkActions(queries: WorkspaceQueries): BulkPlan {
+  const assumptions = queries.getAssumptions();
+  const topics = queries
+    .listTopicFindings()
+    .slice()
+    .sort(compareByName)
+    .map(finding => finding.topic);
+  const {proposals, skippedCounts} = planBulkProposal(topics, assumptions);
+  const proposalItems = proposals.map((proposal): BulkItem => {
+    const decision = findAdoptingDecision(proposal.topic.id, queries);
+    return {
+      topic: proposal.topic,
+      describeEdits: () => describeTopicProposal(proposal),
+      decisions: decision ? [decision] : [],
+      addsPartitions: proposal.partitions !== null,
+      isPreselected: true,
+    };
+  });
+  return {
+    skippedCounts,
+    itemsByAction: {
+      propose: proposalItems,
+      resize: planProposalRevisions(topics, 'resize', queries, assumptions).map(createRevisionItem),
+      withdraw: planProposalRevisions(topics, 'withdraw', queries, assumptions).map(
+        createRevisionItem,
+      ),
+    },
+  };
+}

@@ -1,0 +1,52 @@
+import type {ReactNode} from 'react';
+import type {StyleProp, ViewStyle} from 'react-native';
+import type {ChangeState} from '../domain/decisions/changeStatus';
+import type {Alert} from '../domain/findings/alerts';
+import {CHANGE_BLOCKER_DETAILS} from '../presentation/decisions/changeText';
+import {ALERT_DETAILS} from '../presentation/findings/findingLabels';
+import {ALERT_TONES} from '../presentation/tones';
+import {Badge} from '../ui/controls/Badge';
+import {Text} from '../ui/controls/Text';
+import {PlateBanner} from '../ui/layout/Banner';
+import {Row} from '../ui/layout/flex';
+
+/** The alerts that a record has once its proposals apply. They add no points, so a score hides them. */
+export function ProposedAlerts({
+  alerts,
+  style,
+}: {
+  alerts: readonly Alert[];
+  style: StyleProp<ViewStyle>;
+}): ReactNode {
+  const labels = alerts.map(alert => ALERT_DETAILS[alert].label);
+  return (
+    <Row
+      accessible
+      role="group"
+      aria-label={`Alerts afterwards: ${labels.join(', ')}`}
+      gap="sm"
+      isWrapping
+      style={style}
+    >
+      <Text variant="secondary" color="muted" isCompact>
+        Afterwards
+      </Text>
+      {alerts.map(alert => (
+        <Badge key={alert} label={ALERT_DETAILS[alert].label} tone={ALERT_TONES[alert]} />
+      ))}
+    </Row>
+  );
+}
+
+/** One banner for each distinct reason why a change among `states` cannot run. */
+export function ExclusionBanners({states}: {states: readonly ChangeState[]}): ReactNode {
+  return Array.from(new Set(states.flatMap(({blocker}) => blocker ?? [])), blocker => (
+    <PlateBanner
+      key={blocker}
+      tone="critical"
+      title={CHANGE_BLOCKER_DETAILS[blocker].label}
+      message="Excluded from the runbook, even if accepted."
+      plateId={CHANGE_BLOCKER_DETAILS[blocker].plateId}
+    />
+  ));
+}

@@ -1,0 +1,27 @@
+import type {DecisionContext} from '../../domain/decisions/decisionRules';
+import {reconcileDecisions} from '../../domain/decisions/reconcileDecisions';
+import {createTextDrafter} from '../../presentation/decisions/decisionDraft';
+import type {CommandContext} from '../types';
+import type {ResolvedChanges} from './resolveChanges';
+
+export function createDecisionContext({
+  queries,
+  timestamp,
+  createId,
+}: CommandContext): DecisionContext {
+  return {
+    timestamp,
+    createId,
+    workspaceId: queries.getWorkspace().id,
+    lookup: queries,
+    draftText: createTextDrafter(queries.getAssumptions()),
+  };
+}
+
+/** Adds to `changes` what one command implies for proposals and decisions. */
+export function addDecisionUpdates({records}: ResolvedChanges, context: CommandContext): void {
+  const replacedDecisions = Array.from(records.decisions.keys()).flatMap(
+    id => context.queries.getDecision(id) ?? [],
+  );
+  reconcileDecisions(records, replacedDecisions, createDecisionContext(context));
+}

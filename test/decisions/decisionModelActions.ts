@@ -1,0 +1,286 @@
+import fc from 'fast-check';
+import {getProposedPlan} from '../../src/domain/recovery/recoveryPlan';
+import {createWorkload} from '../../src/domain/recovery/workload';
+import {saveBulkProposal, saveProposalRevisions} from '../../src/store/commands/bulkProposal';
+import {
+  createMissingDecisions,
+  deleteDecision,
+  saveDispositions,
+} from '../../src/store/commands/decisions';
+import {deleteGroup, saveGroup} from '../../src/store/commands/groups';
+import {saveRecoveryPlan} from '../../src/store/commands/saveRecoveryPlan';
+import {deleteTopic, saveTopic} from '../../src/store/commands/topics';
+import {importText} from '../faults/csvImport';
+import {logDecision, setDisposition} from '../support/decisionActions';
+import {
+  addDecision,
+  findCell,
+  findHolder,
+  GROUP_TOPICS,
+  hasRecord,
+  isOpen,
+  listCellsInScope,
+  listProposedCells,
+  removeRecord,
+  setCurrent,
+  setProposed,
+  TOPIC_NAMES,
+} from './decisionModel';
+
+const GROUP_NAMES = Object.keys(GROUP_TOPICS);
+
+/** Few values, so that a value is often reached, passed and proposed again. */
+export const FIELDS = {
+  partitions: {
+    names: TOPIC_NAMES,
+    column: 'partitions',
+    proposedField: 'proposedPartitions',
+    values: [4, 6, 8, 12],
+  },
+  replicationFactor: {
+    names: TOPIC_NAMES,
+    column: 'replication_factor',
+    proposedField: 'proposedReplicationFactor',
+    values: [1, 2, 3],
+  },
+  retentionHours: {
+    names: TOPIC_NAMES,
+    column: 'retention_hours',
+    proposedField: 'proposedRetentionHours',
+    values: [12, 24, 36],
+  },
+  consumers: {
+    names: GROUP_NAMES,
+    column: 'consumers',
+    proposedField: 'proposedConsumers',
+    values: [2, 3, 6],
+  },
+  produceRate: {
+    names: GROUP_NAMES,
+    column: 'produce_rate',
+    proposedField: 'proposedProduceRate',
+    values: [390, 400, 415, 600],
+  },
+};
+
+/** What Propose capacity requires for a peak of 50 MB/s under the default assumptions. */
+const REQUIRED_VALUES = {partitions: 8, replicationFactor: 3};
+
+const cellValue = fc.oneof(
+  ...Object.entries(FIELDS).map(([field, {names, values}]) =>
+    fc.record({
+      field: fc.constant(field),
+      name: fc.constantFrom(...names),
+      value: fc.constantFrom(...values),
+    }),
+  ),
+);
+const recordName = fc.constantFrom(...TOPIC_NAMES, ...GROUP_NAMES);
+const disposition = fc.constantFrom('proposed', 'accepted', 'accepted', 'rejected', 'deferred');
+
+// A record's id is its name.
+function saveFields(store, name, fields) {
+  return (name in GROUP_TOPICS ? saveGroup : saveTopic)(store, {recordId: name, fields});
+}
+
+function selectItem(items, index) {
+  return items[index % items.length];
+}
+
+async function importValue(store, model, cell, value) {
+  const {name, field} = cell;
+  if (name in GROUP_TOPICS) {
+    // The import would create a deleted topic again.
+    if (!hasRecord(model, GROUP_TOPICS[name])) {
+      return;
+    }
+    await importText(
+      store,
+      `group_id,topic,${FIELDS[field].column}\n${name},${GROUP_TOPICS[name]},${value}\n`,
+    );
+  } else {
+    const row = {
+      name,
+      partitions: findCell(model, name, 'partitions').current,
+      [FIELDS[field].column]: value,
+    };
+    await importText(store, `${Object.keys(row)}\n${Object.values(row)}\n`);
+  }
+  setCurrent(model, cell, value);
+}
+
+/** `runAction` applies one user action to the store and to the model, if its target exists. */
+export const ACTIONS = {
+  propose: {
+    weight: 6,
+    parameters: cellValue,
+    async runAction(store, model, {name, field, value}) {
+      if (hasRecord(model, name)) {
+        await saveFields(store, name, {[FIELDS[field].proposedField]: value});
+        setProposed(model, findCell(model, name, field), value);
+      }
+    },
+  },
+
+  editProposal: {
+    weight: 3,
+    parameters: fc.tuple(fc.nat(), fc.nat()),
+    async runAction(store, model, [cellIndex, valueIndex]) {
+      const cell = selectItem(listProposedCells(model), cellIndex);
+      if (cell) {
+        await ACTIONS.propose.runAction(store, model, {
+          ...cell,
+          value: selectItem(FIELDS[cell.field].values, valueIndex),
+        });
+      }
+    },
+  },
+
+  saveRecoveryPlan: {
+    weight: 2,
+    parameters: fc.record({
+      name: fc.constantFrom(...GROUP_NAMES),
+      partitionCount: fc.constantFrom(16, 24),
+    }),
+    async runAction(store, model, {name, partitionCount}) {
+      const topicName = GROUP_TOPICS[name];
+      if (hasRecord(model, name) && hasRecord(model, topicName)) {
+        const queries = store.getQueries();
+        const plan = getProposedPlan(
+          createWorkload(queries.getGroup(name), queries, queries.getAssumptions()),
+        );
+        await saveRecoveryPlan(store, name, {
+          ...plan,
+          partitionCounts: new Map([[topicName, partitionCount]]),
+        });
+        setProposed(model, findCell(model, topicName, 'partitions'), partitionCount, name);
+      }
+    },
+  },
+
+  importProposedField: {
+    weight: 4,
+    parameters: fc.tuple(fc.nat(), fc.nat()),
+    async runAction(store, model, [cellIndex, valueIndex]) {
+      const cell = selectItem(listProposedCells(model), cellIndex);
+      if (cell) {
+        await importValue(store, model, cell, selectItem(FIELDS[cell.field].values, valueIndex));
+      }
+    },
+  },
+
+  editCurrentValue: {
+    weight: 2,
+    parameters: cellValue.filter(({field}) => field !== 'produceRate'),
+    async runAction(store, model, {name, field, value}) {
+      if (hasRecord(model, name)) {
+        await saveFields(store, name, {[field]: value});
+        setCurrent(model, findCell(model, name, field), value);
+      }
+    },
+  },
+
+  logDecision: {
+    weight: 6,
+    parameters: fc.record({name: recordName, disposition, supersedes: fc.boolean()}),
+    async runAction(store, model, {name, supersedes, ...fields}) {
+      if (hasRecord(model, name)) {
+        const holderIds = listCellsInScope(model, name).flatMap(
+          cell => findHolder(model, cell)?.id ?? [],
+        );
+        await logDecision(store, name, {...fields, supersededIds: supersedes ? holderIds : []});
+        addDecision(model, name, fields.disposition, supersedes);
+      }
+    },
+  },
+
+  decide: {
+    weight: 3,
+    parameters: fc.tuple(fc.nat(), disposition),
+    async runAction(store, model, [index, newDisposition]) {
+      const decision = selectItem(model.decisions.filter(isOpen), index);
+      if (decision) {
+        await setDisposition(store, decision.id, newDisposition);
+        decision.disposition = newDisposition;
+      }
+    },
+  },
+
+  decideInBulk: {
+    weight: 2,
+    parameters: disposition,
+    async runAction(store, model, newDisposition) {
+      const recordIds = model.decisions.map(({id}) => id);
+      await saveDispositions(store, {recordIds, disposition: newDisposition, owner: 'sre-team'});
+      model.decisions.filter(isOpen).forEach(decision => (decision.disposition = newDisposition));
+    },
+  },
+
+  addToLog: {
+    weight: 2,
+    parameters: fc.constant(null),
+    async runAction(store, model) {
+      await createMissingDecisions(store);
+      for (const name of [...GROUP_NAMES, ...TOPIC_NAMES]) {
+        if (listCellsInScope(model, name).some(cell => !findHolder(model, cell))) {
+          addDecision(model, name, 'proposed');
+        }
+      }
+    },
+  },
+
+  proposeCapacity: {
+    weight: 1,
+    parameters: fc.constant(null),
+    async runAction(store, model) {
+      await saveBulkProposal(store, {topicIds: TOPIC_NAMES, logsDecisions: false});
+      model.cells
+        .filter(cell => cell.proposed === null && cell.current < REQUIRED_VALUES[cell.field])
+        .forEach(cell => setProposed(model, cell, REQUIRED_VALUES[cell.field]));
+    },
+  },
+
+  withdrawInBulk: {
+    weight: 1,
+    parameters: fc.constant(null),
+    async runAction(store, model) {
+      await saveProposalRevisions(store, TOPIC_NAMES, 'withdraw');
+      listProposedCells(model)
+        .filter(
+          cell => cell.field in REQUIRED_VALUES && cell.proposed > cell.current && !cell.planGroup,
+        )
+        .filter(cell => !findHolder(model, cell) || isOpen(findHolder(model, cell)))
+        .forEach(cell => setProposed(model, cell, null));
+    },
+  },
+
+  deleteDecision: {
+    weight: 2,
+    parameters: fc.nat(),
+    async runAction(store, model, index) {
+      const decision = selectItem(model.decisions, index);
+      if (decision) {
+        await deleteDecision(store, decision.id);
+        model.decisions = model.decisions.filter(other => other !== decision);
+      }
+    },
+  },
+
+  deleteRecord: {
+    weight: 1,
+    parameters: fc.record({name: recordName, isUndone: fc.boolean()}),
+    async runAction(store, model, {name, isUndone}) {
+      if (!hasRecord(model, name)) {
+        return;
+      }
+      const commit = await (name in GROUP_TOPICS
+        ? deleteGroup(store, name)
+        : deleteTopic(store, name, 'unlink'));
+      if (isUndone) {
+        await commit.undoChanges();
+      } else {
+        removeRecord(model, name);
+      }
+    },
+  },
+};

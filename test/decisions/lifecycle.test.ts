@@ -1,0 +1,342 @@
+import {listDependencies} from '../../src/domain/decisions/decisionScope';
+import {listTextDifferences} from '../../src/domain/decisions/textDifferences';
+import {summarizeDecisionStatuses} from '../../src/presentation/decisions/decisionText';
+import {saveBulkProposal} from '../../src/store/commands/bulkProposal';
+import {
+  createMissingDecisions,
+  deleteDecision,
+  saveDispositions,
+  saveLiftedThrottle,
+} from '../../src/store/commands/decisions';
+import {saveGroup} from '../../src/store/commands/groups';
+import {deleteTopic, saveTopic} from '../../src/store/commands/topics';
+import {importText} from '../faults/csvImport';
+import {buildGroup, buildTopic, TEST_TIMESTAMP} from '../support/builders';
+import {
+  exportText,
+  getProposalStatuses,
+  listLoggedStatuses,
+  logDecision,
+  setDisposition,
+} from '../support/decisionActions';
+import {buildChange} from '../support/decisionBuilders';
+import {openTestWorkspace} from '../support/testWorkspace';
+
+const ACCEPTED = {disposition: 'accepted'};
+const PLAN_ORIGINS = [{field: 'partitions', proposedValue: 12, groupRecordId: 'group-1'}];
+
+/** Opens a workspace that proposes 6 → 12 partitions and 3 → 6 consumers. */
+async function openStore({topic, group} = {}) {
+  const {store} = await openTestWorkspace({
+    topics: [buildTopic({partitions: 6, proposedPartitions: 12, ...topic})],
+    groups: [buildGroup({consumers: 3, proposedConsumers: 6, ...group})],
+  });
+  return store;
+}
+
+function editTopic(store, fields) {
+  return saveTopic(store, {recordId: 'topic-1', fields});
+}
+
+function importGroupValue(store, columnName, value) {
+  return importText(store, `group_id,topic,${columnName}\nbilling-sync,orders.v1,${value}\n`);
+}
+
+function getDecision(store, recordId) {
+  return store.getQueries().getDecision(recordId);
+}
+
+function listStatusLabels(store, recordId) {
+  return summarizeDecisionStatuses(getDecision(store, recordId), store.getQueries()).map(
+    ({label}) => label,
+  );
+}
+
+describe('a topic and its group, each with a decision', () => {
+  test.each([
+    [
+      [
+        ['group-1', 'accepted'],
+        ['topic-1', 'deferred'],
+      ],
+      false,
+    ],
+    [
+      [
+        ['topic-1', 'rejected'],
+        ['group-1', 'accepted'],
+      ],
+      false,
+    ],
+    [
+      [
+        ['topic-1', 'accepted'],
+        ['group-1', 'rejected'],
+      ],
+      true,
+    ],
+  ])('after %j, the runbook has --alter: %p', async (dispositions, expected) => {
+    const store = await openStore();
+    await createMissingDecisions(store);
+
+    for (const [entityId, disposition] of dispositions) {
+      await setDisposition(
+        store,
+        store.getQueries().listEntityDecisions(entityId)[0].id,
+        disposition,
+      );
+    }
+
+    expect((await exportText(store, 'runbook')).includes('--alter')).toBe(expected);
+  });
+
+  test("the group's figures ignore a partition increase that is not accepted", async () => {
+    const store = await openStore();
+
+    const recordId = await logDecision(store, 'group-1');
+
+    // 3,600,000 ÷ (6 × 500 − 1,000) on 6 partitions. On 12 it would take 60 min.
+    expect(getDecision(store, recordId).rationale).toContain('Afterwards: Drains in 30 min.');
+  });
+});
+
+describe("a partition increase from a group's recovery plan", () => {
+  test("belongs to the group's decision", async () => {
+    const store = await openStore({topic: {proposalOrigins: PLAN_ORIGINS}});
+
+    await createMissingDecisions(store);
+
+    expect(store.getQueries().listDecisions()).toMatchObject([
+      {title: 'Scale billing-sync to 6 consumers and 12 partitions'},
+    ]);
+  });
+
+  test('is a dependency when another decision holds it', async () => {
+    const store = await openStore({topic: {proposalOrigins: PLAN_ORIGINS}});
+    const topicDecisionId = await logDecision(store, 'topic-1', {disposition: 'deferred'});
+
+    const recordId = await logDecision(store, 'group-1', ACCEPTED);
+
+    expect(listDependencies(getDecision(store, recordId), [], store.getQueries())).toMatchObject([
+      {status: 'deferred', decision: {id: topicDecisionId}},
+    ]);
+  });
+});
+
+describe('an open decision', () => {
+  const EDITED_TITLE = {title: 'Raise to 12', titleBasis: [buildChange('partitions', 6, 12)]};
+
+  async function logAndPropose40(overrides) {
+    const store = await openStore();
+    const recordId = await logDecision(store, 'topic-1', overrides);
+    await editTopic(store, {proposedPartitions: 40});
+    return {store, recordId};
+  }
+
+  test('has its drafted title rewritten', async () => {
+    const {store, recordId} = await logAndPropose40();
+
+    expect(getDecision(store, recordId).title).toBe('Raise orders.v1 to 40 partitions');
+  });
+
+  test('reports what changed since its title was edited', async () => {
+    const {store, recordId} = await logAndPropose40(EDITED_TITLE);
+
+    expect(listTextDifferences(getDecision(store, recordId))).toMatchObject([
+      {change: {proposedValue: 40}, previousChange: {proposedValue: 12}},
+    ]);
+  });
+
+  test('is not accepted in bulk while its text is outdated', async () => {
+    const {store, recordId} = await logAndPropose40(EDITED_TITLE);
+
+    await saveDispositions(store, {recordIds: [recordId], ...ACCEPTED, owner: null});
+
+    expect(getDecision(store, recordId).disposition).toBe('proposed');
+  });
+
+  test('is not quoted in the runbook by a title that names another value', async () => {
+    const {store, recordId} = await logAndPropose40(EDITED_TITLE);
+
+    await setDisposition(store, recordId, 'accepted');
+
+    expect(await exportText(store, 'runbook')).not.toContain('Raise to 12');
+  });
+});
+
+describe('an accepted partition increase', () => {
+  async function acceptIncrease(topic) {
+    const store = await openStore({topic});
+    return {store, recordId: await logDecision(store, 'topic-1', ACCEPTED)};
+  }
+
+  test.each([
+    [{proposedPartitions: 16}, ['outdated', 'accepted']],
+    [{proposedPartitions: null}, ['withdrawn', 'accepted']],
+    [{partitions: 10}, ['accepted', 'accepted']],
+    [{partitions: 16}, ['applied', 'accepted']],
+    [{minInSyncReplicas: 5}, ['accepted', 'excluded']],
+    [{name: 'payments'}, ['outdated', 'outdated']],
+  ])(
+    'beside an accepted replica, after the edit %j, has the statuses %j',
+    async (fields, expected) => {
+      const {store, recordId} = await acceptIncrease({proposedReplicationFactor: 4});
+
+      await editTopic(store, fields);
+
+      expect(listLoggedStatuses(store, recordId)).toEqual(expected);
+    },
+  );
+
+  test('does not approve the same value after it was edited', async () => {
+    const {store} = await acceptIncrease();
+
+    await editTopic(store, {proposedPartitions: 16});
+    await editTopic(store, {proposedPartitions: 12});
+
+    expect(getProposalStatuses(store).partitions).toBe('undecided');
+  });
+
+  test('raises an alert until its edited proposal has a decision', async () => {
+    const {store} = await acceptIncrease();
+    await editTopic(store, {proposedPartitions: 16});
+    expect(store.getQueries().getFinding('topic-1').alerts).toContain('changedSinceApproval');
+
+    await logDecision(store, 'topic-1');
+
+    expect(store.getQueries().getFinding('topic-1').alerts).toEqual([]);
+  });
+
+  test('stands when Propose capacity adds a replica', async () => {
+    const {store} = await acceptIncrease({replicationFactor: 2});
+
+    await saveBulkProposal(store, {topicIds: ['topic-1'], logsDecisions: true});
+
+    expect(getProposalStatuses(store)).toMatchObject({
+      partitions: 'accepted',
+      replicationFactor: 'proposed',
+    });
+  });
+
+  test('is stored as applied with the time of the import', async () => {
+    const {store, recordId} = await acceptIncrease();
+
+    await importText(store, 'name,partitions\norders.v1,12\n');
+
+    expect(getDecision(store, recordId).entries).toMatchObject([
+      {outcome: {kind: 'applied', occurredAt: TEST_TIMESTAMP}},
+    ]);
+  });
+
+  test.each([
+    ['an import that applied it', store => importText(store, 'name,partitions\norders.v1,12\n')],
+    ['the deletion of its topic', store => deleteTopic(store, 'topic-1', 'unlink')],
+  ])('is in force again after Undo of %s', async (_description, runCommand) => {
+    const {store} = await acceptIncrease();
+
+    await (await runCommand(store)).undoChanges();
+
+    expect(getProposalStatuses(store).partitions).toBe('accepted');
+  });
+
+  test('names its topic in the report after the topic is deleted', async () => {
+    const {store} = await acceptIncrease();
+
+    await deleteTopic(store, 'topic-1', 'delete');
+
+    expect(await exportText(store, 'report')).toContain('Topic orders.v1');
+  });
+
+  test('is not superseded by a decision that does not name it', async () => {
+    const {store} = await acceptIncrease();
+
+    await logDecision(store, 'topic-1', {disposition: 'rejected'});
+
+    expect(getProposalStatuses(store).partitions).toBe('accepted');
+  });
+
+  test('stays superseded after the later decision is deleted', async () => {
+    const {store, recordId} = await acceptIncrease();
+    const rejectionId = await logDecision(store, 'topic-1', {
+      disposition: 'rejected',
+      supersededIds: [recordId],
+    });
+
+    await deleteDecision(store, rejectionId);
+
+    expect(listStatusLabels(store, recordId)).toEqual(['Superseded']);
+    expect(await exportText(store, 'runbook')).not.toContain('--alter');
+  });
+});
+
+test('an edit of a rejected proposal is not called changed since approval', async () => {
+  const store = await openStore();
+  const recordId = await logDecision(store, 'topic-1', {disposition: 'rejected'});
+
+  await editTopic(store, {proposedPartitions: 16});
+
+  expect(listStatusLabels(store, recordId)).toEqual(['Changed since rejection']);
+  expect(store.getQueries().getFinding('topic-1').alerts).toEqual([]);
+});
+
+test('an applied consumer count needs a new decision when it is proposed again', async () => {
+  const store = await openStore();
+  const recordId = await logDecision(store, 'group-1', ACCEPTED);
+  await importGroupValue(store, 'consumers', 6);
+  await importGroupValue(store, 'consumers', 3);
+
+  await saveGroup(store, {recordId: 'group-1', fields: {proposedConsumers: 6}});
+
+  expect(listLoggedStatuses(store, recordId)).toEqual(['applied']);
+  expect(getProposalStatuses(store).consumers).toBe('undecided');
+});
+
+describe('a throttle from 3,000 to 1,000 msgs/s', () => {
+  const RECORDS = {
+    group: {proposedConsumers: null, produceRate: 3_000, proposedProduceRate: 1_000},
+  };
+  const LIFT_TITLE = 'Lift the limit of 1,000 msgs/s on the producers of `orders.v1`';
+
+  async function acceptAndMeasure(produceRate) {
+    const store = await openStore(RECORDS);
+    const recordId = await logDecision(store, 'group-1', ACCEPTED);
+    await importGroupValue(store, 'produce_rate', produceRate);
+    return {store, recordId};
+  }
+
+  test.each([
+    [980, 'applied', null],
+    [1_050, 'applied', null],
+    [1_051, 'accepted', 1_000],
+  ])(
+    'at a measured %d is %s, with the proposal %p',
+    async (rate, expectedStatus, expectedProposal) => {
+      const {store, recordId} = await acceptAndMeasure(rate);
+
+      expect(listLoggedStatuses(store, recordId)).toEqual([expectedStatus]);
+      expect(store.getQueries().getGroup('group-1').proposedProduceRate).toBe(expectedProposal);
+    },
+  );
+
+  test('is cleared without a decision once the rate has passed it', async () => {
+    const store = await openStore(RECORDS);
+
+    await importGroupValue(store, 'produce_rate', 700);
+
+    expect(store.getQueries().getGroup('group-1').proposedProduceRate).toBeNull();
+  });
+
+  test('keeps the step that lifts it once it is applied', async () => {
+    const {store} = await acceptAndMeasure(980);
+
+    expect(await exportText(store, 'runbook')).toContain(LIFT_TITLE);
+  });
+
+  test('leaves the runbook once it is marked as lifted', async () => {
+    const {store, recordId} = await acceptAndMeasure(980);
+
+    await saveLiftedThrottle(store, recordId);
+
+    expect(await exportText(store, 'runbook')).not.toContain(LIFT_TITLE);
+  });
+});
