@@ -1,156 +1,247 @@
-import {formatNumber} from '../../presentation/formatting';
-import {ImportError} from '../ImportError';
 import {parseJoinedTimestamp} from '../text/parseTimestamp';
-import {isLogLine, splitTokens} from '../text/scanLines';
+import {
+  createJoinedLineError,
+  createWrappedLineError,
+  isLogLine,
+  splitTokens,
+} from '../text/scanLines';
 import type {Line} from '../text/scanLines';
-import {MAX_SEARCH_LENGTH, parseOffsetRow} from './offsetTable';
-import type {OffsetRow, OffsetTable} from './offsetTable';
+import {parseOffsetRow} from './offsetRow';
+import type {OffsetRow} from './offsetRow';
+import {MAX_SEARCH_LENGTH} from './offsetTable';
+import type {OffsetTable} from './offsetTable';
 import {parseMember, UNKNOWN_MEMBER} from './parseMember';
 import type {Member} from './parseMember';
-import type {SnapshotCollector} from './SnapshotCollector';
+import {SnapshotCollector} from './SnapshotCollector';
 import type {Capture} from './types';
 
 const DIGITS_PATTERN = /^\d+$/;
 /** Includes what a spreadsheet makes of an offset: "1,200,300" or "1.2E+12". */
 const NUMBER_PATTERN = /^\d[\d,.]*(?:E\+\d+)?$/;
 const TOPIC_NAME_PATTERN = /^[\w.-]+$/;
-const NUMERIC_CELLS_PATTERN = /\s\d+(?:\s+(?:-?\d+|-)){3}(?:\s|$)/;
+/** Neither more digits nor the mark of a shortened line. */
+const NEXT_CELL_PATTERN = /^[^\d.…[]/;
+/** The LAG of a header, on the next line of a narrow terminal. */
+const WRAPPED_HEADER_PATTERN = /^\s*(?:LAG|AG|G)\b/;
 
 function isNumber(token: string): boolean {
   return NUMBER_PATTERN.test(token);
 }
 
 /** Markdown joins the lines of a paragraph. Reading only the first row would understate the lag. */
-function assertSingleRow({groupId, topicName, memberText}: OffsetRow, lineNumber: number): void {
-  const nextRowIndex = memberText.indexOf(` ${groupId ?? topicName} `);
+function assertNoJoinedRow(text: string, table: OffsetTable, lineNumber: number): void {
+  const joinedRow = table.joinedRowPattern.exec(text.slice(0, MAX_SEARCH_LENGTH));
   if (
-    nextRowIndex !== -1 &&
-    NUMERIC_CELLS_PATTERN.test(memberText.slice(nextRowIndex, MAX_SEARCH_LENGTH))
+    DIGITS_PATTERN.test(joinedRow?.[table.positions.partition] ?? '') ||
+    /\b(?:GROUP|PARTITION)\s/.test(text)
   ) {
-    throw new ImportError(
-      'unreadable',
-      `Line ${formatNumber(lineNumber)} has several rows, so line breaks were lost.`,
-      'Copy the output from the terminal or from a code block.',
-    );
+    throw createJoinedLineError(lineNumber);
   }
 }
 
-/** Reads the rows below one header into a `SnapshotCollector`. */
+function canCheckLag({positions}: OffsetTable): boolean {
+  return positions.currentOffset > 0 && positions.logEndOffset > 0 && positions.lag > 0;
+}
+
+/** Reads tables of offsets into a `SnapshotCollector`. */
 export class OffsetTableReader {
+  private table: OffsetTable | null = null;
   private readonly capturesByGroupId = new Map<string | null, Capture>();
+  /** A member has the same cells in each of its rows. */
+  private readonly membersByText = new Map<string, Member>();
   /** The first cell of the latest row, by which a malformed row is distinguished from other text. */
   private latestFirstCell = '';
+  private hasUnreadRow = false;
+  private latestRowLine: Line | null = null;
 
   /** `createCapture` receives the GROUP cell, or null in a table without that column. */
   constructor(
-    private readonly table: OffsetTable,
     private readonly collector: SnapshotCollector,
-    private readonly createCapture: (groupCell: string | null) => Capture,
+    private readonly createCapture: (groupCell: string | null, table: OffsetTable) => Capture,
   ) {}
 
-  /** Returns false when `line` does not have every cell up to LAG. */
+  getTable(): OffsetTable | null {
+    return this.table;
+  }
+
+  /** Starts another run of the tool. A null `table` ends the current one. */
+  startTable(table: OffsetTable | null, lineNumber: number): void {
+    if (table?.followingText) {
+      assertNoJoinedRow(table.followingText, table, lineNumber);
+    }
+    if (table !== this.table) {
+      this.membersByText.clear();
+    }
+    this.table = table;
+    this.capturesByGroupId.clear();
+    this.latestFirstCell = '';
+    this.hasUnreadRow = false;
+  }
+
+  /** Returns false when `line` does not have every leading cell of the current table. */
   readRow(line: Line): boolean {
-    const row = parseOffsetRow(line.text, this.table);
-    if (row === null || this.hasShiftedCells(row)) {
+    const {table} = this;
+    const row = table && parseOffsetRow(line.text, table);
+    if (table === null || row === null || this.hasShiftedCells(row)) {
       return false;
     }
-    assertSingleRow(row, line.lineNumber);
     this.latestFirstCell = row.groupId ?? row.topicName;
-    const capture = this.getCapture(row.groupId);
-    const member = this.readMember(row, line, capture.memberIds);
-    if (member.kind === 'assigned') {
+    this.latestRowLine = line;
+    const capture = this.getCapture(row.groupId, table);
+    const member =
+      this.membersByText.get(row.trailingText) ?? this.readTrailingText(row, table, line, capture);
+    if (member.memberId !== null) {
       capture.memberIds.add(member.memberId);
     }
-    if (row.partition !== null) {
-      this.addPartition(capture, row, row.partition, member, line);
+    if (row.partition === null) {
+      return true;
     }
-    this.collector.addTimestamp(parseJoinedTimestamp(line.text));
+    if (this.isLagWhole(row, table, member, line)) {
+      const {partition, currentOffset, logEndOffset, lag} = row;
+      this.collector.addPartition(row.topicName, {
+        capture,
+        line,
+        values: {
+          partition,
+          currentOffset,
+          logEndOffset,
+          lag,
+          memberId: member.memberId,
+          host: member.host,
+        },
+        completeness: member.kind === 'unknown' ? 'withoutMember' : 'complete',
+      });
+    } else {
+      const message =
+        row.lagCheck === 'differs'
+          ? 'The lag of this row is cut off, or does not match its offsets.'
+          : 'The lag of this row may be cut off. Copy the whole row, with a line break after it.';
+      this.collector.addRowError(line, capture.groupId, message);
+      this.collector.addUnknownPartition(capture, row.topicName, row.partition, line);
+    }
     return true;
   }
 
   /** Reports `line` if it is a malformed or truncated row. Prompts, logs and sentences are ignored. */
   readMalformedRow(line: Line): void {
-    const {hasGroupColumn, numericColumns} = this.table;
-    const tokens = splitTokens(line.text.slice(0, MAX_SEARCH_LENGTH));
-    const firstCell = tokens[0] ?? '';
-    const [topicName = '', ...cells] = hasGroupColumn ? tokens.slice(1) : tokens;
-    const numberCount = cells.slice(0, numericColumns.length).filter(isNumber).length;
-    const hasPartition = TOPIC_NAME_PATTERN.test(topicName) && DIGITS_PATTERN.test(cells[0] ?? '');
-    const isRow =
-      (firstCell === this.latestFirstCell &&
-        (cells.length === 0 || hasPartition || numberCount >= 2)) ||
-      (hasPartition && (numberCount >= 2 || line.mayBeTruncated)) ||
-      numberCount >= 3;
-    if (!isRow || isLogLine(line.text)) {
+    const {table} = this;
+    if (table === null || isLogLine(line.text)) {
       return;
     }
-    const capture = this.getCapture(hasGroupColumn ? firstCell : null);
+    if (!canCheckLag(table) && this.continuesPreviousLine(line, table)) {
+      throw createWrappedLineError(line.lineNumber - 1);
+    }
+    const {positions, leadingColumnCount} = table;
+    const tokens = splitTokens(line.text.slice(0, MAX_SEARCH_LENGTH));
+    const topicName = tokens[positions.topic - 1] ?? '';
+    const partitionText = tokens[positions.partition - 1] ?? '';
+    const numberCount = tokens.slice(positions.topic, leadingColumnCount).filter(isNumber).length;
+    const hasPartition = TOPIC_NAME_PATTERN.test(topicName) && DIGITS_PATTERN.test(partitionText);
+    const hasOnlyNames = tokens.length < positions.partition;
+    const mayBeCutOff = line.mayBeTruncated || line.text.length >= table.headerText.length - 1;
+    const isRow =
+      (tokens[0] === this.latestFirstCell && (hasOnlyNames || hasPartition || numberCount >= 2)) ||
+      (hasPartition && (numberCount >= 2 || (mayBeCutOff && tokens.length < leadingColumnCount))) ||
+      (line.mayBeTruncated &&
+        (this.latestFirstCell === '' || this.latestFirstCell.startsWith(line.text.trim()))) ||
+      numberCount >= 3;
+    if (!isRow) {
+      return;
+    }
+    const capture = this.getCapture(
+      positions.group === 1 && tokens.length === 1
+        ? this.latestFirstCell
+        : (tokens[positions.group - 1] ?? null),
+      table,
+    );
+    // The row can belong to the group above it, or to the one below.
+    capture.hasUnreadRow = true;
+    this.hasUnreadRow ||= hasOnlyNames;
     const message =
-      cells.length < numericColumns.length
+      tokens.length < leadingColumnCount
         ? 'This row is cut off before its lag.'
         : 'The partition, offsets and lag of this row must be whole numbers, in digits only.';
     this.collector.addRowError(line, capture.groupId, message);
     // The partition number is complete only when another cell follows it.
-    if (hasPartition && cells.length > 1) {
-      this.collector.addUnknownPartition(capture, topicName, Number(cells[0]), line);
+    if (hasPartition && tokens.length > positions.partition) {
+      this.collector.addUnknownPartition(capture, topicName, Number(partitionText), line);
     }
   }
 
+  private continuesPreviousLine({text, lineNumber}: Line, {headerText}: OffsetTable): boolean {
+    const rowText =
+      this.latestRowLine?.lineNumber === lineNumber - 1 ? this.latestRowLine.text : '';
+    const splitsNumber =
+      rowText.length >= headerText.length && /\d$/.test(rowText) && /^\d+(?:\s|$)/.test(text);
+    return splitsNumber || WRAPPED_HEADER_PATTERN.test(text);
+  }
+
   /** A malformed row can also match, with its leading cells taken for a group id with spaces. */
-  private hasShiftedCells({groupId, logEndOffset, isLagConfirmed}: OffsetRow): boolean {
+  private hasShiftedCells({groupId, logEndOffset, lagCheck}: OffsetRow): boolean {
     if (groupId === null || groupId === this.latestFirstCell || !groupId.includes(' ')) {
       return false;
     }
     return (
-      logEndOffset === null || !isLagConfirmed || groupId.startsWith(`${this.latestFirstCell} `)
+      logEndOffset === null ||
+      lagCheck !== 'matches' ||
+      groupId.startsWith(`${this.latestFirstCell} `) ||
+      groupId.endsWith(` ${this.latestFirstCell}`)
     );
   }
 
-  private getCapture(groupCell: string | null): Capture {
+  private getCapture(groupCell: string | null, table: OffsetTable): Capture {
     let capture = this.capturesByGroupId.get(groupCell);
     if (capture === undefined) {
-      capture = this.createCapture(groupCell);
+      capture = this.createCapture(groupCell, table);
+      capture.hasUnreadRow = this.hasUnreadRow;
       this.capturesByGroupId.set(groupCell, capture);
     }
     return capture;
   }
 
-  private readMember(row: OffsetRow, {mayBeTruncated}: Line, knownIds: Set<string>): Member {
-    const member = parseMember(row.memberText, this.table, mayBeTruncated);
-    if (member.kind !== 'assigned') {
-      return member;
+  /** Returns the row's member. Kafka 3.8 and 3.9 can also join a timestamp to their last row. */
+  private readTrailingText(
+    {trailingText}: OffsetRow,
+    table: OffsetTable,
+    line: Line,
+    {memberIds}: Capture,
+  ): Member {
+    assertNoJoinedRow(trailingText, table, line.lineNumber);
+    const timestamp = parseJoinedTimestamp(line.text);
+    this.collector.addTimestamp(timestamp);
+    const member = parseMember(trailingText, table, line);
+    const dependsOnlyOnText =
+      member.kind !== 'unknown' &&
+      trailingText !== '' &&
+      table.positions.member > table.leadingColumnCount;
+    if (dependsOnlyOnText && timestamp === null && !line.mayBeTruncated) {
+      this.membersByText.set(trailingText, member);
     }
     // OWNER is the last column, so only another row can show that its value is truncated.
-    const {memberId} = member;
     const isPrefixOfKnownId =
-      mayBeTruncated &&
-      memberId === row.memberText &&
-      !knownIds.has(memberId) &&
-      Array.from(knownIds).some(knownId => knownId.startsWith(memberId));
+      line.mayBeTruncated &&
+      member.memberId === trailingText &&
+      Array.from(memberIds).some(
+        knownId => knownId !== trailingText && knownId.startsWith(trailingText),
+      );
     return isPrefixOfKnownId ? UNKNOWN_MEMBER : member;
   }
 
-  private addPartition(
-    capture: Capture,
-    row: OffsetRow,
-    partition: number,
+  private isLagWhole(
+    {lagCheck, trailingText}: OffsetRow,
+    table: OffsetTable,
     member: Member,
     line: Line,
-  ): void {
-    const hasMemberCell = row.memberText !== '' && member.kind !== 'unknown';
-    if (!hasMemberCell && !row.isLagConfirmed) {
-      const message = 'The lag of this row is cut off, or does not match its offsets.';
-      this.collector.addRowError(line, capture.groupId, message);
-      this.collector.addUnknownPartition(capture, row.topicName, partition, line);
-      return;
+  ): boolean {
+    if (lagCheck === 'matches') {
+      return true;
     }
-    const {currentOffset, logEndOffset, lag} = row;
-    const memberId = member.kind === 'assigned' ? member.memberId : null;
-    this.collector.addPartition(row.topicName, {
-      capture,
-      line,
-      values: {partition, currentOffset, logEndOffset, lag, memberId},
-      completeness: member.kind === 'unknown' ? 'withoutMember' : 'complete',
-    });
+    if (trailingText === '') {
+      return !canCheckLag(table) && !line.mayBeTruncated;
+    }
+    return (
+      member.kind !== 'unknown' ||
+      (lagCheck === 'unavailable' && NEXT_CELL_PATTERN.test(trailingText))
+    );
   }
 }

@@ -5,6 +5,7 @@ import {formatNumber} from '../../presentation/formatting';
 import {createItemPass} from '../../tasks/passes';
 import type {Pass} from '../../tasks/passes';
 import {ImportError} from '../ImportError';
+import {assertPartitionCount} from '../importLimits';
 import type {SourceTimestamp} from '../text/parseTimestamp';
 import type {Line} from '../text/scanLines';
 import type {ParsedRecords, RowError} from '../types';
@@ -42,7 +43,9 @@ export class SnapshotCollector {
   private readonly timestamps: SourceTimestamp[] = [];
   private readonly summaries: ReturnType<typeof summarizeGroup>[] = [];
   private readonly rowErrors: RowError[] = [];
+  private readonly warnings: string[] = [];
   private seriesCount = 0;
+  private partitionCount = 0;
   private firstCapture: Capture | null = null;
   private lastCapture: Capture | null = null;
 
@@ -53,16 +56,18 @@ export class SnapshotCollector {
     }
   }
 
-  createCapture(groupId: string | null, headerText: string): Capture {
+  createCapture(groupId: string | null, headerText: string, clusterName: string | null): Capture {
     this.lastCapture = {
       groupId,
       headerText,
+      clusterName,
       timestampCount: this.timestamps.length,
       reportedState: 'unknown',
       reportedMemberCount: null,
       reportedLag: null,
       memberIds: new Set(),
       assignor: null,
+      hasUnreadRow: false,
     };
     this.firstCapture ??= this.lastCapture;
     return this.lastCapture;
@@ -71,6 +76,10 @@ export class SnapshotCollector {
   addRowError({text, lineNumber}: Line, name: string | null, message: string): void {
     this.rowErrors.push({lineNumber, sourceText: text.trim(), entityType: 'group', name, message});
     assertRecordCount(this.rowErrors.length);
+  }
+
+  addWarning(warning: string): void {
+    this.warnings.push(warning);
   }
 
   addPartition(topicName: string, row: PartitionRow): void {
@@ -95,6 +104,11 @@ export class SnapshotCollector {
       snapshots.push(snapshot);
     }
     snapshot.rows.set(values.partition, row);
+    // A later snapshot lists the same partitions again.
+    if (snapshots.length === 1) {
+      this.partitionCount += 1;
+      assertPartitionCount(this.partitionCount);
+    }
   }
 
   /** Records that a partition exists although its row is unreadable, so its lag is unknown. */
@@ -118,7 +132,7 @@ export class SnapshotCollector {
 
   buildRecords(kind: ImportKind): ParsedRecords {
     const groups = this.summaries.flatMap(summary => summary.groups);
-    const warnings = this.summaries.flatMap(summary => summary.warnings);
+    const warnings = this.warnings.concat(this.summaries.flatMap(summary => summary.warnings));
     const intervalSeconds = groups.find(group => group.previousSnapshot)?.intervalSeconds;
     return {kind, topics: [], groups, intervalSeconds, rowErrors: this.rowErrors, warnings};
   }

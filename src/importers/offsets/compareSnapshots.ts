@@ -13,14 +13,6 @@ export type PartitionDelta = {
 
 type DeltaKey = 'producedCount' | 'consumedCount';
 
-/**
- * A commit between a tool's two requests makes the lag negative, which means 0. A tool
- * also prints -1 for an unknown lag; `hasOffsets` distinguishes the two.
- */
-export function clampLag(lag: number | null, hasOffsets: boolean): number | null {
-  return lag === null || (lag === -1 && !hasOffsets) ? null : Math.max(lag, 0);
-}
-
 /** Returns a delta for each partition that is in both snapshots. */
 export function listPartitionDeltas(
   earlierSnapshot: ParsedSnapshot,

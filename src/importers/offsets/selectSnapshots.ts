@@ -40,12 +40,22 @@ function listTimedSnapshots(
   return snapshots.filter(({rows}) => rows.some(row => row.completeness !== 'partitionOnly'));
 }
 
+function hasOtherCluster({capture}: TimedSnapshot, other: TimedSnapshot): boolean {
+  const {clusterName} = other.capture;
+  return (
+    capture.clusterName !== null && clusterName !== null && capture.clusterName !== clusterName
+  );
+}
+
 function serializeRows({rows}: TimedSnapshot): string {
   return JSON.stringify(rows.map(row => row.values));
 }
 
 /** A reply in a chat can quote a table without its timestamp. That copy is not a later snapshot. */
 function removeUntimedDuplicates(snapshots: TimedSnapshot[]): TimedSnapshot[] {
+  if (snapshots.length <= 2) {
+    return snapshots;
+  }
   const timedSnapshots = snapshots.filter(snapshot => snapshot.timestamp !== null);
   if (timedSnapshots.length < 2 || timedSnapshots.length === snapshots.length) {
     return snapshots;
@@ -57,7 +67,7 @@ function removeUntimedDuplicates(snapshots: TimedSnapshot[]): TimedSnapshot[] {
 }
 
 /**
- * Selects the latest snapshot, and the nearest earlier one that is far enough from it to give
+ * Selects the latest snapshot, and the nearest earlier one of its cluster that is far enough from it to give
  * rates. Returns null when `series` has no readable row.
  */
 export function selectSnapshots(
@@ -70,14 +80,27 @@ export function selectSnapshots(
   if (firstSnapshot === undefined) {
     return null;
   }
+  if (snapshotCount === 1) {
+    return {
+      topicName: series.topicName,
+      latest: firstSnapshot,
+      previous: null,
+      intervalSeconds: null,
+      snapshotCount,
+    };
+  }
   if (snapshots.every(snapshot => subtractTimestamps(snapshot, firstSnapshot) !== null)) {
     snapshots.sort((left, right) => subtractTimestamps(left, right) ?? 0);
   }
   const latest = snapshots.pop() ?? firstSnapshot;
-  snapshots.reverse();
+  const earlierSnapshots = snapshots
+    .filter(snapshot => !hasOtherCluster(snapshot, latest))
+    .reverse();
   const previous =
-    snapshots.find(snapshot => isUsableInterval(subtractTimestamps(latest, snapshot) ?? 0)) ??
-    snapshots[0] ??
+    earlierSnapshots.find(snapshot =>
+      isUsableInterval(subtractTimestamps(latest, snapshot) ?? 0),
+    ) ??
+    earlierSnapshots[0] ??
     null;
   const intervalSeconds = previous && subtractTimestamps(latest, previous);
   return {topicName: series.topicName, latest, previous, intervalSeconds, snapshotCount};

@@ -59,12 +59,13 @@ function listMissingPartitions({latest, previous}: SnapshotPair): SnapshotPartit
 }
 
 function buildSnapshot(
-  {timestamp, rows}: TimedSnapshot,
+  {capture, timestamp, rows}: TimedSnapshot,
   missingPartitions: SnapshotPartition[],
 ): ParsedSnapshot {
   return {
     capturedAt:
       timestamp?.unresolvedZone === null ? new Date(timestamp.epochMs).toISOString() : null,
+    clusterName: capture.clusterName,
     partitions: rows
       .map(row => row.values)
       .concat(missingPartitions)
@@ -78,7 +79,9 @@ function buildGroup(pair: SnapshotPair): ParsedGroup {
   const missingPartitions = listMissingPartitions(pair);
   const snapshot = buildSnapshot(latest, missingPartitions);
   const hasAllMembers =
-    missingPartitions.length === 0 && latest.rows.every(row => row.completeness === 'complete');
+    missingPartitions.length === 0 &&
+    !latest.capture.hasUnreadRow &&
+    latest.rows.every(row => row.completeness === 'complete');
   const partitionLags: Record<number, number | null> = {};
   let lag: number | null = null;
   snapshot.partitions.forEach(values => {
@@ -162,7 +165,11 @@ function listWarnings(
   if (timestamp !== null && timestamp.unresolvedZone !== null) {
     warnings.push(UNRESOLVED_ZONE_WARNING);
   }
-  if (pairs.some(pair => pair.snapshotCount > 2 && pair.intervalSeconds === null)) {
+  if (pairs.some(pair => pair.snapshotCount > 1 && pair.previous === null)) {
+    warnings.push(
+      `The offsets of ${groupName} come from several clusters, so they give no rates. Those of ${capture.clusterName} are used.`,
+    );
+  } else if (pairs.some(pair => pair.snapshotCount > 2 && pair.intervalSeconds === null)) {
     warnings.push(UNTIMED_SNAPSHOTS_WARNING);
   }
   return warnings.concat(listIdleMemberWarnings(capture, groups, kind));

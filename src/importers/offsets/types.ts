@@ -6,6 +6,8 @@ export type Capture = {
   groupId: string | null;
   /** The table's header, for evidence. */
   headerText: string;
+  /** The cluster that the command or a label names. */
+  clusterName: string | null;
   /** The number of timestamps that precede the capture in the input. */
   timestampCount: number;
   reportedState: GroupState;
@@ -14,6 +16,8 @@ export type Capture = {
   /** The members in the table, on any topic. CLI versions before 1.1 also list idle ones. */
   memberIds: Set<string>;
   assignor: Assignor | null;
+  /** True when a row was too damaged to read, so a member can be missing. */
+  hasUnreadRow: boolean;
 };
 
 export type PartitionRow = {

@@ -90,3 +90,20 @@ export function splitJoinedLines(line: Line, separatorPattern: RegExp): Line[] {
 export function getRowSource({text, lineNumber}: Line): RowSource {
   return {lineNumber, sourceText: text.trim()};
 }
+
+/** For output in which the first part of a number cannot be told from a whole one. */
+export function createWrappedLineError(lineNumber: number): ImportError {
+  return new ImportError(
+    'unreadable',
+    `Line ${formatNumber(lineNumber)} is wrapped or cut off, so numbers may have lost digits.`,
+    'Widen the terminal, or write the output to a file and import that.',
+  );
+}
+
+export function createJoinedLineError(lineNumber: number): ImportError {
+  return new ImportError(
+    'unreadable',
+    `Line ${formatNumber(lineNumber)} has several rows, so line breaks were lost.`,
+    'Copy the output from the terminal or from a code block.',
+  );
+}

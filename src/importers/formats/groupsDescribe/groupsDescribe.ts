@@ -1,21 +1,31 @@
 import type {GroupState} from '../../../domain/schemas';
 import {createItemPass} from '../../../tasks/passes';
-import {MAX_SEARCH_LENGTH, parseOffsetHeader, parseOffsetRow} from '../../offsets/offsetTable';
+import {parseOffsetRow} from '../../offsets/offsetRow';
+import {
+  createHeaderParser,
+  endsOffsetTable,
+  isTruncatedHeader,
+  MAX_SEARCH_LENGTH,
+  parseOffsetHeader,
+} from '../../offsets/offsetTable';
 import type {OffsetTable} from '../../offsets/offsetTable';
 import {OffsetTableReader} from '../../offsets/OffsetTableReader';
 import {SnapshotCollector} from '../../offsets/SnapshotCollector';
 import type {Capture} from '../../offsets/types';
+import {createArgumentReader, parseClusterName} from '../../text/commandLine';
 import {parseTimestampLine} from '../../text/parseTimestamp';
+import {splitTokens} from '../../text/scanLines';
 import type {Line} from '../../text/scanLines';
+import {parseDescribedName} from '../rpk/rpkCommand';
 import type {ImportFormat, LineReader} from '../types';
 
 const NOTICE_PATTERN =
   /Consumer group ['‘`](.{1,512}?)['’`] (has no active members|is rebalancing)/;
-const GROUP_ARGUMENT_PATTERN = /(?:--|[–—])group[\s=]+(?:["'“‘]([^"'”’]{1,512})["'”’]|([^\s;|&]+))/;
-/** A shell variable, or an argument that `watch` shortened. */
-const UNRESOLVED_ARGUMENT_PATTERN = /^%.*%$|\$|\.\.\.$|…$/;
-/** The header of a different table, or the start of rpk's group summary. */
-const OTHER_TABLE_PATTERN = /^\s*(?:GROUP\s|NAME\s+PARTITIONS\s|CONSUMER-ID\s)/;
+/** rpk's table cannot be told from Kafka's once its own columns are cut off. */
+const RPK_GROUP_PATTERN = /^\s*GROUP\s+(\S+)$/;
+
+/** Chat apps turn two hyphens into a dash. */
+const readGroupArgument = createArgumentReader(/(?:--|[–—])group/);
 
 /** The columns since Kafka 2.3, for rows that `grep` separated from their header. */
 const DEFAULT_HEADER =
@@ -24,7 +34,7 @@ const VERBOSE_HEADER = DEFAULT_HEADER.replace('PARTITION', 'PARTITION LEADER-EPO
 const HEADERLESS_ROW_PATTERN =
   /^\s*\S+\s+(?!\d+\s)[\w.-]+\s+\d+\s+(?:\d+|-)\s+\d+\s+(?:-?\d+|-)\s+(?:-\s+-|\S.{0,500}\/[\d[])/;
 
-export function isGroupsDescribeLine(text: string): boolean {
+function isGroupsDescribeLine(text: string): boolean {
   return parseOffsetHeader(text)?.isRpkTable === false || HEADERLESS_ROW_PATTERN.test(text);
 }
 
@@ -35,36 +45,29 @@ function inferTable(rowText: string): OffsetTable | null {
   return verboseRow && verboseRow.lag !== null ? verboseTable : parseOffsetHeader(DEFAULT_HEADER);
 }
 
-/** Returns the group that a command names, or null when the argument is not a literal. */
-function parseGroupArgument(commandText: string): string | null {
-  const match = GROUP_ARGUMENT_PATTERN.exec(commandText);
-  const argument = match?.[1] ?? match?.[2];
-  return argument === undefined || UNRESOLVED_ARGUMENT_PATTERN.test(argument) ? null : argument;
-}
-
 /** Reads `kafka-consumer-groups.sh --describe`, of any CLI version. */
 function createReader(): LineReader {
   const collector = new SnapshotCollector();
+  const parseHeader = createHeaderParser();
   // A notice goes to stderr, so it can be several tables above its own, or below it.
   const noticeStates = new Map<string | null, GroupState>();
   const latestCaptures = new Map<string | null, Capture>();
   let namedGroupId: string | null = null;
-  let reader: OffsetTableReader | null = null;
-  // The table of `reader` while it reads rows that have no header.
-  let inferredTable: OffsetTable | null = null;
+  let clusterName: string | null = null;
+  let hasHeader = false;
+  let pendingFirstRow: Line | null = null;
 
-  function createReader(table: OffsetTable | null): OffsetTableReader | null {
-    if (table === null || table.isRpkTable) {
-      return null;
-    }
-    return new OffsetTableReader(table, collector, groupCell => {
-      const capture = collector.createCapture(groupCell ?? namedGroupId, table.headerText);
-      capture.reportedState = noticeStates.get(capture.groupId) ?? 'unknown';
-      noticeStates.delete(capture.groupId);
-      latestCaptures.set(capture.groupId, capture);
-      return capture;
-    });
-  }
+  const reader = new OffsetTableReader(collector, (groupCell, table) => {
+    const capture = collector.createCapture(
+      groupCell ?? namedGroupId,
+      table.headerText,
+      clusterName,
+    );
+    capture.reportedState = noticeStates.get(capture.groupId) ?? 'unknown';
+    noticeStates.delete(capture.groupId);
+    latestCaptures.set(capture.groupId, capture);
+    return capture;
+  });
 
   /** Returns true when `lineText` is a notice or a command. */
   function readGroupMention(lineText: string): boolean {
@@ -74,39 +77,86 @@ function createReader(): LineReader {
       noticeStates.set(namedGroupId, notice[2] === 'is rebalancing' ? 'rebalancing' : 'empty');
       return true;
     }
-    const isCommand = lineText.includes('consumer-groups') || GROUP_ARGUMENT_PATTERN.test(lineText);
+    const argument = lineText.includes('rpk ')
+      ? parseDescribedName(lineText, 'group')
+      : readGroupArgument(lineText);
+    const isCommand = lineText.includes('consumer-groups') || argument !== undefined;
     if (isCommand) {
-      namedGroupId = parseGroupArgument(lineText);
+      namedGroupId = argument ?? null;
     }
     return isCommand;
   }
 
   /** Returns true when `lineText` has a notice, a command or a timestamp. */
-  function readContextLine(lineText: string): boolean {
+  function readContext(lineText: string): boolean {
+    if (lineText.includes('--bootstrap-server')) {
+      clusterName = parseClusterName(lineText);
+    }
     const mentionsGroup = lineText.includes('group') && readGroupMention(lineText);
     const timestamp = parseTimestampLine(lineText);
     collector.addTimestamp(timestamp);
     return mentionsGroup || timestamp !== null;
   }
 
-  function readLine(line: Line): void {
-    if (reader === null && HEADERLESS_ROW_PATTERN.test(line.text)) {
-      inferredTable = inferTable(line.text);
-      reader = createReader(inferredTable);
+  function readOtherLine(line: Line): void {
+    const table = parseHeader(line.text);
+    if (table !== null) {
+      if (table.precedingText !== '') {
+        readContext(table.precedingText.trim());
+      }
+      hasHeader = true;
+      reader.startTable(table.isRpkTable ? null : table, line.lineNumber);
+    } else if (isTruncatedHeader(line.text)) {
+      collector.addRowError(
+        line,
+        null,
+        'This header is cut off before LAG, so its rows are left out.',
+      );
+      reader.startTable(null, line.lineNumber);
+    } else if (endsOffsetTable(line.text)) {
+      namedGroupId = RPK_GROUP_PATTERN.exec(line.text)?.[1] ?? namedGroupId;
+      reader.startTable(null, line.lineNumber);
+    } else if (!readContext(line.text.slice(0, MAX_SEARCH_LENGTH))) {
+      reader.readMalformedRow(line);
+    } else if (!hasHeader) {
+      // Without headers, a timestamp, a command or a notice starts the next run of the tool.
+      reader.startTable(reader.getTable(), line.lineNumber);
     }
-    if (reader?.readRow(line)) {
+  }
+
+  /** A selection can start inside the first group id. The next row usually has the whole one. */
+  function readPendingFirstRow(nextLineText: string): void {
+    if (pendingFirstRow === null) {
       return;
     }
-    const table = parseOffsetHeader(line.text);
-    if (table !== null || OTHER_TABLE_PATTERN.test(line.text)) {
-      inferredTable = null;
-      reader = createReader(table);
-    } else if (!readContextLine(line.text.slice(0, MAX_SEARCH_LENGTH))) {
-      reader?.readMalformedRow(line);
-    } else if (inferredTable !== null) {
-      // Without headers, a timestamp, a command or a notice starts the next run of the tool.
-      reader = createReader(inferredTable);
+    const [groupId = ''] = splitTokens(pendingFirstRow.text);
+    const [nextCell = ''] = splitTokens(nextLineText);
+    if (nextCell !== groupId && nextCell.endsWith(groupId)) {
+      collector.addRowError(pendingFirstRow, null, 'The start of this row is cut off.');
+    } else if (reader.readRow(pendingFirstRow) && nextCell !== groupId) {
+      collector.addWarning(
+        `The text starts without a header. Check that ${groupId} is the whole group id.`,
+      );
     }
+    pendingFirstRow = null;
+  }
+
+  function readLine(line: Line): void {
+    if (reader.getTable() === null && HEADERLESS_ROW_PATTERN.test(line.text)) {
+      hasHeader = false;
+      reader.startTable(inferTable(line.text), line.lineNumber);
+      pendingFirstRow = line.lineNumber === 1 ? line : null;
+    } else if (pendingFirstRow !== null) {
+      readPendingFirstRow(line.text);
+    }
+    if (pendingFirstRow === null && !reader.readRow(line)) {
+      readOtherLine(line);
+    }
+  }
+
+  function listTrailingNotices(): [string | null, GroupState][] {
+    readPendingFirstRow('');
+    return Array.from(noticeStates);
   }
 
   function applyTrailingNotice([groupId, state]: [string | null, GroupState]): void {
@@ -119,7 +169,7 @@ function createReader(): LineReader {
   return {
     readLine,
     passes: [
-      createItemPass(() => Array.from(noticeStates), applyTrailingNotice),
+      createItemPass(listTrailingNotices, applyTrailingNotice),
       collector.createSummaryPass('groupsDescribe'),
     ],
     getRecords: () => collector.buildRecords('groupsDescribe'),
@@ -135,5 +185,5 @@ export const GROUPS_DESCRIBE_FORMAT: ImportFormat = {
     '--bootstrap-server "$BOOTSTRAP"',
     '--describe --group "$GROUP"',
   ],
-  lines: {isSignatureLine: isGroupsDescribeLine, markers: ['CURRENT-OFFSET'], createReader},
+  lines: {isSignatureLine: isGroupsDescribeLine, markers: ['CURRENT-OFFSET', 'LAG'], createReader},
 };

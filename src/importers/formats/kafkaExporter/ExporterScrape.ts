@@ -1,10 +1,12 @@
 import {ImportError} from '../../ImportError';
-import {clampLag} from '../../offsets/compareSnapshots';
+import {assertPartitionCount} from '../../importLimits';
+import {clampLag} from '../../offsets/offsetRow';
 import {assertPartitionNumber} from '../../offsets/SnapshotCollector';
 import type {SnapshotCollector} from '../../offsets/SnapshotCollector';
 import type {Capture} from '../../offsets/types';
 import type {Line} from '../../text/scanLines';
 import type {TopicCollector} from '../../topics/TopicCollector';
+import {findClusterLabel} from './exporterSample';
 import type {ExporterSample} from './exporterSample';
 
 type TopicMetrics = {
@@ -76,7 +78,7 @@ export class ExporterScrape {
       }
       return;
     }
-    const capture = this.getCapture(groupId);
+    const capture = this.getCapture(groupId, sample);
     if (topicName !== null && partition !== null) {
       const key = `${topicName} ${partition} ${groupId}`;
       const consumed = this.consumedPartitionsByKey.get(key) ?? {
@@ -86,6 +88,7 @@ export class ExporterScrape {
         line,
       };
       this.consumedPartitionsByKey.set(key, consumed);
+      assertPartitionCount(this.consumedPartitionsByKey.size);
       if (metricName === 'consumergroup_lag') {
         if (consumed.lag !== undefined && value !== null && consumed.lag !== value) {
           throw createConflictError(consumed.line, line, 'one partition different lags');
@@ -181,10 +184,10 @@ export class ExporterScrape {
     return topic;
   }
 
-  private getCapture(groupId: string): Capture {
+  private getCapture(groupId: string, sample: ExporterSample): Capture {
     let capture = this.capturesByGroupId.get(groupId);
     if (capture === undefined) {
-      capture = this.snapshotCollector.createCapture(groupId, '');
+      capture = this.snapshotCollector.createCapture(groupId, '', findClusterLabel(sample));
       this.capturesByGroupId.set(groupId, capture);
     }
     return capture;

@@ -3,6 +3,7 @@ const SAMPLE_START_PATTERN =
 const TOPIC_LABEL_PATTERN = /[{,] ?topic="([^"]*)"/;
 const PARTITION_LABEL_PATTERN = /[{,] ?partition="(\d{1,19})"/;
 const GROUP_LABEL_PATTERN = /[{,] ?consumergroup="([^"\\]*(?:\\.[^"\\]*){0,512})"/;
+const CLUSTER_LABEL_PATTERN = /[{,] ?(?:kafka_|strimzi_io_)?cluster(?:_name|_id)?="([^"]+)"/;
 /** The value, and the start of the optional timestamp after it. */
 const VALUE_PATTERN = /^\s*(-?\d{1,20}(?:\.\d{1,20})?(?:[eE][+-]?\d{1,3})?)(\s+\d*)?$/;
 
@@ -18,10 +19,16 @@ export type ExporterSample = {
   /** Null when the value is missing or not an integer. */
   value: number | null;
   hasTimestamp: boolean;
+  /** True when the line ends before its value. */
+  isCutOff: boolean;
 };
 
 export function isExporterLine(text: string): boolean {
   return SAMPLE_START_PATTERN.test(text);
+}
+
+export function findClusterLabel({seriesText}: ExporterSample): string | null {
+  return CLUSTER_LABEL_PATTERN.exec(seriesText)?.[1] ?? null;
 }
 
 function unescapeLabel(label: string): string {
@@ -49,5 +56,6 @@ export function parseExporterSample(text: string): ExporterSample | null {
     partition: partitionLabel === undefined ? null : Number(partitionLabel),
     value: Number.isInteger(value) ? value : null,
     hasTimestamp: valueMatch?.[2] !== undefined,
+    isCutOff: seriesText === '' || seriesText === text,
   };
 }

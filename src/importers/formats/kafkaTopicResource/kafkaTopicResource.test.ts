@@ -3,6 +3,7 @@ import {
   getImportError,
   parseInput,
   parseLines,
+  readKafkaFixture,
   readSample,
 } from '../../../../test/support/kafkaSamples';
 
@@ -85,4 +86,60 @@ test('a syntax error names its line in the input', () => {
   );
 
   expect(error.reason).toContain('not valid at line 8');
+});
+
+test.each([
+  ['kafkatopic-confluent.yaml', 'confluent'],
+  ['kafkatopic-koperator.txt', 'koperator'],
+  ['kafkatopic-aiven.yaml', 'aiven'],
+])('%s is managed by %s', (fileName, operator) => {
+  const {topics} = parseInput(readKafkaFixture(`pastes/${fileName}`));
+
+  expect(topics[0].topicResource).toMatchObject({operator, isManaged: true});
+});
+
+test('strimzi.io/managed: "false" marks the resource as unmanaged', () => {
+  const {topics} = parseLines(
+    'kind: KafkaTopic',
+    'metadata:',
+    '  annotations:',
+    '    strimzi.io/managed: "false"',
+    '  name: orders',
+  );
+
+  expect(topics[0].topicResource.isManaged).toBe(false);
+});
+
+test("reads Aiven's config keys", () => {
+  const {topics} = parseLines(
+    'apiVersion: aiven.io/v1alpha1',
+    MANIFEST_START,
+    '  config:',
+    '    retention_ms: 7200000',
+    '    min_insync_replicas: 2',
+  );
+
+  expect(topics).toMatchObject([{retentionHours: 2, minInSyncReplicas: 2}]);
+});
+
+test("Koperator's count of -1 is unknown", () => {
+  const {topics} = parseLines(MANIFEST_START, '  partitions: 6', '  replicationFactor: -1');
+
+  expect(topics).toMatchObject([{partitions: 6, replicationFactor: null}]);
+});
+
+test('a log line inside a manifest does not end it', () => {
+  const {topics} = parseLines(
+    MANIFEST_START,
+    '[2026-06-03 14:59:13,207] WARN Retrying',
+    '  partitions: 6',
+  );
+
+  expect(topics).toMatchObject([{partitions: 6}]);
+});
+
+test('refuses a manifest that other text interrupts', () => {
+  const error = getImportError(`${MANIFEST_START}\noncall 3:05 AM\n  topicName: Orders\n`);
+
+  expect(error.reason).toBe('Line 5 interrupts a manifest.');
 });

@@ -1,7 +1,14 @@
+import {formatNumber} from '../../../presentation/formatting';
+import {ImportError} from '../../ImportError';
+import {isCommandLine} from '../../text/commandLine';
+import {isLogLine} from '../../text/scanLines';
 import type {Line} from '../../text/scanLines';
 
 const TOP_LEVEL_KEY_PATTERN =
   /^(?:(?:- )?(?:apiVersion|kind|metadata|spec|status|items):(?:\s|$)|[\w.-]+: &\w)/;
+const DOCUMENT_START_PATTERN = /^(?:---|(?:- )?(?:apiVersion|kind):)/;
+const SPEC_KEY_PATTERN =
+  /^["']?(?:topicName|partitions|partitionCount|replicas|retention\.ms)["']?:/;
 const ANCHOR_PATTERN = /[:-] &\w/;
 
 // js-yaml takes most of the import time, so the keys that no record uses are omitted.
@@ -25,6 +32,8 @@ export function createManifestScanner(visitManifest: ManifestVisitor): {
   let itemIndent: number | null = null;
   let unusedBlockIndent = Infinity;
   let hasAnchor = false;
+  // The line of other text at which the latest manifest ended.
+  let endingLine: Line | null = null;
 
   function flushLines(endsDocument: boolean): void {
     if (lines.length > 0) {
@@ -48,6 +57,7 @@ export function createManifestScanner(visitManifest: ManifestVisitor): {
     } else if (lines.length === 0 || indent <= documentIndent) {
       itemIndent = null;
       if (!TOP_LEVEL_KEY_PATTERN.test(content)) {
+        endingLine = lines.length > 0 ? line : endingLine;
         flushLines(true);
         return false;
       }
@@ -56,11 +66,24 @@ export function createManifestScanner(visitManifest: ManifestVisitor): {
     return true;
   }
 
+  /** Throws `ImportError` when a manifest continues below the text that seemed to end it. */
+  function assertNoInterruption(content: string, indent: number): void {
+    if (endingLine === null || DOCUMENT_START_PATTERN.test(content) || isCommandLine(content)) {
+      endingLine = null;
+    } else if (indent > documentIndent && SPEC_KEY_PATTERN.test(content)) {
+      throw new ImportError(
+        'unreadable',
+        `Line ${formatNumber(endingLine.lineNumber)} interrupts a manifest.`,
+        'Remove that line. If the terminal wrapped it, write the output to a file and import that.',
+      );
+    }
+  }
+
   function readLine(line: Line): void {
     const content = line.text.trimStart();
     const indent = line.text.length - content.length;
     const definesAnchor = content.includes('&') && ANCHOR_PATTERN.test(content);
-    if (content.startsWith('#')) {
+    if (content.startsWith('#') || (indent === 0 && isLogLine(content))) {
       return;
     }
     if (indent > unusedBlockIndent && !definesAnchor) {
@@ -73,6 +96,10 @@ export function createManifestScanner(visitManifest: ManifestVisitor): {
     if (!UNUSED_SCALAR_PATTERN.test(content) && trackStructure(line, content, indent)) {
       hasAnchor ||= definesAnchor;
       lines.push(line);
+    }
+    assertNoInterruption(content, indent);
+    if (line.mayBeTruncated) {
+      flushLines(true);
     }
   }
 

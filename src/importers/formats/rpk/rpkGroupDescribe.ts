@@ -1,12 +1,13 @@
-import type {GroupState} from '../../../domain/schemas';
-import {parseOffsetHeader} from '../../offsets/offsetTable';
+import type {Assignor, GroupState} from '../../../domain/schemas';
+import {createHeaderParser, endsOffsetTable, parseOffsetHeader} from '../../offsets/offsetTable';
 import {OffsetTableReader} from '../../offsets/OffsetTableReader';
 import {SnapshotCollector} from '../../offsets/SnapshotCollector';
 import type {Capture} from '../../offsets/types';
+import {parseClusterName} from '../../text/commandLine';
 import {parseTimestampLine} from '../../text/parseTimestamp';
 import type {Line} from '../../text/scanLines';
 import type {ImportFormat, LineReader} from '../types';
-import {isRpkTopicListHeader} from './rpkTopicList';
+import {parseDescribedName} from './rpkCommand';
 
 const SUMMARY_KEY_PATTERN =
   /^\s*(GROUP|COORDINATOR(?:-NODE|-PARTITION)?|STATE|BALANCER|MEMBERS|TOTAL-LAG)(?:\s+|$)/;
@@ -20,7 +21,17 @@ const GROUP_STATES = new Map<string | undefined, GroupState>([
   ['Reconciling', 'rebalancing'],
 ]);
 
-export function isRpkGroupHeader(text: string): boolean {
+const ASSIGNORS_BY_BALANCER = new Map<string | undefined, Assignor>([
+  ['range', 'range'],
+  ['roundrobin', 'roundrobin'],
+  ['sticky', 'sticky'],
+  ['cooperative-sticky', 'sticky'],
+]);
+
+const JOINED_SUMMARY_SEPARATOR_PATTERN =
+  /\s(?=(?:COORDINATOR[A-Z-]*|STATE|BALANCER|MEMBERS|TOTAL-LAG)\s)/;
+
+function isRpkGroupHeader(text: string): boolean {
   return parseOffsetHeader(text)?.isRpkTable === true;
 }
 
@@ -29,45 +40,57 @@ function parseCount(text: string | undefined): number | null {
 }
 
 function applySummary(summary: Map<string, string>, capture: Capture): Capture {
-  const balancer = summary.get('BALANCER');
   capture.reportedState = GROUP_STATES.get(summary.get('STATE')) ?? 'unknown';
   capture.reportedMemberCount = parseCount(summary.get('MEMBERS'));
   capture.reportedLag = parseCount(summary.get('TOTAL-LAG'));
-  // The sticky assignors depend on the previous assignment, so the app has no model of them.
-  capture.assignor = balancer === 'range' || balancer === 'roundrobin' ? balancer : null;
+  capture.assignor = ASSIGNORS_BY_BALANCER.get(summary.get('BALANCER')) ?? null;
   return capture;
 }
 
 /** Reads `rpk group describe`: for each group, a summary of keys and values, then a table. */
 function createReader(): LineReader {
   const collector = new SnapshotCollector();
+  const parseHeader = createHeaderParser();
+  let summary = new Map<string, string>();
   let nextSummary = new Map<string, string>();
-  let reader: OffsetTableReader | null = null;
+  let commandGroupId: string | null = null;
+  let clusterName: string | null = null;
+
+  const reader = new OffsetTableReader(collector, (groupCell, table) => {
+    const groupId = groupCell ?? (summary.get('GROUP') || commandGroupId);
+    return applySummary(summary, collector.createCapture(groupId, table.headerText, clusterName));
+  });
+
+  function readSummary(summaryText: string): void {
+    summaryText.split(JOINED_SUMMARY_SEPARATOR_PATTERN).forEach(entryText => {
+      const keyMatch = SUMMARY_KEY_PATTERN.exec(entryText);
+      nextSummary.set(keyMatch?.[1] ?? '', entryText.slice(keyMatch?.[0].length).trim());
+    });
+  }
 
   function readLine(line: Line): void {
-    if (reader?.readRow(line)) {
+    if (reader.readRow(line)) {
       return;
     }
-    const table = parseOffsetHeader(line.text);
-    const summaryKey = SUMMARY_KEY_PATTERN.exec(line.text);
+    const table = parseHeader(line.text);
     const timestamp = parseTimestampLine(line.text);
-    if (table?.isRpkTable) {
-      const summary = nextSummary;
-      const groupId = summary.get('GROUP') || null;
-      reader = new OffsetTableReader(table, collector, () =>
-        applySummary(summary, collector.createCapture(groupId, table.headerText)),
-      );
+    if (table !== null) {
+      readSummary(table.precedingText);
+      summary = nextSummary;
       nextSummary = new Map();
-    } else if (table !== null || isRpkTopicListHeader(line.text)) {
-      reader = null;
-    } else if (summaryKey) {
-      nextSummary.set(summaryKey[1] ?? '', line.text.slice(summaryKey[0].length));
-      reader = null;
-    } else if (timestamp) {
-      collector.addTimestamp(timestamp);
-    } else {
-      reader?.readMalformedRow(line);
+      reader.startTable(table.isRpkTable ? table : null, line.lineNumber);
+    } else if (SUMMARY_KEY_PATTERN.test(line.text)) {
+      readSummary(line.mayBeTruncated ? '' : line.text);
+      reader.startTable(null, line.lineNumber);
+    } else if (endsOffsetTable(line.text)) {
+      reader.startTable(null, line.lineNumber);
+    } else if (line.text.includes(' group describe')) {
+      commandGroupId = parseDescribedName(line.text, 'group') ?? null;
+      clusterName = parseClusterName(line.text);
+    } else if (timestamp === null) {
+      reader.readMalformedRow(line);
     }
+    collector.addTimestamp(timestamp);
   }
 
   return {
@@ -82,5 +105,9 @@ export const RPK_GROUP_DESCRIBE_FORMAT: ImportFormat = {
   label: 'rpk groups',
   needs: ['lag'],
   commandLines: ['date -u; rpk group describe "$GROUP"'],
-  lines: {isSignatureLine: isRpkGroupHeader, markers: ['MEMBER-ID'], createReader},
+  lines: {
+    isSignatureLine: isRpkGroupHeader,
+    markers: ['MEMBER-ID', 'LOG-START-OFFSET'],
+    createReader,
+  },
 };

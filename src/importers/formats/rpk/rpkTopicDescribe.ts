@@ -3,7 +3,7 @@ import {addPlacement, parseBrokerIds} from '../../cluster/placementRows';
 import type {PlacementRow} from '../../cluster/placementRows';
 import {assertPartitionCount} from '../../importLimits';
 import {isCommandLine, parseClusterName} from '../../text/commandLine';
-import {getRowSource, splitTokens} from '../../text/scanLines';
+import {createJoinedLineError, splitTokens} from '../../text/scanLines';
 import type {Line} from '../../text/scanLines';
 import {TopicCollector} from '../../topics/TopicCollector';
 import {describeTruncatedValue, parseToolNumber} from '../../topics/topicConfig';
@@ -17,6 +17,8 @@ const SECTION_HEADER_PATTERN =
 /** Captures a key, its value, and its source, which proves that the value is whole. */
 const CONFIG_ROW_PATTERN = /^\s*([a-z]+(?:\.[a-z]+)+)(?:\s+(\S+))?(?:\s+([A-Z_]+))?(\s.*)?$/;
 const PARTITION_ROW_PATTERN = /^\s*(\d+)\s+(-?\d+)\s+-?\d+\s+\[([\d\s]*)\]/;
+/** Part of a config row or of the summary, in a line that is neither. */
+const JOINED_ROWS_PATTERN = /_CONFIG(?:\s|$)|\bNAME\s+[a-z_]/;
 const NAME_FRAGMENT_PATTERN = /^[\w.-]+$/;
 
 /** The sections that rpk printed for one topic. Each of them is optional. */
@@ -140,12 +142,8 @@ function createReader(): LineReader {
       if (!line.text.endsWith('_CONFIG') && !line.mayBeTruncated) {
         sections.clippedLength = Math.max(sections.clippedLength, line.text.length);
       }
-    } else if (/_CONFIG\b(?!:)/.test(line.text) && splitTokens(line.text).length > 3) {
-      collector.addRowError(
-        getRowSource(line),
-        sections.name,
-        'This line has several rows, so line breaks were lost.',
-      );
+    } else if (JOINED_ROWS_PATTERN.test(line.text)) {
+      throw createJoinedLineError(line.lineNumber);
     }
   }
 

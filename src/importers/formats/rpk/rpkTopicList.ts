@@ -6,7 +6,7 @@ import type {ImportFormat, LineReader} from '../types';
 
 const HEADER_PATTERN = /^\s*NAME\s+PARTITIONS\s+REPLICAS$/;
 
-export function isRpkTopicListHeader(text: string): boolean {
+function isRpkTopicListHeader(text: string): boolean {
   return HEADER_PATTERN.test(text);
 }
 

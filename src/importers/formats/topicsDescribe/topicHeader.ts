@@ -33,7 +33,7 @@ const WHOLE_END_PATTERN =
 /** What a chat app, or a pager such as `less -S`, appends to a line that it shortens. */
 const TRUNCATION_MARK_PATTERN = /[.…>]$/;
 const MARKED_FOR_DELETION_PATTERN = /\sMarkedForDeletion:\s?(true)?.*/;
-const FINAL_RETENTION_PATTERN = /[\s,:]retention\.ms=(\d+)$/;
+const FINAL_LIMIT_PATTERN = /[\s,:]((?:(?:local\.)?retention|segment)\.(?:ms|bytes))=(\d{1,18})$/;
 
 /** The patterns for the end of a header are tested on this many characters. */
 const END_LENGTH = 100;
@@ -84,10 +84,14 @@ export function isVisiblyClipped({text}: TopicHeader): boolean {
   return !WHOLE_END_PATTERN.test(text.slice(-END_LENGTH)) && !/ReplicationFactor: ?\d+$/.test(text);
 }
 
-/** People set retention in round units, and a value that lost its last digits rarely has one. */
-function endsInUnusualRetention(headerText: string): boolean {
-  const retentionMs = Number(FINAL_RETENTION_PATTERN.exec(headerText.slice(-END_LENGTH))?.[1] ?? 0);
-  return retentionMs % (retentionMs < FIVE_MINUTES_MS ? FIVE_SECONDS_MS : FIVE_MINUTES_MS) !== 0;
+/** People set limits in round units, and a value that lost its last digits rarely has one. */
+function findUnusualFinalKey(headerText: string): string | null {
+  const [, key, valueText] = FINAL_LIMIT_PATTERN.exec(headerText.slice(-END_LENGTH)) ?? [];
+  const value = Number(valueText);
+  const roundUnits = key?.endsWith('.bytes')
+    ? [1_000, 1_024]
+    : [value < FIVE_MINUTES_MS ? FIVE_SECONDS_MS : FIVE_MINUTES_MS];
+  return key === undefined || roundUnits.some(unit => value % unit === 0) ? null : key;
 }
 
 /** Returns null, and reports a row error, when the counts are incomplete. */
@@ -129,9 +133,10 @@ export function readTopicHeader(
       `The configs of ${name} are cut off, so some of its settings may be missing.`,
     );
   }
-  if (isComplete && isLongestLine && endsInUnusualRetention(text)) {
+  const unusualKey = isComplete && isLongestLine ? findUnusualFinalKey(text) : null;
+  if (unusualKey !== null) {
     collector.addWarning(
-      `retention.ms of ${name} is an unusual value at the end of the longest line. Check that the terminal did not cut it off.`,
+      `${unusualKey} of ${name} is an unusual value at the end of the longest line. Check that the terminal did not cut it off.`,
     );
   }
   return {

@@ -73,3 +73,33 @@ test('headers that share one line keep their own configs', () => {
     {name: 'returns', retentionHours: 1},
   ]);
 });
+
+test('reads the size limit, the segment settings and tiered storage', () => {
+  const {topics} = parseLines(
+    `${HEADER}retention.bytes=9223372036854775807,segment.bytes=1000,segment.ms=1800000,` +
+      'remote.storage.enable=true,local.retention.ms=7200000,local.retention.bytes=-2',
+  );
+
+  expect(topics).toMatchObject([
+    {
+      retentionBytes: -1,
+      segmentBytes: 1_000,
+      segmentHours: 0.5,
+      remoteStorageEnabled: true,
+      localRetentionHours: 2,
+      localRetentionBytes: -2,
+    },
+  ]);
+});
+
+test('the wrapped key delete.retention.ms is not read as retention.ms', () => {
+  expect(
+    parseLines(`${HEADER}delete.`, 'retention.ms=3600000').topics[0].retentionHours,
+  ).toBeNull();
+});
+
+test('warns about an unusual retention at the end of the longest line', () => {
+  expect(parseLines(`${HEADER}retention.ms=604800`).warnings).toEqual([
+    expect.stringContaining('unusual value'),
+  ]);
+});

@@ -15,7 +15,7 @@ const LOG_PREFIX_PATTERN =
 const PREFIX_END_PATTERN = /\S(?=\s)|[:#+/](?=[a-zA-Z])/g;
 /** A prefix is no part of a spreadsheet row or a JSON string. A comma before digits is in a time. */
 const CELL_SYNTAX_PATTERN = /"|,(?!\d{3}\b)|\w;|\t.*\t.*\t/;
-const MANIFEST_PATTERN = /^[\s-]*kind:\s*["']?KafkaTopic/;
+const MANIFEST_PATTERN = /^\s*(?:- +)?kind:\s*["']?KafkaTopic/;
 
 /** A word with a digit, such as a time, a line number or a pod's name, differs between lines. */
 const VARIABLE_WORD_SOURCE = '[a-zA-Z_]*\\d[\\w-]*';

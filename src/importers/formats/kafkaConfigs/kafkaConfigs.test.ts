@@ -1,0 +1,50 @@
+import {getImportError, parseLines} from '../../../../test/support/kafkaSamples';
+
+function formatEntry(assignment) {
+  return `  ${assignment} sensitive=false synonyms={}`;
+}
+
+test('reads the one-line layout of Kafka before 2.5', () => {
+  const {topics} = parseLines(
+    "Configs for topic 'orders' are cleanup.policy=compact,delete,retention.ms=3600000",
+  );
+
+  expect(topics).toMatchObject([
+    {name: 'orders', cleanupPolicy: 'compact,delete', retentionHours: 1},
+  ]);
+});
+
+test('the command names the topic of entries that grep selected', () => {
+  const {topics} = parseLines(
+    '$ kafka-configs.sh --describe --entity-type topics --entity-name orders | grep retention',
+    formatEntry('retention.ms=3600000'),
+  );
+
+  expect(topics).toMatchObject([{name: 'orders', retentionHours: 1}]);
+});
+
+test('reads broker defaults without a header', () => {
+  expect(parseLines(formatEntry('log.retention.ms=-1')).brokerDefaults).toEqual({
+    retentionHours: -1,
+    retentionBytes: null,
+  });
+});
+
+test('warns that log.retention.hours alone can be overridden', () => {
+  expect(parseLines(formatEntry('log.retention.hours=168')).warnings).toEqual([
+    expect.stringContaining('lacks log.retention.ms'),
+  ]);
+});
+
+test('uses the shortest retention of brokers that differ', () => {
+  const lines = [-1, 7_200_000, 10_800_000].flatMap((retentionMs, brokerId) => [
+    `All configs for broker ${brokerId} are:`,
+    formatEntry(`log.retention.ms=${retentionMs}`),
+  ]);
+
+  expect(parseLines(...lines).brokerDefaults.retentionHours).toBe(2);
+});
+
+test('asks for --all when the brokers have no retention setting', () => {
+  expect(getImportError('Dynamic configs for broker 1 are:\n').reason).toContain('--all');
+});
