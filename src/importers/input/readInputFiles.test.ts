@@ -51,7 +51,7 @@ test.each([
   ['a truncated zip', createZip({'topics.txt': TOPIC_TEXT}).slice(0, 60), 'damaged'],
   [
     'a zip that declares 65 MB',
-    declareZipSize(createZip({'a.txt': TOPIC_TEXT}), 65_000_000),
+    declareZipSize(zipSync({'a.txt': strToU8(TOPIC_TEXT)}, {level: 0}), 65_000_000),
     'unpacks to 65 MB',
   ],
   [

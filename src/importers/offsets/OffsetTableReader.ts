@@ -24,6 +24,8 @@ const NEXT_CELL_PATTERN = /^[^\d.…[]/;
 /** The LAG of a header, on the next line of a narrow terminal. */
 const WRAPPED_HEADER_PATTERN = /^\s*(?:LAG|AG|G)\b/;
 
+const JOINED_HEADER_PATTERN = /(?:^|\s)(?:GROUP|PARTITION)\s/;
+
 function isNumber(token: string): boolean {
   return NUMBER_PATTERN.test(token);
 }
@@ -31,10 +33,11 @@ function isNumber(token: string): boolean {
 /** Markdown joins the lines of a paragraph. Reading only the first row would understate the lag. */
 function assertNoJoinedRow(text: string, table: OffsetTable, lineNumber: number): void {
   const joinedRow = table.joinedRowPattern.exec(text.slice(0, MAX_SEARCH_LENGTH));
-  if (
-    DIGITS_PATTERN.test(joinedRow?.[table.positions.partition] ?? '') ||
-    /\b(?:GROUP|PARTITION)\s/.test(text)
-  ) {
+  const hasRow =
+    joinedRow !== null &&
+    DIGITS_PATTERN.test(joinedRow[table.positions.partition] ?? '') &&
+    !DIGITS_PATTERN.test(joinedRow[table.positions.topic] ?? '');
+  if (hasRow || JOINED_HEADER_PATTERN.test(text)) {
     throw createJoinedLineError(lineNumber);
   }
 }
