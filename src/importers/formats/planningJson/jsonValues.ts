@@ -5,15 +5,19 @@ import type {ParsedCell} from '../spreadsheet/parseCell';
 
 export type JsonObject = Record<string, unknown>;
 
+const PRINTABLE_ASCII_PATTERN = /^[ -~]*$/;
+
 export function isJsonObject(value: unknown): value is JsonObject {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
 /** Parses a JSON string like a cell. Its escape sequences can hide invisible characters. */
 export function parseJsonString(value: string, column: FieldColumn): ParsedCell {
-  const text = (/[^ -~]/.test(value) ? removeInvisibleCharacters(value) : value).trim();
+  const text = (
+    PRINTABLE_ASCII_PATTERN.test(value) ? value : removeInvisibleCharacters(value)
+  ).trim();
   // JSON has decimal points, so the comma of a count marks thousands.
-  const isGroupedCount = text.includes(',') && isWholeNumberCell(text, column);
+  const isGroupedCount = isWholeNumberCell(text, column) && text.includes(',');
   return parseCell(text, column, isGroupedCount ? '.' : undefined);
 }
 

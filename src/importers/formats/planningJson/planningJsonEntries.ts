@@ -51,7 +51,7 @@ function readField(
     const message = `The unit of "${key}" is unclear. Write "${field.name}" as a number of ${field.units?.[0]?.label}.`;
     return {field: field.name, message};
   }
-  return assignCell(record, field, String(value), cell, warnings);
+  return assignCell(record, field, value, cell, warnings);
 }
 
 /** `completeRecord` is called for each entry that is an object, and returns its error, if any. */

@@ -8,18 +8,18 @@ import {RowWarnings} from './RowWarnings';
 const MAX_QUOTED_LENGTH = 40;
 
 /** Returns `Retention "default"`. */
-function quoteCell(field: SpreadsheetField, text: string): string {
-  return `${field.label} "${truncateText(text, MAX_QUOTED_LENGTH)}"`;
+function quoteCell(field: SpreadsheetField, source: string | number): string {
+  return `${field.label} "${truncateText(String(source), MAX_QUOTED_LENGTH)}"`;
 }
 
 /**
- * Writes `cell`, which was parsed from `text`, to `record`, and returns its error if it has one. A
+ * Writes `cell`, which was parsed from `source`, to `record`, and returns its error if it has one. A
  * number without a unit leaves the field absent, so that Replace keeps the stored value.
  */
 export function assignCell(
   record: UnvalidatedRecord,
   field: SpreadsheetField,
-  text: string,
+  source: string | number,
   cell: ParsedCell,
   warnings: RowWarnings,
 ): FieldError | null {
@@ -27,13 +27,13 @@ export function assignCell(
     case 'value':
       record[field.name] = cell.value;
       if (cell.hasRemark) {
-        const message = `${quoteCell(field, text)} is read without its remark.`;
+        const message = `${quoteCell(field, source)} is read without its remark.`;
         warnings.addWarning(record, `remark ${field.name}`, message);
       }
       return null;
     case 'unreadable': {
       record[field.name] = null;
-      const message = `${quoteCell(field, text)} is not ${describeExpectedValue(field)}, so it is left out.`;
+      const message = `${quoteCell(field, source)} is not ${describeExpectedValue(field)}, so it is left out.`;
       warnings.addWarning(record, `unreadable ${field.name}`, message);
       return null;
     }
@@ -41,7 +41,7 @@ export function assignCell(
       record[field.name] = text;
       return {
         field: field.name,
-        message: `${quoteCell(field, text)} ${describeReadings(cell.readings)}`,
+        message: `${quoteCell(field, source)} ${describeReadings(cell.readings)}`,
       };
     case 'missingUnit':
       return null;

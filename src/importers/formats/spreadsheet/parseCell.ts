@@ -21,10 +21,15 @@ export type ParsedCell =
   | {kind: 'ambiguousNumber'; readings: [number, number]}
   | {kind: 'missingUnit'};
 
-const UNKNOWN_VALUE_PATTERN =
-  /^$|^[(<]?([-–—−?]+|#?n[/.]?a\.?|nan|nil|null|none|undefined|unknown|unassigned|not set|tb[acd]|\\N)[)>]?$/i;
-/** Words such as "null" and "unknown" are valid names. */
-const UNKNOWN_NAME_PATTERN = /^([-–—−?]*|#?n\/a)$/i;
+/** The placeholders of a missing name. Words such as "null" and "unknown" are valid names. */
+const NAME_PLACEHOLDERS = new Set(['', ...'- -- --- – — − ? ?? ??? n/a #n/a'.split(' ')]);
+const VALUE_PLACEHOLDERS = new Set([
+  ...NAME_PLACEHOLDERS,
+  ...'na n.a. nan nil null <null> (null) \\n undefined none (none) <none>'.split(' '),
+  ...'unknown (unknown) unassigned (blank) (empty) tba tbc tbd'.split(' '),
+  'not set',
+]);
+const MAX_PLACEHOLDER_LENGTH = 10;
 const FORMULA_ERROR_PATTERN = /^#[A-Z/0]+[!?]$/;
 /** Accounting formats write -1 as "(1)" or "1-". */
 const UNLIMITED_PATTERN = /^([-−]1([.,]0+)?|\(1\)|1-|unlimited|infinite|indefinite|forever|∞)$/i;
@@ -150,12 +155,16 @@ function parseQuantity(
   return cell.kind === 'value' && hasRemark ? {...cell, hasRemark} : cell;
 }
 
+function isPlaceholder(text: string, placeholders: ReadonlySet<string>): boolean {
+  return text.length <= MAX_PLACEHOLDER_LENGTH && placeholders.has(text.toLowerCase());
+}
+
 function parseTextCell(text: string, field: SpreadsheetField): ParsedCell {
   if (text[0] === '#' && FORMULA_ERROR_PATTERN.test(text)) {
     return {kind: 'unreadable'};
   }
-  const unknownPattern = field.isRequired ? UNKNOWN_NAME_PATTERN : UNKNOWN_VALUE_PATTERN;
-  return {kind: 'value', value: unknownPattern.test(text) ? null : text};
+  const placeholders = field.isRequired ? NAME_PLACEHOLDERS : VALUE_PLACEHOLDERS;
+  return {kind: 'value', value: isPlaceholder(text, placeholders) ? null : text};
 }
 
 /** Accepts a Java class name too, such as "org.apache.kafka.clients.consumer.RangeAssignor". */
@@ -182,7 +191,7 @@ export function parseCell(
   if (plainValue >= 0 && String(plainValue) === text && text[text.length - 4] !== '.') {
     return convertToStoredUnit(plainValue, field, column.unit);
   }
-  if (UNKNOWN_VALUE_PATTERN.test(text)) {
+  if (isPlaceholder(text, VALUE_PLACEHOLDERS)) {
     return {kind: 'value', value: null};
   }
   return field.valueType === 'keyword'

@@ -47,7 +47,8 @@ function createEmptyResult(): ParsedRows {
 const WRAPPED_CELL_PATTERN = /^(?:=?"([^"]*)"|`([^`]*)`)$/;
 
 function trimCell(cell: string): string {
-  return ' =`'.includes(cell.charAt(0))
+  const firstCharacter = cell[0];
+  return firstCharacter === ' ' || firstCharacter === '=' || firstCharacter === '`'
     ? cell.trim().replace(WRAPPED_CELL_PATTERN, '$1$2')
     : cell.trim();
 }
@@ -63,11 +64,12 @@ export function createRowReader(
   const secondResult = createEmptyResult();
 
   /** The file's convention decides an ambiguous number. Without one, the user's answer does. */
-  function parseColumnCell(text: string, column: FieldColumn, result: ParsedRows): ParsedCell {
-    const cell = parseCell(text, column);
-    if (cell.kind !== 'ambiguousNumber') {
-      return cell;
-    }
+  function resolveAmbiguousCell(
+    text: string,
+    readings: [number, number],
+    column: FieldColumn,
+    result: ParsedRows,
+  ): ParsedCell {
     const fieldName = column.field.name;
     const separator = resolveSeparator(text, column, detector.getConvention());
     if (separator === undefined && !result.ambiguousNumbers.has(fieldName)) {
@@ -75,7 +77,7 @@ export function createRowReader(
       result.ambiguousNumbers.set(fieldName, {
         fieldName,
         text: numberText,
-        readings: cell.readings,
+        readings,
       });
     }
     return parseCell(text, column, separator ?? column.decimalSeparator);
@@ -87,7 +89,10 @@ export function createRowReader(
     let hasUnreadableCell = false;
     columns.forEach(column => {
       const text = trimCell(row.cells[column.columnIndex] ?? '');
-      const cell = parseColumnCell(text, column, result);
+      let cell = parseCell(text, column);
+      if (cell.kind === 'ambiguousNumber') {
+        cell = resolveAmbiguousCell(text, cell.readings, column, result);
+      }
       const cellError = assignCell(record, column.field, text, cell, result.warnings);
       error ??= cellError;
       hasUnreadableCell ||= cell.kind === 'unreadable';

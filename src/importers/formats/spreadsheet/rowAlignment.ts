@@ -85,8 +85,10 @@ export function createAlignmentCheck(
   function findSplitNumber({cells, sourceText}: SpreadsheetRow): Misalignment | null {
     for (let index = 1; index < cells.length; index++) {
       const cell = cells[index] ?? '';
-      const isMisplaced =
-        isTextColumn[index] || (cell[0] === '0' && cell.length > 2 && cell[1] !== '.');
+      const firstCharacter = cell[0] ?? '';
+      const isMisplaced = isTextColumn[index]
+        ? firstCharacter >= '0' && firstCharacter <= '9'
+        : firstCharacter === '0' && cell.length > 2 && cell[1] !== '.';
       if (!isMisplaced || !DIGITS_PATTERN.test(cell) || !numericIndexes.includes(index - 1)) {
         continue;
       }
