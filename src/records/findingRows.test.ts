@@ -1,4 +1,4 @@
-import {buildAssumptions, buildTopic} from '../../test/support/builders';
+import {buildAssumptions, buildGroup, buildTopic} from '../../test/support/builders';
 import {createTopicFinding} from '../domain/findings/findings';
 import {createFindingSearch, sortFindings} from './findingRows';
 
@@ -24,6 +24,13 @@ describe('createFindingSearch', () => {
 
   test('matches an owner', () => {
     expect(listMatchingNames('security')).toEqual(['audit']);
+  });
+
+  test('matches the topic of a group', () => {
+    const group = buildGroup({topicName: 'card.events'});
+    const finding = {entityType: 'group', name: 'billing', owner: '', group};
+
+    expect(createFindingSearch([finding])({searchText: 'card', band: null})).toEqual([finding]);
   });
 
   test('ignores whitespace around searchText', () => {

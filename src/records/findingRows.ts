@@ -1,16 +1,22 @@
 import type {Finding} from '../domain/findings/findings';
 import type {RiskBand} from '../domain/findings/risk';
 import {groupByKey} from '../domain/groupByKey';
+import {listTopicNames} from '../domain/workspace/subscriptions';
 
 export type FindingFilter = {searchText: string; band: RiskBand | null};
 export type SortValue = number | string | null;
 
-/** Returns the findings in `band` whose name or owner contains `searchText`, in any letter case. */
+/** Returns the findings in `band` whose name, owner or topic contains `searchText`, in any letter case. */
 export type FindingSearch<F extends Finding> = (filter: FindingFilter) => F[];
 
+function createSearchKey(finding: Finding): string {
+  const topicNames = finding.entityType === 'group' ? listTopicNames(finding.group).join('\n') : '';
+  // The line breaks keep a match from spanning two values.
+  return `${finding.name}\n${finding.owner}\n${topicNames}`.toLowerCase();
+}
+
 export function createFindingSearch<F extends Finding>(findings: readonly F[]): FindingSearch<F> {
-  // The line break keeps a match from spanning the name and the owner.
-  const searchKeys = findings.map(({name, owner}) => `${name}\n${owner}`.toLowerCase());
+  const searchKeys = findings.map(createSearchKey);
   return ({searchText, band}) => {
     const searchTerm = searchText.trim().toLowerCase();
     return findings.filter(

@@ -104,7 +104,8 @@ export function describeRemovals(plan: ImportPlan): RemovalTexts | null {
       : {
           summary: `Clears ${clearedCount}`,
           question: `Clear ${clearedCount}?`,
-          details: 'Replace clears each value whose cell is empty or cannot be read.',
+          details:
+            'Replace clears each value that this import leaves empty, and removes each topic that it does not list for a group.',
           confirmLabel: 'Clear and import',
         };
   }

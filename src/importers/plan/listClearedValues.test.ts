@@ -1,4 +1,4 @@
-import {importAfter} from '../../../test/support/importText';
+import {formatGroupDescription, importAfter} from '../../../test/support/importText';
 
 async function listClearedValues(storedText, text, mode) {
   const {plan} = await importAfter(storedText, text, {mode});
@@ -21,6 +21,15 @@ test('lists each group value that Replace clears', async () => {
   expect(await listClearedValues(`${header}\ng,t,4,900`, `${header}\ng,t,,`, 'replace')).toEqual([
     ['g', 'consumers', 4],
     [expect.stringMatching(/^g/), 'lag', 900],
+  ]);
+});
+
+test('lists the topic that Replace removes from a group, also for tool output', async () => {
+  const storedText = formatGroupDescription([{topicName: 'a'}, {topicName: 'b'}]);
+  const text = formatGroupDescription([{topicName: 'a'}]);
+
+  expect(await listClearedValues(storedText, text, 'replace')).toEqual([
+    ['invoicing on b', 'topicName', 'b'],
   ]);
 });
 

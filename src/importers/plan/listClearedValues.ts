@@ -7,7 +7,7 @@ import {SPREADSHEET_FIELDS} from '../formats/spreadsheet/fields';
 import type {FieldName, SpreadsheetField} from '../formats/spreadsheet/fields';
 import type {Draft} from './types';
 
-/** A stored value that Replace removes, because its cell is empty. */
+/** A stored value, or a topic of a group, that Replace removes. */
 export type ClearedValue = {recordName: string; field: SpreadsheetField; value: unknown};
 
 type FieldValues = Partial<Record<FieldName, unknown>>;

@@ -7,7 +7,6 @@ import {formatCount} from '../../presentation/formatting';
 import {scaleProgress} from '../../tasks/runTask';
 import type {IncrementalTask} from '../../tasks/runTask';
 import type {ParsedRecords} from '../types';
-import {isPlanningFile} from '../validateRecords';
 import {describeUnknownTopics} from './describeUnknownTopics';
 import {listClearedValues} from './listClearedValues';
 import {applyObservedPartitions} from './observedPartitions';
@@ -102,10 +101,9 @@ export function* planImport(
       ? planDeletions(groupPlan.drafts, 'group', omittedRows, group => [group.groupId])
       : keepAllDrafts(groupPlan.drafts);
 
-  const clearedValues =
-    isReplace && isPlanningFile(parsed.kind)
-      ? yield* scaleProgress(listClearedValues(topics.keptDrafts, groups.keptDrafts), 0.95, 1)
-      : [];
+  const clearedValues = isReplace
+    ? yield* scaleProgress(listClearedValues(topics.keptDrafts, groups.keptDrafts), 0.95, 1)
+    : [];
   const acceptedCount = partPlans.reduce(
     (count, part) => count + part.acceptedCount,
     topicPlan.acceptedRows.length + groupPlan.acceptedRows.length,

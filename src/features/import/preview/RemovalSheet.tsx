@@ -25,11 +25,18 @@ function formatStoredValue({field, value}: ClearedValue): string {
     : `${formatNumber(value)} ${field.units?.[0]?.label ?? ''}`.trim();
 }
 
+function describeClearedValue(clearedValue: ClearedValue): string {
+  const {field, value} = clearedValue;
+  return field.name === 'topicName'
+    ? `No longer reads ${value}. Its lag and snapshots there are removed.`
+    : `${field.label} is cleared. Now: ${formatStoredValue(clearedValue)}`;
+}
+
 function RemovalRow({removal}: {removal: Removal}): ReactNode {
   return 'field' in removal ? (
     <RowContent
       title={removal.recordName}
-      description={`${removal.field.label} is cleared. Now: ${formatStoredValue(removal)}`}
+      description={describeClearedValue(removal)}
       icon={Eraser}
       isName
     />
