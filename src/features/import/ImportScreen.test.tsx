@@ -119,6 +119,23 @@ describe('saving', () => {
     expect(screen.getByLabelText('Search topics')).toHaveDisplayValue('');
   });
 
+  test('updates the preview instead of saving when Undo has changed the workspace', async () => {
+    const services = await chooseImportFile(TOPICS_CSV, {topics: [buildTopic()]});
+    await pressButton('Import 1 topic');
+    await screen.findByText('Imported 1 topic');
+    services.filePickerService.enqueueFile('input.csv', 'name,partitions\nreturns,12');
+    await pressButton('Import');
+    await pressButton('Choose file');
+    await screen.findByText(/^Updates 1 topic/);
+    await pressButton('Undo');
+    await screen.findByText('Undone');
+
+    await pressButton('Import 1 topic');
+
+    expect(await screen.findByText(/^Adds 1 topic/)).toBeVisible();
+    expect((await readStoredWorkspace(services)).topics).toEqual([buildTopic()]);
+  });
+
   test('imports once on a double tap', async () => {
     const services = await chooseImportFile(TOPICS_CSV);
     const button = await screen.findByRole('button', {name: 'Import 1 topic'});
