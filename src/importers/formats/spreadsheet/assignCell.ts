@@ -38,7 +38,7 @@ export function assignCell(
       return null;
     }
     case 'ambiguousNumber':
-      record[field.name] = text;
+      record[field.name] = source;
       return {
         field: field.name,
         message: `${quoteCell(field, source)} ${describeReadings(cell.readings)}`,
