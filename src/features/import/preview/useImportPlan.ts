@@ -76,7 +76,7 @@ export function useImportPlan(
             groupId: groupId || null,
             intervalSeconds,
           },
-    [defaultOptions, values, groupId, intervalSeconds],
+    [defaultOptions, values, groupId, intervalSeconds, outdatedSaveCount],
   );
   const {request, status} = usePlannedRequest(defaultRequest, options, target, () =>
     setPlannedValues(values),
