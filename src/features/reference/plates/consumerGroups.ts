@@ -20,7 +20,7 @@ export const CONSUMER_GROUP_PLATES: PlateSource[] = [
 
       An uneven assignment can even stop a group from draining. At 3,000 msgs/s, 7 consumers have
       500 msgs/s to spare in total. Yet the one with two partitions receives 750, reads 500 and
-      never catches up. Recovery shows this figure as "Slowest consumer".`,
+      never catches up. Recovery shows this figure first.`,
     codeLines: ['busiest =', '  ceil(partitions / consumers)'],
     ruleOfThumb: 'Pick a consumer count that divides the partition count.',
     relatedIds: [PLATE_IDS.idleConsumers, PLATE_IDS.rebalanceCost, PLATE_IDS.drainEquation],
