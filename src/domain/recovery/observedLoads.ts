@@ -83,7 +83,7 @@ function selectRebalancedLoad({measuredLoad, assumedLoad}: LoadCandidates): Cons
   if (measuredLoad.drain?.kind === assumedLoad.drain?.kind) {
     return assumedLoad;
   }
-  return measuredLoad.drain?.kind === 'drains' ? measuredLoad : markAsUnknown(assumedLoad);
+  return assumedLoad.drain?.kind === 'drains' ? markAsUnknown(assumedLoad) : measuredLoad;
 }
 
 function selectMeasuredLoad(
@@ -97,7 +97,7 @@ function selectMeasuredLoad(
     const load = rates.isBacklogged && !isCommitLag ? measuredLoad : markAsKeepingUp(measuredLoad);
     return {...load, needsSnapshot: rates.hasLagGrowth || !rates.isRepresentative};
   }
-  if (rates.consumeRate === 0) {
+  if (rates.consumeRate === 0 || (rates.hasPossibleStall && !rates.isBacklogged)) {
     // A possible stall: its next commit decides.
     return {...markAsUnknown(assumedLoad), needsSnapshot: true};
   }

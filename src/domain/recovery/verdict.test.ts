@@ -28,11 +28,21 @@ describe('a partition whose offset did not move', () => {
     ['stalled', 'has no owner', [DRAINING, {...FROZEN, member: null}], 60],
     ['stalled', 'shares its owner with a caught-up partition', [FROZEN, CAUGHT_UP], 60],
     ['possiblyStalled', 'shares its owner with a backlog', [FROZEN, DRAINING], 60],
-    ['stalled', 'shared its owner with a backlog for 15 min', [FROZEN, {...DRAINING, lag: 9e6}], 900],
+    [
+      'stalled',
+      'shared its owner with a backlog for 15 min',
+      [FROZEN, {...DRAINING, lag: 9e6}],
+      900,
+    ],
     ['possiblyStalled', 'gained 10 messages', [{lag: 1, produceRate: 0.15}], 60],
     ['keepingUp', 'gained 8 messages', [{lag: 1, produceRate: 8 / 60}], 60],
     ['keepingUp', 'has only a transaction marker', [{lag: 1}], 60],
-    ['possiblyStalled', 'may be between commits that are 60 s apart', [{lag: 500, produceRate: 100}], 30],
+    [
+      'possiblyStalled',
+      'may be between commits that are 60 s apart',
+      [{lag: 500, produceRate: 100}],
+      30,
+    ],
   ])('gives %s when it %s', (expectedKind, _description, partitions, intervalSeconds) => {
     expect(getStateKind(partitions, intervalSeconds)).toBe(expectedKind);
   });
@@ -48,9 +58,14 @@ describe('a partition whose offset did not move', () => {
   test('becomes stalled once several snapshots add up to 15 min', () => {
     const partitions = [FROZEN, {...DRAINING, lag: 9e6}];
 
-    const group = importInSequence([0, 450, 900].map(seconds => formatSnapshotAt(seconds, partitions)));
+    const group = importInSequence(
+      [0, 450, 900].map(seconds => formatSnapshotAt(seconds, partitions)),
+    );
 
-    expect(getVerdict(group).state).toMatchObject({kind: 'stalled', stalls: [{observedSeconds: 900}]});
+    expect(getVerdict(group).state).toMatchObject({
+      kind: 'stalled',
+      stalls: [{observedSeconds: 900}],
+    });
   });
 
   test('stays stalled under a plan with more consumers', () => {
@@ -64,13 +79,19 @@ describe('a group without members', () => {
   const unowned = [{...DRAINING, member: null}];
 
   test('has no consumers when its members left after their last commits', () => {
-    const group = importInSequence([formatSnapshotAt(0, [DRAINING]), formatSnapshotAt(60, unowned, EMPTY_NOTICE)]);
+    const group = importInSequence([
+      formatSnapshotAt(0, [DRAINING]),
+      formatSnapshotAt(60, unowned, EMPTY_NOTICE),
+    ]);
 
     expect(getVerdict(group).state.kind).toBe('noConsumers');
   });
 
   test('has no drain to score when its topic has no traffic', () => {
-    expect(getVerdict(buildMeasuredGroup([{lag: 500, member: null}]))).toMatchObject({state: {kind: 'noConsumers'}, drain: null});
+    expect(getVerdict(buildMeasuredGroup([{lag: 500, member: null}]))).toMatchObject({
+      state: {kind: 'noConsumers'},
+      drain: null,
+    });
   });
 
   test('that commits drains at the measured rate of each partition', () => {
@@ -92,11 +113,15 @@ describe('a lag that a commit interval explains', () => {
   });
 
   test('is too early to tell when it grew by over 10 s of traffic', () => {
-    expect(getVerdict(buildMeasuredGroup([{lag: 2_000, produceRate: 100, consumeRate: 50}]))).toMatchObject({state: {kind: 'tooEarly'}, drain: null});
+    expect(
+      getVerdict(buildMeasuredGroup([{lag: 2_000, produceRate: 100, consumeRate: 50}])),
+    ).toMatchObject({state: {kind: 'tooEarly'}, drain: null});
   });
 
   test('is too early to tell when it grew while the total lag fell', () => {
-    expect(getStateKind([DRAINING, {member: 2, lag: 2_000, produceRate: 100, consumeRate: 50}])).toBe('tooEarly');
+    expect(
+      getStateKind([DRAINING, {member: 2, lag: 2_000, produceRate: 100, consumeRate: 50}]),
+    ).toBe('tooEarly');
   });
 });
 
@@ -104,7 +129,10 @@ describe('a topic without a member', () => {
   const unread = {topic: 'legacy', member: null, lag: 9e6};
 
   test('is left out while it receives no messages', () => {
-    expect(getVerdict(buildMeasuredGroup([DRAINING, unread]))).toMatchObject({state: {kind: 'meetsTarget'}, lag: 96_000});
+    expect(getVerdict(buildMeasuredGroup([DRAINING, unread]))).toMatchObject({
+      state: {kind: 'meetsTarget'},
+      lag: 96_000,
+    });
   });
 
   test('rules out green while it receives messages', () => {
@@ -129,9 +157,15 @@ test('is too early to tell after partitions changed consumers', () => {
 });
 
 test.each([80, 3_960])('a hot partition never drains after a third snapshot at %d s', seconds => {
-  const partitions = [{lag: 100_000, produceRate: 600, consumeRate: 500}, {...CAUGHT_UP, member: 2}];
+  const partitions = [
+    {lag: 100_000, produceRate: 600, consumeRate: 500},
+    {...CAUGHT_UP, member: 2},
+  ];
 
-  const group = importInSequence([formatSnapshotAt(seconds, partitions)], buildMeasuredGroup(partitions));
+  const group = importInSequence(
+    [formatSnapshotAt(seconds, partitions)],
+    buildMeasuredGroup(partitions),
+  );
 
   expect(getVerdict(group).drain).toEqual({kind: 'neverDrains', lagGrowthRate: 100});
 });
@@ -144,14 +178,20 @@ describe('a plan for a measured group', () => {
       {member: 2, lag: 56_000, consumeRate: 100},
     ]);
 
-    expect(getVerdict({...group, proposedConsumers: 3})).toMatchObject({minDrainSeconds: 500, drain: {drainSeconds: 2_000}});
+    expect(getVerdict({...group, proposedConsumers: 3})).toMatchObject({
+      minDrainSeconds: 500,
+      drain: {drainSeconds: 2_000},
+    });
   });
 
   test('keeps the rate of each set of topics whose members do different work', () => {
     const fast = {topic: 'clicks', member: 1, lag: 1_030_000, consumeRate: 500};
     const slow = {topic: 'mail', member: 2, lag: 30_300, consumeRate: 5};
 
-    const verdict = getVerdict({...buildMeasuredGroup([fast, fast, slow, slow]), proposedConsumers: 4});
+    const verdict = getVerdict({
+      ...buildMeasuredGroup([fast, fast, slow, slow]),
+      proposedConsumers: 4,
+    });
 
     expect(verdict).toMatchObject({minDrainSeconds: null, drain: {drainSeconds: 3_000}});
   });
@@ -173,4 +213,27 @@ test('a size limit without a byte rate rules out green', () => {
   const {verdict} = buildEstimate({consumers: 8}, {retentionBytes: 1e10, peakMBps: null});
 
   expect(verdict.state.kind).toBe('unknownDeadline');
+});
+
+test('a busy topic does not hide an old, growing backlog of the same member', () => {
+  const busy = {topic: 'clicks', lag: 50, produceRate: 5_000, consumeRate: 5_000};
+
+  expect(getStateKind([busy, {lag: 200_000, produceRate: 10, consumeRate: 5}])).toBe('neverDrains');
+});
+
+test('a backlog that grows while its members restart never drains', () => {
+  const growing = {lag: 900_000, produceRate: 600, consumeRate: 100};
+
+  const group = importInSequence([
+    formatSnapshotAt(0, [growing]),
+    formatSnapshotAt(60, [{...growing, member: 2}]),
+  ]);
+
+  expect(getVerdict(group).state.kind).toBe('neverDrains');
+});
+
+test('a new lag without a commit has no drain to score', () => {
+  const group = buildMeasuredGroup([CAUGHT_UP, {produceRate: 100}], 300);
+
+  expect(getVerdict(group)).toMatchObject({state: {kind: 'possiblyStalled'}, drain: null});
 });

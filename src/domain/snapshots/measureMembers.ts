@@ -1,7 +1,7 @@
 import {groupByKey} from '../groupByKey';
 import type {GroupMember} from '../schemas';
 import {sumBy} from '../sumBy';
-import {countUnreadMessages} from './measureTopic';
+import {countUnreadMessages, hasCommitted} from './measureTopic';
 import type {PartitionReading} from './measureTopic';
 import {
   MAX_COMMIT_LAG_SECONDS,
@@ -23,6 +23,7 @@ export type MemberRates = {
   mayBeCaughtUp: boolean;
   /** Its lag grew by more than a short commit interval explains. */
   hasLagGrowth: boolean;
+  hasPossibleStall: boolean;
   /** False when `consumeRate` may describe other members, or the time before a new backlog. */
   isRepresentative: boolean;
 };
@@ -47,6 +48,19 @@ function collectRebalancedIds(readings: readonly PartitionReading[]): Set<string
   return memberIds;
 }
 
+/**
+ * True when a commit left messages unread that were there before it, and that are older than any
+ * commit interval. A busy topic on the same member would hide them in the member's totals.
+ */
+function hasOldBacklog(reading: PartitionReading): boolean {
+  const {row, earlierRow, consumedCount, produceRate} = reading;
+  return (
+    hasCommitted(reading) &&
+    countUnreadMessages(earlierRow) - (consumedCount ?? 0) >= MIN_SIGNIFICANT_LAG &&
+    countUnreadMessages(row) > (produceRate ?? 0) * MAX_COMMIT_LAG_SECONDS
+  );
+}
+
 function measureRates(
   readings: readonly PartitionReading[],
   wasRebalanced: boolean,
@@ -63,8 +77,10 @@ function measureRates(
   const exceedsTraffic = (messageCount: number, seconds: number): boolean =>
     messageCount >= MIN_SIGNIFICANT_LAG && messageCount > produceRate * seconds;
 
-  const isBacklogged = exceedsTraffic(Math.min(lag, earlierLag), MIN_BACKLOG_SECONDS);
-  const mayBeCaughtUp = !exceedsTraffic(lag, MAX_COMMIT_LAG_SECONDS);
+  const hasOldPartition = activeReadings.some(hasOldBacklog);
+  const isBacklogged =
+    hasOldPartition || exceedsTraffic(Math.min(lag, earlierLag), MIN_BACKLOG_SECONDS);
+  const mayBeCaughtUp = !hasOldPartition && !exceedsTraffic(lag, MAX_COMMIT_LAG_SECONDS);
   const mayHaveBeenCaughtUp = !exceedsTraffic(earlierLag, MAX_COMMIT_LAG_SECONDS);
   const isLongInterval = (activeReadings[0]?.intervalSeconds ?? 0) > MAX_INTERVAL_SECONDS;
   return {
@@ -74,6 +90,7 @@ function measureRates(
     isWithinCommitLag: mayBeCaughtUp && mayHaveBeenCaughtUp,
     mayBeCaughtUp,
     hasLagGrowth: exceedsTraffic(lag - earlierLag, MIN_BACKLOG_SECONDS),
+    hasPossibleStall: activeReadings.some(({stall}) => stall !== null),
     isRepresentative: !wasRebalanced && !(isLongInterval && mayHaveBeenCaughtUp && !mayBeCaughtUp),
   };
 }
