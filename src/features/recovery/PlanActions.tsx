@@ -1,4 +1,3 @@
-import Share from 'lucide-react-native/icons/share';
 import type {ReactNode} from 'react';
 import {Keyboard} from 'react-native';
 import {useAppNavigation} from '../../app/routes';
@@ -115,7 +114,6 @@ export function PlanActions({session, isDisabled, onShare, onSaved}: PlanActions
         <Button
           label={isLargeText ? 'Share' : 'Share summary'}
           accessibilityLabel="Share summary"
-          icon={Share}
           onPress={onShare}
         />
       ) : (

@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Share from 'lucide-react-native/icons/share';
 import type {ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import type {GroupFinding} from '../../domain/findings/findings';
 import {listTopicNames} from '../../domain/workspace/subscriptions';
 import {ALERT_DETAILS, RISK_BAND_LABELS} from '../../presentation/findings/findingLabels';
@@ -16,20 +16,24 @@ import {Column, Row} from '../../ui/layout/flex';
 import {Header} from '../../ui/layout/Header';
 import {SPACING} from '../../ui/theme';
 
+/** Below this, the group's name needs the room. */
+const MIN_WIDTH_FOR_BAND = 360;
+
 function ScoreLabel({finding: {risk, recovery}}: {finding: GroupFinding}): ReactNode {
   const {score, band} = risk;
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_BAND;
   if (recovery.verdict.state.kind === 'needsData') {
     // The score would understate the risk.
     return <Badge label={ALERT_DETAILS.needsData.label} tone={ALERT_TONES.needsData} />;
   }
+  const fullLabel = band === 'low' ? `Score ${score}` : `${score} · ${RISK_BAND_LABELS[band]}`;
   return (
     <Column accessible role="img" aria-label={`Current score ${score}, ${band}`}>
       {/* The score ignores alerts, so a low one must not look like a verdict. */}
-      {band === 'low' ? (
-        <Badge label={`Score ${score}`} tone="neutral" />
-      ) : (
-        <Badge label={`${score} · ${RISK_BAND_LABELS[band]}`} tone={band} />
-      )}
+      <Badge
+        label={isNarrow ? String(score) : fullLabel}
+        tone={band === 'low' ? 'neutral' : band}
+      />
     </Column>
   );
 }

@@ -4,6 +4,9 @@ import {formatCount, formatNumber, formatTruncatedList} from '../formatting';
 
 export type PartitionName = {topicName: string; partition: number};
 
+/** A broker makes a member id by appending a UUID to the client id. */
+const UUID_SUFFIX_PATTERN = /-[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
+
 const MAX_LISTED_RUN_COUNT = 6;
 const MAX_LISTED_TOPIC_COUNT = 3;
 
@@ -69,9 +72,9 @@ export function summarizeTopicNames(topicNames: readonly string[]): string {
   return topicNames.length === 1 ? topicNames.join('') : formatCount(topicNames.length, 'topic');
 }
 
-/** Returns the host, by which an operator finds the process, or else the member id. */
+/** Returns the host, by which an operator finds the process, or else the client's id. */
 export function formatMember({host, id}: GroupMember): string {
-  return host?.replace(/^\//, '') || id;
+  return host?.replace(/^\//, '') || id.replace(UUID_SUFFIX_PATTERN, '');
 }
 
 /** Lowers the first letter of a phrase that may contain case-sensitive names. */

@@ -146,6 +146,7 @@ function describeState(verdict: Verdict): StateText {
     case 'needsData':
       return {
         title: `Missing ${formatScoredFields(state.missingInputs)}`,
+        message: 'No drain time yet.',
         tone: 'medium',
         plateId: PLATE_IDS.ratesFromSnapshots,
       };

@@ -22,6 +22,9 @@ const AMOUNT_FONT_SIZE = 34;
 const UNIT_FONT_SIZE = 17;
 const AMOUNT_HEIGHT = 38;
 
+/** A narrower column gets smaller labels. */
+const MIN_CAPTION_WIDTH = 140;
+
 function estimateFigureWidth(parts: readonly DurationPart[]): number {
   const amountText = parts.map(part => part.amount).join('');
   const unitText = parts.map(part => ` ${part.unit}`).join(' ');
@@ -40,8 +43,9 @@ export function FigureRow({
 }): ReactNode {
   const fontScale = useCompactFontScale();
   const columnWidth = (width - 2 * SPACING.lg) / figures.length;
+  const captionVariant = columnWidth / fontScale < MIN_CAPTION_WIDTH ? 'tabLabel' : 'caption';
   return (
-    <Row gap="sm" align="flex-start" style={styles.row}>
+    <Row gap="xs" align="flex-start" style={styles.row}>
       {figures.map(({label, text, parts, caption, color}, index) => {
         const textScale = Math.min(1, columnWidth / (estimateFigureWidth(parts) * fontScale));
         return (
@@ -53,7 +57,7 @@ export function FigureRow({
             accessibilityHint={caption}
             isFlexible
           >
-            <Text variant="caption" color="muted" numberOfLines={1} isCompact>
+            <Text variant={captionVariant} color="muted" numberOfLines={1} isCompact>
               {label}
             </Text>
             <Row gap="xs" align="baseline" style={{height: AMOUNT_HEIGHT * fontScale}}>
@@ -83,7 +87,7 @@ export function FigureRow({
                 </Fragment>
               ))}
             </Row>
-            <Text variant="caption" color="muted" numberOfLines={1} isCompact>
+            <Text variant={captionVariant} color="muted" numberOfLines={1} isCompact>
               {caption || '\u00a0'}
             </Text>
           </Column>

@@ -22,7 +22,7 @@ export function ResultCard({session, layout}: ResultCardProps): ReactNode {
   const remark = selectVerdictRemark(currentEstimate, estimate, now);
   return (
     <Card>
-      {layout.showsSnapshot && <SnapshotRow estimate={currentEstimate} />}
+      {layout.showsSnapshot && <SnapshotRow estimate={currentEstimate} width={layout.cardWidth} />}
       <FigureRow
         figures={listResultFigures(currentEstimate, estimate, now)}
         width={layout.cardWidth}

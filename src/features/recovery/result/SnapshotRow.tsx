@@ -2,6 +2,7 @@ import {memo} from 'react';
 import type {ReactNode} from 'react';
 import {useAppNavigation} from '../../../app/routes';
 import type {RecoveryEstimate} from '../../../domain/recovery/estimateRecovery';
+import {formatAge} from '../../../presentation/dateFormatting';
 import {formatCompactNumber} from '../../../presentation/formatting';
 import {hasOldSnapshot} from '../../../presentation/recovery/timeText';
 import {LinkButton} from '../../../ui/controls/Button';
@@ -11,12 +12,15 @@ import {Row} from '../../../ui/layout/flex';
 import {createStyleHook, SPACING} from '../../../ui/theme';
 import {describeLagAge} from '../estimateText';
 
+const MIN_WIDTH_FOR_VERB = 340;
+
+type SnapshotRowProps = {estimate: RecoveryEstimate; width: number};
+
 /** The lag with its age, and the way to update both. */
 function UnmemoizedSnapshotRow({
   estimate: {workload, verdict},
-}: {
-  estimate: RecoveryEstimate;
-}): ReactNode {
+  width,
+}: SnapshotRowProps): ReactNode {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const now = useCurrentTime();
@@ -24,7 +28,10 @@ function UnmemoizedSnapshotRow({
     workload.lag === null
       ? 'Lag unknown'
       : `Lag ${verdict.isLowerBound ? '≥ ' : ''}${formatCompactNumber(workload.lag)}`;
-  const ageText = describeLagAge(workload, now);
+  const ageText =
+    width >= MIN_WIDTH_FOR_VERB
+      ? describeLagAge(workload, now)
+      : workload.startedAt && formatAge(workload.startedAt, now);
   return (
     <Row gap="xs" style={styles.row}>
       <Text
