@@ -195,11 +195,11 @@ export const SCENARIOS: Scenario[] = [
     name: 'updating-preview',
     setUp: async page => {
       await previewFile(page, buildLargeCsv().split('\n', 101).join('\n'), '100 ready');
-      await suspendReading(page);
+      await page.evaluate(suspendProgress);
       await page.getByRole('radio', {name: 'Replace'}).click();
       await pressButton(page, 'Cancel');
       await page.getByRole('radio', {name: 'Merge', checked: true}).waitFor();
-      await suspendReading(page);
+      await page.evaluate(suspendProgress);
       await page.getByRole('radio', {name: 'Replace'}).click();
       await waitForText(page, 'Updating the preview');
     },

@@ -25,7 +25,7 @@ type ImportPlanState = {
   options: ImportOptions;
   request: ImportRequest;
   status: PlanningStatus;
-  /** Returns to the values of `request`. */
+  /** Returns to the values of `request` or, after a change of the columns, to the defaults. */
   cancelPlanning: () => void;
 };
 
@@ -89,6 +89,6 @@ export function useImportPlan(
     options,
     request,
     status,
-    cancelPlanning: () => setValues(plannedValues),
+    cancelPlanning: () => setValues(values === plannedValues ? DEFAULT_VALUES : plannedValues),
   };
 }
