@@ -49,6 +49,8 @@ export type ParsedGroup = RowSource &
     consumeRate?: number | null;
     snapshot?: ParsedSnapshot;
     previousSnapshot?: ParsedSnapshot;
+    /** Those before `previousSnapshot`, oldest first. They show how long a stall has lasted. */
+    olderSnapshots?: ParsedSnapshot[];
     /** Time between the two snapshots. Timestamps without a time zone also determine it. */
     intervalSeconds?: number | null;
   };

@@ -14,7 +14,7 @@ import type {ConsumerPool} from './consumerPools';
 import {getDrainSeconds} from './drainFormula';
 import {getPoolRate, hasLowerBoundRate, indexSlowRates} from './planRates';
 import type {RecoveryPlan} from './recoveryPlan';
-import type {ConsumerLoad} from './recoveryTypes';
+import type {ConsumerLoad, ConsumerShares} from './recoveryTypes';
 import {sampleStickyAssignments} from './stickyAssignor';
 import type {Workload} from './workload';
 
@@ -95,12 +95,14 @@ function assignPool(
   const rate = getPoolRate(pool, workload, plan);
   const isLowerBound = hasLowerBoundRate(pool, workload, plan);
   const slowRates = listSlowRates(pool, workload, plan);
+  function createPoolLoad(shares: ConsumerShares): ConsumerLoad {
+    const load = createLoad(shares, rate);
+    return isLowerBound ? applyLowerBoundRate(load, targetSeconds) : load;
+  }
   const cases = assignments
-    .map(assignment => assignment.map(shares => createLoad(shares, rate)))
-    .map(loads =>
-      isLowerBound ? loads.map(load => applyLowerBoundRate(load, targetSeconds)) : loads,
+    .flatMap(assignment =>
+      listSlowMemberCases(assignment.map(createPoolLoad), slowRates, consumerCount),
     )
-    .flatMap(loads => listSlowMemberCases(loads, slowRates, consumerCount))
     .sort((left, right) => getTotalSeconds(left) - getTotalSeconds(right) || 0);
   return {slowestLoads: cases[cases.length - 1] ?? [], fastestLoads: cases[0] ?? []};
 }

@@ -106,6 +106,27 @@ function collectShares(spans: readonly ConsumerSpan[]): ConsumerShares[] {
   return Array.from(entriesByIndex.values());
 }
 
+/** The cheaper way for runs of one partition each, as snapshots give them. */
+function assignSinglePartitions(
+  topics: TopicRuns,
+  assignor: Assignor,
+  consumerCount: number,
+): ConsumerShares[] {
+  const consumers: ConsumerShares[] = [];
+  let precedingCount = 0;
+  for (const runs of topics) {
+    for (const run of runs) {
+      const index =
+        assignor === 'range'
+          ? findRangeConsumer(run.firstPartition, runs.length, consumerCount)
+          : (precedingCount + run.firstPartition) % consumerCount;
+      (consumers[index] ??= {consumerCount: 1, shares: []}).shares.push({run, partitionCount: 1});
+    }
+    precedingCount += runs.length;
+  }
+  return consumers;
+}
+
 /** Returns the consumers that get a partition, in order. `consumerCount` is at least 1. */
 export function assignPartitions(
   topics: TopicRuns,
@@ -118,6 +139,9 @@ export function assignPartitions(
       consumerCount: span.endIndex - span.startIndex,
       shares: [span],
     }));
+  }
+  if (topics.every(runs => runs.every(run => run.partitionCount === 1))) {
+    return assignSinglePartitions(topics, assignor, consumerCount);
   }
   const listSpans = assignor === 'range' ? listRangeSpans : listRoundRobinSpans;
   return collectShares(listSpans(topics, consumerCount));

@@ -31,6 +31,10 @@ export function isEditedTotal(total: number | null, measuredTotal: number): bool
   return total !== null && Math.abs(total - measuredTotal) > MAX_ROUNDING_ERROR;
 }
 
+function splitEvenly(total: number | null, partitionCount: number, unknownCount = 0): Distribution {
+  return {total, values: NO_VALUES, defaultValue: (total ?? 0) / partitionCount, unknownCount};
+}
+
 /** Splits `total` in the proportions of `entries`, or evenly without them. */
 function distributeTotal(
   total: number | null,
@@ -43,7 +47,7 @@ function distributeTotal(
   const knownTotal = sumBy(knownEntries, ([, value]) => value);
   const unknownCount = knownEntries.length === 0 ? 0 : partitionCount - knownEntries.length;
   if (knownEntries.length === 0 || (knownTotal === 0 && total)) {
-    return {total, values: NO_VALUES, defaultValue: (total ?? 0) / partitionCount, unknownCount};
+    return splitEvenly(total, partitionCount, unknownCount);
   }
   const values = new Map(knownEntries);
   if (total !== null && total !== knownTotal) {
@@ -141,16 +145,19 @@ export function createTopicWorkload(
   cluster: Cluster | undefined,
   readings: readonly OwnedReading[],
 ): TopicWorkload {
-  const {topicName, snapshots} = subscription;
+  const {topicName, snapshots, lag, produceRate, partitionLags, partitionProduceRates} =
+    subscription;
   const knownCount = countTopicPartitions(snapshots, topic?.partitions);
   const partitionCount = knownCount || 1;
   // Stored distributions cannot be placed without a partition count.
-  const values =
-    knownCount === 0
-      ? {...subscription, partitionLags: null, partitionProduceRates: null}
-      : subscription;
-  const lags = distributeLag(values, readings, partitionCount);
-  const rates = distributeProduceRate(values, readings, partitionCount);
+  const isEven =
+    knownCount === 0 || (readings.length === 0 && !partitionLags && !partitionProduceRates);
+  const lags = isEven
+    ? splitEvenly(lag, partitionCount)
+    : distributeLag(subscription, readings, partitionCount);
+  const rates = isEven
+    ? splitEvenly(produceRate, partitionCount)
+    : distributeProduceRate(subscription, readings, partitionCount);
   return {
     topicName,
     topic,
@@ -162,7 +169,7 @@ export function createTopicWorkload(
     hasRateDistribution: rates.values.size > 0,
     unknownLagCount:
       knownCount === 0
-        ? listStoredValues(subscription.partitionLags).filter(([, lag]) => lag === null).length
+        ? listStoredValues(partitionLags).filter(([, lag]) => lag === null).length
         : lags.unknownCount,
     unknownRateCount: rates.unknownCount,
     retention: getRetentionLimits(topic, cluster),

@@ -1,4 +1,5 @@
 import {
+  buildImportedGroup,
   buildMeasuredGroup,
   estimateImportedGroup,
   formatSnapshotAt,
@@ -236,4 +237,22 @@ test('a new lag without a commit has no drain to score', () => {
   const group = buildMeasuredGroup([CAUGHT_UP, {produceRate: 100}], 300);
 
   expect(getVerdict(group)).toMatchObject({state: {kind: 'possiblyStalled'}, drain: null});
+});
+
+test('three snapshots in one paste show a stall that their last two do not', () => {
+  const partitions = [FROZEN, {...DRAINING, lag: 9e6}];
+
+  const group = buildImportedGroup(
+    ...[0, 450, 900].map(seconds => formatSnapshotAt(seconds, partitions)),
+  );
+
+  expect(getVerdict(group).state.kind).toBe('stalled');
+});
+
+test('a table without member columns shows a stall, not an empty group', () => {
+  const text = [0, 60].map(seconds => formatSnapshotAt(seconds, [FROZEN])).join('\n');
+
+  const group = buildImportedGroup(text.replace(/ (CONSUMER-ID|member-1) .*/g, ''));
+
+  expect([group.consumers, getVerdict(group).state.kind]).toEqual([null, 'stalled']);
 });

@@ -150,7 +150,8 @@ function countConsumers(
   // The notice of an empty group goes to stderr, so a paste often lacks it.
   const isEmpty =
     snapshot.groupState === 'empty' ||
-    readings.some(({stall, earlierRow}) => stall?.isConfirmed || earlierRow?.member);
+    (snapshot.totalMemberCount === 0 &&
+      readings.some(({stall, earlierRow}) => stall?.isConfirmed || earlierRow?.member));
   return isEmpty ? 0 : storedCount;
 }
 

@@ -36,10 +36,10 @@ function isUnassigned(topic: TopicMeasurement, hasMembers: boolean): boolean {
   if (readings.some(({earlierRow, stall}) => earlierRow?.member || stall?.isConfirmed)) {
     return false;
   }
-  // Output that counts members without naming them does not show which topics they read.
+  // Output that has members but does not name them does not show which topics they read.
   return (
     hasMembers ||
-    (!snapshot.totalMemberCount &&
+    (snapshot.totalMemberCount === 0 &&
       topic.intervalSeconds !== null &&
       readings.some(({earlierRow}) => countUnreadMessages(earlierRow) > 0))
   );

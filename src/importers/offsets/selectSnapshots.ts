@@ -1,4 +1,8 @@
-import {isUsableInterval} from '../../domain/snapshots/thresholds';
+import {
+  isUsableInterval,
+  MAX_FETCH_WAIT_SECONDS,
+  MIN_INTERVAL_SECONDS,
+} from '../../domain/snapshots/thresholds';
 import type {SourceTimestamp} from '../text/parseTimestamp';
 import type {Capture, PartitionRow, SnapshotSeries} from './types';
 
@@ -13,10 +17,15 @@ export type SnapshotPair = {
   topicName: string;
   latest: TimedSnapshot;
   previous: TimedSnapshot | null;
+  /** Snapshots before `previous`, oldest first, each far enough from the next to give rates. */
+  older: TimedSnapshot[];
   intervalSeconds: number | null;
   /** The number of snapshots that the pair was selected from. */
   snapshotCount: number;
 };
+
+/** At the minimum interval, these span the time after which a stall is certain. */
+const MAX_OLDER_SNAPSHOT_COUNT = MAX_FETCH_WAIT_SECONDS / MIN_INTERVAL_SECONDS;
 
 export type TimestampLookup = (capture: Capture) => SourceTimestamp | null;
 
@@ -66,6 +75,21 @@ function removeUntimedDuplicates(snapshots: TimedSnapshot[]): TimedSnapshot[] {
   );
 }
 
+/** `snapshots` is newest first. */
+function listOlderSnapshots(
+  snapshots: readonly TimedSnapshot[],
+  previous: TimedSnapshot,
+): TimedSnapshot[] {
+  const older: TimedSnapshot[] = [];
+  for (const snapshot of snapshots) {
+    const intervalSeconds = subtractTimestamps(older[0] ?? previous, snapshot) ?? 0;
+    if (older.length < MAX_OLDER_SNAPSHOT_COUNT && isUsableInterval(intervalSeconds)) {
+      older.unshift(snapshot);
+    }
+  }
+  return older;
+}
+
 /**
  * Selects the latest snapshot, and the nearest earlier one of its cluster that is far enough from it to give
  * rates. Returns null when `series` has no readable row.
@@ -85,6 +109,7 @@ export function selectSnapshots(
       topicName: series.topicName,
       latest: firstSnapshot,
       previous: null,
+      older: [],
       intervalSeconds: null,
       snapshotCount,
     };
@@ -103,5 +128,6 @@ export function selectSnapshots(
     earlierSnapshots[0] ??
     null;
   const intervalSeconds = previous && subtractTimestamps(latest, previous);
-  return {topicName: series.topicName, latest, previous, intervalSeconds, snapshotCount};
+  const older = previous === null ? [] : listOlderSnapshots(earlierSnapshots, previous);
+  return {topicName: series.topicName, latest, previous, older, intervalSeconds, snapshotCount};
 }

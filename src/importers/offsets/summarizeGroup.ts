@@ -101,6 +101,9 @@ function buildGroup(pair: SnapshotPair): ParsedGroup {
     totalMemberCount: membership.totalMemberCount,
     snapshot,
   };
+  if (pair.older.length > 0) {
+    group.olderSnapshots = pair.older.map(older => buildSnapshot(older, []));
+  }
   if (previous !== null) {
     group.previousSnapshot = buildSnapshot(previous, []);
     group.intervalSeconds = intervalSeconds;
@@ -192,6 +195,15 @@ export function summarizeGroup(
   // kafka_exporter counts members for the whole group only.
   if (kind === 'kafkaExporter' && groups.length === 1 && groups[0]) {
     groups[0].consumers = groups[0].totalMemberCount || null;
+  }
+  const showsNoOwner = (pair: SnapshotPair): boolean =>
+    pair.latest.rows.every(row => row.completeness === 'complete' && row.values.memberId === null);
+  if (
+    kind !== 'kafkaExporter' &&
+    latest.capture.reportedState === 'unknown' &&
+    pairs.every(showsNoOwner)
+  ) {
+    groups.forEach(group => (group.totalMemberCount ??= 0));
   }
   return {groups, warnings: listWarnings(latest, pairs, groups, kind)};
 }

@@ -1,8 +1,10 @@
+import {groupByKey} from '../../domain/groupByKey';
 import type {ConsumerGroup, Snapshot, Topic} from '../../domain/schemas';
 import {applySnapshots} from '../../domain/snapshots/applySnapshots';
 import type {SnapshotOptions, TopicObservation} from '../../domain/snapshots/applySnapshots';
 import {calculateHistorySeconds} from '../../domain/snapshots/snapshotHistory';
 import {createSnapshot} from '../../domain/snapshots/snapshotRows';
+import {compareCodeUnits} from '../../domain/text';
 import type {ParsedGroup, ParsedSnapshot} from '../types';
 import {listSnapshotNotes} from './snapshotNotes';
 import type {Draft, GroupMerge, PlanContext} from './types';
@@ -50,6 +52,22 @@ function createObservation(row: ParsedGroup, importedAt: string): TopicObservati
   };
 }
 
+/** Returns the captures before each row's last pair, oldest first, as if each were an import. */
+function listOlderCaptures(rows: readonly ParsedGroup[], importedAt: string): TopicObservation[][] {
+  const observations = rows
+    .flatMap(({topicName, olderSnapshots, previousSnapshot}) =>
+      (olderSnapshots?.concat(previousSnapshot ?? []) ?? []).map(snapshot => ({
+        topicName,
+        latest: convertSnapshot(snapshot, importedAt),
+        earlier: null,
+        hasAllMembers: false,
+      })),
+    )
+    .filter(({latest}) => latest.hasSourceTimestamp)
+    .sort((left, right) => compareCodeUnits(left.latest.capturedAt, right.latest.capturedAt));
+  return Array.from(groupByKey(observations, ({latest}) => latest.capturedAt).values());
+}
+
 /** Applies the rows of tool output about one group, which has one row per topic. */
 export function mergeToolRows(
   storedGroup: ConsumerGroup,
@@ -65,7 +83,12 @@ export function mergeToolRows(
     assignor: rows[0]?.assignor ?? null,
     getPartitionCount: topicName => topicDraftsByName.get(topicName)?.record.partitions,
   };
-  const result = applySnapshots(storedGroup, observations, snapshotOptions);
+  const earlierGroup = listOlderCaptures(rows, timestamp).reduce(
+    (updatedGroup, capture) =>
+      applySnapshots(updatedGroup, capture, {...snapshotOptions, intervalSeconds: null}).group,
+    storedGroup,
+  );
+  const result = applySnapshots(earlierGroup, observations, snapshotOptions);
   const {group, outcomesByTopicName} = result;
   const notes = listSnapshotNotes(storedGroup, observations, result, snapshotOptions);
   if (rows.some(({snapshot}) => snapshot && isInFuture(snapshot, timestamp))) {
