@@ -171,7 +171,8 @@ export const SCENARIOS: Scenario[] = [
   },
   {
     name: 'too-large',
-    setUp: page => previewFile(page, new Uint8Array(11_000_000), 'File is too large'),
+    setUp: page =>
+      previewFile(page, Buffer.from('orders,600\n'.repeat(1_000_000)), 'File is too large'),
   },
   {
     name: 'confirm-replace',

@@ -101,3 +101,9 @@ test('the record limit counts groups, not their partition rows', () => {
 
   expect(parseInput(text).groups.map(group => group.lag)).toEqual([20_001]);
 });
+
+test('refuses more than 250,000 partitions', () => {
+  const text = `Topic: a PartitionCount: 1 ReplicationFactor: 1\n${'Topic: a Partition:\n'.repeat(250_001)}`;
+
+  expect(getImportError(text).reason).toBe('It has more than 250,000 partitions.');
+});

@@ -1,3 +1,4 @@
+import {MAX_IMPORT_BYTES} from '../domain/limits';
 import {WORKSPACE_FILE_FORMAT} from '../domain/workspace/workspaceFile';
 import {formatTruncatedList} from '../presentation/formatting';
 import {mapTasks} from '../tasks/mapTasks';
@@ -171,6 +172,13 @@ function* parseSeveralFiles(files: readonly InputFile[]): IncrementalTask<Parsed
 function* cleanFile(file: InputFile): IncrementalTask<InputFile> {
   if (file.text.length > MAX_TRANSCRIBED_METRICS_LENGTH && findMetricsReader(file.text) !== null) {
     return file;
+  }
+  // Refuses an oversized spreadsheet before the work of cleaning it.
+  if (file.text.length > MAX_IMPORT_BYTES && !TOOL_OUTPUT_RECOGNIZER.hasMarker(file.text)) {
+    const {kind} = yield* scaleProgress(detectFormat(file.text), 0, 0);
+    if (kind === 'spreadsheet') {
+      assertPlanningFileSize(file.text.length);
+    }
   }
   return {...file, text: yield* removeDecoration(file.text, TOOL_OUTPUT_RECOGNIZER)};
 }

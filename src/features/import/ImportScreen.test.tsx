@@ -78,7 +78,7 @@ describe('refusal', () => {
   });
 
   test('gives the size of a file above the limit', async () => {
-    await chooseImportFile(new Uint8Array(11_000_000));
+    await chooseImportFile(Buffer.from('orders,600\n'.repeat(1_000_000)));
 
     expect(await screen.findByText(/It has 11 MB, and the limit is 10 MB/)).toBeVisible();
   });

@@ -6,7 +6,7 @@ import {ImportError} from '../ImportError';
 import type {RowSource} from '../types';
 
 /** A topic header that lists throttled replicas can have several hundred thousand characters. */
-const MAX_LINE_LENGTH = 1_000_000;
+export const MAX_LINE_LENGTH = 1_000_000;
 
 /** The characters in one step of a pass. The driver reads the clock after each step. */
 const STEP_LENGTH = 1_000;

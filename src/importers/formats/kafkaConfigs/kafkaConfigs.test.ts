@@ -1,4 +1,5 @@
-import {getImportError, parseLines} from '../../../../test/support/kafkaSamples';
+import {buildTopic} from '../../../../test/support/builders';
+import {getImportError, parseLines, readKafkaFixture} from '../../../../test/support/kafkaSamples';
 
 function formatEntry(assignment) {
   return `  ${assignment} sensitive=false synonyms={}`;
@@ -47,4 +48,19 @@ test('uses the shortest retention of brokers that differ', () => {
 
 test('asks for --all when the brokers have no retention setting', () => {
   expect(getImportError('Dynamic configs for broker 1 are:\n').reason).toContain('--all');
+});
+
+test("an import stores a topic's configs and the cluster's defaults", async () => {
+  const text =
+    readKafkaFixture('cluster/configs-describe-topics.txt') +
+    readKafkaFixture('cluster/configs-describe-broker-all.txt');
+
+  const {topics, clusters} = await importText(text, {
+    topics: [buildTopic({name: 'ferry.bookings.v1'})],
+  });
+
+  expect(topics).toMatchObject([
+    {retentionHours: 72, retentionBytes: 53_687_091_200, segmentBytes: 268_435_456},
+  ]);
+  expect(clusters).toMatchObject([{defaultRetentionHours: 36.5, defaultRetentionBytes: -1}]);
 });

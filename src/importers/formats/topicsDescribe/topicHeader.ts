@@ -27,15 +27,16 @@ const LABEL_START_PATTERN =
 const CONFIG_FRAGMENT_PATTERN = /^(?:\d+(?:[,:]|$)|,|[\w.,:*-]*=)\S*$/;
 const CONFIG_START_PATTERN = /^[a-z]+\.[a-z.]+=/;
 const VALUE_END_PATTERN = /=[\w-]+$/;
-/** The end of a whole header: its last label, or a value that can be a list. */
-const WHOLE_END_PATTERN =
-  /(?:Configs:|Deletion: ?\w+|replicas=|=[^,=]+|,(?:compact|delete|\d+:\d+))$/;
+/** The last item of a whole header: a count, a label, or a value that can be a list. */
+const WHOLE_ITEM_PATTERN =
+  /^(?:[^=]*=.|[\w.]*replicas=$|Configs:$|(?:compact|delete|\d+:\d+)$|(?:\w+:)?(?:\d+|true|false)$)/;
 /** What a chat app, or a pager such as `less -S`, appends to a line that it shortens. */
 const TRUNCATION_MARK_PATTERN = /[.…>]$/;
 const MARKED_FOR_DELETION_PATTERN = /\sMarkedForDeletion:\s?(true)?.*/;
-const FINAL_LIMIT_PATTERN = /[\s,:]((?:(?:local\.)?retention|segment)\.(?:ms|bytes))=(\d{1,18})$/;
+const FINAL_LIMIT_PATTERN =
+  /^(?:Configs:)?((?:(?:local\.)?retention|segment)\.(?:ms|bytes))=(\d{1,18})$/;
 
-/** The patterns for the end of a header are tested on this many characters. */
+/** The pattern for the end of a header is tested on this many characters. */
 const END_LENGTH = 100;
 /** The labels up to `Configs:` fit in this many further lines. */
 const MAX_LABEL_LINE_COUNT = 8;
@@ -80,13 +81,23 @@ export function extendHeader(header: TopicHeader, line: Line): boolean {
   return joiner !== null;
 }
 
+/** Returns the text after the last comma or space. */
+function getLastItem(headerText: string): string {
+  const separatorIndex = Math.max(
+    headerText.lastIndexOf(','),
+    headerText.lastIndexOf(' '),
+    headerText.lastIndexOf('\t'),
+  );
+  return headerText.slice(separatorIndex + 1);
+}
+
 export function isVisiblyClipped({text}: TopicHeader): boolean {
-  return !WHOLE_END_PATTERN.test(text.slice(-END_LENGTH)) && !/ReplicationFactor: ?\d+$/.test(text);
+  return !WHOLE_ITEM_PATTERN.test(getLastItem(text));
 }
 
 /** People set limits in round units, and a value that lost its last digits rarely has one. */
 function findUnusualFinalKey(headerText: string): string | null {
-  const [, key, valueText] = FINAL_LIMIT_PATTERN.exec(headerText.slice(-END_LENGTH)) ?? [];
+  const [, key, valueText] = FINAL_LIMIT_PATTERN.exec(getLastItem(headerText)) ?? [];
   const value = Number(valueText);
   const roundUnits = key?.endsWith('.bytes')
     ? [1_000, 1_024]

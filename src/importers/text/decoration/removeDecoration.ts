@@ -1,6 +1,7 @@
 import {MAX_NOTES_LENGTH} from '../../../domain/limits';
 import {visitItems} from '../../../tasks/passes';
 import type {IncrementalTask} from '../../../tasks/runTask';
+import {MAX_LINE_LENGTH} from '../scanLines';
 import {splitIntoChunks} from '../splitIntoChunks';
 import {removeInvisibleCharacters} from './invisibleCharacters';
 import {findLinePrefixes, removeLinePrefix} from './linePrefixes';
@@ -54,6 +55,10 @@ function createChunkCleaner(
   let isInQuotedCell = false;
 
   return (chunk, nextChunk) => {
+    // Such a line is a tool's JSON, or it is refused.
+    if (chunk.length > MAX_LINE_LENGTH) {
+      return chunk;
+    }
     const hasMarkup = !isPlainText(chunk);
     // A quoted cell can continue in the next chunk, whose markup is then the user's own text.
     const mustTrackQuotes = isInQuotedCell || (chunk.includes('"') && !isPlainText(nextChunk));
