@@ -1,4 +1,5 @@
 import {buildTopic} from '../../../../test/support/builders';
+import {importText} from '../../../../test/support/importText';
 import {getImportError, parseLines, readKafkaFixture} from '../../../../test/support/kafkaSamples';
 
 function formatEntry(assignment) {

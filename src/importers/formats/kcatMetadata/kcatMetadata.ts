@@ -45,9 +45,14 @@ function readTopic(entry: unknown, lineNumber: number, collector: TopicCollector
 /** Reads the JSON documents that `kcat -L -J` prints. */
 function createReader(documents: unknown[]): Reader {
   const collector = new TopicCollector();
+  let partitionCount = 0;
   const pass = createItemPass(
     () => documents.flatMap(document => getArrayProperty(document, 'topics')),
-    (entry, index) => readTopic(entry, index + 1, collector),
+    (entry, index) => {
+      partitionCount += getArrayProperty(entry, 'partitions').length;
+      assertPartitionCount(partitionCount);
+      readTopic(entry, index + 1, collector);
+    },
   );
   const brokers = documents
     .flatMap(document => readBrokerIds(document, 'brokers') ?? [])
