@@ -2,6 +2,7 @@ import {createItemPass} from '../../../tasks/passes';
 import {isBrokerId} from '../../cluster/clusterParts';
 import {addPlacement} from '../../cluster/placementRows';
 import type {PlacementRow} from '../../cluster/placementRows';
+import {assertPartitionCount} from '../../importLimits';
 import {getArrayProperty, getProperty, getTextProperty} from '../../text/documentValues';
 import {TopicCollector} from '../../topics/TopicCollector';
 import type {ImportFormat, Reader} from '../types';
