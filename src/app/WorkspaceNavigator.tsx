@@ -1,5 +1,10 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactNode} from 'react';
+import {BrokerScreen} from '../features/cluster/BrokerScreen';
+import {ClusterScreen} from '../features/cluster/ClusterScreen';
+import {BrokerEditorScreen} from '../features/cluster/editors/BrokerEditorScreen';
+import {ClusterSettingsScreen} from '../features/cluster/editors/ClusterSettingsScreen';
+import {RetentionScreen} from '../features/cluster/retention/RetentionScreen';
 import {CompareScreen} from '../features/compare/CompareScreen';
 import {DecisionEditorScreen} from '../features/decisions/editor/DecisionEditorScreen';
 import {ExportScreen} from '../features/export/ExportScreen';
@@ -39,6 +44,11 @@ export function WorkspaceNavigator({
       <Stack.Screen name="BulkProposal" getComponent={() => BulkProposalScreen} />
       <Stack.Screen name="Compare" getComponent={() => CompareScreen} />
       <Stack.Screen name="Assumptions" getComponent={() => AssumptionsScreen} />
+      <Stack.Screen name="Cluster" getComponent={() => ClusterScreen} />
+      <Stack.Screen name="ClusterSettings" getComponent={() => ClusterSettingsScreen} />
+      <Stack.Screen name="Broker" getComponent={() => BrokerScreen} />
+      <Stack.Screen name="BrokerEditor" getComponent={() => BrokerEditorScreen} />
+      <Stack.Screen name="Retention" getComponent={() => RetentionScreen} />
       <Stack.Screen name="Import" getComponent={() => ImportScreen} />
       <Stack.Screen name="ImportHistory" getComponent={() => ImportHistoryScreen} />
       <Stack.Screen name="Export" getComponent={() => ExportScreen} />

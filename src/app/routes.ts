@@ -36,6 +36,12 @@ export type WorkspaceStackParamList = {
   BulkProposal: undefined;
   Compare: undefined;
   Assumptions: undefined;
+  Cluster: undefined;
+  ClusterSettings: undefined;
+  Broker: {brokerId: number};
+  BrokerEditor: {brokerId: number} | undefined;
+  /** `recordId` is a topic's. `retentionHours` is the value to try. */
+  Retention: {recordId: string; retentionHours?: number};
   /** With `isIncident`, it asks for group output and returns to the calling screen. */
   Import: ImportParams | undefined;
   ImportHistory: undefined;

@@ -49,19 +49,24 @@ function formatCell({field}: Change, value: Change['currentValue']): string | nu
     : getChangeText(field).formatValue(value);
 }
 
-function createRow(state: ChangeState, topic: Topic, assumptions: AssumptionValues): Row {
+/** `topic` is undefined for a change to the cluster. */
+function createRow(
+  state: ChangeState,
+  topic: Topic | undefined,
+  assumptions: AssumptionValues,
+): Row {
   const {change, decision, status} = state;
   const movedKeyFraction = findMovedKeyFraction(change);
   return {
-    topic: topic.name,
+    topic: topic?.name,
     field: change.field.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`),
     current: formatCell(change, change.currentValue),
     proposed: formatCell(change, change.proposedValue),
     keys_moved_percent:
       movedKeyFraction === null ? null : Number((movedKeyFraction * 100).toFixed(1)),
-    current_risk_score: calculateTopicRisk(topic, assumptions, 'current').score,
-    proposed_risk_score: calculateTopicRisk(topic, assumptions, 'proposed').score,
-    topic_owner: escapeText(topic.owner),
+    current_risk_score: topic && calculateTopicRisk(topic, assumptions, 'current').score,
+    proposed_risk_score: topic && calculateTopicRisk(topic, assumptions, 'proposed').score,
+    topic_owner: topic && escapeText(topic.owner),
     disposition: decision?.disposition ?? 'undecided',
     owner: escapeText(decision?.owner ?? ''),
     decision: escapeText(decision?.title ?? ''),
@@ -72,7 +77,7 @@ function createRow(state: ChangeState, topic: Topic, assumptions: AssumptionValu
   };
 }
 
-/** Writes one row per changed topic field, or one row with only the disclaimer. */
+/** Writes one row per changed field of a topic or the cluster, or one row with only the disclaimer. */
 export function serializeTopicChanges({
   changes,
   data,
@@ -82,7 +87,9 @@ export function serializeTopicChanges({
   const disclaimer = formatDisclaimer(unreadableRecordCount);
   const rows = changes.flatMap(state => {
     const topic = lookup.getTopic(state.change.entityId);
-    return topic ? [Object.assign(createRow(state, topic, data.assumptions), {disclaimer})] : [];
+    return topic || state.change.entityType === 'cluster'
+      ? [Object.assign(createRow(state, topic, data.assumptions), {disclaimer})]
+      : [];
   });
   const csv = Papa.unparse(rows.length > 0 ? rows : [{disclaimer}], {
     columns: [...COLUMNS],

@@ -5,6 +5,8 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Server from 'lucide-react-native/icons/server';
+import ServerOff from 'lucide-react-native/icons/server-off';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Unlink from 'lucide-react-native/icons/unlink';
 import UserX from 'lucide-react-native/icons/user-x';
@@ -20,6 +22,10 @@ export const ALERT_STYLES: Record<Alert, {tone: Tone; icon: IconComponent}> = {
   nearRetention: {tone: ALERT_TONES.nearRetention, icon: Hourglass},
   unreadTopic: {tone: ALERT_TONES.unreadTopic, icon: EyeOff},
   slowestConsumerOverTarget: {tone: ALERT_TONES.slowestConsumerOverTarget, icon: TriangleAlert},
+  offlinePartitions: {tone: ALERT_TONES.offlinePartitions, icon: ServerOff},
+  belowMinInSync: {tone: ALERT_TONES.belowMinInSync, icon: ShieldAlert},
+  underReplicated: {tone: ALERT_TONES.underReplicated, icon: ShieldAlert},
+  sharedRack: {tone: ALERT_TONES.sharedRack, icon: Server},
   singleReplica: {tone: ALERT_TONES.singleReplica, icon: Server},
   changedSinceApproval: {tone: ALERT_TONES.changedSinceApproval, icon: Pencil},
   needsSnapshot: {tone: ALERT_TONES.needsSnapshot, icon: Clock},

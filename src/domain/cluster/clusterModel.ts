@@ -1,10 +1,13 @@
-import {createBroker, NO_LEADER} from '../schemas';
+import {createBroker, createCluster, NO_LEADER} from '../schemas';
 import type {Assumptions, Broker, Cluster, Placement, Topic} from '../schemas';
 import {getReadRatio} from '../traffic/topicRates';
+import {resolvePlatform} from '../workspace/platform';
+import type {ResidentData, WorkspaceData} from '../workspace/workspaceData';
 import type {PartitionLoad} from './partitionLoads';
 
 /** The inputs of every cluster figure. Both maps are keyed by topic id. */
 export type ClusterModel = {
+  /** Its `platform` is the chosen or the inferred one. */
   cluster: Cluster;
   assumptions: Assumptions;
   topics: readonly Topic[];
@@ -74,4 +77,27 @@ export function calculateOutRate(
   readCount: number,
 ): number {
   return peakRate * (Math.max(0, runningReplicaCount - 1) + readCount);
+}
+
+export function createClusterModel(
+  data: ResidentData & Pick<WorkspaceData, 'imports'>,
+  placements: ClusterModel['placements'],
+): ClusterModel {
+  const groupCounts = new Map<string, number>();
+  for (const {topicId, isRetired} of data.groups.flatMap(group => group.subscriptions)) {
+    if (topicId !== null && !isRetired) {
+      groupCounts.set(topicId, (groupCounts.get(topicId) ?? 0) + 1);
+    }
+  }
+  return {
+    cluster: {...(data.clusters[0] ?? createCluster()), platform: resolvePlatform(data)},
+    assumptions: data.assumptions,
+    topics: data.topics,
+    placements,
+    groupCounts,
+  };
+}
+
+export function indexPlacements(placements: readonly Placement[]): Map<string, Placement> {
+  return new Map(placements.map(placement => [placement.entityId, placement]));
 }

@@ -1,3 +1,6 @@
+import type {TopicWorkload} from '../recovery/recoveryTypes';
+import type {RetentionLimits} from '../recovery/retentionLimits';
+import {UNLIMITED_RETENTION} from '../schemas';
 import type {Cluster, Placement, Topic} from '../schemas';
 import type {BrokerLoad, ClusterAnalysis} from './analysisTypes';
 import {findReplicaBrokers} from './clusterModel';
@@ -82,29 +85,62 @@ export function calculateRetentionEffect(
   return {total, changesByBrokerId, unplaced};
 }
 
-/** Returns the disk usage of each broker that holds `topic`, once `effect` applies. */
+/** Returns the disk usage of one broker once `effect` on `topic` applies. */
+export function calculateBrokerRetentionEffect(
+  {brokers}: ClusterAnalysis,
+  load: BrokerLoad,
+  topic: Topic,
+  {changesByBrokerId, unplaced}: RetentionEffect,
+): BrokerRetentionEffect {
+  const change = changesByBrokerId.get(load.broker.id) ?? createSizeChange();
+  const sharedSteadyChange =
+    (unplaced.proposedSteadyBytes - unplaced.currentSteadyBytes) / brokers.length;
+  // The steady size can be infinite, so the other topics are summed instead of subtracting this one.
+  const otherSteadyBytes = load.topics.reduce(
+    (sum, usage) => sum - usage.usedBytes + (usage.topic.id === topic.id ? 0 : usage.steadyBytes),
+    load.usedBytes,
+  );
+  return {
+    load,
+    usedBytes: Math.max(
+      0,
+      load.usedBytes - change.freedBytes - unplaced.freedBytes / brokers.length,
+    ),
+    steadyBytes: otherSteadyBytes + change.proposedSteadyBytes + sharedSteadyChange,
+  };
+}
+
+/** Returns the effect on each broker that holds `topic`. */
 export function listBrokerRetentionEffects(
   analysis: ClusterAnalysis,
   topic: Topic,
   effect: RetentionEffect,
 ): BrokerRetentionEffect[] {
-  const share = 1 / analysis.brokers.length;
-  const {unplaced} = effect;
-  const sharedSteadyChange = (unplaced.proposedSteadyBytes - unplaced.currentSteadyBytes) * share;
   return analysis.brokers
-    .filter(load => unplaced.currentSteadyBytes > 0 || effect.changesByBrokerId.has(load.broker.id))
-    .map(load => {
-      const change = effect.changesByBrokerId.get(load.broker.id) ?? createSizeChange();
-      // The steady size can be infinite, so the other topics are summed instead of subtracting this one.
-      const otherSteadyBytes = load.topics.reduce(
-        (sum, usage) =>
-          sum - usage.usedBytes + (usage.topic.id === topic.id ? 0 : usage.steadyBytes),
-        load.usedBytes,
-      );
-      return {
-        load,
-        usedBytes: Math.max(0, load.usedBytes - change.freedBytes - unplaced.freedBytes * share),
-        steadyBytes: otherSteadyBytes + change.proposedSteadyBytes + sharedSteadyChange,
-      };
-    });
+    .filter(
+      load =>
+        effect.unplaced.currentSteadyBytes > 0 || effect.changesByBrokerId.has(load.broker.id),
+    )
+    .map(load => calculateBrokerRetentionEffect(analysis, load, topic, effect));
+}
+
+/** Returns the steady bytes that raising a topic's retention to `limits` adds, or null if unknown. */
+export function calculateAddedBytes(
+  {topic, retention}: TopicWorkload,
+  limits: RetentionLimits,
+): number | null {
+  // `retention` already includes the cluster's defaults.
+  const effect =
+    topic &&
+    calculateRetentionEffect(
+      {
+        ...topic,
+        retentionHours: retention.hours ?? UNLIMITED_RETENTION,
+        retentionBytes: retention.bytes,
+        proposedRetentionHours: limits.hours,
+        proposedRetentionBytes: limits.bytes,
+      },
+      undefined,
+    );
+  return effect && effect.total.proposedSteadyBytes - effect.total.currentSteadyBytes;
 }

@@ -1,4 +1,6 @@
 import {isInternalTopic} from '../capacity/capacity';
+import {getBrokerCount} from '../cluster/brokers';
+import {findEndangeredData} from '../cluster/unreadData';
 import type {
   Change,
   ChangedEntityType,
@@ -21,7 +23,11 @@ import type {Entity, EntityRecords} from './entities';
 
 /** A reason why a change must not run, whatever its disposition. */
 export type ChangeBlocker =
-  'internalTopic' | 'partitionDecrease' | 'belowMinInSyncReplicas' | 'compactedTopic';
+  | 'internalTopic'
+  | 'partitionDecrease'
+  | 'belowMinInSyncReplicas'
+  | 'compactedTopic'
+  | 'unreadData';
 
 type Proposal<Value> = {
   currentValue: Value | null;
@@ -73,8 +79,20 @@ function findProduceRateProposal(group: ConsumerGroup): Proposal<number> | null 
   return {currentValue, proposedValue, topicValues};
 }
 
-function findRetentionBlocker(_change: RetentionChange, topic: Topic): ChangeBlocker | null {
-  return topic.cleanupPolicy === 'compact' ? 'compactedTopic' : null;
+function findRetentionBlocker(
+  {field, proposedValue}: RetentionChange,
+  topic: Topic,
+  lookup: DecisionLookup,
+): ChangeBlocker | null {
+  if (topic.cleanupPolicy === 'compact') {
+    return 'compactedTopic';
+  }
+  const changedTopic = {
+    ...topic,
+    proposedRetentionHours: field === 'retentionHours' ? proposedValue : null,
+    proposedRetentionBytes: field === 'retentionBytes' ? proposedValue : null,
+  };
+  return findEndangeredData(changedTopic, lookup) === undefined ? null : 'unreadData';
 }
 
 /** An entity's changes are listed in this order. */
@@ -92,6 +110,12 @@ export const CHANGE_KINDS: {[Field in ChangeField]: ChangeKindOfField<Field>} = 
       return isDecrease(change) ? 'partitionDecrease' : null;
     },
     isPermanent: change => !isDecrease(change),
+  },
+  brokerCount: {
+    entityType: 'cluster',
+    findProposal: cluster => createProposal(getBrokerCount(cluster), cluster.proposedBrokerCount),
+    clearProposal: cluster => ({...cluster, proposedBrokerCount: null}),
+    isReached: (change, cluster) => isValueReached(change, getBrokerCount(cluster)),
   },
   replicationFactor: {
     entityType: 'topic',

@@ -1,3 +1,5 @@
+import {getTopicHealth} from '../cluster/health';
+import type {TopicHealth} from '../cluster/health';
 import {isOverTarget} from '../recovery/drainFormula';
 import type {RecoverySummary} from '../recovery/summarizeRecovery';
 import type {EstimateInput} from '../recovery/verdict';
@@ -9,10 +11,14 @@ export const ALERTS = [
   'dataExpires',
   'stalledPartition',
   'noActiveConsumers',
+  'offlinePartitions',
+  'belowMinInSync',
   'nearRetention',
+  'underReplicated',
   'slowestConsumerOverTarget',
   'unreadTopic',
   'singleReplica',
+  'sharedRack',
   'changedSinceApproval',
   'needsSnapshot',
   'needsData',
@@ -25,6 +31,8 @@ export const URGENT_ALERTS: readonly Alert[] = [
   'dataExpires',
   'stalledPartition',
   'noActiveConsumers',
+  'offlinePartitions',
+  'belowMinInSync',
 ];
 
 /** The alerts that ask for an import, and report nothing wrong. */
@@ -43,8 +51,24 @@ export function listMissingTopicFields(topic: Topic): ScoredField[] {
   return SCORED_TOPIC_FIELDS.filter(field => topic[field] === null);
 }
 
+/** The partition count behind each alert about replicas. */
+export const HEALTH_ALERT_MEASURES: ReadonlyMap<Alert, keyof TopicHealth> = new Map([
+  ['offlinePartitions', 'offlineCount'],
+  ['belowMinInSync', 'belowMinInSyncCount'],
+  ['underReplicated', 'underReplicatedCount'],
+  ['sharedRack', 'sharedRackCount'],
+]);
+
 export function listTopicAlerts(topic: Topic, isChangedSinceApproval: boolean): Alert[] {
   const alerts: Alert[] = [];
+  const health = getTopicHealth(topic);
+  if (health !== null) {
+    HEALTH_ALERT_MEASURES.forEach((measure, alert) => {
+      if (health[measure] > 0) {
+        alerts.push(alert);
+      }
+    });
+  }
   if (topic.replicationFactor === 1) {
     alerts.push('singleReplica');
   }

@@ -46,6 +46,7 @@ function createChangeSchema<Field extends string, Value extends z.ZodType>(
  * JSON. Each field also needs an entry in `CHANGE_KINDS`, `CHANGE_TEXTS` and `STEP_BUILDERS`.
  */
 export const changeSchema = z.discriminatedUnion('field', [
+  createChangeSchema('brokerCount', z.number()),
   createChangeSchema('partitions', z.number()),
   createChangeSchema('replicationFactor', z.number()),
   createChangeSchema('retentionHours', z.number()),

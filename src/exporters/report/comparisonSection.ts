@@ -5,6 +5,7 @@ import type {Finding} from '../../domain/findings/findings';
 import {compareRecord, filterChangedRows} from '../../presentation/comparison/compareRecord';
 import type {RecordComparison} from '../../presentation/comparison/compareRecord';
 import type {WorkspaceComparison} from '../../presentation/comparison/compareWorkspace';
+import {createChangeRow} from '../../presentation/comparison/comparisonRows';
 import type {ComparisonRow} from '../../presentation/comparison/comparisonRows';
 import {CHANGE_BLOCKER_DETAILS} from '../../presentation/decisions/changeText';
 import {getStatusText} from '../../presentation/decisions/decisionText';
@@ -105,6 +106,14 @@ function renderTotals({totalRows, totalNotes}: WorkspaceComparison): Html | null
   return buildHtml`<div class="card unsplit">${renderFigures(figures)}<p class="caption spaced">${totalNotes.join(' ')}</p></div>`;
 }
 
+function renderClusterChanges({changes}: ExportSource): Html | null {
+  const states = changes.filter(({change}) => change.entityType === 'cluster');
+  const rows = states.map(({change}) => renderMetric(createChangeRow(change), states));
+  return rows.length === 0
+    ? null
+    : buildHtml`<div class="card unsplit spaced"><p class="caption">Cluster</p>${rows}</div>`;
+}
+
 function compareRecords(findings: Finding[], {data, lookup}: ExportSource): ComparedRecord[] {
   return findings.map(finding => ({
     ...compareRecord(finding, lookup, data.assumptions),
@@ -119,10 +128,11 @@ export function renderComparisonSection(
 ): Html {
   const {changedFindings} = comparison;
   const title = 'Current against proposed';
+  const clusterCard = renderClusterChanges(source);
   if (changedFindings.length === 0) {
     return renderSection(
-      {title, note: 'No change is proposed.', isUnsplit: true},
-      renderTotals(comparison),
+      {title, note: clusterCard ? undefined : 'No change is proposed.', isUnsplit: true},
+      [renderTotals(comparison), clusterCard],
     );
   }
   const records = compareRecords(changedFindings.slice(0, MAX_RECORD_COUNT), source);
@@ -136,7 +146,7 @@ export function renderComparisonSection(
       title,
       note: 'A current score ignores every proposal. A record’s proposed figures include each one, whether or not it is accepted.',
     },
-    buildHtml`${renderOmissionNotice(counts, source)}${renderTotals(comparison)}
+    buildHtml`${renderOmissionNotice(counts, source)}${renderTotals(comparison)}${clusterCard}
 <div class="spaced">${renderTable(COLUMNS, records)}</div>`,
   );
 }

@@ -1,8 +1,11 @@
+import {findDiskFullAlert} from '../../presentation/cluster/diskText';
 import {compareWorkspace} from '../../presentation/comparison/compareWorkspace';
 import {DISCLAIMER} from '../../presentation/disclaimer';
+import {runTask} from '../../tasks/runTask';
 import type {ExportSource} from '../exportSource';
 import {describeUnreadableRecords, formatUtcTime} from '../exportText';
 import {renderAssumptionsSection} from './assumptionsSection';
+import {prepareClusterReport, renderClusterSection} from './clusterSection';
 import {renderComparisonSection} from './comparisonSection';
 import {renderDecisionsSection} from './decisionsSection';
 import {renderDrainSection} from './drainSection';
@@ -30,6 +33,9 @@ ${unreadableRecordCount > 0 && buildHtml`<p class="notice tone-critical">${descr
 export function renderReport(source: ExportSource): string {
   const {data, findings, lookup} = source;
   const comparison = compareWorkspace(findings, lookup, data.assumptions);
+  const clusterReport = runTask(prepareClusterReport(data));
+  const diskAlert =
+    clusterReport && findDiskFullAlert(clusterReport.analysis, new Date(source.exportedAt));
   return buildHtml`<!DOCTYPE html>
 <html lang="en">
 <head>
@@ -40,9 +46,10 @@ ${STYLE_ELEMENT}
 </head>
 <body>
 ${renderHeader(source)}
-${renderSummarySection(source)}
+${renderSummarySection(source, diskAlert)}
 ${renderSignOffSection(source)}
 ${renderFindingsSection(source)}
+${clusterReport && renderClusterSection(clusterReport, source)}
 ${renderComparisonSection(comparison, source)}
 ${renderDrainSection(comparison.changedFindings, source)}
 ${renderDecisionsSection(source)}

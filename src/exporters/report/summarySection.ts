@@ -4,6 +4,7 @@ import {ALERTS} from '../../domain/findings/alerts';
 import {countFindings} from '../../domain/findings/findings';
 import type {Finding, FindingCounts} from '../../domain/findings/findings';
 import type {AssumptionValues} from '../../domain/schemas';
+import type {HealthNotice} from '../../presentation/cluster/healthText';
 import {ALERT_DETAILS} from '../../presentation/findings/findingLabels';
 import {describeFinding} from '../../presentation/findings/findingText';
 import {
@@ -66,7 +67,11 @@ function renderAlertCounts(alertCounts: FindingCounts['alertCounts']): Html | nu
     : buildHtml`<div class="card-footer"><p class="caption">Alerts, which add no points</p>${badges}</div>`;
 }
 
-function renderUrgentAlerts(findings: readonly Finding[], now: Date): Html | null {
+function renderUrgentAlerts(
+  findings: readonly Finding[],
+  now: Date,
+  diskAlert: HealthNotice | null,
+): Html | null {
   const rows = listUrgentAlerts(findings, now).map(({title, findings: alertedFindings}) => {
     const names = formatTruncatedList(
       alertedFindings.map(({name}) => name),
@@ -74,6 +79,11 @@ function renderUrgentAlerts(findings: readonly Finding[], now: Date): Html | nul
     );
     return buildHtml`<p><b class="text-critical">${title}:</b> ${names}</p>`;
   });
+  if (diskAlert !== null) {
+    rows.push(
+      buildHtml`<p><b class="text-critical">${diskAlert.title}:</b> ${diskAlert.message}</p>`,
+    );
+  }
   return rows.length === 0
     ? null
     : buildHtml`<div class="card-footer"><p class="caption">Data loss or outage</p>${rows}</div>`;
@@ -97,7 +107,10 @@ function renderTopFindings(
     : buildHtml`<div class="card-footer"><p class="caption">Highest risks</p>${rows}</div>`;
 }
 
-export function renderSummarySection({changes, data, exportedAt, findings}: ExportSource): Html {
+export function renderSummarySection(
+  {changes, data, exportedAt, findings}: ExportSource,
+  diskAlert: HealthNotice | null,
+): Html {
   const title = 'Summary';
   if (findings.length === 0) {
     return renderEmptySection(title, 'This workspace has no topics or groups yet.');
@@ -117,7 +130,7 @@ export function renderSummarySection({changes, data, exportedAt, findings}: Expo
 <p><b class="verdict">${formatNumber(counts.attentionCount)}</b> ${describeAttentionCount(counts, findings.length)}</p>
 ${renderDistributionBar(shares, findings.length)}
 ${renderDistributionLegend(shares)}
-${renderUrgentAlerts(findings, new Date(exportedAt))}
+${renderUrgentAlerts(findings, new Date(exportedAt), diskAlert)}
 ${renderTopFindings(findings, data.assumptions)}
 ${renderAlertCounts(counts.alertCounts)}
 <div class="card-footer">${figures}</div>

@@ -4,6 +4,7 @@ import {listHeldChanges} from '../../domain/decisions/decisionStatus';
 import {findCurrentProposal} from '../../domain/decisions/entityChanges';
 import type {ChangeField, ConsumerGroup, Decision, Topic} from '../../domain/schemas';
 import {buildParagraph} from './blocks';
+import {createBrokerCountSteps} from './brokerCountStep';
 import {createAssignorStep, createConsumerRateStep, createScalingStep} from './consumerSteps';
 import {createPartitionStep} from './partitionStep';
 import {createProducerSteps} from './producerStep';
@@ -48,6 +49,7 @@ const STEP_BUILDERS: {[Field in ChangeField]: StepBuilder<Field>} = {
   retentionHours: createTopicStepBuilder<'retentionHours'>(createRetentionStep),
   retentionBytes: createTopicStepBuilder<'retentionBytes'>(createRetentionStep),
   produceRate: createProducerSteps,
+  brokerCount: createBrokerCountSteps,
   partitions: createTopicStepBuilder(createPartitionStep),
   assignor: createGroupStepBuilder(createAssignorStep),
   consumers: createGroupStepBuilder(createScalingStep),

@@ -5,6 +5,7 @@ import type {ChangeState} from '../../domain/decisions/changeStatus';
 import {findProposer} from '../../domain/decisions/decisionScope';
 import type {Finding} from '../../domain/findings/findings';
 import {groupByKey} from '../../domain/groupByKey';
+import type {ChangedEntityType} from '../../domain/schemas';
 import type {EntityLookup} from '../../domain/workspace/workspaceData';
 import {getChangeLabel} from '../../presentation/comparison/comparisonRows';
 import {StatusBadge} from '../../records/StatusBadge';
@@ -15,7 +16,7 @@ import {Row} from '../../ui/layout/flex';
 import {SPACING} from '../../ui/theme';
 
 type ChangeStatusListProps = {
-  finding: Finding;
+  finding: Pick<Finding, 'id' | 'name'> & {entityType: ChangedEntityType};
   states: readonly ChangeState[];
   lookup: EntityLookup;
 };

@@ -4,7 +4,9 @@ import {useCallback, useDeferredValue, useMemo, useState} from 'react';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useAppNavigation} from '../../app/routes';
+import {listRecordStates} from '../../domain/decisions/changeStatus';
 import type {Finding} from '../../domain/findings/findings';
+import {CLUSTER_ID} from '../../domain/schemas';
 import {compareWorkspace} from '../../presentation/comparison/compareWorkspace';
 import type {WorkspaceComparison} from '../../presentation/comparison/compareWorkspace';
 import {formatNumber} from '../../presentation/formatting';
@@ -18,9 +20,10 @@ import {SegmentedControl} from '../../ui/controls/SegmentedControl';
 import {NoMatchState} from '../../ui/layout/EmptyState';
 import {Column} from '../../ui/layout/flex';
 import {Header} from '../../ui/layout/Header';
-import {Screen} from '../../ui/layout/Screen';
+import {Screen, ScrollContent} from '../../ui/layout/Screen';
 import {VirtualList} from '../../ui/layout/VirtualList';
 import {SPACING} from '../../ui/theme';
+import {ClusterComparisonCard} from './ClusterComparisonCard';
 import {ComparisonCard} from './ComparisonCard';
 import {ComparisonTableHeader} from './ComparisonTable';
 import {NothingProposedState} from './NothingProposedState';
@@ -36,6 +39,7 @@ type ComparisonListProps = {
   comparison: WorkspaceComparison;
   queries: WorkspaceQueries;
   showsAllRows: boolean;
+  clusterCard: ReactNode;
 };
 
 function ComparisonList({
@@ -43,6 +47,7 @@ function ComparisonList({
   comparison,
   queries,
   showsAllRows,
+  clusterCard,
 }: ComparisonListProps): ReactNode {
   const [searchText, setSearchText] = useState('');
   const deferredSearchText = useDeferredValue(searchText);
@@ -51,7 +56,7 @@ function ComparisonList({
     () => searchFindings({searchText: deferredSearchText, band: null}),
     [searchFindings, deferredSearchText],
   );
-  const showsTotals = deferredSearchText === '' && comparison.totalRows.length > 0;
+  const showsTotals = deferredSearchText === '' && (clusterCard || comparison.totalRows.length > 0);
   const renderCard = useCallback(
     ({item}: {item: Finding}) => (
       <View style={styles.card}>
@@ -87,9 +92,10 @@ function ComparisonList({
           scrollResetKey={deferredSearchText}
           ListHeaderComponent={
             showsTotals ? (
-              <View style={styles.card}>
-                <TotalsCard comparison={comparison} />
-              </View>
+              <Column gap="md" style={styles.card}>
+                {clusterCard}
+                {comparison.totalRows.length > 0 && <TotalsCard comparison={comparison} />}
+              </Column>
             ) : null
           }
           renderItem={renderCard}
@@ -109,6 +115,13 @@ export function CompareScreen(): ReactNode {
     [allFindings, queries],
   );
   const findings = scope === 'all' ? allFindings : comparison.changedFindings;
+  const clusterStates = useMemo(
+    () => listRecordStates({entityType: 'cluster', entityId: CLUSTER_ID}, queries),
+    [queries],
+  );
+  const clusterCard = clusterStates.length > 0 && (
+    <ClusterComparisonCard states={clusterStates} queries={queries} />
+  );
 
   const header = (
     <Header title="Compare" overline={queries.getWorkspace().name}>
@@ -116,7 +129,7 @@ export function CompareScreen(): ReactNode {
     </Header>
   );
 
-  if (allFindings.length === 0) {
+  if (allFindings.length === 0 && !clusterCard) {
     return (
       <Screen header={header}>
         <NoRecordsState
@@ -141,15 +154,23 @@ export function CompareScreen(): ReactNode {
           onChange={setScope}
         />
       </View>
-      {findings.length === 0 ? (
-        <NothingProposedState />
-      ) : (
+      {findings.length === 0 &&
+        (clusterCard ? (
+          <ScrollContent>
+            <ComparisonTableHeader />
+            {clusterCard}
+          </ScrollContent>
+        ) : (
+          <NothingProposedState />
+        ))}
+      {findings.length > 0 && (
         <ComparisonList
           key={scope}
           findings={findings}
           comparison={comparison}
           queries={queries}
           showsAllRows={scope === 'all'}
+          clusterCard={clusterCard}
         />
       )}
     </Screen>

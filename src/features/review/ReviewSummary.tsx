@@ -1,3 +1,4 @@
+import HardDrive from 'lucide-react-native/icons/hard-drive';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import {useMemo} from 'react';
@@ -7,6 +8,7 @@ import {useAppNavigation} from '../../app/routes';
 import {isInternalTopic} from '../../domain/capacity/capacity';
 import type {Alert} from '../../domain/findings/alerts';
 import type {FindingCounts, TopicFinding} from '../../domain/findings/findings';
+import {findDiskFullAlert} from '../../presentation/cluster/diskText';
 import {describeAssumptions} from '../../presentation/findings/findingText';
 import {
   describeAttentionCount,
@@ -16,14 +18,18 @@ import {
 import {formatCount, formatNumber} from '../../presentation/formatting';
 import {ShareBar} from '../../records/risk';
 import type {WorkspaceQueries} from '../../store/types';
+import {useClusterAnalysis} from '../../store/useClusterAnalysis';
 import {LinkButton} from '../../ui/controls/Button';
 import {Icon} from '../../ui/controls/Icon';
 import {Text} from '../../ui/controls/Text';
+import {useCurrentTime} from '../../ui/hooks/useCurrentTime';
 import {Card, CardList} from '../../ui/layout/Card';
 import {Column, Row} from '../../ui/layout/flex';
 import {ListRow} from '../../ui/layout/ListRow';
 import {SPACING} from '../../ui/theme';
+import {ClusterRow} from './ClusterRow';
 import {MissingDataRow} from './MissingDataRow';
+import {SummaryAlertRow} from './SummaryAlertRow';
 import {UrgentAlertList} from './UrgentAlertList';
 
 function needsProposal({topic, risk}: TopicFinding): boolean {
@@ -45,14 +51,16 @@ function preventBreaksInItems(text: string): string {
 function AttentionCount({
   counts,
   recordCount,
+  hasClusterAlert,
 }: {
   counts: FindingCounts;
   recordCount: number;
+  hasClusterAlert: boolean;
 }): ReactNode {
   const segments = listSummarySegments(counts);
   const countText = formatNumber(counts.attentionCount);
   const totalText = describeAttentionCount(counts, recordCount);
-  const isClear = counts.attentionCount === 0;
+  const isClear = counts.attentionCount === 0 && !hasClusterAlert;
   return (
     <Column gap="sm" style={styles.summary}>
       {isClear ? (
@@ -95,7 +103,12 @@ export function ReviewSummary({queries, onSelectAlert}: ReviewSummaryProps): Rea
     () => queries.listTopicFindings().filter(needsProposal).length,
     [queries],
   );
+  const now = useCurrentTime();
+  const clusterState = useClusterAnalysis({isEnabled: queries.getCluster() !== undefined});
+  const analysis = clusterState.status === 'loaded' ? clusterState.analysis : null;
+  const diskAlert = analysis && findDiskFullAlert(analysis, now);
   const actionRows = [
+    <ClusterRow key="cluster" cluster={queries.getCluster()} analysis={analysis} />,
     undersizedCount > 0 && (
       <ListRow
         key="proposal"
@@ -112,10 +125,22 @@ export function ReviewSummary({queries, onSelectAlert}: ReviewSummaryProps): Rea
     <>
       <Column gap="sm">
         <Card>
-          <AttentionCount counts={counts} recordCount={findings.length} />
+          <AttentionCount
+            counts={counts}
+            recordCount={findings.length}
+            hasClusterAlert={diskAlert !== null}
+          />
           <UrgentAlertList findings={findings} onSelectAlert={onSelectAlert} />
+          {diskAlert && (
+            <SummaryAlertRow
+              icon={HardDrive}
+              title={diskAlert.title}
+              description={diskAlert.message}
+              onPress={() => navigation.navigate('Cluster')}
+            />
+          )}
         </Card>
-        {actionRows.some(Boolean) && <CardList>{actionRows}</CardList>}
+        <CardList>{actionRows}</CardList>
       </Column>
       <Row gap="sm" style={styles.assumptions}>
         <Icon icon={SlidersHorizontal} size={16} />

@@ -3,6 +3,7 @@ import FileClock from 'lucide-react-native/icons/file-clock';
 import FileDown from 'lucide-react-native/icons/file-down';
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import Info from 'lucide-react-native/icons/info';
+import Server from 'lucide-react-native/icons/server';
 import Share from 'lucide-react-native/icons/share';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
@@ -20,6 +21,12 @@ export function MoreScreen(): ReactNode {
 
   const sections = [
     [
+      {
+        routeName: 'Cluster',
+        icon: Server,
+        title: 'Cluster',
+        description: 'Disks, failures and growth',
+      },
       {
         routeName: 'Assumptions',
         icon: SlidersHorizontal,

@@ -1,4 +1,5 @@
 import type {ImportKind} from '../../domain/schemas';
+import {COLLECTION_SCRIPT_FORMATS} from '../cluster/collectionScripts';
 import {BROKER_API_VERSIONS_FORMAT} from './brokerList/brokerApiVersions';
 import {CLUSTER_ENDPOINTS_FORMAT, RPK_CLUSTER_INFO_FORMAT} from './brokerList/brokerTable';
 import {GROUPS_DESCRIBE_FORMAT} from './groupsDescribe/groupsDescribe';
@@ -48,6 +49,7 @@ export const IMPORT_FORMATS: readonly ImportFormat[] = [
   KAFKA_EXPORTER_FORMAT,
   RPK_GROUP_DESCRIBE_FORMAT,
   GROUPS_DESCRIBE_FORMAT,
+  ...COLLECTION_SCRIPT_FORMATS,
 ];
 
 export const LINE_SYNTAXES = IMPORT_FORMATS.flatMap(format => format.lines ?? []);

@@ -180,7 +180,7 @@ export function listAvailabilityCaveats(analysis: ClusterAnalysis): Caveat[] {
   ];
 }
 
-function mergeCaveats(...lists: Caveat[][]): Caveat[] {
+export function mergeCaveats(...lists: Caveat[][]): Caveat[] {
   return Array.from(new Map(lists.flat().map(caveat => [caveat.text, caveat])).values());
 }
 

@@ -2,6 +2,7 @@ import {hasTypedCountsOnly} from '../../domain/cluster/clusterModel';
 import type {Broker, Cluster} from '../../domain/schemas';
 import {ceilWithTolerance} from '../../domain/tolerance';
 import {formatBytes, formatCount, formatRetention} from '../formatting';
+import {formatByteRate} from '../traffic/trafficText';
 
 /** Rounds up, so that a value above a limit never reads as the limit: 0.851 gives "86%". */
 export function formatUtilization(fraction: number): string {
@@ -14,7 +15,7 @@ export function formatSize(byteCount: number): string {
 }
 
 export function formatNetworkRate(bytesPerSecond: number): string {
-  return `${formatSize(bytesPerSecond)}/s`;
+  return formatByteRate(Number(bytesPerSecond.toPrecision(3)));
 }
 
 /** Returns "3 days" for whole days, and "36 h" otherwise. */

@@ -32,7 +32,9 @@ export function layoutGrowthChart(
   const firstCount = Math.min(...counts);
   const lastCount = Math.max(...counts);
   const minCount = Math.max(0, Math.min(firstCount, sizing.brokerCount) - sizing.rackCount);
-  const countSpan = 2 * Math.ceil((Math.max(lastCount, sizing.brokerCount) - minCount) / 2);
+  const spanStep = 2 * sizing.rackCount;
+  const countSpan =
+    spanStep * Math.ceil((Math.max(lastCount, sizing.brokerCount) - minCount) / spanStep);
   const plot = {
     left: formatCompactNumber(minCount + countSpan).length * DIGIT_WIDTH + 10,
     right: width - 1,

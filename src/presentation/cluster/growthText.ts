@@ -46,7 +46,7 @@ function describeCountDifference(
     return addedCount === 0 ? 'As many as today' : `${formatNumber(-addedCount)} fewer than today`;
   }
   return rackCount > 1 && addedCount % rackCount === 0
-    ? `${formatNumber(addedCount)} more, ${formatNumber(addedCount / rackCount)} in each rack`
+    ? `${formatNumber(addedCount)} more, ${formatNumber(addedCount / rackCount)} per rack`
     : `${formatNumber(addedCount)} more`;
 }
 
@@ -57,8 +57,9 @@ export function describeBrokersNeeded(
 ): HeadlineFigure {
   const sufficientTone = isComplete ? 'low' : undefined;
   return {
-    label: isComplete ? 'Brokers needed' : 'Brokers needed, at least',
+    label: 'Brokers needed',
     amount: formatNumber(neededCount),
+    unit: isComplete ? undefined : 'or more',
     caption: describeCountDifference(sizing, neededCount),
     tone: neededCount > sizing.brokerCount ? 'high' : sufficientTone,
   };

@@ -1,4 +1,9 @@
+import {getTopicHealth} from '../../domain/cluster/health';
 import type {HealthProblem} from '../../domain/cluster/health';
+import {HEALTH_ALERT_MEASURES} from '../../domain/findings/alerts';
+import type {Alert} from '../../domain/findings/alerts';
+import type {Finding} from '../../domain/findings/findings';
+import {sumBy} from '../../domain/sumBy';
 import {formatCount} from '../formatting';
 import type {Tone} from '../palette';
 
@@ -54,4 +59,16 @@ export function describeHealthProblem({
     title: describeUnhealthyPartitions(measure, partitionCount),
     message: `${cause} on ${topicsText}`,
   };
+}
+
+/** Counts the partitions of `findings` that have `alert`. Null for an alert that is not about replicas. */
+export function describeHealthAlert(alert: Alert, findings: readonly Finding[]): string | null {
+  const measure = HEALTH_ALERT_MEASURES.get(alert);
+  if (measure === undefined) {
+    return null;
+  }
+  const partitionCount = sumBy(findings, finding =>
+    finding.entityType === 'topic' ? (getTopicHealth(finding.topic)?.[measure] ?? 0) : 0,
+  );
+  return describeUnhealthyPartitions(measure, partitionCount);
 }

@@ -1,3 +1,4 @@
+import type {SizingLimit} from '../../domain/cluster/brokerSizing';
 import {getChangeKey} from '../../domain/decisions/entityChanges';
 import type {Verdict} from '../../domain/recovery/verdict';
 import type {Change, ChangeField} from '../../domain/schemas';
@@ -15,7 +16,7 @@ import {formatVerdict, getFigureSeconds} from '../recovery/verdictText';
 
 /** One figure in both scenarios, formatted for display. A text that does not apply is empty. */
 export type ComparisonRow = {
-  metric: ChangeField | 'drainTime' | 'headroom' | 'disk' | 'movedKeys' | 'partitionReplicas';
+  metric: ChangeField | SizingLimit | 'drainTime' | 'headroom' | 'movedKeys' | 'partitionReplicas';
   label: string;
   currentText: string;
   proposedText: string;

@@ -61,6 +61,11 @@ const CHANGE_TEXTS: {[Field in ChangeField]: ChangeText<Change<Field>>} = {
       return fraction === null ? null : `Moves ${formatPercent(fraction)} of keys`;
     },
   },
+  brokerCount: {
+    label: 'Brokers',
+    formatValue: formatNumber,
+    describeTarget: count => formatCount(count, 'broker'),
+  },
   replicationFactor: {
     label: 'Replication factor',
     formatValue: formatNumber,
@@ -148,6 +153,10 @@ export function describeTextDifference(difference: TextDifference): string {
 /** `label` is a sentence without its period. */
 export const CHANGE_BLOCKER_DETAILS: Record<ChangeBlocker, {label: string; plateId: PlateId}> = {
   internalTopic: {label: 'This topic is internal to Kafka', plateId: PLATE_IDS.addingPartitions},
+  unreadData: {
+    label: 'It might delete data that a group has not read',
+    plateId: PLATE_IDS.lagOutlivesRetention,
+  },
   partitionDecrease: {
     label: 'Kafka cannot reduce partitions',
     plateId: PLATE_IDS.partitionsCannotShrink,

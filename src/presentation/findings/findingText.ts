@@ -4,6 +4,7 @@ import type {Alert} from '../../domain/findings/alerts';
 import type {Finding} from '../../domain/findings/findings';
 import type {RiskFactor} from '../../domain/findings/risk';
 import type {AssumptionValues, Topic} from '../../domain/schemas';
+import {describeHealthAlert} from '../cluster/healthText';
 import {formatCount, formatNumber, formatPercent} from '../formatting';
 import {formatScoredFields} from './findingLabels';
 import {describeGroupAlert, describeMissingGroupData, listGroupReasons} from './groupFindingText';
@@ -80,6 +81,11 @@ export function describeAlert(alert: Alert, finding: Finding, now: Date): string
   switch (alert) {
     case 'needsData':
       return `${describeMissingFields(finding)} The score may be too low.`;
+    case 'offlinePartitions':
+    case 'belowMinInSync':
+    case 'underReplicated':
+    case 'sharedRack':
+      return `${describeHealthAlert(alert, [finding])}, as of the latest topic description.`;
     case 'singleReplica':
       return 'If a broker fails, its partitions go offline and their data can be lost.';
     case 'changedSinceApproval':

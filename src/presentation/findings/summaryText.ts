@@ -1,6 +1,7 @@
 import {URGENT_ALERTS} from '../../domain/findings/alerts';
 import type {Alert} from '../../domain/findings/alerts';
 import type {Finding, FindingCounts} from '../../domain/findings/findings';
+import {describeHealthAlert} from '../cluster/healthText';
 import {formatCount, formatNumber} from '../formatting';
 import type {Tone} from '../palette';
 import {describeExpiry, getSecondsToExpiry} from '../recovery/timeText';
@@ -73,10 +74,11 @@ function moveEarliestExpiryFirst(findings: readonly Finding[], now: Date): Findi
   return [earliest, ...findings.filter(finding => finding !== earliest)];
 }
 
-function describeUrgentAlert(alert: Alert, [first, second]: readonly Finding[], now: Date): string {
+function describeUrgentAlert(alert: Alert, findings: readonly Finding[], now: Date): string {
+  const [first, second] = findings;
   const {label} = ALERT_DETAILS[alert];
   if (first?.entityType !== 'group') {
-    return label;
+    return describeHealthAlert(alert, findings) ?? label;
   }
   if (alert === 'dataExpires') {
     return describeExpiry(first.recovery.verdict, now) ?? label;

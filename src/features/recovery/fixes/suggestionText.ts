@@ -4,6 +4,7 @@ import type {Suggestion} from '../../../domain/recovery/suggestions';
 import type {Verdict} from '../../../domain/recovery/verdict';
 import {getConsumersPerInstance} from '../../../domain/recovery/workload';
 import {sumBy} from '../../../domain/sumBy';
+import {describeRetentionCost} from '../../../presentation/cluster/retentionText';
 import {
   formatCount,
   formatDuration,
@@ -86,7 +87,7 @@ function describeChange(base: RecoveryEstimate, {field, plan}: Suggestion): Sugg
     case 'retentionLimits':
       return {
         title: 'Keep the data: raise retention',
-        description: describeTopicChanges(workload, plan, field),
+        description: `${describeTopicChanges(workload, plan, field)} · ${describeRetentionCost(workload, plan)}`,
       };
     case 'partitionCounts': {
       const partitionCount = sumBy(workload.topics, topic => getPlannedPartitionCount(topic, plan));

@@ -7,6 +7,7 @@ import {
   createEntityLookup,
 } from '../../../domain/workspace/workspaceData';
 import type {CreationContext, WorkspaceData} from '../../../domain/workspace/workspaceData';
+import {addSampleCluster} from './sampleCluster';
 import {SAMPLE_DECISIONS, SAMPLE_EVIDENCE, SAMPLE_GROUPS, SAMPLE_TOPICS} from './sampleRecords';
 
 export function createSampleWorkspaceData(context: CreationContext): WorkspaceData {
@@ -65,5 +66,5 @@ export function createSampleWorkspaceData(context: CreationContext): WorkspaceDa
     };
   });
 
-  return {...emptyData, topics, groups, evidence, decisions};
+  return addSampleCluster({...emptyData, topics, groups, evidence, decisions}, context);
 }

@@ -1,3 +1,4 @@
+import {indexPlacements} from '../../../domain/cluster/clusterModel';
 import {createTopicSummarizer, listHealthProblems} from '../../../domain/cluster/health';
 import type {HealthProblem} from '../../../domain/cluster/health';
 import {createCluster, createTopic, topicNameSchema} from '../../../domain/schemas';
@@ -140,9 +141,7 @@ export function* planCluster(context: PartContext): IncrementalTask<PartPlans> {
       parsedBrokers.filter(broker => broker.isMeasured).map(broker => broker.id),
     ),
   };
-  const placementsByTopicId = new Map(
-    data.placements?.map(placement => [placement.entityId, placement]),
-  );
+  const placementsByTopicId = indexPlacements(data.placements ?? []);
   const brokerObservations = new BrokerObservations();
   const upserts: Placement[] = [];
   const describedDrafts: Draft<Topic>[] = [];

@@ -1,0 +1,164 @@
+import type {Page} from '@playwright/test';
+import {generateCluster} from '../../dev/bench/input/generateCluster';
+import {createTopicSummarizer} from '../../src/domain/cluster/health';
+import {createBroker, createCluster, NO_LEADER} from '../../src/domain/schemas';
+import {buildTopic} from '../../test/support/builders';
+import {buildCluster, buildPlacement} from '../../test/support/clusterBuilders';
+import {buildTraffic} from '../../test/support/trafficBuilders';
+import {
+  enterText,
+  locateText,
+  openSampleWorkspace,
+  openWorkspace,
+  pressButton,
+  waitForText,
+} from '../support/actions';
+import type {Scenario} from '../support/scenario';
+
+const REPLICAS = [
+  [1, 2],
+  [2, 3],
+  [3, 1],
+];
+
+async function openSampleCluster(page: Page, viewName = 'Now') {
+  await openSampleWorkspace(page, 'More');
+  await pressButton(page, 'Cluster');
+  await page.getByRole('radio', {name: viewName}).click();
+}
+
+async function openCluster(page: Page, records: object, expectedText: string) {
+  await openWorkspace(page, records, 'More');
+  await pressButton(page, 'Cluster');
+  await waitForText(page, expectedText);
+}
+
+function buildPlacedTopic(cluster, placementFields) {
+  const placement = buildPlacement({replicas: REPLICAS, ...placementFields});
+  const topic = buildTopic({partitions: 3, replicationFactor: 2, minInSyncReplicas: 2});
+  return {
+    clusters: [cluster],
+    topics: [createTopicSummarizer(cluster.brokers)(topic, placement)],
+    placements: [placement],
+  };
+}
+
+export const SCENARIOS: Scenario[] = [
+  {name: 'now', setUp: page => openSampleCluster(page)},
+  {
+    name: 'relief',
+    setUp: async page => {
+      await openSampleCluster(page);
+      await locateText(page, /^Show more topics/).scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'growth',
+    setUp: async page => {
+      await openSampleCluster(page, 'Growth');
+      await enterText(page, 'Growth', '100');
+    },
+  },
+  {
+    name: 'failures',
+    setUp: async page => {
+      await openSampleCluster(page, 'Failures');
+      await waitForText(page, 'Affected topics');
+    },
+  },
+  {
+    name: 'broker',
+    setUp: async page => {
+      await openSampleCluster(page);
+      await pressButton(page, /^Broker 4, zone-b/);
+    },
+  },
+  {
+    name: 'broker-editor',
+    setUp: async page => {
+      await openSampleCluster(page);
+      await pressButton(page, /^Broker 4, zone-b/);
+      await pressButton(page, 'Edit broker');
+    },
+  },
+  {
+    name: 'retention',
+    setUp: async page => {
+      await openSampleCluster(page);
+      await pressButton(page, /^Keep audit.log/);
+    },
+  },
+  {name: 'nothing-imported', setUp: page => openCluster(page, {}, 'No brokers yet')},
+  {
+    name: 'collection-script',
+    setUp: async page => {
+      await openCluster(page, {}, 'No brokers yet');
+      await pressButton(page, 'Collect from a cluster');
+    },
+  },
+  {
+    name: 'settings',
+    setUp: async page => {
+      await openCluster(page, {}, 'No brokers yet');
+      await pressButton(page, 'Enter a broker count');
+    },
+  },
+  {
+    name: 'typed-counts-healthy',
+    setUp: page =>
+      openCluster(
+        page,
+        {
+          clusters: [
+            createCluster({
+              typedBrokerCount: 6,
+              typedRackCount: 3,
+              diskBytes: 4e12,
+              networkMBps: 300,
+            }),
+          ],
+          topics: [
+            buildTopic({peakMBps: 120, traffic: buildTraffic({bytesIn: 60e6}), retentionHours: 24}),
+          ],
+        },
+        'Within the 85% limit',
+      ),
+  },
+  {
+    name: 'no-disk-size',
+    setUp: page =>
+      openCluster(
+        page,
+        buildPlacedTopic(buildCluster(), {partitionSizes: [9e11, 2e11, 4e11]}),
+        "How large is each broker's disk?",
+      ),
+  },
+  {
+    name: 'offline-without-sizes-or-racks',
+    setUp: page =>
+      openCluster(
+        page,
+        buildPlacedTopic(
+          createCluster({brokers: [1, 2, 3].map(id => createBroker({id, isFenced: id === 3}))}),
+          {
+            leaders: [1, NO_LEADER, 1],
+            inSyncReplicas: [[1, 2], [3], [1]],
+          },
+        ),
+        '1 partition is offline',
+      ),
+  },
+  {
+    name: '100-brokers',
+    setUp: page => openCluster(page, generateCluster(3_000, 1), 'All 100 brokers'),
+  },
+  {
+    name: 'confluent-cloud',
+    setUp: page =>
+      openCluster(
+        page,
+        {clusters: [createCluster({platform: 'confluentCloud'})]},
+        'Confluent Cloud runs the brokers',
+      ),
+  },
+];

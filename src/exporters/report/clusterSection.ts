@@ -1,0 +1,192 @@
+import type {BrokerLoad, ClusterAnalysis} from '../../domain/cluster/analysisTypes';
+import {analyzeCluster} from '../../domain/cluster/analyzeCluster';
+import {getBrokerCount} from '../../domain/cluster/brokers';
+import {calculateBrokersNeeded, createSizingModel} from '../../domain/cluster/brokerSizing';
+import {
+  createClusterModel,
+  hasTypedCountsOnly,
+  indexPlacements,
+} from '../../domain/cluster/clusterModel';
+import {findDiskStatus} from '../../domain/cluster/diskStatus';
+import {simulateFailures} from '../../domain/cluster/failures';
+import type {Failure} from '../../domain/cluster/failures';
+import {calculateRetentionEffect} from '../../domain/cluster/retentionEffect';
+import type {WorkspaceData} from '../../domain/workspace/workspaceData';
+import {BROKER_METRIC_LABELS, createBrokerChart} from '../../presentation/cluster/brokerBars';
+import type {BrokerMetric} from '../../presentation/cluster/brokerBars';
+import {mergeCaveats, 
+  hasGap,
+  listDiskCaveats,
+  listFailureCaveats,
+  listGrowthCaveats,
+} from '../../presentation/cluster/caveats';
+import {getBrokerName} from '../../presentation/cluster/clusterFormatting';
+import {describeDiskStatus, describeDiskUsage} from '../../presentation/cluster/diskText';
+import {
+  describeBusiestSurvivor,
+  describeStoppedPartitions,
+  getFailureName,
+} from '../../presentation/cluster/failureText';
+import {
+  describeBrokersNeeded,
+  describeDecidingLimit,
+  describeHeadroom,
+  describeMonthlyCost,
+  formatGrowth,
+} from '../../presentation/cluster/growthText';
+import {describeRetentionEffect, listDiskChanges} from '../../presentation/cluster/retentionText';
+import {
+  formatCount,
+  formatPercent,
+  formatTruncatedList,
+  UNKNOWN_VALUE_TEXT,
+} from '../../presentation/formatting';
+import type {HeadlineFigure} from '../../presentation/headlineFigure';
+import {scaleProgress} from '../../tasks/runTask';
+import type {IncrementalTask} from '../../tasks/runTask';
+import type {ExportSource} from '../exportSource';
+import {formatUtcTime} from '../exportText';
+import {
+  renderBadge,
+  renderFigures,
+  renderOmissionNotice,
+  renderSection,
+  renderTable,
+} from './components';
+import type {Column} from './components';
+import {buildHtml} from './html';
+import type {Html} from './html';
+
+export type ClusterReport = {analysis: ClusterAnalysis; failures: Failure[]};
+
+const MAX_BROKER_ROW_COUNT = 100;
+const MAX_LISTED_NAME_COUNT = 5;
+const MAX_LISTED_BROKER_COUNT = 12;
+const MAX_RETENTION_CHANGE_COUNT = 20;
+
+/** Returns null when there are no brokers to plan. */
+export function* prepareClusterReport(data: WorkspaceData): IncrementalTask<ClusterReport | null> {
+  const model = createClusterModel(data, indexPlacements(data.placements));
+  if (getBrokerCount(model.cluster) === null || model.cluster.platform === 'confluentCloud') {
+    return null;
+  }
+  const analysis = yield* scaleProgress(analyzeCluster(model), 0, 0.5);
+  return {analysis, failures: yield* scaleProgress(simulateFailures(analysis), 0.5, 1)};
+}
+
+function formatFigure({label, amount, unit = ''}: HeadlineFigure): {label: string; value: string} {
+  return {label, value: unit === '%' ? `${amount}%` : `${amount} ${unit}`.trim()};
+}
+
+function renderBrokerTable(analysis: ClusterAnalysis, source: ExportSource): Html {
+  const isTyped = hasTypedCountsOnly(analysis.model.cluster);
+  const loads = analysis.brokers
+    .slice()
+    .sort((left, right) => right.usedBytes - left.usedBytes)
+    .slice(0, isTyped ? 1 : MAX_BROKER_ROW_COUNT);
+  const metricColumns = (Object.keys(BROKER_METRIC_LABELS) as BrokerMetric[]).map(
+    (metric): Column<BrokerLoad> => {
+      const barsByLoad = new Map(
+        createBrokerChart(analysis, metric).bars.map(bar => [bar.load, bar]),
+      );
+      return {
+        title: BROKER_METRIC_LABELS[metric],
+        widthPercent: 14,
+        renderCell(load) {
+          const bar = barsByLoad.get(load);
+          return bar?.isOverLimit ? renderBadge(bar.valueText, 'high') : (bar?.valueText ?? '');
+        },
+      };
+    },
+  );
+  const columns: Column<BrokerLoad>[] = [
+    {
+      title: 'Broker',
+      widthPercent: 22,
+      renderCell: ({broker}) =>
+        isTyped
+          ? 'Each'
+          : buildHtml`${String(broker.id)} ${broker.isFenced && renderBadge('Not running', 'critical')}`,
+    },
+    {
+      title: 'Rack',
+      widthPercent: 22,
+      renderCell: ({broker}) => (isTyped ? null : broker.rack) ?? UNKNOWN_VALUE_TEXT,
+    },
+    ...metricColumns,
+  ];
+  const counts = {listedCount: loads.length, totalCount: analysis.brokers.length, noun: 'broker'};
+  return buildHtml`${!isTyped && renderOmissionNotice(counts, source)}<div class="spaced">${renderTable(columns, loads, 'compact')}</div>`;
+}
+
+function renderWorstFailure({analysis, failures: [failure]}: ClusterReport): Html | null {
+  if (failure === undefined) {
+    return null;
+  }
+  const names = failure.topics.map(({topic}) => topic.name);
+  const namesText =
+    names.length === 0 ? '' : `, on ${formatTruncatedList(names, MAX_LISTED_NAME_COUNT)}`;
+  const survivor = describeBusiestSurvivor(failure, analysis);
+  return buildHtml`<div class="card-footer"><p class="caption">Worst single failure</p>
+<p><b>${getFailureName(failure, analysis.model.cluster)}:</b> ${describeStoppedPartitions(failure)}${namesText}. Network of the busiest survivor: ${formatFigure(survivor).value} (${survivor.caption}).</p></div>`;
+}
+
+function renderRetentionEffects(analysis: ClusterAnalysis, source: ExportSource): Html | null {
+  const {topics, cluster, placements} = analysis.model;
+  const changedTopics = topics.filter(
+    topic => (topic.proposedRetentionHours ?? topic.proposedRetentionBytes) !== null,
+  );
+  const rows = changedTopics.slice(0, MAX_RETENTION_CHANGE_COUNT).map(topic => {
+    const effect = calculateRetentionEffect(topic, cluster, placements.get(topic.id));
+    const brokerTexts = (effect === null ? [] : listDiskChanges(analysis, topic, effect)).map(
+      ({load, text}) => `${getBrokerName(load.broker, cluster)}: ${text}`,
+    );
+    return buildHtml`<div class="unsplit spaced"><p><span class="name">${topic.name}</span>: ${describeRetentionEffect(effect)}.</p><p class="caption">${formatTruncatedList(brokerTexts, MAX_LISTED_BROKER_COUNT)}</p></div>`;
+  });
+  const counts = {
+    listedCount: rows.length,
+    totalCount: changedTopics.length,
+    noun: 'retention change',
+  };
+  return rows.length === 0
+    ? null
+    : buildHtml`<h3>Proposed retention, each change by itself</h3>${renderOmissionNotice(counts, source)}${rows}`;
+}
+
+export function renderClusterSection(report: ClusterReport, source: ExportSource): Html {
+  const {analysis} = report;
+  const now = new Date(source.exportedAt);
+  const sizing = createSizingModel(analysis);
+  const {diskLimit, targetUtilization, maxReplicasPerBroker} = sizing.assumptions;
+  const growthPercent = Math.ceil(sizing.assumptions.growthPercent);
+  const requirement = calculateBrokersNeeded(sizing, growthPercent);
+  const growthCaveats = listGrowthCaveats(analysis);
+  const decision = describeDecidingLimit(sizing, requirement, growthPercent);
+  const cost = describeMonthlyCost(sizing, requirement.brokerCount);
+  const figures = [
+    describeDiskStatus(findDiskStatus(analysis), analysis, now).figure,
+    describeDiskUsage(analysis, analysis.brokers),
+    describeBrokersNeeded(sizing, requirement.brokerCount, !hasGap(growthCaveats)),
+    describeHeadroom(sizing),
+  ];
+  const caveats = mergeCaveats(
+    listDiskCaveats(analysis),
+    growthCaveats,
+    listFailureCaveats(analysis),
+  );
+  const measuredText =
+    analysis.measuredAtMs === null
+      ? ''
+      : `, measured ${formatUtcTime(new Date(analysis.measuredAtMs).toISOString())}`;
+  return renderSection(
+    {
+      title: 'Cluster',
+      note: `${formatCount(sizing.brokerCount, 'broker')}${measuredText}. The limits are ${formatPercent(diskLimit)} of a disk, ${formatPercent(targetUtilization)} of the network and ${formatCount(maxReplicasPerBroker, 'replica')} per broker.`,
+    },
+    buildHtml`<div class="card unsplit">${renderFigures(figures.map(formatFigure))}
+<div class="card-footer"><p class="caption">Sizing at ${formatGrowth(growthPercent)} growth</p><p><b>${decision.title}.</b> ${decision.message} ${cost && `${cost.title}. ${cost.description}`}</p></div>
+${renderWorstFailure(report)}
+<div class="card-footer"><p class="caption">${caveats.map(caveat => caveat.text).join(' ')}</p></div></div>
+${renderBrokerTable(analysis, source)}${renderRetentionEffects(analysis, source)}`,
+  );
+}

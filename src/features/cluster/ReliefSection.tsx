@@ -1,0 +1,79 @@
+import Server from 'lucide-react-native/icons/server';
+import Timer from 'lucide-react-native/icons/timer';
+import {useMemo} from 'react';
+import type {ReactNode} from 'react';
+import {useAppNavigation} from '../../app/routes';
+import type {ClusterAnalysis} from '../../domain/cluster/analysisTypes';
+import type {DiskStatus} from '../../domain/cluster/diskStatus';
+import {listRetentionReliefs} from '../../domain/cluster/retentionRelief';
+import type {RetentionRelief} from '../../domain/cluster/retentionRelief';
+import {formatRetentionPeriod, getBrokerName} from '../../presentation/cluster/clusterFormatting';
+import {
+  describeDiskChange,
+  describeRetentionEffect,
+} from '../../presentation/cluster/retentionText';
+import {useWorkspaceQueries} from '../../store/hooks';
+import {Text} from '../../ui/controls/Text';
+import {CardList} from '../../ui/layout/Card';
+import {ListRow} from '../../ui/layout/ListRow';
+import {Section} from '../../ui/layout/Section';
+
+type ReliefSectionProps = {
+  analysis: ClusterAnalysis;
+  status: DiskStatus;
+  onShowGrowth?: () => void;
+};
+
+function describeRelief({currentHours, effect, brokerEffect}: RetentionRelief): string {
+  const {load, usedBytes} = brokerEffect;
+  return `From ${formatRetentionPeriod(currentHours).toLowerCase()} · ${describeRetentionEffect(effect)} · ${describeDiskChange(load, load.usedBytes, usedBytes)}`;
+}
+
+/** What frees space on the disk of `status`, if that disk is a problem. */
+export function ReliefSection({analysis, status, onShowGrowth}: ReliefSectionProps): ReactNode {
+  const navigation = useAppNavigation();
+  const queries = useWorkspaceQueries();
+  const load = 'load' in status && status.kind !== 'withinLimit' ? status.load : null;
+  const reliefs = useMemo(
+    () => (load === null ? [] : listRetentionReliefs(analysis, load, queries)),
+    [analysis, load, queries],
+  );
+  if (load === null || (reliefs.length === 0 && onShowGrowth === undefined)) {
+    return null;
+  }
+  return (
+    <Section
+      title={`Ways to relieve ${getBrokerName(load.broker, analysis.model.cluster).toLowerCase()}`}
+    >
+      <CardList>
+        {reliefs.map(relief => (
+          <ListRow
+            key={relief.topic.id}
+            icon={Timer}
+            title={`Keep ${relief.topic.name} ${formatRetentionPeriod(relief.retentionHours)}`}
+            description={describeRelief(relief)}
+            trailing={
+              <Text variant="secondaryStrong" color="accent" isCompact>
+                Try
+              </Text>
+            }
+            onPress={() =>
+              navigation.navigate('Retention', {
+                recordId: relief.topic.id,
+                retentionHours: relief.retentionHours,
+              })
+            }
+          />
+        ))}
+        {onShowGrowth && (
+          <ListRow
+            icon={Server}
+            title="Add brokers or disk"
+            description="See how many the data needs"
+            onPress={onShowGrowth}
+          />
+        )}
+      </CardList>
+    </Section>
+  );
+}
