@@ -202,7 +202,7 @@ export function PreviewStep({
             {!target.isIncident && (
               <ModeField value={options.mode} onChange={mode => changeOptions({mode})} />
             )}
-            <OutcomeText text={describeChanges(plan, options.mode, parsed.kind)} />
+            <OutcomeText text={describeChanges(plan, request.options.mode, parsed.kind)} />
             {removals && (
               <Banner
                 tone="critical"

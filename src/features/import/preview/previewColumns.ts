@@ -1,4 +1,4 @@
-import {createColumnHelper, metaHelper, tableFeatures} from '@tanstack/react-table';
+import {createColumnHelper} from '@tanstack/react-table';
 import type {EntityType} from '../../../domain/schemas';
 import {attachUnits, truncateText} from '../../../domain/text';
 import {
@@ -18,8 +18,8 @@ type ColumnMeta = {label: string; width: number; formatValue: (value: number) =>
 const MAX_CELL_LENGTH = 512;
 const MIN_PRINTED_THROUGHPUT = 0.01;
 
-const FEATURES = tableFeatures({columnMeta: metaHelper<ColumnMeta>()});
-const columnHelper = createColumnHelper<typeof FEATURES, PreviewValues>();
+type PreviewFeatures = {columnMeta: ColumnMeta};
+const columnHelper = createColumnHelper<PreviewFeatures, PreviewValues>();
 
 function formatThroughput(value: number): string {
   if (value > 0 && value < MIN_PRINTED_THROUGHPUT) {
