@@ -40,19 +40,6 @@ function createRisk(factors: readonly RiskFactor[]): Risk {
   return {score, band: getRiskBand(score), factors};
 }
 
-const risksByFactorList = new Map<string, Risk>();
-
-/** Few combinations of factors exist, so all records with the same ones share one `Risk`. */
-function getRisk(factors: readonly RiskFactor[]): Risk {
-  const factorList = factors.join();
-  let risk = risksByFactorList.get(factorList);
-  if (risk === undefined) {
-    risk = createRisk(factors);
-    risksByFactorList.set(factorList, risk);
-  }
-  return risk;
-}
-
 /** The `review` scenario scores current values, plus a proposed partition decrease. */
 export function calculateTopicRisk(
   topic: Topic,
@@ -78,7 +65,7 @@ export function calculateTopicRisk(
   if (topic.owner.trim() === '') {
     factors.push('noOwner');
   }
-  return getRisk(factors);
+  return createRisk(factors);
 }
 
 export function calculateGroupRisk(
@@ -98,5 +85,5 @@ export function calculateGroupRisk(
   if (owner.trim() === '') {
     factors.push('noOwner');
   }
-  return getRisk(factors);
+  return createRisk(factors);
 }
