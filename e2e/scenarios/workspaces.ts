@@ -6,6 +6,7 @@ import {
   enterText,
   failDatabaseWrites,
   openSampleWorkspace,
+  openWorkspace,
   pressButton,
   waitForText,
 } from '../support/actions';
@@ -64,8 +65,11 @@ export const SCENARIOS: Scenario[] = [
   {
     name: 'import-workspace',
     setUp: async page => {
-      await chooseWorkspaceFile(page, createSampleWorkspaceData(buildCreationContext()));
-      await waitForText(page, 'Contents');
+      const data = createSampleWorkspaceData(buildCreationContext());
+      await openWorkspace(page, data);
+      await page.reload();
+      await chooseWorkspaceFile(page, data);
+      await waitForText(page, 'This adds a second copy');
     },
   },
   {

@@ -65,10 +65,10 @@ export async function openSampleWorkspace(page: Page, tabName = 'Review') {
   await pressTab(page, tabName);
 }
 
-/** From a fresh install, opens the preview of a workspace file with `records`. */
+/** From the Workspaces screen, opens the preview of a workspace file with `records`. */
 export async function chooseWorkspaceFile(page: Page, records = {}) {
   const json = serializeWorkspace(buildWorkspaceData(records), TEST_TIMESTAMP);
-  await pressButton(page, 'Import');
+  await pressButton(page, /^Import( workspace)?$/);
   await chooseFile(page, 'Choose file', 'workspace.json', json);
 }
 

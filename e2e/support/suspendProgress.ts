@@ -6,7 +6,7 @@ export function suspendProgress() {
   Date.now = () => (currentMs += 20);
   Object.assign(window, {
     setTimeout: (callback: () => void, delayMs: number) => {
-      const percent = Number(document.querySelector('[role=progressbar]')?.ariaValueNow ?? 0);
+      const percent = Number(document.querySelector('[aria-valuenow]')?.ariaValueNow ?? 0);
       if (delayMs !== 0 || percent < 10) {
         return setTimeout(callback, delayMs);
       }
