@@ -1,6 +1,6 @@
 import type {Page} from '@playwright/test';
-import {buildGroup, buildTopic} from '../../test/support/builders';
-import {buildTopics} from '../../test/support/decisionBuilders';
+import {buildAssumptions, buildGroup, buildTopic} from '../../test/support/builders';
+import {buildChange, buildDecisionOn, buildTopics} from '../../test/support/decisionBuilders';
 import {
   enterText,
   failDatabaseWrites,

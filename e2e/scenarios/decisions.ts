@@ -4,7 +4,9 @@ import {buildDecision, buildEvidence, buildGroup, buildTopic} from '../../test/s
 import {
   buildAcceptedDecision,
   buildChange,
+  buildDecisionOn,
   buildDecisions,
+  buildOutcome,
   buildRejectedDecision,
   buildTopics,
 } from '../../test/support/decisionBuilders';

@@ -32,7 +32,8 @@ test('stores the consumer count and both rates as proposals of the group', async
 test('stores the partition count as a proposal of the topic', async () => {
   const {topic} = await savePlan({partitionCounts: new Map([['topic-1', 16]])});
 
-  expect(topic).toEqual(buildTopic({proposedPartitions: 16}));
+  const proposalOrigins = [{field: 'partitions', proposedValue: 16, groupRecordId: 'group-1'}];
+  expect(topic).toEqual(buildTopic({proposedPartitions: 16, proposalOrigins}));
 });
 
 test('stores null for values equal to the current ones', async () => {
@@ -62,5 +63,6 @@ test('stores a raised retention as a proposal of the topic', async () => {
     retentionLimits: new Map([['topic-1', {hours: 336, bytes: null}]]),
   });
 
-  expect(topic).toEqual(buildTopic({proposedRetentionHours: 336}));
+  const proposalOrigins = [{field: 'retentionHours', proposedValue: 336, groupRecordId: 'group-1'}];
+  expect(topic).toEqual(buildTopic({proposedRetentionHours: 336, proposalOrigins}));
 });
