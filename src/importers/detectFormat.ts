@@ -62,16 +62,16 @@ function isSpreadsheetStart(headerText: string, rowText: string): boolean {
 function* findFirstFormat(
   text: string,
 ): IncrementalTask<{format: DetectedFormat | null; lineNumber: number}> {
-  const markedSyntaxes = LINE_SYNTAXES.filter(({markers}) =>
-    markers.some(marker => text.includes(marker)),
-  );
+  let syntaxes = LINE_SYNTAXES;
   let format: DetectedFormat | null = null;
   let lineNumber = 0;
   let previousText = '';
   yield* scanLines(text, line => {
     const lineText = line.text.slice(0, SIGNATURE_LENGTH);
     lineNumber = line.lineNumber;
-    const syntaxes = lineNumber <= MAX_UNMARKED_LINE_COUNT ? LINE_SYNTAXES : markedSyntaxes;
+    if (lineNumber > MAX_UNMARKED_LINE_COUNT && syntaxes === LINE_SYNTAXES) {
+      syntaxes = syntaxes.filter(({markers}) => markers.some(marker => text.includes(marker)));
+    }
     // A spreadsheet takes precedence, because one of its cells can quote tool output.
     format = isSpreadsheetStart(previousText, lineText)
       ? {kind: 'spreadsheet'}

@@ -64,6 +64,9 @@ const IMPORT_SCHEMAS = {
   group: compileImportSchema(groupRowSchema),
 };
 
+/** The parser of a snapshot has checked the number and the lag of each partition. */
+const SNAPSHOT_GROUP_SCHEMA = compileImportSchema(groupRowSchema.omit({partitionLags: true}));
+
 function findSchemaError(record: UnvalidatedRecord, schema: z.ZodType): FieldError | null {
   const issue = schema.validate(record) ? undefined : schema.safeParse(record).error?.issues[0];
   if (issue === undefined) {
@@ -89,7 +92,10 @@ function createRecordValidator(
     if (name === null && (requiresUniqueName || entityType === 'topic')) {
       return {field: keyField, message: missingMessage};
     }
-    const schemaError = findSchemaError(record, IMPORT_SCHEMAS[entityType]);
+    const schemaError = findSchemaError(
+      record,
+      record.snapshot && !isPlanningFile(kind) ? SNAPSHOT_GROUP_SCHEMA : IMPORT_SCHEMAS[entityType],
+    );
     if (schemaError !== null) {
       return schemaError;
     }

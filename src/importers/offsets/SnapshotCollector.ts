@@ -90,7 +90,7 @@ export class SnapshotCollector {
       return;
     }
     const {snapshots} = this.getSeries(capture.groupId, topicName);
-    let snapshot = snapshots[snapshots.length - 1];
+    let snapshot = snapshots.length > 0 ? snapshots[snapshots.length - 1] : undefined;
     const repeatedRow = snapshot?.rows.get(values.partition);
     if (
       snapshot?.capture.timestampCount !== capture.timestampCount ||

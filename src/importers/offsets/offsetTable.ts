@@ -27,7 +27,7 @@ const TRUNCATED_HEADER_PATTERN =
   /^\s*(?:GROUP\s+TOPIC|(?:GROUP\s+)?TOPIC\s+P[A-Z]*)(?:\s+[CL][A-Z-]*){0,4}$/;
 const NUMERIC_CELL = '(-?\\d{1,19}|-|unknown)';
 /** A group id can contain spaces. The bounded repetition keeps the match linear. */
-const LEADING_GROUP_CELL = '(\\S+(?: \\S+){0,7}?)';
+const LEADING_GROUP_CELL = '(\\S+|\\S+(?: \\S+){1,7}?)';
 
 /** The position of each column in a row, counted from 1. It is 0 for an absent column. */
 type ColumnPositions = Record<

@@ -40,13 +40,20 @@ function listTimedSnapshots(
   series: SnapshotSeries,
   getTimestamp: TimestampLookup,
 ): TimedSnapshot[] {
-  const snapshots = series.snapshots.map(({capture, rows}, index) => {
+  const snapshots: TimedSnapshot[] = [];
+  let previousTimestampCount = -1;
+  series.snapshots.forEach(({capture, rows: rowsByPartition}) => {
     // A timestamp describes only the first of the snapshots that share it.
-    const isShared = series.snapshots[index - 1]?.capture.timestampCount === capture.timestampCount;
-    const timestamp = isShared ? null : getTimestamp(capture);
-    return {capture, timestamp, rows: Array.from(rows.values())};
+    const timestamp =
+      capture.timestampCount === previousTimestampCount ? null : getTimestamp(capture);
+    previousTimestampCount = capture.timestampCount;
+    const rows: PartitionRow[] = [];
+    rowsByPartition.forEach(row => rows.push(row));
+    if (rows.some(row => row.completeness !== 'partitionOnly')) {
+      snapshots.push({capture, timestamp, rows});
+    }
   });
-  return snapshots.filter(({rows}) => rows.some(row => row.completeness !== 'partitionOnly'));
+  return snapshots;
 }
 
 function hasOtherCluster({capture}: TimedSnapshot, other: TimedSnapshot): boolean {

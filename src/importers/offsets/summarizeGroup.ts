@@ -10,6 +10,14 @@ import type {Capture, PartitionRow, SnapshotSeries} from './types';
 /** The values that all records of one Kafka group share. */
 type Membership = {groupState: GroupState; totalMemberCount: number | null};
 
+type RowTally = {
+  partitionLags: Record<number, number | null>;
+  lag: number | null;
+  memberIds: Set<string>;
+  incompleteRowCount: number;
+  hasUnknownMember: boolean;
+};
+
 const UNRESOLVED_ZONE_WARNING =
   'The time zone of the timestamps is unknown, so the age of the lag counts from this import. Use date -u for the exact age.';
 const IDLE_MEMBERS_WARNING =
@@ -17,11 +25,27 @@ const IDLE_MEMBERS_WARNING =
 const UNTIMED_SNAPSHOTS_WARNING =
   'The output has more than two snapshots. Rates use the last two, so enter the time between those.';
 
-function countMembers(rows: PartitionRow[]): number {
-  const memberIds = new Set<string | null>();
-  rows.forEach(row => memberIds.add(row.values.memberId));
-  memberIds.delete(null);
-  return memberIds.size;
+/** Counts in one pass over `rows`, because each array method costs microseconds on Hermes. */
+function tallyRows(rows: PartitionRow[]): RowTally {
+  const tally: RowTally = {
+    partitionLags: {},
+    lag: null,
+    memberIds: new Set(),
+    incompleteRowCount: 0,
+    hasUnknownMember: false,
+  };
+  rows.forEach(({values: {partition, lag, memberId}, completeness}) => {
+    tally.partitionLags[partition] = lag;
+    tally.lag = lag === null ? tally.lag : (tally.lag ?? 0) + lag;
+    if (memberId !== null) {
+      tally.memberIds.add(memberId);
+    }
+    if (completeness !== 'complete') {
+      tally.incompleteRowCount += 1;
+      tally.hasUnknownMember ||= completeness === 'withoutMember';
+    }
+  });
+  return tally;
 }
 
 function summarizeMembership(capture: Capture): Membership {
@@ -62,38 +86,45 @@ function buildSnapshot(
   {capture, timestamp, rows}: TimedSnapshot,
   missingPartitions: SnapshotPartition[],
 ): ParsedSnapshot {
+  const partitions = rows.map(row => row.values);
+  missingPartitions.forEach(values => partitions.push(values));
   return {
     capturedAt:
       timestamp?.unresolvedZone === null ? new Date(timestamp.epochMs).toISOString() : null,
     clusterName: capture.clusterName,
-    partitions: rows
-      .map(row => row.values)
-      .concat(missingPartitions)
-      .sort((left, right) => left.partition - right.partition),
+    partitions: partitions.sort((left, right) => left.partition - right.partition),
   };
 }
 
-function buildGroup(pair: SnapshotPair): ParsedGroup {
+/** Appends the notes about the record to `warnings`. */
+function buildGroup(pair: SnapshotPair, warnings: string[]): ParsedGroup {
   const {latest, previous, intervalSeconds} = pair;
   const membership = summarizeMembership(latest.capture);
   const missingPartitions = listMissingPartitions(pair);
   const snapshot = buildSnapshot(latest, missingPartitions);
+  const {partitionLags, lag, memberIds, incompleteRowCount, hasUnknownMember} = tallyRows(
+    latest.rows,
+  );
+  const groupName = latest.capture.groupId ?? 'the group';
+  if (hasUnknownMember) {
+    warnings.push(
+      `A consumer id of ${groupName} is cut off or missing, so its consumers are not counted.`,
+    );
+  }
+  if (missingPartitions.length > 0) {
+    missingPartitions.forEach(({partition}) => (partitionLags[partition] = null));
+    warnings.push(
+      `The later snapshot of ${groupName} lacks some partitions, so their lag is unknown.`,
+    );
+  }
   const hasAllMembers =
-    missingPartitions.length === 0 &&
-    !latest.capture.hasUnreadRow &&
-    latest.rows.every(row => row.completeness === 'complete');
-  const partitionLags: Record<number, number | null> = {};
-  let lag: number | null = null;
-  snapshot.partitions.forEach(values => {
-    partitionLags[values.partition] = values.lag;
-    lag = values.lag === null ? lag : (lag ?? 0) + values.lag;
-  });
+    missingPartitions.length + incompleteRowCount === 0 && !latest.capture.hasUnreadRow;
   const group: ParsedGroup = {
     lineNumber: latest.rows[0]?.line.lineNumber ?? 1,
     sourceText: buildSourceText(latest),
     groupId: latest.capture.groupId,
     topicName: pair.topicName,
-    consumers: hasAllMembers ? countMembers(latest.rows) || null : null,
+    consumers: hasAllMembers ? memberIds.size || null : null,
     lag,
     partitionLags,
     assignor: latest.capture.assignor,
@@ -119,46 +150,28 @@ function buildGroup(pair: SnapshotPair): ParsedGroup {
 }
 
 /** `consumers` counts only the members that have a partition. */
-function listIdleMemberWarnings(
+function describeIdleMembers(
   {groupId, memberIds, reportedMemberCount}: Capture,
   groups: ParsedGroup[],
   kind: ImportKind,
-): string[] {
+): string | null {
   if (groups.some(group => group.consumers !== group.snapshot?.partitions.length)) {
-    return [];
+    return null;
   }
   const idleCount = (reportedMemberCount ?? 0) - memberIds.size;
   if (kind === 'rpkGroupDescribe' && idleCount > 0) {
-    return [
-      `The consumer count of ${groupId ?? 'the group'} leaves out ${formatCount(idleCount, 'member')} without a partition.`,
-    ];
+    return `The consumer count of ${groupId ?? 'the group'} leaves out ${formatCount(idleCount, 'member')} without a partition.`;
   }
-  return kind === 'groupsDescribe' ? [IDLE_MEMBERS_WARNING] : [];
+  return kind === 'groupsDescribe' ? IDLE_MEMBERS_WARNING : null;
 }
 
 function listWarnings(
   {capture, timestamp}: TimedSnapshot,
   pairs: SnapshotPair[],
   groups: ParsedGroup[],
-  kind: ImportKind,
 ): string[] {
   const warnings: string[] = [];
-  const rows = pairs.flatMap(pair => pair.latest.rows);
   const groupName = capture.groupId ?? 'the group';
-  if (rows.some(row => row.completeness === 'withoutMember')) {
-    warnings.push(
-      `A consumer id of ${groupName} is cut off or hidden, so its consumers are not counted.`,
-    );
-  }
-  const partitionCount = groups.reduce(
-    (sum, group) => sum + (group.snapshot?.partitions.length ?? 0),
-    0,
-  );
-  if (partitionCount > rows.length) {
-    warnings.push(
-      `The later snapshot of ${groupName} lacks some partitions, so their lag is unknown.`,
-    );
-  }
   const totalLag = groups.reduce((sum, group) => sum + (group.lag ?? 0), 0);
   if (capture.reportedLag !== null && capture.reportedLag > totalLag) {
     warnings.push(
@@ -175,7 +188,7 @@ function listWarnings(
   } else if (pairs.some(pair => pair.snapshotCount > 2 && pair.intervalSeconds === null)) {
     warnings.push(UNTIMED_SNAPSHOTS_WARNING);
   }
-  return warnings.concat(listIdleMemberWarnings(capture, groups, kind));
+  return warnings;
 }
 
 /** Builds one record for each topic of one Kafka group. */
@@ -191,7 +204,8 @@ export function summarizeGroup(
   if (latest === undefined) {
     return {groups: [], warnings: []};
   }
-  const groups = pairs.map(buildGroup);
+  const warnings: string[] = [];
+  const groups = pairs.map(pair => buildGroup(pair, warnings));
   // kafka_exporter counts members for the whole group only.
   if (kind === 'kafkaExporter' && groups.length === 1 && groups[0]) {
     groups[0].consumers = groups[0].totalMemberCount || null;
@@ -205,5 +219,10 @@ export function summarizeGroup(
   ) {
     groups.forEach(group => (group.totalMemberCount ??= 0));
   }
-  return {groups, warnings: listWarnings(latest, pairs, groups, kind)};
+  listWarnings(latest, pairs, groups).forEach(warning => warnings.push(warning));
+  const idleWarning = describeIdleMembers(latest.capture, groups, kind);
+  if (idleWarning !== null) {
+    warnings.push(idleWarning);
+  }
+  return {groups, warnings};
 }

@@ -26,7 +26,7 @@ const LABEL_START_PATTERN =
 /** Part of a config list: it has no spaces, and has a key or continues a value. */
 const CONFIG_FRAGMENT_PATTERN = /^(?:\d+(?:[,:]|$)|,|[\w.,:*-]*=)\S*$/;
 const CONFIG_START_PATTERN = /^[a-z]+\.[a-z.]+=/;
-const VALUE_END_PATTERN = /=[\w-]+$/;
+const VALUE_END_PATTERN = /\w=[\w-]+$/;
 /** The last item of a whole header: a count, a label, or a value that can be a list. */
 const WHOLE_ITEM_PATTERN =
   /^(?:[^=]*=.|[\w.]*replicas=$|Configs:$|(?:compact|delete|\d+:\d+)$|(?:\w+:)?(?:\d+|true|false)$)/;

@@ -149,7 +149,8 @@ function createReader(): LineReader {
     }
     // "Topic: orders" can also be a line of a chat.
     const isHeader =
-      /TopicId|PartitionC/.test(header.text) || firstLine.text.length >= width.longestLength - 1;
+      /TopicId|PartitionC/.test(header.text) ||
+      (blocks.length > 1 && firstLine.text.length >= width.longestLength - 1);
     const description = isHeader ? readTopicHeader(header, width, collector) : null;
     if (description !== null) {
       collector.addTopic(addRows(description.topic, rows), description.origin);
