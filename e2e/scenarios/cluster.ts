@@ -56,7 +56,7 @@ export const SCENARIOS: Scenario[] = [
     name: 'growth',
     setUp: async page => {
       await openSampleCluster(page, 'Growth');
-      await enterText(page, 'Growth', '100');
+      await enterText(page, 'Growth, %', '100');
     },
   },
   {

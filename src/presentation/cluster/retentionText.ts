@@ -145,5 +145,5 @@ export function describeRetentionCost(workload: Workload, plan: RecoveryPlan): s
   });
   return costs.includes(null)
     ? 'disk cost unknown'
-    : `up to ${formatSize(sumBy(costs, byteCount => byteCount))} more disk`;
+    : `about ${formatSize(sumBy(costs, byteCount => byteCount))} more disk`;
 }

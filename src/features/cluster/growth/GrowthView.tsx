@@ -87,8 +87,7 @@ export function GrowthView({
         <GrowthChart sizing={sizing} growthPercent={growthPercent} maxPercent={maxPercent} />
         <Divider />
         <StepperRow
-          label="Growth"
-          caption="In percent"
+          label="Growth, %"
           kind="integer"
           unit="%"
           value={growthPercent}
