@@ -150,7 +150,20 @@ export const SCENARIOS: Scenario[] = [
   },
   {
     name: '100-brokers',
-    setUp: page => openCluster(page, generateCluster(3_000, 1), 'All 100 brokers'),
+    setUp: page => {
+      const data = generateCluster(3_000, 1);
+      const clusters = [createCluster({...data.clusters[0], diskBytes: 200e9})];
+      return openCluster(page, {...data, clusters}, 'All 100 brokers');
+    },
+  },
+  {
+    name: 'broker-count-in-compare',
+    setUp: async page => {
+      const cluster = buildCluster(['a', 'b', 'c'], {diskBytes: 1e12, proposedBrokerCount: 6});
+      await openWorkspace(page, buildPlacedTopic(cluster, {partitionSizes: [5e11, 4e11, 4e11]}));
+      await pressButton(page, 'Compare');
+      await waitForText(page, 'Disk, balanced');
+    },
   },
   {
     name: 'confluent-cloud',

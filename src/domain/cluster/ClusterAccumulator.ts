@@ -142,7 +142,7 @@ export class ClusterAccumulator {
 
   /** Returns the bytes of all replicas. */
   private addUnplacedPartition(
-    {topic, readCount, ageSeconds}: TopicContext,
+    {topic, readCount}: TopicContext,
     {load, size, replicaCount}: SizedPartition,
   ): number {
     if (replicaCount === 0) {
@@ -150,7 +150,7 @@ export class ClusterAccumulator {
     }
     const replicaBytes = size?.currentBytes ?? 0;
     for (let replicaIndex = 0; replicaIndex < replicaCount; replicaIndex++) {
-      this.unplacedLoad.addReplica(topic, size, replicaBytes, ageSeconds);
+      this.unplacedLoad.addReplica(topic, size, replicaBytes, null);
     }
     this.unplacedLoad.leaderCount += 1;
     addEvenTraffic(this.unplacedTraffic, load.peakBytesPerSecond ?? 0, replicaCount, readCount);
@@ -163,11 +163,12 @@ export class ClusterAccumulator {
     {load, size}: SizedPartition,
     brokerIds: readonly number[],
   ): number {
+    const measurementAge = load.sizeBytes === null ? null : ageSeconds;
     let usedBytes = 0;
     brokerIds.forEach(brokerId => {
       const replicaBytes =
         findReplicaBytes(placement, load.partition, brokerId) ?? size?.currentBytes ?? 0;
-      this.getBrokerLoad(brokerId).addReplica(topic, size, replicaBytes, ageSeconds);
+      this.getBrokerLoad(brokerId).addReplica(topic, size, replicaBytes, measurementAge);
       usedBytes += replicaBytes;
     });
     placement?.sizes?.brokerIds[load.partition]?.forEach((brokerId, replicaIndex) => {

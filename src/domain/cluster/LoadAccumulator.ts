@@ -20,13 +20,14 @@ export class LoadAccumulator {
 
   /**
    * The replicas of one topic must be added consecutively. `ageSeconds` is the time from the
-   * measurement of `size` to the cluster's latest one.
+   * measurement of `size` to the cluster's latest one. It is null for an estimated size, which
+   * the forecast omits: an upper bound would report a full disk that is not.
    */
   addReplica(
     topic: Topic,
     size: PartitionSize | null,
     usedBytes: number,
-    ageSeconds: number,
+    ageSeconds: number | null,
   ): void {
     let usage = this.topics[this.topics.length - 1];
     if (usage?.topic !== topic) {
@@ -42,6 +43,9 @@ export class LoadAccumulator {
     usage.steadyBytes += size.steadyBytes;
     this.usedBytes += usedBytes;
     this.steadyBytes += size.steadyBytes;
+    if (ageSeconds === null) {
+      return;
+    }
 
     const bytesPerSecond = size.growthBytesPerSecond;
     const growthSeconds =

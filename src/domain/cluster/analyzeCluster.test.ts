@@ -109,6 +109,16 @@ describe('disk-full date', () => {
     expect(getDaysUntilFull(analysis)).toBeCloseTo(30);
   });
 
+  test('is absent when only the upper bound of an unmeasured topic exceeds the disk', () => {
+    const analysis = analyzeTestCluster({
+      cluster: buildCluster(['a'], {diskBytes: 100e9}),
+      topics: [buildTopic({partitions: 1}), buildTopic({id: 'topic-2'})],
+      placements: [buildPlacement({replicas: [[1]], partitionSizes: [10e9]})],
+    });
+
+    expect(getDaysUntilFull(analysis)).toBeNull();
+  });
+
   test('reports a disk that settles above the limit without filling', () => {
     const status = findDiskStatus(analyzePartition({traffic, retentionHours: 9 * 24}));
 

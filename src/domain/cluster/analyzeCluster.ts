@@ -44,7 +44,7 @@ export function* analyzeCluster(model: ClusterModel): IncrementalTask<ClusterAna
       diskBytes === null
         ? null
         : findSecondsUntilFull(
-            diskBytes - constantBytes - load.forecastStartBytes,
+            diskBytes - otherBytes - load.forecastStartBytes,
             load.growthPeriods,
           );
     return {

@@ -114,6 +114,10 @@ export function listDiskCaveats(analysis: ClusterAnalysis): Caveat[] {
       topics =>
         `The forecast leaves out the growth of ${topics} without a mean rate or a retention.`,
     ),
+    ...listTopicGap(
+      analysis.measuredAtMs === null ? 0 : analysis.coverage.estimatedSizeCount,
+      topics => `The forecast leaves out ${topics} without a measured size.`,
+    ),
   ];
 }
 

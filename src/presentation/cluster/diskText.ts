@@ -76,6 +76,14 @@ function createVerdict(
   return {sentence, tone, figure: {...figure, tone}};
 }
 
+function selectUsageVerb(load: BrokerLoad, fraction: number, {coverage}: ClusterAnalysis): string {
+  if (coverage.upperBoundCount > 0) {
+    return 'may reach';
+  }
+  const isCurrent = formatUtilization(fraction) === formatUtilization(getDiskFraction(load) ?? 0);
+  return isCurrent && coverage.estimatedSizeCount === 0 ? 'is at' : 'reaches';
+}
+
 export function describeDiskStatus(
   status: DiskStatus,
   analysis: ClusterAnalysis,
@@ -96,16 +104,13 @@ export function describeDiskStatus(
   }
   const percentText = formatUtilization(status.fraction);
   const limitText = formatPercent(assumptions.diskLimit);
-  const isCurrent =
-    analysis.measuredAtMs !== null &&
-    percentText === formatUtilization(getDiskFraction(status.load) ?? 0);
-  const label = `${name} ${isCurrent ? 'is at' : 'reaches'}`;
+  const label = `${name} ${selectUsageVerb(status.load, status.fraction, analysis)}`;
   const figure = {label, ...splitAmount(percentText)};
   if (status.kind !== 'withinLimit') {
     const overTone = status.fraction > 1 ? 'critical' : 'high';
     return createVerdict(
       `${label} ${percentText} of its disk`,
-      status.kind === 'overLimit' ? overTone : 'medium',
+      status.kind === 'overLimit' && analysis.coverage.upperBoundCount === 0 ? overTone : 'medium',
       {...figure, caption: `Over the ${limitText} limit`},
     );
   }
@@ -113,7 +118,7 @@ export function describeDiskStatus(
   return hasGap(caveats)
     ? createVerdict(`Fullest disk ${percentText}, from incomplete data`, undefined, {
         ...figure,
-        caption: 'From incomplete data',
+        caption: 'Incomplete data',
       })
     : createVerdict(`Every disk stays within ${percentText}`, 'low', {
         ...figure,
@@ -159,7 +164,7 @@ export function findDiskFullAlert(analysis: ClusterAnalysis, now: Date): HealthN
     return null;
   }
   const otherCount = analysis.brokers.filter(load => load.fullAtMs !== null).length - 1;
-  const usageText = `Its disk was measured at ${formatUtilization(getDiskFraction(status.load) ?? 0)}`;
+  const usageText = `Disk at ${formatUtilization(getDiskFraction(status.load) ?? 0)}, ${describeSizeBasis(analysis)}`;
   return {
     tone: 'critical',
     title: describeDiskStatus(status, analysis, now).sentence,

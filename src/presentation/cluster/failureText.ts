@@ -54,7 +54,7 @@ export function describeStoppedTopics(failure: Failure, analysis: ClusterAnalysi
     };
   }
   return hasGap(listAvailabilityCaveats(analysis))
-    ? {label, amount, caption: 'From incomplete data'}
+    ? {label, amount, caption: 'Incomplete data'}
     : {
         label,
         amount,

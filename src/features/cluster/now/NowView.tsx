@@ -1,6 +1,7 @@
 import {useMemo} from 'react';
 import type {ReactNode} from 'react';
 import type {ClusterAnalysis} from '../../../domain/cluster/analysisTypes';
+import {hasTypedCountsOnly} from '../../../domain/cluster/clusterModel';
 import {findDiskStatus, hasAnySize} from '../../../domain/cluster/diskStatus';
 import {isOutage} from '../../../domain/cluster/health';
 import {describeDiskStatus, describeDiskUsage} from '../../../presentation/cluster/diskText';
@@ -21,10 +22,11 @@ export function NowView({analysis, onShowGrowth}: NowViewProps): ReactNode {
   const now = useCurrentTime();
   const status = useMemo(() => findDiskStatus(analysis), [analysis]);
   const {healthProblems, brokers} = analysis;
+  const awaitsSizes = analysis.measuredAtMs === null && !hasTypedCountsOnly(analysis.model.cluster);
   return (
     <ScrollContent>
       <HealthBanners problems={healthProblems.filter(isOutage)} />
-      {status.kind === 'noDiskSize' && <DiskSizeQuestion />}
+      {status.kind === 'noDiskSize' && !awaitsSizes && <DiskSizeQuestion />}
       <Card>
         <HeadlineFigures
           figures={[
