@@ -1,7 +1,20 @@
 import {readFileSync} from 'node:fs';
 import type {Page} from '@playwright/test';
-import {buildTopic} from '../../test/support/builders';
-import {chooseFile, openWorkspace, pressButton, waitForText} from '../support/actions';
+import {buildGroup, buildTopic} from '../../test/support/builders';
+import {buildAssignmentSnapshot} from '../../test/support/recoveryBuilders';
+import {
+  buildHourlyMeans,
+  buildTraffic,
+  buildTrafficSummary,
+} from '../../test/support/trafficBuilders';
+import {
+  chooseFile,
+  enterText,
+  locateText,
+  openWorkspace,
+  pressButton,
+  waitForText,
+} from '../support/actions';
 import type {Scenario} from '../support/scenario';
 
 const TOPICS = [
@@ -22,10 +35,59 @@ async function previewMetrics(page: Page, filePath: string) {
   await waitForText(page, 'Peak and step of each series');
 }
 
+const TRAFFIC = buildTraffic({
+  bytesIn: buildTrafficSummary(buildHourlyMeans(45e6, 15e6), {peak: 50e6}),
+  messagesIn: buildTrafficSummary(),
+});
+
+async function openEditor(page: Page, sectionTitle: string) {
+  const topic = buildTopic({
+    partitions: 6,
+    proposedPartitions: 8,
+    traffic: TRAFFIC,
+    retentionHours: 1 / 6,
+    retentionBytes: -1,
+    cleanupPolicy: 'compact,delete',
+  });
+  await openWorkspace(page, {topics: [topic], groups: [buildGroup()]}, 'Topics');
+  await pressButton(page, /^orders\.v1,/);
+  await page
+    .getByRole('heading', {name: sectionTitle})
+    .evaluate(heading => heading.scrollIntoView());
+}
+
+async function planOutage(page: Page, topicOverrides = {}, consumers = 7) {
+  const topic = buildTopic({partitions: 7, traffic: TRAFFIC, retentionHours: 6, ...topicOverrides});
+  await openWorkspace(page, {topics: [topic], groups: [buildGroup({consumers})]}, 'Recovery');
+  await pressButton(page, 'Plan an outage');
+  await enterText(page, 'Starts at', '16:00');
+  await pressButton(page, 'Increase lasts');
+  await pressButton(page, 'Increase lasts');
+}
+
 export const SCENARIOS: Scenario[] = [
   {name: 'preview', setUp: page => previewMetrics(page, 'examples/traffic.csv')},
   {
     name: 'preview-question',
     setUp: page => previewMetrics(page, 'test/fixtures/kafka/metrics/confluent-metrics-flat.json'),
   },
+  {name: 'editor-curve', setUp: page => openEditor(page, 'Daily curve')},
+  {name: 'editor-storage', setUp: page => openEditor(page, 'Storage')},
+  {
+    name: 'recovery',
+    setUp: async page => {
+      const snapshots = [
+        buildAssignmentSnapshot([...'aabbccdd'], {capturedAt: '2027-01-08T19:00:00.000Z'}),
+      ];
+      const groups = [buildGroup({snapshots, produceRate: 3_000, perConsumerRate: 650})];
+      await openWorkspace(page, {topics: [buildTopic({traffic: TRAFFIC})], groups}, 'Recovery');
+      await locateText(page, 'Plan an outage').scrollIntoViewIfNeeded();
+    },
+  },
+  {name: 'outage', setUp: page => planOutage(page)},
+  {
+    name: 'outage-no-curve-expires',
+    setUp: page => planOutage(page, {traffic: null, retentionHours: 1}),
+  },
+  {name: 'outage-never', setUp: page => planOutage(page, {retentionHours: -1}, 3)},
 ];

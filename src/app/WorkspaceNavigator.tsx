@@ -11,6 +11,7 @@ import {ExportScreen} from '../features/export/ExportScreen';
 import {GroupEditorScreen} from '../features/groups/GroupEditorScreen';
 import {ImportHistoryScreen} from '../features/import/ImportHistoryScreen';
 import {ImportScreen} from '../features/import/ImportScreen';
+import {OutageScreen} from '../features/outage/OutageScreen';
 import {BulkProposalScreen} from '../features/proposals/BulkProposalScreen';
 import {AssumptionsScreen} from '../features/settings/AssumptionsScreen';
 import {TopicEditorScreen} from '../features/topics/TopicEditorScreen';
@@ -51,6 +52,7 @@ export function WorkspaceNavigator({
       <Stack.Screen name="Retention" getComponent={() => RetentionScreen} />
       <Stack.Screen name="Import" getComponent={() => ImportScreen} />
       <Stack.Screen name="ImportHistory" getComponent={() => ImportHistoryScreen} />
+      <Stack.Screen name="Outage" getComponent={() => OutageScreen} />
       <Stack.Screen name="Export" getComponent={() => ExportScreen} />
     </Stack.Navigator>
   );

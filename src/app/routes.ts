@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {NavigatorScreenParams, RouteProp} from '@react-navigation/native';
 import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
+import type {DraftedText} from '../domain/decisions/decisionRules';
 import type {EntityLink} from '../domain/decisions/entities';
 import type {EntityType} from '../domain/schemas';
 import type {ImportNeed} from '../importers/formats/types';
@@ -32,7 +33,9 @@ export type WorkspaceStackParamList = {
   TopicEditor: {recordId?: string; initialName?: string} | undefined;
   GroupEditor: {recordId?: string} | undefined;
   /** A new decision is prefilled from `entity`, and decides the changes of `supersededId` again. */
-  DecisionEditor: {recordId?: string; entity?: EntityLink; supersededId?: string} | undefined;
+  DecisionEditor:
+    | {recordId?: string; entity?: EntityLink; supersededId?: string; draft?: DraftedText}
+    | undefined;
   BulkProposal: undefined;
   Compare: undefined;
   Assumptions: undefined;
@@ -45,6 +48,7 @@ export type WorkspaceStackParamList = {
   /** With `isIncident`, it asks for group output and returns to the calling screen. */
   Import: ImportParams | undefined;
   ImportHistory: undefined;
+  Outage: {recordId: string};
   Export: undefined;
   UnreadableRecords: undefined;
 };

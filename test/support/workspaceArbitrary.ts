@@ -101,6 +101,7 @@ const groupFields = createRecordArbitrary({
   proposedProduceRate: fc.option(rate),
   assignor: fc.constantFrom('range', 'roundrobin'),
   proposedAssignor: fc.constantFrom(null, 'sticky'),
+  followsDailyCurve: fc.boolean(),
   slowMembers: fc.array(createRecordArbitrary({id: text, rate}), {maxLength: 1}),
   owner: text,
   notes: text,

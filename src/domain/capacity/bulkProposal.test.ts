@@ -81,3 +81,14 @@ test.each(['fraud-counts-changelog', 'fraud-by-card-repartition'])(
     expect(result).toMatchObject({proposals: [], skippedCounts: {streamsTopic: 1}});
   },
 );
+
+test('proposes the partitions that the consumers need', () => {
+  const topic = buildTopic({peakMBps: 48, messageSizeBytes: 1_200});
+
+  const {proposals} = planBulkProposal([topic], buildAssumptions(), () => ({
+    groupId: 'mailer',
+    perConsumerRate: 1_500,
+  }));
+
+  expect(proposals).toMatchObject([{partitions: 39}]);
+});

@@ -1,6 +1,9 @@
 import {createTopic} from '../schemas';
 import type {AssumptionValues, Topic} from '../schemas';
-import {calculateRequiredPartitions, isInternalTopic} from './capacity';
+import {getPeakMessageRate} from '../traffic/topicRates';
+import {isInternalTopic} from './capacity';
+import {sizePartitions} from './partitionSizing';
+import type {PartitionSizing, SlowestGroupFinder} from './partitionSizing';
 
 /** The values to propose for one topic. A null value leaves the topic's own proposal as it is. */
 export type TopicProposal = {
@@ -9,6 +12,7 @@ export type TopicProposal = {
   replicationFactor: number | null;
   /** Above `partitions` when `maxPartitionsPerTopic` caps the proposal. */
   requiredPartitions: number | null;
+  sizing: PartitionSizing;
 };
 
 export type SkipReason =
@@ -34,9 +38,13 @@ function hasProposal(currentValue: number | null, proposedValue: number | null):
 function planTopicProposal(
   topic: Topic,
   assumptions: AssumptionValues,
+  findSlowestGroup: SlowestGroupFinder,
 ): TopicProposal | SkipReason | null {
   const {maxPartitionsPerTopic, minReplication} = assumptions;
-  const requiredPartitions = calculateRequiredPartitions(topic.peakMBps, assumptions);
+  // Measuring groups is slow, and without a message rate they size nothing.
+  const slowestGroup = getPeakMessageRate(topic) === null ? null : findSlowestGroup(topic.id);
+  const sizing = sizePartitions(topic, slowestGroup, assumptions);
+  const requiredPartitions = sizing.requiredCount;
   const needsPartitions = requiredPartitions !== null && topic.partitions < requiredPartitions;
   const needsReplicas =
     topic.replicationFactor !== null && topic.replicationFactor < minReplication;
@@ -66,13 +74,14 @@ function planTopicProposal(
   if (partitions === null && replicationFactor === null) {
     return needsPartitions && isAtPartitionLimit ? 'partitionLimit' : 'existingProposal';
   }
-  return {topic, partitions, replicationFactor, requiredPartitions};
+  return {topic, partitions, replicationFactor, requiredPartitions, sizing};
 }
 
 /** Plans the required partition count and replication factor for each topic that is short. */
 export function planBulkProposal(
   topics: readonly Topic[],
   assumptions: AssumptionValues,
+  findSlowestGroup: SlowestGroupFinder = () => null,
 ): BulkProposal {
   const proposals: TopicProposal[] = [];
   const skippedCounts = {
@@ -83,7 +92,7 @@ export function planBulkProposal(
     needsData: 0,
   };
   for (const topic of topics) {
-    const result = planTopicProposal(topic, assumptions);
+    const result = planTopicProposal(topic, assumptions, findSlowestGroup);
     if (typeof result === 'string') {
       skippedCounts[result] += 1;
     } else if (result !== null) {

@@ -66,3 +66,9 @@ test.each([
     expect(calculateMovedKeyFraction(currentCount, proposedCount)).toBe(expectedFraction);
   },
 );
+
+test('a size limit caps the disk usage at one more segment for each partition', () => {
+  const topic = buildTopic({retentionBytes: 9e9, segmentBytes: 1e9});
+
+  expect(calculateDiskBytes(topic, 3, buildAssumptions())).toBe(240e9);
+});

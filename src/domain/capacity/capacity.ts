@@ -3,6 +3,8 @@ import {UNLIMITED_RETENTION} from '../schemas';
 import type {AssumptionValues, Topic} from '../schemas';
 import {ceilWithTolerance} from '../tolerance';
 
+const DEFAULT_SEGMENT_BYTES = 2 ** 30;
+
 const INTERNAL_TOPIC_NAMES = new Set([
   '__consumer_offsets',
   '__transaction_state',
@@ -16,8 +18,13 @@ export function isInternalTopic(topicName: string): boolean {
   return INTERNAL_TOPIC_NAMES.has(topicName);
 }
 
-export function hasPartitionDecrease(topic: Topic): boolean {
-  return topic.proposedPartitions !== null && topic.proposedPartitions < topic.partitions;
+/** A topic that is not created yet can still have any count. */
+export function hasPartitionDecrease({
+  partitions,
+  proposedPartitions,
+  isPendingCreation,
+}: Pick<Topic, 'partitions' | 'proposedPartitions' | 'isPendingCreation'>): boolean {
+  return !isPendingCreation && proposedPartitions !== null && proposedPartitions < partitions;
 }
 
 /** Returns the time limit on the topic's data, or null when it has none or it is unknown. */
@@ -68,18 +75,47 @@ export function calculateHeadroom(
   return capacityMBps / calculatePlannedPeakMBps(peakMBps, assumptions) - 1;
 }
 
+/** Kafka deletes whole segments, so a partition can exceed `retention.bytes` by one. */
+function calculateSizeLimitBytes({
+  retentionBytes,
+  segmentBytes,
+  partitions,
+  cleanupPolicy,
+}: Topic): number {
+  return retentionBytes === null ||
+    retentionBytes === UNLIMITED_RETENTION ||
+    cleanupPolicy === 'compact'
+    ? Infinity
+    : (retentionBytes + (segmentBytes ?? DEFAULT_SEGMENT_BYTES)) * partitions;
+}
+
 /** Returns the disk usage at sustained peak, an upper bound, or null when it is not defined. */
 export function calculateDiskBytes(
   topic: Topic,
   replicationFactor: number | null,
   assumptions: AssumptionValues,
 ): number | null {
-  const retentionSeconds = getRetentionSeconds(topic);
-  if (topic.peakMBps === null || retentionSeconds === null || replicationFactor === null) {
+  if (topic.peakMBps === null || replicationFactor === null) {
     return null;
   }
+  const retentionSeconds = getRetentionSeconds(topic);
   const bytesPerSecond = calculatePlannedPeakMBps(topic.peakMBps, assumptions) * BYTES_PER_MEGABYTE;
-  return bytesPerSecond * retentionSeconds * replicationFactor;
+  const replicaBytes = Math.min(
+    retentionSeconds === null ? Infinity : bytesPerSecond * retentionSeconds,
+    calculateSizeLimitBytes(topic),
+  );
+  return replicaBytes === Infinity ? null : replicaBytes * replicationFactor;
+}
+
+/** Returns `topic` with each proposed value in place of the current one. */
+export function applyProposedValues(topic: Topic): Topic {
+  return {
+    ...topic,
+    partitions: topic.proposedPartitions ?? topic.partitions,
+    replicationFactor: topic.proposedReplicationFactor ?? topic.replicationFactor,
+    retentionHours: topic.proposedRetentionHours ?? topic.retentionHours,
+    retentionBytes: topic.proposedRetentionBytes ?? topic.retentionBytes,
+  };
 }
 
 function calculateGreatestCommonDivisor(left: number, right: number): number {

@@ -7,6 +7,7 @@ import {findProposalOrigin, recordProposalOrigins} from '../decisions/proposalOr
 import {createTopic} from '../schemas';
 import type {AssumptionValues, Change, Decision, Topic} from '../schemas';
 import {planBulkProposal} from './bulkProposal';
+import {createSlowestGroupFinder} from './partitionSizing';
 
 export type RevisionAction = 'resize' | 'withdraw';
 
@@ -52,7 +53,9 @@ function planRevision(
   }
   const unproposedTopic = {...topic, proposedPartitions: null, proposedReplicationFactor: null};
   const [sizing] =
-    action === 'resize' ? planBulkProposal([unproposedTopic], assumptions).proposals : [];
+    action === 'resize'
+      ? planBulkProposal([unproposedTopic], assumptions, createSlowestGroupFinder(lookup)).proposals
+      : [];
   const isOwn = (change: Change): boolean => findProposalOrigin(change, lookup) !== undefined;
   const edits = changes
     .map(change => ({change, revisedValue: sizing?.[change.field] ?? null}))

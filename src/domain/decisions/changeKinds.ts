@@ -18,6 +18,7 @@ import {
   mayDeleteData,
 } from './changeDirection';
 import type {RetentionChange} from './changeDirection';
+import {CREATION_KIND} from './creationKind';
 import type {DecisionLookup} from './decisionLookup';
 import type {Entity, EntityRecords} from './entities';
 
@@ -97,6 +98,7 @@ function findRetentionBlocker(
 
 /** An entity's changes are listed in this order. */
 export const CHANGE_KINDS: {[Field in ChangeField]: ChangeKindOfField<Field>} = {
+  creation: CREATION_KIND,
   partitions: {
     entityType: 'topic',
     affectsGroups: change => !isDecrease(change),

@@ -38,7 +38,9 @@ function listProposals(entityType: ChangedEntityType, entity: Entity): Change[] 
       } as Change);
     }
   });
-  return changes;
+  // A topic that does not exist cannot be altered.
+  const creation = changes.find(change => change.field === 'creation');
+  return creation ? [creation] : changes;
 }
 
 /** Returns the changes to the entity's own fields. */

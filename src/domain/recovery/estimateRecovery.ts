@@ -11,9 +11,11 @@ import {
   isStalledLoad,
   listStalledLoads,
 } from './consumerLoad';
+import {applyDailyCurve, findFirstOverload, planDailyCurve} from './dailyCurve';
 import {calculateDrain, calculateNetRate, getDrainSeconds} from './drainFormula';
 import {keepsObservedAssignment, listObservedLoads} from './observedLoads';
 import {planTopicRuns} from './plannedRuns';
+import {hasLowerBoundRate} from './planRates';
 import {listChangedFields} from './recoveryPlan';
 import type {RecoveryPlan} from './recoveryPlan';
 import type {ConsumerLoad, DrainResult} from './recoveryTypes';
@@ -127,10 +129,16 @@ function findMinDrainSeconds(drain: DrainResult | null, range: LoadRange): numbe
 export function estimateRecovery(workload: Workload, plan: RecoveryPlan): RecoveryEstimate {
   const topics = planTopicRuns(workload, plan);
   const usesObservedAssignment = keepsObservedAssignment(workload, plan, topics);
-  const range = simulateLoads(workload, plan, topics, usesObservedAssignment);
+  const constantRange = simulateLoads(workload, plan, topics, usesObservedAssignment);
+  const dailyCurve = planDailyCurve(workload, plan);
+  const range = dailyCurve ? applyDailyCurve(constantRange, dailyCurve) : constantRange;
   const loads = range.slowestLoads;
   const drain = keepCertainDrain(combineDrains(loads), workload, plan);
-  const retention = assessRetention(workload, plan, workload.lag === null && workload.observation === null ? [] : loads);
+  const retention = assessRetention(
+    workload,
+    plan,
+    workload.lag === null && workload.observation === null ? [] : loads,
+  );
   const missingInputs = listMissingInputs(workload, plan, loads);
 
   const {consumerCount, perConsumerRate, produceRate} = plan;
@@ -147,7 +155,24 @@ export function estimateRecovery(workload: Workload, plan: RecoveryPlan): Recove
           workload.lag ?? 0,
           calculateNetRate(activeCount * perConsumerRate, produceRate ?? 0),
         );
-  const input = {workload, plan, loads, drain, retention, missingInputs, usesObservedAssignment};
+  const curve = loads.some(load => load.curve)
+    ? {
+        constantDrain: keepCertainDrain(combineDrains(constantRange.slowestLoads), workload, plan),
+        overloadSeconds: hasLowerBoundRate(undefined, workload, plan)
+          ? null
+          : findFirstOverload(loads),
+      }
+    : null;
+  const input = {
+    workload,
+    plan,
+    loads,
+    drain,
+    curve,
+    retention,
+    missingInputs,
+    usesObservedAssignment,
+  };
   return {
     workload,
     plan,
@@ -155,6 +180,7 @@ export function estimateRecovery(workload: Workload, plan: RecoveryPlan): Recove
       state: selectVerdictState(input),
       isPlan: listChangedFields(plan, workload.currentPlan).length > 0,
       drain,
+      curve,
       minDrainSeconds: findMinDrainSeconds(drain, range),
       isLowerBound: workload.topics.some(
         topic => topic.unknownLagCount + topic.unknownRateCount > 0,

@@ -1,12 +1,12 @@
+import {listCurveLags} from '../traffic/curveDrain';
 import {getNetRate} from './consumerLoad';
 import type {ConsumerLoad} from './recoveryTypes';
 
 /**
- * Returns the total lag at each multiple of `stepSeconds` from 0 to `stepCount`. Loads are summed
- * by their last step with lag, so the cost is loads + steps and not their product. The lag of a
- * consumer that keeps up, or whose rate is unknown, stays as it is.
+ * Loads are summed by their last step with lag, so the cost is loads + steps and not their product.
+ * The lag of a consumer that keeps up, or whose rate is unknown, stays as it is.
  */
-export function sampleTotalLag(
+function sampleConstantRateLag(
   loads: readonly ConsumerLoad[],
   stepSeconds: number,
   stepCount: number,
@@ -29,4 +29,26 @@ export function sampleTotalLag(
     samples.push(Math.max(0, initialLag - netRate * step * stepSeconds));
   }
   return samples.reverse();
+}
+
+/** Returns the total lag at each multiple of `stepSeconds` from 0 to `stepCount`. */
+export function sampleTotalLag(
+  loads: readonly ConsumerLoad[],
+  stepSeconds: number,
+  stepCount: number,
+): number[] {
+  const samples = sampleConstantRateLag(
+    loads.filter(load => load.curve === undefined),
+    stepSeconds,
+    stepCount,
+  );
+  const sampleTimes = samples.map((_, step) => step * stepSeconds);
+  for (const {curve, consumerCount} of loads) {
+    if (curve !== undefined) {
+      listCurveLags(curve.load, curve.clock, sampleTimes).forEach((lag, step) => {
+        samples[step] = (samples[step] ?? 0) + lag * consumerCount;
+      });
+    }
+  }
+  return samples;
 }

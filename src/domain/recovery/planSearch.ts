@@ -16,7 +16,11 @@ const MAX_RUN_VISIT_COUNT = 20_000;
 /** A sticky estimate samples up to this many times more assignments than another. */
 const STICKY_COST_FACTOR = 16;
 
+/** With a daily curve, the plan must also be in time if traffic does not fall. */
 export function drainsInTime(workload: Workload, plan: RecoveryPlan): boolean {
+  if (workload.dailyCurve !== null && !drainsInTime({...workload, dailyCurve: null}, plan)) {
+    return false;
+  }
   const {drain} = estimateRecovery(workload, plan).verdict;
   return drain !== null && !isOverTarget(drain, workload.targetSeconds);
 }

@@ -9,6 +9,8 @@ export type RecoveryPlan = {
   perConsumerRate: number | null;
   /** The total over all topics. */
   produceRate: number | null;
+  /** True when `produceRate` is a what-if, which is neither saved nor approved. */
+  isProduceRateExpected: boolean;
   assignor: Assignor;
   replacesSlowConsumers: boolean;
   /** Increased partition counts, by topic id. */
@@ -63,6 +65,7 @@ export function getProposedPlan({group, topics, currentPlan}: Workload): Recover
     consumerCount: group.proposedConsumers ?? currentPlan.consumerCount,
     perConsumerRate: group.proposedPerConsumerRate ?? currentPlan.perConsumerRate,
     produceRate: group.proposedProduceRate ?? currentPlan.produceRate,
+    isProduceRateExpected: false,
     assignor: group.proposedAssignor ?? currentPlan.assignor,
     replacesSlowConsumers: false,
     partitionCounts,

@@ -1,5 +1,7 @@
 import type {GroupMember, Topic} from '../schemas';
 import type {MemberMeasurement} from '../snapshots/measureMembers';
+import type {CurveLoad} from '../traffic/curveDrain';
+import type {DailyClock} from '../traffic/dailyClock';
 import type {RetentionLimits} from './retentionLimits';
 
 // Rates are messages per second; lags are messages.
@@ -64,4 +66,6 @@ export type ConsumerLoad = ConsumerShares & {
   keepsUp: boolean;
   /** The snapshots contradict `drain`, or cannot confirm it. */
   needsSnapshot: boolean;
+  /** Set when `drain` follows a daily curve instead of `produceRate`. */
+  curve?: {load: CurveLoad; clock: DailyClock};
 };

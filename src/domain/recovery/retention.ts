@@ -5,8 +5,16 @@ import {
 } from '../snapshots/thresholds';
 import {sumBy} from '../sumBy';
 import {exceedsLimit} from '../tolerance';
+import {EXPIRY_HORIZON_SECONDS, findCurveExpiry} from '../traffic/curveExpiry';
 import {countPartitions} from './assignors';
-import {calculateNetRate} from './drainFormula';
+import {
+  convertCurveExpiry,
+  createMeanLoad,
+  listCurvePartitions,
+  planDailyCurve,
+} from './dailyCurve';
+import type {DailyCurve} from './dailyCurve';
+import {calculateNetRate, getDrainSeconds} from './drainFormula';
 import type {RecoveryPlan} from './recoveryPlan';
 import type {ConsumerLoad, PartitionRun, PartitionShare, TopicWorkload} from './recoveryTypes';
 import type {Workload} from './workload';
@@ -42,7 +50,7 @@ export type RetentionOutlook = {
 };
 
 /** The limits of one partition. Infinity stands for none. */
-type PartitionLimits = {seconds: number; messageCount: number; lacksMessageSize: boolean};
+export type PartitionLimits = {seconds: number; messageCount: number; lacksMessageSize: boolean};
 
 /** Each backlogged partition of a consumer has read `readCount` at `seconds`, and goes on at `rate`. */
 type ServicePhase = {seconds: number; readCount: number; rate: number};
@@ -123,7 +131,7 @@ function findSizeDeadline(run: PartitionRun, phase: ServicePhase, maxLag: number
   return phase.seconds + calculateSecondsToLimit(getLagAt(run, phase), maxLag, lagGrowth);
 }
 
-function selectEarlier(left: Expiry | null, right: Expiry | null): Expiry | null {
+export function selectEarlierExpiry(left: Expiry | null, right: Expiry | null): Expiry | null {
   return left === null || (right !== null && right.deadlineSeconds < left.deadlineSeconds)
     ? right
     : left;
@@ -183,7 +191,7 @@ function findLoadExpiry(
       return netRate > 0 ? phase.seconds + getLagAt(run, phase) / netRate : Infinity;
     });
     for (const {run} of shares) {
-      expiry = selectEarlier(expiry, findRunExpiry(run, phase, getLimits(run)));
+      expiry = selectEarlierExpiry(expiry, findRunExpiry(run, phase, getLimits(run)));
     }
     const firstDrainTime = drainTimes.reduce((left, right) => Math.min(left, right));
     const phaseEnd = Math.max(firstDrainTime, seconds * MIN_PHASE_RATIO);
@@ -198,15 +206,50 @@ function findLoadExpiry(
   return null;
 }
 
-export function assessRetention(
+export function createLimitLookup(
   {topics}: Workload,
+  plan: RecoveryPlan,
+): (run: PartitionRun) => PartitionLimits {
+  const limitsByTopicName = new Map<string, PartitionLimits>();
+  topics.forEach(topic => limitsByTopicName.set(topic.topicName, getPartitionLimits(topic, plan)));
+  return run => limitsByTopicName.get(run.topicName) ?? NO_LIMITS;
+}
+
+/** Beyond the simulated days, a lag that never drains grows at the mean rates of a day. */
+function findCurveLoadExpiry(
+  load: ConsumerLoad,
+  curves: {planned: DailyCurve; past: DailyCurve},
+  getLimits: (run: PartitionRun) => PartitionLimits,
+): Expiry | null {
+  const consumeRate = load.consumeRate ?? 0;
+  const drainSeconds = load.drain === null ? Infinity : getDrainSeconds(load.drain);
+  const partitionSets = listCurvePartitions(load.shares, curves.planned, curves.past, getLimits);
+  const expiry = findCurveExpiry(
+    partitionSets,
+    {consumeRate, restartSeconds: 0, drainSeconds},
+    curves.planned.clock,
+  );
+  if (expiry !== null || drainSeconds !== Infinity) {
+    return convertCurveExpiry(expiry);
+  }
+  const laterExpiry = findLoadExpiry(createMeanLoad(load, curves.planned), consumeRate, getLimits);
+  return (
+    laterExpiry && {
+      ...laterExpiry,
+      deadlineSeconds: Math.max(laterExpiry.deadlineSeconds, EXPIRY_HORIZON_SECONDS),
+    }
+  );
+}
+
+export function assessRetention(
+  workload: Workload,
   plan: RecoveryPlan,
   loads: readonly ConsumerLoad[],
 ): RetentionOutlook {
-  const limitsByTopicName = new Map<string, PartitionLimits>();
-  topics.forEach(topic => limitsByTopicName.set(topic.topicName, getPartitionLimits(topic, plan)));
-  const getLimits = (run: PartitionRun): PartitionLimits =>
-    limitsByTopicName.get(run.topicName) ?? NO_LIMITS;
+  const getLimits = createLimitLookup(workload, plan);
+  const plannedCurve = planDailyCurve(workload, plan);
+  const curves = plannedCurve &&
+    workload.dailyCurve && {planned: plannedCurve, past: workload.dailyCurve};
   const outlook: RetentionOutlook = {
     expiry: null,
     oldPartition: null,
@@ -217,7 +260,7 @@ export function assessRetention(
 
   function addExpiry(expiry: Expiry | null): void {
     if (expiry !== null) {
-      outlook.expiry = selectEarlier(outlook.expiry, expiry);
+      outlook.expiry = selectEarlierExpiry(outlook.expiry, expiry);
       outlook.endangeredTopicNames.push(expiry.topicName);
     }
   }
@@ -251,7 +294,9 @@ export function assessRetention(
         outlook.unsizedTopicName ??= run.topicName;
       }
     }
-    if (!load.keepsUp && load.consumeRate !== null) {
+    if (curves && load.curve) {
+      addExpiry(findCurveLoadExpiry(load, curves, getLimits));
+    } else if (!load.keepsUp && load.consumeRate !== null) {
       addExpiry(findLoadExpiry(load, load.consumeRate, getLimits));
     }
   }

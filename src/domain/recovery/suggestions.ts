@@ -151,7 +151,10 @@ export function* suggestRecoveryPlans(
   }
   if (needsCapacity && consumerCount !== 0 && produceRate) {
     const rate = yield* findHighestProduceRate(workload, plan, produceRate);
-    plansByField.set('produceRate', rate === null ? null : {...plan, produceRate: rate});
+    plansByField.set(
+      'produceRate',
+      rate === null ? null : {...plan, produceRate: rate, isProduceRateExpected: false},
+    );
   }
   plansByField.set('retentionLimits', yield* raiseRetention(estimate));
   const canScale = plansByField.get('consumerCount') ?? plansByField.get('assignor');

@@ -1,6 +1,7 @@
 import type {GroupMember, Stall} from '../schemas';
 import {sumBy} from '../sumBy';
 import {isStalledLoad} from './consumerLoad';
+import type {CurveOutlook} from './dailyCurve';
 import {isOverTarget} from './drainFormula';
 import type {RecoveryPlan} from './recoveryPlan';
 import type {ConsumerLoad, DrainResult} from './recoveryTypes';
@@ -27,6 +28,8 @@ export type VerdictState =
   | {kind: 'unknownDeadline'; topicName: string}
   | {kind: 'unreadTopics'; topicNames: string[]}
   | {kind: 'unlinkedTopics'; topicNames: string[]}
+  | {kind: 'dependsOnCurve'}
+  | {kind: 'fallsBehindAgain'; overloadSeconds: number}
   | {kind: 'keepingUp'}
   | {kind: 'meetsTarget'};
 
@@ -36,6 +39,8 @@ export type VerdictFigures = {
   isPlan: boolean;
   /** The upper end of a range. Null when it is unknown, or when nothing needs to be read. */
   drain: DrainResult | null;
+  /** Null unless `drain` follows a daily curve. */
+  curve: CurveOutlook | null;
   /** The lower end, where the assignment is not determined. Otherwise null. */
   minDrainSeconds: number | null;
   /** True when a partition's lag or produce rate is unknown, so that `drain` is a minimum. */
@@ -54,6 +59,7 @@ export type VerdictInput = {
   plan: RecoveryPlan;
   loads: readonly ConsumerLoad[];
   drain: DrainResult | null;
+  curve: CurveOutlook | null;
   retention: RetentionOutlook;
   missingInputs: readonly EstimateInput[];
   usesObservedAssignment: boolean;
@@ -147,6 +153,18 @@ function findCautionState({workload, retention}: VerdictInput): VerdictState | n
     : {kind: 'unlinkedTopics', topicNames: unlinkedTopics.map(topic => topic.topicName)};
 }
 
+/** A daily curve is a forecast. It can rule out green, but never earns it. */
+function findCurveState({workload, curve}: VerdictInput): VerdictState | null {
+  if (curve === null) {
+    return null;
+  }
+  if (isOverTarget(curve.constantDrain, workload.targetSeconds)) {
+    return {kind: 'dependsOnCurve'};
+  }
+  const {overloadSeconds} = curve;
+  return overloadSeconds === null ? null : {kind: 'fallsBehindAgain', overloadSeconds};
+}
+
 export function selectVerdictState(input: VerdictInput): VerdictState {
   if (input.plan.consumerCount === 0) {
     return {kind: 'noConsumers'};
@@ -156,6 +174,7 @@ export function selectVerdictState(input: VerdictInput): VerdictState {
     findStallState(input) ??
     findDrainState(input) ??
     findUnknownState(input) ??
-    findCautionState(input) ?? {kind: hasBacklog ? 'meetsTarget' : 'keepingUp'}
+    findCautionState(input) ??
+    findCurveState(input) ?? {kind: hasBacklog ? 'meetsTarget' : 'keepingUp'}
   );
 }

@@ -12,6 +12,8 @@ import {findLinkedTopic, getGroupProduceRate} from '../workspace/subscriptions';
 import type {EntityLookup} from '../workspace/workspaceData';
 import {listConsumerPools} from './consumerPools';
 import type {ConsumerPool} from './consumerPools';
+import {createDailyCurve} from './dailyCurve';
+import type {DailyCurve} from './dailyCurve';
 import {NO_TOPIC_CHANGES} from './recoveryPlan';
 import type {RecoveryPlan} from './recoveryPlan';
 import type {TopicWorkload} from './recoveryTypes';
@@ -45,6 +47,8 @@ export type Workload = {
   /** The time of the lag, at which all durations start. Null for a typed lag. */
   startedAt: string | null;
   targetSeconds: number;
+  /** Null when the produce rates are taken as constant. */
+  dailyCurve: DailyCurve | null;
 };
 
 function observeGroup(group: ConsumerGroup): Observation | null {
@@ -142,6 +146,8 @@ export function createWorkload(
     ),
   );
   const groupRate = selectGroupRate(group, observation);
+  const startedAt =
+    observation && !observation.isLagEdited ? observation.snapshot.capturedAt : null;
   return {
     group,
     topics,
@@ -152,13 +158,18 @@ export function createWorkload(
       consumerCount: group.consumers,
       perConsumerRate: groupRate && groupRate.rate,
       produceRate: getGroupProduceRate(group) ?? sumTopics(topics, 'produceRate'),
+      isProduceRateExpected: false,
       assignor: group.assignor,
       replacesSlowConsumers: false,
       partitionCounts: NO_TOPIC_CHANGES,
       retentionLimits: NO_TOPIC_CHANGES,
     },
     isRateLowerBound: groupRate?.isLowerBound ?? false,
-    startedAt: observation && !observation.isLagEdited ? observation.snapshot.capturedAt : null,
+    startedAt,
+    dailyCurve:
+      startedAt !== null && group.followsDailyCurve
+        ? createDailyCurve(topics, Date.parse(startedAt))
+        : null,
     targetSeconds: recoveryTargetMinutes * 60,
   };
 }

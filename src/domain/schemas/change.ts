@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {idSchema} from './fields';
 import {assignorSchema} from './group';
+import {topicSchema} from './topic';
 
 export const changedEntityTypeSchema = z.enum(['topic', 'group', 'cluster']);
 export type ChangedEntityType = z.infer<typeof changedEntityTypeSchema>;
@@ -11,6 +12,17 @@ const topicValueSchema = z.object({
   proposedValue: z.number(),
 });
 export type TopicValue = z.infer<typeof topicValueSchema>;
+
+/** What a topic is created with. A null setting takes the cluster's default. */
+const topicSettingsSchema = z.object({
+  partitions: topicSchema.shape.partitions,
+  replicationFactor: topicSchema.shape.replicationFactor,
+  retentionHours: topicSchema.shape.retentionHours,
+  retentionBytes: topicSchema.shape.retentionBytes.unwrap(),
+  cleanupPolicy: topicSchema.shape.cleanupPolicy,
+  minInSyncReplicas: topicSchema.shape.minInSyncReplicas,
+});
+export type TopicSettings = z.infer<typeof topicSettingsSchema>;
 
 const SUBJECT_SHAPE = {
   entityType: changedEntityTypeSchema,
@@ -47,6 +59,7 @@ function createChangeSchema<Field extends string, Value extends z.ZodType>(
  */
 export const changeSchema = z.discriminatedUnion('field', [
   createChangeSchema('brokerCount', z.number()),
+  createChangeSchema('creation', topicSettingsSchema),
   createChangeSchema('partitions', z.number()),
   createChangeSchema('replicationFactor', z.number()),
   createChangeSchema('retentionHours', z.number()),

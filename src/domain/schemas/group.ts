@@ -60,6 +60,8 @@ export const groupSchema = z.object({
   proposedProduceRate: createRateSchema('Proposed produce rate').nullable(),
   assignor: assignorSchema,
   proposedAssignor: assignorSchema.nullable(),
+  /** False keeps the measured produce rate constant, although a topic has a daily curve. */
+  followsDailyCurve: z.boolean().default(true),
   /** The members that were slow when they were last measured, with that rate. */
   slowMembers: z.array(z.object({id: z.string(), rate: createRateSchema('Rate per consumer')})),
   owner: ownerSchema,
@@ -76,6 +78,7 @@ export const groupRowSchema = z.object({
     subscriptions: true,
     consumersPerInstance: true,
     proposedAssignor: true,
+    followsDailyCurve: true,
     slowMembers: true,
   }).shape,
   ...subscriptionSchema.omit({topicId: true, snapshots: true, isRetired: true}).shape,
@@ -116,6 +119,7 @@ export function createGroup(
     proposedProduceRate: fields.proposedProduceRate ?? null,
     assignor: fields.assignor ?? 'range',
     proposedAssignor: fields.proposedAssignor ?? null,
+    followsDailyCurve: fields.followsDailyCurve ?? true,
     slowMembers: fields.slowMembers ?? [],
     owner: fields.owner ?? '',
     notes: fields.notes ?? '',

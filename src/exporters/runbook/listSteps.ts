@@ -6,6 +6,7 @@ import type {ChangeField, ConsumerGroup, Decision, Topic} from '../../domain/sch
 import {buildParagraph} from './blocks';
 import {createBrokerCountSteps} from './brokerCountStep';
 import {createAssignorStep, createConsumerRateStep, createScalingStep} from './consumerSteps';
+import {createCreationStep} from './creationStep';
 import {createPartitionStep} from './partitionStep';
 import {createProducerSteps} from './producerStep';
 import {createReplicationStep} from './replicationStep';
@@ -50,6 +51,7 @@ const STEP_BUILDERS: {[Field in ChangeField]: StepBuilder<Field>} = {
   retentionBytes: createTopicStepBuilder<'retentionBytes'>(createRetentionStep),
   produceRate: createProducerSteps,
   brokerCount: createBrokerCountSteps,
+  creation: createTopicStepBuilder(createCreationStep),
   partitions: createTopicStepBuilder(createPartitionStep),
   assignor: createGroupStepBuilder(createAssignorStep),
   consumers: createGroupStepBuilder(createScalingStep),

@@ -1,5 +1,6 @@
 import {planBulkProposal} from '../../domain/capacity/bulkProposal';
 import type {BulkProposal} from '../../domain/capacity/bulkProposal';
+import {createSlowestGroupFinder} from '../../domain/capacity/partitionSizing';
 import {planProposalRevisions} from '../../domain/capacity/proposalRevisions';
 import type {ProposalRevision, RevisionAction} from '../../domain/capacity/proposalRevisions';
 import {findAdoptingDecision} from '../../domain/decisions/decisionScope';
@@ -45,7 +46,11 @@ export function planBulkActions(queries: WorkspaceQueries): BulkPlan {
     .slice()
     .sort(compareByName)
     .map(finding => finding.topic);
-  const {proposals, skippedCounts} = planBulkProposal(topics, assumptions);
+  const {proposals, skippedCounts} = planBulkProposal(
+    topics,
+    assumptions,
+    createSlowestGroupFinder(queries),
+  );
   const proposalItems = proposals.map((proposal): BulkItem => {
     const decision = findAdoptingDecision(proposal.topic.id, queries);
     return {

@@ -9,6 +9,7 @@ import {
   formatOptionalNumber,
   formatPercent,
 } from '../../presentation/formatting';
+import {describeDecidingSide} from '../../presentation/traffic/sizingText';
 import type {BulkAction, BulkItem} from './bulkItems';
 
 type BulkActionText = {
@@ -76,13 +77,17 @@ export function describeTopicProposal({
   partitions,
   replicationFactor,
   requiredPartitions,
+  sizing,
 }: TopicProposal): string {
   const lines: string[] = [];
   if (partitions !== null) {
     const movedKeyText = formatPercent(calculateMovedKeyFraction(topic.partitions, partitions));
     lines.push(
-      `Partitions ${formatNumber(topic.partitions)} → ${formatNumber(partitions)} · moves ${movedKeyText} of keys`,
+      `Partitions ${formatNumber(topic.partitions)} → ${formatNumber(partitions)}${topic.isPendingCreation ? '' : ` · moves ${movedKeyText} of keys`}`,
     );
+    if (sizing.consumerSizing !== null) {
+      lines.push(describeDecidingSide(sizing, sizing.consumerSizing));
+    }
     if (requiredPartitions !== null && requiredPartitions > partitions) {
       lines.push(`Needs ${formatNumber(requiredPartitions)}, above the partition limit`);
     }

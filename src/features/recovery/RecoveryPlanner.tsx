@@ -27,6 +27,7 @@ import {PlanActions} from './PlanActions';
 import {RecoveryHeader} from './RecoveryHeader';
 import {ResultCard} from './result/ResultCard';
 import {ResultChart} from './result/ResultChart';
+import {TrafficCard} from './TrafficCard';
 import {usePinnedLayout} from './usePinnedLayout';
 import type {PlanDrafts} from './usePlanDrafts';
 import {useRecoverySession} from './useRecoverySession';
@@ -141,6 +142,7 @@ export function RecoveryPlanner({
           {!layout.isChartPinned && (
             <ResultChart session={session} width={layout.cardWidth} isStandalone />
           )}
+          <TrafficCard session={session} />
           <Text variant="caption" color="muted" align="center">
             {describeEstimateBasis(session.estimate)} {SHORT_DISCLAIMER}
           </Text>

@@ -17,12 +17,17 @@ export type PlanDrafts = {
 };
 
 function extractEdits(plan: RecoveryPlan, savedPlan: RecoveryPlan): PlanEdits {
-  return Object.fromEntries(listChangedFields(plan, savedPlan).map(field => [field, plan[field]]));
+  const fields = listChangedFields(plan, savedPlan);
+  const isProduceRateExpected = plan.isProduceRateExpected && fields.includes('produceRate');
+  return {...Object.fromEntries(fields.map(field => [field, plan[field]])), isProduceRateExpected};
 }
 
-/** Replacing a consumer changes no setting, so there is nothing to save for it. */
+/** A replaced consumer and an expected rate change no setting, so they have nothing to save. */
 export function hasUnsavedEdits(plan: RecoveryPlan, savedPlan: RecoveryPlan): boolean {
-  return listChangedFields(plan, savedPlan).some(field => field !== 'replacesSlowConsumers');
+  return listChangedFields(plan, savedPlan).some(
+    field =>
+      field !== 'replacesSlowConsumers' && !(field === 'produceRate' && plan.isProduceRateExpected),
+  );
 }
 
 /** Keeps the unsaved plan of every group, and asks before closing the workspace discards one. */

@@ -3,7 +3,6 @@ import {estimateRecovery} from '../../domain/recovery/estimateRecovery';
 import type {RecoveryEstimate} from '../../domain/recovery/estimateRecovery';
 import {getProposedPlan, listChangedFields} from '../../domain/recovery/recoveryPlan';
 import type {RecoveryPlan} from '../../domain/recovery/recoveryPlan';
-import {createWorkload} from '../../domain/recovery/workload';
 import type {Workload} from '../../domain/recovery/workload';
 import type {ConsumerGroup} from '../../domain/schemas';
 import type {WorkspaceQueries} from '../../store/types';
@@ -12,6 +11,7 @@ import {createDragPreview} from './dragPreview';
 import type {DragPreview} from './dragPreview';
 import {hasUnsavedEdits} from './usePlanDrafts';
 import type {PlanDrafts} from './usePlanDrafts';
+import {useWorkload} from './useWorkload';
 
 /** What the result card and every segment share for the selected group. */
 export type RecoverySession = {
@@ -21,6 +21,8 @@ export type RecoverySession = {
   /** Of the stored proposal with the unsaved edits. It is `currentEstimate` without either. */
   estimate: RecoveryEstimate;
   isUnsaved: boolean;
+  /** Null when none of the group's topics has a daily curve. */
+  setFollowsCurve: ((followsCurve: boolean) => void) | null;
   dragPreview: DragPreview;
   changePlan: (changes: Partial<RecoveryPlan>) => void;
   /** Shows `changes` in the result without storing them. Null ends that. */
@@ -33,10 +35,7 @@ export function useRecoverySession(
   drafts: PlanDrafts,
 ): RecoverySession {
   const [dragPreview] = useState(createDragPreview);
-  const workload = useMemo(
-    () => createWorkload(group, queries, queries.getAssumptions()),
-    [group, queries],
-  );
+  const {workload, setFollowsCurve} = useWorkload(group, queries);
   const currentEstimate = useMemo(
     () => estimateRecovery(workload, workload.currentPlan),
     [workload],
@@ -63,6 +62,7 @@ export function useRecoverySession(
     currentEstimate,
     estimate,
     isUnsaved,
+    setFollowsCurve,
     dragPreview,
     changePlan,
     previewPlan,

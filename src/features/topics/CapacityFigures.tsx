@@ -1,5 +1,9 @@
 import type {ReactNode} from 'react';
-import {calculateDiskBytes, calculateHeadroom} from '../../domain/capacity/capacity';
+import {
+  applyProposedValues,
+  calculateDiskBytes,
+  calculateHeadroom,
+} from '../../domain/capacity/capacity';
 import type {Assumptions, Topic} from '../../domain/schemas';
 import {formatBytes, formatPercent, UNKNOWN_VALUE_TEXT} from '../../presentation/formatting';
 import {DerivedValueRow} from '../../ui/forms/DerivedValueRow';
@@ -17,8 +21,8 @@ export function CapacityFigures({
     return headroom === null ? UNKNOWN_VALUE_TEXT : formatPercent(headroom);
   }
 
-  function formatDisk(replicationFactor: number | null): string {
-    const byteCount = calculateDiskBytes(topic, replicationFactor, assumptions);
+  function formatDisk(scenario: Topic): string {
+    const byteCount = calculateDiskBytes(scenario, scenario.replicationFactor, assumptions);
     return byteCount === null ? UNKNOWN_VALUE_TEXT : formatBytes(byteCount);
   }
 
@@ -32,8 +36,8 @@ export function CapacityFigures({
         />
         <DerivedValueRow
           label="Disk at peak"
-          currentText={formatDisk(topic.replicationFactor)}
-          proposedText={formatDisk(topic.proposedReplicationFactor ?? topic.replicationFactor)}
+          currentText={formatDisk(topic)}
+          proposedText={formatDisk(applyProposedValues(topic))}
         />
       </CardList>
     )

@@ -5,14 +5,23 @@ import {
   hasPartitionDecrease,
   isInternalTopic,
 } from '../../domain/capacity/capacity';
-import type {Topic} from '../../domain/schemas';
+import type {ConsumerGroup, Topic} from '../../domain/schemas';
+import {truncateText} from '../../domain/text';
+import {isKafkaStreamsGroup} from '../../domain/workspace/subscriptions';
 import {formatPercent} from '../../presentation/formatting';
 import {PLATE_IDS} from '../../presentation/plateIds';
+import {STREAMS_PARTITION_WARNING} from '../../presentation/recovery/planText';
 import {PlateBanner} from '../../ui/layout/Banner';
 
-export function PartitionChangeBanner({topic}: {topic: Topic}): ReactNode {
+export function PartitionChangeBanner({
+  topic,
+  groups,
+}: {
+  topic: Topic;
+  groups: readonly ConsumerGroup[];
+}): ReactNode {
   const {name, partitions, proposedPartitions} = topic;
-  if (proposedPartitions === null || proposedPartitions === partitions) {
+  if (proposedPartitions === null || proposedPartitions === partitions || topic.isPendingCreation) {
     return null;
   }
   if (hasPartitionDecrease(topic)) {
@@ -31,6 +40,17 @@ export function PartitionChangeBanner({topic}: {topic: Topic}): ReactNode {
         tone="critical"
         title="Left out of the change plan"
         message="Never add partitions to Kafka's internal topics."
+        plateId={PLATE_IDS.addingPartitions}
+      />
+    );
+  }
+  const streamsGroup = groups.find(isKafkaStreamsGroup);
+  if (streamsGroup !== undefined) {
+    return (
+      <PlateBanner
+        tone="critical"
+        title={`Kafka Streams reads this topic: ${truncateText(streamsGroup.groupId, 60)}`}
+        message={STREAMS_PARTITION_WARNING}
         plateId={PLATE_IDS.addingPartitions}
       />
     );

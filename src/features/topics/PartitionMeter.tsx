@@ -1,17 +1,10 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {
-  calculatePlannedPeakMBps,
-  calculateRequiredPartitions,
-  isInternalTopic,
-} from '../../domain/capacity/capacity';
+import {isInternalTopic} from '../../domain/capacity/capacity';
+import type {PartitionSizing} from '../../domain/capacity/partitionSizing';
 import type {Assumptions, Topic} from '../../domain/schemas';
-import {
-  formatCount,
-  formatNumber,
-  formatOptionalNumber,
-  formatPercent,
-} from '../../presentation/formatting';
+import {formatCount, formatOptionalNumber} from '../../presentation/formatting';
+import {formatProducerFormula} from '../../presentation/traffic/sizingText';
 import {LinkButton} from '../../ui/controls/Button';
 import {Text} from '../../ui/controls/Text';
 import {Column, Row} from '../../ui/layout/flex';
@@ -37,31 +30,43 @@ function listCells(
   ].filter(cell => cell.size > 0);
 }
 
-function describeFormula(peakMBps: number | null, assumptions: Assumptions): string {
-  if (peakMBps === null) {
-    return 'Needs the peak throughput';
+function describeFormula({topic, sizing, assumptions}: PartitionMeterProps): string {
+  if ((sizing.requiredCount ?? 0) > assumptions.maxPartitionsPerTopic) {
+    return `Above the limit of ${formatCount(assumptions.maxPartitionsPerTopic, 'partition')}`;
   }
-  const {perPartitionMBps, targetUtilization, growthPercent} = assumptions;
-  const peakText = `${formatNumber(calculatePlannedPeakMBps(peakMBps, assumptions))} MB/s`;
-  const growthText = growthPercent > 0 ? ' with growth' : '';
-  return `${peakText}${growthText} ÷ (${formatNumber(perPartitionMBps)} MB/s × ${formatPercent(targetUtilization)})`;
+  if (sizing.isDecidedByConsumers) {
+    return `For consumers. Producers need ${formatOptionalNumber(sizing.producerPartitionCount)}.`;
+  }
+  return topic.peakMBps === null
+    ? 'Needs the peak throughput'
+    : formatProducerFormula(topic.peakMBps, assumptions);
 }
 
 type PartitionMeterProps = {
+  /** A new topic without a count has 0 partitions. */
   topic: Topic;
+  sizing: PartitionSizing;
   assumptions: Assumptions;
-  onPropose: (partitionCount: number) => void;
+  onFillCount: (fieldName: 'partitions' | 'proposedPartitions', partitionCount: number) => void;
 };
 
 /** The required partition count, its formula, and how many exist. Its height is constant. */
-export function PartitionMeter({topic, assumptions, onPropose}: PartitionMeterProps): ReactNode {
+export function PartitionMeter(props: PartitionMeterProps): ReactNode {
   const styles = useStyles();
-  const requiredCount = calculateRequiredPartitions(topic.peakMBps, assumptions);
+  const {
+    topic,
+    sizing: {requiredCount},
+    assumptions,
+    onFillCount,
+  } = props;
   const requiredText = formatOptionalNumber(requiredCount);
-  const canPropose =
-    requiredCount !== null &&
-    requiredCount > Math.max(topic.partitions, topic.proposedPartitions ?? 0) &&
+  const allowedCount = Math.min(requiredCount ?? 0, assumptions.maxPartitionsPerTopic);
+  const canFillCount =
+    allowedCount > Math.max(topic.partitions, topic.proposedPartitions ?? 0) &&
     !isInternalTopic(topic.name);
+  const isFirstCount =
+    topic.partitions === 0 || (topic.isPendingCreation && topic.proposedPartitions === null);
+  const verb = isFirstCount ? 'Use' : 'Propose';
 
   return (
     <Column style={styles.meter}>
@@ -69,11 +74,13 @@ export function PartitionMeter({topic, assumptions, onPropose}: PartitionMeterPr
         <Text variant="secondaryStrong" numberOfLines={1} adjustsFontSizeToFit isCompact isFlexible>
           {`Required partitions: ${requiredText}`}
         </Text>
-        {canPropose && (
+        {canFillCount && (
           <LinkButton
-            label="Propose"
-            accessibilityLabel={`Propose ${requiredText} partitions`}
-            onPress={() => onPropose(requiredCount)}
+            label={verb}
+            accessibilityLabel={`${verb} ${formatCount(allowedCount, 'partition')}`}
+            onPress={() =>
+              onFillCount(isFirstCount ? 'partitions' : 'proposedPartitions', allowedCount)
+            }
           />
         )}
       </Row>
@@ -88,7 +95,7 @@ export function PartitionMeter({topic, assumptions, onPropose}: PartitionMeterPr
         ))}
       </View>
       <Text variant="caption" color="muted" numberOfLines={1} adjustsFontSizeToFit isCompact>
-        {describeFormula(topic.peakMBps, assumptions)}
+        {describeFormula(props)}
       </Text>
     </Column>
   );

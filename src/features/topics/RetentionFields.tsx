@@ -1,64 +1,96 @@
 import type {ReactNode} from 'react';
-import {useController, useFormContext} from 'react-hook-form';
-import {StyleSheet, View} from 'react-native';
-import {SegmentedControl} from '../../ui/controls/SegmentedControl';
-import {Text} from '../../ui/controls/Text';
-import {NumberFieldRow} from '../../ui/forms/NumberFieldRow';
-import {ROW_PADDING} from '../../ui/forms/ValueColumns';
-import {Row} from '../../ui/layout/flex';
-import {SPACING} from '../../ui/theme';
+import {useController} from 'react-hook-form';
+import {UNLIMITED_RETENTION} from '../../domain/schemas';
+import type {Cluster, Topic} from '../../domain/schemas';
+import {getMeanByteRate, getPeakByteRate} from '../../domain/traffic/topicRates';
+import {formatDuration, formatRetention} from '../../presentation/formatting';
+import {ProposalSection} from '../../ui/forms/ProposalSection';
+import {SelectRow} from '../../ui/forms/SelectRow';
+import {CardList} from '../../ui/layout/Card';
+import {LimitFieldRow} from './LimitFieldRow';
+import {RETENTION_UNITS, SIZE_LIMIT_UNITS} from './scaledField';
 import type {TopicFormValues} from './topicForm';
 
-const RETENTION_MODES = [
-  {value: 'limited', label: 'Time limit'},
-  {value: 'unlimited', label: 'Unlimited'},
-  {value: 'compacted', label: 'Compact'},
-] as const;
+const CLEANUP_POLICIES: {label: string; description: string; value: Topic['cleanupPolicy']}[] = [
+  {value: null, label: 'Not set', description: 'Planned as delete, which is Kafka’s default'},
+  {value: 'delete', label: 'delete', description: 'Removes data past the limits'},
+  {value: 'compact', label: 'compact', description: 'Keeps the latest value of each key for good'},
+  {
+    value: 'compact,delete',
+    label: 'compact,delete',
+    description: 'Compacts, and removes data past the limits',
+  },
+];
 
-export function RetentionFields(): ReactNode {
-  const {getFieldState, resetField} = useFormContext<TopicFormValues>();
-  const {field} = useController<TopicFormValues, 'retentionMode'>({name: 'retentionMode'});
-  const isLimited = field.value === 'limited';
-
-  function selectMode(mode: TopicFormValues['retentionMode']): void {
-    // An error in the hidden hours input would block Save with no visible cause.
-    if (getFieldState('retentionHours').invalid) {
-      resetField('retentionHours');
-    }
-    field.onChange(mode);
+function describeTimeLimit(
+  {cleanupPolicy, retentionHours}: Topic,
+  cluster: Cluster | undefined,
+): string | undefined {
+  if (cleanupPolicy === 'compact') {
+    return 'A topic that only compacts ignores both limits.';
   }
-
-  return (
-    <>
-      {isLimited ? (
-        <NumberFieldRow
-          name="retentionHours"
-          label="Retention"
-          kind="decimal"
-          unit="hours"
-          placeholder="Unknown"
-        />
-      ) : (
-        <Row justify="space-between" gap="sm" style={styles.summary}>
-          <Text>Retention</Text>
-          <Text color="muted">
-            {field.value === 'unlimited' ? 'Never deleted' : 'Latest value per key'}
-          </Text>
-        </Row>
-      )}
-      <View style={styles.modes}>
-        <SegmentedControl
-          label="Retention mode"
-          options={RETENTION_MODES}
-          value={field.value}
-          onChange={selectMode}
-        />
-      </View>
-    </>
-  );
+  const defaultHours = cluster?.defaultRetentionHours ?? null;
+  return retentionHours === null && defaultHours !== null
+    ? `The cluster’s default applies: ${formatRetention(defaultHours)}.`
+    : undefined;
 }
 
-const styles = StyleSheet.create({
-  summary: {minHeight: 62, paddingHorizontal: ROW_PADDING},
-  modes: {paddingHorizontal: ROW_PADDING, paddingBottom: SPACING.md},
-});
+function describeSizeLimit(topic: Topic): string {
+  const {retentionBytes, partitions, cleanupPolicy} = topic;
+  const meanRate = getMeanByteRate(topic);
+  const byteRate = meanRate ?? getPeakByteRate(topic);
+  const settingText = 'retention.bytes limits each partition.';
+  if (
+    !retentionBytes ||
+    retentionBytes === UNLIMITED_RETENTION ||
+    !byteRate ||
+    !partitions ||
+    cleanupPolicy === 'compact'
+  ) {
+    return settingText;
+  }
+  const durationText = formatDuration((retentionBytes * partitions) / byteRate);
+  return `${settingText} It holds ${durationText} at the ${meanRate === null ? 'peak' : 'mean'} rate.`;
+}
+
+type RetentionFieldsProps = {
+  topic: Topic;
+  storedTopic: Topic | undefined;
+  cluster: Cluster | undefined;
+};
+
+export function RetentionFields({topic, storedTopic, cluster}: RetentionFieldsProps): ReactNode {
+  const {field} = useController<TopicFormValues, 'cleanupPolicy'>({name: 'cleanupPolicy'});
+  return (
+    <ProposalSection title="Storage">
+      <CardList>
+        <LimitFieldRow
+          label="Retention"
+          name="timeLimit"
+          proposedName="proposedTimeLimit"
+          unitName="timeUnitSize"
+          units={RETENTION_UNITS}
+          storedValue={storedTopic?.retentionHours}
+          storedProposedValue={storedTopic?.proposedRetentionHours}
+          hint={describeTimeLimit(topic, cluster)}
+        />
+        <LimitFieldRow
+          label="Size limit"
+          name="sizeLimit"
+          proposedName="proposedSizeLimit"
+          unitName="sizeUnitSize"
+          units={SIZE_LIMIT_UNITS}
+          storedValue={storedTopic?.retentionBytes}
+          storedProposedValue={storedTopic?.proposedRetentionBytes}
+          hint={describeSizeLimit(topic)}
+        />
+        <SelectRow
+          label="Cleanup policy"
+          options={CLEANUP_POLICIES}
+          value={field.value}
+          onChange={field.onChange}
+        />
+      </CardList>
+    </ProposalSection>
+  );
+}

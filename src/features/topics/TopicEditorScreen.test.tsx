@@ -74,7 +74,7 @@ describe('saving', () => {
   test('stores unlimited retention as -1', async () => {
     const services = await openEditor();
 
-    await pressByRole('radio', 'Unlimited');
+    await pressByRole('checkbox', 'Unlimited retention');
     await saveForm();
 
     expect((await readStoredWorkspace(services)).topics[0].retentionHours).toBe(-1);
@@ -155,6 +155,39 @@ test('"Propose" fills in the required partition count', async () => {
   await pressButton('Propose 8 partitions');
 
   expect(screen.getByLabelText('Proposed partitions')).toHaveDisplayValue('8');
+});
+
+test('"Propose" stops at the partition limit, and says why', async () => {
+  await openEditor({topics: [buildTopic({peakMBps: 10_000})]});
+
+  await pressButton('Propose 1,000 partitions');
+
+  expect(screen.getByText(/^Needs 1,429.partitions, above the limit of 1,000/)).toBeOnTheScreen();
+});
+
+test('a new topic without partitions gets its count from a peak in messages', async () => {
+  await renderWorkspace();
+  await pressButton('Add topic');
+  await pressByRole('radio', 'Peak in messages');
+  await enterText('Peak messages', '40000');
+  await enterText('Message size', '1200');
+
+  await pressButton('Use 7 partitions');
+
+  expect(screen.getByLabelText('Partitions')).toHaveDisplayValue('7');
+});
+
+test('another retention unit converts the stored value and keeps the typed one', async () => {
+  const services = await openEditor();
+  await enterText('Proposed retention', '3');
+  await pressButton('Retention unit: hours');
+  await pressByRole('radio', 'days');
+
+  await saveForm();
+
+  expect((await readStoredWorkspace(services)).topics).toMatchObject([
+    {retentionHours: 168, proposedRetentionHours: 72},
+  ]);
 });
 
 describe('leaving with unsaved changes', () => {

@@ -3,6 +3,7 @@ import {useMemo} from 'react';
 import type {ReactNode} from 'react';
 import {useForm} from 'react-hook-form';
 import type {ScreenProps} from '../../app/routes';
+import {hasPartitionDecrease} from '../../domain/capacity/capacity';
 import {formatCount} from '../../presentation/formatting';
 import {RecordEditor} from '../../records/RecordEditor';
 import type {DeleteOption} from '../../records/RecordEditor';
@@ -12,7 +13,7 @@ import type {Commit} from '../../store/types';
 import {useLastDefinedValue} from '../../ui/hooks/useLastDefinedValue';
 import {showErrorToast, showSuccessToast} from '../../ui/overlays/toast';
 import {TopicFields} from './TopicFields';
-import {createTopicFormSchema, createTopicFormValues, resolveRetention} from './topicForm';
+import {createTopicFormSchema, createTopicFormValues, resolveTopicFields} from './topicForm';
 import type {TopicFormOutput} from './topicForm';
 
 export function TopicEditorScreen({route}: ScreenProps<'TopicEditor'>): ReactNode {
@@ -32,14 +33,9 @@ export function TopicEditorScreen({route}: ScreenProps<'TopicEditor'>): ReactNod
     values: createTopicFormValues(topic, initialName),
   });
 
-  async function saveRecord({
-    evidenceEdits,
-    retentionMode,
-    ...fields
-  }: TopicFormOutput): Promise<void> {
-    const retention = resolveRetention(retentionMode, fields.retentionHours, topic);
-    await saveTopic(store, {recordId, fields: {...fields, ...retention}, evidenceEdits});
-    if (fields.proposedPartitions !== null && fields.proposedPartitions < fields.partitions) {
+  async function saveRecord({evidenceEdits, ...output}: TopicFormOutput): Promise<void> {
+    await saveTopic(store, {recordId, fields: resolveTopicFields(output, topic), evidenceEdits});
+    if (hasPartitionDecrease(output)) {
       showErrorToast(
         'Saved with an error',
         'Kafka cannot reduce partitions, so the change plan leaves this out.',

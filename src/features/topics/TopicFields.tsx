@@ -1,8 +1,11 @@
+import {useMemo} from 'react';
 import type {ReactNode} from 'react';
-import {useFormContext, useWatch} from 'react-hook-form';
+import {useController, useFormContext, useWatch} from 'react-hook-form';
 import {hasPartitionDecrease} from '../../domain/capacity/capacity';
+import {createSlowestGroupFinder, sizePartitions} from '../../domain/capacity/partitionSizing';
 import {createTopicFinding} from '../../domain/findings/findings';
 import {calculateTopicRisk} from '../../domain/findings/risk';
+import type {Topic} from '../../domain/schemas';
 import {formatNumber} from '../../presentation/formatting';
 import {AlertBanners} from '../../records/AlertBanners';
 import {NameField} from '../../records/NameField';
@@ -10,95 +13,144 @@ import {OwnerField} from '../../records/OwnerField';
 import {RiskBreakdown} from '../../records/RiskBreakdown';
 import {RiskSummary} from '../../records/RiskSummary';
 import type {WorkspaceQueries} from '../../store/types';
+import {formatFieldNumber} from '../../ui/forms/numberField';
 import {NumberFieldRow} from '../../ui/forms/NumberFieldRow';
 import {ProposalSection} from '../../ui/forms/ProposalSection';
-import {CardList} from '../../ui/layout/Card';
+import {Card, CardList} from '../../ui/layout/Card';
+import {CheckboxRow} from '../../ui/layout/ListRow';
 import {CapacityFigures} from './CapacityFigures';
+import {DailyTrafficSection} from './DailyTrafficSection';
 import {PartitionChangeBanner} from './PartitionChangeBanner';
 import {PartitionMeter} from './PartitionMeter';
+import {PeakFields} from './PeakFields';
 import {RetentionFields} from './RetentionFields';
+import {PartitionLimitBanner, SizingFigures} from './SizingFigures';
 import {createDraftTopic} from './topicForm';
 import type {TopicFormValues} from './topicForm';
 
 type TopicFieldsProps = {queries: WorkspaceQueries; recordId: string | undefined};
 
+function PendingCreationField(): ReactNode {
+  const {field} = useController<TopicFormValues, 'isPendingCreation'>({name: 'isPendingCreation'});
+  return (
+    <Card>
+      <CheckboxRow
+        title="Not created yet"
+        description="Its accepted decision gives a create command."
+        isChecked={field.value}
+        onChange={field.onChange}
+      />
+    </Card>
+  );
+}
+
+function CapacityFields({topic}: {topic: Topic}): ReactNode {
+  return (
+    <ProposalSection title="Capacity">
+      <CardList>
+        <NumberFieldRow
+          name="partitions"
+          proposedName="proposedPartitions"
+          label="Partitions"
+          kind="integer"
+          proposalError={
+            hasPartitionDecrease(topic)
+              ? `Kafka cannot reduce partitions. Propose ${formatNumber(topic.partitions)} or more.`
+              : undefined
+          }
+        />
+        <NumberFieldRow
+          name="replicationFactor"
+          proposedName="proposedReplicationFactor"
+          label="Replication factor"
+          kind="integer"
+          placeholder="–"
+        />
+        <NumberFieldRow
+          name="minInSyncReplicas"
+          label="Min in-sync replicas"
+          kind="integer"
+          placeholder="Not set"
+        />
+      </CardList>
+    </ProposalSection>
+  );
+}
+
 export function TopicFields({queries, recordId}: TopicFieldsProps): ReactNode {
   const {control, setValue} = useFormContext<TopicFormValues>();
   const isNew = recordId === undefined;
   const storedTopic = isNew ? undefined : queries.getTopic(recordId);
-  const draft = useWatch({
+  // Without the notes, typing them does not render the figures again.
+  const values = useWatch({
     control,
-    compute: (values: TopicFormValues) => createDraftTopic(values, storedTopic),
+    compute: (allValues: TopicFormValues) => ({...allValues, notes: ''}),
   });
+  const topic = createDraftTopic(values, storedTopic);
+  const slowestGroup = useMemo(
+    () => (isNew ? null : createSlowestGroupFinder(queries)(recordId)),
+    [queries, isNew, recordId],
+  );
+  const groups = isNew ? [] : queries.listTopicGroups(recordId);
 
   const assumptions = queries.getAssumptions();
+  const sizing = sizePartitions(topic, slowestGroup, assumptions);
+  const hasPartitions = topic.partitions > 0;
   const storedAlerts = isNew ? undefined : queries.getFinding(recordId)?.alerts;
-  const finding =
-    draft &&
-    createTopicFinding(draft, assumptions, storedAlerts?.includes('changedSinceApproval') ?? false);
-
-  const nameField = <NameField name="name" label="Name" placeholder="orders.v1" />;
-  const risks = draft && {
-    currentRisk: calculateTopicRisk(draft, assumptions, 'current'),
-    proposedRisk: calculateTopicRisk(draft, assumptions, 'proposed'),
-  };
-  const riskSummary = finding && risks && (
-    <RiskSummary alerts={finding.alerts} {...risks}>
-      <PartitionMeter
-        topic={finding.topic}
-        assumptions={assumptions}
-        onPropose={proposePartitions}
-      />
-    </RiskSummary>
+  const finding = createTopicFinding(
+    topic,
+    assumptions,
+    storedAlerts?.includes('changedSinceApproval') ?? false,
   );
+  const risks = {
+    currentRisk: calculateTopicRisk(topic, assumptions, 'current'),
+    proposedRisk: calculateTopicRisk(topic, assumptions, 'proposed'),
+  };
 
-  function proposePartitions(partitionCount: number): void {
-    setValue('proposedPartitions', formatNumber(partitionCount), {
-      shouldDirty: true,
-      shouldValidate: true,
-    });
-  }
+  const nameFields = (
+    <>
+      <NameField name="name" label="Name" placeholder="orders.v1" />
+      <PendingCreationField />
+    </>
+  );
+  const meter = (
+    <PartitionMeter
+      topic={topic}
+      sizing={sizing}
+      assumptions={assumptions}
+      onFillCount={(name, count) =>
+        setValue(name, formatFieldNumber(count), {shouldDirty: true, shouldValidate: true})
+      }
+    />
+  );
+  const summary = hasPartitions ? (
+    <RiskSummary alerts={finding.alerts} {...risks}>
+      {meter}
+    </RiskSummary>
+  ) : (
+    <Card>{meter}</Card>
+  );
 
   return (
     <>
-      {isNew ? nameField : riskSummary}
-      <ProposalSection title="Capacity">
-        <CardList>
-          <NumberFieldRow
-            name="partitions"
-            proposedName="proposedPartitions"
-            label="Partitions"
-            kind="integer"
-            proposalError={
-              draft && hasPartitionDecrease(draft)
-                ? `Kafka cannot reduce partitions. Propose ${formatNumber(draft.partitions)} or more.`
-                : undefined
-            }
-          />
-          <NumberFieldRow
-            name="replicationFactor"
-            proposedName="proposedReplicationFactor"
-            label="Replication factor"
-            kind="integer"
-            placeholder="–"
-          />
-          <NumberFieldRow
-            name="peakMBps"
-            label="Peak throughput"
-            kind="decimal"
-            unit="MB/s"
-            placeholder="Unknown"
-          />
-          <RetentionFields />
-        </CardList>
-      </ProposalSection>
-      {draft && <CapacityFigures topic={draft} assumptions={assumptions} />}
-      {draft && <PartitionChangeBanner topic={draft} />}
-      {finding && <AlertBanners finding={finding} />}
+      {isNew ? nameFields : summary}
+      <CapacityFields topic={topic} />
+      <PeakFields topic={topic} />
+      {isNew && summary}
+      <PartitionLimitBanner sizing={sizing} assumptions={assumptions} />
+      {hasPartitions && <PartitionChangeBanner topic={topic} groups={groups} />}
+      {hasPartitions && <AlertBanners finding={finding} />}
+      {!isNew && !topic.isPendingCreation && (
+        <DailyTrafficSection topic={topic} slowestGroup={slowestGroup} assumptions={assumptions} />
+      )}
+      {groups.length > 0 && (
+        <SizingFigures topic={topic} sizing={sizing} assumptions={assumptions} />
+      )}
+      <RetentionFields topic={topic} storedTopic={storedTopic} cluster={queries.getCluster()} />
+      {hasPartitions && <CapacityFigures topic={topic} assumptions={assumptions} />}
       <OwnerField />
-      {isNew && riskSummary}
-      {risks && <RiskBreakdown {...risks} />}
-      {!isNew && nameField}
+      {hasPartitions && <RiskBreakdown {...risks} />}
+      {!isNew && nameFields}
     </>
   );
 }

@@ -5,7 +5,7 @@ import {formatNumber} from '../../presentation/formatting';
 import {visitItems} from '../../tasks/passes';
 import type {IncrementalTask} from '../../tasks/runTask';
 import type {ParsedTopic, RowError} from '../types';
-import {createRowError} from '../validateRecords';
+import {createRowError, isPlanningFile} from '../validateRecords';
 import type {FieldError} from '../validateRecords';
 import {createNewDraft, createStoredDraft, updateDraft} from './drafts';
 import {applyPatch, createPatch} from './mergeFields';
@@ -82,6 +82,9 @@ export function* planTopics(
       draftsByName.set(row.name, createNewDraft(createImportedTopic(row, context), row.sourceText));
     } else {
       const patch = createPatch(draft.record, row, context);
+      if (draft.record.isPendingCreation && !isPlanningFile(context.parsed.kind)) {
+        patch.isPendingCreation = false;
+      }
       updateDraft(draft, applyPatch(draft.record, patch), row.sourceText);
     }
   });

@@ -9,6 +9,7 @@ import type {Change, ChangeField} from '../../domain/schemas';
 import {
   formatBytes,
   formatCount,
+  formatList,
   formatMessageRate,
   formatNumber,
   formatPercent,
@@ -42,6 +43,19 @@ function describeDataDeletion(change: RetentionChange): string | null {
   return change.currentValue === null ? 'May delete data for good' : 'Deletes data for good';
 }
 
+function describeTopicSettings({proposedValue: settings}: Change<'creation'>): string | null {
+  const texts = [
+    settings.replicationFactor !== null && formatCount(settings.replicationFactor, 'replica'),
+    settings.minInSyncReplicas !== null && `at least ${settings.minInSyncReplicas} in sync`,
+    settings.retentionHours !== null &&
+      CHANGE_TEXTS.retentionHours.describeTarget(settings.retentionHours),
+    settings.retentionBytes !== null &&
+      CHANGE_TEXTS.retentionBytes.describeTarget(settings.retentionBytes),
+    settings.cleanupPolicy !== null && `the policy ${settings.cleanupPolicy}`,
+  ].filter(text => text !== false);
+  return texts.length === 0 ? null : `With ${formatList(texts)}`;
+}
+
 function describeTopicRates({topicValues}: Change): string | null {
   const rates = topicValues.map(
     ({topicName, proposedValue}) => `${topicName} ${formatMessageRate(proposedValue)}`,
@@ -52,6 +66,12 @@ function describeTopicRates({topicValues}: Change): string | null {
 }
 
 const CHANGE_TEXTS: {[Field in ChangeField]: ChangeText<Change<Field>>} = {
+  creation: {
+    label: 'New topic',
+    formatValue: settings => formatCount(settings.partitions, 'partition'),
+    describeTarget: settings => formatCount(settings.partitions, 'partition'),
+    describeEffect: describeTopicSettings,
+  },
   partitions: {
     label: 'Partitions',
     formatValue: formatNumber,
@@ -120,6 +140,9 @@ export function getChangeText(field: ChangeField): ChangeText {
 /** Returns "Partitions from 6 to 8", or "Produce rate to 1,000 msgs/s" for an unknown value. */
 export function describeChange({field, currentValue, proposedValue}: Change): string {
   const {label, formatValue} = getChangeText(field);
+  if (field === 'creation') {
+    return `${label} of ${formatValue(proposedValue)}`;
+  }
   const currentText = currentValue === null ? '' : ` from ${formatValue(currentValue)}`;
   return `${label}${currentText} to ${formatValue(proposedValue)}`;
 }

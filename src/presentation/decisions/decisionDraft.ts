@@ -1,4 +1,5 @@
 import {calculateRequiredPartitions} from '../../domain/capacity/capacity';
+import {createSlowestGroupFinder, sizePartitions} from '../../domain/capacity/partitionSizing';
 import {isDecrease, isNumericChange} from '../../domain/decisions/changeDirection';
 import {createAcceptedLookup} from '../../domain/decisions/changeStatus';
 import type {DecisionLookup} from '../../domain/decisions/decisionLookup';
@@ -10,6 +11,7 @@ import {MAX_DECISION_TITLE_LENGTH, MAX_NOTES_LENGTH} from '../../domain/limits';
 import {summarizeRecovery} from '../../domain/recovery/summarizeRecovery';
 import type {AssumptionValues, Change, ConsumerGroup, Topic} from '../../domain/schemas';
 import {revealBidiControls, truncateText} from '../../domain/text';
+import {getPeakMessageRate} from '../../domain/traffic/topicRates';
 import type {EntityLookup} from '../../domain/workspace/workspaceData';
 import {
   formatCount,
@@ -20,6 +22,7 @@ import {
   formatTruncatedList,
 } from '../formatting';
 import {describeVerdict} from '../recovery/verdictText';
+import {formatConsumerFormula} from '../traffic/sizingText';
 import {describeChangeEffect, describeChangeInContext, getChangeText} from './changeText';
 
 /** Leaves room in a title for the proposed values. */
@@ -49,6 +52,9 @@ function formatTitle(link: EntityLink, entityName: string, changes: readonly Cha
   if (change === undefined) {
     return `Keep ${formatName(entityName)} unchanged`;
   }
+  if (change.field === 'creation') {
+    return `Create ${formatName(entityName)} with ${formatCount(change.proposedValue.partitions, 'partition')}`;
+  }
   if (changes.length === 1 && isThrottle(change)) {
     const topicNames = formatTruncatedList(
       change.topicValues.map(({topicName}) => topicName),
@@ -71,6 +77,23 @@ function listCapacitySentences({peakMBps}: Topic, assumptions: AssumptionValues)
   const growthText = growthPercent > 0 ? ` with ${formatNumber(growthPercent)}% growth` : '';
   const requiredText = formatCount(requiredPartitions, 'partition');
   return [`A peak of ${formatNumber(peakMBps)} MB/s${growthText} needs ${requiredText}.`];
+}
+
+function listConsumerSizingSentences(
+  topic: Topic,
+  lookup: DecisionLookup,
+  assumptions: AssumptionValues,
+): string[] {
+  const {consumerSizing, isDecidedByConsumers} = sizePartitions(
+    topic,
+    createSlowestGroupFinder(lookup)(topic.id),
+    assumptions,
+  );
+  return consumerSizing && isDecidedByConsumers
+    ? [
+        `The consumers of ${formatName(consumerSizing.groupId)} need ${formatCount(consumerSizing.partitionCount, 'partition')}: ${formatConsumerFormula(consumerSizing, assumptions)}.`,
+      ]
+    : [];
 }
 
 function listDrainSentences(
@@ -106,6 +129,9 @@ export function draftDecisionText(
     .flatMap(text => (text === null ? [] : `${text}.`))
     .concat(
       topic ? listCapacitySentences(topic, assumptions) : [],
+      topic && getPeakMessageRate(topic) !== null
+        ? listConsumerSizingSentences(topic, lookup, assumptions)
+        : [],
       group ? listDrainSentences(group, scenario, assumptions) : [],
     );
   const title = formatTitle(link, findEntityName(link, lookup) ?? '', changes);

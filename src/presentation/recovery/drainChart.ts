@@ -69,11 +69,12 @@ function formatPoint(scale: ChartScale, seconds: number, lag: number): string {
 function layoutCurve(series: ChartSeries, scale: ChartScale, hasArea: boolean): ChartCurve {
   const {stepSeconds, stepCount} = scale.timeAxis;
   const horizonSeconds = stepSeconds * stepCount;
-  const finalLag = series.lags[stepCount] ?? 0;
   const drainSeconds =
     series.verdict.drain === null ? Infinity : getDrainSeconds(series.verdict.drain);
   const endsInPlot = drainSeconds > 0 && drainSeconds <= horizonSeconds;
   const endSeconds = endsInPlot ? drainSeconds : horizonSeconds;
+  // Under a daily curve the lag can grow again after it has drained.
+  const finalLag = series.lags[Math.min(stepCount, Math.ceil(endSeconds / stepSeconds))] ?? 0;
 
   const points = series.lags
     .slice(0, Math.ceil(endSeconds / stepSeconds))

@@ -1,5 +1,6 @@
 import type {DrainResult} from '../../domain/recovery/recoveryTypes';
 import type {RecoverySummary} from '../../domain/recovery/summarizeRecovery';
+import type {Verdict} from '../../domain/recovery/verdict';
 import {formatDuration, formatMessageRate, formatNumber, UNKNOWN_VALUE_TEXT} from '../formatting';
 
 /** A smaller difference between the two estimates is within the error of a measurement. */
@@ -16,8 +17,11 @@ export function formatDrain(drain: DrainResult | null): string {
 /** Returns true when an even load would drain noticeably sooner than the verdict says. */
 export function hasDistinctEstimates({
   aggregate,
-  verdict: {drain, state, isLowerBound},
+  verdict,
 }: Pick<RecoverySummary, 'aggregate' | 'verdict'>): boolean {
+  const {state, isLowerBound, curve} = verdict;
+  // `aggregate` has a constant produce rate.
+  const drain = curve === null ? verdict.drain : curve.constantDrain;
   if (aggregate?.kind !== 'drains' || drain === null || isLowerBound || state.kind === 'stalled') {
     return false;
   }
@@ -40,4 +44,14 @@ export function describeLagTrend(lagGrowthRate: number | null, lag: number | nul
     return 'No spare capacity';
   }
   return lag === 0 ? 'No lag, no spare capacity' : `Lag stays at ${formatNumber(lag, 0)}`;
+}
+
+/** True when the drain time reads differently at a constant produce rate. */
+export function isChangedByCurve({curve, drain}: Verdict): boolean {
+  return curve !== null && formatDrain(curve.constantDrain) !== formatDrain(drain);
+}
+
+export function describeConstantDrain({curve, drain}: Verdict): string {
+  const constantDrain = curve === null ? drain : curve.constantDrain;
+  return `At a constant rate: ${constantDrain === null ? 'unknown' : formatDrain(constantDrain).toLowerCase()}.`;
 }

@@ -104,7 +104,7 @@ function describePlanChange(workload: Workload, plan: RecoveryPlan, field: PlanF
     case 'perConsumerRate':
       return `Rate per consumer ${formatOptionalRate(currentPlan.perConsumerRate)} → ${formatOptionalRate(plan.perConsumerRate)}`;
     case 'produceRate':
-      return `Produce rate ${formatOptionalRate(currentPlan.produceRate)} → ${formatOptionalRate(plan.produceRate)}`;
+      return `${plan.isProduceRateExpected ? 'Expected produce' : 'Produce'} rate ${formatOptionalRate(currentPlan.produceRate)} → ${formatOptionalRate(plan.produceRate)}`;
     case 'retentionLimits':
       return `Retention ${describeTopicChanges(workload, plan, field)}`;
     case 'partitionCounts':

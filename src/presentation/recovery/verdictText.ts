@@ -5,7 +5,7 @@ import {formatCount, formatDuration, formatNumber} from '../formatting';
 import type {Tone} from '../palette';
 import {PLATE_IDS} from '../plateIds';
 import type {PlateId} from '../plateIds';
-import {describeLagTrend, formatDrain} from './drainText';
+import {describeConstantDrain, describeLagTrend, formatDrain, isChangedByCurve} from './drainText';
 import {describePartitions, formatTopicNames, lowerFirstLetter} from './partitionText';
 
 export type VerdictText = {
@@ -199,6 +199,20 @@ function describeState(verdict: Verdict): StateText {
         tone: 'medium',
         plateId: PLATE_IDS.idleConsumers,
       };
+    case 'dependsOnCurve':
+      return {
+        title: 'On time only if traffic falls as usual',
+        message: describeConstantDrain(verdict),
+        tone: 'medium',
+        plateId: PLATE_IDS.drainEquation,
+      };
+    case 'fallsBehindAgain':
+      return {
+        title: `On time, but falls behind after ${formatDuration(state.overloadSeconds)}`,
+        message: 'By the daily curve, traffic then exceeds what a consumer reads.',
+        tone: 'medium',
+        plateId: PLATE_IDS.drainEquation,
+      };
     case 'keepingUp':
       return {
         title: isPlan ? 'This plan would keep up' : 'No backlog to drain',
@@ -234,6 +248,9 @@ export function describeVerdict(verdict: Verdict): string {
     sentences.unshift(`Drains in ${lowerFirstLetter(figure)}.`);
   } else if (drain?.kind === 'neverDrains') {
     sentences.unshift('Never drains.');
+  }
+  if (isChangedByCurve(verdict)) {
+    sentences.push('Follows the daily curve.', describeConstantDrain(verdict));
   }
   return sentences.join(' ');
 }

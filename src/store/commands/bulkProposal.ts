@@ -1,4 +1,5 @@
 import {applyTopicProposal, planBulkProposal} from '../../domain/capacity/bulkProposal';
+import {createSlowestGroupFinder} from '../../domain/capacity/partitionSizing';
 import {planProposalRevisions} from '../../domain/capacity/proposalRevisions';
 import type {RevisionAction} from '../../domain/capacity/proposalRevisions';
 import {applyDecisionEdit, createProposedFields} from '../../domain/decisions/decisionRules';
@@ -22,8 +23,12 @@ export function saveBulkProposal(
   return store.runCommand(commandContext => {
     const {queries} = commandContext;
     const storedTopics = topicIds.flatMap(id => queries.getTopic(id) ?? []);
-    const topics = planBulkProposal(storedTopics, queries.getAssumptions()).proposals.map(
-      proposal => recordProposalOrigins(applyTopicProposal(proposal), proposal.topic, null),
+    const topics = planBulkProposal(
+      storedTopics,
+      queries.getAssumptions(),
+      createSlowestGroupFinder(queries),
+    ).proposals.map(proposal =>
+      recordProposalOrigins(applyTopicProposal(proposal), proposal.topic, null),
     );
     const lookup = createPendingLookup(queries, {
       topics: new Map(topics.map(topic => [topic.id, topic])),

@@ -53,7 +53,9 @@ export function saveRecoveryPlan(
         plan.perConsumerRate,
         currentPlan.perConsumerRate,
       ),
-      proposedProduceRate: selectChangedValue(plan.produceRate, currentPlan.produceRate),
+      proposedProduceRate: plan.isProduceRateExpected
+        ? group.proposedProduceRate
+        : selectChangedValue(plan.produceRate, currentPlan.produceRate),
       proposedAssignor: selectChangedValue(plan.assignor, currentPlan.assignor),
     };
     const updatedTopics = topics.flatMap(({topic, retention}) => {

@@ -17,11 +17,12 @@ export function DecisionEditorScreen({route}: ScreenProps<'DecisionEditor'>): Re
   const recordId = route.params?.recordId;
 
   if (recordId === undefined) {
-    const {entity, supersededId} = route.params ?? {};
+    const {entity, supersededId, draft} = route.params ?? {};
     return (
       <DecisionForm
         key={entity?.entityId}
         initialLink={entity}
+        initialText={draft}
         supersededId={supersededId}
         queries={queries}
       />

@@ -7,6 +7,7 @@ import {
   createProposedFields,
   isOwnerMissing,
 } from '../../../domain/decisions/decisionRules';
+import type {DraftedText} from '../../../domain/decisions/decisionRules';
 import type {EntityLink} from '../../../domain/decisions/entities';
 import type {Decision, Disposition} from '../../../domain/schemas';
 import {saveDecision} from '../../../store/commands/decisions';
@@ -32,6 +33,8 @@ export type DecisionFormOptions = {
   storedDecision?: Decision;
   /** The entity that prefills a new decision. */
   initialLink?: EntityLink;
+  /** The text of a new decision that is not about a record's proposals. */
+  initialText?: DraftedText;
   /** The decision whose changes a new decision decides again. */
   supersededId?: string;
   queries: WorkspaceQueries;
@@ -55,10 +58,14 @@ type SaveRequest = {disposition?: Disposition; summary: string; redraftsTitle: b
 function createInitialValues({
   storedDecision,
   initialLink = NO_ENTITY,
+  initialText,
   supersededId,
   queries,
 }: DecisionFormOptions): DecisionFormValues {
-  const fields = storedDecision ?? createProposedFields(initialLink, queries);
+  const fields = storedDecision ?? {
+    ...createProposedFields(initialLink, queries),
+    ...(initialText && {...initialText, titleBasis: [], rationaleBasis: []}),
+  };
   const supersededIds = supersededId === undefined ? [] : [supersededId];
   const {draft} = previewDecision({storedDecision, link: fields, supersededIds}, queries);
   return {...applyDraftedText(fields, draft), supersededIds};

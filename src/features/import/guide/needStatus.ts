@@ -1,3 +1,4 @@
+import {getGroupLag} from '../../../domain/workspace/subscriptions';
 import type {ResidentData} from '../../../domain/workspace/workspaceData';
 import type {ImportNeed} from '../../../importers/formats/types';
 import {formatCount, formatNumber} from '../../../presentation/formatting';
@@ -45,7 +46,12 @@ export function listNeedStatuses(data: ResidentData): NeedStatus[] {
   const {topics, groups} = data;
   return [
     describeCoverage('topics', topics.length, topics.length, 'topic'),
-    describeCoverage('lag', groups.length, groups.length, 'group'),
+    describeCoverage(
+      'lag',
+      groups.filter(group => getGroupLag(group) !== null).length,
+      groups.length,
+      'group',
+    ),
     describeTraffic(data),
     describeBrokers(data),
   ];

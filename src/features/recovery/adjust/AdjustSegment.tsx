@@ -9,17 +9,18 @@ import {
   ASSIGNOR_OPTIONS,
   formatConsumerCount,
 } from '../../../presentation/recovery/planText';
+import {createConsumerScale, createRateScale} from '../../../records/controlScales';
 import {SegmentedControl} from '../../../ui/controls/SegmentedControl';
 import {StepperRow} from '../../../ui/controls/StepperRow';
 import type {StepperRowProps} from '../../../ui/controls/StepperRow';
 import {Text} from '../../../ui/controls/Text';
 import {CardList} from '../../../ui/layout/Card';
 import {Column, Row} from '../../../ui/layout/flex';
+import {CheckboxRow} from '../../../ui/layout/ListRow';
 import {Section} from '../../../ui/layout/Section';
 import {SPACING} from '../../../ui/theme';
 import {PlanNoticeList} from '../PlanNoticeList';
 import type {RecoverySession} from '../useRecoverySession';
-import {createConsumerScale, createRateScale} from './controlScales';
 import {PartitionControl} from './PartitionControl';
 import {RateRow} from './RateRow';
 
@@ -36,6 +37,9 @@ export function AdjustSegment({session, onErrorChange}: AdjustSegmentProps): Rea
   const currentCount = currentPlan.consumerCount ?? 0;
   const currentRate = currentPlan.perConsumerRate ?? 0;
   const currentProduceRate = currentPlan.produceRate ?? 0;
+  const isProduceRateEdited =
+    plan.produceRate !== currentPlan.produceRate &&
+    plan.produceRate !== workload.group.proposedProduceRate;
   const savedStatus = verdict.isPlan ? 'saved as proposed' : 'current values';
 
   function bindField(
@@ -88,6 +92,14 @@ export function AdjustSegment({session, onErrorChange}: AdjustSegmentProps): Rea
           scale={createRateScale(currentProduceRate, plan.produceRate ?? 0, 3)}
           {...bindField('produceRate')}
         />
+        {isProduceRateEdited && (
+          <CheckboxRow
+            title="I only expect this rate"
+            description="A what-if: it is not saved, and throttles nothing."
+            isChecked={plan.isProduceRateExpected}
+            onChange={isProduceRateExpected => changePlan({isProduceRateExpected})}
+          />
+        )}
         <Column gap="sm" style={styles.assignor}>
           <Row gap="sm" align="baseline" justify="space-between" isWrapping>
             <Text variant="bodyStrong">Assignor</Text>
@@ -106,7 +118,7 @@ export function AdjustSegment({session, onErrorChange}: AdjustSegmentProps): Rea
       <PartitionControl session={session} onErrorChange={onErrorChange} />
       <PlanNoticeList session={session} />
       <Section
-        title={`Plan · ${isUnsaved || plan.replacesSlowConsumers ? 'not saved' : savedStatus}`}
+        title={`Plan · ${isUnsaved || plan.replacesSlowConsumers || plan.isProduceRateExpected ? 'not saved' : savedStatus}`}
         action={
           verdict.isPlan ? {label: 'Reset', onPress: () => changePlan(currentPlan)} : undefined
         }

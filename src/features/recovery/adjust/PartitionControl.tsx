@@ -3,6 +3,7 @@ import {useMemo, useState} from 'react';
 import type {ReactNode} from 'react';
 import type {RecoveryPlan} from '../../../domain/recovery/recoveryPlan';
 import {formatCompactNumber, formatCount, formatNumber} from '../../../presentation/formatting';
+import {createPartitionScale} from '../../../records/controlScales';
 import {ENTITY_ICONS} from '../../../records/entityIcons';
 import {Icon} from '../../../ui/controls/Icon';
 import {StepperRow} from '../../../ui/controls/StepperRow';
@@ -10,7 +11,6 @@ import {CardList} from '../../../ui/layout/Card';
 import {ListRow} from '../../../ui/layout/ListRow';
 import {PickerSheet} from '../../../ui/overlays/PickerSheet';
 import type {RecoverySession} from '../useRecoverySession';
-import {createPartitionScale} from './controlScales';
 
 /** The partition count of one topic. With several, it starts on the changed or most lagging one. */
 export function PartitionControl({

@@ -2,7 +2,8 @@ import type {ReactNode} from 'react';
 import Svg, {Circle, G, Line, Path, Text as SvgText} from 'react-native-svg';
 import {scaleLag, scaleTime} from '../../../presentation/recovery/drainChart';
 import type {ChartPoint, DrainChartLayout} from '../../../presentation/recovery/drainChart';
-import {FONT_FAMILY, useColors} from '../../../ui/theme';
+import {ChartLabels} from '../../../ui/charts/ChartLabels';
+import {useColors} from '../../../ui/theme';
 import type {Tone} from '../../../ui/theme';
 
 function PointMark({x, y, tone}: ChartPoint & {tone: Tone}): ReactNode {
@@ -74,20 +75,7 @@ export function DrainPlot({layout, selectedStepIndex}: DrainPlotProps): ReactNod
         ({id, drainPoint, tone}) =>
           drainPoint && <PointMark key={id} {...drainPoint} tone={tone} />,
       )}
-      {layout.labels.map(({text, x, y, anchor, tone}, index) => (
-        <SvgText
-          key={index}
-          x={x}
-          y={y}
-          textAnchor={anchor}
-          fill={tones[tone].text}
-          fontFamily={FONT_FAMILY.sans}
-          fontSize={layout.fontSize}
-          fontWeight="500"
-        >
-          {text}
-        </SvgText>
-      ))}
+      <ChartLabels labels={layout.labels} fontSize={layout.fontSize} />
       {selectedStepIndex !== null && <Cursor layout={layout} stepIndex={selectedStepIndex} />}
     </Svg>
   );

@@ -2,7 +2,11 @@ import type {RecoveryEstimate} from '../../../domain/recovery/estimateRecovery';
 import type {Verdict} from '../../../domain/recovery/verdict';
 import {formatDuration, splitDuration} from '../../../presentation/formatting';
 import {CURRENT_LABEL, PLAN_LABEL} from '../../../presentation/recovery/chartSeries';
-import {formatDrain, hasDistinctEstimates} from '../../../presentation/recovery/drainText';
+import {
+  formatDrain,
+  hasDistinctEstimates,
+  isChangedByCurve,
+} from '../../../presentation/recovery/drainText';
 import {
   formatCatchUpTime,
   formatTimeAfterStart,
@@ -49,6 +53,9 @@ function describeQualifier(estimate: RecoveryEstimate, now: Date): string | null
   const {verdict, aggregate} = estimate;
   if (verdict.minDrainSeconds !== null && !verdict.isLowerBound) {
     return `At best ${formatDuration(verdict.minDrainSeconds)}`;
+  }
+  if (isChangedByCurve(verdict)) {
+    return 'With the daily curve';
   }
   return hasDistinctEstimates(estimate)
     ? `At even load ${formatDrain(aggregate)}`
@@ -105,7 +112,7 @@ export function listResultFigures(
   const {isPlan} = estimate.verdict;
   const planFigure: Figure | null = isPlan
     ? {
-        label: PLAN_LABEL,
+        label: estimate.plan.isProduceRateExpected ? 'At the expected rate' : PLAN_LABEL,
         ...createVerdictFigure(estimate.verdict),
         caption: describeQualifier(estimate, now) ?? describeCatchUp(estimate, now),
         color: 'accent',

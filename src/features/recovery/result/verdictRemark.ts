@@ -5,6 +5,7 @@ import type {Tone} from '../../../presentation/palette';
 import {PLATE_IDS} from '../../../presentation/plateIds';
 import type {PlateId} from '../../../presentation/plateIds';
 import {findDifferenceCause} from '../../../presentation/recovery/differenceCause';
+import {describeConstantDrain, isChangedByCurve} from '../../../presentation/recovery/drainText';
 import {describeSlowestMember} from '../../../presentation/recovery/slowMemberText';
 import {describeExpiry, getSecondsToExpiry} from '../../../presentation/recovery/timeText';
 import {formatVerdict} from '../../../presentation/recovery/verdictText';
@@ -56,7 +57,9 @@ export function selectVerdictRemark(
   return (
     (verdict.isPlan ? findCurrentAlert(currentEstimate.verdict, verdict, now) : null) ??
     (message === undefined ? findCause(estimate) : {text: message}) ?? {
-      text: `The target is ${formatDuration(verdict.targetSeconds)}.`,
+      text: isChangedByCurve(verdict)
+        ? describeConstantDrain(verdict)
+        : `The target is ${formatDuration(verdict.targetSeconds)}.`,
     }
   );
 }

@@ -1,6 +1,6 @@
-import {MAX_CONSUMER_COUNT, MAX_RATE} from '../../../domain/limits';
-import {ceilToRoundNumber} from '../../../presentation/recovery/chartAxes';
-import type {ControlScale} from '../../../ui/controls/controlScale';
+import {MAX_CONSUMER_COUNT, MAX_RATE} from '../domain/limits';
+import {ceilToRoundNumber} from '../presentation/recovery/chartAxes';
+import type {ControlScale} from '../ui/controls/controlScale';
 
 // Each slider spans a multiple of the current value, and extends to a higher planned one.
 

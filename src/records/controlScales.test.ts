@@ -1,4 +1,4 @@
-import {getSliderIndex, getSliderValue, stepValue} from '../../../ui/controls/controlScale';
+import {getSliderIndex, getSliderValue, stepValue} from '../ui/controls/controlScale';
 import {createConsumerScale, createPartitionScale, createRateScale} from './controlScales';
 
 test.each([

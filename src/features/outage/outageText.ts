@@ -1,0 +1,167 @@
+import {addSeconds} from 'date-fns/addSeconds';
+import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
+import {format} from 'date-fns/format';
+import {SECONDS_PER_DAY} from '../../domain/cluster/units';
+import {findPeakLag} from '../../domain/outage/estimateOutage';
+import type {OutageEstimate, OutagePlan} from '../../domain/outage/estimateOutage';
+import type {OutageModel} from '../../domain/outage/outageModel';
+import type {OutageOptions} from '../../domain/outage/outageOptions';
+import {findFirstOverload} from '../../domain/recovery/dailyCurve';
+import {getDrainSeconds, isOverTarget} from '../../domain/recovery/drainFormula';
+import {sumBy} from '../../domain/sumBy';
+import {truncateText} from '../../domain/text';
+import {formatClockTime} from '../../presentation/dateFormatting';
+import {SHORT_DISCLAIMER} from '../../presentation/disclaimer';
+import {
+  formatCompactNumber,
+  formatCount,
+  formatDuration,
+  formatMessageRate,
+  formatNumber,
+} from '../../presentation/formatting';
+import type {HeadlineFigure} from '../../presentation/headlineFigure';
+import type {Tone} from '../../presentation/palette';
+import {formatDrain} from '../../presentation/recovery/drainText';
+import {describeTrafficPeriod} from '../../presentation/traffic/trafficText';
+
+export type OutageVerdict = {title: string; message: string; tone: Tone};
+
+/** Beyond this, a clock time says nothing. */
+const MAX_CLOCK_SECONDS = 365 * SECONDS_PER_DAY;
+
+export function getRestartTime({startMs, durationSeconds}: OutagePlan): Date {
+  return addSeconds(startMs, durationSeconds);
+}
+
+function findCatchUpTime({plan, drain}: OutageEstimate): Date | null {
+  const seconds = getDrainSeconds(drain);
+  return seconds > MAX_CLOCK_SECONDS ? null : addSeconds(getRestartTime(plan), Math.round(seconds));
+}
+
+export function describeCatchUpDelay({drain}: OutageEstimate): string {
+  return drain.kind === 'drains'
+    ? `${formatDuration(drain.drainSeconds)} after the restart`
+    : 'Lag keeps growing';
+}
+
+function describeTarget({drain, model}: OutageEstimate): Omit<OutageVerdict, 'message'> {
+  const {targetSeconds} = model.workload;
+  if (drain.kind === 'neverDrains') {
+    return {title: 'Never catches up', tone: 'critical'};
+  }
+  return isOverTarget(drain, targetSeconds)
+    ? {
+        title: `Misses the ${formatDuration(targetSeconds)} target by ${formatDuration(drain.drainSeconds - targetSeconds)}`,
+        tone: 'high',
+      }
+    : {title: `Meets the ${formatDuration(targetSeconds)} target`, tone: 'low'};
+}
+
+/** It is green only when nothing can expire and the consumers then stay caught up. */
+export function formatOutageVerdict(
+  estimate: OutageEstimate,
+  unknownRetentionTopicName: string | null,
+): OutageVerdict {
+  const {plan, drain, expiry, loads} = estimate;
+  const startTime = new Date(plan.startMs);
+  const {title, tone} = describeTarget(estimate);
+  if (expiry !== null) {
+    return {
+      title: `Data expires from ${formatClockTime(addSeconds(startTime, expiry.deadlineSeconds), startTime)}`,
+      message: `${truncateText(expiry.topicName, 60)} reaches its ${expiry.limitKind} limit ${formatDuration(expiry.deadlineSeconds)} after the start.`,
+      tone: 'critical',
+    };
+  }
+  if (drain.kind === 'neverDrains') {
+    return {
+      title,
+      message: 'Add consumers or raise their rate.',
+      tone,
+    };
+  }
+  const overloadSeconds = findFirstOverload(loads);
+  const sentences = [
+    unknownRetentionTopicName === null
+      ? `No data expires${overloadSeconds === null ? '' : ' before it catches up'}.`
+      : `It is unknown when ${truncateText(unknownRetentionTopicName, 60)} deletes data.`,
+    overloadSeconds !== null &&
+      `Traffic exceeds a consumer again at ${formatClockTime(addSeconds(getRestartTime(plan), overloadSeconds), startTime)}.`,
+  ];
+  const hasCaveat = unknownRetentionTopicName !== null || overloadSeconds !== null;
+  return {
+    title,
+    message: sentences.filter(Boolean).join(' '),
+    tone: tone === 'low' && hasCaveat ? 'medium' : tone,
+  };
+}
+
+export function listOutageFigures(estimate: OutageEstimate, tone: Tone): HeadlineFigure[] {
+  const {plan, drain} = estimate;
+  const catchUpTime = findCatchUpTime(estimate);
+  const dayCount = catchUpTime === null ? 0 : differenceInCalendarDays(catchUpTime, plan.startMs);
+  const peak = findPeakLag(estimate);
+  const [, amount = '', unit] =
+    /^([\d.,]+)(\D)?$/.exec(formatCompactNumber(Math.ceil(peak.lag))) ?? [];
+  return [
+    {
+      label:
+        catchUpTime === null
+          ? 'Caught up'
+          : `Caught up ${dayCount > 0 ? `${format(catchUpTime, 'd MMM')} ` : ''}at`,
+      amount: catchUpTime === null ? formatDrain(drain) : format(catchUpTime, 'HH:mm'),
+      caption: describeCatchUpDelay(estimate),
+      tone,
+    },
+    {
+      label: drain.kind === 'drains' ? 'Peak lag' : 'Lag at the restart',
+      amount,
+      unit,
+      caption:
+        peak.seconds === 0
+          ? `${formatDuration(plan.durationSeconds)} behind`
+          : `${formatDuration(peak.seconds)} after the restart`,
+    },
+  ];
+}
+
+export function describeOutageBasis({
+  curveSource,
+  factorsByTopicName,
+  workload,
+}: OutageModel): string {
+  const constantCount = workload.topics.length - factorsByTopicName.size;
+  const meanRate = sumBy(workload.topics, topic =>
+    sumBy(topic.runs, run => run.produceRate * run.partitionCount),
+  );
+  const trafficText =
+    curveSource === null
+      ? `Traffic is a constant ${formatMessageRate(meanRate)}`
+      : `Traffic follows the daily curve from ${describeTrafficPeriod(curveSource)}${constantCount > 0 ? `, and is constant on ${formatCount(constantCount, 'topic')}` : ''}`;
+  return `${trafficText}. The group starts without lag.`;
+}
+
+/** Returns a title and a few lines for a chat or a decision, whose readers may be in other zones. */
+export function summarizeOutage(
+  estimate: OutageEstimate,
+  verdict: OutageVerdict,
+  options: OutageOptions | null,
+): {title: string; rationale: string} {
+  const {model, plan} = estimate;
+  const startTime = new Date(plan.startMs);
+  const catchUpTime = findCatchUpTime(estimate);
+  const lines = [
+    `Down from ${format(startTime, "EEE d MMM yyyy HH:mm 'UTC'xxx")} to ${formatClockTime(getRestartTime(plan), startTime)}.`,
+    `Afterwards: ${formatCount(plan.consumerCount, 'consumer')} of ${formatMessageRate(plan.perConsumerRate)}.`,
+    `${estimate.drain.kind === 'drains' ? 'Peak lag' : 'Lag at the restart'}: ${formatNumber(findPeakLag(estimate).lag, 0)} msgs.`,
+    catchUpTime &&
+      `Caught up at ${formatClockTime(catchUpTime, startTime)}, ${describeCatchUpDelay(estimate)}.`,
+    `${verdict.title}. ${verdict.message}`,
+    options?.bestStart &&
+      `A start at ${formatClockTime(new Date(options.bestStart.plan.startMs), startTime)} is caught up ${describeCatchUpDelay(options.bestStart)}.`,
+    `${describeOutageBasis(model)} ${SHORT_DISCLAIMER}`,
+  ];
+  return {
+    title: `Stop ${truncateText(model.workload.group.groupId, 60)} for ${formatDuration(plan.durationSeconds)} on ${format(startTime, "d MMM 'at' HH:mm")}`,
+    rationale: lines.filter(Boolean).join('\n'),
+  };
+}
