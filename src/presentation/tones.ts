@@ -7,6 +7,7 @@ export const ALERT_TONES: Record<Alert, Tone> = {
   noActiveConsumers: 'critical',
   nearRetention: 'high',
   slowestConsumerOverTarget: 'high',
+  busyHoursOverload: 'medium',
   unreadTopic: 'high',
   offlinePartitions: 'critical',
   belowMinInSync: 'critical',

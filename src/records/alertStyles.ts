@@ -22,6 +22,7 @@ export const ALERT_STYLES: Record<Alert, {tone: Tone; icon: IconComponent}> = {
   nearRetention: {tone: ALERT_TONES.nearRetention, icon: Hourglass},
   unreadTopic: {tone: ALERT_TONES.unreadTopic, icon: EyeOff},
   slowestConsumerOverTarget: {tone: ALERT_TONES.slowestConsumerOverTarget, icon: TriangleAlert},
+  busyHoursOverload: {tone: ALERT_TONES.busyHoursOverload, icon: TriangleAlert},
   offlinePartitions: {tone: ALERT_TONES.offlinePartitions, icon: ServerOff},
   belowMinInSync: {tone: ALERT_TONES.belowMinInSync, icon: ShieldAlert},
   underReplicated: {tone: ALERT_TONES.underReplicated, icon: ShieldAlert},

@@ -18,6 +18,7 @@ export const ALERTS = [
   'slowestConsumerOverTarget',
   'unreadTopic',
   'singleReplica',
+  'busyHoursOverload',
   'sharedRack',
   'changedSinceApproval',
   'needsSnapshot',
@@ -96,6 +97,7 @@ export function listGroupAlerts(
     isOverTarget(drain, targetSeconds) &&
       !isOverTarget(scoredDrain, targetSeconds) &&
       'slowestConsumerOverTarget',
+    (state.kind === 'dependsOnCurve' || state.kind === 'fallsBehindAgain') && 'busyHoursOverload',
     unreadTopicNames.length > 0 && 'unreadTopic',
     isChangedSinceApproval && 'changedSinceApproval',
     (state.kind === 'possiblyStalled' || state.kind === 'tooEarly') && 'needsSnapshot',

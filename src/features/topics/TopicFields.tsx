@@ -23,6 +23,7 @@ import {DailyTrafficSection} from './DailyTrafficSection';
 import {PartitionChangeBanner} from './PartitionChangeBanner';
 import {PartitionMeter} from './PartitionMeter';
 import {PeakFields} from './PeakFields';
+import {RetentionChangeBanner} from './RetentionChangeBanner';
 import {RetentionFields} from './RetentionFields';
 import {PartitionLimitBanner, SizingFigures} from './SizingFigures';
 import {createDraftTopic} from './topicForm';
@@ -147,6 +148,7 @@ export function TopicFields({queries, recordId}: TopicFieldsProps): ReactNode {
         <SizingFigures topic={topic} sizing={sizing} assumptions={assumptions} />
       )}
       <RetentionFields topic={topic} storedTopic={storedTopic} cluster={queries.getCluster()} />
+      {!isNew && <RetentionChangeBanner topic={topic} cluster={queries.getCluster()} />}
       {hasPartitions && <CapacityFigures topic={topic} assumptions={assumptions} />}
       <OwnerField />
       {hasPartitions && <RiskBreakdown {...risks} />}

@@ -64,6 +64,8 @@ export function describeGroupAlert(
       return 'Unread data on a partition is older than 80% of its retention.';
     case 'slowestConsumerOverTarget':
       return 'The score assumes even load, but one consumer has more than its share.';
+    case 'busyHoursOverload':
+      return 'By the daily curve, it is in time only while traffic is low.';
     case 'unreadTopic':
       return `The latest snapshot shows no consumer on ${formatTopicNames(recovery.unreadTopicNames)}. A crashed listener looks the same.`;
     case 'unlinkedTopic':

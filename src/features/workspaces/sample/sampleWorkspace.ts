@@ -9,13 +9,21 @@ import {
 import type {CreationContext, WorkspaceData} from '../../../domain/workspace/workspaceData';
 import {addSampleCluster} from './sampleCluster';
 import {SAMPLE_DECISIONS, SAMPLE_EVIDENCE, SAMPLE_GROUPS, SAMPLE_TOPICS} from './sampleRecords';
+import {createSampleTraffic} from './sampleTraffic';
 
 export function createSampleWorkspaceData(context: CreationContext): WorkspaceData {
   const {createId, timestamp} = context;
   const emptyData = createEmptyWorkspaceData('Sample: peak season', context);
   const workspaceId = emptyData.workspace.id;
 
-  const topics = SAMPLE_TOPICS.map(fields => createTopic({...fields, id: createId(), workspaceId}));
+  const topics = SAMPLE_TOPICS.map(fields =>
+    createTopic({
+      ...fields,
+      id: createId(),
+      workspaceId,
+      traffic: createSampleTraffic(fields, timestamp),
+    }),
+  );
   const topicIds = new Map(topics.map(topic => [topic.name, topic.id]));
   const groups = SAMPLE_GROUPS.map(fields =>
     createGroup({

@@ -1,5 +1,9 @@
 import {getImportError, parseInput} from '../../../../test/support/kafkaSamples';
-import {formatPrometheusResponse, parseSeriesFigures} from '../../../../test/support/metricsText';
+import {
+  formatPrometheusResponse,
+  METRICS_START_SECONDS,
+  parseSeriesFigures,
+} from '../../../../test/support/metricsText';
 
 const BYTES_IN = {topic: 'orders', measure: 'bytesIn'};
 
@@ -123,4 +127,15 @@ test.each([
   ],
 ])('refuses %s', (_description, text, expectedReason) => {
   expect(getImportError(text).reason).toContain(expectedReason);
+});
+
+test('refuses raw samples whose brokers were scraped at different times', () => {
+  const responses = [0, 7].map(delaySeconds =>
+    formatPrometheusResponse(
+      [[{__name__: 'kafka_bytesin_total', topic: 'orders', pod: delaySeconds}, [1, 2, 3]]],
+      {startSeconds: METRICS_START_SECONDS + delaySeconds},
+    ),
+  );
+
+  expect(getImportError(responses.join('\n')).reason).toContain('no timestamps in common');
 });

@@ -1,5 +1,6 @@
 import {groupByKey} from '../../../domain/groupByKey';
 import type {ImportKind} from '../../../domain/schemas';
+import {sumBy} from '../../../domain/sumBy';
 import {compareCodeUnits, truncateText} from '../../../domain/text';
 import {formatTruncatedList} from '../../../presentation/formatting';
 import {createItemPass} from '../../../tasks/passes';
@@ -73,14 +74,30 @@ function findMedianInterval(sortedTimesMs: readonly number[]): number | null {
   return intervals[Math.floor((intervals.length - 1) / 2)] ?? null;
 }
 
+/** Raw samples have the scrape times of each broker, so their sum would be one broker at a time. */
+function assertSharedTimes(parts: readonly Points[], sums: Points): void {
+  const getSpanMs = ({timesMs}: Points): number =>
+    (timesMs[timesMs.length - 1] ?? 0) - (timesMs[0] ?? 0);
+  const isOverlapping = sumBy(parts, getSpanMs) > getSpanMs(sums);
+  if (isOverlapping && sums.timesMs.length === sumBy(parts, part => part.timesMs.length)) {
+    throw new ImportError(
+      'unreadable',
+      'The brokers have no timestamps in common, so their rates cannot be added.',
+      'Use query_range with a step.',
+    );
+  }
+}
+
 /** Adds the brokers or partitions of one topic and metric. Returns null when they have no point. */
 function sumSources(sources: readonly SourceSeries[]): TopicSeries | null {
   assertOneCluster(sources);
-  const sums = Array.from(groupByKey(sources, source => source.identity).values())
-    .map(calculateRates)
-    .reduce((left, right) =>
-      mergePoints(left, right, (leftValue, rightValue) => leftValue + rightValue),
-    );
+  const parts = Array.from(groupByKey(sources, source => source.identity).values(), calculateRates);
+  const sums = parts.reduce((left, right) =>
+    mergePoints(left, right, (leftValue, rightValue) => leftValue + rightValue),
+  );
+  if (sources[0]?.isCounter) {
+    assertSharedTimes(parts, sums);
+  }
   const {timesMs, values} = removeGaps(sums);
   const [source] = sources;
   if (!source?.topicName || values.length === 0) {
