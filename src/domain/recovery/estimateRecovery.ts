@@ -109,9 +109,11 @@ function countActiveConsumers(
   topics: TopicRuns,
   assignedLoads: readonly ConsumerLoad[] | null,
 ): number {
+  // Without member ids the assignor is unknown, so every partition may have its own consumer.
+  const namedCount = observation?.namedMemberCount ?? 0;
   const usableCount = assignedLoads
     ? sumBy(assignedLoads, load => (isStalledLoad(load) ? 0 : load.consumerCount))
-    : Math.max(observation?.namedMemberCount ?? 0, countUsableConsumers(topics, assignor));
+    : Math.max(namedCount, countUsableConsumers(topics, namedCount > 0 ? assignor : 'roundrobin'));
   return Math.min(consumerCount ?? 0, usableCount);
 }
 

@@ -206,6 +206,23 @@ function findLoadExpiry(
   return null;
 }
 
+/** A cheap test: no partition gets older than its present age plus the drain time. */
+function isFarFromLimits(
+  {shares, drain}: ConsumerLoad,
+  getLimits: (run: PartitionRun) => PartitionLimits,
+): boolean {
+  const drainSeconds = drain?.kind === 'drains' ? drain.drainSeconds : Infinity;
+  return shares.every(({run}) => {
+    const {seconds, messageCount, lacksMessageSize} = getLimits(run);
+    const maxAgeSeconds = (calculateAgeSeconds(run) ?? 0) + drainSeconds;
+    return (
+      !lacksMessageSize &&
+      messageCount === Infinity &&
+      maxAgeSeconds <= seconds * MAX_SAFE_AGE_RATIO
+    );
+  });
+}
+
 export function createLimitLookup(
   {topics}: Workload,
   plan: RecoveryPlan,
@@ -284,7 +301,7 @@ export function assessRetention(
     }
   }
 
-  for (const load of loads) {
+  for (const load of loads.filter(item => item.curve || !isFarFromLimits(item, getLimits))) {
     for (const {run} of load.shares) {
       // On a quiet partition, a few uncommitted messages would look hours old.
       if (!load.keepsUp || run.lag >= MIN_SIGNIFICANT_LAG) {

@@ -256,3 +256,9 @@ test('a table without member columns shows a stall, not an empty group', () => {
 
   expect([group.consumers, getVerdict(group).state.kind]).toEqual([null, 'stalled']);
 });
+
+test('a job without members has no idle consumers while it has a partition for each', () => {
+  const group = buildMeasuredGroup(['a', 'b'].map(topic => ({...DRAINING, topic, member: null})));
+
+  expect(estimateImportedGroup({...group, consumers: 2}).idleConsumerCount).toBe(0);
+});

@@ -32,7 +32,9 @@ export function ceilToRoundNumber(value: number, mantissas = ROUND_MANTISSAS): n
 }
 
 function calculateHorizonSeconds({drain, expiry, targetSeconds}: Verdict): number {
-  const endSeconds = drain?.kind === 'drains' ? drain.drainSeconds : expiry?.deadlineSeconds;
+  const deadlineSeconds = expiry?.deadlineSeconds ?? 0;
+  const nearDeadlineSeconds = deadlineSeconds <= SECONDS_PER_DAY ? deadlineSeconds : 0;
+  const endSeconds = drain?.kind === 'drains' ? drain.drainSeconds : nearDeadlineSeconds;
   const curveSeconds = endSeconds || targetSeconds * 2;
   const markerTimes = [targetSeconds, expiry?.deadlineSeconds ?? 0].filter(
     seconds => seconds <= curveSeconds * MAX_MARKER_RATIO,
