@@ -16,7 +16,13 @@ function sumNumbers(values) {
 }
 
 describe('the measured runs on one topic', () => {
-  function estimateRun({consumers, perConsumerRate, assignor, partitionLags, partitionProduceRates}) {
+  function estimateRun({
+    consumers,
+    perConsumerRate,
+    assignor,
+    partitionLags,
+    partitionProduceRates,
+  }) {
     const lags = partitionProduceRates.map((_rate, partition) => partitionLags[partition] ?? 0);
     const group = {
       consumers,
@@ -30,16 +36,25 @@ describe('the measured runs on one topic', () => {
     return buildEstimate(group, {partitions: lags.length});
   }
 
-  test.each(drainRuns.runs.filter(run => run.measuredDrainSeconds !== null))('$name drains within 3% of the estimate', run => {
-    const {drainSeconds} = estimateRun(run).verdict.drain;
+  test.each(drainRuns.runs.filter(run => run.measuredDrainSeconds !== null))(
+    '$name drains within 3% of the estimate',
+    run => {
+      const {drainSeconds} = estimateRun(run).verdict.drain;
 
-    const errors = run.measuredDrainSeconds.map(seconds => Math.abs(drainSeconds / seconds - 1));
-    expect(Math.max(...errors)).toBeLessThanOrEqual(0.03);
-  });
+      const errors = run.measuredDrainSeconds.map(seconds => Math.abs(drainSeconds / seconds - 1));
+      expect(Math.max(...errors)).toBeLessThanOrEqual(0.03);
+    },
+  );
 
-  test.each(drainRuns.runs.filter(run => run.measuredDrainSeconds === null))('$name never drains, and has the measured lag growth', run => {
-    expect(estimateRun(run).verdict.drain).toEqual({kind: 'neverDrains', lagGrowthRate: expect.closeTo(run.finalLagSlopes[0], 0)});
-  });
+  test.each(drainRuns.runs.filter(run => run.measuredDrainSeconds === null))(
+    '$name never drains, and has the measured lag growth',
+    run => {
+      expect(estimateRun(run).verdict.drain).toEqual({
+        kind: 'neverDrains',
+        lagGrowthRate: expect.closeTo(run.finalLagSlopes[0], 0),
+      });
+    },
+  );
 
   test.each(drainRuns.runs)('$name follows the curve within 3% of its initial lag', run => {
     const [[, initialLag]] = run.lagSamples;
@@ -59,7 +74,10 @@ describe('the measured runs of whole groups', () => {
   }
 
   function formatAssignment(partitionsByConsumer) {
-    return partitionsByConsumer.map(names => [...names].sort().join()).filter(Boolean).sort();
+    return partitionsByConsumer
+      .map(names => [...names].sort().join())
+      .filter(Boolean)
+      .sort();
   }
 
   const drainedRuns = groupRuns.runs.filter(run => run.measuredDrainSeconds !== null);
@@ -73,7 +91,9 @@ describe('the measured runs of whole groups', () => {
   });
 
   test.each(groupRuns.runs)('$name is green only if it drained', run => {
-    expect(createEstimateOutput(estimateRun(run)).meetsTarget).toBe(run.measuredDrainSeconds !== null);
+    expect(createEstimateOutput(estimateRun(run)).meetsTarget).toBe(
+      run.measuredDrainSeconds !== null,
+    );
   });
 
   test.each(determinedRuns)('$name has no range', run => {
@@ -81,7 +101,9 @@ describe('the measured runs of whole groups', () => {
   });
 
   test.each(determinedRuns)('$name gets the measured assignment', run => {
-    const partitions = estimateRun(run).loads.map(load => load.shares.map(share => `${share.run.topicName}-${share.run.firstPartition}`));
+    const partitions = estimateRun(run).loads.map(load =>
+      load.shares.map(share => `${share.run.topicName}-${share.run.firstPartition}`),
+    );
 
     expect(formatAssignment(partitions)).toEqual(formatAssignment(run.finalAssignment));
   });
@@ -102,7 +124,10 @@ describe('the incident', () => {
     const estimate = estimateGroup(readIncident(name));
 
     const {drainSeconds} = createEstimateOutput(estimate);
-    expect([estimate.verdict.state.kind, drainSeconds && Math.round(drainSeconds / 6) / 10]).toEqual([expectedKind, expectedMinutes]);
+    expect([
+      estimate.verdict.state.kind,
+      drainSeconds && Math.round(drainSeconds / 6) / 10,
+    ]).toEqual([expectedKind, expectedMinutes]);
   });
 
   test.each([
@@ -116,7 +141,10 @@ describe('the incident', () => {
   });
 
   test('all-groups-range opens on invoicing, at 600 msgs/s per consumer', () => {
-    expect(estimateGroup(readIncident('all-groups-range')).workload.group).toMatchObject({groupId: 'invoicing', perConsumerRate: 600});
+    expect(estimateGroup(readIncident('all-groups-range')).workload.group).toMatchObject({
+      groupId: 'invoicing',
+      perConsumerRate: 600,
+    });
   });
 
   test('slow-member has its third member at 50 of 500 msgs/s', () => {
@@ -129,17 +157,17 @@ describe('the incident', () => {
   test('all-groups-even has a group that keeps up', async () => {
     const findings = listWorkspaceFindings(await importText(readIncident('all-groups-even')));
 
-    expect(findings.find(({name}) => name === 'audit')).toMatchObject({alerts: [], recovery: {verdict: {state: {kind: 'keepingUp'}}}});
+    expect(findings.find(({name}) => name === 'audit')).toMatchObject({
+      alerts: [],
+      recovery: {verdict: {state: {kind: 'keepingUp'}}},
+    });
   });
 
   test('ranking puts the stalled and the growing group first', async () => {
     const findings = listWorkspaceFindings(await importText(readIncident('ranking')));
 
-    expect(findings.filter(({group}) => group).map(({name, risk}) => `${name} ${risk.band}`)).toEqual([
-      'payments critical',
-      'shipping critical',
-      'billing medium',
-      'analytics low',
-    ]);
+    expect(
+      findings.filter(({group}) => group).map(({name, risk}) => `${name} ${risk.band}`),
+    ).toEqual(['payments critical', 'shipping critical', 'billing medium', 'analytics low']);
   });
 });

@@ -5,7 +5,12 @@ import {buildAssumptions, buildTopic, TEST_TIMESTAMP, WORKSPACE_ID} from './buil
 import {formatGroupTable, GROUP_HEADER, parseLines} from './kafkaSamples';
 
 const FIRST_CAPTURE_MS = Date.parse('2026-06-03T15:00:00Z');
-const NEW_GROUP = createGroup({id: 'group-1', workspaceId: WORKSPACE_ID, groupId: 'billing', subscriptions: []});
+const NEW_GROUP = createGroup({
+  id: 'group-1',
+  workspaceId: WORKSPACE_ID,
+  groupId: 'billing',
+  subscriptions: [],
+});
 
 export function formatCaptureTime(elapsedSeconds) {
   return new Date(FIRST_CAPTURE_MS + elapsedSeconds * 1000).toISOString();
@@ -22,21 +27,36 @@ export function formatTimedTable(elapsedSeconds, ...rows) {
  */
 export function formatSnapshotAt(elapsedSeconds, partitions, notice = '') {
   const countsByTopic = {};
-  const rows = partitions.map(({topic = 'orders', member = 1, lag = 0, produceRate = 0, consumeRate = 0}) => {
-    countsByTopic[topic] = (countsByTopic[topic] ?? 0) + 1;
-    const currentOffset = Math.round(1_000_000 + consumeRate * elapsedSeconds);
-    const logEndOffset = Math.round(1_000_000 + lag + produceRate * elapsedSeconds);
-    const memberCells = member === null ? '- - -' : `member-${member} /192.0.2.${member} client`;
-    return `billing ${topic} ${countsByTopic[topic] - 1} ${currentOffset} ${logEndOffset} ${logEndOffset - currentOffset} ${memberCells}`;
-  });
+  const rows = partitions.map(
+    ({topic = 'orders', member = 1, lag = 0, produceRate = 0, consumeRate = 0}) => {
+      countsByTopic[topic] = (countsByTopic[topic] ?? 0) + 1;
+      const currentOffset = Math.round(1_000_000 + consumeRate * elapsedSeconds);
+      const logEndOffset = Math.round(1_000_000 + lag + produceRate * elapsedSeconds);
+      const memberCells = member === null ? '- - -' : `member-${member} /192.0.2.${member} client`;
+      return `billing ${topic} ${countsByTopic[topic] - 1} ${currentOffset} ${logEndOffset} ${logEndOffset - currentOffset} ${memberCells}`;
+    },
+  );
   return [formatCaptureTime(elapsedSeconds), notice, GROUP_HEADER, ...rows].join('\n');
 }
 
 /** Parses `lines` and merges their only group into `storedGroup`. */
-export function mergeLines(storedGroup, lines, {importedAt = TEST_TIMESTAMP, intervalSeconds = null, topicPartitionCount} = {}) {
-  const topicDrafts = new Map(topicPartitionCount ? [['orders', {record: buildTopic({partitions: topicPartitionCount})}]] : []);
+export function mergeLines(
+  storedGroup,
+  lines,
+  {importedAt = TEST_TIMESTAMP, intervalSeconds = null, topicPartitionCount} = {},
+) {
+  const topicDrafts = new Map(
+    topicPartitionCount
+      ? [['orders', {record: buildTopic({partitions: topicPartitionCount})}]]
+      : [],
+  );
   const context = {timestamp: importedAt, options: {intervalSeconds}};
-  const merge = mergeToolRows(storedGroup ?? NEW_GROUP, parseLines(...lines).groups, topicDrafts, context);
+  const merge = mergeToolRows(
+    storedGroup ?? NEW_GROUP,
+    parseLines(...lines).groups,
+    topicDrafts,
+    context,
+  );
   const [subscription] = merge.group.subscriptions;
   return {...merge, subscription, snapshot: subscription.snapshots.at(-1)};
 }
@@ -53,7 +73,10 @@ export function importInSequence(texts, storedGroup = undefined, context = {}) {
 
 /** Returns the group after two snapshots of `partitions`, as `formatSnapshotAt` takes them. */
 export function buildMeasuredGroup(partitions, intervalSeconds = 60) {
-  return buildImportedGroup(formatSnapshotAt(0, partitions), formatSnapshotAt(intervalSeconds, partitions));
+  return buildImportedGroup(
+    formatSnapshotAt(0, partitions),
+    formatSnapshotAt(intervalSeconds, partitions),
+  );
 }
 
 /** Returns the estimate of the proposed scenario, on topics that have the group's partitions. */
@@ -62,7 +85,19 @@ export function estimateImportedGroup(group, topicOverrides = {}, cluster = unde
   function getTopic(name) {
     const {snapshots} = subscriptions.find(({topicName}) => topicName === name);
     const partitions = Math.max(...snapshots.map(snapshot => snapshot.partitions.length));
-    return buildTopic({id: name, name, partitions, retentionHours: null, peakMBps: null, ...topicOverrides});
+    return buildTopic({
+      id: name,
+      name,
+      partitions,
+      retentionHours: null,
+      peakMBps: null,
+      ...topicOverrides,
+    });
   }
-  return estimateScenario({...group, subscriptions}, {getTopic, getCluster: () => cluster}, buildAssumptions(), 'proposed');
+  return estimateScenario(
+    {...group, subscriptions},
+    {getTopic, getCluster: () => cluster},
+    buildAssumptions(),
+    'proposed',
+  );
 }

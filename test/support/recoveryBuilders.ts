@@ -18,13 +18,30 @@ export function indexByPartition(values) {
 
 /** `memberIds` has the member of each partition. */
 export function buildAssignmentSnapshot(memberIds, overrides = {}) {
-  const partitions = memberIds.map((memberId, partition) => ({partition, currentOffset: '0', logEndOffset: '450000', lag: 450_000, memberId}));
-  return createSnapshot(partitions, {capturedAt: TEST_TIMESTAMP, hasSourceTimestamp: true, groupState: 'stable', totalMemberCount: new Set(memberIds).size, ...overrides});
+  const partitions = memberIds.map((memberId, partition) => ({
+    partition,
+    currentOffset: '0',
+    logEndOffset: '450000',
+    lag: 450_000,
+    memberId,
+  }));
+  return createSnapshot(partitions, {
+    capturedAt: TEST_TIMESTAMP,
+    hasSourceTimestamp: true,
+    groupState: 'stable',
+    totalMemberCount: new Set(memberIds).size,
+    ...overrides,
+  });
 }
 
 /** Returns the snapshots of the default group, with a stall on each of `partitions`. */
 export function buildStalledSnapshots(...partitions) {
-  const stalls = partitions.map(partition => ({partition, offset: 0, observedSeconds: 60, isConfirmed: true}));
+  const stalls = partitions.map(partition => ({
+    partition,
+    offset: 0,
+    observedSeconds: 60,
+    isConfirmed: true,
+  }));
   return [buildAssignmentSnapshot(['a', 'a', 'b', 'b', 'c', 'c', 'd', 'd'], {stalls})];
 }
 

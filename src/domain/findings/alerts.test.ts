@@ -24,5 +24,7 @@ test.each([
 ])('a group has the alerts %j', (expectedAlerts, overrides) => {
   const estimate = buildEstimate(overrides);
 
-  expect(listGroupAlerts(estimate.workload.group, summarizeEstimate(estimate), false)).toEqual(expectedAlerts);
+  expect(listGroupAlerts(estimate.workload.group, summarizeEstimate(estimate), false)).toEqual(
+    expectedAlerts,
+  );
 });

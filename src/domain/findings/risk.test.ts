@@ -10,7 +10,10 @@ function scoreTopic(overrides, scenario = 'review') {
 function scoreGroup(overrides) {
   const group = buildGroup(overrides);
   const lookup = createEntityLookup({topics: [buildTopic()], groups: []});
-  return calculateGroupRisk(summarizeRecovery(group, lookup, buildAssumptions(), 'current'), group.owner).score;
+  return calculateGroupRisk(
+    summarizeRecovery(group, lookup, buildAssumptions(), 'current'),
+    group.owner,
+  ).score;
 }
 
 test.each([

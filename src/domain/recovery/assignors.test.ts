@@ -16,32 +16,41 @@ function buildTopics(runLengthsByTopic) {
 /** Assigns one partition at a time, as Kafka's assignors do. */
 function assignOneByOne(topics, assignor, consumerCount) {
   const consumers = Array.from({length: consumerCount}, () => []);
-  const lagsByTopic = topics.map(runs => runs.flatMap(run => Array(run.partitionCount).fill(run.lag)));
+  const lagsByTopic = topics.map(runs =>
+    runs.flatMap(run => Array(run.partitionCount).fill(run.lag)),
+  );
   if (assignor === 'roundrobin') {
     lagsByTopic.flat().forEach((lag, index) => consumers[index % consumerCount].push(lag));
   } else {
     lagsByTopic.forEach(lags =>
-      consumers.forEach((assigned, index) => assigned.push(...lags.splice(0, Math.ceil(lags.length / (consumerCount - index))))),
+      consumers.forEach((assigned, index) =>
+        assigned.push(...lags.splice(0, Math.ceil(lags.length / (consumerCount - index)))),
+      ),
     );
   }
   return consumers.filter(lags => lags.length > 0);
 }
 
-test.each(['range', 'roundrobin'])('%s assigns runs as it would their single partitions', assignor => {
-  const runLengths = fc.array(fc.integer({min: 1, max: 20}), {minLength: 1, maxLength: 4});
-  const topicsArbitrary = fc.array(runLengths, {minLength: 1, maxLength: 3}).map(buildTopics);
+test.each(['range', 'roundrobin'])(
+  '%s assigns runs as it would their single partitions',
+  assignor => {
+    const runLengths = fc.array(fc.integer({min: 1, max: 20}), {minLength: 1, maxLength: 4});
+    const topicsArbitrary = fc.array(runLengths, {minLength: 1, maxLength: 3}).map(buildTopics);
 
-  fc.assert(
-    fc.property(topicsArbitrary, fc.integer({min: 1, max: 40}), (topics, consumerCount) => {
-      const actual = assignPartitions(topics, assignor, consumerCount).flatMap(entry =>
-        Array(entry.consumerCount).fill(entry.shares.flatMap(share => Array(share.partitionCount).fill(share.run.lag))),
-      );
+    fc.assert(
+      fc.property(topicsArbitrary, fc.integer({min: 1, max: 40}), (topics, consumerCount) => {
+        const actual = assignPartitions(topics, assignor, consumerCount).flatMap(entry =>
+          Array(entry.consumerCount).fill(
+            entry.shares.flatMap(share => Array(share.partitionCount).fill(share.run.lag)),
+          ),
+        );
 
-      expect(actual).toEqual(assignOneByOne(topics, assignor, consumerCount));
-    }),
-    {seed: 4_001, numRuns: 500},
-  );
-});
+        expect(actual).toEqual(assignOneByOne(topics, assignor, consumerCount));
+      }),
+      {seed: 4_001, numRuns: 500},
+    );
+  },
+);
 
 test('represents 70,000 consumers of an even split with 2 loads', () => {
   expect(buildEstimate({consumers: 70_000}, {partitions: 100_000}).loads).toHaveLength(2);

@@ -60,11 +60,16 @@ test('reads a partition faster once the other one of its consumer has drained', 
 test('keeps 10 GB at 1 MB/s for 10,000 s, whatever the time limit', () => {
   const topic = {partitions: 1, retentionBytes: 1e10, messageSizeBytes: 1_000};
 
-  expect(estimateRetention({consumers: 0, produceRate: 1_000, lag: 0}, topic)).toMatchObject({deadlineSeconds: 10_000, limitKind: 'size'});
+  expect(estimateRetention({consumers: 0, produceRate: 1_000, lag: 0}, topic)).toMatchObject({
+    deadlineSeconds: 10_000,
+    limitKind: 'size',
+  });
 });
 
 test("uses the cluster's default for a topic without a retention", () => {
-  const {verdict} = buildEstimate({consumers: 0}, {retentionHours: null}, [createCluster({defaultRetentionHours: 3})]);
+  const {verdict} = buildEstimate({consumers: 0}, {retentionHours: null}, [
+    createCluster({defaultRetentionHours: 3}),
+  ]);
 
   expect(verdict.expiry.deadlineSeconds).toBeCloseTo(2 * HOUR);
 });
@@ -98,4 +103,3 @@ test.each([
 ])('gives no deadline for %s', (_, group, topic) => {
   expect(estimateRetention(group, topic)).toBeNull();
 });
-

@@ -1,5 +1,9 @@
 import {formatGroupTable, readSample} from '../../../test/support/kafkaSamples';
-import {buildMeasuredGroup, formatTimedTable, mergeLines} from '../../../test/support/mergeSnapshotText';
+import {
+  buildMeasuredGroup,
+  formatTimedTable,
+  mergeLines,
+} from '../../../test/support/mergeSnapshotText';
 import {measureTopic} from './measureTopic';
 
 /** A row is [partition, currentOffset, logEndOffset, memberNumber]. */
@@ -71,12 +75,15 @@ describe('produce rate', () => {
       ],
     );
 
-    expect(measureTopic(group.subscriptions[0]).readings.map(reading => reading.produceRate)).toEqual([90, 10]);
+    expect(
+      measureTopic(group.subscriptions[0]).readings.map(reading => reading.produceRate),
+    ).toEqual([90, 10]);
   });
 
   test('is exact for offsets above 2^53', () => {
     expect(
-      mergeLines(undefined, [readSample('groups-describe-large-offsets.txt')]).subscription.produceRate,
+      mergeLines(undefined, [readSample('groups-describe-large-offsets.txt')]).subscription
+        .produceRate,
     ).toBe(25);
   });
 
@@ -111,13 +118,19 @@ describe('produce rate', () => {
   test('stays unknown when both snapshots lack partitions of the topic', () => {
     const lines = [formatTimedTable(0, [0, 0, 0]), formatTimedTable(60, [0, 0, 600])];
 
-    expect(mergeLines(undefined, lines, {topicPartitionCount: 2}).subscription.produceRate).toBeNull();
+    expect(
+      mergeLines(undefined, lines, {topicPartitionCount: 2}).subscription.produceRate,
+    ).toBeNull();
   });
 });
 
 describe('rate per consumer', () => {
   test('is the upper median of the members with a backlog', () => {
-    const partitions = [100, 400, 500, 900].map((consumeRate, member) => ({member, consumeRate, lag: 1e6}));
+    const partitions = [100, 400, 500, 900].map((consumeRate, member) => ({
+      member,
+      consumeRate,
+      lag: 1e6,
+    }));
 
     expect(buildMeasuredGroup(partitions).perConsumerRate).toBe(500);
   });
@@ -156,7 +169,16 @@ describe('rate per consumer', () => {
   });
 
   test('stays unknown when a committed offset decreased', () => {
-    const {group} = mergeTwoSnapshots([[0, 500, 90_000], [1, 0, 90_000]], [[0, 0, 90_000], [1, 6_000, 90_000]]);
+    const {group} = mergeTwoSnapshots(
+      [
+        [0, 500, 90_000],
+        [1, 0, 90_000],
+      ],
+      [
+        [0, 0, 90_000],
+        [1, 6_000, 90_000],
+      ],
+    );
 
     expect(group.perConsumerRate).toBeNull();
   });

@@ -13,7 +13,10 @@ const EMPTY_NOTICE = "Consumer group 'billing' has no active members.";
 
 describe('consumer count', () => {
   test('an empty group has 0 consumers', () => {
-    const {group} = mergeLines(buildGroup({topicName: 'orders'}), [EMPTY_NOTICE, formatGroupTable([0, 0, 5, null])]);
+    const {group} = mergeLines(buildGroup({topicName: 'orders'}), [
+      EMPTY_NOTICE,
+      formatGroupTable([0, 0, 5, null]),
+    ]);
 
     expect(group.consumers).toBe(0);
   });
@@ -28,7 +31,9 @@ describe('consumer count', () => {
   });
 
   test('an unknown count does not overwrite the stored one', () => {
-    const {group} = mergeLines(buildGroup({topicName: 'orders'}), [formatGroupTable([0, 0, 5, null])]);
+    const {group} = mergeLines(buildGroup({topicName: 'orders'}), [
+      formatGroupTable([0, 0, 5, null]),
+    ]);
 
     expect(group.consumers).toBe(4);
   });
@@ -61,7 +66,10 @@ describe('the stored snapshot', () => {
     expect(mergeLines(undefined, [formatTimedTable(0, FIRST_ROW)]).snapshot).toMatchObject({
       capturedAt: '2026-06-03T15:00:00.000Z',
       hasSourceTimestamp: true,
-      partitions: [0], currentOffsets: [0], logEndOffsets: [6_000], lags: [6_000],
+      partitions: [0],
+      currentOffsets: [0],
+      logEndOffsets: [6_000],
+      lags: [6_000],
     });
   });
 
@@ -72,7 +80,10 @@ describe('the stored snapshot', () => {
   });
 
   test('is not replaced by one without lag, which would misdate the stored lag', () => {
-    const {subscription} = mergeLines(buildGroup({topicName: 'orders'}), [GROUP_HEADER, 'billing orders 0 - 30 - - - -']);
+    const {subscription} = mergeLines(buildGroup({topicName: 'orders'}), [
+      GROUP_HEADER,
+      'billing orders 0 - 30 - - - -',
+    ]);
 
     expect(subscription).toMatchObject({lag: 3_600_000, snapshots: []});
   });
@@ -167,11 +178,15 @@ describe('a newer snapshot that gives no rates', () => {
   });
 
   test('clears a stall whose offset has moved', () => {
-    expect(mergeLines(stalledGroup, [formatGroupTable([0, 900, 9_000])]).snapshot.stalls).toEqual([]);
+    expect(mergeLines(stalledGroup, [formatGroupTable([0, 900, 9_000])]).snapshot.stalls).toEqual(
+      [],
+    );
   });
 
   test('keeps a stall whose offset has still not moved', () => {
-    expect(mergeLines(stalledGroup, [formatGroupTable([0, 0, 9_000])]).snapshot.stalls).toMatchObject([{partition: 0, isConfirmed: true}]);
+    expect(
+      mergeLines(stalledGroup, [formatGroupTable([0, 0, 9_000])]).snapshot.stalls,
+    ).toMatchObject([{partition: 0, isConfirmed: true}]);
   });
 });
 
@@ -180,11 +195,17 @@ function readDamagedParts(name) {
 }
 
 test('adds up the parts of one snapshot', () => {
-  expect(importInSequence(readDamagedParts('split-snapshot'))).toMatchObject({consumers: 4, subscriptions: [{lag: 1_800_020}]});
+  expect(importInSequence(readDamagedParts('split-snapshot'))).toMatchObject({
+    consumers: 4,
+    subscriptions: [{lag: 1_800_020}],
+  });
 });
 
 test('measures rates from parts that each have both snapshots', () => {
-  const parts = [0, 1].map(partition => `${formatTimedTable(0, [partition, 0, 6_000])}\n${formatTimedTable(60, [partition, 0, 6_600])}`);
+  const parts = [0, 1].map(
+    partition =>
+      `${formatTimedTable(0, [partition, 0, 6_000])}\n${formatTimedTable(60, [partition, 0, 6_600])}`,
+  );
 
   expect(importInSequence(parts).subscriptions[0].produceRate).toBe(20);
 });
@@ -202,7 +223,10 @@ test.each([
   ['lower', 500],
   ['far higher', 9e12],
 ])('%s log-end offsets, as from another cluster, give no rates', (_description, logEndOffset) => {
-  const group = importInSequence([formatTimedTable(0, FIRST_ROW), formatTimedTable(60, [0, 400, logEndOffset])]);
+  const group = importInSequence([
+    formatTimedTable(0, FIRST_ROW),
+    formatTimedTable(60, [0, 400, logEndOffset]),
+  ]);
 
   expect(group).toMatchObject({perConsumerRate: null, subscriptions: [{produceRate: null}]});
 });

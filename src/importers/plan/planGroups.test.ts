@@ -10,7 +10,10 @@ describe('a group with several topics', () => {
   test.each([
     ['tool output', TWO_TOPICS],
     ['a CSV', 'group_id,topic\ninvoicing,orders.v1\ninvoicing,returns'],
-    ['planning JSON', JSON.stringify({groups: BOTH_SUBSCRIPTIONS.map(row => ({...row, groupId: 'invoicing'}))})],
+    [
+      'planning JSON',
+      JSON.stringify({groups: BOTH_SUBSCRIPTIONS.map(row => ({...row, groupId: 'invoicing'}))}),
+    ],
   ])('is one record when it comes from %s', async (_format, text) => {
     const {groups} = await importText(text);
 
@@ -57,7 +60,10 @@ describe('a group with several topics', () => {
   });
 
   test('warns when its rows state different consumer counts', async () => {
-    const {plan} = await importAfter(TWO_TOPICS, 'group_id,topic,consumers\ninvoicing,orders.v1,4\ninvoicing,returns,2');
+    const {plan} = await importAfter(
+      TWO_TOPICS,
+      'group_id,topic,consumers\ninvoicing,orders.v1,4\ninvoicing,returns,2',
+    );
 
     expect(plan.warnings).toEqual([expect.stringContaining('Its rows differ in consumers')]);
   });
@@ -81,7 +87,9 @@ describe('observed partitions', () => {
   test('creates a missing topic with the highest partition number + 1', async () => {
     const {topics, groups} = await importText(SIX_PARTITIONS);
 
-    expect(topics).toMatchObject([{id: groups[0].subscriptions[0].topicId, name: 'orders.v1', partitions: 6}]);
+    expect(topics).toMatchObject([
+      {id: groups[0].subscriptions[0].topicId, name: 'orders.v1', partitions: 6},
+    ]);
   });
 
   test('only offers a missing topic when createsMissingTopics is false', async () => {

@@ -44,5 +44,7 @@ test.each([
 test('finds no skew among 48 partitions whose lags differ by 4%', () => {
   const partitionLags = indexByPartition([104, ...Array(47).fill(100)]);
 
-  expect(findDifferenceCause(buildEstimate({consumers: 48, partitionLags}, {partitions: 48}))).toBeNull();
+  expect(
+    findDifferenceCause(buildEstimate({consumers: 48, partitionLags}, {partitions: 48})),
+  ).toBeNull();
 });

@@ -15,5 +15,7 @@ test.each([
 });
 
 test('the title of a plan says that it is one', () => {
-  expect(formatVerdict(buildEstimate({proposedConsumers: 8}).verdict).title).toBe('This plan would meet the target');
+  expect(formatVerdict(buildEstimate({proposedConsumers: 8}).verdict).title).toBe(
+    'This plan would meet the target',
+  );
 });

@@ -1,4 +1,9 @@
-import {buildEvidence, buildGroup, buildSubscription, buildTopic} from '../../../test/support/builders';
+import {
+  buildEvidence,
+  buildGroup,
+  buildSubscription,
+  buildTopic,
+} from '../../../test/support/builders';
 import {openTestWorkspace, readWorkspaceData} from '../../../test/support/testWorkspace';
 import {DuplicateNameError} from '../errors';
 import {deleteGroup, saveGroup} from './groups';
@@ -18,13 +23,19 @@ describe('saveGroup', () => {
   ])('gives a new group on the topic %s the topicId %s', async (topicName, expectedTopicId) => {
     const {store} = await openTestWorkspace({topics: TOPICS});
 
-    await saveGroup(store, {fields: {groupId: 'billing', subscriptions: [buildSubscription({topicName})]}});
+    await saveGroup(store, {
+      fields: {groupId: 'billing', subscriptions: [buildSubscription({topicName})]},
+    });
 
-    expect(store.getQueries().findGroupByGroupId('billing').subscriptions[0].topicId).toBe(expectedTopicId);
+    expect(store.getQueries().findGroupByGroupId('billing').subscriptions[0].topicId).toBe(
+      expectedTopicId,
+    );
   });
 
   test('relinks the group when topicName changes', async () => {
-    const group = await patchStoredGroup(buildGroup(), {subscriptions: [buildSubscription({topicName: 'returns'})]});
+    const group = await patchStoredGroup(buildGroup(), {
+      subscriptions: [buildSubscription({topicName: 'returns'})],
+    });
 
     expect(group.subscriptions[0].topicId).toBe('topic-2');
   });
@@ -32,7 +43,9 @@ describe('saveGroup', () => {
   test('rejects a new group whose groupId is in use', async () => {
     const {store} = await openTestWorkspace({topics: TOPICS, groups: [buildGroup()]});
 
-    const result = saveGroup(store, {fields: {groupId: 'billing-sync', subscriptions: [buildSubscription()]}});
+    const result = saveGroup(store, {
+      fields: {groupId: 'billing-sync', subscriptions: [buildSubscription()]},
+    });
 
     await expect(result).rejects.toBeInstanceOf(DuplicateNameError);
   });

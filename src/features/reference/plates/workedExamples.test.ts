@@ -14,7 +14,11 @@ const assumptions = buildAssumptions();
 /** The default is 8 partitions, 4 consumers at 500 msgs/s, produce 1,000 and lag 3,600,000. */
 function summarizeExample(groupOverrides, topicOverrides = {}) {
   const {aggregate, verdict} = buildEstimate(groupOverrides, topicOverrides);
-  return {aggregate, assignment: verdict.drain, retentionDeadlineSeconds: verdict.expiry?.deadlineSeconds};
+  return {
+    aggregate,
+    assignment: verdict.drain,
+    retentionDeadlineSeconds: verdict.expiry?.deadlineSeconds,
+  };
 }
 
 function formatMinutes({drainSeconds}) {
