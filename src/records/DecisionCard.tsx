@@ -1,6 +1,4 @@
-import CheckCheck from 'lucide-react-native/icons/check-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import Unlink from 'lucide-react-native/icons/unlink';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {findActiveThrottle} from '../domain/decisions/changeStatus';

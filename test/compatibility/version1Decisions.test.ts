@@ -1,5 +1,3 @@
-import path from 'node:path';
-import initSqlJs from 'sql.js';
 import {buildChangePlan} from '../../src/domain/decisions/changePlan';
 import {saveDispositions} from '../../src/store/commands/decisions';
 import {exportText, listLoggedStatuses} from '../support/decisionActions';

@@ -129,6 +129,8 @@ export function reconcileDecisions(
 
   const lookup = createPendingLookup(stored, records);
   const context = {...storedContext, lookup};
+  // `applyDecisionEdit` has drafted these already.
+  const writtenDecisions = new Set(records.decisions.values());
 
   function updateEntries(decision: Decision, entries: DecisionEntry[]): Decision {
     const entityName = findEntityName(decision, lookup) ?? decision.entityName;
@@ -160,6 +162,7 @@ export function reconcileDecisions(
     .filter(isOpenDecision)
     .sort(compareAdoptionOrder)
     .map(adoptUndecidedProposals)
+    .filter(decision => !writtenDecisions.has(decision))
     .forEach(decision => {
       const redraftedDecision = redraftText(decision, context);
       if (redraftedDecision !== decision) {

@@ -2,7 +2,7 @@ import {isRunnable} from '../../domain/decisions/changeStatus';
 import type {ChangeState} from '../../domain/decisions/changeStatus';
 import {isPermanentChange} from '../../domain/decisions/entityChanges';
 import {describeChange, describeChangeEffect} from '../../presentation/decisions/changeText';
-import {DISCLAIMER} from '../../presentation/disclaimer';
+import {SHORT_DISCLAIMER} from '../../presentation/disclaimer';
 import {formatCount, formatNumber} from '../../presentation/formatting';
 import {getFileName} from '../artifacts';
 import type {ExportSource} from '../exportSource';
@@ -71,14 +71,11 @@ function renderForm(acceptedChanges: readonly ChangeState[], source: ExportSourc
     outcome => buildHtml`<p><span class="checkbox"></span>${outcome}</p>`,
   );
   return buildHtml`<div class="card form unsplit">
-<p><b>${source.data.workspace.name}</b></p>
-<p class="caption">Exported ${formatUtcTime(source.exportedAt)}</p>
-<p class="spaced">${describeScope(acceptedChanges, source)}</p>
+<p><b>${source.data.workspace.name}</b>&ensp;<span class="caption">Exported ${formatUtcTime(source.exportedAt)}. ${SHORT_DISCLAIMER}</span></p>
+<p>${describeScope(acceptedChanges, source)}</p>
 <div class="card-footer">${renderColumns(outcomes)}</div>
-${renderSignatureLines(['Conditions'])}
-${renderSignatureLines(['Change request', 'Target cluster', 'Change window'])}
+${renderSignatureLines(['Conditions', 'Change request', 'Target cluster', 'Change window'])}
 ${renderSignatureLines(['Approver', 'Signature', 'Date'])}
-<p class="notice caption">${DISCLAIMER}</p>
 </div>`;
 }
 

@@ -134,7 +134,7 @@ describe("the changedSinceApproval alert of a change that a group's decision hol
   test('disappears when the decision is deleted', async () => {
     const store = await editApprovedProposal();
 
-    await store.runCommand(() => ({decisions: {deletedIds: [approval.id]}}));
+    await store.runCommand(() => ({decisions: {deletedIds: ['decision-1']}}));
 
     expect(store.getQueries().getFinding('topic-1').alerts).toEqual([]);
   });
