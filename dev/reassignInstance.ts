@@ -46,6 +46,7 @@ function readInstance(filePath: string): PlannerInput {
     brokers: brokers.map(({diskCapacityBytes, ...broker}) => ({
       ...broker,
       diskBytes: diskCapacityBytes,
+      otherBytes: 0,
     })),
     partitions: partitions.map(partition => ({
       ...partition,

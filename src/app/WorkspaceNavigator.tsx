@@ -13,6 +13,8 @@ import {ImportHistoryScreen} from '../features/import/ImportHistoryScreen';
 import {ImportScreen} from '../features/import/ImportScreen';
 import {OutageScreen} from '../features/outage/OutageScreen';
 import {BulkProposalScreen} from '../features/proposals/BulkProposalScreen';
+import {MovePartitionsScreen} from '../features/reassignment/MovePartitionsScreen';
+import {ReassignmentPlanScreen} from '../features/reassignment/plan/ReassignmentPlanScreen';
 import {AssumptionsScreen} from '../features/settings/AssumptionsScreen';
 import {TopicEditorScreen} from '../features/topics/TopicEditorScreen';
 import {UnreadableRecordsScreen} from '../features/workspaces/UnreadableRecordsScreen';
@@ -54,6 +56,8 @@ export function WorkspaceNavigator({
       <Stack.Screen name="ImportHistory" getComponent={() => ImportHistoryScreen} />
       <Stack.Screen name="Outage" getComponent={() => OutageScreen} />
       <Stack.Screen name="Export" getComponent={() => ExportScreen} />
+      <Stack.Screen name="MovePartitions" getComponent={() => MovePartitionsScreen} />
+      <Stack.Screen name="ReassignmentPlan" getComponent={() => ReassignmentPlanScreen} />
     </Stack.Navigator>
   );
 }

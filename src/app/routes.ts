@@ -3,7 +3,7 @@ import type {NavigatorScreenParams, RouteProp} from '@react-navigation/native';
 import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
 import type {DraftedText} from '../domain/decisions/decisionRules';
 import type {EntityLink} from '../domain/decisions/entities';
-import type {EntityType} from '../domain/schemas';
+import type {EntityType, ReassignmentGoal} from '../domain/schemas';
 import type {ImportNeed} from '../importers/formats/types';
 import type {PlateId} from '../presentation/plateIds';
 import type {ReceivedFile} from '../services/types';
@@ -50,6 +50,9 @@ export type WorkspaceStackParamList = {
   ImportHistory: undefined;
   Outage: {recordId: string};
   Export: undefined;
+  /** With parameters, it asks for the goal of a new plan although one is saved. */
+  MovePartitions: {goal?: Partial<ReassignmentGoal>; newBrokerCount?: number} | undefined;
+  ReassignmentPlan: {goal: ReassignmentGoal};
   UnreadableRecords: undefined;
 };
 

@@ -2,17 +2,11 @@ import {calculateRequiredPartitions} from '../domain/capacity/capacity';
 import {findMovedKeyFraction} from '../domain/decisions/changeDirection';
 import {hasField, isRuledOut, isRunnable} from '../domain/decisions/changeStatus';
 import type {ChangeState, ChangeStatus} from '../domain/decisions/changeStatus';
-import type {
-  AssumptionValues,
-  ConsumerGroup,
-  Decision,
-  Disposition,
-  Topic,
-} from '../domain/schemas';
+import type {ConsumerGroup, Decision, Disposition, Topic} from '../domain/schemas';
 import {revealBidiControls} from '../domain/text';
 import {indexGroupsByTopicId, listGroupIds} from '../domain/workspace/subscriptions';
 import {describeExclusion} from '../presentation/decisions/changeText';
-import {buildPartitionIncreaseCommand} from './commands/kafkaCommands';
+import {buildPartitionIncreaseCommand} from './commands/adminTool';
 import type {ExportSource} from './exportSource';
 import {formatDisclaimer} from './exportText';
 
@@ -39,7 +33,7 @@ function createEntry(
   state: ChangeState<'partitions'>,
   topic: Topic,
   groups: readonly ConsumerGroup[],
-  assumptions: AssumptionValues,
+  {data: {assumptions}, platform}: ExportSource,
 ): PlanEntry {
   const {change, decision, status} = state;
   const {proposedValue} = change;
@@ -56,7 +50,9 @@ function createEntry(
     decision: decision && {id: decision.id, title: decision.title, decidedAt: decision.decidedAt},
     excluded: isRuledOut(state),
     exclusionReason: describeExclusion(state),
-    command: isRunnable(state) ? buildPartitionIncreaseCommand(topic, proposedValue) : null,
+    command: isRunnable(state)
+      ? buildPartitionIncreaseCommand(topic, proposedValue, platform)
+      : null,
   };
 }
 
@@ -66,7 +62,7 @@ export function serializePartitionPlan(source: ExportSource): string {
   const entries = changes.flatMap(state => {
     const topic = lookup.getTopic(state.change.entityId);
     return topic && hasField(state, 'partitions')
-      ? [createEntry(state, topic, groupsByTopicId.get(topic.id) ?? [], data.assumptions)]
+      ? [createEntry(state, topic, groupsByTopicId.get(topic.id) ?? [], source)]
       : [];
   });
   const {perPartitionMBps, targetUtilization, growthPercent} = data.assumptions;

@@ -55,6 +55,15 @@ function isSameModel(left: ClusterModel, right: ClusterModel): boolean {
   );
 }
 
+export async function loadClusterModel(
+  store: WorkspaceStore,
+  queries: WorkspaceQueries,
+): Promise<ClusterModel> {
+  const placements = await loadPlacements(store, queries);
+  const {data: imports} = await store.loadRecords('imports');
+  return createClusterModel({...queries.getResidentData(), imports}, placements);
+}
+
 export function getCachedClusterAnalysis(queries: WorkspaceQueries): ClusterAnalysis | undefined {
   return analysisCache.get(queries);
 }
@@ -69,9 +78,7 @@ export async function loadClusterAnalysis(
   if (cachedAnalysis !== undefined) {
     return cachedAnalysis;
   }
-  const placements = await loadPlacements(store, queries);
-  const {data: imports} = await store.loadRecords('imports');
-  const model = createClusterModel({...queries.getResidentData(), imports}, placements);
+  const model = await loadClusterModel(store, queries);
   const latestAnalysis = latestAnalyses.get(store);
   const analysis =
     latestAnalysis !== undefined && isSameModel(latestAnalysis.model, model)

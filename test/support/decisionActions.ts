@@ -1,16 +1,19 @@
 import {buildChangePlan} from '../../src/domain/decisions/changePlan';
 import {listDecisionStates} from '../../src/domain/decisions/changeStatus';
 import {createProposedFields} from '../../src/domain/decisions/decisionRules';
+import {findEntity} from '../../src/domain/decisions/entities';
 import {createExportSource} from '../../src/exporters/exportSource';
 import {renderArtifactText} from '../../src/exporters/packet';
 import {saveDecision} from '../../src/store/commands/decisions';
 import {TEST_TIMESTAMP} from './builders';
 import {readWorkspaceData} from './testWorkspace';
 
-/** Logs a decision with drafted text on the topic or group `entityId`, and resolves to its id. */
+/** Logs a decision with drafted text on `entityId`, and resolves to its id. */
 export async function logDecision(store, entityId, {supersededIds, ...overrides} = {}) {
   const queries = store.getQueries();
-  const link = {entityType: queries.getTopic(entityId) ? 'topic' : 'group', entityId};
+  const link = ['topic', 'group', 'cluster']
+    .map(entityType => ({entityType, entityId}))
+    .find(candidate => findEntity(candidate, queries));
   const fields = {...createProposedFields(link, queries), owner: 'sre-team', ...overrides};
   await saveDecision(store, {fields, supersededIds});
   return store

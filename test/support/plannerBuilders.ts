@@ -10,6 +10,7 @@ export function buildPlannerInput({
   racks,
   partitions,
   diskBytes = 100,
+  otherBytes = [],
   fencedIds = [],
   minInSyncReplicas = {},
   maxBatchSize = null,
@@ -21,6 +22,7 @@ export function buildPlannerInput({
       id: index + 1,
       rack: rack === '-' ? null : rack,
       diskBytes: Array.isArray(diskBytes) ? diskBytes[index] : diskBytes,
+      otherBytes: otherBytes[index] ?? 0,
       isFenced: fencedIds.includes(index + 1),
     })),
     partitions: partitions.map(([replicas, sizeBytes, topic = 'orders'], partition) => ({

@@ -1,6 +1,7 @@
 import {isInternalTopic} from '../capacity/capacity';
 import {getBrokerCount} from '../cluster/brokers';
 import {findEndangeredData} from '../cluster/unreadData';
+import {findReassignmentBlocker} from '../reassignment/proposal';
 import type {
   Change,
   ChangedEntityType,
@@ -28,7 +29,9 @@ export type ChangeBlocker =
   | 'partitionDecrease'
   | 'belowMinInSyncReplicas'
   | 'compactedTopic'
-  | 'unreadData';
+  | 'unreadData'
+  | 'planOutdated'
+  | 'replicationNotAccepted';
 
 type Proposal<Value> = {
   currentValue: Value | null;
@@ -144,6 +147,13 @@ export const CHANGE_KINDS: {[Field in ChangeField]: ChangeKindOfField<Field>} = 
     isReached: (change, topic) => isRetentionReached(change, topic.retentionBytes),
     findBlocker: findRetentionBlocker,
     isPermanent: mayDeleteData,
+  },
+  reassignment: {
+    entityType: 'cluster',
+    findProposal: cluster => createProposal(null, cluster.proposedReassignment?.summary ?? null),
+    clearProposal: cluster => ({...cluster, proposedReassignment: null}),
+    isReached: (change, cluster) => cluster.appliedReassignmentId === change.proposedValue.planId,
+    findBlocker: (_change, cluster, lookup) => findReassignmentBlocker(cluster, lookup),
   },
   consumers: {
     entityType: 'group',

@@ -138,6 +138,20 @@ describe('plans', () => {
     expect(planUsage(fields, 'leaderCount')).toEqual([2, 2, 2]);
   });
 
+  test('counts the data of other topics against a disk', () => {
+    const fields = {
+      racks: '---',
+      partitions: [
+        [[1], 20],
+        [[3], 30],
+      ],
+      otherBytes: [0, 70, 0],
+      removedBrokerIds: [1],
+    };
+
+    expect(planBatches(fields)).toEqual([{0: [3]}]);
+  });
+
   test('never copies to a fenced broker', () => {
     const partitions = [
       [[1], 10],

@@ -3,6 +3,8 @@ export type InputBroker = {
   rack: string | null;
   /** Unless every remaining broker has one, no disk limit applies. */
   diskBytes: number | null;
+  /** The size of its replicas that are not among the input's partitions, and so cannot move. */
+  otherBytes: number;
   isFenced: boolean;
 };
 

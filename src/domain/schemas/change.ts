@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {idSchema} from './fields';
 import {assignorSchema} from './group';
+import {reassignmentSummarySchema} from './reassignment';
 import {topicSchema} from './topic';
 
 export const changedEntityTypeSchema = z.enum(['topic', 'group', 'cluster']);
@@ -64,6 +65,7 @@ export const changeSchema = z.discriminatedUnion('field', [
   createChangeSchema('replicationFactor', z.number()),
   createChangeSchema('retentionHours', z.number()),
   createChangeSchema('retentionBytes', z.number()),
+  createChangeSchema('reassignment', reassignmentSummarySchema),
   createChangeSchema('consumers', z.number()),
   createChangeSchema('assignor', assignorSchema),
   createChangeSchema('perConsumerRate', z.number()),

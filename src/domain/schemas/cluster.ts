@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {createCountSchema, createTextSchema} from './fields';
+import {reassignmentProposalSchema} from './reassignment';
 import {retentionBytesSchema, retentionHoursSchema} from './topic';
 
 /** A workspace has at most one cluster, and it has this id. */
@@ -59,6 +60,9 @@ export const clusterSchema = z.object({
   proposedBrokerCount: createCountSchema('Proposed brokers', MAX_BROKER_COUNT)
     .nullable()
     .default(null),
+  proposedReassignment: reassignmentProposalSchema.nullable().default(null),
+  /** The `planId` of the latest saved plan that an import showed as complete. */
+  appliedReassignmentId: z.string().nullable().default(null),
   /** Replaced by every command that writes placements, so that loaded ones can be reused. */
   placementRevision: z.string().nullable().default(null),
 });

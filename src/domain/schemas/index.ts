@@ -6,6 +6,7 @@ export * from './evidence';
 export * from './group';
 export * from './importRecord';
 export * from './placement';
+export * from './reassignment';
 export * from './snapshot';
 export * from './topic';
 export * from './topicResource';

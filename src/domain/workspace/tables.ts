@@ -6,6 +6,7 @@ import {
   groupSchema,
   importRecordSchema,
   placementSchema,
+  savedPlanSchema,
   topicSchema,
 } from '../schemas';
 
@@ -25,6 +26,7 @@ const ON_DEMAND_SCHEMAS = {
   evidence: evidenceSchema,
   imports: importRecordSchema,
   placements: placementSchema,
+  reassignmentPlans: savedPlanSchema,
 };
 
 const SCHEMAS = {...RESIDENT_SCHEMAS, ...ON_DEMAND_SCHEMAS};

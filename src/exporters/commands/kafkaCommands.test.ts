@@ -6,11 +6,8 @@ import fc from 'fast-check';
 import {buildGroup, buildTopic} from '../../../test/support/builders';
 import {buildAcceptedSource} from '../../../test/support/exportSources';
 import {renderRunbook} from '../runbook/renderRunbook';
-import {
-  buildDescribeGroupCommand,
-  buildPartitionIncreaseCommand,
-  SET_QUOTA_COMMAND,
-} from './kafkaCommands';
+import {buildPartitionIncreaseCommand} from './adminTool';
+import {KAFKA_SCRIPTS} from './kafkaCommands';
 
 const TOOL_NAMES = [
   'kafka-topics.sh',
@@ -50,11 +47,11 @@ function runInShell(script, variables = VARIABLES) {
 }
 
 function runIncrease(topicOverrides) {
-  return runInShell(buildPartitionIncreaseCommand(buildTopic(topicOverrides), 12));
+  return runInShell(buildPartitionIncreaseCommand(buildTopic(topicOverrides), 12, 'kafka'));
 }
 
 function expectGroupArgument(groupId) {
-  const words = runInShell(buildDescribeGroupCommand(groupId, 'state'));
+  const words = runInShell(KAFKA_SCRIPTS.buildDescribeGroup(groupId, 'state'));
   expect(words.slice(4)).toEqual(['--group', groupId, '--state']);
 }
 
@@ -132,11 +129,13 @@ test('passes any mix of shell syntax as one unchanged argument', () => {
 });
 
 test('writes no control character for a terminal to act on', () => {
-  expect(buildDescribeGroupCommand('a\u0003\u001b[201~\rkubectl\nb', 'state')).toMatch(/^[ -~]+$/);
+  expect(KAFKA_SCRIPTS.buildDescribeGroup('a\u0003\u001b[201~\rkubectl\nb', 'state')).toMatch(
+    /^[ -~]+$/,
+  );
 });
 
 test('refuses to set a quota while CLIENT_ID is empty', () => {
-  expect(() => runInShell(SET_QUOTA_COMMAND, {...VARIABLES, CLIENT_ID: ''})).toThrow(
+  expect(() => runInShell(KAFKA_SCRIPTS.quotaCommands.set, {...VARIABLES, CLIENT_ID: ''})).toThrow(
     /CLIENT_ID: parameter/,
   );
 });

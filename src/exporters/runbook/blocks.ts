@@ -1,5 +1,5 @@
 import {revealBidiControls} from '../../domain/text';
-import type {RichText, RunbookBlock, TextSpan} from './types';
+import type {RichText, RunbookBlock, StepBlocks, TextSpan} from './types';
 
 type TextValue = string | number | RichText;
 
@@ -50,4 +50,14 @@ export function createCommandBlock(...commands: string[]): RunbookBlock {
 /** Returns `names` as code spans that are separated by commas. */
 export function joinNames(names: readonly string[]): RichText {
   return names.flatMap((name, index) => buildText`${index > 0 ? ', ' : ''}\`${name}\``);
+}
+
+/** Returns the instructions of a step that has no command, with `reason`. */
+export function createRefusalBlocks(reason: string): StepBlocks {
+  return {
+    checkBefore: [],
+    action: [buildParagraph`This step has no command. ${reason}`],
+    checkAfter: [],
+    rollback: [],
+  };
 }

@@ -1,10 +1,9 @@
 import {getRackCount} from '../../domain/cluster/brokers';
 import {createCluster} from '../../domain/schemas';
 import {formatCount} from '../../presentation/formatting';
-import {buildParagraph, buildText, createCommandBlock} from './blocks';
+import {getAdminTool} from '../commands/adminTool';
+import {buildParagraph, buildText, createCommandBlock, createRefusalBlocks} from './blocks';
 import type {RunbookBlock, StepBuilder} from './types';
-
-const LIST_BROKERS_COMMAND = `kafka-broker-api-versions.sh --bootstrap-server "$BOOTSTRAP" | grep '(id: '`;
 
 function listAdditionBlocks(addedCount: number, rackCount: number): RunbookBlock[] {
   const rackText =
@@ -24,12 +23,12 @@ function listRemovalBlocks(removedCount: number): RunbookBlock[] {
   ];
 }
 
-export const createBrokerCountSteps: StepBuilder<'brokerCount'> = (states, {data}) =>
+export const createBrokerCountSteps: StepBuilder<'brokerCount'> = (states, {data, platform}) =>
   states.map(state => {
     const {proposedValue} = state.change;
     const currentValue = state.change.currentValue ?? 0;
     const isAddition = proposedValue > currentValue;
-    const listCommand = createCommandBlock(LIST_BROKERS_COMMAND);
+    const listCommand = createCommandBlock(getAdminTool(platform).listBrokersCommand);
     const rackCount = getRackCount(data.clusters[0] ?? createCluster());
     return {
       title: buildText`Change the cluster from ${currentValue} to ${formatCount(proposedValue, 'broker')}`,
@@ -53,5 +52,7 @@ export const createBrokerCountSteps: StepBuilder<'brokerCount'> = (states, {data
           ? buildParagraph`Reassign any replicas away from the new brokers, then stop them.`
           : buildParagraph`Start the brokers again, and reassign partitions to them.`,
       ],
+      ...(platform === 'confluentCloud' &&
+        createRefusalBlocks('Confluent Cloud runs the brokers itself.')),
     };
   });

@@ -2,7 +2,7 @@ import {isDecrease} from '../../domain/decisions/changeDirection';
 import type {ChangeState} from '../../domain/decisions/changeStatus';
 import type {Assignor, ConsumerGroup} from '../../domain/schemas';
 import {formatCount, formatMessageRate, formatNumber} from '../../presentation/formatting';
-import {buildDescribeGroupCommand} from '../commands/kafkaCommands';
+import {getAdminTool} from '../commands/adminTool';
 import {buildParagraph, buildText, createCommandBlock} from './blocks';
 import {createOffsetCommands, listLagCheckBlocks} from './lagCheck';
 import type {RunbookBlock, RunbookSource, RunbookStep} from './types';
@@ -15,8 +15,8 @@ const ASSIGNOR_SETTINGS: Record<Assignor, {javaClassName: string; protocolName: 
 
 const AUTO_COMMIT_WARNING = buildParagraph`With librdkafka and the clients built on it, auto-commit can commit a record before it is processed, so a consumer that stops loses it. Check that \`enable.auto.offset.store=false\`, and that the application stores each offset after processing.`;
 
-function createStateCommand({groupId}: ConsumerGroup): RunbookBlock {
-  return createCommandBlock(buildDescribeGroupCommand(groupId, 'state'));
+function createStateCommand({groupId}: ConsumerGroup, {platform}: RunbookSource): RunbookBlock {
+  return createCommandBlock(getAdminTool(platform).buildDescribeGroup(groupId, 'state'));
 }
 
 function describeExpectedState(memberCount: number | null): RunbookBlock {
@@ -41,7 +41,7 @@ export function createScalingStep(
     reducesHeadroom: isDecrease(state.change),
     checkBefore: [
       describeExpectedState(currentValue),
-      createStateCommand(group),
+      createStateCommand(group, source),
       AUTO_COMMIT_WARNING,
     ],
     action: [
@@ -49,7 +49,7 @@ export function createScalingStep(
     ],
     checkAfter: [
       describeExpectedState(proposedValue),
-      createStateCommand(group),
+      createStateCommand(group, source),
       ...listLagCheckBlocks([group], source),
     ],
     rollback: [buildParagraph`Return to ${earlierCountText}. This causes another rebalance.`],
@@ -63,6 +63,7 @@ export function createAssignorStep(
 ): RunbookStep {
   const {proposedValue} = state.change;
   const {javaClassName, protocolName} = ASSIGNOR_SETTINGS[proposedValue];
+  const {labels} = getAdminTool(source.platform);
   const restartText = [group.assignor, proposedValue].includes('sticky')
     ? ' It cannot list a cooperative and an eager assignor together, so stop every consumer before you start the first one.'
     : '';
@@ -71,8 +72,8 @@ export function createAssignorStep(
     changes: [state],
     reducesHeadroom: false,
     checkBefore: [
-      buildParagraph`Note the group's \`ASSIGNMENT-STRATEGY\`. Stop if the application joins topics by partition number: only \`range\` gives equal numbers to one consumer.`,
-      createStateCommand(group),
+      buildParagraph`Note the group's \`${labels.assignor}\`. Stop if the application joins topics by partition number: only \`range\` gives equal numbers to one consumer.`,
+      createStateCommand(group, source),
       AUTO_COMMIT_WARNING,
     ],
     action: [
@@ -80,8 +81,8 @@ export function createAssignorStep(
       buildParagraph`librdkafka calls it \`${protocolName}\`.${restartText} With \`group.protocol=consumer\`, set \`group.remote.assignor\` to \`${proposedValue === 'range' ? 'range' : 'uniform'}\` instead.`,
     ],
     checkAfter: [
-      buildParagraph`Expect the state \`Stable\` with the new \`ASSIGNMENT-STRATEGY\`.`,
-      createStateCommand(group),
+      buildParagraph`Expect the state \`Stable\` with the new \`${labels.assignor}\`.`,
+      createStateCommand(group, source),
       ...listLagCheckBlocks([group], source),
     ],
     rollback: [buildParagraph`Restore the earlier setting in the same way.`],
@@ -103,7 +104,7 @@ export function createConsumerRateStep(
     reducesHeadroom: isDecrease(change),
     checkBefore: [
       buildParagraph`Run this twice, 60 seconds apart. For a consumer that has lag, add up the growth of its \`CURRENT-OFFSET\` values and divide by 60.${expectation}`,
-      createOffsetCommands([group]),
+      createOffsetCommands([group], source.platform),
       AUTO_COMMIT_WARNING,
     ],
     action: [

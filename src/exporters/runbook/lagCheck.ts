@@ -1,10 +1,10 @@
 import {createAcceptedLookup} from '../../domain/decisions/changeStatus';
 import {summarizeRecovery} from '../../domain/recovery/summarizeRecovery';
-import type {ConsumerGroup} from '../../domain/schemas';
+import type {ConsumerGroup, KafkaPlatform} from '../../domain/schemas';
 import {compareCodeUnits} from '../../domain/text';
 import {formatCount} from '../../presentation/formatting';
 import {describeVerdict} from '../../presentation/recovery/verdictText';
-import {buildDescribeGroupCommand} from '../commands/kafkaCommands';
+import {getAdminTool} from '../commands/adminTool';
 import {describeRetentionDeadline} from '../exportText';
 import {buildParagraph, buildText} from './blocks';
 import type {RichText, RunbookBlock, RunbookSource} from './types';
@@ -33,10 +33,15 @@ export function sortGroups(groups: readonly ConsumerGroup[]): ConsumerGroup[] {
   return groups.slice().sort((left, right) => compareCodeUnits(left.groupId, right.groupId));
 }
 
-export function createOffsetCommands(groups: readonly ConsumerGroup[]): RunbookBlock {
+export function createOffsetCommands(
+  groups: readonly ConsumerGroup[],
+  platform: KafkaPlatform,
+): RunbookBlock {
   return {
     kind: 'commands',
-    commands: sortGroups(groups).map(({groupId}) => buildDescribeGroupCommand(groupId, 'offsets')),
+    commands: sortGroups(groups).map(({groupId}) =>
+      getAdminTool(platform).buildDescribeGroup(groupId, 'offsets'),
+    ),
   };
 }
 
@@ -50,7 +55,7 @@ export function listLagCheckBlocks(
   }
   return [
     buildParagraph`Run this twice, a minute apart, and compare \`LAG\`.`,
-    createOffsetCommands(groups),
+    createOffsetCommands(groups, source.platform),
     buildParagraph`Estimate once every accepted change is made:`,
     {kind: 'list', items: sortGroups(groups).map(group => describeOutcome(group, source))},
   ];

@@ -2,22 +2,21 @@ import {getChangeState, hasField, isRunnable} from '../../domain/decisions/chang
 import type {ChangeState} from '../../domain/decisions/changeStatus';
 import {listHeldChanges} from '../../domain/decisions/decisionStatus';
 import {findCurrentProposal} from '../../domain/decisions/entityChanges';
+import {findPlanState} from '../../domain/reassignment/planState';
 import type {ChangeField, ConsumerGroup, Decision, Topic} from '../../domain/schemas';
-import {buildParagraph} from './blocks';
 import {createBrokerCountSteps} from './brokerCountStep';
 import {createAssignorStep, createConsumerRateStep, createScalingStep} from './consumerSteps';
 import {createCreationStep} from './creationStep';
 import {createPartitionStep} from './partitionStep';
 import {createProducerSteps} from './producerStep';
-import {createReplicationStep} from './replicationStep';
+import {createMoveStep} from './reassignment/moveSteps';
+import {createReplicationSteps} from './reassignment/replicationSteps';
 import {createRetentionStep} from './retentionStep';
 import type {RunbookSource, RunbookStep, StepBuilder} from './types';
 
 export const STEP_ORDER_TEXT =
   'Longer retention and throttles come first, because they protect unread data. Partitions come before the consumers that need them. ' +
-  'Replica copies follow, because they compete with consumers for bandwidth. Anything that adds load, removes capacity or deletes data comes last.';
-
-export const SHELL_SETUP_BLOCK = buildParagraph`Put Kafka's \`bin\` directory on \`PATH\` and set \`BOOTSTRAP\` to a broker's \`host:port\`. On a secured cluster, add \`--command-config\` with your client properties file to each Kafka command.`;
+  'Replica copies follow, because they compete with consumers for bandwidth, but a planned replication change precedes the new partitions of its topic. Anything that adds load, removes capacity or deletes data comes last.';
 
 type CreateStep<Field extends ChangeField, Row> = (
   state: ChangeState<Field>,
@@ -56,7 +55,8 @@ const STEP_BUILDERS: {[Field in ChangeField]: StepBuilder<Field>} = {
   assignor: createGroupStepBuilder(createAssignorStep),
   consumers: createGroupStepBuilder(createScalingStep),
   perConsumerRate: createGroupStepBuilder(createConsumerRateStep),
-  replicationFactor: createTopicStepBuilder(createReplicationStep),
+  reassignment: (states, source) => states.map(state => createMoveStep(state, source)),
+  replicationFactor: createReplicationSteps,
 };
 
 function buildFieldSteps<Field extends ChangeField>(
@@ -68,15 +68,36 @@ function buildFieldSteps<Field extends ChangeField>(
   return fieldStates.length === 0 ? [] : STEP_BUILDERS[field](fieldStates, source);
 }
 
+/** A partition that is added before its topic's replication plan runs would keep the old factor. */
+function movePlansBeforePartitions(steps: RunbookStep[]): RunbookStep[] {
+  const planSteps = steps.filter(step => step.runsPlan);
+  const plannedIds = new Set(
+    planSteps.flatMap(step => step.changes).map(({change}) => change.entityId),
+  );
+  const index = steps.findIndex(step =>
+    step.changes.some(
+      ({change}) => change.field === 'partitions' && plannedIds.has(change.entityId),
+    ),
+  );
+  return index < 0
+    ? steps
+    : [
+        ...steps.slice(0, index),
+        ...planSteps,
+        ...steps.slice(index).filter(step => !step.runsPlan),
+      ];
+}
+
 /** Returns the steps of the runnable changes among `states`, in the order in which to run them. */
 export function listSteps(states: readonly ChangeState[], source: RunbookSource): RunbookStep[] {
   const runnableStates = states.filter(isRunnable);
   const steps = (Object.keys(STEP_BUILDERS) as ChangeField[]).flatMap(field =>
     buildFieldSteps(field, runnableStates, source),
   );
-  return steps
-    .filter(step => !step.reducesHeadroom)
-    .concat(steps.filter(step => step.reducesHeadroom));
+  return movePlansBeforePartitions([
+    ...steps.filter(step => !step.reducesHeadroom),
+    ...steps.filter(step => step.reducesHeadroom),
+  ]);
 }
 
 /** Returns the steps that the runbook has for the changes of `decision`. */
@@ -86,5 +107,9 @@ export function listDecisionSteps(decision: Decision, source: RunbookSource): Ru
     .flatMap(change => findCurrentProposal(change, lookup) ?? [])
     .map(change => getChangeState(change, lookup))
     .filter(state => state.decision?.id === decision.id);
-  return listSteps(states, source);
+  // A replication change is part of the saved plan, or starts from its result.
+  const planState = states.some(state => hasField(state, 'replicationFactor') && isRunnable(state))
+    ? findPlanState(lookup)
+    : null;
+  return listSteps(states.concat(planState ?? []), source);
 }

@@ -1,13 +1,12 @@
 import {calculateMovedKeyFraction} from '../../domain/capacity/capacity';
 import type {ChangeState} from '../../domain/decisions/changeStatus';
-import {getStrimziResource} from '../../domain/schemas';
 import type {ConsumerGroup, Topic} from '../../domain/schemas';
 import {isKafkaStreamsGroup} from '../../domain/workspace/subscriptions';
 import {formatNumber, formatPercent} from '../../presentation/formatting';
-import {buildDescribeTopicCommand, buildPartitionIncreaseCommand} from '../commands/kafkaCommands';
+import {getAdminTool} from '../commands/adminTool';
 import {buildParagraph, buildText, createCommandBlock, joinNames} from './blocks';
 import {listLagCheckBlocks, sortGroups} from './lagCheck';
-import {describeResourcePatch, listResourceChecks} from './strimziText';
+import {listResourceChecks, listSettingBlocks} from './resourceBlocks';
 import type {RunbookBlock, RunbookSource, RunbookStep} from './types';
 
 function describeOffsetResetCheck(groups: readonly ConsumerGroup[]): RunbookBlock {
@@ -40,27 +39,32 @@ export function createPartitionStep(
 ): RunbookStep {
   const partitionCount = state.change.proposedValue;
   const groups = source.lookup.listTopicGroups(topic.id);
-  const resource = getStrimziResource(topic);
-  const describeCommand = createCommandBlock(buildDescribeTopicCommand(topic.name));
+  const {platform} = source;
+  const tool = getAdminTool(platform);
+  const isRedpanda = platform === 'redpanda';
+  const healthText = isRedpanda
+    ? ' and a leader for every partition'
+    : buildText`, every replica in \`Isr\` and no reassignment in progress`;
+  const describeCommand = createCommandBlock(tool.buildDescribeTopic(topic.name));
 
   return {
     title: buildText`Raise \`${topic.name}\` from ${formatNumber(topic.partitions)} to ${formatNumber(partitionCount)} partitions`,
     changes: [state],
     reducesHeadroom: false,
     checkBefore: [
-      buildParagraph`Expect exactly one topic, with \`PartitionCount: ${topic.partitions}\`, every replica in \`Isr\` and no reassignment in progress.`,
+      buildParagraph`Expect exactly one topic, with \`${tool.labels.partitionCount} ${topic.partitions}\`${healthText}.`,
       describeCommand,
-      ...listResourceChecks(resource),
+      ...listResourceChecks(topic, platform),
       describeOffsetResetCheck(groups),
     ],
-    action: [
-      resource === null
-        ? buildParagraph`The count is the new total. \`--topic\` is a regular expression, so copy it exactly.`
-        : describeResourcePatch('spec.partitions'),
-      createCommandBlock(buildPartitionIncreaseCommand(topic, partitionCount)),
-    ],
+    action: listSettingBlocks(topic, platform, {kind: 'partitions', value: partitionCount}, [
+      isRedpanda
+        ? buildParagraph`\`--num\` is the number to add, so run this only once.`
+        : buildParagraph`The count is the new total. \`--topic\` is a regular expression, so copy it exactly.`,
+      createCommandBlock(tool.buildAddPartitions(topic, partitionCount)),
+    ]),
     checkAfter: [
-      buildParagraph`Expect \`PartitionCount: ${partitionCount}\` and a leader for every partition. Each group gets a consumer on the new partitions once it refreshes its metadata. The Java client does so every 5 minutes by default (\`metadata.max.age.ms\`); other clients have their own setting, and some need a restart.`,
+      buildParagraph`Expect \`${tool.labels.partitionCount} ${partitionCount}\` and a leader for every partition. Each group gets a consumer on the new partitions once it refreshes its metadata. The Java client does so every 5 minutes by default (\`metadata.max.age.ms\`); other clients have their own setting, and some need a restart.`,
       describeCommand,
       ...listLagCheckBlocks(groups, source),
     ],

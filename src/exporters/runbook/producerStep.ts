@@ -9,15 +9,10 @@ import type {ChangeState} from '../../domain/decisions/changeStatus';
 import {listHeldChanges} from '../../domain/decisions/decisionStatus';
 import {hasSameKey, listChanges} from '../../domain/decisions/entityChanges';
 import {groupByKey} from '../../domain/groupByKey';
-import type {Decision, TopicValue} from '../../domain/schemas';
+import type {Decision, KafkaPlatform, TopicValue} from '../../domain/schemas';
 import {compareCodeUnits} from '../../domain/text';
 import {formatMessageRate} from '../../presentation/formatting';
-import {
-  DELETE_QUOTA_COMMAND,
-  DESCRIBE_QUOTA_COMMAND,
-  DESCRIBE_USER_QUOTA_COMMANDS,
-  SET_QUOTA_COMMAND,
-} from '../commands/kafkaCommands';
+import {getAdminTool} from '../commands/adminTool';
 import {buildParagraph, buildText, createCommandBlock, joinNames} from './blocks';
 import {createOffsetCommands, listLagCheckBlocks} from './lagCheck';
 import type {RichText, RunbookBlock, RunbookSource, RunbookStep} from './types';
@@ -27,16 +22,39 @@ type TopicTarget = TopicValue & {state: ChangeState<'produceRate'>};
 
 type Instructions = Pick<RunbookStep, 'title' | 'action' | 'rollback'>;
 
-function listLiftBlocks(throttledRate: number): RunbookBlock[] {
-  return throttledRate === 0
-    ? [buildParagraph`Start the producers again.`]
+function listLiftBlocks(throttledRate: number, platform: KafkaPlatform): RunbookBlock[] {
+  if (throttledRate === 0) {
+    return [buildParagraph`Start the producers again.`];
+  }
+  return platform === 'confluentCloud'
+    ? [buildParagraph`Lift the limit.`]
     : [
         buildParagraph`Lift the limit. If you set a quota, restore the earlier value. Delete the quota only if there was none before:`,
-        createCommandBlock(DELETE_QUOTA_COMMAND),
+        createCommandBlock(getAdminTool(platform).quotaCommands.delete),
       ];
 }
 
-function createInstructions({topicName, proposedValue, state}: TopicTarget): Instructions {
+/** The runbook changes only topics on Confluent Cloud. */
+function listQuotaBlocks(platform: KafkaPlatform): RunbookBlock[] {
+  const {quotaCommands, quotaUserOption} = getAdminTool(platform);
+  const strimziNote =
+    platform === 'strimzi'
+      ? buildText` For a user that a KafkaUser manages, set its \`spec.quotas.producerByteRate\` instead.`
+      : '';
+  return platform === 'confluentCloud'
+    ? []
+    : [
+        buildParagraph`If they have no such setting, use a quota. First list the user quotas: a client-id quota has no effect under any of them, the default user's included. In that case, add \`${quotaUserOption}\` and the producer's user to each quota command of this step.${strimziNote}`,
+        createCommandBlock(...quotaCommands.listUserQuotas),
+        buildParagraph`A quota counts bytes per broker and covers every topic that the client id writes to, and throttled sends can time out. Set \`CLIENT_ID\`, and set \`QUOTA_BYTES_PER_SECOND\` to that client's share of the rate × its bytes per message ÷ the brokers that lead the topic. Note any quota that the first command prints.`,
+        createCommandBlock(quotaCommands.describe, quotaCommands.set),
+      ];
+}
+
+function createInstructions(
+  {topicName, proposedValue, state}: TopicTarget,
+  platform: KafkaPlatform,
+): Instructions {
   const producers = buildText`the producers of \`${topicName}\``;
   const targetRate = formatMessageRate(proposedValue);
   if (!isDecrease(state.change)) {
@@ -54,19 +72,16 @@ function createInstructions({topicName, proposedValue, state}: TopicTarget): Ins
       action: [
         buildParagraph`Stop the producing applications, once you know that their input can wait.`,
       ],
-      rollback: listLiftBlocks(proposedValue),
+      rollback: listLiftBlocks(proposedValue, platform),
     };
   }
   return {
     title: buildText`Throttle ${producers} to ${targetRate}`,
     action: [
       buildParagraph`Limit the producing applications to ${targetRate} in total, once you know that their input can wait.`,
-      buildParagraph`If they have no such setting, use a quota. First list the user quotas: a client-id quota has no effect under any of them, the default user's included. In that case, add \`--entity-type users --entity-name\` and the producer's user to each quota command of this step.`,
-      createCommandBlock(...DESCRIBE_USER_QUOTA_COMMANDS),
-      buildParagraph`A quota counts bytes per broker and covers every topic that the client id writes to, and throttled sends can time out. Set \`CLIENT_ID\`, and set \`QUOTA_BYTES_PER_SECOND\` to that client's share of the rate × its bytes per message ÷ the brokers that lead the topic. Note any quota that the first command prints.`,
-      createCommandBlock(DESCRIBE_QUOTA_COMMAND, SET_QUOTA_COMMAND),
+      ...listQuotaBlocks(platform),
     ],
-    rollback: listLiftBlocks(proposedValue),
+    rollback: listLiftBlocks(proposedValue, platform),
   };
 }
 
@@ -95,13 +110,13 @@ function createProducerStep(targets: readonly TopicTarget[], source: RunbookSour
       ? ' Several groups accepted a rate for this topic, and the step uses the lowest.'
       : '';
   return {
-    ...createInstructions(target),
+    ...createInstructions(target, source.platform),
     changes: targets.map(({state}) => state),
     reducesHeadroom: !isDecrease(change),
     isTemporary: isDecrease(change),
     checkBefore: [
       buildParagraph`Run this twice, 60 seconds apart. For the produce rate, add up the growth of \`LOG-END-OFFSET\` over the topic's partitions and divide by 60.${expectation}${sharingNote}`,
-      createOffsetCommands(groups),
+      createOffsetCommands(groups, source.platform),
     ],
     checkAfter: [
       buildParagraph`Measure the produce rate again. Expect at most ${formatMessageRate(target.proposedValue)}.`,
@@ -138,7 +153,7 @@ export function createProducerSteps(
 export type LiftStep = {title: RichText; blocks: RunbookBlock[]};
 
 /** Returns null unless `decision` has an applied throttle that is not marked as lifted. */
-export function createLiftStep(decision: Decision): LiftStep | null {
+export function createLiftStep(decision: Decision, platform: KafkaPlatform): LiftStep | null {
   const throttle = findActiveThrottle(decision);
   if (throttle === undefined) {
     return null;
@@ -146,6 +161,6 @@ export function createLiftStep(decision: Decision): LiftStep | null {
   const topicNames = joinNames(throttle.topicValues.map(({topicName}) => topicName));
   return {
     title: buildText`Lift the limit of ${formatMessageRate(throttle.proposedValue)} on the producers of ${topicNames}`,
-    blocks: listLiftBlocks(throttle.proposedValue),
+    blocks: listLiftBlocks(throttle.proposedValue, platform),
   };
 }

@@ -10,9 +10,10 @@ import {formatCount} from '../../presentation/formatting';
 import type {ExportSource} from '../exportSource';
 import {describeUnreadableRecords, formatUtcTime} from '../exportText';
 import {buildText} from './blocks';
-import {listSteps, SHELL_SETUP_BLOCK, STEP_ORDER_TEXT} from './listSteps';
+import {listSteps, STEP_ORDER_TEXT} from './listSteps';
 import {formatMarkdownBlock, formatMarkdownText} from './markdown';
 import {createLiftStep} from './producerStep';
+import {describeShellSetup} from './shellSetup';
 import {isPermanentStep, listStepSections} from './stepSections';
 import type {StepSection} from './stepSections';
 import type {RunbookStep} from './types';
@@ -46,7 +47,7 @@ function formatStep(step: RunbookStep, index: number): string {
   ].join('\n\n');
 }
 
-function listOverviewBlocks(steps: readonly RunbookStep[]): string[] {
+function listOverviewBlocks(steps: readonly RunbookStep[], {platform}: ExportSource): string[] {
   if (steps.length === 0) {
     return ['There is nothing to run: no accepted change is waiting to be applied.'];
   }
@@ -58,19 +59,19 @@ function listOverviewBlocks(steps: readonly RunbookStep[]): string[] {
     '## Overview',
     titles.join('\n'),
     `Run the steps in this order, and stop when a check gives another result. ${STEP_ORDER_TEXT}`,
-    formatMarkdownBlock(SHELL_SETUP_BLOCK),
+    formatMarkdownBlock(describeShellSetup(platform)),
   ];
 }
 
 function listFollowUpBlocks(
   steps: readonly RunbookStep[],
-  decisions: readonly Decision[],
+  {data, platform}: ExportSource,
 ): string[] {
   const items = steps.flatMap((step, index) =>
     step.isTemporary ? [buildText`Undo step ${index + 1}: ${step.title}.`] : [],
   );
-  const liftSections = decisions
-    .flatMap(decision => createLiftStep(decision) ?? [])
+  const liftSections = data.decisions
+    .flatMap(decision => createLiftStep(decision, platform) ?? [])
     .map(({title, blocks}) =>
       [
         `### ${formatMarkdownText(title)}`,
@@ -133,9 +134,9 @@ export function renderRunbook(source: ExportSource): string {
     ...(unreadableRecordCount > 0
       ? [`**${describeUnreadableRecords(unreadableRecordCount)}**`]
       : []),
-    ...listOverviewBlocks(steps),
+    ...listOverviewBlocks(steps, source),
     ...steps.map(formatStep),
-    ...listFollowUpBlocks(steps, data.decisions),
+    ...listFollowUpBlocks(steps, source),
     ...listOmissionBlocks(source),
   ];
   return `${blocks.join('\n\n')}\n`;

@@ -1,17 +1,13 @@
 import {mayDeleteData} from '../../domain/decisions/changeDirection';
 import type {RetentionChange} from '../../domain/decisions/changeDirection';
 import type {ChangeState} from '../../domain/decisions/changeStatus';
-import {getStrimziResource, UNLIMITED_RETENTION} from '../../domain/schemas';
+import {UNLIMITED_RETENTION} from '../../domain/schemas';
 import type {Topic} from '../../domain/schemas';
 import {getChangeText} from '../../presentation/decisions/changeText';
-import {
-  buildDescribeTopicConfigCommand,
-  buildMessageTimestampCommand,
-  buildTopicConfigCommand,
-} from '../commands/kafkaCommands';
+import {getAdminTool} from '../commands/adminTool';
 import {buildParagraph, buildText, createCommandBlock} from './blocks';
 import {createOffsetCommands} from './lagCheck';
-import {describeResourcePatch, listResourceChecks} from './strimziText';
+import {listResourceChecks, listSettingBlocks} from './resourceBlocks';
 import type {RunbookBlock, RunbookSource, RunbookStep} from './types';
 
 type RetentionField = RetentionChange['field'];
@@ -29,13 +25,13 @@ function formatConfigValue(field: RetentionField, value: number): number {
 }
 
 /** The plan ages unread messages by their lag, so the operator must check the real timestamps. */
-function listUnreadDataChecks(topic: Topic, {lookup}: RunbookSource): RunbookBlock[] {
+function listUnreadDataChecks(topic: Topic, {lookup, platform}: RunbookSource): RunbookBlock[] {
   const groups = lookup.listTopicGroups(topic.id);
   return [
     buildParagraph`Find the \`CURRENT-OFFSET\` of each partition with lag, in every group that reads the topic.`,
-    ...(groups.length > 0 ? [createOffsetCommands(groups)] : []),
+    ...(groups.length > 0 ? [createOffsetCommands(groups, platform)] : []),
     buildParagraph`Set \`PARTITION\` and \`OFFSET\` to print the timestamp of that oldest unread message. Stop unless it stays well within the new limit.`,
-    createCommandBlock(buildMessageTimestampCommand(topic.name)),
+    createCommandBlock(getAdminTool(platform).buildPrintTimestamp(topic.name)),
   ];
 }
 
@@ -47,10 +43,11 @@ export function createRetentionStep(
   const {field, currentValue, proposedValue} = state.change;
   const {configName} = RETENTION_CONFIGS[field];
   const {label, formatValue} = getChangeText(field);
-  const resource = getStrimziResource(topic);
+  const {platform} = source;
+  const tool = getAdminTool(platform);
   const deletesData = mayDeleteData(state.change);
   const configValue = formatConfigValue(field, proposedValue);
-  const describeCommand = createCommandBlock(buildDescribeTopicConfigCommand(topic.name));
+  const describeCommand = createCommandBlock(tool.buildDescribeTopicConfig(topic.name));
   const fromText = currentValue === null ? '' : ` from ${formatValue(currentValue)}`;
 
   return {
@@ -62,19 +59,17 @@ export function createRetentionStep(
         ? buildParagraph`Note \`${configName}\`, which the plan does not know.`
         : buildParagraph`Expect \`${configName}=${formatConfigValue(field, currentValue)}\`. On a topic that keeps more than the new value, the change deletes data.`,
       describeCommand,
-      ...listResourceChecks(resource),
+      ...listResourceChecks(topic, platform),
       ...(deletesData
         ? listUnreadDataChecks(topic, source)
         : [
             buildParagraph`Check that every broker has free disk for the data that the topic will keep.`,
           ]),
     ],
-    action: [
-      resource === null
-        ? buildParagraph`It takes effect without a restart.`
-        : describeResourcePatch(`spec.config["${configName}"]`),
-      createCommandBlock(buildTopicConfigCommand(topic, configName, configValue)),
-    ],
+    action: listSettingBlocks(topic, platform, {kind: 'config', configName, value: configValue}, [
+      buildParagraph`It takes effect without a restart.`,
+      createCommandBlock(tool.buildSetTopicConfig(topic.name, configName, configValue)),
+    ]),
     checkAfter: [buildParagraph`Expect \`${configName}=${configValue}\`.`, describeCommand],
     rollback: [
       deletesData

@@ -14,9 +14,10 @@ export function listStepSections(step: RunbookStep): StepSection[] {
     {label: 'Change', blocks: step.action},
     {label: 'Check after', blocks: step.checkAfter},
   ];
-  return isPermanentStep(step)
+  const sections = isPermanentStep(step)
     ? [{label: 'Cannot be undone', blocks: step.rollback}, ...procedure]
     : [...procedure, {label: 'To undo', blocks: step.rollback}];
+  return sections.filter(({blocks}) => blocks.length > 0);
 }
 
 export function listStepFiles(step: RunbookStep): RunbookFile[] {

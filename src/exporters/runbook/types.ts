@@ -1,6 +1,7 @@
 import type {ChangeState} from '../../domain/decisions/changeStatus';
 import type {DecisionLookup} from '../../domain/decisions/decisionLookup';
-import type {ChangeField} from '../../domain/schemas';
+import type {AcceptedPlans} from '../../domain/reassignment/acceptedPlans';
+import type {ChangeField, KafkaPlatform} from '../../domain/schemas';
 import type {ResidentData} from '../../domain/workspace/workspaceData';
 
 /** `text` is plain text. Each renderer escapes it. */
@@ -28,6 +29,8 @@ export type RunbookStep = {
   reducesHeadroom: boolean;
   /** True when the operator must revert the step once the lag has drained. */
   isTemporary?: boolean;
+  /** True when the step runs a reassignment plan, which lists only the partitions that exist now. */
+  runsPlan?: boolean;
   checkBefore: RunbookBlock[];
   action: RunbookBlock[];
   checkAfter: RunbookBlock[];
@@ -35,7 +38,14 @@ export type RunbookStep = {
   rollback: RunbookBlock[];
 };
 
-export type RunbookSource = {data: ResidentData; lookup: DecisionLookup};
+export type StepBlocks = Pick<RunbookStep, 'checkBefore' | 'action' | 'checkAfter' | 'rollback'>;
+
+export type RunbookSource = {
+  data: ResidentData;
+  lookup: DecisionLookup;
+  platform: KafkaPlatform;
+  plans: AcceptedPlans;
+};
 
 /** Returns the steps of the accepted changes of one field. `states` is not empty. */
 export type StepBuilder<Field extends ChangeField> = (

@@ -25,6 +25,7 @@ import {Screen, ScrollContent} from '../../ui/layout/Screen';
 import {AnalysisGate} from './AnalysisGate';
 import {CaveatList} from './CaveatList';
 import {LimitBarRow} from './LimitBarRow';
+import {MoveGoalCard} from './moves/moveLinks';
 import {ReliefSection} from './ReliefSection';
 import {TopicUsageSection} from './TopicUsageSection';
 
@@ -95,6 +96,13 @@ function BrokerDetails({analysis, load}: {analysis: ClusterAnalysis; load: Broke
         <CaveatList caveats={caveats} />
       </Card>
       <ReliefSection analysis={analysis} status={status} />
+      {load.replicaCount > 0 && (
+        <MoveGoalCard
+          title="Empty this broker"
+          description="Move its partitions, to remove it"
+          goal={{removedBrokerIds: [load.broker.id]}}
+        />
+      )}
       <TopicUsageSection
         title="Topics on this broker"
         usages={usages}

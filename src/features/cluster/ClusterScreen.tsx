@@ -7,6 +7,7 @@ import {StyleSheet, View} from 'react-native';
 import {openTab, useAppNavigation} from '../../app/routes';
 import type {ClusterAnalysis} from '../../domain/cluster/analysisTypes';
 import {calculateBrokersNeeded, createSizingModel} from '../../domain/cluster/brokerSizing';
+import {hasTypedCountsOnly} from '../../domain/cluster/clusterModel';
 import {MAX_BROKER_COUNT} from '../../domain/schemas';
 import {formatAge} from '../../presentation/dateFormatting';
 import {useWorkspaceQueries} from '../../store/hooks';
@@ -21,6 +22,7 @@ import {AnalysisGate} from './AnalysisGate';
 import {FailuresView} from './failures/FailuresView';
 import {GrowthActions} from './growth/GrowthActions';
 import {GrowthView} from './growth/GrowthView';
+import {MovePartitionsButton} from './moves/moveLinks';
 import {NoBrokersScreen} from './NoBrokersScreen';
 import {NowView} from './now/NowView';
 
@@ -68,6 +70,7 @@ function ClusterViews({analysis}: {analysis: ClusterAnalysis}): ReactNode {
   // A smaller cluster is only proposed by hand, because the model has no CPU limit.
   const canPropose =
     view === 'growth' && neededCount > sizing.brokerCount && neededCount <= MAX_BROKER_COUNT;
+  const canMove = view === 'now' && !hasTypedCountsOnly(analysis.model.cluster);
   const viewSelector = useMemo(
     () => (
       <View style={styles.selector}>
@@ -80,7 +83,13 @@ function ClusterViews({analysis}: {analysis: ClusterAnalysis}): ReactNode {
   return (
     <Screen
       header={<ClusterHeader measuredAtMs={analysis.measuredAtMs} />}
-      footer={canPropose && <GrowthActions brokerCount={neededCount} />}
+      footer={
+        canMove ? (
+          <MovePartitionsButton cluster={analysis.model.cluster} />
+        ) : (
+          canPropose && <GrowthActions brokerCount={neededCount} />
+        )
+      }
     >
       {viewSelector}
       {view === 'now' && <NowView analysis={analysis} onShowGrowth={() => setView('growth')} />}

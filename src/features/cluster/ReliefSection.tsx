@@ -4,6 +4,7 @@ import {useMemo} from 'react';
 import type {ReactNode} from 'react';
 import {useAppNavigation} from '../../app/routes';
 import type {ClusterAnalysis} from '../../domain/cluster/analysisTypes';
+import {hasTypedCountsOnly} from '../../domain/cluster/clusterModel';
 import type {DiskStatus} from '../../domain/cluster/diskStatus';
 import {listRetentionReliefs} from '../../domain/cluster/retentionRelief';
 import type {RetentionRelief} from '../../domain/cluster/retentionRelief';
@@ -17,6 +18,7 @@ import {Text} from '../../ui/controls/Text';
 import {CardList} from '../../ui/layout/Card';
 import {ListRow} from '../../ui/layout/ListRow';
 import {Section} from '../../ui/layout/Section';
+import {MoveReliefRow} from './moves/MoveReliefRow';
 
 type ReliefSectionProps = {
   analysis: ClusterAnalysis;
@@ -38,7 +40,7 @@ export function ReliefSection({analysis, status, onShowGrowth}: ReliefSectionPro
     () => (load === null ? [] : listRetentionReliefs(analysis, load, queries)),
     [analysis, load, queries],
   );
-  if (load === null || (reliefs.length === 0 && onShowGrowth === undefined)) {
+  if (load === null) {
     return null;
   }
   return (
@@ -46,6 +48,7 @@ export function ReliefSection({analysis, status, onShowGrowth}: ReliefSectionPro
       title={`Ways to relieve ${getBrokerName(load.broker, analysis.model.cluster).toLowerCase()}`}
     >
       <CardList>
+        {!hasTypedCountsOnly(analysis.model.cluster) && <MoveReliefRow brokerId={load.broker.id} />}
         {reliefs.map(relief => (
           <ListRow
             key={relief.topic.id}

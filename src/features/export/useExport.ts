@@ -2,13 +2,14 @@ import {useState} from 'react';
 import {useAppNavigation} from '../../app/routes';
 import {getPacketName} from '../../exporters/artifacts';
 import type {Artifact, ArtifactKind} from '../../exporters/artifacts';
-import {createExportSource} from '../../exporters/exportSource';
+import {prepareExportSource} from '../../exporters/exportSource';
 import type {ExportSource} from '../../exporters/exportSource';
 import {ExportTooLargeError} from '../../exporters/ExportTooLargeError';
 import {buildArtifact, bundleArtifacts, listRunbookAttachments} from '../../exporters/packet';
 import {formatBytes} from '../../presentation/formatting';
 import {useServices} from '../../services/ServicesContext';
 import {useWorkspaceStore} from '../../store/hooks';
+import {runTaskInSlices} from '../../tasks/runTask';
 import {useAsyncAction} from '../../ui/hooks/useAsyncAction';
 import {waitForPaint} from '../../ui/hooks/waitForPaint';
 import {showErrorToast, showSuccessToast} from '../../ui/overlays/toast';
@@ -38,10 +39,11 @@ export function useExport(): ExportController {
 
   async function loadSource(): Promise<ExportSource> {
     const {data, queries, unreadableRecordCount} = await store.loadWorkspaceData();
-    return createExportSource(data, clock.getCurrentTime().toISOString(), {
+    const task = prepareExportSource(data, clock.getCurrentTime().toISOString(), {
       findings: queries.listReviewFindings(),
       unreadableRecordCount,
     });
+    return runTaskInSlices(task);
   }
 
   async function exportFiles(

@@ -18,6 +18,7 @@ import {
 } from '../formatting';
 import {PLATE_IDS} from '../plateIds';
 import type {PlateId} from '../plateIds';
+import {describePlanEffect} from '../reassignment/goalText';
 
 /** The wording of one `field`. Methods are bivariant, so each entry is a `ChangeText` of any change. */
 interface ChangeText<Kind extends Change = Change> {
@@ -109,6 +110,13 @@ const CHANGE_TEXTS: {[Field in ChangeField]: ChangeText<Change<Field>>} = {
         : `${formatBytes(byteCount)} per partition`,
     describeEffect: describeDataDeletion,
   },
+  reassignment: {
+    label: 'Reassignment',
+    formatValue: ({partitionCount}) => `move ${formatCount(partitionCount, 'partition')}`,
+    describeTarget: ({partitionCount}) =>
+      `a new placement of ${formatCount(partitionCount, 'partition')}`,
+    describeEffect: change => describePlanEffect(change.proposedValue),
+  },
   consumers: {
     label: 'Consumers',
     formatValue: formatNumber,
@@ -187,6 +195,14 @@ export const CHANGE_BLOCKER_DETAILS: Record<ChangeBlocker, {label: string; plate
   belowMinInSyncReplicas: {
     label: 'Fewer replicas than min.insync.replicas',
     plateId: PLATE_IDS.acksAndMinIsr,
+  },
+  planOutdated: {
+    label: 'The cluster has changed since this plan was made',
+    plateId: PLATE_IDS.changingReplication,
+  },
+  replicationNotAccepted: {
+    label: 'The plan includes a replication change that is not accepted',
+    plateId: PLATE_IDS.changingReplication,
   },
   compactedTopic: {
     label: 'Retention has no effect on a compacted topic',

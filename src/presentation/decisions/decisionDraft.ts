@@ -21,6 +21,7 @@ import {
   formatNumber,
   formatTruncatedList,
 } from '../formatting';
+import {formatPlanTitle} from '../reassignment/goalText';
 import {describeVerdict} from '../recovery/verdictText';
 import {formatConsumerFormula} from '../traffic/sizingText';
 import {describeChangeEffect, describeChangeInContext, getChangeText} from './changeText';
@@ -54,6 +55,9 @@ function formatTitle(link: EntityLink, entityName: string, changes: readonly Cha
   }
   if (change.field === 'creation') {
     return `Create ${formatName(entityName)} with ${formatCount(change.proposedValue.partitions, 'partition')}`;
+  }
+  if (changes.length === 1 && change.field === 'reassignment') {
+    return formatPlanTitle(change.proposedValue);
   }
   if (changes.length === 1 && isThrottle(change)) {
     const topicNames = formatTruncatedList(

@@ -1,9 +1,11 @@
+import type {PlacementProblem, PlanFailure} from '../../domain/reassignment/planClusterMoves';
 import type {Infeasibility, PlannerFailure} from '../../domain/reassignment/types';
 import {formatBytes, formatCount, formatTruncatedList} from '../formatting';
 
 export type FailureText = {title: string; reason: string; remedy: string};
 
 const MAX_LISTED_BROKER_COUNT = 6;
+const MAX_LISTED_TOPIC_COUNT = 3;
 
 /** Formats as "broker 4" or "brokers 4 and 7". */
 export function formatBrokerIds(brokerIds: readonly number[]): string {
@@ -67,4 +69,50 @@ export function describePlannerFailure(failure: PlannerFailure): FailureText {
     reason: `The data fits in total, but the search found no safe order of moves that meets the goal on ${location}. One may exist.`,
     remedy: 'Allow a wider balance, raise the disk limit, or add a broker.',
   };
+}
+
+function describePlacementProblem(problem: PlacementProblem): FailureText {
+  const topicList =
+    'topicNames' in problem ? formatTruncatedList(problem.topicNames, MAX_LISTED_TOPIC_COUNT) : '';
+  switch (problem.kind) {
+    case 'managedPlatform':
+      return {
+        title: 'Nothing to plan here',
+        reason: 'Confluent Cloud places the replicas itself.',
+        remedy: 'If this is another platform, change it in the cluster settings.',
+      };
+    case 'incompletePlacement':
+      return {
+        title: 'Placement is incomplete',
+        reason:
+          topicList === ''
+            ? 'A plan needs the replicas of every partition.'
+            : `The workspace lacks the replicas of some partitions of ${topicList}.`,
+        remedy: 'Import a description of all topics.',
+      };
+    case 'runningReassignment':
+      return {
+        title: 'A reassignment is running',
+        reason: `The latest import shows partitions of ${topicList} still moving.`,
+        remedy: 'Import again once they have finished.',
+      };
+    case 'offlinePartitions':
+      return {
+        title: 'Partitions are offline',
+        reason: `Some partitions of ${topicList} have no leader to copy from.`,
+        remedy: 'Bring their brokers back, then import again.',
+      };
+    case 'unlistedTopics':
+      return {
+        title: 'Placement is incomplete',
+        reason: `Topics that are not in this workspace have data on ${formatBrokerIds(problem.brokerIds)}, and would stay there.`,
+        remedy: 'Import all topics with their sizes, internal ones included.',
+      };
+  }
+}
+
+export function describePlanFailure(failure: PlanFailure): FailureText {
+  return failure.kind === 'notReady'
+    ? describePlacementProblem(failure.problem)
+    : describePlannerFailure(failure);
 }

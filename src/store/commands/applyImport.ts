@@ -6,6 +6,7 @@ import type {ParsedRecords} from '../../importers/types';
 import {runTaskInSlices} from '../../tasks/runTask';
 import {OutdatedPreviewError} from '../errors';
 import type {Commit, WorkspaceStore} from '../types';
+import {addPlanProgress} from './reassignment';
 
 /**
  * Plans inside the command queue, so that the import sees every earlier command's changes. With
@@ -35,6 +36,9 @@ export async function applyImport(
       'evidence',
       upserts.map(entry => entry.entityId),
     );
-    return {...changes, evidence: addImportedEvidence(upserts, storedEvidence)};
+    return addPlanProgress(context, {
+      ...changes,
+      evidence: addImportedEvidence(upserts, storedEvidence),
+    });
   });
 }

@@ -13,8 +13,8 @@ import {calculateRackSkew} from './topicSpread';
 export type SearchOptions = {
   /** The partitions that may differ from the initial placement, largest first. */
   partitions: readonly PartitionNode[];
-  /** The present skew and the most that is free of penalty. Null ignores topic spread. */
-  skew: {initial: number; limit: number} | null;
+  /** Asks for a skew of at most `maxSkew`, within `maxCopiedSize`. Null ignores topic spread. */
+  spread: {initialSkew: number; maxSkew: number; maxCopiedSize: number} | null;
 };
 
 const MAX_CHAIN_LENGTH = 4;
@@ -23,7 +23,7 @@ const MAX_CHAIN_LENGTH = 4;
 const COPY_OVERHEAD_SHARE = 0.005;
 
 /** The cost of a byte of skew above its limit. Above 1, removing it is worth a copy. */
-const SKEW_WEIGHT = 2;
+const SKEW_WEIGHT = 5;
 
 // The cost of a byte outside a broker's range rises while the placement is invalid, and falls
 // while it is valid. Past the maximum it restarts, which lets the search leave a dead end.
@@ -49,7 +49,7 @@ export class LocalSearch {
     private readonly sampler: MoveSampler,
     private readonly options: SearchOptions,
   ) {
-    this.skew = options.skew?.initial ?? 0;
+    this.skew = options.spread?.initialSkew ?? 0;
     this.recordIfBest();
   }
 
@@ -58,12 +58,14 @@ export class LocalSearch {
   }
 
   getSkewAboveLimit(): number {
-    return Math.max(0, this.skew - (this.options.skew?.limit ?? 0));
+    return Math.max(0, this.skew - (this.options.spread?.maxSkew ?? 0));
   }
 
   /** Keeps one chain of moves if it adds less than a random share of `threshold` to the cost. */
   tryChain(threshold: number): void {
-    const maxCost = this.calculatePenalizedCost() + threshold * this.sampler.drawFraction();
+    const weight = this.getSkewAboveLimit() > 0 ? SKEW_WEIGHT : 1;
+    const maxCost =
+      this.calculatePenalizedCost() + weight * threshold * this.sampler.drawFraction();
     const startLength = this.movesSinceBest.length;
     let move =
       (this.sampler.drawFraction() < 0.5 ? this.drawRepair(null) : null) ?? this.sampler.drawMove();
@@ -96,13 +98,19 @@ export class LocalSearch {
     );
   }
 
+  /** Copies beyond `maxCopiedSize` make a placement invalid, as load outside a range does. */
+  private calculateTotalViolation(): number {
+    const maxCopiedSize = this.options.spread?.maxCopiedSize ?? Infinity;
+    return getViolation(this.model) + Math.max(0, this.model.copiedSize - maxCopiedSize);
+  }
+
   private calculatePenalizedCost(): number {
-    return this.calculateCost() + getViolation(this.model) * this.violationWeight;
+    return this.calculateCost() + this.calculateTotalViolation() * this.violationWeight;
   }
 
   private adaptViolationWeight(): void {
     const factor =
-      getViolation(this.model) > 0 ? VIOLATION_WEIGHT_FACTOR : 1 / VIOLATION_WEIGHT_FACTOR;
+      this.calculateTotalViolation() > 0 ? VIOLATION_WEIGHT_FACTOR : 1 / VIOLATION_WEIGHT_FACTOR;
     const weight = this.violationWeight * factor;
     this.violationWeight =
       weight < MIN_VIOLATION_WEIGHT || weight > MAX_VIOLATION_WEIGHT
@@ -127,7 +135,7 @@ export class LocalSearch {
 
   private recordIfBest(): boolean {
     const isBest =
-      getViolation(this.model) === 0 &&
+      this.calculateTotalViolation() === 0 &&
       this.calculateCost() < this.bestCost * (1 - MIN_GAIN_SHARE) &&
       canScheduleCopies(this.model, this.options.partitions);
     if (isBest) {
@@ -138,7 +146,7 @@ export class LocalSearch {
   }
 
   private calculateAffectedSkew({partition, source, destination}: ReplicaMove): number {
-    if (this.options.skew === null) {
+    if (this.options.spread === null) {
       return 0;
     }
     const sourceSkew = calculateRackSkew(partition.topic, source.rack);

@@ -14,7 +14,7 @@ const LEADER_TOLERANCE = 0.05;
 const MAX_REORDERED_SHARE = 0.2;
 
 /** An idle partition still costs its leader this share of the mean partition's load. */
-const IDLE_LOAD = 0.25;
+const IDLE_LOAD = 0.5;
 
 /** Keeps each remaining replica at its index, and puts new ones in the vacated slots or last. */
 export function restoreReplicaOrder(partition: PartitionNode): void {
@@ -60,6 +60,7 @@ export function balanceLeaders(
   partitions: readonly PartitionNode[],
 ): IncrementalTask<void> {
   const estimateLoad = createLoadEstimator(model);
+  const relocatedPartitions: PartitionNode[] = [];
   const otherPartitions: PartitionNode[] = [];
   let meanLoad = 0;
   let reorderBudget = 0;
@@ -87,13 +88,17 @@ export function balanceLeaders(
     return true;
   }
 
-  function improveIfRelocated(partition: PartitionNode): void {
+  function classifyPartition(partition: PartitionNode): void {
     if (isRelocated(partition)) {
-      improveLeader(partition, meanLoad * LEADER_TOLERANCE);
+      relocatedPartitions.push(partition);
       reorderBudget += MAX_REORDERED_SHARE;
     } else {
       otherPartitions.push(partition);
     }
+  }
+
+  function improveRelocated(partition: PartitionNode): void {
+    improveLeader(partition, meanLoad * LEADER_TOLERANCE);
   }
 
   function improveWithinBudget(partition: PartitionNode): void {
@@ -104,7 +109,10 @@ export function balanceLeaders(
 
   return runPasses([
     createItemPass(() => model.partitions, countLeader),
-    createItemPass(() => partitions, improveIfRelocated),
+    createItemPass(() => partitions, classifyPartition),
+    // The second pass revises the largest partitions, with the smaller ones' leaders known.
+    createItemPass(() => relocatedPartitions, improveRelocated),
+    createItemPass(() => relocatedPartitions, improveRelocated),
     createItemPass(() => otherPartitions, improveWithinBudget),
   ]);
 }

@@ -5,21 +5,24 @@ import type {InputPartition, PlannerGoal, PlannerInput} from '../types';
 import type {BrokerNode, PartitionNode, PlacementModel, RackNode, TopicNode} from './model';
 import {countRacks} from './replicaRules';
 
-function createBrokerNodes({brokers, goal}: PlannerInput): BrokerNode[] {
+function createBrokerNodes({brokers, goal}: PlannerInput, hasSizes: boolean): BrokerNode[] {
   const racksByName = new Map<string | null, RackNode>();
   return brokers.map((input, index) => {
     const rack = racksByName.get(input.rack) ?? {name: input.rack, brokers: [], capacity: 0};
     racksByName.set(input.rack, rack);
+    const isRemoved = goal.removedBrokerIds.includes(input.id);
+    const fixedLoad = hasSizes && !isRemoved ? Math.ceil(input.otherBytes) : 0;
     return {
       input,
       index,
       rack,
-      isRemoved: goal.removedBrokerIds.includes(input.id),
+      isRemoved,
+      fixedLoad,
       capacity: 1,
       diskLimit: Infinity,
       initialLoad: 0,
       initialReplicaCount: 0,
-      load: 0,
+      load: fixedLoad,
       copiedSize: 0,
       replicaCount: 0,
       minLoad: 0,
@@ -33,7 +36,8 @@ function createBrokerNodes({brokers, goal}: PlannerInput): BrokerNode[] {
 }
 
 function createEmptyModel(input: PlannerInput): PlacementModel {
-  const brokers = createBrokerNodes(input);
+  const hasSizes = input.partitions.every(partition => partition.sizeBytes !== null);
+  const brokers = createBrokerNodes(input, hasSizes);
   const remainingBrokers = brokers.filter(broker => !broker.isRemoved);
   const destinations = remainingBrokers.filter(broker => !broker.input.isFenced);
   destinations.forEach(broker => broker.rack.brokers.push(broker));
@@ -44,7 +48,7 @@ function createEmptyModel(input: PlannerInput): PlacementModel {
     topics: [],
     partitions: [],
     invalidPartitions: [],
-    hasSizes: input.partitions.every(partition => partition.sizeBytes !== null),
+    hasSizes,
     meanSize: 0,
     copiedSize: 0,
     copyCount: 0,

@@ -4,7 +4,7 @@ import type {IncrementalTask} from '../../../tasks/runTask';
 import {sumBy} from '../../sumBy';
 import {LocalSearch} from './LocalSearch';
 import type {SearchOptions} from './LocalSearch';
-import {isNearEmpty, setReplicas} from './model';
+import {isNearEmpty} from './model';
 import type {PartitionNode, PlacementModel} from './model';
 import {MoveSampler} from './MoveSampler';
 import {calculateTotalSkew, listNewBrokers} from './topicSpread';
@@ -13,22 +13,25 @@ import {calculateTotalSkew, listNewBrokers} from './topicSpread';
 const SUFFICIENT_RATIO = 1.004;
 
 /** With new brokers, the share of all data that may lie outside an even spread of its topic. */
-const MAX_SKEW_SHARE = 0.045;
+const MAX_SKEW_SHARE = 0.049;
 
 /** An even spread may cost this multiple of the cheapest plan found. */
-const MAX_SPREAD_RATIO = 1.09;
+const MAX_SPREAD_RATIO = 1.095;
 
 /** In a larger cluster, the search is too short to add to the spread that the sweeps reach. */
 const MAX_SPREAD_PARTITION_COUNT = 10_000;
 
 const ROUND_COUNT = 24;
 
+/** The search goes on for this long while topics are not spread evenly enough. */
+const MAX_ROUND_COUNT = 72;
+
 /** A round tries this many chains of moves for each partition, up to the maximum. */
 const CHAINS_PER_PARTITION = 15;
 const MAX_CHAINS_PER_ROUND = 1_000;
 
-/** The thresholds that rounds start with, in turn, as shares of the mean size of a copy. */
-const START_THRESHOLD_SHARES = [0.02, 0.2, 2];
+/** The thresholds that rounds start with, in turn, as shares of the largest partition's size. */
+const START_THRESHOLD_SHARES = [0.003, 0.03, 0.3, 1.5];
 
 /** Below this many partitions, even the near-empty ones are worth trying. */
 const SMALL_CLUSTER_PARTITION_COUNT = 30;
@@ -42,15 +45,15 @@ function* runSearch(
   const sampler = new MoveSampler(model);
   const search = new LocalSearch(model, sampler, options);
 
-  function isSufficient(): boolean {
+  function isSufficient(roundCount: number): boolean {
     return (
       search.hasValidPlacement() &&
       search.getSkewAboveLimit() === 0 &&
-      model.copiedSize <= lowerBound * SUFFICIENT_RATIO
+      (roundCount >= ROUND_COUNT || model.copiedSize <= lowerBound * SUFFICIENT_RATIO)
     );
   }
 
-  if (isSufficient()) {
+  if (isSufficient(0)) {
     return true;
   }
   const isSmallCluster = options.partitions.length < SMALL_CLUSTER_PARTITION_COUNT;
@@ -65,10 +68,11 @@ function* runSearch(
     MAX_CHAINS_PER_ROUND,
     (options.partitions.length + 1) * CHAINS_PER_PARTITION,
   );
-  for (let round = 0; round < ROUND_COUNT && !isSufficient(); round += 1) {
-    const copySize = Math.max(model.meanSize, model.copiedSize / Math.max(1, model.copyCount));
+  const largestSize = options.partitions[0]?.size ?? 0;
+  const maxRoundCount = options.spread === null ? ROUND_COUNT : MAX_ROUND_COUNT;
+  for (let round = 0; round < maxRoundCount && !isSufficient(round); round += 1) {
     const startThreshold =
-      copySize * (START_THRESHOLD_SHARES[round % START_THRESHOLD_SHARES.length] ?? 0);
+      largestSize * (START_THRESHOLD_SHARES[round % START_THRESHOLD_SHARES.length] ?? 0);
     let chainCount = 0;
     const task = runPasses([
       () => {
@@ -78,7 +82,7 @@ function* runSearch(
         return 1 - remainingShare;
       },
     ]);
-    yield* scaleProgress(task, round / ROUND_COUNT, (round + 1) / ROUND_COUNT);
+    yield* scaleProgress(task, round / maxRoundCount, (round + 1) / maxRoundCount);
     search.restoreBest();
   }
   return search.hasValidPlacement();
@@ -93,30 +97,21 @@ export function* improvePlacement(
   partitions: readonly PartitionNode[],
   lowerBound: number,
 ): IncrementalTask<boolean> {
-  const cheapestSearch = runSearch(model, {partitions, skew: null}, lowerBound);
-  const fillsNewBrokers = listNewBrokers(model).some(broker => broker.minLoad > 0);
-  if (!fillsNewBrokers || partitions.length > MAX_SPREAD_PARTITION_COUNT) {
-    return yield* cheapestSearch;
-  }
-
-  const skew = {
-    initial: yield* scaleProgress(calculateTotalSkew(model), 0, 0.1),
-    limit: sumBy(model.destinations, broker => broker.load) * MAX_SKEW_SHARE,
-  };
-  const hasSpreadPlan = yield* scaleProgress(
-    runSearch(model, {partitions, skew}, lowerBound),
-    0.1,
-    0.6,
+  const hasPlan = yield* scaleProgress(
+    runSearch(model, {partitions, spread: null}, lowerBound),
+    0,
+    0.5,
   );
-  const spreadSize = hasSpreadPlan ? model.copiedSize : Infinity;
-  if (spreadSize <= lowerBound * MAX_SPREAD_RATIO) {
-    return true;
-  }
-
-  const spreadReplicas = new Map(partitions.map(partition => [partition, partition.replicas]));
-  const hasPlan = yield* scaleProgress(cheapestSearch, 0.6, 1);
-  if (spreadSize <= model.copiedSize * MAX_SPREAD_RATIO) {
-    spreadReplicas.forEach((replicas, partition) => setReplicas(model, partition, replicas));
+  const fillsNewBrokers = listNewBrokers(model).some(broker => broker.minLoad > 0);
+  if (hasPlan && fillsNewBrokers && partitions.length <= MAX_SPREAD_PARTITION_COUNT) {
+    const spread = {
+      initialSkew: yield* scaleProgress(calculateTotalSkew(model), 0.5, 0.5),
+      maxSkew: sumBy(model.destinations, broker => broker.load) * MAX_SKEW_SHARE,
+      maxCopiedSize: model.copiedSize * MAX_SPREAD_RATIO,
+    };
+    if (spread.initialSkew > spread.maxSkew) {
+      yield* scaleProgress(runSearch(model, {partitions, spread}, lowerBound), 0.5, 1);
+    }
   }
   return hasPlan;
 }

@@ -39,8 +39,9 @@ function listPartitionClasses({partitions, racks}: PlacementModel): PartitionCla
   return Array.from(classesByKey.values());
 }
 
-function sumFencedLoad(brokers: readonly BrokerNode[]): number {
-  return sumBy(brokers, broker => (broker.input.isFenced ? broker.load : 0));
+/** Returns what the destinations among `brokers` hold beyond the partitions on `brokers`. */
+function sumLoadAdjustment(brokers: readonly BrokerNode[]): number {
+  return sumBy(brokers, ({input, load, fixedLoad}) => fixedLoad - (input.isFenced ? load : 0));
 }
 
 export function calculateLoadDemand(model: PlacementModel): LoadDemand {
@@ -50,7 +51,7 @@ export function calculateLoadDemand(model: PlacementModel): LoadDemand {
   function calculateRackBounds(rack: RackNode): RackBounds {
     const brokers = remainingBrokers.filter(broker => broker.rack === rack);
     const otherBrokerCount = remainingBrokers.length - brokers.length;
-    let minLoad = -sumFencedLoad(brokers);
+    let minLoad = sumLoadAdjustment(brokers);
     let maxLoad = minLoad;
     for (const {targetFactor, minRackCount, size} of classes) {
       const needsEveryRack = minRackCount === model.racks.length;
@@ -62,8 +63,8 @@ export function calculateLoadDemand(model: PlacementModel): LoadDemand {
 
   return {
     totalLoad:
-      sumBy(classes, ({size, targetFactor}) => size * targetFactor) -
-      sumFencedLoad(remainingBrokers),
+      sumBy(classes, ({size, targetFactor}) => size * targetFactor) +
+      sumLoadAdjustment(remainingBrokers),
     rackBounds: model.racks.filter(rack => rack.brokers.length > 0).map(calculateRackBounds),
   };
 }

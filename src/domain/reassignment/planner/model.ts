@@ -15,6 +15,8 @@ export type BrokerNode = {
   index: number;
   rack: RackNode;
   isRemoved: boolean;
+  /** The part of `load` that belongs to none of the model's partitions. */
+  fixedLoad: number;
   capacity: number;
   /** No copy may take `load` above this. */
   diskLimit: number;

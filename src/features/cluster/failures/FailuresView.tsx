@@ -26,6 +26,7 @@ import {ScrollContent} from '../../../ui/layout/Screen';
 import {Section} from '../../../ui/layout/Section';
 import {PickerSheet} from '../../../ui/overlays/PickerSheet';
 import {CaveatList} from '../CaveatList';
+import {RackRepairCard} from '../moves/moveLinks';
 import {PagedCardList} from '../PagedCardList';
 
 type FailureOption = {id: string; name: string; failure: Failure};
@@ -122,6 +123,7 @@ export function FailuresView({analysis}: {analysis: ClusterAnalysis}): ReactNode
         />
       )}
       {failure.topics.length > 0 && <StoppedTopicList key={selected.id} topics={failure.topics} />}
+      {failure.topics.length > 0 && <RackRepairCard analysis={analysis} />}
       {options.length > 1 && (
         <Section title="All failures, worst first">
           <PagedCardList

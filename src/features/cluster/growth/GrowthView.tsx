@@ -26,6 +26,7 @@ import {ScrollContent} from '../../../ui/layout/Screen';
 import {Section} from '../../../ui/layout/Section';
 import {CaveatList} from '../CaveatList';
 import {LimitBarRow} from '../LimitBarRow';
+import {MoveGoalCard} from '../moves/moveLinks';
 import {GrowthChart} from './GrowthChart';
 
 type GrowthViewProps = {
@@ -61,6 +62,7 @@ export function GrowthView({
     sliderMaximum: maxPercent,
   };
   const requirement = calculateBrokersNeeded(sizing, growthPercent);
+  const newBrokerCount = requirement.brokerCount - sizing.brokerCount;
   const oversizedTopic = findOversizedTopic(sizing, growthPercent);
   const cost = describeMonthlyCost(sizing, requirement.brokerCount) ?? {
     title: 'Monthly cost',
@@ -101,6 +103,13 @@ export function GrowthView({
         icon={requirement.decidingLimit === 'disk' ? HardDrive : Gauge}
         {...describeDecidingLimit(sizing, requirement, growthPercent)}
       />
+      {newBrokerCount > 0 && (
+        <MoveGoalCard
+          title={`Plan ${formatCount(newBrokerCount, 'new broker')}`}
+          description="They stay empty until partitions move"
+          newBrokerCount={newBrokerCount}
+        />
+      )}
       {oversizedTopic && (
         <Banner
           tone="critical"

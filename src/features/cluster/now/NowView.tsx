@@ -9,6 +9,7 @@ import {HeadlineFigures} from '../../../ui/charts/HeadlineFigures';
 import {useCurrentTime} from '../../../ui/hooks/useCurrentTime';
 import {Card} from '../../../ui/layout/Card';
 import {ScrollContent} from '../../../ui/layout/Screen';
+import {RackRepairCard} from '../moves/moveLinks';
 import {ReliefSection} from '../ReliefSection';
 import {TopicUsageSection} from '../TopicUsageSection';
 import {BrokerChartView} from './BrokerChartView';
@@ -37,6 +38,7 @@ export function NowView({analysis, onShowGrowth}: NowViewProps): ReactNode {
         <BrokerChartView analysis={analysis} />
       </Card>
       <HealthBanners problems={healthProblems.filter(problem => !isOutage(problem))} />
+      <RackRepairCard analysis={analysis} />
       <ReliefSection analysis={analysis} status={status} onShowGrowth={onShowGrowth} />
       <MissingDataSection analysis={analysis} />
       {hasAnySize(analysis) && (

@@ -143,7 +143,7 @@ export function FinalDecisionView({decision, queries}: FinalDecisionViewProps): 
           lookup={queries}
         />
         {heldChange && <Dependencies decision={decision} lookup={queries} />}
-        <DecisionSteps decision={decision} queries={queries} />
+        <DecisionSteps decision={decision} />
         <LiftThrottleSection decision={decision} />
         {entityId !== null && queries.getFinding(entityId) && (
           <LinkedEvidence entityId={entityId} />

@@ -2,20 +2,39 @@ import {useMemo} from 'react';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import type {Decision} from '../../../domain/schemas';
-import {listDecisionSteps, SHELL_SETUP_BLOCK} from '../../../exporters/runbook/listSteps';
+import {describeShellSetup} from '../../../exporters/runbook/shellSetup';
 import {isPermanentStep, listStepSections} from '../../../exporters/runbook/stepSections';
-import type {RunbookStep} from '../../../exporters/runbook/types';
+import type {RunbookBlock, RunbookStep} from '../../../exporters/runbook/types';
 import {formatNumber} from '../../../presentation/formatting';
 import {usePagedItems} from '../../../records/usePagedItems';
-import type {WorkspaceQueries} from '../../../store/types';
+import {useWorkspaceTask} from '../../../store/useWorkspaceTask';
+import {ProgressBar} from '../../../ui/controls/progress';
 import {Text} from '../../../ui/controls/Text';
+import {Banner} from '../../../ui/layout/Banner';
 import {Card, CardList} from '../../../ui/layout/Card';
 import {Column} from '../../../ui/layout/flex';
 import {Section} from '../../../ui/layout/Section';
 import {SPACING} from '../../../ui/theme';
+import {createStepsTask} from './createStepsTask';
+import type {DecisionStepList} from './createStepsTask';
 import {RichTextView, RunbookBlockView} from './RunbookBlockView';
 
 const INITIAL_STEP_COUNT = 5;
+
+/** Only a reassignment with many batches has more. */
+const INITIAL_BLOCK_COUNT = 40;
+
+function BlockList({blocks}: {blocks: readonly RunbookBlock[]}): ReactNode {
+  const {visibleItems, showMoreRow} = usePagedItems(blocks, INITIAL_BLOCK_COUNT);
+  return (
+    <>
+      {visibleItems.map((block, index) => (
+        <RunbookBlockView key={index} block={block} />
+      ))}
+      {showMoreRow}
+    </>
+  );
+}
 
 function StepCard({step, caption}: {step: RunbookStep; caption: string}): ReactNode {
   const isPermanent = isPermanentStep(step);
@@ -35,9 +54,7 @@ function StepCard({step, caption}: {step: RunbookStep; caption: string}): ReactN
           >
             {label}
           </Text>
-          {blocks.map((block, index) => (
-            <RunbookBlockView key={index} block={block} />
-          ))}
+          <BlockList blocks={blocks} />
         </Column>
       ))}
     </CardList>
@@ -45,17 +62,27 @@ function StepCard({step, caption}: {step: RunbookStep; caption: string}): ReactN
 }
 
 /** The runbook's steps for the changes of one accepted decision. */
-export function DecisionSteps({
-  decision,
-  queries,
-}: {
-  decision: Decision;
-  queries: WorkspaceQueries;
-}): ReactNode {
-  const steps = useMemo(
-    () => listDecisionSteps(decision, {data: queries.getResidentData(), lookup: queries}),
-    [decision, queries],
-  );
+export function DecisionSteps({decision}: {decision: Decision}): ReactNode {
+  const task = useWorkspaceTask(useMemo(() => createStepsTask(decision), [decision]));
+  switch (task.status) {
+    case 'running':
+      return (
+        task.progress > 0 && <ProgressBar label="Planning the steps" fraction={task.progress} />
+      );
+    case 'failed':
+      return (
+        <Banner
+          tone="critical"
+          title="Could not read the steps"
+          action={{label: 'Retry', onPress: task.retryTask}}
+        />
+      );
+    case 'done':
+      return <StepList {...task.value} />;
+  }
+}
+
+function StepList({steps, platform}: DecisionStepList): ReactNode {
   const {visibleItems, showMoreRow} = usePagedItems(steps, INITIAL_STEP_COUNT);
   if (steps.length === 0) {
     return null;
@@ -64,7 +91,7 @@ export function DecisionSteps({
     <Section title="Steps">
       <Column gap="md">
         <Card isPadded>
-          <RunbookBlockView block={SHELL_SETUP_BLOCK} />
+          <RunbookBlockView block={describeShellSetup(platform)} />
         </Card>
         {visibleItems.map((step, index) => (
           <StepCard

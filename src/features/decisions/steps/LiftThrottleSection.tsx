@@ -4,6 +4,7 @@ import {createLiftStep} from '../../../exporters/runbook/producerStep';
 import {showUndoToast} from '../../../records/undoToast';
 import {saveLiftedThrottle} from '../../../store/commands/decisions';
 import {useWorkspaceStore} from '../../../store/hooks';
+import {usePlatform} from '../../../store/usePlatform';
 import {Button} from '../../../ui/controls/Button';
 import {useAsyncAction} from '../../../ui/hooks/useAsyncAction';
 import {Card} from '../../../ui/layout/Card';
@@ -16,7 +17,8 @@ export function LiftThrottleSection({decision}: {decision: Decision}): ReactNode
   const {runAction, isPending} = useAsyncAction('Could not save', async () => {
     showUndoToast(await saveLiftedThrottle(store, decision.id), 'Marked as lifted');
   });
-  const step = createLiftStep(decision);
+  const platform = usePlatform();
+  const step = platform && createLiftStep(decision, platform);
   if (step === null) {
     return null;
   }

@@ -1,0 +1,75 @@
+import {getChangeState, hasField, isRunnable} from '../../../domain/decisions/changeStatus';
+import type {ChangeState} from '../../../domain/decisions/changeStatus';
+import {listEntityChanges} from '../../../domain/decisions/entityChanges';
+import type {AcceptedPlan} from '../../../domain/reassignment/acceptedPlans';
+import {createCluster} from '../../../domain/schemas';
+import type {ReassignmentGoal} from '../../../domain/schemas';
+import {compareCodeUnits} from '../../../domain/text';
+import {formatPlanTitle} from '../../../presentation/reassignment/goalText';
+import {buildText, createRefusalBlocks} from '../blocks';
+import type {RunbookSource, RunbookStep, StepBlocks} from '../types';
+import {listRunbookBatches} from './batchFiles';
+import {createKafkaMoveBlocks} from './kafkaMoves';
+import {addOperatorBlocks} from './operatorBlocks';
+import {createRedpandaMoveBlocks} from './redpandaMoves';
+
+/** Returns the instructions that run `accepted` on the workspace's platform. */
+export function createPlanBlocks(
+  accepted: AcceptedPlan,
+  filePrefix: string,
+  {data, lookup, platform}: RunbookSource,
+): StepBlocks {
+  const batches = listRunbookBatches(accepted, filePrefix, lookup.getCluster() ?? createCluster());
+  if (platform === 'redpanda') {
+    return createRedpandaMoveBlocks(accepted, batches);
+  }
+  const movedNames = new Set(accepted.plan.batches.flatMap(moves => moves.map(({topic}) => topic)));
+  const factors = new Map(
+    accepted.goal.replicationChanges.map(change => [change.topicId, change.replicationFactor]),
+  );
+  const movedTopics = data.topics
+    .filter(({name}) => movedNames.has(name))
+    .sort((left, right) => compareCodeUnits(left.name, right.name))
+    .map(topic => ({topic, replicationFactor: factors.get(topic.id)}));
+  return addOperatorBlocks(
+    createKafkaMoveBlocks(accepted, batches, platform),
+    movedTopics,
+    platform,
+  );
+}
+
+/** Returns the accepted changes that `goal` carries out. */
+export function listReplicationStates(
+  {replicationChanges}: ReassignmentGoal,
+  {lookup}: RunbookSource,
+): ChangeState<'replicationFactor'>[] {
+  return replicationChanges.flatMap(({topicId, replicationFactor}) =>
+    listEntityChanges({entityType: 'topic', entityId: topicId}, lookup)
+      .map(change => getChangeState(change, lookup))
+      .filter(state => hasField(state, 'replicationFactor'))
+      .filter(state => isRunnable(state) && state.change.proposedValue === replicationFactor),
+  );
+}
+
+/** Returns the step of the saved plan, whose change is `state`. */
+export function createMoveStep(
+  state: ChangeState<'reassignment'>,
+  source: RunbookSource,
+): RunbookStep {
+  const summary = state.change.proposedValue;
+  const {savedPlan} = source.plans;
+  const refusal =
+    source.platform === 'confluentCloud'
+      ? 'Confluent Cloud places the replicas itself.'
+      : 'The saved batches cannot be read. Plan again.';
+  return {
+    title: buildText`${formatPlanTitle(summary)}`,
+    changes: [state, ...listReplicationStates(summary.goal, source)],
+    // The plan for other replication changes starts from its result, so it must stay before that.
+    reducesHeadroom: false,
+    runsPlan: true,
+    ...(savedPlan && source.platform !== 'confluentCloud'
+      ? createPlanBlocks(savedPlan, 'move', source)
+      : createRefusalBlocks(refusal)),
+  };
+}

@@ -1,0 +1,48 @@
+import {screen} from '@testing-library/react-native';
+import {addSavedPlan, buildPlacedRecords} from '../../../test/support/reassignmentWorkspace';
+import {
+  enterText,
+  pressButton,
+  readStoredWorkspace,
+  renderWorkspace,
+} from '../../../test/support/renderApp';
+import {DEFAULT_GOAL} from '../../domain/reassignment/goals';
+
+const RECORDS = buildPlacedRecords([null, null], {
+  orders: {replicas: [[1], [1], [1], [1], [1], [1]], sizeGB: 100, peakMBps: 6},
+});
+
+test('plans for a typed broker id, and saves the plan with its throttle as proposed', async () => {
+  const services = await renderWorkspace(RECORDS, 'More');
+  await pressButton('Cluster');
+  await pressButton('Move partitions');
+  await pressButton('Add brokers');
+  await enterText('Broker ids', '7');
+  await pressButton('Add');
+  await pressButton('Plan the moves');
+
+  expect(await screen.findByLabelText('Copies: 400 GB. 4 of 6 partitions')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Broker 7: new before, 20% after')).toBeOnTheScreen();
+
+  await pressButton('Increase throttle');
+  await pressButton('Save as proposed');
+
+  expect(await screen.findByText(/once a decision accepts it/)).toBeOnTheScreen();
+  const [cluster] = (await readStoredWorkspace(services)).clusters;
+  expect(cluster.proposedReassignment.summary).toMatchObject({
+    throttleMBps: 110,
+    copiedBytes: 400e9,
+  });
+});
+
+test('withdraws a saved plan after a confirmation', async () => {
+  const services = await renderWorkspace(addSavedPlan(RECORDS, DEFAULT_GOAL), 'More');
+  await pressButton('Cluster');
+  await pressButton('Open the saved plan');
+
+  await pressButton('Withdraw');
+  await pressButton('Withdraw plan');
+
+  expect(await screen.findByRole('button', {name: 'Plan the moves'})).toBeOnTheScreen();
+  expect((await readStoredWorkspace(services)).reassignmentPlans).toEqual([]);
+});

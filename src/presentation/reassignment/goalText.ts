@@ -1,0 +1,42 @@
+import type {ReassignmentGoal, ReassignmentSummary} from '../../domain/schemas';
+import {formatSize} from '../cluster/clusterFormatting';
+import {formatCount, formatList, formatNumber} from '../formatting';
+import {formatBrokerIds} from './failureText';
+
+/** Returns "Add 3 brokers and remove broker 5". Such goals imply the disk and rack goals. */
+export function describeGoal({
+  addedBrokers,
+  removedBrokerIds,
+  replicationChanges,
+  diskGoal,
+}: ReassignmentGoal): string {
+  const parts = [
+    addedBrokers.length > 0 && `add ${formatCount(addedBrokers.length, 'broker')}`,
+    removedBrokerIds.length > 0 && `remove ${formatBrokerIds(removedBrokerIds)}`,
+    replicationChanges.length > 0 &&
+      `change the replication of ${formatCount(replicationChanges.length, 'topic')}`,
+  ].filter(part => part !== false);
+  const diskText = {
+    balance: 'balance disks',
+    relieve: 'relieve full disks',
+    none: 'repair rack spread',
+  }[diskGoal];
+  const text = parts.length > 0 ? formatList(parts) : diskText;
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Returns a sentence without its period. */
+export function describePlanEffect({
+  goal,
+  copiedBytes,
+  batchCount,
+  throttleMBps,
+}: ReassignmentSummary): string {
+  const sizeText = copiedBytes === null ? 'an unknown size' : formatSize(copiedBytes);
+  return `${describeGoal(goal)}: copies ${sizeText} in ${formatCount(batchCount, 'batch', 'batches')} at ${formatNumber(throttleMBps)} MB/s`;
+}
+
+/** Returns "Add 3 brokers: move 214 partitions". */
+export function formatPlanTitle({goal, partitionCount}: ReassignmentSummary): string {
+  return `${describeGoal(goal)}: move ${formatCount(partitionCount, 'partition')}`;
+}

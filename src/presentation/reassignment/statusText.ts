@@ -1,0 +1,53 @@
+import type {ChangeState} from '../../domain/decisions/changeStatus';
+import type {ReassignmentProposal} from '../../domain/schemas';
+import {describeBatchProgress} from './planSummary';
+import type {PlanCheck} from './planSummary';
+
+/** Says where the saved plan stands, and what to do next. */
+export function describePlanStatus(
+  {status, blocker}: ChangeState,
+  {batchStatuses, isPlacementChanged}: ReassignmentProposal,
+): PlanCheck {
+  if (blocker === 'planOutdated') {
+    const cause = isPlacementChanged
+      ? 'Partitions are no longer where this plan expects them.'
+      : "A broker's rack, disk or state has changed.";
+    return {
+      tone: 'critical',
+      title: 'Outdated',
+      message: `${cause} The runbook has no commands for it. Plan again.`,
+    };
+  }
+  if (blocker !== null) {
+    return {
+      tone: 'medium',
+      title: 'Waits for its replication changes',
+      message:
+        'Each needs an accepted decision on its topic. Until then, the runbook has no commands for this plan.',
+    };
+  }
+  if (batchStatuses.some(batchStatus => batchStatus !== 'pending')) {
+    const nextStep =
+      status === 'accepted' ? 'The runbook has the rest.' : 'The rest needs an accepted decision.';
+    return {
+      tone: 'accent',
+      title: 'Partly applied',
+      message: `${describeBatchProgress(batchStatuses)}. ${nextStep}`,
+    };
+  }
+  if (status === 'accepted') {
+    return {
+      tone: 'low',
+      title: 'Accepted',
+      message:
+        'The runbook has its commands and files. Import the topics again to mark batches as done.',
+    };
+  }
+  return status === 'rejected'
+    ? {tone: 'neutral', title: 'Rejected', message: 'The runbook has no commands for this plan.'}
+    : {
+        tone: 'accent',
+        title: 'Saved as proposed',
+        message: 'The runbook gets its commands once a decision accepts it.',
+      };
+}
