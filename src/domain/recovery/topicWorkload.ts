@@ -169,7 +169,7 @@ export function createTopicWorkload(
     hasRateDistribution: rates.values.size > 0,
     unknownLagCount:
       knownCount === 0
-        ? listStoredValues(partitionLags).filter(([, lag]) => lag === null).length
+        ? listStoredValues(partitionLags).filter(([, value]) => value === null).length
         : lags.unknownCount,
     unknownRateCount: rates.unknownCount,
     retention: getRetentionLimits(topic, cluster),

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import Svg, {Circle, G, Line, Path, Text as SvgText} from 'react-native-svg';
+import Svg, {Circle, G, Line, Path} from 'react-native-svg';
 import {scaleLag, scaleTime} from '../../../presentation/recovery/drainChart';
 import type {ChartPoint, DrainChartLayout} from '../../../presentation/recovery/drainChart';
 import {ChartLabels} from '../../../ui/charts/ChartLabels';
