@@ -1,3 +1,5 @@
+import {readFileSync} from 'node:fs';
+import path from 'node:path';
 import type {Page} from '@playwright/test';
 import {generateCluster} from '../../dev/bench/input/generateCluster';
 import {createTopicSummarizer} from '../../src/domain/cluster/health';
@@ -6,6 +8,7 @@ import {buildTopic} from '../../test/support/builders';
 import {buildCluster, buildPlacement} from '../../test/support/clusterBuilders';
 import {buildTraffic} from '../../test/support/trafficBuilders';
 import {
+  chooseFile,
   enterText,
   locateText,
   openSampleWorkspace,
@@ -86,6 +89,19 @@ export const SCENARIOS: Scenario[] = [
     setUp: async page => {
       await openSampleCluster(page);
       await pressButton(page, /^Keep audit.log/);
+    },
+  },
+  {
+    name: 'import-preview',
+    setUp: async page => {
+      await pressButton(page, 'Import');
+      await chooseFile(
+        page,
+        'Choose file',
+        'cluster.txt',
+        readFileSync(path.join(__dirname, '../../examples/cluster.txt')),
+      );
+      await locateText(page, '1 partition spans too few racks').scrollIntoViewIfNeeded();
     },
   },
   {name: 'nothing-imported', setUp: page => openCluster(page, {}, 'No brokers yet')},

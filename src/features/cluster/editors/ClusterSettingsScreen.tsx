@@ -1,5 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import Plus from 'lucide-react-native/icons/plus';
+import {useMemo} from 'react';
 import type {ReactNode} from 'react';
 import {FormProvider, useForm} from 'react-hook-form';
 import {useAppNavigation} from '../../../app/routes';
@@ -19,7 +20,7 @@ import {Header} from '../../../ui/layout/Header';
 import {ListRow} from '../../../ui/layout/ListRow';
 import {Screen, ScrollContent} from '../../../ui/layout/Screen';
 import {Section} from '../../../ui/layout/Section';
-import {clusterFormSchema, createClusterFormValues} from './clusterForms';
+import {createClusterFormSchema, createClusterFormValues} from './clusterForms';
 import {PlatformField} from './PlatformField';
 
 export function ClusterSettingsScreen(): ReactNode {
@@ -28,9 +29,13 @@ export function ClusterSettingsScreen(): ReactNode {
   const queries = useWorkspaceQueries();
   const cluster = queries.getCluster() ?? createCluster();
   const isTyped = hasTypedCountsOnly(cluster);
+  const formSchema = useMemo(
+    () => createClusterFormSchema(queries.getResidentData().topics),
+    [queries],
+  );
   const form = useForm({
     mode: 'onChange',
-    resolver: zodResolver(clusterFormSchema),
+    resolver: zodResolver(formSchema),
     defaultValues: createClusterFormValues(cluster),
   });
   const leaveScreen = useDiscardConfirmation(form.formState.isDirty);

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {BYTES_PER_TERABYTE} from '../../../domain/cluster/units';
 import {brokerIdSchema, brokerSchema, clusterSchema} from '../../../domain/schemas';
-import type {Broker, Cluster} from '../../../domain/schemas';
+import type {Broker, Cluster, Topic} from '../../../domain/schemas';
 import {
   createNumberFieldSchema,
   createThroughputFieldSchema,
@@ -35,7 +35,7 @@ export function formatCapacityFields({
 
 const {shape} = clusterSchema;
 
-export const clusterFormSchema = z
+const clusterFormSchema = z
   .object({
     ...capacityFieldSchemas,
     platform: shape.platform.unwrap(),
@@ -52,6 +52,21 @@ export const clusterFormSchema = z
       error: 'There cannot be more racks than brokers.',
     },
   );
+
+/** A proposal must leave a broker for each replica of every one of `topics`. */
+export function createClusterFormSchema(topics: readonly Topic[]): typeof clusterFormSchema {
+  const minCount = topics.reduce(
+    (count, topic) => Math.max(count, topic.replicationFactor ?? 1),
+    1,
+  );
+  return clusterFormSchema.refine(
+    ({proposedBrokerCount}) => (proposedBrokerCount ?? minCount) >= minCount,
+    {
+      path: ['proposedBrokerCount'],
+      error: `A topic with ${minCount} replicas needs at least ${minCount} brokers.`,
+    },
+  );
+}
 
 export function createClusterFormValues(cluster: Cluster): z.input<typeof clusterFormSchema> {
   return {
