@@ -122,6 +122,7 @@ export function CompareScreen(): ReactNode {
   const clusterCard = clusterStates.length > 0 && (
     <ClusterComparisonCard states={clusterStates} queries={queries} />
   );
+  const clusterCount = clusterCard ? 1 : 0;
 
   const header = (
     <Header title="Compare" overline={queries.getWorkspace().name}>
@@ -147,8 +148,11 @@ export function CompareScreen(): ReactNode {
         <SegmentedControl
           label="Records to compare"
           options={[
-            {value: 'all', label: `All ${formatNumber(allFindings.length)}`},
-            {value: 'changed', label: `Changed ${formatNumber(comparison.changedFindings.length)}`},
+            {value: 'all', label: `All ${formatNumber(allFindings.length + clusterCount)}`},
+            {
+              value: 'changed',
+              label: `Changed ${formatNumber(comparison.changedFindings.length + clusterCount)}`,
+            },
           ]}
           value={scope}
           onChange={setScope}

@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import {useMemo, useState} from 'react';
 import type {ReactNode} from 'react';
 import {useController} from 'react-hook-form';

@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {useMemo, useState} from 'react';
 import type {ReactNode} from 'react';
