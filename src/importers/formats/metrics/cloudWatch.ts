@@ -66,10 +66,10 @@ function createReader(text: string): Reader {
 
 export const CLOUDWATCH_FORMAT: ImportFormat = {
   kind: KIND,
-  label: 'CloudWatch (Amazon MSK)',
+  label: 'CloudWatch',
   needs: ['traffic'],
   instructions:
-    'Set CLUSTER to the cluster’s name. Messages in needs PER_TOPIC_PER_BROKER monitoring.',
+    'Set CLUSTER to the MSK cluster’s name. Messages in needs PER_TOPIC_PER_BROKER monitoring.',
   script: [
     'NOW=$(date +%s)',
     'for M in BytesIn BytesOut \\',
