@@ -83,3 +83,37 @@ test('offsets from two clusters give no rates', () => {
   expect(parsed.groups[0].produceRate).toBeUndefined();
   expect(parsed.warnings).toContainEqual(expect.stringContaining('several clusters'));
 });
+
+test.each([
+  '2026-06-03 14:59:13 WARN Connection failed',
+  '14:59:13.207 [main] WARN org.apache.kafka - Connection failed',
+  'WARNING: An illegal reflective access operation has occurred',
+  "Consumer group 'audit' has no active members.",
+])('reports a row that %j interrupts', message => {
+  const parsed = parseLines(GROUP_HEADER, `billing orders 0 100 ${message}`, '9000 8900 - - -', 'billing orders 1 10 30 20 - - -');
+
+  expect(parsed).toMatchObject({groups: [{partitionLags: {0: null, 1: 20}}], rowErrors: [{lineNumber: 2}]});
+});
+
+test.each([
+  ['the end of a row without its start', GROUP_HEADER, '100 9000 8900 - - -'],
+  ['a group id that touches its topic', GROUP_HEADER, 'billingorders 0 10 30 20 - - -'],
+  ['a lag with a scale', 'TOPIC PARTITION LAG', 'orders 0 1.2M'],
+  ['a lag with a scale after a space', 'TOPIC PARTITION LAG', 'orders 0 25 K'],
+])('reports %s', (_damage, headerText, rowText) => {
+  expect(parseLines(headerText, rowText)).toMatchObject({groups: [], rowErrors: [{lineNumber: 2}]});
+});
+
+test.each([
+  ['| Topic | Partition | Current Offset | Log End Offset | Lag |', '| orders | 3 | 10 | 30 | 20 |'],
+  ['TOPIC PARTITION CURRENT_OFFSET LOG_END_OFFSET LAG', 'orders 3 10 30 20'],
+  ['topic partition current-offset log-end-offset lag', 'orders 3 10 30 20'],
+])('reads the typed header %j', (headerText, rowText) => {
+  expect(parseLines(headerText, rowText).groups).toMatchObject([{topicName: 'orders', partitionLags: {3: 20}}]);
+});
+
+test('refuses a table that is wrapped after its GROUP column', () => {
+  const text = 'GROUP\n TOPIC PARTITION LAG\nbilling\n orders 0 20\naudit\n orders 1 40\n';
+
+  expect(() => parseInput(text)).toThrow('Line 1 is wrapped');
+});

@@ -16,11 +16,13 @@ import {SnapshotCollector} from './SnapshotCollector';
 import type {Capture} from './types';
 
 const DIGITS_PATTERN = /^\d+$/;
-/** Includes what a spreadsheet makes of an offset: "1,200,300" or "1.2E+12". */
-const NUMBER_PATTERN = /^\d[\d,.]*(?:E\+\d+)?$/;
+/** Includes what a spreadsheet or a person makes of an offset: "1,200,300", "1.2E+12" or "1.2M". */
+const NUMBER_PATTERN = /^~?\d[\d,.]*(?:E\+\d+|[kKM])?$/;
 const TOPIC_NAME_PATTERN = /^[\w.-]+$/;
-/** Neither more digits nor the mark of a shortened line. */
-const NEXT_CELL_PATTERN = /^[^\d.…[]/;
+/** Neither more digits, a scale nor the mark of a shortened line. */
+const NEXT_CELL_PATTERN = /^(?!(?:k|m|thousand|million)(?:\s|$))[^\d.…[]/i;
+/** The last numbers of a row, and its member and host. */
+const ROW_END_PATTERN = /^\s*(?:\d+\s+){2,4}(?:-\s+-|\S+\s+\/\d)/;
 /** The LAG of a header, on the next line of a narrow terminal. */
 const WRAPPED_HEADER_PATTERN = /^\s*(?:LAG|AG|G)\b/;
 
@@ -56,6 +58,7 @@ export class OffsetTableReader {
   private latestFirstCell = '';
   private hasUnreadRow = false;
   private latestRowLine: Line | null = null;
+  private latestMalformedLineNumber = 0;
 
   /** `createCapture` receives the GROUP cell, or null in a table without that column. */
   constructor(
@@ -125,14 +128,21 @@ export class OffsetTableReader {
     return true;
   }
 
-  /** Reports `line` if it is a malformed or truncated row. Prompts, logs and sentences are ignored. */
-  readMalformedRow(line: Line): void {
+  /**
+   * Reports `line` if it is a malformed or truncated row. Prompts and sentences are ignored, and so
+   * is a line that `hasMessage` from stderr, unless the start of a row precedes that message.
+   */
+  readMalformedRow(line: Line, hasMessage = isLogLine(line.text)): void {
     const {table} = this;
-    if (table === null || isLogLine(line.text)) {
+    if (table === null) {
       return;
     }
-    if (!canCheckLag(table) && this.continuesPreviousLine(line, table)) {
+    if (!hasMessage && !canCheckLag(table) && this.continuesPreviousLine(line, table)) {
       throw createWrappedLineError(line.lineNumber - 1);
+    }
+    if (ROW_END_PATTERN.test(line.text)) {
+      this.readRowEnd(line);
+      return;
     }
     const {positions, leadingColumnCount} = table;
     const tokens = splitTokens(line.text.slice(0, MAX_SEARCH_LENGTH));
@@ -148,9 +158,13 @@ export class OffsetTableReader {
       (line.mayBeTruncated &&
         (this.latestFirstCell === '' || this.latestFirstCell.startsWith(line.text.trim()))) ||
       numberCount >= 3;
-    if (!isRow) {
+    const startsWithRow =
+      hasPartition &&
+      (tokens[0] === this.latestFirstCell || DIGITS_PATTERN.test(tokens[positions.partition] ?? ''));
+    if (!(hasMessage ? startsWithRow : isRow)) {
       return;
     }
+    this.latestMalformedLineNumber = line.lineNumber;
     const capture = this.getCapture(
       positions.group === 1 && tokens.length === 1
         ? this.latestFirstCell
@@ -171,6 +185,15 @@ export class OffsetTableReader {
     }
   }
 
+  /** Reports the end of a row, unless the line above was reported as its start. */
+  private readRowEnd(line: Line): void {
+    if (line.lineNumber !== this.latestMalformedLineNumber + 1) {
+      this.collector.addRowError(line, null, 'The start of this row is cut off.');
+      this.hasUnreadRow = true;
+      this.capturesByGroupId.forEach(capture => (capture.hasUnreadRow = true));
+    }
+  }
+
   private continuesPreviousLine({text, lineNumber}: Line, {headerText}: OffsetTable): boolean {
     const rowText =
       this.latestRowLine?.lineNumber === lineNumber - 1 ? this.latestRowLine.text : '';
@@ -179,14 +202,20 @@ export class OffsetTableReader {
     return splitsNumber || WRAPPED_HEADER_PATTERN.test(text);
   }
 
-  /** A malformed row can also match, with its leading cells taken for a group id with spaces. */
-  private hasShiftedCells({groupId, logEndOffset, lagCheck}: OffsetRow): boolean {
+  /**
+   * A malformed row can also match, with its partition taken for the topic, or its leading cells
+   * taken for a group id with spaces.
+   */
+  private hasShiftedCells({groupId, topicName, logEndOffset, lagCheck}: OffsetRow): boolean {
+    const isLagProven = logEndOffset !== null && lagCheck === 'matches';
+    if (!isLagProven && DIGITS_PATTERN.test(topicName)) {
+      return true;
+    }
     if (groupId === null || groupId === this.latestFirstCell || !groupId.includes(' ')) {
       return false;
     }
     return (
-      logEndOffset === null ||
-      lagCheck !== 'matches' ||
+      !isLagProven ||
       groupId.startsWith(`${this.latestFirstCell} `) ||
       groupId.endsWith(` ${this.latestFirstCell}`)
     );

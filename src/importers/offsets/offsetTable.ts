@@ -25,6 +25,9 @@ const OTHER_HEADER_PATTERN =
   /^\s*(?:GROUP\s|(?:NAME|NAMESPACE|TOPIC|PARTITION|KEY|BROKER)\s+[A-Z]{2}|ID\s+HOST\s+PORT|CONSUMER-ID\s.*#)/;
 const TRUNCATED_HEADER_PATTERN =
   /^\s*(?:GROUP\s+TOPIC|(?:GROUP\s+)?TOPIC\s+P[A-Z]*)(?:\s+[CL][A-Z-]*){0,4}$/;
+const TYPED_HEADER_PATTERN = /^\s*(?:group\s+)?topic\s+partition\s[a-z\s_-]+$/i;
+const COMPOUND_COLUMN_PATTERN =
+  /(?:CURRENT|(?:LOG[ _-])?END)[ _-]OFFSET|(?:CONSUMER|CLIENT)[ _]ID/g;
 const NUMERIC_CELL = '(-?\\d{1,19}|-|unknown)';
 /** A group id can contain spaces. The bounded repetition keeps the match linear. */
 const LEADING_GROUP_CELL = '(\\S+|\\S+(?: \\S+){1,7}?)';
@@ -89,8 +92,18 @@ function findColumnPositions(columns: string[]): ColumnPositions {
   };
 }
 
-/** Returns null unless `text` names TOPIC, PARTITION, and LAG or the two offsets that give it. */
-export function parseOffsetHeader(text: string): OffsetTable | null {
+/** Converts a header that was typed for a document, such as "Current Offset", to a tool's spelling. */
+function normalizeHeader(lineText: string): string {
+  const isTypedHeader =
+    (lineText.includes('ffset') || lineText.includes('FFSET')) && TYPED_HEADER_PATTERN.test(lineText);
+  return isTypedHeader
+    ? lineText.toUpperCase().replace(COMPOUND_COLUMN_PATTERN, name => name.replace(/[ _]/g, '-'))
+    : lineText;
+}
+
+/** Returns null unless `lineText` names TOPIC, PARTITION, and LAG or the two offsets that give it. */
+export function parseOffsetHeader(lineText: string): OffsetTable | null {
+  const text = normalizeHeader(lineText);
   const match = text.includes('PARTITION')
     ? HEADER_PATTERN.exec(text.slice(0, MAX_SEARCH_LENGTH))
     : null;

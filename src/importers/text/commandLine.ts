@@ -31,16 +31,19 @@ export function createArgumentReader(
 
 const readBrokerArgument = createArgumentReader(/--bootstrap-server|--brokers|-X brokers/);
 
+/** Captures a word for a machine, as in "broker-1", "kafka02-prod" or Amazon MSK's "b-1". */
+const BROKER_NUMBER_PATTERN =
+  /^(b|[^.]*(?:kafka|kfk|redpanda|broker|node|server|srv|host|vm))-?\d{1,4}(?=[.-]|$)/;
+const UNNAMED_HOST_PATTERN = /^(?:[^a-z]|$|localhost$|ip(?:-\d+){4})/;
+
 /**
- * Names the cluster that a command connects to. The brokers of a cluster differ in the number in
- * their first label, which becomes `*`. An IP address or `localhost` identifies none, and gives null.
+ * Names the cluster that a command connects to. The number of a broker becomes `*`. Any other
+ * number, as in "kafka-dc2", distinguishes clusters. An IP address or `localhost` gives null.
  */
 export function parseClusterName(commandText: string): string | null {
-  const hostName =
-    readBrokerArgument(commandText)
-      ?.replace(/^\w+:\/\//, '')
-      .split(/[:,]/)[0] ?? '';
-  return /^[a-z]/i.test(hostName) && hostName !== 'localhost'
-    ? hostName.toLowerCase().replace(/^([^.]*?)\d+(?=\.|$)/, '$1*')
-    : null;
+  const [hostName = ''] = (readBrokerArgument(commandText) ?? '')
+    .toLowerCase()
+    .replace(/^\w+:\/\//, '')
+    .split(/[:,]/);
+  return UNNAMED_HOST_PATTERN.test(hostName) ? null : hostName.replace(BROKER_NUMBER_PATTERN, '$1-*');
 }

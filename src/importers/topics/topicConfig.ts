@@ -9,6 +9,9 @@ const MAX_LONG = 2 ** 63;
 /** A value can contain commas, so it ends only before the next `key=`. A key can be wrapped. */
 const CONFIG_SEPARATOR_PATTERN = /,\s*(?=[\w.\n-]{1,100}=)/;
 
+/** Part of a config list: it has no spaces, and has a key or continues a value. */
+export const CONFIG_FRAGMENT_PATTERN = /^(?:\d+(?:[,:]|$)|,|[\w.,:*-]*=)\S*$/;
+
 export type ConfigFields = Pick<
   TopicFields,
   | 'retentionHours'

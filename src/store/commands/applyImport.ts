@@ -28,9 +28,12 @@ export async function applyImport(
     }
     const placements = hasClusterParts(parsed) ? await context.loadRecords('placements') : [];
     const {timestamp} = previewBasis ?? context;
-    const {changes} = await runTaskInSlices(
+    const {changes, openQuestions} = await runTaskInSlices(
       planImport(parsed, {...data, placements}, options, {timestamp, createId: context.createId}),
     );
+    if (openQuestions.length > 0) {
+      throw new Error(`options leaves questions unanswered: openQuestions=${openQuestions.join()}`);
+    }
     const upserts = changes.evidence?.upserts ?? [];
     const storedEvidence = await context.loadRecords(
       'evidence',

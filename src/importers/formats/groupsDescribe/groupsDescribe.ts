@@ -14,7 +14,7 @@ import {SnapshotCollector} from '../../offsets/SnapshotCollector';
 import type {Capture} from '../../offsets/types';
 import {createArgumentReader, parseClusterName} from '../../text/commandLine';
 import {parseTimestampLine} from '../../text/parseTimestamp';
-import {splitTokens} from '../../text/scanLines';
+import {createWrappedLineError, splitTokens} from '../../text/scanLines';
 import type {Line} from '../../text/scanLines';
 import {parseDescribedName} from '../rpk/rpkCommand';
 import type {ImportFormat, LineReader} from '../types';
@@ -56,6 +56,7 @@ function createReader(): LineReader {
   let clusterName: string | null = null;
   let hasHeader = false;
   let pendingFirstRow: Line | null = null;
+  let previousLine: Line | null = null;
 
   const reader = new OffsetTableReader(collector, (groupCell, table) => {
     const capture = collector.createCapture(
@@ -101,6 +102,10 @@ function createReader(): LineReader {
   function readOtherLine(line: Line): void {
     const table = parseHeader(line.text);
     if (table !== null) {
+      // The rows are wrapped too, and the end of a group id would read as a whole one.
+      if (table.positions.group === 0 && previousLine?.text.trim() === 'GROUP') {
+        throw createWrappedLineError(previousLine.lineNumber);
+      }
       if (table.precedingText !== '') {
         readContext(table.precedingText.trim());
       }
@@ -118,7 +123,9 @@ function createReader(): LineReader {
       reader.startTable(null, line.lineNumber);
     } else if (!readContext(line.text.slice(0, MAX_SEARCH_LENGTH))) {
       reader.readMalformedRow(line);
-    } else if (!hasHeader) {
+    } else if (hasHeader) {
+      reader.readMalformedRow(line, true);
+    } else {
       // Without headers, a timestamp, a command or a notice starts the next run of the tool.
       reader.startTable(reader.getTable(), line.lineNumber);
     }
@@ -152,6 +159,7 @@ function createReader(): LineReader {
     if (pendingFirstRow === null && !reader.readRow(line)) {
       readOtherLine(line);
     }
+    previousLine = line;
   }
 
   function listTrailingNotices(): [string | null, GroupState][] {

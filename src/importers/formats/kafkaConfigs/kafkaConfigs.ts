@@ -3,7 +3,7 @@ import {createArgumentReader, isCommandLine} from '../../text/commandLine';
 import {getRowSource, splitJoinedLines} from '../../text/scanLines';
 import type {Line} from '../../text/scanLines';
 import {TopicCollector} from '../../topics/TopicCollector';
-import {parseConfigList} from '../../topics/topicConfig';
+import {CONFIG_FRAGMENT_PATTERN, parseConfigList} from '../../topics/topicConfig';
 import type {ConfigValues} from '../../topics/topicConfig';
 import type {ImportFormat, LineReader} from '../types';
 import {readBrokerDefaults} from './brokerDefaults';
@@ -12,8 +12,8 @@ import {readBrokerDefaults} from './brokerDefaults';
 const HEADER_PATTERN =
   /^(?:(?:Dynamic|All|Default)\s+c|C)onfigs\s+for\s+([\w-]+)\s+(?:in\s+the\s+cluster|['‘]?([^\s'’]+)['’]?)\s+are:?\s*(.*)/;
 const HEADER_START_PATTERN = /^(?:(?:Dynamic|All|Default)\s+c|C)onfigs\s+for\s+topic/;
-/** Captures a key, its value, and the start of `sensitive=`, which proves that the value is whole. */
-const ENTRY_PATTERN = /^([a-z][\w.-]*)=([^\s{}]*)(?:(\s+s)|$)/;
+/** Captures a key, its value, and the start of `sensitive=` or of a remark, which proves the value whole. */
+const ENTRY_PATTERN = /^([a-z][\w.-]*)=([^\s{}]*)(?:(\s+[s#(])|$)/;
 const SIGNATURE_ENTRY_PATTERN = /^\s*[a-z][\w.-]*=\S*\s+sensitive=/;
 const JOINED_LINE_SEPARATOR_PATTERN = /\}|(?=(?:Dynamic|All|Default) configs for)/;
 
@@ -28,7 +28,27 @@ const readTopicArgument = createArgumentReader(
 
 type ConfigEntry = {key: string; value: string; line: Line; isProvenWhole: boolean};
 
-type Entity = {type: string; name: string; firstLine: Line; entries: Map<string, ConfigEntry>};
+type Entity = {
+  type: string;
+  name: string;
+  firstLine: Line;
+  entries: Map<string, ConfigEntry>;
+  /** True when `sensitive=` follows each whole value. */
+  hasSensitiveFlags: boolean;
+  /** The configs on the header's line. A line break in `text` marks where they were wrapped. */
+  inlineList: {text: string; lastLine: Line} | null;
+};
+
+/** Appends `line` to the inline list of `entity` if it continues that list. Returns whether it does. */
+function extendInlineList({inlineList}: Entity, line: Line): boolean {
+  const fragment = line.text.trim();
+  if (inlineList?.lastLine.lineNumber !== line.lineNumber - 1 || !CONFIG_FRAGMENT_PATTERN.test(fragment)) {
+    return false;
+  }
+  inlineList.text += `\n${fragment}`;
+  inlineList.lastLine = line;
+  return true;
+}
 
 /** Reads `kafka-configs.sh --describe`, for topics and for brokers. */
 function createReader(): LineReader {
@@ -36,11 +56,12 @@ function createReader(): LineReader {
   const entities: Entity[] = [];
   const brokerValues: ConfigValues[] = [];
   let current: Entity | null = null;
+  let latestEntry: ConfigEntry | null = null;
   let commandTopicName: string | null = null;
   let longestLength = 0;
 
   function startEntity(type: string, name: string, firstLine: Line): Entity {
-    const entity = {type, name, firstLine, entries: new Map<string, ConfigEntry>()};
+    const entity: Entity = {type, name, firstLine, entries: new Map(), hasSensitiveFlags: false, inlineList: null};
     entities.push(entity);
     commandTopicName = null;
     return entity;
@@ -56,20 +77,23 @@ function createReader(): LineReader {
 
   function addEntry(entry: ConfigEntry): void {
     // A repeated key belongs to the next entity.
-    if (entry.isProvenWhole && (current === null || current.entries.has(entry.key))) {
+    if (entry.isProvenWhole && (current === null || current.entries.get(entry.key)?.isProvenWhole)) {
       current = startEntityWithoutHeader(entry);
       if (current === null && entry.key.startsWith('retention.')) {
         collector.addWarning(UNNAMED_TOPIC_WARNING);
       }
     }
-    if (current?.entries.has(entry.key) === false) {
-      current.entries.set(entry.key, entry);
+    if (entry.isProvenWhole || !current?.entries.has(entry.key)) {
+      current?.entries.set(entry.key, entry);
     }
+    latestEntry = entry;
   }
 
   function readEntries(entryText: string, line: Line): void {
     const [, key, value = '', proof] = ENTRY_PATTERN.exec(entryText) ?? [];
-    if (key !== undefined) {
+    if (key === 'sensitive' && latestEntry?.line.lineNumber === line.lineNumber - 1) {
+      latestEntry.isProvenWhole = true;
+    } else if (key !== undefined) {
       addEntry({key, value, line, isProvenWhole: proof !== undefined});
     } else if (HEADER_START_PATTERN.test(entryText)) {
       current = startEntity('unknown', '', line);
@@ -88,17 +112,17 @@ function createReader(): LineReader {
   function readSingleLine(line: Line): void {
     const [, type, name = '', entryText = ''] = HEADER_PATTERN.exec(line.text.trim()) ?? [];
     if (type === undefined) {
-      readEntries(line.text.trim(), line);
+      if (current === null || !extendInlineList(current, line)) {
+        readEntries(line.text.trim(), line);
+      }
       return;
     }
     current = startEntity(type, name, line);
     if (entryText.includes(' s')) {
       readEntries(entryText, line);
-      return;
+    } else if (entryText !== '') {
+      current.inlineList = {text: entryText, lastLine: line};
     }
-    parseConfigList(entryText, !line.mayBeTruncated).forEach((value, key) =>
-      addEntry({key, value: value ?? '', line, isProvenWhole: value !== null}),
-    );
   }
 
   function readLine(line: Line): void {
@@ -109,23 +133,28 @@ function createReader(): LineReader {
     (isJoined ? splitJoinedLines(line, JOINED_LINE_SEPARATOR_PATTERN) : [line]).forEach(
       readSingleLine,
     );
+    if (current !== null && text.includes('sensitive=')) {
+      current.hasSensitiveFlags = true;
+    }
   }
 
-  /** A longer line shows that the terminal was wide enough for this one. */
-  function getWholeValue({value, line, isProvenWhole}: ConfigEntry): string | null {
-    return isProvenWhole || (!line.mayBeTruncated && line.text.length < longestLength)
-      ? value
-      : null;
+  function readValues({entries, hasSensitiveFlags, inlineList}: Entity): ConfigValues {
+    const values = parseConfigList(inlineList?.text ?? '', !inlineList?.lastLine.mayBeTruncated);
+    entries.forEach(({value, line, isProvenWhole}, key) => {
+      // A longer line shows that the terminal was wide enough for this one.
+      const endsWholeLine = !hasSensitiveFlags && !line.mayBeTruncated && line.text.length < longestLength;
+      values.set(key, isProvenWhole || endsWholeLine ? value : null);
+    });
+    return values;
   }
 
-  function readEntity({type, name, firstLine, entries}: Entity): void {
-    const values: ConfigValues = new Map(
-      Array.from(entries, ([key, entry]) => [key, getWholeValue(entry)]),
-    );
+  function readEntity(entity: Entity): void {
+    const {type, name, firstLine} = entity;
+    const values = readValues(entity);
     if (type === 'broker' || type === 'brokers') {
       brokerValues.push(values);
     } else if (type === 'topic') {
-      const entryTexts = Array.from(entries.values(), ({key, value}) => `  ${key}=${value}`);
+      const entryTexts = Array.from(values, ([key, value]) => `  ${key}=${value ?? '…'}`);
       collector.addTopic({
         lineNumber: firstLine.lineNumber,
         sourceText: [`Configs for topic ${name}:`, ...entryTexts].join('\n'),

@@ -19,7 +19,7 @@ type ResourceTable = TopicTable & OperatorColumns;
 const OPERATOR_COLUMNS: OperatorColumns[] = [
   {
     operator: 'strimzi',
-    headerPattern: /^(?:CLUSTER )?PARTITIONS REPLICATION FACTOR(?: READY)?(?: LABELS)?$/,
+    headerPattern: /^(?:CLUSTER )?PARTITIONS REPLICATION FACTOR(?: READY)?(?: AGE)?(?: LABELS)?$/,
     partitionColumn: 'PARTITIONS',
     replicationColumn: 'REPLICATION FACTOR',
     clusterColumn: 'CLUSTER',

@@ -10,7 +10,15 @@ test.each([
   expect(parseText(text).topics[0].peakMBps).toBe(expected);
 });
 
-describe('"1.250" with no other evidence', () => {
+test.each([
+  ['name,peak_mbps\na,12.345\nb,40', 12.345],
+  ['name,peak_mbps\na,1.250\nb,40.000', 1.25],
+  ['name,peak_mbps\na,1.250', 1.25],
+])('reads a decimal point in the comma-delimited %j', (text, expected) => {
+  expect(parseText(text).topics[0].peakMBps).toBe(expected);
+});
+
+describe('"1.250" beside a number without decimals', () => {
   const TEXT = 'name,peak_mbps\na,1.250\nb,40';
 
   test('is a question, and its row waits for the answer', () => {

@@ -8,9 +8,12 @@ import type {RawTable} from './readTable';
 import {MESSAGE_RATE_UNITS} from './units';
 
 /** The decimal separator that a file's numbers use. It is `mixed` when they disagree. */
-export type DecimalConvention = DecimalSeparator | 'mixed' | 'unknown';
+type DecimalConvention = DecimalSeparator | 'mixed' | 'unknown';
 
 type SeparatorEvidence = {separator: DecimalSeparator; isConclusive: boolean};
+
+/** The number format of a column is inferred from this many rows. */
+const FORMAT_SAMPLE_ROW_COUNT = 1_000;
 
 /** Spreadsheets write semicolons where the comma is the decimal separator. */
 function getCustomarySeparator({delimiter}: RawTable): DecimalSeparator {
@@ -19,7 +22,7 @@ function getCustomarySeparator({delimiter}: RawTable): DecimalSeparator {
 
 /** A cell such as "500" shows that the number format of `columns` adds no trailing zeros. */
 function hasPlainInteger({rows}: RawTable, columns: readonly FieldColumn[]): boolean {
-  return rows.some(({cells}) =>
+  return rows.slice(0, FORMAT_SAMPLE_ROW_COUNT).some(({cells}) =>
     columns.some(({columnIndex}) => /^\s*\d+\s*$/.test(cells[columnIndex] ?? '')),
   );
 }
@@ -55,7 +58,11 @@ function createEvidenceFinder(
   };
 }
 
-type ConventionDetector = {readRow(row: SpreadsheetRow): void; getConvention(): DecimalConvention};
+type ConventionDetector = {
+  readRow(row: SpreadsheetRow): void;
+  /** Returns the decimal separator of ambiguous `text`, such as "1.250", if the file decides it. */
+  resolveSeparator(text: string, column: FieldColumn): DecimalSeparator | undefined;
+};
 
 /** Inconclusive evidence decides only where there is no other, and the delimiter agrees. */
 export function createConventionDetector(
@@ -64,6 +71,7 @@ export function createConventionDetector(
 ): ConventionDetector {
   const numericColumns = columns.filter(({field}) => isNumericField(field));
   const findEvidence = createEvidenceFinder(table, numericColumns);
+  const unpaddedColumns = numericColumns.filter(column => hasPlainInteger(table, [column]));
   let provenConvention: DecimalConvention | undefined;
   let likelyConvention: DecimalConvention = 'unknown';
 
@@ -73,6 +81,13 @@ export function createConventionDetector(
     } else if (likelyConvention !== 'mixed') {
       likelyConvention = separator === getCustomarySeparator(table) ? separator : 'mixed';
     }
+  }
+
+  /** Between commas, "12.345" has a decimal point. "1.250" beside "40" may be grouped instead. */
+  function hasCustomaryPoint(text: string, column: FieldColumn): boolean {
+    const {numberText} = splitQuantity(text);
+    const mayBeGrouped = numberText.endsWith('0') && unpaddedColumns.includes(column);
+    return table.delimiter === ',' && numberText.includes('.') && !mayBeGrouped;
   }
 
   return {
@@ -86,21 +101,15 @@ export function createConventionDetector(
         }
       }
     },
-    getConvention: () => provenConvention ?? likelyConvention,
+    resolveSeparator(text, column) {
+      const fileConvention = provenConvention ?? likelyConvention;
+      const convention =
+        fileConvention === 'unknown' && hasCustomaryPoint(text, column) ? '.' : fileConvention;
+      if (convention === 'mixed' || convention === 'unknown') {
+        return undefined;
+      }
+      // No convention makes a count of "250.000" into 250.
+      return isWholeNumberCell(text, column) && text.includes(convention) ? undefined : convention;
+    },
   };
-}
-
-/**
- * Returns the decimal separator of ambiguous `text`, such as "1.250", if the file decides it. Other
- * numbers never make a count of "250.000" into 250.
- */
-export function resolveSeparator(
-  text: string,
-  column: FieldColumn,
-  convention: DecimalConvention,
-): DecimalSeparator | undefined {
-  if (convention === 'mixed' || convention === 'unknown') {
-    return undefined;
-  }
-  return isWholeNumberCell(text, column) && text.includes(convention) ? undefined : convention;
 }

@@ -6,7 +6,7 @@ import type {FieldError, UnvalidatedRecord} from '../../validateRecords';
 import type {Reader} from '../types';
 import {assignCell} from './assignCell';
 import type {FieldColumn} from './columnMapping';
-import {createConventionDetector, resolveSeparator} from './decimalConvention';
+import {createConventionDetector} from './decimalConvention';
 import type {FieldName} from './fields';
 import {parseCell, splitQuantity} from './parseCell';
 import type {ParsedCell} from './parseCell';
@@ -71,7 +71,8 @@ export function createRowReader(
     result: ParsedRows,
   ): ParsedCell {
     const fieldName = column.field.name;
-    const separator = resolveSeparator(text, column, detector.getConvention());
+    // The detector reads the rows between the first and the second result.
+    const separator = result === secondResult ? detector.resolveSeparator(text, column) : undefined;
     if (separator === undefined && !result.ambiguousNumbers.has(fieldName)) {
       const {numberText} = splitQuantity(text);
       result.ambiguousNumbers.set(fieldName, {
@@ -117,7 +118,7 @@ export function createRowReader(
 
   /** A decimal that moved into a column of counts would be false evidence. */
   function collectEvidence(row: SpreadsheetRow): void {
-    if (findMisalignment(row, false) === null) {
+    if (!findMisalignment(row, false)?.isError) {
       detector.readRow(row);
     }
   }

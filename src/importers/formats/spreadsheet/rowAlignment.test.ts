@@ -36,3 +36,14 @@ test('imports a column of owners that are all numbers', () => {
 
   expect(topics).toMatchObject([{owner: '4711'}, {owner: '4712'}]);
 });
+
+test.each([
+  ['several numbers', 'name,partitions,rf,peak_mbps,retention_hours\na,6,3,12,168\nb,4,2'],
+  ['a number after the owner', 'name,partitions,rf,owner,peak_mbps\na,6,3,red,12\nb,4,2,blue'],
+  ['the same number as every other row', 'name,partitions,rf,peak_mbps\na,6,3\nb,4,2'],
+])('imports a row that omits %s at its end, with a warning', (_omission, text) => {
+  expect(parseText(text)).toMatchObject({
+    topics: [{name: 'a'}, {partitions: 4, replicationFactor: 2, peakMBps: null}],
+    warnings: [expect.stringMatching(/line 3/i)],
+  });
+});

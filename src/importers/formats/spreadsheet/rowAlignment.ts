@@ -48,12 +48,18 @@ export function createAlignmentCheck(
       : hasWordOrGap[index],
   );
 
-  /** Some programs omit empty cells at the end of a row. That is harmless only after the numbers. */
+  // An accident removes one cell of one row. Any more shows that the file omits empty last cells.
+  const omitsLastNumbers =
+    rows.some(({cells}) => cells.length > 1 && cells.length < lastNumericIndex) ||
+    (rows.length > 1 && rows.every(({cells}) => cells.length <= lastNumericIndex));
+
+  /** Some programs omit the empty cells at the end of a row. Any other missing cell shifts values. */
   function checkShortRow(row: SpreadsheetRow, hasUnreadableCell: boolean): Misalignment {
-    const isError =
-      row.cells.length <= lastNumericIndex ||
-      countUsedCells(row.cells) < row.cells.length ||
-      hasUnreadableCell;
+    const cellCount = row.cells.length;
+    const mayLackInnerNumber =
+      cellCount <= lastNumericIndex &&
+      (cellCount === 1 || (!omitsLastNumbers && !isTextColumn[cellCount - 1]));
+    const isError = mayLackInnerNumber || countUsedCells(row.cells) < cellCount || hasUnreadableCell;
     const advice = isError
       ? 'Add an empty cell for each missing value.'
       : 'Check that only its last cells are missing.';

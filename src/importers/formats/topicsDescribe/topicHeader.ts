@@ -1,6 +1,6 @@
 import type {Line} from '../../text/scanLines';
 import {TopicCollector} from '../../topics/TopicCollector';
-import {parseConfigList, parseToolNumber} from '../../topics/topicConfig';
+import {CONFIG_FRAGMENT_PATTERN, parseConfigList, parseToolNumber} from '../../topics/topicConfig';
 import type {TopicDescription} from '../../topics/topicConflicts';
 
 /** The header of one topic. In `text`, a line break marks where the terminal wrapped it. */
@@ -23,8 +23,6 @@ const COUNTS_PATTERN =
   /^Topic:\s*([^\s,]+),?\s+(?:TopicId:\s*([^\s,]+),?\s*)?PartitionCount:\s*(\S{1,20}?),?\s*ReplicationFactor:\s*(\S{1,20}?),?(?:(\s+\S|Configs)|$)/;
 const LABEL_START_PATTERN =
   /^(?:TopicId|PartitionCount|ReplicationFactor|Configs|MarkedForDeletion):/;
-/** Part of a config list: it has no spaces, and has a key or continues a value. */
-const CONFIG_FRAGMENT_PATTERN = /^(?:\d+(?:[,:]|$)|,|[\w.,:*-]*=)\S*$/;
 const CONFIG_START_PATTERN = /^[a-z]+\.[a-z.]+=/;
 const VALUE_END_PATTERN = /\w=[\w-]+$/;
 /** The last item of a whole header: a count, a label, or a value that can be a list. */
