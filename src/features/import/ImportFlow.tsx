@@ -37,10 +37,8 @@ export function ImportFlow({overline, target, receivedFile}: ImportFlowProps): R
   const navigation = useAppNavigation();
   const isNewIncident = target.isIncident && target.isNewWorkspace;
 
-  const {state, readFile, readClipboard, readText, remapColumns, resetReader} = useImportReader(
-    target,
-    saveCompleteOutput,
-  );
+  const {state, readFile, readClipboard, readText, remapColumns, cancelRemap, resetReader} =
+    useImportReader(target, saveCompleteOutput);
   const readReceivedFile = useStableCallback(readFile);
   useEffect(() => {
     if (receivedFile) {
@@ -168,11 +166,12 @@ export function ImportFlow({overline, target, receivedFile}: ImportFlowProps): R
           header={header}
           source={state.source}
           defaultRequest={state.request}
-          isStale={state.isStale}
+          remapStatus={state.remapStatus}
           isSaving={isPending}
           outdatedSaveCount={outdatedSaveCount}
           target={target}
           onRemapColumns={remapColumns}
+          onCancelRemap={cancelRemap}
           onSave={saveImport}
         />
       );

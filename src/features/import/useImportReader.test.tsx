@@ -1,4 +1,5 @@
 import {act, renderHook} from '@testing-library/react-native';
+import {buildWorkspaceData} from '../../../test/support/builders';
 import {createFakeServices} from '../../../test/support/fakeServices';
 import {ServicesContext} from '../../services/ServicesContext';
 import {useImportReader} from './useImportReader';
@@ -6,7 +7,9 @@ import {useImportReader} from './useImportReader';
 /** Starts reading text with a clock that ends a slice after every step. */
 async function startReading() {
   const services = await createFakeServices();
-  const {result} = await renderHook(() => useImportReader(false, jest.fn()), {
+  const data = buildWorkspaceData();
+  const target = {getResidentData: () => data};
+  const {result} = await renderHook(() => useImportReader(target, jest.fn()), {
     wrapper: ({children}) => <ServicesContext value={services}>{children}</ServicesContext>,
   });
   jest.useFakeTimers();
@@ -39,4 +42,33 @@ test('discards the result of a cancelled read', async () => {
   await act(() => jest.runAllTimersAsync());
 
   expect(result.current.state).toEqual({status: 'idle'});
+});
+
+async function startRemapping() {
+  const result = await startReading();
+  await act(() => jest.runAllTimersAsync());
+  await act(() => {
+    result.current.remapColumns({entityType: 'group'});
+  });
+  return result;
+}
+
+test('reports the progress of a column change', async () => {
+  const result = await startRemapping();
+
+  await act(async () => jest.runOnlyPendingTimers());
+
+  expect(result.current.state.remapStatus.progress).toBeGreaterThan(0);
+});
+
+test('keeps the earlier columns after a cancelled column change', async () => {
+  const result = await startRemapping();
+
+  await act(() => result.current.cancelRemap());
+  await act(() => jest.runAllTimersAsync());
+
+  expect(result.current.state).toMatchObject({
+    remapStatus: {kind: 'ready'},
+    request: {parsed: {kind: 'topicsCsv'}},
+  });
 });

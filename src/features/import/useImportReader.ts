@@ -15,6 +15,8 @@ import type {IncrementalTask} from '../../tasks/runTask';
 import {createImportRequest, DEFAULT_IMPORT_OPTIONS} from './importRequest';
 import type {ImportRequest} from './importRequest';
 import type {ImportTarget} from './ImportTarget';
+import {PROGRESS_DELAY_MS} from './preview/usePlannedRequest';
+import type {PlanningStatus} from './preview/usePlannedRequest';
 
 /** `field` is the text field of the first step. */
 export type SourceOrigin = 'file' | 'field' | 'clipboard';
@@ -24,8 +26,8 @@ export type ImportSource = {fileName: string; content: Uint8Array | string; orig
 type ReaderState =
   | {status: 'idle'}
   | {status: 'reading'; source: ImportSource; progress: number}
-  /** `request` has the default options. While `isStale`, the source is being parsed again. */
-  | {status: 'parsed'; source: ImportSource; request: ImportRequest; isStale: boolean}
+  /** `request` has the default options. It predates a column change until `remapStatus` is ready. */
+  | {status: 'parsed'; source: ImportSource; request: ImportRequest; remapStatus: PlanningStatus}
   | {status: 'parsedWorkspace'; source: ImportSource; data: WorkspaceData}
   | {status: 'refused'; error: ImportError; origin: SourceOrigin};
 
@@ -36,6 +38,8 @@ type ImportReader = {
   readClipboard: () => Promise<void>;
   readText: (text: string) => Promise<void>;
   remapColumns: (options: SpreadsheetOptions) => Promise<void>;
+  /** Keeps the columns that the preview had before `remapColumns`. */
+  cancelRemap: () => void;
   /** Cancels any reading and returns to the idle state. */
   resetReader: () => void;
 };
@@ -99,18 +103,29 @@ export function useImportReader(
       status: 'parsed',
       source,
       request: yield* scaleProgress(planning, 0.8, 1),
-      isStale: false,
+      remapStatus: {kind: 'ready'},
     };
   }
 
   async function parseSource(source: ImportSource, options?: SpreadsheetOptions): Promise<void> {
     const task = parseContent(source, options);
     activeTaskRef.current = task;
+    const remapProgressStartMs = Date.now() + PROGRESS_DELAY_MS;
+
+    function reportProgress(progress: number): void {
+      const showsRemapProgress = Date.now() >= remapProgressStartMs;
+      setState(current => {
+        if (current.status === 'parsed' && showsRemapProgress) {
+          return {...current, remapStatus: {kind: 'planning', progress}};
+        }
+        return current.status === 'reading' ? {...current, progress} : current;
+      });
+    }
+
     try {
       const parsedState = await runTaskInSlices(task, {
         isCancelled: () => activeTaskRef.current !== task,
-        onProgress: progress =>
-          setState(current => (current.status === 'reading' ? {...current, progress} : current)),
+        onProgress: reportProgress,
       });
       if (parsedState !== null) {
         setState(parsedState);
@@ -181,8 +196,15 @@ export function useImportReader(
 
   async function remapColumns(options: SpreadsheetOptions): Promise<void> {
     if (state.status === 'parsed') {
-      setState({...state, isStale: true});
+      setState({...state, remapStatus: {kind: 'planning', progress: null}});
       await parseSource(state.source, options);
+    }
+  }
+
+  function cancelRemap(): void {
+    if (state.status === 'parsed') {
+      activeTaskRef.current = null;
+      setState({...state, remapStatus: {kind: 'ready'}});
     }
   }
 
@@ -197,6 +219,7 @@ export function useImportReader(
     readClipboard: () => readExternalSource('clipboard', loadClipboard),
     readText: text => readSource({fileName: PASTED_SOURCE_NAME, content: text, origin: 'field'}),
     remapColumns,
+    cancelRemap,
     resetReader,
   };
 }

@@ -37,19 +37,21 @@ import {PlanNotices} from './PlanNotices';
 import {PreviewTable} from './PreviewTable';
 import {RemovalSheet} from './RemovalSheet';
 import {useImportPlan} from './useImportPlan';
+import type {PlanningStatus} from './usePlannedRequest';
 
 type PreviewStepProps = {
   header: ReactNode;
   source: ImportSource;
   /** The import with the default options. */
   defaultRequest: ImportRequest;
-  /** True while `defaultRequest` predates a change of the column mapping. */
-  isStale: boolean;
+  /** Not ready while `defaultRequest` predates a change of the column mapping. */
+  remapStatus: PlanningStatus;
   isSaving: boolean;
   /** Saves that were refused because the workspace changed after their preview. */
   outdatedSaveCount: number;
   target: ImportTarget;
   onRemapColumns: (options: SpreadsheetOptions) => void;
+  onCancelRemap: () => void;
   onSave: (request: ImportRequest) => void;
 };
 
@@ -80,11 +82,12 @@ export function PreviewStep({
   header,
   source,
   defaultRequest,
-  isStale,
+  remapStatus,
   isSaving,
   outdatedSaveCount,
   target,
   onRemapColumns,
+  onCancelRemap,
   onSave,
 }: PreviewStepProps): ReactNode {
   const requestConfirmation = useConfirmation();
@@ -139,13 +142,18 @@ export function PreviewStep({
     }
   }
 
+  const isRemapping = remapStatus.kind !== 'ready';
   const footer = (
     <>
-      <PlanningNotice status={status} onCancel={cancelPlanning} onRetry={() => updateValues({})} />
+      <PlanningNotice
+        status={isRemapping ? remapStatus : status}
+        onCancel={isRemapping ? onCancelRemap : cancelPlanning}
+        onRetry={() => updateValues({})}
+      />
       <Button
         label={openQuestion ?? getSubmitLabel(plan, target)}
         isDisabled={acceptedCount === 0 || openQuestion !== undefined || status.kind === 'failed'}
-        isLoading={isSaving || isStale || status.kind === 'planning'}
+        isLoading={isSaving || isRemapping || status.kind === 'planning'}
         onPress={submitImport}
       />
     </>

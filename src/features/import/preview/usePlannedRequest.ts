@@ -17,7 +17,7 @@ type PlannedRequest = {
   status: PlanningStatus;
 };
 
-const PROGRESS_DELAY_MS = 200;
+export const PROGRESS_DELAY_MS = 200;
 
 /** Plans the input of `defaultRequest` again, in slices, for each new `options` object. */
 export function usePlannedRequest(
