@@ -6,8 +6,9 @@ import {combineRecords, isEmptyResult} from './combineRecords';
 import {IMPORT_FORMATS, JSON_SYNTAXES, LINE_SYNTAXES} from './formats';
 import type {LineReader, LineSyntax, Reader} from './formats/types';
 import {ImportError} from './ImportError';
-import {handleInterruptedLines} from './text/interruptedLines';
+import {handleInterruptedLines, mayHaveLogMessage} from './text/interruptedLines';
 import {scanLines} from './text/scanLines';
+import type {Line} from './text/scanLines';
 import type {ParsedRecords} from './types';
 import {assertRecordCount} from './validateRecords';
 
@@ -69,11 +70,10 @@ export function* parseToolOutput(
   const readers = createReaders(text, leadingSyntax, documents);
   const lineReaders = readers.filter(reader => 'readLine' in reader);
   const lineWarnings: string[] = [];
-  const visitLine = handleInterruptedLines(
-    line => lineReaders.forEach(reader => reader.readLine(line)),
-    isOutputStart,
-    warning => lineWarnings.push(warning),
-  );
+  const readLine = (line: Line): void => lineReaders.forEach(reader => reader.readLine(line));
+  const visitLine = mayHaveLogMessage(text)
+    ? handleInterruptedLines(readLine, isOutputStart, warning => lineWarnings.push(warning))
+    : readLine;
   const scan = scanLines(lineReaders.length > 0 ? text : '', visitLine);
   yield* scaleProgress(scan, 0, 0.8);
   yield* scaleProgress(runPasses(readers.flatMap(reader => reader.passes ?? [])), 0.8, 1);

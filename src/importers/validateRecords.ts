@@ -53,9 +53,12 @@ export function createRowError(
   };
 }
 
-/** Any field of an imported record may be unknown. Compiled schemas are faster on Hermes. */
+/** Any field may be unknown, and none gets a default. Compiled schemas are faster on Hermes. */
 function compileImportSchema({shape}: z.ZodObject): z.ZodType {
-  const fields = Object.entries(shape).map(([field, schema]) => [field, z.nullish(schema)]);
+  const fields = Object.entries(shape).map(([field, schema]) => [
+    field,
+    z.nullish(schema instanceof z.ZodDefault ? schema.unwrap() : schema),
+  ]);
   return z.compile(z.object(Object.fromEntries(fields)));
 }
 

@@ -39,7 +39,10 @@ async function importIntoStore(store, text, optionOverrides = {}) {
   const options = buildImportOptions(optionOverrides);
   const storedData = await readWorkspaceData(store);
   const plan = runTask(planImport(parsed, storedData, options, buildCreationContext('preview')));
-  await applyImport(store, parsed, options);
+  // The preview saves nothing while it has a question.
+  if (plan.openQuestions.length === 0) {
+    await applyImport(store, parsed, options);
+  }
   const data = await readWorkspaceData(store);
   const groups = [...data.groups].sort((left, right) =>
     compareCodeUnits(left.groupId, right.groupId),

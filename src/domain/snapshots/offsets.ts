@@ -5,8 +5,10 @@ export function subtractOffsets(minuend: Offset | null, subtrahend: Offset | nul
   if (minuend === null || subtrahend === null) {
     return null;
   }
-  return typeof minuend === 'number' && typeof subtrahend === 'number'
-    ? minuend - subtrahend
+  const left = Number(minuend);
+  const right = Number(subtrahend);
+  return left <= Number.MAX_SAFE_INTEGER && right <= Number.MAX_SAFE_INTEGER
+    ? left - right
     : Number(BigInt(minuend) - BigInt(subtrahend));
 }
 

@@ -90,9 +90,17 @@ test.each([
   'WARNING: An illegal reflective access operation has occurred',
   "Consumer group 'audit' has no active members.",
 ])('reports a row that %j interrupts', message => {
-  const parsed = parseLines(GROUP_HEADER, `billing orders 0 100 ${message}`, '9000 8900 - - -', 'billing orders 1 10 30 20 - - -');
+  const parsed = parseLines(
+    GROUP_HEADER,
+    `billing orders 0 100 ${message}`,
+    '9000 8900 - - -',
+    'billing orders 1 10 30 20 - - -',
+  );
 
-  expect(parsed).toMatchObject({groups: [{partitionLags: {0: null, 1: 20}}], rowErrors: [{lineNumber: 2}]});
+  expect(parsed).toMatchObject({
+    groups: [{partitionLags: {0: null, 1: 20}}],
+    rowErrors: [{lineNumber: 2}],
+  });
 });
 
 test.each([
@@ -105,11 +113,16 @@ test.each([
 });
 
 test.each([
-  ['| Topic | Partition | Current Offset | Log End Offset | Lag |', '| orders | 3 | 10 | 30 | 20 |'],
+  [
+    '| Topic | Partition | Current Offset | Log End Offset | Lag |',
+    '| orders | 3 | 10 | 30 | 20 |',
+  ],
   ['TOPIC PARTITION CURRENT_OFFSET LOG_END_OFFSET LAG', 'orders 3 10 30 20'],
   ['topic partition current-offset log-end-offset lag', 'orders 3 10 30 20'],
 ])('reads the typed header %j', (headerText, rowText) => {
-  expect(parseLines(headerText, rowText).groups).toMatchObject([{topicName: 'orders', partitionLags: {3: 20}}]);
+  expect(parseLines(headerText, rowText).groups).toMatchObject([
+    {topicName: 'orders', partitionLags: {3: 20}},
+  ]);
 });
 
 test('refuses a table that is wrapped after its GROUP column', () => {

@@ -160,7 +160,8 @@ export class OffsetTableReader {
       numberCount >= 3;
     const startsWithRow =
       hasPartition &&
-      (tokens[0] === this.latestFirstCell || DIGITS_PATTERN.test(tokens[positions.partition] ?? ''));
+      (tokens[0] === this.latestFirstCell ||
+        DIGITS_PATTERN.test(tokens[positions.partition] ?? ''));
     if (!(hasMessage ? startsWithRow : isRow)) {
       return;
     }

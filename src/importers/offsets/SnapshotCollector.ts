@@ -10,6 +10,7 @@ import type {SourceTimestamp} from '../text/parseTimestamp';
 import type {Line} from '../text/scanLines';
 import type {ParsedRecords, RowError} from '../types';
 import {assertRecordCount} from '../validateRecords';
+import type {TimestampLookup} from './selectSnapshots';
 import {summarizeGroup} from './summarizeGroup';
 import type {Capture, PartitionRow, RowSnapshot, SnapshotSeries} from './types';
 
@@ -119,14 +120,10 @@ export class SnapshotCollector {
 
   /** Returns the pass that must run between the last row and `buildRecords`. */
   createSummaryPass(kind: ImportKind): Pass {
+    const getTimestamp: TimestampLookup = capture => this.getTimestamp(capture);
     return createItemPass(
       () => Array.from(this.seriesByGroupId.values()),
-      seriesByTopic =>
-        this.summaries.push(
-          summarizeGroup(Array.from(seriesByTopic.values()), kind, capture =>
-            this.getTimestamp(capture),
-          ),
-        ),
+      seriesByTopic => this.summaries.push(summarizeGroup(seriesByTopic, kind, getTimestamp)),
     );
   }
 
@@ -172,7 +169,7 @@ export class SnapshotCollector {
 
   /** A capture has the timestamp above it, unless the input shows that `date` ran after the tool. */
   private getTimestamp({timestampCount}: Capture): SourceTimestamp | null {
-    if (this.hasAmbiguousTimestamps()) {
+    if (this.timestamps.length === 0 || this.hasAmbiguousTimestamps()) {
       return null;
     }
     const areTimestampsBelow =

@@ -95,7 +95,8 @@ function findColumnPositions(columns: string[]): ColumnPositions {
 /** Converts a header that was typed for a document, such as "Current Offset", to a tool's spelling. */
 function normalizeHeader(lineText: string): string {
   const isTypedHeader =
-    (lineText.includes('ffset') || lineText.includes('FFSET')) && TYPED_HEADER_PATTERN.test(lineText);
+    (lineText.includes('ffset') || lineText.includes('FFSET')) &&
+    TYPED_HEADER_PATTERN.test(lineText);
   return isTypedHeader
     ? lineText.toUpperCase().replace(COMPOUND_COLUMN_PATTERN, name => name.replace(/[ _]/g, '-'))
     : lineText;

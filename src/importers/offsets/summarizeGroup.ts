@@ -61,7 +61,7 @@ function buildSourceText({capture, rows}: TimedSnapshot): string {
   for (let index = 0; index < rows.length && sourceText.length <= MAX_EVIDENCE_LENGTH; index++) {
     sourceText += `\n${rows[index]?.line.text}`;
   }
-  return sourceText.trim();
+  return capture.headerText === '' ? sourceText.trim() : sourceText;
 }
 
 /** Returns, with unknown values, the partitions that only the previous snapshot lists. */
@@ -193,13 +193,17 @@ function listWarnings(
 
 /** Builds one record for each topic of one Kafka group. */
 export function summarizeGroup(
-  seriesList: SnapshotSeries[],
+  seriesByTopic: ReadonlyMap<string, SnapshotSeries>,
   kind: ImportKind,
   getTimestamp: TimestampLookup,
 ): {groups: ParsedGroup[]; warnings: string[]} {
-  const pairs = seriesList
-    .map(series => selectSnapshots(series, getTimestamp))
-    .filter(pair => pair !== null);
+  const pairs: SnapshotPair[] = [];
+  seriesByTopic.forEach(series => {
+    const pair = selectSnapshots(series, getTimestamp);
+    if (pair !== null) {
+      pairs.push(pair);
+    }
+  });
   const latest = pairs[0]?.latest;
   if (latest === undefined) {
     return {groups: [], warnings: []};

@@ -45,5 +45,7 @@ export function parseClusterName(commandText: string): string | null {
     .toLowerCase()
     .replace(/^\w+:\/\//, '')
     .split(/[:,]/);
-  return UNNAMED_HOST_PATTERN.test(hostName) ? null : hostName.replace(BROKER_NUMBER_PATTERN, '$1-*');
+  return UNNAMED_HOST_PATTERN.test(hostName)
+    ? null
+    : hostName.replace(BROKER_NUMBER_PATTERN, '$1-*');
 }

@@ -9,11 +9,14 @@ const STACK_TRACE_PATTERN =
 /** A log message that follows a prompt or a log collector's prefix interrupts nothing. */
 const PROMPT_END_PATTERN = /(?:^|[$#>%|])\s*$/;
 
+/** A quick test that is true for any text that has a log message. */
+export function mayHaveLogMessage(text: string): boolean {
+  return text.includes('[20') || text.includes('SLF4J') || text.includes('%');
+}
+
 /** Returns the index of a log message that starts inside a line of output, or -1. */
 function findInterruption(lineText: string): number {
-  const mayHaveLog =
-    lineText.includes('[20') || lineText.includes('SLF4J') || lineText.includes('%');
-  const index = mayHaveLog ? lineText.search(LOG_START_PATTERN) : -1;
+  const index = mayHaveLogMessage(lineText) ? lineText.search(LOG_START_PATTERN) : -1;
   return index === -1 || PROMPT_END_PATTERN.test(lineText.slice(0, index)) ? -1 : index;
 }
 

@@ -22,9 +22,11 @@ export class TopicCollector {
 
   addTopic(topic: ParsedTopic, origin: TopicOrigin = {}): void {
     const description = {topic, origin};
-    const descriptions = (this.descriptionsByName.get(topic.name) ?? [])
-      .filter(earlier => findConflictCause(earlier, description) !== null)
-      .concat(description);
+    const descriptions =
+      this.descriptionsByName
+        .get(topic.name)
+        ?.filter(earlier => findConflictCause(earlier, description) !== null) ?? [];
+    descriptions.push(description);
     if (descriptions.length > MAX_DESCRIPTION_COUNT) {
       throw new ImportError(
         'unreadable',

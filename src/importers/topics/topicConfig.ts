@@ -6,6 +6,7 @@ export const MILLISECONDS_PER_HOUR = 3_600_000;
 /** `Long.MAX_VALUE` rounds to this double. Tools use it for "no limit". */
 const MAX_LONG = 2 ** 63;
 
+const NUMBER_PATTERN = /^-?\d{1,20}(?:\.\d{1,20})?(?:e[+-]?\d{1,3})?$/i;
 /** A value can contain commas, so it ends only before the next `key=`. A key can be wrapped. */
 const CONFIG_SEPARATOR_PATTERN = /,\s*(?=[\w.\n-]{1,100}=)/;
 
@@ -34,7 +35,9 @@ export function parseToolNumber(text: string | null | undefined): number | null 
 }
 
 function parseNumberText(text: string): number {
-  return /^-?\d{1,20}(?:\.\d{1,20})?(?:e[+-]?\d{1,3})?$/i.test(text) ? Number(text) : NaN;
+  const value = Number(text);
+  const isPlainInteger = Number.isInteger(value) && String(value) === text;
+  return isPlainInteger || NUMBER_PATTERN.test(text) ? value : NaN;
 }
 
 /** Reads a time or size limit, and divides it by `divisor`. Kafka ignores any negative limit. */

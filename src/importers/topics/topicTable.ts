@@ -15,8 +15,10 @@ export type TopicTable = {
   replicationColumn: string;
 };
 
-/** The cells of a row by column name. A blank cell is absent. */
-export type TopicRow = {topic: ParsedTopic; cells: Map<string, string>};
+/** The cells of a row by column index. A blank cell is undefined. */
+type Cells = (string | undefined)[];
+
+export type TopicRow = {topic: ParsedTopic; getCell: (column: string) => string | undefined};
 
 const NAME_PATTERN = /^[\w./-]+$/;
 const COUNT_PATTERN = /^-?\d+(?:\.\.\.|…)?$/;
@@ -24,45 +26,42 @@ const COUNT_PATTERN = /^-?\d+(?:\.\.\.|…)?$/;
 const OTHER_OUTPUT_PATTERN = /^\s*(?:(?:GROUP|NAME)\s|[A-Z-]+\s+[A-Z-]+(?:\s|$))/;
 
 /** Assigns each token to the column that starts where it does. Null unless all of them align. */
-function alignCells(
-  rowText: string,
-  {headerText, columns}: TopicTable,
-): Map<string, string> | null {
+function alignCells(rowText: string, {headerText, columns}: TopicTable): Cells | null {
   let searchIndex = 0;
-  const columnsByStart = new Map(
-    columns.map(column => {
-      const startIndex = headerText.indexOf(column, searchIndex);
-      searchIndex = startIndex + column.length;
-      return [startIndex, column];
-    }),
-  );
-  const cells = new Map<string, string>();
+  const startIndexes = columns.map(column => {
+    const startIndex = headerText.indexOf(column, searchIndex);
+    searchIndex = startIndex + column.length;
+    return startIndex;
+  });
+  const cells: Cells = [];
   for (const token of rowText.matchAll(/\S+/g)) {
-    const column = columnsByStart.get(token.index);
-    if (column === undefined) {
+    const columnIndex = startIndexes.indexOf(token.index);
+    if (columnIndex === -1) {
       return null;
     }
-    cells.set(column, token[0]);
+    cells[columnIndex] = token[0];
   }
   return cells;
 }
 
 /** Returns null unless the row has both counts, or its alignment shows that one is blank. */
-function splitCells(rowText: string, table: TopicTable): Map<string, string> | null {
+function splitCells(rowText: string, table: TopicTable): Cells | null {
   const {columns, partitionColumn, replicationColumn} = table;
   const tokens = splitTokens(rowText);
   if (tokens.length > columns.length || !NAME_PATTERN.test(tokens[0] ?? '')) {
     return null;
   }
-  const cells = new Map(tokens.map((token, index) => [columns[index] ?? '', token]));
-  const countCellCount = [partitionColumn, replicationColumn].filter(column =>
-    COUNT_PATTERN.test(cells.get(column) ?? ''),
-  ).length;
-  if (countCellCount === 2) {
-    return cells;
+  if (
+    COUNT_PATTERN.test(tokens[columns.indexOf(partitionColumn)] ?? '') &&
+    COUNT_PATTERN.test(tokens[columns.indexOf(replicationColumn)] ?? '')
+  ) {
+    return tokens;
   }
-  const alignedCells = alignCells(rowText, table);
-  return alignedCells?.has(columns[columns.length - 1] ?? '') ? alignedCells : null;
+  const cells = alignCells(rowText, table);
+  // A repeated header aligns with itself.
+  return cells?.length === columns.length && cells[columns.indexOf('NAME')] !== 'NAME'
+    ? cells
+    : null;
 }
 
 /** True for a line that is no whole row, but starts like one. */
@@ -121,23 +120,22 @@ export function createTopicTableVisitor<Table extends TopicTable>(
       return;
     }
     const cells = splitCells(line.text, table);
-    if (
-      cells === null ||
-      (cells.get('NAME') === 'NAME' && !COUNT_PATTERN.test(cells.get(table.partitionColumn) ?? ''))
-    ) {
+    if (cells === null) {
       readOtherLine(line, table);
     } else if (line.lineNumber === wrappedLineNumber + 1) {
       collector.addRowError(getRowSource(line), null, 'This may be the end of the row above.');
     } else {
+      const {columns} = table;
+      const getCell: TopicRow['getCell'] = column => cells[columns.indexOf(column)];
       const topic = {
         lineNumber: line.lineNumber,
         sourceText: line.text.trim(),
-        name: cells.get('NAME') ?? '',
-        partitions: parseToolNumber(cells.get(table.partitionColumn)),
-        replicationFactor: parseToolNumber(cells.get(table.replicationColumn)),
+        name: getCell('NAME') ?? '',
+        partitions: parseToolNumber(getCell(table.partitionColumn)),
+        replicationFactor: parseToolNumber(getCell(table.replicationColumn)),
         retentionHours: null,
       };
-      addRow({topic, cells}, table);
+      addRow({topic, getCell}, table);
     }
   };
 }

@@ -24,3 +24,10 @@ test('a previewed Replace does not delete a topic that was added after the previ
 
   expect(store.getQueries().findTopicByName('returns')).toBeDefined();
 });
+
+test('rejects an import whose question has no answer', async () => {
+  const {store} = await openTestWorkspace();
+  const parsed = parseText('name,cluster,partitions\norders,prod,12\norders,staging,3');
+
+  await expect(applyImport(store, parsed, buildImportOptions())).rejects.toThrow('openQuestions');
+});

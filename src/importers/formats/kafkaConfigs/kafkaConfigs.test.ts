@@ -67,17 +67,32 @@ test("an import stores a topic's configs and the cluster's defaults", async () =
 });
 
 test.each([
-  ['its value', 'Dynamic configs for topic orders are:\n  retention.ms=6048\n00000 sensitive=false synonyms={}'],
+  [
+    'its value',
+    'Dynamic configs for topic orders are:\n  retention.ms=6048\n00000 sensitive=false synonyms={}',
+  ],
   ['the one-line layout', "Configs for topic 'orders' are retention.ms=6048\n00000"],
-  ['a longer key in the one-line layout', "Configs for topic 'orders' are delete.\nretention.ms=1000"],
-  ['the synonym of a longer key', 'Dynamic configs for topic orders are:\n  delete.retention.ms=1000 sensitive=false synonyms={DYNAMIC_TOPIC_CONFIG:delete.\nretention.ms=1000\n}'],
+  [
+    'a longer key in the one-line layout',
+    "Configs for topic 'orders' are delete.\nretention.ms=1000",
+  ],
+  [
+    'the synonym of a longer key',
+    'Dynamic configs for topic orders are:\n  delete.retention.ms=1000 sensitive=false synonyms={DYNAMIC_TOPIC_CONFIG:delete.\nretention.ms=1000\n}',
+  ],
 ])('retention is unknown after a line break inside %s', (_position, text) => {
   expect(parseLines(text).topics).toMatchObject([{name: 'orders', retentionHours: null}]);
 });
 
 test.each([
-  ['before "sensitive"', 'Dynamic configs for topic orders are:\n  retention.ms=3600000\nsensitive=false synonyms={}'],
-  ['after a comma', "Configs for topic 'orders' are cleanup.policy=delete,\n  retention.ms=3600000,segment.ms=1000"],
+  [
+    'before "sensitive"',
+    'Dynamic configs for topic orders are:\n  retention.ms=3600000\nsensitive=false synonyms={}',
+  ],
+  [
+    'after a comma',
+    "Configs for topic 'orders' are cleanup.policy=delete,\n  retention.ms=3600000,segment.ms=1000",
+  ],
 ])('reads retention with a line break %s', (_position, text) => {
   expect(parseLines(text)).toMatchObject({topics: [{retentionHours: 1}], warnings: []});
 });

@@ -42,7 +42,10 @@ type Entity = {
 /** Appends `line` to the inline list of `entity` if it continues that list. Returns whether it does. */
 function extendInlineList({inlineList}: Entity, line: Line): boolean {
   const fragment = line.text.trim();
-  if (inlineList?.lastLine.lineNumber !== line.lineNumber - 1 || !CONFIG_FRAGMENT_PATTERN.test(fragment)) {
+  if (
+    inlineList?.lastLine.lineNumber !== line.lineNumber - 1 ||
+    !CONFIG_FRAGMENT_PATTERN.test(fragment)
+  ) {
     return false;
   }
   inlineList.text += `\n${fragment}`;
@@ -61,7 +64,14 @@ function createReader(): LineReader {
   let longestLength = 0;
 
   function startEntity(type: string, name: string, firstLine: Line): Entity {
-    const entity: Entity = {type, name, firstLine, entries: new Map(), hasSensitiveFlags: false, inlineList: null};
+    const entity: Entity = {
+      type,
+      name,
+      firstLine,
+      entries: new Map(),
+      hasSensitiveFlags: false,
+      inlineList: null,
+    };
     entities.push(entity);
     commandTopicName = null;
     return entity;
@@ -77,7 +87,10 @@ function createReader(): LineReader {
 
   function addEntry(entry: ConfigEntry): void {
     // A repeated key belongs to the next entity.
-    if (entry.isProvenWhole && (current === null || current.entries.get(entry.key)?.isProvenWhole)) {
+    if (
+      entry.isProvenWhole &&
+      (current === null || current.entries.get(entry.key)?.isProvenWhole)
+    ) {
       current = startEntityWithoutHeader(entry);
       if (current === null && entry.key.startsWith('retention.')) {
         collector.addWarning(UNNAMED_TOPIC_WARNING);
@@ -142,7 +155,8 @@ function createReader(): LineReader {
     const values = parseConfigList(inlineList?.text ?? '', !inlineList?.lastLine.mayBeTruncated);
     entries.forEach(({value, line, isProvenWhole}, key) => {
       // A longer line shows that the terminal was wide enough for this one.
-      const endsWholeLine = !hasSensitiveFlags && !line.mayBeTruncated && line.text.length < longestLength;
+      const endsWholeLine =
+        !hasSensitiveFlags && !line.mayBeTruncated && line.text.length < longestLength;
       values.set(key, isProvenWhole || endsWholeLine ? value : null);
     });
     return values;

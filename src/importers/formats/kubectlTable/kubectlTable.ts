@@ -70,7 +70,7 @@ function createReader(): LineReader {
   let commandNamespace: string | null = null;
 
   function addRow(
-    {topic, cells}: TopicRow,
+    {topic, getCell}: TopicRow,
     {operator, columns, clusterColumn}: ResourceTable,
   ): void {
     // kubectl puts the kind before each name when it lists several kinds.
@@ -80,16 +80,16 @@ function createReader(): LineReader {
       collector.addWarning(`${name} is left out, because its topic has another name.`);
       return;
     }
-    const namespace = cells.get('NAMESPACE') ?? commandNamespace;
+    const namespace = getCell('NAMESPACE') ?? commandNamespace;
     // Only a ready resource is known to be managed.
-    const isReady = !columns.includes('READY') || cells.get('READY') === 'True';
+    const isReady = !columns.includes('READY') || getCell('READY') === 'True';
     if (!isReady) {
       collector.addWarning(`${name} is not ready, so Kafka may have other values.`);
     }
     const topicResource = isReady ? {operator, name, namespace, isManaged: true} : null;
     collector.addTopic(
       {...topic, name, topicResource},
-      {namespace, cluster: cells.get(clusterColumn)},
+      {namespace, cluster: getCell(clusterColumn)},
     );
   }
 

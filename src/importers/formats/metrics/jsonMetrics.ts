@@ -47,8 +47,10 @@ export function matchSignature(
   signaturePattern: RegExp,
   createReader: (text: string) => Reader,
 ): (text: string) => Reader | null {
-  return text =>
-    signaturePattern.test(text.slice(0, SIGNATURE_SEARCH_LENGTH)) ? createReader(text) : null;
+  return text => {
+    const headText = text.slice(0, SIGNATURE_SEARCH_LENGTH);
+    return headText.includes('{') && signaturePattern.test(headText) ? createReader(text) : null;
+  };
 }
 
 type JsonMetricsOptions = {

@@ -17,7 +17,7 @@ export function parseJsonString(value: string, column: FieldColumn): ParsedCell 
     PRINTABLE_ASCII_PATTERN.test(value) ? value : removeInvisibleCharacters(value)
   ).trim();
   // JSON has decimal points, so the comma of a count marks thousands.
-  const isGroupedCount = isWholeNumberCell(text, column) && text.includes(',');
+  const isGroupedCount = text.includes(',') && isWholeNumberCell(text, column);
   return parseCell(text, column, isGroupedCount ? '.' : undefined);
 }
 

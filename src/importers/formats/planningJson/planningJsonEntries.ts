@@ -79,18 +79,27 @@ export function createEntryReader(
     return columns;
   }
 
+  function getColumns(keys: string[]): FieldColumn[] {
+    const signature = keys.join('\0');
+    let columns = columnsBySignature.get(signature);
+    if (columns === undefined) {
+      columns = detectColumns(keys);
+      columnsBySignature.set(signature, columns);
+    }
+    return columns;
+  }
+
   function readEntry(entry: JsonObject, record: UnvalidatedRecord): FieldError | null {
     record.sourceText = serializeEntry(entry);
     const keys = Object.keys(entry);
-    const signature = JSON.stringify(keys);
-    const columns = columnsBySignature.get(signature) ?? detectColumns(keys);
-    columnsBySignature.set(signature, columns);
-    const errors = columns.map(column => {
+    let error: FieldError | null = null;
+    getColumns(keys).forEach(column => {
       const key = keys[column.columnIndex] ?? '';
-      return readField(key, entry[key], column, record, result.warnings);
+      const fieldError = readField(key, entry[key], column, record, result.warnings);
+      error ??= fieldError;
     });
-    errors.push(completeRecord(entry, record));
-    return errors.find(error => error !== null) ?? null;
+    const recordError = completeRecord(entry, record);
+    return error ?? recordError;
   }
 
   function visitEntry(entry: unknown, index: number): void {

@@ -22,9 +22,11 @@ function getCustomarySeparator({delimiter}: RawTable): DecimalSeparator {
 
 /** A cell such as "500" shows that the number format of `columns` adds no trailing zeros. */
 function hasPlainInteger({rows}: RawTable, columns: readonly FieldColumn[]): boolean {
-  return rows.slice(0, FORMAT_SAMPLE_ROW_COUNT).some(({cells}) =>
-    columns.some(({columnIndex}) => /^\s*\d+\s*$/.test(cells[columnIndex] ?? '')),
-  );
+  return rows
+    .slice(0, FORMAT_SAMPLE_ROW_COUNT)
+    .some(({cells}) =>
+      columns.some(({columnIndex}) => /^\s*\d+\s*$/.test(cells[columnIndex] ?? '')),
+    );
 }
 
 /** Returns a function that finds the decimal separator that one number points to, if any. */

@@ -28,12 +28,16 @@ function isDecoration({sourceText}: SpreadsheetRow): boolean {
   return '#`-+|: '.includes(sourceText.charAt(0)) && /^(# |```|[-+|: ]+$)/.test(sourceText);
 }
 
+function startsWithNumber(cell: string): boolean {
+  return !Number.isNaN(parseInt(cell, 10));
+}
+
 /** `isAfterGap` is true for a row below an empty line. */
 function isHeaderRow(row: SpreadsheetRow, headerRow: SpreadsheetRow, isAfterGap: boolean): boolean {
   const {cells, sourceText} = row;
   return (
     sourceText === headerRow.sourceText ||
-    (!/\b\d/.test(sourceText) &&
+    (!cells.some(startsWithNumber) &&
       (isAfterGap || cells.some(isKeyHeader)) &&
       countKnownHeaders(cells) > 1)
   );

@@ -59,7 +59,8 @@ export function createAlignmentCheck(
     const mayLackInnerNumber =
       cellCount <= lastNumericIndex &&
       (cellCount === 1 || (!omitsLastNumbers && !isTextColumn[cellCount - 1]));
-    const isError = mayLackInnerNumber || countUsedCells(row.cells) < cellCount || hasUnreadableCell;
+    const isError =
+      mayLackInnerNumber || countUsedCells(row.cells) < cellCount || hasUnreadableCell;
     const advice = isError
       ? 'Add an empty cell for each missing value.'
       : 'Check that only its last cells are missing.';

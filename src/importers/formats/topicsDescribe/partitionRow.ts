@@ -4,11 +4,14 @@ import type {PlacementRow} from '../../cluster/placementRows';
 import {RowEndChecker} from '../../cluster/RowEndChecker';
 import type {Line} from '../../text/scanLines';
 
-/** Captures the partition, leader, replicas, in-sync replicas and the rest of the row. */
-const ROW_PATTERN =
-  /Partition:\s*(\d+),?\s+Leader:\s*(-?\d+|none),?\s+Replicas:\s*([\d,]*\d),?\s+Isr:\s*([\d,]*)(.*)/;
+/** Captures the leader, replicas, in-sync replicas and the rest of the row. */
+const BROKERS_PATTERN =
+  /^Leader:\s*(-?\d+|none),?\s+Replicas:\s*([\d,]*\d),?\s+Isr:\s*([\d,]*)(.*)/;
 const ADDING_PATTERN = /Adding Replicas:\s*([\d,]*)/;
 const REMOVING_PATTERN = /Removing Replicas:\s*([\d,]*)/;
+
+/** `isListLast` is true when no label follows the in-sync replicas. */
+type RowBrokers = Omit<PlacementRow, 'partition'> & {isListLast: boolean};
 
 function parseReassignment(restText: string): PlacementRow['reassignment'] {
   // "Adding Replicas" follows the in-sync replicas, and can be cut off anywhere.
@@ -20,19 +23,47 @@ function parseReassignment(restText: string): PlacementRow['reassignment'] {
     : undefined;
 }
 
-/** Returns null for a row that ends before its replicas are known to be complete. */
-export function readPlacementRow(line: Line, checker: RowEndChecker): PlacementRow | null {
-  const match = ROW_PATTERN.exec(line.text);
-  const replicas = match && parseBrokerIds(match[3] ?? '');
-  const restText = match?.[5] ?? '';
-  const row = match &&
+function parseRowBrokers(brokersText: string): RowBrokers | null {
+  const [, leaderText, replicasText = '', inSyncText = '', restText = ''] =
+    BROKERS_PATTERN.exec(brokersText) ?? [];
+  const replicas = leaderText === undefined ? null : parseBrokerIds(replicasText);
+  return (
     replicas && {
-      partition: Number(match[1]),
-      leader: match[2] === 'none' ? NO_LEADER : Number(match[2]),
+      leader: leaderText === 'none' ? NO_LEADER : Number(leaderText),
       replicas,
-      inSyncReplicas: match[4] === match[3] ? replicas : parseBrokerIds(match[4] ?? ''),
-      reassignment: restText === '' ? undefined : parseReassignment(restText),
+      inSyncReplicas: inSyncText === replicasText ? replicas : parseBrokerIds(inSyncText),
+      reassignment: parseReassignment(restText),
+      isListLast: !/^\s+[A-Z]/.test(restText),
+    }
+  );
+}
+
+/** `brokersText` is the part of `line` after the partition number. */
+type PlacementRowReader = (
+  line: Line,
+  partition: number,
+  brokersText: string,
+) => PlacementRow | null;
+
+/** The reader returns null for a row that ends before its replicas are known to be complete. */
+export function createPlacementRowReader(checker: RowEndChecker): PlacementRowReader {
+  // Many partitions have the same brokers, and share their lists.
+  const brokersByText = new Map<string, RowBrokers | null>();
+
+  return (line, partition, brokersText) => {
+    let brokers = brokersByText.get(brokersText);
+    if (brokers === undefined) {
+      brokers = parseRowBrokers(brokersText);
+      brokersByText.set(brokersText, brokers);
+    }
+    const row = brokers && {
+      partition,
+      leader: brokers.leader,
+      replicas: brokers.replicas,
+      inSyncReplicas: brokers.inSyncReplicas,
+      reassignment: brokers.reassignment,
     };
-  checker.checkRow(row, line, !/^\s+[A-Z]/.test(restText));
-  return row;
+    checker.checkRow(row, line, brokers?.isListLast ?? true);
+    return row;
+  };
 }

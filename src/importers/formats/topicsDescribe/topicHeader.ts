@@ -29,7 +29,7 @@ const VALUE_END_PATTERN = /\w=[\w-]+$/;
 const WHOLE_ITEM_PATTERN =
   /^(?:[^=]*=.|[\w.]*replicas=$|Configs:$|(?:compact|delete|\d+:\d+)$|(?:\w+:)?(?:\d+|true|false)$)/;
 /** What a chat app, or a pager such as `less -S`, appends to a line that it shortens. */
-const TRUNCATION_MARK_PATTERN = /[.…>]$/;
+const TRUNCATION_MARKS = ['.', '…', '>'];
 const MARKED_FOR_DELETION_PATTERN = /\sMarkedForDeletion:\s?(true)?.*/;
 const FINAL_LIMIT_PATTERN =
   /^(?:Configs:)?((?:(?:local\.)?retention|segment)\.(?:ms|bytes))=(\d{1,18})$/;
@@ -113,7 +113,7 @@ export function readTopicHeader(
   const isLongestLine = lastLine.text.length === width.longestLength;
   const isComplete =
     !lastLine.mayBeTruncated &&
-    !TRUNCATION_MARK_PATTERN.test(text.slice(-1)) &&
+    !TRUNCATION_MARKS.includes(text.slice(-1)) &&
     // A clipped line is one character shorter when its last one was a space.
     !(isLongestLine && width.longestClippedLength >= width.longestLength - 1);
   const [, name, topicId, partitionText, replicationText, nextText] =

@@ -9,12 +9,13 @@ import type {Line} from '../../text/scanLines';
 import {TopicCollector} from '../../topics/TopicCollector';
 import type {ParsedTopic} from '../../types';
 import type {ImportFormat, LineReader} from '../types';
-import {readPlacementRow} from './partitionRow';
+import {createPlacementRowReader} from './partitionRow';
 import {extendHeader, isVisiblyClipped, readTopicHeader} from './topicHeader';
 import type {OutputWidth, TopicHeader} from './topicHeader';
 
-/** Captures the topic name, and the next label where it identifies the kind of line. */
-const TOPIC_LINE_PATTERN = /^\s*Topic:\s*([^\s,]+)(?:,?\s+(TopicId|PartitionCount|Partition):)?/;
+/** Captures the topic name, the next label if it identifies the kind of line, and its number. */
+const TOPIC_LINE_PATTERN =
+  /^\s*Topic:\s*([^\s,]+)(?:,?\s+(Partition|PartitionCount|TopicId):(?:\s*(\d+),?\s+)?)?/;
 /** A header that someone broke into one line for each label. */
 const COUNT_LINE_PATTERN = /^\s*(?:PartitionCount:\s*\d+,?\s*)?ReplicationFactor:\s*\d+(?:\s|$)/;
 const JOINED_LINE_SEPARATOR_PATTERN = /(?=Topic:)/;
@@ -36,6 +37,7 @@ function createReader(): LineReader {
   let clusterName: string | null = null;
   let partitionRowCount = 0;
   const checker = new RowEndChecker();
+  const readPlacementRow = createPlacementRowReader(checker);
   let longestHeaderLength = 0;
 
   function closeHeader(): void {
@@ -65,13 +67,14 @@ function createReader(): LineReader {
     }
   }
 
-  function readPartitionRow(line: Line, name: string): void {
+  function readPartitionRow(line: Line, name: string, match: RegExpExecArray): void {
     partitionRowCount += 1;
     assertPartitionCount(partitionRowCount);
     if (blocks[blocks.length - 1]?.name !== name) {
       blocks.push({name, header: null, firstLine: line, rows: []});
     }
-    const row = readPlacementRow(line, checker);
+    const brokersText = match[3] === undefined ? '' : line.text.slice(match[0].length);
+    const row = readPlacementRow(line, Number(match[3]), brokersText);
     if (row !== null) {
       blocks[blocks.length - 1]?.rows.push(row);
     }
@@ -87,7 +90,7 @@ function createReader(): LineReader {
     closeHeader();
     width.longestLength = Math.max(width.longestLength, line.text.length);
     if (match?.[2] === 'Partition') {
-      readPartitionRow(line, name);
+      readPartitionRow(line, name, match);
     } else {
       openHeader = {
         text: line.text.trim(),
@@ -149,7 +152,8 @@ function createReader(): LineReader {
     }
     // "Topic: orders" can also be a line of a chat.
     const isHeader =
-      /TopicId|PartitionC/.test(header.text) ||
+      header.text.includes('TopicId') ||
+      header.text.includes('PartitionC') ||
       (blocks.length > 1 && firstLine.text.length >= width.longestLength - 1);
     const description = isHeader ? readTopicHeader(header, width, collector) : null;
     if (description !== null) {
