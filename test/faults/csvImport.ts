@@ -10,6 +10,7 @@ export function importText(store, text, mode = 'merge') {
     createsMissingTopics: true,
     groupId: null,
     intervalSeconds: null,
+    keepsStoredTopics: false,
   });
 }
 
