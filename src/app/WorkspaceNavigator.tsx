@@ -16,6 +16,7 @@ import {BulkProposalScreen} from '../features/proposals/BulkProposalScreen';
 import {MovePartitionsScreen} from '../features/reassignment/MovePartitionsScreen';
 import {ReassignmentPlanScreen} from '../features/reassignment/plan/ReassignmentPlanScreen';
 import {AssumptionsScreen} from '../features/settings/AssumptionsScreen';
+import {SkipBacklogScreen} from '../features/skip/SkipBacklogScreen';
 import {TopicEditorScreen} from '../features/topics/TopicEditorScreen';
 import {UnreadableRecordsScreen} from '../features/workspaces/UnreadableRecordsScreen';
 import type {WorkspaceStackParamList} from './routes';
@@ -44,6 +45,7 @@ export function WorkspaceNavigator({
       <Stack.Screen name="TopicEditor" getComponent={() => TopicEditorScreen} />
       <Stack.Screen name="GroupEditor" getComponent={() => GroupEditorScreen} />
       <Stack.Screen name="DecisionEditor" getComponent={() => DecisionEditorScreen} />
+      <Stack.Screen name="SkipBacklog" getComponent={() => SkipBacklogScreen} />
       <Stack.Screen name="BulkProposal" getComponent={() => BulkProposalScreen} />
       <Stack.Screen name="Compare" getComponent={() => CompareScreen} />
       <Stack.Screen name="Assumptions" getComponent={() => AssumptionsScreen} />

@@ -36,6 +36,8 @@ export type WorkspaceStackParamList = {
   DecisionEditor:
     | {recordId?: string; entity?: EntityLink; supersededId?: string; draft?: DraftedText}
     | undefined;
+  /** `recordId` is a group's. */
+  SkipBacklog: {recordId: string};
   BulkProposal: undefined;
   Compare: undefined;
   Assumptions: undefined;

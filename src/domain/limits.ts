@@ -28,3 +28,13 @@ export const MAX_OWNER_LENGTH = 200;
 export const MAX_NOTES_LENGTH = 10_000;
 export const MAX_EVIDENCE_LENGTH = 2_000;
 export const MAX_DECISION_TITLE_LENGTH = 120;
+
+export const MAX_INCIDENT_NOTE_LENGTH = 2_000;
+
+/** The snapshots whose totals one group keeps. */
+export const MAX_GROUP_HISTORY_COUNT = 500;
+
+/** The same for all groups together: about 25 MB of `MAX_WORKSPACE_FILE_BYTES`. */
+export const MAX_WORKSPACE_HISTORY_COUNT = 125_000;
+
+export const MAX_FORECAST_SECONDS = 365 * 86_400;

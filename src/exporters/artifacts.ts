@@ -25,8 +25,8 @@ const MAX_SLUG_LENGTH = 48;
 const DEFAULT_SLUG = 'kafka-plan';
 
 /** Keeps only characters that need no escaping in a path, a URI or a shell. */
-function createSlug(workspaceName: string): string {
-  const slug = workspaceName
+export function createSlug(name: string): string {
+  const slug = name
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()

@@ -36,3 +36,8 @@ export function formatAge(date: Date | string, now: Date): string {
   }
   return differenceInCalendarDays(now, date) === 1 ? 'yesterday' : formatDate(date, now);
 }
+
+/** Returns "8 Jan 14:05 UTC+01:00". */
+export function formatZonedTime(date: Date | string): string {
+  return format(date, "d MMM HH:mm 'UTC'xxx");
+}

@@ -90,6 +90,8 @@ export type WorkspaceSummary = Workspace & {
   topicCount: number;
   groupCount: number;
   openDecisionCount: number;
+  /** Until this time, a group has an open incident. */
+  incidentTimeoutAt?: string;
   bandCounts: BandCounts;
 };
 

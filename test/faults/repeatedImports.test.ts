@@ -104,10 +104,23 @@ describe('repeated snapshots of 20 groups', () => {
   }
 
   async function measureBackupLength({store}) {
-    return serializeWorkspace(await readWorkspaceData(store), TEST_TIMESTAMP).length;
+    return serializeWorkspace(
+      {...(await readWorkspaceData(store)), snapshotTotals: []},
+      TEST_TIMESTAMP,
+    ).length;
   }
 
-  test('grow the backup by less than 10% from the 10th to the 20th', async () => {
+  test('add less than 200 bytes of history for each snapshot of a group', async () => {
+    const workspace = await openTestWorkspace();
+
+    await importSeries(workspace, 1, 10, formatSnapshot);
+
+    const {snapshotTotals} = await readWorkspaceData(workspace.store);
+    expect(snapshotTotals).toHaveLength(200);
+    expect(JSON.stringify(snapshotTotals).length).toBeLessThan(200 * 200);
+  });
+
+  test('grow the rest of the backup by less than 10% from the 10th to the 20th', async () => {
     const workspace = await openTestWorkspace();
     await importSeries(workspace, 1, 10, formatSnapshot);
     const lengthAfter10 = await measureBackupLength(workspace);

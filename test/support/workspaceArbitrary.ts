@@ -103,6 +103,29 @@ const groupFields = createRecordArbitrary({
   proposedAssignor: fc.constantFrom(null, 'sticky'),
   followsDailyCurve: fc.boolean(),
   slowMembers: fc.array(createRecordArbitrary({id: text, rate}), {maxLength: 1}),
+  proposedSkip: fc.option(
+    createRecordArbitrary({
+      capturedAt: timestamp,
+      messageCount: count,
+      targets: offset.map(value => [{topicName: 'orders', partition: 0, offset: value}]),
+    }),
+  ),
+  historyRange: fc.option(createRecordArbitrary({firstIndex: count, count})),
+  incident: fc.option(
+    createRecordArbitrary({
+      startedAt: timestamp,
+      lastSnapshotAt: timestamp,
+      targetAt: timestamp,
+      forecast: fc.option(
+        createRecordArbitrary({
+          startedAt: timestamp,
+          drainSeconds: count,
+          lags: fc.tuple(lag, lag),
+        }),
+      ),
+      end: fc.option(createRecordArbitrary({endedAt: timestamp, reason: fc.constant('recovered')})),
+    }),
+  ),
   owner: text,
   notes: text,
 });

@@ -10,6 +10,7 @@ import type {
   Topic,
   TopicValue,
 } from '../schemas';
+import {hasTargetOutsideLog, listPendingTargets} from '../skip/skipTargets';
 import {getGroupProduceRate} from '../workspace/subscriptions';
 import {
   isDecrease,
@@ -26,6 +27,7 @@ import type {Entity, EntityRecords} from './entities';
 /** A reason why a change must not run, whatever its disposition. */
 export type ChangeBlocker =
   | 'internalTopic'
+  | 'offsetsOutsideLog'
   | 'partitionDecrease'
   | 'belowMinInSyncReplicas'
   | 'compactedTopic'
@@ -178,6 +180,15 @@ export const CHANGE_KINDS: {[Field in ChangeField]: ChangeKindOfField<Field>} = 
     findProposal: findProduceRateProposal,
     clearProposal: group => ({...group, proposedProduceRate: null}),
     isReached: (change, group) => isRateReached(change, getGroupProduceRate(group)),
+  },
+  skip: {
+    entityType: 'group',
+    findProposal: group => createProposal(null, group.proposedSkip),
+    clearProposal: group => ({...group, proposedSkip: null}),
+    isReached: (change, group) => listPendingTargets(change.proposedValue, group).length === 0,
+    findBlocker: (change, group) =>
+      hasTargetOutsideLog(change.proposedValue, group) ? 'offsetsOutsideLog' : null,
+    isPermanent: () => true,
   },
 };
 

@@ -192,6 +192,7 @@ export function estimateRecovery(workload: Workload, plan: RecoveryPlan): Recove
       topicCount: workload.topics.length,
       startedAt: workload.startedAt,
       targetSeconds: workload.targetSeconds,
+      targetAt: workload.targetAt,
     },
     aggregate: keepCertainDrain(evenDrain, workload, plan),
     loads,

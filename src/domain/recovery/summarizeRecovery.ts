@@ -1,11 +1,12 @@
 import type {AssumptionValues, ConsumerGroup} from '../schemas';
+import {estimateSkip} from '../skip/estimateSkip';
 import type {Scenario} from '../workspace/workspaceData';
 import {estimateRecovery} from './estimateRecovery';
 import type {RecoveryEstimate} from './estimateRecovery';
 import {getProposedPlan} from './recoveryPlan';
 import type {DrainResult} from './recoveryTypes';
 import {createWorkload} from './workload';
-import type {RecoveryLookup} from './workload';
+import type {RecoveryLookup, Workload} from './workload';
 
 /** The figures that lists, scores and exports need. It holds no per-consumer data. */
 export type RecoverySummary = Pick<
@@ -43,7 +44,14 @@ export function estimateScenario(
   assumptions: AssumptionValues,
   scenario: Scenario,
 ): RecoveryEstimate {
-  const workload = createWorkload(group, lookup, assumptions);
+  return estimateWorkload(createWorkload(group, lookup, assumptions), scenario);
+}
+
+export function estimateWorkload(workload: Workload, scenario: Scenario): RecoveryEstimate {
+  const {proposedSkip} = workload.group;
+  if (scenario === 'proposed' && proposedSkip !== null) {
+    return estimateSkip(workload, proposedSkip, scenario);
+  }
   const plan = scenario === 'proposed' ? getProposedPlan(workload) : workload.currentPlan;
   return estimateRecovery(workload, plan);
 }

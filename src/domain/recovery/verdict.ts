@@ -50,6 +50,8 @@ export type VerdictFigures = {
   topicCount: number;
   startedAt: string | null;
   targetSeconds: number;
+  /** Set when the target is an incident's fixed time. */
+  targetAt?: string;
 };
 
 export type Verdict = VerdictFigures & {state: VerdictState};

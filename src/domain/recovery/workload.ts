@@ -46,7 +46,10 @@ export type Workload = {
   isRateLowerBound: boolean;
   /** The time of the lag, at which all durations start. Null for a typed lag. */
   startedAt: string | null;
+  /** Negative when `targetAt` precedes `startedAt`. */
   targetSeconds: number;
+  /** Set when `targetSeconds` is the time left until an incident's target. */
+  targetAt?: string;
   /** Null when the produce rates are taken as constant. */
   dailyCurve: DailyCurve | null;
 };

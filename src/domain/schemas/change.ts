@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {backlogSkipSchema} from './backlogSkip';
 import {idSchema} from './fields';
 import {assignorSchema} from './group';
 import {reassignmentSummarySchema} from './reassignment';
@@ -70,6 +71,7 @@ export const changeSchema = z.discriminatedUnion('field', [
   createChangeSchema('assignor', assignorSchema),
   createChangeSchema('perConsumerRate', z.number()),
   createChangeSchema('produceRate', z.number()),
+  createChangeSchema('skip', backlogSkipSchema),
 ]);
 
 type AnyChange = z.infer<typeof changeSchema>;

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {MAX_CONSUMER_COUNT, MAX_GROUP_ID_LENGTH} from '../limits';
+import {backlogSkipSchema} from './backlogSkip';
 import {
   createCountSchema,
   createRateSchema,
@@ -8,6 +9,7 @@ import {
   notesSchema,
   ownerSchema,
 } from './fields';
+import {historyRangeSchema, incidentSchema} from './incident';
 import {lagSchema, snapshotSchema} from './snapshot';
 import {topicNameSchema} from './topic';
 
@@ -64,6 +66,10 @@ export const groupSchema = z.object({
   followsDailyCurve: z.boolean().default(true),
   /** The members that were slow when they were last measured, with that rate. */
   slowMembers: z.array(z.object({id: z.string(), rate: createRateSchema('Rate per consumer')})),
+  proposedSkip: backlogSkipSchema.nullable().default(null),
+  historyRange: historyRangeSchema.nullable().default(null),
+  /** The latest incident, which may have ended. */
+  incident: incidentSchema.nullable().default(null),
   owner: ownerSchema,
   notes: notesSchema,
 });
@@ -80,6 +86,9 @@ export const groupRowSchema = z.object({
     proposedAssignor: true,
     followsDailyCurve: true,
     slowMembers: true,
+    proposedSkip: true,
+    historyRange: true,
+    incident: true,
   }).shape,
   ...subscriptionSchema.omit({topicId: true, snapshots: true, isRetired: true}).shape,
 });
@@ -121,6 +130,9 @@ export function createGroup(
     proposedAssignor: fields.proposedAssignor ?? null,
     followsDailyCurve: fields.followsDailyCurve ?? true,
     slowMembers: fields.slowMembers ?? [],
+    proposedSkip: fields.proposedSkip ?? null,
+    historyRange: fields.historyRange ?? null,
+    incident: fields.incident ?? null,
     owner: fields.owner ?? '',
     notes: fields.notes ?? '',
   };

@@ -7,10 +7,10 @@ export type GroupState = z.infer<typeof groupStateSchema>;
 
 export const lagSchema = createCountSchema('Lag', Number.MAX_SAFE_INTEGER, 0);
 
-const partitionSchema = z.int().min(0).lt(MAX_PARTITION_COUNT);
+export const partitionSchema = z.int().min(0).lt(MAX_PARTITION_COUNT);
 
 /** Offsets are 64-bit integers. One that a number cannot hold exactly is a decimal string. */
-const offsetSchema = z.union([z.int().min(0), z.string().regex(/^\d{1,19}$/)]);
+export const offsetSchema = z.union([z.int().min(0), z.string().regex(/^\d{1,19}$/)]);
 export type Offset = z.infer<typeof offsetSchema>;
 
 const memberSchema = z.object({id: z.string(), host: z.string().nullable()});

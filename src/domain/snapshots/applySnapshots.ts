@@ -1,6 +1,7 @@
 import {MAX_CONSUMER_COUNT, MAX_RATE} from '../limits';
 import {createSubscription} from '../schemas';
-import type {Assignor, ConsumerGroup, Snapshot, Subscription} from '../schemas';
+import type {Assignor, BacklogSkip, ConsumerGroup, Snapshot, Subscription} from '../schemas';
+import {removeSnapshotsBeforeSkip} from '../skip/skipTargets';
 import {getLatestSnapshot, mapSubscriptions} from '../workspace/subscriptions';
 import {detectStalls} from './detectStalls';
 import {inferAssignor} from './inferAssignor';
@@ -73,16 +74,18 @@ function applyObservation(
   stored: Subscription,
   observation: TopicObservation,
   options: SnapshotOptions,
+  skip: BacklogSkip | null,
 ): {subscription: Subscription; outcome: TopicOutcome} {
   if (sumSnapshotLag(observation.latest) === null && stored.lag !== null) {
     // Storing this snapshot would show the stored lag with a newer capture time.
     return {subscription: stored, outcome: 'noLag'};
   }
-  const {snapshots, outcome} = mergeIntoHistory(
+  const {snapshots: mergedSnapshots, outcome} = mergeIntoHistory(
     stored.snapshots,
     observation,
     options.intervalSeconds,
   );
+  const snapshots = removeSnapshotsBeforeSkip(mergedSnapshots, stored.topicName, skip);
   const topic = measureTopic({...stored, snapshots});
   const isRepeated =
     outcome === 'same' && JSON.stringify(snapshots) === JSON.stringify(stored.snapshots);
@@ -206,7 +209,12 @@ export function applySnapshots(
   for (const observation of observations) {
     const {topicName} = observation;
     const stored = subscriptionsByName.get(topicName) ?? createSubscription({topicName});
-    const {subscription, outcome} = applyObservation(stored, observation, options);
+    const {subscription, outcome} = applyObservation(
+      stored,
+      observation,
+      options,
+      storedGroup.proposedSkip,
+    );
     subscriptionsByName.set(topicName, subscription);
     outcomesByTopicName.set(topicName, outcome);
     hasChanges ||= subscription !== stored;

@@ -5,8 +5,10 @@ import {
   evidenceSchema,
   groupSchema,
   importRecordSchema,
+  incidentEntrySchema,
   placementSchema,
   savedPlanSchema,
+  snapshotTotalsSchema,
   topicSchema,
 } from '../schemas';
 
@@ -24,6 +26,8 @@ const RESIDENT_SCHEMAS = {
  */
 const ON_DEMAND_SCHEMAS = {
   evidence: evidenceSchema,
+  snapshotTotals: snapshotTotalsSchema,
+  incidentEntries: incidentEntrySchema,
   imports: importRecordSchema,
   placements: placementSchema,
   reassignmentPlans: savedPlanSchema,

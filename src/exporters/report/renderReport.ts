@@ -12,6 +12,7 @@ import {renderDrainSection} from './drainSection';
 import {renderFindingsSection, renderOtherRecordsSection} from './findingsSection';
 import {buildHtml} from './html';
 import type {Html} from './html';
+import {renderIncidentsSection} from './incidentsSection';
 import {renderSignOffSection} from './signOffSection';
 import {STYLE_ELEMENT} from './styles';
 import {renderSummarySection} from './summarySection';
@@ -52,6 +53,7 @@ ${renderFindingsSection(source)}
 ${clusterReport && renderClusterSection(clusterReport, source)}
 ${renderComparisonSection(comparison, source)}
 ${renderDrainSection(comparison.changedFindings, source)}
+${renderIncidentsSection(source)}
 ${renderDecisionsSection(source)}
 ${renderOtherRecordsSection(source)}
 ${renderAssumptionsSection(data.assumptions)}

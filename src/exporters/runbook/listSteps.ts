@@ -12,6 +12,7 @@ import {createProducerSteps} from './producerStep';
 import {createMoveStep} from './reassignment/moveSteps';
 import {createReplicationSteps} from './reassignment/replicationSteps';
 import {createRetentionStep} from './retentionStep';
+import {createSkipSteps} from './skipStep';
 import type {RunbookSource, RunbookStep, StepBuilder} from './types';
 
 export const STEP_ORDER_TEXT =
@@ -52,6 +53,7 @@ const STEP_BUILDERS: {[Field in ChangeField]: StepBuilder<Field>} = {
   brokerCount: createBrokerCountSteps,
   creation: createTopicStepBuilder(createCreationStep),
   partitions: createTopicStepBuilder(createPartitionStep),
+  skip: createSkipSteps,
   assignor: createGroupStepBuilder(createAssignorStep),
   consumers: createGroupStepBuilder(createScalingStep),
   perConsumerRate: createGroupStepBuilder(createConsumerRateStep),

@@ -38,7 +38,12 @@ export function ImportFlow({overline, target, receivedFile}: ImportFlowProps): R
   const isNewIncident = target.isIncident && target.isNewWorkspace;
 
   const {state, readFile, readClipboard, readText, remapColumns, cancelRemap, resetReader} =
-    useImportReader(target, saveCompleteOutput);
+    useImportReader(target, confirmAndSave);
+  // A parsed source is planned again when its destination changes.
+  const parseAgain = useStableCallback(() => remapColumns());
+  useEffect(() => {
+    parseAgain();
+  }, [target.isNewWorkspace, parseAgain]);
   const readReceivedFile = useStableCallback(readFile);
   useEffect(() => {
     if (receivedFile) {
@@ -83,6 +88,14 @@ export function ImportFlow({overline, target, receivedFile}: ImportFlowProps): R
     const skipsPreview = isNewIncident || (target.isIncident && origin === 'clipboard');
     if (skipsPreview && isCompleteGroupOutput(request)) {
       saveImport(request);
+    }
+  }
+
+  function confirmAndSave(request: ImportRequest, origin: SourceOrigin): void {
+    if (target.confirmDestination) {
+      target.confirmDestination(request.parsed, () => saveCompleteOutput(request, origin));
+    } else {
+      saveCompleteOutput(request, origin);
     }
   }
 
@@ -162,7 +175,7 @@ export function ImportFlow({overline, target, receivedFile}: ImportFlowProps): R
     case 'parsed':
       return (
         <PreviewStep
-          key={state.source.fileName}
+          key={`${target.isNewWorkspace} ${state.source.fileName}`}
           header={header}
           source={state.source}
           defaultRequest={state.request}

@@ -3,18 +3,20 @@ import {useMemo} from 'react';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useAppNavigation} from '../../app/routes';
-import type {ImportRecord} from '../../domain/schemas';
+import type {ImportedSnapshot, ImportRecord} from '../../domain/schemas';
 import {compareCodeUnits} from '../../domain/text';
-import {formatDateTime} from '../../presentation/dateFormatting';
-import {formatCount} from '../../presentation/formatting';
+import {formatClockTime, formatDateTime} from '../../presentation/dateFormatting';
+import {formatCompactNumber, formatCount} from '../../presentation/formatting';
 import {undoCommit} from '../../records/undoToast';
 import {useOnDemandRecords, useWorkspaceQueries, useWorkspaceStore} from '../../store/hooks';
 import {Button} from '../../ui/controls/Button';
 import {LoadingState} from '../../ui/controls/progress';
+import {Text} from '../../ui/controls/Text';
 import {useAsyncAction} from '../../ui/hooks/useAsyncAction';
 import {useCurrentTime} from '../../ui/hooks/useCurrentTime';
 import {CardNote, CardSegment} from '../../ui/layout/Card';
 import {EmptyState} from '../../ui/layout/EmptyState';
+import {Column, Row} from '../../ui/layout/flex';
 import {Header} from '../../ui/layout/Header';
 import {Screen} from '../../ui/layout/Screen';
 import {VirtualList} from '../../ui/layout/VirtualList';
@@ -24,6 +26,29 @@ import {SourceSummary} from './SourceSummary';
 /** Newest first. */
 function compareImports(left: ImportRecord, right: ImportRecord): number {
   return compareCodeUnits(right.importedAt, left.importedAt) || compareCodeUnits(right.id, left.id);
+}
+
+function SnapshotList({
+  snapshots,
+  now,
+}: {
+  snapshots: readonly ImportedSnapshot[];
+  now: Date;
+}): ReactNode {
+  return (
+    <Column gap="xs" style={styles.details}>
+      {snapshots.map(({capturedAt, lag, groupId, groupCount}, index) => (
+        <Row key={index} accessible gap="sm">
+          <Text variant="secondary" color="muted" numberOfLines={1} isNumeric isFlexible>
+            {formatClockTime(capturedAt, now)} · {groupId ?? formatCount(groupCount, 'group')}
+          </Text>
+          <Text variant="secondaryStrong" isNumeric>
+            Lag {formatCompactNumber(lag)}
+          </Text>
+        </Row>
+      ))}
+    </Column>
+  );
 }
 
 export function ImportHistoryScreen(): ReactNode {
@@ -78,8 +103,9 @@ export function ImportHistoryScreen(): ReactNode {
                 errorCount={record.rowsFailed}
                 isStacked
               />
+              {record.snapshots && <SnapshotList snapshots={record.snapshots} now={now} />}
               {commit?.importId === record.id && (
-                <View style={styles.undo}>
+                <View style={styles.details}>
                   <Button
                     label="Undo this import"
                     variant="secondary"
@@ -97,5 +123,5 @@ export function ImportHistoryScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  undo: {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md},
+  details: {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md},
 });

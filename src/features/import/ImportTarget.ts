@@ -13,6 +13,8 @@ export type ImportTarget = {
   expectedGroupId?: string;
   /** The data that the guide opens on. The default is the first that the workspace lacks. */
   need?: ImportNeed;
+  /** Called once `parsed` is read. Unless it calls `onConfirmed`, nothing is saved without a preview. */
+  confirmDestination?: (parsed: ParsedRecords, onConfirmed: () => void) => void;
   /** Returns the records that the preview plans against. */
   getResidentData: (parsed: ParsedRecords) => ResidentData;
   /** Resolves after the commit. Rejects with `OutdatedPreviewError` if `basis` no longer holds. */

@@ -14,6 +14,7 @@ import {runTaskInSlices} from '../../tasks/runTask';
 import {ImportFlow} from './ImportFlow';
 import {createPreviewContext} from './importRequest';
 import type {ImportTarget} from './ImportTarget';
+import {useIncidentContinuation} from './useIncidentContinuation';
 
 /** Returns "Incident 9 Jan, 03:00". */
 function formatWorkspaceName(isIncident: boolean, timestamp: string): string {
@@ -25,10 +26,12 @@ export function NewWorkspaceImportScreen({route}: ScreenProps<'NewWorkspaceImpor
   const catalog = useCatalog();
   const navigation = useAppNavigation();
   const {clock} = useServices();
+  const {confirmDestination, incidentTarget} = useIncidentContinuation();
   const target = useMemo<ImportTarget>(
     () => ({
       isNewWorkspace: true,
       isIncident,
+      confirmDestination,
       getResidentData: parsed =>
         createTargetWorkspace('Preview', parsed, createPreviewContext(clock)),
       saveImport: async (parsed, options, {timestamp}) => {
@@ -50,8 +53,14 @@ export function NewWorkspaceImportScreen({route}: ScreenProps<'NewWorkspaceImpor
         };
       },
     }),
-    [catalog, navigation, clock, isIncident],
+    [catalog, navigation, clock, isIncident, confirmDestination],
   );
 
-  return <ImportFlow overline="New workspace" target={target} receivedFile={receivedFile} />;
+  return (
+    <ImportFlow
+      overline={incidentTarget ? 'Open incident' : 'New workspace'}
+      target={incidentTarget ?? target}
+      receivedFile={receivedFile}
+    />
+  );
 }

@@ -37,7 +37,7 @@ type ImportReader = {
   readFile: (receivedFile?: ReceivedFile) => Promise<void>;
   readClipboard: () => Promise<void>;
   readText: (text: string) => Promise<void>;
-  remapColumns: (options: SpreadsheetOptions) => Promise<void>;
+  remapColumns: (options?: SpreadsheetOptions) => Promise<void>;
   /** Keeps the columns that the preview had before `remapColumns`. */
   cancelRemap: () => void;
   /** Cancels any reading and returns to the idle state. */
@@ -194,7 +194,7 @@ export function useImportReader(
     }
   }
 
-  async function remapColumns(options: SpreadsheetOptions): Promise<void> {
+  async function remapColumns(options?: SpreadsheetOptions): Promise<void> {
     if (state.status === 'parsed') {
       setState({...state, remapStatus: {kind: 'planning', progress: null}});
       await parseSource(state.source, options);

@@ -8,6 +8,7 @@ import {getConsumersPerInstance} from '../../domain/recovery/workload';
 import type {Workload} from '../../domain/recovery/workload';
 import {formatClockTime} from '../../presentation/dateFormatting';
 import {formatMessageRate, formatNumber, formatOptionalNumber} from '../../presentation/formatting';
+import {parseClockTime} from '../../presentation/parseClockTime';
 import {createConsumerScale, createRateScale} from '../../records/controlScales';
 import {StepperRow} from '../../ui/controls/StepperRow';
 import {SelectRow} from '../../ui/forms/SelectRow';
@@ -18,7 +19,6 @@ import {
   formatOutageDuration,
   listStartDays,
   parseOutageDuration,
-  parseStartTime,
   stepOutageDuration,
   stepStartTime,
 } from './outageFields';
@@ -50,7 +50,7 @@ export function OutageControls({workload, plan, onChange}: OutageControlsProps):
         caption={format(plan.startMs, 'EEE d MMM')}
         value={plan.startMs}
         formatValue={startMs => format(startMs, 'HH:mm')}
-        parseText={text => parseStartTime(text, plan.startMs)}
+        parseText={text => parseClockTime(text, plan.startMs)}
         stepValue={stepStartTime}
         errorMessage="Enter a time, such as 1630 or 16:30."
         onChange={startMs => onChange({startMs})}

@@ -1,4 +1,5 @@
-import {parseOutageDuration, parseStartTime, stepStartTime} from './outageFields';
+import {parseClockTime} from '../../presentation/parseClockTime';
+import {parseOutageDuration, stepStartTime} from './outageFields';
 
 const START_MS = new Date(2027, 0, 11, 9, 10).getTime();
 
@@ -9,11 +10,11 @@ test.each([
   ['9.05', 9, 5],
   ['0', 0, 0],
 ])('reads the start %s', (text, hour, minute) => {
-  expect(parseStartTime(text, START_MS)).toBe(new Date(2027, 0, 11, hour, minute).getTime());
+  expect(parseClockTime(text, START_MS)).toBe(new Date(2027, 0, 11, hour, minute).getTime());
 });
 
 test.each(['', '24', '16:75', 'noon'])('rejects the start "%s"', text => {
-  expect(parseStartTime(text, START_MS)).toBeNull();
+  expect(parseClockTime(text, START_MS)).toBeNull();
 });
 
 test.each([

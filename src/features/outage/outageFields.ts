@@ -3,14 +3,12 @@ import {addHours} from 'date-fns/addHours';
 import {addMinutes} from 'date-fns/addMinutes';
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {format} from 'date-fns/format';
-import {set} from 'date-fns/set';
 import {startOfHour} from 'date-fns/startOfHour';
 import {SECONDS_PER_HOUR} from '../../domain/cluster/units';
 import {MAX_OUTAGE_SECONDS} from '../../domain/outage/estimateOutage';
 import type {OutagePlan} from '../../domain/outage/estimateOutage';
 import {parseTypedNumber} from '../../domain/parseNumber';
 import type {Workload} from '../../domain/recovery/workload';
-import {HOURS_PER_DAY} from '../../domain/schemas';
 import {formatNumber} from '../../presentation/formatting';
 
 const START_STEP_MINUTES = 30;
@@ -23,9 +21,6 @@ const DURATION_STEP_MINUTES = [
   4_320, 5_760, 7_200, 10_080, 20_160, 43_200,
 ];
 
-/** A numeric keypad has no colon, so "1630" and "16.30" are times too. */
-const TIME_PATTERN = /^(\d\d?)(?:[:.,]?([0-5]\d))?$/;
-
 /** Starts at the next full hour, with the consumers that the group has now. */
 export function createDefaultOutagePlan({currentPlan}: Workload, now: Date): OutagePlan {
   return {
@@ -34,14 +29,6 @@ export function createDefaultOutagePlan({currentPlan}: Workload, now: Date): Out
     consumerCount: currentPlan.consumerCount || 1,
     perConsumerRate: currentPlan.perConsumerRate ?? 0,
   };
-}
-
-/** Returns the time `text` on the day of `startMs`, or null when `text` is no time. */
-export function parseStartTime(text: string, startMs: number): number | null {
-  const [, hourText, minuteText = '0'] = TIME_PATTERN.exec(text.trim()) ?? [];
-  return Number(hourText) < HOURS_PER_DAY
-    ? set(startMs, {hours: Number(hourText), minutes: Number(minuteText)}).getTime()
-    : null;
 }
 
 /** Adds elapsed minutes, so that it passes through an hour that daylight saving repeats. */

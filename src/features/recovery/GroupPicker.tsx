@@ -1,10 +1,12 @@
 import type {ReactNode} from 'react';
 import type {GroupFinding} from '../../domain/findings/findings';
+import {findOpenIncident} from '../../domain/incidents/incident';
 import {attachUnits} from '../../domain/text';
 import {listTopicNames} from '../../domain/workspace/subscriptions';
 import {summarizeTopicNames} from '../../presentation/recovery/partitionText';
 import {formatVerdict} from '../../presentation/recovery/verdictText';
 import {ScoreBadge} from '../../records/risk';
+import {useCurrentTime} from '../../ui/hooks/useCurrentTime';
 import {PickerSheet} from '../../ui/overlays/PickerSheet';
 
 type GroupPickerProps = {
@@ -14,25 +16,30 @@ type GroupPickerProps = {
   onClose: () => void;
 };
 
-function getGroupDetails({group, recovery, risk, alerts}: GroupFinding): {
+function getGroupDetails(
+  {group, recovery, risk, alerts}: GroupFinding,
+  now: Date,
+): {
   description: string;
   trailing: ReactNode;
 } {
   const {figure} = formatVerdict(recovery.verdict);
+  const incidentText = findOpenIncident(group, now) === null ? '' : 'Open incident · ';
   return {
-    description: `${summarizeTopicNames(listTopicNames(group))} · ${attachUnits(figure.toLowerCase())}`,
+    description: `${incidentText}${summarizeTopicNames(listTopicNames(group))} · ${attachUnits(figure.toLowerCase())}`,
     trailing: <ScoreBadge score={risk.score} hasAlerts={alerts.length > 0} />,
   };
 }
 
 export function GroupPicker({findings, onSelect, ...sheetProps}: GroupPickerProps): ReactNode {
+  const now = useCurrentTime();
   return (
     <PickerSheet
       {...sheetProps}
       title="Choose a group"
       noun="groups"
       items={findings}
-      getDetails={getGroupDetails}
+      getDetails={finding => getGroupDetails(finding, now)}
       onSelect={finding => onSelect(finding.id)}
     />
   );

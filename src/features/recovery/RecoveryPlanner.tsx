@@ -2,8 +2,8 @@ import {useState} from 'react';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {GroupFinding} from '../../domain/findings/findings';
+import type {RecoveryEstimate} from '../../domain/recovery/estimateRecovery';
 import {isGreenVerdict} from '../../domain/recovery/verdict';
-import type {Verdict} from '../../domain/recovery/verdict';
 import {SHORT_DISCLAIMER} from '../../presentation/disclaimer';
 import {useServices} from '../../services/ServicesContext';
 import type {WorkspaceQueries} from '../../store/types';
@@ -24,6 +24,10 @@ import {describeEstimateBasis} from './estimateText';
 import {FixesSegment} from './fixes/FixesSegment';
 import {buildIncidentSummary} from './incidentSummary';
 import {PlanActions} from './PlanActions';
+import {ProgressActions} from './progress/ProgressActions';
+import {ProgressCard, ProgressChartCard} from './progress/ProgressCard';
+import {ProgressSegment} from './progress/ProgressSegment';
+import {useIncidentRecords} from './progress/useIncidentRecords';
 import {RecoveryHeader} from './RecoveryHeader';
 import {ResultCard} from './result/ResultCard';
 import {ResultChart} from './result/ResultChart';
@@ -36,6 +40,7 @@ const SEGMENTS = [
   {value: 'fixes', label: 'Fixes'},
   {value: 'adjust', label: 'Adjust'},
   {value: 'consumers', label: 'Consumers'},
+  {value: 'progress', label: 'Progress'},
 ] as const;
 type Segment = (typeof SEGMENTS)[number]['value'];
 
@@ -46,7 +51,12 @@ type RecoveryPlannerProps = {
   onOpenPicker: () => void;
 };
 
-function getDefaultSegment(verdict: Verdict): Segment {
+function getDefaultSegment({verdict, workload}: RecoveryEstimate): Segment {
+  const forecast = verdict.targetAt === undefined ? null : workload.group.incident?.forecast;
+  const isMeasuredSincePlan = forecast && forecast.startedAt !== verdict.startedAt;
+  if (isMeasuredSincePlan && isGreenVerdict(verdict)) {
+    return 'progress';
+  }
   return isGreenVerdict(verdict) || verdict.state.kind === 'needsData' ? 'adjust' : 'fixes';
 }
 
@@ -61,15 +71,21 @@ export function RecoveryPlanner({
   const requestConfirmation = useConfirmation();
   const layout = usePinnedLayout();
   const session = useRecoverySession(group, queries, drafts);
+  const records = useIncidentRecords(group.id);
   const missingValues = useMissingValuesForm(session.workload);
   const [hasInvalidEntry, setHasInvalidEntry] = useState(false);
   const [selectedSegment, setSelectedSegment] = useState<Segment | null>(null);
-  const segment = selectedSegment ?? getDefaultSegment(session.currentEstimate.verdict);
+  const segment = selectedSegment ?? getDefaultSegment(session.currentEstimate);
   const asksForValues = segment === 'adjust' && missingValues.fields.length > 0;
-  const sharesFromFooter = segment !== 'adjust' && !session.isUnsaved;
+  const sharesFromFooter = segment !== 'adjust' && segment !== 'progress' && !session.isUnsaved;
+  const progressProps = {
+    currentEstimate: session.currentEstimate,
+    history: records.history,
+    layout,
+  };
 
   const {runAction: shareSummary} = useAsyncAction('Could not share the summary', () =>
-    shareService.shareText(buildIncidentSummary(session, clock.getCurrentTime())),
+    shareService.shareText(buildIncidentSummary(session, clock.getCurrentTime(), records.history)),
   );
 
   const discardMessage = `The values that you typed for ${group.groupId} have not been saved.`;
@@ -98,7 +114,29 @@ export function RecoveryPlanner({
         );
       case 'consumers':
         return <ConsumersSegment session={session} />;
+      case 'progress':
+        return <ProgressSegment group={group} records={records} queries={queries} />;
     }
+  }
+
+  function renderFooter(): ReactNode {
+    if (segment === 'progress') {
+      return <ProgressActions group={group} records={records} queries={queries} />;
+    }
+    return asksForValues && missingValues.isTypable ? (
+      <Button
+        label="Save and estimate"
+        isLoading={missingValues.isPending}
+        onPress={missingValues.submitForm}
+      />
+    ) : (
+      <PlanActions
+        session={session}
+        isDisabled={hasInvalidEntry}
+        onShare={sharesFromFooter ? shareSummary : undefined}
+        onSaved={savedPlan => drafts.clearSavedEdits(group.id, savedPlan)}
+      />
+    );
   }
 
   return (
@@ -110,26 +148,15 @@ export function RecoveryPlanner({
           onShare={sharesFromFooter ? undefined : shareSummary}
         />
       }
-      footer={
-        asksForValues && missingValues.isTypable ? (
-          <Button
-            label="Save and estimate"
-            isLoading={missingValues.isPending}
-            onPress={missingValues.submitForm}
-          />
-        ) : (
-          <PlanActions
-            session={session}
-            isDisabled={hasInvalidEntry}
-            onShare={sharesFromFooter ? shareSummary : undefined}
-            onSaved={savedPlan => drafts.clearSavedEdits(group.id, savedPlan)}
-          />
-        )
-      }
+      footer={renderFooter()}
     >
       <Column isFlexible onLayout={layout.onBodyLayout}>
         <View style={styles.pinnedResult}>
-          <ResultCard session={session} layout={layout} />
+          {segment === 'progress' ? (
+            <ProgressCard {...progressProps} />
+          ) : (
+            <ResultCard session={session} layout={layout} />
+          )}
         </View>
         <ScrollContent contentContainerStyle={styles.scrollContent}>
           <SegmentedControl
@@ -138,8 +165,11 @@ export function RecoveryPlanner({
             value={segment}
             onChange={setSelectedSegment}
           />
+          {!layout.isChartPinned && segment === 'progress' && (
+            <ProgressChartCard {...progressProps} />
+          )}
           {renderSegment()}
-          {!layout.isChartPinned && (
+          {!layout.isChartPinned && segment !== 'progress' && (
             <ResultChart session={session} width={layout.cardWidth} isStandalone />
           )}
           <TrafficCard session={session} />

@@ -1,12 +1,20 @@
-import {format} from 'date-fns/format';
+import {measureProgress} from '../../domain/incidents/progress';
 import type {RecoveryEstimate} from '../../domain/recovery/estimateRecovery';
+import type {SnapshotTotals} from '../../domain/schemas';
+import {formatClockTime, formatZonedTime} from '../../presentation/dateFormatting';
 import {SHORT_DISCLAIMER} from '../../presentation/disclaimer';
-import {formatCount, formatDuration, formatNumber} from '../../presentation/formatting';
+import {formatCount, formatNumber} from '../../presentation/formatting';
+import {describePlanDelay} from '../../presentation/incidents/progressText';
+import {describeLatestChange} from '../../presentation/incidents/timelineText';
 import {findDifferenceCause} from '../../presentation/recovery/differenceCause';
 import {formatTopicNames} from '../../presentation/recovery/partitionText';
 import {listPlanChanges} from '../../presentation/recovery/planText';
 import {describeSlowestMember} from '../../presentation/recovery/slowMemberText';
-import {describeExpiry, formatCatchUpTime} from '../../presentation/recovery/timeText';
+import {
+  describeExpiry,
+  formatCatchUpTime,
+  formatTarget,
+} from '../../presentation/recovery/timeText';
 import {describeVerdict, formatVerdict} from '../../presentation/recovery/verdictText';
 import type {WorkspaceQueries} from '../../store/types';
 import {describeEvenSplit, describeLagAge} from './estimateText';
@@ -35,6 +43,7 @@ function describeResult({verdict, idleConsumerCount}: RecoveryEstimate, now: Dat
 export function buildIncidentSummary(
   {currentEstimate, estimate, queries}: SummarySource,
   now: Date,
+  history: readonly SnapshotTotals[] = [],
 ): string {
   const {workload, plan, verdict} = estimate;
   const topicsText = formatTopicNames(workload.topics.map(topic => topic.topicName));
@@ -42,17 +51,20 @@ export function buildIncidentSummary(
   const cause = slowMemberText
     ? `${slowMemberText}.`
     : findDifferenceCause(currentEstimate)?.sentence;
+  const delayText = describePlanDelay(measureProgress(currentEstimate, history, now));
   const facts = [
     workload.lag === null
       ? 'Lag unknown'
       : `Lag ${verdict.isLowerBound ? 'at least ' : ''}${formatNumber(workload.lag)} msgs`,
     describeLagAge(workload, now),
-    `Target ${formatDuration(workload.targetSeconds)}`,
+    `Target ${formatTarget(verdict)}`,
   ];
   return [
-    `${workload.group.groupId} on ${topicsText}, ${format(now, "d MMM HH:mm 'UTC'xxx")}`,
+    `${workload.group.groupId} on ${topicsText}, ${formatZonedTime(now)}`,
     facts.filter(Boolean).join(' · '),
+    describeLatestChange(history, time => formatClockTime(time, now)),
     `Now: ${describeResult(currentEstimate, now)}`,
+    delayText && `Progress: ${delayText}`,
     cause && `Cause: ${cause}`,
     verdict.isPlan && `Plan: ${listPlanChanges(workload, plan).join(', ')}`,
     verdict.isPlan && `With the plan: ${describeResult(estimate, now)}`,

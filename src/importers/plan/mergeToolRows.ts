@@ -1,7 +1,13 @@
 import {groupByKey} from '../../domain/groupByKey';
+import {listCapturedTotals} from '../../domain/incidents/capturedTotals';
+import type {CapturedTotals} from '../../domain/incidents/capturedTotals';
 import type {ConsumerGroup, Snapshot, Topic} from '../../domain/schemas';
 import {applySnapshots} from '../../domain/snapshots/applySnapshots';
-import type {SnapshotOptions, TopicObservation} from '../../domain/snapshots/applySnapshots';
+import type {
+  SnapshotOptions,
+  SnapshotResult,
+  TopicObservation,
+} from '../../domain/snapshots/applySnapshots';
 import {calculateHistorySeconds} from '../../domain/snapshots/snapshotHistory';
 import {createSnapshot} from '../../domain/snapshots/snapshotRows';
 import {compareCodeUnits} from '../../domain/text';
@@ -83,12 +89,23 @@ export function mergeToolRows(
     assignor: rows[0]?.assignor ?? null,
     getPartitionCount: topicName => topicDraftsByName.get(topicName)?.record.partitions,
   };
+  const captures: CapturedTotals[] = [];
+
+  function applyCapture(
+    group: ConsumerGroup,
+    capture: readonly TopicObservation[],
+    intervalSeconds: number | null,
+  ): SnapshotResult {
+    const result = applySnapshots(group, capture, {...snapshotOptions, intervalSeconds});
+    captures.push(...listCapturedTotals(group, capture, result, snapshotOptions));
+    return result;
+  }
+
   const earlierGroup = listOlderCaptures(rows, timestamp).reduce(
-    (updatedGroup, capture) =>
-      applySnapshots(updatedGroup, capture, {...snapshotOptions, intervalSeconds: null}).group,
+    (updatedGroup, capture) => applyCapture(updatedGroup, capture, null).group,
     storedGroup,
   );
-  const result = applySnapshots(earlierGroup, observations, snapshotOptions);
+  const result = applyCapture(earlierGroup, observations, options.intervalSeconds);
   const {group, outcomesByTopicName} = result;
   const notes = listSnapshotNotes(storedGroup, observations, result, snapshotOptions);
   if (rows.some(({snapshot}) => snapshot && isInFuture(snapshot, timestamp))) {
@@ -104,6 +121,7 @@ export function mergeToolRows(
       produceRate: subscriptionsByName.get(row.topicName)?.produceRate ?? undefined,
       perConsumerRate: group.perConsumerRate ?? undefined,
     })),
+    captures,
     notes,
     needsInterval: group.subscriptions.some(
       ({topicName, snapshots}) =>

@@ -1,3 +1,4 @@
+import type {CapturedTotals} from '../../domain/incidents/capturedTotals';
 import {createGroup} from '../../domain/schemas';
 import type {ConsumerGroup, Topic} from '../../domain/schemas';
 import {listTopicNames} from '../../domain/workspace/subscriptions';
@@ -20,6 +21,7 @@ type GroupPlan = {
   /** The ids of the groups that each note applies to. */
   groupIdsByNote: Map<string, Set<string>>;
   needsInterval: boolean;
+  capturesByRecordId: Map<string, CapturedTotals[]>;
 };
 
 type RowsByTopicName = Map<string, ParsedGroup>;
@@ -94,6 +96,7 @@ export function* planGroups(
     rowErrors: [],
     groupIdsByNote: new Map(),
     needsInterval: false,
+    capturesByRecordId: new Map(),
   };
   const draftsByGroupId = new Map(plan.drafts.map(draft => [draft.record.groupId, draft]));
   const rowsByGroupId = new Map<string, RowsByTopicName>();
@@ -156,6 +159,9 @@ export function* planGroups(
     merge.rows.forEach(row => plan.acceptedRows.push(row));
     merge.notes.forEach(note => addNote(note, groupId));
     plan.needsInterval ||= merge.needsInterval;
+    if (merge.captures?.length) {
+      plan.capturesByRecordId.set(group.id, merge.captures);
+    }
   }
 
   yield* runPasses([

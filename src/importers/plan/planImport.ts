@@ -14,6 +14,7 @@ import {keepAllDrafts, planDeletions} from './planDeletions';
 import type {Deletions} from './planDeletions';
 import {planEvidence} from './planEvidence';
 import {planGroups} from './planGroups';
+import {planHistory} from './planHistory';
 import {addPartChanges, listPartPlans, planParts} from './planParts';
 import {planTopics} from './planTopics';
 import {resolveConflicts} from './resolveConflicts';
@@ -83,7 +84,12 @@ export function* planImport(
   const missingTopicNames = applyObservedPartitions(groupPlan.acceptedRows, draftsByName, context);
   const offeredTopicNames = new Set(missingTopicNames);
   const partContext = {...context, topicDraftsByName: draftsByName, groupDrafts: groupPlan.drafts};
-  const parts = yield* scaleProgress(planParts(partContext), 0.8, 0.95);
+  const parts = yield* scaleProgress(planParts(partContext), 0.8, 0.9);
+  const history = yield* scaleProgress(
+    planHistory(groupPlan.capturesByRecordId, partContext),
+    0.9,
+    0.95,
+  );
   const partPlans = listPartPlans(parts);
   const rowErrors = parsed.rowErrors
     .concat(topicPlan.rowErrors, groupPlan.rowErrors)
@@ -113,6 +119,7 @@ export function* planImport(
     assumptions: hasSameAssumptions ? undefined : assumptions,
     topics: listTableChanges(topics),
     groups: listTableChanges(groups),
+    snapshotTotals: history?.changes,
     evidence: {
       upserts: planEvidence(topics.keptDrafts, 'topic', context).concat(
         planEvidence(groups.keptDrafts, 'group', context),
@@ -128,6 +135,7 @@ export function* planImport(
           rowsOk: acceptedCount,
           rowsFailed: rowErrors.length,
           importedAt: timestamp,
+          snapshots: history?.importedSnapshots,
         },
       ],
     },

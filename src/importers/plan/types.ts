@@ -1,3 +1,4 @@
+import type {CapturedTotals} from '../../domain/incidents/capturedTotals';
 import type {AssumptionValues, ConsumerGroup, EntityType, Topic} from '../../domain/schemas';
 import type {
   ChangesByTable,
@@ -121,6 +122,8 @@ export type GroupMerge = {
   rows: readonly ParsedGroup[];
   /** User-visible explanations. They do not name the group. */
   notes: string[];
+  /** The snapshots that the rows add, oldest first. */
+  captures?: CapturedTotals[];
   /** True when two snapshots would give rates if the options had `intervalSeconds`. */
   needsInterval: boolean;
 };

@@ -139,6 +139,13 @@ const CHANGE_TEXTS: {[Field in ChangeField]: ChangeText<Change<Field>>} = {
     describeTarget: rate => `a produce rate of ${formatMessageRate(rate)}`,
     describeEffect: describeTopicRates,
   },
+  skip: {
+    label: 'Skipped messages',
+    formatValue: ({messageCount}) => formatNumber(messageCount),
+    describeTarget: ({messageCount}) => `skip ${formatCount(messageCount, 'message')}`,
+    describeEffect: ({proposedValue: {targets}}) =>
+      `Never processes these messages on ${formatCount(targets.length, 'partition')}`,
+  },
 };
 
 export function getChangeText(field: ChangeField): ChangeText {
@@ -183,6 +190,10 @@ export function describeTextDifference(difference: TextDifference): string {
 
 /** `label` is a sentence without its period. */
 export const CHANGE_BLOCKER_DETAILS: Record<ChangeBlocker, {label: string; plateId: PlateId}> = {
+  offsetsOutsideLog: {
+    label: 'The latest snapshot does not have these offsets',
+    plateId: PLATE_IDS.readingLag,
+  },
   internalTopic: {label: 'This topic is internal to Kafka', plateId: PLATE_IDS.addingPartitions},
   unreadData: {
     label: 'It might delete data that a group has not read',

@@ -7,21 +7,23 @@ import type {DecisionContext, DraftedText} from '../../domain/decisions/decision
 import {findEntityName} from '../../domain/decisions/entities';
 import type {EntityLink} from '../../domain/decisions/entities';
 import {isThrottle} from '../../domain/decisions/entityChanges';
+import {applyIncidentTarget} from '../../domain/incidents/incident';
 import {MAX_DECISION_TITLE_LENGTH, MAX_NOTES_LENGTH} from '../../domain/limits';
-import {summarizeRecovery} from '../../domain/recovery/summarizeRecovery';
+import {estimateWorkload} from '../../domain/recovery/summarizeRecovery';
+import {createWorkload} from '../../domain/recovery/workload';
 import type {AssumptionValues, Change, ConsumerGroup, Topic} from '../../domain/schemas';
 import {revealBidiControls, truncateText} from '../../domain/text';
 import {getPeakMessageRate} from '../../domain/traffic/topicRates';
 import type {EntityLookup} from '../../domain/workspace/workspaceData';
 import {
   formatCount,
-  formatDuration,
   formatList,
   formatMessageRate,
   formatNumber,
   formatTruncatedList,
 } from '../formatting';
 import {formatPlanTitle} from '../reassignment/goalText';
+import {formatSharedTarget} from '../recovery/timeText';
 import {describeVerdict} from '../recovery/verdictText';
 import {formatConsumerFormula} from '../traffic/sizingText';
 import {describeChangeEffect, describeChangeInContext, getChangeText} from './changeText';
@@ -66,6 +68,9 @@ function formatTitle(link: EntityLink, entityName: string, changes: readonly Cha
     );
     return `Throttle producers of ${formatName(topicNames)} to ${formatMessageRate(change.proposedValue)}`;
   }
+  if (changes.length === 1 && change.field === 'skip') {
+    return `Skip ${formatCount(change.proposedValue.messageCount, 'message')} of ${formatName(entityName)}`;
+  }
   const targets = changes.map(({field, proposedValue}) =>
     getChangeText(field).describeTarget(proposedValue),
   );
@@ -105,15 +110,17 @@ function listDrainSentences(
   lookup: EntityLookup,
   assumptions: AssumptionValues,
 ): string[] {
-  const current = summarizeRecovery(group, lookup, assumptions, 'current').verdict;
-  const proposed = summarizeRecovery(group, lookup, assumptions, 'proposed').verdict;
+  const stored = createWorkload(group, lookup, assumptions);
+  const workload = stored.startedAt ? applyIncidentTarget(stored, stored.startedAt) : stored;
+  const current = estimateWorkload(workload, 'current').verdict;
+  const proposed = estimateWorkload(workload, 'proposed').verdict;
   if (current.lag === null || proposed.state.kind === 'needsData') {
     return [];
   }
   return [
     `Now, with a lag of ${formatCount(current.lag, 'message')}: ${describeVerdict(current)}`,
     ...(proposed.isPlan ? [`Afterwards: ${describeVerdict(proposed)}`] : []),
-    `The target is ${formatDuration(assumptions.recoveryTargetMinutes * 60)}.`,
+    `The target is ${formatSharedTarget(current)}.`,
   ];
 }
 

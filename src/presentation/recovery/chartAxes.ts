@@ -20,6 +20,9 @@ const MIN_HORIZON_SECONDS = 4;
 const MAX_HORIZON_SECONDS = 3_650 * SECONDS_PER_DAY;
 const HORIZON_MARGIN = 1.08;
 
+/** For a curve without an end, when an incident's target is near or has passed. */
+const MIN_INCIDENT_HORIZON_SECONDS = 3_600;
+
 /** A marker beyond this multiple of the drain time would leave the curve too narrow to read. */
 const MAX_MARKER_RATIO = 8;
 
@@ -31,11 +34,12 @@ export function ceilToRoundNumber(value: number, mantissas = ROUND_MANTISSAS): n
   return (mantissas.find(mantissa => mantissa * magnitude >= value) ?? 10) * magnitude;
 }
 
-function calculateHorizonSeconds({drain, expiry, targetSeconds}: Verdict): number {
+function calculateHorizonSeconds({drain, expiry, targetSeconds, targetAt}: Verdict): number {
   const deadlineSeconds = expiry?.deadlineSeconds ?? 0;
   const nearDeadlineSeconds = deadlineSeconds <= SECONDS_PER_DAY ? deadlineSeconds : 0;
   const endSeconds = drain?.kind === 'drains' ? drain.drainSeconds : nearDeadlineSeconds;
-  const curveSeconds = endSeconds || targetSeconds * 2;
+  const minSeconds = targetAt === undefined ? 0 : MIN_INCIDENT_HORIZON_SECONDS;
+  const curveSeconds = endSeconds || Math.max(targetSeconds * 2, minSeconds);
   const markerTimes = [targetSeconds, expiry?.deadlineSeconds ?? 0].filter(
     seconds => seconds <= curveSeconds * MAX_MARKER_RATIO,
   );

@@ -4,6 +4,7 @@ import type {Verdict} from '../../domain/recovery/verdict';
 import {formatCount, formatDuration} from '../formatting';
 import type {Tone} from '../palette';
 import type {TimeAxis} from './chartAxes';
+import {formatTarget} from './timeText';
 import {formatVerdict} from './verdictText';
 
 export type DrainChartInput = {
@@ -45,14 +46,12 @@ export function listChartSeries(
 }
 
 /** Returns the text alternative of the chart. */
-export function describeChart(
-  {lag, targetSeconds, expiry}: Verdict,
-  series: readonly ChartSeries[],
-): string {
+export function describeChart(verdict: Verdict, series: readonly ChartSeries[]): string {
+  const {lag, expiry} = verdict;
   const sentences = [
     `Lag over time, starting at ${formatCount(lag ?? 0, 'message')}.`,
     ...series.map(({label, verdict}) => `${label}: ${formatVerdict(verdict).figure}.`),
-    `The target is ${formatDuration(targetSeconds)}.`,
+    `The target is ${formatTarget(verdict)}.`,
   ];
   if (expiry !== null) {
     sentences.push(

@@ -1,6 +1,6 @@
 import {getDrainSeconds} from '../../domain/recovery/drainFormula';
 import type {Verdict} from '../../domain/recovery/verdict';
-import {formatCompactNumber, formatDuration} from '../formatting';
+import {formatCompactNumber} from '../formatting';
 import type {Tone} from '../palette';
 import {calculateLagAxisMaximum, createTimeAxis} from './chartAxes';
 import type {TimeAxis} from './chartAxes';
@@ -8,6 +8,7 @@ import {estimateTextWidth, separateLabels} from './chartLabels';
 import type {ChartLabel} from './chartLabels';
 import {describeChart, listChartSeries} from './chartSeries';
 import type {ChartSeries, DrainChartInput} from './chartSeries';
+import {formatTarget} from './timeText';
 
 export type ChartSize = {width: number; height: number; fontSize?: number};
 export type ChartPoint = {x: number; y: number};
@@ -52,7 +53,7 @@ export function scaleTime({plot, timeAxis}: ChartScale, seconds: number): number
   return plot.left + fraction * (plot.right - plot.left);
 }
 
-export function scaleLag({plot, maxLag}: ChartScale, lag: number): number {
+export function scaleLag({plot, maxLag}: Omit<ChartScale, 'timeAxis'>, lag: number): number {
   return plot.bottom - (lag / maxLag) * (plot.bottom - plot.top);
 }
 
@@ -90,16 +91,14 @@ function layoutCurve(series: ChartSeries, scale: ChartScale, hasArea: boolean): 
 }
 
 /** The `x` of a marker beyond the time axis is to the right of the plot. */
-function listMarkers(
-  {targetSeconds, expiry}: Verdict,
-  scale: ChartScale,
-): (ChartMarker & {text: string})[] {
+function listMarkers(verdict: Verdict, scale: ChartScale): (ChartMarker & {text: string})[] {
+  const {targetSeconds, expiry} = verdict;
   const markers: (ChartMarker & {text: string})[] = [
     {
       id: 'target',
-      x: scaleTime(scale, targetSeconds),
+      x: scaleTime(scale, Math.max(0, targetSeconds)),
       tone: 'neutral',
-      text: `Target ${formatDuration(targetSeconds)}`,
+      text: targetSeconds < 0 ? 'Target passed' : `Target ${formatTarget(verdict)}`,
     },
   ];
   if (expiry !== null) {
@@ -109,12 +108,11 @@ function listMarkers(
   return markers.sort((left, right) => left.x - right.x);
 }
 
-export function layoutDrainChart(input: DrainChartInput, size: ChartSize): DrainChartLayout {
-  const {width, height, fontSize = CHART_FONT_SIZE} = size;
-  const {verdict} = input.estimate;
-  const timeAxis = createTimeAxis(verdict, input.startTime ?? null);
-  const series = listChartSeries(input, timeAxis);
-  const maxLag = calculateLagAxisMaximum(Math.max(...series.map(({lags}) => Math.max(...lags))));
+/** Returns the plot area beside a lag axis from 0 to `maxLag`, with that axis's lines and labels. */
+export function layoutLagAxis(
+  maxLag: number,
+  {width, height, fontSize}: Required<ChartSize>,
+): Pick<DrainChartLayout, 'plot' | 'gridLines' | 'labels'> {
   const lagTicks = [0, maxLag / 2, maxLag].map(lag => ({lag, text: formatCompactNumber(lag)}));
   const lagLabelWidth = Math.max(...lagTicks.map(({text}) => estimateTextWidth(text, fontSize)));
   const plot = {
@@ -123,13 +121,24 @@ export function layoutDrainChart(input: DrainChartInput, size: ChartSize): Drain
     right: width - AXIS_GAP,
     bottom: height - fontSize * 2,
   };
-  const scale = {plot, timeAxis, maxLag};
-  const markers = listMarkers(verdict, scale);
-
-  const lagLabels = lagTicks.map(({lag, text}): ChartLabel => {
+  const scale = {plot, maxLag};
+  const labels = lagTicks.map(({lag, text}): ChartLabel => {
     const y = scaleLag(scale, lag) + fontSize * 0.35;
     return {text, x: plot.left - AXIS_GAP, y, anchor: 'end', tone: 'neutral'};
   });
+  return {plot, gridLines: lagTicks.map(({lag}) => scaleLag(scale, lag)), labels};
+}
+
+export function layoutDrainChart(input: DrainChartInput, size: ChartSize): DrainChartLayout {
+  const {width, height, fontSize = CHART_FONT_SIZE} = size;
+  const {verdict} = input.estimate;
+  const timeAxis = createTimeAxis(verdict, input.startTime ?? null);
+  const series = listChartSeries(input, timeAxis);
+  const maxLag = calculateLagAxisMaximum(Math.max(...series.map(({lags}) => Math.max(...lags))));
+  const {plot, gridLines, labels: lagLabels} = layoutLagAxis(maxLag, {width, height, fontSize});
+  const scale = {plot, timeAxis, maxLag};
+  const markers = listMarkers(verdict, scale);
+
   const timeLabels = timeAxis.ticks.map(({seconds, text}): ChartLabel => {
     const y = height - fontSize * 0.35;
     return {text, x: scaleTime(scale, seconds), y, anchor: 'middle', tone: 'neutral'};
@@ -143,7 +152,7 @@ export function layoutDrainChart(input: DrainChartInput, size: ChartSize): Drain
     width,
     height,
     fontSize,
-    gridLines: lagTicks.map(({lag}) => scaleLag(scale, lag)),
+    gridLines,
     markers: markers.filter(({x}) => x <= plot.right),
     curves: series.map((item, index) => layoutCurve(item, scale, index === series.length - 1)),
     labels: [

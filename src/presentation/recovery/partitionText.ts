@@ -1,6 +1,6 @@
 import {groupByKey} from '../../domain/groupByKey';
-import type {GroupMember} from '../../domain/schemas';
-import {formatCount, formatNumber, formatTruncatedList} from '../formatting';
+import type {GroupMember, Offset} from '../../domain/schemas';
+import {formatCount, formatNumber, formatOptionalNumber, formatTruncatedList} from '../formatting';
 
 export type PartitionName = {topicName: string; partition: number};
 
@@ -80,4 +80,9 @@ export function formatMember({host, id}: GroupMember): string {
 /** Lowers the first letter of a phrase that may contain case-sensitive names. */
 export function lowerFirstLetter(text: string): string {
   return text.charAt(0).toLowerCase() + text.slice(1);
+}
+
+/** An offset that a number cannot hold exactly keeps its digits. */
+export function formatOffset(offset: Offset | null): string {
+  return typeof offset === 'string' ? offset : formatOptionalNumber(offset);
 }

@@ -1,6 +1,6 @@
 import {addSeconds} from 'date-fns/addSeconds';
 import type {Verdict} from '../../domain/recovery/verdict';
-import {formatClockTime} from '../dateFormatting';
+import {formatClockTime, formatZonedTime} from '../dateFormatting';
 import {formatDuration} from '../formatting';
 import {getFigureSeconds} from './verdictText';
 
@@ -50,4 +50,16 @@ export function describeExpiry(verdict: Verdict, now: Date): string | null {
   return seconds === 0
     ? 'Unread data is already expiring'
     : `Unread data expires in ${formatDuration(seconds)}`;
+}
+
+/** Returns "60 min", or the clock time of an incident's target. */
+export function formatTarget({targetSeconds, targetAt, startedAt}: Verdict): string {
+  return targetAt === undefined
+    ? formatDuration(targetSeconds)
+    : formatClockTime(targetAt, new Date(startedAt ?? targetAt));
+}
+
+/** `formatTarget` for text that is read on other days and in other time zones. */
+export function formatSharedTarget({targetSeconds, targetAt}: Verdict): string {
+  return targetAt === undefined ? formatDuration(targetSeconds) : formatZonedTime(targetAt);
 }

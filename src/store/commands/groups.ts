@@ -1,3 +1,4 @@
+import {findOpenIncident, updateIncident} from '../../domain/incidents/incident';
 import {createGroup} from '../../domain/schemas';
 import type {ConsumerGroup, GroupFields} from '../../domain/schemas';
 import {mapSubscriptions} from '../../domain/workspace/subscriptions';
@@ -34,10 +35,22 @@ function buildGroup(
   return createGroup({...fields, id: createId(), workspaceId, groupId, subscriptions});
 }
 
+/** Typed values can complete the first estimate from a recent snapshot. */
+function startFirstIncident(
+  group: ConsumerGroup,
+  {queries, timestamp}: CommandContext,
+): ConsumerGroup {
+  if (group.incident !== null || group.historyRange === null) {
+    return group;
+  }
+  const updatedGroup = updateIncident(group, [], queries, queries.getAssumptions());
+  return findOpenIncident(updatedGroup, timestamp) === null ? group : updatedGroup;
+}
+
 /** Links the group by `subscriptions`. Rejects with `DuplicateNameError` if `groupId` is in use. */
 export function saveGroup(store: WorkspaceStore, edit: GroupEdit): Promise<Commit | null> {
   return store.runCommand(context => {
-    const group = buildGroup(edit, context);
+    const group = startFirstIncident(buildGroup(edit, context), context);
     return {
       groups: {upserts: [group]},
       evidence: buildEvidenceChanges('group', group.id, edit.evidenceEdits, context),

@@ -7,6 +7,7 @@ import {createWorkload} from '../../domain/recovery/workload';
 import {UNLIMITED_RETENTION} from '../../domain/schemas';
 import type {Topic} from '../../domain/schemas';
 import type {Commit, WorkspaceStore} from '../types';
+import {recordPlan} from './incidents';
 
 function selectChangedValue<Value>(plannedValue: Value, currentValue: Value): Value | null {
   return plannedValue === currentValue ? null : plannedValue;
@@ -40,14 +41,18 @@ export function saveRecoveryPlan(
   recordId: string,
   plan: RecoveryPlan,
 ): Promise<Commit | null> {
-  return store.runCommand(({queries}) => {
+  return store.runCommand(context => {
+    const {queries} = context;
     const group = queries.getGroup(recordId);
     if (group === undefined) {
       throw new Error(`Group does not exist: recordId=${recordId}`);
     }
-    const {currentPlan, topics} = createWorkload(group, queries, queries.getAssumptions());
+    const workload = createWorkload(group, queries, queries.getAssumptions());
+    const {currentPlan, topics} = workload;
+    const {incident, entries} = recordPlan(workload, plan, context);
     const updatedGroup = {
       ...group,
+      incident,
       proposedConsumers: selectChangedValue(plan.consumerCount, currentPlan.consumerCount) || null,
       proposedPerConsumerRate: selectChangedValue(
         plan.perConsumerRate,
@@ -65,6 +70,10 @@ export function saveRecoveryPlan(
         ? recordProposalOrigins(updatedTopic, topic, recordId)
         : [];
     });
-    return {groups: {upserts: [updatedGroup]}, topics: {upserts: updatedTopics}};
+    return {
+      groups: {upserts: [updatedGroup]},
+      topics: {upserts: updatedTopics},
+      incidentEntries: {upserts: entries},
+    };
   });
 }

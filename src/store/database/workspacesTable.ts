@@ -11,6 +11,7 @@ const summarySchema = workspaceSchema.extend({
   topicCount: countSchema,
   groupCount: countSchema,
   openDecisionCount: countSchema,
+  incidentTimeoutAt: z.iso.datetime().optional(),
   bandCounts: z.record(z.enum(RISK_BANDS), countSchema),
 });
 

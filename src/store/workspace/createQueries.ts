@@ -1,6 +1,7 @@
 import {isOpenDecision} from '../../domain/decisions/decisionStatus';
 import {countFindings} from '../../domain/findings/findings';
 import type {Finding} from '../../domain/findings/findings';
+import {findLastTimeoutAt} from '../../domain/incidents/incident';
 import {CLUSTER_ID} from '../../domain/schemas';
 import type {Decision} from '../../domain/schemas';
 import {compareCodeUnits} from '../../domain/text';
@@ -98,5 +99,6 @@ export function summarizeWorkspace(
     groupCount: groups.size,
     openDecisionCount: Array.from(decisions.values()).filter(isOpenDecision).length,
     bandCounts: queries.getFindingCounts().bandCounts,
+    incidentTimeoutAt: findLastTimeoutAt(groups.values()),
   };
 }

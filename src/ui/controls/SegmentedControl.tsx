@@ -5,6 +5,9 @@ import type {ChoiceProps} from './choice';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
+/** More segments of equal width would break their labels on a narrow phone. */
+const MAX_EQUAL_SEGMENT_COUNT = 3;
+
 export function SegmentedControl<Value extends string>({
   label,
   options,
@@ -12,7 +15,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: ChoiceProps<Value> & {label: string}): ReactNode {
   const styles = useStyles();
-  const isLargeText = useIsLargeText();
+  const isContentSized = useIsLargeText() || options.length > MAX_EQUAL_SEGMENT_COUNT;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map(option => {
@@ -23,7 +26,7 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={isLargeText ? styles.contentSizedTarget : styles.target}
+            style={isContentSized ? styles.contentSizedTarget : styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <Text

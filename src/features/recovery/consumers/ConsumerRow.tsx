@@ -26,7 +26,7 @@ export function ConsumerRow({load, estimate, barSeconds}: ConsumerRowProps): Rea
   );
   const drainPercent =
     load.drain === null ? 0 : Math.min(1, getDrainSeconds(load.drain) / barSeconds) * 100;
-  const targetPercent = (estimate.verdict.targetSeconds / barSeconds) * 100;
+  const targetPercent = (Math.max(0, estimate.verdict.targetSeconds) / barSeconds) * 100;
 
   return (
     <Column accessible style={styles.row}>

@@ -69,7 +69,7 @@ export function ConsumersSegment({
   const maxSeconds = loads.reduce(
     (seconds, {drain}) =>
       drain?.kind === 'drains' ? Math.max(seconds, drain.drainSeconds) : seconds,
-    targetSeconds,
+    Math.max(1, targetSeconds),
   );
   return (
     <>

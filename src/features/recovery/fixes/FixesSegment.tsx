@@ -22,11 +22,13 @@ import {useCurrentTime} from '../../../ui/hooks/useCurrentTime';
 import {CardList, CardNote} from '../../../ui/layout/Card';
 import {RowContent} from '../../../ui/layout/ListRow';
 import {PlanNoticeList} from '../PlanNoticeList';
+import {TargetRow} from '../progress/TargetRow';
 import type {RecoverySession} from '../useRecoverySession';
 import {NextStepRow} from './NextStepRow';
 import {findStartStep, listNextSteps} from './nextSteps';
 import type {NextStep} from './nextSteps';
 import {RowAction} from './RowAction';
+import {offersSkip, SkipRow} from './SkipRow';
 import {describeSuggestion} from './suggestionText';
 import {useSuggestions} from './useSuggestions';
 
@@ -60,12 +62,25 @@ function useBaseEstimate({workload, currentEstimate, estimate}: RecoverySession)
   );
 }
 
+/** No plan can meet a target that has passed, so fixes then aim for `targetSeconds`. */
+function replacePassedTarget(estimate: RecoveryEstimate, targetSeconds: number): RecoveryEstimate {
+  const {workload, plan} = estimate;
+  return workload.targetSeconds > 0
+    ? estimate
+    : estimateRecovery({...workload, targetSeconds, targetAt: undefined}, plan);
+}
+
 type FixesSegmentProps = {session: RecoverySession; onEnterValues: () => void};
 
 export function FixesSegment({session, onEnterValues}: FixesSegmentProps): ReactNode {
   const {workload, currentEstimate, estimate, queries, changePlan} = session;
   const base = useBaseEstimate(session);
-  const suggestions = useSuggestions(base, queries.getAssumptions().maxPartitionsPerTopic);
+  const {maxPartitionsPerTopic, recoveryTargetMinutes} = queries.getAssumptions();
+  const searchBase = useMemo(
+    () => replacePassedTarget(base, recoveryTargetMinutes * 60),
+    [base, recoveryTargetMinutes],
+  );
+  const suggestions = useSuggestions(searchBase, maxPartitionsPerTopic);
   const startStep = findStartStep(currentEstimate);
   const steps = listNextSteps(currentEstimate, useCurrentTime());
   const isLate =
@@ -112,6 +127,9 @@ export function FixesSegment({session, onEnterValues}: FixesSegmentProps): React
   return (
     <>
       <CardList>
+        {workload.targetAt && workload.targetSeconds <= 0 && (
+          <TargetRow recordId={workload.group.id} targetAt={workload.targetAt} />
+        )}
         {startStep && renderStep(startStep)}
         {suggestions === null ? (
           <CardNote text="Looking for fixes…" />
@@ -137,6 +155,7 @@ export function FixesSegment({session, onEnterValues}: FixesSegmentProps): React
           <CardNote text="Nothing to fix. Try other values under Adjust." />
         )}
         {steps.map(renderStep)}
+        {offersSkip(currentEstimate) && <SkipRow session={session} />}
       </CardList>
       <PlanNoticeList session={session} />
     </>

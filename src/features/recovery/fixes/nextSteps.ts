@@ -2,12 +2,13 @@ import type {RecoveryEstimate} from '../../../domain/recovery/estimateRecovery';
 import type {StalledPartition} from '../../../domain/recovery/verdict';
 import {MAX_FETCH_WAIT_SECONDS} from '../../../domain/snapshots/thresholds';
 import {formatScoredFields} from '../../../presentation/findings/findingLabels';
-import {formatNumber, formatTruncatedList} from '../../../presentation/formatting';
+import {formatTruncatedList} from '../../../presentation/formatting';
 import {PLATE_IDS} from '../../../presentation/plateIds';
 import type {PlateId} from '../../../presentation/plateIds';
 import {
   describePartitions,
   formatMember,
+  formatOffset,
   formatTopicNames,
 } from '../../../presentation/recovery/partitionText';
 import {hasOldSnapshot} from '../../../presentation/recovery/timeText';
@@ -31,7 +32,7 @@ function createStallStep(
     return null;
   }
   const action = {kind: 'openPlate', plateId: PLATE_IDS.stalledPartitions} as const;
-  const offsetText = `stuck at ${typeof stall.offset === 'number' ? formatNumber(stall.offset) : stall.offset}`;
+  const offsetText = `stuck at ${formatOffset(stall.offset)}`;
   const partitionText = describePartitions([stall], topicCount);
   const hosts = new Set(
     [stall, ...otherStalls].flatMap(({member}) => (member ? formatMember(member) : [])),

@@ -19,6 +19,10 @@ import {DrainPlot} from './DrainPlot';
 export const CHART_HEIGHT = 112;
 const MAX_CHART_FONT_SIZE = 13;
 
+export function useChartFontSize(): number {
+  return Math.min(MAX_CHART_FONT_SIZE, CHART_FONT_SIZE * useCompactFontScale());
+}
+
 function LegendItem({curve, text}: {curve: ChartCurve; text: string}): ReactNode {
   const styles = useStyles();
   const fillStyle = {backgroundColor: useColors().tones[curve.tone].fill};
@@ -61,7 +65,7 @@ export function DrainChart({
 }: DrainChartInput & {width: number}): ReactNode {
   const styles = useStyles();
   const [touchX, setTouchX] = useState<number | null>(null);
-  const fontSize = Math.min(MAX_CHART_FONT_SIZE, CHART_FONT_SIZE * useCompactFontScale());
+  const fontSize = useChartFontSize();
   const layout = useMemo(
     () =>
       layoutDrainChart(

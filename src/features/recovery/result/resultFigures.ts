@@ -19,7 +19,7 @@ import {
 } from '../../../presentation/recovery/verdictText';
 import type {Figure} from './FigureRow';
 
-function createVerdictFigure(verdict: Verdict): Pick<Figure, 'text' | 'parts'> {
+export function createVerdictFigure(verdict: Verdict): Pick<Figure, 'text' | 'parts'> {
   const text = formatVerdict(verdict).figure;
   const seconds = getFigureSeconds(verdict);
   if (seconds === null) {

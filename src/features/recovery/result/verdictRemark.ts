@@ -7,7 +7,11 @@ import type {PlateId} from '../../../presentation/plateIds';
 import {findDifferenceCause} from '../../../presentation/recovery/differenceCause';
 import {describeConstantDrain, isChangedByCurve} from '../../../presentation/recovery/drainText';
 import {describeSlowestMember} from '../../../presentation/recovery/slowMemberText';
-import {describeExpiry, getSecondsToExpiry} from '../../../presentation/recovery/timeText';
+import {
+  describeExpiry,
+  formatTarget,
+  getSecondsToExpiry,
+} from '../../../presentation/recovery/timeText';
 import {formatVerdict} from '../../../presentation/recovery/verdictText';
 
 /** The line below the verdict. With a `tone`, it is a warning. */
@@ -59,7 +63,7 @@ export function selectVerdictRemark(
     (message === undefined ? findCause(estimate) : {text: message}) ?? {
       text: isChangedByCurve(verdict)
         ? describeConstantDrain(verdict)
-        : `The target is ${formatDuration(verdict.targetSeconds)}.`,
+        : `The target is ${formatTarget(verdict)}.`,
     }
   );
 }

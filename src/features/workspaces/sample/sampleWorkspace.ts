@@ -8,6 +8,7 @@ import {
 } from '../../../domain/workspace/workspaceData';
 import type {CreationContext, WorkspaceData} from '../../../domain/workspace/workspaceData';
 import {addSampleCluster} from './sampleCluster';
+import {addSampleIncident} from './sampleIncident';
 import {SAMPLE_DECISIONS, SAMPLE_EVIDENCE, SAMPLE_GROUPS, SAMPLE_TOPICS} from './sampleRecords';
 import {createSampleTraffic} from './sampleTraffic';
 
@@ -74,5 +75,8 @@ export function createSampleWorkspaceData(context: CreationContext): WorkspaceDa
     };
   });
 
-  return addSampleCluster({...emptyData, topics, groups, evidence, decisions}, context);
+  return addSampleCluster(
+    addSampleIncident({...emptyData, topics, groups, evidence, decisions}, context),
+    context,
+  );
 }

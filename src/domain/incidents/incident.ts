@@ -1,0 +1,136 @@
+import {addHours} from 'date-fns/addHours';
+import {addMinutes} from 'date-fns/addMinutes';
+import {addSeconds} from 'date-fns/addSeconds';
+import {differenceInSeconds} from 'date-fns/differenceInSeconds';
+import {isAfter} from 'date-fns/isAfter';
+import {isBefore} from 'date-fns/isBefore';
+import {MAX_FORECAST_SECONDS} from '../limits';
+import {getDrainSeconds} from '../recovery/drainFormula';
+import type {RecoveryEstimate} from '../recovery/estimateRecovery';
+import {sampleTotalLag} from '../recovery/lagCurve';
+import {estimateScenario} from '../recovery/summarizeRecovery';
+import type {Verdict, VerdictState} from '../recovery/verdict';
+import type {RecoveryLookup, Workload} from '../recovery/workload';
+import type {AssumptionValues, ConsumerGroup, Forecast, Incident, IncidentEnd} from '../schemas';
+import {MAX_INTERVAL_SECONDS, MIN_SIGNIFICANT_LAG} from '../snapshots/thresholds';
+import {findLatestGroupSnapshot} from '../workspace/subscriptions';
+
+export const INCIDENT_TIMEOUT_HOURS = 12;
+
+const FORECAST_STEP_COUNT = 24;
+
+/** With nothing to drain, these states leave no doubt that the consumers keep up now. */
+const RECOVERED_STATES: readonly VerdictState['kind'][] = [
+  'keepingUp',
+  'unknownDeadline',
+  'fallsBehindAgain',
+];
+
+export function getTimeoutAt({lastSnapshotAt}: Incident): string {
+  return addHours(lastSnapshotAt, INCIDENT_TIMEOUT_HOURS).toISOString();
+}
+
+/** Returns null while `incident` is open at `time`. */
+export function findIncidentEnd(incident: Incident, time: Date | string): IncidentEnd | null {
+  const endedAt = getTimeoutAt(incident);
+  return incident.end ?? (isBefore(time, endedAt) ? null : {endedAt, reason: 'timeout'});
+}
+
+export function findOpenIncident({incident}: ConsumerGroup, time: Date | string): Incident | null {
+  return incident && findIncidentEnd(incident, time) === null ? incident : null;
+}
+
+/** Returns the time until which one of `groups` has an open incident. */
+export function findLastTimeoutAt(groups: Iterable<ConsumerGroup>): string | undefined {
+  let latest: Incident | undefined;
+  for (const {incident} of groups) {
+    if (incident?.end === null && incident.lastSnapshotAt > (latest?.lastSnapshotAt ?? '')) {
+      latest = incident;
+    }
+  }
+  return latest && getTimeoutAt(latest);
+}
+
+function hasBacklog({state, drain, lag}: Verdict): boolean {
+  return (
+    state.kind === 'stalled' ||
+    (drain !== null && getDrainSeconds(drain) > 0 && (lag ?? 0) >= MIN_SIGNIFICANT_LAG)
+  );
+}
+
+function hasRecovered({state, drain}: Verdict): boolean {
+  return drain !== null && getDrainSeconds(drain) === 0 && RECOVERED_STATES.includes(state.kind);
+}
+
+/**
+ * Starts, continues or ends the incident of `group` according to its latest snapshot.
+ * `captureTimes` are those of the snapshots that the estimate is based on, oldest first.
+ */
+export function updateIncident(
+  group: ConsumerGroup,
+  captureTimes: readonly string[],
+  lookup: RecoveryLookup,
+  assumptions: AssumptionValues,
+): ConsumerGroup {
+  const lastSnapshotAt = findLatestGroupSnapshot(group)?.capturedAt;
+  if (lastSnapshotAt === undefined) {
+    return group;
+  }
+  const {verdict} = estimateScenario(group, lookup, assumptions, 'current');
+  const openIncident = findOpenIncident(group, lastSnapshotAt);
+  if (openIncident !== null) {
+    const end: IncidentEnd | null = hasRecovered(verdict)
+      ? {endedAt: lastSnapshotAt, reason: 'recovered'}
+      : null;
+    return {...group, incident: {...openIncident, lastSnapshotAt, end}};
+  }
+  if (!hasBacklog(verdict)) {
+    return group;
+  }
+  const previousEnd = group.incident?.end;
+  const startedAt = captureTimes.find(
+    time =>
+      differenceInSeconds(lastSnapshotAt, time) <= MAX_INTERVAL_SECONDS &&
+      (!previousEnd || isAfter(time, previousEnd.endedAt)),
+  );
+  const incident = {
+    startedAt: startedAt ?? lastSnapshotAt,
+    lastSnapshotAt,
+    targetAt: addMinutes(lastSnapshotAt, assumptions.recoveryTargetMinutes).toISOString(),
+    forecast: null,
+    end: null,
+  };
+  return {...group, incident};
+}
+
+/** Replaces the target duration by the time that is left until the target of an open incident. */
+export function applyIncidentTarget(workload: Workload, now: Date | string): Workload {
+  const targetAt = findOpenIncident(workload.group, now)?.targetAt;
+  return targetAt === undefined
+    ? workload
+    : {
+        ...workload,
+        targetAt,
+        targetSeconds: differenceInSeconds(targetAt, workload.startedAt ?? now),
+      };
+}
+
+/** Returns null unless `estimate` has a backlog that ends at a known time. */
+export function createForecast({verdict, loads}: RecoveryEstimate): Forecast | null {
+  const {drain, startedAt, isLowerBound} = verdict;
+  const drainSeconds = drain === null ? Infinity : getDrainSeconds(drain);
+  if (
+    startedAt === null ||
+    isLowerBound ||
+    drainSeconds === 0 ||
+    drainSeconds > MAX_FORECAST_SECONDS
+  ) {
+    return null;
+  }
+  const lags = sampleTotalLag(loads, drainSeconds / FORECAST_STEP_COUNT, FORECAST_STEP_COUNT);
+  return {startedAt, drainSeconds, lags: lags.map(Math.round)};
+}
+
+export function getCatchUpAt({startedAt, drainSeconds}: Forecast): string {
+  return addSeconds(startedAt, drainSeconds).toISOString();
+}
