@@ -1,10 +1,16 @@
 import type {ReactNode} from 'react';
 import type {StyleProp, ViewStyle} from 'react-native';
+import {findMovedKeyFraction} from '../domain/decisions/changeDirection';
 import type {ChangeState} from '../domain/decisions/changeStatus';
 import type {Alert} from '../domain/findings/alerts';
+import type {Change} from '../domain/schemas';
+import {isKafkaStreamsGroup} from '../domain/workspace/subscriptions';
 import {CHANGE_BLOCKER_DETAILS} from '../presentation/decisions/changeText';
 import {ALERT_DETAILS} from '../presentation/findings/findingLabels';
+import {PLATE_IDS} from '../presentation/plateIds';
+import {STREAMS_PARTITION_WARNING} from '../presentation/recovery/planText';
 import {ALERT_TONES} from '../presentation/tones';
+import type {WorkspaceQueries} from '../store/types';
 import {Badge} from '../ui/controls/Badge';
 import {Text} from '../ui/controls/Text';
 import {PlateBanner} from '../ui/layout/Banner';
@@ -49,4 +55,27 @@ export function ExclusionBanners({states}: {states: readonly ChangeState[]}): Re
       plateId={CHANGE_BLOCKER_DETAILS[blocker].plateId}
     />
   ));
+}
+
+/** True when `changes` add partitions to a topic that Kafka Streams reads. */
+export function addsStreamsPartitions(
+  changes: readonly Change[],
+  queries: WorkspaceQueries,
+): boolean {
+  return changes.some(
+    change =>
+      findMovedKeyFraction(change) !== null &&
+      queries.listTopicGroups(change.entityId).some(isKafkaStreamsGroup),
+  );
+}
+
+export function StreamsBanner(): ReactNode {
+  return (
+    <PlateBanner
+      tone="critical"
+      title="Kafka Streams reads this topic"
+      message={STREAMS_PARTITION_WARNING}
+      plateId={PLATE_IDS.addingPartitions}
+    />
+  );
 }

@@ -72,6 +72,7 @@ const snapshot = createRecordArbitrary({
     )
     .map(partitions => partitions.map((fields, partition) => ({partition, ...fields}))),
   stalls: fc.subarray([{partition: 0, offset: 7, observedSeconds: 60, isConfirmed: true}]),
+  lagGrowth: lag,
 }).map(({partitions, ...fields}) => createSnapshot(partitions, fields));
 
 const subscriptionFields = createRecordArbitrary({

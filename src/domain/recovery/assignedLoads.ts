@@ -12,10 +12,11 @@ import {
 import {apportionConsumers} from './consumerPools';
 import type {ConsumerPool} from './consumerPools';
 import {getDrainSeconds} from './drainFormula';
-import {getPoolRate, hasLowerBoundRate, indexSlowRates} from './planRates';
+import {getPoolRate, getRateScale, hasLowerBoundRate, indexSlowRates} from './planRates';
 import type {RecoveryPlan} from './recoveryPlan';
 import type {ConsumerLoad, ConsumerShares} from './recoveryTypes';
 import {sampleStickyAssignments} from './stickyAssignor';
+import {listUnnamedSlowRates} from './unnamedConsumers';
 import type {Workload} from './workload';
 
 /** The slowest and the fastest of the assignments that a plan can get. */
@@ -69,6 +70,12 @@ function listSlowRates(
 ): number[] {
   if (workload.observation === null) {
     return [];
+  }
+  if (workload.observation.namedMemberCount === 0) {
+    const rateScale = getRateScale(workload, plan);
+    return listUnnamedSlowRates(workload.observation, workload.group.consumers).map(
+      rate => rate * rateScale,
+    );
   }
   const ratesById = indexSlowRates(workload, plan);
   return (pool ?? workload.observation).members

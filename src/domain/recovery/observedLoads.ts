@@ -3,11 +3,7 @@ import {matchesAssignor} from '../snapshots/inferAssignor';
 import {isAtCapacity} from '../snapshots/measureMembers';
 import type {MemberMeasurement, MemberRates} from '../snapshots/measureMembers';
 import {countUnreadMessages} from '../snapshots/measureTopic';
-import {
-  MIN_BACKLOG_SECONDS,
-  MIN_SIGNIFICANT_LAG,
-  TRANSACTION_MARKER_LAG,
-} from '../snapshots/thresholds';
+import {exceedsTraffic, MIN_BACKLOG_SECONDS, TRANSACTION_MARKER_LAG} from '../snapshots/thresholds';
 import {sumBy} from '../sumBy';
 import {countUsableConsumers} from './assignors';
 import type {TopicRuns} from './assignors';
@@ -69,7 +65,7 @@ function hasGrownLag({readings}: MemberMeasurement, produceRate: number): boolea
     readings,
     ({row, earlierRow}) => earlierRow && countUnreadMessages(row) - countUnreadMessages(earlierRow),
   );
-  return growth >= MIN_SIGNIFICANT_LAG && growth > produceRate * MIN_BACKLOG_SECONDS;
+  return exceedsTraffic(growth, produceRate, MIN_BACKLOG_SECONDS);
 }
 
 function selectUnmeasuredLoad(owner: MemberMeasurement, assumedLoad: ConsumerLoad): ConsumerLoad {
@@ -95,7 +91,7 @@ function selectMeasuredLoad(
   if (rates.mayBeCaughtUp) {
     const isCommitLag = rates.isWithinCommitLag && isOverTarget(measuredLoad.drain, targetSeconds);
     const load = rates.isBacklogged && !isCommitLag ? measuredLoad : markAsKeepingUp(measuredLoad);
-    return {...load, needsSnapshot: rates.hasLagGrowth || !rates.isRepresentative};
+    return {...load, needsSnapshot: !rates.isRepresentative};
   }
   if (rates.consumeRate === 0 || (rates.hasPossibleStall && !rates.isBacklogged)) {
     // A possible stall: its next commit decides.
@@ -144,7 +140,8 @@ export function listObservedLoads(
         : load;
     }
     const measuredLoad = createLoad(shares, measuredRate, member);
-    return selectMeasuredLoad(rates, {measuredLoad, assumedLoad}, targetSeconds);
+    const load = selectMeasuredLoad(rates, {measuredLoad, assumedLoad}, targetSeconds);
+    return observation.fallingBehindMembers.has(owner) ? {...load, needsSnapshot: true} : load;
   }
 
   const runs = topics.flat();

@@ -1,4 +1,5 @@
 import type {GroupMember, Stall} from '../schemas';
+import {exceedsTraffic, MIN_BACKLOG_SECONDS} from '../snapshots/thresholds';
 import {sumBy} from '../sumBy';
 import {isStalledLoad} from './consumerLoad';
 import type {CurveOutlook} from './dailyCurve';
@@ -6,6 +7,8 @@ import {isOverTarget} from './drainFormula';
 import type {RecoveryPlan} from './recoveryPlan';
 import type {ConsumerLoad, DrainResult} from './recoveryTypes';
 import type {Expiry, OldPartition, RetentionOutlook} from './retention';
+import {findTooEarlyCause} from './tooEarlyCause';
+import type {TooEarlyCause} from './tooEarlyCause';
 import type {Workload} from './workload';
 
 export type EstimateInput = 'consumers' | 'perConsumerRate' | 'produceRate' | 'lag';
@@ -21,7 +24,7 @@ export type VerdictState =
   | {kind: 'missesTarget'}
   | {kind: 'dataExpires'}
   | {kind: 'needsData'; missingInputs: readonly EstimateInput[]}
-  | {kind: 'tooEarly'; cause: 'rebalance' | 'lagGrowth'}
+  | {kind: 'tooEarly'; cause: TooEarlyCause}
   | {kind: 'unknownCapacity'}
   | {kind: 'unknownPartitions'; field: 'lag' | 'produceRate'; partitionCount: number}
   | {kind: 'nearRetention'; oldPartition: OldPartition}
@@ -30,7 +33,8 @@ export type VerdictState =
   | {kind: 'unlinkedTopics'; topicNames: string[]}
   | {kind: 'dependsOnCurve'}
   | {kind: 'fallsBehindAgain'; overloadSeconds: number}
-  | {kind: 'keepingUp'}
+  /** `commitLagSeconds` is the most traffic that a member has as lag, or null if that is small. */
+  | {kind: 'keepingUp'; commitLagSeconds: number | null}
   | {kind: 'meetsTarget'};
 
 /** The figures that every state has. Durations start at `startedAt`. */
@@ -99,29 +103,15 @@ function findDrainState({workload, drain, retention}: VerdictInput): VerdictStat
   return retention.expiry === null ? null : {kind: 'dataExpires'};
 }
 
-function hasRebalanced({observation}: Workload): boolean {
-  return (
-    observation !== null &&
-    (observation.snapshot.groupState === 'rebalancing' ||
-      observation.readings.some(({row, earlierRow}) =>
-        earlierRow ? row.member?.id !== earlierRow.member?.id : false,
-      ) ||
-      (observation.namedMemberCount > 0 &&
-        observation.members.length > observation.namedMemberCount))
-  );
-}
-
 /** Returns the first reason why a drain time is unknown or cannot be trusted yet. */
 function findUnknownState(input: VerdictInput): VerdictState | null {
-  const {workload, loads, drain, missingInputs, usesObservedAssignment, plan} = input;
+  const {workload, drain, missingInputs} = input;
   if (missingInputs.length > 0) {
     return {kind: 'needsData', missingInputs};
   }
-  const isRebalancing =
-    workload.observation?.snapshot.groupState === 'rebalancing' &&
-    (usesObservedAssignment || plan.consumerCount === workload.currentPlan.consumerCount);
-  if (isRebalancing || loads.some(load => load.needsSnapshot)) {
-    return {kind: 'tooEarly', cause: hasRebalanced(workload) ? 'rebalance' : 'lagGrowth'};
+  const cause = findTooEarlyCause(input);
+  if (cause !== null) {
+    return {kind: 'tooEarly', cause};
   }
   if (drain === null) {
     return {kind: 'unknownCapacity'};
@@ -167,16 +157,29 @@ function findCurveState({workload, curve}: VerdictInput): VerdictState | null {
   return overloadSeconds === null ? null : {kind: 'fallsBehindAgain', overloadSeconds};
 }
 
+function getGreenState({drain, loads}: VerdictInput): VerdictState {
+  if (drain?.kind === 'drains' && drain.drainSeconds > 0) {
+    return {kind: 'meetsTarget'};
+  }
+  const commitLagSeconds = loads
+    .filter(
+      ({lag, produceRate}) =>
+        produceRate > 0 && exceedsTraffic(lag, produceRate, MIN_BACKLOG_SECONDS),
+    )
+    .reduce((max, {lag, produceRate}) => Math.max(max, Math.ceil(lag / produceRate)), 0);
+  return {kind: 'keepingUp', commitLagSeconds: commitLagSeconds || null};
+}
+
 export function selectVerdictState(input: VerdictInput): VerdictState {
   if (input.plan.consumerCount === 0) {
     return {kind: 'noConsumers'};
   }
-  const hasBacklog = input.drain?.kind === 'drains' && input.drain.drainSeconds > 0;
   return (
     findStallState(input) ??
     findDrainState(input) ??
     findUnknownState(input) ??
     findCautionState(input) ??
-    findCurveState(input) ?? {kind: hasBacklog ? 'meetsTarget' : 'keepingUp'}
+    findCurveState(input) ??
+    getGreenState(input)
   );
 }

@@ -1,8 +1,9 @@
 import {groupByKey} from '../groupByKey';
 import type {AssumptionValues, ConsumerGroup} from '../schemas';
+import {collectFallingBehindMembers} from '../snapshots/commitTiming';
 import {commitsWithoutMembers, measureGroup} from '../snapshots/measureGroup';
 import type {GroupMeasurement, UnreadTopic} from '../snapshots/measureGroup';
-import {calculateGroupRate, isAtCapacity, measureMembers} from '../snapshots/measureMembers';
+import {calculateGroupRate, measureMembers} from '../snapshots/measureMembers';
 import type {GroupRate, MemberMeasurement} from '../snapshots/measureMembers';
 import {sumProduceRates} from '../snapshots/measureTopic';
 import {listMemberSets} from '../snapshots/memberSets';
@@ -19,12 +20,15 @@ import type {RecoveryPlan} from './recoveryPlan';
 import type {TopicWorkload} from './recoveryTypes';
 import {createTopicWorkload, isEditedTotal} from './topicWorkload';
 import type {OwnedReading} from './topicWorkload';
+import {estimateUnnamedRate} from './unnamedConsumers';
 
 export type RecoveryLookup = Pick<EntityLookup, 'getTopic' | 'getCluster'>;
 
 /** What a group's snapshots add to its stored values. */
 export type Observation = GroupMeasurement & {
   members: MemberMeasurement[];
+  /** Their lag is still small, but grew more than commit timing explains. */
+  fallingBehindMembers: ReadonlySet<MemberMeasurement>;
   namedMemberCount: number;
   pools: ConsumerPool[];
   commitsWithoutMembers: boolean;
@@ -66,6 +70,7 @@ function observeGroup(group: ConsumerGroup): Observation | null {
   return {
     ...measurement,
     members,
+    fallingBehindMembers: collectFallingBehindMembers(members, measurement),
     namedMemberCount,
     pools: hasOwnerOnEachTopic ? listConsumerPools(memberSets, group.assignor) : [],
     commitsWithoutMembers: commitsWithoutMembers(measurement),
@@ -91,30 +96,11 @@ function indexReadings({members}: Observation, hasConsumers: boolean): Map<strin
   return groupByKey(ownedReadings, owned => owned.reading.topicName);
 }
 
-/** Without member ids, the busy consumers share the measured total. Some may have been idle. */
-function estimateUnnamedRate(
-  {consumers}: ConsumerGroup,
-  {members, namedMemberCount}: Observation,
-): GroupRate | null {
-  if (
-    !consumers ||
-    namedMemberCount > 0 ||
-    !members.some(({rates}) => rates && isAtCapacity(rates))
-  ) {
-    return null;
-  }
-  return {
-    rate:
-      sumBy(members, ({rates}) => rates && rates.consumeRate) / Math.min(consumers, members.length),
-    isLowerBound: !members.every(({rates}) => rates && isAtCapacity(rates)),
-  };
-}
-
 /** The stored rate applies, unless members that keep up are already faster. */
 function selectGroupRate(group: ConsumerGroup, observation: Observation | null): GroupRate | null {
   const measuredRate =
     observation &&
-    (calculateGroupRate(observation.members) ?? estimateUnnamedRate(group, observation));
+    (calculateGroupRate(observation.members) ?? estimateUnnamedRate(observation, group.consumers));
   const storedRate = group.perConsumerRate;
   if (storedRate === null) {
     return measuredRate;

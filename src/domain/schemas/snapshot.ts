@@ -57,5 +57,7 @@ export const snapshotSchema = z.object({
   /** Indexes into `members`. */
   memberIndexes: z.array(z.int().min(0).nullable()),
   stalls: z.array(stallSchema),
+  /** The growth of the total lag since it last fell. It outlives the earlier snapshots. */
+  lagGrowth: z.number().min(0).default(0),
 });
 export type Snapshot = z.infer<typeof snapshotSchema>;

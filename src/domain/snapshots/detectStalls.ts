@@ -4,6 +4,7 @@ import {sumBy} from '../sumBy';
 import {countUnreadMessages, hasCommitted} from './measureTopic';
 import type {PartitionReading} from './measureTopic';
 import {
+  exceedsTraffic,
   MAX_COMMIT_INTERVAL_SECONDS,
   MAX_COMMIT_LAG_SECONDS,
   MAX_FETCH_WAIT_SECONDS,
@@ -20,13 +21,12 @@ type OwnerActivity = {
 
 function hasBacklog({row, earlierRow, produceRate}: PartitionReading): boolean {
   const lag = Math.min(countUnreadMessages(earlierRow), countUnreadMessages(row));
-  return lag >= MIN_SIGNIFICANT_LAG && lag > (produceRate ?? 0) * MIN_BACKLOG_SECONDS;
+  return exceedsTraffic(lag, produceRate ?? 0, MIN_BACKLOG_SECONDS);
 }
 
 /** A backlog that ended between the snapshots kept its owner busy too. */
 function hadLargeBacklog({earlierRow, produceRate}: PartitionReading): boolean {
-  const lag = countUnreadMessages(earlierRow);
-  return lag >= MIN_SIGNIFICANT_LAG && lag > (produceRate ?? 0) * MAX_COMMIT_LAG_SECONDS;
+  return exceedsTraffic(countUnreadMessages(earlierRow), produceRate ?? 0, MAX_COMMIT_LAG_SECONDS);
 }
 
 function summarizeOwner(readings: readonly PartitionReading[], hasOwner: boolean): OwnerActivity {

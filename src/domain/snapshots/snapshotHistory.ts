@@ -2,7 +2,12 @@ import type {Snapshot} from '../schemas';
 import {sumBy} from '../sumBy';
 import {calculateSourceInterval, getSnapshotOrder, isSameLog} from './compareSnapshots';
 import type {SnapshotOrder} from './compareSnapshots';
-import {createSnapshotColumns, indexSnapshotRows, listSnapshotRows} from './snapshotRows';
+import {
+  createSnapshotColumns,
+  indexSnapshotRows,
+  listSnapshotRows,
+  sumSnapshotLag,
+} from './snapshotRows';
 import {MIN_INTERVAL_SECONDS} from './thresholds';
 
 export type HistoryMerge = {
@@ -45,6 +50,12 @@ function continueStalls(earlier: Snapshot, later: Snapshot, elapsedSeconds: numb
   return {...later, stalls};
 }
 
+function calculateLagGrowth(earlier: Snapshot, later: Snapshot): number {
+  const lag = sumSnapshotLag(later) ?? 0;
+  const growth = lag - (sumSnapshotLag(earlier) ?? lag);
+  return growth > 0 ? earlier.lagGrowth + growth : 0;
+}
+
 /** Adds the rows of `part` to `stored`, which is the same capture. */
 function combineParts(stored: Snapshot, part: Snapshot): Snapshot {
   const hasNewState = part.groupState !== 'unknown' && part.groupState !== stored.groupState;
@@ -81,7 +92,7 @@ function appendSnapshot(
   if (last === undefined) {
     return {snapshots: [{...snapshot, intervalSeconds: null}], outcome: 'newer'};
   }
-  const next = {...snapshot, intervalSeconds};
+  const next = {...snapshot, intervalSeconds, lagGrowth: calculateLagGrowth(last, snapshot)};
   return isSameLog(last, next)
     ? {snapshots: [...history, continueStalls(last, next, intervalSeconds ?? 0)], outcome: 'newer'}
     : {snapshots: [{...snapshot, intervalSeconds: null}], outcome: 'otherLog'};

@@ -77,6 +77,7 @@ export function createSnapshot(
     totalMemberCount: fields.totalMemberCount ?? null,
     ...createSnapshotColumns(partitions.map(createRow)),
     stalls: fields.stalls ?? [],
+    lagGrowth: fields.lagGrowth ?? 0,
   };
 }
 

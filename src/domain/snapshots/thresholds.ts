@@ -31,6 +31,15 @@ export const SLOW_RATE_RATIO = 0.75;
 /** No partition receives this many messages per second, so such offsets are from another log. */
 export const MAX_PARTITION_RATE = 2_000_000;
 
+/** True when `messageCount` is significant, and more than `produceRate` gives in `seconds`. */
+export function exceedsTraffic(
+  messageCount: number,
+  produceRate: number,
+  seconds: number,
+): boolean {
+  return messageCount >= MIN_SIGNIFICANT_LAG && messageCount > produceRate * seconds;
+}
+
 export function isUsableInterval(intervalSeconds: number): boolean {
   return intervalSeconds >= MIN_INTERVAL_SECONDS;
 }

@@ -111,9 +111,13 @@ export function findLatestGroupSnapshot(group: ConsumerGroup): Snapshot | null {
   return latest;
 }
 
+export const STREAMS_MEMBER_ID_PART = '-StreamThread-';
+
 /** A stateful Kafka Streams application stops when one of its input topics gains partitions. */
 export function isKafkaStreamsGroup(group: ConsumerGroup): boolean {
   return group.subscriptions.some(({snapshots}) =>
-    snapshots.some(({members}) => members.some(member => member.id.includes('-StreamThread-'))),
+    snapshots.some(({members}) =>
+      members.some(member => member.id.includes(STREAMS_MEMBER_ID_PART)),
+    ),
   );
 }

@@ -5,7 +5,12 @@ import {openEntityEditor, useAppNavigation} from '../../app/routes';
 import {listRecordStates} from '../../domain/decisions/changeStatus';
 import type {Finding} from '../../domain/findings/findings';
 import {compareRecord, filterChangedRows} from '../../presentation/comparison/compareRecord';
-import {ExclusionBanners, ProposedAlerts} from '../../records/changeNotices';
+import {
+  addsStreamsPartitions,
+  ExclusionBanners,
+  ProposedAlerts,
+  StreamsBanner,
+} from '../../records/changeNotices';
 import {ENTITY_ICONS} from '../../records/entityIcons';
 import {RiskChange} from '../../records/risk';
 import type {WorkspaceQueries} from '../../store/types';
@@ -37,6 +42,10 @@ export function ComparisonCard({
   );
   const states = listRecordStates({entityType: finding.entityType, entityId: finding.id}, queries);
   const needsData = finding.alerts.includes('needsData');
+  const stopsStreams = addsStreamsPartitions(
+    states.map(state => state.change),
+    queries,
+  );
 
   function openEditor(): void {
     openEntityEditor(navigation, finding.entityType, finding.id);
@@ -81,9 +90,10 @@ export function ComparisonCard({
           <ProposedAlerts alerts={proposedAlerts} style={styles.title} />
         </>
       )}
-      {states.some(({blocker}) => blocker !== null) && (
+      {(stopsStreams || states.some(({blocker}) => blocker !== null)) && (
         <Column gap="sm" style={styles.banner}>
           <ExclusionBanners states={states} />
+          {stopsStreams && <StreamsBanner />}
         </Column>
       )}
       <ChangeStatusList finding={finding} states={states} lookup={queries} />

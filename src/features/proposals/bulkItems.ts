@@ -6,6 +6,8 @@ import type {ProposalRevision, RevisionAction} from '../../domain/capacity/propo
 import {findAdoptingDecision} from '../../domain/decisions/decisionScope';
 import {compareByName} from '../../domain/findings/reviewOrder';
 import type {Decision, Topic} from '../../domain/schemas';
+import {isKafkaStreamsGroup} from '../../domain/workspace/subscriptions';
+import {STREAMS_PARTITION_WARNING} from '../../presentation/recovery/planText';
 import type {WorkspaceQueries} from '../../store/types';
 import {describeRevision, describeTopicProposal} from './proposalText';
 
@@ -38,6 +40,17 @@ function createRevisionItem(revision: ProposalRevision): BulkItem {
   };
 }
 
+/** Partitions for a topic that Kafka Streams reads are added only by an explicit choice. */
+function addStreamsWarning(item: BulkItem, queries: WorkspaceQueries): BulkItem {
+  return item.addsPartitions && queries.listTopicGroups(item.topic.id).some(isKafkaStreamsGroup)
+    ? {
+        ...item,
+        describeEdits: () => `${item.describeEdits()}\n${STREAMS_PARTITION_WARNING}`,
+        isPreselected: false,
+      }
+    : item;
+}
+
 /** Each list is sorted by topic name. */
 export function planBulkActions(queries: WorkspaceQueries): BulkPlan {
   const assumptions = queries.getAssumptions();
@@ -64,8 +77,10 @@ export function planBulkActions(queries: WorkspaceQueries): BulkPlan {
   return {
     skippedCounts,
     itemsByAction: {
-      propose: proposalItems,
-      resize: planProposalRevisions(topics, 'resize', queries, assumptions).map(createRevisionItem),
+      propose: proposalItems.map(item => addStreamsWarning(item, queries)),
+      resize: planProposalRevisions(topics, 'resize', queries, assumptions).map(revision =>
+        addStreamsWarning(createRevisionItem(revision), queries),
+      ),
       withdraw: planProposalRevisions(topics, 'withdraw', queries, assumptions).map(
         createRevisionItem,
       ),

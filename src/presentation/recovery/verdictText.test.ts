@@ -1,5 +1,6 @@
+import {buildMeasuredGroup, estimateImportedGroup} from '../../../test/support/mergeSnapshotText';
 import {buildEstimate, buildStalledSnapshots} from '../../../test/support/recoveryBuilders';
-import {formatVerdict} from './verdictText';
+import {describeVerdict, formatVerdict} from './verdictText';
 
 test.each([
   ['60 min', {}],
@@ -17,5 +18,13 @@ test.each([
 test('the title of a plan says that it is one', () => {
   expect(formatVerdict(buildEstimate({proposedConsumers: 8}).verdict).title).toBe(
     'This plan would meet the target',
+  );
+});
+
+test('a group that keeps up with over 10 s of lag states that lag', () => {
+  const group = buildMeasuredGroup([{lag: 4_600, produceRate: 100, consumeRate: 100}]);
+
+  expect(describeVerdict(estimateImportedGroup(group).verdict)).toBe(
+    'Keeping up. At most 46 s behind.',
   );
 });

@@ -1,4 +1,5 @@
 import {isOverTarget} from '../../domain/recovery/drainFormula';
+import type {TooEarlyCause} from '../../domain/recovery/tooEarlyCause';
 import type {StalledPartition, Verdict} from '../../domain/recovery/verdict';
 import {formatScoredFields} from '../findings/findingLabels';
 import {formatCount, formatDuration, formatNumber} from '../formatting';
@@ -20,6 +21,12 @@ export type VerdictText = {
 };
 
 type StateText = Omit<VerdictText, 'figure' | 'message'> & {message?: string};
+
+const TOO_EARLY_CAUSES: Record<TooEarlyCause, string> = {
+  rebalance: 'Partitions changed consumers',
+  lagGrowth: 'The lag grew',
+  commitInterval: 'Too few commits for an exact rate',
+};
 
 /** Returns the duration that is the verdict's figure, or null when the figure is a word. */
 export function getFigureSeconds({state, drain}: Verdict): number | null {
@@ -102,6 +109,15 @@ function getPossibleStallTone({drain, expiry, targetSeconds}: Verdict): Tone {
   return isOverTarget(drain, targetSeconds) ? 'high' : 'medium';
 }
 
+function describeKeepingUp(commitLagSeconds: number | null): Pick<StateText, 'title' | 'message'> {
+  return commitLagSeconds === null
+    ? {title: 'No backlog to drain'}
+    : {
+        title: `At most ${formatDuration(commitLagSeconds)} behind`,
+        message: 'Commit timing can explain that.',
+      };
+}
+
 function describeState(verdict: Verdict): StateText {
   const {state, drain, lag, isPlan} = verdict;
   switch (state.kind) {
@@ -153,7 +169,7 @@ function describeState(verdict: Verdict): StateText {
     case 'tooEarly':
       return {
         title: 'Too early to tell',
-        message: `${state.cause === 'rebalance' ? 'Partitions changed consumers' : 'The lag grew'}. Take a later snapshot.`,
+        message: `${TOO_EARLY_CAUSES[state.cause]}. Take a later snapshot.`,
         tone: 'medium',
         plateId: PLATE_IDS.ratesFromSnapshots,
       };
@@ -215,7 +231,9 @@ function describeState(verdict: Verdict): StateText {
       };
     case 'keepingUp':
       return {
-        title: isPlan ? 'This plan would keep up' : 'No backlog to drain',
+        ...(isPlan
+          ? {title: 'This plan would keep up'}
+          : describeKeepingUp(state.commitLagSeconds)),
         tone: 'low',
         plateId: PLATE_IDS.readingLag,
       };
@@ -238,7 +256,9 @@ export function describeVerdict(verdict: Verdict): string {
   const {figure, title} = formatVerdict(verdict);
   const {state, drain, minDrainSeconds} = verdict;
   if (state.kind === 'keepingUp') {
-    return `${figure}.`;
+    return verdict.isPlan || state.commitLagSeconds === null
+      ? `${figure}.`
+      : `${figure}. ${title}.`;
   }
   const sentences = [`${title}.`];
   if (state.kind === 'stalled' || state.kind === 'noConsumers') {

@@ -2,7 +2,6 @@ import {useMemo} from 'react';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {openEntityEditor, useAppNavigation} from '../../../app/routes';
-import {findMovedKeyFraction} from '../../../domain/decisions/changeDirection';
 import {
   createAcceptedLookup,
   getChangeState,
@@ -10,8 +9,7 @@ import {
 } from '../../../domain/decisions/changeStatus';
 import type {ChangeState} from '../../../domain/decisions/changeStatus';
 import {listHeldChanges} from '../../../domain/decisions/decisionStatus';
-import type {Change, Decision} from '../../../domain/schemas';
-import {isKafkaStreamsGroup} from '../../../domain/workspace/subscriptions';
+import type {Decision} from '../../../domain/schemas';
 import {compareRecord, filterChangedRows} from '../../../presentation/comparison/compareRecord';
 import {createChangeRow} from '../../../presentation/comparison/comparisonRows';
 import type {ComparisonRow} from '../../../presentation/comparison/comparisonRows';
@@ -19,15 +17,17 @@ import {formatDateTime} from '../../../presentation/dateFormatting';
 import {describeChangeEffect} from '../../../presentation/decisions/changeText';
 import {describeStatusDetail, getStatusText} from '../../../presentation/decisions/decisionText';
 import {formatDuration} from '../../../presentation/formatting';
-import {PLATE_IDS} from '../../../presentation/plateIds';
-import {STREAMS_PARTITION_WARNING} from '../../../presentation/recovery/planText';
-import {ExclusionBanners, ProposedAlerts} from '../../../records/changeNotices';
+import {
+  addsStreamsPartitions,
+  ExclusionBanners,
+  ProposedAlerts,
+  StreamsBanner,
+} from '../../../records/changeNotices';
 import {RiskChange} from '../../../records/risk';
 import {StatusBadge} from '../../../records/StatusBadge';
 import {useServices} from '../../../services/ServicesContext';
 import type {WorkspaceQueries} from '../../../store/types';
 import {Text} from '../../../ui/controls/Text';
-import {PlateBanner} from '../../../ui/layout/Banner';
 import {CardList, CardNote} from '../../../ui/layout/Card';
 import {Column, Row} from '../../../ui/layout/flex';
 import {RowContent} from '../../../ui/layout/ListRow';
@@ -68,13 +68,6 @@ function ChangeRow({state, decision}: {state: ChangeState; decision: Decision}):
         </Row>
       )}
     </>
-  );
-}
-
-function addsStreamsPartitions(change: Change, queries: WorkspaceQueries): boolean {
-  return (
-    findMovedKeyFraction(change) !== null &&
-    queries.listTopicGroups(change.entityId).some(isKafkaStreamsGroup)
   );
 }
 
@@ -135,14 +128,7 @@ export function ChangesSection({title, decision, queries}: ChangesSectionProps):
           )}
         </CardList>
         <ExclusionBanners states={states} />
-        {listHeldChanges(decision).some(change => addsStreamsPartitions(change, queries)) && (
-          <PlateBanner
-            tone="critical"
-            title="Kafka Streams reads this topic"
-            message={STREAMS_PARTITION_WARNING}
-            plateId={PLATE_IDS.addingPartitions}
-          />
-        )}
+        {addsStreamsPartitions(listHeldChanges(decision), queries) && <StreamsBanner />}
       </Column>
     </Section>
   );

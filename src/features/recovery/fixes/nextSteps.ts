@@ -80,6 +80,10 @@ function findSnapshotStep(
       );
     case 'tooEarly':
       return createSnapshotStep('Take a later snapshot', 'In a few minutes, the trend shows');
+    case 'keepingUp':
+      return verdict.state.commitLagSeconds === null
+        ? null
+        : createSnapshotStep('Confirm with a later snapshot', 'A slow rise takes minutes to show');
     default:
       return workload.observation !== null &&
         (verdict.isLowerBound || missingInputs.includes('produceRate'))

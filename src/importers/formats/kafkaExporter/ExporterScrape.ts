@@ -59,6 +59,14 @@ export class ExporterScrape {
     if (metricName === 'topic_partitions') {
       return topic !== undefined && value === topic.highestPartition + 1;
     }
+    if (metricName === 'topic_partition_current_offset') {
+      return this.listPartitions().some(
+        item =>
+          item.topicName === topicName &&
+          item.partition === partition &&
+          value === (item.currentOffset ?? NaN) + (item.lag ?? NaN),
+      );
+    }
     const consumed = this.consumedPartitionsByKey.get(`${topicName} ${partition} ${groupId}`);
     const logEndOffset = topic?.logEndOffsets.get(partition ?? -1) ?? NaN;
     return (

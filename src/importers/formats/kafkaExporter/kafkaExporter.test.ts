@@ -62,6 +62,12 @@ test('accepts a final partition count that the partition metrics confirm', () =>
   expect(parsed).toMatchObject({topics: [{name: 'orders', partitions: 1}], rowErrors: []});
 });
 
+test('accepts a final log-end offset that the committed offset and the lag confirm', () => {
+  const {groups} = parseInput(formatScrape(100, 150));
+
+  expect(groups[0].snapshot.partitions[0].logEndOffset).toBe('150');
+});
+
 test('refuses metrics of two clusters that share a topic name', () => {
   const text = ['eu', 'us']
     .map(

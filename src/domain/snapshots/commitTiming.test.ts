@@ -1,0 +1,88 @@
+import {
+  buildImportedGroup,
+  buildMeasuredGroup,
+  estimateImportedGroup,
+  formatSnapshotAt,
+  importInSequence,
+} from '../../../test/support/mergeSnapshotText';
+
+/** Returns a partition at 100 msgs/s whose lag changes between two values in seconds of traffic. */
+function buildPartition(member, [earlierLagSeconds, lagSeconds], intervalSeconds) {
+  const consumedSeconds = intervalSeconds - (lagSeconds - earlierLagSeconds);
+  const consumeRate = (100 * consumedSeconds) / intervalSeconds;
+  return {member, lag: earlierLagSeconds * 100, produceRate: 100, consumeRate};
+}
+
+function buildGroupWithLags(lagPairs, intervalSeconds) {
+  const partitions = lagPairs.map((pair, index) => buildPartition(index, pair, intervalSeconds));
+  return buildMeasuredGroup(partitions, intervalSeconds);
+}
+
+function getState(group) {
+  return estimateImportedGroup(group).verdict.state;
+}
+
+// prettier-ignore
+test.each([
+  ['is constant', [[50, 50]], 60],
+  ['grew to under 10 s', [[1, 5]], 64],
+  ['grew by 5 s after a commit of 60 s', [[20, 25]], 65],
+  ['grew by 15 s while every member committed whole intervals of 30 s', [[10, 25], [20, 5]], 45],
+])('keeps up when a small lag %s', (_description, lagPairs, intervalSeconds) => {
+  expect(getState(buildGroupWithLags(lagPairs, intervalSeconds)).kind).toBe('keepingUp');
+});
+
+// prettier-ignore
+test.each([
+  ['grew by 6 s after a commit of 54 s', [[40, 46]], 60],
+  ['grew to more than a commit interval', [[75, 80]], 65],
+  ['grew by over 10 s of the total traffic', [[10, 25]], 45],
+  ['grew by 15 s while another member committed 45 s', [[10, 25], [2, 2]], 45],
+  ['grew by a whole commit interval', [[0, 30], [1, 1], [1, 1], [1, 1]], 60],
+  ['grew while the backlog of another member fell', [[20, 50], [1_200, 960]], 60],
+])('is too early to tell when a small lag %s', (_description, lagPairs, intervalSeconds) => {
+  expect(getState(buildGroupWithLags(lagPairs, intervalSeconds))).toEqual({kind: 'tooEarly', cause: 'lagGrowth'});
+});
+
+test.each([
+  ['one paste', texts => buildImportedGroup(...texts)],
+  ['separate imports', importInSequence],
+])('adds up a growth of 2 s a minute over the snapshots of %s', (_description, importTexts) => {
+  const partitions = [{lag: 1_000, produceRate: 100, consumeRate: 98}];
+  const texts = [0, 1, 2, 3, 4, 5, 6].map(minutes => formatSnapshotAt(minutes * 60, partitions));
+
+  expect(getState(importTexts(texts)).kind).toBe('tooEarly');
+});
+
+test('a small lag that grew has no drain to score', () => {
+  expect(estimateImportedGroup(buildGroupWithLags([[20, 50]], 60)).verdict.drain).toBeNull();
+});
+
+test('a plan is not green while a member with a small lag falls behind', () => {
+  const draining = {member: 1, lag: 120_000, produceRate: 100, consumeRate: 300};
+  const fallingBehind = {member: 2, lag: 2_000, produceRate: 100, consumeRate: 50};
+
+  const group = buildMeasuredGroup([draining, draining, fallingBehind]);
+
+  expect(getState({...group, proposedConsumers: 3}).kind).toBe('tooEarly');
+});
+
+describe('a Kafka Streams member with a backlog', () => {
+  const member = 'app-StreamThread-1-consumer';
+
+  test('is too early to tell when two commits in 45 s can overstate a rate that is late', () => {
+    // At 450 msgs/s, and not the measured 600, it needs 1,000,000 ÷ 150 s, or 111 min.
+    const partition = {member, lag: 1e6, produceRate: 300, consumeRate: 600};
+
+    expect(getState(buildMeasuredGroup([partition], 45))).toEqual({
+      kind: 'tooEarly',
+      cause: 'commitInterval',
+    });
+  });
+
+  test('meets the target when it does so at the lowest possible rate', () => {
+    const partition = {member, lag: 500_000, produceRate: 300, consumeRate: 600};
+
+    expect(getState(buildMeasuredGroup([partition], 45)).kind).toBe('meetsTarget');
+  });
+});

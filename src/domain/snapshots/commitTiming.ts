@@ -1,0 +1,94 @@
+import {sumBy} from '../sumBy';
+import {STREAMS_MEMBER_ID_PART} from '../workspace/subscriptions';
+import type {GroupMeasurement} from './measureGroup';
+import type {MemberMeasurement, MemberRates} from './measureMembers';
+import type {PartitionReading} from './measureTopic';
+import {
+  exceedsTraffic,
+  MAX_COMMIT_INTERVAL_SECONDS,
+  MIN_BACKLOG_SECONDS,
+  MIN_SIGNIFICANT_LAG,
+} from './thresholds';
+
+// Lag is read from committed offsets, so that of a healthy member rises until its next commit.
+
+/** The clients with a long default commit interval: Kafka Streams and Kafka Connect. */
+const LONG_COMMIT_CLIENTS = [
+  {memberIdPart: STREAMS_MEMBER_ID_PART, commitSeconds: 30},
+  {memberIdPart: 'connector-consumer-', commitSeconds: MAX_COMMIT_INTERVAL_SECONDS},
+];
+
+/** The time by which a timestamp or a commit can be off. */
+const TIMING_TOLERANCE_SECONDS = 3;
+
+/** Returns a message count: the timing tolerance, or 3 standard deviations of random arrivals. */
+function calculateTolerance({produceRate, lag, earlierLag}: MemberRates): number {
+  return Math.max(
+    MIN_SIGNIFICANT_LAG,
+    produceRate * TIMING_TOLERANCE_SECONDS,
+    3 * Math.sqrt(lag + earlierLag),
+  );
+}
+
+/** A member that keeps up commits whole intervals of traffic, and lags by at most one. */
+function matchesCommitInterval(rates: MemberRates, commitSeconds: number): boolean {
+  const {produceRate, consumedCount, lag, earlierLag} = rates;
+  const tolerance = calculateTolerance(rates);
+  const countPerCommit = produceRate * commitSeconds;
+  const remainder = countPerCommit === 0 ? 0 : consumedCount % countPerCommit;
+  return (
+    Math.min(remainder, countPerCommit - remainder) <= tolerance &&
+    !exceedsTraffic(lag - tolerance, produceRate, commitSeconds + MIN_BACKLOG_SECONDS) &&
+    // Growth by a whole interval is more likely a member at half speed.
+    !exceedsTraffic(lag - earlierLag, produceRate, commitSeconds - MIN_BACKLOG_SECONDS)
+  );
+}
+
+function matchAnyCommitInterval(memberRates: readonly MemberRates[]): boolean {
+  return LONG_COMMIT_CLIENTS.some(({commitSeconds}) =>
+    memberRates.every(rates => matchesCommitInterval(rates, commitSeconds)),
+  );
+}
+
+/** Returns the members whose lag is still small, but grew more than commit timing explains. */
+export function collectFallingBehindMembers(
+  members: readonly MemberMeasurement[],
+  {topics}: GroupMeasurement,
+): Set<MemberMeasurement> {
+  const caughtUpRates = members.flatMap(({rates}) => (rates?.mayBeCaughtUp ? rates : []));
+  const growth = sumBy(caughtUpRates, rates => rates.lag - rates.earlierLag);
+  const earlierGrowth = sumBy(topics, topic => topic.subscription.snapshots[0]?.lagGrowth ?? 0);
+  const totalProduceRate = sumBy(caughtUpRates, rates => rates.produceRate);
+  const isTotalGrowing =
+    growth > 0 && exceedsTraffic(earlierGrowth + growth, totalProduceRate, MIN_BACKLOG_SECONDS);
+  const hasCommonInterval = matchAnyCommitInterval(caughtUpRates);
+
+  function isFallingBehind(rates: MemberRates): boolean {
+    const {lag, earlierLag, produceRate} = rates;
+    if (lag <= earlierLag || !exceedsTraffic(lag, produceRate, MIN_BACKLOG_SECONDS)) {
+      return false;
+    }
+    // A large growth is commit timing only if every member shows the same commit interval.
+    const isCommitTiming = exceedsTraffic(lag - earlierLag, produceRate, MIN_BACKLOG_SECONDS)
+      ? hasCommonInterval
+      : lag - earlierLag <= calculateTolerance(rates) || matchAnyCommitInterval([rates]);
+    return isTotalGrowing || !isCommitTiming;
+  }
+
+  return new Set(members.filter(({rates}) => rates?.mayBeCaughtUp && isFallingBehind(rates)));
+}
+
+/**
+ * Returns the lowest ratio of the true consume rate to the measured one. Snapshots 45 s apart can
+ * enclose two commits that are 30 s apart, and then show the work of 60 s.
+ */
+export function calculateMinRateRatio({row, intervalSeconds}: PartitionReading): number {
+  const client = LONG_COMMIT_CLIENTS.find(({memberIdPart}) =>
+    row.member?.id.includes(memberIdPart),
+  );
+  if (client === undefined || intervalSeconds === null) {
+    return 1;
+  }
+  const commitCount = intervalSeconds / client.commitSeconds;
+  return commitCount / Math.ceil(commitCount);
+}
