@@ -40,6 +40,14 @@ function rebalanceGroup(simulation, memberCount) {
     .forEach(partition => (partition.owner = memberCount > 1 ? memberCount - 1 : null));
 }
 
+/** Its overload has left under 10 s of lag so far, which no snapshot can tell from commit timing. */
+function hasUndetectableOverload(simulation, {rate}, index) {
+  const partitions = simulation.listOwnedPartitions(index);
+  const produceRate = sumBy(partitions, partition => partition.produceRate);
+  const lag = sumBy(partitions, ({logEnd, position}) => logEnd - position);
+  return produceRate > rate && lag < produceRate * 10;
+}
+
 test('is green only for a group that the simulation drains in time', () => {
   const rarely = fc.nat(15).map(value => value === 7);
   const groupArbitrary = createGroupArbitrary([700, 700, 700, 700, 610, 45, 0], {
@@ -63,6 +71,11 @@ test('is green only for a group that the simulation drains in time', () => {
           rebalanceGroup(simulation, group.members.length);
         }
         simulation.advanceTime(10);
+        fc.pre(
+          !group.members.some((member, index) =>
+            hasUndetectableOverload(simulation, member, index),
+          ),
+        );
 
         const {verdict} = estimateImportedGroup(
           buildImportedGroup(firstSnapshot, simulation.printSnapshot()),
