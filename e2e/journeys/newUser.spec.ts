@@ -36,6 +36,7 @@ test('a new user imports the examples and saves a plan that survives a reload', 
     await pressTab(page, 'Recovery');
     await pressButton(page, 'Group: fraud-scoring');
     await page.getByRole('dialog').getByText('billing-sync').click();
+    await page.getByRole('radio', {name: 'Adjust'}).click();
     await dragAcross(page, 'Consumers slider', 0.25, 1);
     await expect(locateText(page, /idle consumers$/)).toBeInViewport();
     await typeText(page, 'Consumers', '6');
