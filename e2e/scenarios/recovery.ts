@@ -249,6 +249,19 @@ export const SCENARIOS: Scenario[] = [
     },
   },
   {
+    name: 'keep-accepted',
+    setUp: async page => {
+      const records = {
+        topics: [buildTopic({proposedRetentionHours: 336})],
+        groups: [buildGroup({produceRate: 3_000, proposedProduceRate: 500})],
+      };
+      await openWorkspace(page, addDecisions(records), 'Recovery');
+      await page.getByRole('checkbox', {name: 'Run 8 consumers'}).click();
+      await pressButton(page, 'Save as proposed');
+      await waitForText(page, 'Keep and save');
+    },
+  },
+  {
     name: 'save-failed',
     expectedConsoleError: /Could not save the plan/,
     setUp: async page => {

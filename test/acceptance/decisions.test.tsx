@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
-import {buildTopic} from '../support/builders';
+import {buildGroup, buildTopic} from '../support/builders';
 import {buildChange, buildDecisionOn} from '../support/decisionBuilders';
+import {addDecisions} from '../support/exportSources';
 import {
   enterText,
   pressButton,
@@ -46,5 +47,22 @@ test('accepting a decision after entering an owner sets decidedAt', async () => 
   expect(await screen.findByRole('button', {name: /Accepted, payments-team/})).toBeOnTheScreen();
   expect((await readStoredWorkspace(services)).decisions).toMatchObject([
     {disposition: 'accepted', decidedAt: '2027-01-11T12:00:00.000Z'},
+  ]);
+});
+
+test('saving another fix in Recovery can keep an accepted throttle', async () => {
+  const groups = [buildGroup({produceRate: 3_000, proposedProduceRate: 500})];
+  const services = await renderWorkspace(
+    addDecisions({topics: [buildTopic()], groups}),
+    'Recovery',
+  );
+  await pressByRole('checkbox', 'Run 8 consumers');
+  await pressButton('Save as proposed');
+
+  await pressButton('Keep and save');
+
+  await screen.findByText('Saved as proposed');
+  expect((await readStoredWorkspace(services)).groups).toMatchObject([
+    {proposedConsumers: 8, proposedProduceRate: 500},
   ]);
 });

@@ -2,10 +2,13 @@ import type {ReactNode} from 'react';
 import {Keyboard} from 'react-native';
 import {useAppNavigation} from '../../app/routes';
 import {hasPartitionDecrease} from '../../domain/capacity/capacity';
+import {addOmittedChanges, listOmittedChanges} from '../../domain/recovery/omittedChanges';
 import type {RecoveryPlan} from '../../domain/recovery/recoveryPlan';
 import type {TopicWorkload} from '../../domain/recovery/recoveryTypes';
 import {getProposedRetentionLimits} from '../../domain/recovery/retentionLimits';
+import type {Change} from '../../domain/schemas';
 import {listLinkedTopics} from '../../domain/workspace/subscriptions';
+import {describeChangeInContext} from '../../presentation/decisions/changeText';
 import {formatCount, formatOptionalNumber} from '../../presentation/formatting';
 import {formatTopicNames} from '../../presentation/recovery/partitionText';
 import {saveRecoveryPlan} from '../../store/commands/saveRecoveryPlan';
@@ -49,13 +52,18 @@ function describeDiscardedProposal(
     : null;
 }
 
+function describeOmittedChanges(changes: readonly Change[], groupRecordId: string): string {
+  const lines = changes.map(change => `${describeChangeInContext(change, groupRecordId)}.`);
+  return [
+    `This plan leaves out ${formatCount(changes.length, 'accepted change')}:`,
+    lines.join('\n'),
+    'A withdrawn change leaves the runbook and needs a new decision.',
+  ].join('\n\n');
+}
+
 export function PlanActions({session, isDisabled, onShare, onSaved}: PlanActionsProps): ReactNode {
-  const {
-    workload: {group, topics},
-    estimate: {plan},
-    queries,
-    isUnsaved,
-  } = session;
+  const {workload, estimate, queries, isUnsaved, changePlan} = session;
+  const {group, topics} = workload;
   const navigation = useAppNavigation();
   const isLargeText = useIsLargeText();
   const store = useWorkspaceStore();
@@ -63,7 +71,7 @@ export function PlanActions({session, isDisabled, onShare, onSaved}: PlanActions
 
   const {runAction: savePlan, isPending} = useAsyncAction(
     'Could not save the plan',
-    async (onSuccess?: () => void) => {
+    async (plan: RecoveryPlan, onSuccess?: () => void) => {
       await saveRecoveryPlan(store, group.id, plan);
       onSaved(plan);
       showSuccessToast(
@@ -74,13 +82,12 @@ export function PlanActions({session, isDisabled, onShare, onSaved}: PlanActions
     },
   );
 
-  function requestSave(onSuccess?: () => void): void {
-    Keyboard.dismiss();
+  function confirmReplacements(plan: RecoveryPlan, onSuccess?: () => void): void {
     const [firstTopic, ...otherTopics] = topics.filter(
       topic => describeDiscardedProposal(topic, plan) !== null,
     );
     if (!firstTopic?.topic) {
-      savePlan(onSuccess);
+      savePlan(plan, onSuccess);
       return;
     }
     const sentences = [
@@ -92,7 +99,32 @@ export function PlanActions({session, isDisabled, onShare, onSaved}: PlanActions
     requestConfirmation({
       title: 'Replace the topic’s proposal?',
       message: sentences.filter(Boolean).join(' '),
-      actions: [{label: 'Replace and save', onPress: () => savePlan(onSuccess)}],
+      actions: [{label: 'Replace and save', onPress: () => savePlan(plan, onSuccess)}],
+    });
+  }
+
+  function requestSave(onSuccess?: () => void): void {
+    Keyboard.dismiss();
+    const {plan} = estimate;
+    const omittedChanges = listOmittedChanges(plan, workload, queries);
+    if (omittedChanges.length === 0) {
+      confirmReplacements(plan, onSuccess);
+      return;
+    }
+
+    function keepOmittedChanges(): void {
+      const combinedPlan = addOmittedChanges(plan, omittedChanges, workload);
+      changePlan(combinedPlan);
+      confirmReplacements(combinedPlan, onSuccess);
+    }
+
+    requestConfirmation({
+      title: 'Keep what was accepted?',
+      message: describeOmittedChanges(omittedChanges, group.id),
+      actions: [
+        {label: 'Keep and save', onPress: keepOmittedChanges},
+        {label: 'Withdraw and save', variant: 'danger', onPress: () => savePlan(plan, onSuccess)},
+      ],
     });
   }
 
