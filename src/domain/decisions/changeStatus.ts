@@ -10,12 +10,13 @@ import type {EntityLookup} from '../workspace/workspaceData';
 import {getChangeKind} from './changeKinds';
 import type {ChangeBlocker} from './changeKinds';
 import type {DecisionLookup} from './decisionLookup';
-import {findHoldingDecision} from './decisionStatus';
+import {findHoldingDecision, listHeldChanges} from './decisionStatus';
 import {findEntity} from './entities';
 import type {EntityLink} from './entities';
 import {
   filterProposals,
   findCurrentProposal,
+  hasSameKey,
   isSameChange,
   isThrottle,
   listEntityChanges,
@@ -63,10 +64,20 @@ function resolveChangeState(
   return createState(blocker ? 'excluded' : (decision?.disposition ?? 'undecided'), blocker);
 }
 
+/** Takes each topic's value from `holder`: a later import must not shift what it decided. */
+function applyHeldTopicValues(proposal: Change, holder: Decision | null): Change {
+  const heldChange =
+    holder && proposal.topicValues.length > 0
+      ? listHeldChanges(holder).find(change => hasSameKey(change, proposal))
+      : undefined;
+  return heldChange ? {...proposal, topicValues: heldChange.topicValues} : proposal;
+}
+
 /** Returns the state of a change that is proposed now. */
-export function getChangeState(change: Change, lookup: DecisionLookup): ChangeState {
-  const decision = findHoldingDecision(change, lookup.listEntityDecisions(change.entityId));
-  return resolveChangeState({change, outcome: null}, decision, change, lookup);
+export function getChangeState(proposal: Change, lookup: DecisionLookup): ChangeState {
+  const decision = findHoldingDecision(proposal, lookup.listEntityDecisions(proposal.entityId));
+  const change = applyHeldTopicValues(proposal, decision);
+  return resolveChangeState({change, outcome: null}, decision, proposal, lookup);
 }
 
 /** Returns the state of each change that `decision` lists. */

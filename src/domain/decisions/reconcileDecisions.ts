@@ -1,4 +1,5 @@
 import type {Change, ChangedEntityType, ChangeOutcome, Decision, DecisionEntry} from '../schemas';
+import {isChangeApplied} from './appliedChange';
 import {getChangeKind} from './changeKinds';
 import {listDecisionEntityIds} from './decisionLookup';
 import type {DecisionLookup} from './decisionLookup';
@@ -50,7 +51,7 @@ function findOutcome(change: Change, {lookup, timestamp}: DecisionContext): Chan
   if (entity === undefined) {
     return {kind: 'entityRemoved', occurredAt: timestamp};
   }
-  if (getChangeKind(change.field).isReached(change, entity)) {
+  if (isChangeApplied(change, entity)) {
     return {kind: 'applied', occurredAt: timestamp, liftedAt: null};
   }
   const proposal = findCurrentProposal(change, lookup);

@@ -6,8 +6,7 @@ import {
   isRunnable,
 } from '../../domain/decisions/changeStatus';
 import type {ChangeState} from '../../domain/decisions/changeStatus';
-import {listHeldChanges} from '../../domain/decisions/decisionStatus';
-import {hasSameKey, listChanges} from '../../domain/decisions/entityChanges';
+import {listChanges} from '../../domain/decisions/entityChanges';
 import {groupByKey} from '../../domain/groupByKey';
 import type {Decision, KafkaPlatform, TopicValue} from '../../domain/schemas';
 import {compareCodeUnits} from '../../domain/text';
@@ -85,11 +84,8 @@ function createInstructions(
   };
 }
 
-/** Uses the rates that the decision froze: a later import must not shift them between topics. */
 function listTopicTargets(state: ChangeState<'produceRate'>): TopicTarget[] {
-  const heldChanges = state.decision ? listHeldChanges(state.decision) : [];
-  const topicValues = heldChanges.find(change => hasSameKey(change, state.change))?.topicValues;
-  return (topicValues ?? [])
+  return state.change.topicValues
     .filter(({currentValue, proposedValue}) => currentValue !== proposedValue)
     .map(topicValue => ({...topicValue, state}));
 }
@@ -102,7 +98,9 @@ function createProducerStep(targets: readonly TopicTarget[], source: RunbookSour
   const {change} = target.state;
   const groups = targets.flatMap(({state}) => source.lookup.getGroup(state.change.entityId) ?? []);
   const currentRate =
-    change.topicValues.find(({topicName}) => topicName === target.topicName)?.currentValue ?? null;
+    source.lookup
+      .getGroup(change.entityId)
+      ?.subscriptions.find(({topicName}) => topicName === target.topicName)?.produceRate ?? null;
   const expectation =
     currentRate === null ? '' : ` Expect about ${formatMessageRate(currentRate)}.`;
   const sharingNote =
