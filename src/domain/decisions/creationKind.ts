@@ -22,13 +22,22 @@ function getTopicSettings(topic: Topic): TopicSettings {
   };
 }
 
+/** A client can create the topic first, with the cluster's smaller defaults. */
+function isCreatedAsProposed({proposedValue}: Change<'creation'>, topic: Topic): boolean {
+  return (
+    !topic.isPendingCreation &&
+    topic.partitions >= proposedValue.partitions &&
+    (topic.replicationFactor ?? Infinity) >= (proposedValue.replicationFactor ?? 1)
+  );
+}
+
 /** The only change of a topic that is not created yet. It includes the topic's proposed values. */
 export const CREATION_KIND: ChangeKind<Topic, Change<'creation'>> & {entityType: 'topic'} = {
   entityType: 'topic',
   findProposal: topic =>
     topic.isPendingCreation ? {currentValue: null, proposedValue: getTopicSettings(topic)} : null,
   clearProposal: topic => ({...topic, isPendingCreation: false}),
-  isReached: (_change, topic) => !topic.isPendingCreation,
+  isReached: isCreatedAsProposed,
   findBlocker({proposedValue: {replicationFactor, minInSyncReplicas}}, topic) {
     if (isInternalTopic(topic.name)) {
       return 'internalTopic';

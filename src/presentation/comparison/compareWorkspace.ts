@@ -57,15 +57,19 @@ function calculateTotals(
         ? topic
         : clearProposals('topic', topic, ({field}) => ruledOutFields.includes(field)),
     );
+    const existsNow = !topic.isPendingCreation;
+    const existsAfterwards = !ruledOutFields.includes('creation');
     addToTotal(
       replicas,
-      topic.partitions * topic.replicationFactor,
-      proposed.partitions * (proposed.replicationFactor ?? topic.replicationFactor),
+      existsNow ? topic.partitions * topic.replicationFactor : 0,
+      existsAfterwards
+        ? proposed.partitions * (proposed.replicationFactor ?? topic.replicationFactor)
+        : 0,
     );
     addToTotal(
       diskBytes,
-      calculateDiskBytes(topic, topic.replicationFactor, assumptions),
-      calculateDiskBytes(proposed, proposed.replicationFactor, assumptions),
+      existsNow ? calculateDiskBytes(topic, topic.replicationFactor, assumptions) : 0,
+      existsAfterwards ? calculateDiskBytes(proposed, proposed.replicationFactor, assumptions) : 0,
     );
   }
   return {topicCount, ruledOutCount, replicas, diskBytes};
