@@ -44,6 +44,10 @@ test('formatRetention returns "Unlimited" for -1', () => {
   expect(formatRetention(-1)).toBe('Unlimited');
 });
 
+test('formatRetention keeps the hours of a long retention', () => {
+  expect(formatRetention(730)).toBe('30 d 10 h');
+});
+
 test.each([
   [3, 'a, b and c'],
   [1, 'a and 2 more'],

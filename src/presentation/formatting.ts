@@ -96,6 +96,8 @@ export function formatTruncatedList(items: readonly string[], maxItemCount: numb
   );
 }
 
+const MAX_DAY_COUNT = 9_999;
+
 export type DurationPart = {amount: string; unit: string};
 
 /** `minorUnitCount` is split into major units of `ratio` minor units and a remainder. */
@@ -129,13 +131,20 @@ export function splitDuration(seconds: number): DurationPart[] {
   if (dayCount < 30) {
     return splitUnits(Math.round(seconds / SECONDS_PER_HOUR), 24, 'd', 'h');
   }
-  return [{amount: dayCount > 9_999 ? '>9,999' : formatNumber(dayCount), unit: 'd'}];
+  return [
+    {
+      amount: dayCount > MAX_DAY_COUNT ? `>${formatNumber(MAX_DAY_COUNT)}` : formatNumber(dayCount),
+      unit: 'd',
+    },
+  ];
+}
+
+function joinDurationParts(parts: readonly DurationPart[]): string {
+  return parts.map(part => `${part.amount} ${part.unit}`).join(' ');
 }
 
 export function formatDuration(seconds: number): string {
-  return splitDuration(seconds)
-    .map(part => `${part.amount} ${part.unit}`)
-    .join(' ');
+  return joinDurationParts(splitDuration(seconds));
 }
 
 /** A negative `retentionHours` means unlimited retention. */
@@ -143,5 +152,11 @@ export function formatRetention(retentionHours: number | null): string {
   if (retentionHours === null) {
     return UNKNOWN_VALUE_TEXT;
   }
-  return retentionHours < 0 ? 'Unlimited' : formatDuration(retentionHours * SECONDS_PER_HOUR);
+  if (retentionHours < 0) {
+    return 'Unlimited';
+  }
+  // A setting keeps its hours at a length where an estimate is rounded to days.
+  return retentionHours >= 48 && retentionHours <= MAX_DAY_COUNT * 24
+    ? joinDurationParts(splitUnits(Math.round(retentionHours), 24, 'd', 'h'))
+    : formatDuration(retentionHours * SECONDS_PER_HOUR);
 }
