@@ -26,7 +26,7 @@ export type BulkProposal = {
 };
 
 /** Kafka Streams creates these topics, and stops when their partition count differs from its own. */
-function isStreamsTopic(topicName: string): boolean {
+export function isStreamsTopic(topicName: string): boolean {
   return topicName.endsWith('-changelog') || topicName.endsWith('-repartition');
 }
 

@@ -43,6 +43,12 @@ test('shows the owner, evidence count and assumptions of a finding', async () =>
   expect(screen.getByText('7 MB/s usable, RF 3')).toBeOnTheScreen();
 });
 
+test('does not offer Propose capacity for a Kafka Streams topic', async () => {
+  await renderWorkspace({topics: [buildTopic({name: 'totals-changelog', partitions: 2})]});
+
+  expect(screen.queryByText('Propose capacity')).toBeNull();
+});
+
 test('marks a finding that has a proposal', async () => {
   await renderWorkspace({topics: [buildTopic({proposedPartitions: 12})]});
 

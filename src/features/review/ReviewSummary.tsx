@@ -5,6 +5,7 @@ import {useMemo} from 'react';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {useAppNavigation} from '../../app/routes';
+import {isStreamsTopic} from '../../domain/capacity/bulkProposal';
 import {isInternalTopic} from '../../domain/capacity/capacity';
 import type {Alert} from '../../domain/findings/alerts';
 import type {FindingCounts, TopicFinding} from '../../domain/findings/findings';
@@ -37,7 +38,11 @@ function needsProposal({topic, risk}: TopicFinding): boolean {
     risk.factors.includes('tooFewPartitions') && topic.proposedPartitions === null;
   const lacksReplicas =
     risk.factors.includes('lowReplication') && topic.proposedReplicationFactor === null;
-  return (lacksPartitions || lacksReplicas) && !isInternalTopic(topic.name);
+  return (
+    (lacksPartitions || lacksReplicas) &&
+    !isInternalTopic(topic.name) &&
+    !isStreamsTopic(topic.name)
+  );
 }
 
 /** Makes a list that is joined with " · " wrap only between its items. */
