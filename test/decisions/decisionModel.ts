@@ -16,6 +16,7 @@ export function createModel() {
       current,
       proposed: null,
       planGroup: null,
+      isSizedInBulk: false,
     }));
   return {
     cells: [
@@ -23,6 +24,7 @@ export function createModel() {
       ...Object.keys(GROUP_TOPICS).flatMap(name => createCells(name, INITIAL_GROUP_VALUES)),
     ],
     decisions: [],
+    growthPercent: 0,
   };
 }
 
@@ -64,11 +66,13 @@ function takeUndecidedCells(model, decision) {
   }
 }
 
+export function isAdopter({disposition, items}) {
+  return disposition === 'proposed' && items.every(item => !item.outcome);
+}
+
 /** Proposed decisions without a past take on undecided proposals, a group's before a topic's. */
 export function adoptProposals(model) {
-  const adopters = model.decisions.filter(
-    ({disposition, items}) => disposition === 'proposed' && items.every(item => !item.outcome),
-  );
+  const adopters = model.decisions.filter(isAdopter);
   adopters
     .filter(({name}) => name in GROUP_TOPICS)
     .forEach(decision => takeUndecidedCells(model, decision));
@@ -82,7 +86,11 @@ export function setProposed(model, cell, value, planGroup = null) {
   }
   const holder = findHolder(model, cell);
   const item = findHeldItem(model, cell);
-  Object.assign(cell, {proposed, planGroup: proposed === null ? null : planGroup});
+  Object.assign(cell, {
+    proposed,
+    planGroup: proposed === null ? null : planGroup,
+    isSizedInBulk: false,
+  });
   if (!holder) {
     return;
   }
@@ -142,4 +150,16 @@ export function getStatus(model, cell) {
     (cell.field === 'partitions' && cell.proposed < cell.current) ||
     (cell.field === 'replicationFactor' && cell.proposed < MIN_IN_SYNC_REPLICAS);
   return isExcluded ? 'excluded' : (findHolder(model, cell)?.disposition ?? 'undecided');
+}
+
+/** A final decision named the record, and a produce rate also named its group's topic. */
+export function outdateRenamedItems(model, name) {
+  model.decisions
+    .filter(decision => !isOpen(decision))
+    .flatMap(({items}) => items)
+    .filter(
+      ({cell}) =>
+        cell.name === name || (cell.field === 'produceRate' && GROUP_TOPICS[cell.name] === name),
+    )
+    .forEach(item => (item.outcome ??= 'outdated'));
 }

@@ -1,12 +1,7 @@
 import fc from 'fast-check';
 import {getProposedPlan} from '../../src/domain/recovery/recoveryPlan';
 import {createWorkload} from '../../src/domain/recovery/workload';
-import {saveBulkProposal, saveProposalRevisions} from '../../src/store/commands/bulkProposal';
-import {
-  createMissingDecisions,
-  deleteDecision,
-  saveDispositions,
-} from '../../src/store/commands/decisions';
+import {deleteDecision} from '../../src/store/commands/decisions';
 import {deleteGroup, saveGroup} from '../../src/store/commands/groups';
 import {saveRecoveryPlan} from '../../src/store/commands/saveRecoveryPlan';
 import {deleteTopic, saveTopic} from '../../src/store/commands/topics';
@@ -21,13 +16,14 @@ import {
   isOpen,
   listCellsInScope,
   listProposedCells,
+  outdateRenamedItems,
   removeRecord,
   setCurrent,
   setProposed,
   TOPIC_NAMES,
 } from './decisionModel';
 
-const GROUP_NAMES = Object.keys(GROUP_TOPICS);
+export const GROUP_NAMES = Object.keys(GROUP_TOPICS);
 
 /** Few values, so that a value is often reached, passed and proposed again. */
 export const FIELDS = {
@@ -63,9 +59,6 @@ export const FIELDS = {
   },
 };
 
-/** What Propose capacity requires for a peak of 50 MB/s under the default assumptions. */
-const REQUIRED_VALUES = {partitions: 8, replicationFactor: 3};
-
 const cellValue = fc.oneof(
   ...Object.entries(FIELDS).map(([field, {names, values}]) =>
     fc.record({
@@ -76,7 +69,13 @@ const cellValue = fc.oneof(
   ),
 );
 const recordName = fc.constantFrom(...TOPIC_NAMES, ...GROUP_NAMES);
-const disposition = fc.constantFrom('proposed', 'accepted', 'accepted', 'rejected', 'deferred');
+export const disposition = fc.constantFrom(
+  'proposed',
+  'accepted',
+  'accepted',
+  'rejected',
+  'deferred',
+);
 
 // A record's id is its name.
 function saveFields(store, name, fields) {
@@ -132,6 +131,30 @@ export const ACTIONS = {
           ...cell,
           value: selectItem(FIELDS[cell.field].values, valueIndex),
         });
+      }
+    },
+  },
+
+  undoProposal: {
+    weight: 1,
+    parameters: cellValue,
+    async runAction(store, model, {name, field, value}) {
+      if (hasRecord(model, name)) {
+        const commit = await saveFields(store, name, {[FIELDS[field].proposedField]: value});
+        await commit?.undoChanges();
+      }
+    },
+  },
+
+  renameAndRevert: {
+    weight: 1,
+    parameters: recordName,
+    async runAction(store, model, name) {
+      if (hasRecord(model, name)) {
+        const nameField = name in GROUP_TOPICS ? 'groupId' : 'name';
+        await saveFields(store, name, {[nameField]: `${name}-v2`});
+        await saveFields(store, name, {[nameField]: name});
+        outdateRenamedItems(model, name);
       }
     },
   },
@@ -203,54 +226,6 @@ export const ACTIONS = {
         await setDisposition(store, decision.id, newDisposition);
         decision.disposition = newDisposition;
       }
-    },
-  },
-
-  decideInBulk: {
-    weight: 2,
-    parameters: disposition,
-    async runAction(store, model, newDisposition) {
-      const recordIds = model.decisions.map(({id}) => id);
-      await saveDispositions(store, {recordIds, disposition: newDisposition, owner: 'sre-team'});
-      model.decisions.filter(isOpen).forEach(decision => (decision.disposition = newDisposition));
-    },
-  },
-
-  addToLog: {
-    weight: 2,
-    parameters: fc.constant(null),
-    async runAction(store, model) {
-      await createMissingDecisions(store);
-      for (const name of [...GROUP_NAMES, ...TOPIC_NAMES]) {
-        if (listCellsInScope(model, name).some(cell => !findHolder(model, cell))) {
-          addDecision(model, name, 'proposed');
-        }
-      }
-    },
-  },
-
-  proposeCapacity: {
-    weight: 1,
-    parameters: fc.constant(null),
-    async runAction(store, model) {
-      await saveBulkProposal(store, {topicIds: TOPIC_NAMES, logsDecisions: false});
-      model.cells
-        .filter(cell => cell.proposed === null && cell.current < REQUIRED_VALUES[cell.field])
-        .forEach(cell => setProposed(model, cell, REQUIRED_VALUES[cell.field]));
-    },
-  },
-
-  withdrawInBulk: {
-    weight: 1,
-    parameters: fc.constant(null),
-    async runAction(store, model) {
-      await saveProposalRevisions(store, TOPIC_NAMES, 'withdraw');
-      listProposedCells(model)
-        .filter(
-          cell => cell.field in REQUIRED_VALUES && cell.proposed > cell.current && !cell.planGroup,
-        )
-        .filter(cell => !findHolder(model, cell) || isOpen(findHolder(model, cell)))
-        .forEach(cell => setProposed(model, cell, null));
     },
   },
 

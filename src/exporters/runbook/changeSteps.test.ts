@@ -22,7 +22,7 @@ describe('retention', () => {
     [{proposedRetentionHours: -1}, 'retention.ms=-1'],
     [{proposedRetentionBytes: 10e9}, 'retention.bytes=10000000000'],
   ])('%j sets %s', (topic, expectedConfig) => {
-    expect(renderAccepted(topic)).toContain(
+    expect(renderAccepted(topic, {lag: 0})).toContain(
       `--entity-name orders.v1 --add-config ${expectedConfig}\n`,
     );
   });

@@ -22,14 +22,14 @@ describe('a topic', () => {
     ['Partitions', {}, ['8', '8', '']],
     ['Replication factor', {replicationFactor: null, proposedReplicationFactor: 3}, ['–', '3', '']],
     ['Headroom', {partitions: 6, proposedPartitions: 8}, ['−16%', '12%', '+28']],
-    ['Headroom', {peakMBps: null}, ['Unknown', 'Unknown', '']],
+    ['Headroom', {peakMBps: null}, ['–', '–', '']],
     [
       'Disk at peak, TB',
       {replicationFactor: 2, proposedReplicationFactor: 3},
       ['60.48', '90.72', '+30.24'],
     ],
     ['Disk at peak, GB', {peakMBps: 1, retentionHours: 1}, ['10.8', '10.8', '']],
-    ['Disk at peak', {cleanupPolicy: 'compact'}, ['Unknown', 'Unknown', '']],
+    ['Disk at peak', {cleanupPolicy: 'compact'}, ['–', '–', '']],
     ['Keys moved', {partitions: 6, proposedPartitions: 8}, ['', '75%', '']],
     ['Keys moved', {partitions: 12, proposedPartitions: 8}, undefined],
   ])('row "%s" with %j is %j', (label, topic, expectedCells) => {
