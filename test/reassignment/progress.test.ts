@@ -1,14 +1,13 @@
-import {parseImport} from '../../src/importers/parseImport';
 import {applyImport} from '../../src/store/commands/applyImport';
 import {saveBroker} from '../../src/store/commands/cluster';
 import {withdrawReassignmentPlan} from '../../src/store/commands/reassignment';
-import {runTask} from '../../src/tasks/runTask';
 import {
   exportText,
   getProposalStatuses,
   listLoggedStatuses,
   logDecision,
 } from '../support/decisionActions';
+import {buildImportOptions, parseText} from '../support/importText';
 import {proposePlan} from '../support/reassignmentActions';
 import {buildPlacedRecords, formatTopicDescription} from '../support/reassignmentWorkspace';
 import {openTestWorkspace} from '../support/testWorkspace';
@@ -29,8 +28,8 @@ async function openWithPlan(disposition = 'accepted') {
 }
 
 function importDescription(store, ...descriptionArguments) {
-  const parsed = runTask(parseImport(formatTopicDescription(...descriptionArguments)));
-  return applyImport(store, parsed, {mode: 'merge', fileName: 'topics.txt', groupId: null});
+  const parsed = parseText(formatTopicDescription(...descriptionArguments));
+  return applyImport(store, parsed, buildImportOptions());
 }
 
 function importMovedCount(store, movedCount) {
@@ -91,6 +90,17 @@ test('a plan is excluded until the replication change that it includes is accept
     reassignment: 'excluded',
     replicationFactor: 'undecided',
   });
+});
+
+test('a replication change stays accepted while only some partitions have the new factor', async () => {
+  const {store} = await openTestWorkspace(
+    buildPlacedRecords(['a', 'b'], {orders: {replicas: [[1], [2]], proposedReplicationFactor: 2}}),
+  );
+  await logDecision(store, 'orders', {disposition: 'accepted'});
+
+  await importDescription(store, 'orders', [[1, 2], [2]]);
+
+  expect(await exportText(store, 'runbook')).toContain('Batch 1 of 1: 1 partition.');
 });
 
 test('an import marks a finished batch as done, and the runbook skips it', async () => {

@@ -35,12 +35,14 @@ export function createPlacementSummarizer(brokers: readonly Broker[]): Summarize
       placement.runningReassignments.map(entry => [entry.partition, entry]),
     );
     const underReplicatedCounts: number[] = [];
+    const replicaCounts = new Set<number>();
     let offlineCount = 0;
     let sharedRackCount = 0;
     placement.replicas.slice(0, partitionCount).forEach((replicas, partition) => {
       if (replicas === null) {
         return;
       }
+      replicaCounts.add(replicas.length);
       const reassignment = reassignments.get(partition);
       const inSyncCount = placement.inSyncReplicas[partition]?.length ?? Infinity;
       if (placement.leaders[partition] === NO_LEADER) {
@@ -56,6 +58,7 @@ export function createPlacementSummarizer(brokers: readonly Broker[]): Summarize
       offlineCount,
       underReplicatedCounts: Array.from(underReplicatedCounts, count => count ?? 0),
       sharedRackCount,
+      ...(replicaCounts.size > 1 && {hasMixedFactors: true}),
       sizeBytes: sumPartitionSizes(placement.sizes, partitionCount),
     };
   };

@@ -1,7 +1,7 @@
 import {isInternalTopic} from '../capacity/capacity';
 import {getBrokerCount} from '../cluster/brokers';
 import {findEndangeredData} from '../cluster/unreadData';
-import {findReassignmentBlocker} from '../reassignment/proposal';
+import {findReassignmentBlocker, getUniformFactor} from '../reassignment/proposal';
 import type {
   Change,
   ChangedEntityType,
@@ -126,9 +126,9 @@ export const CHANGE_KINDS: {[Field in ChangeField]: ChangeKindOfField<Field>} = 
   },
   replicationFactor: {
     entityType: 'topic',
-    findProposal: topic => createProposal(topic.replicationFactor, topic.proposedReplicationFactor),
+    findProposal: topic => createProposal(getUniformFactor(topic), topic.proposedReplicationFactor),
     clearProposal: topic => ({...topic, proposedReplicationFactor: null}),
-    isReached: (change, topic) => isValueReached(change, topic.replicationFactor),
+    isReached: (change, topic) => isValueReached(change, getUniformFactor(topic)),
     findBlocker: (change, topic) =>
       change.proposedValue < (topic.minInSyncReplicas ?? 1) ? 'belowMinInSyncReplicas' : null,
   },

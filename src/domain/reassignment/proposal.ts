@@ -5,6 +5,7 @@ import type {
   ReassignmentGoal,
   ReassignmentProposal,
   SavedPlan,
+  Topic,
   WorkspacePlan,
 } from '../schemas';
 import {sumCopiedBytes} from './duration';
@@ -82,6 +83,13 @@ export function isPlanOutdated(proposal: ReassignmentProposal, cluster: Cluster)
   );
 }
 
+/** Returns the factor that all partitions have. Between the batches of a change there is none. */
+export function getUniformFactor(topic: Topic | undefined): number | null {
+  return topic === undefined || topic.placementSummary?.hasMixedFactors
+    ? null
+    : topic.replicationFactor;
+}
+
 /** Returns the plan's replication changes that are neither applied nor accepted on their topic. */
 export function listUnacceptedReplicationChanges(
   goal: ReassignmentGoal,
@@ -89,7 +97,7 @@ export function listUnacceptedReplicationChanges(
 ): ReassignmentGoal['replicationChanges'] {
   return goal.replicationChanges.filter(
     ({topicId, replicationFactor}) =>
-      lookup.getTopic(topicId)?.replicationFactor !== replicationFactor &&
+      getUniformFactor(lookup.getTopic(topicId)) !== replicationFactor &&
       !lookup
         .listEntityDecisions(topicId)
         .filter(({disposition}) => disposition === 'accepted')

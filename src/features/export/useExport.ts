@@ -26,6 +26,9 @@ type ExportController = {
   progress: ExportProgress | null;
 };
 
+/** A packet with more files, as a reassignment of many batches gives, is shared as one zip. */
+const MAX_SHARED_FILE_COUNT = 10;
+
 export function useExport(): ExportController {
   const navigation = useAppNavigation();
   const {clock, pdfService, shareService} = useServices();
@@ -66,19 +69,22 @@ export function useExport(): ExportController {
       }
     }
 
-    if (destination === 'shareSheet') {
+    if (destination === 'shareSheet' && artifacts.length <= MAX_SHARED_FILE_COUNT) {
       await reportProgress('Sharing…', 1);
       await shareService.shareFiles(getPacketName(source), artifacts);
       return;
     }
+    const label = destination === 'shareSheet' ? 'Sharing…' : 'Saving…';
     const file = await bundleArtifacts(artifacts, source, zipFraction =>
-      reportProgress('Saving…', (kinds.length + zipFraction) / (kinds.length + 1)),
+      reportProgress(label, (kinds.length + zipFraction) / (kinds.length + 1)),
     );
     if (!navigation.isFocused()) {
       return;
     }
-    await reportProgress('Saving…', 1);
-    if ((await shareService.saveFile(file)) === 'saved') {
+    await reportProgress(label, 1);
+    if (destination === 'shareSheet') {
+      await shareService.shareFiles(getPacketName(source), [file]);
+    } else if ((await shareService.saveFile(file)) === 'saved') {
       showSuccessToast('Saved', file.fileName);
     }
   }

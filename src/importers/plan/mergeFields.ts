@@ -48,7 +48,10 @@ export function applyPatch<Row extends Topic | ConsumerGroup>(
   patch: Partial<Row>,
 ): Row {
   const entityType = 'groupId' in stored ? 'group' : 'topic';
-  const record = clearRedundantProposals<Row>(entityType, Object.assign({}, stored, patch));
+  const merged = Object.assign({}, stored, patch);
+  // A stored proposal is left to the store, which also sees the placement that the import brings.
+  const setsProposal = Object.keys(patch).some(field => field.startsWith('proposed'));
+  const record = setsProposal ? clearRedundantProposals<Row>(entityType, merged) : merged;
   for (const field in patch) {
     if (!isEqualValue(record[field], stored[field])) {
       return record;
