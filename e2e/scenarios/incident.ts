@@ -41,6 +41,7 @@ export const SCENARIOS: Scenario[] = [
       await pressButton(page, /^Group: /);
       await page.getByRole('dialog').getByText('clickstream-archiver').click();
       await waitForText(page, 'On target, 6 min behind the plan');
+      await waitForText(page, 'First snapshot');
     },
   },
   {

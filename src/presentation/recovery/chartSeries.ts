@@ -50,7 +50,7 @@ export function describeChart(verdict: Verdict, series: readonly ChartSeries[]):
   const {lag, expiry} = verdict;
   const sentences = [
     `Lag over time, starting at ${formatCount(lag ?? 0, 'message')}.`,
-    ...series.map(({label, verdict}) => `${label}: ${formatVerdict(verdict).figure}.`),
+    ...series.map(item => `${item.label}: ${formatVerdict(item.verdict).figure}.`),
     `The target is ${formatTarget(verdict)}.`,
   ];
   if (expiry !== null) {
