@@ -92,6 +92,21 @@ function survivesMerge(proposal: Version1Change, context: MigrationContext): boo
   }
 }
 
+/** Version 1 never scaled a group down for a per-topic record, even for its only remaining one. */
+function isIgnoredScaleDown(
+  {entityId, field, proposedValue}: Version1Change,
+  {entities, groupsByVersion1Id}: MigrationContext,
+): boolean {
+  const record = entities.groups.get(entityId);
+  if (field !== 'consumers' || record === undefined) {
+    return false;
+  }
+  const isPerTopic =
+    record.kafkaGroupId !== null || record.groupId !== groupsByVersion1Id.get(entityId)?.groupId;
+  const memberCount = Math.max(record.consumers ?? 0, record.snapshot?.totalMemberCount ?? 0);
+  return isPerTopic && proposedValue < memberCount;
+}
+
 function getMergedKey({entityId, field}: Version1Change, context: MigrationContext): string {
   return `${field} ${context.groupsByVersion1Id.get(entityId)?.id ?? entityId}`;
 }
@@ -235,7 +250,9 @@ export function* migrateDecisions(
   yield* visitItems(changedEntities, ([entityId, entityDecisions]) =>
     listVersion1Proposals(entityId, entities).forEach(proposal => {
       const decision = findDecisionInForce(proposal, entityDecisions, entities);
-      if (decision && survivesMerge(proposal, context)) {
+      const gainsCommand =
+        decision?.disposition === 'accepted' && isIgnoredScaleDown(proposal, context);
+      if (decision && !gainsCommand && survivesMerge(proposal, context)) {
         assignHolder(proposal, decision);
       }
     }),

@@ -1,10 +1,5 @@
 import {groupByKey} from '../../domain/groupByKey';
-import {
-  MAX_EVIDENCE_LENGTH,
-  MAX_GROUP_ID_LENGTH,
-  MAX_NOTES_LENGTH,
-  MAX_RATE,
-} from '../../domain/limits';
+import {MAX_GROUP_ID_LENGTH, MAX_NOTES_LENGTH, MAX_RATE} from '../../domain/limits';
 import {createGroup, createSubscription} from '../../domain/schemas';
 import type {ConsumerGroup, Evidence, Snapshot, Subscription} from '../../domain/schemas';
 import {compactOffset} from '../../domain/snapshots/offsets';
@@ -14,11 +9,10 @@ import {sumBy} from '../../domain/sumBy';
 import {compareCodeUnits} from '../../domain/text';
 import {visitItems} from '../../tasks/passes';
 import type {IncrementalTask} from '../../tasks/runTask';
-import type {Version1Tables} from './schemas';
+import {createEvidence, describeRecord, findLatestTimestamp} from './mergedRecordEvidence';
+import type {Version1Group, Version1Tables} from './schemas';
 
 // Version 1 stores a Kafka group as one record per topic, named "group [topic]".
-
-type GroupRecord = Version1Tables['groups'][number];
 
 export type GroupMigration = {
   groups: ConsumerGroup[];
@@ -28,21 +22,7 @@ export type GroupMigration = {
   evidence: Evidence[];
 };
 
-const RECORD_FIELD_LABELS = {
-  topicName: 'Topic',
-  consumers: 'Consumers',
-  proposedConsumers: 'Proposed consumers',
-  perConsumerRate: 'Rate per consumer',
-  proposedPerConsumerRate: 'Proposed rate per consumer',
-  produceRate: 'Produce rate',
-  proposedProduceRate: 'Proposed produce rate',
-  lag: 'Lag',
-  assignor: 'Assignor',
-  owner: 'Owner',
-  notes: 'Notes',
-};
-
-function getKafkaGroupId({kafkaGroupId, groupId, topicName}: GroupRecord): string {
+function getKafkaGroupId({kafkaGroupId, groupId, topicName}: Version1Group): string {
   const suffix = ` [${topicName}]`;
   const plainId = groupId.endsWith(suffix) ? groupId.slice(0, -suffix.length) : groupId;
   return (kafkaGroupId ?? (plainId || groupId)).slice(0, MAX_GROUP_ID_LENGTH);
@@ -53,7 +33,7 @@ function migrateSnapshot({
   partitions,
   stalledPartitions,
   ...fields
-}: NonNullable<GroupRecord['snapshot']>): Snapshot {
+}: NonNullable<Version1Group['snapshot']>): Snapshot {
   const stalledSet = new Set(stalledPartitions);
   const stalls = partitions
     .filter(({partition}) => stalledSet.has(partition))
@@ -66,7 +46,7 @@ function migrateSnapshot({
   return createSnapshot(partitions, {...fields, stalls});
 }
 
-function migrateSubscription(record: GroupRecord): Subscription {
+function migrateSubscription(record: Version1Group): Subscription {
   const subscription = createSubscription(record);
   return record.snapshot === null
     ? subscription
@@ -92,7 +72,7 @@ function findMinimum(values: readonly (number | null)[]): number | null {
  * becomes unknown. Of typed rates, the lowest cannot make the group look faster than it is.
  */
 function mergeRates(
-  records: readonly GroupRecord[],
+  records: readonly Version1Group[],
 ): Pick<ConsumerGroup, 'perConsumerRate' | 'proposedPerConsumerRate'> {
   if (records.some(record => record.snapshot !== null && record.partitionProduceRates !== null)) {
     return {perConsumerRate: null, proposedPerConsumerRate: null};
@@ -107,130 +87,105 @@ function mergeRates(
   };
 }
 
-/** A group has one owner, so the others follow its notes. Evidence holds what does not fit. */
-function joinDistinctNotes(records: readonly GroupRecord[]): string {
-  const notes = Array.from(new Set(records.map(record => record.notes))).filter(Boolean);
-  const [, ...otherOwners] = Array.from(new Set(records.map(record => record.owner))).filter(
-    Boolean,
-  );
-  if (otherOwners.length > 0) {
-    notes.push(`Other owners: ${otherOwners.join(', ')}`);
-  }
-  const joinedNotes = notes.join('\n\n');
-  return joinedNotes.length <= MAX_NOTES_LENGTH ? joinedNotes : (notes[0] ?? '');
+function listDistinctTexts(records: readonly Version1Group[], field: 'owner' | 'notes'): string[] {
+  return Array.from(new Set(records.map(record => record[field]))).filter(Boolean);
 }
 
-/** `records` has one record per topic. The group keeps the id of `firstRecord`. */
-function mergeRecords(
-  groupId: string,
-  firstRecord: GroupRecord,
-  records: readonly GroupRecord[],
-): ConsumerGroup {
-  const group = createGroup({
-    ...firstRecord,
-    groupId,
-    subscriptions: records.map(migrateSubscription),
-  });
-  if (records.length === 1) {
-    return group;
+/** A group has one owner, so the others follow its notes. Evidence holds a note that does not fit. */
+function mergeTexts(records: readonly Version1Group[]): Pick<ConsumerGroup, 'owner' | 'notes'> {
+  const [owner = '', ...otherOwners] = listDistinctTexts(records, 'owner');
+  const paragraphs = listDistinctTexts(records, 'notes').concat(
+    otherOwners.length === 0 ? [] : `Other owners: ${otherOwners.join(', ')}`,
+  );
+  if (paragraphs.join('\n\n').length > MAX_NOTES_LENGTH) {
+    paragraphs.push('More notes are under Evidence.');
   }
+  const notes = paragraphs.reduce((text, paragraph) => {
+    const longerText = text === '' ? paragraph : `${text}\n\n${paragraph}`;
+    return longerText.length <= MAX_NOTES_LENGTH ? longerText : text;
+  }, '');
+  return {owner, notes};
+}
+
+/** A record counted the members on its topic, and its plan never removed those of other topics. */
+function mergeConsumerCounts(
+  records: readonly Version1Group[],
+): Pick<ConsumerGroup, 'consumers' | 'proposedConsumers'> {
   const consumers = findMaximum(
     records.flatMap(record => [record.consumers, record.snapshot?.totalMemberCount]),
   );
-  const proposedConsumers = findMaximum(records.map(record => record.proposedConsumers));
-  const plannedProduceRates = records.map(
-    record => record.proposedProduceRate ?? record.produceRate,
-  );
-  const hasProduceProposal =
-    records.some(record => record.proposedProduceRate !== null) &&
-    !plannedProduceRates.includes(null);
+  const plannedCount = findMaximum(records.map(record => record.proposedConsumers));
   return {
-    ...group,
     consumers,
-    // A count that was planned for one topic never removed the members of the others.
-    proposedConsumers: (proposedConsumers ?? 0) > (consumers ?? 0) ? proposedConsumers : null,
-    ...mergeRates(records),
-    proposedProduceRate: hasProduceProposal
-      ? Math.min(
-          MAX_RATE,
-          sumBy(plannedProduceRates, rate => rate),
-        )
-      : null,
-    assignor: records.find(record => record.assignor !== 'range')?.assignor ?? 'range',
-    owner: records.find(record => record.owner !== '')?.owner ?? '',
-    notes: joinDistinctNotes(records),
+    proposedConsumers: (plannedCount ?? 0) > (consumers ?? 0) ? plannedCount : null,
   };
 }
 
-/** A record that repeats a topic has no subscription, so its per-partition values are included. */
-function describeRecord(record: GroupRecord, hasSubscription: boolean): string {
-  const lines = Object.entries(RECORD_FIELD_LABELS).flatMap(([field, label]) => {
-    const value = record[field as keyof typeof RECORD_FIELD_LABELS];
-    return value === null || value === '' ? [] : `${label}: ${value}`;
+function sumProposedProduceRates(records: readonly Version1Group[]): number | null {
+  const plannedRates = records.map(record => record.proposedProduceRate ?? record.produceRate);
+  const totalRate = sumBy(plannedRates, rate => rate);
+  return records.some(record => record.proposedProduceRate !== null) && !plannedRates.includes(null)
+    ? Math.min(MAX_RATE, totalRate)
+    : null;
+}
+
+/** `topicRecords` has the first of `records` on each topic. The group keeps `firstRecord`'s id. */
+function mergeRecords(
+  firstRecord: Version1Group,
+  records: readonly Version1Group[],
+  topicRecords: readonly Version1Group[],
+): ConsumerGroup {
+  return createGroup({
+    ...firstRecord,
+    ...mergeTexts(records),
+    ...mergeConsumerCounts(records),
+    ...(topicRecords.length > 1 && mergeRates(topicRecords)),
+    groupId: getKafkaGroupId(firstRecord),
+    subscriptions: topicRecords.map(migrateSubscription),
+    proposedProduceRate: sumProposedProduceRates(topicRecords),
+    assignor: topicRecords.find(record => record.assignor !== 'range')?.assignor,
   });
-  const {partitionLags, partitionProduceRates, snapshot} = record;
-  if (!hasSubscription && (partitionLags ?? partitionProduceRates ?? snapshot) !== null) {
-    lines.push(JSON.stringify({partitionLags, partitionProduceRates, snapshot}));
-  }
-  return [`Merged from the record "${record.groupId}".`, ...lines].join('\n');
 }
 
-function createEvidence(
-  record: GroupRecord,
-  text: string,
-  entityId: string,
-  addedAt: string,
-): Evidence[] {
-  // A character can be two code units long.
-  const parts = text.length <= MAX_EVIDENCE_LENGTH ? [text] : (text.match(/[^]{1,1000}/gu) ?? []);
-  return parts.map((part, index) => ({
-    id: `merged-${index}-${record.id.slice(-80)}`,
-    entityType: 'group',
-    entityId,
-    text: part,
-    sourceFile: null,
-    addedAt,
-    isPinned: true,
-  }));
-}
-
-/** A migration has no clock, so its evidence gets the time of the workspace's last dated record. */
-function findLatestTimestamp({evidence, imports, decisions}: Version1Tables): string {
-  return [
-    ...evidence.map(entry => entry.addedAt),
-    ...imports.map(record => record.importedAt),
-    ...decisions.map(decision => decision.createdAt),
-  ].reduce(
-    (latest, timestamp) => (timestamp > latest ? timestamp : latest),
-    new Date(0).toISOString(),
-  );
+function hasCustomName(record: Version1Group): boolean {
+  const groupId = getKafkaGroupId(record);
+  return record.groupId !== groupId && record.groupId !== `${groupId} [${record.topicName}]`;
 }
 
 export function* migrateGroups(tables: Version1Tables): IncrementalTask<GroupMigration> {
-  const migration: GroupMigration = {groups: [], groupsByRecordId: new Map(), evidence: []};
-  const addedAt = findLatestTimestamp(tables);
-  yield* visitItems(
-    Array.from(groupByKey(tables.groups, getKafkaGroupId)),
-    ([groupId, records]) => {
-      const [firstRecord] = records.sort((left, right) =>
-        compareCodeUnits(left.groupId, right.groupId),
-      );
-      if (firstRecord === undefined) {
-        return;
-      }
-      const recordsByTopicName = groupByKey(records, record => record.topicName);
-      const hasSubscription = (record: GroupRecord): boolean =>
-        recordsByTopicName.get(record.topicName)?.[0] === record;
-      const group = mergeRecords(groupId, firstRecord, records.filter(hasSubscription));
-      migration.groups.push(group);
-      for (const record of records) {
-        migration.groupsByRecordId.set(record.id, group);
-        if (records.length > 1) {
-          const text = describeRecord(record, hasSubscription(record));
-          migration.evidence.push(...createEvidence(record, text, group.id, addedAt));
-        }
-      }
-    },
-  );
-  return migration;
+  const groups: ConsumerGroup[] = [];
+  const groupsByRecordId = new Map<string, ConsumerGroup>();
+  const descriptions: Pick<Evidence, 'entityId' | 'text'>[] = [];
+
+  function migrateGroup(firstRecord: Version1Group, records: Version1Group[]): ConsumerGroup {
+    const recordsByTopicName = groupByKey(records, record => record.topicName);
+    const hasSubscription = (record: Version1Group): boolean =>
+      recordsByTopicName.get(record.topicName)?.[0] === record;
+    for (const record of records.length > 1 ? records : records.filter(hasCustomName)) {
+      const text = describeRecord(record, hasSubscription(record));
+      descriptions.push({entityId: firstRecord.id, text});
+    }
+    return records.length > 1
+      ? mergeRecords(firstRecord, records, records.filter(hasSubscription))
+      : createGroup({
+          ...firstRecord,
+          groupId: getKafkaGroupId(firstRecord),
+          subscriptions: [migrateSubscription(firstRecord)],
+        });
+  }
+
+  // Sorted, so that the result does not depend on the row order.
+  const sortedRecords = tables.groups
+    .slice()
+    .sort((left, right) => compareCodeUnits(left.groupId, right.groupId));
+  const recordsByGroupId = groupByKey(sortedRecords, getKafkaGroupId);
+  yield* visitItems(Array.from(recordsByGroupId.values()), records => {
+    if (records[0] !== undefined) {
+      const group = migrateGroup(records[0], records);
+      groups.push(group);
+      records.forEach(record => groupsByRecordId.set(record.id, group));
+    }
+  });
+  const evidence = createEvidence(descriptions, findLatestTimestamp(tables));
+  return {groups, groupsByRecordId, evidence};
 }

@@ -142,3 +142,4 @@ export const VERSION_1_SCHEMAS = {
 type Schemas = typeof VERSION_1_SCHEMAS;
 
 export type Version1Tables = {[Id in keyof Schemas]: z.infer<Schemas[Id]>[]};
+export type Version1Group = Version1Tables['groups'][number];
