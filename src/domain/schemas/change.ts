@@ -21,8 +21,8 @@ const topicSettingsSchema = z.object({
   replicationFactor: topicSchema.shape.replicationFactor,
   retentionHours: topicSchema.shape.retentionHours,
   retentionBytes: topicSchema.shape.retentionBytes.unwrap(),
-  cleanupPolicy: topicSchema.shape.cleanupPolicy,
-  minInSyncReplicas: topicSchema.shape.minInSyncReplicas,
+  cleanupPolicy: topicSchema.shape.cleanupPolicy.unwrap(),
+  minInSyncReplicas: topicSchema.shape.minInSyncReplicas.unwrap(),
 });
 export type TopicSettings = z.infer<typeof topicSettingsSchema>;
 

@@ -59,12 +59,16 @@ export const topicSchema = z.object({
   /** True for a topic that is planned but does not exist in the cluster. */
   isPendingCreation: z.boolean().default(false),
   partitions: createCountSchema('Partitions', MAX_PARTITION_COUNT),
-  proposedPartitions: createCountSchema('Proposed partitions', MAX_PARTITION_COUNT).nullable(),
+  proposedPartitions: createCountSchema('Proposed partitions', MAX_PARTITION_COUNT)
+    .nullable()
+    .default(null),
   replicationFactor: createCountSchema('Replication factor', MAX_REPLICATION_FACTOR).nullable(),
   proposedReplicationFactor: createCountSchema(
     'Proposed replication factor',
     MAX_REPLICATION_FACTOR,
-  ).nullable(),
+  )
+    .nullable()
+    .default(null),
   peakMBps: createRateSchema('Peak MB/s').nullable(),
   /** The mean size of a message on the broker. */
   messageSizeBytes: createRateSchema('Message size')
@@ -94,8 +98,11 @@ export const topicSchema = z.object({
       ['delete', 'compact', 'compact,delete'],
       'Cleanup policy must be "delete", "compact" or "compact,delete".',
     )
-    .nullable(),
-  minInSyncReplicas: createCountSchema('min.insync.replicas', MAX_REPLICATION_FACTOR).nullable(),
+    .nullable()
+    .default(null),
+  minInSyncReplicas: createCountSchema('min.insync.replicas', MAX_REPLICATION_FACTOR)
+    .nullable()
+    .default(null),
   topicResource: topicResourceSchema.nullable().default(null),
   placementSummary: placementSummarySchema.nullable().default(null),
   proposalOrigins: z.array(proposalOriginSchema).default([]),

@@ -50,7 +50,7 @@ const topicFormSchema = recordFormSchema.extend({
   ...NUMBER_FIELD_SCHEMAS,
   name: z.string().trim().pipe(shape.name),
   isPendingCreation: z.boolean(),
-  cleanupPolicy: shape.cleanupPolicy,
+  cleanupPolicy: shape.cleanupPolicy.unwrap(),
   timeUnitSize: z.number(),
   sizeUnitSize: z.number(),
 });

@@ -1,3 +1,4 @@
+import {z} from 'zod';
 import {groupByKey} from '../../domain/groupByKey';
 import {assumptionsSchema, DEFAULT_ASSUMPTIONS} from '../../domain/schemas';
 import type {Workspace} from '../../domain/schemas';
@@ -27,6 +28,28 @@ import type {RecordRow, RowWrite} from './recordsTable';
 /** `unreadableRecordCount` is the number of stored rows that are missing from `data`. */
 export type ReadResult<Data> = {data: Data; unreadableRecordCount: number};
 
+/** By table id, the fields that the schema sets to null when they are absent. */
+const NULL_DEFAULT_FIELDS = new Map<string, Set<string>>(
+  RESIDENT_TABLE_IDS.map(tableId => {
+    const fields = Object.entries((TABLE_SCHEMAS[tableId] as unknown as z.ZodObject).shape)
+      .filter(([, schema]) => schema instanceof z.ZodDefault && schema.def.defaultValue === null)
+      .map(([field]) => field);
+    return [tableId, new Set(fields)];
+  }),
+);
+
+/** Halves the size of a typical row, which tinybase holds in memory. */
+function omitNullDefaults(tableId: string, record: Record<string, unknown>): object {
+  const nullDefaultFields = NULL_DEFAULT_FIELDS.get(tableId);
+  const fields: Record<string, unknown> = {};
+  for (const field in record) {
+    if (record[field] !== null || !nullDefaultFields?.has(field)) {
+      fields[field] = record[field];
+    }
+  }
+  return fields;
+}
+
 /**
  * JSON escapes NUL and lone surrogates, which SQLite drivers truncate or replace, and never starts
  * with U+FFFD, which tinybase reserves.
@@ -36,8 +59,15 @@ export function serializeRecord(
   rowId: string,
   record: Partial<StoredRecord>,
 ): RecordRow {
-  const entityId = isOnDemandTable(tableId) ? (record.entityId ?? null) : null;
-  return {tableId, rowId, entityId, json: JSON.stringify(record)};
+  return isOnDemandTable(tableId)
+    ? {tableId, rowId, entityId: record.entityId ?? null, json: JSON.stringify(record)}
+    : {
+        tableId,
+        rowId,
+        entityId: null,
+        json: JSON.stringify(omitNullDefaults(tableId, record)),
+        record,
+      };
 }
 
 export function createDeletion({tableId, rowId}: Pick<RowWrite, 'tableId' | 'rowId'>): RowWrite {

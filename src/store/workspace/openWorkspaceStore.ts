@@ -1,11 +1,9 @@
-import {createCheckpoints} from 'tinybase/checkpoints';
 import {isFinalDisposition} from '../../domain/decisions/decisionStatus';
 import type {Workspace} from '../../domain/schemas';
 import type {OnDemandTableId, TableRecords} from '../../domain/workspace/tables';
 import type {CreationContext} from '../../domain/workspace/workspaceData';
 import type {DatabaseService} from '../../services/types';
 import type {EnqueueTask} from '../../tasks/createTaskQueue';
-import {runTaskInSlices} from '../../tasks/runTask';
 import {addOnDemandRows, parseTableRows, serializeResidentChanges} from '../database/recordRows';
 import type {ReadResult} from '../database/recordRows';
 import {
@@ -31,7 +29,6 @@ import {planOnDemandWrites} from './onDemandWrites';
 import {pinDecisionEvidence} from './pinDecisionEvidence';
 import {resolveChanges} from './resolveChanges';
 import type {ResolvedChanges} from './resolveChanges';
-import {serializeWorkspaceRow, writeRevision} from './tinybaseRows';
 
 export type WorkspaceStoreOptions = {
   workspace: Workspace;
@@ -49,9 +46,6 @@ export interface ManagedWorkspaceStore extends WorkspaceStore {
   readonly workspaceId: string;
   renameWorkspace(name: string): Promise<void>;
 }
-
-/** One step to revert a failed save, and one to undo the commit before it. */
-const CHECKPOINT_COUNT = 2;
 
 /** True when `changes` accepts or rejects a decision, or deletes one that is final. */
 function changesFinalDisposition(queries: WorkspaceQueries, {records}: ResolvedChanges): boolean {
@@ -73,11 +67,8 @@ export async function openWorkspaceStore({
   isClosed,
 }: WorkspaceStoreOptions): Promise<ManagedWorkspaceStore> {
   const workspaceId = initialWorkspace.id;
-  const {store, persister, getView, unreadableRecordCount} = await loadTinybaseStore(
-    databaseService,
-    initialWorkspace,
-  );
-  const checkpoints = createCheckpoints(store).setSize(CHECKPOINT_COUNT);
+  const {checkpoints, writeRows, saveRevision, getView, unreadableRecordCount} =
+    await loadTinybaseStore(databaseService, initialWorkspace);
   let committedQueries = createQueries(getView());
   let undoableCommit: Commit | null = null;
 
@@ -97,7 +88,7 @@ export async function openWorkspaceStore({
       await changeStore();
       const queries = createQueries(getView());
       summary = summarizeWorkspace(getView(), queries);
-      await persister.saveRows([
+      await saveRevision([
         ...buildRecordStatements(workspaceId, onDemandWrites),
         buildSaveWorkspaceStatement(summary),
       ]);
@@ -111,10 +102,6 @@ export async function openWorkspaceStore({
     // Either call notifies the subscribers: the first after a command, the second after Undo.
     checkpoints.addCheckpoint();
     checkpoints.clearForward();
-  }
-
-  function writeResidentRows(writes: readonly RowWrite[], workspace: Workspace): Promise<void> {
-    return runTaskInSlices(writeRevision(store, writes.concat(serializeWorkspaceRow(workspace))));
   }
 
   function createCommit(importId: string | null, undoWrites: readonly RowWrite[]): Commit {
@@ -169,7 +156,7 @@ export async function openWorkspaceStore({
     const commit = changesFinalDisposition(queries, changes)
       ? null
       : createCommit(importId, undoWrites);
-    await commitRevision(() => writeResidentRows(residentWrites, workspace), writes, commit);
+    await commitRevision(() => writeRows(residentWrites, workspace), writes, commit);
     return commit;
   }
 
@@ -204,7 +191,7 @@ export async function openWorkspaceStore({
         name,
         updatedAt: createContext().timestamp,
       };
-      return commitRevision(() => writeResidentRows([], workspace), [], null);
+      return commitRevision(() => writeRows([], workspace), [], null);
     },
   };
 }

@@ -1,13 +1,15 @@
-import type {Content, Store, Tables} from 'tinybase/store';
+import type {Store} from 'tinybase/store';
+import type {z} from 'zod';
 import {groupByKey} from '../../domain/groupByKey';
-import type {Assumptions, Workspace} from '../../domain/schemas';
+import {assumptionsSchema, workspaceSchema} from '../../domain/schemas';
+import type {Workspace} from '../../domain/schemas';
 import {splitIntoBatches} from '../../domain/splitIntoBatches';
-import {mapTables, RESIDENT_TABLE_IDS} from '../../domain/workspace/tables';
+import {mapTables, RESIDENT_TABLE_IDS, TABLE_SCHEMAS} from '../../domain/workspace/tables';
 import {visitItems} from '../../tasks/passes';
-import type {IncrementalTask} from '../../tasks/runTask';
+import {runTaskInSlices} from '../../tasks/runTask';
 import {serializeRecord} from '../database/recordRows';
 import {ASSUMPTIONS_TABLE_ID} from '../database/recordsTable';
-import type {RecordRow, RowWrite} from '../database/recordsTable';
+import type {RowWrite} from '../database/recordsTable';
 import type {ChangedRecords} from './resolveChanges';
 import type {ViewChanges} from './workspaceView';
 
@@ -23,19 +25,6 @@ const REVISION_VALUE_ID = 'revision';
 /** The screen updates between transactions, and tinybase's change log stays small. */
 const MAX_ROWS_PER_TRANSACTION = 200;
 
-export function serializeWorkspaceRow(workspace: Workspace): RecordRow {
-  return serializeRecord(WORKSPACE_TABLE_ID, workspace.id, workspace);
-}
-
-export function buildContent(rows: readonly RecordRow[]): Content {
-  // Without a prototype, `__proto__` is an ordinary id.
-  const tables: Tables = Object.create(null);
-  rows.forEach(({tableId, rowId, json}) => {
-    (tables[tableId] ??= Object.create(null))[rowId] = {json};
-  });
-  return [tables, {}];
-}
-
 function writeRows(store: Store, writes: readonly RowWrite[]): void {
   store.transaction(() =>
     writes.forEach(({tableId, rowId, json}) => {
@@ -48,11 +37,15 @@ function writeRows(store: Store, writes: readonly RowWrite[]): void {
   );
 }
 
-/** Applies `writes` to `store` as its next revision. */
-export function* writeRevision(store: Store, writes: readonly RowWrite[]): IncrementalTask<void> {
-  yield* visitItems(splitIntoBatches(writes, MAX_ROWS_PER_TRANSACTION), batch =>
-    writeRows(store, batch),
-  );
+/** Applies `writes` and `workspace` to `store` as its next revision. */
+export async function writeRevision(
+  store: Store,
+  writes: readonly RowWrite[],
+  workspace: Workspace,
+): Promise<void> {
+  const rows = writes.concat(serializeRecord(WORKSPACE_TABLE_ID, workspace.id, workspace));
+  const batches = splitIntoBatches(rows, MAX_ROWS_PER_TRANSACTION);
+  await runTaskInSlices(visitItems(batches, batch => writeRows(store, batch)));
   store.setValue(REVISION_VALUE_ID, revision => Number(revision ?? 0) + 1);
 }
 
@@ -77,22 +70,26 @@ export function addRevisionListener(store: Store, listener: (writes: RowWrite[])
   });
 }
 
-/** Skips validation, because every row was validated when it was loaded or written. */
-export function decodeRowWrites(writes: readonly RowWrite[]): ViewChanges {
+/** `recordsByJson` has the rows that need no parsing. */
+export function decodeRowWrites(
+  writes: readonly RowWrite[],
+  recordsByJson: ReadonlyMap<string | undefined, unknown>,
+): ViewChanges {
   const writesByTableId = groupByKey(writes, write => write.tableId);
-  function decodeTable<Row>(tableId: string): ChangedRecords<Row> {
+  function decodeTable<Row>(tableId: string, schema: z.ZodType<Row>): ChangedRecords<Row> {
     const records: ChangedRecords<Row> = new Map();
-    writesByTableId
-      .get(tableId)
-      ?.forEach(({rowId, json}) => records.set(rowId, json && JSON.parse(json)));
+    const decodeRow = (json: string): Row =>
+      (recordsByJson.get(json) as Row | undefined) ?? schema.parse(JSON.parse(json));
+    writesByTableId.get(tableId)?.forEach(({rowId, json}) => {
+      records.set(rowId, json === undefined ? undefined : decodeRow(json));
+    });
     return records;
   }
 
-  const [workspace] = decodeTable<Workspace>(WORKSPACE_TABLE_ID).values();
-  const [assumptions] = decodeTable<Assumptions>(ASSUMPTIONS_TABLE_ID).values();
-  return {
-    workspace,
-    assumptions,
-    records: mapTables<ViewChanges['records']>(RESIDENT_TABLE_IDS, decodeTable),
-  };
+  const [workspace] = decodeTable(WORKSPACE_TABLE_ID, workspaceSchema).values();
+  const [assumptions] = decodeTable(ASSUMPTIONS_TABLE_ID, assumptionsSchema).values();
+  const records = mapTables<ViewChanges['records']>(RESIDENT_TABLE_IDS, tableId =>
+    decodeTable(tableId, TABLE_SCHEMAS[tableId]),
+  );
+  return {workspace, assumptions, records};
 }
