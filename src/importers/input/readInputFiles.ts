@@ -94,10 +94,10 @@ function* unpackFiles(bytes: Uint8Array): IncrementalTask<UnpackedFile[]> {
 
 /** Unpacks and decodes a file's bytes. Throws `ImportError` when `content` exceeds its limit. */
 export function* readInputFiles(content: Uint8Array | string): IncrementalTask<InputFile[]> {
-  // Tool output is ASCII, so a pasted character counts as one byte.
+  // Tool output is ASCII, so a pasted character counts as one byte. A zip counts by its entries.
   if (readAscii(content, 0, WORKSPACE_HEADER_LENGTH).includes(WORKSPACE_FILE_FORMAT)) {
     assertWorkspaceSize(content.length);
-  } else {
+  } else if (typeof content === 'string' || !isZip(content)) {
     assertToolOutputSize(content.length, 'has');
   }
   if (typeof content === 'string') {

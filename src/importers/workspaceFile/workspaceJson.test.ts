@@ -1,4 +1,4 @@
-import {strToU8} from 'fflate';
+import {strToU8, zipSync} from 'fflate';
 import {
   buildAssumptions,
   buildDecision,
@@ -36,6 +36,12 @@ function captureError(input) {
 }
 
 describe('accepted files', () => {
+  test('finds the workspace in a packet that exceeds the 64 MB limit of tool output', () => {
+    const files = {'workspace.json': strToU8(buildFileText()), 'report.pdf': new Uint8Array(65e6)};
+
+    expect(readWorkspaceJson(zipSync(files, {level: 0}))).toBe(buildFileText());
+  });
+
   test('ignores the scores in the file', () => {
     const {topics} = parseFile({topics: [{...buildTopic(), riskScore: 'wrong', riskBand: 7}]});
 
