@@ -1,5 +1,6 @@
 import type {DecisionContext} from '../../domain/decisions/decisionRules';
 import {reconcileDecisions} from '../../domain/decisions/reconcileDecisions';
+import {TABLE_SCHEMAS} from '../../domain/workspace/tables';
 import {createTextDrafter} from '../../presentation/decisions/decisionDraft';
 import type {CommandContext} from '../types';
 import type {ResolvedChanges} from './resolveChanges';
@@ -24,4 +25,8 @@ export function addDecisionUpdates({records}: ResolvedChanges, context: CommandC
     id => context.queries.getDecision(id) ?? [],
   );
   reconcileDecisions(records, replacedDecisions, createDecisionContext(context));
+  // Redrafting follows `resolveChanges`, and one invalid row would make the workspace read-only.
+  records.decisions.forEach((decision, id) =>
+    records.decisions.set(id, decision && TABLE_SCHEMAS.decisions.parse(decision)),
+  );
 }
