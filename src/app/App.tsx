@@ -1,12 +1,12 @@
-import {useCallback, useState} from 'react';
+import {useCallback} from 'react';
 import type {ReactNode} from 'react';
 import {useColorScheme} from 'react-native';
 import {ServicesContext} from '../services/ServicesContext';
 import type {Services} from '../services/types';
 import {openCatalog} from '../store/catalog/openCatalog';
 import {CatalogContext} from '../store/hooks';
+import {useTask} from '../store/useTask';
 import {LoadingState} from '../ui/controls/progress';
-import {useAsyncValue} from '../ui/hooks/useAsyncValue';
 import {Screen} from '../ui/layout/Screen';
 import {ConfirmationProvider} from '../ui/overlays/ConfirmationProvider';
 import {ModalBackground} from '../ui/overlays/ModalBackground';
@@ -41,12 +41,11 @@ export function App({services}: AppProps): ReactNode {
 }
 
 function CatalogLoader({services}: AppProps): ReactNode {
-  const [migrationProgress, setMigrationProgress] = useState<number>();
-  const catalog = useAsyncValue(
-    useCallback(() => openCatalog(services, setMigrationProgress), [services]),
+  const catalog = useTask(
+    useCallback(({onProgress}) => openCatalog(services, onProgress), [services]),
   );
 
-  if (catalog.status === 'loaded') {
+  if (catalog.status === 'done') {
     return (
       <CatalogContext value={catalog.value}>
         <RootNavigator />
@@ -55,18 +54,16 @@ function CatalogLoader({services}: AppProps): ReactNode {
   }
   return (
     <Screen>
-      {catalog.status === 'loading' ? (
+      {catalog.status === 'running' ? (
         <LoadingState
-          label={
-            migrationProgress === undefined ? 'Opening your workspaces' : 'Updating your workspaces'
-          }
-          fraction={migrationProgress}
+          label={catalog.progress === 0 ? 'Opening your workspaces' : 'Updating your workspaces'}
+          fraction={catalog.progress || undefined}
         />
       ) : (
         <LoadFailure
           title="Could not open your data"
           error={catalog.error}
-          onRetry={catalog.retryLoad}
+          onRetry={catalog.retryTask}
         />
       )}
     </Screen>

@@ -1,8 +1,8 @@
 import {useCallback, useSyncExternalStore} from 'react';
 import type {ReactNode} from 'react';
 import {useCatalog, WorkspaceStoreContext} from '../store/hooks';
+import {useTask} from '../store/useTask';
 import {LoadingState} from '../ui/controls/progress';
-import {useAsyncValue} from '../ui/hooks/useAsyncValue';
 import {useCloseWhenDeleted} from '../ui/hooks/useCloseWhenDeleted';
 import {Header} from '../ui/layout/Header';
 import {Screen} from '../ui/layout/Screen';
@@ -14,7 +14,7 @@ import {WorkspaceNavigator} from './WorkspaceNavigator';
 export function WorkspaceLoader({route}: ScreenProps<'Workspace'>): ReactNode {
   const {workspaceId, recoveryRecordId} = route.params;
   const catalog = useCatalog();
-  const store = useAsyncValue(
+  const store = useTask(
     useCallback(() => catalog.openWorkspace(workspaceId), [catalog, workspaceId]),
   );
 
@@ -28,7 +28,7 @@ export function WorkspaceLoader({route}: ScreenProps<'Workspace'>): ReactNode {
   if (isDeleted) {
     return null;
   }
-  if (store.status === 'loaded') {
+  if (store.status === 'done') {
     return (
       <WorkspaceStoreContext value={store.value}>
         <WorkspaceNavigator
@@ -41,13 +41,13 @@ export function WorkspaceLoader({route}: ScreenProps<'Workspace'>): ReactNode {
   const workspaceName = catalog.listWorkspaces().find(({id}) => id === workspaceId)?.name;
   return (
     <Screen header={<Header overline={workspaceName} title="Workspace" />}>
-      {store.status === 'loading' ? (
+      {store.status === 'running' ? (
         <LoadingState label="Opening workspace" />
       ) : (
         <LoadFailure
           title="Could not open this workspace"
           error={store.error}
-          onRetry={store.retryLoad}
+          onRetry={store.retryTask}
         />
       )}
     </Screen>

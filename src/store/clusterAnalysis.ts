@@ -4,6 +4,7 @@ import {createClusterModel, indexPlacements} from '../domain/cluster/clusterMode
 import type {ClusterModel} from '../domain/cluster/clusterModel';
 import type {Placement} from '../domain/schemas';
 import {runTaskInSlices} from '../tasks/runTask';
+import type {SliceOptions} from '../tasks/runTask';
 import type {WorkspaceQueries, WorkspaceStore} from './types';
 
 /** Keyed by topic id. */
@@ -72,7 +73,7 @@ export function getCachedClusterAnalysis(queries: WorkspaceQueries): ClusterAnal
 export async function loadClusterAnalysis(
   store: WorkspaceStore,
   queries: WorkspaceQueries,
-  isCancelled: () => boolean,
+  {isCancelled}: SliceOptions,
 ): Promise<ClusterAnalysis | null> {
   const cachedAnalysis = analysisCache.get(queries);
   if (cachedAnalysis !== undefined) {

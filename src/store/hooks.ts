@@ -1,15 +1,11 @@
 import {NavigationContext} from '@react-navigation/native';
-import {
-  createContext,
-  useCallback,
-  useContext,
-  useEffect,
-  useState,
-  useSyncExternalStore,
-} from 'react';
+import {createContext, useCallback, useContext, useSyncExternalStore} from 'react';
 import type {OnDemandTableId, TableRecords} from '../domain/workspace/tables';
+import type {SliceOptions} from '../tasks/runTask';
 import type {ReadResult} from './database/recordRows';
 import type {WorkspaceCatalog, WorkspaceQueries, WorkspaceStore, WorkspaceSummary} from './types';
+import {useTask} from './useTask';
+import type {TaskState} from './useTask';
 
 export const CatalogContext = createContext<WorkspaceCatalog | null>(null);
 export const WorkspaceStoreContext = createContext<WorkspaceStore | null>(null);
@@ -64,6 +60,21 @@ export function useWorkspaceQueries(): WorkspaceQueries {
   return useSnapshotWhileFocused(store, store.getQueries);
 }
 
+export type WorkspaceTask<Value> = (
+  store: WorkspaceStore,
+  queries: WorkspaceQueries,
+  options: SliceOptions,
+) => Promise<Value | null>;
+
+/** `useTask` on the open workspace. It runs `task` again after each commit. */
+export function useWorkspaceTask<Value extends object>(
+  task: WorkspaceTask<Value>,
+): TaskState<Value> {
+  const store = useWorkspaceStore();
+  const queries = useWorkspaceQueries();
+  return useTask(useCallback(options => task(store, queries, options), [task, store, queries]));
+}
+
 export type OnDemandRecords<Id extends OnDemandTableId> = ReadResult<
   readonly TableRecords[Id][]
 > & {
@@ -77,26 +88,19 @@ export function useOnDemandRecords<Id extends OnDemandTableId>(
   tableId: Id,
   entityId?: string,
 ): OnDemandRecords<Id> {
-  const store = useWorkspaceStore();
-  const queries = useWorkspaceQueries();
-  const [result, setResult] = useState<{entityId?: string; records: OnDemandRecords<Id>}>();
-
-  useEffect(() => {
-    let isCurrent = true;
-    store.loadRecords(tableId, entityId === undefined ? undefined : [entityId]).then(
-      records => isCurrent && setResult({entityId, records: {status: 'loaded', ...records}}),
-      (error: unknown) => {
-        console.error(`loadRecords failed: tableId=${tableId} entityId=${entityId}`, error);
-        return isCurrent && setResult({entityId, records: {status: 'failed', ...NO_RECORDS}});
-      },
-    );
-    return () => {
-      isCurrent = false;
-    };
-  }, [store, queries, tableId, entityId]);
-
+  const loadRecords = useCallback(
+    async (store: WorkspaceStore) => ({
+      entityId,
+      ...(await store.loadRecords(tableId, entityId === undefined ? undefined : [entityId])),
+    }),
+    [tableId, entityId],
+  );
+  const {status, latestValue} = useWorkspaceTask(loadRecords);
+  if (status === 'failed') {
+    return {status, ...NO_RECORDS};
+  }
   // A recycled list row must not show the records of its previous entity.
-  return result !== undefined && result.entityId === entityId
-    ? result.records
+  return latestValue !== null && latestValue.entityId === entityId
+    ? {status: 'loaded', ...latestValue}
     : {status: 'loading', ...NO_RECORDS};
 }

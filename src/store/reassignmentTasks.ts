@@ -12,8 +12,8 @@ import type {KafkaPlatform, ReassignmentGoal, WorkspacePlan} from '../domain/sch
 import {runTaskInSlices, scaleProgress} from '../tasks/runTask';
 import type {IncrementalTask} from '../tasks/runTask';
 import {loadClusterModel} from './clusterAnalysis';
+import type {WorkspaceTask} from './hooks';
 import type {WorkspaceQueries} from './types';
-import type {WorkspaceTask} from './useWorkspaceTask';
 
 export type PlanOutcome =
   {kind: 'planned'; plan: WorkspacePlan; figures: PlanFigures} | PlanFailure;

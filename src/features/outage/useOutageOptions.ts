@@ -1,22 +1,17 @@
-import {useEffect, useState} from 'react';
+import {useCallback} from 'react';
 import type {OutageEstimate} from '../../domain/outage/estimateOutage';
 import {findOutageOptions} from '../../domain/outage/outageOptions';
 import type {OutageOptions} from '../../domain/outage/outageOptions';
+import {useTask} from '../../store/useTask';
 import {runTaskInSlices} from '../../tasks/runTask';
+import type {SliceOptions} from '../../tasks/runTask';
 
 /** Searches in slices, so that a step never waits. Returns null until `estimate` has its options. */
 export function useOutageOptions(estimate: OutageEstimate | null): OutageOptions | null {
-  const [search, setSearch] = useState<{estimate: OutageEstimate; options: OutageOptions}>();
-  useEffect(() => {
-    let isCancelled = false;
-    if (estimate !== null) {
-      runTaskInSlices(findOutageOptions(estimate), {isCancelled: () => isCancelled}).then(
-        options => options && setSearch({estimate, options}),
-      );
-    }
-    return () => {
-      isCancelled = true;
-    };
-  }, [estimate]);
-  return search?.estimate === estimate ? search.options : null;
+  const searchOptions = useCallback(
+    async ({isCancelled}: SliceOptions) =>
+      estimate && runTaskInSlices(findOutageOptions(estimate), {isCancelled}),
+    [estimate],
+  );
+  return useTask(searchOptions).value;
 }

@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type {ReactNode} from 'react';
-import type {WorkspaceTaskState} from '../../store/useWorkspaceTask';
+import type {UnfinishedTaskState} from '../../store/useTask';
 import {Button} from '../../ui/controls/Button';
 import {LoadingState} from '../../ui/controls/progress';
 import {EmptyState} from '../../ui/layout/EmptyState';
@@ -8,7 +8,7 @@ import {Screen} from '../../ui/layout/Screen';
 
 type TaskStateScreenProps = {
   header: ReactNode;
-  state: Exclude<WorkspaceTaskState<unknown>, {status: 'done'}>;
+  state: UnfinishedTaskState;
   label: string;
   onCancel?: () => void;
 };

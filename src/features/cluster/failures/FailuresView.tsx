@@ -1,4 +1,4 @@
-import {useEffect, useMemo, useRef, useState} from 'react';
+import {useCallback, useMemo, useRef, useState} from 'react';
 import type {ReactNode} from 'react';
 import type {ScrollViewInstance} from 'react-native';
 import {useAppNavigation} from '../../../app/routes';
@@ -15,7 +15,9 @@ import {
   getFailureName,
 } from '../../../presentation/cluster/failureText';
 import {formatCount} from '../../../presentation/formatting';
+import {useTask} from '../../../store/useTask';
 import {runTaskInSlices} from '../../../tasks/runTask';
+import type {SliceOptions} from '../../../tasks/runTask';
 import {HeadlineFigures} from '../../../ui/charts/HeadlineFigures';
 import {LoadingState} from '../../../ui/controls/progress';
 import {Field, SelectButton} from '../../../ui/forms/fields';
@@ -33,17 +35,11 @@ type FailureOption = {id: string; name: string; failure: Failure};
 
 /** Returns null until the first simulation ends, and the previous result during a later one. */
 function useFailures(analysis: ClusterAnalysis): Failure[] | null {
-  const [failures, setFailures] = useState<Failure[] | null>(null);
-  useEffect(() => {
-    let isCancelled = false;
-    runTaskInSlices(simulateFailures(analysis), {isCancelled: () => isCancelled}).then(
-      result => result && setFailures(result),
-    );
-    return () => {
-      isCancelled = true;
-    };
-  }, [analysis]);
-  return failures;
+  const runSimulation = useCallback(
+    ({isCancelled}: SliceOptions) => runTaskInSlices(simulateFailures(analysis), {isCancelled}),
+    [analysis],
+  );
+  return useTask(runSimulation).latestValue;
 }
 
 function StoppedTopicList({topics}: {topics: readonly StoppedTopic[]}): ReactNode {

@@ -7,10 +7,10 @@ import {formatSize} from '../../../presentation/cluster/clusterFormatting';
 import {formatCount} from '../../../presentation/formatting';
 import {createBrokerChangeChart} from '../../../presentation/reassignment/brokerChangeBars';
 import {describePlanFailure} from '../../../presentation/reassignment/failureText';
+import {useWorkspaceTask} from '../../../store/hooks';
+import type {WorkspaceTask} from '../../../store/hooks';
 import {createPlanningTask} from '../../../store/reassignmentTasks';
 import type {PlanOutcome} from '../../../store/reassignmentTasks';
-import {useWorkspaceTask} from '../../../store/useWorkspaceTask';
-import type {WorkspaceTask} from '../../../store/useWorkspaceTask';
 import {Text} from '../../../ui/controls/Text';
 import {ListRow} from '../../../ui/layout/ListRow';
 

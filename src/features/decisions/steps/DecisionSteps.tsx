@@ -7,7 +7,7 @@ import {isPermanentStep, listStepSections} from '../../../exporters/runbook/step
 import type {RunbookBlock, RunbookStep} from '../../../exporters/runbook/types';
 import {formatNumber} from '../../../presentation/formatting';
 import {usePagedItems} from '../../../records/usePagedItems';
-import {useWorkspaceTask} from '../../../store/useWorkspaceTask';
+import {useWorkspaceTask} from '../../../store/hooks';
 import {ProgressBar} from '../../../ui/controls/progress';
 import {Text} from '../../../ui/controls/Text';
 import {Banner} from '../../../ui/layout/Banner';

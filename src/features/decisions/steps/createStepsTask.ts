@@ -4,8 +4,8 @@ import type {Decision, KafkaPlatform} from '../../../domain/schemas';
 import {resolvePlatform} from '../../../domain/workspace/platform';
 import {listDecisionSteps} from '../../../exporters/runbook/listSteps';
 import type {RunbookStep} from '../../../exporters/runbook/types';
+import type {WorkspaceTask} from '../../../store/hooks';
 import {loadAcceptedPlans} from '../../../store/reassignmentTasks';
-import type {WorkspaceTask} from '../../../store/useWorkspaceTask';
 
 export type DecisionStepList = {steps: RunbookStep[]; platform: KafkaPlatform};
 
