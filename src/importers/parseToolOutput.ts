@@ -61,6 +61,13 @@ function createReaders(
   return readers;
 }
 
+function combineLineReaders(readers: readonly LineReader[]): (line: Line) => void {
+  const [firstReader, secondReader] = readers;
+  return firstReader && !secondReader
+    ? firstReader.readLine
+    : line => readers.forEach(reader => reader.readLine(line));
+}
+
 /** Parses every tool's output in `text`, and the JSON `documents`, into one result. */
 export function* parseToolOutput(
   text: string,
@@ -70,7 +77,7 @@ export function* parseToolOutput(
   const readers = createReaders(text, leadingSyntax, documents);
   const lineReaders = readers.filter(reader => 'readLine' in reader);
   const lineWarnings: string[] = [];
-  const readLine = (line: Line): void => lineReaders.forEach(reader => reader.readLine(line));
+  const readLine = combineLineReaders(lineReaders);
   const visitLine = mayHaveLogMessage(text)
     ? handleInterruptedLines(readLine, isOutputStart, warning => lineWarnings.push(warning))
     : readLine;

@@ -7,7 +7,7 @@ import type {ParsedRecords} from '../types';
 export type Reader<Records = ParsedRecords> = {passes?: readonly Pass[]; getRecords(): Records};
 
 /** Receives every line of the input before its `passes`, and ignores those of other formats. */
-export type LineReader = Reader & {readLine(line: Line): void};
+export type LineReader = Reader & {readLine: (line: Line) => void};
 
 export type LineSyntax = {
   /** True for a line that only this format has. */

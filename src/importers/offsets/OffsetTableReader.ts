@@ -87,7 +87,8 @@ export class OffsetTableReader {
   /** Returns false when `line` does not have every leading cell of the current table. */
   readRow(line: Line): boolean {
     const {table} = this;
-    const row = table && parseOffsetRow(line.text, table);
+    // The header repeats above each group, and a failed match is slow.
+    const row = table && line.text !== table.headerText ? parseOffsetRow(line.text, table) : null;
     if (table === null || row === null || this.hasShiftedCells(row)) {
       return false;
     }

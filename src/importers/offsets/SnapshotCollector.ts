@@ -49,6 +49,8 @@ export class SnapshotCollector {
   private partitionCount = 0;
   private firstCapture: Capture | null = null;
   private lastCapture: Capture | null = null;
+  /** Consecutive rows usually belong to one series. */
+  private latestLookup: {capture: Capture; series: SnapshotSeries} | null = null;
 
   /** Ignores null. */
   addTimestamp(timestamp: SourceTimestamp | null): void {
@@ -90,7 +92,7 @@ export class SnapshotCollector {
       this.addRowError(line, capture.groupId, 'The partition or lag of this row is out of range.');
       return;
     }
-    const {snapshots} = this.getSeries(capture.groupId, topicName);
+    const {snapshots} = this.getSeries(capture, topicName);
     let snapshot = snapshots.length > 0 ? snapshots[snapshots.length - 1] : undefined;
     const repeatedRow = snapshot?.rows.get(values.partition);
     if (
@@ -134,7 +136,14 @@ export class SnapshotCollector {
     return {kind, topics: [], groups, intervalSeconds, rowErrors: this.rowErrors, warnings};
   }
 
-  private getSeries(groupId: string | null, topicName: string): SnapshotSeries {
+  private getSeries(capture: Capture, topicName: string): SnapshotSeries {
+    if (
+      this.latestLookup?.capture === capture &&
+      this.latestLookup.series.topicName === topicName
+    ) {
+      return this.latestLookup.series;
+    }
+    const {groupId} = capture;
     const seriesByTopic = this.seriesByGroupId.get(groupId) ?? new Map<string, SnapshotSeries>();
     let series = seriesByTopic.get(topicName);
     if (series === undefined) {
@@ -143,6 +152,7 @@ export class SnapshotCollector {
       this.seriesCount += 1;
       assertRecordCount(this.seriesCount);
     }
+    this.latestLookup = {capture, series};
     return series;
   }
 

@@ -57,11 +57,14 @@ function summarizeMembership(capture: Capture): Membership {
 }
 
 function buildSourceText({capture, rows}: TimedSnapshot): string {
-  let sourceText = capture.headerText;
-  for (let index = 0; index < rows.length && sourceText.length <= MAX_EVIDENCE_LENGTH; index++) {
-    sourceText += `\n${rows[index]?.line.text}`;
+  const lineTexts = capture.headerText === '' ? [] : [capture.headerText];
+  let length = capture.headerText.length;
+  for (let index = 0; index < rows.length && length <= MAX_EVIDENCE_LENGTH; index++) {
+    const lineText = rows[index]?.line.text ?? '';
+    lineTexts.push(lineText);
+    length += lineText.length + 1;
   }
-  return capture.headerText === '' ? sourceText.trim() : sourceText;
+  return lineTexts.join('\n');
 }
 
 /** Returns, with unknown values, the partitions that only the previous snapshot lists. */

@@ -29,13 +29,14 @@ function sumProposedProduceRates(
   rows: readonly ParsedGroup[],
   subscriptions: readonly Subscription[],
 ): number | null | undefined {
+  if (rows.every(row => typeof row.proposedProduceRate !== 'number')) {
+    return rows[0]?.proposedProduceRate;
+  }
   const proposedRates = new Map(rows.map(row => [row.topicName, row.proposedProduceRate]));
-  return rows.some(row => typeof row.proposedProduceRate === 'number')
-    ? Math.min(
-        MAX_RATE,
-        sumBy(subscriptions, item => proposedRates.get(item.topicName) ?? item.produceRate),
-      )
-    : rows[0]?.proposedProduceRate;
+  return Math.min(
+    MAX_RATE,
+    sumBy(subscriptions, item => proposedRates.get(item.topicName) ?? item.produceRate),
+  );
 }
 
 function mergeSubscriptions(
