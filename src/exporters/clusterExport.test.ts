@@ -53,6 +53,12 @@ test.each([
   },
 );
 
+test('checks the offsets of unknown groups before a retention decrease', () => {
+  const source = buildAcceptedSource({topics: [buildTopic({proposedRetentionHours: 6})]});
+
+  expect(renderRunbook(source)).toMatch(/--describe --all-groups[^]*--add-config/);
+});
+
 test("puts a filling disk in the report's summary", () => {
   const [summary] = renderReport(buildExportSource(buildFillingRecords())).split('</section>');
 

@@ -30,18 +30,27 @@ type SizedPartition = {
 type TopicContext = {
   topic: Topic;
   placement: Placement | undefined;
-  readCount: number;
+  readCount: number | null;
   ageSeconds: number;
 };
 
 /** A topic is counted when any of its partitions passes the test. */
-const COVERAGE_TESTS: Record<keyof Coverage, (partition: SizedPartition) => boolean> = {
+const COVERAGE_TESTS: Record<
+  keyof Coverage,
+  (partition: SizedPartition, context: TopicContext) => boolean
+> = {
   noReplicationCount: ({replicaCount}) => replicaCount === 0,
   noSizeCount: ({replicaCount, size}) => replicaCount > 0 && size === null,
   noPeakCount: ({replicaCount, load}) => replicaCount > 0 && load.peakBytesPerSecond === null,
+  noReaderCount: ({replicaCount, load}, {readCount}) =>
+    readCount === null && replicaCount > 0 && (load.peakBytesPerSecond ?? 0) > 0,
   noForecastCount: ({size}) => size?.basis === 'measured',
   unboundedCount: ({size}) => size?.basis === 'unbounded',
   estimatedSizeCount: ({size, load}) => size !== null && load.sizeBytes === null,
+  partlyMeasuredCount: ({load, brokerIds}, {placement}) =>
+    load.sizeBytes !== null &&
+    brokerIds !== null &&
+    brokerIds.some(brokerId => findReplicaBytes(placement, load.partition, brokerId) === undefined),
   upperBoundCount: ({size}) => size?.basis === 'peak',
   unplacedCount: ({replicaCount, brokerIds}) => replicaCount > 0 && brokerIds === null,
   noLeaderCount: ({brokerIds, load}) =>
@@ -93,13 +102,15 @@ export class ClusterAccumulator {
       const replicaCount = brokerIds?.length ?? topic.replicationFactor ?? 0;
       return {load, size: replicaCount > 0 ? estimateSize(load) : null, brokerIds, replicaCount};
     });
-    for (const key of COVERAGE_KEYS) {
-      this.coverage[key] += Number(partitions.some(COVERAGE_TESTS[key]));
-    }
-
     const sizes = placement?.sizes;
     const ageSeconds = sizes ? (this.measuredAtMs - Date.parse(sizes.measuredAt)) / 1_000 : 0;
     const context = {topic, placement, readCount: getReadCount(topic, this.model), ageSeconds};
+    for (const key of COVERAGE_KEYS) {
+      this.coverage[key] += Number(
+        partitions.some(partition => COVERAGE_TESTS[key](partition, context)),
+      );
+    }
+
     partitions.forEach(partition => this.addDemand(context, partition));
     if (!isOnBrokers(topic, cluster)) {
       return;
@@ -130,7 +141,7 @@ export class ClusterAccumulator {
       demand.maxReplicationFactor,
       topic.replicationFactor ?? replicaCount,
     );
-    addEvenTraffic(demand.traffic, load.peakBytesPerSecond ?? 0, replicaCount, readCount);
+    addEvenTraffic(demand.traffic, load.peakBytesPerSecond ?? 0, replicaCount, readCount ?? 0);
     if (size !== null) {
       size.terms.forEach(term => demand.sizeCurve.addTerm(term, replicaCount));
       const byteCount = sumSizeTerms(size.terms);
@@ -153,7 +164,12 @@ export class ClusterAccumulator {
       this.unplacedLoad.addReplica(topic, size, replicaBytes, null);
     }
     this.unplacedLoad.leaderCount += 1;
-    addEvenTraffic(this.unplacedTraffic, load.peakBytesPerSecond ?? 0, replicaCount, readCount);
+    addEvenTraffic(
+      this.unplacedTraffic,
+      load.peakBytesPerSecond ?? 0,
+      replicaCount,
+      readCount ?? 0,
+    );
     return replicaBytes * replicaCount;
   }
 
@@ -185,7 +201,7 @@ export class ClusterAccumulator {
       });
       const leaderLoad = this.getBrokerLoad(leader);
       leaderLoad.leaderCount += 1;
-      leaderLoad.outRate += calculateOutRate(peakRate, runningReplicas.length, readCount);
+      leaderLoad.outRate += calculateOutRate(peakRate, runningReplicas.length, readCount ?? 0);
     }
     return usedBytes;
   }

@@ -39,6 +39,8 @@ export type Coverage = {
   noSizeCount: number;
   /** Omitted from network figures. */
   noPeakCount: number;
+  /** Its reads are omitted from network figures: neither bytes out nor a group is known. */
+  noReaderCount: number;
   /** Measured, but assumed not to grow, because the rate or the retention is unknown. */
   noForecastCount: number;
   /** Growing without a limit, and sized as they are now. */
@@ -47,6 +49,8 @@ export type Coverage = {
   estimatedSizeCount: number;
   /** The part of `estimatedSizeCount` that is sized from a peak rate. */
   upperBoundCount: number;
+  /** Has an unmeasured replica, which is given the size of the largest measured one. */
+  partlyMeasuredCount: number;
   /** Spread evenly over the brokers. */
   unplacedCount: number;
   /** Placed, but without described leaders and in-sync replicas. */

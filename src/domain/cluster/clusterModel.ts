@@ -40,9 +40,9 @@ export function collectFencedBrokerIds(cluster: Cluster): Set<number> {
   return new Set(cluster.brokers.filter(broker => broker.isFenced).map(broker => broker.id));
 }
 
-/** Returns how many times consumers read each byte of `topic`. */
-export function getReadCount(topic: Topic, model: ClusterModel): number {
-  return getReadRatio(topic) ?? model.groupCounts.get(topic.id) ?? 0;
+/** Returns how many times consumers read each byte of `topic`, or null if that is unknown. */
+export function getReadCount(topic: Topic, model: ClusterModel): number | null {
+  return getReadRatio(topic) ?? model.groupCounts.get(topic.id) ?? null;
 }
 
 /** Returns the described replicas, else the brokers on which a size was measured, else null. */

@@ -138,7 +138,7 @@ export function* simulateFailures(analysis: ClusterAnalysis): IncrementalTask<Fa
 
   function addTopic(topic: Topic): void {
     const placement = model.placements.get(topic.id);
-    const readCount = getReadCount(topic, model);
+    const readCount = getReadCount(topic, model) ?? 0;
     let unplacedCount = 0;
     for (const load of listPartitionLoads(topic, placement)) {
       const replicas = findReplicaBrokers(load, placement);

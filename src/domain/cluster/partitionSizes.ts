@@ -133,6 +133,12 @@ export function createSizeEstimator(
     return size !== null && size.steadyBytes > sizeBytes ? rate : null;
   }
 
+  /** Metrics can cover a quiet period, but the retained data was written within the retention time. */
+  function calculateMinMeanRate(sizeBytes: number): number {
+    const {retentionSeconds, segmentBytes} = currentPolicy;
+    return retentionSeconds ? (sizeBytes - segmentBytes) / retentionSeconds : 0;
+  }
+
   function scaleMeasuredSize(sizeBytes: number): PartitionSize | null {
     // The data of a partition at its size limit spans an unknown part of its retention time.
     const isAtSizeLimit = sizeBytes >= currentPolicy.retentionBytes;
@@ -155,7 +161,9 @@ export function createSizeEstimator(
         estimateFromRate('peak', peakBytesPerSecond, null, policy))
       : (estimateFromRate(
           'rate',
-          meanBytesPerSecond ?? findFillRate(sizeBytes),
+          meanBytesPerSecond === null
+            ? findFillRate(sizeBytes)
+            : Math.max(meanBytesPerSecond, calculateMinMeanRate(sizeBytes)),
           sizeBytes,
           policy,
         ) ?? scaleMeasuredSize(sizeBytes));

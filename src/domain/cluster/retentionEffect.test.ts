@@ -42,6 +42,15 @@ test('frees 4 TB of a steady 7 TB when 7 days become 3', () => {
   expect(calculateEffect({proposedRetentionHours: 72}).total.freedBytes / 1e12).toBeCloseTo(4);
 });
 
+test('frees the same 4 TB when the mean rate comes from a quiet period', () => {
+  const effect = calculateEffect({
+    proposedRetentionHours: 72,
+    traffic: buildTraffic({bytesIn: 1e6}),
+  });
+
+  expect(effect.total.freedBytes / 1e12).toBeCloseTo(4);
+});
+
 test('leaves each broker three sevenths of its replicas', () => {
   expect(listSteadyTerabytes({proposedRetentionHours: 72})).toEqual([1.2, 1.5, 0.3]);
 });

@@ -1,9 +1,11 @@
 import {buildGroup, buildTopic} from '../../../test/support/builders';
+import {importText} from '../../../test/support/importText';
 import {
   buildHourlyMeans,
   buildTraffic,
   buildTrafficSummary,
 } from '../../../test/support/trafficBuilders';
+import {createDecisionLookup} from '../decisions/decisionLookup';
 import {createCluster} from '../schemas';
 import {createEntityLookup} from '../workspace/workspaceData';
 import {findEndangeredData} from './unreadData';
@@ -73,4 +75,27 @@ test("treats a retention above the cluster's default as an increase", () => {
       {defaultRetentionHours: 24},
     ),
   ).toBe(false);
+});
+
+describe('a topic without a member, in a group that still reads another', () => {
+  /** `logs` receives 100 msgs/s, so its lag of 43,200,000 is five days old. */
+  function formatSnapshot(time, addedCount) {
+    return `2027-01-01T${time}Z
+GROUP TOPIC PARTITION CURRENT-OFFSET LOG-END-OFFSET LAG CONSUMER-ID HOST CLIENT-ID
+billing payments 0 ${addedCount} ${addedCount} 0 member-1 /192.0.2.1 client-1
+billing logs 0 0 ${43_200_000 + addedCount} ${43_200_000 + addedCount} - - -
+`;
+  }
+
+  test.each([
+    [72, true],
+    [144, false],
+  ])('at a retention of %d h, endangered is %s', async (proposedRetentionHours, expected) => {
+    const data = await importText(
+      formatSnapshot('10:00:00', 0) + formatSnapshot('10:01:00', 6_000),
+    );
+    const topic = {...data.topics.find(({name}) => name === 'logs'), proposedRetentionHours};
+
+    expect(findEndangeredData(topic, createDecisionLookup(data)) !== undefined).toBe(expected);
+  });
 });

@@ -59,13 +59,15 @@ function measureUnreadData(
   };
 }
 
+/** Returns an entry for every subscription to `topic` that is not retired. */
 export function listUnreadData(topic: Topic, lookup: TopicGroupLookup): UnreadData[] {
-  return lookup.listTopicGroups(topic.id).flatMap(group =>
+  return lookup.listTopicGroups(topic.id).flatMap(group => {
+    // The workload of a whole group omits an unassigned or unlisted topic, whose lag is still unread.
+    const subscriptions = group.subscriptions.filter(({topicId}) => topicId === topic.id);
     // Lags and produce rates do not depend on the recovery target.
-    createWorkload(group, lookup, DEFAULT_ASSUMPTIONS)
-      .topics.filter(workload => workload.topic?.id === topic.id)
-      .map(workload => measureUnreadData(group, topic, workload)),
-  );
+    const {topics} = createWorkload({...group, subscriptions}, lookup, DEFAULT_ASSUMPTIONS);
+    return topics.map(workload => measureUnreadData(group, topic, workload));
+  });
 }
 
 /** Returns `proposedLimit` if it may be below the limit in force, and null otherwise. */

@@ -27,6 +27,7 @@ export type AdminTool = {
   /** Prints the timestamp of the message at `PARTITION` and `OFFSET`. */
   buildPrintTimestamp(topicName: string): string;
   buildDescribeGroup(kafkaGroupId: string, view: 'offsets' | 'state'): string;
+  describeAllGroupsCommand: string;
   listBrokersCommand: string;
   /** The producer quota of `CLIENT_ID`. */
   quotaCommands: {describe: string; set: string; delete: string; listUserQuotas: string[]};

@@ -38,6 +38,7 @@ export const KAFKA_SCRIPTS: AdminTool = {
     `kafka-console-consumer.sh ${BOOTSTRAP_OPTION} --topic ${quoteShellArgument(topicName)} --partition "\${PARTITION:?}" --offset "\${OFFSET:?}" --max-messages 1 --timeout-ms 10000 --property print.timestamp=true --property print.value=false`,
   buildDescribeGroup: (kafkaGroupId, view) =>
     `kafka-consumer-groups.sh ${BOOTSTRAP_OPTION} --describe --group ${quoteShellArgument(kafkaGroupId)} --${view}`,
+  describeAllGroupsCommand: `kafka-consumer-groups.sh ${BOOTSTRAP_OPTION} --describe --all-groups`,
   listBrokersCommand: `kafka-broker-api-versions.sh ${BOOTSTRAP_OPTION} | grep '(id: '`,
   quotaCommands: {
     describe: `${QUOTA_COMMAND} --describe`,

@@ -62,6 +62,7 @@ export const RPK: AdminTool = {
       kafkaGroupId,
       ...(view === 'state' ? ['--print-summary'] : []),
     ),
+  describeAllGroupsCommand: "rpk group describe --regex '.*'",
   listBrokersCommand: 'rpk cluster info --print-brokers',
   quotaCommands: {
     describe: `rpk cluster quotas describe ${CLIENT_OPTION}`,

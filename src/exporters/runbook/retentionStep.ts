@@ -6,7 +6,6 @@ import type {Topic} from '../../domain/schemas';
 import {getChangeText} from '../../presentation/decisions/changeText';
 import {getAdminTool} from '../commands/adminTool';
 import {buildParagraph, buildText, createCommandBlock} from './blocks';
-import {createOffsetCommands} from './lagCheck';
 import {listResourceChecks, listSettingBlocks} from './resourceBlocks';
 import type {RunbookBlock, RunbookSource, RunbookStep} from './types';
 
@@ -25,13 +24,13 @@ function formatConfigValue(field: RetentionField, value: number): number {
 }
 
 /** The plan ages unread messages by their lag, so the operator must check the real timestamps. */
-function listUnreadDataChecks(topic: Topic, {lookup, platform}: RunbookSource): RunbookBlock[] {
-  const groups = lookup.listTopicGroups(topic.id);
+function listUnreadDataChecks(topic: Topic, {platform}: RunbookSource): RunbookBlock[] {
+  const tool = getAdminTool(platform);
   return [
-    buildParagraph`Find the \`CURRENT-OFFSET\` of each partition with lag, in every group that reads the topic.`,
-    ...(groups.length > 0 ? [createOffsetCommands(groups, platform)] : []),
+    buildParagraph`Find the \`CURRENT-OFFSET\` of each partition with lag, in every group that reads the topic. The plan may not know them all.`,
+    createCommandBlock(tool.describeAllGroupsCommand),
     buildParagraph`Set \`PARTITION\` and \`OFFSET\` to print the timestamp of that oldest unread message. Stop unless it stays well within the new limit.`,
-    createCommandBlock(getAdminTool(platform).buildPrintTimestamp(topic.name)),
+    createCommandBlock(tool.buildPrintTimestamp(topic.name)),
   ];
 }
 

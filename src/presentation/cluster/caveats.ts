@@ -32,7 +32,11 @@ export function hasGap(caveats: readonly Caveat[]): boolean {
   return caveats.some(caveat => caveat.isGap);
 }
 
-function listReplicationCaveats({coverage}: ClusterAnalysis): Caveat[] {
+/** These apply to every figure. */
+function listTopicCaveats({coverage, topics: topicUsages}: ClusterAnalysis): Caveat[] {
+  if (topicUsages.length === 0) {
+    return [{text: 'No topic is known on these brokers yet.', isGap: true}];
+  }
   return listTopicGap(
     coverage.noReplicationCount,
     topics => `Leaves out ${topics} without a replication factor.`,
@@ -43,7 +47,7 @@ function listReplicationCaveats({coverage}: ClusterAnalysis): Caveat[] {
 export function listPlacementCaveats(analysis: ClusterAnalysis): Caveat[] {
   const {coverage, model, unlistedBrokerCount} = analysis;
   return [
-    ...listReplicationCaveats(analysis),
+    ...listTopicCaveats(analysis),
     ...createCaveats(
       unlistedBrokerCount,
       'broker',
@@ -54,7 +58,7 @@ export function listPlacementCaveats(analysis: ClusterAnalysis): Caveat[] {
       ? [
           {
             text: 'Estimated for an even spread over the brokers that you entered.',
-            isGap: model.topics.length === 0,
+            isGap: false,
           },
         ]
       : listTopicGap(
@@ -65,7 +69,7 @@ export function listPlacementCaveats(analysis: ClusterAnalysis): Caveat[] {
 }
 
 function listSizeCaveats(analysis: ClusterAnalysis): Caveat[] {
-  const {noSizeCount, estimatedSizeCount, upperBoundCount} = analysis.coverage;
+  const {noSizeCount, estimatedSizeCount, upperBoundCount, partlyMeasuredCount} = analysis.coverage;
   return [
     ...listTopicGap(
       noSizeCount,
@@ -88,6 +92,12 @@ function listSizeCaveats(analysis: ClusterAnalysis): Caveat[] {
       false,
       topics => `Sizes ${topics} at peak rate, which is an upper bound.`,
     ),
+    ...createCaveats(
+      partlyMeasuredCount,
+      'topic',
+      false,
+      topics => `Estimates unmeasured replicas of ${topics} from those on other brokers.`,
+    ),
   ];
 }
 
@@ -96,6 +106,10 @@ function listTrafficCaveats(analysis: ClusterAnalysis): Caveat[] {
     ...listTopicGap(
       analysis.coverage.noPeakCount,
       topics => `Network leaves out ${topics} without a peak rate.`,
+    ),
+    ...listTopicGap(
+      analysis.coverage.noReaderCount,
+      topics => `Network leaves out the consumers of ${topics} without a group or bytes out.`,
     ),
     ...listBrokerGap(
       analysis,
@@ -142,7 +156,7 @@ export function listNetworkCaveats(analysis: ClusterAnalysis): Caveat[] {
 export function listGrowthCaveats(analysis: ClusterAnalysis): Caveat[] {
   const {noForecastCount, unboundedCount} = analysis.coverage;
   return [
-    ...listReplicationCaveats(analysis),
+    ...listTopicCaveats(analysis),
     ...listSizeCaveats(analysis),
     ...listTopicGap(
       unboundedCount,
@@ -153,9 +167,14 @@ export function listGrowthCaveats(analysis: ClusterAnalysis): Caveat[] {
       topics => `Scales the measured size of ${topics} without a mean rate or a retention.`,
     ),
     ...listTrafficCaveats(analysis),
+    ...listBrokerGap(
+      analysis,
+      load => load.broker.isFenced,
+      brokers => `Counts on the return of ${brokers}, now not running.`,
+    ),
     {
       text: 'Estimated for balanced brokers, with every topic at its peak. CPU is not modelled.',
-      isGap: analysis.model.topics.length === 0,
+      isGap: false,
     },
   ];
 }
@@ -175,7 +194,12 @@ export function listAvailabilityCaveats(analysis: ClusterAnalysis): Caveat[] {
           load => load.broker.rack === null,
           brokers => `Rack failures leave out ${brokers} without a rack.`,
         )
-      : []),
+      : [
+          {
+            text: 'Losing a zone is not checked, because fewer than two racks are known.',
+            isGap: false,
+          },
+        ]),
     ...listTopicGap(
       unknownMinimumCount,
       topicsText => `Assumes Kafka's default min.insync.replicas of 1 for ${topicsText}.`,

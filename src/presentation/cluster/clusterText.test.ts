@@ -3,6 +3,7 @@ import {
   analyzeTestCluster,
   buildCluster,
   buildPlacement,
+  buildSizes,
 } from '../../../test/support/clusterBuilders';
 import {buildTraffic} from '../../../test/support/trafficBuilders';
 import {simulateFailures} from '../../domain/cluster/failures';
@@ -10,6 +11,7 @@ import {createBroker} from '../../domain/schemas';
 import {runTask} from '../../tasks/runTask';
 import {hasGap, listDiskCaveats, listGrowthCaveats} from './caveats';
 import {describeCluster} from './clusterText';
+import {describeSizeBasis} from './diskText';
 import {describeStoppedTopics} from './failureText';
 import {describeRetentionCost} from './retentionText';
 
@@ -27,6 +29,7 @@ function analyzeHealthyCluster(overrides = {}) {
   return analyzeTestCluster({
     cluster: CLUSTER,
     topics: [TOPIC],
+    groupCount: 1,
     placements: [buildPlacement({replicas: [[1, 2, 3]], partitionSizes: [80e9]})],
     ...overrides,
   });
@@ -86,9 +89,30 @@ describe.each([
 test.each([
   ['a topic without placement', {topics: [TOPIC, {...UNKNOWN_TOPIC, minInSyncReplicas: 2}]}],
   ['an unknown min.insync.replicas', {topics: [{...TOPIC, minInSyncReplicas: null}]}],
+  ['no topics', {topics: [], placements: []}],
   ['a broker without a rack', {cluster: buildCluster(['a', 'b', null])}],
 ])('a harmless failure is not green with %s', (_gap, overrides) => {
   expect(getWorstFailureTone(analyzeHealthyCluster(overrides))).toBeUndefined();
+});
+
+test('the broker count is complete when every topic and broker is covered', () => {
+  expect(hasGap(listGrowthCaveats(analyzeHealthyCluster()))).toBe(false);
+});
+
+test.each([
+  ['a topic whose consumers are unknown', {groupCount: 0}],
+  [
+    'a fenced broker',
+    {cluster: {...CLUSTER, brokers: [1, 2, 3].map(id => createBroker({id, isFenced: id === 3}))}},
+  ],
+])('the broker count is incomplete with %s', (_gap, overrides) => {
+  expect(hasGap(listGrowthCaveats(analyzeHealthyCluster(overrides)))).toBe(true);
+});
+
+test('calls the disk usage partly estimated when a replica is not measured', () => {
+  const placements = [buildPlacement({replicas: [[1, 2, 3]], sizes: buildSizes([[1]], [80e9])})];
+
+  expect(describeSizeBasis(analyzeHealthyCluster({placements}))).toBe('partly estimated');
 });
 
 test('is not green while a broker exceeds its network limit', () => {

@@ -130,7 +130,9 @@ export function describeSizeBasis({measuredAtMs, coverage}: ClusterAnalysis): st
   if (measuredAtMs === null) {
     return 'estimated';
   }
-  return coverage.estimatedSizeCount > 0 ? 'partly estimated' : 'measured';
+  return coverage.estimatedSizeCount + coverage.partlyMeasuredCount > 0
+    ? 'partly estimated'
+    : 'measured';
 }
 
 /** Returns the disk usage of `loads`, which are all brokers or one. */

@@ -30,6 +30,7 @@ export function mergeBrokers(
   storedBrokers: readonly Broker[],
   parsed: ParsedClusterParts,
   observations: BrokerObservations,
+  hasOlderSizes: boolean,
 ): Broker[] {
   const storedById = new Map(storedBrokers.map(broker => [broker.id, broker]));
   const parsedById = new Map(
@@ -51,9 +52,10 @@ export function mergeBrokers(
       isFenced:
         parsedBroker?.isFenced ??
         (!isRunning && (parsed.hasBrokerList === true || stored.isFenced)),
-      measuredBytes: parsedBroker?.isMeasured
-        ? (observations.measuredBytesById.get(id) ?? 0)
-        : stored.measuredBytes,
+      measuredBytes:
+        parsedBroker?.isMeasured && !hasOlderSizes
+          ? (observations.measuredBytesById.get(id) ?? 0)
+          : stored.measuredBytes,
     };
   }
 

@@ -149,3 +149,55 @@ test('keeps a topic in Replace mode when only the log directories list it', asyn
 
   expect(topics.map(topic => topic.name).sort()).toEqual(['orders', 'returns']);
 });
+
+describe('a listing that is older than the stored one', () => {
+  function importOlderListing() {
+    return importAfter(
+      formatLogDirs([[1, 0, 900]], '2027-01-03T00:00:00Z'),
+      formatLogDirs([[1, 0, 500]], '2027-01-01T00:00:00Z'),
+    );
+  }
+
+  test('leaves the stored sizes', async () => {
+    const {placements, clusters} = await importOlderListing();
+
+    expect(placements[0].sizes.byteCounts).toEqual([[900]]);
+    expect(clusters[0].brokers[0].measuredBytes).toBe(900);
+  });
+
+  test('becomes the baseline of the growth rate', async () => {
+    const {placements} = await importOlderListing();
+
+    expect(placements[0].sizes.baseline).toEqual({
+      measuredAt: '2027-01-01T00:00:00.000Z',
+      byteCount: 500,
+    });
+  });
+});
+
+test('does not take an undated copy of the stored sizes as a later measurement', async () => {
+  const {placements} = await importAfter(
+    formatLogDirs([[1, 0, 500]], '2027-01-01T00:00:00Z'),
+    formatLogDirs([[1, 0, 500]]),
+  );
+
+  expect(placements[0].sizes).toMatchObject({
+    measuredAt: '2027-01-01T00:00:00.000Z',
+    baseline: null,
+  });
+});
+
+test('derives no growth rate from a listing that omits a partition', async () => {
+  const {placements} = await importAfter(
+    formatLogDirs(
+      [
+        [1, 0, 500],
+        [2, 1, 500],
+      ],
+      '2027-01-01T00:00:00Z',
+    ),
+    formatLogDirs([[1, 0, 900]], '2027-01-03T00:00:00Z'),
+  );
+
+  expect(placements[0].sizes.baseline).toBeNull();
+});

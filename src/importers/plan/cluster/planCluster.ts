@@ -15,6 +15,7 @@ import {describeExceededLimit} from '../planTopics';
 import type {Draft, PartContext, PartPlan, PartPlans} from '../types';
 import {BrokerObservations, mergeBrokers} from './mergeBrokers';
 import {mergePlacement} from './mergePlacement';
+import {findNewerSizes, hasSameSizes} from './mergeSizes';
 import {collectObservations, getMinPartitionCount, hasEveryPartition} from './topicObservations';
 import type {TopicObservation} from './topicObservations';
 
@@ -84,10 +85,22 @@ function* updateSummaries(
   });
 }
 
+function hasOnlyStoredSizes(
+  observations: readonly [string, TopicObservation][],
+  placementsByTopicId: ReadonlyMap<string, Placement>,
+  {topicDraftsByName}: PartContext,
+): boolean {
+  return observations.every(([name, {sizes}]) => {
+    const draft = topicDraftsByName.get(name);
+    return sizes === null || hasSameSizes(draft && placementsByTopicId.get(draft.record.id), sizes);
+  });
+}
+
 function listWarnings(
   skippedNames: readonly string[],
   brokers: readonly Broker[],
   parsed: ParsedClusterParts,
+  hasOlderSizes: boolean,
 ): string[] {
   const listedIds = new Set(parsed.brokers?.map(broker => broker.id));
   const missingIds = parsed.hasBrokerList
@@ -102,6 +115,11 @@ function listWarnings(
   if (missingIds.length > 0) {
     warnings.push(
       `Not in the broker list, so marked as not running: ${formatTruncatedList(missingIds, MAX_LISTED_NAME_COUNT)}. Delete a broker that was removed on its page in Cluster.`,
+    );
+  }
+  if (hasOlderSizes) {
+    warnings.push(
+      'The workspace has newer sizes, which it keeps. These older ones only show how fast topics grow.',
     );
   }
   return warnings;
@@ -133,15 +151,20 @@ export function* planCluster(context: PartContext): IncrementalTask<PartPlans> {
   const observations = Array.from(yield* scaleProgress(collectObservations(parsed), 0, 0.3));
   const parsedBrokers = mergeParsedBrokers(parsed.brokers ?? []);
   const {replicasMeasuredAt = timestamp} = parsed;
-  const mergeContext = {
-    importedAt: timestamp,
+  const placementsByTopicId = indexPlacements(data.placements ?? []);
+  const sizeListing = {
     // A time in the future is not trusted.
     measuredAt: replicasMeasuredAt < timestamp ? replicasMeasuredAt : timestamp,
     measuredBrokerIds: new Set(
       parsedBrokers.filter(broker => broker.isMeasured).map(broker => broker.id),
     ),
+    isDuplicate:
+      parsed.replicasMeasuredAt === undefined &&
+      hasOnlyStoredSizes(observations, placementsByTopicId, context),
   };
-  const placementsByTopicId = indexPlacements(data.placements ?? []);
+  const hasOlderSizes = (data.placements ?? []).some(
+    placement => findNewerSizes(placement, sizeListing) !== null,
+  );
   const brokerObservations = new BrokerObservations();
   const upserts: Placement[] = [];
   const describedDrafts: Draft<Topic>[] = [];
@@ -161,7 +184,7 @@ export function* planCluster(context: PartContext): IncrementalTask<PartPlans> {
       draft.record,
       placementsByTopicId.get(draft.record.id),
       observation,
-      mergeContext,
+      {importedAt: timestamp, sizeListing},
     );
     placementsByTopicId.set(placement.entityId, placement);
     upserts.push(placement);
@@ -172,7 +195,7 @@ export function* planCluster(context: PartContext): IncrementalTask<PartPlans> {
 
   yield* scaleProgress(visitItems(observations, planTopic), 0.3, 0.7);
   const storedCluster = data.clusters[0] ?? createCluster();
-  const brokers = mergeBrokers(storedCluster.brokers, parsed, brokerObservations);
+  const brokers = mergeBrokers(storedCluster.brokers, parsed, brokerObservations, hasOlderSizes);
   yield* scaleProgress(updateSummaries(placementsByTopicId, brokers, context), 0.7, 1);
 
   const {brokerDefaults} = parsed;
@@ -194,7 +217,7 @@ export function* planCluster(context: PartContext): IncrementalTask<PartPlans> {
       acceptedCount:
         parsedBrokers.length + furtherTopicCount + (brokerDefaults === undefined ? 0 : 1),
       acceptedLabels: parsedBrokers.length > 0 ? [formatCount(parsedBrokers.length, 'broker')] : [],
-      warnings: listWarnings(skippedNames, brokers, parsed),
+      warnings: listWarnings(skippedNames, brokers, parsed, hasOlderSizes),
       brokers,
       placedTopicCount: describedDrafts.length,
       measuredTopicCount,

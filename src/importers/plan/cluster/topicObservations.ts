@@ -5,11 +5,13 @@ import {createParsedPlacement} from '../../cluster/clusterParts';
 import type {ParsedAssignment, ParsedPlacement, ParsedReplica} from '../../cluster/types';
 import type {ParsedRecords, ParsedTopic} from '../../types';
 
+/** Indexed by partition, with holes. */
+export type ObservedSizes = Pick<ReplicaSizes, 'brokerIds' | 'byteCounts'>;
+
 /** What one input says about the replicas of one topic. */
 export type TopicObservation = {
   placement: ParsedPlacement | null;
-  /** Indexed by partition, with holes. */
-  sizes: Pick<ReplicaSizes, 'brokerIds' | 'byteCounts'> | null;
+  sizes: ObservedSizes | null;
 };
 
 function addReplicaSize(
@@ -75,4 +77,15 @@ export function hasEveryPartition(observation: TopicObservation): boolean {
   return Array.from({length: getMinPartitionCount(observation)}).every(
     (_, partition) => placement?.replicas[partition] ?? sizes?.brokerIds[partition],
   );
+}
+
+export function mapPartitions<Value>(
+  partitionCount: number,
+  getValue: (partition: number) => Value,
+): Value[] {
+  const values: Value[] = [];
+  for (let partition = 0; partition < partitionCount; partition++) {
+    values.push(getValue(partition));
+  }
+  return values;
 }
