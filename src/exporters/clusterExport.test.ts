@@ -32,6 +32,21 @@ test('writes no step for an undecided broker count', () => {
   expect(renderRunbook(buildExportSource(BROKER_PROPOSAL))).not.toContain('Start 3 brokers');
 });
 
+test.each([
+  [3, true],
+  [2, false],
+])(
+  'for %d brokers and a topic with 3 replicas, writing the step is %s',
+  (proposedBrokerCount, hasStep) => {
+    const source = buildAcceptedSource({
+      clusters: [buildCluster(['a', 'b', 'c', 'd'], {proposedBrokerCount})],
+      topics: [buildTopic({replicationFactor: 3})],
+    });
+
+    expect(renderRunbook(source).includes('stop one broker at a time')).toBe(hasStep);
+  },
+);
+
 test('lists the broker count in the change CSV', () => {
   expect(serializeTopicChanges(buildAcceptedSource(BROKER_PROPOSAL))).toContain(
     ',broker_count,3,6,',

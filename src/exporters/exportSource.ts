@@ -1,4 +1,6 @@
-import {createClusterModel} from '../domain/cluster/clusterModel';
+import {createClusterModel, indexPlacements} from '../domain/cluster/clusterModel';
+import {prepareClusterReport} from '../domain/cluster/clusterReport';
+import type {ClusterReport} from '../domain/cluster/clusterReport';
 import {buildChangePlan} from '../domain/decisions/changePlan';
 import type {ChangeState} from '../domain/decisions/changeStatus';
 import {createDecisionLookup} from '../domain/decisions/decisionLookup';
@@ -10,7 +12,7 @@ import type {AcceptedPlans} from '../domain/reassignment/acceptedPlans';
 import type {KafkaPlatform} from '../domain/schemas';
 import {resolvePlatform} from '../domain/workspace/platform';
 import type {WorkspaceData} from '../domain/workspace/workspaceData';
-import {runTask} from '../tasks/runTask';
+import {runTask, scaleProgress} from '../tasks/runTask';
 import type {IncrementalTask} from '../tasks/runTask';
 
 /** The input that all files of one export share, so that they describe the same state. */
@@ -22,6 +24,7 @@ export type ExportSource = {
   changes: readonly ChangeState[];
   platform: KafkaPlatform;
   plans: AcceptedPlans;
+  clusterReport: ClusterReport | null;
   /** ISO 8601. */
   exportedAt: string;
   /** Stored records that failed to load and are missing from `data`. */
@@ -31,7 +34,7 @@ export type ExportSource = {
 /** `findings` must be those of the exported data. Passing them avoids a recomputation. */
 type SourceOptions = Partial<Pick<ExportSource, 'findings' | 'unreadableRecordCount'>>;
 
-/** Planning the accepted replication changes can take seconds. */
+/** Planning the accepted replication changes and analyzing the cluster can take seconds. */
 export function* prepareExportSource(
   data: WorkspaceData,
   exportedAt: string,
@@ -39,19 +42,19 @@ export function* prepareExportSource(
 ): IncrementalTask<ExportSource> {
   const lookup = createDecisionLookup(data);
   const changes = buildChangePlan(data, lookup);
-  const placements = new Map(data.placements.map(placement => [placement.entityId, placement]));
+  const model = createClusterModel(data, indexPlacements(data.placements));
   return {
     data,
     lookup,
     findings: options.findings ?? listWorkspaceFindings(data),
     changes,
     platform: resolvePlatform(data),
-    plans: yield* resolveAcceptedPlans(
-      createClusterModel(data, placements),
-      data.reassignmentPlans,
-      changes,
-      lookup,
+    plans: yield* scaleProgress(
+      resolveAcceptedPlans(model, data.reassignmentPlans, changes, lookup),
+      0,
+      0.5,
     ),
+    clusterReport: yield* scaleProgress(prepareClusterReport(model), 0.5, 1),
     exportedAt,
     unreadableRecordCount: options.unreadableRecordCount ?? 0,
   };

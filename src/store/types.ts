@@ -25,6 +25,7 @@ export interface WorkspaceQueries extends EntityLookup {
   hasRecord(tableId: ResidentTableId, id: string): boolean;
   findTopicByName(name: string): Topic | undefined;
   findGroupByGroupId(groupId: string): ConsumerGroup | undefined;
+  listTopics(): readonly Topic[];
   /** In Review order. */
   listTopicFindings(): readonly TopicFinding[];
   /** In Review order. */

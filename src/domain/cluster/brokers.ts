@@ -1,5 +1,5 @@
 import {BYTES_PER_MEGABYTE} from '../limits';
-import type {Broker, Cluster} from '../schemas';
+import type {Broker, Cluster, Topic} from '../schemas';
 import {compareCodeUnits} from '../text';
 
 export function getDiskBytes(broker: Broker, cluster: Cluster): number | null {
@@ -28,4 +28,9 @@ export function getRackCount(cluster: Cluster): number {
   return cluster.brokers.length > 0
     ? Math.max(1, listRacks(cluster.brokers).length)
     : (cluster.typedRackCount ?? 1);
+}
+
+/** Returns the largest replication factor, because each replica of a partition needs its own broker. */
+export function getMinBrokerCount(topics: readonly Topic[]): number {
+  return topics.reduce((count, topic) => Math.max(count, topic.replicationFactor ?? 1), 1);
 }

@@ -1,5 +1,5 @@
 import {isInternalTopic} from '../capacity/capacity';
-import {getBrokerCount} from '../cluster/brokers';
+import {getBrokerCount, getMinBrokerCount} from '../cluster/brokers';
 import {findEndangeredData} from '../cluster/unreadData';
 import {findReassignmentBlocker, getUniformFactor} from '../reassignment/proposal';
 import type {
@@ -30,6 +30,7 @@ export type ChangeBlocker =
   | 'offsetsOutsideLog'
   | 'partitionDecrease'
   | 'belowMinInSyncReplicas'
+  | 'belowReplicationFactor'
   | 'compactedTopic'
   | 'unreadData'
   | 'planOutdated'
@@ -121,6 +122,10 @@ export const CHANGE_KINDS: {[Field in ChangeField]: ChangeKindOfField<Field>} = 
   brokerCount: {
     entityType: 'cluster',
     findProposal: cluster => createProposal(getBrokerCount(cluster), cluster.proposedBrokerCount),
+    findBlocker: (change, _cluster, lookup) =>
+      change.proposedValue < getMinBrokerCount(lookup.listTopics())
+        ? 'belowReplicationFactor'
+        : null,
     clearProposal: cluster => ({...cluster, proposedBrokerCount: null}),
     isReached: (change, cluster) => isValueReached(change, getBrokerCount(cluster)),
   },

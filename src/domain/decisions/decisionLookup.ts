@@ -1,10 +1,11 @@
 import {groupByKeys} from '../groupByKey';
-import type {ConsumerGroup, Decision} from '../schemas';
+import type {ConsumerGroup, Decision, Topic} from '../schemas';
 import {indexGroupsByTopicId} from '../workspace/subscriptions';
 import {createEntityLookup} from '../workspace/workspaceData';
 import type {EntityLookup, ResidentData} from '../workspace/workspaceData';
 
 export interface DecisionLookup extends EntityLookup {
+  listTopics(): readonly Topic[];
   listTopicGroups(topicId: string): readonly ConsumerGroup[];
   /** Returns the decisions that are linked to the entity or list one of its changes. */
   listEntityDecisions(entityId: string): readonly Decision[];
@@ -32,6 +33,7 @@ export function createDecisionLookup(
   const groupsByTopicId = indexGroupsByTopicId(data.groups);
   return {
     ...createEntityLookup(data),
+    listTopics: () => data.topics,
     listTopicGroups: topicId => groupsByTopicId.get(topicId) ?? [],
     listEntityDecisions: entityId => decisionsByEntityId.get(entityId) ?? [],
   };

@@ -51,6 +51,11 @@ export function createPendingLookup(
     getTopic: id => selectRecord(topics, id, storedLookup.getTopic(id)),
     getGroup: id => selectRecord(groups, id, storedLookup.getGroup(id)),
     getCluster: () => selectRecord(clusters, CLUSTER_ID, storedLookup.getCluster()),
+    listTopics: () =>
+      storedLookup
+        .listTopics()
+        .filter(({id}) => !topics.has(id))
+        .concat(Array.from(topics.values()).filter(topic => topic !== undefined)),
     listTopicGroups: topicId =>
       storedLookup
         .listTopicGroups(topicId)

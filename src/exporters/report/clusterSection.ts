@@ -1,24 +1,17 @@
 import type {BrokerLoad, ClusterAnalysis} from '../../domain/cluster/analysisTypes';
-import {analyzeCluster} from '../../domain/cluster/analyzeCluster';
-import {getBrokerCount} from '../../domain/cluster/brokers';
 import {calculateBrokersNeeded, createSizingModel} from '../../domain/cluster/brokerSizing';
-import {
-  createClusterModel,
-  hasTypedCountsOnly,
-  indexPlacements,
-} from '../../domain/cluster/clusterModel';
+import {hasTypedCountsOnly} from '../../domain/cluster/clusterModel';
+import type {ClusterReport} from '../../domain/cluster/clusterReport';
 import {findDiskStatus} from '../../domain/cluster/diskStatus';
-import {simulateFailures} from '../../domain/cluster/failures';
-import type {Failure} from '../../domain/cluster/failures';
 import {calculateRetentionEffect} from '../../domain/cluster/retentionEffect';
-import type {WorkspaceData} from '../../domain/workspace/workspaceData';
 import {BROKER_METRIC_LABELS, createBrokerChart} from '../../presentation/cluster/brokerBars';
 import type {BrokerMetric} from '../../presentation/cluster/brokerBars';
-import {mergeCaveats, 
+import {
   hasGap,
   listDiskCaveats,
   listFailureCaveats,
   listGrowthCaveats,
+  mergeCaveats,
 } from '../../presentation/cluster/caveats';
 import {getBrokerName} from '../../presentation/cluster/clusterFormatting';
 import {describeDiskStatus, describeDiskUsage} from '../../presentation/cluster/diskText';
@@ -42,8 +35,6 @@ import {
   UNKNOWN_VALUE_TEXT,
 } from '../../presentation/formatting';
 import type {HeadlineFigure} from '../../presentation/headlineFigure';
-import {scaleProgress} from '../../tasks/runTask';
-import type {IncrementalTask} from '../../tasks/runTask';
 import type {ExportSource} from '../exportSource';
 import {formatUtcTime} from '../exportText';
 import {
@@ -57,22 +48,10 @@ import type {Column} from './components';
 import {buildHtml} from './html';
 import type {Html} from './html';
 
-export type ClusterReport = {analysis: ClusterAnalysis; failures: Failure[]};
-
 const MAX_BROKER_ROW_COUNT = 100;
 const MAX_LISTED_NAME_COUNT = 5;
 const MAX_LISTED_BROKER_COUNT = 12;
 const MAX_RETENTION_CHANGE_COUNT = 20;
-
-/** Returns null when there are no brokers to plan. */
-export function* prepareClusterReport(data: WorkspaceData): IncrementalTask<ClusterReport | null> {
-  const model = createClusterModel(data, indexPlacements(data.placements));
-  if (getBrokerCount(model.cluster) === null || model.cluster.platform === 'confluentCloud') {
-    return null;
-  }
-  const analysis = yield* scaleProgress(analyzeCluster(model), 0, 0.5);
-  return {analysis, failures: yield* scaleProgress(simulateFailures(analysis), 0.5, 1)};
-}
 
 function formatFigure({label, amount, unit = ''}: HeadlineFigure): {label: string; value: string} {
   return {label, value: unit === '%' ? `${amount}%` : `${amount} ${unit}`.trim()};

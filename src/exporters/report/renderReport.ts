@@ -1,11 +1,10 @@
 import {findDiskFullAlert} from '../../presentation/cluster/diskText';
 import {compareWorkspace} from '../../presentation/comparison/compareWorkspace';
 import {DISCLAIMER} from '../../presentation/disclaimer';
-import {runTask} from '../../tasks/runTask';
 import type {ExportSource} from '../exportSource';
 import {describeUnreadableRecords, formatUtcTime} from '../exportText';
 import {renderAssumptionsSection} from './assumptionsSection';
-import {prepareClusterReport, renderClusterSection} from './clusterSection';
+import {renderClusterSection} from './clusterSection';
 import {renderComparisonSection} from './comparisonSection';
 import {renderDecisionsSection} from './decisionsSection';
 import {renderDrainSection} from './drainSection';
@@ -32,9 +31,8 @@ ${unreadableRecordCount > 0 && buildHtml`<p class="notice tone-critical">${descr
  * JavaScript enabled, so its Content-Security-Policy forbids scripts and every request.
  */
 export function renderReport(source: ExportSource): string {
-  const {data, findings, lookup} = source;
+  const {data, findings, lookup, clusterReport} = source;
   const comparison = compareWorkspace(findings, lookup, data.assumptions);
-  const clusterReport = runTask(prepareClusterReport(data));
   const diskAlert =
     clusterReport && findDiskFullAlert(clusterReport.analysis, new Date(source.exportedAt));
   return buildHtml`<!DOCTYPE html>

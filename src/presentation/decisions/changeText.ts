@@ -207,6 +207,10 @@ export const CHANGE_BLOCKER_DETAILS: Record<ChangeBlocker, {label: string; plate
     label: 'Fewer replicas than min.insync.replicas',
     plateId: PLATE_IDS.acksAndMinIsr,
   },
+  belowReplicationFactor: {
+    label: 'Fewer brokers than a topic has replicas',
+    plateId: PLATE_IDS.changingReplication,
+  },
   planOutdated: {
     label: 'The cluster has changed since this plan was made',
     plateId: PLATE_IDS.changingReplication,

@@ -72,6 +72,7 @@ export function createQueries(view: WorkspaceView): WorkspaceQueries {
     })),
     findTopicByName: name => getTopicFindingsByName().get(name)?.topic,
     findGroupByGroupId: groupId => getGroupFindingsByName().get(groupId)?.group,
+    listTopics: memoizeResult(() => Array.from(records.topics.values())),
     listTopicFindings,
     listGroupFindings,
     listReviewFindings: () => findings,

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {getMinBrokerCount} from '../../../domain/cluster/brokers';
 import {BYTES_PER_TERABYTE} from '../../../domain/cluster/units';
 import {brokerIdSchema, brokerSchema, clusterSchema} from '../../../domain/schemas';
 import type {Broker, Cluster, Topic} from '../../../domain/schemas';
@@ -55,10 +56,7 @@ const clusterFormSchema = z
 
 /** A proposal must leave a broker for each replica of every one of `topics`. */
 export function createClusterFormSchema(topics: readonly Topic[]): typeof clusterFormSchema {
-  const minCount = topics.reduce(
-    (count, topic) => Math.max(count, topic.replicationFactor ?? 1),
-    1,
-  );
+  const minCount = getMinBrokerCount(topics);
   return clusterFormSchema.refine(
     ({proposedBrokerCount}) => (proposedBrokerCount ?? minCount) >= minCount,
     {
