@@ -87,6 +87,13 @@ test("reports a proposed retention's effect on each broker", () => {
   expect(report).toMatch(/Broker 1: 50%\s→\s22%/);
 });
 
+test('reports a partition that outgrows a disk', () => {
+  // 30 days at 105 GB a day are 3.15 TB.
+  const report = renderReport(buildExportSource(buildFillingRecords({retentionHours: 720})));
+
+  expect(report).toContain('One partition outgrows a disk');
+});
+
 test('keeps a rack name as text in the report', () => {
   expect(renderReport(buildExportSource(buildFillingRecords({}, '<i>a</i>')))).toContain(
     '&#60;i&#62;a',

@@ -51,7 +51,7 @@ export function buildClusterModel({
     assumptions: buildAssumptions(assumptions),
     topics,
     placements: new Map(placements.map(placement => [placement.entityId, placement])),
-    groupCounts: new Map(topics.map(topic => [topic.id, groupCount])),
+    groupCounts: new Map(groupCount === 0 ? [] : topics.map(topic => [topic.id, groupCount])),
   };
 }
 

@@ -18,6 +18,13 @@ export type DiskStatus =
 /** A disk that fills later than this after its measurement is not an alert. */
 const DISK_FULL_ALERT_MS = 90 * SECONDS_PER_DAY * 1_000;
 
+/** A steady size within this factor of the current size does not count as growth. */
+const MIN_GROWTH_FACTOR = 1.05;
+
+export function isGrowing(sizes: {usedBytes: number; steadyBytes: number}): boolean {
+  return sizes.steadyBytes > sizes.usedBytes * MIN_GROWTH_FACTOR;
+}
+
 export function getDiskFraction(load: BrokerLoad, byteCount = load.usedBytes): number | null {
   return load.diskBytes === null ? null : byteCount / load.diskBytes;
 }

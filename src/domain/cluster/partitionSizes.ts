@@ -136,7 +136,10 @@ export function createSizeEstimator(
   /** Metrics can cover a quiet period, but the retained data was written within the retention time. */
   function calculateMinMeanRate(sizeBytes: number): number {
     const {retentionSeconds, segmentBytes} = currentPolicy;
-    return retentionSeconds ? (sizeBytes - segmentBytes) / retentionSeconds : 0;
+    // A tiered topic keeps a segment beyond its local retention until it is uploaded.
+    return retentionSeconds && !topic.remoteStorageEnabled
+      ? (sizeBytes - segmentBytes) / retentionSeconds
+      : 0;
   }
 
   function scaleMeasuredSize(sizeBytes: number): PartitionSize | null {

@@ -1,9 +1,14 @@
 import type {BrokerLoad, ClusterAnalysis} from '../../domain/cluster/analysisTypes';
-import {calculateBrokersNeeded, createSizingModel} from '../../domain/cluster/brokerSizing';
+import {
+  calculateBrokersNeeded,
+  createSizingModel,
+  findOversizedTopic,
+} from '../../domain/cluster/brokerSizing';
 import {hasTypedCountsOnly} from '../../domain/cluster/clusterModel';
 import type {ClusterReport} from '../../domain/cluster/clusterReport';
 import {findDiskStatus} from '../../domain/cluster/diskStatus';
 import {calculateRetentionEffect} from '../../domain/cluster/retentionEffect';
+import {findEndangeredData} from '../../domain/cluster/unreadData';
 import {BROKER_METRIC_LABELS, createBrokerChart} from '../../presentation/cluster/brokerBars';
 import type {BrokerMetric} from '../../presentation/cluster/brokerBars';
 import {
@@ -14,7 +19,11 @@ import {
   mergeCaveats,
 } from '../../presentation/cluster/caveats';
 import {getBrokerName} from '../../presentation/cluster/clusterFormatting';
-import {describeDiskStatus, describeDiskUsage} from '../../presentation/cluster/diskText';
+import {
+  describeDiskStatus,
+  describeDiskUsage,
+  describeTimeUntilFull,
+} from '../../presentation/cluster/diskText';
 import {
   describeBusiestSurvivor,
   describeStoppedPartitions,
@@ -25,6 +34,7 @@ import {
   describeDecidingLimit,
   describeHeadroom,
   describeMonthlyCost,
+  describeOversizedTopic,
   formatGrowth,
 } from '../../presentation/cluster/growthText';
 import {describeRetentionEffect, listDiskChanges} from '../../presentation/cluster/retentionText';
@@ -53,8 +63,12 @@ const MAX_LISTED_NAME_COUNT = 5;
 const MAX_LISTED_BROKER_COUNT = 12;
 const MAX_RETENTION_CHANGE_COUNT = 20;
 
-function formatFigure({label, amount, unit = ''}: HeadlineFigure): {label: string; value: string} {
-  return {label, value: unit === '%' ? `${amount}%` : `${amount} ${unit}`.trim()};
+function formatFigure({label, amount, unit = '', caption}: HeadlineFigure): {
+  label: string;
+  value: string;
+  caption: string;
+} {
+  return {label, caption, value: unit === '%' ? `${amount}%` : `${amount} ${unit}`.trim()};
 }
 
 function renderBrokerTable(analysis: ClusterAnalysis, source: ExportSource): Html {
@@ -70,7 +84,7 @@ function renderBrokerTable(analysis: ClusterAnalysis, source: ExportSource): Htm
       );
       return {
         title: BROKER_METRIC_LABELS[metric],
-        widthPercent: 14,
+        widthPercent: 11,
         renderCell(load) {
           const bar = barsByLoad.get(load);
           return bar?.isOverLimit ? renderBadge(bar.valueText, 'high') : (bar?.valueText ?? '');
@@ -81,7 +95,7 @@ function renderBrokerTable(analysis: ClusterAnalysis, source: ExportSource): Htm
   const columns: Column<BrokerLoad>[] = [
     {
       title: 'Broker',
-      widthPercent: 22,
+      widthPercent: 20,
       renderCell: ({broker}) =>
         isTyped
           ? 'Each'
@@ -89,10 +103,18 @@ function renderBrokerTable(analysis: ClusterAnalysis, source: ExportSource): Htm
     },
     {
       title: 'Rack',
-      widthPercent: 22,
+      widthPercent: 18,
       renderCell: ({broker}) => (isTyped ? null : broker.rack) ?? UNKNOWN_VALUE_TEXT,
     },
     ...metricColumns,
+    {
+      title: 'Full, estimated',
+      widthPercent: 18,
+      renderCell: ({fullAtMs}) =>
+        fullAtMs === null
+          ? UNKNOWN_VALUE_TEXT
+          : describeTimeUntilFull(fullAtMs - Date.parse(source.exportedAt)),
+    },
   ];
   const counts = {listedCount: loads.length, totalCount: analysis.brokers.length, noun: 'broker'};
   return buildHtml`${!isTyped && renderOmissionNotice(counts, source)}<div class="spaced">${renderTable(columns, loads, 'compact')}</div>`;
@@ -120,7 +142,8 @@ function renderRetentionEffects(analysis: ClusterAnalysis, source: ExportSource)
     const brokerTexts = (effect === null ? [] : listDiskChanges(analysis, topic, effect)).map(
       ({load, text}) => `${getBrokerName(load.broker, cluster)}: ${text}`,
     );
-    return buildHtml`<div class="unsplit spaced"><p><span class="name">${topic.name}</span>: ${describeRetentionEffect(effect)}.</p><p class="caption">${formatTruncatedList(brokerTexts, MAX_LISTED_BROKER_COUNT)}</p></div>`;
+    const isExcluded = findEndangeredData(topic, source.lookup) !== undefined;
+    return buildHtml`<div class="unsplit spaced"><p><span class="name">${topic.name}</span>: ${describeRetentionEffect(effect)}. ${isExcluded && renderBadge('Excluded: might delete unread data', 'critical')}</p><p class="caption">${formatTruncatedList(brokerTexts, MAX_LISTED_BROKER_COUNT)}</p></div>`;
   });
   const counts = {
     listedCount: rows.length,
@@ -141,11 +164,17 @@ export function renderClusterSection(report: ClusterReport, source: ExportSource
   const requirement = calculateBrokersNeeded(sizing, growthPercent);
   const growthCaveats = listGrowthCaveats(analysis);
   const decision = describeDecidingLimit(sizing, requirement, growthPercent);
+  const oversizedTopic = findOversizedTopic(sizing, growthPercent);
+  const oversizedNotice = oversizedTopic && describeOversizedTopic(oversizedTopic);
   const cost = describeMonthlyCost(sizing, requirement.brokerCount);
   const figures = [
     describeDiskStatus(findDiskStatus(analysis), analysis, now).figure,
     describeDiskUsage(analysis, analysis.brokers),
-    describeBrokersNeeded(sizing, requirement.brokerCount, !hasGap(growthCaveats)),
+    describeBrokersNeeded(
+      sizing,
+      requirement.brokerCount,
+      !hasGap(growthCaveats) && oversizedTopic === null,
+    ),
     describeHeadroom(sizing),
   ];
   const caveats = mergeCaveats(
@@ -163,7 +192,8 @@ export function renderClusterSection(report: ClusterReport, source: ExportSource
       note: `${formatCount(sizing.brokerCount, 'broker')}${measuredText}. The limits are ${formatPercent(diskLimit)} of a disk, ${formatPercent(targetUtilization)} of the network and ${formatCount(maxReplicasPerBroker, 'replica')} per broker.`,
     },
     buildHtml`<div class="card unsplit">${renderFigures(figures.map(formatFigure))}
-<div class="card-footer"><p class="caption">Sizing at ${formatGrowth(growthPercent)} growth</p><p><b>${decision.title}.</b> ${decision.message} ${cost && `${cost.title}. ${cost.description}`}</p></div>
+<div class="card-footer"><p class="caption">Sizing at ${formatGrowth(growthPercent)} growth</p><p><b>${decision.title}.</b> ${decision.message} ${cost && `${cost.title}. ${cost.description}`}</p>
+${oversizedNotice && buildHtml`<p><b>${oversizedNotice.title}.</b> ${oversizedNotice.message}</p>`}</div>
 ${renderWorstFailure(report)}
 <div class="card-footer"><p class="caption">${caveats.map(caveat => caveat.text).join(' ')}</p></div></div>
 ${renderBrokerTable(analysis, source)}${renderRetentionEffects(analysis, source)}`,

@@ -99,11 +99,13 @@ export function renderExcerpt(text: string, maxLength: number, maxLineCount: num
   return buildHtml`<p class="multiline">${excerpt}</p>${isShortened && buildHtml`<p class="caption">Shortened. The workspace JSON has the full text.</p>`}`;
 }
 
-export function renderFigures(figures: readonly {label: string; value: string}[]): Html {
+export function renderFigures(
+  figures: readonly {label: string; value: string; caption?: string}[],
+): Html {
   return renderColumns(
     figures.map(
-      ({label, value}) =>
-        buildHtml`<div><p class="caption">${label}</p><p class="figure">${value}</p></div>`,
+      ({label, value, caption}) =>
+        buildHtml`<div><p class="caption">${label}</p><p class="figure">${value}</p>${caption !== undefined && buildHtml`<p class="caption">${caption}</p>`}</div>`,
     ),
   );
 }

@@ -7,12 +7,8 @@ import type {ClusterAnalysis} from '../../domain/cluster/analysisTypes';
 import {hasTypedCountsOnly} from '../../domain/cluster/clusterModel';
 import type {DiskStatus} from '../../domain/cluster/diskStatus';
 import {listRetentionReliefs} from '../../domain/cluster/retentionRelief';
-import type {RetentionRelief} from '../../domain/cluster/retentionRelief';
 import {formatRetentionPeriod, getBrokerName} from '../../presentation/cluster/clusterFormatting';
-import {
-  describeDiskChange,
-  describeRetentionEffect,
-} from '../../presentation/cluster/retentionText';
+import {describeRelief} from '../../presentation/cluster/retentionText';
 import {useWorkspaceQueries} from '../../store/hooks';
 import {Text} from '../../ui/controls/Text';
 import {CardList} from '../../ui/layout/Card';
@@ -25,11 +21,6 @@ type ReliefSectionProps = {
   status: DiskStatus;
   onShowGrowth?: () => void;
 };
-
-function describeRelief({currentHours, effect, brokerEffect}: RetentionRelief): string {
-  const {load, usedBytes} = brokerEffect;
-  return `From ${formatRetentionPeriod(currentHours).toLowerCase()} · ${describeRetentionEffect(effect)} · ${describeDiskChange(load, load.usedBytes, usedBytes)}`;
-}
 
 /** What frees space on the disk of `status`, if that disk is a problem. */
 export function ReliefSection({analysis, status, onShowGrowth}: ReliefSectionProps): ReactNode {

@@ -13,7 +13,7 @@ import {hasGap, listDiskCaveats, listGrowthCaveats} from './caveats';
 import {describeCluster} from './clusterText';
 import {describeSizeBasis} from './diskText';
 import {describeStoppedTopics} from './failureText';
-import {describeRetentionCost} from './retentionText';
+import {describeRelief, describeRetentionCost} from './retentionText';
 
 const NOW = new Date(TEST_TIMESTAMP);
 const TOPIC = buildTopic({
@@ -137,4 +137,14 @@ test('costs 10 more hours of 1 MB/s on 3 replicas at 108 GB', () => {
   const plan = {retentionLimits: new Map([[TOPIC.id, {hours: 34, bytes: null}]])};
 
   expect(describeRetentionCost(workload, plan)).toBe('about 108 GB more disk');
+});
+
+test.each([
+  [700e9, 'disk settles at 70%'],
+  [1_200e9, 'disk still fills later'],
+])('a relief with a steady size of %d bytes on 1 TB says "%s"', (steadyBytes, expectedText) => {
+  const [load] = analyzeHealthyCluster().brokers;
+  const brokerEffect = {load, usedBytes: 40e9, steadyBytes};
+
+  expect(describeRelief({currentHours: 168, effect: null, brokerEffect})).toContain(expectedText);
 });

@@ -4,6 +4,7 @@ import {
   getDiskFraction,
   hasAnySize,
   isFillingSoon,
+  isGrowing,
 } from '../../domain/cluster/diskStatus';
 import type {DiskStatus} from '../../domain/cluster/diskStatus';
 import {sumBy} from '../../domain/sumBy';
@@ -34,6 +35,10 @@ function formatTimeLeft(durationMs: number): string {
   return durationMs < 2 * DAY_MS
     ? `${Math.floor(durationMs / HOUR_MS)} h`
     : formatCount(Math.floor(durationMs / DAY_MS), 'day');
+}
+
+export function describeTimeUntilFull(durationMs: number): string {
+  return durationMs <= 0 ? 'Now' : `In ${formatTimeLeft(durationMs)}`;
 }
 
 function describeFillingDisk(
@@ -185,5 +190,5 @@ export function describeSizeTrend({
   if (steadyBytes === Infinity) {
     return 'grows without limit';
   }
-  return steadyBytes > usedBytes * 1.05 ? `grows to ${formatSize(steadyBytes)}` : null;
+  return isGrowing({usedBytes, steadyBytes}) ? `grows to ${formatSize(steadyBytes)}` : null;
 }

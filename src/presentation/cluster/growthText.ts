@@ -6,6 +6,7 @@ import {
   SIZING_LIMITS,
 } from '../../domain/cluster/brokerSizing';
 import type {BrokerRequirement, LimitUsage, SizingModel} from '../../domain/cluster/brokerSizing';
+import type {Topic} from '../../domain/schemas';
 import {exceedsLimit} from '../../domain/tolerance';
 import {formatCount, formatNumber, formatPercent, UNKNOWN_VALUE_TEXT} from '../formatting';
 import {splitAmount} from '../headlineFigure';
@@ -103,6 +104,13 @@ export function describeDecidingLimit(
     racks: `Each of the ${formatNumber(sizing.rackCount)} racks needs a broker.`,
   };
   return {title: LIMIT_TITLES[decidingLimit], message: messages[decidingLimit]};
+}
+
+export function describeOversizedTopic({name}: Topic): {title: string; message: string} {
+  return {
+    title: 'One partition outgrows a disk',
+    message: `More brokers do not help ${name}. It needs more partitions, less retention or larger disks.`,
+  };
 }
 
 export function createUtilizationBar(

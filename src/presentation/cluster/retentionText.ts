@@ -1,11 +1,12 @@
 import type {BrokerLoad, ClusterAnalysis} from '../../domain/cluster/analysisTypes';
 import {hasTypedCountsOnly} from '../../domain/cluster/clusterModel';
-import {getDiskFraction} from '../../domain/cluster/diskStatus';
+import {getDiskFraction, isGrowing} from '../../domain/cluster/diskStatus';
 import {
   calculateAddedBytes,
   listBrokerRetentionEffects,
 } from '../../domain/cluster/retentionEffect';
 import type {RetentionEffect} from '../../domain/cluster/retentionEffect';
+import type {RetentionRelief} from '../../domain/cluster/retentionRelief';
 import {SECONDS_PER_HOUR} from '../../domain/cluster/units';
 import type {UnreadData} from '../../domain/cluster/unreadData';
 import type {RecoveryPlan} from '../../domain/recovery/recoveryPlan';
@@ -55,6 +56,25 @@ export function describeDiskChange(
   }
 
   return `${formatUsage(beforeBytes)}\u00a0→\u00a0${formatUsage(afterBytes)}`;
+}
+
+/** States the steady usage too while the disk keeps growing, which today's usage would hide. */
+export function describeRelief({currentHours, effect, brokerEffect}: RetentionRelief): string {
+  const {load, usedBytes, steadyBytes} = brokerEffect;
+  const parts = [
+    `From ${formatRetentionPeriod(currentHours).toLowerCase()}`,
+    describeRetentionEffect(effect),
+  ];
+  if (usedBytes < load.usedBytes) {
+    parts.push(describeDiskChange(load, load.usedBytes, usedBytes));
+  }
+  if (isGrowing(brokerEffect)) {
+    const fraction = getDiskFraction(load, steadyBytes) ?? 0;
+    parts.push(
+      fraction >= 1 ? 'disk still fills later' : `disk settles at ${formatUtilization(fraction)}`,
+    );
+  }
+  return parts.join(' · ');
 }
 
 export type DiskChange = {load: BrokerLoad; beforeBytes: number; afterBytes: number; text: string};

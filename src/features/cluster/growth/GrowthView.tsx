@@ -14,6 +14,7 @@ import {
   describeDecidingLimit,
   describeHeadroom,
   describeMonthlyCost,
+  describeOversizedTopic,
   listLimitBars,
 } from '../../../presentation/cluster/growthText';
 import {formatCount} from '../../../presentation/formatting';
@@ -113,8 +114,7 @@ export function GrowthView({
       {oversizedTopic && (
         <Banner
           tone="critical"
-          title="One partition outgrows a disk"
-          message={`More brokers do not help ${oversizedTopic.name}. It needs more partitions, less retention or larger disks.`}
+          {...describeOversizedTopic(oversizedTopic)}
           action={{
             label: 'Open',
             accessibilityLabel: `Open ${oversizedTopic.name}`,
