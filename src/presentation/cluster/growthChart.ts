@@ -31,7 +31,8 @@ export function layoutGrowthChart(
   );
   const firstCount = Math.min(...counts);
   const lastCount = Math.max(...counts);
-  const minCount = Math.max(0, Math.min(firstCount, sizing.brokerCount) - sizing.rackCount);
+  const minCountPerRack = Math.ceil(Math.min(firstCount, sizing.brokerCount) / sizing.rackCount);
+  const minCount = Math.max(0, minCountPerRack - 1) * sizing.rackCount;
   const spanStep = 2 * sizing.rackCount;
   const countSpan =
     spanStep * Math.ceil((Math.max(lastCount, sizing.brokerCount) - minCount) / spanStep);
