@@ -14,8 +14,8 @@ const PACKET_FILE_NAMES = [
   expect.stringMatching(/-runbook\.md$/),
 ];
 
-const MULTI_PAGE_TOPICS = Array.from({length: 60}, (_, index) =>
-  buildTopic({id: `topic-${index}`, name: `events.${index}`}),
+const UNDERSIZED_TOPICS = Array.from({length: 20}, (_, index) =>
+  buildTopic({id: `topic-${index}`, name: `events.${index}`, partitions: 4}),
 );
 
 async function downloadPacket(page) {
@@ -37,9 +37,12 @@ async function downloadReportPages(page) {
 }
 
 async function downloadFindingPages(page) {
-  await openWorkspace(page, {topics: MULTI_PAGE_TOPICS}, 'More');
+  await openWorkspace(page, {topics: UNDERSIZED_TOPICS}, 'More');
   const pages = await downloadReportPages(page);
-  return pages.filter(pageText => pageText.includes('events.'));
+  // The summary, which precedes the sign-off, also names topics.
+  return pages
+    .map(pageText => pageText.replace(/.*Sign-off/, ''))
+    .filter(pageText => pageText.includes('events.'));
 }
 
 test.beforeEach(({page}) => page.goto('/'));

@@ -1,4 +1,6 @@
+import {planBulkActions} from '../../src/features/proposals/bulkItems';
 import {compareWorkspace} from '../../src/presentation/comparison/compareWorkspace';
+import {saveAssumptions} from '../../src/store/commands/assumptions';
 import {importText} from '../faults/csvImport';
 import {buildTopic} from '../support/builders';
 import {listLoggedStatuses, logDecision} from '../support/decisionActions';
@@ -47,3 +49,12 @@ test.each([
     expect(totalRows[0]).toMatchObject({currentText: '0', proposedText: expectedText});
   },
 );
+
+test('Propose capacity does not select a topic whose creation is accepted', async () => {
+  const {store} = await decideCreation('accepted');
+  await saveAssumptions(store, {growthPercent: 100});
+
+  const [item] = planBulkActions(store.getQueries()).itemsByAction.propose;
+
+  expect(item.isPreselected).toBe(false);
+});

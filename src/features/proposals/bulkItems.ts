@@ -3,7 +3,10 @@ import type {BulkProposal} from '../../domain/capacity/bulkProposal';
 import {createSlowestGroupFinder} from '../../domain/capacity/partitionSizing';
 import {planProposalRevisions} from '../../domain/capacity/proposalRevisions';
 import type {ProposalRevision, RevisionAction} from '../../domain/capacity/proposalRevisions';
+import {getChangeState} from '../../domain/decisions/changeStatus';
 import {findAdoptingDecision} from '../../domain/decisions/decisionScope';
+import {isOpenDecision} from '../../domain/decisions/decisionStatus';
+import {listChanges} from '../../domain/decisions/entityChanges';
 import {compareByName} from '../../domain/findings/reviewOrder';
 import type {Decision, Topic} from '../../domain/schemas';
 import {isKafkaStreamsGroup} from '../../domain/workspace/subscriptions';
@@ -51,6 +54,23 @@ function addStreamsWarning(item: BulkItem, queries: WorkspaceQueries): BulkItem 
     : item;
 }
 
+/** A proposal for a topic that is not created yet edits its creation, which may be decided. */
+function addCreationDecision(item: BulkItem, queries: WorkspaceQueries): BulkItem {
+  const [creation] = item.topic.isPendingCreation ? listChanges('topic', item.topic) : [];
+  const decision = creation && getChangeState(creation, queries).decision;
+  if (!decision) {
+    return item;
+  }
+  return isOpenDecision(decision)
+    ? {...item, decisions: [decision]}
+    : {
+        ...item,
+        describeEdits: () =>
+          `${item.describeEdits()}\nIts creation is ${decision.disposition}, and would need a new decision`,
+        isPreselected: false,
+      };
+}
+
 /** Each list is sorted by topic name. */
 export function planBulkActions(queries: WorkspaceQueries): BulkPlan {
   const assumptions = queries.getAssumptions();
@@ -77,7 +97,9 @@ export function planBulkActions(queries: WorkspaceQueries): BulkPlan {
   return {
     skippedCounts,
     itemsByAction: {
-      propose: proposalItems.map(item => addStreamsWarning(item, queries)),
+      propose: proposalItems.map(item =>
+        addStreamsWarning(addCreationDecision(item, queries), queries),
+      ),
       resize: planProposalRevisions(topics, 'resize', queries, assumptions).map(revision =>
         addStreamsWarning(createRevisionItem(revision), queries),
       ),
