@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
 import {buildGroup, buildTopic} from '../../test/support/builders';
+import {addDecisions} from '../../test/support/exportSources';
 import {readKafkaFixture} from '../../test/support/kafkaSamples';
 import {formatSnapshotAt, importInSequence} from '../../test/support/mergeSnapshotText';
 import {indexByPartition} from '../../test/support/recoveryBuilders';
