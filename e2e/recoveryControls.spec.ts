@@ -26,7 +26,7 @@ test('updates the result during a slider drag', async ({page}) => {
   await page.mouse.down();
   await page.mouse.move(x + width, y + height / 2, {steps: 4});
 
-  await expect(page.getByLabel('With this plan: 20 min')).toBeInViewport();
+  await expect(page.getByRole('group', {name: 'With this plan: 20 min'})).toBeInViewport();
 });
 
 test('reads out the lag during a drag across the chart', async ({page}) => {
@@ -49,5 +49,5 @@ test('shows the result and the last control in the height that a keyboard leaves
   await input.scrollIntoViewIfNeeded();
 
   await expect(input).toBeInViewport({ratio: 1});
-  await expect(page.getByLabel('Time to drain: 60 min')).toBeInViewport({ratio: 1});
+  await expect(page.getByRole('group', {name: 'Time to drain: 60 min'})).toBeInViewport({ratio: 1});
 });

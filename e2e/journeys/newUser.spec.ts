@@ -41,7 +41,7 @@ test('a new user imports the examples and saves a plan that survives a reload', 
     await expect(locateText(page, /idle consumers$/)).toBeInViewport();
     await typeText(page, 'Consumers', '6');
     await pressButton(page, 'Save as proposed');
-    await expect(locateText(page, 'Plan · saved as proposed')).toBeVisible();
+    await expect(locateText(page, 'Saved as proposed')).toBeVisible();
   });
 
   await test.step('see the plan in Compare', () => expectPlanInCompare(page));

@@ -68,8 +68,14 @@ function hasGrownLag({readings}: MemberMeasurement, produceRate: number): boolea
   return exceedsTraffic(growth, produceRate, MIN_BACKLOG_SECONDS);
 }
 
-function selectUnmeasuredLoad(owner: MemberMeasurement, assumedLoad: ConsumerLoad): ConsumerLoad {
-  return assumedLoad.drain?.kind === 'drains' && hasGrownLag(owner, assumedLoad.produceRate)
+/** After an offset reset the lag has grown, but no rate shows how fast the member reads it. */
+function selectUnmeasuredLoad(
+  owner: MemberMeasurement,
+  assumedLoad: ConsumerLoad,
+  isRateLowerBound: boolean,
+): ConsumerLoad {
+  const isUnconfirmed = isRateLowerBound || assumedLoad.drain?.kind === 'drains';
+  return isUnconfirmed && hasGrownLag(owner, assumedLoad.produceRate)
     ? {...markAsUnknown(assumedLoad), needsSnapshot: true}
     : assumedLoad;
 }
@@ -129,7 +135,7 @@ export function listObservedLoads(
       return assumedLoad;
     }
     if (rates === null) {
-      return selectUnmeasuredLoad(owner, assumedLoad);
+      return selectUnmeasuredLoad(owner, assumedLoad, hasLowerBoundRate(pool, workload, plan));
     }
     const measuredRate = rates.consumeRate * rateScale;
     if ((isEdited || addsLoad) && !isAtCapacity(rates) && rates.mayBeCaughtUp) {

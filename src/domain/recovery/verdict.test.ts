@@ -253,3 +253,9 @@ test('a job without members has no idle consumers while it has a partition for e
 
   expect(estimateImportedGroup({...group, consumers: 2}).idleConsumerCount).toBe(0);
 });
+
+test('an offset reset is not "never" at the rate of a member that only keeps up', () => {
+  const rewound = {member: 2, produceRate: 100, consumeRate: -5_000};
+
+  expect(getStateKind([CAUGHT_UP, rewound])).toBe('tooEarly');
+});

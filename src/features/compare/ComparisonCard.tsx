@@ -42,10 +42,12 @@ export function ComparisonCard({
   );
   const states = listRecordStates({entityType: finding.entityType, entityId: finding.id}, queries);
   const needsData = finding.alerts.includes('needsData');
-  const stopsStreams = addsStreamsPartitions(
-    states.map(state => state.change),
-    queries,
-  );
+  const stopsStreams =
+    finding.entityType === 'topic' &&
+    addsStreamsPartitions(
+      states.map(state => state.change),
+      queries,
+    );
 
   function openEditor(): void {
     openEntityEditor(navigation, finding.entityType, finding.id);
