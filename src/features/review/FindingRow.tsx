@@ -70,6 +70,7 @@ export function FindingRow({finding, assumptions, onPress}: FindingRowProps): Re
             variant="captionStrong"
             color={risk.band === 'low' && hasAlerts ? 'muted' : risk.band}
             isCompact
+            style={styles.band}
           >
             {RISK_BAND_LABELS[risk.band]}
           </Text>
@@ -106,6 +107,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   text: {gap: 2},
+  band: {flexShrink: 0},
   wrappingRow: {columnGap: SPACING.sm, rowGap: 2},
   detail: {maxWidth: '100%'},
   alerts: {paddingVertical: 3},

@@ -13,6 +13,7 @@ import {findDiskFullAlert} from '../../presentation/cluster/diskText';
 import {describeAssumptions} from '../../presentation/findings/findingText';
 import {
   describeAttentionCount,
+  describeClearReview,
   formatSegments,
   listSummarySegments,
 } from '../../presentation/findings/summaryText';
@@ -70,7 +71,7 @@ function AttentionCount({
     <Column gap="sm" style={styles.summary}>
       {isClear ? (
         <Text variant="title" color={counts.missingDataCount === 0 ? 'low' : 'default'}>
-          Nothing needs attention
+          {describeClearReview(counts)}
         </Text>
       ) : (
         <Row

@@ -9,6 +9,7 @@ import {countFindings} from '../../domain/findings/findings';
 import {listWorkspaceFindings} from '../../domain/findings/workspaceFindings';
 import {
   describeAttentionCount,
+  describeClearReview,
   formatSegments,
   listSummarySegments,
   listUrgentAlerts,
@@ -56,4 +57,12 @@ test('names the partition of a single stall', () => {
   const findings = listFindings({produceRate: 0, snapshots: buildStalledSnapshots(3)});
 
   expect(listAlertTexts(findings)).toEqual(['Partition 3 is stalled: group-0']);
+});
+
+test('does not say that nothing needs attention while a group needs a later snapshot', () => {
+  const findings = listFindings({}).map(finding =>
+    finding.entityType === 'group' ? {...finding, alerts: ['needsSnapshot']} : finding,
+  );
+
+  expect(describeClearReview(countFindings(findings))).toBe('1 group needs a later snapshot');
 });

@@ -60,6 +60,14 @@ export function describeAttentionCount(
     : `${text} · ${formatCount(missingDataCount, 'lacks data', 'lack data')}`;
 }
 
+/** Returns the headline for an attention count of 0, which never clears a possible incident. */
+export function describeClearReview({alertCounts}: FindingCounts): string {
+  const groupCount = alertCounts.needsSnapshot;
+  return groupCount
+    ? `${formatCount(groupCount, 'group needs', 'groups need')} a later snapshot`
+    : 'Nothing needs attention';
+}
+
 function getExpirySeconds(finding: Finding, now: Date): number {
   return (
     (finding.entityType === 'group' ? getSecondsToExpiry(finding.recovery.verdict, now) : null) ??
