@@ -46,8 +46,10 @@ function formatSummaryCounts(
 }
 
 export function formatAcceptedCounts(plan: ImportPlan): string {
+  // A group has one row for each of its topics.
+  const groupCount = new Set(plan.acceptedGroups.map(row => row.groupId)).size;
   return formatList([
-    ...listRecordCounts(plan.acceptedTopics.length, plan.acceptedGroups.length),
+    ...listRecordCounts(plan.acceptedTopics.length, groupCount),
     ...listPartPlans(plan.parts).flatMap(part => part.acceptedLabels),
   ]);
 }
