@@ -1,3 +1,4 @@
+import {ALERT_DETAILS} from '../../presentation/findings/findingLabels';
 import {findMatchingSentence, searchPlates} from './searchPlates';
 
 function listTitles(plates) {
@@ -36,6 +37,34 @@ describe('searchPlates', () => {
       'When lag outlives retention',
     ]);
   });
+
+  test.each([
+    ['rebalancing', 'What a rebalance costs'],
+    ['throttled', 'Quotas and throttling'],
+    ['skipping', 'Resetting offsets'],
+    ['data loss', 'When lag outlives retention'],
+    ['skew', 'Hot keys'],
+    ['ordering', 'How keys pick a partition'],
+    ['poison pill', 'Stalled partitions'],
+    ['DLQ', 'Retry and dead-letter topics'],
+    ['lag growing', 'The drain equation'],
+    ['reduce partitions', 'Why partitions cannot shrink'],
+    ['OffsetOutOfRange', 'When lag outlives retention'],
+    ['decommission', 'Losing a broker'],
+  ])('finds "%s" in "%s"', (searchText, expectedTitle) => {
+    expect(listTitles(Object.values(searchPlates(searchText)).flat())).toContain(expectedTitle);
+  });
+
+  test.each(Object.values(ALERT_DETAILS).filter(({plateId}) => plateId !== null))(
+    'finds the plate of the alert "$label"',
+    ({label, plateId}) => {
+      expect(
+        Object.values(searchPlates(label))
+          .flat()
+          .map(plate => plate.id),
+      ).toContain(plateId);
+    },
+  );
 
   test('treats regular expression syntax as literal text', () => {
     expect(searchPlates('.*')).toEqual({titleMatches: [], textMatches: []});

@@ -59,6 +59,7 @@ export const CAPACITY_PLATES: PlateSource[] = [
   {
     key: 'networkFanOut',
     title: 'Network fan-out',
+    keywords: ['broker sizing', 'how many brokers'],
     takeaway: 'Every byte written leaves the brokers once per follower and once per group.',
     diagramSummary:
       '50 megabytes per second enter the leaders and 300 leave: 50 to each of two followers and 50 to each of four consumer groups.',
@@ -76,8 +77,11 @@ export const CAPACITY_PLATES: PlateSource[] = [
       the same links, so a saturated broker also slows writes that use \`acks=all\`.
 
       The broker metric \`BytesOutPerSec\` counts only clients. Add \`ReplicationBytesOutPerSec\`
-      before you compare it with the link. On cloud machines, compare with the sustained bandwidth,
-      not the burst figure.`,
+      before you compare it with the link. On cloud machines, compare with the sustained
+      bandwidth, not the burst figure.
+
+      To size a cluster, count the brokers that disk, replicas and network each need, the last
+      with one zone down, and take the largest. Growth, under Cluster, does that.`,
     codeLines: ['in  = writes * replicas', 'out = writes *', '  (replicas - 1 + groups)'],
     ruleOfThumb: 'Count every new consumer group as one more full copy of the traffic.',
     relatedIds: [PLATE_IDS.compression, PLATE_IDS.rackAwareness, PLATE_IDS.quotas],
@@ -153,7 +157,8 @@ export const CAPACITY_PLATES: PlateSource[] = [
       compress worse.
 
       These costs fall on brokers and clients, so the move from ZooKeeper to KRaft did not remove
-      them.`,
+      them. Managed platforms set limits of their own: Amazon MSK recommends 1,000 replicas on a
+      large or xlarge Standard broker, and 4,000 from 4xlarge up.`,
     codeLines: ['map areas per broker =', '  replicas * segments each * 2'],
     ruleOfThumb: 'Budget replicas per broker, not partitions per topic.',
     relatedIds: [PLATE_IDS.sizingPartitions, PLATE_IDS.batching, PLATE_IDS.partitionsCannotShrink],

@@ -5,6 +5,7 @@ export const CONSUMER_GROUP_PLATES: PlateSource[] = [
   {
     key: 'unevenAssignment',
     title: 'Uneven assignment',
+    keywords: ['skew', 'imbalance'],
     takeaway: 'A group is only as fast as its busiest consumer.',
     diagramSummary:
       'Eight partitions with equal lag go to five consumers. Three hold two partitions and catch up after 60 minutes. Two hold one and catch up after 20.',
@@ -79,9 +80,8 @@ export const CONSUMER_GROUP_PLATES: PlateSource[] = [
 
       All of them count partitions. None looks at traffic or lag.
 
-      A consumer on several topics divides its time among them. This app estimates each topic of
-      such a group separately, so a backlog on one can slow the others more than their estimates
-      show.`,
+      A consumer on several topics divides its time among them. Recovery therefore estimates the
+      whole group, and gives a range where a sticky assignment is not determined.`,
     ruleOfThumb: 'Use a sticky assignor unless you join topics by partition number.',
     relatedIds: [
       PLATE_IDS.unevenAssignment,

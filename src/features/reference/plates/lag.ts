@@ -55,6 +55,7 @@ export const LAG_PLATES: PlateSource[] = [
   {
     key: 'drainEquation',
     title: 'The drain equation',
+    keywords: ['lag growing', 'falling behind', 'catch up'],
     takeaway: 'Only the capacity left over after new traffic drains a backlog.',
     diagramSummary:
       'A lag of 3,600,000 drains in 20 minutes with 8 consumers and in 60 with 4. With 2 consumers it stays level.',
@@ -107,6 +108,7 @@ export const LAG_PLATES: PlateSource[] = [
   {
     key: 'stalledPartitions',
     title: 'Stalled partitions',
+    keywords: ['poison pill', 'stuck', 'frozen'],
     takeaway: 'A committed offset that stands still needs a fix, not more consumers.',
     diagramSummary:
       'The log end offset keeps rising. The committed offset follows it, then stops at one record, and the lag between them widens.',
@@ -137,6 +139,7 @@ export const LAG_PLATES: PlateSource[] = [
   {
     key: 'resettingOffsets',
     title: 'Resetting offsets',
+    keywords: ['skip backlog', 'replay', 'rewind'],
     takeaway: 'A reset removes lag by skipping records, or creates lag by replaying them.',
     diagramSummary:
       'From the committed offset, a reset can go back to the earliest record or to a time, which replays records, or forward by one or to the latest, which skips them.',

@@ -54,8 +54,9 @@ export const OPERATIONS_PLATES: PlateSource[] = [
       3,600,000 to 3,540,000, and 59 min remain.
 
       The tool prints no time, so run \`date\` before it. Commits come about every 5 s, which can
-      put a 60 s reading off by 8% and a 10 s reading by 50%. This app uses snapshots from 30 s to
-      60 min apart.
+      put a 60 s reading off by 8% and a 10 s reading by 50%. Kafka Streams commits every 30 s and
+      Connect every 60 s, so wait longer for those. This app needs at least 30 s, and past 60 min
+      it takes only the produce rates.
 
       A consumer that is caught up reads only what arrives, so its rate says nothing about its
       capacity. An offset that went backward was reset and gives no rate.
@@ -110,6 +111,7 @@ export const OPERATIONS_PLATES: PlateSource[] = [
   {
     key: 'retryTopics',
     title: 'Retry and dead-letter topics',
+    keywords: ['DLQ', 'dead letter queue', 'poison pill'],
     takeaway: 'Move a failing record aside, so that the records behind it can go on.',
     diagramSummary:
       'A failed record leaves the main topic for a retry topic with a 1 minute delay, then one with 10 minutes, then a dead-letter topic. The main topic keeps moving.',

@@ -62,6 +62,7 @@ export const PARTITION_PLATES: PlateSource[] = [
   {
     key: 'keyPartitioning',
     title: 'How keys pick a partition',
+    keywords: ['ordering', 'hash'],
     takeaway:
       'The producer hashes the key, so equal keys share a partition while the count stays the same.',
     diagramSummary:
@@ -87,6 +88,7 @@ export const PARTITION_PLATES: PlateSource[] = [
   {
     key: 'hotKeys',
     title: 'Hot keys',
+    keywords: ['skew', 'hot partition', 'uneven traffic'],
     takeaway: 'One key lives on one partition, so no amount of scaling splits it.',
     diagramSummary:
       'Eight partitions receive 175 messages per second each. A hot key adds 600 to one of them, which takes it past the 500 that one consumer can read.',
@@ -117,6 +119,7 @@ export const PARTITION_PLATES: PlateSource[] = [
   {
     key: 'addingPartitions',
     title: 'Adding partitions moves keys',
+    keywords: ['ordering', 'increase partitions'],
     takeaway: 'A new partition count sends at least half of the keys somewhere else.',
     diagramSummary:
       'Lines show where keys go when 6 partitions become 8. A quarter keep their partition number and three quarters move.',
@@ -148,6 +151,7 @@ export const PARTITION_PLATES: PlateSource[] = [
   {
     key: 'partitionsCannotShrink',
     title: 'Why partitions cannot shrink',
+    keywords: ['reduce partitions', 'decrease', 'remove'],
     takeaway: 'Kafka cannot merge two logs, so fewer partitions means a new topic.',
     diagramSummary:
       "Partition 1 cannot be merged into partition 0, because offsets 0 to 4 exist in both and a group's committed offset points into each.",

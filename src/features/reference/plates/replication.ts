@@ -65,6 +65,7 @@ export const REPLICATION_PLATES: PlateSource[] = [
   {
     key: 'acksAndMinIsr',
     title: 'acks and min.insync.replicas',
+    keywords: ['data loss', 'durability', 'NotEnoughReplicasException'],
     takeaway: 'Three replicas, a minimum of two and acks=all survive one failure without loss.',
     diagramSummary:
       'A sequence of one write. With acks=1 the leader answers right after its own append. With acks=all it answers after both followers have the record.',
@@ -90,6 +91,7 @@ export const REPLICATION_PLATES: PlateSource[] = [
   {
     key: 'rackAwareness',
     title: 'Rack awareness',
+    keywords: ['availability zone'],
     takeaway: 'Three replicas survive a zone outage only if they sit in different zones.',
     diagramSummary:
       'Three racks, of which rack C is down. A partition with one replica per rack keeps 2 and stays writable. One with two replicas in rack C keeps only 1.',
@@ -115,6 +117,7 @@ export const REPLICATION_PLATES: PlateSource[] = [
   {
     key: 'brokerLoss',
     title: 'Losing a broker',
+    keywords: ['data loss', 'broker down', 'outage', 'remove a broker'],
     takeaway: 'Leadership moves in seconds, but Kafka never rebuilds the lost replicas elsewhere.',
     diagramSummary:
       'Three brokers each carry 60% client load. When one fails, its leaders move to the other two, which rise to 90%.',
@@ -130,9 +133,12 @@ export const REPLICATION_PLATES: PlateSource[] = [
       one remains, and \`acks=all\` writes stop if the minimum ISR is 2. With 1, the partition is
       offline until the broker returns, and gone for good if its disk is lost.
 
-      Partitions stay under-replicated until that broker id comes back or you reassign them. Unclean
-      leader election, off by default, can bring an offline partition back from a stale replica, but
-      it discards every record that the replica lacks.`,
+      Partitions stay under-replicated until that broker id comes back or you reassign them.
+      Unclean leader election, off by default, can bring an offline partition back from a stale
+      replica, but it discards every record that the replica lacks.
+
+      To decommission a broker, reassign its replicas, stop it, then unregister it. Unregistering
+      does not check that it is empty. Move partitions, under Cluster, plans the reassignment.`,
     codeLines: ['load after = load before *', '  brokers / (brokers - 1)'],
     ruleOfThumb: 'Size the cluster to carry its peak with one broker down.',
     relatedIds: [PLATE_IDS.acksAndMinIsr, PLATE_IDS.changingReplication, PLATE_IDS.rackAwareness],
@@ -140,6 +146,7 @@ export const REPLICATION_PLATES: PlateSource[] = [
   {
     key: 'changingReplication',
     title: 'Changing the replication factor',
+    keywords: ['move partitions', 'reassignment'],
     takeaway: 'A new replica is a full copy over the network, so throttle it and plan for hours.',
     diagramSummary:
       "A new replica copies 50 megabytes per second while the leader's 360 gigabytes grow by 10 per second. It catches up after 2 hours 30 minutes.",
@@ -158,7 +165,10 @@ export const REPLICATION_PLATES: PlateSource[] = [
       Save the current assignment that \`--execute\` prints, because it is your rollback. When the
       copy is done, run the tool with \`--verify\` and the same file. That step removes the
       throttle, which otherwise stays and slows the next recovery. Raise \`min.insync.replicas\`
-      last.`,
+      last.
+
+      Strimzi reverts the throttle of a managed topic unless you pause its reconciliation.
+      Redpanda changes the factor with \`rpk topic alter-config\` instead.`,
     codeLines: [
       'kafka-reassign-partitions.sh \\',
       '  --bootstrap-server "$BOOTSTRAP" \\',

@@ -31,6 +31,7 @@ export const STORAGE_PLATES: PlateSource[] = [
   {
     key: 'lagOutlivesRetention',
     title: 'When lag outlives retention',
+    keywords: ['data loss', 'OffsetOutOfRangeException'],
     takeaway: 'Once retention passes a consumer, the default reset skips its whole backlog.',
     diagramSummary:
       'The age of the oldest unread record rises from 20 minutes and reaches the 6 hour retention after 17 hours. From then on, unread data is deleted.',
@@ -65,13 +66,15 @@ export const STORAGE_PLATES: PlateSource[] = [
   {
     key: 'sizingDisk',
     title: 'Sizing disk',
+    keywords: ['disk full', 'broker sizing'],
     takeaway: 'Disk is write rate times retention times replicas, plus room for a failure.',
     diagramSummary:
       'Disk use grows for 7 days and then levels off. Each of three replicas adds 30.24 terabytes, for a total of 90.72.',
     body: `
-      At 50 MB/s, 168 h of retention is 30.24 TB, and 3 replicas make it 90.72 TB. This app shows
-      that figure, which assumes the peak all week and is an upper bound. If the average is 20 MB/s,
-      the topic really holds about 36.3 TB. Use rates after compression.
+      At 50 MB/s, 168 h of retention is 30.24 TB, and 3 replicas make it 90.72 TB. That assumes
+      the peak all week, so it is an upper bound. Cluster uses mean rates and measured sizes once
+      you import them. If the average is 20 MB/s, the topic really holds about 36.3 TB. Use rates
+      after compression.
 
       On 6 brokers that average is about 6 TB each. To be able to move one broker's replicas onto
       the other 5 and stay under 70% full, each needs 10.4 TB. A full disk takes its log directory
@@ -121,8 +124,8 @@ export const STORAGE_PLATES: PlateSource[] = [
       'Brokers keep three copies of the last 12 hours, and remote storage keeps one copy of 7 days. A consumer that is 4 days behind reads from remote storage.',
     body: `
       At 50 MB/s, 7 days on 3 replicas take 90.72 TB of broker disk. Keep only 12 h local and that
-      falls to 6.48 TB, plus one copy of about 30 TB in remote storage. This app's disk figure
-      assumes that everything is local.
+      falls to 6.48 TB, plus one copy of about 30 TB in remote storage. Cluster sizes a tiered
+      topic by its local retention, once you import its configs.
 
       Tiered storage is production-ready since Kafka 3.9 and off by default. Brokers need a storage
       plugin, which Kafka does not ship, and each topic must opt in. Compacted topics cannot.

@@ -6,6 +6,8 @@ export type ReferencePlate = {
   id: PlateId;
   title: string;
   category: string;
+  /** Common terms for the plate's subject, which search also matches. */
+  keywords?: string[];
   /** Paragraphs separated by blank lines. Backticks delimit inline code. */
   body: string;
   /** Key of the diagram component in `DIAGRAMS`. */
