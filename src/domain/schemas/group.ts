@@ -53,15 +53,19 @@ export const groupSchema = z.object({
   subscriptions: z.array(subscriptionSchema).min(1),
   /** 0 means that the group has no active members. */
   consumers: createCountSchema('Consumers', MAX_CONSUMER_COUNT, 0).nullable(),
-  proposedConsumers: createCountSchema('Proposed consumers', MAX_CONSUMER_COUNT).nullable(),
+  proposedConsumers: createCountSchema('Proposed consumers', MAX_CONSUMER_COUNT)
+    .nullable()
+    .default(null),
   /** Set by the user. Null means that it is inferred from the hosts of the members. */
-  consumersPerInstance: createCountSchema('Consumers per instance', MAX_CONSUMER_COUNT).nullable(),
+  consumersPerInstance: createCountSchema('Consumers per instance', MAX_CONSUMER_COUNT)
+    .nullable()
+    .default(null),
   perConsumerRate: createRateSchema('Rate per consumer').nullable(),
-  proposedPerConsumerRate: createRateSchema('Proposed rate per consumer').nullable(),
+  proposedPerConsumerRate: createRateSchema('Proposed rate per consumer').nullable().default(null),
   /** The total over all topics. Each topic changes by the same percentage. */
-  proposedProduceRate: createRateSchema('Proposed produce rate').nullable(),
+  proposedProduceRate: createRateSchema('Proposed produce rate').nullable().default(null),
   assignor: assignorSchema,
-  proposedAssignor: assignorSchema.nullable(),
+  proposedAssignor: assignorSchema.nullable().default(null),
   /** False keeps the measured produce rate constant, although a topic has a daily curve. */
   followsDailyCurve: z.boolean().default(true),
   /** The members that were slow when they were last measured, with that rate. */

@@ -13,7 +13,7 @@ import {
 } from '../schemas';
 
 /** The tables that are in memory while their workspace is open. */
-const RESIDENT_SCHEMAS = {
+export const RESIDENT_SCHEMAS = {
   topics: topicSchema,
   groups: groupSchema,
   decisions: decisionSchema,

@@ -7,6 +7,7 @@ import {
   isOnDemandTable,
   mapTables,
   ON_DEMAND_TABLE_IDS,
+  RESIDENT_SCHEMAS,
   RESIDENT_TABLE_IDS,
   TABLE_SCHEMAS,
 } from '../../domain/workspace/tables';
@@ -29,16 +30,16 @@ import type {RecordRow, RowWrite} from './recordsTable';
 export type ReadResult<Data> = {data: Data; unreadableRecordCount: number};
 
 /** By table id, the fields that the schema sets to null when they are absent. */
-const NULL_DEFAULT_FIELDS = new Map<string, Set<string>>(
-  RESIDENT_TABLE_IDS.map(tableId => {
-    const fields = Object.entries((TABLE_SCHEMAS[tableId] as unknown as z.ZodObject).shape)
+const NULL_DEFAULT_FIELDS = new Map(
+  Object.entries(RESIDENT_SCHEMAS).map(([tableId, {shape}]) => {
+    const fields = Object.entries(shape)
       .filter(([, schema]) => schema instanceof z.ZodDefault && schema.def.defaultValue === null)
       .map(([field]) => field);
     return [tableId, new Set(fields)];
   }),
 );
 
-/** Halves the size of a typical row, which tinybase holds in memory. */
+/** Nearly halves the size of a typical row, which tinybase holds in memory. */
 function omitNullDefaults(tableId: string, record: Record<string, unknown>): object {
   const nullDefaultFields = NULL_DEFAULT_FIELDS.get(tableId);
   const fields: Record<string, unknown> = {};
