@@ -1,7 +1,7 @@
 import {getArrayProperty, getProperty} from '../../text/documentValues';
 import type {ImportFormat, Reader} from '../types';
 import {createLabels, describeLabels} from './describeSeries';
-import {joinResponses, matchSignature} from './jsonMetrics';
+import {assertQuerySucceeded, joinResponses, matchSignature} from './jsonMetrics';
 import {createCachedTimeParser} from './parseMetricTime';
 import {listIntervalSeconds, parsePointValue} from './points';
 import {createJsonArrayPass} from './scanJsonArrays';
@@ -75,6 +75,7 @@ function createReader(text: string): Reader {
   const readPass = createJsonArrayPass(text, ARRAY_START_PATTERN, {
     visitItem,
     visitEnvelope: envelopeText => {
+      assertQuerySucceeded(envelopeText);
       hasNextPage ||= NEXT_PAGE_PATTERN.test(envelopeText);
     },
   });

@@ -12,7 +12,13 @@ const TOPIC_LABELS = [
   'metric.topic',
   'metric.label.topic',
 ];
+/** Clusters in different environments or Kubernetes namespaces often have the same name. */
 const CLUSTER_LABELS = [
+  'env',
+  'environment',
+  'namespace',
+  'kube_namespace',
+  'kubernetes_namespace',
   'cluster',
   'cluster_name',
   'kafka_cluster',
@@ -20,6 +26,9 @@ const CLUSTER_LABELS = [
   'kafka_id',
   'resource.kafka.id',
 ];
+
+/** Labels that can tell two quantities of one metric apart. */
+const QUANTITY_LABELS = ['measure', 'direction', 'type'];
 
 /** Patterns match a name in lower case without separators. */
 const MEASURE_PATTERNS: [TrafficMeasure, RegExp][] = [
@@ -32,8 +41,9 @@ const MEASURE_PATTERNS: [TrafficMeasure, RegExp][] = [
 ];
 
 const COUNTER_NAME_PATTERN = /^[\w:]*_(?:total|count)$|^kafka_topic_partition_current_offset$/i;
-/** Confluent Cloud's Prometheus endpoint reports the total of each minute. */
+/** Confluent Cloud's descriptors define these gauges as a delta count, sampled every 60 seconds. */
 const PER_MINUTE_NAME_PATTERN = /^confluent_kafka_server_(?:received|sent)_(?:bytes|records)$/;
+const CONFLUENT_NAME_PATTERN = /kafka.server.(?:received|sent)_(?:bytes|records)/;
 /** A metric name, or a query as a legend that only sums its per-second rate. */
 const RATE_EXPRESSION_PATTERN =
   /^[\w:.]*$|^(?:sum[^(]*(?:\([\w, ]*\) ?)?\()?i?rate\([\w:]+\[\w+\]\)\)?(?: by ?\([\w, ]*\))?$/;
@@ -43,12 +53,12 @@ const LABEL_PATTERN = /([\w.]+) ?[=:] ?(?:"([^"]*)"|([\w.-]+))/g;
 const SPACED_MEASURE_PATTERN = /(^|\s)(bytes|messages)[ _](in|out)(?=\s|$)/gi;
 const MEASURE_WORD_PATTERN = /^(?:(?:bytesin|bytesout|messagesin)(?:persec)?|in|out)$/i;
 const FILLER_WORD_PATTERN = /^(?:[-–—|/]|\d+)$/;
-/** After the topic, these words mark another statistic or quantity rather than another broker. */
-const QUALIFIER_WORD_PATTERN =
-  /^(?:max|min|avg|mean|average|maximum|p\d\d|total|lag|size|bytes|messages|msgs|rejected|(?:produce|consume)[dr]?|fetch|received|sent|incoming|outgoing|reads?|writes?|\w+persec)$/i;
+/** Matches a host or broker name, such as `kafka-2` or `broker-a`, but not a percentile. */
+const BROKER_WORD_PATTERN = /^(?!p\d\d$)(?:.*\d|broker|kafka|node)/i;
 
-function findLabel(labels: SeriesLabels, names: readonly string[]): string | undefined {
-  return names.map(name => labels[name]).find(value => value !== undefined && value !== '');
+/** Returns the non-empty values of the labels `names`. */
+function listLabels(labels: SeriesLabels, names: readonly string[]): string[] {
+  return names.map(name => labels[name] ?? '').filter(value => value !== '');
 }
 
 export function isTopicLabel(labelName: string): boolean {
@@ -78,17 +88,24 @@ function isRedpandaInternal(labels: SeriesLabels): boolean {
   );
 }
 
+/** A name or query that is derived from a Confluent Cloud gauge may or may not divide it by 60. */
+function hasKnownUnit(name: string): boolean {
+  return CONFLUENT_NAME_PATTERN.test(name)
+    ? PER_MINUTE_NAME_PATTERN.test(name)
+    : RATE_EXPRESSION_PATTERN.test(name);
+}
+
 export function describeLabels(labels: SeriesLabels): SeriesDescription {
   const name = labels.__name__ ?? '';
   // MSK's JMX exporter puts the attribute in the metric name, and "BytesInPerSec" in `name`.
   const metricName = [name, labels.name, labels.redpanda_request].filter(Boolean).join(' ');
-  const namedMeasure = RATE_EXPRESSION_PATTERN.test(name) ? findMeasure(metricName) : null;
+  const namedMeasure = hasKnownUnit(name) ? findMeasure(metricName) : null;
   return {
-    topicName: isRedpandaInternal(labels) ? null : (findLabel(labels, TOPIC_LABELS) ?? null),
+    topicName: isRedpandaInternal(labels) ? null : (listLabels(labels, TOPIC_LABELS)[0] ?? null),
     measure: findMeasure(labels.measure ?? '') ?? namedMeasure,
-    metricName: [metricName, labels.measure, labels.direction].filter(Boolean).join(' '),
-    clusterName: CLUSTER_LABELS.flatMap(label => labels[label] ?? []).join('/') || undefined,
-    isCounter: name === '' ? undefined : COUNTER_NAME_PATTERN.test(name),
+    metricName: [metricName, ...listLabels(labels, QUANTITY_LABELS)].join(' ').trim(),
+    clusterName: listLabels(labels, CLUSTER_LABELS).join('/') || undefined,
+    isCounter: COUNTER_NAME_PATTERN.test(name) ? true : undefined,
     bucketSeconds: PER_MINUTE_NAME_PATTERN.test(name) ? 60 : undefined,
   };
 }
@@ -102,7 +119,8 @@ function describeWords(legend: string): SeriesDescription {
     .filter(word => word !== '' && !FILLER_WORD_PATTERN.test(word));
   const measureWords = words.filter(word => MEASURE_WORD_PATTERN.test(word));
   const [topicName = null, ...otherWords] = words.filter(word => !MEASURE_WORD_PATTERN.test(word));
-  const qualifiers = otherWords.filter(word => QUALIFIER_WORD_PATTERN.test(word));
+  // Any other word may name another quantity or statistic, so it keeps its series apart.
+  const qualifiers = otherWords.filter(word => !BROKER_WORD_PATTERN.test(word));
   return {
     topicName,
     measure: findMeasure(measureWords[0] ?? ''),

@@ -1,8 +1,11 @@
 import {IMPORT_FORMATS} from '..';
 import {ImportError} from '../../ImportError';
 import type {Reader} from '../types';
+import {assertQuerySucceeded} from './jsonMetrics';
 
 const HEAD_LENGTH = 2_000;
+/** A failed Datadog or Confluent Cloud request has nothing else that names its source. */
+const ERROR_RESPONSE_PATTERN = /^\s*\{[^{[]*"errors"\s*:/;
 
 /** Exports of monitoring tools that lack topic names, units or a known layout. */
 const UNSUPPORTED_EXPORTS = [
@@ -28,7 +31,10 @@ const UNSUPPORTED_EXPORTS = [
   },
 ];
 
-/** Returns null unless `text` has metrics. Throws `ImportError` for an unsupported export. */
+/**
+ * Returns null unless `text` has metrics. Throws `ImportError` for a failed request or an
+ * unsupported export.
+ */
 export function findMetricsReader(text: string): Reader | null {
   for (const {findTextReader} of IMPORT_FORMATS) {
     const reader = findTextReader?.(text);
@@ -37,6 +43,9 @@ export function findMetricsReader(text: string): Reader | null {
     }
   }
   const headText = text.slice(0, HEAD_LENGTH);
+  if (ERROR_RESPONSE_PATTERN.test(headText)) {
+    assertQuerySucceeded(headText);
+  }
   const unsupportedExport = UNSUPPORTED_EXPORTS.find(({pattern}) => pattern.test(headText));
   if (unsupportedExport !== undefined) {
     throw new ImportError('unreadable', unsupportedExport.reason, unsupportedExport.remedy);

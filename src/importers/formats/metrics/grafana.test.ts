@@ -41,16 +41,34 @@ test('applies the unit in a legend', () => {
   ]);
 });
 
-test('never adds in to out', () => {
-  const table = formatGrafanaTable(['orders - in', 'orders - out'], [1, 20], [2, 10]);
+test.each([
+  ['orders - in', 'orders - out'],
+  ['orders rx', 'orders tx'],
+  ['orders p50', 'orders p99'],
+  ['orders bytesIn', 'orders bytesIn (last week)'],
+])('never adds %s to %s', (...legends) => {
+  const table = formatGrafanaTable(legends, [1, 20], [2, 10]);
 
   expect(parseSeriesFigures(table)).toMatchObject([{peak: 2}, {peak: 20}]);
 });
 
-test('adds columns that have the same legend', () => {
-  expect(
-    parseSeriesFigures(formatGrafanaTable(['orders', 'orders'], [1, 20], [2, 10])),
-  ).toMatchObject([{peak: 21}]);
+test.each([
+  ['orders', 'orders'],
+  ['orders b-1.example.test', 'orders b-2.example.test'],
+  ['orders broker-a', 'orders broker-b'],
+])('adds %s to %s as brokers', (...legends) => {
+  const {metrics} = parseInput(formatGrafanaTable(legends, [1, 20], [2, 10]));
+
+  expect(metrics.series).toMatchObject([{peak: 21, partCount: 2}]);
+});
+
+test.each([
+  ['kafka_server_brokertopicmetrics_bytesin_total', 10],
+  ['confluent_kafka_server_received_bytes', 100],
+])('converts a column named %s to a rate per second', (header, peak) => {
+  const text = `Time,topic,${header}\n1794906000000,orders,3000\n1794906300000,orders,6000`;
+
+  expect(parseSeriesFigures(text)).toMatchObject([{measure: 'bytesIn', peak}]);
 });
 
 test('converts a counter to rates', () => {
@@ -102,6 +120,13 @@ test('reads the maximums of a Reduce transformation', () => {
   expect(parseSeriesFigures('"Field","Max","Mean"\norders - in,12 MB/s,5 MB/s')).toMatchObject([
     {measure: 'bytesIn', peak: 12_000_000},
   ]);
+});
+
+test('reads or names every row of a Reduce transformation', () => {
+  expect(parseInput('Field,Max,Mean\naudit,,\norders,12,5\nrefunds,0,0')).toMatchObject({
+    metrics: {series: [{topicName: 'orders'}, {topicName: 'refunds'}]},
+    warnings: ['Left out, because it has no values: audit.'],
+  });
 });
 
 test('leaves a spreadsheet that starts with a time to the spreadsheet reader', () => {

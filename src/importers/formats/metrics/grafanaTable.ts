@@ -22,6 +22,8 @@ const MEASURES_BY_DIRECTION_AND_UNIT: Record<string, TrafficMeasure> = {
   'in messages': 'messagesIn',
 };
 
+const METRIC_NAME_PATTERN = /^[a-z\d]+[_.:][\w.:]+$/i;
+
 const EXPORT_REMEDY = 'Download the CSV again, with Formatted data turned off.';
 
 /** A unit can complete "in" or "out", or contradict the legend. It never names a measure alone. */
@@ -30,7 +32,8 @@ function resolveMeasure(
   unit: string,
 ): TrafficMeasure | null {
   if (measure === null) {
-    return MEASURES_BY_DIRECTION_AND_UNIT[`${metricName.toLowerCase()} ${unit}`] ?? null;
+    const [direction] = metricName.toLowerCase().split(' ');
+    return MEASURES_BY_DIRECTION_AND_UNIT[`${direction} ${unit}`] ?? null;
   }
   return unit === '' || unit === getUnitKind(measure) ? measure : null;
 }
@@ -86,7 +89,8 @@ export function createGrafanaTableReader(
       LEGEND_HEADER_PATTERN.test(header) ? '__name__' : header,
       nameCells[index],
     ]);
-    const labels = createLabels({measure: valueHeader, ...Object.fromEntries(entries)});
+    const headerLabel = METRIC_NAME_PATTERN.test(valueHeader) ? '__name__' : 'measure';
+    const labels = createLabels({[headerLabel]: valueHeader, ...Object.fromEntries(entries)});
     return {...points, legend: valueHeader, description: describeLabels(labels)};
   }
 

@@ -93,6 +93,12 @@ describe('Datadog', () => {
     expect(getImportError(formatResponse({scope: 'topic:N/A'})).reason).toContain('broker totals');
   });
 
+  test('reports a rejected key', () => {
+    expect(getImportError('{"status":"error","code":403,"errors":["Forbidden"]}').reason).toBe(
+      'The query failed: Forbidden.',
+    );
+  });
+
   test('refuses totals per interval', () => {
     const expression = 'sum:kafka.topic.net.bytes_out.rate{topic:orders}.rollup(sum, 300)';
 
@@ -120,6 +126,15 @@ describe('Confluent Cloud', () => {
     });
 
     expect(parseInput(text).warnings).toEqual([expect.stringContaining('further page')]);
+  });
+
+  test('refuses a failed request among the responses, whose order names the measures', () => {
+    const response = JSON.stringify({data: [{'metric.topic': 'orders', points}]});
+    const failure = JSON.stringify({errors: [{status: '429', detail: 'Too many requests'}]});
+
+    expect(getImportError(response + failure + response).reason).toBe(
+      'The query failed: Too many requests.',
+    );
   });
 
   test('refuses a single bucket', () => {

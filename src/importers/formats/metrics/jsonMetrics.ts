@@ -8,7 +8,9 @@ import {assertTimeRange, createMetricsRecords, createSeriesSummarizer} from './s
 import type {Points, SourceSeries} from './types';
 
 const SIGNATURE_SEARCH_LENGTH = 64_000;
-const ERROR_PATTERN = /"error"\s*:\s*"((?:[^"\\]|\\.){1,200})/;
+/** Matches `"error": "…"`, Datadog's `"errors": ["…"]` and Confluent's `"errors": [{"detail": "…"}]`. */
+const ERROR_PATTERN =
+  /"error(?:"\s*:|s"\s*:\s*\[(?:\s*\{[^\]]{0,500}?"detail"\s*:)?)\s*"((?:[^"\\]|\\.){1,200})/;
 
 /** Reads `[[time, value], …]`. */
 export function parsePointPairs(pairs: readonly unknown[]): Points {

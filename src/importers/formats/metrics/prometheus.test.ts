@@ -23,6 +23,7 @@ test.each([
   [{__name__: 'redpanda_kafka_request_bytes_total', redpanda_request: 'consume'}, 'bytesOut', 2],
   [{__name__: 'redpanda_kafka_records_produced_total'}, 'messagesIn', 2],
   [{__name__: 'confluent_kafka_server_received_bytes'}, 'bytesIn', 20],
+  [{__name__: 'topic:confluent_kafka_server_received_bytes:sum'}, null, 1_200],
   [{__name__: 'custom_throughput'}, null, 1_200],
 ])('reads %j as %s', (labels, measure, peak) => {
   expect(parseResults([{topic: 'orders', ...labels}, [600, 1_200, 1_200]])).toMatchObject([
@@ -66,6 +67,36 @@ test('counts a broker that two Prometheus replicas scrape once', () => {
   expect(series).toMatchObject([{peak: 10}]);
 });
 
+test('counts a broker that two jobs scrape once', () => {
+  const series = parseResults(
+    [{...BYTES_IN, instance: 'kafka-0', job: 'pods'}, [10, 1]],
+    [{...BYTES_IN, instance: 'kafka-0', job: 'endpoints'}, [10, 1]],
+  );
+
+  expect(series).toMatchObject([{peak: 10}]);
+});
+
+test('counts a partition that two exporters report once', () => {
+  const labels = {__name__: 'kafka_topic_partition_current_offset', topic: 'orders'};
+
+  const series = parseResults(
+    [{...labels, partition: '0', instance: 'exporter-a'}, [0, 3_000]],
+    [{...labels, partition: '0', instance: 'exporter-b'}, [0, 3_000]],
+    [{...labels, partition: '1', instance: 'exporter-a'}, [0, 600]],
+  );
+
+  expect(series).toMatchObject([{peak: 12}]);
+});
+
+test('keeps series of different types apart', () => {
+  const series = parseResults(
+    [{topic: 'orders', type: 'in'}, [10, 1]],
+    [{topic: 'orders', type: 'out'}, [30, 3]],
+  );
+
+  expect(series).toMatchObject([{peak: 10}, {peak: 30}]);
+});
+
 test('keeps two responses without a measure apart', () => {
   const responses = [
     [10, 1],
@@ -93,11 +124,16 @@ test('keeps the topics that were pasted with a response', () => {
   expect(parsed).toMatchObject({topics: [{name: 'orders'}], metrics: {series: [{peak: 10}]}});
 });
 
-test('warns that a nameless series that only rises may be a counter', () => {
-  const {warnings} = parseInput(formatPrometheusResponse([[{topic: 'orders'}, [1, 2, 3, 4]]]));
+test.each([{}, {__name__: 'topic:kafka_bytesin_total:sum'}])(
+  'warns that the series %j, which only rises, may be a counter',
+  labels => {
+    const {warnings} = parseInput(
+      formatPrometheusResponse([[{topic: 'orders', ...labels}, [1, 2, 3, 4]]]),
+    );
 
-  expect(warnings).toEqual([expect.stringContaining('may be a counter')]);
-});
+    expect(warnings).toEqual([expect.stringContaining('may be a counter')]);
+  },
+);
 
 test.each([
   [
@@ -124,6 +160,21 @@ test.each([
       [{...BYTES_IN, cluster: 'west'}, [1, 2]],
     ]),
     'east and west',
+  ],
+  [
+    'one topic from two Kubernetes namespaces',
+    formatPrometheusResponse([
+      [{...BYTES_IN, namespace: 'production'}, [1, 2]],
+      [{...BYTES_IN, namespace: 'staging'}, [1, 2]],
+    ]),
+    'production and staging',
+  ],
+  [
+    'the mean since the broker started',
+    formatPrometheusResponse([
+      [{__name__: 'kafka_bytesinpersec_meanrate', topic: 'orders'}, [1, 2]],
+    ]),
+    'not traffic',
   ],
 ])('refuses %s', (_description, text, expectedReason) => {
   expect(getImportError(text).reason).toContain(expectedReason);

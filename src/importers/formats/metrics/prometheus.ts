@@ -2,6 +2,7 @@ import {TRAFFIC_MEASURES} from '../../../domain/schemas';
 import {getArrayProperty, getProperty} from '../../text/documentValues';
 import type {ImportFormat, Reader} from '../types';
 import {createLabels, describeLabels} from './describeSeries';
+import type {SeriesLabels} from './describeSeries';
 import {
   assertQuerySucceeded,
   createJsonMetricsReader,
@@ -19,14 +20,28 @@ const SIGNATURE_PATTERN = new RegExp(`"(?:resultType|errorType)"\\s*:|${BARE_ARR
 const ARRAY_START_PATTERN = new RegExp(`"result"\\s*:\\s*\\[(?=\\s*[{\\]])|${BARE_ARRAY_START}`);
 const PARTIAL_RESPONSE_PATTERN = /"warnings"\s*:\s*\[\s*"|"isPartial"\s*:\s*true/;
 
-/** Two Prometheus servers that scrape one broker differ only in this label. */
-const REPLICA_LABEL = 'prometheus_replica';
+/** Two scrapes of one `instance` differ only in these labels. */
+const SCRAPE_LABELS = ['job', 'service', 'endpoint'];
+/** Every kafka_exporter instance reports this metric for the whole cluster. */
+const OFFSET_METRIC_NAME = 'kafka_topic_partition_current_offset';
 
 /** `sum` drops the metric name, so a label carries the measure and keeps `or` from dropping any. */
 export const PROMETHEUS_QUERY = TRAFFIC_MEASURES.map(
   measure =>
     `label_replace(sum by (topic) (rate(kafka_server_brokertopicmetrics_${measure.toLowerCase()}_total{topic!=""}[15m])), "measure", "${measure}", "", "")`,
 ).join('\nor ');
+
+/** Copies of one series, from several scrapes, Prometheus replicas or exporters, share an identity. */
+function getIdentity(labels: SeriesLabels): string {
+  if (labels.__name__ === OFFSET_METRIC_NAME && labels.partition !== undefined) {
+    return labels.partition;
+  }
+  const copyLabels = [
+    'prometheus_replica',
+    ...(labels.instance === undefined ? [] : SCRAPE_LABELS),
+  ];
+  return JSON.stringify(Object.entries(labels).filter(([name]) => !copyLabels.includes(name)));
+}
 
 function parseSeries(item: unknown): SourceSeries {
   if (getProperty(item, 'value') !== undefined) {
@@ -36,7 +51,7 @@ function parseSeries(item: unknown): SourceSeries {
   return {
     ...describeLabels(labels),
     ...parsePointPairs(getArrayProperty(item, 'values')),
-    identity: JSON.stringify({...labels, [REPLICA_LABEL]: undefined}),
+    identity: getIdentity(labels),
   };
 }
 

@@ -16,9 +16,12 @@ import {
 } from './points';
 import type {ParsedMetrics, Points, SourceSeries, TopicSeries} from './types';
 
-/** Metrics with a topic label that do not measure the traffic of clients. */
+/**
+ * Metrics with a topic label that do not measure the present traffic of clients. `MeanRate` is the
+ * mean since the broker started.
+ */
 const NON_TRAFFIC_PATTERN =
-  /(?:^|[^a-z])(?:lag|size)(?:$|[^a-z])|retained_bytes|re(?:plication|assignment)_?bytes/i;
+  /(?:^|[^a-z])(?:lag|size)(?:$|[^a-z])|meanrate|retained_bytes|re(?:plication|assignment)_?bytes/i;
 
 /** The step is the median interval among this many leading points. */
 const STEP_SAMPLE_COUNT = 25;
@@ -108,6 +111,7 @@ function sumSources(sources: readonly SourceSeries[]): TopicSeries | null {
     measure: source.measure,
     metricName: source.metricName,
     unitKind: source.unitKind ?? null,
+    partCount: parts.length,
     timesMs,
     values,
     peak: values.reduce((peak, value) => (value > peak ? value : peak)),
@@ -136,6 +140,18 @@ function shareSteps(series: readonly TopicSeries[]): void {
   });
 }
 
+/** Returns the topics that `sources` name and that have only gaps. */
+function listEmptyTopicNames(
+  sources: readonly SourceSeries[],
+  series: readonly TopicSeries[],
+): string[] {
+  const measuredNames = new Set(series.map(entry => entry.topicName));
+  return sources
+    .filter(isTraffic)
+    .flatMap(source => source.topicName ?? [])
+    .filter(topicName => !measuredNames.has(topicName));
+}
+
 function createNoTrafficError(
   sources: readonly SourceSeries[],
   otherNames: readonly string[],
@@ -151,7 +167,7 @@ function createNoTrafficError(
     ? new ImportError(
         'unreadable',
         `It has ${formatDistinctNames(otherNames)}, which is not traffic.`,
-        'Export bytes in, bytes out or messages in, by topic.',
+        'Export the count or the one-minute rate of bytes in, bytes out or messages in, by topic.',
       )
     : new ImportError(
         'unreadable',
@@ -199,6 +215,10 @@ export function createSeriesSummarizer(
     const warnings: string[] = [];
     if (otherNames.length > 0) {
       warnings.push(`Left out, because it is not traffic: ${formatDistinctNames(otherNames)}.`);
+    }
+    const emptyTopicNames = listEmptyTopicNames(sources, series);
+    if (emptyTopicNames.length > 0) {
+      warnings.push(`Left out, because it has no values: ${formatDistinctNames(emptyTopicNames)}.`);
     }
     if (risingTopicNames.length > 0) {
       warnings.push(

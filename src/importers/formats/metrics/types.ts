@@ -18,7 +18,7 @@ export type SeriesDescription = {
   /** Set when the values are known to be bytes or messages per second. */
   unitKind?: UnitKind;
   clusterName?: string;
-  /** Undefined when the series has no metric name to tell it by. */
+  /** Undefined when neither the metric name nor the source tells. */
   isCounter?: boolean;
   /** Set when each value is a total over this many seconds. */
   bucketSeconds?: number;
@@ -38,6 +38,8 @@ export type TopicSeries = Points & {
   measure: TrafficMeasure | null;
   metricName: string;
   unitKind: UnitKind | null;
+  /** The number of the input's series that were added, as brokers or partitions. */
+  partCount: number;
   peak: number;
   mean: number;
   /** Null when the input lists maximums without times. */

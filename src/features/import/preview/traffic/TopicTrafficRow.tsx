@@ -62,6 +62,11 @@ export function TopicTrafficRow({topic}: {topic: PlannedTopicTraffic}): ReactNod
               <Text variant="caption" color="muted" isCompact>
                 {label}
               </Text>
+              {entry.series.partCount > 1 && (
+                <Text variant="caption" color="muted" isCompact>
+                  {`Sum of ${formatNumber(entry.series.partCount)} series`}
+                </Text>
+              )}
             </Column>
             {entry.series.stepSeconds !== null && <Sparkline values={entry.series.values} />}
           </Row>
