@@ -2,7 +2,7 @@ import {SECONDS_PER_DAY} from '../cluster/units';
 import {listAssignedLoads} from '../recovery/assignedLoads';
 import {combineDrains} from '../recovery/consumerLoad';
 import {convertCurveExpiry, listCurvePartitions, sumHourlyRates} from '../recovery/dailyCurve';
-import {getDrainSeconds, NOTHING_TO_DRAIN} from '../recovery/drainFormula';
+import {calculateNetRate, getDrainSeconds, NOTHING_TO_DRAIN} from '../recovery/drainFormula';
 import {planTopicRuns} from '../recovery/plannedRuns';
 import type {ConsumerLoad, DrainResult} from '../recovery/recoveryTypes';
 import {createLimitLookup, selectEarlierExpiry} from '../recovery/retention';
@@ -123,6 +123,18 @@ export function createOutageEstimator(
 
 export function estimateOutage(model: OutageModel, plan: OutagePlan): OutageEstimate {
   return createOutageEstimator(model, plan)(plan.startMs, plan.durationSeconds);
+}
+
+/** Returns true when the present backlog, which the estimate omits, lasts beyond the start. */
+export function startsWithBacklog({model, plan}: OutageEstimate): boolean {
+  return model.backlogEndMs !== null && model.backlogEndMs > plan.startMs;
+}
+
+/** Returns true when one partition's mean traffic is more than a whole consumer can catch up on. */
+export function hasOverloadedPartition({model, plan}: OutageEstimate): boolean {
+  return model.workload.topics.some(topic =>
+    topic.runs.some(run => calculateNetRate(plan.perConsumerRate, run.produceRate) <= 0),
+  );
 }
 
 /** Returns the total lag at each of `ascendingSeconds`, which count from the restart. */

@@ -1,5 +1,7 @@
 import {SECONDS_PER_HOUR} from '../cluster/units';
 import {countPartitions} from '../recovery/assignors';
+import {getDrainSeconds} from '../recovery/drainFormula';
+import {estimateRecovery} from '../recovery/estimateRecovery';
 import type {TopicWorkload} from '../recovery/recoveryTypes';
 import type {Workload} from '../recovery/workload';
 import type {TrafficSummary} from '../schemas';
@@ -21,6 +23,8 @@ export type OutageModel = {
   curveSource: TrafficSummary | null;
   /** The topics that have neither traffic nor a produce rate. */
   unknownRateTopicNames: string[];
+  /** When the present backlog is read: Infinity for never, and null without a known backlog. */
+  backlogEndMs: number | null;
 };
 
 /** Without a message size, a curve of bytes only shapes the group's own produce rate. */
@@ -60,6 +64,13 @@ function scaleTopic(topic: TopicWorkload, meanRate: number): TopicWorkload {
   return {...topic, runs};
 }
 
+function findBacklogEndMs(workload: Workload, nowMs: number): number | null {
+  const {drain, lag, startedAt} = estimateRecovery(workload, workload.currentPlan).verdict;
+  const drainSeconds = drain === null || !lag ? 0 : getDrainSeconds(drain);
+  const measuredMs = startedAt === null ? nowMs : Date.parse(startedAt);
+  return drainSeconds === 0 ? null : measuredMs + drainSeconds * 1000;
+}
+
 export function createOutageModel(workload: Workload, nowMs: number): OutageModel {
   const curves = alignTopicCurves(
     workload.topics.map(({topic}) => topic),
@@ -91,5 +102,6 @@ export function createOutageModel(workload: Workload, nowMs: number): OutageMode
     getUtcOffsetMs: curves?.getUtcOffsetMs ?? (() => 0),
     curveSource: factorsByTopicName.size > 0 ? (curves?.source ?? null) : null,
     unknownRateTopicNames,
+    backlogEndMs: findBacklogEndMs(workload, nowMs),
   };
 }

@@ -2,7 +2,11 @@ import {addSeconds} from 'date-fns/addSeconds';
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {format} from 'date-fns/format';
 import {SECONDS_PER_DAY} from '../../domain/cluster/units';
-import {findPeakLag} from '../../domain/outage/estimateOutage';
+import {
+  findPeakLag,
+  hasOverloadedPartition,
+  startsWithBacklog,
+} from '../../domain/outage/estimateOutage';
 import type {OutageEstimate, OutagePlan} from '../../domain/outage/estimateOutage';
 import type {OutageModel} from '../../domain/outage/outageModel';
 import type {OutageOptions} from '../../domain/outage/outageOptions';
@@ -44,17 +48,34 @@ export function describeCatchUpDelay({drain}: OutageEstimate): string {
     : 'Lag keeps growing';
 }
 
-function describeTarget({drain, model}: OutageEstimate): Omit<OutageVerdict, 'message'> {
+function describeTarget(estimate: OutageEstimate): Omit<OutageVerdict, 'message'> {
+  const {drain, model} = estimate;
   const {targetSeconds} = model.workload;
   if (drain.kind === 'neverDrains') {
     return {title: 'Never catches up', tone: 'critical'};
   }
-  return isOverTarget(drain, targetSeconds)
-    ? {
-        title: `Misses the ${formatDuration(targetSeconds)} target by ${formatDuration(drain.drainSeconds - targetSeconds)}`,
-        tone: 'high',
-      }
+  if (isOverTarget(drain, targetSeconds)) {
+    return {
+      title: `Misses the ${formatDuration(targetSeconds)} target by ${formatDuration(drain.drainSeconds - targetSeconds)}`,
+      tone: 'high',
+    };
+  }
+  return startsWithBacklog(estimate)
+    ? {title: 'On time only without a backlog', tone: 'medium'}
     : {title: `Meets the ${formatDuration(targetSeconds)} target`, tone: 'low'};
+}
+
+/** Returns why an estimate without an expiry does not rule one out. */
+function describeExpiryCaveat(
+  estimate: OutageEstimate,
+  unknownRetentionTopicName: string | null,
+): string | null {
+  if (startsWithBacklog(estimate)) {
+    return 'Its present lag outlasts the start and is not counted.';
+  }
+  return unknownRetentionTopicName === null
+    ? null
+    : `It is unknown when ${truncateText(unknownRetentionTopicName, 60)} deletes data.`;
 }
 
 /** It is green only when nothing can expire and the consumers then stay caught up. */
@@ -75,19 +96,20 @@ export function formatOutageVerdict(
   if (drain.kind === 'neverDrains') {
     return {
       title,
-      message: 'Add consumers or raise their rate.',
+      message: hasOverloadedPartition(estimate)
+        ? 'More consumers won’t help. Raise their rate or add partitions.'
+        : 'Add consumers or raise their rate.',
       tone,
     };
   }
   const overloadSeconds = findFirstOverload(loads);
+  const expiryCaveat = describeExpiryCaveat(estimate, unknownRetentionTopicName);
   const sentences = [
-    unknownRetentionTopicName === null
-      ? `No data expires${overloadSeconds === null ? '' : ' before it catches up'}.`
-      : `It is unknown when ${truncateText(unknownRetentionTopicName, 60)} deletes data.`,
+    expiryCaveat ?? `No data expires${overloadSeconds === null ? '' : ' before it catches up'}.`,
     overloadSeconds !== null &&
       `Traffic exceeds a consumer again at ${formatClockTime(addSeconds(getRestartTime(plan), overloadSeconds), startTime)}.`,
   ];
-  const hasCaveat = unknownRetentionTopicName !== null || overloadSeconds !== null;
+  const hasCaveat = expiryCaveat !== null || overloadSeconds !== null;
   return {
     title,
     message: sentences.filter(Boolean).join(' '),
