@@ -46,7 +46,7 @@ export type WorkspaceStackParamList = {
   Broker: {brokerId: number};
   BrokerEditor: {brokerId: number} | undefined;
   /** `recordId` is a topic's. `retentionHours` is the value to try. */
-  Retention: {recordId: string; retentionHours?: number};
+  Retention: {recordId: string; retentionHours?: number; retentionBytes?: number};
   /** With `isIncident`, it asks for group output and returns to the calling screen. */
   Import: ImportParams | undefined;
   ImportHistory: undefined;

@@ -6,7 +6,7 @@ import {createSlowestGroupFinder, sizePartitions} from '../../domain/capacity/pa
 import {createTopicFinding} from '../../domain/findings/findings';
 import {calculateTopicRisk} from '../../domain/findings/risk';
 import type {Topic} from '../../domain/schemas';
-import {formatNumber} from '../../presentation/formatting';
+import {formatCount, formatNumber} from '../../presentation/formatting';
 import {AlertBanners} from '../../records/AlertBanners';
 import {NameField} from '../../records/NameField';
 import {OwnerField} from '../../records/OwnerField';
@@ -45,6 +45,13 @@ function PendingCreationField(): ReactNode {
   );
 }
 
+function describeMinInSyncReplicas(topic: Topic): string | undefined {
+  const replicaCount = topic.proposedReplicationFactor ?? topic.replicationFactor;
+  return replicaCount !== null && replicaCount < (topic.minInSyncReplicas ?? 1)
+    ? `More than the ${formatCount(replicaCount, 'replica')}, so it can never be met.`
+    : undefined;
+}
+
 function CapacityFields({topic}: {topic: Topic}): ReactNode {
   return (
     <ProposalSection title="Capacity">
@@ -72,6 +79,7 @@ function CapacityFields({topic}: {topic: Topic}): ReactNode {
           label="Min in-sync replicas"
           kind="integer"
           placeholder="Not set"
+          hint={describeMinInSyncReplicas(topic)}
         />
       </CardList>
     </ProposalSection>
@@ -148,7 +156,7 @@ export function TopicFields({queries, recordId}: TopicFieldsProps): ReactNode {
         <SizingFigures topic={topic} sizing={sizing} assumptions={assumptions} />
       )}
       <RetentionFields topic={topic} storedTopic={storedTopic} cluster={queries.getCluster()} />
-      {!isNew && <RetentionChangeBanner topic={topic} cluster={queries.getCluster()} />}
+      {!isNew && <RetentionChangeBanner topic={topic} lookup={queries} />}
       {hasPartitions && <CapacityFigures topic={topic} assumptions={assumptions} />}
       <OwnerField />
       {hasPartitions && <RiskBreakdown {...risks} />}

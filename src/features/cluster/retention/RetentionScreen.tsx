@@ -42,6 +42,7 @@ type RetentionFormProps = {
   analysis: ClusterAnalysis;
   topic: Topic;
   initialHours: number | undefined;
+  initialBytes: number | undefined;
 };
 
 const PRESET_OPTIONS = COMMON_RETENTION_HOURS.filter(hours => hours >= 24)
@@ -68,14 +69,20 @@ function DeletionBanner({topic}: {topic: Topic}): ReactNode {
   );
 }
 
-function RetentionForm({header, analysis, topic, initialHours}: RetentionFormProps): ReactNode {
+function RetentionForm({
+  header,
+  analysis,
+  topic,
+  initialHours,
+  initialBytes,
+}: RetentionFormProps): ReactNode {
   const navigation = useAppNavigation();
   const store = useWorkspaceStore();
   const {cluster, placements} = analysis.model;
   const form = useForm({
     mode: 'onChange',
     resolver: zodResolver(retentionFormSchema),
-    defaultValues: createRetentionFormValues(topic, initialHours),
+    defaultValues: createRetentionFormValues(topic, initialHours, initialBytes),
   });
   const values = useWatch({control: form.control});
   const proposedTopic = useMemo(
@@ -161,7 +168,7 @@ function RetentionForm({header, analysis, topic, initialHours}: RetentionFormPro
 }
 
 export function RetentionScreen({route}: ScreenProps<'Retention'>): ReactNode {
-  const {recordId, retentionHours} = route.params;
+  const {recordId, retentionHours, retentionBytes} = route.params;
   const navigation = useAppNavigation();
   const topic = useWorkspaceQueries().getTopic(recordId);
   const header = (
@@ -186,6 +193,7 @@ export function RetentionScreen({route}: ScreenProps<'Retention'>): ReactNode {
             analysis={analysis}
             topic={topic}
             initialHours={retentionHours}
+            initialBytes={retentionBytes}
           />
         )
       }

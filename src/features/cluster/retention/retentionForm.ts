@@ -21,8 +21,8 @@ export const retentionFormSchema = z.object({
 export function createRetentionFormValues(
   topic: Topic,
   retentionHours = topic.proposedRetentionHours,
+  byteCount = topic.proposedRetentionBytes,
 ): z.input<typeof retentionFormSchema> {
-  const byteCount = topic.proposedRetentionBytes;
   return {
     proposedRetentionHours: formatFieldNumber(retentionHours),
     proposedRetentionBytes: formatFieldNumber(
