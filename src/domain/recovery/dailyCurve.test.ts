@@ -5,8 +5,11 @@ import {
   buildTraffic,
   buildTrafficSummary,
 } from '../../../test/support/trafficBuilders';
+import {describeVerdict} from '../../presentation/recovery/verdictText';
+import {calculateGroupRisk} from '../findings/risk';
 import {alignTopicCurves} from '../traffic/topicCurves';
 import {sampleTotalLag} from './lagCurve';
+import {summarizeEstimate} from './summarizeRecovery';
 
 const HOUR = 3_600;
 
@@ -60,6 +63,18 @@ test('is not green when only the expected fall in traffic meets the target', () 
     state: {kind: 'dependsOnCurve'},
     drain: {drainSeconds: expect.closeTo(1_920)},
   });
+});
+
+test('a lag that grows now is scored as never draining, although the night drains it', () => {
+  const estimate = estimateAt('19:50', {perConsumerRate: 700, produceRate: 3_000});
+
+  expect(calculateGroupRisk(summarizeEstimate(estimate), 'billing-team').score).toBe(80);
+});
+
+test('the verdict of a lag that grows now says so', () => {
+  const {verdict} = estimateAt('15:00', {perConsumerRate: 700, produceRate: 3_000});
+
+  expect(describeVerdict(verdict)).toContain('Lag grows by 200 msgs/s until traffic falls.');
 });
 
 test('is not green when the consumers fall behind again', () => {

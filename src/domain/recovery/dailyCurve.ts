@@ -9,6 +9,7 @@ import type {DailyClock, HourlyRates} from '../traffic/dailyClock';
 import {alignTopicCurves} from '../traffic/topicCurves';
 import type {LoadRange} from './assignedLoads';
 import {createLoad} from './consumerLoad';
+import {getDrainSeconds} from './drainFormula';
 import type {RecoveryPlan} from './recoveryPlan';
 import type {
   ConsumerLoad,
@@ -132,6 +133,17 @@ export function applyDailyCurve(range: LoadRange, curve: DailyCurve): LoadRange 
         ? slowestLoads
         : range.fastestLoads.map(load => followCurve(load, curve)),
   };
+}
+
+/** Returns the slower of `drain` and the drain at a constant rate, which needs no forecast. */
+export function selectSlowerDrain(
+  drain: DrainResult | null,
+  curve: CurveOutlook | null,
+): DrainResult | null {
+  const constantDrain = curve?.constantDrain;
+  return drain && constantDrain && getDrainSeconds(constantDrain) > getDrainSeconds(drain)
+    ? constantDrain
+    : drain;
 }
 
 export function findFirstOverload(loads: readonly ConsumerLoad[]): number | null {

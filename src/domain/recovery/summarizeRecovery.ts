@@ -1,6 +1,7 @@
 import type {AssumptionValues, ConsumerGroup} from '../schemas';
 import {estimateSkip} from '../skip/estimateSkip';
 import type {Scenario} from '../workspace/workspaceData';
+import {selectSlowerDrain} from './dailyCurve';
 import {estimateRecovery} from './estimateRecovery';
 import type {RecoveryEstimate} from './estimateRecovery';
 import {getProposedPlan} from './recoveryPlan';
@@ -13,7 +14,10 @@ export type RecoverySummary = Pick<
   RecoveryEstimate,
   'verdict' | 'aggregate' | 'idleConsumerCount' | 'missingInputs'
 > & {
-  /** The verdict's drain for a group with per-partition data; otherwise `aggregate`. */
+  /**
+   * The verdict's drain for a group with per-partition data, which a daily curve never shortens;
+   * otherwise `aggregate`.
+   */
   scoredDrain: DrainResult | null;
   isNearRetention: boolean;
   /** Topics that nobody reads, and that the user has not confirmed as no longer read. */
@@ -30,7 +34,7 @@ export function summarizeEstimate(estimate: RecoveryEstimate): RecoverySummary {
     aggregate,
     idleConsumerCount,
     missingInputs,
-    scoredDrain: hasPartitionData ? verdict.drain : aggregate,
+    scoredDrain: hasPartitionData ? selectSlowerDrain(verdict.drain, verdict.curve) : aggregate,
     isNearRetention: retention.oldPartition !== null,
     unreadTopicNames: workload.unreadTopics.flatMap(topic =>
       topic.needsConfirmation ? topic.topicName : [],

@@ -9,6 +9,7 @@ import {LIGHT_PALETTE} from '../../presentation/palette';
 import {CURRENT_LABEL, hasDrainCurve, PLAN_LABEL} from '../../presentation/recovery/chartSeries';
 import {layoutDrainChart} from '../../presentation/recovery/drainChart';
 import type {ChartCurve, DrainChartLayout} from '../../presentation/recovery/drainChart';
+import {describeConstantDrain, isDecidedByCurve} from '../../presentation/recovery/drainText';
 import {describeExpiry} from '../../presentation/recovery/timeText';
 import {formatVerdict} from '../../presentation/recovery/verdictText';
 import type {ExportSource} from '../exportSource';
@@ -59,6 +60,7 @@ function renderVerdict(label: string, verdict: Verdict, now: Date): Html {
   const expiryText = describeExpiry(verdict, now);
   return buildHtml`<p class="spaced"><span class="muted">${label}</span> <b>${figure}</b></p>
 <p class="caption text-${tone}">${title}.</p>
+${isDecidedByCurve(verdict) && buildHtml`<p class="caption">${describeConstantDrain(verdict)}</p>`}
 ${expiryText !== null && buildHtml`<p class="caption text-critical">${expiryText}.</p>`}`;
 }
 

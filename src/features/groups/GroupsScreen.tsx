@@ -3,14 +3,14 @@ import type {GroupFinding} from '../../domain/findings/findings';
 import {getDrainSeconds} from '../../domain/recovery/drainFormula';
 import {getGroupLag} from '../../domain/workspace/subscriptions';
 import {formatTableNumber} from '../../presentation/formatting';
-import {formatVerdict} from '../../presentation/recovery/verdictText';
+import {formatListFigure} from '../../presentation/recovery/verdictText';
 import {FindingTableScreen} from '../../records/FindingTableScreen';
 import type {ValueColumn} from '../../records/useFindingTable';
 import {useWorkspaceQueries} from '../../store/hooks';
 
 /** The column is too narrow for a range, so it shows the end that the verdict uses. */
 function formatDrainCell({recovery: {verdict}}: GroupFinding): string {
-  return formatVerdict({...verdict, minDrainSeconds: null}).figure.replace('At least ', '≥');
+  return formatListFigure({...verdict, minDrainSeconds: null}).replace('At least ', '≥');
 }
 
 const GROUP_COLUMNS: ValueColumn<GroupFinding>[] = [

@@ -4,7 +4,7 @@ import {findOpenIncident} from '../../domain/incidents/incident';
 import {attachUnits} from '../../domain/text';
 import {listTopicNames} from '../../domain/workspace/subscriptions';
 import {summarizeTopicNames} from '../../presentation/recovery/partitionText';
-import {formatVerdict} from '../../presentation/recovery/verdictText';
+import {formatListFigure} from '../../presentation/recovery/verdictText';
 import {ScoreBadge} from '../../records/risk';
 import {useCurrentTime} from '../../ui/hooks/useCurrentTime';
 import {PickerSheet} from '../../ui/overlays/PickerSheet';
@@ -23,7 +23,7 @@ function getGroupDetails(
   description: string;
   trailing: ReactNode;
 } {
-  const {figure} = formatVerdict(recovery.verdict);
+  const figure = formatListFigure(recovery.verdict);
   const incidentText = findOpenIncident(group, now) === null ? '' : 'Open incident · ';
   return {
     description: `${incidentText}${summarizeTopicNames(listTopicNames(group))} · ${attachUnits(figure.toLowerCase())}`,

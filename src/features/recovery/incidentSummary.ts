@@ -28,9 +28,11 @@ type SummarySource = Pick<RecoverySession, 'currentEstimate' | 'estimate'> & {
 function describeResult({verdict, idleConsumerCount}: RecoveryEstimate, now: Date): string {
   const catchUpTime = formatCatchUpTime(verdict, now);
   const expiryText = describeExpiry(verdict, now);
+  const verdictText = describeVerdict(verdict);
+  const {message = ''} = formatVerdict(verdict);
   return [
-    describeVerdict(verdict),
-    formatVerdict(verdict).message,
+    verdictText,
+    !verdictText.includes(message) && message,
     catchUpTime && `Caught up at ${catchUpTime}.`,
     expiryText && `${expiryText}.`,
     idleConsumerCount > 0 && `${formatCount(idleConsumerCount, 'idle consumer')}.`,

@@ -1,3 +1,4 @@
+import {isOverTarget} from '../../domain/recovery/drainFormula';
 import type {DrainResult} from '../../domain/recovery/recoveryTypes';
 import type {RecoverySummary} from '../../domain/recovery/summarizeRecovery';
 import type {Verdict} from '../../domain/recovery/verdict';
@@ -51,7 +52,23 @@ export function isChangedByCurve({curve, drain}: Verdict): boolean {
   return curve !== null && formatDrain(curve.constantDrain) !== formatDrain(drain);
 }
 
-export function describeConstantDrain({curve, drain}: Verdict): string {
+/** True when a constant produce rate gives another answer to whether it drains, or in time. */
+export function isDecidedByCurve({curve, drain, targetSeconds}: Verdict): boolean {
+  return (
+    curve !== null &&
+    (curve.constantDrain?.kind !== drain?.kind ||
+      isOverTarget(curve.constantDrain, targetSeconds) !== isOverTarget(drain, targetSeconds))
+  );
+}
+
+export function drainsOnlyByCurve({curve, drain}: Verdict): boolean {
+  return curve?.constantDrain?.kind === 'neverDrains' && drain?.kind === 'drains';
+}
+
+export function describeConstantDrain({curve, drain, lag}: Verdict): string {
   const constantDrain = curve === null ? drain : curve.constantDrain;
+  if (constantDrain?.kind === 'neverDrains' && drain?.kind === 'drains') {
+    return `${describeLagTrend(constantDrain.lagGrowthRate, lag)} until traffic falls.`;
+  }
   return `At a constant rate: ${constantDrain === null ? 'unknown' : formatDrain(constantDrain).toLowerCase()}.`;
 }

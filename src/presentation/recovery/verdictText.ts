@@ -6,7 +6,14 @@ import {formatCount, formatDuration, formatNumber} from '../formatting';
 import type {Tone} from '../palette';
 import {PLATE_IDS} from '../plateIds';
 import type {PlateId} from '../plateIds';
-import {describeConstantDrain, describeLagTrend, formatDrain, isChangedByCurve} from './drainText';
+import {
+  describeConstantDrain,
+  describeLagTrend,
+  drainsOnlyByCurve,
+  formatDrain,
+  isChangedByCurve,
+  isDecidedByCurve,
+} from './drainText';
 import {describePartitions, formatTopicNames, lowerFirstLetter} from './partitionText';
 
 export type VerdictText = {
@@ -218,7 +225,6 @@ function describeState(verdict: Verdict): StateText {
     case 'dependsOnCurve':
       return {
         title: 'On time only if traffic falls as usual',
-        message: describeConstantDrain(verdict),
         tone: 'medium',
         plateId: PLATE_IDS.drainEquation,
       };
@@ -248,7 +254,13 @@ function describeState(verdict: Verdict): StateText {
 
 /** The wording of a verdict for every screen, summary and export. */
 export function formatVerdict(verdict: Verdict): VerdictText {
-  return {message: undefined, ...describeState(verdict), figure: formatFigure(verdict)};
+  const message = isDecidedByCurve(verdict) ? describeConstantDrain(verdict) : undefined;
+  return {message, ...describeState(verdict), figure: formatFigure(verdict)};
+}
+
+/** A list has no room for the message, so a lag that waits for traffic to fall shows no time. */
+export function formatListFigure(verdict: Verdict): string {
+  return drainsOnlyByCurve(verdict) ? 'Not draining' : formatFigure(verdict);
 }
 
 /** Returns the verdict as sentences: "Drains in 2 h. Misses the target by 60 min." */
