@@ -74,7 +74,7 @@ test('a lag that grows now is scored as never draining, although the night drain
 test('the verdict of a lag that grows now says so', () => {
   const {verdict} = estimateAt('15:00', {perConsumerRate: 700, produceRate: 3_000});
 
-  expect(describeVerdict(verdict)).toContain('Lag grows by 200 msgs/s until traffic falls.');
+  expect(describeVerdict(verdict)).toContain('Lag grows by 200 msgs/s for now.');
 });
 
 test('is not green when the consumers fall behind again', () => {

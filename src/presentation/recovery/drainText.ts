@@ -68,7 +68,7 @@ export function drainsOnlyByCurve({curve, drain}: Verdict): boolean {
 export function describeConstantDrain({curve, drain, lag}: Verdict): string {
   const constantDrain = curve === null ? drain : curve.constantDrain;
   if (constantDrain?.kind === 'neverDrains' && drain?.kind === 'drains') {
-    return `${describeLagTrend(constantDrain.lagGrowthRate, lag)} until traffic falls.`;
+    return `${describeLagTrend(constantDrain.lagGrowthRate, lag)} for now.`;
   }
   return `At a constant rate: ${constantDrain === null ? 'unknown' : formatDrain(constantDrain).toLowerCase()}.`;
 }
