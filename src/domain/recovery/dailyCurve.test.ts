@@ -6,9 +6,11 @@ import {
   buildTrafficSummary,
 } from '../../../test/support/trafficBuilders';
 import {describeVerdict} from '../../presentation/recovery/verdictText';
+import {runTask} from '../../tasks/runTask';
 import {calculateGroupRisk} from '../findings/risk';
 import {alignTopicCurves} from '../traffic/topicCurves';
 import {sampleTotalLag} from './lagCurve';
+import {suggestRecoveryPlans} from './suggestions';
 import {summarizeEstimate} from './summarizeRecovery';
 
 const HOUR = 3_600;
@@ -75,6 +77,17 @@ test('the verdict of a lag that grows now says so', () => {
   const {verdict} = estimateAt('15:00', {perConsumerRate: 700, produceRate: 3_000});
 
   expect(describeVerdict(verdict)).toContain('Lag grows by 200 msgs/s for now.');
+});
+
+test('a lag that grows now gets a fix that needs no fall in traffic', () => {
+  const estimate = estimateAt('19:50', {perConsumerRate: 700, produceRate: 3_000});
+
+  const suggestions = runTask(suggestRecoveryPlans(estimate, 100));
+
+  // (3,000 msgs/s + 3,600,000 ÷ 3,600 s) ÷ 4 consumers.
+  expect(suggestions.find(({field}) => field === 'perConsumerRate').plan.perConsumerRate).toBe(
+    1_000,
+  );
 });
 
 test('is not green when the consumers fall behind again', () => {

@@ -2,6 +2,7 @@ import type {IncrementalTask} from '../../tasks/runTask';
 import {isInternalTopic} from '../capacity/capacity';
 import {ASSIGNORS} from '../schemas';
 import {isKafkaStreamsGroup} from '../workspace/subscriptions';
+import {selectSlowerDrain} from './dailyCurve';
 import {isOverTarget} from './drainFormula';
 import {estimateRecovery} from './estimateRecovery';
 import type {RecoveryEstimate} from './estimateRecovery';
@@ -131,7 +132,8 @@ export function* suggestRecoveryPlans(
   const plansByField = new Map<PlanField, RecoveryPlan | null>();
   // No change of capacity moves a stalled partition.
   const needsCapacity =
-    isOverTarget(verdict.drain, workload.targetSeconds) && verdict.state.kind !== 'stalled';
+    isOverTarget(selectSlowerDrain(verdict.drain, verdict.curve), workload.targetSeconds) &&
+    verdict.state.kind !== 'stalled';
   const isStreams = isKafkaStreamsGroup(workload.group);
 
   if (workload.group.slowMembers.length > 0 && !plan.replacesSlowConsumers) {
