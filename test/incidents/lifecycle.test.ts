@@ -254,6 +254,23 @@ describe('timeline', () => {
     ]);
   });
 
+  test('has a restart that snapshots without members interrupt', async () => {
+    const workspace = await importSnapshots([DRAINING], 0, 60);
+    const notice = "Warning: Consumer group 'billing' is rebalancing.";
+    for (const seconds of [120, 180]) {
+      await workspace.importAt(
+        seconds,
+        formatSnapshotAt(seconds, [{...DRAINING, member: null}], notice),
+      );
+    }
+
+    await workspace.importAt(240, formatSnapshotAt(240, [{...DRAINING, member: 2}]));
+
+    expect(formatEvents((await workspace.loadTimeline()).events)).toContain(
+      '15:04 1 consumer restarted',
+    );
+  });
+
   test('keeps a note as text in one cell of the Markdown table', async () => {
     const workspace = await importWithNote();
 

@@ -3,7 +3,7 @@ import type {ConsumerGroup, Snapshot, SnapshotTotals} from '../schemas';
 import {countTopicPartitions} from '../snapshots/applySnapshots';
 import type {SnapshotOptions, SnapshotResult, TopicObservation} from '../snapshots/applySnapshots';
 import {getSnapshotOrder} from '../snapshots/compareSnapshots';
-import {subtractCaptureTimes, sumSnapshotLag} from '../snapshots/snapshotRows';
+import {listLastMemberIds, subtractCaptureTimes, sumSnapshotLag} from '../snapshots/snapshotRows';
 import {MAX_PART_DELAY_SECONDS} from '../snapshots/thresholds';
 import {sumBy} from '../sumBy';
 import {findLatestGroupSnapshot, getLatestSnapshot} from '../workspace/subscriptions';
@@ -32,7 +32,7 @@ function collectMemberIds(snapshots: readonly Snapshot[]): Set<string> {
 }
 
 function countReplacedMembers(earlier: readonly Snapshot[], later: readonly Snapshot[]): number {
-  const earlierIds = collectMemberIds(earlier);
+  const earlierIds = new Set(earlier.flatMap(listLastMemberIds));
   const laterIds = Array.from(collectMemberIds(later));
   const keptCount = laterIds.filter(id => earlierIds.has(id)).length;
   return Math.min(earlierIds.size, laterIds.length) - keptCount;

@@ -1,3 +1,4 @@
+import {getConfirmedRateRatio} from '../snapshots/commitJump';
 import {calculateMinRateRatio} from '../snapshots/commitTiming';
 import {isAtCapacity} from '../snapshots/measureMembers';
 import {calculateDrain, calculateNetRate, isOverTarget} from './drainFormula';
@@ -5,7 +6,7 @@ import type {RecoveryPlan} from './recoveryPlan';
 import type {ConsumerLoad} from './recoveryTypes';
 import type {Observation, Workload} from './workload';
 
-export type TooEarlyCause = 'rebalance' | 'lagGrowth' | 'commitInterval';
+export type TooEarlyCause = 'rebalance' | 'lagGrowth' | 'commitJump' | 'commitInterval';
 
 type TooEarlyInput = {
   workload: Workload;
@@ -34,6 +35,21 @@ function isLateAtMinRate(load: ConsumerLoad, targetSeconds: number): boolean {
   return rateRatio < 1 && isOverTarget(calculateDrain(load.lag, netRate), targetSeconds);
 }
 
+/** True when a consumer is late at the rate that the group had before its commits jumped. */
+function dependsOnCommitJump(input: TooEarlyInput, observation: Observation): boolean {
+  const {workload, plan, loads, usesObservedAssignment} = input;
+  const rateRatio = getConfirmedRateRatio(observation);
+  if (rateRatio === 1 || plan.perConsumerRate !== workload.currentPlan.perConsumerRate) {
+    return false;
+  }
+  return loads
+    .filter(load => !usesObservedAssignment || !load.shares[0]?.run.owner?.rates?.isWithinCommitLag)
+    .some(({lag, consumeRate, produceRate}) => {
+      const netRate = calculateNetRate((consumeRate ?? 0) * rateRatio, produceRate);
+      return isOverTarget(calculateDrain(lag, netRate), workload.targetSeconds);
+    });
+}
+
 /** Returns why the snapshots cannot confirm a drain within the target yet, or null if they can. */
 export function findTooEarlyCause(input: TooEarlyInput): TooEarlyCause | null {
   const {plan, loads, usesObservedAssignment} = input;
@@ -49,6 +65,9 @@ export function findTooEarlyCause(input: TooEarlyInput): TooEarlyCause | null {
     observation.fallingBehindMembers.size > 0 || loads.some(load => load.needsSnapshot);
   if (isRebalancing || needsSnapshot) {
     return hasRebalanced(observation) ? 'rebalance' : 'lagGrowth';
+  }
+  if (dependsOnCommitJump(input, observation)) {
+    return 'commitJump';
   }
   const usesMeasuredRates =
     usesObservedAssignment &&

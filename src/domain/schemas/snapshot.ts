@@ -59,5 +59,9 @@ export const snapshotSchema = z.object({
   stalls: z.array(stallSchema),
   /** The growth of the total lag since it last fell. It outlives the earlier snapshots. */
   lagGrowth: z.number().min(0).default(0),
+  /** Set when the commits jumped: the group's earlier rate ÷ its rate up to this snapshot. */
+  earlierRateRatio: z.number().min(0).max(1).optional(),
+  /** Set when `members` is empty: those of the last snapshot that named any. */
+  earlierMemberIds: z.array(z.string()).optional(),
 });
 export type Snapshot = z.infer<typeof snapshotSchema>;

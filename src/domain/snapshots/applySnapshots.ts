@@ -3,6 +3,7 @@ import {createSubscription} from '../schemas';
 import type {Assignor, BacklogSkip, ConsumerGroup, Snapshot, Subscription} from '../schemas';
 import {removeSnapshotsBeforeSkip} from '../skip/skipTargets';
 import {getLatestSnapshot, mapSubscriptions} from '../workspace/subscriptions';
+import {measureCommitJump, recordCommitJump} from './commitJump';
 import {detectStalls} from './detectStalls';
 import {inferAssignor} from './inferAssignor';
 import {commitsWithoutMembers, measureGroup} from './measureGroup';
@@ -241,9 +242,10 @@ export function applySnapshots(
     measurement.snapshot.groupState !== 'rebalancing';
   const consumers = countConsumers(group.consumers, measurement, namedCount, isComplete);
   const measuredRate = measureConsumerRate(group.perConsumerRate, members, measurement);
+  const rateRatio = measureCommitJump(storedGroup, measurement, members);
   return {
     group: {
-      ...group,
+      ...recordCommitJump(group, rateRatio, name => outcomesByTopicName.get(name) === 'newer'),
       consumers: consumers && Math.min(consumers, MAX_CONSUMER_COUNT),
       perConsumerRate: measuredRate ?? group.perConsumerRate,
       assignor:

@@ -5,6 +5,7 @@ import type {SnapshotOrder} from './compareSnapshots';
 import {
   createSnapshotColumns,
   indexSnapshotRows,
+  listLastMemberIds,
   listSnapshotRows,
   sumSnapshotLag,
 } from './snapshotRows';
@@ -50,6 +51,12 @@ function continueStalls(earlier: Snapshot, later: Snapshot, elapsedSeconds: numb
   return {...later, stalls};
 }
 
+/** Member ids outlive snapshots without members, so that a later one still shows a restart. */
+function continueMemberIds(earlier: Snapshot, later: Snapshot): Snapshot {
+  const earlierMemberIds = later.members.length === 0 ? listLastMemberIds(earlier) : [];
+  return earlierMemberIds.length === 0 ? later : {...later, earlierMemberIds};
+}
+
 function calculateLagGrowth(earlier: Snapshot, later: Snapshot): number {
   const lag = sumSnapshotLag(later) ?? 0;
   const growth = lag - (sumSnapshotLag(earlier) ?? lag);
@@ -92,7 +99,11 @@ function appendSnapshot(
   if (last === undefined) {
     return {snapshots: [{...snapshot, intervalSeconds: null}], outcome: 'newer'};
   }
-  const next = {...snapshot, intervalSeconds, lagGrowth: calculateLagGrowth(last, snapshot)};
+  const next = {
+    ...continueMemberIds(last, snapshot),
+    intervalSeconds,
+    lagGrowth: calculateLagGrowth(last, snapshot),
+  };
   return isSameLog(last, next)
     ? {snapshots: [...history, continueStalls(last, next, intervalSeconds ?? 0)], outcome: 'newer'}
     : {snapshots: [{...snapshot, intervalSeconds: null}], outcome: 'otherLog'};

@@ -81,6 +81,11 @@ export function createSnapshot(
   };
 }
 
+/** Returns the member ids of `snapshot`, or else of the last snapshot that named any. */
+export function listLastMemberIds({members, earlierMemberIds = []}: Snapshot): string[] {
+  return members.length === 0 ? earlierMemberIds : members.map(({id}) => id);
+}
+
 /** Null when no partition has a known lag. */
 export function sumSnapshotLag({lags}: Snapshot): number | null {
   return lags.reduce((sum, lag) => (lag === null ? sum : (sum ?? 0) + lag), null);

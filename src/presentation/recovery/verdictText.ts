@@ -32,6 +32,7 @@ type StateText = Omit<VerdictText, 'figure' | 'message'> & {message?: string};
 const TOO_EARLY_CAUSES: Record<TooEarlyCause, string> = {
   rebalance: 'Partitions changed consumers',
   lagGrowth: 'The lag grew',
+  commitJump: 'Commits sped up, which an offset reset also does',
   commitInterval: 'Too few commits for an exact rate',
 };
 
