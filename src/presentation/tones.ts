@@ -6,6 +6,7 @@ export const ALERT_TONES: Record<Alert, Tone> = {
   stalledPartition: 'critical',
   noActiveConsumers: 'critical',
   nearRetention: 'high',
+  missesIncidentTarget: 'high',
   slowestConsumerOverTarget: 'high',
   busyHoursOverload: 'medium',
   unreadTopic: 'high',

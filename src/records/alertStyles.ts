@@ -21,6 +21,7 @@ export const ALERT_STYLES: Record<Alert, {tone: Tone; icon: IconComponent}> = {
   noActiveConsumers: {tone: ALERT_TONES.noActiveConsumers, icon: UserX},
   nearRetention: {tone: ALERT_TONES.nearRetention, icon: Hourglass},
   unreadTopic: {tone: ALERT_TONES.unreadTopic, icon: EyeOff},
+  missesIncidentTarget: {tone: ALERT_TONES.missesIncidentTarget, icon: TriangleAlert},
   slowestConsumerOverTarget: {tone: ALERT_TONES.slowestConsumerOverTarget, icon: TriangleAlert},
   busyHoursOverload: {tone: ALERT_TONES.busyHoursOverload, icon: TriangleAlert},
   offlinePartitions: {tone: ALERT_TONES.offlinePartitions, icon: ServerOff},

@@ -1,5 +1,4 @@
 import {sortHistory} from '../../src/domain/incidents/history';
-import {applyIncidentTarget} from '../../src/domain/incidents/incident';
 import {measureProgress} from '../../src/domain/incidents/progress';
 import {buildTimeline} from '../../src/domain/incidents/timeline';
 import {estimateRecovery} from '../../src/domain/recovery/estimateRecovery';
@@ -29,10 +28,7 @@ export async function openIncidentWorkspace(groupId = 'billing', records = {}) {
 
   function getWorkload() {
     const queries = store.getQueries();
-    return applyIncidentTarget(
-      createWorkload(getGroup(), queries, queries.getAssumptions()),
-      getNow(),
-    );
+    return createWorkload(getGroup(), queries, queries.getAssumptions());
   }
 
   async function loadRecords() {

@@ -15,6 +15,7 @@ export const ALERTS = [
   'belowMinInSync',
   'nearRetention',
   'underReplicated',
+  'missesIncidentTarget',
   'slowestConsumerOverTarget',
   'unreadTopic',
   'singleReplica',
@@ -84,19 +85,22 @@ export function listTopicAlerts(topic: Topic, isChangedSinceApproval: boolean): 
 
 export function listGroupAlerts(
   group: ConsumerGroup,
-  {verdict, scoredDrain, missingInputs, isNearRetention, unreadTopicNames}: RecoverySummary,
+  recovery: RecoverySummary,
   isChangedSinceApproval: boolean,
 ): Alert[] {
-  const {state, drain, expiry, targetSeconds, isLowerBound} = verdict;
+  const {verdict, missingInputs, isNearRetention, unreadTopicNames} = recovery;
+  const {state, drain, expiry, targetSeconds, targetAt, isLowerBound} = verdict;
+  const isLateWithoutPoints =
+    isOverTarget(drain, targetSeconds) &&
+    !isOverTarget(recovery.scoredDrain, recovery.scoredTargetSeconds);
   const alerts: (Alert | false)[] = [
     expiry !== null && 'dataExpires',
     state.kind === 'stalled' && 'stalledPartition',
     state.kind === 'noConsumers' && 'noActiveConsumers',
     isNearRetention && expiry === null && 'nearRetention',
+    isLateWithoutPoints && targetAt !== undefined && 'missesIncidentTarget',
     // The score of a group that is known only by its totals assumes an even load.
-    isOverTarget(drain, targetSeconds) &&
-      !isOverTarget(scoredDrain, targetSeconds) &&
-      'slowestConsumerOverTarget',
+    isLateWithoutPoints && targetAt === undefined && 'slowestConsumerOverTarget',
     (state.kind === 'dependsOnCurve' || state.kind === 'fallsBehindAgain') && 'busyHoursOverload',
     unreadTopicNames.length > 0 && 'unreadTopic',
     isChangedSinceApproval && 'changedSinceApproval',

@@ -69,14 +69,14 @@ export function calculateTopicRisk(
 }
 
 export function calculateGroupRisk(
-  {scoredDrain, idleConsumerCount, verdict}: RecoverySummary,
+  {scoredDrain, scoredTargetSeconds, idleConsumerCount}: RecoverySummary,
   owner: string,
 ): Risk {
   const factors: RiskFactor[] = [];
   if (scoredDrain?.kind === 'neverDrains') {
     factors.push('neverDrains');
   }
-  if (isOverTarget(scoredDrain, verdict.targetSeconds)) {
+  if (isOverTarget(scoredDrain, scoredTargetSeconds)) {
     factors.push('overTarget');
   }
   if (idleConsumerCount > 0) {

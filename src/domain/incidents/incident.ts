@@ -6,11 +6,12 @@ import {isAfter} from 'date-fns/isAfter';
 import {isBefore} from 'date-fns/isBefore';
 import {MAX_FORECAST_SECONDS} from '../limits';
 import {getDrainSeconds} from '../recovery/drainFormula';
+import {estimateRecovery} from '../recovery/estimateRecovery';
 import type {RecoveryEstimate} from '../recovery/estimateRecovery';
 import {sampleTotalLag} from '../recovery/lagCurve';
-import {estimateScenario} from '../recovery/summarizeRecovery';
 import type {Verdict, VerdictState} from '../recovery/verdict';
-import type {RecoveryLookup, Workload} from '../recovery/workload';
+import {createWorkload, removeIncidentTarget} from '../recovery/workload';
+import type {RecoveryLookup} from '../recovery/workload';
 import type {AssumptionValues, ConsumerGroup, Forecast, Incident, IncidentEnd} from '../schemas';
 import {MAX_INTERVAL_SECONDS, MIN_SIGNIFICANT_LAG} from '../snapshots/thresholds';
 import {findLatestGroupSnapshot} from '../workspace/subscriptions';
@@ -76,7 +77,9 @@ export function updateIncident(
   if (lastSnapshotAt === undefined) {
     return group;
   }
-  const {verdict} = estimateScenario(group, lookup, assumptions, 'current');
+  // Against a target that has passed, even a group that keeps up would be late.
+  const workload = removeIncidentTarget(createWorkload(group, lookup, assumptions));
+  const {verdict} = estimateRecovery(workload, workload.currentPlan);
   const openIncident = findOpenIncident(group, lastSnapshotAt);
   if (openIncident !== null) {
     const end: IncidentEnd | null = hasRecovered(verdict)
@@ -101,18 +104,6 @@ export function updateIncident(
     end: null,
   };
   return {...group, incident};
-}
-
-/** Replaces the target duration by the time that is left until the target of an open incident. */
-export function applyIncidentTarget(workload: Workload, now: Date | string): Workload {
-  const targetAt = findOpenIncident(workload.group, now)?.targetAt;
-  return targetAt === undefined
-    ? workload
-    : {
-        ...workload,
-        targetAt,
-        targetSeconds: differenceInSeconds(targetAt, workload.startedAt ?? now),
-      };
 }
 
 /** Returns null unless `estimate` has a backlog that ends at a known time. */

@@ -6,7 +6,8 @@ import {estimateRecovery} from './estimateRecovery';
 import type {RecoveryEstimate} from './estimateRecovery';
 import {getProposedPlan} from './recoveryPlan';
 import type {DrainResult} from './recoveryTypes';
-import {createWorkload} from './workload';
+import type {Verdict} from './verdict';
+import {createWorkload, removeIncidentTarget} from './workload';
 import type {RecoveryLookup, Workload} from './workload';
 
 /** The figures that lists, scores and exports need. It holds no per-consumer data. */
@@ -19,22 +20,34 @@ export type RecoverySummary = Pick<
    * otherwise `aggregate`.
    */
   scoredDrain: DrainResult | null;
+  scoredTargetSeconds: number;
   isNearRetention: boolean;
   /** Topics that nobody reads, and that the user has not confirmed as no longer read. */
   unreadTopicNames: string[];
 };
+
+/** A drain can depend on the target, and an incident's target must not change a score. */
+function getScoredVerdict({workload, plan, verdict}: RecoveryEstimate): Verdict {
+  return workload.targetSeconds === workload.scoredTargetSeconds
+    ? verdict
+    : estimateRecovery(removeIncidentTarget(workload), plan).verdict;
+}
 
 export function summarizeEstimate(estimate: RecoveryEstimate): RecoverySummary {
   const {workload, verdict, aggregate, idleConsumerCount, missingInputs, retention} = estimate;
   const hasPartitionData =
     workload.observation !== null ||
     workload.topics.some(topic => topic.hasLagDistribution || topic.hasRateDistribution);
+  const scoredVerdict = getScoredVerdict(estimate);
   return {
     verdict,
     aggregate,
     idleConsumerCount,
     missingInputs,
-    scoredDrain: hasPartitionData ? selectSlowerDrain(verdict.drain, verdict.curve) : aggregate,
+    scoredDrain: hasPartitionData
+      ? selectSlowerDrain(scoredVerdict.drain, scoredVerdict.curve)
+      : aggregate,
+    scoredTargetSeconds: workload.scoredTargetSeconds,
     isNearRetention: retention.oldPartition !== null,
     unreadTopicNames: workload.unreadTopics.flatMap(topic =>
       topic.needsConfirmation ? topic.topicName : [],

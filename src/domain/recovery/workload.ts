@@ -1,3 +1,4 @@
+import {differenceInSeconds} from 'date-fns/differenceInSeconds';
 import {groupByKey} from '../groupByKey';
 import type {AssumptionValues, ConsumerGroup} from '../schemas';
 import {collectFallingBehindMembers} from '../snapshots/commitTiming';
@@ -54,6 +55,8 @@ export type Workload = {
   targetSeconds: number;
   /** Set when `targetSeconds` is the time left until an incident's target. */
   targetAt?: string;
+  /** The recovery target of the assumptions, which scores use during an incident too. */
+  scoredTargetSeconds: number;
   /** Null when the produce rates are taken as constant. */
   dailyCurve: DailyCurve | null;
 };
@@ -116,6 +119,19 @@ function sumTopics(topics: readonly TopicWorkload[], field: 'lag' | 'produceRate
   return topics.some(topic => topic[field] === null) ? null : sumBy(topics, topic => topic[field]);
 }
 
+/** A timeout keeps the target, so that a late snapshot does not turn green by getting old. */
+function findIncidentTarget(
+  {incident}: ConsumerGroup,
+  startedAt: string | null,
+): {targetAt: string; targetSeconds: number} | null {
+  return startedAt === null || incident?.end !== null
+    ? null
+    : {
+        targetAt: incident.targetAt,
+        targetSeconds: differenceInSeconds(incident.targetAt, startedAt),
+      };
+}
+
 export function createWorkload(
   group: ConsumerGroup,
   lookup: RecoveryLookup,
@@ -137,6 +153,8 @@ export function createWorkload(
   const groupRate = selectGroupRate(group, observation);
   const startedAt =
     observation && !observation.isLagEdited ? observation.snapshot.capturedAt : null;
+  const scoredTargetSeconds = recoveryTargetMinutes * 60;
+  const incidentTarget = findIncidentTarget(group, startedAt);
   return {
     group,
     topics,
@@ -159,8 +177,15 @@ export function createWorkload(
       startedAt !== null && group.followsDailyCurve
         ? createDailyCurve(topics, Date.parse(startedAt))
         : null,
-    targetSeconds: recoveryTargetMinutes * 60,
+    targetSeconds: incidentTarget?.targetSeconds ?? scoredTargetSeconds,
+    targetAt: incidentTarget?.targetAt,
+    scoredTargetSeconds,
   };
+}
+
+/** Returns `workload` with the recovery target of the assumptions. */
+export function removeIncidentTarget(workload: Workload): Workload {
+  return {...workload, targetSeconds: workload.scoredTargetSeconds, targetAt: undefined};
 }
 
 /** Returns the user's figure, else the member count that several hosts have in common, else 1. */

@@ -12,7 +12,7 @@ import {
 import type {OutagePlan} from '../../domain/outage/estimateOutage';
 import {createOutageModel} from '../../domain/outage/outageModel';
 import type {OutageModel} from '../../domain/outage/outageModel';
-import {createWorkload} from '../../domain/recovery/workload';
+import {createWorkload, removeIncidentTarget} from '../../domain/recovery/workload';
 import type {ConsumerGroup} from '../../domain/schemas';
 import {SHORT_DISCLAIMER} from '../../presentation/disclaimer';
 import {formatTopicNames} from '../../presentation/recovery/partitionText';
@@ -81,7 +81,7 @@ function OutagePlanner({group}: {group: ConsumerGroup}): ReactNode {
   const model = useMemo(
     () =>
       createOutageModel(
-        createWorkload(group, queries, queries.getAssumptions()),
+        removeIncidentTarget(createWorkload(group, queries, queries.getAssumptions())),
         openedAt.getTime(),
       ),
     [group, queries, openedAt],

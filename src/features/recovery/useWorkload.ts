@@ -1,5 +1,4 @@
 import {useMemo, useState} from 'react';
-import {applyIncidentTarget} from '../../domain/incidents/incident';
 import {createDailyCurve} from '../../domain/recovery/dailyCurve';
 import {createWorkload} from '../../domain/recovery/workload';
 import type {ConsumerGroup} from '../../domain/schemas';
@@ -21,10 +20,7 @@ export function useWorkload(group: ConsumerGroup, queries: WorkspaceQueries): Wo
   const {clock} = useServices();
   const [isCurveRequested, setIsCurveRequested] = useState(false);
   const {workload, hasCurve} = useMemo(() => {
-    const stored = applyIncidentTarget(
-      createWorkload(group, queries, queries.getAssumptions()),
-      clock.getCurrentTime(),
-    );
+    const stored = createWorkload(group, queries, queries.getAssumptions());
     const dailyCurve =
       stored.dailyCurve ??
       createDailyCurve(

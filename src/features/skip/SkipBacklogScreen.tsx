@@ -3,7 +3,6 @@ import type {ReactNode} from 'react';
 import {useAppNavigation} from '../../app/routes';
 import type {AppNavigation, ScreenProps} from '../../app/routes';
 import type {ChangeState} from '../../domain/decisions/changeStatus';
-import {applyIncidentTarget} from '../../domain/incidents/incident';
 import {createWorkload} from '../../domain/recovery/workload';
 import type {Workload} from '../../domain/recovery/workload';
 import {findSkipState} from '../../domain/skip/skipState';
@@ -11,7 +10,6 @@ import {formatClockTime} from '../../presentation/dateFormatting';
 import {describeExclusion} from '../../presentation/decisions/changeText';
 import {getStatusText} from '../../presentation/decisions/decisionText';
 import {showUndoToast} from '../../records/undoToast';
-import {useServices} from '../../services/ServicesContext';
 import {saveGroup} from '../../store/commands/groups';
 import {useWorkspaceQueries, useWorkspaceStore} from '../../store/hooks';
 import {Button} from '../../ui/controls/Button';
@@ -123,16 +121,10 @@ function ProposedSkipView({
 
 export function SkipBacklogScreen({route}: ScreenProps<'SkipBacklog'>): ReactNode {
   const queries = useWorkspaceQueries();
-  const {clock} = useServices();
   const group = queries.getGroup(route.params.recordId);
   const workload = useMemo(
-    () =>
-      group &&
-      applyIncidentTarget(
-        createWorkload(group, queries, queries.getAssumptions()),
-        clock.getCurrentTime(),
-      ),
-    [group, queries, clock],
+    () => group && createWorkload(group, queries, queries.getAssumptions()),
+    [group, queries],
   );
   useCloseWhenDeleted(group === undefined, useAppNavigation().goBack);
 

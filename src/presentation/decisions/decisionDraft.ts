@@ -7,7 +7,6 @@ import type {DecisionContext, DraftedText} from '../../domain/decisions/decision
 import {findEntityName} from '../../domain/decisions/entities';
 import type {EntityLink} from '../../domain/decisions/entities';
 import {isThrottle} from '../../domain/decisions/entityChanges';
-import {applyIncidentTarget} from '../../domain/incidents/incident';
 import {MAX_DECISION_TITLE_LENGTH, MAX_NOTES_LENGTH} from '../../domain/limits';
 import {estimateWorkload} from '../../domain/recovery/summarizeRecovery';
 import {createWorkload} from '../../domain/recovery/workload';
@@ -110,8 +109,7 @@ function listDrainSentences(
   lookup: EntityLookup,
   assumptions: AssumptionValues,
 ): string[] {
-  const stored = createWorkload(group, lookup, assumptions);
-  const workload = stored.startedAt ? applyIncidentTarget(stored, stored.startedAt) : stored;
+  const workload = createWorkload(group, lookup, assumptions);
   const current = estimateWorkload(workload, 'current').verdict;
   const proposed = estimateWorkload(workload, 'proposed').verdict;
   if (current.lag === null || proposed.state.kind === 'needsData') {

@@ -11,6 +11,7 @@ export const ALERT_DETAILS: Record<Alert, {label: string; plateId: PlateId | nul
   nearRetention: {label: 'Close to retention', plateId: PLATE_IDS.lagOutlivesRetention},
   unreadTopic: {label: 'Topic no longer read', plateId: PLATE_IDS.readingLag},
   busyHoursOverload: {label: 'Too slow for the busy hours', plateId: PLATE_IDS.drainEquation},
+  missesIncidentTarget: {label: 'Misses the incident’s target', plateId: PLATE_IDS.lagIncident},
   slowestConsumerOverTarget: {
     label: 'Slowest consumer misses the target',
     plateId: PLATE_IDS.unevenAssignment,

@@ -1,8 +1,9 @@
 import type {Alert} from '../../domain/findings/alerts';
 import type {GroupFinding} from '../../domain/findings/findings';
+import type {RecoverySummary} from '../../domain/recovery/summarizeRecovery';
 import type {ConsumerGroup} from '../../domain/schemas';
 import {listUnlinkedTopicNames} from '../../domain/workspace/subscriptions';
-import {formatCount, formatNumber} from '../formatting';
+import {formatCount, formatDuration, formatNumber} from '../formatting';
 import {formatDrain, hasDistinctEstimates} from '../recovery/drainText';
 import {describePartitions, formatTopicNames} from '../recovery/partitionText';
 import {describeExpiry} from '../recovery/timeText';
@@ -30,11 +31,22 @@ export function describeMissingGroupData({
     : 'Missing the lag or rate of some partitions.';
 }
 
+/** Names the verdict's target where it is not that of the score. */
+function describeIncidentTarget({verdict, scoredTargetSeconds}: RecoverySummary): string | false {
+  const {state, targetSeconds} = verdict;
+  return (
+    (state.kind === 'meetsTarget' || state.kind === 'missesTarget') &&
+    targetSeconds !== scoredTargetSeconds &&
+    'That is the incident’s target.'
+  );
+}
+
 export function listGroupReasons(finding: GroupFinding): string[] {
   const {group, recovery} = finding;
   const {verdict, aggregate, idleConsumerCount, missingInputs} = recovery;
   return [
     describeVerdict(verdict),
+    describeIncidentTarget(recovery),
     describeSlowMembers(group) ||
       (hasDistinctEstimates(recovery) && `At even load ${formatDrain(aggregate)}.`),
     idleConsumerCount > 0 && `${formatCount(idleConsumerCount, 'idle consumer')}.`,
@@ -62,6 +74,8 @@ export function describeGroupAlert(
       return 'The group has no members. If a job such as Flink reads without joining it, a later snapshot shows its commits.';
     case 'nearRetention':
       return 'Unread data on a partition is older than 80% of its retention.';
+    case 'missesIncidentTarget':
+      return `It has less time left than the ${formatDuration(recovery.scoredTargetSeconds)} that the score allows.`;
     case 'slowestConsumerOverTarget':
       return 'The score assumes even load, but one consumer has more than its share.';
     case 'busyHoursOverload':

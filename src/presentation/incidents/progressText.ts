@@ -81,6 +81,14 @@ export function describeProgress(progress: IncidentProgress, now: Date): Progres
       : {title, message: `${passedText}.`, tone, plateId};
   }
   const targetText = `The target is ${targetTime}.`;
+  if (isGreen && verdict.targetAt === undefined) {
+    return {
+      title: 'The lag was typed in',
+      message: `A new snapshot will show whether it meets the ${targetTime} target.`,
+      tone: 'medium',
+      plateId,
+    };
+  }
   if (isGreen) {
     return {
       title: delayText ? `On target, ${delayText}` : 'On target',

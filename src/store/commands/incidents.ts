@@ -1,5 +1,10 @@
 import {max} from 'date-fns/max';
-import {createForecast, findOpenIncident, getCatchUpAt} from '../../domain/incidents/incident';
+import {
+  createForecast,
+  findIncidentEnd,
+  findOpenIncident,
+  getCatchUpAt,
+} from '../../domain/incidents/incident';
 import {estimateRecovery} from '../../domain/recovery/estimateRecovery';
 import type {RecoveryPlan} from '../../domain/recovery/recoveryPlan';
 import type {Workload} from '../../domain/recovery/workload';
@@ -16,10 +21,9 @@ function requireGroup({queries}: CommandContext, recordId: string): ConsumerGrou
   return group;
 }
 
-function requireOpenIncident(group: ConsumerGroup, timestamp: string): Incident {
-  const incident = findOpenIncident(group, timestamp);
-  if (incident === null) {
-    throw new Error(`Group has no open incident: recordId=${group.id} timestamp=${timestamp}`);
+function requireIncident({id, incident}: ConsumerGroup): Incident {
+  if (incident?.end !== null) {
+    throw new Error(`Group has no incident, or it has ended: recordId=${id}`);
   }
   return incident;
 }
@@ -31,7 +35,7 @@ export function changeIncidentTarget(
 ): Promise<Commit | null> {
   return store.runCommand(context => {
     const group = requireGroup(context, recordId);
-    const incident = requireOpenIncident(group, context.timestamp);
+    const incident = requireIncident(group);
     const entry: IncidentEntry = {
       id: context.createId(),
       entityId: recordId,
@@ -47,13 +51,17 @@ export function changeIncidentTarget(
   });
 }
 
+/** An incident that has timed out keeps that as its end. */
 export function endIncident(store: WorkspaceStore, recordId: string): Promise<Commit | null> {
   return store.runCommand(context => {
     const group = requireGroup(context, recordId);
-    const incident = requireOpenIncident(group, context.timestamp);
+    const incident = requireIncident(group);
     // The clock that dated the snapshot can be ahead of the phone's.
     const endedAt = max([context.timestamp, incident.lastSnapshotAt]).toISOString();
-    const end: IncidentEnd = {endedAt, reason: 'endedByUser'};
+    const end: IncidentEnd = findIncidentEnd(incident, context.timestamp) ?? {
+      endedAt,
+      reason: 'endedByUser',
+    };
     return {groups: {upserts: [{...group, incident: {...incident, end}}]}};
   });
 }

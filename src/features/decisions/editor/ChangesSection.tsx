@@ -16,7 +16,7 @@ import type {ComparisonRow} from '../../../presentation/comparison/comparisonRow
 import {formatDateTime} from '../../../presentation/dateFormatting';
 import {describeChangeEffect} from '../../../presentation/decisions/changeText';
 import {describeStatusDetail, getStatusText} from '../../../presentation/decisions/decisionText';
-import {formatDuration} from '../../../presentation/formatting';
+import {formatTarget} from '../../../presentation/recovery/timeText';
 import {
   addsStreamsPartitions,
   ExclusionBanners,
@@ -89,7 +89,10 @@ export function ChangesSection({title, decision, queries}: ChangesSectionProps):
   const effectRows = filterChangedRows(effects?.rows ?? []).filter(row =>
     EFFECT_METRICS.includes(row.metric),
   );
-  const targetText = `Target ${formatDuration(assumptions.recoveryTargetMinutes * 60)}`;
+  const targetText =
+    finding?.entityType === 'group'
+      ? `Target ${formatTarget(finding.recovery.verdict)}`
+      : undefined;
 
   const openAction = finding && {
     label: `Open ${finding.entityType}`,

@@ -13,6 +13,7 @@ import {listChangedFields} from '../../../domain/recovery/recoveryPlan';
 import type {PlanField} from '../../../domain/recovery/recoveryPlan';
 import type {Suggestion} from '../../../domain/recovery/suggestions';
 import {isGreenVerdict} from '../../../domain/recovery/verdict';
+import {removeIncidentTarget} from '../../../domain/recovery/workload';
 import {attachUnits} from '../../../domain/text';
 import {ENTITY_ICONS} from '../../../records/entityIcons';
 import {Icon} from '../../../ui/controls/Icon';
@@ -62,12 +63,12 @@ function useBaseEstimate({workload, currentEstimate, estimate}: RecoverySession)
   );
 }
 
-/** No plan can meet a target that has passed, so fixes then aim for `targetSeconds`. */
-function replacePassedTarget(estimate: RecoveryEstimate, targetSeconds: number): RecoveryEstimate {
+/** No plan can meet a target that has passed, so fixes then aim for that of the assumptions. */
+function replacePassedTarget(estimate: RecoveryEstimate): RecoveryEstimate {
   const {workload, plan} = estimate;
   return workload.targetSeconds > 0
     ? estimate
-    : estimateRecovery({...workload, targetSeconds, targetAt: undefined}, plan);
+    : estimateRecovery(removeIncidentTarget(workload), plan);
 }
 
 type FixesSegmentProps = {session: RecoverySession; onEnterValues: () => void};
@@ -75,11 +76,8 @@ type FixesSegmentProps = {session: RecoverySession; onEnterValues: () => void};
 export function FixesSegment({session, onEnterValues}: FixesSegmentProps): ReactNode {
   const {workload, currentEstimate, estimate, queries, changePlan} = session;
   const base = useBaseEstimate(session);
-  const {maxPartitionsPerTopic, recoveryTargetMinutes} = queries.getAssumptions();
-  const searchBase = useMemo(
-    () => replacePassedTarget(base, recoveryTargetMinutes * 60),
-    [base, recoveryTargetMinutes],
-  );
+  const {maxPartitionsPerTopic} = queries.getAssumptions();
+  const searchBase = useMemo(() => replacePassedTarget(base), [base]);
   const suggestions = useSuggestions(searchBase, maxPartitionsPerTopic);
   const startStep = findStartStep(currentEstimate);
   const steps = listNextSteps(currentEstimate, useCurrentTime());

@@ -51,6 +51,22 @@ function EndIncidentRow({recordId}: {recordId: string}): ReactNode {
   );
 }
 
+function DropTargetRow({recordId}: {recordId: string}): ReactNode {
+  const store = useWorkspaceStore();
+  const {runAction: dropTarget} = useAsyncAction('Could not drop the target', async () =>
+    showUndoToast(await endIncident(store, recordId), 'Target dropped'),
+  );
+  return (
+    <ListRow
+      icon={Flag}
+      title="Drop the incident’s target"
+      description="Use the one in Assumptions again"
+      trailing={null}
+      onPress={dropTarget}
+    />
+  );
+}
+
 type ProgressSegmentProps = {
   group: ConsumerGroup;
   records: LoadedIncidentRecords;
@@ -106,6 +122,11 @@ export function ProgressSegment({group, records, queries}: ProgressSegmentProps)
         <CardList>
           <TargetRow recordId={group.id} targetAt={openIncident.targetAt} />
           <EndIncidentRow recordId={group.id} />
+        </CardList>
+      )}
+      {openIncident === null && group.incident?.end === null && (
+        <CardList>
+          <DropTargetRow recordId={group.id} />
         </CardList>
       )}
       {otherEvents.length > 0 && (
