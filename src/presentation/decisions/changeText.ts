@@ -172,10 +172,20 @@ export function describeChangeEffect(change: Change): string | null {
   return getChangeText(change.field).describeEffect?.(change) ?? null;
 }
 
+/** A value of several settings is formatted by one of them, so its effect tells two such apart. */
+function describeEdit(change: Change, previousChange: Change): string {
+  const {formatValue} = getChangeText(change.field);
+  const valueText = formatValue(change.proposedValue);
+  const previousText = formatValue(previousChange.proposedValue);
+  return valueText === previousText
+    ? ['edited', describeChangeEffect(change)].filter(Boolean).join('. ')
+    : `now ${valueText}, was ${previousText}`;
+}
+
 /** Returns a sentence: "Partitions: now 40, was 20." */
 export function describeTextDifference(difference: TextDifference): string {
   const {change} = difference;
-  const {label, formatValue} = getChangeText(change.field);
+  const {label} = getChangeText(change.field);
   switch (difference.kind) {
     case 'added':
       return `Added: ${describeChange(change)}.`;
@@ -184,7 +194,7 @@ export function describeTextDifference(difference: TextDifference): string {
     case 'edited':
       return hasSameTarget(change, difference.previousChange)
         ? `${label}: now for another name or topic.`
-        : `${label}: now ${formatValue(change.proposedValue)}, was ${formatValue(difference.previousChange.proposedValue)}.`;
+        : `${label}: ${describeEdit(change, difference.previousChange)}.`;
   }
 }
 
