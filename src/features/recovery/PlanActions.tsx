@@ -7,6 +7,7 @@ import type {RecoveryPlan} from '../../domain/recovery/recoveryPlan';
 import type {TopicWorkload} from '../../domain/recovery/recoveryTypes';
 import {getProposedRetentionLimits} from '../../domain/recovery/retentionLimits';
 import type {Change} from '../../domain/schemas';
+import {attachUnits} from '../../domain/text';
 import {listLinkedTopics} from '../../domain/workspace/subscriptions';
 import {describeChangeInContext} from '../../presentation/decisions/changeText';
 import {formatCount, formatOptionalNumber} from '../../presentation/formatting';
@@ -53,7 +54,9 @@ function describeDiscardedProposal(
 }
 
 function describeOmittedChanges(changes: readonly Change[], groupRecordId: string): string {
-  const lines = changes.map(change => `${describeChangeInContext(change, groupRecordId)}.`);
+  const lines = changes.map(
+    change => `• ${attachUnits(describeChangeInContext(change, groupRecordId))}`,
+  );
   return [
     `This plan leaves out ${formatCount(changes.length, 'accepted change')}:`,
     lines.join('\n'),
@@ -123,7 +126,11 @@ export function PlanActions({session, isDisabled, onShare, onSaved}: PlanActions
       message: describeOmittedChanges(omittedChanges, group.id),
       actions: [
         {label: 'Keep and save', onPress: keepOmittedChanges},
-        {label: 'Withdraw and save', variant: 'danger', onPress: () => savePlan(plan, onSuccess)},
+        {
+          label: 'Withdraw and save',
+          variant: 'danger',
+          onPress: () => confirmReplacements(plan, onSuccess),
+        },
       ],
     });
   }
