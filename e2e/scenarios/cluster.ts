@@ -52,7 +52,7 @@ export const SCENARIOS: Scenario[] = [
     name: 'relief',
     setUp: async page => {
       await openSampleCluster(page);
-      await locateText(page, /^Show more topics/).scrollIntoViewIfNeeded();
+      await locateText(page, 'Add brokers or disk').scrollIntoViewIfNeeded();
     },
   },
   {

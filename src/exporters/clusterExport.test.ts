@@ -94,6 +94,16 @@ test('reports a partition that outgrows a disk', () => {
   expect(report).toContain('One partition outgrows a disk');
 });
 
+test('suggests a disk size that holds the largest partition', () => {
+  const clusters = [buildCluster(['a', 'b'], {diskBytes: 1.5e12})];
+  const records = {...buildFillingRecords({retentionHours: 720, replicationFactor: 1}), clusters};
+
+  // 3.15 TB ÷ 85% is 3.71 TB, which rounds up.
+  expect(renderReport(buildExportSource(records))).toMatch(
+    /grow each disk from 1.5\sTB to 3.8\sTB/,
+  );
+});
+
 test('keeps a rack name as text in the report', () => {
   expect(renderReport(buildExportSource(buildFillingRecords({}, '<i>a</i>')))).toContain(
     '&#60;i&#62;a',

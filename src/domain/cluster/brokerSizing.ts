@@ -165,27 +165,29 @@ export function findMaxGrowthPercent(sizing: SizingModel): number | null {
     : firstExcessPercent - 1;
 }
 
+function calculateLargestPartitionBytes({demand}: SizingModel, growthPercent: number): number {
+  return sumSizeTerms(demand.largestPartition?.terms ?? [], 1 + growthPercent / 100);
+}
+
 /** Returns the disk size at which today's brokers stay within the disk limit. */
 export function calculateRequiredDiskBytes(sizing: SizingModel, growthPercent: number): number {
-  return (
-    calculateRequiredBytes(sizing, growthPercent) /
-    (sizing.brokerCount * sizing.assumptions.diskLimit)
+  const bytesPerBroker = Math.max(
+    calculateRequiredBytes(sizing, growthPercent) / sizing.brokerCount,
+    calculateLargestPartitionBytes(sizing, growthPercent),
   );
+  return bytesPerBroker / sizing.assumptions.diskLimit;
 }
 
 /** Returns the topic of the largest partition if one disk cannot hold it, which no broker count fixes. */
-export function findOversizedTopic(
-  {demand, diskBytes, assumptions}: SizingModel,
-  growthPercent: number,
-): Topic | null {
-  const {largestPartition} = demand;
-  return largestPartition !== null &&
+export function findOversizedTopic(sizing: SizingModel, growthPercent: number): Topic | null {
+  const {demand, diskBytes, assumptions} = sizing;
+  return demand.largestPartition !== null &&
     diskBytes !== null &&
     exceedsLimit(
-      sumSizeTerms(largestPartition.terms, 1 + growthPercent / 100),
+      calculateLargestPartitionBytes(sizing, growthPercent),
       diskBytes * assumptions.diskLimit,
     )
-    ? largestPartition.topic
+    ? demand.largestPartition.topic
     : null;
 }
 
