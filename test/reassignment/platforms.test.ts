@@ -129,6 +129,17 @@ describe('operators', () => {
     expect(listCommands(step.action)).toEqual([]);
   });
 
+  test('Confluent for Kubernetes, which cannot add partitions, gets the direct command', () => {
+    const steps = listPlatformSteps(null, {
+      ...PARTITIONS,
+      topicResource: buildResource('confluent'),
+    });
+
+    expect(runActions(steps).calls).toEqual([
+      'kafka-topics.sh|--bootstrap-server|broker:9092|--alter|--topic|orders\\.v1|--partitions|8',
+    ]);
+  });
+
   test('a Strimzi workspace without the KafkaTopic does not guess its name', () => {
     const [step] = listPlatformSteps('strimzi', PARTITIONS);
 

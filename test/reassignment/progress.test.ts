@@ -112,6 +112,14 @@ test('an import marks a finished batch as done, and the runbook skips it', async
   expect(await listExecutedFiles(store)).toEqual(['move-02.json']);
 });
 
+test('a finished batch keeps the command that removes its throttle', async () => {
+  const {store} = await openWithPlan();
+
+  await importMovedCount(store, 10);
+
+  expect(await exportText(store, 'runbook')).toContain('move-01.json --verify\n');
+});
+
 test('an import marks a batch with a running copy as started', async () => {
   const {store} = await openWithPlan();
 

@@ -2,6 +2,7 @@ import {createExportSource} from '../../src/exporters/exportSource';
 import {listRunbookAttachments} from '../../src/exporters/packet';
 import {listStepFiles} from '../../src/exporters/runbook/stepSections';
 import {parseWorkspaceJson} from '../../src/importers/workspaceFile/workspaceJson';
+import {saveClusterSettings} from '../../src/store/commands/cluster';
 import {runTask} from '../../src/tasks/runTask';
 import {TEST_TIMESTAMP} from '../support/builders';
 import {exportText, logDecision} from '../support/decisionActions';
@@ -129,6 +130,16 @@ describe('a saved plan', () => {
       'rpk|cluster|config|set|partition_autobalancing_mode|node_add',
       'rpk|cluster|config|set|raft_learner_recovery_rate|7',
     ]);
+  });
+
+  test('has no command on Redpanda if it changes a replication factor', async () => {
+    const replicationChanges = [{topicId: 'orders', topicName: 'orders', replicationFactor: 3}];
+    const store = await openAccepted({goal: {replicationChanges}, proposedReplicationFactor: 3});
+
+    await saveClusterSettings(store, {platform: 'redpanda'});
+
+    const steps = await readRunbookSteps(store);
+    expect(steps.map(step => listCommands(step.action))).toEqual([[]]);
   });
 
   test('carries out the replication change that it includes, once', async () => {

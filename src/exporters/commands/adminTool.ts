@@ -1,7 +1,8 @@
 import {getManagingResource} from '../../domain/schemas';
 import type {KafkaPlatform, Topic} from '../../domain/schemas';
 import {KAFKA_SCRIPTS} from './kafkaCommands';
-import {buildPatchResourceCommand} from './kubectlCommands';
+import {buildPatchResourceCommand, canApplySetting} from './kubectlCommands';
+import type {TopicSetting} from './kubectlCommands';
 import {RPK} from './rpkCommands';
 
 /** A null factor and an omitted config take the cluster's default. */
@@ -48,10 +49,9 @@ export function buildPartitionIncreaseCommand(
   platform: KafkaPlatform,
 ): string | null {
   const resource = getManagingResource(topic);
-  if (resource === null) {
+  const setting: TopicSetting = {kind: 'partitions', value: partitionCount};
+  if (resource === null || !canApplySetting(resource, setting)) {
     return getAdminTool(platform).buildAddPartitions(topic, partitionCount);
   }
-  return resource.operator === 'strimzi'
-    ? buildPatchResourceCommand(resource, {kind: 'partitions', value: partitionCount})
-    : null;
+  return resource.operator === 'strimzi' ? buildPatchResourceCommand(resource, setting) : null;
 }

@@ -42,6 +42,11 @@ export const OPERATOR_DETAILS: Record<TopicOperator, OperatorDetails> = {
   },
 };
 
+/** Confluent for Kubernetes reads `partitionCount` and `replicas` only when it creates the topic. */
+export function canApplySetting({operator}: TopicResource, {kind}: TopicSetting): boolean {
+  return operator !== 'confluent' || kind === 'config';
+}
+
 /** Aiven has typed keys with underscores. Confluent and Koperator accept only strings. */
 function buildConfig(operator: TopicOperator, configName: string, value: number): object {
   return operator === 'aiven'

@@ -6,6 +6,7 @@ import {
   buildGetResourceCommand,
   buildManifestPatch,
   buildPatchResourceCommand,
+  canApplySetting,
   LIST_RESOURCES_COMMAND,
   OPERATOR_DETAILS,
 } from '../commands/kubectlCommands';
@@ -72,7 +73,7 @@ export function listManifestBlocks(resource: TopicResource, setting: TopicSettin
     : manifestBlocks;
 }
 
-/** Changes `setting` through the topic's operator, or with `toolBlocks` if none manages it. */
+/** Changes `setting` through the topic's operator, or with `toolBlocks` if no operator can. */
 export function listSettingBlocks(
   topic: Topic,
   platform: KafkaPlatform,
@@ -81,7 +82,14 @@ export function listSettingBlocks(
 ): RunbookBlock[] {
   const resource = getManagingResource(topic);
   if (resource !== null) {
-    return listManifestBlocks(resource, setting);
+    const manifestBlocks = listManifestBlocks(resource, setting);
+    return canApplySetting(resource, setting)
+      ? manifestBlocks
+      : [
+          buildParagraph`${OPERATOR_DETAILS[resource.operator].label} cannot make this change to an existing topic. Change the topic directly, then bring its manifest in line.`,
+          ...toolBlocks,
+          ...manifestBlocks,
+        ];
   }
   if (!hasUnknownResource(topic, platform)) {
     return toolBlocks;

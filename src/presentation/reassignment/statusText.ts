@@ -8,14 +8,18 @@ export function describePlanStatus(
   {status, blocker}: ChangeState,
   {batchStatuses, isPlacementChanged}: ReassignmentProposal,
 ): PlanCheck {
+  const hasStarted = batchStatuses.some(batchStatus => batchStatus !== 'pending');
   if (blocker === 'planOutdated') {
     const cause = isPlacementChanged
       ? 'Partitions are no longer where this plan expects them.'
       : "A broker's rack, disk or state has changed.";
+    const nextStep = hasStarted
+      ? 'Check that no batch left its throttle on, then plan again.'
+      : 'Plan again.';
     return {
       tone: 'critical',
       title: 'Outdated',
-      message: `${cause} The runbook has no commands for it. Plan again.`,
+      message: `${cause} The runbook has no commands for it. ${nextStep}`,
     };
   }
   if (blocker !== null) {
@@ -26,7 +30,7 @@ export function describePlanStatus(
         'Each needs an accepted decision on its topic. Until then, the runbook has no commands for this plan.',
     };
   }
-  if (batchStatuses.some(batchStatus => batchStatus !== 'pending')) {
+  if (hasStarted) {
     const nextStep =
       status === 'accepted' ? 'The runbook has the rest.' : 'The rest needs an accepted decision.';
     return {

@@ -84,7 +84,7 @@ export function listFileBlocks({file, rollbackFile}: RunbookBatch): RunbookBlock
   ];
 }
 
-/** A finished batch has no command, and keeps its files for a rollback. */
+/** A finished batch is not executed again, and keeps its files for a rollback. */
 export function listDoneBatchBlocks(batch: RunbookBatch): RunbookBlock[] {
   return [
     buildParagraph`Batch ${batch.number} is done, as of the latest import.`,

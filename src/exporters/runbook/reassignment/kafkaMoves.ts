@@ -4,7 +4,7 @@ import type {KafkaPlatform} from '../../../domain/schemas';
 import {formatNumber} from '../../../presentation/formatting';
 import {PLATFORM_LABELS} from '../../../presentation/platformText';
 import {formatBrokerIds} from '../../../presentation/reassignment/failureText';
-import {KAFKA_SCRIPTS} from '../../commands/kafkaCommands';
+import {BOOTSTRAP_OPTION, KAFKA_SCRIPTS} from '../../commands/kafkaCommands';
 import {
   buildCancelCommand,
   buildDescribeLogDirsCommand,
@@ -21,7 +21,7 @@ import {listDoneBatchBlocks, listFileBlocks} from './batchFiles';
 import type {RunbookBatch} from './batchFiles';
 import {describeBrokerPrerequisites} from './brokerText';
 
-const MSK_NOTE = buildParagraph`AWS advises against a reassignment above 70% CPU, and at most 10 partitions in each. On Express brokers, pause intelligent rebalancing first. A Standard broker should end with at most 300 replicas on \`t3.small\`, 1,000 on \`large\` and \`xlarge\`, 2,000 on \`2xlarge\` and 4,000 above.`;
+const MSK_NOTE = buildParagraph`AWS advises no reassignment above 70% CPU, and at most 10 partitions in a batch: plan again if one below has more. On Express brokers, pause intelligent rebalancing first. A Standard broker should end with at most 300 replicas on \`t3.small\`, 1,000 on \`large\` and \`xlarge\`, 2,000 on \`2xlarge\` and 4,000 above.`;
 
 function listStartBlocks(batch: RunbookBatch, throttle: number): RunbookBlock[] {
   const {number, heading, moves, file, rollbackFile} = batch;
@@ -44,12 +44,14 @@ function listStartBlocks(batch: RunbookBatch, throttle: number): RunbookBlock[] 
 }
 
 function listBatchBlocks(batch: RunbookBatch, throttle: number): RunbookBlock[] {
-  return batch.status === 'done'
-    ? listDoneBatchBlocks(batch)
-    : [
-        ...listStartBlocks(batch, throttle),
-        createCommandBlock(buildVerifyCommand(batch.file.fileName)),
-      ];
+  const blocks =
+    batch.status === 'done'
+      ? [
+          ...listDoneBatchBlocks(batch),
+          buildParagraph`Its throttle stays until \`--verify\` has run.`,
+        ]
+      : listStartBlocks(batch, throttle);
+  return [...blocks, createCommandBlock(buildVerifyCommand(batch.file.fileName))];
 }
 
 function listRemovalBlocks(brokerIds: readonly number[], platform: KafkaPlatform): RunbookBlock[] {
@@ -58,7 +60,7 @@ function listRemovalBlocks(brokerIds: readonly number[], platform: KafkaPlatform
   }
   const removalText =
     platform === 'kafka'
-      ? buildText`stop each one and, with KRaft, run \`kafka-cluster.sh unregister --id\` for it. Unregistering does not check for replicas`
+      ? buildText`stop each one and, with KRaft, run \`kafka-cluster.sh unregister ${BOOTSTRAP_OPTION} --id\` with its id. Unregistering does not check for replicas`
       : `remove them through ${PLATFORM_LABELS[platform]}`;
   return [
     buildParagraph`Expect no partition on ${formatBrokerIds(brokerIds)}; a topic or partition that is created meanwhile can still land there. Only when the brokers are empty, ${removalText}.`,
@@ -90,7 +92,7 @@ export function createKafkaMoveBlocks(
       ...(platform === 'msk' ? [MSK_NOTE] : []),
     ],
     action: [
-      buildParagraph`Run the batches in order, in the directory of the attached files. The first command of a batch starts it only if its partitions are still where the plan found them. If it prints \`Stop\`, import the topics and plan again.`,
+      buildParagraph`Run the batches in order, in the directory of the attached files. The first command of a batch starts it only if its partitions are still where the plan found them. If it prints \`Stop\`, fix any error above that line; with none, import the topics and plan again.`,
       buildParagraph`Repeat \`--verify\` until every partition is complete. Its last run removes the throttle, which otherwise never expires. Then wait a minute, so that the old replicas are deleted before the next batch needs their space.`,
       buildParagraph`The throttle is ${formatNumber(accepted.throttleMBps)} MB/s for each broker. To change it during a batch, run its \`--execute\` again with \`--additional\`.${rateNote}`,
       ...batches.flatMap(batch => listBatchBlocks(batch, throttle)),

@@ -3,7 +3,7 @@ import type {ChangeState} from '../../../domain/decisions/changeStatus';
 import {listEntityChanges} from '../../../domain/decisions/entityChanges';
 import type {AcceptedPlan} from '../../../domain/reassignment/acceptedPlans';
 import {createCluster} from '../../../domain/schemas';
-import type {ReassignmentGoal} from '../../../domain/schemas';
+import type {KafkaPlatform, ReassignmentGoal} from '../../../domain/schemas';
 import {compareCodeUnits} from '../../../domain/text';
 import {formatPlanTitle} from '../../../presentation/reassignment/goalText';
 import {buildText, createRefusalBlocks} from '../blocks';
@@ -51,25 +51,40 @@ export function listReplicationStates(
   );
 }
 
+/** An import or a setting can change the platform after the plan is saved. */
+function describePlatformConflict({goal}: AcceptedPlan, platform: KafkaPlatform): string | null {
+  if (platform === 'confluentCloud') {
+    return 'Confluent Cloud places the replicas itself.';
+  }
+  if (platform === 'redpanda' && goal.replicationChanges.length > 0) {
+    return 'On Redpanda, a move cannot change a replication factor. Plan again.';
+  }
+  return null;
+}
+
+function createSavedPlanBlocks(source: RunbookSource): StepBlocks {
+  const {savedPlan} = source.plans;
+  if (savedPlan === null) {
+    return createRefusalBlocks('The saved batches cannot be read. Plan again.');
+  }
+  const conflict = describePlatformConflict(savedPlan, source.platform);
+  return conflict === null
+    ? createPlanBlocks(savedPlan, 'move', source)
+    : createRefusalBlocks(conflict);
+}
+
 /** Returns the step of the saved plan, whose change is `state`. */
 export function createMoveStep(
   state: ChangeState<'reassignment'>,
   source: RunbookSource,
 ): RunbookStep {
   const summary = state.change.proposedValue;
-  const {savedPlan} = source.plans;
-  const refusal =
-    source.platform === 'confluentCloud'
-      ? 'Confluent Cloud places the replicas itself.'
-      : 'The saved batches cannot be read. Plan again.';
   return {
     title: buildText`${formatPlanTitle(summary)}`,
     changes: [state, ...listReplicationStates(summary.goal, source)],
     // The plan for other replication changes starts from its result, so it must stay before that.
     reducesHeadroom: false,
     runsPlan: true,
-    ...(savedPlan && source.platform !== 'confluentCloud'
-      ? createPlanBlocks(savedPlan, 'move', source)
-      : createRefusalBlocks(refusal)),
+    ...createSavedPlanBlocks(source),
   };
 }

@@ -58,7 +58,7 @@ export function addOperatorBlocks(
       createCommandBlock(...pausedResources.map(buildResumeReconciliationCommand)),
     ],
     rollback: [
-      buildParagraph`Pause reconciliation as above${changesFactor ? buildText`, and restore \`spec.replicas\` before you resume it` : ''}.`,
+      buildParagraph`Pause reconciliation as above, and resume it at the end${changesFactor ? buildText`, once \`spec.replicas\` is restored` : ''}.`,
       ...blocks.rollback,
     ],
   };
