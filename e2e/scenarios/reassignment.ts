@@ -143,7 +143,7 @@ export const SCENARIOS: Scenario[] = [
   {
     name: 'outdated',
     setUp: async page => {
-      await openAcceptedPlan(page, {isPlacementChanged: true});
+      await openAcceptedPlan(page, {doneBatchCount: 1, isPlacementChanged: true});
       await waitForText(page, 'Outdated');
     },
   },

@@ -3,6 +3,7 @@ import {strToU8} from 'fflate';
 import {buildEvidence, buildGroup, buildTopic} from '../../../test/support/builders';
 import {allowConsoleError} from '../../../test/support/consoleErrors';
 import {addDecisions} from '../../../test/support/exportSources';
+import {addSavedPlan, buildPlacedRecords} from '../../../test/support/reassignmentWorkspace';
 import {
   createServicesWithWorkspace,
   pressButton,
@@ -10,6 +11,7 @@ import {
   renderApp,
   renderWorkspace,
 } from '../../../test/support/renderApp';
+import {DEFAULT_GOAL} from '../../domain/reassignment/goals';
 import {parseWorkspaceJson} from '../../importers/workspaceFile/workspaceJson';
 import {runTask} from '../../tasks/runTask';
 import {waitForPaint} from '../../ui/hooks/waitForPaint';
@@ -61,6 +63,19 @@ test('shares only the selected files', async () => {
     'peak-season-2027-01-09-workspace.json',
     'peak-season-2027-01-09-runbook.md',
   ]);
+});
+
+test('shares more than ten files as one zip', async () => {
+  // On MSK, 50 moves make 5 batches, each with a file and a rollback file.
+  const orders = {replicas: Array.from({length: 50}, () => [1]), sizeGB: 1};
+  const records = buildPlacedRecords(['a', 'a'], {orders}, {platform: 'msk'});
+  const goal = {...DEFAULT_GOAL, removedBrokerIds: [1]};
+  const {shareService} = await renderExport(addDecisions(addSavedPlan(records, goal)));
+
+  await pressButton('Share packet');
+  await waitUntilIdle();
+
+  expect(shareService.sharedFiles).toMatchObject([{fileName: 'peak-season-2027-01-09.zip'}]);
 });
 
 test('disables saving and sharing while nothing is selected', async () => {
