@@ -27,6 +27,24 @@ describe('plans', () => {
     );
   });
 
+  test('exchanges many small partitions for a large one', () => {
+    // Each rack holds 1,400 bytes on three brokers, so the valid range is 466.7 ± 50.
+    const sizes = planUsage(
+      {
+        racks: 'abcabcabc',
+        partitions: [
+          ...repeatPartition(2, [[1, 2, 3], 300]),
+          ...repeatPartition(40, [[4, 5, 6], 20]),
+        ],
+        diskBytes: 1_000,
+        balanceTolerance: 0.05,
+      },
+      'sizeBytes',
+    );
+
+    expect(sizes.filter(size => size < 417 || size > 516)).toEqual([]);
+  });
+
   test('moves nothing in a cluster without partitions', () => {
     expect(planBatches({racks: 'ab', partitions: [], balanceTolerance: 0.05})).toEqual([]);
   });

@@ -8,7 +8,7 @@ import {
 import type {PartitionNode, PlacementModel, ReplicaMove} from './model';
 import type {MoveSampler} from './MoveSampler';
 import {canScheduleCopies} from './scheduleCopies';
-import {calculateRackSkew} from './topicSpread';
+import {calculateSkewChange} from './topicSpread';
 
 export type SearchOptions = {
   /** The partitions that may differ from the initial placement, largest first. */
@@ -17,13 +17,16 @@ export type SearchOptions = {
   spread: {initialSkew: number; maxSkew: number; maxCopiedSize: number} | null;
 };
 
-const MAX_CHAIN_LENGTH = 4;
+export const SHORT_CHAIN_LENGTH = 4;
 
 /** Each copy costs this share of the mean partition size, so that ties go to the shorter plan. */
 const COPY_OVERHEAD_SHARE = 0.005;
 
 /** The cost of a byte of skew above its limit. Above 1, removing it is worth a copy. */
 const SKEW_WEIGHT = 5;
+
+/** The extra cost of a byte above `maxCopiedSize`. Below `SKEW_WEIGHT`, the search can cross it. */
+const COPY_LIMIT_WEIGHT = 2;
 
 // The cost of a byte outside a broker's range rises while the placement is invalid, and falls
 // while it is valid. Past the maximum it restarts, which lets the search leave a dead end.
@@ -61,22 +64,31 @@ export class LocalSearch {
     return Math.max(0, this.skew - (this.options.spread?.maxSkew ?? 0));
   }
 
-  /** Keeps one chain of moves if it adds less than a random share of `threshold` to the cost. */
-  tryChain(threshold: number): void {
+  /**
+   * Keeps one chain of moves if it adds less than a random share of `threshold` to the cost. Past
+   * `SHORT_CHAIN_LENGTH` and up to `maxLength`, it continues only while each move lowers the cost.
+   */
+  tryChain(threshold: number, maxLength: number): void {
     const weight = this.getSkewAboveLimit() > 0 ? SKEW_WEIGHT : 1;
-    const maxCost =
-      this.calculatePenalizedCost() + weight * threshold * this.sampler.drawFraction();
+    let cost = this.calculatePenalizedCost();
+    const maxCost = cost + weight * threshold * this.sampler.drawFraction();
     const startLength = this.movesSinceBest.length;
+    const chain: ReplicaMove[] = [];
     let move =
-      (this.sampler.drawFraction() < 0.5 ? this.drawRepair(null) : null) ?? this.sampler.drawMove();
-    for (let length = 1; move !== null; length += 1) {
+      (this.sampler.drawFraction() < 0.5 ? this.drawRepair(chain) : null) ??
+      this.sampler.drawMove();
+    while (move !== null) {
+      const previousCost = cost;
       this.applyTrackedMove(move);
       this.movesSinceBest.push(move);
-      if (this.recordIfBest() || this.calculatePenalizedCost() <= maxCost) {
+      chain.push(move);
+      cost = this.calculatePenalizedCost();
+      if (this.recordIfBest() || cost <= maxCost) {
         this.adaptViolationWeight();
         return;
       }
-      move = length < MAX_CHAIN_LENGTH ? this.drawRepair(move) : null;
+      const lengthLimit = cost < previousCost ? maxLength : SHORT_CHAIN_LENGTH;
+      move = chain.length < lengthLimit ? this.drawRepair(chain) : null;
     }
     this.revertMoves(startLength);
     this.adaptViolationWeight();
@@ -98,19 +110,21 @@ export class LocalSearch {
     );
   }
 
-  /** Copies beyond `maxCopiedSize` make a placement invalid, as load outside a range does. */
-  private calculateTotalViolation(): number {
-    const maxCopiedSize = this.options.spread?.maxCopiedSize ?? Infinity;
-    return getViolation(this.model) + Math.max(0, this.model.copiedSize - maxCopiedSize);
+  private getCopiedSizeAboveLimit(): number {
+    return Math.max(0, this.model.copiedSize - (this.options.spread?.maxCopiedSize ?? Infinity));
   }
 
   private calculatePenalizedCost(): number {
-    return this.calculateCost() + this.calculateTotalViolation() * this.violationWeight;
+    return (
+      this.calculateCost() +
+      getViolation(this.model) * this.violationWeight +
+      this.getCopiedSizeAboveLimit() * COPY_LIMIT_WEIGHT
+    );
   }
 
   private adaptViolationWeight(): void {
     const factor =
-      this.calculateTotalViolation() > 0 ? VIOLATION_WEIGHT_FACTOR : 1 / VIOLATION_WEIGHT_FACTOR;
+      getViolation(this.model) > 0 ? VIOLATION_WEIGHT_FACTOR : 1 / VIOLATION_WEIGHT_FACTOR;
     const weight = this.violationWeight * factor;
     this.violationWeight =
       weight < MIN_VIOLATION_WEIGHT || weight > MAX_VIOLATION_WEIGHT
@@ -118,24 +132,34 @@ export class LocalSearch {
         : weight;
   }
 
-  private drawRepair(previousMove: ReplicaMove | null): ReplicaMove | null {
+  private drawRepair(chain: readonly ReplicaMove[]): ReplicaMove | null {
     const broker =
       getViolation(this.model) > 0 && this.sampler.drawItem(listViolatingBrokers(this.model));
     if (!broker) {
       return null;
     }
     return this.sampler.drawRepair(broker, move =>
-      move.partition === previousMove?.partition &&
-      move.destination === previousMove.source &&
-      move.source === previousMove.destination
+      chain.some(earlierMove => isReverseMove(move, earlierMove))
         ? Infinity
-        : calculateCopyChange(move) + calculateViolationChange(move) * this.violationWeight,
+        : calculateCopyChange(move) +
+          calculateViolationChange(move) * this.violationWeight +
+          this.calculateSkewCostChange(move),
     );
+  }
+
+  private calculateSkewCostChange(move: ReplicaMove): number {
+    const {spread} = this.options;
+    if (spread === null) {
+      return 0;
+    }
+    const skewAboveLimit = Math.max(0, this.skew + calculateSkewChange(move) - spread.maxSkew);
+    return (skewAboveLimit - this.getSkewAboveLimit()) * SKEW_WEIGHT;
   }
 
   private recordIfBest(): boolean {
     const isBest =
-      this.calculateTotalViolation() === 0 &&
+      getViolation(this.model) === 0 &&
+      this.getCopiedSizeAboveLimit() === 0 &&
       this.calculateCost() < this.bestCost * (1 - MIN_GAIN_SHARE) &&
       canScheduleCopies(this.model, this.options.partitions);
     if (isBest) {
@@ -145,20 +169,11 @@ export class LocalSearch {
     return isBest;
   }
 
-  private calculateAffectedSkew({partition, source, destination}: ReplicaMove): number {
-    if (this.options.spread === null) {
-      return 0;
-    }
-    const sourceSkew = calculateRackSkew(partition.topic, source.rack);
-    return source.rack === destination.rack
-      ? sourceSkew
-      : sourceSkew + calculateRackSkew(partition.topic, destination.rack);
-  }
-
   private applyTrackedMove(move: ReplicaMove): void {
-    this.skew -= this.calculateAffectedSkew(move);
+    if (this.options.spread !== null) {
+      this.skew += calculateSkewChange(move);
+    }
     applyMove(this.model, move);
-    this.skew += this.calculateAffectedSkew(move);
     this.sampler.recordMove(move);
   }
 
@@ -170,4 +185,12 @@ export class LocalSearch {
       this.applyTrackedMove({partition, source: destination, destination: source});
     }
   }
+}
+
+function isReverseMove(move: ReplicaMove, otherMove: ReplicaMove): boolean {
+  return (
+    move.partition === otherMove.partition &&
+    move.source === otherMove.destination &&
+    move.destination === otherMove.source
+  );
 }

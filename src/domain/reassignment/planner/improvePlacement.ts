@@ -2,7 +2,7 @@ import {runPasses, visitItems} from '../../../tasks/passes';
 import {scaleProgress} from '../../../tasks/runTask';
 import type {IncrementalTask} from '../../../tasks/runTask';
 import {sumBy} from '../../sumBy';
-import {LocalSearch} from './LocalSearch';
+import {LocalSearch, SHORT_CHAIN_LENGTH} from './LocalSearch';
 import type {SearchOptions} from './LocalSearch';
 import {isNearEmpty} from './model';
 import type {PartitionNode, PlacementModel} from './model';
@@ -13,18 +13,24 @@ import {calculateTotalSkew, listNewBrokers} from './topicSpread';
 const SUFFICIENT_RATIO = 1.004;
 
 /** With new brokers, the share of all data that may lie outside an even spread of its topic. */
-const MAX_SKEW_SHARE = 0.049;
+const MAX_SKEW_SHARE = 0.0499;
 
-/** An even spread may cost this multiple of the cheapest plan found. */
-const MAX_SPREAD_RATIO = 1.095;
+/** An even spread may cost this multiple of the cheapest possible plan. */
+const MAX_SPREAD_RATIO = 1.099;
+
+/** Where the lower bound is loose, the plan found counts as this multiple of the cheapest possible. */
+const ASSUMED_SEARCH_RATIO = 1.02;
 
 /** In a larger cluster, the search is too short to add to the spread that the sweeps reach. */
 const MAX_SPREAD_PARTITION_COUNT = 10_000;
 
 const ROUND_COUNT = 24;
 
-/** The search goes on for this long while topics are not spread evenly enough. */
+/** The search goes on for this long while it has no valid placement, or skew is above its limit. */
 const MAX_ROUND_COUNT = 72;
+
+/** Lets the rounds after `ROUND_COUNT` exchange one large partition for many small ones. */
+const LONG_CHAIN_LENGTH = 60;
 
 /** A round tries this many chains of moves for each partition, up to the maximum. */
 const CHAINS_PER_PARTITION = 15;
@@ -69,20 +75,23 @@ function* runSearch(
     (options.partitions.length + 1) * CHAINS_PER_PARTITION,
   );
   const largestSize = options.partitions[0]?.size ?? 0;
-  const maxRoundCount = options.spread === null ? ROUND_COUNT : MAX_ROUND_COUNT;
-  for (let round = 0; round < maxRoundCount && !isSufficient(round); round += 1) {
+  for (let round = 0; round < MAX_ROUND_COUNT && !isSufficient(round); round += 1) {
     const startThreshold =
       largestSize * (START_THRESHOLD_SHARES[round % START_THRESHOLD_SHARES.length] ?? 0);
+    const maxChainLength = round < ROUND_COUNT ? SHORT_CHAIN_LENGTH : LONG_CHAIN_LENGTH;
     let chainCount = 0;
     const task = runPasses([
       () => {
         chainCount += 1;
         const remainingShare = 1 - chainCount / chainsPerRound;
-        search.tryChain(startThreshold * remainingShare * remainingShare * remainingShare);
+        search.tryChain(
+          startThreshold * remainingShare * remainingShare * remainingShare,
+          maxChainLength,
+        );
         return 1 - remainingShare;
       },
     ]);
-    yield* scaleProgress(task, round / maxRoundCount, (round + 1) / maxRoundCount);
+    yield* scaleProgress(task, round / MAX_ROUND_COUNT, (round + 1) / MAX_ROUND_COUNT);
     search.restoreBest();
   }
   return search.hasValidPlacement();
@@ -107,7 +116,8 @@ export function* improvePlacement(
     const spread = {
       initialSkew: yield* scaleProgress(calculateTotalSkew(model), 0.5, 0.5),
       maxSkew: sumBy(model.destinations, broker => broker.load) * MAX_SKEW_SHARE,
-      maxCopiedSize: model.copiedSize * MAX_SPREAD_RATIO,
+      maxCopiedSize:
+        Math.max(lowerBound, model.copiedSize / ASSUMED_SEARCH_RATIO) * MAX_SPREAD_RATIO,
     };
     if (spread.initialSkew > spread.maxSkew) {
       yield* scaleProgress(runSearch(model, {partitions, spread}, lowerBound), 0.5, 1);
