@@ -95,10 +95,6 @@ function assignPool(
     return {slowestLoads: loads, fastestLoads: loads};
   }
   const {targetSeconds} = workload;
-  const assignments =
-    plan.assignor === 'sticky'
-      ? sampleStickyAssignments(topics, consumerCount, targetSeconds)
-      : [assignPartitions(topics, plan.assignor, consumerCount)];
   const rate = getPoolRate(pool, workload, plan);
   const isLowerBound = hasLowerBoundRate(pool, workload, plan);
   const slowRates = listSlowRates(pool, workload, plan);
@@ -106,6 +102,14 @@ function assignPool(
     const load = createLoad(shares, rate);
     return isLowerBound ? applyLowerBoundRate(load, targetSeconds) : load;
   }
+  if (plan.assignor !== 'sticky' && slowRates.length === 0) {
+    const loads = assignPartitions(topics, plan.assignor, consumerCount).map(createPoolLoad);
+    return {slowestLoads: loads, fastestLoads: loads};
+  }
+  const assignments =
+    plan.assignor === 'sticky'
+      ? sampleStickyAssignments(topics, consumerCount, targetSeconds)
+      : [assignPartitions(topics, plan.assignor, consumerCount)];
   const cases = assignments
     .flatMap(assignment =>
       listSlowMemberCases(assignment.map(createPoolLoad), slowRates, consumerCount),

@@ -67,10 +67,13 @@ function resizeTopic(topic: TopicWorkload, plannedCount: number): readonly Parti
 
 /** Applies the partition counts and the produce rate of `plan`. */
 export function planTopicRuns({topics, currentPlan}: Workload, plan: RecoveryPlan): TopicRuns {
-  const resizedTopics = topics
-    .slice()
-    .sort((left, right) => compareCodeUnits(left.topicName, right.topicName))
-    .map(topic => resizeTopic(topic, getPlannedPartitionCount(topic, plan)));
+  const sortedTopics =
+    topics.length === 1
+      ? topics
+      : topics.slice().sort((left, right) => compareCodeUnits(left.topicName, right.topicName));
+  const resizedTopics = sortedTopics.map(topic =>
+    resizeTopic(topic, getPlannedPartitionCount(topic, plan)),
+  );
   const {produceRate} = plan;
   if (produceRate === null || produceRate === currentPlan.produceRate) {
     return resizedTopics;

@@ -227,6 +227,12 @@ export function createLimitLookup(
   {topics}: Workload,
   plan: RecoveryPlan,
 ): (run: PartitionRun) => PartitionLimits {
+  const firstTopic = topics[0];
+  // Most groups read one topic, and on Hermes a Map for each is a noticeable part of opening.
+  if (firstTopic !== undefined && topics.length === 1) {
+    const limits = getPartitionLimits(firstTopic, plan);
+    return () => limits;
+  }
   const limitsByTopicName = new Map<string, PartitionLimits>();
   topics.forEach(topic => limitsByTopicName.set(topic.topicName, getPartitionLimits(topic, plan)));
   return run => limitsByTopicName.get(run.topicName) ?? NO_LIMITS;
@@ -301,7 +307,10 @@ export function assessRetention(
     }
   }
 
-  for (const load of loads.filter(item => item.curve || !isFarFromLimits(item, getLimits))) {
+  for (const load of loads) {
+    if (!load.curve && isFarFromLimits(load, getLimits)) {
+      continue;
+    }
     for (const {run} of load.shares) {
       // On a quiet partition, a few uncommitted messages would look hours old.
       if (!load.keepsUp || run.lag >= MIN_SIGNIFICANT_LAG) {

@@ -96,7 +96,8 @@ export function indexGroupsByTopicId(
 }
 
 export function getLatestSnapshot({snapshots}: Pick<Subscription, 'snapshots'>): Snapshot | null {
-  return snapshots[snapshots.length - 1] ?? null;
+  // Hermes reads index -1 as a named property, which is slow.
+  return snapshots.length === 0 ? null : (snapshots[snapshots.length - 1] ?? null);
 }
 
 /** Returns the most recent snapshot of any topic. It has the state and time of the whole group. */

@@ -37,13 +37,13 @@ function observeStore(
   databaseService: DatabaseService,
 ): TinybaseStore {
   let view = initialView;
-  const writtenRecordsByJson = new Map<string | undefined, unknown>();
+  const latestWritesByRowId = new Map<string, RowWrite>();
   // Every revision is saved or reverted before the next, so only the latest can be unsaved.
   let unsavedStatements: SqlStatement[] = [];
 
   addRevisionListener(store, writes => {
-    view = updateView(view, decodeRowWrites(writes, writtenRecordsByJson));
-    writtenRecordsByJson.clear();
+    view = updateView(view, decodeRowWrites(writes, latestWritesByRowId));
+    latestWritesByRowId.clear();
     const recordWrites = writes.filter(write => write.tableId !== WORKSPACE_TABLE_ID);
     unsavedStatements = buildRecordStatements(view.workspace.id, recordWrites);
   });
@@ -65,7 +65,7 @@ function observeStore(
     checkpoints: createCheckpoints(store).setSize(CHECKPOINT_COUNT),
     getView: () => view,
     writeRows(writes, workspace) {
-      writes.forEach(({json, record}) => writtenRecordsByJson.set(json, record));
+      writes.forEach(write => latestWritesByRowId.set(write.rowId, write));
       return writeRevision(store, writes, workspace);
     },
     saveRevision(otherStatements) {

@@ -70,18 +70,22 @@ export function addRevisionListener(store: Store, listener: (writes: RowWrite[])
   });
 }
 
-/** `recordsByJson` has the rows that need no parsing. */
+/** A row that `latestWritesByRowId` has with the same JSON needs no parsing. */
 export function decodeRowWrites(
   writes: readonly RowWrite[],
-  recordsByJson: ReadonlyMap<string | undefined, unknown>,
+  latestWritesByRowId: ReadonlyMap<string, RowWrite>,
 ): ViewChanges {
   const writesByTableId = groupByKey(writes, write => write.tableId);
   function decodeTable<Row>(tableId: string, schema: z.ZodType<Row>): ChangedRecords<Row> {
     const records: ChangedRecords<Row> = new Map();
-    const decodeRow = (json: string): Row =>
-      (recordsByJson.get(json) as Row | undefined) ?? schema.parse(JSON.parse(json));
+    function decodeRow(rowId: string, json: string): Row {
+      const write = latestWritesByRowId.get(rowId);
+      return write?.record && write.json === json
+        ? (write.record as Row)
+        : schema.parse(JSON.parse(json));
+    }
     writesByTableId.get(tableId)?.forEach(({rowId, json}) => {
-      records.set(rowId, json === undefined ? undefined : decodeRow(json));
+      records.set(rowId, json === undefined ? undefined : decodeRow(rowId, json));
     });
     return records;
   }
