@@ -12,7 +12,7 @@ import {STATUS_TEXTS, summarizeDecisionStatuses} from '../presentation/decisions
 import {useServices} from '../services/ServicesContext';
 import {Badge} from '../ui/controls/Badge';
 import {Icon} from '../ui/controls/Icon';
-import {NameText, Text} from '../ui/controls/Text';
+import {MutedText, NameText, Text} from '../ui/controls/Text';
 import {Touchable} from '../ui/controls/Touchable';
 import {Card} from '../ui/layout/Card';
 import {Column, Row} from '../ui/layout/flex';
@@ -93,15 +93,9 @@ export function DecisionCard({
               ))}
             <Row gap="sm" isWrapping style={styles.badges}>
               <StatusBadge status={decision.disposition} />
-              <Text
-                variant="secondary"
-                color="muted"
-                numberOfLines={1}
-                ellipsizeMode="middle"
-                isCompact
-              >
+              <MutedText numberOfLines={1} ellipsizeMode="middle" isCompact>
                 {ownerText}
-              </Text>
+              </MutedText>
               {statuses.map(summary => (
                 <StatusBadge key={summary.status} {...summary} />
               ))}

@@ -7,7 +7,7 @@ import {truncateText} from '../domain/text';
 import {formatDate} from '../presentation/dateFormatting';
 import {useServices} from '../services/ServicesContext';
 import {IconButton, LinkButton} from '../ui/controls/Button';
-import {Text} from '../ui/controls/Text';
+import {CaptionText, Text} from '../ui/controls/Text';
 import {Column, Row} from '../ui/layout/flex';
 import {SPACING} from '../ui/theme';
 
@@ -46,9 +46,9 @@ export function EvidenceItem({evidence, onRemove}: EvidenceItemProps): ReactNode
           </Text>
         )}
         <Row gap="sm">
-          <Text variant="caption" color="muted" isFlexible>
+          <CaptionText isFlexible>
             {sourceFile ? `${dateText} · ${sourceFile}` : dateText}
-          </Text>
+          </CaptionText>
           {collapsedText !== text && (
             <LinkButton
               label={isExpanded ? 'Show less' : 'Show all'}

@@ -5,7 +5,7 @@ import {openEntityEditor, useAppNavigation} from '../app/routes';
 import type {Finding} from '../domain/findings/findings';
 import {ALERT_DETAILS} from '../presentation/findings/findingLabels';
 import {Icon} from '../ui/controls/Icon';
-import {NameText, Text} from '../ui/controls/Text';
+import {CaptionText, NameText, Text} from '../ui/controls/Text';
 import {Column, Row} from '../ui/layout/flex';
 import {createStyleHook, MAX_CONTENT_WIDTH, SPACING, useIsLargeText} from '../ui/theme';
 import {ALERT_STYLES} from './alertStyles';
@@ -56,11 +56,7 @@ export function FindingTableRow<F extends Finding>({
     risk.band,
     ...alerts.map(alert => ALERT_DETAILS[alert].label),
   ].join(', ');
-  const ownerLine = (
-    <Text variant="caption" color="muted" numberOfLines={1}>
-      {ownerText}
-    </Text>
-  );
+  const ownerLine = <CaptionText numberOfLines={1}>{ownerText}</CaptionText>;
 
   return (
     <Column style={styles.background}>

@@ -5,7 +5,7 @@ import {RISK_FACTOR_POINTS} from '../domain/findings/risk';
 import type {Risk, RiskFactor} from '../domain/findings/risk';
 import {RISK_FACTOR_DETAILS} from '../presentation/findings/findingLabels';
 import {LinkButton} from '../ui/controls/Button';
-import {Text} from '../ui/controls/Text';
+import {MutedText, Text} from '../ui/controls/Text';
 import {CardList} from '../ui/layout/Card';
 import {Column, Row} from '../ui/layout/flex';
 import {Section} from '../ui/layout/Section';
@@ -54,11 +54,7 @@ function FactorRow({factor, note}: {factor: RiskFactor; note: string | null}): R
       </Text>
       <Column isFlexible style={styles.label}>
         <Text>{label}</Text>
-        {note !== null && (
-          <Text variant="secondary" color="muted">
-            {note}
-          </Text>
-        )}
+        {note !== null && <MutedText>{note}</MutedText>}
       </Column>
       {plateId !== null && (
         <LinkButton

@@ -7,7 +7,7 @@ import {
   RISK_BAND_LABELS,
   RISK_FACTOR_DETAILS,
 } from '../presentation/findings/findingLabels';
-import {Text} from '../ui/controls/Text';
+import {MutedText, Text} from '../ui/controls/Text';
 import {CardList} from '../ui/layout/Card';
 import {Column, Row} from '../ui/layout/flex';
 import {SPACING, useIsLargeText} from '../ui/theme';
@@ -88,15 +88,9 @@ export function RiskSummary({
             <Text variant="bodyStrong" numberOfLines={1} adjustsFontSizeToFit>
               {describeRiskChange(currentRisk, proposedRisk)}
             </Text>
-            <Text
-              variant="secondary"
-              color="muted"
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              isCompact
-            >
+            <MutedText numberOfLines={1} adjustsFontSizeToFit isCompact>
               {isChanged ? 'With the proposal' : basisText}
-            </Text>
+            </MutedText>
           </Column>
         </Stack>
         <Text

@@ -12,7 +12,7 @@ import {STREAMS_PARTITION_WARNING} from '../presentation/recovery/planText';
 import {ALERT_TONES} from '../presentation/tones';
 import type {WorkspaceQueries} from '../store/types';
 import {Badge} from '../ui/controls/Badge';
-import {Text} from '../ui/controls/Text';
+import {MutedText} from '../ui/controls/Text';
 import {PlateBanner} from '../ui/layout/Banner';
 import {Row} from '../ui/layout/flex';
 
@@ -34,9 +34,7 @@ export function ProposedAlerts({
       isWrapping
       style={style}
     >
-      <Text variant="secondary" color="muted" isCompact>
-        Afterwards
-      </Text>
+      <MutedText isCompact>Afterwards</MutedText>
       {alerts.map(alert => (
         <Badge key={alert} label={ALERT_DETAILS[alert].label} tone={ALERT_TONES[alert]} />
       ))}

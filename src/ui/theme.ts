@@ -75,6 +75,12 @@ export function useColors(): Palette {
   return useIsDarkTheme() ? DARK_PALETTE : LIGHT_PALETTE;
 }
 
+/** The outlined surface of a card, an input or an overlay. */
+export function createSurfaceStyle(colors: Palette, borderRadius: number): ViewStyle {
+  const {border, surface} = colors;
+  return {borderWidth: 1, borderColor: border, borderRadius, backgroundColor: surface};
+}
+
 /** Builds one style sheet per theme and returns the hook that selects the active one. */
 export function createStyleHook<Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
   createStyles: (colors: Palette) => Styles,

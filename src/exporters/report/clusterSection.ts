@@ -116,8 +116,7 @@ function renderBrokerTable(analysis: ClusterAnalysis, source: ExportSource): Htm
           : describeTimeUntilFull(fullAtMs - Date.parse(source.exportedAt)),
     },
   ];
-  const counts = {listedCount: loads.length, totalCount: analysis.brokers.length, noun: 'broker'};
-  return buildHtml`${!isTyped && renderOmissionNotice(counts, source)}<div class="spaced">${renderTable(columns, loads, 'compact')}</div>`;
+  return buildHtml`${!isTyped && renderOmissionNotice(analysis.brokers.length, loads.length, 'broker', source)}<div class="spaced">${renderTable(columns, loads, 'compact')}</div>`;
 }
 
 function renderWorstFailure({analysis, failures: [failure]}: ClusterReport): Html | null {
@@ -145,14 +144,9 @@ function renderRetentionEffects(analysis: ClusterAnalysis, source: ExportSource)
     const isExcluded = findEndangeredData(topic, source.lookup) !== undefined;
     return buildHtml`<div class="unsplit spaced"><p><span class="name">${topic.name}</span>: ${describeRetentionEffect(effect)}. ${isExcluded && renderBadge('Excluded: might delete unread data', 'critical')}</p><p class="caption">${formatTruncatedList(brokerTexts, MAX_LISTED_BROKER_COUNT)}</p></div>`;
   });
-  const counts = {
-    listedCount: rows.length,
-    totalCount: changedTopics.length,
-    noun: 'retention change',
-  };
   return rows.length === 0
     ? null
-    : buildHtml`<h3>Proposed retention, each change by itself</h3>${renderOmissionNotice(counts, source)}${rows}`;
+    : buildHtml`<h3>Proposed retention, each change by itself</h3>${renderOmissionNotice(changedTopics.length, rows.length, 'retention change', source)}${rows}`;
 }
 
 export function renderClusterSection(report: ClusterReport, source: ExportSource): Html {

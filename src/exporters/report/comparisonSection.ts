@@ -9,11 +9,9 @@ import {createChangeRow} from '../../presentation/comparison/comparisonRows';
 import type {ComparisonRow} from '../../presentation/comparison/comparisonRows';
 import {CHANGE_BLOCKER_DETAILS} from '../../presentation/decisions/changeText';
 import {getStatusText} from '../../presentation/decisions/decisionText';
-import {ALERT_DETAILS} from '../../presentation/findings/findingLabels';
-import {ALERT_TONES} from '../../presentation/tones';
 import type {ExportSource} from '../exportSource';
 import {
-  renderBadge,
+  renderAlertBadge,
   renderFigures,
   renderOmissionNotice,
   renderRisk,
@@ -71,9 +69,7 @@ function renderRecord({
       blocker &&
       buildHtml`<p class="caption text-critical"><b>Excluded.</b> ${CHANGE_BLOCKER_DETAILS[blocker].label}.</p>`,
   );
-  const alerts = proposedAlerts.map(alert =>
-    renderBadge(ALERT_DETAILS[alert].label, ALERT_TONES[alert]),
-  );
+  const alerts = proposedAlerts.map(renderAlertBadge);
   return buildHtml`<p class="name">${finding.name}</p>
 <p class="muted">${renderRisk(currentRisk, finding.alerts.length > 0)}→ ${renderRisk(proposedRisk, alerts.length > 0)}</p>
 ${alerts.length > 0 && buildHtml`<p class="caption">Afterwards: ${alerts}</p>`}${warnings}`;
@@ -136,17 +132,12 @@ export function renderComparisonSection(
     );
   }
   const records = compareRecords(changedFindings.slice(0, MAX_RECORD_COUNT), source);
-  const counts = {
-    listedCount: records.length,
-    totalCount: changedFindings.length,
-    noun: 'changed record',
-  };
   return renderSection(
     {
       title,
       note: 'A current score ignores every proposal. A record’s proposed figures include each one, whether or not it is accepted.',
     },
-    buildHtml`${renderOmissionNotice(counts, source)}${renderTotals(comparison)}${clusterCard}
+    buildHtml`${renderOmissionNotice(changedFindings.length, records.length, 'changed record', source)}${renderTotals(comparison)}${clusterCard}
 <div class="spaced">${renderTable(COLUMNS, records)}</div>`,
   );
 }

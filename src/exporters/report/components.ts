@@ -1,9 +1,11 @@
+import type {Alert} from '../../domain/findings/alerts';
 import type {Risk} from '../../domain/findings/risk';
 import {truncateText} from '../../domain/text';
 import type {StatusText} from '../../presentation/decisions/decisionText';
-import {RISK_BAND_LABELS} from '../../presentation/findings/findingLabels';
+import {ALERT_DETAILS, RISK_BAND_LABELS} from '../../presentation/findings/findingLabels';
 import {formatCount, formatNumber} from '../../presentation/formatting';
 import type {Tone} from '../../presentation/palette';
+import {ALERT_TONES} from '../../presentation/tones';
 import {getFileName} from '../artifacts';
 import type {ExportSource} from '../exportSource';
 import {buildHtml} from './html';
@@ -38,6 +40,10 @@ export function renderOwner(owner: string): Html {
   return owner.trim() === ''
     ? buildHtml`<p class="muted">No owner</p>`
     : buildHtml`<p>${owner}</p>`;
+}
+
+export function renderAlertBadge(alert: Alert): Html {
+  return renderBadge(ALERT_DETAILS[alert].label, ALERT_TONES[alert]);
 }
 
 /** Lays out `cells` in equal columns with a gutter between them. */
@@ -79,9 +85,11 @@ export function renderTable<Row>(
   return buildHtml`<table class="${density}"><thead><tr>${headerCells}</tr></thead><tbody>\n${bodyRows}</tbody></table>`;
 }
 
-/** States how many of `totalCount` items a section omits, and which file has them. */
+/** States how many of `totalCount` items a section omits past `listedCount`, and which file has them. */
 export function renderOmissionNotice(
-  {listedCount, totalCount, noun}: {listedCount: number; totalCount: number; noun: string},
+  totalCount: number,
+  listedCount: number,
+  noun: string,
   source: ExportSource,
 ): Html | null {
   if (listedCount >= totalCount) {

@@ -90,13 +90,8 @@ export function renderDecisionsSection(source: ExportSource): Html {
     ],
     decisions,
   );
-  const counts = {
-    listedCount: decisions.length,
-    totalCount: data.decisions.length,
-    noun: 'decision',
-  };
   return renderSection({title, note: 'Latest first.'}, [
-    renderOmissionNotice(counts, source),
+    renderOmissionNotice(data.decisions.length, decisions.length, 'decision', source),
     table,
   ]);
 }

@@ -106,12 +106,11 @@ export function renderDrainSection(
     const cells = [cards[index] ?? emptyCell, cards[index + 1] ?? emptyCell];
     rows.push(buildHtml`<div class="chart-row unsplit">${renderColumns(cells)}</div>`);
   }
-  const counts = {listedCount: cards.length, totalCount: groupFindings.length, noun: 'chart'};
   return renderSection(
     {
       title: 'Lag recovery',
       note: 'Lag in messages, from the recorded lag. Each chart includes every proposal, whether or not it is accepted.',
     },
-    [renderOmissionNotice(counts, source), rows],
+    [renderOmissionNotice(groupFindings.length, cards.length, 'chart', source), rows],
   );
 }

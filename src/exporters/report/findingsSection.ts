@@ -5,19 +5,18 @@ import {groupByKey} from '../../domain/groupByKey';
 import type {AssumptionValues, Evidence} from '../../domain/schemas';
 import {compareCodeUnits} from '../../domain/text';
 import {ENTITY_TYPE_LABELS} from '../../presentation/decisions/decisionText';
-import {ALERT_DETAILS, RISK_BAND_LABELS} from '../../presentation/findings/findingLabels';
+import {RISK_BAND_LABELS} from '../../presentation/findings/findingLabels';
 import {
   describeAlert,
   describeAssumptionsUsed,
   describeFinding,
 } from '../../presentation/findings/findingText';
 import {formatCount} from '../../presentation/formatting';
-import {ALERT_TONES} from '../../presentation/tones';
 import type {ExportSource} from '../exportSource';
 import {formatUtcTime} from '../exportText';
 import {
   getRiskTone,
-  renderBadge,
+  renderAlertBadge,
   renderExcerpt,
   renderOmissionNotice,
   renderOwner,
@@ -64,7 +63,7 @@ function renderAlert(alert: Alert, finding: Finding, now: Date): Html {
   // The finding's reason already names the missing fields.
   const explanation =
     alert === 'needsData' ? 'The score may be too low.' : describeAlert(alert, finding, now);
-  return buildHtml`<p>${renderBadge(ALERT_DETAILS[alert].label, ALERT_TONES[alert])}${explanation ?? null}</p>`;
+  return buildHtml`<p>${renderAlertBadge(alert)}${explanation ?? null}</p>`;
 }
 
 function renderReason(finding: Finding, assumptions: AssumptionValues, now: Date): Html {
@@ -91,7 +90,7 @@ function renderCompactTable(findings: readonly Finding[], assumptions: Assumptio
         title: 'Finding',
         widthPercent: 40,
         renderCell: finding => [
-          finding.alerts.map(alert => renderBadge(ALERT_DETAILS[alert].label, ALERT_TONES[alert])),
+          finding.alerts.map(renderAlertBadge),
           describeFinding(finding, assumptions),
         ],
       },
@@ -109,13 +108,8 @@ export function renderOtherRecordsSection(source: ExportSource): Html | null {
     return null;
   }
   const listedFindings = findings.slice(0, MAX_OTHER_RECORD_COUNT);
-  const counts = {
-    listedCount: listedFindings.length,
-    totalCount: findings.length,
-    noun: 'other record',
-  };
   return renderSection({title: 'Other topics and groups'}, [
-    renderOmissionNotice(counts, source),
+    renderOmissionNotice(findings.length, listedFindings.length, 'other record', source),
     renderCompactTable(listedFindings, source.data.assumptions),
   ]);
 }
@@ -147,14 +141,13 @@ export function renderFindingsSection(source: ExportSource): Html | null {
     ],
     listedFindings.slice(0, MAX_DETAILED_COUNT),
   );
-  const counts = {listedCount: listedFindings.length, totalCount: findings.length, noun: 'finding'};
   return renderSection(
     {
       title: 'Findings',
       note: 'What needs attention, by its score in Review: current values, plus any proposed partition decrease.',
     },
     [
-      renderOmissionNotice(counts, source),
+      renderOmissionNotice(findings.length, listedFindings.length, 'finding', source),
       table,
       listedFindings.length > MAX_DETAILED_COUNT &&
         buildHtml`<h3>Further findings</h3>${renderCompactTable(listedFindings.slice(MAX_DETAILED_COUNT), data.assumptions)}`,

@@ -58,10 +58,7 @@ function renderIncident(group: ConsumerGroup, incident: Incident, source: Export
       note: describeIncident(incident, exportedAt, formatUtcTime),
     },
     [
-      renderOmissionNotice(
-        {listedCount: rows.length, totalCount: events.length, noun: 'event'},
-        source,
-      ),
+      renderOmissionNotice(events.length, rows.length, 'event', source),
       renderTable(COLUMNS, rows, 'compact'),
     ],
   );
@@ -80,13 +77,8 @@ export function renderIncidentsSection(source: ExportSource): HtmlContent {
       (left, right) => Number(editedIds.has(right.group.id)) - Number(editedIds.has(left.group.id)),
     );
   const listedIncidents = incidents.slice(0, MAX_INCIDENT_COUNT);
-  const counts = {
-    listedCount: listedIncidents.length,
-    totalCount: incidents.length,
-    noun: 'incident',
-  };
   return [
     listedIncidents.map(({group, incident}) => renderIncident(group, incident, source)),
-    renderOmissionNotice(counts, source),
+    renderOmissionNotice(incidents.length, listedIncidents.length, 'incident', source),
   ];
 }

@@ -82,13 +82,8 @@ ${renderSignatureLines(['Approver', 'Signature', 'Date'])}
 export function renderSignOffSection(source: ExportSource): Html {
   const acceptedChanges = source.changes.filter(isRunnable);
   const listedChanges = acceptedChanges.slice(0, MAX_CHANGE_COUNT);
-  const counts = {
-    listedCount: listedChanges.length,
-    totalCount: acceptedChanges.length,
-    noun: 'accepted change',
-  };
   return renderSection({title: 'Sign-off'}, [
-    renderOmissionNotice(counts, source),
+    renderOmissionNotice(acceptedChanges.length, listedChanges.length, 'accepted change', source),
     listedChanges.length > 0 && renderTable(COLUMNS, listedChanges, 'compact'),
     renderForm(acceptedChanges, source),
   ]);

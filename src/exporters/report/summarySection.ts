@@ -55,6 +55,12 @@ function renderDistributionLegend(shares: readonly SummarySegment[]): Html {
   return buildHtml`<p class="spaced">${entries}</p>`;
 }
 
+function renderCardFooter(caption: string, items: readonly Html[]): Html | null {
+  return items.length === 0
+    ? null
+    : buildHtml`<div class="card-footer"><p class="caption">${caption}</p>${items}</div>`;
+}
+
 function renderAlertCounts(alertCounts: FindingCounts['alertCounts']): Html | null {
   const badges = ALERTS.flatMap(alert => {
     const count = alertCounts[alert];
@@ -62,9 +68,7 @@ function renderAlertCounts(alertCounts: FindingCounts['alertCounts']): Html | nu
       ? [renderBadge(`${ALERT_DETAILS[alert].label}: ${formatNumber(count)}`, ALERT_TONES[alert])]
       : [];
   });
-  return badges.length === 0
-    ? null
-    : buildHtml`<div class="card-footer"><p class="caption">Alerts, which add no points</p>${badges}</div>`;
+  return renderCardFooter('Alerts, which add no points', badges);
 }
 
 function renderUrgentAlerts(
@@ -84,9 +88,7 @@ function renderUrgentAlerts(
       buildHtml`<p><b class="text-critical">${diskAlert.title}:</b> ${diskAlert.message}</p>`,
     );
   }
-  return rows.length === 0
-    ? null
-    : buildHtml`<div class="card-footer"><p class="caption">Data loss or outage</p>${rows}</div>`;
+  return renderCardFooter('Data loss or outage', rows);
 }
 
 function renderTopFindings(
@@ -102,9 +104,7 @@ function renderTopFindings(
 <p style="width:36%" class="name single-line">${finding.name}</p><div class="gutter"></div>
 <p>${describeFinding(finding, assumptions)}</p></div>`,
     );
-  return rows.length === 0
-    ? null
-    : buildHtml`<div class="card-footer"><p class="caption">Highest risks</p>${rows}</div>`;
+  return renderCardFooter('Highest risks', rows);
 }
 
 export function renderSummarySection(

@@ -5,7 +5,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import type {Caveat} from '../../presentation/cluster/caveats';
 import {Icon} from '../../ui/controls/Icon';
-import {Text} from '../../ui/controls/Text';
+import {CaptionText} from '../../ui/controls/Text';
 import {Divider} from '../../ui/layout/Card';
 import {Column, Row} from '../../ui/layout/flex';
 import {SPACING} from '../../ui/theme';
@@ -24,9 +24,7 @@ function UnmemoizedCaveatList({caveats}: {caveats: readonly Caveat[]}): ReactNod
                 size={15}
                 color={isGap ? 'medium' : 'muted'}
               />
-              <Text variant="caption" color="muted" isFlexible>
-                {text}
-              </Text>
+              <CaptionText isFlexible>{text}</CaptionText>
             </Row>
           ))}
         </Column>

@@ -6,7 +6,7 @@ import {Button} from '../../ui/controls/Button';
 import {CodeBlock} from '../../ui/controls/CodeBlock';
 import {CopyButton} from '../../ui/controls/CopyButton';
 import {SegmentedControl} from '../../ui/controls/SegmentedControl';
-import {Text} from '../../ui/controls/Text';
+import {MutedText, Text} from '../../ui/controls/Text';
 import {Row} from '../../ui/layout/flex';
 import {ScrollContent} from '../../ui/layout/Screen';
 import {Sheet} from '../../ui/overlays/Sheet';
@@ -30,9 +30,7 @@ export function CollectionScriptSheet({onClose}: {onClose: () => void}): ReactNo
     <Sheet title="Collect from a cluster" isFullHeight onClose={onClose}>
       <ScrollContent>
         <SegmentedControl label="Tools" options={TOOL_OPTIONS} value={tool} onChange={setTool} />
-        <Text variant="secondary" color="muted">
-          {instructions}
-        </Text>
+        <MutedText>{instructions}</MutedText>
         <Row justify="space-between" gap="sm">
           <Text variant="bodyStrong">Run this in a shell</Text>
           <CopyButton text={script} />

@@ -10,7 +10,7 @@ import type {EntityLookup} from '../../domain/workspace/workspaceData';
 import {getChangeLabel} from '../../presentation/comparison/comparisonRows';
 import {StatusBadge} from '../../records/StatusBadge';
 import {LinkButton} from '../../ui/controls/Button';
-import {Text} from '../../ui/controls/Text';
+import {CaptionText} from '../../ui/controls/Text';
 import {Divider} from '../../ui/layout/Card';
 import {Row} from '../../ui/layout/flex';
 import {SPACING} from '../../ui/theme';
@@ -41,9 +41,9 @@ function StatusRow({
       <Divider />
       <Row gap="sm" style={styles.row}>
         <StatusBadge status={status} />
-        <Text variant="caption" color="muted" isCompact isFlexible numberOfLines={2}>
+        <CaptionText isCompact isFlexible numberOfLines={2}>
           {namesChanges ? labels : ''}
-        </Text>
+        </CaptionText>
         <LinkButton
           label={action}
           accessibilityLabel={`${action} for ${finding.name}${namesChanges ? `: ${labels}` : ''}`}

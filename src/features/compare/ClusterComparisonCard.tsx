@@ -12,7 +12,7 @@ import type {WorkspaceQueries} from '../../store/types';
 import {useClusterAnalysis} from '../../store/useClusterAnalysis';
 import {LinkButton} from '../../ui/controls/Button';
 import {Icon} from '../../ui/controls/Icon';
-import {Text} from '../../ui/controls/Text';
+import {CaptionText, Text} from '../../ui/controls/Text';
 import {Card} from '../../ui/layout/Card';
 import {Row} from '../../ui/layout/flex';
 import {SPACING} from '../../ui/theme';
@@ -56,11 +56,11 @@ export function ClusterComparisonCard({
       </Row>
       <ComparisonTable rows={rows} />
       {analysis && (
-        <Text variant="caption" color="muted" isCompact style={styles.notes}>
+        <CaptionText isCompact style={styles.notes}>
           {listGrowthCaveats(analysis)
             .map(caveat => caveat.text)
             .join(' ')}
-        </Text>
+        </CaptionText>
       )}
       <ChangeStatusList finding={CLUSTER_SUBJECT} states={states} lookup={queries} />
     </Card>

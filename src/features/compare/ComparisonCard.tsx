@@ -15,7 +15,7 @@ import {ENTITY_ICONS} from '../../records/entityIcons';
 import {RiskChange} from '../../records/risk';
 import type {WorkspaceQueries} from '../../store/types';
 import {Icon} from '../../ui/controls/Icon';
-import {NameText, Text} from '../../ui/controls/Text';
+import {CaptionText, NameText} from '../../ui/controls/Text';
 import {Touchable} from '../../ui/controls/Touchable';
 import {Card, Divider} from '../../ui/layout/Card';
 import {Column, Row} from '../../ui/layout/flex';
@@ -63,11 +63,7 @@ export function ComparisonCard({
           <Icon icon={ENTITY_ICONS[finding.entityType]} size={16} />
           <Column isFlexible style={isLargeText && styles.wideName}>
             <NameText isCompact>{finding.name}</NameText>
-            {needsData && (
-              <Text variant="caption" color="muted">
-                Needs data
-              </Text>
-            )}
+            {needsData && <CaptionText>Needs data</CaptionText>}
           </Column>
           <RiskChange
             currentScore={currentRisk.score}

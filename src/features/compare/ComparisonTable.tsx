@@ -2,7 +2,7 @@ import {createColumnHelper, tableFeatures, useTable} from '@tanstack/react-table
 import type {ReactNode} from 'react';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import type {ComparisonRow} from '../../presentation/comparison/comparisonRows';
-import {Text} from '../../ui/controls/Text';
+import {MutedText, Text} from '../../ui/controls/Text';
 import type {TextProps} from '../../ui/controls/Text';
 import {Row} from '../../ui/layout/flex';
 import {createStyleHook, SPACING, useIsLargeText} from '../../ui/theme';
@@ -95,9 +95,9 @@ export function ComparisonTable({rows}: {rows: ComparisonRow[]}): ReactNode {
       justify="flex-end"
       style={styles.row}
     >
-      <Text variant="secondary" color="muted" isCompact style={styles.label}>
+      <MutedText isCompact style={styles.label}>
         {row.original.label}
-      </Text>
+      </MutedText>
       <Row style={isStacked ? styles.stackedValues : styles.values}>
         {row.getAllCells().map(cell => (
           <table.FlexRender key={cell.id} cell={cell} />

@@ -5,7 +5,7 @@ import {useAppNavigation} from '../../app/routes';
 import type {WorkspaceComparison} from '../../presentation/comparison/compareWorkspace';
 import {LinkButton} from '../../ui/controls/Button';
 import {Icon} from '../../ui/controls/Icon';
-import {Text} from '../../ui/controls/Text';
+import {CaptionText, Text} from '../../ui/controls/Text';
 import {Card} from '../../ui/layout/Card';
 import {Row} from '../../ui/layout/flex';
 import {SPACING} from '../../ui/theme';
@@ -23,9 +23,9 @@ export function TotalsCard({comparison}: {comparison: WorkspaceComparison}): Rea
         <LinkButton label="Assumptions" onPress={() => navigation.navigate('Assumptions')} />
       </Row>
       <ComparisonTable rows={comparison.totalRows} />
-      <Text variant="caption" color="muted" isCompact style={styles.notes}>
+      <CaptionText isCompact style={styles.notes}>
         {comparison.totalNotes.join(' ')}
-      </Text>
+      </CaptionText>
     </Card>
   );
 }

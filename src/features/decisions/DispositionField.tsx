@@ -7,7 +7,7 @@ import {Text} from '../../ui/controls/Text';
 import {Touchable} from '../../ui/controls/Touchable';
 import {Field} from '../../ui/forms/fields';
 import {Row} from '../../ui/layout/flex';
-import {createStyleHook, RADIUS, SPACING, useColors} from '../../ui/theme';
+import {createStyleHook, createSurfaceStyle, RADIUS, SPACING, useColors} from '../../ui/theme';
 
 /** The first row is open and the second is final. */
 const DISPOSITIONS: Disposition[] = ['proposed', 'deferred', 'accepted', 'rejected'];
@@ -67,9 +67,6 @@ const useStyles = createStyleHook(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: RADIUS.control,
-    backgroundColor: colors.surface,
+    ...createSurfaceStyle(colors, RADIUS.control),
   },
 }));

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {formatCount} from '../../presentation/formatting';
 import {Button} from '../../ui/controls/Button';
 import {ProgressBar} from '../../ui/controls/progress';
-import {Text} from '../../ui/controls/Text';
+import {MutedText, Text} from '../../ui/controls/Text';
 import {ButtonRow} from '../../ui/layout/ButtonRow';
 import {Column} from '../../ui/layout/flex';
 import type {ExportDestination, ExportProgress} from './useExport';
@@ -27,9 +27,9 @@ export function ExportFooter({selectedCount, progress, onExport}: ExportFooterPr
         </Column>
       )}
       {!progress && !hasSelection && (
-        <Text variant="secondary" color="muted" align="center" isCompact>
+        <MutedText align="center" isCompact>
           Choose a file, or share the whole packet.
-        </Text>
+        </MutedText>
       )}
       <ButtonRow>
         <Button

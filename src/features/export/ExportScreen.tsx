@@ -11,7 +11,7 @@ import {formatCount} from '../../presentation/formatting';
 import {useWorkspaceQueries, useWorkspaceStore} from '../../store/hooks';
 import {Button} from '../../ui/controls/Button';
 import {IconTile} from '../../ui/controls/Icon';
-import {Text} from '../../ui/controls/Text';
+import {CaptionText, MutedText, Text} from '../../ui/controls/Text';
 import {Banner} from '../../ui/layout/Banner';
 import {Card, CardList} from '../../ui/layout/Card';
 import {Column, Row} from '../../ui/layout/flex';
@@ -73,9 +73,7 @@ export function ExportScreen(): ReactNode {
               <Text role="heading" variant="heading">
                 Planning packet
               </Text>
-              <Text variant="secondary" color="muted">
-                Every file below, for a change request
-              </Text>
+              <MutedText>Every file below, for a change request</MutedText>
             </Column>
           </Row>
           <Button
@@ -98,9 +96,7 @@ export function ExportScreen(): ReactNode {
             ))}
           </CardList>
         </Section>
-        <Text variant="caption" color="muted" style={styles.disclaimer}>
-          {DISCLAIMER}
-        </Text>
+        <CaptionText style={styles.disclaimer}>{DISCLAIMER}</CaptionText>
       </ScrollContent>
     </Screen>
   );

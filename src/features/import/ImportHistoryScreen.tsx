@@ -11,7 +11,7 @@ import {undoCommit} from '../../records/undoToast';
 import {useOnDemandRecords, useWorkspaceQueries, useWorkspaceStore} from '../../store/hooks';
 import {Button} from '../../ui/controls/Button';
 import {LoadingState} from '../../ui/controls/progress';
-import {Text} from '../../ui/controls/Text';
+import {MutedText, Text} from '../../ui/controls/Text';
 import {useAsyncAction} from '../../ui/hooks/useAsyncAction';
 import {useCurrentTime} from '../../ui/hooks/useCurrentTime';
 import {CardNote, CardSegment} from '../../ui/layout/Card';
@@ -39,9 +39,9 @@ function SnapshotList({
     <Column gap="xs" style={styles.details}>
       {snapshots.map(({capturedAt, lag, groupId, groupCount}, index) => (
         <Row key={index} accessible gap="sm">
-          <Text variant="secondary" color="muted" numberOfLines={1} isNumeric isFlexible>
+          <MutedText numberOfLines={1} isNumeric isFlexible>
             {formatClockTime(capturedAt, now)} · {groupId ?? formatCount(groupCount, 'group')}
-          </Text>
+          </MutedText>
           <Text variant="secondaryStrong" isNumeric>
             Lag {formatCompactNumber(lag)}
           </Text>

@@ -8,7 +8,7 @@ import {getRestoredName} from '../../store/catalog/workspaceNames';
 import {useCatalog} from '../../store/hooks';
 import {Button} from '../../ui/controls/Button';
 import {IconTile} from '../../ui/controls/Icon';
-import {Text} from '../../ui/controls/Text';
+import {MutedText, Text} from '../../ui/controls/Text';
 import {useAsyncAction} from '../../ui/hooks/useAsyncAction';
 import {useCurrentTime} from '../../ui/hooks/useCurrentTime';
 import {waitForPaint} from '../../ui/hooks/waitForPaint';
@@ -62,12 +62,10 @@ export function RestoreStep({header, fileName, data, onRestored}: RestoreStepPro
             <IconTile icon={Package} />
             <Column isFlexible>
               <Text variant="heading">{workspace.name}</Text>
-              <Text variant="secondary" color="muted">
-                {`Last edited ${formatDateTime(workspace.updatedAt, now)}`}
-              </Text>
-              <Text variant="secondary" color="muted" numberOfLines={1} ellipsizeMode="middle">
+              <MutedText>{`Last edited ${formatDateTime(workspace.updatedAt, now)}`}</MutedText>
+              <MutedText numberOfLines={1} ellipsizeMode="middle">
                 {fileName}
-              </Text>
+              </MutedText>
             </Column>
           </Row>
         </Card>

@@ -9,7 +9,7 @@ import {formatCount, formatNumber} from '../../presentation/formatting';
 import {Badge} from '../../ui/controls/Badge';
 import {IconTile} from '../../ui/controls/Icon';
 import type {IconComponent} from '../../ui/controls/Icon';
-import {NameText, Text} from '../../ui/controls/Text';
+import {CaptionText, NameText} from '../../ui/controls/Text';
 import {Column, Row} from '../../ui/layout/flex';
 import {SPACING} from '../../ui/theme';
 
@@ -47,9 +47,9 @@ export function SourceSummary({
       <Row isFlexible isWrapping gap="xs">
         <Column style={isStacked ? styles.stackedText : styles.text}>
           <NameText isCompact>{fileName}</NameText>
-          <Text variant="caption" color="muted" isCompact>
+          <CaptionText isCompact>
             {getFormatLabel(kind)} · {detail}
-          </Text>
+          </CaptionText>
         </Column>
         <Row isWrapping gap="xs" style={styles.badges}>
           {acceptedCount > 0 && (

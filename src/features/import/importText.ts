@@ -54,11 +54,6 @@ export function formatAcceptedCounts(plan: ImportPlan): string {
   ]);
 }
 
-/** Returns an empty string when `plan` deletes nothing. */
-function formatDeletedCounts(plan: ImportPlan): string {
-  return formatSummaryCounts(plan, summary => summary.deletedNames.length);
-}
-
 export function describeChanges(plan: ImportPlan, mode: ImportMode, kind: ImportKind): string {
   const changeSentences = [
     {verb: 'Adds', counts: formatSummaryCounts(plan, summary => summary.addedCount)},
@@ -97,7 +92,7 @@ export function describeRemovals(plan: ImportPlan): RemovalTexts | null {
     summaries: {topic, group},
     clearedValues,
   } = plan;
-  const deletedCounts = formatDeletedCounts(plan);
+  const deletedCounts = formatSummaryCounts(plan, summary => summary.deletedNames.length);
   const clearedCount =
     clearedValues.length > 0 ? formatCount(clearedValues.length, 'stored value') : '';
   if (deletedCounts === '') {

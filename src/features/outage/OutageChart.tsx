@@ -8,7 +8,7 @@ import type {Tone} from '../../presentation/palette';
 import {CHART_FONT_SIZE} from '../../presentation/recovery/drainChart';
 import {getPeriodSeconds} from '../../presentation/traffic/trafficText';
 import {ChartLabels} from '../../ui/charts/ChartLabels';
-import {Text} from '../../ui/controls/Text';
+import {CaptionText} from '../../ui/controls/Text';
 import {Column} from '../../ui/layout/flex';
 import {MAX_CONTENT_WIDTH, SPACING, useColors} from '../../ui/theme';
 import {layoutOutageChart} from './outageChartLayout';
@@ -63,11 +63,11 @@ export function OutageChart({estimate, tone}: OutageChartProps): ReactNode {
           <ChartLabels labels={layout.labels} fontSize={CHART_FONT_SIZE} />
         </Svg>
       </View>
-      <Text variant="caption" color="muted" align="center" isCompact>
+      <CaptionText align="center" isCompact>
         {curveSource === null
           ? 'No daily curve, so traffic is constant'
           : `Traffic by hour, from ${formatDuration(getPeriodSeconds(curveSource))} of metrics`}
-      </Text>
+      </CaptionText>
     </Column>
   );
 }

@@ -19,7 +19,7 @@ import {formatTopicNames} from '../../presentation/recovery/partitionText';
 import {useServices} from '../../services/ServicesContext';
 import {useWorkspaceQueries} from '../../store/hooks';
 import {Button, IconButton} from '../../ui/controls/Button';
-import {Text} from '../../ui/controls/Text';
+import {CaptionText} from '../../ui/controls/Text';
 import {useAsyncAction} from '../../ui/hooks/useAsyncAction';
 import {useCloseWhenDeleted} from '../../ui/hooks/useCloseWhenDeleted';
 import {useLastDefinedValue} from '../../ui/hooks/useLastDefinedValue';
@@ -161,9 +161,9 @@ function OutagePlanner({group}: {group: ConsumerGroup}): ReactNode {
           )}
           <OutageSettings {...controlProps} />
           {estimate && (
-            <Text variant="caption" color="muted" align="center">
+            <CaptionText align="center">
               {describeOutageBasis(model)} {SHORT_DISCLAIMER}
-            </Text>
+            </CaptionText>
           )}
         </ScrollContent>
       </Column>

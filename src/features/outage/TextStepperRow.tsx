@@ -2,7 +2,7 @@ import {useState} from 'react';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {Stepper} from '../../ui/controls/Stepper';
-import {Text} from '../../ui/controls/Text';
+import {CaptionText, Text} from '../../ui/controls/Text';
 import {FieldError} from '../../ui/forms/fields';
 import {Column, Row} from '../../ui/layout/flex';
 import {SPACING, useIsLargeText} from '../../ui/theme';
@@ -47,9 +47,7 @@ export function TextStepperRow({
       <Row gap="sm" justify="space-between" isWrapping={isLargeText}>
         <Column isFlexible={!isLargeText}>
           <Text variant="bodyStrong">{label}</Text>
-          <Text variant="caption" color="muted">
-            {caption}
-          </Text>
+          <CaptionText>{caption}</CaptionText>
         </Column>
         <Stepper
           label={label}

@@ -26,23 +26,26 @@ import type {BulkProposalForm} from './useBulkProposal';
 
 const BULK_ACTIONS: readonly BulkAction[] = ['propose', 'resize', 'withdraw'];
 
-function NothingToProposeState({
-  growthPercent,
-  skippedText,
-}: {
-  growthPercent: number;
-  skippedText: string | null;
-}): ReactNode {
+type FormProps = {form: BulkProposalForm; assumptions: AssumptionValues};
+
+function NoItemsState({form: {action, skippedCounts}, assumptions}: FormProps): ReactNode {
   const navigation = useAppNavigation();
+  const title = `Nothing to ${action}`;
+  const growthText = `${formatNumber(assumptions.growthPercent)}% growth`;
+  if (action !== 'propose') {
+    const message =
+      action === 'resize'
+        ? `Every undecided proposal fits ${growthText}.`
+        : 'No proposal for capacity is undecided.';
+    return <EmptyState icon={CheckCheck} tone="neutral" title={title} message={message} />;
+  }
+  const skippedText = describeSkippedTopics(skippedCounts);
   return (
     <EmptyState
       icon={CheckCheck}
       tone={skippedText === null ? 'low' : 'neutral'}
-      title="Nothing to propose"
-      message={
-        skippedText ??
-        `Every topic has enough partitions and replicas at ${formatNumber(growthPercent)}% growth.`
-      }
+      title={title}
+      message={skippedText ?? `Every topic has enough partitions and replicas at ${growthText}.`}
     >
       <Button label="Edit growth assumption" onPress={() => navigation.navigate('Assumptions')} />
       <Button
@@ -54,49 +57,7 @@ function NothingToProposeState({
   );
 }
 
-function NoItemsState({
-  form,
-  growthPercent,
-}: {
-  form: BulkProposalForm;
-  growthPercent: number;
-}): ReactNode {
-  switch (form.action) {
-    case 'propose':
-      return (
-        <NothingToProposeState
-          growthPercent={growthPercent}
-          skippedText={describeSkippedTopics(form.skippedCounts)}
-        />
-      );
-    case 'resize':
-      return (
-        <EmptyState
-          icon={CheckCheck}
-          tone="neutral"
-          title="Nothing to resize"
-          message={`Every undecided proposal fits ${formatNumber(growthPercent)}% growth.`}
-        />
-      );
-    case 'withdraw':
-      return (
-        <EmptyState
-          icon={CheckCheck}
-          tone="neutral"
-          title="Nothing to withdraw"
-          message="No proposal for capacity is undecided."
-        />
-      );
-  }
-}
-
-function ItemList({
-  form,
-  assumptions,
-}: {
-  form: BulkProposalForm;
-  assumptions: AssumptionValues;
-}): ReactNode {
+function ItemList({form, assumptions}: FormProps): ReactNode {
   const {items, selectedItems} = form;
   const areAllSelected = selectedItems.length === items.length;
   const listHeader = (
@@ -181,7 +142,7 @@ export function BulkProposalScreen(): ReactNode {
       {hasItems ? (
         <ItemList form={form} assumptions={assumptions} />
       ) : (
-        <NoItemsState form={form} growthPercent={assumptions.growthPercent} />
+        <NoItemsState form={form} assumptions={assumptions} />
       )}
     </Screen>
   );

@@ -7,7 +7,7 @@ import type {AssumptionValues} from '../../domain/schemas';
 import {sumBy} from '../../domain/sumBy';
 import {formatCount, formatNumber, formatPercent} from '../../presentation/formatting';
 import {PLATE_IDS} from '../../presentation/plateIds';
-import {Text} from '../../ui/controls/Text';
+import {MutedText, Text} from '../../ui/controls/Text';
 import {Banner, PlateBanner} from '../../ui/layout/Banner';
 import {CardList} from '../../ui/layout/Card';
 import {Column} from '../../ui/layout/flex';
@@ -38,14 +38,7 @@ export function ProposalSummary({form, assumptions}: ProposalSummaryProps): Reac
           <Text role="heading" variant="title">
             {formatCount(items.length, ...headings)}
           </Text>
-          {notes.map(
-            note =>
-              note && (
-                <Text key={note} variant="secondary" color="muted">
-                  {note}
-                </Text>
-              ),
-          )}
+          {notes.map(note => note && <MutedText key={note}>{note}</MutedText>)}
         </Column>
         {action !== 'withdraw' && (
           <ListRow

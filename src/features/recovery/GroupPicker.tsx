@@ -8,6 +8,7 @@ import {formatListFigure} from '../../presentation/recovery/verdictText';
 import {ScoreBadge} from '../../records/risk';
 import {useCurrentTime} from '../../ui/hooks/useCurrentTime';
 import {PickerSheet} from '../../ui/overlays/PickerSheet';
+import type {ItemDetails} from '../../ui/overlays/PickerSheet';
 
 type GroupPickerProps = {
   findings: readonly GroupFinding[];
@@ -16,13 +17,7 @@ type GroupPickerProps = {
   onClose: () => void;
 };
 
-function getGroupDetails(
-  {group, recovery, risk, alerts}: GroupFinding,
-  now: Date,
-): {
-  description: string;
-  trailing: ReactNode;
-} {
+function getGroupDetails({group, recovery, risk, alerts}: GroupFinding, now: Date): ItemDetails {
   const figure = formatListFigure(recovery.verdict);
   const incidentText = findOpenIncident(group, now) === null ? '' : 'Open incident · ';
   return {

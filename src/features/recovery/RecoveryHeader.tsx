@@ -10,7 +10,7 @@ import {ALERT_TONES} from '../../presentation/tones';
 import {Badge} from '../../ui/controls/Badge';
 import {IconButton} from '../../ui/controls/Button';
 import {Icon} from '../../ui/controls/Icon';
-import {NameText, Text} from '../../ui/controls/Text';
+import {CaptionText, NameText} from '../../ui/controls/Text';
 import {Touchable} from '../../ui/controls/Touchable';
 import {Column, Row} from '../../ui/layout/flex';
 import {Header} from '../../ui/layout/Header';
@@ -49,9 +49,9 @@ export function RecoveryHeader({finding, onOpenPicker, onShare}: RecoveryHeaderP
   const {group} = finding;
   const pickerButton = (
     <Touchable aria-label={`Group: ${group.groupId}`} onPress={onOpenPicker}>
-      <Text variant="caption" color="muted" numberOfLines={1} isCompact>
+      <CaptionText numberOfLines={1} isCompact>
         Recovery · {summarizeTopicNames(listTopicNames(group))}
-      </Text>
+      </CaptionText>
       <Row gap="xs">
         <NameText variant="monoTitle" isCompact>
           {group.groupId}

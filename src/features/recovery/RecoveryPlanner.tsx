@@ -9,7 +9,7 @@ import {useServices} from '../../services/ServicesContext';
 import type {WorkspaceQueries} from '../../store/types';
 import {Button} from '../../ui/controls/Button';
 import {SegmentedControl} from '../../ui/controls/SegmentedControl';
-import {Text} from '../../ui/controls/Text';
+import {CaptionText} from '../../ui/controls/Text';
 import {useAsyncAction} from '../../ui/hooks/useAsyncAction';
 import {useDiscardConfirmation} from '../../ui/hooks/useDiscardConfirmation';
 import {Column} from '../../ui/layout/flex';
@@ -173,9 +173,9 @@ export function RecoveryPlanner({
             <ResultChart session={session} width={layout.cardWidth} isStandalone />
           )}
           <TrafficCard session={session} />
-          <Text variant="caption" color="muted" align="center">
+          <CaptionText align="center">
             {describeEstimateBasis(session.estimate)} {SHORT_DISCLAIMER}
-          </Text>
+          </CaptionText>
         </ScrollContent>
       </Column>
     </Screen>

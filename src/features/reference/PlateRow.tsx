@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {useAppNavigation} from '../../app/routes';
-import {Text} from '../../ui/controls/Text';
+import {MutedText, Text} from '../../ui/controls/Text';
 import {Touchable} from '../../ui/controls/Touchable';
 import {Column, Row} from '../../ui/layout/flex';
 import {SPACING, useIsLargeText} from '../../ui/theme';
@@ -23,9 +23,7 @@ export function PlateRow({plate, description}: PlateRowProps): ReactNode {
         {!isLargeText && <PlateThumbnail plate={plate} />}
         <Column isFlexible>
           <Text variant="bodyStrong">{plate.title}</Text>
-          <Text variant="secondary" color="muted">
-            {description}
-          </Text>
+          <MutedText>{description}</MutedText>
         </Column>
       </Row>
     </Touchable>

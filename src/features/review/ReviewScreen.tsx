@@ -9,7 +9,7 @@ import {NoRecordsState} from '../../records/NoRecordsState';
 import {useWorkspaceQueries} from '../../store/hooks';
 import {IconButton} from '../../ui/controls/Button';
 import {Icon} from '../../ui/controls/Icon';
-import {Text} from '../../ui/controls/Text';
+import {CaptionText} from '../../ui/controls/Text';
 import {Row} from '../../ui/layout/flex';
 import {Header} from '../../ui/layout/Header';
 import {Screen} from '../../ui/layout/Screen';
@@ -46,9 +46,9 @@ export function ReviewScreen(): ReactNode {
       )}
       <Row gap="sm" style={styles.disclaimer}>
         <Icon icon={Info} size={14} />
-        <Text variant="caption" color="muted" isCompact isFlexible>
+        <CaptionText isCompact isFlexible>
           {SHORT_DISCLAIMER}
-        </Text>
+        </CaptionText>
       </Row>
     </Screen>
   );

@@ -23,7 +23,7 @@ import type {WorkspaceQueries} from '../../store/types';
 import {useClusterAnalysis} from '../../store/useClusterAnalysis';
 import {LinkButton} from '../../ui/controls/Button';
 import {Icon} from '../../ui/controls/Icon';
-import {Text} from '../../ui/controls/Text';
+import {CaptionText, MutedText, Text} from '../../ui/controls/Text';
 import {useCurrentTime} from '../../ui/hooks/useCurrentTime';
 import {Card, CardList} from '../../ui/layout/Card';
 import {Column, Row} from '../../ui/layout/flex';
@@ -90,11 +90,11 @@ function AttentionCount({
         </Row>
       )}
       <ShareBar segments={segments} />
-      <Text aria-hidden variant="caption" color="muted">
+      <CaptionText aria-hidden>
         {preventBreaksInItems(
           formatSegments(segments.filter(segment => isClear || segment.needsAttention)),
         )}
-      </Text>
+      </CaptionText>
     </Column>
   );
 }
@@ -150,9 +150,9 @@ export function ReviewSummary({queries, onSelectAlert}: ReviewSummaryProps): Rea
       </Column>
       <Row gap="sm" style={styles.assumptions}>
         <Icon icon={SlidersHorizontal} size={16} />
-        <Text variant="secondary" color="muted" isCompact isFlexible style={styles.assumptionsText}>
+        <MutedText isCompact isFlexible style={styles.assumptionsText}>
           {preventBreaksInItems(describeAssumptions(queries.getAssumptions()))}
-        </Text>
+        </MutedText>
         <LinkButton
           label="Edit"
           accessibilityLabel="Edit assumptions"

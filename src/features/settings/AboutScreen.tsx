@@ -6,7 +6,7 @@ import {StyleSheet} from 'react-native';
 import {version} from '../../../package.json';
 import {DISCLAIMER} from '../../presentation/disclaimer';
 import {DrainIllustration} from '../../ui/charts/DrainIllustration';
-import {Text} from '../../ui/controls/Text';
+import {CaptionText, MutedText, Text} from '../../ui/controls/Text';
 import {CardList} from '../../ui/layout/Card';
 import {Column} from '../../ui/layout/flex';
 import {Header} from '../../ui/layout/Header';
@@ -23,7 +23,7 @@ export function AboutScreen(): ReactNode {
           <Text variant="title" align="center">
             Kafka Capacity Planner
           </Text>
-          <Text variant="secondary" color="muted">{`Version ${version}`}</Text>
+          <MutedText>{`Version ${version}`}</MutedText>
         </Column>
         <CardList>
           <RowContent icon={Info} title="A planning model" description={DISCLAIMER} />
@@ -38,10 +38,10 @@ export function AboutScreen(): ReactNode {
             description="Workspaces are left out of phone backups. Export the workspace JSON before you change phones or delete the app."
           />
         </CardList>
-        <Text variant="caption" color="muted" align="center">
+        <CaptionText align="center">
           Apache Kafka is a trademark of the Apache Software Foundation, which does not endorse this
           app. Fonts: Inter and JetBrains Mono (SIL Open Font License). Icons: Lucide (ISC License).
-        </Text>
+        </CaptionText>
       </ScrollContent>
     </Screen>
   );

@@ -14,7 +14,7 @@ import {
   MEASURE_LABELS,
 } from '../../presentation/traffic/trafficText';
 import {SegmentedControl} from '../../ui/controls/SegmentedControl';
-import {Text} from '../../ui/controls/Text';
+import {CaptionText, Text} from '../../ui/controls/Text';
 import {useCurrentTime} from '../../ui/hooks/useCurrentTime';
 import {Card} from '../../ui/layout/Card';
 import {Column, Row} from '../../ui/layout/flex';
@@ -75,9 +75,7 @@ function DailyTrafficChart({
                   style={[styles.swatch, {backgroundColor: getForegroundColor(colors, color)}]}
                 />
               )}
-              <Text variant="caption" color="muted">
-                {label}
-              </Text>
+              <CaptionText>{label}</CaptionText>
             </Row>
             <Text variant="secondaryStrong" isNumeric>
               {formatTrafficRate(measure, value)}
@@ -85,9 +83,9 @@ function DailyTrafficChart({
           </Column>
         ))}
       </Row>
-      <Text variant="caption" color="muted">
+      <CaptionText>
         {`Mean ${formatTrafficRate(measure, summary.mean)}, from ${describeTrafficPeriod(summary)} to ${formatDate(summary.periodEnd, now)}. Hours are in ${summary.timeZone}.`}
-      </Text>
+      </CaptionText>
     </>
   );
 }

@@ -6,7 +6,7 @@ import {StyleSheet} from 'react-native';
 import {UNLIMITED_RETENTION} from '../../domain/schemas';
 import {Icon} from '../../ui/controls/Icon';
 import {Input} from '../../ui/controls/Input';
-import {Text} from '../../ui/controls/Text';
+import {CaptionText, MutedText, Text} from '../../ui/controls/Text';
 import {Touchable} from '../../ui/controls/Touchable';
 import {FieldError} from '../../ui/forms/fields';
 import {formatFieldNumber} from '../../ui/forms/numberField';
@@ -116,13 +116,7 @@ function UnmemoizedLimitFieldRow({
       {columns.map(({field, fieldState}) => (
         <FieldError key={field.name} message={fieldState.error?.message} />
       ))}
-      <ValueColumns
-        label={
-          <Text variant="secondary" color="muted">
-            Unlimited
-          </Text>
-        }
-      >
+      <ValueColumns label={<MutedText>Unlimited</MutedText>}>
         {columns.map(column => (
           <Touchable
             key={column.field.name}
@@ -136,11 +130,7 @@ function UnmemoizedLimitFieldRow({
           </Touchable>
         ))}
       </ValueColumns>
-      {hint !== undefined && (
-        <Text variant="caption" color="muted" style={styles.hint}>
-          {hint}
-        </Text>
-      )}
+      {hint !== undefined && <CaptionText style={styles.hint}>{hint}</CaptionText>}
       {isUnitSheetOpen && (
         <OptionSheet
           title={`${label} unit`}

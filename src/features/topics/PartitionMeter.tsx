@@ -6,7 +6,7 @@ import type {Assumptions, Topic} from '../../domain/schemas';
 import {formatCount, formatOptionalNumber} from '../../presentation/formatting';
 import {formatProducerFormula} from '../../presentation/traffic/sizingText';
 import {LinkButton} from '../../ui/controls/Button';
-import {Text} from '../../ui/controls/Text';
+import {CaptionText, Text} from '../../ui/controls/Text';
 import {Column, Row} from '../../ui/layout/flex';
 import {createStyleHook, MIN_TOUCH_SIZE, SPACING} from '../../ui/theme';
 
@@ -94,9 +94,9 @@ export function PartitionMeter(props: PartitionMeterProps): ReactNode {
           <View key={index} style={[styles.cell, isMissing && styles.missingCell, {flex: size}]} />
         ))}
       </View>
-      <Text variant="caption" color="muted" numberOfLines={1} adjustsFontSizeToFit isCompact>
+      <CaptionText numberOfLines={1} adjustsFontSizeToFit isCompact>
         {describeFormula(props)}
-      </Text>
+      </CaptionText>
     </Column>
   );
 }

@@ -8,7 +8,7 @@ import {formatAge} from '../../presentation/dateFormatting';
 import {useServices} from '../../services/ServicesContext';
 import type {ReceivedFile} from '../../services/types';
 import {useWorkspaceSummaries} from '../../store/hooks';
-import {NameText, Text} from '../../ui/controls/Text';
+import {MutedText, NameText} from '../../ui/controls/Text';
 import {useCurrentTime} from '../../ui/hooks/useCurrentTime';
 import {Column} from '../../ui/layout/flex';
 import {ListRow} from '../../ui/layout/ListRow';
@@ -45,9 +45,7 @@ function DestinationSheet({receivedFile, onClose}: DestinationSheetProps): React
     <Sheet title="Choose a workspace" onClose={onClose}>
       <Column gap="xs" style={styles.file}>
         <NameText>{receivedFile.fileName}</NameText>
-        <Text variant="secondary" color="muted">
-          You see a preview before anything is saved.
-        </Text>
+        <MutedText>You see a preview before anything is saved.</MutedText>
       </Column>
       <ScrollView>
         <ListRow

@@ -12,7 +12,7 @@ import {Badge} from '../../ui/controls/Badge';
 import {IconButton} from '../../ui/controls/Button';
 import {Icon} from '../../ui/controls/Icon';
 import type {IconComponent} from '../../ui/controls/Icon';
-import {Text} from '../../ui/controls/Text';
+import {MutedText, Text} from '../../ui/controls/Text';
 import {Touchable} from '../../ui/controls/Touchable';
 import {Card} from '../../ui/layout/Card';
 import {Column, Row} from '../../ui/layout/flex';
@@ -49,9 +49,7 @@ export function WorkspaceCard({workspace, now, onOpen, onOpenMenu}: WorkspaceCar
             <Text variant="heading" numberOfLines={3}>
               {name}
             </Text>
-            <Text variant="secondary" color="muted">
-              {updatedText}
-            </Text>
+            <MutedText>{updatedText}</MutedText>
           </Column>
           {highestBand && <Badge label={riskText} tone={highestBand} />}
         </Row>
@@ -94,9 +92,9 @@ function RecordCount({
   return (
     <Row gap="xs">
       <Icon icon={icon} size={15} />
-      <Text variant="secondary" color="muted">
+      <MutedText>
         <Text variant="secondaryStrong">{formatNumber(count)}</Text> {noun}
-      </Text>
+      </MutedText>
     </Row>
   );
 }

@@ -5,7 +5,7 @@ import {View} from 'react-native';
 import {useAppNavigation} from '../../app/routes';
 import type {WorkspaceSummary} from '../../store/types';
 import {Icon} from '../../ui/controls/Icon';
-import {Text} from '../../ui/controls/Text';
+import {CaptionText} from '../../ui/controls/Text';
 import {useCurrentTime} from '../../ui/hooks/useCurrentTime';
 import {Row} from '../../ui/layout/flex';
 import {ListRow} from '../../ui/layout/ListRow';
@@ -51,9 +51,7 @@ export function WorkspaceList({workspaces, onOpenMenu}: WorkspaceListProps): Rea
       ListFooterComponent={
         <Row gap="sm" justify="center" style={styles.footer}>
           <Icon icon={Lock} size={14} />
-          <Text variant="caption" color="muted">
-            Everything stays on this phone
-          </Text>
+          <CaptionText>Everything stays on this phone</CaptionText>
         </Row>
       }
     />

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import type {HeadlineFigure} from '../../presentation/headlineFigure';
-import {Text} from '../controls/Text';
+import {CaptionText, Text} from '../controls/Text';
 import {Column, Row} from '../layout/flex';
 import {SPACING} from '../theme';
 
@@ -23,18 +23,14 @@ export function HeadlineFigures({figures}: {figures: readonly HeadlineFigure[]})
           role="group"
           aria-label={`${label}: ${[amount, unit].join(' ').trim()}. ${caption}`}
         >
-          <Text variant="caption" color="muted" isCompact>
-            {label}
-          </Text>
+          <CaptionText isCompact>{label}</CaptionText>
           <Text variant={isLong ? 'title' : 'display'} color={tone} isNumeric isCompact>
             {amount}
             {unit !== undefined && (
               <Text variant="heading" color={tone} isCompact>{` ${unit}`}</Text>
             )}
           </Text>
-          <Text variant="caption" color="muted" isCompact>
-            {caption}
-          </Text>
+          <CaptionText isCompact>{caption}</CaptionText>
         </Column>
       ))}
     </Row>

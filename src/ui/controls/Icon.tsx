@@ -3,7 +3,7 @@ import {memo} from 'react';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {getForegroundColor, RADIUS, useColors} from '../theme';
-import type {ForegroundColor, Tone} from '../theme';
+import type {ForegroundColor} from '../theme';
 
 export type IconComponent = LucideIcon;
 
@@ -21,11 +21,11 @@ function UnmemoizedIcon({icon: Glyph, size = 20, color = 'muted'}: IconProps): R
 
 export const Icon = memo(UnmemoizedIcon);
 
-export function IconTile({icon, tone = 'accent'}: {icon: IconComponent; tone?: Tone}): ReactNode {
+export function IconTile({icon}: {icon: IconComponent}): ReactNode {
   const colors = useColors();
   return (
-    <View style={[styles.tile, {backgroundColor: colors.tones[tone].background}]}>
-      <Icon icon={icon} color={tone} />
+    <View style={[styles.tile, {backgroundColor: colors.tones.accent.background}]}>
+      <Icon icon={icon} color="accent" />
     </View>
   );
 }

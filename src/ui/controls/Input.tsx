@@ -3,8 +3,16 @@ import type {ReactNode, Ref} from 'react';
 import {TextInput, View} from 'react-native';
 import type {StyleProp, TextInputInstance, TextInputProps, ViewStyle} from 'react-native';
 import {useSelectOnFocus} from '../hooks/useSelectOnFocus';
-import {createStyleHook, MIN_TOUCH_SIZE, RADIUS, SPACING, TYPOGRAPHY, useColors} from '../theme';
-import {Text} from './Text';
+import {
+  createStyleHook,
+  createSurfaceStyle,
+  MIN_TOUCH_SIZE,
+  RADIUS,
+  SPACING,
+  TYPOGRAPHY,
+  useColors,
+} from '../theme';
+import {MutedText} from './Text';
 
 const VERBATIM_PROPS = {
   autoCapitalize: 'none',
@@ -98,9 +106,9 @@ export function Input({
         ]}
       />
       {unit !== undefined && (
-        <Text variant="secondary" color="muted" isCompact style={styles.unit}>
+        <MutedText isCompact style={styles.unit}>
           {unit}
-        </Text>
+        </MutedText>
       )}
       {trailing}
     </View>
@@ -111,10 +119,7 @@ const useStyles = createStyleHook(colors => ({
   box: {
     flexDirection: 'row',
     alignItems: 'center',
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: RADIUS.control,
-    backgroundColor: colors.surface,
+    ...createSurfaceStyle(colors, RADIUS.control),
   },
   focusedBox: {borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}`},
   invalidBox: {

@@ -14,22 +14,16 @@ type SearchFieldProps = {
   onChangeText: (text: string) => void;
 };
 
-export function SearchField({
-  label,
-  placeholder = label,
-  value,
-  onChangeText,
-}: SearchFieldProps): ReactNode {
+export function SearchField(props: SearchFieldProps): ReactNode {
+  const {label, placeholder = label, value, onChangeText} = props;
   return (
     <Input
-      label={label}
+      {...props}
       kind="verbatim"
       role="searchbox"
       maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       returnKeyType="search"
       placeholder={placeholder}
-      value={value}
-      onChangeText={onChangeText}
       leading={
         <View style={styles.icon}>
           <Icon icon={Search} size={18} />

@@ -11,7 +11,7 @@ import {roundControlValue, stepValue} from './controlScale';
 import type {ControlScale} from './controlScale';
 import {Slider} from './Slider';
 import {Stepper} from './Stepper';
-import {Text} from './Text';
+import {CaptionText, Text} from './Text';
 
 /** The text in the focused stepper. While it has an `error`, the value is `initialValue`. */
 type TypedEntry = {text: string; value: number; initialValue: number; error?: string};
@@ -96,9 +96,9 @@ function UnmemoizedStepperRow({
         <Column style={styles.label}>
           <Text variant="bodyStrong">{label}</Text>
           {caption !== undefined && (
-            <Text variant="caption" color="muted" isNumeric>
+            <CaptionText isNumeric>
               {typeof caption === 'string' ? caption : caption(shownValue)}
-            </Text>
+            </CaptionText>
           )}
         </Column>
         <Stepper

@@ -44,6 +44,15 @@ export function Text({
   );
 }
 
+/** Supporting text below a title or a control. */
+export function MutedText(props: TextProps): ReactNode {
+  return <Text variant="secondary" color="muted" {...props} />;
+}
+
+export function CaptionText(props: TextProps): ReactNode {
+  return <Text variant="caption" color="muted" {...props} />;
+}
+
 /** A topic name or group id on one line. */
 export function NameText(props: TextProps): ReactNode {
   return <Text variant="mono" numberOfLines={1} ellipsizeMode="middle" {...props} />;

@@ -4,7 +4,7 @@ import {useController, useFormContext, useFormState} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
 import {Input} from '../controls/Input';
 import type {InputProps} from '../controls/Input';
-import {Text} from '../controls/Text';
+import {CaptionText, Text} from '../controls/Text';
 import {Column} from '../layout/flex';
 import {SPACING} from '../theme';
 import {FieldError} from './fields';
@@ -43,11 +43,7 @@ function UnmemoizedNumberFieldRow({
   const labelContent = (
     <>
       <Text>{label}</Text>
-      {hasProposal && unit !== undefined && (
-        <Text variant="caption" color="muted">
-          {unit}
-        </Text>
-      )}
+      {hasProposal && unit !== undefined && <CaptionText>{unit}</CaptionText>}
     </>
   );
   return (
@@ -72,11 +68,7 @@ function UnmemoizedNumberFieldRow({
       </ValueColumns>
       <FieldError message={error?.message} />
       {hasProposal && <FieldError message={errors[proposedName]?.message ?? proposalError} />}
-      {hint !== undefined && !error && (
-        <Text variant="caption" color="muted">
-          {hint}
-        </Text>
-      )}
+      {hint !== undefined && !error && <CaptionText>{hint}</CaptionText>}
     </Column>
   );
 }

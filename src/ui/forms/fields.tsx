@@ -3,11 +3,11 @@ import type {ReactNode} from 'react';
 import {Icon} from '../controls/Icon';
 import {Input} from '../controls/Input';
 import type {InputProps} from '../controls/Input';
-import {Text} from '../controls/Text';
+import {MutedText, Text} from '../controls/Text';
 import {Touchable} from '../controls/Touchable';
 import {useAnnouncement} from '../hooks/useAnnouncement';
 import {Column} from '../layout/flex';
-import {createStyleHook, RADIUS, SPACING} from '../theme';
+import {createStyleHook, createSurfaceStyle, RADIUS, SPACING} from '../theme';
 
 export function FieldError({message}: {message: string | undefined}): ReactNode {
   useAnnouncement(message);
@@ -38,13 +38,7 @@ export function Field({
       {children}
       {(error ?? hint) !== undefined && (
         <Column style={styles.message}>
-          {error === undefined ? (
-            <Text variant="secondary" color="muted">
-              {hint}
-            </Text>
-          ) : (
-            <FieldError message={error} />
-          )}
+          {error === undefined ? <MutedText>{hint}</MutedText> : <FieldError message={error} />}
         </Column>
       )}
     </Column>
@@ -111,10 +105,7 @@ const useStyles = createStyleHook(colors => ({
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: RADIUS.control,
-    backgroundColor: colors.surface,
+    ...createSurfaceStyle(colors, RADIUS.control),
   },
   invalidSelect: {borderWidth: 2, borderColor: colors.tones.critical.fill},
 }));

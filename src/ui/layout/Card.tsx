@@ -3,8 +3,8 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import type {StyleProp, ViewStyle} from 'react-native';
 import {Card as PaperCard} from 'react-native-paper';
-import {Text} from '../controls/Text';
-import {createStyleHook, RADIUS, SPACING} from '../theme';
+import {MutedText} from '../controls/Text';
+import {createStyleHook, createSurfaceStyle, RADIUS, SPACING} from '../theme';
 
 type CardProps = {children: ReactNode; isPadded?: boolean; style?: StyleProp<ViewStyle>};
 
@@ -38,11 +38,7 @@ export function CardList({children}: {children: ReactNode}): ReactNode {
 /** The only row of a `CardList` that has no items. */
 export function CardNote({text}: {text: string}): ReactNode {
   const styles = useStyles();
-  return (
-    <Text variant="secondary" color="muted" style={styles.note}>
-      {text}
-    </Text>
-  );
+  return <MutedText style={styles.note}>{text}</MutedText>;
 }
 
 type CardSegmentProps = {children: ReactNode; isFirst: boolean; isLast: boolean};
@@ -58,12 +54,7 @@ export function CardSegment({children, isFirst, isLast}: CardSegmentProps): Reac
 }
 
 const useStyles = createStyleHook(colors => ({
-  card: {
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: RADIUS.card,
-    backgroundColor: colors.surface,
-  },
+  card: createSurfaceStyle(colors, RADIUS.card),
   content: {borderRadius: RADIUS.card - 1, overflow: 'hidden'},
   padded: {padding: SPACING.lg, gap: SPACING.md},
   note: {paddingHorizontal: SPACING.lg, paddingVertical: 14},

@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {IconButton} from '../controls/Button';
-import {Text} from '../controls/Text';
+import {CaptionText, Text} from '../controls/Text';
 import {SPACING} from '../theme';
 import {Column, Row} from './flex';
 
@@ -47,9 +47,9 @@ export function Header({
       )}
       <Column isFlexible style={!children && styles.lastItem}>
         {overline !== undefined && (
-          <Text variant="caption" color="muted" numberOfLines={1} isCompact>
+          <CaptionText numberOfLines={1} isCompact>
             {overline}
-          </Text>
+          </CaptionText>
         )}
         {typeof title === 'string' ? (
           <Text role="heading" variant="title" numberOfLines={2} isCompact>

@@ -4,7 +4,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {Icon} from '../controls/Icon';
 import type {IconComponent} from '../controls/Icon';
-import {NameText, Text} from '../controls/Text';
+import {MutedText, NameText, Text} from '../controls/Text';
 import {Touchable} from '../controls/Touchable';
 import {createStyleHook, SPACING} from '../theme';
 import type {ForegroundColor} from '../theme';
@@ -41,11 +41,7 @@ export function RowContent({
             {title}
           </Text>
         )}
-        {description !== undefined && (
-          <Text variant="secondary" color="muted">
-            {description}
-          </Text>
-        )}
+        {description !== undefined && <MutedText>{description}</MutedText>}
       </Column>
       {trailing}
     </Row>

@@ -4,7 +4,7 @@ import {Modal, Portal} from 'react-native-paper';
 import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Text} from '../controls/Text';
 import {useKeyboardInset} from '../hooks/useKeyboardInset';
-import {createStyleHook, SPACING} from '../theme';
+import {createStyleHook, createSurfaceStyle, SPACING} from '../theme';
 import {useModalAccessibility} from './ModalBackground';
 
 const MAX_DIALOG_WIDTH = 400;
@@ -64,11 +64,6 @@ const useStyles = createStyleHook(colors => ({
   overlay: {padding: SPACING.lg},
   topOverlay: {justifyContent: 'flex-start'},
   container: {alignSelf: 'center', borderRadius: SPACING.xl},
-  dialog: {
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: SPACING.xl,
-    backgroundColor: colors.surface,
-  },
+  dialog: createSurfaceStyle(colors, SPACING.xl),
   content: {padding: 20, gap: SPACING.sm},
 }));

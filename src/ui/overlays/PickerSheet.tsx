@@ -13,7 +13,7 @@ import {VirtualList} from '../layout/VirtualList';
 import {SPACING} from '../theme';
 import {Sheet} from './Sheet';
 
-type ItemDetails = {description?: string; icon?: IconComponent; trailing?: ReactNode};
+export type ItemDetails = {description?: string; icon?: IconComponent; trailing?: ReactNode};
 
 type PickerListProps<Item> = {
   /** Plural name of the items, such as "groups". */

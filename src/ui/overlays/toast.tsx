@@ -5,21 +5,21 @@ import type {ReactNode} from 'react';
 import {AccessibilityInfo} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import type {ToastConfig, ToastConfigParams} from 'react-native-toast-message';
+import type {ToastConfig, ToastConfigParams, ToastShowParams} from 'react-native-toast-message';
 import {IconButton, LinkButton} from '../controls/Button';
+import type {Action} from '../controls/Button';
 import {Icon} from '../controls/Icon';
-import {Text} from '../controls/Text';
+import {MutedText, Text} from '../controls/Text';
 import {Column, Row} from '../layout/flex';
-import {createStyleHook, MAX_CONTENT_WIDTH, RADIUS, SPACING} from '../theme';
+import {createStyleHook, createSurfaceStyle, MAX_CONTENT_WIDTH, RADIUS, SPACING} from '../theme';
 
 const SUCCESS_VISIBILITY_MS = 2_500;
 const ACTION_VISIBILITY_MS = 8_000;
 /** Clears the tab bar and a floating button or footer above it. */
 const ACTION_TOAST_OFFSET = 136;
 
-type ToastAction = {label: string; onPress: () => void};
-
-function announceToast(title: string, message: string | undefined): void {
+function showToast(title: string, message: string | undefined, options: ToastShowParams): void {
+  Toast.show({text1: title, text2: message, ...options});
   AccessibilityInfo.announceForAccessibility(
     message === undefined ? title : `${title}. ${message}`,
   );
@@ -27,44 +27,30 @@ function announceToast(title: string, message: string | undefined): void {
 
 export function showSuccessToast(title: string, message?: string): void {
   const visibilityTime = SUCCESS_VISIBILITY_MS * (message === undefined ? 1 : 2);
-  Toast.show({type: 'success', text1: title, text2: message, visibilityTime});
-  announceToast(title, message);
+  showToast(title, message, {type: 'success', visibilityTime});
 }
 
 /** A toast with a button takes touches, so it appears near the bottom, clear of the header. */
-export function showActionToast(
-  title: string,
-  message: string | undefined,
-  action: ToastAction,
-): void {
-  Toast.show({
+export function showActionToast(title: string, message: string | undefined, action: Action): void {
+  showToast(title, message, {
     type: 'success',
-    text1: title,
-    text2: message,
     position: 'bottom',
     visibilityTime: ACTION_VISIBILITY_MS,
     props: {action},
   });
-  announceToast(title, message);
 }
 
 /** The toast stays until the user retries or dismisses it. */
 export function showErrorToast(title: string, message: string, onRetry?: () => void): void {
   const action = onRetry && {label: 'Retry', onPress: onRetry};
-  Toast.show({type: 'error', text1: title, text2: message, autoHide: false, props: {action}});
-  announceToast(title, message);
+  showToast(title, message, {type: 'error', autoHide: false, props: {action}});
 }
 
 export function hideToast(): void {
   Toast.hide();
 }
 
-function ToastCard({
-  type,
-  text1,
-  text2,
-  props,
-}: ToastConfigParams<{action?: ToastAction}>): ReactNode {
+function ToastCard({type, text1, text2, props}: ToastConfigParams<{action?: Action}>): ReactNode {
   const styles = useStyles();
   const isError = type === 'error';
   const {action} = props;
@@ -83,9 +69,9 @@ function ToastCard({
           {text1}
         </Text>
         {text2 !== undefined && (
-          <Text variant="secondary" color="muted" numberOfLines={5} isCompact>
+          <MutedText numberOfLines={5} isCompact>
             {text2}
-          </Text>
+          </MutedText>
         )}
       </Column>
       {action && <LinkButton label={action.label} onPress={runAction} />}
@@ -117,10 +103,7 @@ const useStyles = createStyleHook(colors => ({
     maxWidth: MAX_CONTENT_WIDTH,
     minHeight: 54,
     paddingLeft: SPACING.lg,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: RADIUS.card,
-    backgroundColor: colors.surface,
+    ...createSurfaceStyle(colors, RADIUS.card),
     boxShadow: '0 8px 24px rgba(12, 15, 21, 0.22)',
   },
   // Touches pass through to the header below.

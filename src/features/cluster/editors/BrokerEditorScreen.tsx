@@ -9,7 +9,7 @@ import {deleteBroker, saveBroker} from '../../../store/commands/cluster';
 import {useWorkspaceQueries, useWorkspaceStore} from '../../../store/hooks';
 import {useClusterAnalysis} from '../../../store/useClusterAnalysis';
 import {Button} from '../../../ui/controls/Button';
-import {Text} from '../../../ui/controls/Text';
+import {CaptionText} from '../../../ui/controls/Text';
 import {FormTextField} from '../../../ui/forms/FormTextField';
 import {NumberFieldRow} from '../../../ui/forms/NumberFieldRow';
 import {useAsyncAction} from '../../../ui/hooks/useAsyncAction';
@@ -40,9 +40,7 @@ function DeleteBrokerButton({brokerId, onDeleted}: DeleteBrokerButtonProps): Rea
     state.analysis.brokers.some(({broker, topics}) => broker.id === brokerId && topics.length > 0)
   ) {
     return (
-      <Text variant="caption" color="muted" align="center">
-        A broker can be deleted once it holds no replicas.
-      </Text>
+      <CaptionText align="center">A broker can be deleted once it holds no replicas.</CaptionText>
     );
   }
 

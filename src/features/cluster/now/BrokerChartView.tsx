@@ -16,7 +16,7 @@ import {BrokerBarRow} from '../../../ui/charts/BrokerBarRow';
 import {LinkButton} from '../../../ui/controls/Button';
 import type {ChoiceProps} from '../../../ui/controls/choice';
 import {Icon} from '../../../ui/controls/Icon';
-import {Text} from '../../../ui/controls/Text';
+import {CaptionText, Text} from '../../../ui/controls/Text';
 import {Touchable} from '../../../ui/controls/Touchable';
 import {Divider} from '../../../ui/layout/Card';
 import {Column, Row} from '../../../ui/layout/flex';
@@ -72,9 +72,9 @@ function RackGroups({bars, limitFraction}: Pick<BrokerChart, 'bars' | 'limitFrac
           tone={getBarTone(bar)}
           leading={
             hasRacks && (
-              <Text variant="caption" color="muted" numberOfLines={2} isCompact style={styles.rack}>
+              <CaptionText numberOfLines={2} isCompact style={styles.rack}>
                 {index === 0 ? (rack ?? 'No rack') : ''}
-              </Text>
+              </CaptionText>
             )
           }
           onPress={() => navigation.navigate('Broker', {brokerId: bar.load.broker.id})}
@@ -161,7 +161,7 @@ export function BrokerChartView({analysis}: {analysis: ClusterAnalysis}): ReactN
         <>
           <Divider />
           <Row justify="space-between" gap="sm" style={styles.footer}>
-            <Text variant="caption" color="muted">{`The ${MAX_COLLAPSED_BAR_COUNT} highest`}</Text>
+            <CaptionText>{`The ${MAX_COLLAPSED_BAR_COUNT} highest`}</CaptionText>
             <LinkButton
               label={`All ${formatCount(chart.bars.length, 'broker')}`}
               onPress={() => setIsExpanded(true)}
@@ -171,9 +171,7 @@ export function BrokerChartView({analysis}: {analysis: ClusterAnalysis}): ReactN
       )}
       <Divider />
       <Row justify="space-between" gap="sm" style={styles.footer}>
-        <Text variant="caption" color="muted">
-          {chart.legend}
-        </Text>
+        <CaptionText>{chart.legend}</CaptionText>
         <MetricSelector value={metric} onChange={setMetric} />
       </Row>
       <CaveatList caveats={chart.caveats} />

@@ -5,7 +5,7 @@ import {z} from 'zod';
 import {saveClusterSettings} from '../../../store/commands/cluster';
 import {useWorkspaceStore} from '../../../store/hooks';
 import {Button} from '../../../ui/controls/Button';
-import {Text} from '../../../ui/controls/Text';
+import {MutedText, Text} from '../../../ui/controls/Text';
 import {FormTextField} from '../../../ui/forms/FormTextField';
 import {useAsyncAction} from '../../../ui/hooks/useAsyncAction';
 import {Card} from '../../../ui/layout/Card';
@@ -32,11 +32,11 @@ export function DiskSizeQuestion(): ReactNode {
         <Text role="heading" variant="heading">
           {"How large is each broker's disk?"}
         </Text>
-        <Text variant="secondary" color="muted">
+        <MutedText>
           {
             "Kafka's tools do not report it. A broker that differs can have its own size on its page."
           }
-        </Text>
+        </MutedText>
       </Column>
       <FormProvider {...form}>
         <FormTextField name="diskBytes" label="Disk per broker" kind="decimal" unit="TB" />

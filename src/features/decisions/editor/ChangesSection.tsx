@@ -27,7 +27,7 @@ import {RiskChange} from '../../../records/risk';
 import {StatusBadge} from '../../../records/StatusBadge';
 import {useServices} from '../../../services/ServicesContext';
 import type {WorkspaceQueries} from '../../../store/types';
-import {Text} from '../../../ui/controls/Text';
+import {MutedText} from '../../../ui/controls/Text';
 import {CardList, CardNote} from '../../../ui/layout/Card';
 import {Column, Row} from '../../../ui/layout/flex';
 import {RowContent} from '../../../ui/layout/ListRow';
@@ -62,9 +62,9 @@ function ChangeRow({state, decision}: {state: ChangeState; decision: Decision}):
       {showsStatus && (
         <Row gap="sm" isWrapping style={styles.status}>
           <StatusBadge status={status} {...getStatusText(state)} />
-          <Text variant="secondary" color="muted" style={styles.statusDetail}>
+          <MutedText style={styles.statusDetail}>
             {describeStatusDetail(state, timestamp => formatDateTime(timestamp, now))}
-          </Text>
+          </MutedText>
         </Row>
       )}
     </>

@@ -24,7 +24,7 @@ import {useServices} from '../../../services/ServicesContext';
 import type {WorkspaceQueries} from '../../../store/types';
 import {Button} from '../../../ui/controls/Button';
 import {Icon} from '../../../ui/controls/Icon';
-import {Text} from '../../../ui/controls/Text';
+import {CaptionText, MutedText, Text} from '../../../ui/controls/Text';
 import {useDiscardConfirmation} from '../../../ui/hooks/useDiscardConfirmation';
 import {Banner} from '../../../ui/layout/Banner';
 import {ButtonRow} from '../../../ui/layout/ButtonRow';
@@ -64,16 +64,14 @@ function DecisionSummary({decision, queries}: FinalDecisionViewProps): ReactNode
         {summarizeDecisionStatuses(decision, queries).map(summary => (
           <StatusBadge key={summary.status} {...summary} />
         ))}
-        <Text variant="secondary" color="muted">
+        <MutedText>
           {decidedAt === null ? owner : `${owner} · ${formatDateTime(decidedAt, now)}`}
-        </Text>
+        </MutedText>
       </Row>
       {rationale !== '' && <Text selectable>{rationale}</Text>}
       <Row gap="sm">
         <Icon icon={Lock} size={14} />
-        <Text variant="caption" color="muted" isFlexible>
-          This decision is final
-        </Text>
+        <CaptionText isFlexible>This decision is final</CaptionText>
       </Row>
     </Card>
   );

@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import type {ComparisonRow} from '../../../presentation/comparison/comparisonRows';
 import {Icon} from '../../../ui/controls/Icon';
-import {Text} from '../../../ui/controls/Text';
+import {MutedText, Text} from '../../../ui/controls/Text';
 import {Column, Row} from '../../../ui/layout/flex';
 import {SPACING} from '../../../ui/theme';
 
@@ -19,11 +19,7 @@ export function ValueChangeRow({row, note}: {row: ComparisonRow; note?: string})
     >
       <Column style={styles.label}>
         <Text>{row.label}</Text>
-        {note !== undefined && (
-          <Text variant="secondary" color="muted">
-            {note}
-          </Text>
-        )}
+        {note !== undefined && <MutedText>{note}</MutedText>}
       </Column>
       <Row gap="sm" style={styles.values}>
         <Text color="muted" isNumeric>

@@ -1,14 +1,12 @@
 import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useEffect, useRef} from 'react';
+import {useCallback} from 'react';
 import {BackHandler, Platform} from 'react-native';
+import {useStableCallback} from '../../../ui/hooks/useStableCallback';
 
 /** While the screen is focused, Android's Back button calls `onBack` instead of navigating. */
 export function useHardwareBack(onBack: () => void): void {
   // Subscribing again on each render would put this listener ahead of an open dialog's.
-  const onBackRef = useRef(onBack);
-  useEffect(() => {
-    onBackRef.current = onBack;
-  });
+  const handleBack = useStableCallback(onBack);
 
   useFocusEffect(
     useCallback(() => {
@@ -16,10 +14,10 @@ export function useHardwareBack(onBack: () => void): void {
         return undefined;
       }
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onBackRef.current();
+        handleBack();
         return true;
       });
       return () => subscription.remove();
-    }, []),
+    }, [handleBack]),
   );
 }

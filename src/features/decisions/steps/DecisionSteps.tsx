@@ -9,7 +9,7 @@ import {formatNumber} from '../../../presentation/formatting';
 import {usePagedItems} from '../../../records/usePagedItems';
 import {useWorkspaceTask} from '../../../store/hooks';
 import {ProgressBar} from '../../../ui/controls/progress';
-import {Text} from '../../../ui/controls/Text';
+import {CaptionText, Text} from '../../../ui/controls/Text';
 import {Banner} from '../../../ui/layout/Banner';
 import {Card, CardList} from '../../../ui/layout/Card';
 import {Column} from '../../../ui/layout/flex';
@@ -41,9 +41,7 @@ function StepCard({step, caption}: {step: RunbookStep; caption: string}): ReactN
   return (
     <CardList>
       <Column style={styles.section}>
-        <Text variant="caption" color="muted">
-          {caption}
-        </Text>
+        <CaptionText>{caption}</CaptionText>
         <RichTextView role="heading" variant="bodyStrong" text={step.title} />
       </Column>
       {listStepSections(step).map(({label, blocks}) => (

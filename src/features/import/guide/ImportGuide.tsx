@@ -12,7 +12,7 @@ import type {ParsedRecords} from '../../../importers/types';
 import {formatBytes, formatNumber} from '../../../presentation/formatting';
 import {CodeBlock} from '../../../ui/controls/CodeBlock';
 import {FilterChips} from '../../../ui/controls/FilterChips';
-import {Text} from '../../../ui/controls/Text';
+import {CaptionText, Text} from '../../../ui/controls/Text';
 import {Banner} from '../../../ui/layout/Banner';
 import {Column, Row} from '../../../ui/layout/flex';
 import {Section} from '../../../ui/layout/Section';
@@ -85,9 +85,7 @@ export function ImportGuide({target}: {target: ImportTarget}): ReactNode {
           message={`A backup or a colleague’s export, up to ${formatBytes(MAX_WORKSPACE_FILE_BYTES)}.`}
         />
       )}
-      <Text variant="caption" color="muted" style={styles.note}>
-        {LIMITS_TEXT}
-      </Text>
+      <CaptionText style={styles.note}>{LIMITS_TEXT}</CaptionText>
     </>
   );
 }

@@ -11,7 +11,7 @@ import type {IconComponent} from '../../../ui/controls/Icon';
 import {Text} from '../../../ui/controls/Text';
 import {Touchable} from '../../../ui/controls/Touchable';
 import {Row} from '../../../ui/layout/flex';
-import {createStyleHook, RADIUS, SPACING} from '../../../ui/theme';
+import {createStyleHook, createSurfaceStyle, RADIUS, SPACING} from '../../../ui/theme';
 import type {NeedStatus} from './needStatus';
 
 export const NEED_DETAILS: Record<
@@ -65,10 +65,7 @@ const useStyles = createStyleHook(colors => ({
     gap: SPACING.xs,
     paddingHorizontal: SPACING.md,
     paddingVertical: 10,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: RADIUS.control,
-    backgroundColor: colors.surface,
+    ...createSurfaceStyle(colors, RADIUS.control),
   },
   selectedTile: {borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}`},
 }));

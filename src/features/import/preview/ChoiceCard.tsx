@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Icon} from '../../../ui/controls/Icon';
-import {Text} from '../../../ui/controls/Text';
+import {MutedText, Text} from '../../../ui/controls/Text';
 import {Touchable} from '../../../ui/controls/Touchable';
 import {Card, Divider} from '../../../ui/layout/Card';
 import {Column} from '../../../ui/layout/flex';
@@ -37,9 +37,7 @@ export function ChoiceCard<Value>({
         >
           {question}
         </Text>
-        <Text variant="secondary" color="muted">
-          {explanation}
-        </Text>
+        <MutedText>{explanation}</MutedText>
       </Column>
       <View role="radiogroup" aria-label={question}>
         {choices.map(choice => {

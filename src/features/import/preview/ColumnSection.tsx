@@ -9,7 +9,7 @@ import type {
   SpreadsheetTable,
 } from '../../../importers/formats/spreadsheet/parseSpreadsheet';
 import {SegmentedControl} from '../../../ui/controls/SegmentedControl';
-import {Text} from '../../../ui/controls/Text';
+import {MutedText} from '../../../ui/controls/Text';
 import {CardList} from '../../../ui/layout/Card';
 import {Section} from '../../../ui/layout/Section';
 import {SPACING} from '../../../ui/theme';
@@ -89,9 +89,9 @@ export function ColumnSection({table, onChange}: ColumnSectionProps): ReactNode 
         ))}
       </CardList>
       {unusedHeaders.length > 0 && (
-        <Text variant="secondary" color="muted" style={styles.unusedHeaders}>
+        <MutedText style={styles.unusedHeaders}>
           Not imported: {formatNames(unusedHeaders)}
-        </Text>
+        </MutedText>
       )}
     </Section>
   );

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {LinkButton} from '../../../ui/controls/Button';
 import {ProgressBar} from '../../../ui/controls/progress';
-import {Text} from '../../../ui/controls/Text';
+import {MutedText} from '../../../ui/controls/Text';
 import {Banner} from '../../../ui/layout/Banner';
 import {Column, Row} from '../../../ui/layout/flex';
 import type {PlanningStatus} from './usePlannedRequest';
@@ -26,9 +26,7 @@ export function PlanningNotice({status, onCancel, onRetry}: PlanningNoticeProps)
   return (
     <Row gap="lg">
       <Column isFlexible gap="xs">
-        <Text variant="secondary" color="muted">
-          Updating the preview
-        </Text>
+        <MutedText>Updating the preview</MutedText>
         <ProgressBar label="Updating the preview" fraction={status.progress} />
       </Column>
       <LinkButton label="Cancel" onPress={onCancel} />

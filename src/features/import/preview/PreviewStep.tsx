@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import type {ReactNode} from 'react';
+import {sumBy} from '../../../domain/sumBy';
 import type {SpreadsheetOptions} from '../../../importers/formats/spreadsheet/parseSpreadsheet';
 import {hasUnnamedGroup} from '../../../importers/plan/planImport';
 import type {ImportOptions, ImportPlan} from '../../../importers/plan/types';
@@ -68,10 +69,7 @@ function getSubmitLabel(plan: ImportPlan, target: ImportTarget): string {
 /** Includes the conflicting descriptions that the plan leaves out. */
 function countRows({parsed, plan}: ImportRequest): number {
   const conflictOptions = (parsed.topicConflicts ?? []).flatMap(conflict => conflict.options);
-  const topicRowCount = conflictOptions.reduce(
-    (count, option) => count + option.topics.length,
-    parsed.topics.length,
-  );
+  const topicRowCount = parsed.topics.length + sumBy(conflictOptions, ({topics}) => topics.length);
   return Math.max(
     topicRowCount + parsed.groups.length + parsed.rowErrors.length,
     plan.acceptedCount + plan.rowErrors.length,

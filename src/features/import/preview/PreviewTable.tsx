@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import type {ImportKind} from '../../../domain/schemas';
 import type {ImportPlan} from '../../../importers/plan/types';
-import {NameText, Text} from '../../../ui/controls/Text';
+import {CaptionText, NameText, Text} from '../../../ui/controls/Text';
 import {CardSegment} from '../../../ui/layout/Card';
 import {Column, Row} from '../../../ui/layout/flex';
 import {Section} from '../../../ui/layout/Section';
@@ -114,9 +114,9 @@ function RecordRow({row, positionLabel, columns}: RowProps & {row: PreviewRow}):
       style={[styles.row, row.error && styles.failedRow]}
     >
       <Row gap="xs">
-        <Text variant="caption" color="muted" isNumeric isCompact style={styles.position}>
+        <CaptionText isNumeric isCompact style={styles.position}>
           {row.lineNumber}
-        </Text>
+        </CaptionText>
         <NameText isCompact isFlexible>
           {name}
         </NameText>

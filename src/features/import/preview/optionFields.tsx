@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import type {ImportMode} from '../../../importers/plan/types';
 import {formatCount} from '../../../presentation/formatting';
 import {SegmentedControl} from '../../../ui/controls/SegmentedControl';
-import {Text} from '../../../ui/controls/Text';
+import {MutedText} from '../../../ui/controls/Text';
 import {TextField} from '../../../ui/forms/fields';
 import type {TextFieldProps} from '../../../ui/forms/fields';
 import {Card} from '../../../ui/layout/Card';
@@ -69,9 +69,9 @@ export function MissingTopicsField({
 
 export function OutcomeText({text}: {text: string}): ReactNode {
   return (
-    <Text variant="secondary" color="muted" aria-live="polite" style={styles.outcome}>
+    <MutedText aria-live="polite" style={styles.outcome}>
       {text}
-    </Text>
+    </MutedText>
   );
 }
 

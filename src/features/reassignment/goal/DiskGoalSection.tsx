@@ -6,7 +6,7 @@ import {formatPercent} from '../../../presentation/formatting';
 import type {ControlScale} from '../../../ui/controls/controlScale';
 import {SegmentedControl} from '../../../ui/controls/SegmentedControl';
 import {StepperRow} from '../../../ui/controls/StepperRow';
-import {Text} from '../../../ui/controls/Text';
+import {MutedText} from '../../../ui/controls/Text';
 import {CardList} from '../../../ui/layout/Card';
 import {Column} from '../../../ui/layout/flex';
 import {Section} from '../../../ui/layout/Section';
@@ -53,9 +53,7 @@ export function DiskGoalSection({goal, diskLimit, onChange}: DiskGoalSectionProp
             value={goal.diskGoal}
             onChange={diskGoal => onChange({diskGoal})}
           />
-          <Text variant="secondary" color="muted">
-            {describeDiskGoal(goal, diskLimit)}
-          </Text>
+          <MutedText>{describeDiskGoal(goal, diskLimit)}</MutedText>
         </Column>
         {goal.diskGoal === 'balance' && (
           <StepperRow

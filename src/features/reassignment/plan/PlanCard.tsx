@@ -20,7 +20,7 @@ import {useWorkspaceQueries} from '../../../store/hooks';
 import {BrokerBarRow} from '../../../ui/charts/BrokerBarRow';
 import {HeadlineFigures} from '../../../ui/charts/HeadlineFigures';
 import {LinkButton} from '../../../ui/controls/Button';
-import {Text} from '../../../ui/controls/Text';
+import {CaptionText} from '../../../ui/controls/Text';
 import {Banner} from '../../../ui/layout/Banner';
 import {Card, Divider} from '../../../ui/layout/Card';
 import {Row} from '../../../ui/layout/flex';
@@ -54,9 +54,7 @@ function UnmemoizedBrokerChanges({plan}: {plan: WorkspacePlan}): ReactNode {
         />
       ))}
       <Row justify="space-between" isWrapping style={styles.legend}>
-        <Text variant="caption" color="muted">
-          {legend}
-        </Text>
+        <CaptionText>{legend}</CaptionText>
         {bars.length > COLLAPSED_BROKER_COUNT && (
           <LinkButton
             label={isExpanded ? 'Fewer' : `All ${formatCount(bars.length, 'broker')}`}

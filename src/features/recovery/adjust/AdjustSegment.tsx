@@ -13,7 +13,7 @@ import {createConsumerScale, createRateScale} from '../../../records/controlScal
 import {SegmentedControl} from '../../../ui/controls/SegmentedControl';
 import {StepperRow} from '../../../ui/controls/StepperRow';
 import type {StepperRowProps} from '../../../ui/controls/StepperRow';
-import {Text} from '../../../ui/controls/Text';
+import {CaptionText, Text} from '../../../ui/controls/Text';
 import {CardList} from '../../../ui/layout/Card';
 import {Column, Row} from '../../../ui/layout/flex';
 import {CheckboxRow} from '../../../ui/layout/ListRow';
@@ -103,9 +103,7 @@ export function AdjustSegment({session, onErrorChange}: AdjustSegmentProps): Rea
         <Column gap="sm" style={styles.assignor}>
           <Row gap="sm" align="baseline" justify="space-between" isWrapping>
             <Text variant="bodyStrong">Assignor</Text>
-            <Text variant="caption" color="muted">
-              Now {ASSIGNOR_LABELS[currentPlan.assignor].toLowerCase()}
-            </Text>
+            <CaptionText>Now {ASSIGNOR_LABELS[currentPlan.assignor].toLowerCase()}</CaptionText>
           </Row>
           <SegmentedControl
             label="Assignor"

@@ -11,7 +11,7 @@ import {
   formatMessageRate,
   formatNumber,
 } from '../../../presentation/formatting';
-import {Text} from '../../../ui/controls/Text';
+import {CaptionText, Text} from '../../../ui/controls/Text';
 import {Column, Row} from '../../../ui/layout/flex';
 import {SPACING} from '../../../ui/theme';
 import type {ForegroundColor} from '../../../ui/theme';
@@ -29,9 +29,7 @@ type RateCellProps = {
 function UnmemoizedRateCell({label, amount, unit, color, spokenText}: RateCellProps): ReactNode {
   return (
     <Column accessible role="group" aria-label={`${label}: ${spokenText}`} style={styles.cell}>
-      <Text variant="caption" color="muted" isCompact>
-        {label}
-      </Text>
+      <CaptionText isCompact>{label}</CaptionText>
       <Text variant="bodyStrong" color={color} numberOfLines={1} isNumeric isCompact>
         {amount}
       </Text>

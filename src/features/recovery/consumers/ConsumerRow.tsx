@@ -5,7 +5,7 @@ import type {RecoveryEstimate} from '../../../domain/recovery/estimateRecovery';
 import type {ConsumerLoad} from '../../../domain/recovery/recoveryTypes';
 import {attachUnits} from '../../../domain/text';
 import {Badge} from '../../../ui/controls/Badge';
-import {NameText, Text} from '../../../ui/controls/Text';
+import {MutedText, NameText, Text} from '../../../ui/controls/Text';
 import {Column, Row} from '../../../ui/layout/flex';
 import {createStyleHook, SPACING, useColors} from '../../../ui/theme';
 import {describeConsumer} from './consumerText';
@@ -55,9 +55,7 @@ export function ConsumerRow({load, estimate, barSeconds}: ConsumerRowProps): Rea
         <View style={[styles.targetMark, {left: `${targetPercent}%`}]} />
       </View>
       <Text variant="secondary">{partitions}</Text>
-      <Text variant="secondary" color="muted" isNumeric>
-        {attachUnits(figures)}
-      </Text>
+      <MutedText isNumeric>{attachUnits(figures)}</MutedText>
       {Boolean(load.member?.host) && (
         <NameText variant="monoSmall" color="muted" isCompact>
           {load.member?.id}

@@ -7,7 +7,7 @@ import type {IncidentNote} from '../../../domain/schemas';
 import {formatClockTime, formatDate} from '../../../presentation/dateFormatting';
 import {describeEvent} from '../../../presentation/incidents/timelineText';
 import {usePagedItems} from '../../../records/usePagedItems';
-import {Text} from '../../../ui/controls/Text';
+import {MutedText, Text} from '../../../ui/controls/Text';
 import {Touchable} from '../../../ui/controls/Touchable';
 import {useCompactFontScale} from '../../../ui/hooks/useCompactFontScale';
 import {CardList} from '../../../ui/layout/Card';
@@ -27,9 +27,9 @@ function TimelineRow({event, now, onEditNote}: TimelineRowProps): ReactNode {
   const content = (
     <Row gap="sm" style={styles.row}>
       <Column style={timeColumnStyle}>
-        <Text variant="secondary" color="muted" isNumeric isCompact>
+        <MutedText isNumeric isCompact>
           {format(event.occurredAt, 'HH:mm')}
-        </Text>
+        </MutedText>
         {!isSameDay(event.occurredAt, now) && (
           <Text variant="tabLabel" color="muted" isCompact>
             {formatDate(event.occurredAt, now)}

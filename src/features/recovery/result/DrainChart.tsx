@@ -13,7 +13,7 @@ import type {ChartCurve, DrainChartLayout} from '../../../presentation/recovery/
 import {Text} from '../../../ui/controls/Text';
 import {useCompactFontScale} from '../../../ui/hooks/useCompactFontScale';
 import {Column, Row} from '../../../ui/layout/flex';
-import {createStyleHook, RADIUS, SPACING, useColors} from '../../../ui/theme';
+import {createStyleHook, createSurfaceStyle, RADIUS, SPACING, useColors} from '../../../ui/theme';
 import {DrainPlot} from './DrainPlot';
 
 export const CHART_HEIGHT = 112;
@@ -115,10 +115,7 @@ const useStyles = createStyleHook(colors => ({
     gap: 2,
     paddingHorizontal: SPACING.sm,
     paddingVertical: 6,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: RADIUS.badge,
-    backgroundColor: colors.surface,
+    ...createSurfaceStyle(colors, RADIUS.badge),
     boxShadow: '0 2px 8px rgba(12, 15, 21, 0.14)',
     pointerEvents: 'none',
   },

@@ -2,7 +2,7 @@ import {memo} from 'react';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {LagBars} from '../../../presentation/recovery/lagBars';
-import {Text} from '../../../ui/controls/Text';
+import {CaptionText, Text} from '../../../ui/controls/Text';
 import {Row} from '../../../ui/layout/flex';
 import {SPACING, useColors} from '../../../ui/theme';
 import {CHART_HEIGHT} from './DrainChart';
@@ -40,9 +40,9 @@ function UnmemoizedLagBarChart({bars, caption, summary}: LagBars): ReactNode {
           </View>
         ))}
       </Row>
-      <Text variant="caption" color="muted" align="center" isCompact style={styles.label}>
+      <CaptionText align="center" isCompact style={styles.label}>
         {caption}
-      </Text>
+      </CaptionText>
     </View>
   );
 }

@@ -1,4 +1,3 @@
-import type {ReactNode} from 'react';
 import {
   Arrow,
   Backlogs,
@@ -21,8 +20,8 @@ import {
   Stroke,
 } from './primitives';
 
-export function UnevenAssignment(): ReactNode {
-  return (
+export const CONSUMER_GROUP_DIAGRAMS = {
+  unevenAssignment: () => (
     <>
       <Caption text="8 partitions, equal lag" />
       <Backlogs y={17} step={33} partitionCount={6} tone="medium" />
@@ -46,11 +45,9 @@ export function UnevenAssignment(): ReactNode {
       <Label x={99} y={153} text="Caught up after 60 min" tone="medium" />
       <Label x={231} y={153} text="After 20 min" tone="accent" />
     </>
-  );
-}
+  ),
 
-export function IdleConsumers(): ReactNode {
-  return (
+  idleConsumers: () => (
     <>
       <Caption text="8 partitions, 12 consumers" />
       <Backlogs y={17} step={22} partitionCount={8} tone="accent" />
@@ -71,11 +68,9 @@ export function IdleConsumers(): ReactNode {
       <Bracket left={0} right={176} y={132} label="8 read 4,000 msgs/s" tone="accent" />
       <Bracket left={176} right={264} y={132} label="4 read nothing" tone="medium" />
     </>
-  );
-}
+  ),
 
-export function Assignors(): ReactNode {
-  return (
+  assignors: () => (
     <>
       <Labels x={44} y={4} stepX={110} texts={['C1', 'C2']} tone="text" />
       <Label x={242} y={4} text="C3" tone="text" />
@@ -95,11 +90,9 @@ export function Assignors(): ReactNode {
       <Cells y={85} pattern="aal  all  al" labels={'A0,A3,B2,,,A1,B0,B3,,,A2,B1'.split(',')} />
       <Cells y={132} pattern="aalm allm .." labels={'A0,A3,B2,A2,,A1,B0,B3,B1'.split(',')} />
     </>
-  );
-}
+  ),
 
-export function PollLoop(): ReactNode {
-  return (
+  pollLoop: () => (
     <>
       <Box x={0} y={16} width={44} label="poll()" />
       <Arrow points={[46, 27, 60, 27]} />
@@ -120,11 +113,9 @@ export function PollLoop(): ReactNode {
       />
       <Marker x={226} fromY={93} toY={160} label="Limit: 300 s" tone="critical" />
     </>
-  );
-}
+  ),
 
-export function CommittingOffsets(): ReactNode {
-  return (
+  committingOffsets: () => (
     <>
       <Labels x={0} y={45} stepY={62} texts={['C1', 'C2']} tone="text" anchor="start" />
       <Cells
@@ -150,11 +141,9 @@ export function CommittingOffsets(): ReactNode {
       <Label x={160} y={70} text="C2 starts at 3" tone="medium" />
       <Bracket left={96} right={216} y={129} label="Processed twice" tone="medium" />
     </>
-  );
-}
+  ),
 
-export function ShareGroups(): ReactNode {
-  return (
+  shareGroups: () => (
     <>
       <Caption text="One partition, 3 consumers" />
       <Labels
@@ -173,5 +162,5 @@ export function ShareGroups(): ReactNode {
       <Node x={208} y={125} label="C3" tone="medium" />
       <Label x={132} y={153} text="They finish in any order" />
     </>
-  );
-}
+  ),
+};

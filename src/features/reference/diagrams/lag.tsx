@@ -1,4 +1,3 @@
-import type {ReactNode} from 'react';
 import {
   Area,
   Arrow,
@@ -19,8 +18,8 @@ import {
   TimeAxis,
 } from './primitives';
 
-export function ReadingLag(): ReactNode {
-  return (
+export const LAG_DIAGRAMS = {
+  readingLag: () => (
     <>
       <Cells y={22} height={20} pattern="nnnnnaaaaaa." />
       <Marker x={110} fromY={13} toY={44} label="CURRENT-OFFSET" anchor="end" />
@@ -42,11 +41,9 @@ export function ReadingLag(): ReactNode {
         tone="text"
       />
     </>
-  );
-}
+  ),
 
-export function LagInTime(): ReactNode {
-  return (
+  lagInTime: () => (
     <>
       <Caption text="Messages behind" />
       <Label x={264} y={4} text="Time behind" anchor="end" />
@@ -67,11 +64,9 @@ export function LagInTime(): ReactNode {
       <Label x={188} y={85} text="1 h" tone="medium" anchor="start" />
       <Box x={162} y={116} width={102} height={30} label="5 h" tone="critical" />
     </>
-  );
-}
+  ),
 
-export function DrainEquation(): ReactNode {
-  return (
+  drainEquation: () => (
     <>
       <Caption text="Lag, with producers at 1,000 msgs/s" />
       <GridLine y={38} label="3.6M" />
@@ -86,11 +81,9 @@ export function DrainEquation(): ReactNode {
       <Point x={109} y={138} />
       <Point x={264} y={138} tone="medium" />
     </>
-  );
-}
+  ),
 
-export function BacklogInOldPartitions(): ReactNode {
-  return (
+  backlogInOldPartitions: () => (
     <>
       <Labels
         x={66}
@@ -114,11 +107,9 @@ export function BacklogInOldPartitions(): ReactNode {
         tone="accent"
       />
     </>
-  );
-}
+  ),
 
-export function StalledPartitions(): ReactNode {
-  return (
+  stalledPartitions: () => (
     <>
       <Caption text="Offsets of one partition" />
       <Area path="M2 118L264 22V96H89L2 128Z" tone="critical" />
@@ -131,11 +122,9 @@ export function StalledPartitions(): ReactNode {
       <Label x={89} y={111} text="Committed stays at 41,200" tone="text" anchor="start" />
       <TimeAxis left={2} ticks={['', 'Bad record', '30', '60 min']} />
     </>
-  );
-}
+  ),
 
-export function ResettingOffsets(): ReactNode {
-  return (
+  resettingOffsets: () => (
     <>
       <Cells y={78} height={28} pattern="nnnnnncaaaaa" />
       <Arrow points={[132, 74, 132, 18, 4, 18, 4, 74]} tone="medium" />
@@ -163,5 +152,5 @@ export function ResettingOffsets(): ReactNode {
       <Bracket left={134} right={264} y={112} label="Forward: skipped" tone="critical" />
       <Marker x={132} fromY={142} toY={78} label="Committed offset" />
     </>
-  );
-}
+  ),
+};

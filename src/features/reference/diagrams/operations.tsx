@@ -1,5 +1,4 @@
 import {Fragment} from 'react';
-import type {ReactNode} from 'react';
 import {
   Area,
   Arrow,
@@ -20,40 +19,40 @@ import {
   TimeAxis,
 } from './primitives';
 
-export function LagIncident(): ReactNode {
-  const checks = [
-    {question: 'Any members?', diagnosis: 'Start the consumers', tone: 'critical'},
-    {question: 'Offsets moving?', diagnosis: 'Stall or storm', tone: 'high'},
-    {question: 'Lag even?', diagnosis: 'Hot key or bad host', tone: 'medium'},
-  ] as const;
-  return (
-    <>
-      {checks.map(({question, diagnosis, tone}, index) => {
-        const y = 2 + index * 44;
-        return (
-          <Fragment key={question}>
-            <Box x={0} y={y} width={100} height={24} label={question} />
-            <Message fromX={102} toX={142} y={y + 12} label="No" tone={tone} />
-            <Box x={146} y={y} width={118} height={24} label={diagnosis} tone={tone} />
-            <Arrow points={[50, y + 26, 50, y + 41]} />
-            <Label x={67} y={y + 34} text="Yes" />
-          </Fragment>
-        );
-      })}
-      <Box
-        x={0}
-        y={134}
-        width={264}
-        height={24}
-        label="Check retention, then add capacity"
-        tone="low"
-      />
-    </>
-  );
-}
+export const OPERATIONS_DIAGRAMS = {
+  lagIncident: () => {
+    const checks = [
+      {question: 'Any members?', diagnosis: 'Start the consumers', tone: 'critical'},
+      {question: 'Offsets moving?', diagnosis: 'Stall or storm', tone: 'high'},
+      {question: 'Lag even?', diagnosis: 'Hot key or bad host', tone: 'medium'},
+    ] as const;
+    return (
+      <>
+        {checks.map(({question, diagnosis, tone}, index) => {
+          const y = 2 + index * 44;
+          return (
+            <Fragment key={question}>
+              <Box x={0} y={y} width={100} height={24} label={question} />
+              <Message fromX={102} toX={142} y={y + 12} label="No" tone={tone} />
+              <Box x={146} y={y} width={118} height={24} label={diagnosis} tone={tone} />
+              <Arrow points={[50, y + 26, 50, y + 41]} />
+              <Label x={67} y={y + 34} text="Yes" />
+            </Fragment>
+          );
+        })}
+        <Box
+          x={0}
+          y={134}
+          width={264}
+          height={24}
+          label="Check retention, then add capacity"
+          tone="low"
+        />
+      </>
+    );
+  },
 
-export function RatesFromSnapshots(): ReactNode {
-  return (
+  ratesFromSnapshots: () => (
     <>
       <Caption text="First snapshot" tone="text" />
       <Lane
@@ -81,11 +80,9 @@ export function RatesFromSnapshots(): ReactNode {
       <Caption y={155} text="60 s later" tone="text" />
       <Label x={260} y={155} text="Not to scale" anchor="end" />
     </>
-  );
-}
+  ),
 
-export function Quotas(): ReactNode {
-  return (
+  quotas: () => (
     <>
       <Caption text="Produce rate in msgs/s" />
       <GridLine y={36} label="3,000" />
@@ -99,11 +96,9 @@ export function Quotas(): ReactNode {
       <Label x={75} y={151} text="Lag grows" tone="high" />
       <Label x={191} y={151} text="With a quota" tone="accent" />
     </>
-  );
-}
+  ),
 
-export function RetryTopics(): ReactNode {
-  return (
+  retryTopics: () => (
     <>
       <Caption text="The main topic keeps moving" />
       <Cells y={15} height={20} pattern="llcllllaaaaa" />
@@ -126,11 +121,9 @@ export function RetryTopics(): ReactNode {
         anchor="end"
       />
     </>
-  );
-}
+  ),
 
-export function TopicMigration(): ReactNode {
-  return (
+  topicMigration: () => (
     <>
       <Caption y={24} text="Producers" tone="text" />
       <Lane
@@ -155,11 +148,9 @@ export function TopicMigration(): ReactNode {
       <Marker x={84} fromY={13} toY={158} label="Switch" />
       <Marker x={164} fromY={76} toY={158} label="Old lag is 0" />
     </>
-  );
-}
+  ),
 
-export function ValidatingPlan(): ReactNode {
-  return (
+  validatingPlan: () => (
     <>
       <Caption text="Lag after the change" />
       <GridLine y={30} label="3.6M" />
@@ -174,5 +165,5 @@ export function ValidatingPlan(): ReactNode {
       <Label x={78} y={123} text="Plan: 20 min" tone="accent" anchor="start" />
       <TimeAxis ticks={['0', '5', '10', '15', '20', '', '30 min']} />
     </>
-  );
-}
+  ),
+};

@@ -1,5 +1,4 @@
 import {Fragment} from 'react';
-import type {ReactNode} from 'react';
 import {
   Arrow,
   Bars,
@@ -21,8 +20,8 @@ import {
   Stroke,
 } from './primitives';
 
-export function TopicAnatomy(): ReactNode {
-  return (
+export const PARTITION_DIAGRAMS = {
+  topicAnatomy: () => (
     <>
       <Caption text="One topic, 3 partitions" />
       <Labels x={0} y={38} stepY={40} texts={listPartitionLabels(3)} tone="text" anchor="start" />
@@ -36,11 +35,9 @@ export function TopicAnatomy(): ReactNode {
       <Labels x={38} y={150} stepX={104} texts={['Oldest', 'Newest']} />
       <Arrow points={[62, 150, 116, 150]} width={1} />
     </>
-  );
-}
+  ),
 
-export function OffsetsAndLog(): ReactNode {
-  return (
+  offsetsAndLog: () => (
     <>
       <Cells y={64} height={34} pattern="..nnnaaaamm." labels={listOffsetLabels(12)} />
       <Marker x={44} fromY={22} toY={100} label="Log start" />
@@ -52,11 +49,9 @@ export function OffsetsAndLog(): ReactNode {
       <Bracket left={110} right={198} y={108} label="Lag of 4" tone="accent" />
       <Bracket left={198} right={242} y={108} label={'Not yet\nreplicated'} tone="medium" />
     </>
-  );
-}
+  ),
 
-export function KeyPartitioning(): ReactNode {
-  return (
+  keyPartitioning: () => (
     <>
       <Cells
         y={4}
@@ -72,11 +67,9 @@ export function KeyPartitioning(): ReactNode {
       <Cells y={112} step={44} height={26} pattern="lnnanm" labels={listPartitionLabels(6)} />
       <Label x={154} y={152} text="Keys can share a partition" tone="accent" />
     </>
-  );
-}
+  ),
 
-export function HotKeys(): ReactNode {
-  return (
+  hotKeys: () => (
     <>
       <Caption text="Messages per second, by partition" />
       <Bars baseline={138} step={33} gap={6} heights={repeatValue(25, 8)} />
@@ -87,30 +80,28 @@ export function HotKeys(): ReactNode {
       <Label x={16.5} y={104} text="175" tone="accent" />
       <Labels x={16.5} y={151} stepX={33} texts={listPartitionLabels(8)} tone="text" />
     </>
-  );
-}
+  ),
 
-export function AddingPartitions(): ReactNode {
-  // A key's two partitions depend only on its hash modulo 24, the least common multiple.
-  const pairs = createRange(24).map((hash): [number, number] => [
-    49.5 + (hash % 6) * 33,
-    16.5 + (hash % 8) * 33,
-  ]);
-  return (
-    <>
-      <Caption text="From 6 partitions to 8" />
-      <Links top={40} bottom={112} pairs={pairs.slice(6)} tone="medium" width={0.75} />
-      <Links top={40} bottom={112} pairs={pairs.slice(0, 6)} tone="accent" width={2} />
-      <Cells x={33} y={18} step={33} pattern="aaaaaa" labels={listPartitionLabels(6)} />
-      <Cells y={112} step={33} pattern="aaaaaamm" labels={listPartitionLabels(8)} />
-      <Caption y={151} text="25% of keys stay" tone="accent" />
-      <Label x={264} y={151} text="75% move" tone="medium" anchor="end" />
-    </>
-  );
-}
+  addingPartitions: () => {
+    // A key's two partitions depend only on its hash modulo 24, the least common multiple.
+    const pairs = createRange(24).map((hash): [number, number] => [
+      49.5 + (hash % 6) * 33,
+      16.5 + (hash % 8) * 33,
+    ]);
+    return (
+      <>
+        <Caption text="From 6 partitions to 8" />
+        <Links top={40} bottom={112} pairs={pairs.slice(6)} tone="medium" width={0.75} />
+        <Links top={40} bottom={112} pairs={pairs.slice(0, 6)} tone="accent" width={2} />
+        <Cells x={33} y={18} step={33} pattern="aaaaaa" labels={listPartitionLabels(6)} />
+        <Cells y={112} step={33} pattern="aaaaaamm" labels={listPartitionLabels(8)} />
+        <Caption y={151} text="25% of keys stay" tone="accent" />
+        <Label x={264} y={151} text="75% move" tone="medium" anchor="end" />
+      </>
+    );
+  },
 
-export function PartitionsCannotShrink(): ReactNode {
-  return (
+  partitionsCannotShrink: () => (
     <>
       <Caption text="Every log numbers its records from 0" />
       <Labels x={0} y={33} stepY={76} texts={listPartitionLabels(2)} tone="text" anchor="start" />
@@ -125,5 +116,5 @@ export function PartitionsCannotShrink(): ReactNode {
       <Label x={180} y={62} text={'Offsets 0 to 4\nare taken'} tone="critical" anchor="start" />
       <Marker x={114} fromY={140} toY={96} label="Committed offset 3, but of which log?" />
     </>
-  );
-}
+  ),
+};

@@ -1,5 +1,4 @@
 import {Fragment} from 'react';
-import type {ReactNode} from 'react';
 import {
   Bars,
   Box,
@@ -21,8 +20,8 @@ import {
   TimeAxis,
 } from './primitives';
 
-export function RebalanceCost(): ReactNode {
-  return (
+export const REBALANCE_DIAGRAMS = {
+  rebalanceCost: () => (
     <>
       <Caption text="Lag at 3,000 msgs/s" />
       <GridLine y={38} label="90K" />
@@ -36,11 +35,9 @@ export function RebalanceCost(): ReactNode {
       <Point x={90} y={138} />
       <Point x={264} y={138} tone="medium" />
     </>
-  );
-}
+  ),
 
-export function EagerAndCooperative(): ReactNode {
-  return (
+  eagerAndCooperative: () => (
     <>
       <Caption text="Eager: all 6 partitions pause" />
       <Cells
@@ -65,11 +62,9 @@ export function EagerAndCooperative(): ReactNode {
         </Fragment>
       ))}
     </>
-  );
-}
+  ),
 
-export function Kip848Protocol(): ReactNode {
-  return (
+  kip848Protocol: () => (
     <>
       <Lifeline x={16} label="C1" width={32} bottom={142} />
       <Lifeline x={58} label="C2" width={32} bottom={142} />
@@ -83,11 +78,9 @@ export function Kip848Protocol(): ReactNode {
       <Message fromX={153} toX={241} y={120} label="Take P5" tone="accent" />
       <Caption y={154} text="Every other partition keeps flowing" tone="low" />
     </>
-  );
-}
+  ),
 
-export function StaticMembership(): ReactNode {
-  return (
+  staticMembership: () => (
     <>
       <Caption text="Dynamic member: 2 rebalances" />
       <Lane
@@ -127,11 +120,9 @@ export function StaticMembership(): ReactNode {
       <Lane y={118} height={22} label="Others" spans={[[40, 264, 'low', 'Keep reading']]} />
       <Marker x={250} fromY={146} toY={86} label="Session timeout" anchor="end" />
     </>
-  );
-}
+  ),
 
-export function SessionAndPollTimeouts(): ReactNode {
-  return (
+  sessionAndPollTimeouts: () => (
     <>
       <Caption text="Crash: heartbeats stop" tone="text" />
       <Bars baseline={28} step={6} gap={4} heights={repeatValue(12, 7)} />
@@ -158,11 +149,9 @@ export function SessionAndPollTimeouts(): ReactNode {
       />
       <Bracket left={42} right={246} y={138} label="max.poll.interval.ms" />
     </>
-  );
-}
+  ),
 
-export function RebalanceStorms(): ReactNode {
-  return (
+  rebalanceStorms: () => (
     <>
       <Caption text="Nothing is committed, so lag rises" />
       <Series points={[22, 54, 264, 14]} baseline={58} tone="critical" />
@@ -180,5 +169,5 @@ export function RebalanceStorms(): ReactNode {
       <Label x={114} y={76} text="Evicted, commit fails" tone="critical" anchor="start" />
       <Labels x={59} y={151} stepX={78} texts={repeatValue('300 s', 3)} />
     </>
-  );
-}
+  ),
+};

@@ -1,4 +1,3 @@
-import type {ReactNode} from 'react';
 import {
   Arrow,
   Box,
@@ -23,8 +22,8 @@ import {
   TimeAxis,
 } from './primitives';
 
-export function LeadersAndFollowers(): ReactNode {
-  return (
+export const REPLICATION_DIAGRAMS = {
+  leadersAndFollowers: () => (
     <>
       <Labels
         x={0}
@@ -44,11 +43,9 @@ export function LeadersAndFollowers(): ReactNode {
       <Bracket left={50} right={160} y={130} label="Readable" tone="accent" />
       <Bracket left={160} right={226} y={130} label="Not yet" tone="medium" />
     </>
-  );
-}
+  ),
 
-export function InSyncReplicas(): ReactNode {
-  return (
+  inSyncReplicas: () => (
     <>
       <Caption y={16} text="ISR size" />
       <Line
@@ -81,11 +78,9 @@ export function InSyncReplicas(): ReactNode {
       />
       <Bracket left={90} right={156} y={139} label="30 to 45 s" tone="medium" />
     </>
-  );
-}
+  ),
 
-export function AcksAndMinIsr(): ReactNode {
-  return (
+  acksAndMinIsr: () => (
     <>
       <Lifeline x={28} label="Producer" />
       <Lifeline x={114} label="Leader" />
@@ -100,11 +95,9 @@ export function AcksAndMinIsr(): ReactNode {
       <Message fromX={236} toX={120} y={130} />
       <Message fromX={110} toX={30} y={144} label="acks=all" tone="low" />
     </>
-  );
-}
+  ),
 
-export function RackAwareness(): ReactNode {
-  return (
+  rackAwareness: () => (
     <>
       <Labels x={53} y={4} stepX={66} texts={['Rack A', 'Rack B']} tone="text" />
       <Label x={185} y={4} text="Rack C down" tone="critical" />
@@ -121,29 +114,27 @@ export function RackAwareness(): ReactNode {
       <Label x={226} y={41} text={'2 left:\nwrites\ngo on'} tone="low" anchor="start" />
       <Label x={226} y={105} text={'1 left:\nwrites\nfail'} tone="critical" anchor="start" />
     </>
-  );
-}
+  ),
 
-export function BrokerLoss(): ReactNode {
-  const brokerLabels = ['B1', 'B2', 'B3'];
-  return (
-    <>
-      <Caption text="Leaders and load per broker" />
-      <Cells y={72} step={36} height={14} pattern="AAM/AAM/AAM/AAM" />
-      <Labels x={18} y={62} stepX={36} texts={repeatValue('60%', 3)} />
-      <Labels x={18} y={151} stepX={36} texts={brokerLabels} tone="text" />
-      <Message fromX={114} toX={150} y={106} label="Crash" />
-      <Cells x={156} y={38} step={36} height={14} pattern="MM/MM/AA./AA./AA./AA." />
-      <Labels x={174} y={28} stepX={36} texts={repeatValue('90%', 2)} tone="critical" />
-      <Arrow points={[246, 68, 246, 53, 231, 53]} tone="medium" />
-      <Cross x={246} y={130} />
-      <Labels x={174} y={151} stepX={36} texts={brokerLabels} tone="text" />
-    </>
-  );
-}
+  brokerLoss: () => {
+    const brokerLabels = ['B1', 'B2', 'B3'];
+    return (
+      <>
+        <Caption text="Leaders and load per broker" />
+        <Cells y={72} step={36} height={14} pattern="AAM/AAM/AAM/AAM" />
+        <Labels x={18} y={62} stepX={36} texts={repeatValue('60%', 3)} />
+        <Labels x={18} y={151} stepX={36} texts={brokerLabels} tone="text" />
+        <Message fromX={114} toX={150} y={106} label="Crash" />
+        <Cells x={156} y={38} step={36} height={14} pattern="MM/MM/AA./AA./AA./AA." />
+        <Labels x={174} y={28} stepX={36} texts={repeatValue('90%', 2)} tone="critical" />
+        <Arrow points={[246, 68, 246, 53, 231, 53]} tone="medium" />
+        <Cross x={246} y={130} />
+        <Labels x={174} y={151} stepX={36} texts={brokerLabels} tone="text" />
+      </>
+    );
+  },
 
-export function ChangingReplication(): ReactNode {
-  return (
+  changingReplication: () => (
     <>
       <Caption text="GB on disk" />
       <GridLine y={30} label="450" />
@@ -156,5 +147,5 @@ export function ChangingReplication(): ReactNode {
       <Label x={190} y={98} text={'New replica:\n+50 MB/s'} tone="accent" />
       <TimeAxis ticks={['0', '1', '2', '3 h']} />
     </>
-  );
-}
+  ),
+};

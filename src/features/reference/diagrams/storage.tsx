@@ -1,5 +1,4 @@
 import {Fragment} from 'react';
-import type {ReactNode} from 'react';
 import {
   Area,
   Arrow,
@@ -20,8 +19,8 @@ import {
   TimeAxis,
 } from './primitives';
 
-export function SegmentsAndRetention(): ReactNode {
-  return (
+export const STORAGE_DIAGRAMS = {
+  segmentsAndRetention: () => (
     <>
       <Labels x={33} y={42} stepX={66} texts={['Deleted', '', 'Closed', 'Active']} tone="text" />
       <Cells y={53} step={66} height={44} pattern=".nnl" />
@@ -41,11 +40,9 @@ export function SegmentsAndRetention(): ReactNode {
       <Labels x={15} y={151} stepX={237} texts={['Older', 'Now']} />
       <Arrow points={[36, 151, 234, 151]} width={0.75} />
     </>
-  );
-}
+  ),
 
-export function LagOutlivesRetention(): ReactNode {
-  return (
+  lagOutlivesRetention: () => (
     <>
       <Caption text="Age of the oldest unread record" />
       <Area path="M196 42H264V138H196Z" tone="critical" />
@@ -59,11 +56,9 @@ export function LagOutlivesRetention(): ReactNode {
       <Label x={142} y={118} text="+20 min an hour" tone="medium" />
       <TimeAxis ticks={['Now', '6', '12', '18', '24 h']} />
     </>
-  );
-}
+  ),
 
-export function SizingDisk(): ReactNode {
-  return (
+  sizingDisk: () => (
     <>
       <Caption text="TB on disk at 50 MB/s" />
       {[1, 2, 3].map(replica => {
@@ -80,11 +75,9 @@ export function SizingDisk(): ReactNode {
       <Label x={264} y={22} text="Retention holds it level" tone="accent" anchor="end" />
       <TimeAxis ticks={['0', '7', '14 days']} />
     </>
-  );
-}
+  ),
 
-export function LogCompaction(): ReactNode {
-  return (
+  logCompaction: () => (
     <>
       <Caption text="Before: 9 records" />
       <Labels x={16} y={22} stepX={29} texts={listOffsetLabels(9)} />
@@ -112,11 +105,9 @@ export function LogCompaction(): ReactNode {
       <Bracket left={1.5} right={204.5} y={126} label="Latest of each key, same offsets" />
       <Bracket left={204.5} right={262.5} y={126} label={'Active\nsegment'} />
     </>
-  );
-}
+  ),
 
-export function TieredStorage(): ReactNode {
-  return (
+  tieredStorage: () => (
     <>
       <Label x={264} y={4} text="Brokers: 12 h, 3 copies" tone="accent" anchor="end" />
       <Cells
@@ -136,11 +127,9 @@ export function TieredStorage(): ReactNode {
       <Label x={103} y={137} text={'4 days behind:\ncold read'} tone="medium" anchor="end" />
       <Label x={233} y={137} text={'Caught up:\npage cache'} tone="accent" anchor="end" />
     </>
-  );
-}
+  ),
 
-export function Transactions(): ReactNode {
-  return (
+  transactions: () => (
     <>
       <Marker x={88} fromY={13} toY={120} label="Last stable offset" />
       <Cells y={42} height={28} pattern="llllmllmllml" labels={listOffsetLabels(12)} />
@@ -158,5 +147,5 @@ export function Transactions(): ReactNode {
       <Caption y={130} text="read_uncommitted" tone="text" />
       <Lane y={139} spans={[[0, 264, 'accent', 'Reads everything']]} />
     </>
-  );
-}
+  ),
+};

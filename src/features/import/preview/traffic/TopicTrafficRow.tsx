@@ -10,7 +10,7 @@ import {
   MEASURE_LABELS,
 } from '../../../../presentation/traffic/trafficText';
 import {Sparkline} from '../../../../ui/charts/Sparkline';
-import {NameText, Text} from '../../../../ui/controls/Text';
+import {CaptionText, NameText, Text} from '../../../../ui/controls/Text';
 import {Column, Row} from '../../../../ui/layout/flex';
 import {SPACING} from '../../../../ui/theme';
 
@@ -45,11 +45,7 @@ export function TopicTrafficRow({topic}: {topic: PlannedTopicTraffic}): ReactNod
     <Column accessible gap="sm" style={styles.row}>
       <Column>
         <NameText isCompact>{topic.topicName}</NameText>
-        {replacedPeakText !== null && (
-          <Text variant="caption" color="muted">
-            {replacedPeakText}
-          </Text>
-        )}
+        {replacedPeakText !== null && <CaptionText>{replacedPeakText}</CaptionText>}
       </Column>
       {topic.entries.map((entry, index) => {
         const {label, peakText} = describeEntry(entry);
@@ -59,13 +55,11 @@ export function TopicTrafficRow({topic}: {topic: PlannedTopicTraffic}): ReactNod
               <Text variant="secondaryStrong" isNumeric isCompact>
                 {peakText}
               </Text>
-              <Text variant="caption" color="muted" isCompact>
-                {label}
-              </Text>
+              <CaptionText isCompact>{label}</CaptionText>
               {entry.series.partCount > 1 && (
-                <Text variant="caption" color="muted" isCompact>
+                <CaptionText isCompact>
                   {`Sum of ${formatNumber(entry.series.partCount)} series`}
-                </Text>
+                </CaptionText>
               )}
             </Column>
             {entry.series.stepSeconds !== null && <Sparkline values={entry.series.values} />}
