@@ -13,7 +13,7 @@ export type ArtifactKind = (typeof ARTIFACT_KINDS)[number];
 /** A string `content` is written as UTF-8. */
 export type Artifact = {fileName: string; mimeType: string; content: string | Uint8Array};
 
-const FILE_TYPES: Record<ArtifactKind, {suffix: string; mimeType: string}> = {
+export const FILE_TYPES: Record<ArtifactKind, {suffix: string; mimeType: string}> = {
   report: {suffix: 'report.pdf', mimeType: 'application/pdf'},
   workspaceJson: {suffix: 'workspace.json', mimeType: 'application/json'},
   topicChangeCsv: {suffix: 'topic-changes.csv', mimeType: 'text/csv'},
@@ -43,8 +43,4 @@ export function getPacketName({data, exportedAt}: ExportSource): string {
 
 export function getFileName(kind: ArtifactKind, source: ExportSource): string {
   return `${getPacketName(source)}-${FILE_TYPES[kind].suffix}`;
-}
-
-export function getMimeType(kind: ArtifactKind): string {
-  return FILE_TYPES[kind].mimeType;
 }

@@ -17,29 +17,19 @@ function concatenateChunks(chunks: readonly Uint8Array[]): Uint8Array {
   return bytes;
 }
 
-function collectOutput(zip: Zip): Promise<Uint8Array> {
-  return new Promise((resolve, reject) => {
-    const chunks: Uint8Array[] = [];
-    zip.ondata = (error, chunk, isFinal) => {
-      if (error) {
-        reject(error);
-        return;
-      }
-      chunks.push(chunk);
-      if (isFinal) {
-        resolve(concatenateChunks(chunks));
-      }
-    };
-  });
-}
-
 export async function createZip(
   entries: readonly ZipEntry[],
   modifiedAt: string,
   onProgress: ProgressListener,
 ): Promise<Uint8Array> {
-  const zip = new Zip();
-  const zipBytes = collectOutput(zip);
+  const chunks: Uint8Array[] = [];
+  // `ZipDeflate` is synchronous, so this has every chunk when `zip.end` returns.
+  const zip = new Zip((error, chunk) => {
+    if (error) {
+      throw error;
+    }
+    chunks.push(chunk);
+  });
   for (const [entryIndex, {path, content}] of entries.entries()) {
     const bytes = typeof content === 'string' ? strToU8(content) : content;
     // Level 0 only copies: compressing a large workspace takes Hermes many seconds.
@@ -54,5 +44,5 @@ export async function createZip(
     file.push(new Uint8Array(), true);
   }
   zip.end();
-  return zipBytes;
+  return concatenateChunks(chunks);
 }

@@ -1,4 +1,4 @@
-import {getFileName, getMimeType, getPacketName} from './artifacts';
+import {FILE_TYPES, getFileName, getPacketName} from './artifacts';
 import type {Artifact, ArtifactKind} from './artifacts';
 import {createZip} from './createZip';
 import type {ProgressListener} from './createZip';
@@ -42,7 +42,7 @@ export async function buildArtifact(
   const text = renderArtifactText(kind, source);
   return {
     fileName: getFileName(kind, source),
-    mimeType: getMimeType(kind),
+    mimeType: FILE_TYPES[kind].mimeType,
     content: kind === 'report' ? await renderPdf(text) : text,
   };
 }

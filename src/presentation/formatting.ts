@@ -1,11 +1,11 @@
+import {SECONDS_PER_DAY, SECONDS_PER_HOUR} from '../domain/cluster/units';
+
 // Formatting avoids Intl, whose features and output differ between iOS and Android on Hermes.
 
 export const UNKNOWN_VALUE_TEXT = '–';
 
 const MINUS_SIGN = '−';
 const SECONDS_PER_MINUTE = 60;
-const SECONDS_PER_HOUR = 3_600;
-const SECONDS_PER_DAY = 86_400;
 
 /** Formats with thousands separators and without trailing zeros: "1,250.5". */
 export function formatNumber(value: number, maxFractionDigits = 2): string {

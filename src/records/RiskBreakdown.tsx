@@ -6,9 +6,8 @@ import type {Risk, RiskFactor} from '../domain/findings/risk';
 import {RISK_FACTOR_DETAILS} from '../presentation/findings/findingLabels';
 import {LinkButton} from '../ui/controls/Button';
 import {MutedText, Text} from '../ui/controls/Text';
-import {CardList} from '../ui/layout/Card';
 import {Column, Row} from '../ui/layout/flex';
-import {Section} from '../ui/layout/Section';
+import {CardSection} from '../ui/layout/Section';
 import {MIN_TOUCH_SIZE, SPACING} from '../ui/theme';
 
 type RiskBreakdownProps = {currentRisk: Risk; proposedRisk: Risk};
@@ -29,17 +28,15 @@ export function RiskBreakdown({currentRisk, proposedRisk}: RiskBreakdownProps): 
   const factors = Array.from(new Set([...currentRisk.factors, ...proposedRisk.factors]));
   return (
     factors.length > 0 && (
-      <Section title="Risk breakdown">
-        <CardList>
-          {factors.map(factor => (
-            <FactorRow
-              key={factor}
-              factor={factor}
-              note={describeFactorChange(factor, currentRisk, proposedRisk)}
-            />
-          ))}
-        </CardList>
-      </Section>
+      <CardSection title="Risk breakdown">
+        {factors.map(factor => (
+          <FactorRow
+            key={factor}
+            factor={factor}
+            note={describeFactorChange(factor, currentRisk, proposedRisk)}
+          />
+        ))}
+      </CardSection>
     )
   );
 }

@@ -3,8 +3,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {getRiskBand, RISK_BANDS} from '../domain/findings/risk';
-import type {BandCounts} from '../domain/findings/risk';
+import {getRiskBand} from '../domain/findings/risk';
 import type {Tone} from '../presentation/palette';
 import {Icon} from '../ui/controls/Icon';
 import {Text} from '../ui/controls/Text';
@@ -87,15 +86,6 @@ export function ShareBar({segments}: ShareBarProps): ReactNode {
         />
       ))}
     </View>
-  );
-}
-
-/** The share of records in each band, most severe first. */
-export function RiskBar({bandCounts}: {bandCounts: BandCounts}): ReactNode {
-  return (
-    <ShareBar
-      segments={RISK_BANDS.map(band => ({count: bandCounts[band], label: band, tone: band}))}
-    />
   );
 }
 

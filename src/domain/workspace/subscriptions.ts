@@ -1,3 +1,4 @@
+import {groupByKeys} from '../groupByKey';
 import type {ConsumerGroup, Snapshot, Subscription, Topic} from '../schemas';
 import {compareCodeUnits} from '../text';
 import type {EntityLookup} from './workspaceData';
@@ -80,19 +81,11 @@ export function linkGroup(
 }
 
 export function indexGroupsByTopicId(
-  groups: Iterable<ConsumerGroup>,
+  groups: readonly ConsumerGroup[],
 ): Map<string, ConsumerGroup[]> {
-  const groupsByTopicId = new Map<string, ConsumerGroup[]>();
-  for (const group of groups) {
-    for (const {topicId} of group.subscriptions) {
-      if (topicId !== null) {
-        const topicGroups = groupsByTopicId.get(topicId) ?? [];
-        topicGroups.push(group);
-        groupsByTopicId.set(topicId, topicGroups);
-      }
-    }
-  }
-  return groupsByTopicId;
+  return groupByKeys(groups, ({subscriptions}) =>
+    subscriptions.map(({topicId}) => topicId).filter(topicId => topicId !== null),
+  );
 }
 
 export function getLatestSnapshot({snapshots}: Pick<Subscription, 'snapshots'>): Snapshot | null {

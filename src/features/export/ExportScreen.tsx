@@ -13,12 +13,12 @@ import {Button} from '../../ui/controls/Button';
 import {IconTile} from '../../ui/controls/Icon';
 import {CaptionText, MutedText, Text} from '../../ui/controls/Text';
 import {Banner} from '../../ui/layout/Banner';
-import {Card, CardList} from '../../ui/layout/Card';
+import {Card} from '../../ui/layout/Card';
 import {Column, Row} from '../../ui/layout/flex';
 import {Header} from '../../ui/layout/Header';
 import {CheckboxRow} from '../../ui/layout/ListRow';
 import {Screen, ScrollContent} from '../../ui/layout/Screen';
-import {Section} from '../../ui/layout/Section';
+import {CardSection} from '../../ui/layout/Section';
 import {SPACING} from '../../ui/theme';
 import {ARTIFACT_OPTIONS, describeArtifacts} from './artifactOptions';
 import {ExportFooter} from './ExportFooter';
@@ -83,19 +83,17 @@ export function ExportScreen(): ReactNode {
             onPress={() => startExport(ARTIFACT_KINDS, 'shareSheet')}
           />
         </Card>
-        <Section title="Or choose files" action={selectionAction}>
-          <CardList>
-            {ARTIFACT_KINDS.map(kind => (
-              <CheckboxRow
-                key={kind}
-                {...ARTIFACT_OPTIONS[kind]}
-                description={descriptions[kind]}
-                isChecked={selectedKinds.includes(kind)}
-                onChange={isChecked => setKindSelected(kind, isChecked)}
-              />
-            ))}
-          </CardList>
-        </Section>
+        <CardSection title="Or choose files" action={selectionAction}>
+          {ARTIFACT_KINDS.map(kind => (
+            <CheckboxRow
+              key={kind}
+              {...ARTIFACT_OPTIONS[kind]}
+              description={descriptions[kind]}
+              isChecked={selectedKinds.includes(kind)}
+              onChange={isChecked => setKindSelected(kind, isChecked)}
+            />
+          ))}
+        </CardSection>
         <CaptionText style={styles.disclaimer}>{DISCLAIMER}</CaptionText>
       </ScrollContent>
     </Screen>

@@ -13,11 +13,11 @@ import {useAsyncAction} from '../../ui/hooks/useAsyncAction';
 import {useCurrentTime} from '../../ui/hooks/useCurrentTime';
 import {waitForPaint} from '../../ui/hooks/waitForPaint';
 import {Banner} from '../../ui/layout/Banner';
-import {Card, CardList} from '../../ui/layout/Card';
+import {Card} from '../../ui/layout/Card';
 import {Column, Row} from '../../ui/layout/flex';
 import {RowContent} from '../../ui/layout/ListRow';
 import {Screen, ScrollContent} from '../../ui/layout/Screen';
-import {Section} from '../../ui/layout/Section';
+import {CardSection} from '../../ui/layout/Section';
 
 type RestoreStepProps = {
   header: ReactNode;
@@ -76,21 +76,19 @@ export function RestoreStep({header, fileName, data, onRestored}: RestoreStepPro
             message={`“${(original ?? workspace).name}” is already on this phone and stays as it is. The new workspace is named “${restoredName}”.`}
           />
         )}
-        <Section title="Contents">
-          <CardList>
-            {tables.map(({title, rowCount}) => (
-              <RowContent
-                key={title}
-                title={title}
-                trailing={
-                  <Text variant="bodyStrong" isNumeric>
-                    {formatNumber(rowCount)}
-                  </Text>
-                }
-              />
-            ))}
-          </CardList>
-        </Section>
+        <CardSection title="Contents">
+          {tables.map(({title, rowCount}) => (
+            <RowContent
+              key={title}
+              title={title}
+              trailing={
+                <Text variant="bodyStrong" isNumeric>
+                  {formatNumber(rowCount)}
+                </Text>
+              }
+            />
+          ))}
+        </CardSection>
       </ScrollContent>
     </Screen>
   );

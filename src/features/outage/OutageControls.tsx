@@ -14,7 +14,7 @@ import {StepperRow} from '../../ui/controls/StepperRow';
 import {SelectRow} from '../../ui/forms/SelectRow';
 import {useCurrentTime} from '../../ui/hooks/useCurrentTime';
 import {CardList} from '../../ui/layout/Card';
-import {Section} from '../../ui/layout/Section';
+import {CardSection} from '../../ui/layout/Section';
 import {
   formatOutageDuration,
   listStartDays,
@@ -86,28 +86,26 @@ export function OutageSettings({workload, plan, onChange}: OutageControlsProps):
   const now = useCurrentTime();
   const currentRate = workload.currentPlan.perConsumerRate;
   return (
-    <Section title="Also assumed">
-      <CardList>
-        <StepperRow
-          label="Rate per consumer"
-          caption={
-            currentRate === null
-              ? 'In msgs/s'
-              : `Now ${workload.isRateLowerBound ? '≥ ' : ''}${formatMessageRate(currentRate)}`
-          }
-          kind="decimal"
-          value={plan.perConsumerRate}
-          scale={createRateScale(currentRate ?? 0, plan.perConsumerRate, 5)}
-          hasSlider={false}
-          onChange={perConsumerRate => onChange({perConsumerRate})}
-        />
-        <SelectRow
-          label="Day"
-          options={listStartDays(plan.startMs, now)}
-          value={plan.startMs}
-          onChange={startMs => onChange({startMs})}
-        />
-      </CardList>
-    </Section>
+    <CardSection title="Also assumed">
+      <StepperRow
+        label="Rate per consumer"
+        caption={
+          currentRate === null
+            ? 'In msgs/s'
+            : `Now ${workload.isRateLowerBound ? '≥ ' : ''}${formatMessageRate(currentRate)}`
+        }
+        kind="decimal"
+        value={plan.perConsumerRate}
+        scale={createRateScale(currentRate ?? 0, plan.perConsumerRate, 5)}
+        hasSlider={false}
+        onChange={perConsumerRate => onChange({perConsumerRate})}
+      />
+      <SelectRow
+        label="Day"
+        options={listStartDays(plan.startMs, now)}
+        value={plan.startMs}
+        onChange={startMs => onChange({startMs})}
+      />
+    </CardSection>
   );
 }

@@ -10,9 +10,8 @@ import type {OutageOptions} from '../../domain/outage/outageOptions';
 import {formatClockTime} from '../../presentation/dateFormatting';
 import {formatDuration} from '../../presentation/formatting';
 import {Text} from '../../ui/controls/Text';
-import {CardList} from '../../ui/layout/Card';
 import {ListRow, RowContent} from '../../ui/layout/ListRow';
-import {Section} from '../../ui/layout/Section';
+import {CardSection} from '../../ui/layout/Section';
 import {describeCatchUpDelay} from './outageText';
 
 type OutageOptionListProps = {
@@ -123,11 +122,9 @@ function LongestOutageRow({
 
 export function OutageOptionList(props: OutageOptionListProps): ReactNode {
   return (
-    <Section title="Better options">
-      <CardList>
-        <BestStartRow {...props} />
-        <LongestOutageRow {...props} />
-      </CardList>
-    </Section>
+    <CardSection title="Better options">
+      <BestStartRow {...props} />
+      <LongestOutageRow {...props} />
+    </CardSection>
   );
 }

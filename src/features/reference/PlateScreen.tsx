@@ -5,11 +5,11 @@ import type {ScreenProps} from '../../app/routes';
 import {CodeBlock} from '../../ui/controls/CodeBlock';
 import {Text} from '../../ui/controls/Text';
 import {Banner} from '../../ui/layout/Banner';
-import {Card, CardList} from '../../ui/layout/Card';
+import {Card} from '../../ui/layout/Card';
 import {Header} from '../../ui/layout/Header';
 import {ListRow} from '../../ui/layout/ListRow';
 import {Screen, ScrollContent} from '../../ui/layout/Screen';
-import {Section} from '../../ui/layout/Section';
+import {CardSection} from '../../ui/layout/Section';
 import {PlateBody} from './PlateBody';
 import {PlateDiagram} from './PlateDiagram';
 import {getPlate, PLATES} from './plates';
@@ -28,18 +28,16 @@ export function PlateScreen({route}: ScreenProps<'Plate'>): ReactNode {
         <PlateBody body={plate.body} />
         {plate.codeLines && <CodeBlock text={plate.codeLines.join('\n')} />}
         <Banner tone="accent" icon={Lightbulb} title="Rule of thumb" message={plate.ruleOfThumb} />
-        <Section title="Related">
-          <CardList>
-            {plate.relatedIds.map(plateId => (
-              <ListRow
-                key={plateId}
-                title={getPlate(plateId).title}
-                // A double tap must not push two screens.
-                onPress={() => navigation.isFocused() && navigation.push('Plate', {plateId})}
-              />
-            ))}
-          </CardList>
-        </Section>
+        <CardSection title="Related">
+          {plate.relatedIds.map(plateId => (
+            <ListRow
+              key={plateId}
+              title={getPlate(plateId).title}
+              // A double tap must not push two screens.
+              onPress={() => navigation.isFocused() && navigation.push('Plate', {plateId})}
+            />
+          ))}
+        </CardSection>
       </ScrollContent>
     </Screen>
   );

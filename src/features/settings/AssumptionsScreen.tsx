@@ -8,10 +8,9 @@ import {Button} from '../../ui/controls/Button';
 import {NumberFieldRow} from '../../ui/forms/NumberFieldRow';
 import {useAsyncAction} from '../../ui/hooks/useAsyncAction';
 import {useDiscardConfirmation} from '../../ui/hooks/useDiscardConfirmation';
-import {CardList} from '../../ui/layout/Card';
 import {Header} from '../../ui/layout/Header';
 import {Screen, ScrollContent} from '../../ui/layout/Screen';
-import {Section} from '../../ui/layout/Section';
+import {CardSection} from '../../ui/layout/Section';
 import {showSuccessToast} from '../../ui/overlays/toast';
 import {assumptionsFormSchema, createAssumptionsFormValues} from './assumptionsForm';
 
@@ -47,88 +46,80 @@ export function AssumptionsScreen(): ReactNode {
     >
       <FormProvider {...form}>
         <ScrollContent>
-          <Section title="Capacity">
-            <CardList>
-              <NumberFieldRow
-                name="perPartitionMBps"
-                label="Throughput per partition"
-                kind="decimal"
-                unit="MB/s"
-                hint="What one partition sustains on your brokers."
-              />
-              <NumberFieldRow
-                name="targetUtilization"
-                label="Target utilization"
-                kind="decimal"
-                unit="%"
-                hint="How much of that, and of a broker's network, you plan to use."
-              />
-              <NumberFieldRow
-                name="growthPercent"
-                label="Growth"
-                kind="decimal"
-                unit="%"
-                hint="Added to every topic's peak."
-              />
-            </CardList>
-          </Section>
-          <Section title="Recovery">
-            <CardList>
-              <NumberFieldRow
-                name="recoveryTargetMinutes"
-                label="Recovery target"
-                kind="integer"
-                unit="min"
-                hint="The longest acceptable time to drain a group's lag."
-              />
-            </CardList>
-          </Section>
-          <Section title="Policy">
-            <CardList>
-              <NumberFieldRow
-                name="minReplication"
-                label="Minimum replication"
-                kind="integer"
-                unit="replicas"
-              />
-              <NumberFieldRow
-                name="maxPartitionsPerTopic"
-                label="Partition limit"
-                kind="integer"
-                unit="per topic"
-              />
-            </CardList>
-          </Section>
-          <Section title="Cluster">
-            <CardList>
-              <NumberFieldRow
-                name="diskLimit"
-                label="Disk limit"
-                kind="decimal"
-                unit="%"
-                hint="How full a broker's disk may get."
-              />
-              <NumberFieldRow
-                name="maxReplicasPerBroker"
-                label="Replica limit"
-                kind="integer"
-                unit="per broker"
-              />
-              <NumberFieldRow
-                name="monthlyPricePerBroker"
-                label="Price of a broker"
-                kind="decimal"
-                unit="a month"
-                hint="Optional, in your currency."
-              />
-              <NumberFieldRow
-                name="monthlyPricePerTB"
-                label="Price of 1 TB of disk"
-                kind="decimal"
-                unit="a month"
-              />
-            </CardList>
-          </Section>
+          <CardSection title="Capacity">
+            <NumberFieldRow
+              name="perPartitionMBps"
+              label="Throughput per partition"
+              kind="decimal"
+              unit="MB/s"
+              hint="What one partition sustains on your brokers."
+            />
+            <NumberFieldRow
+              name="targetUtilization"
+              label="Target utilization"
+              kind="decimal"
+              unit="%"
+              hint="How much of that, and of a broker's network, you plan to use."
+            />
+            <NumberFieldRow
+              name="growthPercent"
+              label="Growth"
+              kind="decimal"
+              unit="%"
+              hint="Added to every topic's peak."
+            />
+          </CardSection>
+          <CardSection title="Recovery">
+            <NumberFieldRow
+              name="recoveryTargetMinutes"
+              label="Recovery target"
+              kind="integer"
+              unit="min"
+              hint="The longest acceptable time to drain a group's lag."
+            />
+          </CardSection>
+          <CardSection title="Policy">
+            <NumberFieldRow
+              name="minReplication"
+              label="Minimum replication"
+              kind="integer"
+              unit="replicas"
+            />
+            <NumberFieldRow
+              name="maxPartitionsPerTopic"
+              label="Partition limit"
+              kind="integer"
+              unit="per topic"
+            />
+          </CardSection>
+          <CardSection title="Cluster">
+            <NumberFieldRow
+              name="diskLimit"
+              label="Disk limit"
+              kind="decimal"
+              unit="%"
+              hint="How full a broker's disk may get."
+            />
+            <NumberFieldRow
+              name="maxReplicasPerBroker"
+              label="Replica limit"
+              kind="integer"
+              unit="per broker"
+            />
+            <NumberFieldRow
+              name="monthlyPricePerBroker"
+              label="Price of a broker"
+              kind="decimal"
+              unit="a month"
+              hint="Optional, in your currency."
+            />
+            <NumberFieldRow
+              name="monthlyPricePerTB"
+              label="Price of 1 TB of disk"
+              kind="decimal"
+              unit="a month"
+            />
+          </CardSection>
           <Button label="Restore defaults" variant="text" onPress={restoreDefaults} />
         </ScrollContent>
       </FormProvider>

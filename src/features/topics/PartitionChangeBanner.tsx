@@ -13,34 +13,24 @@ import {PLATE_IDS} from '../../presentation/plateIds';
 import {STREAMS_PARTITION_WARNING} from '../../presentation/recovery/planText';
 import {PlateBanner} from '../../ui/layout/Banner';
 
-export function PartitionChangeBanner({
-  topic,
-  groups,
-}: {
-  topic: Topic;
-  groups: readonly ConsumerGroup[];
-}): ReactNode {
+type PartitionChangeBannerProps = {topic: Topic; groups: readonly ConsumerGroup[]};
+
+export function PartitionChangeBanner({topic, groups}: PartitionChangeBannerProps): ReactNode {
   const {name, partitions, proposedPartitions} = topic;
   if (proposedPartitions === null || proposedPartitions === partitions || topic.isPendingCreation) {
     return null;
   }
-  if (hasPartitionDecrease(topic)) {
+  const isDecrease = hasPartitionDecrease(topic);
+  if (isDecrease || isInternalTopic(name)) {
+    const message = isDecrease
+      ? 'Fewer partitions need a new topic.'
+      : "Never add partitions to Kafka's internal topics.";
     return (
       <PlateBanner
         tone="critical"
         title="Left out of the change plan"
-        message="Fewer partitions need a new topic."
-        plateId={PLATE_IDS.partitionsCannotShrink}
-      />
-    );
-  }
-  if (isInternalTopic(name)) {
-    return (
-      <PlateBanner
-        tone="critical"
-        title="Left out of the change plan"
-        message="Never add partitions to Kafka's internal topics."
-        plateId={PLATE_IDS.addingPartitions}
+        message={message}
+        plateId={isDecrease ? PLATE_IDS.partitionsCannotShrink : PLATE_IDS.addingPartitions}
       />
     );
   }

@@ -15,8 +15,7 @@ import {SegmentedControl} from '../../ui/controls/SegmentedControl';
 import {formatFieldNumber} from '../../ui/forms/numberField';
 import {NumberFieldRow} from '../../ui/forms/NumberFieldRow';
 import {ROW_PADDING} from '../../ui/forms/ValueColumns';
-import {CardList} from '../../ui/layout/Card';
-import {Section} from '../../ui/layout/Section';
+import {CardSection} from '../../ui/layout/Section';
 import {SPACING} from '../../ui/theme';
 import {convertToField} from './scaledField';
 import type {TopicFormValues} from './topicForm';
@@ -55,57 +54,53 @@ export function PeakFields({topic}: {topic: Topic}): ReactNode {
   }
 
   return (
-    <Section title="Traffic">
-      <CardList>
-        <View>
-          <View style={styles.modes}>
-            <SegmentedControl
-              label="Unit of the peak"
-              options={PEAK_MODES}
-              value={mode}
-              onChange={selectMode}
-            />
-          </View>
-          {mode === 'throughput' ? (
-            <NumberFieldRow
-              key={mode}
-              name="peakMBps"
-              label="Peak throughput"
-              kind="decimal"
-              unit="MB/s"
-              placeholder="Unknown"
-              hint={describeThroughput(topic)}
-            />
-          ) : (
-            <NumberFieldRow
-              key={mode}
-              name="peakMessageRate"
-              label="Peak messages"
-              kind="decimal"
-              unit="msgs/s"
-              placeholder={
-                peakMessageRate === null ? 'Unknown' : formatNumber(Math.ceil(peakMessageRate))
-              }
-              hint={
-                topic.peakMBps === null
-                  ? 'Multiplied by the message size.'
-                  : `The peak throughput is ${formatByteRate(topic.peakMBps * BYTES_PER_MEGABYTE)}.`
-              }
-            />
-          )}
+    <CardSection title="Traffic">
+      <View>
+        <View style={styles.modes}>
+          <SegmentedControl
+            label="Unit of the peak"
+            options={PEAK_MODES}
+            value={mode}
+            onChange={selectMode}
+          />
         </View>
-        <NumberFieldRow
-          name="messageSizeBytes"
-          label="Message size"
-          kind="decimal"
-          unit="bytes"
-          placeholder={
-            measuredSize === null ? 'Unknown' : formatNumber(Math.max(1, measuredSize), 0)
-          }
-          hint={measuredSize === null ? undefined : 'Leave it empty to use the measured size.'}
-        />
-      </CardList>
-    </Section>
+        {mode === 'throughput' ? (
+          <NumberFieldRow
+            key={mode}
+            name="peakMBps"
+            label="Peak throughput"
+            kind="decimal"
+            unit="MB/s"
+            placeholder="Unknown"
+            hint={describeThroughput(topic)}
+          />
+        ) : (
+          <NumberFieldRow
+            key={mode}
+            name="peakMessageRate"
+            label="Peak messages"
+            kind="decimal"
+            unit="msgs/s"
+            placeholder={
+              peakMessageRate === null ? 'Unknown' : formatNumber(Math.ceil(peakMessageRate))
+            }
+            hint={
+              topic.peakMBps === null
+                ? 'Multiplied by the message size.'
+                : `The peak throughput is ${formatByteRate(topic.peakMBps * BYTES_PER_MEGABYTE)}.`
+            }
+          />
+        )}
+      </View>
+      <NumberFieldRow
+        name="messageSizeBytes"
+        label="Message size"
+        kind="decimal"
+        unit="bytes"
+        placeholder={measuredSize === null ? 'Unknown' : formatNumber(Math.max(1, measuredSize), 0)}
+        hint={measuredSize === null ? undefined : 'Leave it empty to use the measured size.'}
+      />
+    </CardSection>
   );
 }
 

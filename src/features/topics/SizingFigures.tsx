@@ -8,10 +8,10 @@ import {formatCount, formatNumber, formatOptionalNumber} from '../../presentatio
 import {formatConsumerFormula, formatProducerFormula} from '../../presentation/traffic/sizingText';
 import {Text} from '../../ui/controls/Text';
 import {Banner} from '../../ui/layout/Banner';
-import {CardList, CardNote} from '../../ui/layout/Card';
+import {CardNote} from '../../ui/layout/Card';
 import {Column} from '../../ui/layout/flex';
 import {RowContent} from '../../ui/layout/ListRow';
-import {Section} from '../../ui/layout/Section';
+import {CardSection} from '../../ui/layout/Section';
 
 function describeMissingConsumerInput(topic: Topic): string {
   return getPeakMessageRate(topic) === null
@@ -40,41 +40,39 @@ type SizingFiguresProps = {topic: Topic; sizing: PartitionSizing; assumptions: A
 export function SizingFigures({topic, sizing, assumptions}: SizingFiguresProps): ReactNode {
   const {producerPartitionCount, consumerSizing, isDecidedByConsumers} = sizing;
   return (
-    <Section title="Partitions needed">
-      <CardList>
-        <RowContent
-          title="For producers"
-          description={
-            topic.peakMBps === null
-              ? 'Needs the peak throughput'
-              : formatProducerFormula(topic.peakMBps, assumptions)
-          }
-          trailing={
-            <CountText
-              count={producerPartitionCount}
-              isDeciding={producerPartitionCount !== null && !isDecidedByConsumers}
-            />
-          }
-        />
-        <RowContent
-          title="For consumers"
-          description={
-            consumerSizing === null
-              ? describeMissingConsumerInput(topic)
-              : `${truncateText(consumerSizing.groupId, 60)}\n${formatConsumerFormula(consumerSizing, assumptions)}`
-          }
-          trailing={
-            <CountText
-              count={consumerSizing?.partitionCount ?? null}
-              isDeciding={isDecidedByConsumers}
-            />
-          }
-        />
-        {isDecidedByConsumers && (
-          <CardNote text="The risk score counts only the producers’ figure." />
-        )}
-      </CardList>
-    </Section>
+    <CardSection title="Partitions needed">
+      <RowContent
+        title="For producers"
+        description={
+          topic.peakMBps === null
+            ? 'Needs the peak throughput'
+            : formatProducerFormula(topic.peakMBps, assumptions)
+        }
+        trailing={
+          <CountText
+            count={producerPartitionCount}
+            isDeciding={producerPartitionCount !== null && !isDecidedByConsumers}
+          />
+        }
+      />
+      <RowContent
+        title="For consumers"
+        description={
+          consumerSizing === null
+            ? describeMissingConsumerInput(topic)
+            : `${truncateText(consumerSizing.groupId, 60)}\n${formatConsumerFormula(consumerSizing, assumptions)}`
+        }
+        trailing={
+          <CountText
+            count={consumerSizing?.partitionCount ?? null}
+            isDeciding={isDecidedByConsumers}
+          />
+        }
+      />
+      {isDecidedByConsumers && (
+        <CardNote text="The risk score counts only the producers’ figure." />
+      )}
+    </CardSection>
   );
 }
 

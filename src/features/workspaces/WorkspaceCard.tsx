@@ -6,7 +6,7 @@ import {RISK_BANDS} from '../../domain/findings/risk';
 import {formatAge} from '../../presentation/dateFormatting';
 import {formatCount, formatList, formatNumber} from '../../presentation/formatting';
 import {ENTITY_ICONS} from '../../records/entityIcons';
-import {RiskBar} from '../../records/risk';
+import {ShareBar} from '../../records/risk';
 import type {WorkspaceSummary} from '../../store/types';
 import {Badge} from '../../ui/controls/Badge';
 import {IconButton} from '../../ui/controls/Button';
@@ -29,6 +29,7 @@ export function WorkspaceCard({workspace, now, onOpen, onOpenMenu}: WorkspaceCar
   const {name, topicCount, groupCount, openDecisionCount, bandCounts} = workspace;
   const highestBand = RISK_BANDS.find(band => band !== 'low' && bandCounts[band] > 0);
   const riskText = highestBand ? `${formatNumber(bandCounts[highestBand])} ${highestBand}` : '';
+  const bandSegments = RISK_BANDS.map(band => ({count: bandCounts[band], label: band, tone: band}));
   const updatedText = `Updated ${formatAge(workspace.updatedAt, now)}`;
   const countsText = formatList([
     formatCount(topicCount, 'topic'),
@@ -53,19 +54,11 @@ export function WorkspaceCard({workspace, now, onOpen, onOpenMenu}: WorkspaceCar
           </Column>
           {highestBand && <Badge label={riskText} tone={highestBand} />}
         </Row>
-        <RiskBar bandCounts={bandCounts} />
+        <ShareBar segments={bandSegments} />
         <Row isWrapping style={styles.counts}>
-          <RecordCount
-            icon={ENTITY_ICONS.topic}
-            count={topicCount}
-            noun={topicCount === 1 ? 'topic' : 'topics'}
-          />
-          <RecordCount
-            icon={ENTITY_ICONS.group}
-            count={groupCount}
-            noun={groupCount === 1 ? 'group' : 'groups'}
-          />
-          <RecordCount icon={Gavel} count={openDecisionCount} noun="open" />
+          <RecordCount icon={ENTITY_ICONS.topic} count={topicCount} noun="topic" />
+          <RecordCount icon={ENTITY_ICONS.group} count={groupCount} noun="group" />
+          <RecordCount icon={Gavel} count={openDecisionCount} noun="open" plural="open" />
         </Row>
       </Touchable>
       <View style={styles.menuButton}>
@@ -80,20 +73,14 @@ export function WorkspaceCard({workspace, now, onOpen, onOpenMenu}: WorkspaceCar
   );
 }
 
-function RecordCount({
-  icon,
-  count,
-  noun,
-}: {
-  icon: IconComponent;
-  count: number;
-  noun: string;
-}): ReactNode {
+type RecordCountProps = {icon: IconComponent; count: number; noun: string; plural?: string};
+
+function RecordCount({icon, count, noun, plural = `${noun}s`}: RecordCountProps): ReactNode {
   return (
     <Row gap="xs">
       <Icon icon={icon} size={15} />
       <MutedText>
-        <Text variant="secondaryStrong">{formatNumber(count)}</Text> {noun}
+        <Text variant="secondaryStrong">{formatNumber(count)}</Text> {count === 1 ? noun : plural}
       </MutedText>
     </Row>
   );

@@ -1,5 +1,6 @@
 import {addSeconds} from 'date-fns/addSeconds';
 import {format} from 'date-fns/format';
+import {SECONDS_PER_DAY} from '../../domain/cluster/units';
 import type {Verdict} from '../../domain/recovery/verdict';
 import {formatNumber} from '../formatting';
 
@@ -8,7 +9,6 @@ type TimeTick = {seconds: number; text: string};
 /** The axis ends at `stepSeconds` × `stepCount`. Curves have a sample at each step. */
 export type TimeAxis = {stepSeconds: number; stepCount: number; ticks: TimeTick[]};
 
-const SECONDS_PER_DAY = 86_400;
 const TIME_UNITS = [
   {symbol: 's', seconds: 1, intervals: [1, 2, 5, 10, 20, 30]},
   {symbol: 'min', seconds: 60, intervals: [1, 2, 5, 10, 20, 30]},

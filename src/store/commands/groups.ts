@@ -14,16 +14,17 @@ export type GroupEdit = {
   evidenceEdits?: EvidenceEdits;
 };
 
-function buildGroup(
-  {recordId, fields}: GroupEdit,
-  {queries, createId}: CommandContext,
-): ConsumerGroup {
+export function requireGroup({queries}: CommandContext, recordId: string): ConsumerGroup {
+  const group = queries.getGroup(recordId);
+  if (group === undefined) {
+    throw new Error(`Group does not exist: recordId=${recordId}`);
+  }
+  return group;
+}
+
+function buildGroup({recordId, fields}: GroupEdit, context: CommandContext): ConsumerGroup {
   if (recordId !== undefined) {
-    const storedGroup = queries.getGroup(recordId);
-    if (storedGroup === undefined) {
-      throw new Error(`Group does not exist: recordId=${recordId}`);
-    }
-    return applyPatch(storedGroup, fields);
+    return applyPatch(requireGroup(context, recordId), fields);
   }
   const {groupId, subscriptions} = fields;
   if (groupId === undefined || subscriptions === undefined) {
@@ -31,8 +32,8 @@ function buildGroup(
       `New group lacks a required field: groupId=${groupId} subscriptionCount=${subscriptions?.length}`,
     );
   }
-  const workspaceId = queries.getWorkspace().id;
-  return createGroup({...fields, id: createId(), workspaceId, groupId, subscriptions});
+  const workspaceId = context.queries.getWorkspace().id;
+  return createGroup({...fields, id: context.createId(), workspaceId, groupId, subscriptions});
 }
 
 /** Typed values can complete the first estimate from a recent snapshot. */
@@ -70,7 +71,7 @@ export function retireTopics(
 ): Promise<Commit | null> {
   const retiredNames = new Set(topicNames);
   return store.runCommand(context => {
-    const group = mapSubscriptions(buildGroup({recordId, fields: {}}, context), subscription =>
+    const group = mapSubscriptions(requireGroup(context, recordId), subscription =>
       retiredNames.has(subscription.topicName) ? {...subscription, isRetired: true} : subscription,
     );
     return {groups: {upserts: [group]}};

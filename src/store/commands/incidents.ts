@@ -11,15 +11,8 @@ import type {Workload} from '../../domain/recovery/workload';
 import type {ConsumerGroup, Incident, IncidentEnd, IncidentEntry} from '../../domain/schemas';
 import type {CreationContext} from '../../domain/workspace/workspaceData';
 import {listPlanChanges} from '../../presentation/recovery/planText';
-import type {CommandContext, Commit, WorkspaceStore} from '../types';
-
-function requireGroup({queries}: CommandContext, recordId: string): ConsumerGroup {
-  const group = queries.getGroup(recordId);
-  if (group === undefined) {
-    throw new Error(`Group does not exist: recordId=${recordId}`);
-  }
-  return group;
-}
+import type {Commit, WorkspaceStore} from '../types';
+import {requireGroup} from './groups';
 
 function requireIncident({id, incident}: ConsumerGroup): Incident {
   if (incident?.end !== null) {

@@ -7,6 +7,7 @@ import {createWorkload} from '../../domain/recovery/workload';
 import {UNLIMITED_RETENTION} from '../../domain/schemas';
 import type {Topic} from '../../domain/schemas';
 import type {Commit, WorkspaceStore} from '../types';
+import {requireGroup} from './groups';
 import {recordPlan} from './incidents';
 
 function selectChangedValue<Value>(plannedValue: Value, currentValue: Value): Value | null {
@@ -43,10 +44,7 @@ export function saveRecoveryPlan(
 ): Promise<Commit | null> {
   return store.runCommand(context => {
     const {queries} = context;
-    const group = queries.getGroup(recordId);
-    if (group === undefined) {
-      throw new Error(`Group does not exist: recordId=${recordId}`);
-    }
+    const group = requireGroup(context, recordId);
     const workload = createWorkload(group, queries, queries.getAssumptions());
     const {currentPlan, topics} = workload;
     const {incident, entries} = recordPlan(workload, plan, context);

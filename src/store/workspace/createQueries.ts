@@ -45,7 +45,9 @@ export function createQueries(view: WorkspaceView): WorkspaceQueries {
   );
   const getTopicFindingsByName = memoizeResult(() => indexByName(listTopicFindings()));
   const getGroupFindingsByName = memoizeResult(() => indexByName(listGroupFindings()));
-  const getGroupsByTopicId = memoizeResult(() => indexGroupsByTopicId(records.groups.values()));
+  const getGroupsByTopicId = memoizeResult(() =>
+    indexGroupsByTopicId(Array.from(records.groups.values())),
+  );
 
   return {
     getWorkspace: () => workspace,

@@ -4,6 +4,7 @@ import {LinkButton} from '../controls/Button';
 import type {Action} from '../controls/Button';
 import {Text} from '../controls/Text';
 import {SPACING} from '../theme';
+import {CardList} from './Card';
 import {Row} from './flex';
 
 type SectionProps = {title: string; action?: Action; children?: ReactNode};
@@ -25,6 +26,15 @@ export function Section({title, action, children}: SectionProps): ReactNode {
       </Row>
       {children}
     </View>
+  );
+}
+
+/** A section whose children are the rows of one card. */
+export function CardSection({children, ...sectionProps}: SectionProps): ReactNode {
+  return (
+    <Section {...sectionProps}>
+      <CardList>{children}</CardList>
+    </Section>
   );
 }
 

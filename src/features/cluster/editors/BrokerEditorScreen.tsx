@@ -14,11 +14,10 @@ import {FormTextField} from '../../../ui/forms/FormTextField';
 import {NumberFieldRow} from '../../../ui/forms/NumberFieldRow';
 import {useAsyncAction} from '../../../ui/hooks/useAsyncAction';
 import {useDiscardConfirmation} from '../../../ui/hooks/useDiscardConfirmation';
-import {CardList} from '../../../ui/layout/Card';
 import {Header} from '../../../ui/layout/Header';
 import {CheckboxRow} from '../../../ui/layout/ListRow';
 import {Screen, ScrollContent} from '../../../ui/layout/Screen';
-import {Section} from '../../../ui/layout/Section';
+import {CardSection} from '../../../ui/layout/Section';
 import {useConfirmation} from '../../../ui/overlays/ConfirmationProvider';
 import {createBrokerFormSchema, createBrokerFormValues, formatCapacityFields} from './clusterForms';
 
@@ -102,36 +101,34 @@ export function BrokerEditorScreen({route}: ScreenProps<'BrokerEditor'>): ReactN
             />
           )}
           <FormTextField name="rack" label="Rack or zone" kind="code" placeholder="None" />
-          <Section title="If it differs from the other brokers">
-            <CardList>
-              <NumberFieldRow
-                name="diskBytes"
-                label="Disk size"
-                kind="decimal"
-                unit="TB"
-                placeholder={clusterCapacity.diskBytes}
-              />
-              <NumberFieldRow
-                name="networkMBps"
-                label="Network limit"
-                kind="decimal"
-                unit="MB/s"
-                placeholder={clusterCapacity.networkMBps}
-              />
-              <Controller
-                control={form.control}
-                name="isFenced"
-                render={({field}) => (
-                  <CheckboxRow
-                    title="Not running"
-                    description="It carries no traffic and takes no replicas"
-                    isChecked={field.value}
-                    onChange={field.onChange}
-                  />
-                )}
-              />
-            </CardList>
-          </Section>
+          <CardSection title="If it differs from the other brokers">
+            <NumberFieldRow
+              name="diskBytes"
+              label="Disk size"
+              kind="decimal"
+              unit="TB"
+              placeholder={clusterCapacity.diskBytes}
+            />
+            <NumberFieldRow
+              name="networkMBps"
+              label="Network limit"
+              kind="decimal"
+              unit="MB/s"
+              placeholder={clusterCapacity.networkMBps}
+            />
+            <Controller
+              control={form.control}
+              name="isFenced"
+              render={({field}) => (
+                <CheckboxRow
+                  title="Not running"
+                  description="It carries no traffic and takes no replicas"
+                  isChecked={field.value}
+                  onChange={field.onChange}
+                />
+              )}
+            />
+          </CardSection>
           {brokerId !== undefined && (
             <DeleteBrokerButton
               brokerId={brokerId}

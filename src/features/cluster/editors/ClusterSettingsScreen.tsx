@@ -15,11 +15,10 @@ import {Button} from '../../../ui/controls/Button';
 import {NumberFieldRow} from '../../../ui/forms/NumberFieldRow';
 import {useAsyncAction} from '../../../ui/hooks/useAsyncAction';
 import {useDiscardConfirmation} from '../../../ui/hooks/useDiscardConfirmation';
-import {CardList} from '../../../ui/layout/Card';
 import {Header} from '../../../ui/layout/Header';
 import {ListRow} from '../../../ui/layout/ListRow';
 import {Screen, ScrollContent} from '../../../ui/layout/Screen';
-import {Section} from '../../../ui/layout/Section';
+import {CardSection} from '../../../ui/layout/Section';
 import {createClusterFormSchema, createClusterFormValues} from './clusterForms';
 import {PlatformField} from './PlatformField';
 
@@ -56,59 +55,55 @@ export function ClusterSettingsScreen(): ReactNode {
     >
       <FormProvider {...form}>
         <ScrollContent>
-          <Section title={isTyped ? 'Size' : formatCount(cluster.brokers.length, 'broker')}>
-            <CardList>
-              {isTyped && <NumberFieldRow name="typedBrokerCount" label="Brokers" kind="integer" />}
-              {isTyped && (
-                <NumberFieldRow
-                  name="typedRackCount"
-                  label="Racks or zones"
-                  kind="integer"
-                  placeholder="None"
-                />
-              )}
-              {getBrokerCount(cluster) !== null && (
-                <NumberFieldRow
-                  name="proposedBrokerCount"
-                  label="Proposed brokers"
-                  kind="integer"
-                  placeholder="Same"
-                />
-              )}
-              <ListRow
-                icon={Plus}
-                color="accent"
-                title="Add a broker by id"
-                description={isTyped ? 'Listed brokers replace these counts' : undefined}
-                onPress={() => navigation.navigate('BrokerEditor')}
-              />
-            </CardList>
-          </Section>
-          <Section title="Each broker">
-            <CardList>
+          <CardSection title={isTyped ? 'Size' : formatCount(cluster.brokers.length, 'broker')}>
+            {isTyped && <NumberFieldRow name="typedBrokerCount" label="Brokers" kind="integer" />}
+            {isTyped && (
               <NumberFieldRow
-                name="diskBytes"
-                label="Disk size"
-                kind="decimal"
-                unit="TB"
-                hint="All of its log directories together. 1 TB is 1,000 GB."
+                name="typedRackCount"
+                label="Racks or zones"
+                kind="integer"
+                placeholder="None"
               />
+            )}
+            {getBrokerCount(cluster) !== null && (
               <NumberFieldRow
-                name="networkMBps"
-                label="Network limit"
-                kind="decimal"
-                unit="MB/s"
-                hint="Sustained, in each direction. 1 Gbit/s is 125 MB/s."
+                name="proposedBrokerCount"
+                label="Proposed brokers"
+                kind="integer"
+                placeholder="Same"
               />
-              <NumberFieldRow
-                name="defaultRetentionHours"
-                label="Default retention"
-                kind="decimal"
-                unit="h"
-                hint="For topics without their own. Kafka ships with 168."
-              />
-            </CardList>
-          </Section>
+            )}
+            <ListRow
+              icon={Plus}
+              color="accent"
+              title="Add a broker by id"
+              description={isTyped ? 'Listed brokers replace these counts' : undefined}
+              onPress={() => navigation.navigate('BrokerEditor')}
+            />
+          </CardSection>
+          <CardSection title="Each broker">
+            <NumberFieldRow
+              name="diskBytes"
+              label="Disk size"
+              kind="decimal"
+              unit="TB"
+              hint="All of its log directories together. 1 TB is 1,000 GB."
+            />
+            <NumberFieldRow
+              name="networkMBps"
+              label="Network limit"
+              kind="decimal"
+              unit="MB/s"
+              hint="Sustained, in each direction. 1 Gbit/s is 125 MB/s."
+            />
+            <NumberFieldRow
+              name="defaultRetentionHours"
+              label="Default retention"
+              kind="decimal"
+              unit="h"
+              hint="For topics without their own. Kafka ships with 168."
+            />
+          </CardSection>
           <PlatformField />
         </ScrollContent>
       </FormProvider>

@@ -3,8 +3,8 @@ import {formatNumber} from '../../../presentation/formatting';
 import {EvidenceItem} from '../../../records/EvidenceItem';
 import {useEvidence} from '../../../records/useEvidence';
 import {usePagedItems} from '../../../records/usePagedItems';
-import {CardList, CardNote} from '../../../ui/layout/Card';
-import {Section} from '../../../ui/layout/Section';
+import {CardNote} from '../../../ui/layout/Card';
+import {CardSection} from '../../../ui/layout/Section';
 
 const INITIAL_ENTRY_COUNT = 3;
 
@@ -13,15 +13,15 @@ export function LinkedEvidence({entityId}: {entityId: string}): ReactNode {
   const {entries, isEmpty, problemText} = useEvidence(entityId);
   const {visibleItems, showMoreRow} = usePagedItems(entries, INITIAL_ENTRY_COUNT);
   return (
-    <Section title={entries.length > 1 ? `Evidence · ${formatNumber(entries.length)}` : 'Evidence'}>
-      <CardList>
-        {problemText !== null && <CardNote text={problemText} />}
-        {isEmpty && <CardNote text="No evidence attached." />}
-        {visibleItems.map(entry => (
-          <EvidenceItem key={entry.id} evidence={entry} />
-        ))}
-        {showMoreRow}
-      </CardList>
-    </Section>
+    <CardSection
+      title={entries.length > 1 ? `Evidence · ${formatNumber(entries.length)}` : 'Evidence'}
+    >
+      {problemText !== null && <CardNote text={problemText} />}
+      {isEmpty && <CardNote text="No evidence attached." />}
+      {visibleItems.map(entry => (
+        <EvidenceItem key={entry.id} evidence={entry} />
+      ))}
+      {showMoreRow}
+    </CardSection>
   );
 }

@@ -12,9 +12,9 @@ import {getStatusText} from '../../../presentation/decisions/decisionText';
 import {StatusBadge} from '../../../records/StatusBadge';
 import {usePagedItems} from '../../../records/usePagedItems';
 import {Touchable} from '../../../ui/controls/Touchable';
-import {CardList, CardNote} from '../../../ui/layout/Card';
+import {CardNote} from '../../../ui/layout/Card';
 import {RowContent} from '../../../ui/layout/ListRow';
-import {Section} from '../../../ui/layout/Section';
+import {CardSection} from '../../../ui/layout/Section';
 
 type RelatedChangesProps = {
   title: string;
@@ -43,29 +43,27 @@ export function RelatedChanges({title, states, note, lookup}: RelatedChangesProp
     return null;
   }
   return (
-    <Section title={title}>
-      <CardList>
-        {visibleItems.map(state => {
-          const changeText = describeChangeInContext(state.change, null);
-          const decisionText = state.decision?.title ?? 'Log a decision';
-          return (
-            <Touchable
-              key={getChangeKey(state.change)}
-              aria-label={`${decisionText}, ${changeText}, ${getStatusText(state).label}`}
-              onPress={() => openDecision(state)}
-            >
-              <RowContent
-                title={decisionText}
-                description={changeText}
-                trailing={<StatusBadge status={state.status} />}
-              />
-            </Touchable>
-          );
-        })}
-        {showMoreRow}
-        <CardNote text={note} />
-      </CardList>
-    </Section>
+    <CardSection title={title}>
+      {visibleItems.map(state => {
+        const changeText = describeChangeInContext(state.change, null);
+        const decisionText = state.decision?.title ?? 'Log a decision';
+        return (
+          <Touchable
+            key={getChangeKey(state.change)}
+            aria-label={`${decisionText}, ${changeText}, ${getStatusText(state).label}`}
+            onPress={() => openDecision(state)}
+          >
+            <RowContent
+              title={decisionText}
+              description={changeText}
+              trailing={<StatusBadge status={state.status} />}
+            />
+          </Touchable>
+        );
+      })}
+      {showMoreRow}
+      <CardNote text={note} />
+    </CardSection>
   );
 }
 

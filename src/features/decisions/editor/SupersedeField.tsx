@@ -2,9 +2,8 @@ import type {ReactNode} from 'react';
 import type {DecisionScope} from '../../../domain/decisions/decisionScope';
 import {describeChangeInContext} from '../../../presentation/decisions/changeText';
 import {STATUS_TEXTS} from '../../../presentation/decisions/decisionText';
-import {CardList} from '../../../ui/layout/Card';
 import {CheckboxRow} from '../../../ui/layout/ListRow';
-import {Section} from '../../../ui/layout/Section';
+import {CardSection} from '../../../ui/layout/Section';
 
 type SupersedeFieldProps = {
   conflicts: DecisionScope['conflicts'];
@@ -24,22 +23,20 @@ export function SupersedeField({
     return null;
   }
   return (
-    <Section title="Already in the log">
-      <CardList>
-        {conflicts.map(({decision: {id, title, disposition}, changes}) => (
-          <CheckboxRow
-            key={id}
-            title={`Supersede “${title}”`}
-            description={`${STATUS_TEXTS[disposition].label} · ${changes.map(change => describeChangeInContext(change, entityId)).join(' · ')}`}
-            isChecked={supersededIds.includes(id)}
-            onChange={isChecked =>
-              onChange(
-                isChecked ? [...supersededIds, id] : supersededIds.filter(other => other !== id),
-              )
-            }
-          />
-        ))}
-      </CardList>
-    </Section>
+    <CardSection title="Already in the log">
+      {conflicts.map(({decision: {id, title, disposition}, changes}) => (
+        <CheckboxRow
+          key={id}
+          title={`Supersede “${title}”`}
+          description={`${STATUS_TEXTS[disposition].label} · ${changes.map(change => describeChangeInContext(change, entityId)).join(' · ')}`}
+          isChecked={supersededIds.includes(id)}
+          onChange={isChecked =>
+            onChange(
+              isChecked ? [...supersededIds, id] : supersededIds.filter(other => other !== id),
+            )
+          }
+        />
+      ))}
+    </CardSection>
   );
 }

@@ -47,12 +47,8 @@ type MissingTopicsFieldProps = {
   onChange: (isChecked: boolean) => void;
 };
 
-export function MissingTopicsField({
-  names,
-  isChecked,
-  onChange,
-}: MissingTopicsFieldProps): ReactNode {
-  const description = isChecked
+export function MissingTopicsField({names, ...checkboxProps}: MissingTopicsFieldProps): ReactNode {
+  const description = checkboxProps.isChecked
     ? `${formatNames(names)}, with the partitions that the groups report.`
     : 'A group without its topic is unlinked and left out of Recovery.';
   return (
@@ -60,8 +56,7 @@ export function MissingTopicsField({
       <CheckboxRow
         title={`Create ${formatCount(names.length, 'missing topic')}`}
         description={description}
-        isChecked={isChecked}
-        onChange={onChange}
+        {...checkboxProps}
       />
     </Card>
   );

@@ -7,9 +7,8 @@ import type {ControlScale} from '../../../ui/controls/controlScale';
 import {SegmentedControl} from '../../../ui/controls/SegmentedControl';
 import {StepperRow} from '../../../ui/controls/StepperRow';
 import {MutedText} from '../../../ui/controls/Text';
-import {CardList} from '../../../ui/layout/Card';
 import {Column} from '../../../ui/layout/flex';
-import {Section} from '../../../ui/layout/Section';
+import {CardSection} from '../../../ui/layout/Section';
 import {SPACING} from '../../../ui/theme';
 
 type DiskGoalSectionProps = {
@@ -44,30 +43,28 @@ function describeDiskGoal({diskGoal, addedBrokers}: ReassignmentGoal, diskLimit:
 
 export function DiskGoalSection({goal, diskLimit, onChange}: DiskGoalSectionProps): ReactNode {
   return (
-    <Section title="Disks">
-      <CardList>
-        <Column gap="sm" style={styles.choice}>
-          <SegmentedControl
-            label="Disks"
-            options={DISK_GOAL_OPTIONS}
-            value={goal.diskGoal}
-            onChange={diskGoal => onChange({diskGoal})}
-          />
-          <MutedText>{describeDiskGoal(goal, diskLimit)}</MutedText>
-        </Column>
-        {goal.diskGoal === 'balance' && (
-          <StepperRow
-            label="Tolerance"
-            caption="Points from even"
-            kind="integer"
-            value={goal.balancePoints}
-            scale={BALANCE_SCALE}
-            hasSlider={false}
-            onChange={balancePoints => onChange({balancePoints})}
-          />
-        )}
-      </CardList>
-    </Section>
+    <CardSection title="Disks">
+      <Column gap="sm" style={styles.choice}>
+        <SegmentedControl
+          label="Disks"
+          options={DISK_GOAL_OPTIONS}
+          value={goal.diskGoal}
+          onChange={diskGoal => onChange({diskGoal})}
+        />
+        <MutedText>{describeDiskGoal(goal, diskLimit)}</MutedText>
+      </Column>
+      {goal.diskGoal === 'balance' && (
+        <StepperRow
+          label="Tolerance"
+          caption="Points from even"
+          kind="integer"
+          value={goal.balancePoints}
+          scale={BALANCE_SCALE}
+          hasSlider={false}
+          onChange={balancePoints => onChange({balancePoints})}
+        />
+      )}
+    </CardSection>
   );
 }
 

@@ -10,11 +10,10 @@ import {formatCount, formatTruncatedList} from '../../../presentation/formatting
 import {useWorkspaceQueries, useWorkspaceTask} from '../../../store/hooks';
 import {checkPlacement} from '../../../store/reassignmentTasks';
 import {Button} from '../../../ui/controls/Button';
-import {CardList} from '../../../ui/layout/Card';
 import {Header} from '../../../ui/layout/Header';
 import {CheckboxRow} from '../../../ui/layout/ListRow';
 import {Screen, ScrollContent} from '../../../ui/layout/Screen';
-import {Section} from '../../../ui/layout/Section';
+import {CardSection} from '../../../ui/layout/Section';
 import {MoveHeader} from '../MoveHeader';
 import {PlanFailureState} from '../PlanFailureState';
 import {TaskStateScreen} from '../TaskStateScreen';
@@ -81,42 +80,40 @@ export function GoalView({initialGoal, newBrokerCount}: GoalViewProps): ReactNod
           onChange={changeGoal}
         />
         {(hasRacks || !isRedpanda) && (
-          <Section title="Replicas">
-            <CardList>
-              {hasRacks && (
-                <CheckboxRow
-                  title="Repair rack spread"
-                  description="Moves replicas that share a rack needlessly"
-                  isChecked={goal.repairsRackSpread}
-                  onChange={repairsRackSpread => changeGoal({repairsRackSpread})}
-                />
-              )}
-              {!isRedpanda && (
-                <CheckboxRow
-                  title="Balance leaders"
-                  description="Reorders replicas, which copies nothing"
-                  isChecked={goal.balancesLeaders}
-                  onChange={balancesLeaders => changeGoal({balancesLeaders})}
-                />
-              )}
-              {proposedChanges.length > 0 && (
-                <CheckboxRow
-                  title={`Include ${formatCount(proposedChanges.length, 'replication change')}`}
-                  description={formatTruncatedList(
-                    proposedChanges.map(
-                      change => `${change.topicName} to ${change.replicationFactor}`,
-                    ),
-                    2,
-                  )}
-                  isChecked={includesReplication}
-                  onChange={setIncludesReplication}
-                />
-              )}
-              {!isRedpanda && (
-                <ProposeReplicationRow onOpenTopic={() => setIncludesReplication(true)} />
-              )}
-            </CardList>
-          </Section>
+          <CardSection title="Replicas">
+            {hasRacks && (
+              <CheckboxRow
+                title="Repair rack spread"
+                description="Moves replicas that share a rack needlessly"
+                isChecked={goal.repairsRackSpread}
+                onChange={repairsRackSpread => changeGoal({repairsRackSpread})}
+              />
+            )}
+            {!isRedpanda && (
+              <CheckboxRow
+                title="Balance leaders"
+                description="Reorders replicas, which copies nothing"
+                isChecked={goal.balancesLeaders}
+                onChange={balancesLeaders => changeGoal({balancesLeaders})}
+              />
+            )}
+            {proposedChanges.length > 0 && (
+              <CheckboxRow
+                title={`Include ${formatCount(proposedChanges.length, 'replication change')}`}
+                description={formatTruncatedList(
+                  proposedChanges.map(
+                    change => `${change.topicName} to ${change.replicationFactor}`,
+                  ),
+                  2,
+                )}
+                isChecked={includesReplication}
+                onChange={setIncludesReplication}
+              />
+            )}
+            {!isRedpanda && (
+              <ProposeReplicationRow onOpenTopic={() => setIncludesReplication(true)} />
+            )}
+          </CardSection>
         )}
       </ScrollContent>
     </Screen>

@@ -11,8 +11,8 @@ import {usePagedItems} from '../../../records/usePagedItems';
 import {saveGroup} from '../../../store/commands/groups';
 import {useWorkspaceStore} from '../../../store/hooks';
 import {StepperRow} from '../../../ui/controls/StepperRow';
-import {Card, CardList} from '../../../ui/layout/Card';
-import {Section} from '../../../ui/layout/Section';
+import {Card} from '../../../ui/layout/Card';
+import {CardSection} from '../../../ui/layout/Section';
 import {showErrorToast} from '../../../ui/overlays/toast';
 import type {RecoverySession} from '../useRecoverySession';
 import {ConsumerRow} from './ConsumerRow';
@@ -73,19 +73,17 @@ export function ConsumersSegment({
   );
   return (
     <>
-      <Section title={`${isPlan ? PLAN_LABEL : CURRENT_LABEL} · slowest first`}>
-        <CardList>
-          {visibleItems.map((load, index) => (
-            <ConsumerRow
-              key={index}
-              load={load}
-              estimate={estimate}
-              barSeconds={maxSeconds * BAR_MARGIN}
-            />
-          ))}
-          {showMoreRow}
-        </CardList>
-      </Section>
+      <CardSection title={`${isPlan ? PLAN_LABEL : CURRENT_LABEL} · slowest first`}>
+        {visibleItems.map((load, index) => (
+          <ConsumerRow
+            key={index}
+            load={load}
+            estimate={estimate}
+            barSeconds={maxSeconds * BAR_MARGIN}
+          />
+        ))}
+        {showMoreRow}
+      </CardSection>
       <Card>
         <InstanceSizeRow workload={workload} />
       </Card>

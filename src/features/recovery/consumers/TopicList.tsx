@@ -13,9 +13,8 @@ import {
 } from '../../../presentation/formatting';
 import {usePagedItems} from '../../../records/usePagedItems';
 import {Text} from '../../../ui/controls/Text';
-import {CardList} from '../../../ui/layout/Card';
 import {RowContent} from '../../../ui/layout/ListRow';
-import {Section} from '../../../ui/layout/Section';
+import {CardSection} from '../../../ui/layout/Section';
 
 const INITIAL_TOPIC_COUNT = 5;
 
@@ -49,33 +48,31 @@ export function TopicList({workload}: {workload: Workload}): ReactNode {
     onPress: () => navigation.navigate('GroupEditor', {recordId: workload.group.id}),
   };
   return (
-    <Section title="Lag by topic" action={editAction}>
-      <CardList>
-        {visibleItems.map(topic =>
-          'runs' in topic ? (
-            <RowContent
-              key={topic.topicName}
-              title={topic.topicName}
-              isName
-              description={attachUnits(describeTopic(topic))}
-              trailing={
-                <Text variant="bodyStrong" isNumeric isCompact>
-                  {formatTableNumber(topic.lag)}
-                </Text>
-              }
-            />
-          ) : (
-            <RowContent
-              key={topic.topicName}
-              title={topic.topicName}
-              isName
-              color="muted"
-              description="No longer read"
-            />
-          ),
-        )}
-        {showMoreRow}
-      </CardList>
-    </Section>
+    <CardSection title="Lag by topic" action={editAction}>
+      {visibleItems.map(topic =>
+        'runs' in topic ? (
+          <RowContent
+            key={topic.topicName}
+            title={topic.topicName}
+            isName
+            description={attachUnits(describeTopic(topic))}
+            trailing={
+              <Text variant="bodyStrong" isNumeric isCompact>
+                {formatTableNumber(topic.lag)}
+              </Text>
+            }
+          />
+        ) : (
+          <RowContent
+            key={topic.topicName}
+            title={topic.topicName}
+            isName
+            color="muted"
+            description="No longer read"
+          />
+        ),
+      )}
+      {showMoreRow}
+    </CardSection>
   );
 }

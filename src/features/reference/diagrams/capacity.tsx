@@ -39,7 +39,7 @@ export const CAPACITY_DIAGRAMS = {
       />
       <Bars x={144} baseline={124} step={15} heights={repeatValue(62.5, 8)} />
       <Line points={[36, 54, 264, 54]} isDashed />
-      <Labels x={32} y={26} stepY={28} texts={['10', '7\ntarget']} tone="text" anchor="end" />
+      <Labels x={32} y={26} stepY={28} texts={['10', '7\ntarget']} anchor="end" />
       <Label x={85} y={138} text={'6 partitions\n8.3 each'} tone="high" />
       <Label x={204} y={138} text={'8 partitions\n6.25 each'} tone="accent" />
     </>
@@ -117,13 +117,7 @@ export const CAPACITY_DIAGRAMS = {
     const rawPattern = 'MMMM/MMMM/MMMM/MMMM';
     return (
       <>
-        <Labels
-          x={26}
-          y={4}
-          stepX={106}
-          texts={['Producer', '3 replicas', 'Consumer']}
-          tone="text"
-        />
+        <Labels x={26} y={4} stepX={106} texts={['Producer', '3 replicas', 'Consumer']} />
         <Cells x={2} y={55} step={12} height={9} pattern={rawPattern} />
         <Message fromX={54} toX={108} y={78} label="Compress" />
         <Cells x={111} y={18} step={42} height={38} pattern="n/n/n" />
@@ -150,7 +144,7 @@ export const CAPACITY_DIAGRAMS = {
           '50 partitions: 40,000',
           '100 partitions: 80,000',
         ]}
-        tone="text"
+
         anchor="start"
       />
       <Cells y={35} step={16} height={18} pattern="AAAA" />

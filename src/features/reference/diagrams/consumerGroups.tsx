@@ -26,7 +26,7 @@ export const CONSUMER_GROUP_DIAGRAMS = {
       <Caption text="8 partitions, equal lag" />
       <Backlogs y={17} step={33} partitionCount={6} tone="medium" />
       <Backlogs x={198} y={17} step={33} partitionCount={2} tone="accent" />
-      <Labels x={16.5} y={69} stepX={33} texts={listPartitionLabels(8)} tone="text" />
+      <Labels x={16.5} y={69} stepX={33} texts={listPartitionLabels(8)} />
       <Links
         top={78}
         bottom={112}
@@ -51,7 +51,7 @@ export const CONSUMER_GROUP_DIAGRAMS = {
     <>
       <Caption text="8 partitions, 12 consumers" />
       <Backlogs y={17} step={22} partitionCount={8} tone="accent" />
-      <Labels x={11} y={69} stepX={22} texts={listPartitionLabels(8)} tone="text" />
+      <Labels x={11} y={69} stepX={22} texts={listPartitionLabels(8)} />
       <Bars baseline={104} step={22} gap={20.75} heights={repeatValue(26, 8)} />
       {createRange(12).map(index => (
         <Node
@@ -72,7 +72,7 @@ export const CONSUMER_GROUP_DIAGRAMS = {
 
   assignors: () => (
     <>
-      <Labels x={44} y={4} stepX={110} texts={['C1', 'C2']} tone="text" />
+      <Labels x={44} y={4} stepX={110} texts={['C1', 'C2']} />
       <Label x={242} y={4} text="C3" tone="text" />
       <Stroke path="M2 14H86M112 14H196M222 14H262" width={0.75} />
       <Labels
@@ -85,6 +85,7 @@ export const CONSUMER_GROUP_DIAGRAMS = {
           'Sticky, after C3 leaves: only 2 move',
         ]}
         anchor="start"
+        tone="neutral"
       />
       <Cells y={38} pattern="aall al   al" labels={'A0,A1,B0,B1,,A2,B2,,,,A3,B3'.split(',')} />
       <Cells y={85} pattern="aal  all  al" labels={'A0,A3,B2,,,A1,B0,B3,,,A2,B1'.split(',')} />
@@ -117,7 +118,7 @@ export const CONSUMER_GROUP_DIAGRAMS = {
 
   committingOffsets: () => (
     <>
-      <Labels x={0} y={45} stepY={62} texts={['C1', 'C2']} tone="text" anchor="start" />
+      <Labels x={0} y={45} stepY={62} texts={['C1', 'C2']} anchor="start" />
       <Cells
         x={24}
         y={32}
@@ -146,13 +147,7 @@ export const CONSUMER_GROUP_DIAGRAMS = {
   shareGroups: () => (
     <>
       <Caption text="One partition, 3 consumers" />
-      <Labels
-        x={33}
-        y={28}
-        stepX={99}
-        texts={['Accepted', 'Locked for 30 s', 'Available']}
-        tone="text"
-      />
+      <Labels x={33} y={28} stepX={99} texts={['Accepted', 'Locked for 30 s', 'Available']} />
       <Cells y={39} height={28} pattern="nnnaallmm..." labels={listOffsetLabels(12)} />
       <Links top={67} bottom={112} pairs={[77, 99].map(x => [x, 56])} tone="accent" />
       <Links top={67} bottom={112} pairs={[121, 143].map(x => [x, 132])} tone="low" />

@@ -33,13 +33,7 @@ export const LAG_DIAGRAMS = {
       />
       <Series points={[96, 130, 168, 88]} baseline={134} tone="critical" />
       <Series points={[184, 130, 200, 88, 256, 126]} baseline={134} />
-      <Labels
-        x={44}
-        y={152}
-        stepX={88}
-        texts={['Healthy', 'Falling behind', 'Recovering']}
-        tone="text"
-      />
+      <Labels x={44} y={152} stepX={88} texts={['Healthy', 'Falling behind', 'Recovering']} />
     </>
   ),
 
@@ -47,13 +41,7 @@ export const LAG_DIAGRAMS = {
     <>
       <Caption text="Messages behind" />
       <Label x={264} y={4} text="Time behind" anchor="end" />
-      <Labels
-        x={132}
-        y={33}
-        stepY={46}
-        texts={['20,000\nmsgs/s', '1,000\nmsgs/s', '2\nmsgs/s']}
-        tone="text"
-      />
+      <Labels x={132} y={33} stepY={46} texts={['20,000\nmsgs/s', '1,000\nmsgs/s', '2\nmsgs/s']} />
       <Box x={0} y={24} width={102} height={30} label="3,600,000" />
       <Box x={0} y={70} width={102} height={30} label="3,600,000" />
       <Box x={100} y={116} width={2} height={30} variant="solid" />
@@ -85,16 +73,10 @@ export const LAG_DIAGRAMS = {
 
   backlogInOldPartitions: () => (
     <>
-      <Labels
-        x={66}
-        y={4}
-        stepX={132}
-        texts={['8 old partitions', '8 new partitions']}
-        tone="text"
-      />
+      <Labels x={66} y={4} stepX={132} texts={['8 old partitions', '8 new partitions']} />
       <Backlogs y={31} step={16.5} partitionCount={8} tone="medium" />
       <Cells x={132} y={31} step={16.5} height={41} pattern="........" />
-      <Labels x={66} y={20} stepX={132} texts={['450,000 each', 'Empty']} />
+      <Labels x={66} y={20} stepX={132} texts={['450,000 each', 'Empty']} tone="neutral" />
       <Bars baseline={100} step={16.5} gap={15.25} heights={repeatValue(24, 8)} tone="medium" />
       <Bars x={132} baseline={100} step={16.5} gap={15.25} heights={repeatValue(24, 8)} />
       <Cells y={100} step={16.5} height={14} pattern="mmmmmmmmaaaaaaaa" />

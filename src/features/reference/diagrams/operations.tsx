@@ -119,6 +119,7 @@ export const OPERATIONS_DIAGRAMS = {
         stepY={39}
         texts={['Fails again', 'Fails a third time']}
         anchor="end"
+        tone="neutral"
       />
     </>
   ),

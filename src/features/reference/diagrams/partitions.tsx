@@ -24,7 +24,7 @@ export const PARTITION_DIAGRAMS = {
   topicAnatomy: () => (
     <>
       <Caption text="One topic, 3 partitions" />
-      <Labels x={0} y={38} stepY={40} texts={listPartitionLabels(3)} tone="text" anchor="start" />
+      <Labels x={0} y={38} stepY={40} texts={listPartitionLabels(3)} anchor="start" />
       <Cells x={20} y={27} step={20} pattern="aaaaaal" labels={listOffsetLabels(7)} />
       <Cells x={20} y={67} step={20} pattern="aaal" labels={listOffsetLabels(4)} />
       <Cells x={20} y={107} step={20} pattern="aaaaal" labels={listOffsetLabels(6)} />
@@ -32,7 +32,7 @@ export const PARTITION_DIAGRAMS = {
       <Message fromX={204} toX={104} y={78} label="Append" tone="low" />
       <Arrow points={[234, 92, 234, 118, 144, 118]} tone="low" />
       <Box x={204} y={64} width={60} height={28} label="Producer" tone="low" />
-      <Labels x={38} y={150} stepX={104} texts={['Oldest', 'Newest']} />
+      <Labels x={38} y={150} stepX={104} texts={['Oldest', 'Newest']} tone="neutral" />
       <Arrow points={[62, 150, 116, 150]} width={1} />
     </>
   ),
@@ -78,7 +78,7 @@ export const PARTITION_DIAGRAMS = {
       <Label x={264} y={57} text="One consumer: 500" tone="text" anchor="end" />
       <Label x={96} y={33} text="Hot key: +600" tone="critical" anchor="end" />
       <Label x={16.5} y={104} text="175" tone="accent" />
-      <Labels x={16.5} y={151} stepX={33} texts={listPartitionLabels(8)} tone="text" />
+      <Labels x={16.5} y={151} stepX={33} texts={listPartitionLabels(8)} />
     </>
   ),
 
@@ -104,7 +104,7 @@ export const PARTITION_DIAGRAMS = {
   partitionsCannotShrink: () => (
     <>
       <Caption text="Every log numbers its records from 0" />
-      <Labels x={0} y={33} stepY={76} texts={listPartitionLabels(2)} tone="text" anchor="start" />
+      <Labels x={0} y={33} stepY={76} texts={listPartitionLabels(2)} anchor="start" />
       <Cells x={24} y={22} step={30} pattern="aaaaaaaa" labels={listOffsetLabels(8)} />
       <Cells x={24} y={98} step={30} pattern="mmmmm" labels={listOffsetLabels(5)} />
       {[39, 69, 99, 129, 159].map(x => (

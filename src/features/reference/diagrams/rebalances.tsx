@@ -57,8 +57,8 @@ export const REBALANCE_DIAGRAMS = {
       />
       {[15, 101].map(top => (
         <Fragment key={top}>
-          <Labels x={8} y={top + 13.5} stepY={30} texts={['C1', 'C2']} tone="text" />
-          <Labels x={256} y={top + 8.5} stepY={20} texts={['C1', 'C3', 'C2']} tone="text" />
+          <Labels x={8} y={top + 13.5} stepY={30} texts={['C1', 'C2']} />
+          <Labels x={256} y={top + 8.5} stepY={20} texts={['C1', 'C3', 'C2']} />
         </Fragment>
       ))}
     </>
@@ -167,7 +167,7 @@ export const REBALANCE_DIAGRAMS = {
         </Fragment>
       ))}
       <Label x={114} y={76} text="Evicted, commit fails" tone="critical" anchor="start" />
-      <Labels x={59} y={151} stepX={78} texts={repeatValue('300 s', 3)} />
+      <Labels x={59} y={151} stepX={78} texts={repeatValue('300 s', 3)} tone="neutral" />
     </>
   ),
 };

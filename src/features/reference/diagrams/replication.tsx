@@ -30,7 +30,7 @@ export const REPLICATION_DIAGRAMS = {
         y={37}
         stepY={36}
         texts={['Leader', 'Follower', 'Follower']}
-        tone="text"
+
         anchor="start"
       />
       <Cells x={50} y={26} pattern="aaaaammm" labels={listOffsetLabels(8)} />
@@ -99,10 +99,10 @@ export const REPLICATION_DIAGRAMS = {
 
   rackAwareness: () => (
     <>
-      <Labels x={53} y={4} stepX={66} texts={['Rack A', 'Rack B']} tone="text" />
+      <Labels x={53} y={4} stepX={66} texts={['Rack A', 'Rack B']} />
       <Label x={185} y={4} text="Rack C down" tone="critical" />
       <Cells x={20} y={17} step={66} height={138} pattern="nnc" />
-      <Labels x={0} y={54} stepY={64} texts={listPartitionLabels(2)} tone="text" anchor="start" />
+      <Labels x={0} y={54} stepY={64} texts={listPartitionLabels(2)} anchor="start" />
       <Line points={[53, 54, 172, 54]} tone="low" />
       <Node x={53} y={54} label="B1" tone="low" />
       <Node x={119} y={54} label="B3" tone="low" />
@@ -122,14 +122,14 @@ export const REPLICATION_DIAGRAMS = {
       <>
         <Caption text="Leaders and load per broker" />
         <Cells y={72} step={36} height={14} pattern="AAM/AAM/AAM/AAM" />
-        <Labels x={18} y={62} stepX={36} texts={repeatValue('60%', 3)} />
-        <Labels x={18} y={151} stepX={36} texts={brokerLabels} tone="text" />
+        <Labels x={18} y={62} stepX={36} texts={repeatValue('60%', 3)} tone="neutral" />
+        <Labels x={18} y={151} stepX={36} texts={brokerLabels} />
         <Message fromX={114} toX={150} y={106} label="Crash" />
         <Cells x={156} y={38} step={36} height={14} pattern="MM/MM/AA./AA./AA./AA." />
         <Labels x={174} y={28} stepX={36} texts={repeatValue('90%', 2)} tone="critical" />
         <Arrow points={[246, 68, 246, 53, 231, 53]} tone="medium" />
         <Cross x={246} y={130} />
-        <Labels x={174} y={151} stepX={36} texts={brokerLabels} tone="text" />
+        <Labels x={174} y={151} stepX={36} texts={brokerLabels} />
       </>
     );
   },

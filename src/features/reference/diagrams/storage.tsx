@@ -22,7 +22,7 @@ import {
 export const STORAGE_DIAGRAMS = {
   segmentsAndRetention: () => (
     <>
-      <Labels x={33} y={42} stepX={66} texts={['Deleted', '', 'Closed', 'Active']} tone="text" />
+      <Labels x={33} y={42} stepX={66} texts={['Deleted', '', 'Closed', 'Active']} />
       <Cells y={53} step={66} height={44} pattern=".nnl" />
       <Cells x={5} y={63} step={14} height={24} pattern="cccc" />
       <Cells x={71} y={63} step={14} height={24} pattern="MMAA" />
@@ -37,7 +37,7 @@ export const STORAGE_DIAGRAMS = {
         tone="medium"
         anchor="start"
       />
-      <Labels x={15} y={151} stepX={237} texts={['Older', 'Now']} />
+      <Labels x={15} y={151} stepX={237} texts={['Older', 'Now']} tone="neutral" />
       <Arrow points={[36, 151, 234, 151]} width={0.75} />
     </>
   ),
@@ -80,7 +80,7 @@ export const STORAGE_DIAGRAMS = {
   logCompaction: () => (
     <>
       <Caption text="Before: 9 records" />
-      <Labels x={16} y={22} stepX={29} texts={listOffsetLabels(9)} />
+      <Labels x={16} y={22} stepX={29} texts={listOffsetLabels(9)} tone="neutral" />
       <Cells
         x={1.5}
         y={31}

@@ -14,7 +14,7 @@ import {formatDuration} from '../../../../presentation/formatting';
 import {MEASURE_LABELS} from '../../../../presentation/traffic/trafficText';
 import {SelectRow} from '../../../../ui/forms/SelectRow';
 import {CardList} from '../../../../ui/layout/Card';
-import {Section} from '../../../../ui/layout/Section';
+import {CardSection, Section} from '../../../../ui/layout/Section';
 
 /** The granularities of Confluent Cloud's Metrics API. */
 const BUCKET_MINUTES = [1, 5, 15, 30, 60, 240, 360, 720, 1_440];
@@ -107,40 +107,38 @@ export function TrafficQuestions({
         />
       ))}
       {(ambiguity !== undefined || bucketSeconds !== undefined || asksForTimeZone) && (
-        <Section title="Not stated in the file">
-          <CardList>
-            {ambiguity !== undefined && (
-              <SelectRow
-                label={`${ambiguity.exampleText} means`}
-                options={(['.', ','] as const).map(separator => ({
-                  label: String(parseWithSeparator(ambiguity.exampleText, separator)),
-                  value: separator,
-                }))}
-                value={options.decimalSeparator}
-                onChange={decimalSeparator => onChange({decimalSeparator})}
-              />
-            )}
-            {bucketSeconds !== undefined && (
-              <SelectRow
-                label="Query granularity"
-                options={listBucketOptions(bucketSeconds)}
-                value={options.bucketSeconds ?? bucketSeconds}
-                onChange={seconds => onChange({bucketSeconds: seconds})}
-              />
-            )}
-            {asksForTimeZone && (
-              <SelectRow
-                label="Times are in"
-                options={[
-                  {label: plan.timeZone, value: false},
-                  {label: 'UTC', value: true},
-                ]}
-                value={options.areTimesUtc ?? false}
-                onChange={areTimesUtc => onChange({areTimesUtc})}
-              />
-            )}
-          </CardList>
-        </Section>
+        <CardSection title="Not stated in the file">
+          {ambiguity !== undefined && (
+            <SelectRow
+              label={`${ambiguity.exampleText} means`}
+              options={(['.', ','] as const).map(separator => ({
+                label: String(parseWithSeparator(ambiguity.exampleText, separator)),
+                value: separator,
+              }))}
+              value={options.decimalSeparator}
+              onChange={decimalSeparator => onChange({decimalSeparator})}
+            />
+          )}
+          {bucketSeconds !== undefined && (
+            <SelectRow
+              label="Query granularity"
+              options={listBucketOptions(bucketSeconds)}
+              value={options.bucketSeconds ?? bucketSeconds}
+              onChange={seconds => onChange({bucketSeconds: seconds})}
+            />
+          )}
+          {asksForTimeZone && (
+            <SelectRow
+              label="Times are in"
+              options={[
+                {label: plan.timeZone, value: false},
+                {label: 'UTC', value: true},
+              ]}
+              value={options.areTimesUtc ?? false}
+              onChange={areTimesUtc => onChange({areTimesUtc})}
+            />
+          )}
+        </CardSection>
       )}
     </>
   );

@@ -8,7 +8,7 @@ import {Banner} from '../../../../ui/layout/Banner';
 import {CardList, CardNote} from '../../../../ui/layout/Card';
 import {Column} from '../../../../ui/layout/flex';
 import {RowContent} from '../../../../ui/layout/ListRow';
-import {Section} from '../../../../ui/layout/Section';
+import {CardSection, Section} from '../../../../ui/layout/Section';
 import type {PreviewSectionProps} from '../PreviewSectionProps';
 import {TopicTrafficRow} from './TopicTrafficRow';
 import {TrafficQuestions} from './TrafficQuestions';
@@ -48,14 +48,12 @@ function TopicTrafficList({topics}: {topics: readonly PlannedTopicTraffic[]}): R
 function UnmatchedNameList({names}: {names: readonly string[]}): ReactNode {
   const {visibleItems, showMoreRow} = usePagedItems(names, INITIAL_UNMATCHED_COUNT);
   return (
-    <Section title={`No matching topic · ${formatNumber(names.length)} left out`}>
-      <CardList>
-        {visibleItems.map(name => (
-          <RowContent key={name} title={name} color="muted" isName />
-        ))}
-        {showMoreRow}
-      </CardList>
-    </Section>
+    <CardSection title={`No matching topic · ${formatNumber(names.length)} left out`}>
+      {visibleItems.map(name => (
+        <RowContent key={name} title={name} color="muted" isName />
+      ))}
+      {showMoreRow}
+    </CardSection>
   );
 }
 

@@ -39,7 +39,10 @@ export function Label({x, y, text, tone = 'neutral', anchor = 'middle'}: LabelPr
 
 type LabelsProps = Omit<LabelProps, 'text'> & {texts: string[]; stepX?: number; stepY?: number};
 
-export function Labels({x, y, texts, stepX = 0, stepY = 0, ...style}: LabelsProps): ReactNode {
+/** Evenly spaced labels, such as the names of rows or columns. */
+export function Labels(props: LabelsProps): ReactNode {
+  const {x, y, texts, stepX = 0, stepY = 0, tone = 'text', anchor} = props;
+  const style = {tone, anchor};
   return texts.map((text, index) => (
     <Label key={index} x={x + index * stepX} y={y + index * stepY} text={text} {...style} />
   ));
