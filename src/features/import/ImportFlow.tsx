@@ -86,7 +86,7 @@ export function ImportFlow({overline, target, receivedFile}: ImportFlowProps): R
   // and a pasted snapshot has Undo.
   function saveCompleteOutput(request: ImportRequest, origin: SourceOrigin): void {
     const skipsPreview = isNewIncident || (target.isIncident && origin === 'clipboard');
-    if (skipsPreview && isCompleteGroupOutput(request)) {
+    if (skipsPreview && isCompleteGroupOutput(request, target)) {
       saveImport(request);
     }
   }

@@ -1,4 +1,5 @@
 import type {CreationContext} from '../../domain/workspace/workspaceData';
+import {RECURRING_WARNINGS} from '../../importers/offsets/summarizeGroup';
 import type {ParsedImport} from '../../importers/parseImport';
 import {hasUnnamedGroup, planImport} from '../../importers/plan/planImport';
 import type {ImportOptions, ImportPlan} from '../../importers/plan/types';
@@ -52,13 +53,16 @@ export function* createImportRequest(
   return {parsed, options, plan: {...plan, warnings}};
 }
 
-/** Returns true for group output whose preview would have no error, warning or question. */
-export function isCompleteGroupOutput({parsed, plan}: ImportRequest): boolean {
+/** Returns true for group output whose preview would have no error, new warning or question. */
+export function isCompleteGroupOutput(
+  {parsed, plan}: ImportRequest,
+  {isNewWorkspace}: ImportTarget,
+): boolean {
   return (
     parsed.table === undefined &&
     plan.acceptedGroups.length > 0 &&
     plan.rowErrors.length === 0 &&
-    plan.warnings.length === 0 &&
+    plan.warnings.every(warning => !isNewWorkspace && RECURRING_WARNINGS.includes(warning)) &&
     plan.openQuestions.length === 0 &&
     !plan.needsInterval &&
     !hasUnnamedGroup(parsed)

@@ -22,6 +22,11 @@ const UNRESOLVED_ZONE_WARNING =
   'The time zone of the timestamps is unknown, so the age of the lag counts from this import. Use date -u for the exact age.';
 const IDLE_MEMBERS_WARNING =
   'This output omits consumers that have no partition. If you run more consumers than partitions, correct the count after the import.';
+/** These describe the tool and not the snapshot, so every later snapshot repeats them. */
+export const RECURRING_WARNINGS: readonly string[] = [
+  UNRESOLVED_ZONE_WARNING,
+  IDLE_MEMBERS_WARNING,
+];
 const UNTIMED_SNAPSHOTS_WARNING =
   'The output has more than two snapshots. Rates use the last two, so enter the time between those.';
 
