@@ -8,7 +8,7 @@ import {createExportSource} from '../../src/exporters/exportSource';
 import {listSteps} from '../../src/exporters/runbook/listSteps';
 import {saveGroup} from '../../src/store/commands/groups';
 import {buildCluster} from '../support/clusterBuilders';
-import {listLoggedStatuses, logDecision} from '../support/decisionActions';
+import {exportText, listLoggedStatuses, logDecision} from '../support/decisionActions';
 import {openIncidentWorkspace} from '../support/incidentActions';
 import {GROUP_HEADER} from '../support/kafkaSamples';
 import {formatCaptureTime, formatSnapshotAt} from '../support/mergeSnapshotText';
@@ -153,6 +153,15 @@ describe('decision', () => {
     await importOffsets(workspace, offsets, logEndOffset);
 
     expect(listLoggedStatuses(workspace.store, decisionId)).toEqual([expectedStatus]);
+  });
+
+  test('is part of the plan that the report charts', async () => {
+    const workspace = await importGroup();
+    await decideSkip(workspace);
+
+    expect(await exportText(workspace.store, 'report')).toContain(
+      'This plan would meet the target',
+    );
   });
 
   test('does not measure the skipped messages as consumed', async () => {

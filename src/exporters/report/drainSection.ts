@@ -1,7 +1,6 @@
 import {listChanges} from '../../domain/decisions/entityChanges';
 import type {Finding, GroupFinding} from '../../domain/findings/findings';
-import {estimateRecovery} from '../../domain/recovery/estimateRecovery';
-import {getProposedPlan} from '../../domain/recovery/recoveryPlan';
+import {estimateWorkload} from '../../domain/recovery/summarizeRecovery';
 import type {Verdict} from '../../domain/recovery/verdict';
 import {createWorkload} from '../../domain/recovery/workload';
 import {hasLinkedTopic} from '../../domain/workspace/subscriptions';
@@ -66,9 +65,10 @@ ${expiryText !== null && buildHtml`<p class="caption text-critical">${expiryText
 
 function renderCard({group}: GroupFinding, {data, lookup, exportedAt}: ExportSource): Html {
   const now = new Date(exportedAt);
-  const workload = createWorkload(group, lookup, data.assumptions);
-  const currentEstimate = estimateRecovery(workload, workload.currentPlan);
-  const estimate = estimateRecovery(workload, getProposedPlan(workload));
+  // `targetAt` would be labeled in local time, and the report is in UTC.
+  const workload = {...createWorkload(group, lookup, data.assumptions), targetAt: undefined};
+  const currentEstimate = estimateWorkload(workload, 'current');
+  const estimate = estimateWorkload(workload, 'proposed');
   const missingInput = hasLinkedTopic(group)
     ? 'the group needs data'
     : 'its topic is not in the workspace';

@@ -4,9 +4,7 @@ import {useFieldArray, useFormContext, useWatch} from 'react-hook-form';
 import {openTab, useAppNavigation} from '../../app/routes';
 import {createGroupFinding} from '../../domain/findings/findings';
 import {calculateGroupRisk} from '../../domain/findings/risk';
-import {estimateRecovery} from '../../domain/recovery/estimateRecovery';
-import {getProposedPlan} from '../../domain/recovery/recoveryPlan';
-import {summarizeEstimate} from '../../domain/recovery/summarizeRecovery';
+import {estimateWorkload, summarizeEstimate} from '../../domain/recovery/summarizeRecovery';
 import {createWorkload} from '../../domain/recovery/workload';
 import type {ConsumerGroup} from '../../domain/schemas';
 import {
@@ -55,8 +53,8 @@ export function GroupFields({queries, storedGroup}: GroupFieldsProps): ReactNode
 
   const group = createDraftGroup(values, storedGroup, queries);
   const workload = createWorkload(group, queries, queries.getAssumptions());
-  const current = summarizeEstimate(estimateRecovery(workload, workload.currentPlan));
-  const proposed = summarizeEstimate(estimateRecovery(workload, getProposedPlan(workload)));
+  const current = summarizeEstimate(estimateWorkload(workload, 'current'));
+  const proposed = summarizeEstimate(estimateWorkload(workload, 'proposed'));
   const snapshot = findLatestGroupSnapshot(group);
   const hasOneTopic = subscriptionArray.fields.length === 1;
   const storedAlerts = storedGroup ? queries.getFinding(storedGroup.id)?.alerts : undefined;

@@ -28,7 +28,11 @@ export function SkipResult({workload, skip}: {workload: Workload; skip: BacklogS
       caption: `On ${formatCount(skip.targets.length, 'partition')}`,
       tone: 'critical',
     },
-    {label: 'Then drains in', amount: figure, caption: `Now: ${lowerFirstLetter(current.figure)}`},
+    {
+      label: 'Drain time after',
+      amount: figure,
+      caption: `Now: ${lowerFirstLetter(current.figure)}`,
+    },
   ];
 
   return (
@@ -39,7 +43,7 @@ export function SkipResult({workload, skip}: {workload: Workload; skip: BacklogS
       <Banner
         tone="critical"
         title={`The group never processes ${formatCount(skip.messageCount, 'message')}`}
-        message="Its consumers must stop for the change. The commands appear once a decision accepts it."
+        message="Its consumers must stop for the change. The accepted decision has the commands."
       />
       {!isGreenVerdict(verdict) && <Banner tone={tone} title={title} message={message} />}
       {workload.observation?.commitsWithoutMembers && (

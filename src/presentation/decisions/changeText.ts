@@ -158,6 +158,9 @@ export function describeChange({field, currentValue, proposedValue}: Change): st
   if (field === 'creation') {
     return `${label} of ${formatValue(proposedValue)}`;
   }
+  if (field === 'skip') {
+    return `${label}: ${formatValue(proposedValue)}`;
+  }
   const currentText = currentValue === null ? '' : ` from ${formatValue(currentValue)}`;
   return `${label}${currentText} to ${formatValue(proposedValue)}`;
 }

@@ -1,6 +1,5 @@
 import type {Alert} from '../../domain/findings/alerts';
 import type {GroupFinding} from '../../domain/findings/findings';
-import type {RecoverySummary} from '../../domain/recovery/summarizeRecovery';
 import type {ConsumerGroup} from '../../domain/schemas';
 import {listUnlinkedTopicNames} from '../../domain/workspace/subscriptions';
 import {formatCount, formatDuration, formatNumber} from '../formatting';
@@ -31,22 +30,15 @@ export function describeMissingGroupData({
     : 'Missing the lag or rate of some partitions.';
 }
 
-/** Names the verdict's target where it is not that of the score. */
-function describeIncidentTarget({verdict, scoredTargetSeconds}: RecoverySummary): string | false {
-  const {state, targetSeconds} = verdict;
-  return (
-    (state.kind === 'meetsTarget' || state.kind === 'missesTarget') &&
-    targetSeconds !== scoredTargetSeconds &&
-    'That is the incident’s target.'
-  );
-}
-
 export function listGroupReasons(finding: GroupFinding): string[] {
   const {group, recovery} = finding;
   const {verdict, aggregate, idleConsumerCount, missingInputs} = recovery;
   return [
     describeVerdict(verdict),
-    describeIncidentTarget(recovery),
+    // An incident's target can be later than that of the score.
+    verdict.state.kind === 'meetsTarget' &&
+      finding.risk.factors.includes('overTarget') &&
+      `The score allows only ${formatDuration(recovery.scoredTargetSeconds)}.`,
     describeSlowMembers(group) ||
       (hasDistinctEstimates(recovery) && `At even load ${formatDrain(aggregate)}.`),
     idleConsumerCount > 0 && `${formatCount(idleConsumerCount, 'idle consumer')}.`,
