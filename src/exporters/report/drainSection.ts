@@ -65,8 +65,7 @@ ${expiryText !== null && buildHtml`<p class="caption text-critical">${expiryText
 
 function renderCard({group}: GroupFinding, {data, lookup, exportedAt}: ExportSource): Html {
   const now = new Date(exportedAt);
-  // `targetAt` would be labeled in local time, and the report is in UTC.
-  const workload = {...createWorkload(group, lookup, data.assumptions), targetAt: undefined};
+  const workload = createWorkload(group, lookup, data.assumptions);
   const currentEstimate = estimateWorkload(workload, 'current');
   const estimate = estimateWorkload(workload, 'proposed');
   const missingInput = hasLinkedTopic(group)

@@ -1,6 +1,5 @@
 import {getDrainSeconds} from '../../domain/recovery/drainFormula';
-import type {Verdict} from '../../domain/recovery/verdict';
-import {formatCompactNumber} from '../formatting';
+import {formatCompactNumber, formatDuration} from '../formatting';
 import type {Tone} from '../palette';
 import {calculateLagAxisMaximum, createTimeAxis} from './chartAxes';
 import type {TimeAxis} from './chartAxes';
@@ -91,14 +90,19 @@ function layoutCurve(series: ChartSeries, scale: ChartScale, hasArea: boolean): 
 }
 
 /** The `x` of a marker beyond the time axis is to the right of the plot. */
-function listMarkers(verdict: Verdict, scale: ChartScale): (ChartMarker & {text: string})[] {
+function listMarkers(
+  {estimate: {verdict}, startTime}: DrainChartInput,
+  scale: ChartScale,
+): (ChartMarker & {text: string})[] {
   const {targetSeconds, expiry} = verdict;
+  // Without `startTime`, the axis shows durations and no clock times.
+  const targetText = startTime ? formatTarget(verdict) : formatDuration(Math.max(0, targetSeconds));
   const markers: (ChartMarker & {text: string})[] = [
     {
       id: 'target',
       x: scaleTime(scale, Math.max(0, targetSeconds)),
       tone: 'neutral',
-      text: targetSeconds < 0 ? 'Target passed' : `Target ${formatTarget(verdict)}`,
+      text: targetSeconds < 0 ? 'Target passed' : `Target ${targetText}`,
     },
   ];
   if (expiry !== null) {
@@ -137,7 +141,7 @@ export function layoutDrainChart(input: DrainChartInput, size: ChartSize): Drain
   const maxLag = calculateLagAxisMaximum(Math.max(...series.map(({lags}) => Math.max(...lags))));
   const {plot, gridLines, labels: lagLabels} = layoutLagAxis(maxLag, {width, height, fontSize});
   const scale = {plot, timeAxis, maxLag};
-  const markers = listMarkers(verdict, scale);
+  const markers = listMarkers(input, scale);
 
   const timeLabels = timeAxis.ticks.map(({seconds, text}): ChartLabel => {
     const y = height - fontSize * 0.35;
