@@ -35,7 +35,7 @@ const MARKERS = [
 ];
 
 export const TOOL_OUTPUT_RECOGNIZER: OutputRecognizer = {
-  hasMarker: text => MARKERS.some(marker => text.includes(marker)),
+  findMarkers: text => MARKERS.filter(marker => text.includes(marker)),
   isSignatureLine: lineText => isJsonStart(lineText) || findLineSyntax(lineText) !== undefined,
 };
 

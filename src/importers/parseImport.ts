@@ -174,7 +174,11 @@ function* cleanFile(file: InputFile): IncrementalTask<InputFile> {
     return file;
   }
   // Refuses an oversized spreadsheet before the work of cleaning it.
-  if (file.text.length > MAX_IMPORT_BYTES && !TOOL_OUTPUT_RECOGNIZER.hasMarker(file.text)) {
+  if (
+    file.text.length > MAX_IMPORT_BYTES &&
+    !hasLineFormatMarker(file.text) &&
+    !hasToolDocumentMarker(file.text)
+  ) {
     const {kind} = yield* scaleProgress(detectFormat(file.text), 0, 0);
     if (kind === 'spreadsheet') {
       assertPlanningFileSize(file.text.length);

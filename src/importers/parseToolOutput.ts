@@ -63,9 +63,14 @@ function createReaders(
 
 function combineLineReaders(readers: readonly LineReader[]): (line: Line) => void {
   const [firstReader, secondReader] = readers;
-  return firstReader && !secondReader
-    ? firstReader.readLine
-    : line => readers.forEach(reader => reader.readLine(line));
+  if (firstReader && !secondReader) {
+    return firstReader.readLine;
+  }
+  return line => {
+    for (const reader of readers) {
+      reader.readLine(line);
+    }
+  };
 }
 
 /** Parses every tool's output in `text`, and the JSON `documents`, into one result. */

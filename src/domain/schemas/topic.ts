@@ -42,7 +42,10 @@ export const segmentBytesSchema = createCountSchema('Segment size', Number.MAX_S
 export const topicNameSchema = createTextSchema('Topic name', MAX_TOPIC_NAME_LENGTH)
   .min(1, 'Enter a topic name.')
   .regex(/^[a-zA-Z0-9._-]*$/, 'Topic names use only letters, digits, ".", "_" and "-".')
-  .regex(/^(?!\.\.?$)/, 'Kafka does not allow "." or ".." as a topic name.');
+  .refine(
+    name => name !== '.' && name !== '..',
+    'Kafka does not allow "." or ".." as a topic name.',
+  );
 
 /** Which planner proposed `proposedValue`: a group's recovery plan, or Propose capacity for null. */
 const proposalOriginSchema = z.object({

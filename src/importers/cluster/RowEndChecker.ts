@@ -11,13 +11,13 @@ function isConsistent(
   {leader, replicas}: PlacementRow,
   inSyncReplicas: readonly number[],
 ): boolean {
-  return (
+  const isSubset =
+    inSyncReplicas === replicas ||
     inSyncReplicas.every(
       (brokerId, index) =>
         replicas.includes(brokerId) && inSyncReplicas.indexOf(brokerId) === index,
-    ) &&
-    (leader === NO_LEADER || inSyncReplicas.includes(leader))
-  );
+    );
+  return isSubset && (leader === NO_LEADER || inSyncReplicas.includes(leader));
 }
 
 /**
@@ -58,9 +58,11 @@ export class RowEndChecker {
     // A cut can end in whitespace, which lines do not keep.
     const minClippedLength = longestLength - 1;
     if (Math.max(this.longestDamagedLength, longestHeaderLength) >= minClippedLength) {
-      rows
-        .filter(row => (row.unprovenLength ?? 0) >= minClippedLength)
-        .forEach(row => this.rejectList(row, 0));
+      for (const row of rows) {
+        if ((row.unprovenLength ?? 0) >= minClippedLength) {
+          this.rejectList(row, 0);
+        }
+      }
     }
   }
 

@@ -22,10 +22,13 @@ export function parseBrokerIds(text: string): number[] | null {
   return brokerIds.every(isBrokerId) ? brokerIds : null;
 }
 
-function buildParsedPlacement(rows: readonly PlacementRow[]): ParsedPlacement | undefined {
+function buildParsedPlacement(
+  rows: readonly PlacementRow[],
+  partitionCount: number,
+): ParsedPlacement | undefined {
   const placement = createParsedPlacement();
-  rows.forEach(({partition, leader, replicas, inSyncReplicas, reassignment}) => {
-    if (isPartitionNumber(partition) && replicas.length > 0) {
+  for (const {partition, leader, replicas, inSyncReplicas, reassignment} of rows) {
+    if (partition < partitionCount && isPartitionNumber(partition) && replicas.length > 0) {
       placement.replicas[partition] = replicas;
       placement.leaders[partition] =
         leader === NO_LEADER || replicas.includes(leader) ? leader : null;
@@ -34,14 +37,15 @@ function buildParsedPlacement(rows: readonly PlacementRow[]): ParsedPlacement | 
         placement.runningReassignments.push({partition, ...reassignment});
       }
     }
-  });
+  }
   return placement.replicas.length === 0 ? undefined : placement;
 }
 
-/** Returns `topic` with the placement of those `rows` that are within its partition count. */
+/** Sets `topic.placement` from those `rows` that are within its partition count. Returns `topic`. */
 export function addPlacement(topic: ParsedTopic, rows: readonly PlacementRow[]): ParsedTopic {
-  const placement = buildParsedPlacement(
-    rows.filter(row => row.partition < (topic.partitions ?? Infinity)),
-  );
-  return placement === undefined ? topic : {...topic, placement};
+  const placement = buildParsedPlacement(rows, topic.partitions ?? Infinity);
+  if (placement !== undefined) {
+    topic.placement = placement;
+  }
+  return topic;
 }

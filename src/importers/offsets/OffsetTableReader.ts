@@ -52,6 +52,8 @@ function canCheckLag({positions}: OffsetTable): boolean {
 export class OffsetTableReader {
   private table: OffsetTable | null = null;
   private readonly capturesByGroupId = new Map<string | null, Capture>();
+  /** Consecutive rows usually belong to one group. */
+  private latestLookup: {groupCell: string | null; capture: Capture} | null = null;
   /** A member has the same cells in each of its rows. */
   private readonly membersByText = new Map<string, Member>();
   /** The first cell of the latest row, by which a malformed row is distinguished from other text. */
@@ -80,6 +82,7 @@ export class OffsetTableReader {
     }
     this.table = table;
     this.capturesByGroupId.clear();
+    this.latestLookup = null;
     this.latestFirstCell = '';
     this.hasUnreadRow = false;
   }
@@ -107,7 +110,8 @@ export class OffsetTableReader {
       const {partition, currentOffset, logEndOffset, lag} = row;
       this.collector.addPartition(row.topicName, {
         capture,
-        line,
+        lineText: line.text,
+        lineNumber: line.lineNumber,
         values: {
           partition,
           currentOffset,
@@ -224,12 +228,16 @@ export class OffsetTableReader {
   }
 
   private getCapture(groupCell: string | null, table: OffsetTable): Capture {
+    if (this.latestLookup?.groupCell === groupCell) {
+      return this.latestLookup.capture;
+    }
     let capture = this.capturesByGroupId.get(groupCell);
     if (capture === undefined) {
       capture = this.createCapture(groupCell, table);
       capture.hasUnreadRow = this.hasUnreadRow;
       this.capturesByGroupId.set(groupCell, capture);
     }
+    this.latestLookup = {groupCell, capture};
     return capture;
   }
 

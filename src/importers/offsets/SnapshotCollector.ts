@@ -8,11 +8,12 @@ import {ImportError} from '../ImportError';
 import {assertPartitionCount} from '../importLimits';
 import type {SourceTimestamp} from '../text/parseTimestamp';
 import type {Line} from '../text/scanLines';
-import type {ParsedRecords, RowError} from '../types';
+import type {ParsedGroup, ParsedRecords, RowError} from '../types';
 import {assertRecordCount} from '../validateRecords';
+import {appendRow, createRowSnapshot, findRow, splitSnapshot} from './rowSnapshot';
 import type {TimestampLookup} from './selectSnapshots';
 import {summarizeGroup} from './summarizeGroup';
-import type {Capture, PartitionRow, RowSnapshot, SnapshotSeries} from './types';
+import type {Capture, PartitionRow, SnapshotSeries} from './types';
 
 const MAX_INTERVAL_DIFFERENCE = 0.1;
 
@@ -26,25 +27,13 @@ export function assertPartitionNumber(partition: number, lineNumber: number): vo
   }
 }
 
-/** Moves the rows that belong to `capture` from `snapshot` to a new snapshot. */
-function splitSnapshot(snapshot: RowSnapshot, capture: Capture): RowSnapshot {
-  const rows = new Map<number, PartitionRow>();
-  snapshot.rows.forEach((row, partition) => {
-    if (row.capture === capture) {
-      rows.set(partition, row);
-      snapshot.rows.delete(partition);
-    }
-  });
-  return {capture, rows};
-}
-
 /** Sorts the partition rows of any tool into snapshots of each group on each topic. */
 export class SnapshotCollector {
   private readonly seriesByGroupId = new Map<string | null, Map<string, SnapshotSeries>>();
   private readonly timestamps: SourceTimestamp[] = [];
-  private readonly summaries: ReturnType<typeof summarizeGroup>[] = [];
+  private readonly groups: ParsedGroup[] = [];
   private readonly rowErrors: RowError[] = [];
-  private readonly warnings: string[] = [];
+  private readonly warnings = new Set<string>();
   private seriesCount = 0;
   private partitionCount = 0;
   private firstCapture: Capture | null = null;
@@ -76,37 +65,46 @@ export class SnapshotCollector {
     return this.lastCapture;
   }
 
-  addRowError({text, lineNumber}: Line, name: string | null, message: string): void {
+  addRowError(
+    {text, lineNumber}: Pick<Line, 'text' | 'lineNumber'>,
+    name: string | null,
+    message: string,
+  ): void {
     this.rowErrors.push({lineNumber, sourceText: text.trim(), entityType: 'group', name, message});
     assertRecordCount(this.rowErrors.length);
   }
 
   addWarning(warning: string): void {
-    this.warnings.push(warning);
+    this.warnings.add(warning);
   }
 
   addPartition(topicName: string, row: PartitionRow): void {
-    const {capture, line, values} = row;
-    assertPartitionNumber(values.partition, line.lineNumber);
+    const {capture, lineText, lineNumber, values} = row;
+    assertPartitionNumber(values.partition, lineNumber);
     if (values.partition < 0 || !Number.isSafeInteger(values.lag ?? 0)) {
-      this.addRowError(line, capture.groupId, 'The partition or lag of this row is out of range.');
+      this.addRowError(
+        {text: lineText, lineNumber},
+        capture.groupId,
+        'The partition or lag of this row is out of range.',
+      );
       return;
     }
     const {snapshots} = this.getSeries(capture, topicName);
     let snapshot = snapshots.length > 0 ? snapshots[snapshots.length - 1] : undefined;
-    const repeatedRow = snapshot?.rows.get(values.partition);
+    const repeatedRow = snapshot && findRow(snapshot, values.partition);
     if (
       snapshot?.capture.timestampCount !== capture.timestampCount ||
       repeatedRow?.capture === capture
     ) {
-      snapshot = {capture, rows: new Map()};
+      snapshot = createRowSnapshot(capture);
       snapshots.push(snapshot);
     } else if (repeatedRow) {
       // Rows are unsorted, so this table's earlier rows may have filled gaps of the previous one.
-      snapshot = splitSnapshot(snapshot, capture);
-      snapshots.push(snapshot);
+      const [earlier, later] = splitSnapshot(snapshot, capture);
+      snapshots.splice(-1, 1, earlier, later);
+      snapshot = later;
     }
-    snapshot.rows.set(values.partition, row);
+    appendRow(snapshot, row);
     // A later snapshot lists the same partitions again.
     if (snapshots.length === 1) {
       this.partitionCount += 1;
@@ -117,21 +115,31 @@ export class SnapshotCollector {
   /** Records that a partition exists although its row is unreadable, so its lag is unknown. */
   addUnknownPartition(capture: Capture, topicName: string, partition: number, line: Line): void {
     const values = {partition, currentOffset: null, logEndOffset: null, lag: null, memberId: null};
-    this.addPartition(topicName, {capture, line, values, completeness: 'partitionOnly'});
+    this.addPartition(topicName, {
+      capture,
+      lineText: line.text,
+      lineNumber: line.lineNumber,
+      values,
+      completeness: 'partitionOnly',
+    });
   }
 
   /** Returns the pass that must run between the last row and `buildRecords`. */
   createSummaryPass(kind: ImportKind): Pass {
     const getTimestamp: TimestampLookup = capture => this.getTimestamp(capture);
+    const addWarning = (warning: string): void => this.addWarning(warning);
     return createItemPass(
       () => Array.from(this.seriesByGroupId.values()),
-      seriesByTopic => this.summaries.push(summarizeGroup(seriesByTopic, kind, getTimestamp)),
+      seriesByTopic =>
+        summarizeGroup(seriesByTopic, kind, getTimestamp, addWarning).forEach(group =>
+          this.groups.push(group),
+        ),
     );
   }
 
   buildRecords(kind: ImportKind): ParsedRecords {
-    const groups = this.summaries.flatMap(summary => summary.groups);
-    const warnings = this.warnings.concat(this.summaries.flatMap(summary => summary.warnings));
+    const {groups} = this;
+    const warnings = Array.from(this.warnings);
     const intervalSeconds = groups.find(group => group.previousSnapshot)?.intervalSeconds;
     return {kind, topics: [], groups, intervalSeconds, rowErrors: this.rowErrors, warnings};
   }

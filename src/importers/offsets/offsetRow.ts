@@ -16,17 +16,15 @@ export type OffsetRow = {
   trailingText: string;
 };
 
-function getCell(match: RegExpExecArray, position: number): string | null {
-  return position === 0 ? null : (match[position] ?? null);
-}
-
-function parseIntegerCell(cell: string | null): number | null {
-  return cell === null || cell === '-' || cell === 'unknown' ? null : Number(cell);
+function readIntegerCell(match: RegExpExecArray, position: number): number | null {
+  const cell = match[position];
+  return cell === '-' || cell === 'unknown' ? null : Number(cell);
 }
 
 /** A negative offset is a tool's marker for an unknown one. */
-function parseOffsetCell(cell: string | null): string | null {
-  return cell === null || cell[0] === '-' || cell === 'unknown' ? null : cell;
+function readOffsetCell(match: RegExpExecArray, position: number): string | null {
+  const cell = position === 0 ? undefined : match[position];
+  return cell === undefined || cell[0] === '-' || cell === 'unknown' ? null : cell;
 }
 
 /**
@@ -62,17 +60,17 @@ export function parseOffsetRow(
   if (match === null) {
     return null;
   }
-  const currentOffset = parseOffsetCell(getCell(match, positions.currentOffset));
-  const logEndOffset = parseOffsetCell(getCell(match, positions.logEndOffset));
+  const currentOffset = readOffsetCell(match, positions.currentOffset);
+  const logEndOffset = readOffsetCell(match, positions.logEndOffset);
   // rpk measures an uncommitted partition from its log start.
-  const startOffset = currentOffset ?? parseOffsetCell(getCell(match, positions.logStartOffset));
+  const startOffset = currentOffset ?? readOffsetCell(match, positions.logStartOffset);
   const expectedLag = subtractOffsets(logEndOffset, startOffset);
   const hasLagColumn = positions.lag > 0;
-  const printedLag = hasLagColumn ? parseIntegerCell(getCell(match, positions.lag)) : expectedLag;
+  const printedLag = hasLagColumn ? readIntegerCell(match, positions.lag) : expectedLag;
   return {
-    groupId: getCell(match, positions.group),
-    topicName: getCell(match, positions.topic) ?? '',
-    partition: parseIntegerCell(getCell(match, positions.partition)),
+    groupId: positions.group === 0 ? null : (match[positions.group] ?? null),
+    topicName: match[positions.topic] ?? '',
+    partition: readIntegerCell(match, positions.partition),
     currentOffset,
     logEndOffset,
     lag: clampLag(printedLag, printedLag === expectedLag),

@@ -4,14 +4,8 @@ import {
   MIN_INTERVAL_SECONDS,
 } from '../../domain/snapshots/thresholds';
 import type {SourceTimestamp} from '../text/parseTimestamp';
-import type {Capture, PartitionRow, SnapshotSeries} from './types';
-
-export type TimedSnapshot = {
-  capture: Capture;
-  timestamp: SourceTimestamp | null;
-  /** In input order. */
-  rows: PartitionRow[];
-};
+import {hasOtherCluster, sortSnapshots, subtractTimestamps} from './sortSnapshots';
+import type {Capture, SnapshotSeries, TimedSnapshot} from './types';
 
 export type SnapshotPair = {
   topicName: string;
@@ -29,38 +23,22 @@ const MAX_OLDER_SNAPSHOT_COUNT = MAX_FETCH_WAIT_SECONDS / MIN_INTERVAL_SECONDS;
 
 export type TimestampLookup = (capture: Capture) => SourceTimestamp | null;
 
-/** Two readings of one clock give an interval even when the clock's zone is unknown. */
-function subtractTimestamps(later: TimedSnapshot, earlier: TimedSnapshot): number | null {
-  return later.timestamp && later.timestamp.unresolvedZone === earlier.timestamp?.unresolvedZone
-    ? (later.timestamp.epochMs - earlier.timestamp.epochMs) / 1000
-    : null;
-}
-
 function listTimedSnapshots(
   series: SnapshotSeries,
   getTimestamp: TimestampLookup,
 ): TimedSnapshot[] {
   const snapshots: TimedSnapshot[] = [];
   let previousTimestampCount = -1;
-  series.snapshots.forEach(({capture, rows: rowsByPartition}) => {
+  for (const {capture, rows} of series.snapshots) {
     // A timestamp describes only the first of the snapshots that share it.
     const timestamp =
       capture.timestampCount === previousTimestampCount ? null : getTimestamp(capture);
     previousTimestampCount = capture.timestampCount;
-    const rows: PartitionRow[] = [];
-    rowsByPartition.forEach(row => rows.push(row));
     if (rows.some(row => row.completeness !== 'partitionOnly')) {
       snapshots.push({capture, timestamp, rows});
     }
-  });
+  }
   return snapshots;
-}
-
-function hasOtherCluster({capture}: TimedSnapshot, other: TimedSnapshot): boolean {
-  const {clusterName} = other.capture;
-  return (
-    capture.clusterName !== null && clusterName !== null && capture.clusterName !== clusterName
-  );
 }
 
 function serializeRows({rows}: TimedSnapshot): string {
@@ -121,11 +99,9 @@ export function selectSnapshots(
       snapshotCount,
     };
   }
-  if (snapshots.every(snapshot => subtractTimestamps(snapshot, firstSnapshot) !== null)) {
-    snapshots.sort((left, right) => subtractTimestamps(left, right) ?? 0);
-  }
-  const latest = snapshots.pop() ?? firstSnapshot;
-  const earlierSnapshots = snapshots
+  const sortedSnapshots = sortSnapshots(snapshots);
+  const latest = sortedSnapshots.pop() ?? firstSnapshot;
+  const earlierSnapshots = sortedSnapshots
     .filter(snapshot => !hasOtherCluster(snapshot, latest))
     .reverse();
   const previous =

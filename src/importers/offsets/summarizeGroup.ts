@@ -1,14 +1,17 @@
 import {MAX_EVIDENCE_LENGTH} from '../../domain/limits';
 import type {GroupState, ImportKind, SnapshotPartition} from '../../domain/schemas';
+import {sumBy} from '../../domain/sumBy';
 import {formatCount, formatNumber} from '../../presentation/formatting';
 import type {ParsedGroup, ParsedSnapshot} from '../types';
 import {calculateRate, listPartitionDeltas} from './compareSnapshots';
 import {selectSnapshots} from './selectSnapshots';
-import type {SnapshotPair, TimedSnapshot, TimestampLookup} from './selectSnapshots';
-import type {Capture, PartitionRow, SnapshotSeries} from './types';
+import type {SnapshotPair, TimestampLookup} from './selectSnapshots';
+import type {Capture, PartitionRow, SnapshotSeries, TimedSnapshot} from './types';
 
 /** The values that all records of one Kafka group share. */
 type Membership = {groupState: GroupState; totalMemberCount: number | null};
+
+type WarningListener = (warning: string) => void;
 
 type RowTally = {
   partitionLags: Record<number, number | null>;
@@ -32,25 +35,25 @@ const UNTIMED_SNAPSHOTS_WARNING =
 
 /** Counts in one pass over `rows`, because each array method costs microseconds on Hermes. */
 function tallyRows(rows: PartitionRow[]): RowTally {
-  const tally: RowTally = {
-    partitionLags: {},
-    lag: null,
-    memberIds: new Set(),
-    incompleteRowCount: 0,
-    hasUnknownMember: false,
-  };
-  rows.forEach(({values: {partition, lag, memberId}, completeness}) => {
-    tally.partitionLags[partition] = lag;
-    tally.lag = lag === null ? tally.lag : (tally.lag ?? 0) + lag;
-    if (memberId !== null) {
-      tally.memberIds.add(memberId);
+  const partitionLags: RowTally['partitionLags'] = {};
+  const memberIds = new Set<string>();
+  let totalLag: number | null = null;
+  let incompleteRowCount = 0;
+  let hasUnknownMember = false;
+  for (const {values, completeness} of rows) {
+    partitionLags[values.partition] = values.lag;
+    if (values.lag !== null) {
+      totalLag = (totalLag ?? 0) + values.lag;
+    }
+    if (values.memberId !== null) {
+      memberIds.add(values.memberId);
     }
     if (completeness !== 'complete') {
-      tally.incompleteRowCount += 1;
-      tally.hasUnknownMember ||= completeness === 'withoutMember';
+      incompleteRowCount += 1;
+      hasUnknownMember ||= completeness === 'withoutMember';
     }
-  });
-  return tally;
+  }
+  return {partitionLags, lag: totalLag, memberIds, incompleteRowCount, hasUnknownMember};
 }
 
 function summarizeMembership(capture: Capture): Membership {
@@ -65,7 +68,7 @@ function buildSourceText({capture, rows}: TimedSnapshot): string {
   const lineTexts = capture.headerText === '' ? [] : [capture.headerText];
   let length = capture.headerText.length;
   for (let index = 0; index < rows.length && length <= MAX_EVIDENCE_LENGTH; index++) {
-    const lineText = rows[index]?.line.text ?? '';
+    const lineText = rows[index]?.lineText ?? '';
     lineTexts.push(lineText);
     length += lineText.length + 1;
   }
@@ -90,22 +93,35 @@ function listMissingPartitions({latest, previous}: SnapshotPair): SnapshotPartit
     }));
 }
 
+/** Tools usually print partitions in order, and on Hermes this check is much faster than a sort. */
+function sortByPartition(partitions: SnapshotPartition[]): SnapshotPartition[] {
+  let previousPartition = -1;
+  for (const {partition} of partitions) {
+    if (partition < previousPartition) {
+      return partitions.sort((left, right) => left.partition - right.partition);
+    }
+    previousPartition = partition;
+  }
+  return partitions;
+}
+
 function buildSnapshot(
   {capture, timestamp, rows}: TimedSnapshot,
   missingPartitions: SnapshotPartition[],
 ): ParsedSnapshot {
   const partitions = rows.map(row => row.values);
-  missingPartitions.forEach(values => partitions.push(values));
+  for (const values of missingPartitions) {
+    partitions.push(values);
+  }
   return {
     capturedAt:
       timestamp?.unresolvedZone === null ? new Date(timestamp.epochMs).toISOString() : null,
     clusterName: capture.clusterName,
-    partitions: partitions.sort((left, right) => left.partition - right.partition),
+    partitions: sortByPartition(partitions),
   };
 }
 
-/** Appends the notes about the record to `warnings`. */
-function buildGroup(pair: SnapshotPair, warnings: string[]): ParsedGroup {
+function buildGroup(pair: SnapshotPair, addWarning: WarningListener): ParsedGroup {
   const {latest, previous, intervalSeconds} = pair;
   const membership = summarizeMembership(latest.capture);
   const missingPartitions = listMissingPartitions(pair);
@@ -115,20 +131,20 @@ function buildGroup(pair: SnapshotPair, warnings: string[]): ParsedGroup {
   );
   const groupName = latest.capture.groupId ?? 'the group';
   if (hasUnknownMember) {
-    warnings.push(
+    addWarning(
       `A consumer id of ${groupName} is cut off or missing, so its consumers are not counted.`,
     );
   }
   if (missingPartitions.length > 0) {
     missingPartitions.forEach(({partition}) => (partitionLags[partition] = null));
-    warnings.push(
+    addWarning(
       `The later snapshot of ${groupName} lacks some partitions, so their lag is unknown.`,
     );
   }
   const hasAllMembers =
     missingPartitions.length + incompleteRowCount === 0 && !latest.capture.hasUnreadRow;
   const group: ParsedGroup = {
-    lineNumber: latest.rows[0]?.line.lineNumber ?? 1,
+    lineNumber: latest.rows[0]?.lineNumber ?? 1,
     sourceText: buildSourceText(latest),
     groupId: latest.capture.groupId,
     topicName: pair.topicName,
@@ -173,30 +189,33 @@ function describeIdleMembers(
   return kind === 'groupsDescribe' ? IDLE_MEMBERS_WARNING : null;
 }
 
-function listWarnings(
+function reportGroupWarnings(
   {capture, timestamp}: TimedSnapshot,
   pairs: SnapshotPair[],
   groups: ParsedGroup[],
-): string[] {
-  const warnings: string[] = [];
+  addWarning: WarningListener,
+): void {
   const groupName = capture.groupId ?? 'the group';
-  const totalLag = groups.reduce((sum, group) => sum + (group.lag ?? 0), 0);
+  const totalLag = capture.reportedLag === null ? 0 : sumBy(groups, group => group.lag ?? null);
   if (capture.reportedLag !== null && capture.reportedLag > totalLag) {
-    warnings.push(
+    addWarning(
       `Rows of ${groupName} are missing: TOTAL-LAG is ${formatNumber(capture.reportedLag)}, but the rows add up to ${formatNumber(totalLag)}.`,
     );
   }
   if (timestamp !== null && timestamp.unresolvedZone !== null) {
-    warnings.push(UNRESOLVED_ZONE_WARNING);
+    addWarning(UNRESOLVED_ZONE_WARNING);
   }
   if (pairs.some(pair => pair.snapshotCount > 1 && pair.previous === null)) {
-    warnings.push(
+    addWarning(
       `The offsets of ${groupName} come from several clusters, so they give no rates. Those of ${capture.clusterName} are used.`,
     );
   } else if (pairs.some(pair => pair.snapshotCount > 2 && pair.intervalSeconds === null)) {
-    warnings.push(UNTIMED_SNAPSHOTS_WARNING);
+    addWarning(UNTIMED_SNAPSHOTS_WARNING);
   }
-  return warnings;
+}
+
+function showsNoOwner({latest}: SnapshotPair): boolean {
+  return latest.rows.every(row => row.completeness === 'complete' && row.values.memberId === null);
 }
 
 /** Builds one record for each topic of one Kafka group. */
@@ -204,7 +223,8 @@ export function summarizeGroup(
   seriesByTopic: ReadonlyMap<string, SnapshotSeries>,
   kind: ImportKind,
   getTimestamp: TimestampLookup,
-): {groups: ParsedGroup[]; warnings: string[]} {
+  addWarning: WarningListener,
+): ParsedGroup[] {
   const pairs: SnapshotPair[] = [];
   seriesByTopic.forEach(series => {
     const pair = selectSnapshots(series, getTimestamp);
@@ -214,27 +234,25 @@ export function summarizeGroup(
   });
   const latest = pairs[0]?.latest;
   if (latest === undefined) {
-    return {groups: [], warnings: []};
+    return [];
   }
-  const warnings: string[] = [];
-  const groups = pairs.map(pair => buildGroup(pair, warnings));
+  const groups = pairs.map(pair => buildGroup(pair, addWarning));
   // kafka_exporter counts members for the whole group only.
   if (kind === 'kafkaExporter' && groups.length === 1 && groups[0]) {
     groups[0].consumers = groups[0].totalMemberCount || null;
   }
-  const showsNoOwner = (pair: SnapshotPair): boolean =>
-    pair.latest.rows.every(row => row.completeness === 'complete' && row.values.memberId === null);
   if (
     kind !== 'kafkaExporter' &&
     latest.capture.reportedState === 'unknown' &&
+    groups.some(group => group.totalMemberCount === null) &&
     pairs.every(showsNoOwner)
   ) {
     groups.forEach(group => (group.totalMemberCount ??= 0));
   }
-  listWarnings(latest, pairs, groups).forEach(warning => warnings.push(warning));
+  reportGroupWarnings(latest, pairs, groups, addWarning);
   const idleWarning = describeIdleMembers(latest.capture, groups, kind);
   if (idleWarning !== null) {
-    warnings.push(idleWarning);
+    addWarning(idleWarning);
   }
-  return {groups, warnings};
+  return groups;
 }

@@ -1,5 +1,5 @@
 import type {Assignor, GroupState, SnapshotPartition} from '../../domain/schemas';
-import type {Line} from '../text/scanLines';
+import type {SourceTimestamp} from '../text/parseTimestamp';
 
 /** What one run of a tool says about one group as a whole. */
 export type Capture = {
@@ -22,14 +22,29 @@ export type Capture = {
 
 export type PartitionRow = {
   capture: Capture;
-  line: Line;
+  lineText: string;
+  lineNumber: number;
   values: SnapshotPartition;
   /** How much of the row was readable. */
   completeness: 'complete' | 'withoutMember' | 'partitionOnly';
 };
 
-/** The rows of one group on one topic at one time, by partition number. */
-export type RowSnapshot = {capture: Capture; rows: Map<number, PartitionRow>};
+/** The rows of one group on one topic at one time. */
+export type RowSnapshot = {
+  capture: Capture;
+  /** One for each partition, in input order. */
+  rows: PartitionRow[];
+  highestPartition: number;
+  /** Null until a lookup needs it. */
+  rowsByPartition: Map<number, PartitionRow> | null;
+};
 
 /** All snapshots of one group on one topic, in input order. */
 export type SnapshotSeries = {topicName: string; snapshots: RowSnapshot[]};
+
+export type TimedSnapshot = {
+  capture: Capture;
+  timestamp: SourceTimestamp | null;
+  /** In input order. */
+  rows: PartitionRow[];
+};

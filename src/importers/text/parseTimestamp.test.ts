@@ -25,7 +25,10 @@ test.each([
   '=== Wed Jun  3 14:59:10 UTC 2026 ===',
   '1780498750',
 ])('reads %s', text => {
-  expect(parseTimestampLine(text)).toEqual({epochMs: EXPECTED_EPOCH_MS, unresolvedZone: null});
+  expect(parseTimestampLine(text)).toMatchObject({
+    epochMs: EXPECTED_EPOCH_MS,
+    unresolvedZone: null,
+  });
 });
 
 test.each([
@@ -58,4 +61,11 @@ test.each([
   '2026-06-03T25:59:10Z',
 ])('ignores %s', text => {
   expect(parseTimestampLine(text)).toBeNull();
+});
+
+test.each([
+  ['BST', 'BST'],
+  ['CEST', undefined],
+])('the assumed zone of a time in %s is %s', (zoneName, expectedZone) => {
+  expect(parseTimestampLine(`Wed  3 Jun 15:59:10 ${zoneName} 2026`).assumedZone).toBe(expectedZone);
 });

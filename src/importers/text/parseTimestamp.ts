@@ -1,10 +1,12 @@
 import {isLogLine} from './scanLines';
 
 export type SourceTimestamp = {
-  /** Unix time. With `unresolvedZone`, it is the clock reading taken as UTC. */
+  /** Unix time. With `unresolvedZone`, it is off by that zone's unknown offset. */
   epochMs: number;
   /** Null when the UTC offset is known; otherwise the zone as printed, which may be empty. */
   unresolvedZone: string | null;
+  /** The zone as printed, when `epochMs` assumes the most common of its meanings. */
+  assumedZone?: string;
 };
 
 /** `startIndex` is the position of the date in its text. */
@@ -59,6 +61,9 @@ const UTC_OFFSET_HOURS_BY_ZONE: Record<string, number> = {
   PDT: -7,
   PST: -8,
 };
+
+/** These also name the zones of Manila, Dhaka, Havana, Sydney and Kuala Lumpur. */
+const AMBIGUOUS_ZONES = ['PST', 'BST', 'CDT', 'EST', 'MST'];
 
 const EPOCH_SECONDS_PATTERN = /^\s*[12]\d{9}$/;
 /** The end of a line: time, optional AM or PM, optional zone name and offset, optional year. */
@@ -156,7 +161,13 @@ function matchTrailingTimestamp(text: string): {timestamp: SourceTimestamp; pref
     clockReading.getTime() +
     Math.round(Number(second.replace(',', '.')) * 1000) -
     (offsetMinutes ?? 0) * MILLISECONDS_PER_MINUTE;
-  const timestamp = {epochMs, unresolvedZone: offsetMinutes === null ? zoneName : null};
+  const timestamp: SourceTimestamp = {
+    epochMs,
+    unresolvedZone: offsetMinutes === null ? zoneName : null,
+  };
+  if (numericOffset === undefined && AMBIGUOUS_ZONES.includes(zoneName)) {
+    timestamp.assumedZone = zoneName;
+  }
   return {timestamp, prefix: tail.slice(0, date.startIndex)};
 }
 

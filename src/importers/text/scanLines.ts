@@ -50,23 +50,18 @@ export function createLinePass(text: string, visitLine: LineVisitor): Pass {
   let startIndex = 0;
   let lineNumber = 0;
 
-  /** Returns true when the visitor ends the scan. */
-  function visitNextLine(): boolean {
-    const breakIndex = text.indexOf('\n', startIndex);
-    const endIndex = breakIndex === -1 ? text.length : breakIndex;
-    const rawText = text.slice(startIndex, endIndex);
-    startIndex = endIndex + 1;
-    lineNumber += 1;
-    assertLineLength(rawText, lineNumber);
-    const lineText = rawText.trimEnd();
-    const mayBeTruncated = breakIndex === -1 && lineText.length === rawText.length;
-    return lineText !== '' && visitLine({text: lineText, lineNumber, mayBeTruncated}) === true;
-  }
-
   return () => {
     const stepEndIndex = Math.min(startIndex + STEP_LENGTH, text.length);
     while (startIndex < stepEndIndex) {
-      if (visitNextLine()) {
+      const breakIndex = text.indexOf('\n', startIndex);
+      const endIndex = breakIndex === -1 ? text.length : breakIndex;
+      const rawText = text.slice(startIndex, endIndex);
+      startIndex = endIndex + 1;
+      lineNumber += 1;
+      assertLineLength(rawText, lineNumber);
+      const lineText = rawText.trimEnd();
+      const mayBeTruncated = breakIndex === -1 && lineText.length === rawText.length;
+      if (lineText !== '' && visitLine({text: lineText, lineNumber, mayBeTruncated}) === true) {
         return 1;
       }
     }

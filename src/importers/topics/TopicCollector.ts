@@ -43,8 +43,11 @@ export class TopicCollector {
     assertRecordCount(this.rowErrors.length);
   }
 
-  addWarning(warning: string): void {
-    this.warnings.push(warning);
+  /** Ignores null. */
+  addWarning(warning: string | null): void {
+    if (warning !== null) {
+      this.warnings.push(warning);
+    }
   }
 
   countWarnings(): number {

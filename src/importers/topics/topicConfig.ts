@@ -1,3 +1,4 @@
+import {z} from 'zod';
 import {INHERITED_RETENTION, topicSchema, UNLIMITED_RETENTION} from '../../domain/schemas';
 import type {TopicFields} from '../../domain/schemas';
 
@@ -66,6 +67,14 @@ function parseCleanupPolicy(text: string): TopicFields['cleanupPolicy'] | undefi
   return policies.includes('delete') ? 'compact,delete' : 'compact';
 }
 
+const compiledFieldSchemas: Partial<Record<keyof ConfigFields, z.ZodType>> = {};
+
+/** Compiled schemas are faster on Hermes. Each is compiled at its first use, to keep startup short. */
+function isValidTopicField(field: keyof ConfigFields, value: unknown): boolean {
+  compiledFieldSchemas[field] ??= z.compile(topicSchema.shape[field]);
+  return compiledFieldSchemas[field].validate(value);
+}
+
 export function describeTruncatedValue(key: string, entityName: string): string {
   return `${key} of ${entityName} may be cut off, so it is left out. Copy whole lines from a wide terminal, with a line break after the last.`;
 }
@@ -73,7 +82,8 @@ export function describeTruncatedValue(key: string, entityName: string): string 
 /** Reads `key=value,key=value`. A line break in `text` marks where the terminal wrapped it. */
 export function parseConfigList(text: string, isComplete: boolean): ConfigValues {
   const values: ConfigValues = new Map();
-  text.split(CONFIG_SEPARATOR_PATTERN).forEach((entry, index, entries) => {
+  const entries = text.includes(',') ? text.split(CONFIG_SEPARATOR_PATTERN) : [text];
+  entries.forEach((entry, index) => {
     const separatorIndex = entry.indexOf('=');
     if (separatorIndex !== -1) {
       const key = entry.slice(0, separatorIndex).replaceAll('\n', '').trim();
@@ -107,7 +117,7 @@ export function readTopicConfig(
       return null;
     }
     const value = parseValue(text);
-    if (value === undefined || !topicSchema.shape[field].validate(value)) {
+    if (value === undefined || !isValidTopicField(field, value)) {
       addWarning(`${key} of ${topicName} is cut off or not valid, so it is left out.`);
       return null;
     }

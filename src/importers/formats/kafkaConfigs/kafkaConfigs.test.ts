@@ -96,3 +96,37 @@ test.each([
 ])('reads retention with a line break %s', (_position, text) => {
   expect(parseLines(text)).toMatchObject({topics: [{retentionHours: 1}], warnings: []});
 });
+
+describe('a clipped line of Kafka before 2.5', () => {
+  const CLIPPED_LINE = "Configs for topic 'orders' are retention.ms=6048";
+
+  test.each([
+    ['a key', "Configs for topic 'orders.archive' are retention"],
+    ['a name', "Configs for topic 'orders.archive.europe.west.v2"],
+  ])('loses its last value when a line of the same length ends inside %s', (_part, otherLine) => {
+    const {topics, warnings} = parseLines(CLIPPED_LINE, otherLine);
+
+    expect(topics[0]).toMatchObject({name: 'orders', retentionHours: null});
+    expect(warnings).toContainEqual(
+      expect.stringContaining('retention.ms of orders may be cut off'),
+    );
+  });
+
+  test.each([
+    [CLIPPED_LINE, 'retention.ms of orders is an unusual value'],
+    [`${CLIPPED_LINE}>`, 'retention.ms of orders may be cut off'],
+    ["Configs for topic 'orders' are flush.ms=600000,reten", 'The configs of orders are cut off'],
+    ["Configs for brokers '1' are log.retention.ms=6048", 'of broker 1 is an unusual value'],
+  ])('%s gives the warning "%s"', (lineText, expectedWarning) => {
+    expect(parseLines(lineText).warnings).toEqual([expect.stringContaining(expectedWarning)]);
+  });
+
+  test('does not affect the last value of a shorter line', () => {
+    const {topics} = parseLines(
+      "Configs for topic 'a' are retention.ms=3600000",
+      "Configs for topic 'orders.archive' are retention",
+    );
+
+    expect(topics[0].retentionHours).toBe(1);
+  });
+});

@@ -2,6 +2,13 @@ import {createItemPass} from '../../../tasks/passes';
 import {createArgumentReader, isCommandLine} from '../../text/commandLine';
 import {getRowSource, splitJoinedLines} from '../../text/scanLines';
 import type {Line} from '../../text/scanLines';
+import {
+  describeMissingConfigs,
+  describeUnusualFinalValue,
+  isLineComplete,
+  recordClippedLength,
+} from '../../topics/configLine';
+import type {ConfigLine, OutputWidth} from '../../topics/configLine';
 import {TopicCollector} from '../../topics/TopicCollector';
 import {CONFIG_FRAGMENT_PATTERN, parseConfigList} from '../../topics/topicConfig';
 import type {ConfigValues} from '../../topics/topicConfig';
@@ -35,8 +42,8 @@ type Entity = {
   entries: Map<string, ConfigEntry>;
   /** True when `sensitive=` follows each whole value. */
   hasSensitiveFlags: boolean;
-  /** The configs on the header's line. A line break in `text` marks where they were wrapped. */
-  inlineList: {text: string; lastLine: Line} | null;
+  /** The configs on the header's line. */
+  inlineList: ConfigLine | null;
 };
 
 /** Appends `line` to the inline list of `entity` if it continues that list. Returns whether it does. */
@@ -62,6 +69,7 @@ function createReader(): LineReader {
   let latestEntry: ConfigEntry | null = null;
   let commandTopicName: string | null = null;
   let longestLength = 0;
+  const headerWidth: OutputWidth = {longestLength: 0, longestClippedLength: 0};
 
   function startEntity(type: string, name: string, firstLine: Line): Entity {
     const entity: Entity = {
@@ -73,6 +81,7 @@ function createReader(): LineReader {
       inlineList: null,
     };
     entities.push(entity);
+    headerWidth.longestLength = Math.max(headerWidth.longestLength, firstLine.text.length);
     commandTopicName = null;
     return entity;
   }
@@ -151,8 +160,20 @@ function createReader(): LineReader {
     }
   }
 
+  /** Inline lists are read last, because only the whole output shows whether they were cut off. */
+  function measureHeader({type, firstLine, inlineList}: Entity): void {
+    if (inlineList !== null) {
+      recordClippedLength(headerWidth, inlineList);
+    } else if (type === 'unknown') {
+      recordClippedLength(headerWidth, {text: firstLine.text, lastLine: firstLine});
+    }
+  }
+
   function readValues({entries, hasSensitiveFlags, inlineList}: Entity): ConfigValues {
-    const values = parseConfigList(inlineList?.text ?? '', !inlineList?.lastLine.mayBeTruncated);
+    const values: ConfigValues =
+      inlineList === null
+        ? new Map()
+        : parseConfigList(inlineList.text, isLineComplete(inlineList, headerWidth));
     entries.forEach(({value, line, isProvenWhole}, key) => {
       // A longer line shows that the terminal was wide enough for this one.
       const endsWholeLine =
@@ -163,11 +184,16 @@ function createReader(): LineReader {
   }
 
   function readEntity(entity: Entity): void {
-    const {type, name, firstLine} = entity;
+    const {type, name, firstLine, inlineList} = entity;
+    const isBroker = type === 'broker' || type === 'brokers';
+    if (!isBroker && type !== 'topic') {
+      return;
+    }
     const values = readValues(entity);
-    if (type === 'broker' || type === 'brokers') {
+    const warningCount = collector.countWarnings();
+    if (isBroker) {
       brokerValues.push(values);
-    } else if (type === 'topic') {
+    } else {
       const entryTexts = Array.from(values, ([key, value]) => `  ${key}=${value ?? '…'}`);
       collector.addTopic({
         lineNumber: firstLine.lineNumber,
@@ -178,11 +204,21 @@ function createReader(): LineReader {
         ...collector.readConfig(values, name),
       });
     }
+    if (inlineList !== null) {
+      const entityName = isBroker ? `broker ${name}` : name;
+      if (collector.countWarnings() === warningCount) {
+        collector.addWarning(describeMissingConfigs(inlineList, headerWidth, entityName));
+      }
+      collector.addWarning(describeUnusualFinalValue(inlineList, headerWidth, entityName));
+    }
   }
 
   return {
     readLine,
-    passes: [createItemPass(() => entities, readEntity)],
+    passes: [
+      createItemPass(() => entities, measureHeader),
+      createItemPass(() => entities, readEntity),
+    ],
     getRecords() {
       const brokerDefaults = readBrokerDefaults(brokerValues, warning =>
         collector.addWarning(warning),

@@ -143,7 +143,8 @@ export class ExporterScrape {
     const hasValue = consumed.lag !== undefined || consumed.currentOffset !== undefined;
     this.snapshotCollector.addPartition(topicName, {
       capture,
-      line,
+      lineText: line.text,
+      lineNumber: line.lineNumber,
       values,
       completeness: hasValue ? 'complete' : 'partitionOnly',
     });

@@ -93,11 +93,11 @@ export function createEntryReader(
     record.sourceText = serializeEntry(entry);
     const keys = Object.keys(entry);
     let error: FieldError | null = null;
-    getColumns(keys).forEach(column => {
+    for (const column of getColumns(keys)) {
       const key = keys[column.columnIndex] ?? '';
       const fieldError = readField(key, entry[key], column, record, result.warnings);
       error ??= fieldError;
-    });
+    }
     const recordError = completeRecord(entry, record);
     return error ?? recordError;
   }

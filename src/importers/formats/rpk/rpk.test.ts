@@ -118,4 +118,35 @@ describe('rpk topic describe', () => {
 
     expect(topics[0].localRetentionHours).toBe(expectedHours);
   });
+
+  describe('with a config table of 39 columns', () => {
+    function parseClippedOutput(name, width) {
+      const lines = [
+        `NAME        ${name}`,
+        'PARTITIONS  3',
+        'REPLICAS    3',
+        'KEY           VALUE      SOURCE',
+        'retention.ms  604800000  DEFAULT_CONFIG',
+      ];
+      return parseLines(...lines.map(lineText => lineText.slice(0, width)));
+    }
+
+    test.each([39, 45])('warns about a name that is clipped at column %i', width => {
+      expect(parseClippedOutput('a'.repeat(60), width).warnings).toEqual([
+        expect.stringContaining('Check that the terminal did not cut it off'),
+      ]);
+    });
+
+    test('does not warn about a name that ends at column 38', () => {
+      expect(parseClippedOutput('a'.repeat(26), 39).warnings).toEqual([]);
+    });
+  });
+
+  test('warns about a name that fills 80 columns in a summary without tables', () => {
+    const {warnings} = parseLines(`NAME ${'a'.repeat(75)}`, 'PARTITIONS 3', 'REPLICAS 3');
+
+    expect(warnings).toEqual([
+      expect.stringContaining('Check that the terminal did not cut it off'),
+    ]);
+  });
 });

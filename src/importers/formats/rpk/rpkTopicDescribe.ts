@@ -21,6 +21,8 @@ const PARTITION_ROW_PATTERN = /^\s*(\d+)\s+(-?\d+)\s+-?\d+\s+\[([\d\s]*)\]/;
 const JOINED_ROWS_PATTERN = /_CONFIG(?:\s|$)|\bNAME\s+[a-z_]/;
 const NAME_FRAGMENT_PATTERN = /^[\w.-]+$/;
 
+const DEFAULT_TERMINAL_WIDTH = 80;
+
 /** The sections that rpk printed for one topic. Each of them is optional. */
 type TopicSections = {
   name: string | null;
@@ -32,16 +34,18 @@ type TopicSections = {
   rowsByPartition: Map<number, PlacementRow>;
   /** The length of the longest config row that visibly lacks its end. */
   clippedLength: number;
+  /** The length of the longest line of the config and partition tables, or 0 without them. */
+  tableWidth: number;
 };
 
 function addTopic(sections: TopicSections, collector: TopicCollector): void {
-  const {name, lines, summary, rowsByPartition, clippedLength} = sections;
+  const {name, lines, summary, rowsByPartition, clippedLength, tableWidth} = sections;
   const source = {
     lineNumber: lines[0]?.lineNumber ?? 1,
     sourceText: lines.map(line => line.text.trim()).join('\n'),
   };
-  const isNameClipped =
-    summary.has('NAME') && clippedLength > 0 && (lines[0]?.text.length ?? 0) >= clippedLength;
+  const nameLineLength = summary.has('NAME') ? (lines[0]?.text.length ?? 0) : 0;
+  const isNameClipped = clippedLength > 0 && nameLineLength >= clippedLength;
   if (name === null || isNameClipped) {
     collector.addRowError(
       source,
@@ -53,6 +57,12 @@ function addTopic(sections: TopicSections, collector: TopicCollector): void {
   if (summary.get('PARTITIONS') === '0') {
     collector.addWarning(`${name} is left out: it has no partitions.`);
     return;
+  }
+  // Only a longer line proves that the terminal was wide enough for the name.
+  if (nameLineLength >= (tableWidth || DEFAULT_TERMINAL_WIDTH)) {
+    collector.addWarning(
+      `The name ${name} is at the end of the longest line. Check that the terminal did not cut it off.`,
+    );
   }
   ['PARTITIONS', 'REPLICAS']
     .filter(key => summary.size > 0 && !summary.get(key))
@@ -79,6 +89,10 @@ function addTopic(sections: TopicSections, collector: TopicCollector): void {
   });
 }
 
+function recordTableWidth(sections: TopicSections, line: Line): void {
+  sections.tableWidth = Math.max(sections.tableWidth, line.text.length);
+}
+
 /** Reads `rpk topic describe`. Without the summary section, the command names the topic. */
 function createReader(): LineReader {
   const collector = new TopicCollector();
@@ -97,6 +111,7 @@ function createReader(): LineReader {
       configValues: new Map(),
       rowsByPartition: new Map(),
       clippedLength: 0,
+      tableWidth: 0,
     };
     topics.push(sections);
     commandName = null;
@@ -118,6 +133,7 @@ function createReader(): LineReader {
   function readSectionRow(line: Line, sections: TopicSections): void {
     const partitionRow = PARTITION_ROW_PATTERN.exec(line.text);
     if (partitionRow !== null) {
+      recordTableWidth(sections, line);
       partitionRowCount += 1;
       assertPartitionCount(partitionRowCount);
       const partition = Number(partitionRow[1]);
@@ -139,6 +155,7 @@ function createReader(): LineReader {
     } else if (key !== undefined && furtherText === undefined) {
       sections.configValues.set(key, source === undefined ? null : value);
       sections.lines.push(line);
+      recordTableWidth(sections, line);
       if (!line.text.endsWith('_CONFIG') && !line.mayBeTruncated) {
         sections.clippedLength = Math.max(sections.clippedLength, line.text.length);
       }
@@ -157,6 +174,7 @@ function createReader(): LineReader {
         : current?.rowsByPartition;
       current = current !== null && sectionRows?.size === 0 ? current : startTopic(commandName);
       current.lines.push(line);
+      recordTableWidth(current, line);
     } else if (isCommandLine(line.text)) {
       current = null;
       commandName = parseDescribedName(line.text, 'topic') ?? null;

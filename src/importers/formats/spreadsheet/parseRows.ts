@@ -88,7 +88,7 @@ export function createRowReader(
     const record: UnvalidatedRecord = {lineNumber: row.lineNumber, sourceText: row.sourceText};
     let error: FieldError | null = null;
     let hasUnreadableCell = false;
-    columns.forEach(column => {
+    for (const column of columns) {
       const text = trimCell(row.cells[column.columnIndex] ?? '');
       let cell = parseCell(text, column);
       if (cell.kind === 'ambiguousNumber') {
@@ -100,7 +100,7 @@ export function createRowReader(
       if (cell.kind === 'missingUnit') {
         result.columnsWithoutUnit.add(column);
       }
-    });
+    }
 
     const misalignment = findMisalignment(row, hasUnreadableCell);
     if (misalignment?.isError) {

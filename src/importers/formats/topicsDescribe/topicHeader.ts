@@ -1,4 +1,10 @@
 import type {Line} from '../../text/scanLines';
+import {
+  describeMissingConfigs,
+  describeUnusualFinalValue,
+  isLineComplete,
+} from '../../topics/configLine';
+import type {OutputWidth} from '../../topics/configLine';
 import {TopicCollector} from '../../topics/TopicCollector';
 import {CONFIG_FRAGMENT_PATTERN, parseConfigList, parseToolNumber} from '../../topics/topicConfig';
 import type {TopicDescription} from '../../topics/topicConflicts';
@@ -12,35 +18,18 @@ export type TopicHeader = {
   clusterName: string | null;
 };
 
-/** What the whole output shows about the width at which its lines may be cut off. */
-export type OutputWidth = {
-  longestLength: number;
-  /** The length of the longest line that visibly lacks its end. */
-  longestClippedLength: number;
-};
-
 const COUNTS_PATTERN =
   /^Topic:\s*([^\s,]+),?\s+(?:TopicId:\s*([^\s,]+),?\s*)?PartitionCount:\s*(\S{1,20}?),?\s*ReplicationFactor:\s*(\S{1,20}?),?(?:(\s+\S|Configs)|$)/;
 const LABEL_START_PATTERN =
   /^(?:TopicId|PartitionCount|ReplicationFactor|Configs|MarkedForDeletion):/;
 const CONFIG_START_PATTERN = /^[a-z]+\.[a-z.]+=/;
 const VALUE_END_PATTERN = /\w=[\w-]+$/;
-/** The last item of a whole header: a count, a label, or a value that can be a list. */
-const WHOLE_ITEM_PATTERN =
-  /^(?:[^=]*=.|[\w.]*replicas=$|Configs:$|(?:compact|delete|\d+:\d+)$|(?:\w+:)?(?:\d+|true|false)$)/;
-/** What a chat app, or a pager such as `less -S`, appends to a line that it shortens. */
-const TRUNCATION_MARKS = ['.', '…', '>'];
 const MARKED_FOR_DELETION_PATTERN = /\sMarkedForDeletion:\s?(true)?.*/;
-const FINAL_LIMIT_PATTERN =
-  /^(?:Configs:)?((?:(?:local\.)?retention|segment)\.(?:ms|bytes))=(\d{1,18})$/;
 
 /** The pattern for the end of a header is tested on this many characters. */
 const END_LENGTH = 100;
 /** The labels up to `Configs:` fit in this many further lines. */
 const MAX_LABEL_LINE_COUNT = 8;
-
-const FIVE_MINUTES_MS = 300_000;
-const FIVE_SECONDS_MS = 5_000;
 
 const INCOMPLETE_HEADER_MESSAGE =
   'This line is cut off before the end of its partition count and replication factor.';
@@ -79,43 +68,14 @@ export function extendHeader(header: TopicHeader, line: Line): boolean {
   return joiner !== null;
 }
 
-/** Returns the text after the last comma or space. */
-function getLastItem(headerText: string): string {
-  const separatorIndex = Math.max(
-    headerText.lastIndexOf(','),
-    headerText.lastIndexOf(' '),
-    headerText.lastIndexOf('\t'),
-  );
-  return headerText.slice(separatorIndex + 1);
-}
-
-export function isVisiblyClipped({text}: TopicHeader): boolean {
-  return !WHOLE_ITEM_PATTERN.test(getLastItem(text));
-}
-
-/** People set limits in round units, and a value that lost its last digits rarely has one. */
-function findUnusualFinalKey(headerText: string): string | null {
-  const [, key, valueText] = FINAL_LIMIT_PATTERN.exec(getLastItem(headerText)) ?? [];
-  const value = Number(valueText);
-  const roundUnits = key?.endsWith('.bytes')
-    ? [1_000, 1_024]
-    : [value < FIVE_MINUTES_MS ? FIVE_SECONDS_MS : FIVE_MINUTES_MS];
-  return key === undefined || roundUnits.some(unit => value % unit === 0) ? null : key;
-}
-
 /** Returns null, and reports a row error, when the counts are incomplete. */
 export function readTopicHeader(
   header: TopicHeader,
   width: OutputWidth,
   collector: TopicCollector,
 ): TopicDescription | null {
-  const {text, lineNumber, lastLine} = header;
-  const isLongestLine = lastLine.text.length === width.longestLength;
-  const isComplete =
-    !lastLine.mayBeTruncated &&
-    !TRUNCATION_MARKS.includes(text.slice(-1)) &&
-    // A clipped line is one character shorter when its last one was a space.
-    !(isLongestLine && width.longestClippedLength >= width.longestLength - 1);
+  const {text, lineNumber} = header;
+  const isComplete = isLineComplete(header, width);
   const [, name, topicId, partitionText, replicationText, nextText] =
     COUNTS_PATTERN.exec(text) ?? [];
   if (name === undefined || (nextText === undefined && !isComplete)) {
@@ -134,29 +94,18 @@ export function readTopicHeader(
   if (deletionMark?.[1]) {
     collector.addWarning(`${name} is marked for deletion.`);
   }
-  if (
-    collector.countWarnings() === warningCount &&
-    (isVisiblyClipped(header) || (!isComplete && !lastLine.mayBeTruncated))
-  ) {
-    collector.addWarning(
-      `The configs of ${name} are cut off, so some of its settings may be missing.`,
-    );
+  if (collector.countWarnings() === warningCount) {
+    collector.addWarning(describeMissingConfigs(header, width, name));
   }
-  const unusualKey = isComplete && isLongestLine ? findUnusualFinalKey(text) : null;
-  if (unusualKey !== null) {
-    collector.addWarning(
-      `${unusualKey} of ${name} is an unusual value at the end of the longest line. Check that the terminal did not cut it off.`,
-    );
-  }
+  collector.addWarning(describeUnusualFinalValue(header, width, name));
   return {
-    topic: {
+    topic: Object.assign(configFields, {
       lineNumber,
       sourceText: text,
       name,
       partitions: parseToolNumber(partitionText),
       replicationFactor: parseToolNumber(replicationText),
-      ...configFields,
-    },
+    }),
     origin: {topicId, cluster: header.clusterName},
   };
 }

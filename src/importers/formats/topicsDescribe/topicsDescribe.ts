@@ -6,12 +6,14 @@ import {assertPartitionCount} from '../../importLimits';
 import {isCommandLine, parseClusterName} from '../../text/commandLine';
 import {getRowSource, isLogLine, splitJoinedLines} from '../../text/scanLines';
 import type {Line} from '../../text/scanLines';
+import {recordClippedLength} from '../../topics/configLine';
+import type {OutputWidth} from '../../topics/configLine';
 import {TopicCollector} from '../../topics/TopicCollector';
 import type {ParsedTopic} from '../../types';
 import type {ImportFormat, LineReader} from '../types';
 import {createPlacementRowReader} from './partitionRow';
-import {extendHeader, isVisiblyClipped, readTopicHeader} from './topicHeader';
-import type {OutputWidth, TopicHeader} from './topicHeader';
+import {extendHeader, readTopicHeader} from './topicHeader';
+import type {TopicHeader} from './topicHeader';
 
 /** Captures the topic name, the next label if it identifies the kind of line, and its number. */
 const TOPIC_LINE_PATTERN =
@@ -41,11 +43,8 @@ function createReader(): LineReader {
   let longestHeaderLength = 0;
 
   function closeHeader(): void {
-    if (openHeader?.text.includes('Count:') && isVisiblyClipped(openHeader)) {
-      width.longestClippedLength = Math.max(
-        width.longestClippedLength,
-        openHeader.lastLine.text.length,
-      );
+    if (openHeader?.text.includes('Count:')) {
+      recordClippedLength(width, openHeader);
     }
     openHeader = null;
   }
@@ -104,12 +103,7 @@ function createReader(): LineReader {
   }
 
   function readLine(line: Line): void {
-    const lastStartIndex = line.text.lastIndexOf('Topic:');
-    if (
-      lastStartIndex > 0 &&
-      line.text.slice(0, lastStartIndex).trim() !== '' &&
-      !isLogLine(line.text)
-    ) {
+    if (line.text.trimStart().includes('Topic:', 1) && !isLogLine(line.text)) {
       splitJoinedLines(line, JOINED_LINE_SEPARATOR_PATTERN).forEach(readSingleLine);
     } else {
       readSingleLine(line);

@@ -1,7 +1,7 @@
 /** Tells whether a line, without any prefix, is tool output. */
 export type OutputRecognizer = {
-  /** True when `text` contains a word by which a format is found, such as a column name. */
-  hasMarker(text: string): boolean;
+  /** Returns the words in `text` by which a format is found, such as column names. */
+  findMarkers(text: string): string[];
   isSignatureLine(lineText: string): boolean;
 };
 
@@ -48,7 +48,7 @@ function findOutputPrefix(
   let outputPrefix: RegExp | null = null;
   for (const {index} of lineText.slice(0, MAX_PREFIX_LENGTH).matchAll(PREFIX_END_PATTERN)) {
     const prefix = lineText.slice(0, index + 1);
-    if (CELL_SYNTAX_PATTERN.test(prefix) || recognizer.hasMarker(prefix)) {
+    if (CELL_SYNTAX_PATTERN.test(prefix) || recognizer.findMarkers(prefix).length > 0) {
       break;
     }
     const pattern = createPrefixPattern(prefix);
@@ -71,12 +71,13 @@ export function findLinePrefixes(lineTexts: string[], recognizer: OutputRecogniz
   if (lineTexts.some(lineText => MANIFEST_PATTERN.test(lineText))) {
     return [];
   }
+  const markers = recognizer.findMarkers(lineTexts.join('\n'));
   const patterns: RegExp[] = [];
   lineTexts.forEach((lineText, index) => {
     const isCandidate =
       patterns.length < MAX_PREFIX_COUNT &&
-      !patterns.some(pattern => pattern.test(lineText)) &&
-      recognizer.hasMarker(lineText);
+      markers.some(marker => lineText.includes(marker)) &&
+      !patterns.some(pattern => pattern.test(lineText));
     const pattern =
       isCandidate && findOutputPrefix(lineText, lineTexts[index + 1] ?? '', recognizer);
     if (pattern) {

@@ -35,11 +35,12 @@ function hasUnpairedQuote(lineText: string): boolean {
 }
 
 function listSampleLines(chunk: string): string[] {
+  const isPlainChunk = isPlainText(chunk);
   return chunk
     .split('\n', SAMPLE_LINE_COUNT)
     .map(rawText => rawText.slice(0, SAMPLE_LINE_LENGTH))
     .map(lineText =>
-      isPlainText(lineText)
+      isPlainChunk || isPlainText(lineText)
         ? lineText
         : removeCodeMarkup(removeChatQuote(removeInvisibleCharacters(lineText))),
     )
