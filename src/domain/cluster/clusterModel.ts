@@ -1,5 +1,6 @@
 import {createBroker, createCluster, NO_LEADER} from '../schemas';
 import type {Assumptions, Broker, Cluster, Placement, Topic} from '../schemas';
+import {compareCodeUnits} from '../text';
 import {getReadRatio} from '../traffic/topicRates';
 import {resolvePlatform} from '../workspace/platform';
 import type {ResidentData, WorkspaceData} from '../workspace/workspaceData';
@@ -92,7 +93,8 @@ export function createClusterModel(
   return {
     cluster: {...(data.clusters[0] ?? createCluster()), platform: resolvePlatform(data)},
     assumptions: data.assumptions,
-    topics: data.topics,
+    // A fixed order makes ties and floating-point sums independent of the order of the records.
+    topics: data.topics.slice().sort((left, right) => compareCodeUnits(left.name, right.name)),
     placements,
     groupCounts,
   };
