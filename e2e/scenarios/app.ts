@@ -58,7 +58,7 @@ export const SCENARIOS: Scenario[] = [
       await openSampleWorkspace(page);
       await editStoredDatabase(page, "UPDATE records SET json = '{' WHERE table_id = 'decisions'");
       await pressButton(page, /^Open Sample/);
-      await waitForText(page, '6 records cannot be read');
+      await waitForText(page, '7 records cannot be read');
     },
   },
   {
