@@ -1,6 +1,13 @@
 import which from 'which';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome'];
+// The headless shell comes first, because it opens a page faster than the full browser.
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  'chrome',
+];
 
 /** Returns `CHROMIUM_PATH` if it is set, otherwise the path of a Chromium executable on PATH. */
 export function findChromium(): string {
