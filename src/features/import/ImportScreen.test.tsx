@@ -11,6 +11,7 @@ import {
   enterText,
   failNextWrite,
   pressButton,
+  pressTab,
   readStoredWorkspace,
   renderWorkspace,
 } from '../../../test/support/renderApp';
@@ -26,6 +27,8 @@ describe('start', () => {
 
   test('shows tool commands as selectable text', async () => {
     await openImportScreen();
+
+    await pressTab('rpk topics');
 
     expect(await screen.findByText('rpk topic list')).toHaveProp('selectable', true);
   });

@@ -6,7 +6,11 @@ import {
   buildGroup,
   buildTopic,
 } from '../../../test/support/builders';
-import {buildAcceptedDecision, buildChange} from '../../../test/support/decisionBuilders';
+import {
+  buildAcceptedDecision,
+  buildChange,
+  buildOutcome,
+} from '../../../test/support/decisionBuilders';
 import {
   enterText,
   failNextWrite,
@@ -257,10 +261,10 @@ test("lists the topic's decisions", async () => {
 });
 
 test.each([
-  ['Changed since approval', {proposedPartitions: 16}],
-  ['Applied', {partitions: 12}],
-])('marks a listed decision "%s"', async (statusLabel, topicOverrides) => {
-  const decisions = [buildAcceptedDecision([buildChange('partitions', 8, 12)])];
+  ['Changed since approval', {proposedPartitions: 16}, null],
+  ['Applied', {partitions: 12}, buildOutcome('applied')],
+])('marks a listed decision "%s"', async (statusLabel, topicOverrides, outcome) => {
+  const decisions = [buildAcceptedDecision([buildChange('partitions', 8, 12)], {outcome})];
 
   await openEditor({topics: [buildTopic(topicOverrides)], decisions});
 

@@ -108,5 +108,5 @@ test('opens the sample workspace on Review', async () => {
 
   await pressButton('Explore a sample workspace');
 
-  expect(await screen.findByLabelText('12 of 24 need attention')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('9 of 24 need attention · 3 lack data')).toBeOnTheScreen();
 });

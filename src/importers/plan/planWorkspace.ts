@@ -40,7 +40,7 @@ export function* planWorkspace(
   const topics = changes.topics?.upserts ?? [];
   const topicIdsByName = new Map(topics.map(topic => [topic.name, topic.id]));
   const groups = (changes.groups?.upserts ?? []).map(group =>
-    linkGroup(group, name => topicIdsByName.get(name)),
+    linkGroup(group, topicName => topicIdsByName.get(topicName)),
   );
   return {
     ...data,

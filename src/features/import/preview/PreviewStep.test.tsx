@@ -80,11 +80,16 @@ describe('columns', () => {
 
 describe('questions', () => {
   test('imports an ambiguous number as the user reads it', async () => {
-    const services = await chooseImportFile('name,partitions,peak_mbps\norders.v1,6,1.250');
+    const services = await chooseImportFile(
+      'name,partitions,peak_mbps\norders.v1,6,1.250\nreturns,3,40',
+    );
 
     await pressByRole('radio', '1250');
 
-    expect((await importPreview(services)).topics).toMatchObject([{peakMBps: 1250}]);
+    expect((await importPreview(services)).topics).toMatchObject([
+      {peakMBps: 1250},
+      {peakMBps: 40},
+    ]);
   });
 
   test('imports a conflicting topic from the cluster that the user chooses', async () => {
@@ -188,7 +193,9 @@ describe('group output', () => {
 
     await enterText('Time between the two snapshots', '60');
 
-    expect((await importPreview(services)).groups).toMatchObject([{produceRate: 10}]);
+    expect((await importPreview(services)).groups).toMatchObject([
+      {subscriptions: [{produceRate: 10}]},
+    ]);
   });
 
   test('rejects an interval that is too short for rates', async () => {
