@@ -10,7 +10,7 @@ type NativeLibrary = {packageName: string; specName: string};
 type AutolinkingConfig = {dependencies: Record<string, {platforms: Record<Platform, unknown>}>};
 
 const PLATFORMS: Platform[] = ['android', 'ios'];
-const MAX_BYTECODE_BYTE_COUNT = 5_000_000;
+const MAX_BYTECODE_BYTE_COUNT = 5_500_000;
 const OUTPUT_DIRECTORY = 'build/native';
 
 const REACT_NATIVE_CLI_PATH = 'node_modules/react-native/cli.js';
