@@ -1,9 +1,12 @@
+import {unlink} from '@dr.pogodin/react-native-fs';
 import {Linking} from 'react-native';
-import {deleteTemporaryPath} from './fileSystem';
 import {subscribeToReceivedFiles} from './receivedFiles';
 
-jest.mock('@dr.pogodin/react-native-fs', () => ({DocumentDirectoryPath: '/Documents'}));
-jest.mock('./fileSystem', () => ({deleteTemporaryPath: jest.fn()}));
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  DocumentDirectoryPath: '/Documents',
+  exists: async () => true,
+  unlink: jest.fn(),
+}));
 jest.mock('react-native', () => ({
   Linking: {getInitialURL: jest.fn(), addEventListener: jest.fn()},
 }));
@@ -51,11 +54,11 @@ test('reports a file that arrives while the app runs', async () => {
 test('deletes earlier files at a launch without a file', async () => {
   await subscribeAfterLaunch(null);
 
-  expect(deleteTemporaryPath).toHaveBeenCalledWith('/Documents/Inbox');
+  expect(unlink).toHaveBeenCalledWith('/Documents/Inbox');
 });
 
 test('does not delete the file that launched the app', async () => {
   await subscribeAfterLaunch('file:///Documents/Inbox/kept.txt');
 
-  expect(deleteTemporaryPath).not.toHaveBeenCalled();
+  expect(unlink).not.toHaveBeenCalled();
 });
