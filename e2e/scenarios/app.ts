@@ -2,7 +2,7 @@ import type {Page} from '@playwright/test';
 import {openSampleWorkspace, pressButton, waitForText} from '../support/actions';
 import type {Scenario} from '../support/scenario';
 import {editStoredDatabase, storeVersion1Database} from '../support/storedDatabase';
-import {suspendProgress} from '../support/suspendProgress';
+import {suspendProgress, waitForSuspension} from '../support/suspendProgress';
 
 async function reloadWithScript(page: Page, script: () => void, expectedText: string) {
   await page.addInitScript(script);
@@ -27,6 +27,7 @@ export const SCENARIOS: Scenario[] = [
     setUp: async page => {
       await storeVersion1Database(page);
       await reloadWithScript(page, suspendProgress, 'Updating your workspaces');
+      await waitForSuspension(page);
     },
   },
   {

@@ -10,7 +10,7 @@ import {
   waitForText,
 } from '../support/actions';
 import type {Scenario} from '../support/scenario';
-import {suspendProgress} from '../support/suspendProgress';
+import {suspendProgress, waitForSuspension} from '../support/suspendProgress';
 
 const STORED_RECORDS = {
   topics: [buildTopic(), buildTopic({id: 'topic-2', name: 'sessions.v3'})],
@@ -100,9 +100,7 @@ export const SCENARIOS: Scenario[] = [
       await openImport(page);
       await page.evaluate(suspendProgress);
       await chooseFile(page, 'Choose file', 'topics-prod.csv', buildLargeCsv());
-      await page.waitForFunction(
-        () => Number(document.querySelector('[role=progressbar]')?.ariaValueNow) >= 10,
-      );
+      await waitForSuspension(page);
     },
   },
   {name: 'some-invalid', setUp: page => previewFile(page, TOPICS_CSV, '1 error')},
@@ -198,10 +196,12 @@ export const SCENARIOS: Scenario[] = [
       await previewFile(page, buildLargeCsv().split('\n', 101).join('\n'), '100 ready');
       await page.evaluate(suspendProgress);
       await page.getByRole('radio', {name: 'Replace'}).click();
+      await waitForSuspension(page);
       await pressButton(page, 'Cancel');
       await page.getByRole('radio', {name: 'Merge', checked: true}).waitFor();
       await page.evaluate(suspendProgress);
       await page.getByRole('radio', {name: 'Replace'}).click();
+      await waitForSuspension(page);
       await waitForText(page, 'Updating the preview');
     },
   },

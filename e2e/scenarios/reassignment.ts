@@ -10,7 +10,7 @@ import {
   waitForText,
 } from '../support/actions';
 import type {Scenario} from '../support/scenario';
-import {suspendProgress} from '../support/suspendProgress';
+import {suspendProgress, waitForSuspension} from '../support/suspendProgress';
 
 const RACKS = ['zone-a', 'zone-b', 'zone-a', 'zone-b'];
 
@@ -84,6 +84,7 @@ export const SCENARIOS: Scenario[] = [
       await addSampleBrokers(page, '10');
       await page.evaluate(suspendProgress);
       await planMoves(page, 'Planning the moves');
+      await waitForSuspension(page);
     },
   },
   {
