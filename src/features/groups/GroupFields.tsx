@@ -148,6 +148,7 @@ export function GroupFields({queries, storedGroup}: GroupFieldsProps): ReactNode
           )}
         </CardList>
       </ProposalSection>
+      {!isNew && topicFields}
       {[current, proposed].some(({verdict}) => verdict.state.kind !== 'needsData') && (
         <CardList>
           <DerivedValueRow
@@ -164,7 +165,6 @@ export function GroupFields({queries, storedGroup}: GroupFieldsProps): ReactNode
           )}
         </CardList>
       )}
-      {!isNew && topicFields}
       <AssignorFields />
       {hasTopicName && <AlertBanners finding={finding} />}
       <OwnerField />
