@@ -10,6 +10,8 @@ import {alignTopicCurves} from '../traffic/topicCurves';
 import type {LoadRange} from './assignedLoads';
 import {createLoad} from './consumerLoad';
 import {getDrainSeconds} from './drainFormula';
+import type {Expiry} from './loadExpiry';
+import type {PartitionLimits} from './partitionLimits';
 import type {RecoveryPlan} from './recoveryPlan';
 import type {
   ConsumerLoad,
@@ -18,7 +20,6 @@ import type {
   PartitionShare,
   TopicWorkload,
 } from './recoveryTypes';
-import type {Expiry, PartitionLimits} from './retention';
 import type {Workload} from './workload';
 
 /** How the produce rates change over the day. A topic without factors keeps its rate. */
