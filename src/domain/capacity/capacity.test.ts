@@ -1,4 +1,5 @@
 import {buildAssumptions, buildTopic} from '../../../test/support/builders';
+import {buildCluster} from '../../../test/support/clusterBuilders';
 import {
   calculateDiskBytes,
   calculateHeadroom,
@@ -54,6 +55,24 @@ describe('calculateDiskBytes', () => {
     {cleanupPolicy: 'compact'},
   ])('returns null for %j', overrides => {
     expect(calculateDiskBytes(buildTopic(overrides), 3, DEFAULTS)).toBeNull();
+  });
+
+  // The topic has 50 MB/s on 8 partitions. One hour of it on 3 replicas is 540 GB.
+  test.each([
+    [
+      'inherits the default time limit',
+      {retentionHours: null},
+      {defaultRetentionHours: 2},
+      1_080e9,
+    ],
+    ['prefers its own time limit', {retentionHours: 1}, {defaultRetentionHours: 2}, 540e9],
+    ['overrides the default with no limit', {retentionHours: -1}, {defaultRetentionHours: 2}, null],
+    ['inherits the default size limit', {segmentBytes: 1e9}, {defaultRetentionBytes: 9e9}, 240e9],
+    ['is tiered', {remoteStorageEnabled: true, localRetentionHours: 1}, {}, 540e9],
+  ])('a topic that %s', (_, topicFields, clusterFields, expectedBytes) => {
+    const cluster = buildCluster(['a'], clusterFields);
+
+    expect(calculateDiskBytes(buildTopic(topicFields), 3, DEFAULTS, cluster)).toBe(expectedBytes);
   });
 });
 

@@ -1,9 +1,7 @@
+import {resolveStoragePolicy} from '../cluster/storagePolicy';
 import {BYTES_PER_MEGABYTE} from '../limits';
-import {UNLIMITED_RETENTION} from '../schemas';
-import type {AssumptionValues, Topic} from '../schemas';
+import type {AssumptionValues, Cluster, Topic} from '../schemas';
 import {ceilWithTolerance} from '../tolerance';
-
-const DEFAULT_SEGMENT_BYTES = 2 ** 30;
 
 const INTERNAL_TOPIC_NAMES = new Set([
   '__consumer_offsets',
@@ -25,18 +23,6 @@ export function hasPartitionDecrease({
   isPendingCreation,
 }: Pick<Topic, 'partitions' | 'proposedPartitions' | 'isPendingCreation'>): boolean {
   return !isPendingCreation && proposedPartitions !== null && proposedPartitions < partitions;
-}
-
-/** Returns the time limit on the topic's data, or null when it has none or it is unknown. */
-export function getRetentionSeconds(topic: Topic): number | null {
-  if (
-    topic.retentionHours === null ||
-    topic.retentionHours === UNLIMITED_RETENTION ||
-    topic.cleanupPolicy === 'compact'
-  ) {
-    return null;
-  }
-  return topic.retentionHours * 3_600;
 }
 
 export function calculateUsableMBps(assumptions: AssumptionValues): number {
@@ -75,36 +61,32 @@ export function calculateHeadroom(
   return capacityMBps / calculatePlannedPeakMBps(peakMBps, assumptions) - 1;
 }
 
-/** Kafka deletes whole segments, so a partition can exceed `retention.bytes` by one. */
-function calculateSizeLimitBytes({
-  retentionBytes,
-  segmentBytes,
-  partitions,
-  cleanupPolicy,
-}: Topic): number {
-  return retentionBytes === null ||
-    retentionBytes === UNLIMITED_RETENTION ||
-    cleanupPolicy === 'compact'
-    ? Infinity
-    : (retentionBytes + (segmentBytes ?? DEFAULT_SEGMENT_BYTES)) * partitions;
-}
-
-/** Returns the disk usage at sustained peak, an upper bound, or null when it is not defined. */
+/**
+ * Returns the disk usage at sustained peak, an upper bound, or null when it is not defined.
+ * `cluster` supplies the retention limits that `topic` inherits.
+ */
 export function calculateDiskBytes(
   topic: Topic,
   replicationFactor: number | null,
   assumptions: AssumptionValues,
+  cluster: Cluster | undefined,
 ): number | null {
-  if (topic.peakMBps === null || replicationFactor === null) {
+  if (topic.peakMBps === null || replicationFactor === null || topic.cleanupPolicy === 'compact') {
     return null;
   }
-  const retentionSeconds = getRetentionSeconds(topic);
-  const bytesPerSecond = calculatePlannedPeakMBps(topic.peakMBps, assumptions) * BYTES_PER_MEGABYTE;
-  const replicaBytes = Math.min(
-    retentionSeconds === null ? Infinity : bytesPerSecond * retentionSeconds,
-    calculateSizeLimitBytes(topic),
+  const {retentionSeconds, retentionBytes, segmentBytes} = resolveStoragePolicy(
+    topic,
+    cluster,
+    'current',
   );
-  return replicaBytes === Infinity ? null : replicaBytes * replicationFactor;
+  const bytesPerSecond = calculatePlannedPeakMBps(topic.peakMBps, assumptions) * BYTES_PER_MEGABYTE;
+  const hasTimeLimit = retentionSeconds !== null && retentionSeconds !== Infinity;
+  const replicaBytes = Math.min(
+    hasTimeLimit ? bytesPerSecond * retentionSeconds : Infinity,
+    // Kafka deletes whole segments, so a partition can exceed `retention.bytes` by one.
+    (retentionBytes + segmentBytes) * topic.partitions,
+  );
+  return Number.isFinite(replicaBytes) ? replicaBytes * replicationFactor : null;
 }
 
 /** Returns `topic` with each proposed value in place of the current one. */

@@ -1,12 +1,13 @@
 import {calculateDiskBytes, calculateHeadroom} from '../../domain/capacity/capacity';
 import type {Finding} from '../../domain/findings/findings';
-import type {AssumptionValues, ConsumerGroup, Topic} from '../../domain/schemas';
+import type {ConsumerGroup, Topic} from '../../domain/schemas';
 import {
   findLatestGroupSnapshot,
   getGroupLag,
   getGroupProduceRate,
   listTopicNames,
 } from '../../domain/workspace/subscriptions';
+import type {ResidentData} from '../../domain/workspace/workspaceData';
 import {
   formatBytes,
   formatCount,
@@ -20,10 +21,10 @@ import {formatUtcTime} from '../exportText';
 /** `false` stands for a value that is unknown or does not apply. */
 type OptionalText = string | false;
 
-function listTopicFigures(topic: Topic, assumptions: AssumptionValues): OptionalText[] {
+function listTopicFigures(topic: Topic, {assumptions, clusters}: ResidentData): OptionalText[] {
   const {partitions, peakMBps, replicationFactor} = topic;
   const headroom = calculateHeadroom(peakMBps, partitions, assumptions);
-  const diskBytes = calculateDiskBytes(topic, replicationFactor, assumptions);
+  const diskBytes = calculateDiskBytes(topic, replicationFactor, assumptions, clusters[0]);
   return [
     formatCount(partitions, 'partition'),
     replicationFactor !== null && formatCount(replicationFactor, 'replica'),
@@ -50,10 +51,10 @@ function listGroupFigures(group: ConsumerGroup): OptionalText[] {
 }
 
 /** Returns the known inputs and derived figures of a finding, as short phrases. */
-export function listFindingFigures(finding: Finding, assumptions: AssumptionValues): string[] {
+export function listFindingFigures(finding: Finding, data: ResidentData): string[] {
   const figures =
     finding.entityType === 'topic'
-      ? listTopicFigures(finding.topic, assumptions)
+      ? listTopicFigures(finding.topic, data)
       : listGroupFigures(finding.group);
   return figures.filter(figure => figure !== false);
 }

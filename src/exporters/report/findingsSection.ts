@@ -66,11 +66,13 @@ function renderAlert(alert: Alert, finding: Finding, now: Date): Html {
   return buildHtml`<p>${renderAlertBadge(alert)}${explanation ?? null}</p>`;
 }
 
-function renderReason(finding: Finding, assumptions: AssumptionValues, now: Date): Html {
+function renderReason(finding: Finding, {data, exportedAt}: ExportSource): Html {
+  const {assumptions} = data;
+  const now = new Date(exportedAt);
   return buildHtml`<p><span class="name">${finding.name}</span>&ensp;<span class="caption">${ENTITY_TYPE_LABELS[finding.entityType]}</span></p>
 <p>${describeFinding(finding, assumptions)} <span class="caption">Assumes ${describeAssumptionsUsed(finding, assumptions)}.</span></p>
 ${finding.alerts.map(alert => renderAlert(alert, finding, now))}
-<p class="caption">${listFindingFigures(finding, assumptions).join(' · ')}</p>`;
+<p class="caption">${listFindingFigures(finding, data).join(' · ')}</p>`;
 }
 
 function renderCompactTable(findings: readonly Finding[], assumptions: AssumptionValues): Html {
@@ -129,7 +131,7 @@ export function renderFindingsSection(source: ExportSource): Html | null {
         title: 'Finding and evidence',
         widthPercent: 72,
         renderCell: finding => [
-          renderReason(finding, data.assumptions, new Date(source.exportedAt)),
+          renderReason(finding, source),
           renderEvidence(evidenceByEntityId.get(finding.id) ?? []),
         ],
       },

@@ -4,7 +4,7 @@ import {
   calculateDiskBytes,
   calculateHeadroom,
 } from '../../domain/capacity/capacity';
-import type {Assumptions, Topic} from '../../domain/schemas';
+import type {Assumptions, Cluster, Topic} from '../../domain/schemas';
 import {formatBytes, formatPercent, UNKNOWN_VALUE_TEXT} from '../../presentation/formatting';
 import {DerivedValueRow} from '../../ui/forms/DerivedValueRow';
 import {CardList} from '../../ui/layout/Card';
@@ -12,9 +12,11 @@ import {CardList} from '../../ui/layout/Card';
 export function CapacityFigures({
   topic,
   assumptions,
+  cluster,
 }: {
   topic: Topic;
   assumptions: Assumptions;
+  cluster: Cluster | undefined;
 }): ReactNode {
   function formatHeadroom(partitionCount: number): string {
     const headroom = calculateHeadroom(topic.peakMBps, partitionCount, assumptions);
@@ -22,7 +24,12 @@ export function CapacityFigures({
   }
 
   function formatDisk(scenario: Topic): string {
-    const byteCount = calculateDiskBytes(scenario, scenario.replicationFactor, assumptions);
+    const byteCount = calculateDiskBytes(
+      scenario,
+      scenario.replicationFactor,
+      assumptions,
+      cluster,
+    );
     return byteCount === null ? UNKNOWN_VALUE_TEXT : formatBytes(byteCount);
   }
 

@@ -157,7 +157,9 @@ export function TopicFields({queries, recordId}: TopicFieldsProps): ReactNode {
       )}
       <RetentionFields topic={topic} storedTopic={storedTopic} cluster={queries.getCluster()} />
       {!isNew && <RetentionChangeBanner topic={topic} lookup={queries} />}
-      {hasPartitions && <CapacityFigures topic={topic} assumptions={assumptions} />}
+      {hasPartitions && (
+        <CapacityFigures topic={topic} assumptions={assumptions} cluster={queries.getCluster()} />
+      )}
       <OwnerField />
       {hasPartitions && <RiskBreakdown {...risks} />}
       {!isNew && nameFields}

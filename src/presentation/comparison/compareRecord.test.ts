@@ -1,10 +1,15 @@
 import {buildGroup, buildTopic, buildWorkspaceData} from '../../../test/support/builders';
+import {buildCluster} from '../../../test/support/clusterBuilders';
 import {listWorkspaceFindings} from '../../domain/findings/workspaceFindings';
 import {createEntityLookup} from '../../domain/workspace/workspaceData';
 import {compareRecord, filterChangedRows} from './compareRecord';
 
-function compareDefaultRecord(recordId, {topic = {}, group = {}}) {
-  const data = buildWorkspaceData({topics: [buildTopic(topic)], groups: [buildGroup(group)]});
+function compareDefaultRecord(recordId, {topic = {}, group = {}, clusters = []}) {
+  const data = buildWorkspaceData({
+    topics: [buildTopic(topic)],
+    groups: [buildGroup(group)],
+    clusters,
+  });
   const finding = listWorkspaceFindings(data).find(({id}) => id === recordId);
   return compareRecord(finding, createEntityLookup(data), data.assumptions);
 }
@@ -34,6 +39,15 @@ describe('a topic', () => {
     ['Keys moved', {partitions: 12, proposedPartitions: 8}, undefined],
   ])('row "%s" with %j is %j', (label, topic, expectedCells) => {
     expect(findCells(compareDefaultRecord('topic-1', {topic}), label)).toEqual(expectedCells);
+  });
+
+  test('compares a proposed retention with the cluster default that it replaces', () => {
+    const comparison = compareDefaultRecord('topic-1', {
+      topic: {retentionHours: null, proposedRetentionHours: 24},
+      clusters: [buildCluster(['a'], {defaultRetentionHours: 168})],
+    });
+
+    expect(findCells(comparison, 'Disk at peak, TB')).toEqual(['90.72', '12.96', '−77.76']);
   });
 
   test('is scored with its proposals in the proposed scenario', () => {

@@ -12,7 +12,7 @@ import {calculateGroupRisk, calculateTopicRisk} from '../../domain/findings/risk
 import type {Risk} from '../../domain/findings/risk';
 import {summarizeRecovery} from '../../domain/recovery/summarizeRecovery';
 import {createTopic} from '../../domain/schemas';
-import type {AssumptionValues, Change, ChangeField, Topic} from '../../domain/schemas';
+import type {AssumptionValues, Change, ChangeField, Cluster, Topic} from '../../domain/schemas';
 import {getGroupProduceRate} from '../../domain/workspace/subscriptions';
 import type {EntityLookup} from '../../domain/workspace/workspaceData';
 import {
@@ -62,7 +62,11 @@ function listMovedKeysRows(change: Change): ComparisonRow[] {
   return fraction === null ? [] : [createMovedKeysRow(fraction)];
 }
 
-function compareTopic(topic: Topic, assumptions: AssumptionValues): RecordComparison {
+function compareTopic(
+  topic: Topic,
+  assumptions: AssumptionValues,
+  cluster: Cluster | undefined,
+): RecordComparison {
   const {growthPercent} = assumptions;
   const proposed = applyTopicProposals(topic);
   const changes = listChanges('topic', topic);
@@ -80,8 +84,8 @@ function compareTopic(topic: Topic, assumptions: AssumptionValues): RecordCompar
       growthPercent,
     ),
     createDiskRow(
-      calculateDiskBytes(topic, topic.replicationFactor, assumptions),
-      calculateDiskBytes(proposed, proposed.replicationFactor, assumptions),
+      calculateDiskBytes(topic, topic.replicationFactor, assumptions, cluster),
+      calculateDiskBytes(proposed, proposed.replicationFactor, assumptions, cluster),
       growthPercent,
     ),
     ...changes.flatMap(listMovedKeysRows),
@@ -131,7 +135,7 @@ export function compareRecord(
   assumptions: AssumptionValues,
 ): RecordComparison {
   return finding.entityType === 'topic'
-    ? compareTopic(lookup.getTopic(finding.id) ?? finding.topic, assumptions)
+    ? compareTopic(lookup.getTopic(finding.id) ?? finding.topic, assumptions, lookup.getCluster())
     : compareGroup(finding, lookup, assumptions);
 }
 

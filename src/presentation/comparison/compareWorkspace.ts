@@ -37,6 +37,7 @@ function calculateTotals(
 ): Totals {
   const replicas: Total = {current: 0, proposed: 0, topicCount: 0};
   const diskBytes: Total = {current: 0, proposed: 0, topicCount: 0};
+  const cluster = lookup.getCluster();
   let topicCount = 0;
   let ruledOutCount = 0;
   for (const finding of findings) {
@@ -68,8 +69,10 @@ function calculateTotals(
     );
     addToTotal(
       diskBytes,
-      existsNow ? calculateDiskBytes(topic, topic.replicationFactor, assumptions) : 0,
-      existsAfterwards ? calculateDiskBytes(proposed, proposed.replicationFactor, assumptions) : 0,
+      existsNow ? calculateDiskBytes(topic, topic.replicationFactor, assumptions, cluster) : 0,
+      existsAfterwards
+        ? calculateDiskBytes(proposed, proposed.replicationFactor, assumptions, cluster)
+        : 0,
     );
   }
   return {topicCount, ruledOutCount, replicas, diskBytes};

@@ -1,6 +1,7 @@
 import {calculateDiskBytes} from '../../../domain/capacity/capacity';
 import {isDecrease} from '../../../domain/decisions/changeDirection';
-import type {AssumptionValues, Change, Topic} from '../../../domain/schemas';
+import type {Change, Topic} from '../../../domain/schemas';
+import type {ResidentData} from '../../../domain/workspace/workspaceData';
 import {formatBytes, formatCount} from '../../../presentation/formatting';
 import {KAFKA_SCRIPTS} from '../../commands/kafkaCommands';
 import {
@@ -18,14 +19,14 @@ const FILE_NAME = 'reassignment.json';
 export function describeReplicationPrerequisites(
   change: ReplicationChange,
   topic: Topic,
-  assumptions: AssumptionValues,
+  {assumptions, clusters}: ResidentData,
 ): RichText {
   const {currentValue, proposedValue} = change;
   if (isDecrease(change)) {
     return buildText`Check \`min.insync.replicas\`: unless it is below ${proposedValue}, losing one broker stops writes with \`acks=all\`.`;
   }
   const addedReplicaCount = currentValue === null ? null : proposedValue - currentValue;
-  const addedBytes = calculateDiskBytes(topic, addedReplicaCount, assumptions);
+  const addedBytes = calculateDiskBytes(topic, addedReplicaCount, assumptions, clusters[0]);
   const diskText =
     addedBytes === null ? '' : ` (up to ${formatBytes(addedBytes)} at sustained peak)`;
   return buildText`The cluster needs at least ${formatCount(proposedValue, 'broker')} and free disk for the new replicas${diskText}.`;
@@ -64,7 +65,7 @@ export function listReplicationChecks(
 export function createManualBlocks(
   change: ReplicationChange,
   topic: Topic,
-  assumptions: AssumptionValues,
+  data: ResidentData,
 ): StepBlocks {
   const currentState =
     change.currentValue === null
@@ -72,7 +73,7 @@ export function createManualBlocks(
       : buildText`\`ReplicationFactor: ${change.currentValue}\``;
   return {
     checkBefore: [
-      buildParagraph`Expect ${currentState}, every replica in \`Isr\` and no reassignment in progress. ${describeReplicationPrerequisites(change, topic, assumptions)}`,
+      buildParagraph`Expect ${currentState}, every replica in \`Isr\` and no reassignment in progress. ${describeReplicationPrerequisites(change, topic, data)}`,
       createCommandBlock(KAFKA_SCRIPTS.buildDescribeTopic(topic.name), LIST_REASSIGNMENTS_COMMAND),
     ],
     action: listReassignmentBlocks(change, topic),

@@ -37,7 +37,7 @@ function createRedpandaBlocks(
   );
   const prerequisites = isDecrease(change)
     ? ''
-    : describeReplicationPrerequisites(change, topic, data.assumptions);
+    : describeReplicationPrerequisites(change, topic, data);
   return {
     checkBefore: [
       buildParagraph`Note \`REPLICAS\`, and expect no movement in progress. ${prerequisites}`,
@@ -65,7 +65,7 @@ function createOperatorBlocks(
 ): StepBlocks {
   return {
     checkBefore: [
-      buildParagraph`${describeReplicationPrerequisites(change, topic, data.assumptions)}`,
+      buildParagraph`${describeReplicationPrerequisites(change, topic, data)}`,
       ...listResourceChecks(topic, platform),
     ],
     action: listManifestBlocks(resource, {kind: 'replicationFactor', value: change.proposedValue}),
@@ -96,7 +96,7 @@ function createTopicBlocks(
     failure === undefined ||
     (failure.kind === 'notReady' && failure.problem.kind === 'incompletePlacement')
   ) {
-    const blocks = createManualBlocks(state.change, topic, data.assumptions);
+    const blocks = createManualBlocks(state.change, topic, data);
     return addOperatorBlocks(
       blocks,
       [{topic, replicationFactor: state.change.proposedValue}],
