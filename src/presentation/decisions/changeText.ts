@@ -205,7 +205,7 @@ export function describeTextDifference(difference: TextDifference): string {
 export const CHANGE_BLOCKER_DETAILS: Record<ChangeBlocker, {label: string; plateId: PlateId}> = {
   offsetsOutsideLog: {
     label: 'The latest snapshot does not have these offsets',
-    plateId: PLATE_IDS.readingLag,
+    plateId: PLATE_IDS.resettingOffsets,
   },
   internalTopic: {label: 'This topic is internal to Kafka', plateId: PLATE_IDS.addingPartitions},
   unreadData: {

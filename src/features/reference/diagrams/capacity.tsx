@@ -144,7 +144,6 @@ export const CAPACITY_DIAGRAMS = {
           '50 partitions: 40,000',
           '100 partitions: 80,000',
         ]}
-
         anchor="start"
       />
       <Cells y={35} step={16} height={18} pattern="AAAA" />

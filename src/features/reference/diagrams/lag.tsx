@@ -127,7 +127,7 @@ export const LAG_DIAGRAMS = {
         y={8}
         stepX={-34}
         stepY={32}
-        texts={['To latest', 'Shift by 1']}
+        texts={['To latest', 'Past one']}
         tone="critical"
       />
       <Bracket left={0} right={130} y={112} label="Back: replayed" tone="medium" />

@@ -25,14 +25,7 @@ import {
 export const REPLICATION_DIAGRAMS = {
   leadersAndFollowers: () => (
     <>
-      <Labels
-        x={0}
-        y={37}
-        stepY={36}
-        texts={['Leader', 'Follower', 'Follower']}
-
-        anchor="start"
-      />
+      <Labels x={0} y={37} stepY={36} texts={['Leader', 'Follower', 'Follower']} anchor="start" />
       <Cells x={50} y={26} pattern="aaaaammm" labels={listOffsetLabels(8)} />
       <Cells x={50} y={62} pattern="aaaaamm." labels={listOffsetLabels(7)} />
       <Cells x={50} y={98} pattern="aaaaa..." labels={listOffsetLabels(5)} />
@@ -137,15 +130,15 @@ export const REPLICATION_DIAGRAMS = {
   changingReplication: () => (
     <>
       <Caption text="GB on disk" />
-      <GridLine y={30} label="450" />
-      <GridLine y={52} label="360" />
-      <Series points={[32, 52, 225, 30]} tone="neutral" isDashed />
-      <Series points={[32, 138, 225, 30, 264, 26]} />
+      <GridLine y={30} label="480" />
+      <GridLine y={57} label="360" />
+      <Series points={[32, 57, 225, 30]} tone="neutral" isDashed />
+      <Series points={[32, 138, 225, 30, 264, 25]} />
       <Point x={225} y={30} />
-      <Label x={264} y={15} text="In sync after 2 h 30 min" tone="text" anchor="end" />
-      <Label x={38} y={64} text="Leader: +10 MB/s" anchor="start" />
-      <Label x={190} y={98} text={'New replica:\n+50 MB/s'} tone="accent" />
-      <TimeAxis ticks={['0', '1', '2', '3 h']} />
+      <Label x={264} y={15} text="In sync after 3 h 20 min" tone="text" anchor="end" />
+      <Label x={38} y={68} text="Leader: +10 MB/s" anchor="start" />
+      <Label x={190} y={98} text={'New replica:\n+40 MB/s'} tone="accent" />
+      <TimeAxis ticks={['0', '1', '2', '3', '4 h']} />
     </>
   ),
 };

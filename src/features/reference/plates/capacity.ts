@@ -5,6 +5,7 @@ export const CAPACITY_PLATES: PlateSource[] = [
   {
     key: 'sizingPartitions',
     title: 'Sizing a partition count',
+    keywords: ['how many partitions', 'number of partitions', 'throughput per partition'],
     takeaway: 'Size for peak writes and for the slowest group, then take the larger count.',
     diagramSummary:
       '50 megabytes per second fill 6 partitions to 8.3 each, above the target of 7. On 8 partitions each carries 6.25.',
@@ -13,23 +14,30 @@ export const CAPACITY_PLATES: PlateSource[] = [
       carry 7 MB/s. A peak of 50 MB/s needs 7.14 of them, so 8. On 6 partitions each would carry 8.3
       MB/s. With 50% growth the peak is 75 MB/s, which needs 11.
 
-      Then check the readers. If the peak is 3,000 msgs/s and one consumer handles 500, it takes 6
-      consumers just to keep up. Clearing a one-hour outage within another hour takes 12, and each
-      needs a partition of its own.
+      Then check the readers. If the peak is 3,000 msgs/s and one consumer handles 500, 6
+      consumers only just keep up. At 70% utilization it takes 9, each with a partition of its
+      own. Propose capacity uses the larger of the two counts. Clearing a one-hour outage within
+      another hour takes 12.
 
-      Here 12 covers both, and it divides evenly among 2, 3, 4, 6 or 12 consumers. A count of 11 is
-      even only with 1 or 11.
+      Here 12 covers all of these, and it divides evenly among 2, 3, 4, 6 or 12 consumers. A count
+      of 11 is even only with 1 or 11.
 
       The 10 MB/s is this app's default assumption, not a Kafka limit. The real figure depends on
       disks, record size, batching and replication. Measure it on your cluster and enter it under
       Assumptions.`,
-    codeLines: ['partitions = ceil(peak /', '  (per partition * utilization))'],
+    codeLines: [
+      'for writes = ceil(peak MB/s /',
+      '  (per partition * utilization))',
+      'for readers = ceil(peak msgs/s /',
+      '  (per consumer * utilization))',
+    ],
     ruleOfThumb: 'Round up to a count with many divisors: 6, 12, 24 or 48.',
     relatedIds: [PLATE_IDS.headroom, PLATE_IDS.unevenAssignment, PLATE_IDS.partitionCost],
   },
   {
     key: 'headroom',
     title: 'Headroom and utilization',
+    keywords: ['capacity planning', 'growth forecast', 'peak traffic'],
     takeaway: 'Headroom says how far the peak can grow on the partitions that you have.',
     diagramSummary:
       'A peak of 50 megabytes per second grows 4% a month. It passes the target of 56 after 3 months and the limit of 80 after 12.',
@@ -58,37 +66,43 @@ export const CAPACITY_PLATES: PlateSource[] = [
   },
   {
     key: 'networkFanOut',
-    title: 'Network fan-out',
-    keywords: ['broker sizing', 'how many brokers'],
+    title: 'Network fan-out and broker count',
+    keywords: [
+      'broker sizing',
+      'cluster size',
+      'how many brokers',
+      'bandwidth',
+      'egress',
+      'Confluent Cloud',
+    ],
     takeaway: 'Every byte written leaves the brokers once per follower and once per group.',
     diagramSummary:
       '50 megabytes per second enter the leaders and 300 leave: 50 to each of two followers and 50 to each of four consumer groups.',
     body: `
-      Producers write 50 MB/s to a topic with 3 replicas and 4 consumer groups. The leaders send 100
-      MB/s to followers and 200 MB/s to consumers, so 300 MB/s goes out. Counting what the followers
-      receive, 150 MB/s comes in.
+      Producers write 50 MB/s to a topic with 3 replicas and 4 consumer groups. The leaders send
+      100 MB/s to followers and 200 MB/s to consumers, so 300 MB/s goes out. Counting what the
+      followers receive, 150 MB/s comes in. More partitions or more consumers within a group
+      change neither. A group that is catching up reads more than its share.
 
-      Spread evenly over 6 brokers, that is 50 MB/s out of each, or 400 Mbit/s. With one broker down
-      it is 60 MB/s. More partitions do not change the total, and neither do more consumers within a
-      group.
+      The broker metric \`BytesOutPerSec\` counts only clients, so add
+      \`ReplicationBytesOutPerSec\`. On cloud machines, compare with the sustained bandwidth, not
+      the burst figure.
 
-      Recovery adds to it. A group that catches up at three times the produce rate reads 150 MB/s
-      instead of 50, and old data often comes from disk instead of the page cache. Followers share
-      the same links, so a saturated broker also slows writes that use \`acks=all\`.
+      To size a cluster, count the brokers that disk, replicas and network each need, and take the
+      largest. Suppose that each has 4 TB and 100 MB/s, in 3 racks. With one rack down, 250 MB/s
+      still goes out. At 70% utilization that takes 4 survivors, so 6 brokers. At a mean of 20
+      MB/s, 7 days are 36.3 TB, which at 85% full takes 11, or 12 in equal racks. Disk decides.
+      Growth, under Cluster, does this for your topics, but leaves out CPU and disk throughput.
 
-      The broker metric \`BytesOutPerSec\` counts only clients. Add \`ReplicationBytesOutPerSec\`
-      before you compare it with the link. On cloud machines, compare with the sustained
-      bandwidth, not the burst figure.
-
-      To size a cluster, count the brokers that disk, replicas and network each need, the last
-      with one zone down, and take the largest. Growth, under Cluster, does that.`,
+      Confluent Cloud has no brokers to size: compare the traffic with your cluster type's limits.`,
     codeLines: ['in  = writes * replicas', 'out = writes *', '  (replicas - 1 + groups)'],
     ruleOfThumb: 'Count every new consumer group as one more full copy of the traffic.',
-    relatedIds: [PLATE_IDS.compression, PLATE_IDS.rackAwareness, PLATE_IDS.quotas],
+    relatedIds: [PLATE_IDS.sizingDisk, PLATE_IDS.partitionCost, PLATE_IDS.changingReplication],
   },
   {
     key: 'batching',
     title: 'Batching and linger',
+    keywords: ['producer throughput', 'producer latency', 'slow producer', 'producer tuning'],
     takeaway: 'A few milliseconds of waiting turn many small batches into a few large ones.',
     diagramSummary:
       'The same 22 records form 11 batches of 2 with a linger of 5 milliseconds, and 2 batches of 11 with a linger of 50.',
@@ -139,6 +153,7 @@ export const CAPACITY_PLATES: PlateSource[] = [
   {
     key: 'partitionCost',
     title: 'What too many partitions cost',
+    keywords: ['partition limit', 'too many open files', 'Amazon MSK'],
     takeaway: 'Each partition costs files, memory and recovery time, even with no traffic.',
     diagramSummary:
       'Memory map areas per broker rise from 20,000 at 25 partitions per topic to 80,000 at 100, past a common limit of about 65,000.',
@@ -158,7 +173,7 @@ export const CAPACITY_PLATES: PlateSource[] = [
 
       These costs fall on brokers and clients, so the move from ZooKeeper to KRaft did not remove
       them. Managed platforms set limits of their own: Amazon MSK recommends 1,000 replicas on a
-      large or xlarge Standard broker, and 4,000 from 4xlarge up.`,
+      large or xlarge Standard broker, and 4,000 from 4xlarge up. Enter yours under Assumptions.`,
     codeLines: ['map areas per broker =', '  replicas * segments each * 2'],
     ruleOfThumb: 'Budget replicas per broker, not partitions per topic.',
     relatedIds: [PLATE_IDS.sizingPartitions, PLATE_IDS.batching, PLATE_IDS.partitionsCannotShrink],

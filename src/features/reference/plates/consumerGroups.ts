@@ -5,7 +5,7 @@ export const CONSUMER_GROUP_PLATES: PlateSource[] = [
   {
     key: 'unevenAssignment',
     title: 'Uneven assignment',
-    keywords: ['skew', 'imbalance'],
+    keywords: ['skew', 'added consumers, same lag', 'consumer imbalance', 'unbalanced consumers'],
     takeaway: 'A group is only as fast as its busiest consumer.',
     diagramSummary:
       'Eight partitions with equal lag go to five consumers. Three hold two partitions and catch up after 60 minutes. Two hold one and catch up after 20.',
@@ -21,7 +21,7 @@ export const CONSUMER_GROUP_PLATES: PlateSource[] = [
 
       An uneven assignment can even stop a group from draining. At 3,000 msgs/s, 7 consumers have
       500 msgs/s to spare in total. Yet the one with two partitions receives 750, reads 500 and
-      never catches up. Recovery shows this figure first.`,
+      never catches up. Recovery therefore judges a group by its slowest consumer.`,
     codeLines: ['busiest =', '  ceil(partitions / consumers)'],
     ruleOfThumb: 'Pick a consumer count that divides the partition count.',
     relatedIds: [PLATE_IDS.idleConsumers, PLATE_IDS.rebalanceCost, PLATE_IDS.drainEquation],
@@ -29,6 +29,14 @@ export const CONSUMER_GROUP_PLATES: PlateSource[] = [
   {
     key: 'idleConsumers',
     title: 'Idle consumers',
+    keywords: [
+      'scale consumers',
+      'autoscaling',
+      'KEDA',
+      'HPA',
+      'more consumers than partitions',
+      'concurrency',
+    ],
     takeaway: 'Consumers beyond the partition count get nothing to read.',
     diagramSummary:
       'Eight partitions go to eight of twelve consumers. The other four have no partition and read nothing.',
@@ -41,8 +49,10 @@ export const CONSUMER_GROUP_PLATES: PlateSource[] = [
       rebalance, so an autoscaler that reacts to lag can slow the recovery. As standbys they save
       only the start-up time: the group still has to notice a failure and rebalance.
 
-      Count consumer instances, not pods. Three pods with 4 listener threads each are 12 consumers.
-      The command below lists them, and the idle ones show 0 partitions.
+      Count consumer instances, not pods. Three pods with 4 listener threads each are 12
+      consumers. The command below lists them, and the idle ones show 0 partitions. On several
+      topics, the default range assignor keeps only as many busy as the largest topic has
+      partitions. Round robin and sticky can use more.
 
       Once every partition has its own consumer, two things still help much: make each consumer
       faster, or slow the producers. New partitions take only new records.`,
@@ -62,6 +72,13 @@ export const CONSUMER_GROUP_PLATES: PlateSource[] = [
   {
     key: 'assignors',
     title: 'Assignors compared',
+    keywords: [
+      'assignment strategy',
+      'range',
+      'round robin',
+      'sticky',
+      'several or multiple topics',
+    ],
     takeaway:
       'The default assignor balances each topic alone, so the first consumers get every remainder.',
     diagramSummary:
@@ -92,6 +109,13 @@ export const CONSUMER_GROUP_PLATES: PlateSource[] = [
   {
     key: 'pollLoop',
     title: 'The poll loop',
+    keywords: [
+      'slow consumer',
+      'slow processing',
+      'consumer throughput',
+      'consumer tuning',
+      'max.poll.records',
+    ],
     takeaway: 'The time spent on each record sets both throughput and the risk of eviction.',
     diagramSummary:
       'A consumer cycles through poll, process and commit. A batch of 500 takes 1 second at 2 milliseconds a record, and 350 seconds at 700, past the limit of 300.',
@@ -109,7 +133,10 @@ export const CONSUMER_GROUP_PLATES: PlateSource[] = [
       and one that is behind gets all 500.
 
       Lowering \`max.poll.records\` is cheap. It does not change how much is fetched from the
-      broker, only how much each call hands over.`,
+      broker, only how much each call hands over.
+
+      One consumer that is much slower than its peers holds up the whole group. Suspect its host,
+      and replace it before you add more.`,
     codeLines: ['time allowed per record =', '  max.poll.interval.ms', '  / max.poll.records'],
     ruleOfThumb: 'Your slowest batch should fit in half of max.poll.interval.ms.',
     relatedIds: [
@@ -121,6 +148,14 @@ export const CONSUMER_GROUP_PLATES: PlateSource[] = [
   {
     key: 'committingOffsets',
     title: 'Committing offsets',
+    keywords: [
+      'duplicate records',
+      'records processed twice',
+      'at least once',
+      'auto-commit',
+      'expired offsets',
+      'data loss',
+    ],
     takeaway: 'After a crash, everything since the last commit is processed again.',
     diagramSummary:
       'A consumer commits offset 3, processes up to offset 7 and crashes. Its successor starts at 3 and processes offsets 3 to 7 a second time.',
@@ -129,10 +164,12 @@ export const CONSUMER_GROUP_PLATES: PlateSource[] = [
       Java consumer commits by itself every 5 s, so at 500 msgs/s a crash repeats up to about 2,500
       records.
 
-      Auto-commit is safe only if you finish each batch before the next \`poll()\`. Hand records to
-      another thread and their offsets can be committed before the work is done. A crash then skips
-      them, and lag shows nothing. In that design set \`enable.auto.commit=false\` and never commit
-      past a partition's oldest unfinished record.
+      Its auto-commit is safe only if you finish each batch before the next \`poll()\`. Hand
+      records to another thread and their offsets can be committed before the work is done. A
+      crash then skips them, and lag shows nothing. In that design set
+      \`enable.auto.commit=false\` and never commit past a partition's oldest unfinished record.
+      librdkafka can auto-commit a record as soon as it hands it over. There, set
+      \`enable.auto.offset.store=false\` and store each offset after processing.
 
       Commits expire. Once a group has been empty for \`offsets.retention.minutes\` (7 days), its
       offsets are deleted, however long the topic keeps its data. The group then starts from
@@ -145,6 +182,7 @@ export const CONSUMER_GROUP_PLATES: PlateSource[] = [
   {
     key: 'shareGroups',
     title: 'Share groups',
+    keywords: ['queues', 'KIP-932'],
     takeaway:
       'A share group lets many consumers work on one partition, and gives up order to do it.',
     diagramSummary:

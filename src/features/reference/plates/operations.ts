@@ -5,6 +5,7 @@ export const OPERATIONS_PLATES: PlateSource[] = [
   {
     key: 'lagIncident',
     title: 'The first ten minutes of a lag incident',
+    keywords: ['triage', 'on call', 'high lag', 'empty group', 'no active members'],
     takeaway: 'Find out whether the group is absent, stuck or slow before you change anything.',
     diagramSummary:
       'A decision tree. With no members, start the consumers. If offsets do not move, look for a stall or a storm. If lag is uneven, look for a hot key or host. Otherwise add capacity.',
@@ -43,6 +44,7 @@ export const OPERATIONS_PLATES: PlateSource[] = [
   {
     key: 'ratesFromSnapshots',
     title: 'Rates from two snapshots',
+    keywords: ['measure throughput', 'too early to tell'],
     takeaway:
       'Two readings of the same offsets give the produce rate, the consume rate and the trend.',
     diagramSummary:
@@ -59,10 +61,11 @@ export const OPERATIONS_PLATES: PlateSource[] = [
       it takes only the produce rates.
 
       A consumer that is caught up reads only what arrives, so its rate says nothing about its
-      capacity. An offset that went backward was reset and gives no rate.
+      capacity. A rebalance or an offset reset between the snapshots spoils the rates, so take a
+      third.
 
       Offsets do not give bytes or peaks. Take a topic's peak MB/s from the broker metric
-      \`BytesInPerSec\`, summed over brokers.`,
+      \`BytesInPerSec\`, summed over brokers, or import a week of it.`,
     codeLines: [
       'for run in 1 2; do',
       '  date -u',
@@ -78,6 +81,13 @@ export const OPERATIONS_PLATES: PlateSource[] = [
   {
     key: 'quotas',
     title: 'Quotas and throttling',
+    keywords: [
+      'rate limit',
+      'backpressure',
+      'slow down producers',
+      'producer timeout',
+      'buffer full',
+    ],
     takeaway: 'A quota slows a client by delaying it, and applies on each broker separately.',
     diagramSummary:
       'Producers write 3,000 messages per second, above the 2,000 that the group reads. A quota cuts them to 1,000, and the backlog starts to drain.',
@@ -85,10 +95,10 @@ export const OPERATIONS_PLATES: PlateSource[] = [
       A group that reads 2,000 msgs/s never catches up with producers at 3,000. Slow them to 1,000
       and a lag of 3,600,000 drains in 60 min.
 
-      Quotas are set for a user or client id, not for a topic, in bytes per second per broker. At 1
-      kB per record, 1,000 msgs/s is 1 MB/s. With leaders spread evenly over 4 brokers, set 250,000.
-      It takes effect without a restart. Clients with the same id share it, and a quota on their
-      user overrides it.
+      Quotas are set for a user or client id, not for a topic, in bytes per second per broker. At
+      1 kB per record, 1,000 msgs/s is 1 MB/s. With leaders spread evenly over 4 brokers, set
+      250,000. It takes effect without a restart. Clients with the same id share it, and a quota
+      on their user overrides it.
 
       The broker returns no error, so the excess piles up in the producer. An excess of 2 MB/s fills
       one producer's 32 MiB buffer in 17 s. Then \`send()\` blocks. A record fails if it waits 60 s
@@ -111,7 +121,7 @@ export const OPERATIONS_PLATES: PlateSource[] = [
   {
     key: 'retryTopics',
     title: 'Retry and dead-letter topics',
-    keywords: ['DLQ', 'dead letter queue', 'poison pill'],
+    keywords: ['DLQ', 'DLT', 'dead letter queue', 'poison pill', 'error handling', 'backoff'],
     takeaway: 'Move a failing record aside, so that the records behind it can go on.',
     diagramSummary:
       'A failed record leaves the main topic for a retry topic with a 1 minute delay, then one with 10 minutes, then a dead-letter topic. The main topic keeps moving.',
@@ -137,6 +147,7 @@ export const OPERATIONS_PLATES: PlateSource[] = [
   {
     key: 'topicMigration',
     title: 'Migrating to a new topic',
+    keywords: ['rename a topic', 'change the key', 'repartition'],
     takeaway: 'Switch the producers, drain the old topic, and only then read the new one.',
     diagramSummary:
       'Producers switch from the old topic to the new one. Consumers drain the old topic for 60 seconds before they follow, and the old topic is kept for rollback.',
@@ -172,12 +183,14 @@ export const OPERATIONS_PLATES: PlateSource[] = [
   {
     key: 'validatingPlan',
     title: 'Validating a plan on the cluster',
+    keywords: ['load test', 'benchmark'],
     takeaway: 'Turn the estimate into a checkpoint, and measure against it after five minutes.',
     diagramSummary:
       'The plan drains 3,600,000 in 20 minutes. After 5 minutes the measured lag is 3,000,000 instead of 2,700,000, which points to 30 minutes.',
     body: `
-      The plan says that 8 consumers at 500 msgs/s clear a lag of 3,600,000 in 20 min, against 1,000
-      msgs/s of new traffic. So 5 min after the group is stable, lag should be down by 900,000.
+      The plan says that 8 consumers at 500 msgs/s clear a lag of 3,600,000 in 20 min, against
+      1,000 msgs/s of new traffic. So 5 min after the group is stable, lag should be down by
+      900,000. Progress, in Recovery, draws each new snapshot against the saved plan.
 
       Suppose that it is down by 600,000. The net rate is 2,000 msgs/s, each consumer reads 375, and
       the drain will take 30 min in all. When the rate per consumer falls as you add consumers, they
@@ -188,8 +201,8 @@ export const OPERATIONS_PLATES: PlateSource[] = [
       Before Kafka 4.2, pass \`bootstrap.servers\` in \`--producer-props\` instead. One partition on
       an idle broker is a best case.
 
-      The model leaves out rebalances, retries, cold reads and broker limits. Only the cluster shows
-      those.`,
+      Drain times leave out rebalances, retries, cold reads and broker limits. Only the cluster
+      shows those.`,
     codeLines: [
       'kafka-producer-perf-test.sh \\',
       '  --bootstrap-server "$BOOTSTRAP" \\',

@@ -5,6 +5,7 @@ export const PARTITION_PLATES: PlateSource[] = [
   {
     key: 'topicAnatomy',
     title: 'Anatomy of a topic',
+    keywords: ['basics', 'auto-create topics'],
     takeaway: 'A topic is a set of separate logs, and order holds only inside each one.',
     diagramSummary:
       'A producer appends to three partitions of different lengths. Each numbers its own records from offset 0.',
@@ -34,6 +35,7 @@ export const PARTITION_PLATES: PlateSource[] = [
   {
     key: 'offsetsAndLog',
     title: 'Offsets and the log',
+    keywords: ['high watermark', 'LEO', 'HWM'],
     takeaway: 'An offset is a position in one partition, and four of them describe its state.',
     diagramSummary:
       'One partition with its log start at offset 2, the committed offset at 5, the high watermark at 9 and the log end at 11. Offsets 5 to 8 are the lag.',
@@ -62,7 +64,7 @@ export const PARTITION_PLATES: PlateSource[] = [
   {
     key: 'keyPartitioning',
     title: 'How keys pick a partition',
-    keywords: ['ordering', 'hash'],
+    keywords: ['ordering', 'out of order', 'hash', 'partitioner', 'null key'],
     takeaway:
       'The producer hashes the key, so equal keys share a partition while the count stays the same.',
     diagramSummary:
@@ -88,7 +90,7 @@ export const PARTITION_PLATES: PlateSource[] = [
   {
     key: 'hotKeys',
     title: 'Hot keys',
-    keywords: ['skew', 'hot partition', 'uneven traffic'],
+    keywords: ['skew', 'hot partition', 'hotspot', 'uneven traffic', 'lag on one partition'],
     takeaway: 'One key lives on one partition, so no amount of scaling splits it.',
     diagramSummary:
       'Eight partitions receive 175 messages per second each. A hot key adds 600 to one of them, which takes it past the 500 that one consumer can read.',
@@ -119,7 +121,14 @@ export const PARTITION_PLATES: PlateSource[] = [
   {
     key: 'addingPartitions',
     title: 'Adding partitions moves keys',
-    keywords: ['ordering', 'increase partitions'],
+    keywords: [
+      'ordering',
+      'out of order',
+      'increase partitions',
+      'more partitions',
+      'repartition',
+      'Kafka Streams',
+    ],
     takeaway: 'A new partition count sends at least half of the keys somewhere else.',
     diagramSummary:
       'Lines show where keys go when 6 partitions become 8. A quarter keep their partition number and three quarters move.',
@@ -130,16 +139,18 @@ export const PARTITION_PLATES: PlateSource[] = [
       Existing records stay where they are. The key \`order-17\` has its history in partition 3 of
       6, and its next record lands in partition 1 of 8. If partition 3 has a backlog, another
       consumer can process the new record before the old ones. Where order matters, pause the
-      producers, let lag reach zero, and then add partitions. Topics that are joined by key must all
-      get the same count. On a compacted topic, the old value of a moved key stays behind, so
-      migrate to a new topic instead.
+      producers, let lag reach zero, and then add partitions. Topics that are joined by key need
+      equal counts. On a compacted topic, the old value of a moved key stays behind, so migrate to
+      a new topic instead.
 
       Clients can take \`metadata.max.age.ms\` (5 min) to notice new partitions. A consumer with
       \`auto.offset.reset=latest\`, the default, skips whatever was written there before it noticed.
       Restart it first with \`earliest\` or, since Kafka 4.0, \`by_duration:PT6M\`.
 
-      The change cannot be undone. Never add partitions to internal topics such as
-      \`__consumer_offsets\`.`,
+      The change cannot be undone. A stateful Kafka Streams application stops when its input gains
+      partitions. Never add any to internal topics such as \`__consumer_offsets\`.
+      \`kafka-topics.sh\` takes the new total, but \`rpk topic add-partitions\` takes the number
+      to add.`,
     codeLines: ['keys moved = 1 - gcd(old, new) / new'],
     ruleOfThumb: 'If you must add partitions, double the count while lag is zero.',
     relatedIds: [
@@ -151,7 +162,12 @@ export const PARTITION_PLATES: PlateSource[] = [
   {
     key: 'partitionsCannotShrink',
     title: 'Why partitions cannot shrink',
-    keywords: ['reduce partitions', 'decrease', 'remove'],
+    keywords: [
+      'reduce partitions',
+      'decrease partitions',
+      'remove partitions',
+      'delete a partition',
+    ],
     takeaway: 'Kafka cannot merge two logs, so fewer partitions means a new topic.',
     diagramSummary:
       "Partition 1 cannot be merged into partition 0, because offsets 0 to 4 exist in both and a group's committed offset points into each.",

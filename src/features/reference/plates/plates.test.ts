@@ -14,7 +14,7 @@ const EXPECTED_TITLES_BY_CATEGORY = {
   Capacity: [
     'Sizing a partition count',
     'Headroom and utilization',
-    'Network fan-out',
+    'Network fan-out and broker count',
     'Batching and linger',
     'Compression',
     'What too many partitions cost',
@@ -25,7 +25,7 @@ const EXPECTED_TITLES_BY_CATEGORY = {
     'acks and min.insync.replicas',
     'Rack awareness',
     'Losing a broker',
-    'Changing the replication factor',
+    'Moving and adding replicas',
   ],
   'Consumer groups': [
     'Uneven assignment',

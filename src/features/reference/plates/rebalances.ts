@@ -5,6 +5,7 @@ export const REBALANCE_PLATES: PlateSource[] = [
   {
     key: 'rebalanceCost',
     title: 'What a rebalance costs',
+    keywords: ['stop the world', 'slow rebalance'],
     takeaway: 'The pause is short, but the lag that it leaves can last many times longer.',
     diagramSummary:
       'Lag climbs to 90,000 during a 30 second pause. It drains in 90 seconds with 1,000 messages per second to spare, and in 450 seconds with 200.',
@@ -34,6 +35,7 @@ export const REBALANCE_PLATES: PlateSource[] = [
   {
     key: 'eagerAndCooperative',
     title: 'Eager and cooperative rebalances',
+    keywords: ['incremental rebalance', 'cooperative sticky'],
     takeaway:
       'An eager rebalance stops every partition, and a cooperative one only those that move.',
     diagramSummary:
@@ -51,6 +53,7 @@ export const REBALANCE_PLATES: PlateSource[] = [
       \`RangeAssignor\` first and \`CooperativeStickyAssignor\` second, and the first wins. From
       that default, one rolling restart that removes Range makes the group cooperative. From any
       other eager setting it takes two: add the cooperative assignor, then remove the old one.
+      librdkafka cannot list both kinds, so stop all of its consumers to switch.
 
       Check your rebalance listener first. After the switch, \`onPartitionsAssigned\` receives only
       the partitions that were added, not the whole assignment.`,
@@ -94,6 +97,7 @@ export const REBALANCE_PLATES: PlateSource[] = [
   {
     key: 'staticMembership',
     title: 'Static membership',
+    keywords: ['rolling restart of consumers', 'deploy', 'FencedInstanceIdException'],
     takeaway: 'A member with a fixed id can restart without a rebalance.',
     diagramSummary:
       "A dynamic member's restart pauses the other consumers twice. A static member returns within the session timeout, and the others never pause.",
@@ -123,6 +127,12 @@ export const REBALANCE_PLATES: PlateSource[] = [
   {
     key: 'sessionAndPollTimeouts',
     title: 'Session and poll timeouts',
+    keywords: [
+      'heartbeat expired',
+      'consumer kicked out of the group',
+      'max.poll.interval.ms',
+      'session.timeout.ms',
+    ],
     takeaway: 'A dead consumer is noticed in 45 seconds, and a stuck one only after 5 minutes.',
     diagramSummary:
       'After a crash, heartbeats stop and partitions move at 45 seconds. When processing hangs, heartbeats continue and partitions move at 300 seconds.',
@@ -152,6 +162,15 @@ export const REBALANCE_PLATES: PlateSource[] = [
   {
     key: 'rebalanceStorms',
     title: 'Rebalance storms',
+    keywords: [
+      'keeps rebalancing',
+      'rebalance loop',
+      'PreparingRebalance',
+      'CommitFailedException',
+      'RebalanceInProgressException',
+      'crash loop',
+      'OOM',
+    ],
     takeaway: 'When a batch outlasts the poll timeout, the group repeats the same work forever.',
     diagramSummary:
       'Three consumers take the same batch in turn. Each is evicted after 300 seconds, before it can commit, so lag keeps rising.',

@@ -5,6 +5,12 @@ export const REPLICATION_PLATES: PlateSource[] = [
   {
     key: 'leadersAndFollowers',
     title: 'Leaders and followers',
+    keywords: [
+      'leader imbalance',
+      'leader skew',
+      'preferred leader election',
+      'NotLeaderOrFollowerException',
+    ],
     takeaway:
       'One replica takes the writes, and the slowest in-sync copy decides what is readable.',
     diagramSummary:
@@ -35,6 +41,14 @@ export const REPLICATION_PLATES: PlateSource[] = [
   {
     key: 'inSyncReplicas',
     title: 'In-sync replicas',
+    keywords: [
+      'ISR shrink',
+      'ISR flapping',
+      'URP',
+      'replica lag',
+      'out of sync',
+      'rolling restart of brokers',
+    ],
     takeaway: 'A follower is in sync if it has caught up with the leader in the last 30 seconds.',
     diagramSummary:
       'A follower stops fetching. Writes wait for 30 to 45 seconds, until the in-sync set shrinks from 3 to 2. It returns to 3 when the follower catches up.',
@@ -65,7 +79,14 @@ export const REPLICATION_PLATES: PlateSource[] = [
   {
     key: 'acksAndMinIsr',
     title: 'acks and min.insync.replicas',
-    keywords: ['data loss', 'durability', 'NotEnoughReplicasException'],
+    keywords: [
+      'data loss',
+      'lost records',
+      'durability',
+      'min ISR',
+      'not enough replicas',
+      'NotEnoughReplicasException',
+    ],
     takeaway: 'Three replicas, a minimum of two and acks=all survive one failure without loss.',
     diagramSummary:
       'A sequence of one write. With acks=1 the leader answers right after its own append. With acks=all it answers after both followers have the record.',
@@ -82,8 +103,9 @@ export const REPLICATION_PLATES: PlateSource[] = [
       With 3 replicas and a minimum of 2, one broker can fail and writes continue. With 2 and 2,
       every restart stops writes. With 2 and 1, a restart leaves new records on a single disk.
 
-      The minimum is capped at the replica count, so a topic with 1 replica accepts writes even with
-      a minimum of 2.`,
+      The minimum is capped at the replica count, so a topic with 1 replica accepts writes even
+      with a minimum of 2. Redpanda ignores the setting: a partition there needs a majority of its
+      replicas.`,
     codeLines: ['failures that writes survive =', '  replicas - min.insync.replicas'],
     ruleOfThumb: 'Set min.insync.replicas to 2, but only once the topic has 3 replicas.',
     relatedIds: [PLATE_IDS.inSyncReplicas, PLATE_IDS.brokerLoss, PLATE_IDS.changingReplication],
@@ -91,7 +113,7 @@ export const REPLICATION_PLATES: PlateSource[] = [
   {
     key: 'rackAwareness',
     title: 'Rack awareness',
-    keywords: ['availability zone'],
+    keywords: ['availability zone', 'zone failure', 'cross-zone traffic cost', 'follower fetching'],
     takeaway: 'Three replicas survive a zone outage only if they sit in different zones.',
     diagramSummary:
       'Three racks, of which rack C is down. A partition with one replica per rack keeps 2 and stays writable. One with two replicas in rack C keeps only 1.',
@@ -105,7 +127,8 @@ export const REPLICATION_PLATES: PlateSource[] = [
       lone broker gets a replica of every partition, three times as many as each of the others.
 
       The setting moves nothing that already exists. Older topics need a reassignment, and a
-      reassignment file that you write yourself is not checked against racks.
+      reassignment file that you write yourself is not checked against racks. Move partitions,
+      under Cluster, repairs the spread.
 
       Consumers can read from a replica in their own zone, which cuts traffic between zones. Set
       \`client.rack\` on them, and set the brokers' \`replica.selector.class\` to the full name of
@@ -117,7 +140,18 @@ export const REPLICATION_PLATES: PlateSource[] = [
   {
     key: 'brokerLoss',
     title: 'Losing a broker',
-    keywords: ['data loss', 'broker down', 'outage', 'remove a broker'],
+    keywords: [
+      'data loss',
+      'broker down',
+      'replace a dead broker',
+      'drain a broker',
+      'broker failure',
+      'broker outage',
+      'remove a broker',
+      'decommission',
+      'leader not available',
+      'unclean leader election',
+    ],
     takeaway: 'Leadership moves in seconds, but Kafka never rebuilds the lost replicas elsewhere.',
     diagramSummary:
       'Three brokers each carry 60% client load. When one fails, its leaders move to the other two, which rise to 90%.',
@@ -127,55 +161,67 @@ export const REPLICATION_PLATES: PlateSource[] = [
       replicas. Producers retry for up to 2 minutes by default, so most see only a delay.
 
       The survivors inherit its clients. If its leaders spread evenly, three brokers at 60% client
-      load become two at 90%, and six become five at 72%. If they do not, one survivor takes more.
+      load become two at 90%. Failures, under Cluster, tries every broker and rack.
 
-      What happens to the data depends on the replication factor. With 3, two copies remain. With 2,
-      one remains, and \`acks=all\` writes stop if the minimum ISR is 2. With 1, the partition is
-      offline until the broker returns, and gone for good if its disk is lost.
+      With 3 replicas, two copies remain. With 2, one remains, and \`acks=all\` writes stop if the
+      minimum ISR is 2. With 1, or whenever no in-sync replica survives, the partition is offline.
+      Bring its last leader back: if that disk is lost, so is data. Unclean leader election, off
+      by default, can use a stale replica instead, but discards every record that the replica
+      lacks.
 
       Partitions stay under-replicated until that broker id comes back or you reassign them.
-      Unclean leader election, off by default, can bring an offline partition back from a stale
-      replica, but it discards every record that the replica lacks.
 
       To decommission a broker, reassign its replicas, stop it, then unregister it. Unregistering
       does not check that it is empty. Move partitions, under Cluster, plans the reassignment.`,
     codeLines: ['load after = load before *', '  brokers / (brokers - 1)'],
-    ruleOfThumb: 'Size the cluster to carry its peak with one broker down.',
+    ruleOfThumb: 'Size the cluster to carry its peak with one whole rack down.',
     relatedIds: [PLATE_IDS.acksAndMinIsr, PLATE_IDS.changingReplication, PLATE_IDS.rackAwareness],
   },
   {
     key: 'changingReplication',
-    title: 'Changing the replication factor',
-    keywords: ['move partitions', 'reassignment'],
+    title: 'Moving and adding replicas',
+    keywords: [
+      'move partitions',
+      'slow or stuck reassignment',
+      'reassignment throttle',
+      'change or increase the replication factor',
+      'add a broker',
+      'expand the cluster',
+      'balance disks',
+      'Cruise Control',
+      'Strimzi',
+      'Redpanda',
+    ],
     takeaway: 'A new replica is a full copy over the network, so throttle it and plan for hours.',
     diagramSummary:
-      "A new replica copies 50 megabytes per second while the leader's 360 gigabytes grow by 10 per second. It catches up after 2 hours 30 minutes.",
+      "A new replica copies 40 megabytes per second while the leader's 360 gigabytes grow by 10 per second. It catches up after 3 hours 20 minutes.",
     body: `
-      \`kafka-topics.sh --alter\` cannot change the replication factor. It takes a reassignment: a
-      JSON file that lists every partition with its full set of broker ids. To go from 2 replicas to
-      3, turn \`[1,2]\` into \`[1,2,3]\`. Keep the first id, which is the preferred leader, and add
-      a broker in another rack.
+      Kafka moves no replica by itself, not even to a new broker. That, like changing the
+      replication factor, takes a reassignment: a JSON file with each partition's brokers, one per
+      replica. Turning \`[1,2]\` into \`[1,2,3]\` adds a copy. Move partitions, under Cluster,
+      plans such files in batches, each with its rollback. They hold only for the placement that
+      they were planned from.
 
-      Say that broker 3 must copy 360 GB while producers add 10 MB/s. The throttle is in bytes per
-      second per broker. At 50 MB/s the copy gains 40 MB/s and takes 2 h 30 min at best. With a
-      throttle below any broker's write rate it may never finish. To raise the throttle, repeat the
-      command with \`--additional\`. The topic will need 50% more disk, so check the free space
-      before you start.
+      The throttle is in bytes per second per broker, and replicating new writes counts against
+      it. Say that a leader holds 360 GB and takes 10 MB/s. Of a 50 MB/s throttle, its old
+      follower uses 10 and the new one gets 40. The copy gains 30 MB/s and takes 3 h 20 min. At a
+      throttle of 20 it may never finish. To raise it, repeat the command with \`--additional\`.
 
-      Save the current assignment that \`--execute\` prints, because it is your rollback. When the
-      copy is done, run the tool with \`--verify\` and the same file. That step removes the
-      throttle, which otherwise stays and slows the next recovery. Raise \`min.insync.replicas\`
-      last.
+      An old replica is deleted only after its copy finishes, so check free disk first. Save the
+      assignment that \`--execute\` prints. Finish with \`--verify\`, which removes the throttle:
+      it never expires.
 
-      Strimzi reverts the throttle of a managed topic unless you pause its reconciliation.
-      Redpanda changes the factor with \`rpk topic alter-config\` instead.`,
+      Strimzi removes the throttle unless you pause reconciliation or use a \`KafkaRebalance\`.
+      Amazon MSK advises at most 10 partitions at a time. Redpanda ignores this throttle, so use
+      \`rpk\` there. Confluent Cloud places replicas itself, always 3.`,
     codeLines: [
       'kafka-reassign-partitions.sh \\',
       '  --bootstrap-server "$BOOTSTRAP" \\',
-      '  --reassignment-json-file rf.json \\',
+      '  --reassignment-json-file \\',
+      '    move-01.json \\',
       '  --execute --throttle 50000000',
     ],
-    ruleOfThumb: 'Throttle well above the write rate, and always finish with --verify.',
+    ruleOfThumb: 'Throttle at twice what new writes take, or more, and always verify at the end.',
     relatedIds: [PLATE_IDS.sizingDisk, PLATE_IDS.rackAwareness, PLATE_IDS.inSyncReplicas],
   },
 ];

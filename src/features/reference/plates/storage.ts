@@ -5,6 +5,7 @@ export const STORAGE_PLATES: PlateSource[] = [
   {
     key: 'segmentsAndRetention',
     title: 'Segments and retention',
+    keywords: ['TTL', 'old records not deleted', 'purge'],
     takeaway: 'Kafka deletes whole segments, and only when their newest record has expired.',
     diagramSummary:
       'Four segments on a time axis. The one wholly older than 7 days is deleted. The next straddles the limit and is kept, with its expired records.',
@@ -31,26 +32,35 @@ export const STORAGE_PLATES: PlateSource[] = [
   {
     key: 'lagOutlivesRetention',
     title: 'When lag outlives retention',
-    keywords: ['data loss', 'OffsetOutOfRangeException'],
+    keywords: [
+      'data loss',
+      'lost or missing records',
+      'records deleted before they are consumed',
+      'offset out of range',
+      'OffsetOutOfRangeException',
+      'increase or extend retention',
+      'auto.offset.reset',
+    ],
     takeaway: 'Once retention passes a consumer, the default reset skips its whole backlog.',
     diagramSummary:
       'The age of the oldest unread record rises from 20 minutes and reaches the 6 hour retention after 17 hours. From then on, unread data is deleted.',
     body: `
-      Producers write 3,000 msgs/s, the group reads 2,000, and retention is 6 h. A lag of 3,600,000
-      is 20 min old, and it ages by another 20 min every hour. In 17 h the broker starts deleting
-      records that nobody has read.
+      Producers write 3,000 msgs/s, the group reads 2,000, and retention is 6 h. A lag of
+      3,600,000 is 20 min old, and it ages by another 20 min every hour. In 17 h the broker starts
+      deleting unread records. With uneven lag, the first partition to reach retention sets the
+      deadline. \`retention.bytes\` can come sooner: 10 GB at 1 MB/s lasts under 3 h.
 
       The consumer's offset is then out of range, and \`auto.offset.reset\` decides what follows.
       The default, \`latest\`, jumps to the end of that partition and skips all 6 h that were still
       there. Lag drops to zero and looks like a recovery. \`earliest\` loses only what was deleted,
       and \`none\` raises an error.
 
-      Throttling producers may come too late, because the backlog is already written. A lag of
-      57,600,000 reaches the limit in 2 h, even if they slow to 1,000 msgs/s.
+      Throttling producers may come too late. A lag of 57,600,000 reaches the limit in 2 h, even
+      if they slow to 1,000 msgs/s.
 
-      Raising retention needs no restart. The command below goes from 6 h to 24 h, which takes up to
-      4 times the disk. Check the free space and the current value first: on a topic that keeps more
-      than 24 h, it deletes data. Check \`retention.bytes\` too: it can delete sooner.
+      Raising retention needs no restart. The command below goes from 6 h to 24 h, which takes up
+      to 4 times the disk. Check the free space and the current value first: lowering retention
+      deletes data for good, read or not.
 
       Strimzi reverts the command within two minutes: set \`spec.config\` on the KafkaTopic instead.`,
     codeLines: [
@@ -66,7 +76,15 @@ export const STORAGE_PLATES: PlateSource[] = [
   {
     key: 'sizingDisk',
     title: 'Sizing disk',
-    keywords: ['disk full', 'broker sizing'],
+    keywords: [
+      'disk full',
+      'broker out of disk',
+      'no space left on device',
+      'free disk space',
+      'reduce retention',
+      'storage',
+      'broker sizing',
+    ],
     takeaway: 'Disk is write rate times retention times replicas, plus room for a failure.',
     diagramSummary:
       'Disk use grows for 7 days and then levels off. Each of three replicas adds 30.24 terabytes, for a total of 90.72.',
@@ -76,17 +94,19 @@ export const STORAGE_PLATES: PlateSource[] = [
       you import them. If the average is 20 MB/s, the topic really holds about 36.3 TB. Use rates
       after compression.
 
-      On 6 brokers that average is about 6 TB each. To be able to move one broker's replicas onto
-      the other 5 and stay under 70% full, each needs 10.4 TB. A full disk takes its log directory
-      offline, and a broker with no directory left shuts down.
+      On 6 brokers that average is about 6 TB each. At this app's default limit of 85% full, each
+      needs 7.1 TB, or 8.5 TB if the other 5 must be able to take over one broker's replicas. A
+      full disk takes its log directory offline, and a broker with no directory left shuts down.
 
-      A new topic keeps growing for one whole retention period, so its first days prove little.
+      A new topic keeps growing for one whole retention period, so its first days prove little. To
+      free space now, lower retention or move partitions. Cutting 7 days to 3 on a steady 7 TB
+      frees 4 TB, but deletes unread records too.
 
       \`retention.bytes\` is a backstop, not a hard limit. Allow one extra segment per replica: 100
       GiB on 8 partitions with 3 replicas can reach 2,424 GiB, plus 5 minutes of writes.
       Compact-only topics grow with their keys instead.`,
     codeLines: ['disk = rate * retention * replicas'],
-    ruleOfThumb: "Stay under 70% full with one broker's data spread over the rest.",
+    ruleOfThumb: "Stay under 85% full with one broker's data spread over the rest.",
     relatedIds: [PLATE_IDS.segmentsAndRetention, PLATE_IDS.compression, PLATE_IDS.tieredStorage],
   },
   {
@@ -119,6 +139,7 @@ export const STORAGE_PLATES: PlateSource[] = [
   {
     key: 'tieredStorage',
     title: 'Tiered storage and cold reads',
+    keywords: ['S3', 'remote storage', 'KIP-405'],
     takeaway: 'Old segments move to object storage, which saves disk and can slow a deep catch-up.',
     diagramSummary:
       'Brokers keep three copies of the last 12 hours, and remote storage keeps one copy of 7 days. A consumer that is 4 days behind reads from remote storage.',
@@ -143,6 +164,7 @@ export const STORAGE_PLATES: PlateSource[] = [
   {
     key: 'transactions',
     title: 'Transactions and read_committed',
+    keywords: ['exactly once', 'lag stuck at 1', 'EOS', 'LSO', 'hanging transaction'],
     takeaway: 'One open transaction holds back every read_committed consumer of its partition.',
     diagramSummary:
       'An open transaction starts at offset 4. A read_committed consumer stops there, although later records are committed. A read_uncommitted consumer reads to the end.',

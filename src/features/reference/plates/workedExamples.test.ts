@@ -1,11 +1,18 @@
 import {buildAssumptions, buildTopic} from '../../../../test/support/builders';
+import {analyzeTestCluster} from '../../../../test/support/clusterBuilders';
 import {buildEstimate} from '../../../../test/support/recoveryBuilders';
+import {buildTraffic} from '../../../../test/support/trafficBuilders';
 import {
   calculateDiskBytes,
   calculateHeadroom,
   calculateMovedKeyFraction,
   calculateRequiredPartitions,
 } from '../../../domain/capacity/capacity';
+import {sizePartitions} from '../../../domain/capacity/partitionSizing';
+import {calculateBrokersNeeded, createSizingModel} from '../../../domain/cluster/brokerSizing';
+import {estimateDuration, listTransfers} from '../../../domain/reassignment/duration';
+import {createCluster} from '../../../domain/schemas';
+import {formatDuration} from '../../../presentation/formatting';
 import {PLATE_IDS} from '../../../presentation/plateIds';
 import {getPlate} from '.';
 
@@ -45,6 +52,45 @@ test('quotes the required partitions that the app calculates', () => {
   const partitionCount = calculateRequiredPartitions(50, buildAssumptions({growthPercent: 50}));
 
   expect(getBody('sizingPartitions')).toContain(`which needs ${partitionCount}.`);
+});
+
+test('quotes the partitions that the app calculates for consumers', () => {
+  const topic = buildTopic({peakMBps: 3, messageSizeBytes: 1_000});
+
+  const {requiredCount} = sizePartitions(topic, {groupId: 'a', perConsumerRate: 500}, assumptions);
+
+  expect(getBody('sizingPartitions')).toContain(`utilization it takes ${requiredCount},`);
+});
+
+test.each([
+  ['network', {networkMBps: 100}, 'survivors, so'],
+  ['disk', {diskBytes: 4e12}, 'takes 11, or'],
+])('quotes the brokers that the app calculates for %s', (_, limits, prefix) => {
+  const analysis = analyzeTestCluster({
+    cluster: createCluster({typedBrokerCount: 6, typedRackCount: 3, ...limits}),
+    topics: [buildTopic({partitions: 24, peakMBps: 50, traffic: buildTraffic({bytesIn: 20e6})})],
+    groupCount: 4,
+  });
+
+  const {brokerCount} = calculateBrokersNeeded(createSizingModel(analysis), 0);
+
+  expect(getBody('networkFanOut')).toContain(`${prefix} ${brokerCount} `);
+});
+
+test('quotes the copy time that the app calculates', () => {
+  const move = {
+    topic: 'orders',
+    partition: 0,
+    replicas: [1, 2],
+    targetReplicas: [1, 2, 3],
+    leaderId: 1,
+    sizeBytes: 360e9,
+    writeBytesPerSecond: 10e6,
+  };
+
+  const {totalSeconds} = estimateDuration([listTransfers([move])], 50e6);
+
+  expect(getBody('changingReplication')).toContain(`takes ${formatDuration(totalSeconds)}.`);
 });
 
 test('quotes the headroom that the app calculates', () => {
