@@ -1,24 +1,29 @@
 import {PLATES} from './plates';
 import type {ReferencePlate} from './plates';
 import {findMatchingSentence, searchPlates} from './searchPlates';
+import type {MatchKind} from './searchPlates';
 
 /** Consecutive items with the same `sectionTitle` form one section. */
 export type PlateListItem = {plate: ReferencePlate; sectionTitle: string; description: string};
 
-function createItem(plate: ReferencePlate, sectionTitle: string, excerpt?: string): PlateListItem {
-  return {plate, sectionTitle, description: excerpt ?? plate.takeaway};
-}
+const SECTION_TITLES: Record<MatchKind, string> = {
+  title: 'In the title',
+  keyword: 'On this subject',
+  text: 'In the text',
+  partial: 'With some of these words',
+};
 
-/** Lists all plates by category or, for a non-blank `searchText`, the title matches first. */
+/** Lists all plates by category or, for a non-blank `searchText`, the best matches first. */
 export function listPlateItems(searchText: string): PlateListItem[] {
   if (searchText.trim() === '') {
-    return PLATES.map(plate => createItem(plate, plate.category));
+    return PLATES.map(plate => ({
+      plate,
+      sectionTitle: plate.category,
+      description: plate.takeaway,
+    }));
   }
-  const {titleMatches, textMatches} = searchPlates(searchText);
-  return [
-    ...titleMatches.map(plate => createItem(plate, 'In the title')),
-    ...textMatches.map(plate =>
-      createItem(plate, 'In the text', findMatchingSentence(plate.body, searchText)),
-    ),
-  ];
+  return searchPlates(searchText).map(({plate, kind}) => {
+    const excerpt = kind === 'text' ? findMatchingSentence(plate.body, searchText) : undefined;
+    return {plate, sectionTitle: SECTION_TITLES[kind], description: excerpt ?? plate.takeaway};
+  });
 }

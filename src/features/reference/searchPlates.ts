@@ -1,15 +1,23 @@
+import {sumBy} from '../../domain/sumBy';
 import {ALERT_DETAILS, RISK_FACTOR_DETAILS} from '../../presentation/findings/findingLabels';
 import {PLATES} from './plates';
 import type {ReferencePlate} from './plates';
+import {countOccurrences, includesAllTerms, normalizeText, parseSearchTerms} from './searchTerms';
+import type {SearchTerm} from './searchTerms';
 
-/** Both lists are in id order, and no plate is in both. */
-type PlateMatches = {titleMatches: ReferencePlate[]; textMatches: ReferencePlate[]};
+/** Best first: all terms are in the title, in one keyword or anywhere, or only some are found. */
+const MATCH_KINDS = ['title', 'keyword', 'text', 'partial'] as const;
+export type MatchKind = (typeof MATCH_KINDS)[number];
+
+export type PlateMatch = {plate: ReferencePlate; kind: MatchKind};
+
+/** The texts are normalized. */
+type IndexEntry = {plate: ReferencePlate; title: string; keywords: string[]; fullText: string};
+
+const MAX_PARTIAL_MATCH_COUNT = 5;
 
 // A period inside a number or a setting's name does not end a sentence.
 const SENTENCE_PATTERN = /\S.*?\.(?=\s|$)/g;
-
-/** Captures a word's stem, of at least four letters, before an English suffix. */
-const INFLECTED_WORD_PATTERN = /^([a-z]{4,}?)(?:ing|ions?|ies|ed|es|[esy])$/;
 
 /** Returns the names of the alerts and risk factors that link to `plate`. */
 function listFindingLabels(plate: ReferencePlate): string[] {
@@ -18,47 +26,71 @@ function listFindingLabels(plate: ReferencePlate): string[] {
     .map(({label}) => label);
 }
 
-const SEARCH_INDEX = PLATES.map(plate => ({
-  plate,
-  title: plate.title.toLowerCase(),
-  fullText: [plate.title, plate.category, plate.takeaway, plate.body, plate.ruleOfThumb]
-    .concat(plate.codeLines ?? [], plate.keywords ?? [], listFindingLabels(plate))
-    .join(' ')
-    .toLowerCase(),
-}));
-
-/** Returns "rebalanc" for "rebalancing" and "skip" for "skipped", which occur in every word form. */
-function getStem(term: string): string {
-  return INFLECTED_WORD_PATTERN.exec(term)?.[1]?.replace(/([gnpt])\1$/, '$1') ?? term;
+function createIndexEntry(plate: ReferencePlate): IndexEntry {
+  const {title, category, takeaway, body, ruleOfThumb, codeLines = []} = plate;
+  const keywords = [...(plate.keywords ?? []), ...listFindingLabels(plate)];
+  return {
+    plate,
+    title: normalizeText(title),
+    keywords: keywords.map(normalizeText),
+    fullText: normalizeText(
+      [title, category, takeaway, body, ruleOfThumb, ...codeLines, ...keywords].join(' '),
+    ),
+  };
 }
 
-function splitTerms(searchText: string): string[] {
-  return searchText.toLowerCase().trim().split(/\s+/).map(getStem);
-}
+let searchIndex: IndexEntry[] | undefined;
 
-function includesAllTerms(lowercaseText: string, terms: string[]): boolean {
-  return terms.every(term => lowercaseText.includes(term));
-}
-
-/** Finds the plates that contain every word of `searchText`, in any letter case and word form. */
-export function searchPlates(searchText: string): PlateMatches {
-  const terms = splitTerms(searchText);
-  const matches: PlateMatches = {titleMatches: [], textMatches: []};
-  for (const {plate, title, fullText} of SEARCH_INDEX) {
-    if (includesAllTerms(title, terms)) {
-      matches.titleMatches.push(plate);
-    } else if (includesAllTerms(fullText, terms)) {
-      matches.textMatches.push(plate);
-    }
+function getMatchKind({title, keywords, fullText}: IndexEntry, terms: SearchTerm[]): MatchKind {
+  if (includesAllTerms(title, terms)) {
+    return 'title';
   }
-  return matches;
+  if (keywords.some(keyword => includesAllTerms(keyword, terms))) {
+    return 'keyword';
+  }
+  return includesAllTerms(fullText, terms) ? 'text' : 'partial';
+}
+
+/** Scores each entry by TF-IDF: a term counts for more the fewer entries have it. */
+function scoreEntries(entries: IndexEntry[], terms: SearchTerm[]): number[] {
+  const scoresByTerm = terms.map(term => {
+    const counts = entries.map(({fullText}) => countOccurrences(fullText, term));
+    const weight = Math.log(1 + entries.length / counts.filter(count => count > 0).length);
+    return counts.map(count => (count === 0 ? 0 : (1 + Math.log(count)) * weight));
+  });
+  return entries.map((_, index) => sumBy(scoresByTerm, scores => scores[index] ?? 0));
+}
+
+/**
+ * Finds the plates that contain every word of `searchText`, in any letter case and word form, best
+ * first. Without such a plate, it returns the best few that contain some of the words.
+ */
+export function searchPlates(searchText: string): PlateMatch[] {
+  // Built on the first search, so that opening Reference does not wait for it.
+  searchIndex ??= PLATES.map(createIndexEntry);
+  const terms = parseSearchTerms(searchText);
+  const scores = scoreEntries(searchIndex, terms);
+  const matches = searchIndex
+    .map((entry, index) => ({
+      plate: entry.plate,
+      kind: getMatchKind(entry, terms),
+      score: scores[index] ?? 0,
+    }))
+    .filter(({score}) => score > 0)
+    .sort(
+      (left, right) =>
+        MATCH_KINDS.indexOf(left.kind) - MATCH_KINDS.indexOf(right.kind) ||
+        right.score - left.score,
+    );
+  const fullMatches = matches.filter(({kind}) => kind !== 'partial');
+  return fullMatches.length > 0 ? fullMatches : matches.slice(0, MAX_PARTIAL_MATCH_COUNT);
 }
 
 /** Returns the first sentence of `body` that has every term of `searchText`, without backticks. */
 export function findMatchingSentence(body: string, searchText: string): string | undefined {
-  const terms = splitTerms(searchText);
+  const terms = parseSearchTerms(searchText);
   return body
     .replace(/`/g, '')
     .match(SENTENCE_PATTERN)
-    ?.find(sentence => includesAllTerms(sentence.toLowerCase(), terms));
+    ?.find(sentence => includesAllTerms(normalizeText(sentence), terms));
 }
