@@ -10,6 +10,8 @@ type FindingBase = {
   id: string;
   /** The topic name or the group id. */
   name: string;
+  /** The sort key, computed once instead of in each comparison. */
+  lowercaseName: string;
   owner: string;
   risk: Risk;
   alerts: readonly Alert[];
@@ -46,6 +48,7 @@ export function createTopicFinding(
     entityType: 'topic',
     id: topic.id,
     name: topic.name,
+    lowercaseName: topic.name.toLowerCase(),
     owner: topic.owner,
     risk: calculateTopicRisk(topic, assumptions, 'review'),
     alerts: listTopicAlerts(topic, isChangedSinceApproval),
@@ -62,6 +65,7 @@ export function createGroupFinding(
     entityType: 'group',
     id: group.id,
     name: group.groupId,
+    lowercaseName: group.groupId.toLowerCase(),
     owner: group.owner,
     risk: calculateGroupRisk(recovery, group.owner),
     alerts: listGroupAlerts(group, recovery, isChangedSinceApproval),

@@ -1,14 +1,15 @@
+import {compareCodeUnits} from '../text';
 import type {Finding} from './findings';
 
-/** Orders by name, by UTF-16 code unit, and a topic before a group of the same name. */
+/** Orders by name, ignoring letter case, and a topic before a group of the same name. */
 export function compareByName(left: Finding, right: Finding): number {
-  if (left.name !== right.name) {
-    return left.name < right.name ? -1 : 1;
+  if (left.lowercaseName !== right.lowercaseName) {
+    return left.lowercaseName < right.lowercaseName ? -1 : 1;
   }
-  if (left.entityType === right.entityType) {
-    return 0;
-  }
-  return left.entityType === 'topic' ? -1 : 1;
+  return (
+    compareCodeUnits(left.name, right.name) ||
+    Number(right.entityType === 'topic') - Number(left.entityType === 'topic')
+  );
 }
 
 /** Orders by score descending, then by name. */

@@ -22,10 +22,16 @@ describe('Review order', () => {
     expect(listFindingIds({topics})).toEqual(['score-40', 'score-10', 'score-0']);
   });
 
-  test('breaks ties by name in code unit order', () => {
+  test('breaks ties by name, ignoring letter case', () => {
     const topics = ['a2', 'a10', '_a', 'B'].map(name => buildTopic({id: name, name}));
 
-    expect(listFindingIds({topics})).toEqual(['B', '_a', 'a10', 'a2']);
+    expect(listFindingIds({topics})).toEqual(['_a', 'a10', 'a2', 'B']);
+  });
+
+  test('orders names that differ only in letter case by code unit', () => {
+    const topics = ['orders', 'Orders'].map(name => buildTopic({id: name, name}));
+
+    expect(listFindingIds({topics})).toEqual(['Orders', 'orders']);
   });
 
   test('compares names before entity types', () => {

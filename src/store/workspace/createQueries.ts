@@ -5,19 +5,13 @@ import {findLastTimeoutAt} from '../../domain/incidents/incident';
 import {CLUSTER_ID} from '../../domain/schemas';
 import type {Decision} from '../../domain/schemas';
 import {compareCodeUnits} from '../../domain/text';
-import {indexGroupsByTopicId} from '../../domain/workspace/subscriptions';
 import {mapTables, RESIDENT_TABLE_IDS} from '../../domain/workspace/tables';
 import type {RecordLists, ResidentTableId, StoredRecord} from '../../domain/workspace/tables';
 import type {WorkspaceQueries, WorkspaceSummary} from '../types';
+import {memoizeResult} from './memoizeResult';
 import type {WorkspaceView} from './workspaceView';
 
 const EMPTY_LIST: readonly never[] = [];
-
-/** Returns a function that calls `compute` on first use and then returns the same result. */
-function memoizeResult<Result extends object>(compute: () => Result): () => Result {
-  let result: Result | undefined;
-  return () => (result ??= compute());
-}
 
 /** Newest first. The decisions of one bulk action share a timestamp and sort by title. */
 function compareDecisions(left: Decision, right: Decision): number {
@@ -36,7 +30,7 @@ function indexByName<F extends Finding>(findings: readonly F[]): Map<string, F> 
 
 /** Each list and index is computed on first use, so a commit costs nothing for hidden screens. */
 export function createQueries(view: WorkspaceView): WorkspaceQueries {
-  const {workspace, assumptions, records, findings} = view;
+  const {workspace, assumptions, records, findings, getGroupsByTopicId} = view;
   const listTopicFindings = memoizeResult(() =>
     findings.filter(finding => finding.entityType === 'topic'),
   );
@@ -45,9 +39,6 @@ export function createQueries(view: WorkspaceView): WorkspaceQueries {
   );
   const getTopicFindingsByName = memoizeResult(() => indexByName(listTopicFindings()));
   const getGroupFindingsByName = memoizeResult(() => indexByName(listGroupFindings()));
-  const getGroupsByTopicId = memoizeResult(() =>
-    indexGroupsByTopicId(Array.from(records.groups.values())),
-  );
 
   return {
     getWorkspace: () => workspace,
@@ -81,7 +72,8 @@ export function createQueries(view: WorkspaceView): WorkspaceQueries {
     listTopicGroups: topicId =>
       getGroupsByTopicId()
         .get(topicId)
-        ?.sort((left, right) => compareCodeUnits(left.groupId, right.groupId)) ?? EMPTY_LIST,
+        ?.slice()
+        .sort((left, right) => compareCodeUnits(left.groupId, right.groupId)) ?? EMPTY_LIST,
     listEntityDecisions: entityId =>
       view.decisionsByEntityId.get(entityId)?.slice().sort(compareDecisions) ?? EMPTY_LIST,
     listDecisions: memoizeResult(() =>

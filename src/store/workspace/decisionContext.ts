@@ -24,9 +24,12 @@ export function addDecisionUpdates({records}: ResolvedChanges, context: CommandC
   const replacedDecisions = Array.from(records.decisions.keys()).flatMap(
     id => context.queries.getDecision(id) ?? [],
   );
+  const validatedDecisions = new Set(records.decisions.values());
   reconcileDecisions(records, replacedDecisions, createDecisionContext(context));
   // Redrafting follows `resolveChanges`, and one invalid row would make the workspace read-only.
-  records.decisions.forEach((decision, id) =>
-    records.decisions.set(id, decision && TABLE_SCHEMAS.decisions.parse(decision)),
-  );
+  records.decisions.forEach((decision, id) => {
+    if (!validatedDecisions.has(decision)) {
+      records.decisions.set(id, TABLE_SCHEMAS.decisions.parse(decision));
+    }
+  });
 }

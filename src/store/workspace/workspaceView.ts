@@ -4,10 +4,12 @@ import {compareForReview, mergeForReview} from '../../domain/findings/reviewOrde
 import {deriveFindings, rescoreFinding} from '../../domain/findings/workspaceFindings';
 import type {FindingContext} from '../../domain/findings/workspaceFindings';
 import {CLUSTER_ID} from '../../domain/schemas';
-import type {Assumptions, Decision, Workspace} from '../../domain/schemas';
+import type {Assumptions, ConsumerGroup, Decision, Workspace} from '../../domain/schemas';
+import {indexGroupsByTopicId} from '../../domain/workspace/subscriptions';
 import {mapTables, RESIDENT_TABLE_IDS} from '../../domain/workspace/tables';
 import type {ResidentTableId, StoredRecord, TableRecords} from '../../domain/workspace/tables';
 import type {ResidentData} from '../../domain/workspace/workspaceData';
+import {memoizeResult} from './memoizeResult';
 import type {ChangedRecordMaps, ChangedRecords} from './resolveChanges';
 
 type RecordMaps = {[Id in ResidentTableId]: ReadonlyMap<string, TableRecords[Id]>};
@@ -18,6 +20,8 @@ export type WorkspaceView = {
   assumptions: Assumptions;
   records: RecordMaps;
   decisionsByEntityId: ReadonlyMap<string | null, readonly Decision[]>;
+  /** Built on first use, and kept until a group changes. */
+  getGroupsByTopicId: () => ReadonlyMap<string, readonly ConsumerGroup[]>;
   /** In Review order. */
   findings: readonly Finding[];
 };
@@ -46,6 +50,10 @@ function applyChangedRecords(
   return result;
 }
 
+function createGroupIndex(groups: RecordMaps['groups']): WorkspaceView['getGroupsByTopicId'] {
+  return memoizeResult(() => indexGroupsByTopicId(Array.from(groups.values())));
+}
+
 function createFindingContext({
   assumptions,
   records,
@@ -64,7 +72,7 @@ function createFindingContext({
 
 /** Returns the ids of the changed topics and groups, and of those whose findings depend on a change. */
 function collectAffectedIds(
-  {records}: WorkspaceView,
+  {records, getGroupsByTopicId}: WorkspaceView,
   changes: ViewChanges['records'],
 ): Set<string> {
   const affectedIds = new Set([...changes.topics.keys(), ...changes.groups.keys()]);
@@ -81,24 +89,22 @@ function collectAffectedIds(
     addDecisionEntity(decision);
     addDecisionEntity(records.decisions.get(id));
   });
-  if (changes.topics.size > 0) {
-    records.groups.forEach(group => {
-      if (
-        group.subscriptions.some(({topicId}) => topicId !== null && changes.topics.has(topicId))
-      ) {
-        affectedIds.add(group.id);
-      }
-    });
-  }
+  changes.topics.forEach((_topic, id) =>
+    getGroupsByTopicId()
+      .get(id)
+      ?.forEach(group => affectedIds.add(group.id)),
+  );
   return affectedIds;
 }
 
 export function createView(data: ResidentData): WorkspaceView {
+  const records = mapTables<RecordMaps>(RESIDENT_TABLE_IDS, tableId => indexById(data[tableId]));
   const view = {
     workspace: data.workspace,
     assumptions: data.assumptions,
-    records: mapTables<RecordMaps>(RESIDENT_TABLE_IDS, tableId => indexById(data[tableId])),
+    records,
     decisionsByEntityId: indexDecisionsByEntity(data.decisions),
+    getGroupsByTopicId: createGroupIndex(records.groups),
   };
   const findings = deriveFindings(data.topics, data.groups, createFindingContext(view));
   return {...view, findings: findings.sort(compareForReview)};
@@ -114,7 +120,11 @@ export function updateView(previousView: WorkspaceView, changes: ViewChanges): W
     changes.records.decisions.size === 0
       ? previousView.decisionsByEntityId
       : indexDecisionsByEntity(Array.from(records.decisions.values()));
-  const view = {workspace, assumptions, records, decisionsByEntityId};
+  const getGroupsByTopicId =
+    changes.records.groups.size === 0
+      ? previousView.getGroupsByTopicId
+      : createGroupIndex(records.groups);
+  const view = {workspace, assumptions, records, decisionsByEntityId, getGroupsByTopicId};
 
   const affectedIds = collectAffectedIds(previousView, changes.records);
   if (assumptions.recoveryTargetMinutes !== previousView.assumptions.recoveryTargetMinutes) {
