@@ -23,6 +23,14 @@ export const SCENARIOS: Scenario[] = [
     },
   },
   {name: 'search', setUp: page => searchReference(page, 'rebalance', 'In the title')},
+  {
+    name: 'question',
+    setUp: page => searchReference(page, 'why is my lag growing', 'On this subject'),
+  },
+  {
+    name: 'partial-match',
+    setUp: page => searchReference(page, 'tombstone rabbitmq', 'With some of these words'),
+  },
   {name: 'one-match', setUp: page => searchReference(page, 'tombstone', 'In the text')},
   {name: 'no-match', setUp: page => searchReference(page, 'rabbitmq', 'No matching plates')},
   {name: 'plate', setUp: page => openPlate(page, 'Uneven assignment')},

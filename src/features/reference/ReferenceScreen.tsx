@@ -48,7 +48,7 @@ export function ReferenceScreen(): ReactNode {
       {items.length === 0 ? (
         <NoMatchState
           noun="plates"
-          message="Try fewer words, or the name of a setting."
+          message="Try a symptom, a setting or the name of an alert."
           onClear={() => setSearchText('')}
         />
       ) : (

@@ -14,10 +14,10 @@ export const CAPACITY_PLATES: PlateSource[] = [
       carry 7 MB/s. A peak of 50 MB/s needs 7.14 of them, so 8. On 6 partitions each would carry 8.3
       MB/s. With 50% growth the peak is 75 MB/s, which needs 11.
 
-      Then check the readers. If the peak is 3,000 msgs/s and one consumer handles 500, 6
-      consumers only just keep up. At 70% utilization it takes 9, each with a partition of its
-      own. Propose capacity uses the larger of the two counts. Clearing a one-hour outage within
-      another hour takes 12.
+      Then check the readers. If the peak is 3,000 msgs/s and one consumer handles 500, six only
+      just keep up. At 70% utilization it takes 9, each with a partition of its own. Propose
+      capacity uses the larger of the two counts. Clearing a one-hour outage within another hour
+      takes 12.
 
       Here 12 covers all of these, and it divides evenly among 2, 3, 4, 6 or 12 consumers. A count
       of 11 is even only with 1 or 11.
@@ -90,10 +90,10 @@ export const CAPACITY_PLATES: PlateSource[] = [
 
       To size a cluster, count the brokers that disk, replicas and network each need, and take the
       largest. Suppose that each has 4 TB and 100 MB/s, in 3 racks. With one rack down, 250 MB/s
-      still goes out. At 70% utilization that takes 4 survivors, so 6 brokers. At a mean of 20
-      MB/s, 7 days are 36.3 TB, which at 85% full takes 11, or 12 in equal racks. Disk decides.
-      Growth, under Cluster, does this for your topics, but leaves out CPU and disk throughput.
+      still goes out. At 70% utilization that takes 4 survivors, so 6 brokers. A week at a mean of
+      20 MB/s stores 36.3 TB. At 85% full that takes 11, or 12 in equal racks, so disk decides.
 
+      Growth, under Cluster, does this for your topics, but leaves out CPU and disk throughput.
       Confluent Cloud has no brokers to size: compare the traffic with your cluster type's limits.`,
     codeLines: ['in  = writes * replicas', 'out = writes *', '  (replicas - 1 + groups)'],
     ruleOfThumb: 'Count every new consumer group as one more full copy of the traffic.',

@@ -49,10 +49,10 @@ export const CONSUMER_GROUP_PLATES: PlateSource[] = [
       rebalance, so an autoscaler that reacts to lag can slow the recovery. As standbys they save
       only the start-up time: the group still has to notice a failure and rebalance.
 
-      Count consumer instances, not pods. Three pods with 4 listener threads each are 12
-      consumers. The command below lists them, and the idle ones show 0 partitions. On several
-      topics, the default range assignor keeps only as many busy as the largest topic has
-      partitions. Round robin and sticky can use more.
+      Count consumers, not instances. Three pods with 4 listener threads each are 12 consumers.
+      The command below lists them, and the idle ones show 0 partitions. On several topics, the
+      default range assignor keeps only as many busy as the largest topic has partitions. Round
+      robin and sticky can use more.
 
       Once every partition has its own consumer, two things still help much: make each consumer
       faster, or slow the producers. New partitions take only new records.`,

@@ -190,11 +190,11 @@ export const LAG_PLATES: PlateSource[] = [
       \`--execute\`. \`rpk group seek\` has no dry run.
 
       Prefer exact offsets. The command below moves partition 3 past a bad record at 41,200. Take
-      that offset from the log: the committed one can be a batch earlier, and the records between
-      are skipped too. \`--to-latest\` also drops whatever arrived since you decided.
-      \`--to-datetime\` rewinds partitions that are already past that time, and without a zone it
-      means UTC. For a stalled or late group, Recovery counts what a skip loses and gives exact
-      offsets.
+      that offset from the consumer's error: the committed one can be a batch earlier, and the
+      records between are skipped too. \`--to-latest\` also drops whatever arrived since you
+      decided. \`--to-datetime\` rewinds partitions that are already past that time, and without a
+      zone it means UTC. For a stalled or late group, Recovery counts what a skip loses and gives
+      exact offsets.
 
       A replay is a backlog like any other. Going back 2 h on a topic that takes 1,000 msgs/s adds
       a lag of 7,200,000. A group that reads 2,000 msgs/s needs 2 h to clear it. Every email,

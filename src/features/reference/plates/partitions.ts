@@ -148,9 +148,8 @@ export const PARTITION_PLATES: PlateSource[] = [
       Restart it first with \`earliest\` or, since Kafka 4.0, \`by_duration:PT6M\`.
 
       The change cannot be undone. A stateful Kafka Streams application stops when its input gains
-      partitions. Never add any to internal topics such as \`__consumer_offsets\`.
-      \`kafka-topics.sh\` takes the new total, but \`rpk topic add-partitions\` takes the number
-      to add.`,
+      partitions. Never add any to internal topics such as \`__consumer_offsets\`. Kafka's script
+      takes the new total, but \`rpk topic add-partitions\` takes the number to add.`,
     codeLines: ['keys moved = 1 - gcd(old, new) / new'],
     ruleOfThumb: 'If you must add partitions, double the count while lag is zero.',
     relatedIds: [

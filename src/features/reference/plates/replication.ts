@@ -217,8 +217,7 @@ export const REPLICATION_PLATES: PlateSource[] = [
     codeLines: [
       'kafka-reassign-partitions.sh \\',
       '  --bootstrap-server "$BOOTSTRAP" \\',
-      '  --reassignment-json-file \\',
-      '    move-01.json \\',
+      '  --reassignment-json-file rf.json \\',
       '  --execute --throttle 50000000',
     ],
     ruleOfThumb: 'Throttle at twice what new writes take, or more, and always verify at the end.',

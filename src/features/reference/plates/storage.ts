@@ -6,7 +6,7 @@ export const STORAGE_PLATES: PlateSource[] = [
     key: 'segmentsAndRetention',
     title: 'Segments and retention',
     keywords: ['TTL', 'old records not deleted', 'purge'],
-    takeaway: 'Kafka deletes whole segments, and only when their newest record has expired.',
+    takeaway: 'Kafka deletes whole segments, so a record can outlive its retention.',
     diagramSummary:
       'Four segments on a time axis. The one wholly older than 7 days is deleted. The next straddles the limit and is kept, with its expired records.',
     body: `
@@ -59,8 +59,8 @@ export const STORAGE_PLATES: PlateSource[] = [
       if they slow to 1,000 msgs/s.
 
       Raising retention needs no restart. The command below goes from 6 h to 24 h, which takes up
-      to 4 times the disk. Check the free space and the current value first: lowering retention
-      deletes data for good, read or not.
+      to 4 times the disk. Check the free space and the current value first: on a topic that keeps
+      more than 24 h, it deletes data for good, read or not.
 
       Strimzi reverts the command within two minutes: set \`spec.config\` on the KafkaTopic instead.`,
     codeLines: [
