@@ -48,8 +48,14 @@ describe('searchPlates', () => {
     expect(listTitles('tombstone rabbitmq', 'partial')).toEqual(['Log compaction']);
   });
 
-  test('returns no partial match beside a full one', () => {
-    expect(listTitles('tombstone key', 'partial')).toEqual([]);
+  test('adds partial matches to a match that is only in a body', () => {
+    expect(listTitles('open transaction blocking', 'partial')[0]).toBe(
+      'Transactions and read_committed',
+    );
+  });
+
+  test('returns no partial match beside a title match', () => {
+    expect(listTitles('log compaction', 'partial')).toEqual([]);
   });
 
   test.each([
@@ -71,6 +77,7 @@ describe('searchPlates', () => {
     ['OffsetOutOfRange', 'When lag outlives retention'],
     ['OFFSET_OUT_OF_RANGE', 'When lag outlives retention'],
     ['org.apache.kafka.common.errors.NotEnoughReplicasException', 'acks and min.insync.replicas'],
+    ['FENCED_INSTANCE_ID', 'Static membership'],
     ['under replicated', 'In-sync replicas'],
     ['duplicate messages', 'Committing offsets'],
     ['decommission a node', 'Losing a broker'],

@@ -14,7 +14,7 @@ export type PlateMatch = {plate: ReferencePlate; kind: MatchKind};
 /** The texts are normalized. */
 type IndexEntry = {plate: ReferencePlate; title: string; keywords: string[]; fullText: string};
 
-const MAX_PARTIAL_MATCH_COUNT = 5;
+const MIN_MATCH_COUNT = 5;
 
 // A period inside a number or a setting's name does not end a sentence.
 const SENTENCE_PATTERN = /\S.*?\.(?=\s|$)/g;
@@ -63,7 +63,8 @@ function scoreEntries(entries: IndexEntry[], terms: SearchTerm[]): number[] {
 
 /**
  * Finds the plates that contain every word of `searchText`, in any letter case and word form, best
- * first. Without such a plate, it returns the best few that contain some of the words.
+ * first. Words can meet in a body by chance, so without a title or keyword match, plates that
+ * contain only some of them fill the list to `MIN_MATCH_COUNT`.
  */
 export function searchPlates(searchText: string): PlateMatch[] {
   // Built on the first search, so that opening Reference does not wait for it.
@@ -83,7 +84,9 @@ export function searchPlates(searchText: string): PlateMatch[] {
         right.score - left.score,
     );
   const fullMatches = matches.filter(({kind}) => kind !== 'partial');
-  return fullMatches.length > 0 ? fullMatches : matches.slice(0, MAX_PARTIAL_MATCH_COUNT);
+  return fullMatches.some(({kind}) => kind !== 'text')
+    ? fullMatches
+    : matches.slice(0, Math.max(fullMatches.length, MIN_MATCH_COUNT));
 }
 
 /** Returns the first sentence of `body` that has every term of `searchText`, without backticks. */

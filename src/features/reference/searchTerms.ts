@@ -42,8 +42,9 @@ export function parseSearchTerms(searchText: string): SearchTerm[] {
     .filter(word => word !== '');
   const contentWords = words.filter(word => !STOP_WORD_PATTERN.test(word));
   return (contentWords.length > 0 ? contentWords : words).map(getStem).map(stem => {
-    const synonym = SYNONYMS.get(stem);
-    return synonym === undefined ? [stem] : [stem, synonym];
+    // Without its separators, an error code such as FENCED_INSTANCE_ID starts its exception's name.
+    const alternative = SYNONYMS.get(stem) ?? stem.replace(/ /g, '');
+    return alternative === stem ? [stem] : [stem, alternative];
   });
 }
 

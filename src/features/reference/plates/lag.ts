@@ -136,6 +136,7 @@ export const LAG_PLATES: PlateSource[] = [
       'hung',
       'offset not moving',
       'not consuming',
+      'consumer stopped reading',
       'deserialization error',
       'possibly stalled',
     ],
