@@ -8,8 +8,11 @@ module.exports = {
     test: {
       // Like Metro's inline requires, this loads a module on first use.
       presets: [['module:@react-native/babel-preset', {lazyImportExportTransform: () => true}]],
-      // Jest's CommonJS runtime does not support `import()`.
-      plugins: ['@babel/plugin-transform-dynamic-import'],
+      plugins: [
+        'react-native-paper/babel',
+        // Jest's CommonJS runtime does not support `import()`.
+        '@babel/plugin-transform-dynamic-import',
+      ],
     },
   },
 };

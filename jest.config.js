@@ -9,18 +9,33 @@ const ES_MODULE_PACKAGES = [
   'tinybase',
   '@exodus/bytes',
   'uuid',
-  'js-yaml',
 ];
 
-const transformOptions = {
-  transform: {'\\.(js|mjs|ts|tsx)$': 'babel-jest'},
-  transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
+// A global lookup in Jest's sandbox is slow, so each module receives these as parameters. Fake
+// timers replace `Date`, and react-native-svg declares its own `Symbol`, so neither is listed.
+const INJECTED_GLOBALS = [
+  ...['Array', 'Boolean', 'Error', 'Infinity', 'JSON', 'Map', 'Math', 'Number', 'Object'],
+  ...['Promise', 'Reflect', 'RegExp', 'Set', 'String', 'WeakMap'],
+];
+
+const sharedOptions = {
+  sandboxInjectedGlobals: INJECTED_GLOBALS,
+  transform: {
+    // Among the packages, only React Native's own Flow sources need Babel, which is much slower.
+    'node_modules/(?!@?react-native/).+\\.m?js$': '<rootDir>/test/support/esbuildTransformer.js',
+    '\\.(js|ts|tsx)$': 'babel-jest',
+  },
+  transformIgnorePatterns: [
+    `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,
+    // React Native's largest file is already CommonJS without Flow.
+    'ReactFabric-dev\\.js$',
+  ],
   modulePathIgnorePatterns: ['<rootDir>/build'],
 };
 
 function createPlatformProject(platform, testMatch) {
   return {
-    ...transformOptions,
+    ...sharedOptions,
     displayName: platform,
     preset: '@react-native/jest-preset',
     haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
@@ -32,9 +47,11 @@ function createPlatformProject(platform, testMatch) {
 module.exports = {
   // The first test of a run fills the transform cache, which takes minutes on a busy machine.
   testTimeout: 300_000,
+  // The default leaves one core unused, and a screen test is idle during each simulated press.
+  maxWorkers: '100%',
   projects: [
     {
-      ...transformOptions,
+      ...sharedOptions,
       displayName: 'node',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/(src|test|dev)/**/*.test.ts'],

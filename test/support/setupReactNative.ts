@@ -9,6 +9,18 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// Each export of react-native is a getter that calls `require`, which is slow in Jest.
+jest.mock('react-native', () => {
+  const cachedExports = {};
+  return new Proxy(jest.requireActual('react-native'), {
+    get: (actualExports, name) => (cachedExports[name] ??= actualExports[name]),
+  });
+});
+
+// React captures the stack traces of 10,000 elements per second of this clock, and the preset's
+// mock records every call. Timers, animations and tasks use `Date.now`.
+performance.now = () => 0;
+
 // The Jest preset reports minor version 0, for which Paper selects an obsolete animation driver.
 Platform.constants.reactNativeVersion.minor = Number(version.split('.')[1]);
 
