@@ -1,4 +1,4 @@
-import {attachUnits} from './text';
+import {attachUnits, compareNames} from './text';
 
 test.each([
   ['grows by 250 msgs/s', 'grows by 250\u00A0msgs/s'],
@@ -6,4 +6,8 @@ test.each([
   ['3 hot partitions', '3 hot partitions'],
 ])('attachUnits(%j) returns %j', (text, expectedText) => {
   expect(attachUnits(text)).toBe(expectedText);
+});
+
+test('compareNames uses letter case only to break a tie', () => {
+  expect(['Zeta', 'alpha', 'Alpha'].sort(compareNames)).toEqual(['Alpha', 'alpha', 'Zeta']);
 });

@@ -6,6 +6,11 @@ export function compareCodeUnits(left: string, right: string): number {
   return left < right ? -1 : 1;
 }
 
+/** Orders names for display: letter case only breaks a tie. */
+export function compareNames(left: string, right: string): number {
+  return compareCodeUnits(left.toLowerCase(), right.toLowerCase()) || compareCodeUnits(left, right);
+}
+
 /** Shortens `text` to at most `maxLength` code units without splitting a surrogate pair. */
 export function truncateText(text: string, maxLength: number): string {
   if (text.length <= maxLength) {

@@ -4,7 +4,7 @@ import type {Finding} from '../../domain/findings/findings';
 import {findLastTimeoutAt} from '../../domain/incidents/incident';
 import {CLUSTER_ID} from '../../domain/schemas';
 import type {Decision} from '../../domain/schemas';
-import {compareCodeUnits} from '../../domain/text';
+import {compareCodeUnits, compareNames} from '../../domain/text';
 import {mapTables, RESIDENT_TABLE_IDS} from '../../domain/workspace/tables';
 import type {RecordLists, ResidentTableId, StoredRecord} from '../../domain/workspace/tables';
 import type {WorkspaceQueries, WorkspaceSummary} from '../types';
@@ -73,7 +73,7 @@ export function createQueries(view: WorkspaceView): WorkspaceQueries {
       getGroupsByTopicId()
         .get(topicId)
         ?.slice()
-        .sort((left, right) => compareCodeUnits(left.groupId, right.groupId)) ?? EMPTY_LIST,
+        .sort((left, right) => compareNames(left.groupId, right.groupId)) ?? EMPTY_LIST,
     listEntityDecisions: entityId =>
       view.decisionsByEntityId.get(entityId)?.slice().sort(compareDecisions) ?? EMPTY_LIST,
     listDecisions: memoizeResult(() =>
