@@ -57,6 +57,14 @@ export function createGroupSimulation(members, partitionFields, commitSeconds) {
     }
   }
 
+  /** Moves every position and commit to the end of its log, as an offset reset does. */
+  function skipToLatest() {
+    for (const partition of partitions) {
+      partition.position = partition.logEnd;
+      partition.committed = partition.logEnd;
+    }
+  }
+
   function printSnapshot() {
     const rows = partitions.map(({topic, number, committed, logEnd, owner, hasMarker}) => {
       const currentOffset = Math.floor(committed);
@@ -71,5 +79,5 @@ export function createGroupSimulation(members, partitionFields, commitSeconds) {
     return partitions.every(({logEnd, position}) => logEnd - position < 1);
   }
 
-  return {partitions, listOwnedPartitions, advanceTime, printSnapshot, isDrained};
+  return {partitions, listOwnedPartitions, advanceTime, skipToLatest, printSnapshot, isDrained};
 }

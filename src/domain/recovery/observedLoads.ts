@@ -108,6 +108,21 @@ function selectMeasuredLoad(
     : {...selectRebalancedLoad(candidates), needsSnapshot: true};
 }
 
+/** After a jump of its commits, a member is on time only at its confirmed rate. */
+function selectJumpedLoad(
+  rates: MemberRates,
+  measuredLoad: ConsumerLoad,
+  confirmedLoad: ConsumerLoad,
+  targetSeconds: number,
+): ConsumerLoad {
+  if (!isOverTarget(confirmedLoad.drain, targetSeconds)) {
+    const load = rates.isBacklogged ? confirmedLoad : markAsKeepingUp(confirmedLoad);
+    return {...load, needsSnapshot: rates.wasRebalanced};
+  }
+  const isLateEitherWay = !rates.mayBeCaughtUp && isOverTarget(measuredLoad.drain, targetSeconds);
+  return isLateEitherWay ? measuredLoad : {...markAsUnknown(measuredLoad), needsSnapshot: true};
+}
+
 /** Returns the load of each member under the observed assignment, at its own measured rate. */
 export function listObservedLoads(
   workload: Workload,
@@ -138,6 +153,11 @@ export function listObservedLoads(
       return selectUnmeasuredLoad(owner, assumedLoad, hasLowerBoundRate(pool, workload, plan));
     }
     const measuredRate = rates.consumeRate * rateScale;
+    const measuredLoad = createLoad(shares, measuredRate, member);
+    if (rates.confirmedRate !== null) {
+      const confirmedLoad = createLoad(shares, rates.confirmedRate * rateScale, member);
+      return selectJumpedLoad(rates, measuredLoad, confirmedLoad, targetSeconds);
+    }
     if ((isEdited || addsLoad) && !isAtCapacity(rates) && rates.mayBeCaughtUp) {
       // What it consumed while it kept up does not limit it under more load.
       const load = createLoad(shares, Math.max(measuredRate, assumedRate ?? 0), member);
@@ -145,7 +165,6 @@ export function listObservedLoads(
         ? applyLowerBoundRate(load, targetSeconds)
         : load;
     }
-    const measuredLoad = createLoad(shares, measuredRate, member);
     const load = selectMeasuredLoad(rates, {measuredLoad, assumedLoad}, targetSeconds);
     return observation.fallingBehindMembers.has(owner) ? {...load, needsSnapshot: true} : load;
   }

@@ -1,4 +1,3 @@
-import {getConfirmedRateRatio} from '../snapshots/commitJump';
 import {calculateMinRateRatio} from '../snapshots/commitTiming';
 import {isAtCapacity} from '../snapshots/measureMembers';
 import {calculateDrain, calculateNetRate, isOverTarget} from './drainFormula';
@@ -35,19 +34,8 @@ function isLateAtMinRate(load: ConsumerLoad, targetSeconds: number): boolean {
   return rateRatio < 1 && isOverTarget(calculateDrain(load.lag, netRate), targetSeconds);
 }
 
-/** True when a consumer is late at the rate that the group had before its commits jumped. */
-function dependsOnCommitJump(input: TooEarlyInput, observation: Observation): boolean {
-  const {workload, plan, loads, usesObservedAssignment} = input;
-  const rateRatio = getConfirmedRateRatio(observation);
-  if (rateRatio === 1 || plan.perConsumerRate !== workload.currentPlan.perConsumerRate) {
-    return false;
-  }
-  return loads
-    .filter(load => !usesObservedAssignment || !load.shares[0]?.run.owner?.rates?.isWithinCommitLag)
-    .some(({lag, consumeRate, produceRate}) => {
-      const netRate = calculateNetRate((consumeRate ?? 0) * rateRatio, produceRate);
-      return isOverTarget(calculateDrain(lag, netRate), workload.targetSeconds);
-    });
+function hasUnconfirmedJump({needsSnapshot, shares}: ConsumerLoad): boolean {
+  return needsSnapshot && (shares[0]?.run.owner?.rates?.confirmedRate ?? null) !== null;
 }
 
 /** Returns why the snapshots cannot confirm a drain within the target yet, or null if they can. */
@@ -64,10 +52,10 @@ export function findTooEarlyCause(input: TooEarlyInput): TooEarlyCause | null {
   const needsSnapshot =
     observation.fallingBehindMembers.size > 0 || loads.some(load => load.needsSnapshot);
   if (isRebalancing || needsSnapshot) {
-    return hasRebalanced(observation) ? 'rebalance' : 'lagGrowth';
-  }
-  if (dependsOnCommitJump(input, observation)) {
-    return 'commitJump';
+    if (hasRebalanced(observation)) {
+      return 'rebalance';
+    }
+    return loads.some(hasUnconfirmedJump) ? 'commitJump' : 'lagGrowth';
   }
   const usesMeasuredRates =
     usesObservedAssignment &&

@@ -7,7 +7,10 @@ import type {Observation} from './workload';
 // Output without member ids gives rates by partition, so each of `members` is one partition.
 
 function calculateMeanRate({members}: Observation, consumerCount: number): number {
-  const totalRate = sumBy(members, ({rates}) => rates && rates.consumeRate);
+  const totalRate = sumBy(
+    members,
+    ({rates}) => rates && (rates.confirmedRate ?? rates.consumeRate),
+  );
   return totalRate / Math.min(consumerCount, members.length);
 }
 

@@ -1,5 +1,9 @@
 import fc from 'fast-check';
-import {buildImportedGroup, estimateImportedGroup} from '../../../test/support/mergeSnapshotText';
+import {
+  buildImportedGroup,
+  estimateImportedGroup,
+  importInSequence,
+} from '../../../test/support/mergeSnapshotText';
 import {createGroupSimulation} from '../../../test/support/simulateGroup';
 import {listGroupAlerts} from '../findings/alerts';
 import {calculateGroupRisk} from '../findings/risk';
@@ -31,6 +35,14 @@ function startSimulation({members, topics, commitSeconds}) {
   const simulation = createGroupSimulation(members, partitions, commitSeconds);
   simulation.advanceTime(120);
   return simulation;
+}
+
+/** Returns a snapshot now, and one after each of `intervals`, which are in seconds. */
+function printSnapshots(simulation, intervals) {
+  return [0, ...intervals].map(seconds => {
+    simulation.advanceTime(seconds);
+    return simulation.printSnapshot();
+  });
 }
 
 /** The first member leaves, and the last one takes its partitions. */
@@ -146,5 +158,22 @@ test('gives a healthy group no drain points, and no stall or expiry alert', () =
       },
     ),
     {seed: 4_011, numRuns: 400},
+  );
+});
+
+test('never calls a backlogged group that commits every 60 s stalled', () => {
+  fc.assert(
+    fc.property(
+      createGroupArbitrary([5_000], {lag: fc.constant(9e6), produceRate: fc.constantFrom(0, 260)}),
+      fc.array(fc.constantFrom(30, 35, 45, 55), {minLength: 1, maxLength: 3}),
+      (group, intervals) => {
+        const simulation = startSimulation({...group, commitSeconds: 60});
+
+        const importedGroup = importInSequence(printSnapshots(simulation, intervals));
+
+        return estimateImportedGroup(importedGroup).verdict.state.kind !== 'stalled';
+      },
+    ),
+    {seed: 4_013, numRuns: 150},
   );
 });

@@ -2,13 +2,11 @@ import {MAX_CONSUMER_COUNT, MAX_RATE} from '../limits';
 import {createSubscription} from '../schemas';
 import type {Assignor, BacklogSkip, ConsumerGroup, Snapshot, Subscription} from '../schemas';
 import {removeSnapshotsBeforeSkip} from '../skip/skipTargets';
-import {getLatestSnapshot, mapSubscriptions} from '../workspace/subscriptions';
-import {measureCommitJump, recordCommitJump} from './commitJump';
-import {detectStalls} from './detectStalls';
+import {annotateSnapshots} from './annotateSnapshots';
 import {inferAssignor} from './inferAssignor';
-import {commitsWithoutMembers, measureGroup} from './measureGroup';
+import {commitsWithoutMembers} from './measureGroup';
 import type {GroupMeasurement} from './measureGroup';
-import {calculateGroupRate, isAtCapacity, measureMembers} from './measureMembers';
+import {calculateGroupRate, isAtCapacity} from './measureMembers';
 import type {MemberMeasurement} from './measureMembers';
 import {hasCommitted, measureTopic, sumProduceRates} from './measureTopic';
 import {findSlowMemberRates, listMemberSets} from './memberSets';
@@ -111,28 +109,6 @@ function applyObservation(
   return {subscription, outcome};
 }
 
-/** A stall depends on the owner's other topics, so it is detected for the whole group. */
-function recordStalls(group: ConsumerGroup): ConsumerGroup {
-  const stallsByTopicName = detectStalls(measureGroup(group)?.readings ?? []);
-  return mapSubscriptions(group, subscription => {
-    const latest = getLatestSnapshot(subscription);
-    const detectedStalls = stallsByTopicName.get(subscription.topicName);
-    if (latest === null || detectedStalls === undefined) {
-      return subscription;
-    }
-    const stallsByPartition = new Map(
-      latest.stalls.concat(detectedStalls).map(stall => [stall.partition, stall]),
-    );
-    const stalls = Array.from(stallsByPartition.values()).sort(
-      (left, right) => left.partition - right.partition,
-    );
-    return {
-      ...subscription,
-      snapshots: [...subscription.snapshots.slice(0, -1), {...latest, stalls}],
-    };
-  });
-}
-
 function countConsumers(
   storedCount: number | null,
   measurement: GroupMeasurement,
@@ -221,13 +197,18 @@ export function applySnapshots(
     hasChanges ||= subscription !== stored;
   }
   const subscriptions = Array.from(subscriptionsByName.values());
-  const group = hasChanges ? recordStalls({...storedGroup, subscriptions}) : storedGroup;
-  const measurement = hasChanges ? measureGroup(group) : null;
+  if (!hasChanges) {
+    return {group: storedGroup, outcomesByTopicName, measurement: null};
+  }
+  const {group, measurement, members} = annotateSnapshots(
+    {...storedGroup, subscriptions},
+    storedGroup,
+    topicName => outcomesByTopicName.get(topicName) === 'newer',
+  );
   if (measurement === null) {
     return {group, outcomesByTopicName, measurement};
   }
 
-  const members = measureMembers(measurement.readings);
   const memberSets = listMemberSets(members);
   const namedCount = members.filter(({member}) => member !== null).length;
   const isComplete =
@@ -242,10 +223,9 @@ export function applySnapshots(
     measurement.snapshot.groupState !== 'rebalancing';
   const consumers = countConsumers(group.consumers, measurement, namedCount, isComplete);
   const measuredRate = measureConsumerRate(group.perConsumerRate, members, measurement);
-  const rateRatio = measureCommitJump(storedGroup, measurement, members);
   return {
     group: {
-      ...recordCommitJump(group, rateRatio, name => outcomesByTopicName.get(name) === 'newer'),
+      ...group,
       consumers: consumers && Math.min(consumers, MAX_CONSUMER_COUNT),
       perConsumerRate: measuredRate ?? group.perConsumerRate,
       assignor:

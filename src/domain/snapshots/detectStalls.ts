@@ -1,6 +1,5 @@
 import {groupByKey} from '../groupByKey';
 import type {Stall} from '../schemas';
-import {sumBy} from '../sumBy';
 import {countUnreadMessages, hasCommitted} from './measureTopic';
 import type {PartitionReading} from './measureTopic';
 import {
@@ -15,7 +14,7 @@ import {
 /** What the other partitions of a partition's owner show. */
 type OwnerActivity = {
   advancedBacklog: boolean;
-  /** It committed nothing, and its lag is no more than a long commit interval explains. */
+  /** It committed nothing, so it may be between two commits. */
   mayAwaitCommit: boolean;
 };
 
@@ -30,16 +29,12 @@ function hadLargeBacklog({earlierRow, produceRate}: PartitionReading): boolean {
 }
 
 function summarizeOwner(readings: readonly PartitionReading[], hasOwner: boolean): OwnerActivity {
-  const lag = sumBy(readings, reading => countUnreadMessages(reading.row));
-  const commitLag = sumBy(readings, reading => reading.produceRate) * MAX_COMMIT_LAG_SECONDS;
   const advancedReadings = readings.filter(hasCommitted);
   return {
     advancedBacklog:
       hasOwner && advancedReadings.some(reading => hasBacklog(reading) || hadLargeBacklog(reading)),
     // Partitions without a named owner can belong to consumers that commit at different times.
-    mayAwaitCommit:
-      (!hasOwner || advancedReadings.length === 0) &&
-      lag < Math.max(commitLag, MIN_SIGNIFICANT_LAG),
+    mayAwaitCommit: !hasOwner || advancedReadings.length === 0,
   };
 }
 

@@ -26,9 +26,17 @@ export type MemberRates = {
   /** A commit interval explains its lag now, so it may have caught up between the snapshots. */
   mayBeCaughtUp: boolean;
   hasPossibleStall: boolean;
-  /** False when `consumeRate` may describe other members, or the time before a new backlog. */
+  wasRebalanced: boolean;
+  /** Set when `consumeRate` may include an offset reset: the highest rate that is known to be real. */
+  confirmedRate: number | null;
+  /** False when `consumeRate` may describe other members, a reset, or the time before a backlog. */
   isRepresentative: boolean;
 };
+
+type Progress = Pick<
+  MemberRates,
+  'consumeRate' | 'produceRate' | 'consumedCount' | 'lag' | 'earlierLag'
+>;
 
 export type MemberMeasurement = {
   /** Null for a partition without a named owner, which is measured alone. */
@@ -63,6 +71,25 @@ function hasOldBacklog(reading: PartitionReading): boolean {
   );
 }
 
+function hasReducedBacklog({lag, earlierLag, produceRate}: Progress): boolean {
+  return lag < earlierLag && exceedsTraffic(earlierLag, produceRate, MAX_COMMIT_LAG_SECONDS);
+}
+
+/** True when the commits passed the earlier end of the log, and most of the backlog is gone. */
+export function resemblesSkipToLatest(progress: Progress): boolean {
+  const {consumedCount, lag, earlierLag} = progress;
+  return hasReducedBacklog(progress) && consumedCount >= earlierLag && lag < earlierLag / 2;
+}
+
+/** True when a member reduced its backlog faster than `confirmedRate` explains. */
+export function hasCommitJump(progress: Progress, confirmedRate: number): boolean {
+  const {consumeRate, produceRate, lag} = progress;
+  // Over a long interval, a skip raises the mean rate by less than the usual tolerance.
+  const toleranceRatio = resemblesSkipToLatest(progress) ? 1 : SLOW_RATE_RATIO;
+  const hasWork = lag > 0 || produceRate > 0;
+  return hasWork && hasReducedBacklog(progress) && consumeRate * toleranceRatio > confirmedRate;
+}
+
 function measureRates(
   readings: readonly PartitionReading[],
   wasRebalanced: boolean,
@@ -84,17 +111,23 @@ function measureRates(
     !hasOldPartition && !exceedsTraffic(lag, produceRate, MAX_COMMIT_LAG_SECONDS);
   const mayHaveBeenCaughtUp = !exceedsTraffic(earlierLag, produceRate, MAX_COMMIT_LAG_SECONDS);
   const isLongInterval = (activeReadings[0]?.intervalSeconds ?? 0) > MAX_INTERVAL_SECONDS;
+  const consumedCount = sumBy(activeReadings, reading => reading.consumedCount);
+  const progress = {consumeRate, produceRate, consumedCount, lag, earlierLag};
+  const confirmedRate = activeReadings.reduce(
+    (min, reading) => Math.min(min, reading.confirmedRate),
+    Infinity,
+  );
+  const hasJump = hasCommitJump(progress, confirmedRate);
   return {
-    consumeRate,
-    produceRate,
-    consumedCount: sumBy(activeReadings, reading => reading.consumedCount),
-    lag,
-    earlierLag,
+    ...progress,
     isBacklogged,
     isWithinCommitLag: mayBeCaughtUp && mayHaveBeenCaughtUp,
     mayBeCaughtUp,
     hasPossibleStall: activeReadings.some(({stall}) => stall !== null),
-    isRepresentative: !wasRebalanced && !(isLongInterval && mayHaveBeenCaughtUp && !mayBeCaughtUp),
+    wasRebalanced,
+    confirmedRate: hasJump ? confirmedRate : null,
+    isRepresentative:
+      !wasRebalanced && !hasJump && !(isLongInterval && mayHaveBeenCaughtUp && !mayBeCaughtUp),
   };
 }
 

@@ -17,6 +17,8 @@ export type PartitionReading = {
   intervalSeconds: number | null;
   produceRate: number | null;
   consumeRate: number | null;
+  /** Infinity unless commits jumped between the snapshots. See `commitJump.ts`. */
+  confirmedRate: number;
   stall: Stall | null;
 };
 
@@ -43,6 +45,7 @@ export function measureTopic(subscription: Subscription): TopicMeasurement | nul
   const intervalSeconds = historySeconds >= MIN_INTERVAL_SECONDS ? historySeconds : null;
   const stallsByPartition = new Map(snapshot.stalls.map(stall => [stall.partition, stall]));
   const baseline = snapshots.length > 1 ? (snapshots[0] ?? null) : null;
+  const confirmedRate = Math.min(...snapshots.slice(1).map(item => item.confirmedRate ?? Infinity));
   const readings = listPartitionDeltas(baseline, snapshot).map(
     ({row, earlierRow, producedCount, consumedCount}) => ({
       topicName,
@@ -52,6 +55,7 @@ export function measureTopic(subscription: Subscription): TopicMeasurement | nul
       intervalSeconds,
       produceRate: calculateRate(producedCount, intervalSeconds),
       consumeRate: calculateRate(row.logEndOffset === 0 ? 0 : consumedCount, intervalSeconds),
+      confirmedRate,
       stall: stallsByPartition.get(row.partition) ?? null,
     }),
   );

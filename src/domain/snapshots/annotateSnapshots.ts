@@ -1,0 +1,70 @@
+import type {ConsumerGroup, Snapshot, Subscription} from '../schemas';
+import {getLatestSnapshot, mapSubscriptions} from '../workspace/subscriptions';
+import {findConfirmedRate} from './commitJump';
+import {detectStalls} from './detectStalls';
+import {measureGroup} from './measureGroup';
+import type {GroupMeasurement} from './measureGroup';
+import {measureMembers} from './measureMembers';
+import type {MemberMeasurement} from './measureMembers';
+
+// Stores in the latest snapshots what only the whole group, or an earlier interval, shows.
+
+type MeasuredGroup = {
+  group: ConsumerGroup;
+  measurement: GroupMeasurement | null;
+  members: MemberMeasurement[];
+};
+
+function updateLatestSnapshot(subscription: Subscription, fields: Partial<Snapshot>): Subscription {
+  const latest = getLatestSnapshot(subscription);
+  return latest === null
+    ? subscription
+    : {
+        ...subscription,
+        snapshots: [...subscription.snapshots.slice(0, -1), {...latest, ...fields}],
+      };
+}
+
+/** A stall depends on the owner's other topics, so it is detected for the whole group. */
+function recordStalls(group: ConsumerGroup): ConsumerGroup {
+  const stallsByTopicName = detectStalls(measureGroup(group)?.readings ?? []);
+  return mapSubscriptions(group, subscription => {
+    const latest = getLatestSnapshot(subscription);
+    const detectedStalls = stallsByTopicName.get(subscription.topicName);
+    if (latest === null || detectedStalls === undefined) {
+      return subscription;
+    }
+    const stallsByPartition = new Map(
+      latest.stalls.concat(detectedStalls).map(stall => [stall.partition, stall]),
+    );
+    const stalls = Array.from(stallsByPartition.values()).sort(
+      (left, right) => left.partition - right.partition,
+    );
+    return updateLatestSnapshot(subscription, {stalls});
+  });
+}
+
+function measureGroupMembers(group: ConsumerGroup): MeasuredGroup {
+  const measurement = measureGroup(group);
+  return {group, measurement, members: measureMembers(measurement?.readings ?? [])};
+}
+
+/** `mergedGroup` is `storedGroup` with the snapshots of one input. */
+export function annotateSnapshots(
+  mergedGroup: ConsumerGroup,
+  storedGroup: ConsumerGroup,
+  hasNewSnapshot: (topicName: string) => boolean,
+): MeasuredGroup {
+  const measured = measureGroupMembers(recordStalls(mergedGroup));
+  const confirmedRate = findConfirmedRate(storedGroup, measured.members);
+  if (confirmedRate === undefined) {
+    return measured;
+  }
+  return measureGroupMembers(
+    mapSubscriptions(measured.group, subscription =>
+      hasNewSnapshot(subscription.topicName)
+        ? updateLatestSnapshot(subscription, {confirmedRate})
+        : subscription,
+    ),
+  );
+}
