@@ -17,9 +17,9 @@ import type {Scenario} from '../support/scenario';
 
 const MINUTE_MS = 60_000;
 
-/** Returns two snapshots of `partitions`, a minute apart. */
-function formatSnapshots(partitions: object[]) {
-  return [0, 60].map(seconds => formatSnapshotAt(seconds, partitions)).join('\n');
+/** Returns two snapshots of `partitions`. */
+function formatSnapshots(partitions: object[], intervalSeconds = 60) {
+  return [0, intervalSeconds].map(seconds => formatSnapshotAt(seconds, partitions)).join('\n');
 }
 
 /** Opens Recovery on the only group of `text`, whose last snapshot becomes `ageMinutes` old. */
@@ -171,6 +171,24 @@ export const SCENARIOS: Scenario[] = [
           [1, 2].map(member => ({member, lag: 900, produceRate: 100, consumeRate: 50})),
         ),
       ),
+  },
+  {
+    name: 'small-lag',
+    setUp: page =>
+      openIncident(page, formatSnapshots([{lag: 4_600, produceRate: 100, consumeRate: 110}])),
+  },
+  {
+    name: 'commit-jump',
+    setUp: page =>
+      openIncident(page, formatSnapshots([{lag: 2.4e6, produceRate: 600, consumeRate: 40_400}])),
+  },
+  {
+    name: 'between-commits',
+    setUp: page => openIncident(page, formatSnapshots([{...DRAINING, consumeRate: 0}], 40)),
+  },
+  {
+    name: 'commits-without-members',
+    setUp: page => openIncident(page, formatSnapshots([{...DRAINING, member: null}])),
   },
   {
     name: 'no-consumers',

@@ -20,9 +20,10 @@ export const INCIDENT_TIMEOUT_HOURS = 12;
 
 const FORECAST_STEP_COUNT = 24;
 
-/** With nothing to drain, these states leave no doubt that the consumers keep up now. */
+/** With nothing to drain, these states leave no doubt that the backlog is gone. */
 const RECOVERED_STATES: readonly VerdictState['kind'][] = [
   'keepingUp',
+  'smallLag',
   'unknownDeadline',
   'fallsBehindAgain',
 ];
@@ -55,7 +56,10 @@ export function findLastTimeoutAt(groups: Iterable<ConsumerGroup>): string | und
 function hasBacklog({state, drain, lag}: Verdict): boolean {
   return (
     state.kind === 'stalled' ||
-    (drain !== null && getDrainSeconds(drain) > 0 && (lag ?? 0) >= MIN_SIGNIFICANT_LAG)
+    (state.kind !== 'smallLag' &&
+      drain !== null &&
+      getDrainSeconds(drain) > 0 &&
+      (lag ?? 0) >= MIN_SIGNIFICANT_LAG)
   );
 }
 

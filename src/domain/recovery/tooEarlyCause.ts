@@ -7,12 +7,20 @@ import type {Observation, Workload} from './workload';
 
 export type TooEarlyCause = 'rebalance' | 'lagGrowth' | 'commitJump' | 'commitInterval';
 
-type TooEarlyInput = {
+export type LoadInput = {
   workload: Workload;
   plan: RecoveryPlan;
   loads: readonly ConsumerLoad[];
   usesObservedAssignment: boolean;
 };
+
+export function usesMeasuredRates({workload, plan, usesObservedAssignment}: LoadInput): boolean {
+  return (
+    usesObservedAssignment &&
+    plan.perConsumerRate === workload.currentPlan.perConsumerRate &&
+    plan.produceRate === workload.currentPlan.produceRate
+  );
+}
 
 function hasRebalanced({snapshot, readings, namedMemberCount, members}: Observation): boolean {
   return (
@@ -39,7 +47,7 @@ function hasUnconfirmedJump({needsSnapshot, shares}: ConsumerLoad): boolean {
 }
 
 /** Returns why the snapshots cannot confirm a drain within the target yet, or null if they can. */
-export function findTooEarlyCause(input: TooEarlyInput): TooEarlyCause | null {
+export function findTooEarlyCause(input: LoadInput): TooEarlyCause | null {
   const {plan, loads, usesObservedAssignment} = input;
   const {observation, currentPlan, targetSeconds} = input.workload;
   if (observation === null) {
@@ -57,11 +65,7 @@ export function findTooEarlyCause(input: TooEarlyInput): TooEarlyCause | null {
     }
     return loads.some(hasUnconfirmedJump) ? 'commitJump' : 'lagGrowth';
   }
-  const usesMeasuredRates =
-    usesObservedAssignment &&
-    plan.perConsumerRate === currentPlan.perConsumerRate &&
-    plan.produceRate === currentPlan.produceRate;
-  return usesMeasuredRates && loads.some(load => isLateAtMinRate(load, targetSeconds))
+  return usesMeasuredRates(input) && loads.some(load => isLateAtMinRate(load, targetSeconds))
     ? 'commitInterval'
     : null;
 }

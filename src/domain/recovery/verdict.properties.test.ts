@@ -130,6 +130,30 @@ test('is not green for a member that is 3% to 20% too slow, with snapshots 10 mi
   );
 });
 
+test('never says that a member with a small lag keeps up or drains when it is 3% to 15% too slow', () => {
+  fc.assert(
+    fc.property(
+      createGroupArbitrary([5_000], {lag: fc.constant(0), produceRate: fc.constantFrom(30, 260)}),
+      fc.constantFrom(85, 92, 97),
+      fc.array(fc.constantFrom(30, 45, 65, 100, 200, 630), {minLength: 1, maxLength: 5}),
+      (group, ratePercent, intervals) => {
+        const simulation = startSimulation(group);
+        const partitions = simulation.listOwnedPartitions(0);
+        const produceRate = sumBy(partitions, item => item.produceRate);
+        group.members[0].rate = (produceRate * ratePercent) / 100;
+        const texts = printSnapshots(simulation, intervals);
+        const lagSeconds = sumBy(partitions, item => item.logEnd - item.committed) / produceRate;
+        fc.pre(lagSeconds > 11 && lagSeconds < 90);
+
+        const {state} = estimateImportedGroup(importInSequence(texts)).verdict;
+
+        expect(['keepingUp', 'meetsTarget']).not.toContain(state.kind);
+      },
+    ),
+    {seed: 4_014, numRuns: 300},
+  );
+});
+
 test('gives a healthy group no drain points, and no stall or expiry alert', () => {
   const groupArbitrary = createGroupArbitrary([5_000], {
     lag: fc.constant(0),

@@ -1,5 +1,4 @@
 import type {GroupMember, Stall} from '../schemas';
-import {exceedsTraffic, MIN_BACKLOG_SECONDS} from '../snapshots/thresholds';
 import {sumBy} from '../sumBy';
 import {isStalledLoad} from './consumerLoad';
 import type {CurveOutlook} from './dailyCurve';
@@ -8,6 +7,8 @@ import type {Expiry} from './loadExpiry';
 import type {RecoveryPlan} from './recoveryPlan';
 import type {ConsumerLoad, DrainResult} from './recoveryTypes';
 import type {OldPartition, RetentionOutlook} from './retention';
+import {findMaxLagSeconds, findUnconfirmedLag, hasSmallLag} from './smallLag';
+import type {UnconfirmedLag} from './smallLag';
 import {findTooEarlyCause} from './tooEarlyCause';
 import type {TooEarlyCause} from './tooEarlyCause';
 import type {Workload} from './workload';
@@ -16,7 +17,7 @@ export type EstimateInput = 'consumers' | 'perConsumerRate' | 'produceRate' | 'l
 
 export type StalledPartition = Stall & {topicName: string; member: GroupMember | null};
 
-/** The first state that applies wins. Only the last two are green. */
+/** The first state that applies wins. Only the last three meet the target. */
 export type VerdictState =
   | {kind: 'noConsumers'}
   | {kind: 'stalled'; stalls: StalledPartition[]; keepingUpCount: number | null}
@@ -34,6 +35,7 @@ export type VerdictState =
   | {kind: 'unlinkedTopics'; topicNames: string[]}
   | {kind: 'dependsOnCurve'}
   | {kind: 'fallsBehindAgain'; overloadSeconds: number}
+  | ({kind: 'smallLag'} & UnconfirmedLag)
   /** `commitLagSeconds` is the most traffic that a member has as lag, or null if that is small. */
   | {kind: 'keepingUp'; commitLagSeconds: number | null}
   | {kind: 'meetsTarget'};
@@ -73,7 +75,7 @@ export type VerdictInput = {
 };
 
 export function isGreenVerdict({state}: Verdict): boolean {
-  return state.kind === 'meetsTarget' || state.kind === 'keepingUp';
+  return state.kind === 'meetsTarget' || state.kind === 'keepingUp' || state.kind === 'smallLag';
 }
 
 function findStallState({workload, loads}: VerdictInput): VerdictState | null {
@@ -158,17 +160,15 @@ function findCurveState({workload, curve}: VerdictInput): VerdictState | null {
   return overloadSeconds === null ? null : {kind: 'fallsBehindAgain', overloadSeconds};
 }
 
-function getGreenState({drain, loads}: VerdictInput): VerdictState {
-  if (drain?.kind === 'drains' && drain.drainSeconds > 0) {
-    return {kind: 'meetsTarget'};
+function getGreenState(input: VerdictInput): VerdictState {
+  const {drain, loads} = input;
+  const unconfirmedLag = findUnconfirmedLag(input);
+  if (unconfirmedLag !== null && loads.every(load => load.keepsUp || hasSmallLag(load))) {
+    return {kind: 'smallLag', ...unconfirmedLag};
   }
-  const commitLagSeconds = loads
-    .filter(
-      ({lag, produceRate}) =>
-        produceRate > 0 && exceedsTraffic(lag, produceRate, MIN_BACKLOG_SECONDS),
-    )
-    .reduce((max, {lag, produceRate}) => Math.max(max, Math.ceil(lag / produceRate)), 0);
-  return {kind: 'keepingUp', commitLagSeconds: commitLagSeconds || null};
+  return drain?.kind === 'drains' && drain.drainSeconds > 0
+    ? {kind: 'meetsTarget'}
+    : {kind: 'keepingUp', commitLagSeconds: findMaxLagSeconds(loads)};
 }
 
 export function selectVerdictState(input: VerdictInput): VerdictState {

@@ -59,6 +59,8 @@ export const snapshotSchema = z.object({
   stalls: z.array(stallSchema),
   /** The growth of the total lag since it last fell. It outlives the earlier snapshots. */
   lagGrowth: z.number().min(0).default(0),
+  /** The time since a member last fell behind or changed. It outlives the earlier snapshots. */
+  steadySeconds: z.number().min(0).optional(),
   /** Set when commits jumped up to this snapshot: the highest rate of a member without a jump. */
   confirmedRate: z.number().min(0).optional(),
   /** Set when `members` is empty: those of the last snapshot that named any. */

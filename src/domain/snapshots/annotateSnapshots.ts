@@ -1,6 +1,7 @@
 import type {ConsumerGroup, Snapshot, Subscription} from '../schemas';
 import {getLatestSnapshot, mapSubscriptions} from '../workspace/subscriptions';
 import {findConfirmedRate} from './commitJump';
+import {calculateSteadySeconds} from './commitTiming';
 import {detectStalls} from './detectStalls';
 import {measureGroup} from './measureGroup';
 import type {GroupMeasurement} from './measureGroup';
@@ -55,16 +56,23 @@ export function annotateSnapshots(
   storedGroup: ConsumerGroup,
   hasNewSnapshot: (topicName: string) => boolean,
 ): MeasuredGroup {
-  const measured = measureGroupMembers(recordStalls(mergedGroup));
-  const confirmedRate = findConfirmedRate(storedGroup, measured.members);
-  if (confirmedRate === undefined) {
-    return measured;
-  }
-  return measureGroupMembers(
-    mapSubscriptions(measured.group, subscription =>
+  function updateNewSnapshots(group: ConsumerGroup, fields: Partial<Snapshot>): ConsumerGroup {
+    return mapSubscriptions(group, subscription =>
       hasNewSnapshot(subscription.topicName)
-        ? updateLatestSnapshot(subscription, {confirmedRate})
+        ? updateLatestSnapshot(subscription, fields)
         : subscription,
-    ),
-  );
+    );
+  }
+  const unmarked = measureGroupMembers(recordStalls(mergedGroup));
+  const confirmedRate = findConfirmedRate(storedGroup, unmarked.members);
+  const {group, measurement, members} =
+    confirmedRate === undefined
+      ? unmarked
+      : measureGroupMembers(updateNewSnapshots(unmarked.group, {confirmedRate}));
+  const steadySeconds = measurement === null ? 0 : calculateSteadySeconds(members, measurement);
+  return {
+    group: steadySeconds === 0 ? group : updateNewSnapshots(group, {steadySeconds}),
+    measurement,
+    members,
+  };
 }

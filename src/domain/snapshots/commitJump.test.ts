@@ -96,10 +96,13 @@ test('a backlog that the earlier rate drains during a gap of 2 h keeps up', () =
 });
 
 test('a member that finishes in the first interval at the rate of another is no jump', () => {
-  const group = buildMeasuredGroup([
-    {member: 1, lag: 24_000, produceRate: 100, consumeRate: 500},
-    {member: 2, lag: 120_000, produceRate: 100, consumeRate: 500},
-  ]);
+  const group = buildMeasuredGroup(
+    [
+      {member: 1, lag: 48_000, produceRate: 100, consumeRate: 500},
+      {member: 2, lag: 144_000, produceRate: 100, consumeRate: 500},
+    ],
+    120,
+  );
 
   expect(estimateImportedGroup(group).verdict.drain.drainSeconds).toBe(240);
 });

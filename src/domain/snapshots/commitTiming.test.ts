@@ -22,14 +22,50 @@ function getState(group) {
   return estimateImportedGroup(group).verdict.state;
 }
 
+test('keeps up when the lag grew to under 10 s', () => {
+  expect(getState(buildGroupWithLags([[1, 5]], 64)).kind).toBe('keepingUp');
+});
+
 // prettier-ignore
 test.each([
   ['is constant', [[50, 50]], 60],
-  ['grew to under 10 s', [[1, 5]], 64],
+  ['fell by 15 s', [[50, 35]], 45],
+  ['fell by 15 s from over 90 s', [[100, 85]], 45],
   ['grew by 5 s after a commit of 60 s', [[20, 25]], 65],
   ['grew by 15 s while every member committed whole intervals of 30 s', [[10, 25], [20, 5]], 45],
-])('keeps up when a small lag %s', (_description, lagPairs, intervalSeconds) => {
-  expect(getState(buildGroupWithLags(lagPairs, intervalSeconds)).kind).toBe('keepingUp');
+])('leaves the trend open when a small lag %s', (_description, lagPairs, intervalSeconds) => {
+  expect(getState(buildGroupWithLags(lagPairs, intervalSeconds)).kind).toBe('smallLag');
+});
+
+test('meets the target when the lag fell by more than a commit interval', () => {
+  expect(getState(buildGroupWithLags([[120, 50]], 290)).kind).toBe('meetsTarget');
+});
+
+describe('a constant lag of 45 s, which a 3% overload reaches in 25 min,', () => {
+  const partition = {lag: 4_500, produceRate: 100, consumeRate: 100};
+
+  function getStateAfter(minutes, getMember = _minute => 1) {
+    const texts = minutes.map(minute =>
+      formatSnapshotAt(minute * 60, [{...partition, member: getMember(minute)}]),
+    );
+    return getState(importInSequence(texts));
+  }
+
+  test('needs 15 min more after 11 min', () => {
+    expect(getStateAfter([0, 10, 11])).toEqual({
+      kind: 'smallLag',
+      lagSeconds: 45,
+      waitSeconds: 900,
+    });
+  });
+
+  test('keeps up after 26 min, over any number of snapshots', () => {
+    expect(getStateAfter([0, 10, 25, 26])).toEqual({kind: 'keepingUp', commitLagSeconds: 45});
+  });
+
+  test('does not count the time of another member', () => {
+    expect(getStateAfter([0, 30, 31, 32], minute => (minute > 30 ? 2 : 1)).kind).toBe('smallLag');
+  });
 });
 
 // prettier-ignore

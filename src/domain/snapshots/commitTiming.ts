@@ -78,6 +78,45 @@ export function collectFallingBehindMembers(
   return new Set(members.filter(({rates}) => rates?.mayBeCaughtUp && isFallingBehind(rates)));
 }
 
+/** True when commit timing can explain both the lag of a member and any fall in it. */
+export function hasOnlyCommitLag({rates, readings}: MemberMeasurement): boolean {
+  const maxIntervalSeconds = (readings[0]?.intervalSeconds ?? 0) + TIMING_TOLERANCE_SECONDS;
+  const maxCommittedSeconds =
+    Math.ceil(maxIntervalSeconds / MAX_COMMIT_INTERVAL_SECONDS) * MAX_COMMIT_INTERVAL_SECONDS;
+  return (
+    rates !== null &&
+    rates.mayBeCaughtUp &&
+    !exceedsTraffic(
+      rates.consumedCount - calculateTolerance(rates),
+      rates.produceRate,
+      maxCommittedSeconds,
+    )
+  );
+}
+
+/** Returns the time for which snapshots have followed these members, without one falling behind. */
+export function calculateSteadySeconds(
+  members: readonly MemberMeasurement[],
+  measurement: GroupMeasurement,
+): number {
+  const isSteady =
+    measurement.topics.length > 0 &&
+    members.every(({rates}) => rates === null || rates.isRepresentative) &&
+    collectFallingBehindMembers(members, measurement).size === 0;
+  return isSteady
+    ? measurement.topics.reduce(
+        (min, {subscription, intervalSeconds}) =>
+          Math.min(
+            min,
+            intervalSeconds === null
+              ? 0
+              : (subscription.snapshots[0]?.steadySeconds ?? 0) + intervalSeconds,
+          ),
+        Infinity,
+      )
+    : 0;
+}
+
 /**
  * Returns the lowest ratio of the true consume rate to the measured one. Snapshots 45 s apart can
  * enclose two commits that are 30 s apart, and then show the work of 60 s.

@@ -9,6 +9,7 @@ import {
   MAX_INTERVAL_SECONDS,
   MIN_BACKLOG_SECONDS,
   MIN_SIGNIFICANT_LAG,
+  MIN_SKIPPED_SECONDS,
   SLOW_RATE_RATIO,
 } from './thresholds';
 
@@ -71,23 +72,29 @@ function hasOldBacklog(reading: PartitionReading): boolean {
   );
 }
 
-function hasReducedBacklog({lag, earlierLag, produceRate}: Progress): boolean {
-  return lag < earlierLag && exceedsTraffic(earlierLag, produceRate, MAX_COMMIT_LAG_SECONDS);
-}
-
 /** True when the commits passed the earlier end of the log, and most of the backlog is gone. */
-export function resemblesSkipToLatest(progress: Progress): boolean {
-  const {consumedCount, lag, earlierLag} = progress;
-  return hasReducedBacklog(progress) && consumedCount >= earlierLag && lag < earlierLag / 2;
+export function resemblesSkipToLatest({
+  consumedCount,
+  lag,
+  earlierLag,
+  produceRate,
+}: Progress): boolean {
+  return (
+    exceedsTraffic(earlierLag, produceRate, MIN_SKIPPED_SECONDS) &&
+    consumedCount >= earlierLag &&
+    lag < earlierLag / 2
+  );
 }
 
 /** True when a member reduced its backlog faster than `confirmedRate` explains. */
 export function hasCommitJump(progress: Progress, confirmedRate: number): boolean {
-  const {consumeRate, produceRate, lag} = progress;
+  const {consumeRate, produceRate, lag, earlierLag} = progress;
   // Over a long interval, a skip raises the mean rate by less than the usual tolerance.
   const toleranceRatio = resemblesSkipToLatest(progress) ? 1 : SLOW_RATE_RATIO;
   const hasWork = lag > 0 || produceRate > 0;
-  return hasWork && hasReducedBacklog(progress) && consumeRate * toleranceRatio > confirmedRate;
+  const hasReducedBacklog =
+    lag < earlierLag && exceedsTraffic(earlierLag, produceRate, MAX_COMMIT_LAG_SECONDS);
+  return hasWork && hasReducedBacklog && consumeRate * toleranceRatio > confirmedRate;
 }
 
 function measureRates(

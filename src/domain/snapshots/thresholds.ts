@@ -19,6 +19,9 @@ export const MAX_COMMIT_LAG_SECONDS = 90;
 /** A consumer finishes one fetch before the next, so a partition can wait this long. */
 export const MAX_FETCH_WAIT_SECONDS = 900;
 
+/** A backlog of less traffic than this is taken as read when it disappears, and not as skipped. */
+export const MIN_SKIPPED_SECONDS = 300;
+
 /** A transaction marker leaves this lag on a partition that is fully consumed. */
 export const TRANSACTION_MARKER_LAG = 1;
 

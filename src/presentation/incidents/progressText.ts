@@ -89,7 +89,7 @@ export function describeProgress(progress: IncidentProgress, now: Date): Progres
       plateId,
     };
   }
-  if (isGreen) {
+  if (isGreen && verdict.state.kind !== 'smallLag') {
     return {
       title: delayText ? `On target, ${delayText}` : 'On target',
       message: targetText,

@@ -22,9 +22,20 @@ test('the title of a plan says that it is one', () => {
 });
 
 test('a group that keeps up with over 10 s of lag states that lag', () => {
-  const group = buildMeasuredGroup([{lag: 4_600, produceRate: 100, consumeRate: 100}]);
+  const group = buildMeasuredGroup([{lag: 4_600, produceRate: 100, consumeRate: 100}], 1_800);
 
   expect(describeVerdict(estimateImportedGroup(group).verdict)).toBe(
     'Keeping up. At most 46 s behind.',
   );
+});
+
+test('a small lag in two close snapshots claims no trend, and names the next snapshot', () => {
+  const group = buildMeasuredGroup([{lag: 4_600, produceRate: 100, consumeRate: 110}]);
+
+  expect(formatVerdict(estimateImportedGroup(group).verdict)).toMatchObject({
+    figure: 'Small lag',
+    title: 'At most 40 s behind',
+    message: 'Commit timing or a slight overload. Take a snapshot 25 min later.',
+    tone: 'neutral',
+  });
 });

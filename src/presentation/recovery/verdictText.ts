@@ -1,6 +1,7 @@
 import {isOverTarget} from '../../domain/recovery/drainFormula';
 import type {TooEarlyCause} from '../../domain/recovery/tooEarlyCause';
 import type {StalledPartition, Verdict} from '../../domain/recovery/verdict';
+import {MAX_COMMIT_INTERVAL_SECONDS} from '../../domain/snapshots/thresholds';
 import {formatScoredFields} from '../findings/findingLabels';
 import {formatCount, formatDuration, formatNumber} from '../formatting';
 import type {Tone} from '../palette';
@@ -29,17 +30,25 @@ export type VerdictText = {
 
 type StateText = Omit<VerdictText, 'figure' | 'message'> & {message?: string};
 
-const TOO_EARLY_CAUSES: Record<TooEarlyCause, string> = {
-  rebalance: 'Partitions changed consumers',
-  lagGrowth: 'The lag grew',
-  commitJump: 'Commits sped up, which an offset reset also does',
-  commitInterval: 'Too few commits for an exact rate',
+/** `waitSeconds` is long enough for the next interval to settle the cause. */
+const TOO_EARLY_CAUSES: Record<TooEarlyCause, {reason: string; waitSeconds: number}> = {
+  rebalance: {reason: 'Partitions changed consumers', waitSeconds: 120},
+  lagGrowth: {reason: 'The lag grew', waitSeconds: 600},
+  commitJump: {reason: 'Commits jumped, as in an offset reset', waitSeconds: 300},
+  commitInterval: {reason: 'Too few commits for an exact rate', waitSeconds: 300},
 };
+
+function describeNextSnapshot(waitSeconds: number): string {
+  return `Take a snapshot ${formatDuration(waitSeconds)} later.`;
+}
 
 /** Returns the duration that is the verdict's figure, or null when the figure is a word. */
 export function getFigureSeconds({state, drain}: Verdict): number | null {
   const hasDuration =
-    state.kind !== 'stalled' && drain?.kind === 'drains' && drain.drainSeconds > 0;
+    state.kind !== 'stalled' &&
+    state.kind !== 'smallLag' &&
+    drain?.kind === 'drains' &&
+    drain.drainSeconds > 0;
   return hasDuration ? drain.drainSeconds : null;
 }
 
@@ -47,6 +56,9 @@ function formatFigure(verdict: Verdict): string {
   const {state, drain, minDrainSeconds, isLowerBound, lag} = verdict;
   if (state.kind === 'noConsumers' || state.kind === 'stalled') {
     return state.kind === 'stalled' ? 'Stalled' : 'No consumers';
+  }
+  if (state.kind === 'smallLag') {
+    return 'Small lag';
   }
   if (drain?.kind === 'neverDrains' || getFigureSeconds(verdict) !== null) {
     if (isLowerBound && drain?.kind === 'drains') {
@@ -110,6 +122,13 @@ function describeLateDrain({
   return `${subject} the target by ${isLowerBound ? 'at least ' : bound}${excess}`;
 }
 
+function describePossibleStall(observedSeconds: number): string {
+  const observedText = `No commit in ${formatDuration(observedSeconds)}`;
+  return observedSeconds < MAX_COMMIT_INTERVAL_SECONDS
+    ? `${observedText}, but some clients commit once a minute. ${describeNextSnapshot(2 * MAX_COMMIT_INTERVAL_SECONDS)}`
+    : `${observedText}. Another snapshot will tell.`;
+}
+
 function getPossibleStallTone({drain, expiry, targetSeconds}: Verdict): Tone {
   if (drain?.kind === 'neverDrains' || expiry !== null) {
     return 'critical';
@@ -149,7 +168,7 @@ function describeState(verdict: Verdict): StateText {
     case 'possiblyStalled':
       return {
         title: `${describeStalls(state.stalls, verdict)} may be stalled`,
-        message: `No commit in ${formatDuration(getObservedStallSeconds(state.stalls))}. Another snapshot will tell.`,
+        message: describePossibleStall(getObservedStallSeconds(state.stalls)),
         tone: getPossibleStallTone(verdict),
         plateId: PLATE_IDS.stalledPartitions,
       };
@@ -177,7 +196,7 @@ function describeState(verdict: Verdict): StateText {
     case 'tooEarly':
       return {
         title: 'Too early to tell',
-        message: `${TOO_EARLY_CAUSES[state.cause]}. Take a later snapshot.`,
+        message: `${TOO_EARLY_CAUSES[state.cause].reason}. ${describeNextSnapshot(TOO_EARLY_CAUSES[state.cause].waitSeconds)}`,
         tone: 'medium',
         plateId: PLATE_IDS.ratesFromSnapshots,
       };
@@ -236,6 +255,13 @@ function describeState(verdict: Verdict): StateText {
         tone: 'medium',
         plateId: PLATE_IDS.drainEquation,
       };
+    case 'smallLag':
+      return {
+        title: `At most ${formatDuration(state.lagSeconds)} behind`,
+        message: `Commit timing or a slight overload. ${describeNextSnapshot(state.waitSeconds)}`,
+        tone: 'neutral',
+        plateId: PLATE_IDS.readingLag,
+      };
     case 'keepingUp':
       return {
         ...(isPlan
@@ -268,6 +294,9 @@ export function formatListFigure(verdict: Verdict): string {
 export function describeVerdict(verdict: Verdict): string {
   const {figure, title} = formatVerdict(verdict);
   const {state, drain, minDrainSeconds} = verdict;
+  if (state.kind === 'smallLag') {
+    return `${figure}, trend unknown. ${title}.`;
+  }
   if (state.kind === 'keepingUp') {
     return verdict.isPlan || state.commitLagSeconds === null
       ? `${figure}.`

@@ -1,4 +1,5 @@
 import type {RecoveryEstimate} from '../../../domain/recovery/estimateRecovery';
+import {findUnconfirmedLag} from '../../../domain/recovery/smallLag';
 import type {StalledPartition} from '../../../domain/recovery/verdict';
 import {MAX_FETCH_WAIT_SECONDS} from '../../../domain/snapshots/thresholds';
 import {formatScoredFields} from '../../../presentation/findings/findingLabels';
@@ -58,10 +59,8 @@ function createSnapshotStep(title: string, description: string): NextStep {
   return {title, description, action: {kind: 'importSnapshot'}};
 }
 
-function findSnapshotStep(
-  {verdict, missingInputs, workload}: RecoveryEstimate,
-  now: Date,
-): NextStep | null {
+function findSnapshotStep(estimate: RecoveryEstimate, now: Date): NextStep | null {
+  const {verdict, missingInputs, workload} = estimate;
   if (hasOldSnapshot(verdict, now)) {
     return createSnapshotStep('Take a new snapshot', 'The group may have changed since this one');
   }
@@ -80,10 +79,15 @@ function findSnapshotStep(
       );
     case 'tooEarly':
       return createSnapshotStep('Take a later snapshot', 'In a few minutes, the trend shows');
-    case 'keepingUp':
-      return verdict.state.commitLagSeconds === null
-        ? null
-        : createSnapshotStep('Confirm with a later snapshot', 'A slow rise takes minutes to show');
+    case 'smallLag':
+    case 'meetsTarget':
+      return (
+        findUnconfirmedLag(estimate) &&
+        createSnapshotStep(
+          'Confirm with a later snapshot',
+          'A small lag can hide a slight overload',
+        )
+      );
     default:
       return workload.observation !== null &&
         (verdict.isLowerBound || missingInputs.includes('produceRate'))
@@ -154,7 +158,7 @@ export function listNextSteps(estimate: RecoveryEstimate, now: Date): NextStep[]
       'Enter the message size',
       `${retention.unsizedTopicName} has a size limit, so its deadline is unknown`,
     ),
-    verdict.state.kind === 'keepingUp'
+    verdict.state.kind === 'keepingUp' || verdict.state.kind === 'smallLag'
       ? null
       : createTopicStep(
           unknownRetentionTopic?.topicName,

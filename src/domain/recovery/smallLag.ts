@@ -1,0 +1,48 @@
+import {calculateSteadySeconds, hasOnlyCommitLag} from '../snapshots/commitTiming';
+import {exceedsTraffic, MIN_BACKLOG_SECONDS} from '../snapshots/thresholds';
+import type {ConsumerLoad} from './recoveryTypes';
+import {usesMeasuredRates} from './tooEarlyCause';
+import type {LoadInput} from './tooEarlyCause';
+
+/** A lag that commit timing and a slight overload both explain, and the time until they differ. */
+export type UnconfirmedLag = {lagSeconds: number; waitSeconds: number};
+
+/** The smallest overload, as a fraction of the traffic, that "keeping up" rules out. */
+const MIN_OVERLOAD_RATIO = 0.03;
+
+const WAIT_STEP_SECONDS = 300;
+
+export function hasSmallLag({shares}: ConsumerLoad): boolean {
+  const owner = shares[0]?.run.owner;
+  return owner ? hasOnlyCommitLag(owner) : false;
+}
+
+/** Returns the most traffic that one of `loads` has as lag, in seconds, or null if that is small. */
+export function findMaxLagSeconds(loads: readonly ConsumerLoad[]): number | null {
+  const lagSeconds = loads
+    .filter(
+      ({lag, produceRate}) =>
+        produceRate > 0 && exceedsTraffic(lag, produceRate, MIN_BACKLOG_SECONDS),
+    )
+    .reduce((max, {lag, produceRate}) => Math.max(max, Math.ceil(lag / produceRate)), 0);
+  return lagSeconds || null;
+}
+
+/**
+ * A member that is 3% too slow lags by at least 3% of the time for which it was followed, whenever
+ * it commits. Returns null once every small lag is below that.
+ */
+export function findUnconfirmedLag(input: LoadInput): UnconfirmedLag | null {
+  const {observation} = input.workload;
+  if (observation === null || !usesMeasuredRates(input)) {
+    return null;
+  }
+  const lagSeconds = findMaxLagSeconds(input.loads.filter(hasSmallLag));
+  if (lagSeconds === null) {
+    return null;
+  }
+  const remainingSeconds =
+    lagSeconds / MIN_OVERLOAD_RATIO - calculateSteadySeconds(observation.members, observation);
+  const stepCount = Math.floor(remainingSeconds / WAIT_STEP_SECONDS) + 1;
+  return stepCount > 0 ? {lagSeconds, waitSeconds: stepCount * WAIT_STEP_SECONDS} : null;
+}
