@@ -62,6 +62,31 @@ test.each([
   expect(metrics.series).toMatchObject([{peak: 21, partCount: 2}]);
 });
 
+test('says that series with one legend may be different queries', () => {
+  const {warnings} = parseInput(formatGrafanaTable(['orders', 'orders'], [1, 20], [2, 10]));
+
+  expect(warnings).toEqual([
+    expect.stringMatching(/same legend and were added as brokers: orders\. .*different queries/),
+  ]);
+});
+
+test('does not warn of series whose legends name their brokers', () => {
+  const table = formatGrafanaTable(['orders broker-a', 'orders broker-b'], [1, 20], [2, 10]);
+
+  expect(parseInput(table).warnings).toEqual([]);
+});
+
+test('refuses two series with one legend as rows', () => {
+  const rows = [1794906000000, 1794906300000].flatMap(time => [
+    `${time},orders,1`,
+    `${time},orders,20`,
+  ]);
+
+  expect(() => parseInput(['Time,Metric,Value', ...rows].join('\n'))).toThrow(
+    /"orders" has several rows for the same time/,
+  );
+});
+
 test.each([
   ['kafka_server_brokertopicmetrics_bytesin_total', 10],
   ['confluent_kafka_server_received_bytes', 100],

@@ -14,7 +14,12 @@ import {createQuantityParser, parseLegendSuffix} from './parseQuantity';
 import type {Points, SeriesDescription, SourceSeries} from './types';
 
 /** One series while its cells are read. `unit` is the `Suffix.unit` that they share. */
-type TableSeries = Points & {description: SeriesDescription; legend: string; unit: string};
+type TableSeries = Points & {
+  description: SeriesDescription;
+  legend: string;
+  hasLabelColumns: boolean;
+  unit: string;
+};
 
 const MEASURES_BY_DIRECTION_AND_UNIT: Record<string, TrafficMeasure> = {
   'in bytes': 'bytesIn',
@@ -23,6 +28,9 @@ const MEASURES_BY_DIRECTION_AND_UNIT: Record<string, TrafficMeasure> = {
 };
 
 const METRIC_NAME_PATTERN = /^[a-z\d]+[_.:][\w.:]+$/i;
+
+/** The end of daylight saving repeats one hour of clock times, which is fewer rows than this. */
+const MAX_REPEATED_TIME_RATIO = 0.4;
 
 const EXPORT_REMEDY = 'Download the CSV again, with Formatted data turned off.';
 
@@ -39,7 +47,7 @@ function resolveMeasure(
 }
 
 function createSourceSeries(
-  {description, legend, timesMs, values, unit: cellUnit}: TableSeries,
+  {description, legend, hasLabelColumns, timesMs, values, unit: cellUnit}: TableSeries,
   index: number,
 ): SourceSeries {
   const {factor, unit} = cellUnit === '' ? parseLegendSuffix(legend) : {factor: 1, unit: cellUnit};
@@ -50,11 +58,22 @@ function createSourceSeries(
     measure,
     metricName: `${description.metricName} ${unitNote}`.trim(),
     unitKind: unit === 'bytes' || unit === 'messages' ? unit : undefined,
-    // Columns with one legend are brokers, so they add up.
     identity: String(index),
+    legend: hasLabelColumns ? undefined : legend,
     timesMs,
     values: factor === 1 ? values : values.map(value => value * factor),
   };
+}
+
+/** Rows do not show which of two series with one name they belong to. */
+function assertOneSeries(name: string, timesMs: readonly number[]): void {
+  if (1 - new Set(timesMs).size / timesMs.length > MAX_REPEATED_TIME_RATIO) {
+    throw new ImportError(
+      'unreadable',
+      `"${truncateText(name.replace(/\n/g, ' '), 60)}" has several rows for the same time. They could be brokers to add, or different queries.`,
+      'Sum the query by topic, and give each query its own legend.',
+    );
+  }
 }
 
 /** Returns a reader of every series in the table. */
@@ -83,7 +102,7 @@ export function createGrafanaTableReader(
     const points = {timesMs, values: [], unit: ''};
     if (nameHeaders.every(header => LEGEND_HEADER_PATTERN.test(header))) {
       const legend = nameCells[0] ?? valueHeader;
-      return {...points, legend, description: describeLegend(legend)};
+      return {...points, legend, hasLabelColumns: false, description: describeLegend(legend)};
     }
     const entries = nameHeaders.map((header, index) => [
       LEGEND_HEADER_PATTERN.test(header) ? '__name__' : header,
@@ -91,7 +110,12 @@ export function createGrafanaTableReader(
     ]);
     const headerLabel = METRIC_NAME_PATTERN.test(valueHeader) ? '__name__' : 'measure';
     const labels = createLabels({[headerLabel]: valueHeader, ...Object.fromEntries(entries)});
-    return {...points, legend: valueHeader, description: describeLabels(labels)};
+    return {
+      ...points,
+      legend: valueHeader,
+      hasLabelColumns: true,
+      description: describeLabels(labels),
+    };
   }
 
   function addValue(series: TableSeries, cell: string, lineNumber: number): void {
@@ -150,9 +174,13 @@ export function createGrafanaTableReader(
 
   return {
     passes: [readChunk],
-    getRecords: () =>
-      Array.from(rowGroups.values())
+    getRecords: () => {
+      if (nameIndexes.length > 0) {
+        rowGroups.forEach(({timesMs}, name) => assertOneSeries(name, timesMs));
+      }
+      return Array.from(rowGroups.values())
         .flatMap(group => group.columns)
-        .map(createSourceSeries),
+        .map(createSourceSeries);
+    },
   };
 }

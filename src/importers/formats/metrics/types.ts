@@ -29,6 +29,8 @@ export type SourceSeries = SeriesDescription &
   Points & {
     /** Equal for two parts of one series, such as overlapping time ranges. */
     identity: string;
+    /** Set when it is all that the input says about the series, so that two can look alike. */
+    legend?: string;
   };
 
 /** One measure of one topic. Its points are rates, in time order and without gaps. */
