@@ -4,6 +4,7 @@ import {listWorkspaceFindings} from '../src/domain/findings/workspaceFindings';
 import {sampleTotalLag} from '../src/domain/recovery/lagCurve';
 import {importText} from '../test/support/importText';
 import {readKafkaFixture} from '../test/support/kafkaSamples';
+import {formatSnapshotAt} from '../test/support/mergeSnapshotText';
 import {buildEstimate, indexByPartition} from '../test/support/recoveryBuilders';
 import {createEstimateOutput, estimateGroup} from './estimateGroup';
 
@@ -106,6 +107,30 @@ describe('the measured runs of whole groups', () => {
     );
 
     expect(formatAssignment(partitions)).toEqual(formatAssignment(run.finalAssignment));
+  });
+});
+
+describe('a job that commits without members', () => {
+  // After 60 s, each of 4 partitions has a lag of 111,000 that falls by 150 msgs/s.
+  const partitions = new Array(4).fill({
+    member: null,
+    lag: 120_000,
+    produceRate: 100,
+    consumeRate: 250,
+  });
+  const text = [0, 60].map(seconds => formatSnapshotAt(seconds, partitions)).join('\n');
+
+  test('runs with the given count while its own is unknown', () => {
+    const estimate = estimateGroup(text, {consumers: 2});
+
+    expect(estimate.plan.perConsumerRate).toBe(500);
+    expect(createEstimateOutput(estimate).drainSeconds).toBe(740);
+  });
+
+  test('is planned from its current count', () => {
+    const estimate = estimateGroup(text, {currentConsumers: 2, consumers: 4});
+
+    expect(createEstimateOutput(estimate).drainSeconds).toBe(111_000 / (500 - 100));
   });
 });
 

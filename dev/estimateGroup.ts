@@ -10,7 +10,14 @@ import {parseImport} from '../src/importers/parseImport';
 import {findGroupWithMostLag, planWorkspace} from '../src/importers/plan/planWorkspace';
 import {runTask} from '../src/tasks/runTask';
 
-export type EstimateOptions = {consumers?: number; assignor?: Assignor; retentionHours?: number};
+export type EstimateOptions = {
+  /** The count that the group runs with, where its output does not show it. */
+  currentConsumers?: number;
+  /** The planned count. It is also the current one when that is unknown. */
+  consumers?: number;
+  assignor?: Assignor;
+  retentionHours?: number;
+};
 
 export type EstimateOutput = {
   groupId: string;
@@ -49,7 +56,12 @@ export function estimateGroup(
     ...topic,
     retentionHours: options.retentionHours ?? topic.retentionHours,
   }));
-  const workload = createWorkload(group, createEntityLookup({...data, topics}), data.assumptions);
+  const consumers = options.currentConsumers ?? group.consumers ?? options.consumers ?? null;
+  const workload = createWorkload(
+    {...group, consumers},
+    createEntityLookup({...data, topics}),
+    data.assumptions,
+  );
   const {currentPlan} = workload;
   return estimateRecovery(workload, {
     ...currentPlan,

@@ -8,12 +8,13 @@ import {ImportError} from '../src/importers/ImportError';
 import {createEstimateOutput, estimateGroup} from './estimateGroup';
 
 const USAGE =
-  'Usage: npm run --silent estimate -- FILE [--consumers N] [--assignor range|roundrobin|sticky] [--retention-hours H]';
+  'Usage: npm run --silent estimate -- FILE [--consumers N] [--current-consumers N] [--assignor range|roundrobin|sticky] [--retention-hours H]';
 
 const argumentsSchema = z.object({
   positionals: z.tuple([z.string()], 'Name exactly one file.'),
   values: z.object({
     consumers: z.coerce.number().pipe(typedConsumersSchema).optional(),
+    'current-consumers': z.coerce.number().pipe(typedConsumersSchema).optional(),
     assignor: assignorSchema.optional(),
     'retention-hours': z.coerce.number().pipe(retentionHoursSchema).optional(),
   }),
@@ -35,6 +36,7 @@ function printEstimate(): void {
       allowPositionals: true,
       options: {
         consumers: {type: 'string'},
+        'current-consumers': {type: 'string'},
         assignor: {type: 'string'},
         'retention-hours': {type: 'string'},
       },
@@ -42,7 +44,11 @@ function printEstimate(): void {
   );
   // npm runs scripts in the project root, and keeps the caller's directory in INIT_CWD.
   const bytes = readFileSync(path.resolve(process.env.INIT_CWD ?? '.', filePath));
-  const estimate = estimateGroup(bytes, {...values, retentionHours: values['retention-hours']});
+  const estimate = estimateGroup(bytes, {
+    ...values,
+    currentConsumers: values['current-consumers'],
+    retentionHours: values['retention-hours'],
+  });
   console.log(JSON.stringify(createEstimateOutput(estimate), null, 2));
 }
 

@@ -1,6 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {SHORT_DISCLAIMER} from '../../src/presentation/disclaimer';
 import {buildGroup} from '../support/builders';
+import {buildMeasuredGroup} from '../support/mergeSnapshotText';
 import {buildStalledSnapshots} from '../support/recoveryBuilders';
 import {
   enterText,
@@ -138,6 +139,21 @@ describe('without an estimate', () => {
 
     await screen.findByLabelText('Time to drain: 60 min');
     expect((await readStoredWorkspace(services)).groups).toEqual([buildGroup()]);
+  });
+
+  test('asks a job without members only for its consumer count', async () => {
+    const partition = {member: null, lag: 120_000, produceRate: 100, consumeRate: 250};
+    const {subscriptions} = buildMeasuredGroup(
+      new Array(8).fill({...partition, topic: 'orders.v1'}),
+    );
+    const [{snapshots, lag, produceRate}] = subscriptions;
+    await renderRecovery({consumers: null, perConsumerRate: null, snapshots, lag, produceRate});
+    await pressByRole('radio', 'Adjust');
+
+    await enterText('Consumers', '4');
+    await pressButton('Save and estimate');
+
+    expect(await screen.findByText('Now 500 msgs/s')).toBeOnTheScreen();
   });
 
   test('shows "Needs data" instead of a score', async () => {

@@ -3,6 +3,7 @@ import {useMemo} from 'react';
 import {useForm} from 'react-hook-form';
 import type {UseFormReturn} from 'react-hook-form';
 import {z} from 'zod';
+import {estimateUnnamedRate} from '../../../domain/recovery/unnamedConsumers';
 import type {EstimateInput} from '../../../domain/recovery/verdict';
 import type {Workload} from '../../../domain/recovery/workload';
 import {groupRowSchema, typedConsumersSchema} from '../../../domain/schemas';
@@ -61,7 +62,7 @@ function getFieldName(input: EstimateInput, subscriptionIndex: number): string {
   return `${input}-${subscriptionIndex}`;
 }
 
-function listMissingFields({group, topics, currentPlan}: Workload): MissingField[] {
+function listMissingFields({group, topics, currentPlan, observation}: Workload): MissingField[] {
   const indexesByName = new Map(
     group.subscriptions.map(({topicName}, index) => [topicName, index]),
   );
@@ -79,10 +80,15 @@ function listMissingFields({group, topics, currentPlan}: Workload): MissingField
   function listGroupField(input: EstimateInput, value: number | null): MissingField[] {
     return value === null ? [{...INPUT_DETAILS[input], input, name: input}] : [];
   }
+  // Snapshots without member ids give the rate as soon as the count is known.
+  const isRateMeasured =
+    observation !== null &&
+    currentPlan.consumerCount === null &&
+    estimateUnnamedRate(observation, 1) !== null;
   return [
     ...listTopicFields('lag'),
     ...listGroupField('consumers', currentPlan.consumerCount),
-    ...listGroupField('perConsumerRate', currentPlan.perConsumerRate),
+    ...(isRateMeasured ? [] : listGroupField('perConsumerRate', currentPlan.perConsumerRate)),
     ...listTopicFields('produceRate'),
   ];
 }
