@@ -74,7 +74,7 @@ test('the catch-up, the peak lag and the expiry agree with a second-by-second si
           {timeZone: clock.timeZone},
         );
         const {workload} = buildEstimate(
-          {},
+          {lag: 0},
           {
             partitions,
             retentionHours: input.retentionMinutes / 60,

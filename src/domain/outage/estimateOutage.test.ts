@@ -23,7 +23,7 @@ function planOutage(
   {timeZone = 'UTC', topic = {}, group = {}, plan = {}} = {},
 ) {
   const traffic = buildTraffic({messagesIn: buildTrafficSummary(buildHourlyMeans(), {timeZone})});
-  const {workload} = buildEstimate(group, {partitions: 7, traffic, ...topic});
+  const {workload} = buildEstimate({lag: 0, ...group}, {partitions: 7, traffic, ...topic});
   const startMs = Date.parse(startTimestamp);
   return estimateOutage(createOutageModel(workload, startMs), {
     startMs,
@@ -87,7 +87,9 @@ test('a curve of bytes shapes the produce rate of the group', () => {
   const topic = {traffic: buildTraffic({bytesIn: buildTrafficSummary(buildHourlyMeans(9e6, 3e6))})};
 
   expect(
-    findPeakLag(planOutage('2027-01-11T16:00:00Z', 2, {topic, group: {produceRate: 2_000}})).lag,
+    findPeakLag(
+      planOutage('2027-01-11T16:00:00Z', 2, {topic, group: {produceRate: 2_000, consumers: 7}}),
+    ).lag,
   ).toBeCloseTo(21_600_000);
 });
 

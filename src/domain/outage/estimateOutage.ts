@@ -9,14 +9,17 @@ import {createLimitLookup} from '../recovery/partitionLimits';
 import {planTopicRuns} from '../recovery/plannedRuns';
 import type {ConsumerLoad, DrainResult} from '../recovery/recoveryTypes';
 import type {Cluster} from '../schemas';
+import {MIN_SIGNIFICANT_LAG} from '../snapshots/thresholds';
+import {sumBy} from '../sumBy';
 import {calculateCurveDrain, listCurveLags} from '../traffic/curveDrain';
 import {findCurveExpiry} from '../traffic/curveExpiry';
 import {createDailyClock, integrateRates} from '../traffic/dailyClock';
 import type {OutageModel} from './outageModel';
+import {projectBacklog} from './presentBacklog';
 
 export const MAX_OUTAGE_SECONDS = 30 * SECONDS_PER_DAY;
 
-/** The group has no lag at `startMs`, and reads nothing for `durationSeconds`. */
+/** The group runs as it does now until `startMs`, and then reads nothing for `durationSeconds`. */
 export type OutagePlan = {
   startMs: number;
   durationSeconds: number;
@@ -27,6 +30,8 @@ export type OutagePlan = {
 export type OutageEstimate = {
   model: OutageModel;
   plan: OutagePlan;
+  /** What remains of the present lag at the start. */
+  startLag: number;
   /** The consumers at the restart, which is second 0 of their clock. */
   loads: ConsumerLoad[];
   /** From the restart. */
@@ -80,20 +85,25 @@ export function createOutageEstimator(
     load,
     consumeRate: load.consumeRate ?? perConsumerRate,
     produceRates: sumHourlyRates(load.shares, model),
-    partitionSets: listCurvePartitions(load.shares, model, model, getLimits).map(partitions => ({
-      ...partitions,
-      lag: 0,
-    })),
+    partitionSets: listCurvePartitions(load.shares, model, model, getLimits),
   }));
 
   return (startMs, durationSeconds) => {
     const startClock = createDailyClock(startMs, getUtcOffsetMs);
     const clock = createDailyClock(startMs + durationSeconds * 1000, getUtcOffsetMs);
+    const getStartLag = projectBacklog(
+      model.currentEstimate,
+      Math.max(0, startMs - model.measuredMs) / 1000,
+    );
+    let startLag = 0;
     let expiry: Expiry | null = null;
     const loads = consumers.map(
       ({load, consumeRate, produceRates, partitionSets}): ConsumerLoad => {
+        const startSets = partitionSets.map(item => ({...item, lag: getStartLag(item.run)}));
+        const backlog = sumBy(startSets, item => item.lag * item.partitionCount);
+        startLag += backlog * load.consumerCount;
         const curveLoad = {
-          lag: integrateRates(produceRates, startClock, 0, durationSeconds),
+          lag: backlog + integrateRates(produceRates, startClock, 0, durationSeconds),
           consumeRate,
           produceRates,
         };
@@ -105,7 +115,7 @@ export function createOutageEstimator(
         };
         expiry = selectEarlierExpiry(
           expiry,
-          convertCurveExpiry(findCurveExpiry(partitionSets, schedule, startClock)),
+          convertCurveExpiry(findCurveExpiry(startSets, schedule, startClock)),
         );
         return {
           ...load,
@@ -118,7 +128,7 @@ export function createOutageEstimator(
       },
     );
     const plan = {startMs, durationSeconds, consumerCount, perConsumerRate};
-    return {model, plan, loads, drain: combineDrains(loads) ?? NOTHING_TO_DRAIN, expiry};
+    return {model, plan, startLag, loads, drain: combineDrains(loads) ?? NOTHING_TO_DRAIN, expiry};
   };
 }
 
@@ -126,9 +136,8 @@ export function estimateOutage(model: OutageModel, plan: OutagePlan): OutageEsti
   return createOutageEstimator(model, plan)(plan.startMs, plan.durationSeconds);
 }
 
-/** Returns true when the present backlog, which the estimate omits, lasts beyond the start. */
-export function startsWithBacklog({model, plan}: OutageEstimate): boolean {
-  return model.backlogEndMs !== null && model.backlogEndMs > plan.startMs;
+export function startsWithBacklog({startLag}: OutageEstimate): boolean {
+  return startLag >= MIN_SIGNIFICANT_LAG;
 }
 
 /** Returns true when one partition's mean traffic is more than a whole consumer can catch up on. */
@@ -140,12 +149,12 @@ export function hasOverloadedPartition({model, plan}: OutageEstimate): boolean {
 
 /** Returns the total lag at each of `ascendingSeconds`, which count from the restart. */
 export function listOutageLags(
-  {loads, plan}: OutageEstimate,
+  {loads, plan, startLag}: OutageEstimate,
   ascendingSeconds: readonly number[],
 ): number[] {
   const downSeconds = ascendingSeconds.filter(seconds => seconds < 0);
   const upSeconds = ascendingSeconds.slice(downSeconds.length);
-  const totals = ascendingSeconds.map(() => 0);
+  const totals = ascendingSeconds.map(seconds => (seconds < 0 ? startLag : 0));
   for (const {curve, consumerCount} of loads) {
     if (curve !== undefined) {
       downSeconds

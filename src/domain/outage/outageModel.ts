@@ -1,7 +1,7 @@
 import {SECONDS_PER_HOUR} from '../cluster/units';
 import {countPartitions} from '../recovery/assignors';
-import {getDrainSeconds} from '../recovery/drainFormula';
 import {estimateRecovery} from '../recovery/estimateRecovery';
+import type {RecoveryEstimate} from '../recovery/estimateRecovery';
 import type {TopicWorkload} from '../recovery/recoveryTypes';
 import type {Workload} from '../recovery/workload';
 import type {TrafficSummary} from '../schemas';
@@ -12,8 +12,9 @@ import type {UtcOffsetLookup} from '../traffic/timeZone';
 import {alignTopicCurves} from '../traffic/topicCurves';
 import type {TopicCurves} from '../traffic/topicCurves';
 import {getMessageSizeBytes} from '../traffic/topicRates';
+import {splitRuns} from './presentBacklog';
 
-/** A group's usual traffic, without its present lag. */
+/** A group's usual traffic, and its present state. */
 export type OutageModel = {
   /** Its produce rates are the means of a day. */
   workload: Workload;
@@ -23,8 +24,9 @@ export type OutageModel = {
   curveSource: TrafficSummary | null;
   /** The topics that have neither traffic nor a produce rate. */
   unknownRateTopicNames: string[];
-  /** When the present backlog is read: Infinity for never, and null without a known backlog. */
-  backlogEndMs: number | null;
+  /** The group as it runs now, from `measuredMs`. */
+  currentEstimate: RecoveryEstimate;
+  measuredMs: number;
 };
 
 /** Without a message size, a curve of bytes only shapes the group's own produce rate. */
@@ -64,14 +66,8 @@ function scaleTopic(topic: TopicWorkload, meanRate: number): TopicWorkload {
   return {...topic, runs};
 }
 
-function findBacklogEndMs(workload: Workload, nowMs: number): number | null {
-  const {drain, lag, startedAt} = estimateRecovery(workload, workload.currentPlan).verdict;
-  const drainSeconds = drain === null || !lag ? 0 : getDrainSeconds(drain);
-  const measuredMs = startedAt === null ? nowMs : Date.parse(startedAt);
-  return drainSeconds === 0 ? null : measuredMs + drainSeconds * 1000;
-}
-
-export function createOutageModel(workload: Workload, nowMs: number): OutageModel {
+export function createOutageModel(presentWorkload: Workload, nowMs: number): OutageModel {
+  const workload = {...presentWorkload, topics: presentWorkload.topics.map(splitRuns)};
   const curves = alignTopicCurves(
     workload.topics.map(({topic}) => topic),
     nowMs,
@@ -102,6 +98,7 @@ export function createOutageModel(workload: Workload, nowMs: number): OutageMode
     getUtcOffsetMs: curves?.getUtcOffsetMs ?? (() => 0),
     curveSource: factorsByTopicName.size > 0 ? (curves?.source ?? null) : null,
     unknownRateTopicNames,
-    backlogEndMs: findBacklogEndMs(workload, nowMs),
+    currentEstimate: estimateRecovery(workload, workload.currentPlan),
+    measuredMs: workload.startedAt === null ? nowMs : Date.parse(workload.startedAt),
   };
 }

@@ -5,7 +5,7 @@ import type {Workload} from './workload';
 /** The limits of one partition. Infinity stands for none. */
 export type PartitionLimits = {seconds: number; messageCount: number; lacksMessageSize: boolean};
 
-const NO_LIMITS: PartitionLimits = {
+export const NO_LIMITS: PartitionLimits = {
   seconds: Infinity,
   messageCount: Infinity,
   lacksMessageSize: false,

@@ -105,6 +105,51 @@ function startStep(
   );
 }
 
+function createStates<Partitions extends CurvePartitions>(
+  partitionSets: readonly Partitions[],
+  clock: DailyClock,
+): PartitionState<Partitions>[] {
+  return partitionSets.map(partitions => ({
+    partitions,
+    lag: partitions.lag,
+    retainedCount:
+      partitions.retentionSeconds > MAX_RETENTION_SECONDS
+        ? Infinity
+        : integrateRates(partitions.pastProduceRates, clock, -partitions.retentionSeconds, 0),
+    produceRate: 0,
+    lagGrowthRate: 0,
+    retainedGrowthRate: 0,
+  }));
+}
+
+function advanceStates(
+  states: readonly PartitionState<CurvePartitions>[],
+  stepSeconds: number,
+): void {
+  for (const state of states) {
+    const lag = state.lag + state.lagGrowthRate * stepSeconds;
+    state.lag = lag < 1 && state.lagGrowthRate < 0 ? 0 : lag;
+    state.retainedCount += state.retainedGrowthRate * stepSeconds;
+  }
+}
+
+/** Returns the lag of each of one consumer's `partitionSets` at `endSeconds`. */
+export function projectPartitionLags(
+  partitionSets: readonly CurvePartitions[],
+  consumeRate: number,
+  clock: DailyClock,
+  endSeconds: number,
+): number[] {
+  const states = createStates(partitionSets, clock);
+  let seconds = 0;
+  while (seconds < endSeconds) {
+    const stepEndSeconds = Math.min(endSeconds, startStep(states, consumeRate, clock, seconds));
+    advanceStates(states, stepEndSeconds - seconds);
+    seconds = stepEndSeconds;
+  }
+  return states.map(state => state.lag);
+}
+
 /** Returns the time until a lag passes its limit, while both change at constant rates. */
 function findSecondsToLimit(
   {lag, lagGrowthRate}: PartitionState<CurvePartitions>,
@@ -166,17 +211,7 @@ export function findCurveExpiry<Partitions extends CurvePartitions>(
   if (!partitionSets.some(partitions => mayExpire(partitions, horizonSeconds))) {
     return null;
   }
-  const states = partitionSets.map(partitions => ({
-    partitions,
-    lag: partitions.lag,
-    retainedCount:
-      partitions.retentionSeconds > MAX_RETENTION_SECONDS
-        ? Infinity
-        : integrateRates(partitions.pastProduceRates, clock, -partitions.retentionSeconds, 0),
-    produceRate: 0,
-    lagGrowthRate: 0,
-    retainedGrowthRate: 0,
-  }));
+  const states = createStates(partitionSets, clock);
   let seconds = 0;
   do {
     const endSeconds =
@@ -187,11 +222,7 @@ export function findCurveExpiry<Partitions extends CurvePartitions>(
     if (expiry !== null) {
       return expiry;
     }
-    for (const state of states) {
-      const lag = state.lag + state.lagGrowthRate * (endSeconds - seconds);
-      state.lag = lag < 1 && state.lagGrowthRate < 0 ? 0 : lag;
-      state.retainedCount += state.retainedGrowthRate * (endSeconds - seconds);
-    }
+    advanceStates(states, endSeconds - seconds);
     seconds = endSeconds;
   } while (seconds < horizonSeconds);
   return null;

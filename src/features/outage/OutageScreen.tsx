@@ -162,7 +162,7 @@ function OutagePlanner({group}: {group: ConsumerGroup}): ReactNode {
           <OutageSettings {...controlProps} />
           {estimate && (
             <CaptionText align="center">
-              {describeOutageBasis(model)} {SHORT_DISCLAIMER}
+              {describeOutageBasis(estimate)} {SHORT_DISCLAIMER}
             </CaptionText>
           )}
         </ScrollContent>

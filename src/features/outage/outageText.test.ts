@@ -28,17 +28,20 @@ test('is green when the group has caught up before the start', () => {
   });
 });
 
-test('is not green when the present lag outlasts the start', () => {
-  expect(formatOutage({startMs: NOW_MS + 30 * MINUTE_MS})).toMatchObject({
-    title: 'On time only without a backlog',
-    tone: 'medium',
-  });
+test('counts the part of the present lag that outlasts the start', () => {
+  // 2,400,000 remain after 20 min, and the outage adds 1,800,000.
+  expect(formatOutage({startMs: NOW_MS + 20 * MINUTE_MS}).title).toBe(
+    'Misses the 60 min target by 10 min',
+  );
 });
 
-test('does not rule out an expiry for a stalled group', () => {
-  expect(formatOutage({}, {snapshots: buildStalledSnapshots(3)}).message).toBe(
-    'Its present lag outlasts the start and is not counted.',
-  );
+test('is not green for a stalled group', () => {
+  const verdict = formatOutage({perConsumerRate: 5_000}, {snapshots: buildStalledSnapshots(3)});
+
+  expect(verdict).toMatchObject({
+    message: 'Only if the restart ends its present stall.',
+    tone: 'medium',
+  });
 });
 
 test('suggests consumers when they would catch up', () => {

@@ -8,7 +8,6 @@ import {
   startsWithBacklog,
 } from '../../domain/outage/estimateOutage';
 import type {OutageEstimate, OutagePlan} from '../../domain/outage/estimateOutage';
-import type {OutageModel} from '../../domain/outage/outageModel';
 import type {OutageOptions} from '../../domain/outage/outageOptions';
 import {findFirstOverload} from '../../domain/recovery/dailyCurve';
 import {getDrainSeconds, isOverTarget} from '../../domain/recovery/drainFormula';
@@ -60,18 +59,20 @@ function describeTarget(estimate: OutageEstimate): Omit<OutageVerdict, 'message'
       tone: 'high',
     };
   }
-  return startsWithBacklog(estimate)
-    ? {title: 'On time only without a backlog', tone: 'medium'}
-    : {title: `Meets the ${formatDuration(targetSeconds)} target`, tone: 'low'};
+  return {title: `Meets the ${formatDuration(targetSeconds)} target`, tone: 'low'};
 }
 
-/** Returns why an estimate without an expiry does not rule one out. */
-function describeExpiryCaveat(
+/** Returns why an estimate without an expiry is still not safe. */
+function describeCaveat(
   estimate: OutageEstimate,
   unknownRetentionTopicName: string | null,
 ): string | null {
-  if (startsWithBacklog(estimate)) {
-    return 'Its present lag outlasts the start and is not counted.';
+  const {state, drain} = estimate.model.currentEstimate.verdict;
+  if (state.kind === 'stalled' || state.kind === 'possiblyStalled') {
+    return 'Only if the restart ends its present stall.';
+  }
+  if (drain === null && startsWithBacklog(estimate)) {
+    return 'Only if its present lag does not grow until the start.';
   }
   return unknownRetentionTopicName === null
     ? null
@@ -89,7 +90,10 @@ export function formatOutageVerdict(
   if (expiry !== null) {
     return {
       title: `Data expires from ${formatClockTime(addSeconds(startTime, expiry.deadlineSeconds), startTime)}`,
-      message: `${truncateText(expiry.topicName, 60)} reaches its ${expiry.limitKind} limit ${formatDuration(expiry.deadlineSeconds)} after the start.`,
+      message:
+        expiry.deadlineSeconds === 0
+          ? `The present lag takes ${truncateText(expiry.topicName, 60)} past its ${expiry.limitKind} limit by the start.`
+          : `${truncateText(expiry.topicName, 60)} reaches its ${expiry.limitKind} limit ${formatDuration(expiry.deadlineSeconds)} after the start.`,
       tone: 'critical',
     };
   }
@@ -103,18 +107,27 @@ export function formatOutageVerdict(
     };
   }
   const overloadSeconds = findFirstOverload(loads);
-  const expiryCaveat = describeExpiryCaveat(estimate, unknownRetentionTopicName);
+  const caveat = describeCaveat(estimate, unknownRetentionTopicName);
   const sentences = [
-    expiryCaveat ?? `No data expires${overloadSeconds === null ? '' : ' before it catches up'}.`,
+    caveat ?? `No data expires${overloadSeconds === null ? '' : ' before it catches up'}.`,
     overloadSeconds !== null &&
       `Traffic exceeds a consumer again at ${formatClockTime(addSeconds(getRestartTime(plan), overloadSeconds), startTime)}.`,
   ];
-  const hasCaveat = expiryCaveat !== null || overloadSeconds !== null;
+  const hasCaveat = caveat !== null || overloadSeconds !== null;
   return {
     title,
     message: sentences.filter(Boolean).join(' '),
     tone: tone === 'low' && hasCaveat ? 'medium' : tone,
   };
+}
+
+function describePeak(estimate: OutageEstimate, peakSeconds: number): string {
+  if (startsWithBacklog(estimate)) {
+    return `${formatCompactNumber(Math.round(estimate.startLag))} at the start`;
+  }
+  return peakSeconds === 0
+    ? `${formatDuration(estimate.plan.durationSeconds)} behind`
+    : `${formatDuration(peakSeconds)} after the restart`;
 }
 
 export function listOutageFigures(estimate: OutageEstimate, tone: Tone): HeadlineFigure[] {
@@ -138,19 +151,13 @@ export function listOutageFigures(estimate: OutageEstimate, tone: Tone): Headlin
       label: drain.kind === 'drains' ? 'Peak lag' : 'Lag at the restart',
       amount,
       unit,
-      caption:
-        peak.seconds === 0
-          ? `${formatDuration(plan.durationSeconds)} behind`
-          : `${formatDuration(peak.seconds)} after the restart`,
+      caption: describePeak(estimate, peak.seconds),
     },
   ];
 }
 
-export function describeOutageBasis({
-  curveSource,
-  factorsByTopicName,
-  workload,
-}: OutageModel): string {
+export function describeOutageBasis(estimate: OutageEstimate): string {
+  const {curveSource, factorsByTopicName, workload} = estimate.model;
   const constantCount = workload.topics.length - factorsByTopicName.size;
   const meanRate = sumBy(workload.topics, topic =>
     sumBy(topic.runs, run => run.produceRate * run.partitionCount),
@@ -159,7 +166,10 @@ export function describeOutageBasis({
     curveSource === null
       ? `Traffic is a constant ${formatMessageRate(meanRate)}`
       : `Traffic follows the daily curve from ${describeTrafficPeriod(curveSource)}${constantCount > 0 ? `, and is constant on ${formatCount(constantCount, 'topic')}` : ''}`;
-  return `${trafficText}. The group starts without lag.`;
+  const lagText = startsWithBacklog(estimate)
+    ? `As it runs now, the group has a lag of ${formatNumber(estimate.startLag, 0)} at the start`
+    : 'The group starts without lag';
+  return `${trafficText}. ${lagText}.`;
 }
 
 /** Returns a title and a few lines for a chat or a decision, whose readers may be in other zones. */
@@ -180,7 +190,7 @@ export function summarizeOutage(
     `${verdict.title}. ${verdict.message}`,
     options?.bestStart &&
       `A start at ${formatClockTime(new Date(options.bestStart.plan.startMs), startTime)} is caught up ${describeCatchUpDelay(options.bestStart)}.`,
-    `${describeOutageBasis(model)} ${SHORT_DISCLAIMER}`,
+    `${describeOutageBasis(estimate)} ${SHORT_DISCLAIMER}`,
   ];
   return {
     title: `Stop ${truncateText(model.workload.group.groupId, 60)} for ${formatDuration(plan.durationSeconds)} on ${format(startTime, "d MMM 'at' HH:mm")}`,

@@ -1,0 +1,65 @@
+import {listCurvePartitions} from '../recovery/dailyCurve';
+import type {DailyCurve} from '../recovery/dailyCurve';
+import {getDrainSeconds} from '../recovery/drainFormula';
+import type {RecoveryEstimate} from '../recovery/estimateRecovery';
+import {NO_LIMITS} from '../recovery/partitionLimits';
+import type {ConsumerLoad, PartitionRun, TopicWorkload} from '../recovery/recoveryTypes';
+import {projectPartitionLags} from '../traffic/curveExpiry';
+
+// Follows the group as it runs now, from its lag to the start of an outage.
+
+/** Returns the lag of each partition of `run`. */
+export type LagLookup = (run: PartitionRun) => number;
+
+/** The partitions of a larger topic keep their runs, and get the mean lag of each. */
+const MAX_SPLIT_PARTITION_COUNT = 1_000;
+
+const CONSTANT_TRAFFIC: DailyCurve = {
+  clock: () => ({hour: 0, endSeconds: Infinity}),
+  factorsByTopicName: new Map(),
+};
+
+/** Gives each partition its own run, because its consumer decides how its lag changes. */
+export function splitRuns(topic: TopicWorkload): TopicWorkload {
+  if (topic.partitionCount === null || topic.partitionCount > MAX_SPLIT_PARTITION_COUNT) {
+    return topic;
+  }
+  const runs = topic.runs.flatMap(run =>
+    Array.from({length: run.partitionCount}, (_, index) => ({
+      ...run,
+      firstPartition: run.firstPartition + index,
+      partitionCount: 1,
+    })),
+  );
+  return {...topic, runs};
+}
+
+function getRunKey({topicName, firstPartition}: PartitionRun): string {
+  return `${firstPartition} ${topicName}`;
+}
+
+/** Returns the lag of each share's partitions. At an unknown rate, it stays as it is. */
+function projectShareLags(load: ConsumerLoad, curve: DailyCurve, seconds: number): number[] {
+  const {shares, consumeRate, drain} = load;
+  if (consumeRate === null || drain === null) {
+    return shares.map(({run}) => run.lag);
+  }
+  if (getDrainSeconds(drain) <= seconds) {
+    return shares.map(() => 0);
+  }
+  const partitionSets = listCurvePartitions(shares, curve, curve, () => NO_LIMITS);
+  return projectPartitionLags(partitionSets, consumeRate, curve.clock, seconds);
+}
+
+/** Returns the lags that `estimate` predicts `seconds` after its lag was measured. */
+export function projectBacklog({loads, workload}: RecoveryEstimate, seconds: number): LagLookup {
+  const lagsByRunKey = new Map<string, number>();
+  for (const load of loads) {
+    const lags = projectShareLags(load, workload.dailyCurve ?? CONSTANT_TRAFFIC, seconds);
+    load.shares.forEach(({run, partitionCount}, index) => {
+      const shareLag = (lags[index] ?? 0) * partitionCount * load.consumerCount;
+      lagsByRunKey.set(getRunKey(run), (lagsByRunKey.get(getRunKey(run)) ?? 0) + shareLag);
+    });
+  }
+  return run => (lagsByRunKey.get(getRunKey(run)) ?? 0) / run.partitionCount;
+}
