@@ -1,14 +1,15 @@
 import {useMemo} from 'react';
 import type {ReactNode} from 'react';
-import {StatusBar} from 'react-native';
+import {StatusBar, useWindowDimensions} from 'react-native';
 // Paper's Babel plugin maps `DefaultTheme` but not its alias `MD3LightTheme`, which bundles all of Paper.
 import {DefaultTheme, PaperProvider} from 'react-native-paper';
-import {useColors, useIsDarkTheme} from '../ui/theme';
+import {FontScaleContext, useColors, useIsDarkTheme} from '../ui/theme';
 
-/** Applies the app's palette to react-native-paper and the status bar. */
+/** Applies the app's palette to react-native-paper and the status bar, and provides the text scale. */
 export function ThemeProvider({children}: {children: ReactNode}): ReactNode {
   const isDark = useIsDarkTheme();
   const colors = useColors();
+  const {fontScale} = useWindowDimensions();
   const paperTheme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -29,9 +30,11 @@ export function ThemeProvider({children}: {children: ReactNode}): ReactNode {
   );
 
   return (
-    <PaperProvider theme={paperTheme}>
-      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      {children}
-    </PaperProvider>
+    <FontScaleContext value={fontScale}>
+      <PaperProvider theme={paperTheme}>
+        <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+        {children}
+      </PaperProvider>
+    </FontScaleContext>
   );
 }

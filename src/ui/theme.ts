@@ -1,5 +1,5 @@
 import {createContext, useContext} from 'react';
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet} from 'react-native';
 import type {ImageStyle, TextStyle, ViewStyle} from 'react-native';
 import {DARK_PALETTE, LIGHT_PALETTE} from '../presentation/palette';
 import type {Palette, Tone} from '../presentation/palette';
@@ -59,9 +59,12 @@ export function getForegroundColor(colors: Palette, color: ForegroundColor): str
   }
 }
 
+/** The system's text scale. `useWindowDimensions` would add a subscription to every row and field. */
+export const FontScaleContext = createContext(1);
+
 /** True when the system text size is too large for side-by-side layouts. */
 export function useIsLargeText(): boolean {
-  return useWindowDimensions().fontScale > COMPACT_FONT_SCALE;
+  return useContext(FontScaleContext) > COMPACT_FONT_SCALE;
 }
 
 /** One value for the whole tree, so that every component changes theme in the same render. */

@@ -1,7 +1,11 @@
+import {memo} from 'react';
 import type {ReactNode} from 'react';
 import {Text as SvgText} from 'react-native-svg';
 import type {ChartLabel} from '../../presentation/recovery/chartLabels';
 import {FONT_FAMILY, useColors} from '../theme';
+
+/** A step of a drag moves the curves, and seldom a label. */
+const LabelText = memo(SvgText);
 
 /** The axis and marker labels of a chart, inside its `Svg`. */
 export function ChartLabels({
@@ -13,7 +17,7 @@ export function ChartLabels({
 }): ReactNode {
   const {tones} = useColors();
   return labels.map(({text, x, y, anchor, tone}, index) => (
-    <SvgText
+    <LabelText
       key={index}
       x={x}
       y={y}
@@ -24,6 +28,6 @@ export function ChartLabels({
       fontWeight="500"
     >
       {text}
-    </SvgText>
+    </LabelText>
   ));
 }

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import type {ReactNode} from 'react';
 import {ScrollView} from 'react-native';
 import {Chip} from 'react-native-paper';
@@ -5,7 +6,7 @@ import {COMPACT_FONT_SCALE, createStyleHook, SPACING, TYPOGRAPHY} from '../theme
 import type {ChoiceProps} from './choice';
 
 /** A scrolling row of exclusive filters. It extends over its parent's standard side margins. */
-export function FilterChips<Value extends string>({
+function UnmemoizedFilterChips<Value extends string>({
   options,
   value,
   onChange,
@@ -37,6 +38,8 @@ export function FilterChips<Value extends string>({
     </ScrollView>
   );
 }
+
+export const FilterChips = memo(UnmemoizedFilterChips) as typeof UnmemoizedFilterChips;
 
 const useStyles = createStyleHook(colors => ({
   scrollView: {flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg},

@@ -12,11 +12,7 @@ type IconProps = {icon: IconComponent; size?: number; color?: ForegroundColor};
 /** Decorative: the adjacent text or the enclosing control supplies the label. */
 function UnmemoizedIcon({icon: Glyph, size = 20, color = 'muted'}: IconProps): ReactNode {
   const colors = useColors();
-  return (
-    <View aria-hidden>
-      <Glyph size={size} color={getForegroundColor(colors, color)} />
-    </View>
-  );
+  return <Glyph size={size} color={getForegroundColor(colors, color)} style={styles.icon} />;
 }
 
 export const Icon = memo(UnmemoizedIcon);
@@ -31,6 +27,7 @@ export function IconTile({icon}: {icon: IconComponent}): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  icon: {flexShrink: 0},
   tile: {
     width: 40,
     height: 40,

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {createStyleHook, RADIUS, SPACING, useIsLargeText} from '../theme';
@@ -8,7 +9,7 @@ import {Touchable} from './Touchable';
 /** More segments of equal width would break their labels on a narrow phone. */
 const MAX_EQUAL_SEGMENT_COUNT = 3;
 
-export function SegmentedControl<Value extends string>({
+function UnmemoizedSegmentedControl<Value extends string>({
   label,
   options,
   value,
@@ -44,6 +45,10 @@ export function SegmentedControl<Value extends string>({
     </View>
   );
 }
+
+export const SegmentedControl = memo(
+  UnmemoizedSegmentedControl,
+) as typeof UnmemoizedSegmentedControl;
 
 const useStyles = createStyleHook(colors => ({
   track: {

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, Text as NativeText} from 'react-native';
 import type {TextProps as NativeTextProps} from 'react-native';
-import {COMPACT_FONT_SCALE, getForegroundColor, TYPOGRAPHY, useColors} from '../theme';
+import {COMPACT_FONT_SCALE, createStyleHook, TYPOGRAPHY} from '../theme';
 import type {ForegroundColor} from '../theme';
 
 export type TextProps = NativeTextProps & {
@@ -26,7 +26,7 @@ export function Text({
   style,
   ...textProps
 }: TextProps): ReactNode {
-  const colors = useColors();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={isCompact ? COMPACT_FONT_SCALE : undefined}
@@ -34,7 +34,7 @@ export function Text({
       style={[
         styles.text,
         styles[variant],
-        {color: getForegroundColor(colors, color)},
+        colorStyles[color],
         align && styles[align],
         isNumeric && styles.numeric,
         isFlexible && styles.flexible,
@@ -57,6 +57,18 @@ export function CaptionText(props: TextProps): ReactNode {
 export function NameText(props: TextProps): ReactNode {
   return <Text variant="mono" numberOfLines={1} ellipsizeMode="middle" {...props} />;
 }
+
+const useColorStyles = createStyleHook(({text, textMuted, onAccent, tones}) => ({
+  default: {color: text},
+  muted: {color: textMuted},
+  onAccent: {color: onAccent},
+  accent: {color: tones.accent.text},
+  neutral: {color: tones.neutral.text},
+  low: {color: tones.low.text},
+  medium: {color: tones.medium.text},
+  high: {color: tones.high.text},
+  critical: {color: tones.critical.text},
+}));
 
 const styles = StyleSheet.create({
   ...TYPOGRAPHY,

@@ -1,6 +1,6 @@
 import {memo} from 'react';
 import type {ReactNode} from 'react';
-import {useController, useFormContext, useFormState} from 'react-hook-form';
+import {useController, useFormState} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
 import {Input} from '../controls/Input';
 import type {InputProps} from '../controls/Input';
@@ -35,10 +35,10 @@ function UnmemoizedNumberFieldRow({
   hint,
   proposalError,
 }: NumberFieldRowProps): ReactNode {
-  const formState = useFormState<Record<string, string>>();
-  const {errors} = formState;
-  // `name` can be a path, which `errors` stores as nested objects.
-  const {error} = useFormContext<Record<string, string>>().getFieldState(name, formState);
+  const {
+    field,
+    fieldState: {error},
+  } = useController<Record<string, string>>({name});
   const hasProposal = proposedName !== undefined;
   const labelContent = (
     <>
@@ -49,12 +49,16 @@ function UnmemoizedNumberFieldRow({
   return (
     <Column gap="xs" style={styles.row}>
       <ValueColumns label={labelContent}>
-        <FormNumberInput
-          name={name}
+        <Input
+          ref={field.ref}
           label={label}
           kind={kind}
           unit={hasProposal ? undefined : unit}
           placeholder={placeholder}
+          value={field.value}
+          onChangeText={field.onChange}
+          hasError={error !== undefined}
+          style={styles.input}
         />
         {hasProposal && (
           <FormNumberInput
@@ -67,7 +71,7 @@ function UnmemoizedNumberFieldRow({
         )}
       </ValueColumns>
       <FieldError message={error?.message} />
-      {hasProposal && <FieldError message={errors[proposedName]?.message ?? proposalError} />}
+      {hasProposal && <ProposalError name={proposedName} fallbackMessage={proposalError} />}
       {hint !== undefined && !error && <CaptionText>{hint}</CaptionText>}
     </Column>
   );
@@ -87,6 +91,13 @@ function FormNumberInput({name, hasError, ...inputProps}: InputProps & {name: st
       style={styles.input}
     />
   );
+}
+
+type ProposalErrorProps = {name: string; fallbackMessage: string | undefined};
+
+function ProposalError({name, fallbackMessage}: ProposalErrorProps): ReactNode {
+  const {errors} = useFormState<Record<string, string>>({name});
+  return <FieldError message={errors[name]?.message ?? fallbackMessage} />;
 }
 
 const styles = StyleSheet.create({

@@ -2,8 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import {useEffect, useRef, useState} from 'react';
 import {isDiskFullError} from '../../services/isDiskFullError';
 import {hideToast, showErrorToast} from '../overlays/toast';
+import {useStableCallback} from './useStableCallback';
 
 type AsyncAction<Arguments extends unknown[]> = {
+  /** Has a constant identity. */
   runAction: (...args: Arguments) => void;
   isPending: boolean;
 };
@@ -64,12 +66,12 @@ export function useAsyncAction<Arguments extends unknown[]>(
     setIsPending(false);
   }
 
-  function runAction(...args: Arguments): void {
+  const runAction = useStableCallback((...args: Arguments) => {
     // A closing screen still receives taps during its transition.
     if (navigation.isFocused()) {
       executeAction(args);
     }
-  }
+  });
 
   return {runAction, isPending};
 }

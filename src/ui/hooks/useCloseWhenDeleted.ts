@@ -1,14 +1,15 @@
-import {useIsFocused} from '@react-navigation/native';
-import {useEffect} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback} from 'react';
 import {useStableCallback} from './useStableCallback';
 
 /** Calls `closeScreen` when the screen is focused although its subject no longer exists. */
 export function useCloseWhenDeleted(isDeleted: boolean, closeScreen: () => void): void {
-  const isFocused = useIsFocused();
   const close = useStableCallback(closeScreen);
-  useEffect(() => {
-    if (isDeleted && isFocused) {
-      close();
-    }
-  }, [isDeleted, isFocused, close]);
+  useFocusEffect(
+    useCallback(() => {
+      if (isDeleted) {
+        close();
+      }
+    }, [isDeleted, close]),
+  );
 }

@@ -1,7 +1,7 @@
-import {useWindowDimensions} from 'react-native';
-import {COMPACT_FONT_SCALE} from '../theme';
+import {useContext} from 'react';
+import {COMPACT_FONT_SCALE, FontScaleContext} from '../theme';
 
 /** Returns the factor by which the system text size enlarges a `Text` with `isCompact`. */
 export function useCompactFontScale(): number {
-  return Math.min(Math.max(1, useWindowDimensions().fontScale), COMPACT_FONT_SCALE);
+  return Math.min(Math.max(1, useContext(FontScaleContext)), COMPACT_FONT_SCALE);
 }

@@ -1,22 +1,37 @@
-import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useReducer} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
 import {useServices} from '../../services/ServicesContext';
 
 const REFRESH_INTERVAL_MS = 30_000;
 
-/** Returns the clock's time, and re-renders periodically while the screen is focused. */
+function getIntervalIndex(time: Date): number {
+  return Math.floor(time.getTime() / REFRESH_INTERVAL_MS);
+}
+
+/**
+ * Returns the clock's time. It re-renders once per `REFRESH_INTERVAL_MS` while the screen is
+ * focused, and catches up on focus. `useIsFocused` would also re-render the screen that is left.
+ */
 export function useCurrentTime(): Date {
   const {clock} = useServices();
-  const isFocused = useIsFocused();
-  const [, requestRender] = useReducer((renderCount: number) => renderCount + 1, 0);
+  const navigation = useNavigation();
+  const now = clock.getCurrentTime();
+  const [, setIntervalIndex] = useState(getIntervalIndex(now));
 
   useEffect(() => {
-    if (!isFocused) {
-      return undefined;
+    function refreshTime(): void {
+      if (navigation.isFocused()) {
+        setIntervalIndex(getIntervalIndex(clock.getCurrentTime()));
+      }
     }
-    const intervalId = setInterval(requestRender, REFRESH_INTERVAL_MS);
-    return () => clearInterval(intervalId);
-  }, [isFocused]);
 
-  return clock.getCurrentTime();
+    const intervalId = setInterval(refreshTime, REFRESH_INTERVAL_MS);
+    const unsubscribeFromFocus = navigation.addListener('focus', refreshTime);
+    return () => {
+      clearInterval(intervalId);
+      unsubscribeFromFocus();
+    };
+  }, [clock, navigation]);
+
+  return now;
 }

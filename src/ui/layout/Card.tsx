@@ -22,16 +22,15 @@ export function Divider(): ReactNode {
   return <View style={styles.divider} />;
 }
 
-/** A card with a divider between its children. */
+/** A card with a divider between its children. Forms have many, so it avoids Paper's animated surface. */
 export function CardList({children}: {children: ReactNode}): ReactNode {
   const styles = useStyles();
   return (
-    <Card>
-      {/* The negative margin moves the first row's border outside the card's clipping area. */}
-      <View style={styles.list}>
-        {Children.map(children, child => child && <View style={styles.divider}>{child}</View>)}
-      </View>
-    </Card>
+    <View style={[styles.card, styles.clipped]}>
+      {Children.map(Children.toArray(children).filter(Boolean), (child, index) => (
+        <View style={index > 0 && styles.divider}>{child}</View>
+      ))}
+    </View>
   );
 }
 
@@ -58,7 +57,7 @@ const useStyles = createStyleHook(colors => ({
   content: {borderRadius: RADIUS.card - 1, overflow: 'hidden'},
   padded: {padding: SPACING.lg, gap: SPACING.md},
   note: {paddingHorizontal: SPACING.lg, paddingVertical: 14},
-  list: {marginTop: -1},
+  clipped: {overflow: 'hidden'},
   divider: {borderTopWidth: 1, borderTopColor: colors.border},
   segment: {
     borderWidth: 1,

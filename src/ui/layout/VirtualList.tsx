@@ -1,6 +1,6 @@
 import {FlashList} from '@shopify/flash-list';
 import type {FlashListProps, FlashListRef} from '@shopify/flash-list';
-import {useEffect, useLayoutEffect, useRef} from 'react';
+import {useEffect, useLayoutEffect, useMemo, useRef, useState} from 'react';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import type {ViewProps} from 'react-native';
@@ -8,7 +8,8 @@ import {FLOATING_BUTTON_SIZE} from '../controls/FloatingButton';
 import {useBottomInset} from '../hooks/useBottomInset';
 import {SPACING} from '../theme';
 
-type VirtualListProps<Item> = FlashListProps<Item> & {
+type VirtualListProps<Item> = Omit<FlashListProps<Item>, 'data' | 'onEndReached'> & {
+  data: readonly Item[];
   /** Removes the horizontal margins. */
   isFullWidth?: boolean;
   /** Lets the last row scroll clear of a `FloatingButton`. */
@@ -19,6 +20,16 @@ type VirtualListProps<Item> = FlashListProps<Item> & {
 
 // FlashList anchors to a visible row by default, which hides new first rows after a re-sort.
 const SCROLL_ANCHORING = {disabled: true};
+
+/** Half of FlashList's default on phones. It renders twice this distance ahead of the scroll. */
+const DRAW_DISTANCE = 125;
+
+/** By default FlashList fills the first screen two rows at a time, with a layout pass for each. */
+const OVERRIDE_PROPS = {initialDrawBatchSize: 12};
+
+/** FlashList computes a layout for every item, so a list has only these until it nears their end. */
+const INITIAL_ITEM_COUNT = 200;
+const END_THRESHOLD_SCREEN_COUNT = 5;
 
 /**
  * Drops layout events that arrive after a cell is removed. FlashList 2.3 throws "index out of
@@ -41,9 +52,16 @@ export function VirtualList<Item>({
   isFullWidth = false,
   hasFloatingButton = false,
   scrollResetKey,
+  data,
   ...listProps
 }: VirtualListProps<Item>): ReactNode {
   const listRef = useRef<FlashListRef<Item>>(null);
+  const [hasReachedEnd, setHasReachedEnd] = useState(false);
+  const isTruncated = !hasReachedEnd && data.length > INITIAL_ITEM_COUNT;
+  const items = useMemo(
+    () => (isTruncated ? data.slice(0, INITIAL_ITEM_COUNT) : data),
+    [data, isTruncated],
+  );
   const buttonClearance = hasFloatingButton ? FLOATING_BUTTON_SIZE + SPACING.lg : 0;
   const contentStyle = {
     paddingHorizontal: isFullWidth ? 0 : SPACING.lg,
@@ -57,7 +75,12 @@ export function VirtualList<Item>({
   return (
     <FlashList
       ref={listRef}
+      data={items}
+      onEndReached={() => isTruncated && setHasReachedEnd(true)}
+      onEndReachedThreshold={END_THRESHOLD_SCREEN_COUNT}
       CellRendererComponent={ListCell}
+      drawDistance={DRAW_DISTANCE}
+      overrideProps={OVERRIDE_PROPS}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={SCROLL_ANCHORING}
