@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import type {ReactNode} from 'react';
 import {useController, useFieldArray} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
@@ -13,7 +14,7 @@ import {useEvidence} from './useEvidence';
 import {usePagedItems} from './usePagedItems';
 
 /** Edits `evidenceEdits` of the enclosing record form. */
-export function EvidenceSection({entityId}: {entityId: string | undefined}): ReactNode {
+function UnmemoizedEvidenceSection({entityId}: {entityId: string | undefined}): ReactNode {
   const {entries, isEmpty, problemText} = useEvidence(entityId);
   const drafts = useFieldArray<RecordFormValues>({name: 'evidenceEdits.added'});
   const {field: removedIds} = useController<RecordFormValues, 'evidenceEdits.removedIds'>({
@@ -71,5 +72,7 @@ export function EvidenceSection({entityId}: {entityId: string | undefined}): Rea
     </Section>
   );
 }
+
+export const EvidenceSection = memo(UnmemoizedEvidenceSection);
 
 const styles = StyleSheet.create({draft: {paddingHorizontal: SPACING.md, paddingTop: 6}});

@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useMemo, useState} from 'react';
+import {memo, useCallback, useEffect, useMemo, useState} from 'react';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {openEntityEditor, useAppNavigation} from '../app/routes';
@@ -25,32 +25,65 @@ import type {ValueColumn} from './useFindingTable';
 
 export type FindingTableProps<F extends Finding> = {
   entityType: EntityType;
-  /** Sorted by name. */
+  /** In Review order. */
   findings: readonly F[];
   valueColumns: readonly ValueColumn<F>[];
 };
+
+type FindingRowsProps<F extends Finding> = FindingTableProps<F> & {scrollResetKey: string};
+
+function UnmemoizedFindingRows<F extends Finding>({
+  entityType,
+  findings,
+  valueColumns,
+  scrollResetKey,
+}: FindingRowsProps<F>): ReactNode {
+  const navigation = useAppNavigation();
+  const renderRow = useCallback(
+    ({item}: {item: F}) => <FindingTableRow finding={item} valueColumns={valueColumns} />,
+    [valueColumns],
+  );
+  return (
+    <>
+      <VirtualList
+        data={findings}
+        keyExtractor={finding => finding.id}
+        renderItem={renderRow}
+        scrollResetKey={scrollResetKey}
+        isFullWidth
+        hasFloatingButton
+      />
+      <FloatingButton
+        label={`Add ${entityType}`}
+        onPress={() => openEntityEditor(navigation, entityType)}
+      />
+    </>
+  );
+}
+
+const FindingRows = memo(UnmemoizedFindingRows) as typeof UnmemoizedFindingRows;
+
+function listBandOptions(findings: readonly Finding[]): {value: RiskBand | 'all'; label: string}[] {
+  const {bandCounts} = countFindings(findings);
+  const bandOptions = RISK_BANDS.map(value => ({
+    value,
+    label: `${RISK_BAND_LABELS[value]} ${formatNumber(bandCounts[value])}`,
+  }));
+  return [{value: 'all', label: 'All'}, ...bandOptions];
+}
 
 export function FindingTable<F extends Finding>({
   entityType,
   findings,
   valueColumns,
 }: FindingTableProps<F>): ReactNode {
-  const navigation = useAppNavigation();
   const [band, setBand] = useState<RiskBand | 'all'>('all');
-  const {table, rows, searchText} = useFindingTable(
+  const {table, rows, rowsKey, searchText} = useFindingTable(
     findings,
     valueColumns,
     band === 'all' ? null : band,
   );
-  const {bandCounts} = useMemo(() => countFindings(findings), [findings]);
-  const bandOptions = RISK_BANDS.map(value => ({
-    value,
-    label: `${RISK_BAND_LABELS[value]} ${formatNumber(bandCounts[value])}`,
-  }));
-  const renderRow = useCallback(
-    ({item}: {item: F}) => <FindingTableRow finding={item} valueColumns={valueColumns} />,
-    [valueColumns],
-  );
+  const bandOptions = useMemo(() => listBandOptions(findings), [findings]);
 
   const clearFilters = useStableCallback(() => {
     table.setGlobalFilter('');
@@ -78,28 +111,18 @@ export function FindingTable<F extends Finding>({
           value={searchText}
           onChangeText={text => table.setGlobalFilter(text)}
         />
-        <FilterChips
-          options={[{value: 'all', label: 'All'}, ...bandOptions]}
-          value={band}
-          onChange={setBand}
-        />
+        <FilterChips options={bandOptions} value={band} onChange={setBand} />
       </Column>
       {rows.length === 0 ? (
         <NoMatchState noun={`${entityType}s`} onClear={clearFilters} />
       ) : (
         <>
           <FindingTableHeader table={table} valueColumns={valueColumns} />
-          <VirtualList
-            data={rows}
-            keyExtractor={finding => finding.id}
-            renderItem={renderRow}
-            scrollResetKey={JSON.stringify([table.state.sorting, searchText, band])}
-            isFullWidth
-            hasFloatingButton
-          />
-          <FloatingButton
-            label={`Add ${entityType}`}
-            onPress={() => openEntityEditor(navigation, entityType)}
+          <FindingRows
+            entityType={entityType}
+            findings={rows}
+            valueColumns={valueColumns}
+            scrollResetKey={rowsKey}
           />
         </>
       )}

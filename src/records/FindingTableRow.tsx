@@ -59,62 +59,59 @@ export function FindingTableRow<F extends Finding>({
   const ownerLine = <CaptionText numberOfLines={1}>{ownerText}</CaptionText>;
 
   return (
-    <Column style={styles.background}>
-      <DataTable.Row
-        role="button"
-        aria-label={accessibilityLabel}
-        onPress={() => openEntityEditor(navigation, finding.entityType, finding.id)}
-        style={styles.row}
-      >
-        <Column isFlexible style={styles.content}>
-          {isStacked && <NameText>{name}</NameText>}
-          {isLargeText && ownerLine}
-          <Row>
-            <Column isFlexible>
-              {!isStacked && <NameText>{name}</NameText>}
-              {!isLargeText && ownerLine}
-            </Column>
-            {valueColumns.map(({id, width, riskFactor, formatCell}) => {
-              const isFlagged = riskFactor !== undefined && risk.factors.includes(riskFactor);
-              return (
-                <Text
-                  key={id}
-                  variant={isFlagged ? 'secondaryStrong' : 'secondary'}
-                  color={isFlagged ? 'high' : 'default'}
-                  align="right"
-                  isNumeric
-                  isCompact
-                  style={[styles.valueCell, {minWidth: width}]}
-                >
-                  {formatCell(finding)}
-                </Text>
-              );
-            })}
-            <Column align="flex-end" style={styles.riskCell}>
-              <ScoreBadge score={risk.score} hasAlerts={firstAlert !== undefined} />
-            </Column>
-          </Row>
-          {firstAlert && (
-            <Row gap="xs" style={styles.alert}>
-              <Icon
-                icon={ALERT_STYLES[firstAlert].icon}
-                size={12}
-                color={ALERT_STYLES[firstAlert].tone}
-              />
-              <Text variant="caption" color={ALERT_STYLES[firstAlert].tone}>
-                {alerts.map(alert => ALERT_DETAILS[alert].label).join(' · ')}
+    <DataTable.Row
+      role="button"
+      aria-label={accessibilityLabel}
+      onPress={() => openEntityEditor(navigation, finding.entityType, finding.id)}
+      style={styles.row}
+    >
+      <Column isFlexible style={styles.content}>
+        {isStacked && <NameText>{name}</NameText>}
+        {isLargeText && ownerLine}
+        <Row>
+          <Column isFlexible>
+            {!isStacked && <NameText>{name}</NameText>}
+            {!isLargeText && ownerLine}
+          </Column>
+          {valueColumns.map(({id, width, riskFactor, formatCell}) => {
+            const isFlagged = riskFactor !== undefined && risk.factors.includes(riskFactor);
+            return (
+              <Text
+                key={id}
+                variant={isFlagged ? 'secondaryStrong' : 'secondary'}
+                color={isFlagged ? 'high' : 'default'}
+                align="right"
+                isNumeric
+                isCompact
+                style={[styles.valueCell, {minWidth: width}]}
+              >
+                {formatCell(finding)}
               </Text>
-            </Row>
-          )}
-        </Column>
-      </DataTable.Row>
-    </Column>
+            );
+          })}
+          <Column align="flex-end" style={styles.riskCell}>
+            <ScoreBadge score={risk.score} hasAlerts={firstAlert !== undefined} />
+          </Column>
+        </Row>
+        {firstAlert && (
+          <Row gap="xs" style={styles.alert}>
+            <Icon
+              icon={ALERT_STYLES[firstAlert].icon}
+              size={12}
+              color={ALERT_STYLES[firstAlert].tone}
+            />
+            <Text variant="caption" color={ALERT_STYLES[firstAlert].tone}>
+              {alerts.map(alert => ALERT_DETAILS[alert].label).join(' · ')}
+            </Text>
+          </Row>
+        )}
+      </Column>
+    </DataTable.Row>
   );
 }
 
 const useStyles = createStyleHook(colors => ({
-  background: {backgroundColor: colors.surface},
-  row: {borderBottomWidth: 1, borderBottomColor: colors.border},
+  row: {borderBottomWidth: 1, borderBottomColor: colors.border, backgroundColor: colors.surface},
   valueCell: {flexShrink: 0, paddingLeft: SPACING.sm},
   content: {paddingVertical: SPACING.sm},
   riskCell: {width: RISK_COLUMN_WIDTH},

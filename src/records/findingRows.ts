@@ -7,7 +7,7 @@ export type FindingFilter = {searchText: string; band: RiskBand | null};
 export type SortValue = number | string | null;
 
 /** Returns the findings in `band` whose name, owner or topic contains `searchText`, in any letter case. */
-export type FindingSearch<F extends Finding> = (filter: FindingFilter) => F[];
+export type FindingSearch<F extends Finding> = (filter: FindingFilter) => readonly F[];
 
 function createSearchKey(finding: Finding): string {
   const topicNames = finding.entityType === 'group' ? listTopicNames(finding.group).join('\n') : '';
@@ -16,13 +16,18 @@ function createSearchKey(finding: Finding): string {
 }
 
 export function createFindingSearch<F extends Finding>(findings: readonly F[]): FindingSearch<F> {
-  const searchKeys = findings.map(createSearchKey);
+  // Most visits to a table include no search, so the first one creates the keys.
+  let searchKeys: string[] | undefined;
   return ({searchText, band}) => {
     const searchTerm = searchText.trim().toLowerCase();
-    return findings.filter(
-      (finding, index) =>
-        (band === null || finding.risk.band === band) && searchKeys[index]?.includes(searchTerm),
-    );
+    const matches =
+      searchTerm === ''
+        ? findings
+        : findings.filter((_, index) => {
+            searchKeys ??= findings.map(createSearchKey);
+            return searchKeys[index]?.includes(searchTerm);
+          });
+    return band === null ? matches : matches.filter(finding => finding.risk.band === band);
   };
 }
 

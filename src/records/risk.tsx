@@ -1,6 +1,7 @@
 import ArrowDownRight from 'lucide-react-native/icons/arrow-down-right';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import {memo} from 'react';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {getRiskBand} from '../domain/findings/risk';
@@ -17,7 +18,11 @@ type ScoreBadgeProps = {
   hasAlerts?: boolean;
 };
 
-export function ScoreBadge({score, size = 'small', hasAlerts = false}: ScoreBadgeProps): ReactNode {
+function UnmemoizedScoreBadge({
+  score,
+  size = 'small',
+  hasAlerts = false,
+}: ScoreBadgeProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const band = getRiskBand(score);
@@ -40,6 +45,8 @@ export function ScoreBadge({score, size = 'small', hasAlerts = false}: ScoreBadg
     </View>
   );
 }
+
+export const ScoreBadge = memo(UnmemoizedScoreBadge);
 
 type RiskChangeProps = Omit<ScoreBadgeProps, 'score'> & {
   currentScore: number;

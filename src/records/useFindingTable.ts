@@ -31,7 +31,7 @@ export type FindingTableModel<F extends Finding> = ReactTable<typeof FEATURES, F
 type SortColumn<F> = {id: string; header: string; getValue: (finding: F) => SortValue};
 
 const TEXT_COLUMNS: SortColumn<Finding>[] = [
-  {id: 'name', header: 'Name', getValue: finding => finding.name.toLowerCase()},
+  {id: 'name', header: 'Name', getValue: finding => finding.lowercaseName},
   {id: 'owner', header: 'Owner', getValue: finding => finding.owner.toLowerCase() || null},
 ];
 const RISK_COLUMN: SortColumn<Finding> = {
@@ -40,15 +40,24 @@ const RISK_COLUMN: SortColumn<Finding> = {
   getValue: finding => finding.risk.score,
 };
 
+type FindingTableState<F extends Finding> = {
+  table: FindingTableModel<F>;
+  rows: readonly F[];
+  /** Identifies the sort and the filters of `rows`, which follow `searchText` in a deferred render. */
+  rowsKey: string;
+  searchText: string;
+};
+
 /**
  * react-table holds the columns and the sort and search state. Sorting and filtering are manual,
- * because its row models take a second at 20,000 rows on Hermes. Ties keep the order of `findings`.
+ * because its row models take a second at 20,000 rows on Hermes.
+ * `findings` must be in Review order, which is the default sort and orders the ties of the others.
  */
 export function useFindingTable<F extends Finding>(
   findings: readonly F[],
   valueColumns: readonly ValueColumn<F>[],
   band: RiskBand | null,
-): {table: FindingTableModel<F>; rows: F[]; searchText: string} {
+): FindingTableState<F> {
   const [sorting, setSorting] = useState<SortingState>([{id: 'risk', desc: true}]);
   const [searchText, setSearchText] = useState('');
   const deferredSearchText = useDeferredValue(searchText);
@@ -70,7 +79,11 @@ export function useFindingTable<F extends Finding>(
 
   const searchFindings = useMemo(() => {
     const {getValue} = sortColumns.find(({id}) => id === sorting[0]?.id) ?? RISK_COLUMN;
-    return createFindingSearch(sortFindings(findings, getValue, sorting[0]?.desc ?? true));
+    const isDescending = sorting[0]?.desc ?? true;
+    const isReviewOrder = getValue === RISK_COLUMN.getValue && isDescending;
+    return createFindingSearch(
+      isReviewOrder ? findings : sortFindings(findings, getValue, isDescending),
+    );
   }, [findings, sortColumns, sorting]);
   const rows = useMemo(
     () => searchFindings({searchText: deferredSearchText, band}),
@@ -89,5 +102,5 @@ export function useFindingTable<F extends Finding>(
     onGlobalFilterChange: setSearchText,
   });
 
-  return {table, rows, searchText};
+  return {table, rows, rowsKey: JSON.stringify([sorting, deferredSearchText, band]), searchText};
 }

@@ -1,9 +1,9 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useMemo} from 'react';
 import type {ReactNode} from 'react';
-import {useForm} from 'react-hook-form';
 import type {ScreenProps} from '../../app/routes';
 import {RecordEditor} from '../../records/RecordEditor';
+import {useRecordForm} from '../../records/useRecordForm';
 import {deleteGroup, saveGroup} from '../../store/commands/groups';
 import {useWorkspaceQueries, useWorkspaceStore} from '../../store/hooks';
 import {useLastDefinedValue} from '../../ui/hooks/useLastDefinedValue';
@@ -21,13 +21,8 @@ export function GroupEditorScreen({route}: ScreenProps<'GroupEditor'>): ReactNod
   );
 
   const schema = useMemo(() => createGroupFormSchema(queries, group), [queries, group]);
-  const form = useForm({
-    mode: 'onChange',
-    resolver: zodResolver(schema),
-    // A screen above this one can save the same record, which must not discard the input here.
-    resetOptions: {keepDirtyValues: true},
-    values: createGroupFormValues(group),
-  });
+  const storedValues = useMemo(() => createGroupFormValues(group), [group]);
+  const form = useRecordForm(zodResolver(schema), storedValues);
 
   async function saveRecord({evidenceEdits, ...fields}: GroupFormOutput): Promise<void> {
     const subscriptions = createSubscriptions(fields.subscriptions, group);

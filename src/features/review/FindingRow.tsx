@@ -1,5 +1,6 @@
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import {memo} from 'react';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {listChanges} from '../../domain/decisions/entityChanges';
@@ -23,6 +24,57 @@ import type {ForegroundColor} from '../../ui/theme';
 
 type Detail = {icon: IconComponent; text: string; color: ForegroundColor};
 
+// A row renders again when its evidence has loaded, which changes only one detail.
+function UnmemoizedFindingSummary({
+  finding,
+  reason,
+}: {
+  finding: Finding;
+  reason: string;
+}): ReactNode {
+  const isLargeText = useIsLargeText();
+  const {name, risk, alerts} = finding;
+  const hasAlerts = alerts.length > 0;
+  return (
+    <>
+      <Row justify="space-between" isWrapping={isLargeText} style={styles.wrappingRow}>
+        <NameText isCompact>{name}</NameText>
+        <Text
+          variant="captionStrong"
+          color={risk.band === 'low' && hasAlerts ? 'muted' : risk.band}
+          isCompact
+          style={styles.band}
+        >
+          {RISK_BAND_LABELS[risk.band]}
+        </Text>
+      </Row>
+      <Text variant="secondary">{reason}</Text>
+      {hasAlerts && (
+        <Row gap="xs" isWrapping style={styles.alerts}>
+          {alerts.map(alert => (
+            <Badge key={alert} label={ALERT_DETAILS[alert].label} {...ALERT_STYLES[alert]} />
+          ))}
+        </Row>
+      )}
+    </>
+  );
+}
+
+const FindingSummary = memo(UnmemoizedFindingSummary);
+
+function UnmemoizedDetailItem({icon, text, color}: Detail): ReactNode {
+  return (
+    <Row gap="xs" style={styles.detail}>
+      <Icon icon={icon} size={13} color={color} />
+      <Text variant="caption" color={color} numberOfLines={2} isCompact>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+const DetailItem = memo(UnmemoizedDetailItem);
+
 type FindingRowProps = {
   finding: Finding;
   assumptions: Assumptions;
@@ -30,7 +82,6 @@ type FindingRowProps = {
 };
 
 export function FindingRow({finding, assumptions, onPress}: FindingRowProps): ReactNode {
-  const isLargeText = useIsLargeText();
   const evidenceCount = useOnDemandRecords('evidence', finding.id).data.length;
   const {name, entityType, risk, alerts} = finding;
   const hasAlerts = alerts.length > 0;
@@ -64,33 +115,10 @@ export function FindingRow({finding, assumptions, onPress}: FindingRowProps): Re
     >
       <ScoreBadge score={risk.score} size="large" hasAlerts={hasAlerts} />
       <Column isFlexible style={styles.text}>
-        <Row justify="space-between" isWrapping={isLargeText} style={styles.wrappingRow}>
-          <NameText isCompact>{name}</NameText>
-          <Text
-            variant="captionStrong"
-            color={risk.band === 'low' && hasAlerts ? 'muted' : risk.band}
-            isCompact
-            style={styles.band}
-          >
-            {RISK_BAND_LABELS[risk.band]}
-          </Text>
-        </Row>
-        <Text variant="secondary">{reason}</Text>
-        {hasAlerts && (
-          <Row gap="xs" isWrapping style={styles.alerts}>
-            {alerts.map(alert => (
-              <Badge key={alert} label={ALERT_DETAILS[alert].label} {...ALERT_STYLES[alert]} />
-            ))}
-          </Row>
-        )}
+        <FindingSummary finding={finding} reason={reason} />
         <Row isWrapping style={styles.wrappingRow}>
-          {details.map(({icon, text, color}, index) => (
-            <Row key={index} gap="xs" style={styles.detail}>
-              <Icon icon={icon} size={13} color={color} />
-              <Text variant="caption" color={color} numberOfLines={2} isCompact>
-                {text}
-              </Text>
-            </Row>
+          {details.map((detail, index) => (
+            <DetailItem key={index} {...detail} />
           ))}
         </Row>
       </Column>

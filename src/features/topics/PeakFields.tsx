@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import type {ReactNode} from 'react';
-import {useFormContext} from 'react-hook-form';
+import type {UseFormReturn} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 import {BYTES_PER_MEGABYTE} from '../../domain/limits';
 import type {Topic} from '../../domain/schemas';
@@ -36,8 +36,11 @@ function describeThroughput(topic: Topic): string | undefined {
     : `The measured peak is ${formatByteRate(measured.peak)}.`;
 }
 
-export function PeakFields({topic}: {topic: Topic}): ReactNode {
-  const {setValue, trigger} = useFormContext<TopicFormValues>();
+type PeakFieldsProps = Pick<UseFormReturn<TopicFormValues>, 'setValue' | 'trigger'> & {
+  topic: Topic;
+};
+
+export function PeakFields({topic, setValue, trigger}: PeakFieldsProps): ReactNode {
   const [mode, setMode] = useState<PeakMode>('throughput');
   const measuredSize = getMeasuredMessageSizeBytes(topic);
   const peakMessageRate = getPeakMessageRate(topic);

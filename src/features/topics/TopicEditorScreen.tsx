@@ -1,12 +1,12 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useMemo} from 'react';
 import type {ReactNode} from 'react';
-import {useForm} from 'react-hook-form';
 import type {ScreenProps} from '../../app/routes';
 import {hasPartitionDecrease} from '../../domain/capacity/capacity';
 import {formatCount} from '../../presentation/formatting';
 import {RecordEditor} from '../../records/RecordEditor';
 import type {DeleteOption} from '../../records/RecordEditor';
+import {useRecordForm} from '../../records/useRecordForm';
 import {deleteTopic, saveTopic} from '../../store/commands/topics';
 import {useWorkspaceQueries, useWorkspaceStore} from '../../store/hooks';
 import type {Commit} from '../../store/types';
@@ -25,13 +25,11 @@ export function TopicEditorScreen({route}: ScreenProps<'TopicEditor'>): ReactNod
   );
 
   const schema = useMemo(() => createTopicFormSchema(queries, topic), [queries, topic]);
-  const form = useForm({
-    mode: 'onChange',
-    resolver: zodResolver(schema),
-    // A screen above this one can save the same record, which must not discard the input here.
-    resetOptions: {keepDirtyValues: true},
-    values: createTopicFormValues(topic, initialName),
-  });
+  const storedValues = useMemo(
+    () => createTopicFormValues(topic, initialName),
+    [topic, initialName],
+  );
+  const form = useRecordForm(zodResolver(schema), storedValues);
 
   async function saveRecord({evidenceEdits, ...output}: TopicFormOutput): Promise<void> {
     await saveTopic(store, {recordId, fields: resolveTopicFields(output, topic), evidenceEdits});
@@ -76,7 +74,12 @@ export function TopicEditorScreen({route}: ScreenProps<'TopicEditor'>): ReactNod
       saveRecord={saveRecord}
       describeDeletion={describeDeletion}
     >
-      <TopicFields queries={queries} recordId={recordId} />
+      <TopicFields
+        queries={queries}
+        recordId={recordId}
+        setValue={form.setValue}
+        trigger={form.trigger}
+      />
     </RecordEditor>
   );
 }

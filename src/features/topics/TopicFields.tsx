@@ -1,6 +1,7 @@
-import {useMemo} from 'react';
+import {memo, useMemo} from 'react';
 import type {ReactNode} from 'react';
-import {useController, useFormContext, useWatch} from 'react-hook-form';
+import {useController, useWatch} from 'react-hook-form';
+import type {UseFormReturn} from 'react-hook-form';
 import {hasPartitionDecrease} from '../../domain/capacity/capacity';
 import {createSlowestGroupFinder, sizePartitions} from '../../domain/capacity/partitionSizing';
 import {createTopicFinding} from '../../domain/findings/findings';
@@ -29,7 +30,11 @@ import {PartitionLimitBanner, SizingFigures} from './SizingFigures';
 import {createDraftTopic} from './topicForm';
 import type {TopicFormValues} from './topicForm';
 
-type TopicFieldsProps = {queries: WorkspaceQueries; recordId: string | undefined};
+/** The form's methods are props, because the value of `useFormContext` changes with the form state. */
+type TopicFieldsProps = Pick<UseFormReturn<TopicFormValues>, 'setValue' | 'trigger'> & {
+  queries: WorkspaceQueries;
+  recordId: string | undefined;
+};
 
 function PendingCreationField(): ReactNode {
   const {field} = useController<TopicFormValues, 'isPendingCreation'>({name: 'isPendingCreation'});
@@ -86,13 +91,16 @@ function CapacityFields({topic}: {topic: Topic}): ReactNode {
   );
 }
 
-export function TopicFields({queries, recordId}: TopicFieldsProps): ReactNode {
-  const {control, setValue} = useFormContext<TopicFormValues>();
+function UnmemoizedTopicFields({
+  queries,
+  recordId,
+  setValue,
+  trigger,
+}: TopicFieldsProps): ReactNode {
   const isNew = recordId === undefined;
   const storedTopic = isNew ? undefined : queries.getTopic(recordId);
   // Without the notes, typing them does not render the figures again.
   const values = useWatch({
-    control,
     compute: (allValues: TopicFormValues) => ({...allValues, notes: ''}),
   });
   const topic = createDraftTopic(values, storedTopic);
@@ -144,7 +152,7 @@ export function TopicFields({queries, recordId}: TopicFieldsProps): ReactNode {
     <>
       {isNew ? nameFields : summary}
       <CapacityFields topic={topic} />
-      <PeakFields topic={topic} />
+      <PeakFields topic={topic} setValue={setValue} trigger={trigger} />
       {isNew && summary}
       <PartitionLimitBanner sizing={sizing} assumptions={assumptions} />
       {hasPartitions && <PartitionChangeBanner topic={topic} groups={groups} />}
@@ -166,3 +174,5 @@ export function TopicFields({queries, recordId}: TopicFieldsProps): ReactNode {
     </>
   );
 }
+
+export const TopicFields = memo(UnmemoizedTopicFields);
