@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import type {ReactNode} from 'react';
 import {Keyboard} from 'react-native';
 import {useAppNavigation} from '../../app/routes';
@@ -64,7 +65,12 @@ function describeOmittedChanges(changes: readonly Change[], groupRecordId: strin
   ].join('\n\n');
 }
 
-export function PlanActions({session, isDisabled, onShare, onSaved}: PlanActionsProps): ReactNode {
+function UnmemoizedPlanActions({
+  session,
+  isDisabled,
+  onShare,
+  onSaved,
+}: PlanActionsProps): ReactNode {
   const {workload, estimate, queries, isUnsaved, changePlan} = session;
   const {group, topics} = workload;
   const navigation = useAppNavigation();
@@ -166,3 +172,5 @@ export function PlanActions({session, isDisabled, onShare, onSaved}: PlanActions
     </ButtonRow>
   );
 }
+
+export const PlanActions = memo(UnmemoizedPlanActions);

@@ -1,5 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Share from 'lucide-react-native/icons/share';
+import {memo} from 'react';
 import type {ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import type {GroupFinding} from '../../domain/findings/findings';
@@ -45,7 +46,11 @@ type RecoveryHeaderProps = {
   onShare: (() => void) | undefined;
 };
 
-export function RecoveryHeader({finding, onOpenPicker, onShare}: RecoveryHeaderProps): ReactNode {
+function UnmemoizedRecoveryHeader({
+  finding,
+  onOpenPicker,
+  onShare,
+}: RecoveryHeaderProps): ReactNode {
   const {group} = finding;
   const pickerButton = (
     <Touchable aria-label={`Group: ${group.groupId}`} onPress={onOpenPicker}>
@@ -69,5 +74,7 @@ export function RecoveryHeader({finding, onOpenPicker, onShare}: RecoveryHeaderP
     </Header>
   );
 }
+
+export const RecoveryHeader = memo(UnmemoizedRecoveryHeader);
 
 const styles = StyleSheet.create({badge: {marginLeft: SPACING.xs}, lastBadge: {marginRight: 10}});

@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {GroupFinding} from '../../domain/findings/findings';
 import type {RecoveryEstimate} from '../../domain/recovery/estimateRecovery';
+import type {RecoveryPlan} from '../../domain/recovery/recoveryPlan';
 import {isGreenVerdict} from '../../domain/recovery/verdict';
 import {SHORT_DISCLAIMER} from '../../presentation/disclaimer';
 import {useServices} from '../../services/ServicesContext';
@@ -12,6 +13,7 @@ import {SegmentedControl} from '../../ui/controls/SegmentedControl';
 import {CaptionText} from '../../ui/controls/Text';
 import {useAsyncAction} from '../../ui/hooks/useAsyncAction';
 import {useDiscardConfirmation} from '../../ui/hooks/useDiscardConfirmation';
+import {useStableCallback} from '../../ui/hooks/useStableCallback';
 import {Column} from '../../ui/layout/flex';
 import {Screen, ScrollContent} from '../../ui/layout/Screen';
 import {useConfirmation} from '../../ui/overlays/ConfirmationProvider';
@@ -88,6 +90,11 @@ export function RecoveryPlanner({
     shareService.shareText(buildIncidentSummary(session, clock.getCurrentTime(), records.history)),
   );
 
+  const openAdjustSegment = useStableCallback(() => setSelectedSegment('adjust'));
+  const clearSavedEdits = useStableCallback((savedPlan: RecoveryPlan) =>
+    drafts.clearSavedEdits(group.id, savedPlan),
+  );
+
   const discardMessage = `The values that you typed for ${group.groupId} have not been saved.`;
   useDiscardConfirmation(missingValues.isDirty, discardMessage);
 
@@ -103,9 +110,7 @@ export function RecoveryPlanner({
   function renderSegment(): ReactNode {
     switch (segment) {
       case 'fixes':
-        return (
-          <FixesSegment session={session} onEnterValues={() => setSelectedSegment('adjust')} />
-        );
+        return <FixesSegment session={session} onEnterValues={openAdjustSegment} />;
       case 'adjust':
         return asksForValues ? (
           <MissingValuesSegment workload={session.workload} missingValues={missingValues} />
@@ -134,7 +139,7 @@ export function RecoveryPlanner({
         session={session}
         isDisabled={hasInvalidEntry}
         onShare={sharesFromFooter ? shareSummary : undefined}
-        onSaved={savedPlan => drafts.clearSavedEdits(group.id, savedPlan)}
+        onSaved={clearSavedEdits}
       />
     );
   }

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {NavigationProp} from '@react-navigation/native';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
-import {useMemo, useState} from 'react';
+import {useCallback, useState} from 'react';
 import type {ReactNode} from 'react';
 import type {ScreenProps, TabParamList} from '../../app/routes';
 import type {GroupFinding} from '../../domain/findings/findings';
@@ -17,24 +17,18 @@ import {RecoveryPlanner} from './RecoveryPlanner';
 import {UnlinkedGroupState} from './UnlinkedGroupState';
 import {usePlanDrafts} from './usePlanDrafts';
 
-function listLinkedGroupFindings(queries: WorkspaceQueries): GroupFinding[] {
-  return queries
-    .listReviewFindings()
-    .filter(
-      (finding): finding is GroupFinding =>
-        finding.entityType === 'group' && hasLinkedTopic(finding.group),
-    );
+function isLinked({group}: GroupFinding): boolean {
+  return hasLinkedTopic(group);
 }
 
 /** Returns the riskiest linked group, and keeps returning it when an edit lowers its score. */
-function useDefaultGroup(
-  queries: WorkspaceQueries,
-  linkedFindings: readonly GroupFinding[],
-): ConsumerGroup | undefined {
+function useDefaultGroup(queries: WorkspaceQueries): ConsumerGroup | undefined {
   const [recordId, setRecordId] = useState<string>();
   const previousGroup = recordId === undefined ? undefined : queries.getGroup(recordId);
   const group =
-    previousGroup && hasLinkedTopic(previousGroup) ? previousGroup : linkedFindings[0]?.group;
+    previousGroup && hasLinkedTopic(previousGroup)
+      ? previousGroup
+      : queries.listGroupFindings().find(isLinked)?.group;
   if (group?.id !== recordId) {
     setRecordId(group?.id);
   }
@@ -46,18 +40,15 @@ export function RecoveryScreen({route}: ScreenProps<'Recovery'>): ReactNode {
   const queries = useWorkspaceQueries();
   const drafts = usePlanDrafts(queries);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const linkedFindings = useMemo(() => listLinkedGroupFindings(queries), [queries]);
-  const defaultGroup = useDefaultGroup(queries, linkedFindings);
+  const defaultGroup = useDefaultGroup(queries);
   const requestedGroup = route.params && queries.getGroup(route.params.recordId);
   const group = requestedGroup ?? defaultGroup ?? queries.listGroupFindings()[0]?.group;
 
-  function openPicker(): void {
-    setIsPickerOpen(true);
-  }
+  const openPicker = useCallback(() => setIsPickerOpen(true), []);
 
   function renderContent(): ReactNode {
-    const finding = linkedFindings.find(({id}) => id === group?.id);
-    if (finding === undefined) {
+    const finding = queries.listGroupFindings().find(({id}) => id === group?.id);
+    if (finding === undefined || !isLinked(finding)) {
       return (
         <Screen header={<Header overline={queries.getWorkspace().name} title="Recovery" />}>
           {group ? (
@@ -89,7 +80,7 @@ export function RecoveryScreen({route}: ScreenProps<'Recovery'>): ReactNode {
       {renderContent()}
       {isPickerOpen && (
         <GroupPicker
-          findings={linkedFindings}
+          findings={queries.listGroupFindings().filter(isLinked)}
           selectedId={group?.id ?? null}
           onSelect={recordId => navigation.setParams({recordId})}
           onClose={() => setIsPickerOpen(false)}

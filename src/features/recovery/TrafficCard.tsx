@@ -1,5 +1,6 @@
 import Activity from 'lucide-react-native/icons/activity';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import {memo} from 'react';
 import type {ReactNode} from 'react';
 import {useAppNavigation} from '../../app/routes';
 import {describeConstantDrain} from '../../presentation/recovery/drainText';
@@ -20,7 +21,7 @@ function describeCurveEffect({workload, estimate}: RecoverySession): string {
 }
 
 /** The switch between the daily curve and a constant rate, and the way to an outage plan. */
-export function TrafficCard({session}: {session: RecoverySession}): ReactNode {
+function UnmemoizedTrafficCard({session}: {session: RecoverySession}): ReactNode {
   const navigation = useAppNavigation();
   const {workload, setFollowsCurve} = session;
   return (
@@ -43,3 +44,5 @@ export function TrafficCard({session}: {session: RecoverySession}): ReactNode {
     </CardList>
   );
 }
+
+export const TrafficCard = memo(UnmemoizedTrafficCard);

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import type {LayoutChangeEvent} from 'react-native';
 import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useCompactFontScale} from '../../ui/hooks/useCompactFontScale';
@@ -31,20 +31,21 @@ export function usePinnedLayout(): PinnedLayout {
     width: Math.min(frame.width, MAX_CONTENT_WIDTH),
     height: frame.height - insets.top - insets.bottom - ESTIMATED_BARS_HEIGHT,
   });
+  const cardWidth = bodySize.width - 2 * (SPACING.lg + 1);
   const scaledHeight = bodySize.height / fontScale;
+  const isChartPinned = scaledHeight >= MIN_BODY_HEIGHT_FOR_CHART;
+  const showsSnapshot = scaledHeight >= MIN_BODY_HEIGHT_FOR_SNAPSHOT;
+  const showsVerdict = scaledHeight >= MIN_BODY_HEIGHT_FOR_VERDICT;
 
-  function onBodyLayout({nativeEvent: {layout}}: LayoutChangeEvent): void {
+  const onBodyLayout = useCallback(({nativeEvent: {layout}}: LayoutChangeEvent) => {
     // A hidden tab reports a width of 0.
     if (layout.width > 0) {
       setBodySize({width: layout.width, height: layout.height});
     }
-  }
+  }, []);
 
-  return {
-    cardWidth: bodySize.width - 2 * (SPACING.lg + 1),
-    isChartPinned: scaledHeight >= MIN_BODY_HEIGHT_FOR_CHART,
-    showsSnapshot: scaledHeight >= MIN_BODY_HEIGHT_FOR_SNAPSHOT,
-    showsVerdict: scaledHeight >= MIN_BODY_HEIGHT_FOR_VERDICT,
-    onBodyLayout,
-  };
+  return useMemo(
+    () => ({cardWidth, isChartPinned, showsSnapshot, showsVerdict, onBodyLayout}),
+    [cardWidth, isChartPinned, showsSnapshot, showsVerdict, onBodyLayout],
+  );
 }

@@ -55,16 +55,28 @@ export function useRecoverySession(
   const previewPlan = useStableCallback((changes: Partial<RecoveryPlan> | null) =>
     dragPreview.setEstimate(changes && estimateRecovery(workload, {...estimate.plan, ...changes})),
   );
-  const isUnsaved = hasUnsavedEdits(estimate.plan, savedPlan);
-  return {
-    queries,
-    workload,
-    currentEstimate,
-    estimate,
-    isUnsaved,
-    setFollowsCurve,
-    dragPreview,
-    changePlan,
-    previewPlan,
-  };
+  return useMemo(
+    () => ({
+      queries,
+      workload,
+      currentEstimate,
+      estimate,
+      isUnsaved: hasUnsavedEdits(estimate.plan, savedPlan),
+      setFollowsCurve,
+      dragPreview,
+      changePlan,
+      previewPlan,
+    }),
+    [
+      queries,
+      workload,
+      currentEstimate,
+      estimate,
+      savedPlan,
+      setFollowsCurve,
+      dragPreview,
+      changePlan,
+      previewPlan,
+    ],
+  );
 }

@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {memo, useMemo} from 'react';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {getMaxUsefulConsumerCount} from '../../../domain/recovery/planSearch';
@@ -29,7 +29,7 @@ type NumberField = 'consumerCount' | 'perConsumerRate' | 'produceRate';
 type AdjustSegmentProps = {session: RecoverySession; onErrorChange: (hasError: boolean) => void};
 
 /** Requires that every current value is known. */
-export function AdjustSegment({session, onErrorChange}: AdjustSegmentProps): ReactNode {
+function UnmemoizedAdjustSegment({session, onErrorChange}: AdjustSegmentProps): ReactNode {
   const {workload, estimate, isUnsaved, changePlan, previewPlan} = session;
   const {plan, verdict} = estimate;
   const {currentPlan} = workload;
@@ -124,6 +124,8 @@ export function AdjustSegment({session, onErrorChange}: AdjustSegmentProps): Rea
     </>
   );
 }
+
+export const AdjustSegment = memo(UnmemoizedAdjustSegment);
 
 const styles = StyleSheet.create({
   assignor: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},

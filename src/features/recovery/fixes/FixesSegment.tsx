@@ -4,7 +4,7 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Shuffle from 'lucide-react-native/icons/shuffle';
-import {useMemo, useState} from 'react';
+import {memo, useMemo, useState} from 'react';
 import type {ReactNode} from 'react';
 import {isOverTarget} from '../../../domain/recovery/drainFormula';
 import {estimateRecovery} from '../../../domain/recovery/estimateRecovery';
@@ -73,7 +73,7 @@ function replacePassedTarget(estimate: RecoveryEstimate): RecoveryEstimate {
 
 type FixesSegmentProps = {session: RecoverySession; onEnterValues: () => void};
 
-export function FixesSegment({session, onEnterValues}: FixesSegmentProps): ReactNode {
+function UnmemoizedFixesSegment({session, onEnterValues}: FixesSegmentProps): ReactNode {
   const {workload, currentEstimate, estimate, queries, changePlan} = session;
   const base = useBaseEstimate(session);
   const {maxPartitionsPerTopic} = queries.getAssumptions();
@@ -159,3 +159,5 @@ export function FixesSegment({session, onEnterValues}: FixesSegmentProps): React
     </>
   );
 }
+
+export const FixesSegment = memo(UnmemoizedFixesSegment);

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import type {ReactNode} from 'react';
 import Svg, {Circle, G, Line, Path} from 'react-native-svg';
 import {scaleLag, scaleTime} from '../../../presentation/recovery/drainChart';
@@ -5,6 +6,10 @@ import type {ChartPoint, DrainChartLayout} from '../../../presentation/recovery/
 import {ChartLabels} from '../../../ui/charts/ChartLabels';
 import {useColors} from '../../../ui/theme';
 import type {Tone} from '../../../ui/theme';
+
+// A step of a drag changes only the plan's curve.
+const PlotLine = memo(Line);
+const PlotPath = memo(Path);
 
 function PointMark({x, y, tone}: ChartPoint & {tone: Tone}): ReactNode {
   const colors = useColors();
@@ -41,16 +46,16 @@ export function DrainPlot({layout, selectedStepIndex}: DrainPlotProps): ReactNod
   return (
     <Svg width={layout.width} height={layout.height}>
       {layout.gridLines.map((y, index) => (
-        <Line key={index} x1={plot.left} x2={plot.right} y1={y} y2={y} stroke={border} />
+        <PlotLine key={index} x1={plot.left} x2={plot.right} y1={y} y2={y} stroke={border} />
       ))}
       {curves.map(
         ({id, areaPath, tone}) =>
           areaPath !== null && (
-            <Path key={id} d={areaPath} fill={tones[tone].fill} fillOpacity={0.13} />
+            <PlotPath key={id} d={areaPath} fill={tones[tone].fill} fillOpacity={0.13} />
           ),
       )}
       {layout.markers.map(({id, x, tone}) => (
-        <Line
+        <PlotLine
           key={id}
           x1={x}
           x2={x}
@@ -61,7 +66,7 @@ export function DrainPlot({layout, selectedStepIndex}: DrainPlotProps): ReactNod
         />
       ))}
       {curves.map(({id, linePath, tone}) => (
-        <Path
+        <PlotPath
           key={id}
           d={linePath}
           fill="none"

@@ -1,4 +1,4 @@
-import {Fragment} from 'react';
+import {Fragment, memo} from 'react';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import type {DurationPart} from '../../../presentation/formatting';
@@ -33,6 +33,70 @@ function estimateFigureWidth(parts: readonly DurationPart[]): number {
   );
 }
 
+type FigureColumnProps = Figure & {width: number};
+
+function UnmemoizedFigureColumn({
+  label,
+  text,
+  parts,
+  caption,
+  color,
+  width,
+}: FigureColumnProps): ReactNode {
+  const fontScale = useCompactFontScale();
+  const captionVariant = width / fontScale < MIN_CAPTION_WIDTH ? 'tabLabel' : 'caption';
+  const textScale = Math.min(1, width / (estimateFigureWidth(parts) * fontScale));
+  return (
+    <Column
+      accessible
+      role="group"
+      aria-label={`${label}: ${text}`}
+      accessibilityHint={caption}
+      isFlexible
+    >
+      <Text variant={captionVariant} color="muted" numberOfLines={1} isCompact>
+        {label}
+      </Text>
+      <Row gap="xs" align="baseline" style={{height: AMOUNT_HEIGHT * fontScale}}>
+        {parts.map(({amount, unit}, partIndex) => (
+          <Fragment key={partIndex}>
+            {amount !== '' && (
+              <Text
+                variant="display"
+                color={color}
+                isNumeric
+                isCompact
+                style={[styles.part, {fontSize: AMOUNT_FONT_SIZE * textScale}]}
+              >
+                {amount}
+              </Text>
+            )}
+            {unit !== '' && (
+              <Text
+                variant="heading"
+                color={color}
+                isCompact
+                style={[styles.part, {fontSize: UNIT_FONT_SIZE * textScale}]}
+              >
+                {unit}
+              </Text>
+            )}
+          </Fragment>
+        ))}
+      </Row>
+      <Text variant={captionVariant} color="muted" numberOfLines={1} isCompact>
+        {caption || '\u00a0'}
+      </Text>
+    </Column>
+  );
+}
+
+/** A drag changes one figure of the row. `parts` is a new array each time, so it is compared by value. */
+const FigureColumn = memo(
+  UnmemoizedFigureColumn,
+  (previous, next) => JSON.stringify(previous) === JSON.stringify(next),
+);
+
 /** Headline figures in equal columns. Each shrinks to fit, and their height stays constant. */
 export function FigureRow({
   figures,
@@ -41,58 +105,12 @@ export function FigureRow({
   figures: readonly Figure[];
   width: number;
 }): ReactNode {
-  const fontScale = useCompactFontScale();
   const columnWidth = (width - 2 * SPACING.lg) / figures.length;
-  const captionVariant = columnWidth / fontScale < MIN_CAPTION_WIDTH ? 'tabLabel' : 'caption';
   return (
     <Row gap="xs" align="flex-start" style={styles.row}>
-      {figures.map(({label, text, parts, caption, color}, index) => {
-        const textScale = Math.min(1, columnWidth / (estimateFigureWidth(parts) * fontScale));
-        return (
-          <Column
-            key={index}
-            accessible
-            role="group"
-            aria-label={`${label}: ${text}`}
-            accessibilityHint={caption}
-            isFlexible
-          >
-            <Text variant={captionVariant} color="muted" numberOfLines={1} isCompact>
-              {label}
-            </Text>
-            <Row gap="xs" align="baseline" style={{height: AMOUNT_HEIGHT * fontScale}}>
-              {parts.map(({amount, unit}, partIndex) => (
-                <Fragment key={partIndex}>
-                  {amount !== '' && (
-                    <Text
-                      variant="display"
-                      color={color}
-                      isNumeric
-                      isCompact
-                      style={[styles.part, {fontSize: AMOUNT_FONT_SIZE * textScale}]}
-                    >
-                      {amount}
-                    </Text>
-                  )}
-                  {unit !== '' && (
-                    <Text
-                      variant="heading"
-                      color={color}
-                      isCompact
-                      style={[styles.part, {fontSize: UNIT_FONT_SIZE * textScale}]}
-                    >
-                      {unit}
-                    </Text>
-                  )}
-                </Fragment>
-              ))}
-            </Row>
-            <Text variant={captionVariant} color="muted" numberOfLines={1} isCompact>
-              {caption || '\u00a0'}
-            </Text>
-          </Column>
-        );
-      })}
+      {figures.map((figure, index) => (
+        <FigureColumn key={index} {...figure} width={columnWidth} />
+      ))}
     </Row>
   );
 }
