@@ -1,22 +1,27 @@
-import {deriveFindings} from '../../src/domain/findings/workspaceFindings';
 import {saveTopic} from '../../src/store/commands/topics';
 import {buildTopic} from '../support/builders';
 import {openTestWorkspace, readWorkspaceData, reopenWorkspace} from '../support/testWorkspace';
 import {buildTopicsCsv, importText} from './csvImport';
 
-jest.mock('../../src/domain/findings/workspaceFindings', () => {
-  const actualModule = jest.requireActual('../../src/domain/findings/workspaceFindings');
-  return {...actualModule, deriveFindings: jest.fn(actualModule.deriveFindings)};
-});
+/** Makes the next read of `finding.id` throw. */
+function failNextIdRead(finding) {
+  const descriptor = Object.getOwnPropertyDescriptor(finding, 'id');
+  Object.defineProperty(finding, 'id', {
+    get() {
+      Object.defineProperty(finding, 'id', descriptor);
+      throw new Error('Injected failure');
+    },
+  });
+}
 
 /** The import spans several tinybase transactions, and the listener throws after the last. */
 async function failImport(store) {
-  deriveFindings.mockImplementationOnce(() => {
-    throw new Error('Injected failure');
-  });
-  await expect(importText(store, buildTopicsCsv(450), 'replace')).rejects.toThrow(
-    'Injected failure',
-  );
+  failNextIdRead(store.getQueries().getFinding('topic-1'));
+
+  const error = await importText(store, buildTopicsCsv(450), 'replace').catch(reason => reason);
+
+  // The stack shows that the tinybase listener, and no earlier step, read the finding.
+  expect(error.stack).toMatch(/Injected failure[^]*tinybase/);
 }
 
 test('a listener that throws leaves nothing of its command to the next one', async () => {
