@@ -1,17 +1,10 @@
-import {listDependencies} from '../../src/domain/decisions/decisionScope';
 import {listTextDifferences} from '../../src/domain/decisions/textDifferences';
-import {summarizeDecisionStatuses} from '../../src/presentation/decisions/decisionText';
 import {saveBulkProposal} from '../../src/store/commands/bulkProposal';
-import {
-  createMissingDecisions,
-  deleteDecision,
-  saveDispositions,
-  saveLiftedThrottle,
-} from '../../src/store/commands/decisions';
+import {deleteDecision, saveDispositions} from '../../src/store/commands/decisions';
 import {saveGroup} from '../../src/store/commands/groups';
-import {deleteTopic, saveTopic} from '../../src/store/commands/topics';
+import {deleteTopic} from '../../src/store/commands/topics';
 import {importText} from '../faults/csvImport';
-import {buildGroup, buildTopic, TEST_TIMESTAMP} from '../support/builders';
+import {TEST_TIMESTAMP} from '../support/builders';
 import {
   exportText,
   getProposalStatuses,
@@ -20,108 +13,15 @@ import {
   setDisposition,
 } from '../support/decisionActions';
 import {buildChange} from '../support/decisionBuilders';
-import {openTestWorkspace} from '../support/testWorkspace';
+import {
+  editTopic,
+  getDecision,
+  importGroupValue,
+  listStatusLabels,
+  openStore,
+} from './proposalStore';
 
 const ACCEPTED = {disposition: 'accepted'};
-const PLAN_ORIGINS = [{field: 'partitions', proposedValue: 12, groupRecordId: 'group-1'}];
-
-/** Opens a workspace that proposes 6 → 12 partitions and 3 → 6 consumers. */
-async function openStore({topic, group} = {}) {
-  const {store} = await openTestWorkspace({
-    topics: [buildTopic({partitions: 6, proposedPartitions: 12, ...topic})],
-    groups: [buildGroup({consumers: 3, proposedConsumers: 6, ...group})],
-  });
-  return store;
-}
-
-function editTopic(store, fields) {
-  return saveTopic(store, {recordId: 'topic-1', fields});
-}
-
-function importGroupValue(store, columnName, value) {
-  return importText(store, `group_id,topic,${columnName}\nbilling-sync,orders.v1,${value}\n`);
-}
-
-function getDecision(store, recordId) {
-  return store.getQueries().getDecision(recordId);
-}
-
-function listStatusLabels(store, recordId) {
-  return summarizeDecisionStatuses(getDecision(store, recordId), store.getQueries()).map(
-    ({label}) => label,
-  );
-}
-
-describe('a topic and its group, each with a decision', () => {
-  test.each([
-    [
-      [
-        ['group-1', 'accepted'],
-        ['topic-1', 'deferred'],
-      ],
-      false,
-    ],
-    [
-      [
-        ['topic-1', 'rejected'],
-        ['group-1', 'accepted'],
-      ],
-      false,
-    ],
-    [
-      [
-        ['topic-1', 'accepted'],
-        ['group-1', 'rejected'],
-      ],
-      true,
-    ],
-  ])('after %j, the runbook has --alter: %p', async (dispositions, expected) => {
-    const store = await openStore();
-    await createMissingDecisions(store);
-
-    for (const [entityId, disposition] of dispositions) {
-      await setDisposition(
-        store,
-        store.getQueries().listEntityDecisions(entityId)[0].id,
-        disposition,
-      );
-    }
-
-    expect((await exportText(store, 'runbook')).includes('--alter')).toBe(expected);
-  });
-
-  test("the group's figures ignore a partition increase that is not accepted", async () => {
-    const store = await openStore();
-
-    const recordId = await logDecision(store, 'group-1');
-
-    // 3,600,000 ÷ (6 × 500 − 1,000) on 6 partitions. On 12 it would take 60 min.
-    expect(getDecision(store, recordId).rationale).toContain('Afterwards: Drains in 30 min.');
-  });
-});
-
-describe("a partition increase from a group's recovery plan", () => {
-  test("belongs to the group's decision", async () => {
-    const store = await openStore({topic: {proposalOrigins: PLAN_ORIGINS}});
-
-    await createMissingDecisions(store);
-
-    expect(store.getQueries().listDecisions()).toMatchObject([
-      {title: 'Scale billing-sync to 6 consumers and 12 partitions'},
-    ]);
-  });
-
-  test('is a dependency when another decision holds it', async () => {
-    const store = await openStore({topic: {proposalOrigins: PLAN_ORIGINS}});
-    const topicDecisionId = await logDecision(store, 'topic-1', {disposition: 'deferred'});
-
-    const recordId = await logDecision(store, 'group-1', ACCEPTED);
-
-    expect(listDependencies(getDecision(store, recordId), [], store.getQueries())).toMatchObject([
-      {status: 'deferred', decision: {id: topicDecisionId}},
-    ]);
-  });
-});
 
 describe('an open decision', () => {
   const EDITED_TITLE = {title: 'Raise to 12', titleBasis: [buildChange('partitions', 6, 12)]};
@@ -289,54 +189,4 @@ test('an applied consumer count needs a new decision when it is proposed again',
 
   expect(listLoggedStatuses(store, recordId)).toEqual(['applied']);
   expect(getProposalStatuses(store).consumers).toBe('undecided');
-});
-
-describe('a throttle from 3,000 to 1,000 msgs/s', () => {
-  const RECORDS = {
-    group: {proposedConsumers: null, produceRate: 3_000, proposedProduceRate: 1_000},
-  };
-  const LIFT_TITLE = 'Lift the limit of 1,000 msgs/s on the producers of `orders.v1`';
-
-  async function acceptAndMeasure(produceRate) {
-    const store = await openStore(RECORDS);
-    const recordId = await logDecision(store, 'group-1', ACCEPTED);
-    await importGroupValue(store, 'produce_rate', produceRate);
-    return {store, recordId};
-  }
-
-  test.each([
-    [980, 'applied', null],
-    [1_050, 'applied', null],
-    [1_051, 'accepted', 1_000],
-  ])(
-    'at a measured %d is %s, with the proposal %p',
-    async (rate, expectedStatus, expectedProposal) => {
-      const {store, recordId} = await acceptAndMeasure(rate);
-
-      expect(listLoggedStatuses(store, recordId)).toEqual([expectedStatus]);
-      expect(store.getQueries().getGroup('group-1').proposedProduceRate).toBe(expectedProposal);
-    },
-  );
-
-  test('is cleared without a decision once the rate has passed it', async () => {
-    const store = await openStore(RECORDS);
-
-    await importGroupValue(store, 'produce_rate', 700);
-
-    expect(store.getQueries().getGroup('group-1').proposedProduceRate).toBeNull();
-  });
-
-  test('keeps the step that lifts it once it is applied', async () => {
-    const {store} = await acceptAndMeasure(980);
-
-    expect(await exportText(store, 'runbook')).toContain(LIFT_TITLE);
-  });
-
-  test('leaves the runbook once it is marked as lifted', async () => {
-    const {store, recordId} = await acceptAndMeasure(980);
-
-    await saveLiftedThrottle(store, recordId);
-
-    expect(await exportText(store, 'runbook')).not.toContain(LIFT_TITLE);
-  });
 });
