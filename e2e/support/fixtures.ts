@@ -1,4 +1,5 @@
 import {expect, test as baseTest} from '@playwright/test';
+import {disableReactProfiling} from './disableReactProfiling';
 
 type Fixtures = {
   /** A test that causes a console error on purpose adds a pattern for it to this array. */
@@ -8,6 +9,11 @@ type Fixtures = {
 };
 
 export const test = baseTest.extend<Fixtures>({
+  context: async ({context}, runTest) => {
+    await context.addInitScript(disableReactProfiling);
+    await runTest(context);
+  },
+
   expectedConsoleErrors: [
     async ({context}, runTest) => {
       const expectedPatterns: RegExp[] = [];

@@ -1,6 +1,7 @@
 import {readdirSync} from 'node:fs';
 import path from 'node:path';
 import type {Page} from '@playwright/test';
+import {waitForStablePage} from './waitForStablePage';
 
 /** One state of one screen. The screenshot script captures it and the axe test checks it. */
 export type Scenario = {
@@ -38,9 +39,7 @@ export async function visitScenario(
 
   for (const colorScheme of ['light', 'dark'] as const) {
     await page.emulateMedia({colorScheme});
-    await page.evaluate(() => document.fonts.ready);
-    // Toast and theme transitions run in JavaScript, where Playwright cannot disable them.
-    await page.waitForTimeout(350);
+    await waitForStablePage(page);
     await inspectPage(colorScheme);
   }
 }
