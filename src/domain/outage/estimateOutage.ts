@@ -3,6 +3,7 @@ import {listAssignedLoads} from '../recovery/assignedLoads';
 import {combineDrains} from '../recovery/consumerLoad';
 import {convertCurveExpiry, listCurvePartitions, sumHourlyRates} from '../recovery/dailyCurve';
 import {calculateNetRate, getDrainSeconds, NOTHING_TO_DRAIN} from '../recovery/drainFormula';
+import {sampleTotalLag} from '../recovery/lagCurve';
 import {selectEarlierExpiry} from '../recovery/loadExpiry';
 import type {Expiry} from '../recovery/loadExpiry';
 import {createLimitLookup} from '../recovery/partitionLimits';
@@ -147,14 +148,27 @@ export function hasOverloadedPartition({model, plan}: OutageEstimate): boolean {
   );
 }
 
+/** Returns the total lag `seconds` after the start, without what the outage adds. */
+function getPresentLagAt(estimate: OutageEstimate, seconds: number): number {
+  const {model, plan, startLag} = estimate;
+  if (seconds >= 0 || !startsWithBacklog(estimate)) {
+    return startLag;
+  }
+  const elapsedSeconds = Math.max(1, (plan.startMs - model.measuredMs) / 1000 + seconds);
+  return sampleTotalLag(model.currentEstimate.loads, elapsedSeconds, 1)[1] ?? startLag;
+}
+
 /** Returns the total lag at each of `ascendingSeconds`, which count from the restart. */
 export function listOutageLags(
-  {loads, plan, startLag}: OutageEstimate,
+  estimate: OutageEstimate,
   ascendingSeconds: readonly number[],
 ): number[] {
+  const {loads, plan} = estimate;
   const downSeconds = ascendingSeconds.filter(seconds => seconds < 0);
   const upSeconds = ascendingSeconds.slice(downSeconds.length);
-  const totals = ascendingSeconds.map(seconds => (seconds < 0 ? startLag : 0));
+  const totals = ascendingSeconds.map(seconds =>
+    seconds < 0 ? getPresentLagAt(estimate, seconds + plan.durationSeconds) : 0,
+  );
   for (const {curve, consumerCount} of loads) {
     if (curve !== undefined) {
       downSeconds

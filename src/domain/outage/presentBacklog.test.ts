@@ -36,6 +36,11 @@ test('the lag rises from the present one during the outage', () => {
   ]);
 });
 
+test('the lag falls as it does now until the start', () => {
+  // The restart is in 60 min, so these are in 10 and 30 min.
+  expect(listOutageLags(planOutage(30), [-3_000, -1_800])).toEqual([3_000_000, 1_800_000]);
+});
+
 test('the lag of a group without consumers grows until the start', () => {
   expect(planOutage(10, {consumers: 0}).startLag).toBeCloseTo(4_200_000);
 });

@@ -63,7 +63,12 @@ export function describeChart(verdict: Verdict, series: readonly ChartSeries[]):
   return sentences.join(' ');
 }
 
-/** False when a value that the curve depends on is unknown. */
+/** False when a value that the curve depends on is unknown, or the trend of a small lag is. */
 export function hasDrainCurve({verdict, plan}: RecoveryEstimate): boolean {
-  return verdict.drain !== null && verdict.lag !== null && plan.produceRate !== null;
+  return (
+    verdict.state.kind !== 'smallLag' &&
+    verdict.drain !== null &&
+    verdict.lag !== null &&
+    plan.produceRate !== null
+  );
 }

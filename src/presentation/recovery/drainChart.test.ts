@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {buildMeasuredGroup, estimateImportedGroup} from '../../../test/support/mergeSnapshotText';
 import {
   buildEstimate,
   estimateArbitrary,
@@ -127,4 +128,10 @@ test('writes only finite, non-negative coordinates to paths', () => {
     }),
     {seed: 4_008, numRuns: 400},
   );
+});
+
+test('a small lag whose fall may be commit timing has no curve', () => {
+  const group = buildMeasuredGroup([{lag: 4_600, produceRate: 100, consumeRate: 110}]);
+
+  expect(hasDrainCurve(estimateImportedGroup(group))).toBe(false);
 });

@@ -20,31 +20,37 @@ export function MissingValuesSegment({
 }: MissingValuesSegmentProps): ReactNode {
   const navigation = useAppNavigation();
   const {fields, isTypable, form, submitForm} = missingValues;
+  // No further snapshot shows how many consumers such a job has.
+  const offersSnapshot = !observation?.commitsWithoutMembers || !isTypable;
   return (
     <>
-      <CardList>
-        <ListRow
-          icon={ClipboardPaste}
-          color="accent"
-          title={observation === null ? 'Measure with two snapshots' : 'Paste a second snapshot'}
-          description={attachUnits(
-            observation === null
-              ? 'They give the lag, the consumers and both rates'
-              : 'Run the command again 30 s to 60 min later, while consumers are reading',
-          )}
-          onPress={() => navigation.navigate('Import', {isIncident: true, groupId: group.groupId})}
-        />
-        {!isTypable && (
+      {offersSnapshot && (
+        <CardList>
           <ListRow
-            icon={Pencil}
-            title="Edit group"
-            description="Enter the values topic by topic"
-            onPress={() => navigation.navigate('GroupEditor', {recordId: group.id})}
+            icon={ClipboardPaste}
+            color="accent"
+            title={observation === null ? 'Measure with two snapshots' : 'Paste a second snapshot'}
+            description={attachUnits(
+              observation === null
+                ? 'They give the lag, the consumers and both rates'
+                : 'Run the command again 30 s to 60 min later, while consumers are reading',
+            )}
+            onPress={() =>
+              navigation.navigate('Import', {isIncident: true, groupId: group.groupId})
+            }
           />
-        )}
-      </CardList>
+          {!isTypable && (
+            <ListRow
+              icon={Pencil}
+              title="Edit group"
+              description="Enter the values topic by topic"
+              onPress={() => navigation.navigate('GroupEditor', {recordId: group.id})}
+            />
+          )}
+        </CardList>
+      )}
       {isTypable && (
-        <Section title="Or enter the missing values">
+        <Section title={offersSnapshot ? 'Or enter the missing values' : 'To plan a change'}>
           <FormProvider {...form}>
             <Column gap="sm">
               {fields.map(({name, label, kind, unit, hint}) => (
