@@ -73,7 +73,13 @@ const snapshot = createRecordArbitrary({
     .map(partitions => partitions.map((fields, partition) => ({partition, ...fields}))),
   stalls: fc.subarray([{partition: 0, offset: 7, observedSeconds: 60, isConfirmed: true}]),
   lagGrowth: lag,
-}).map(({partitions, ...fields}) => createSnapshot(partitions, fields));
+  steadySeconds: lag,
+  confirmedRate: rate,
+}).map(({partitions, steadySeconds, confirmedRate, ...fields}) => ({
+  ...createSnapshot(partitions, fields),
+  steadySeconds,
+  confirmedRate,
+}));
 
 const subscriptionFields = createRecordArbitrary({
   topicIndex: fc.nat(6),

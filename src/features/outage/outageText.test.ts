@@ -35,6 +35,13 @@ test('counts the part of the present lag that outlasts the start', () => {
   );
 });
 
+test('says when the present lag has passed the retention before the start', () => {
+  // Without consumers, 7 days of traffic reach the 168 h of retention.
+  expect(formatOutage({}, {consumers: 0, lag: 604_800_000}).title).toBe(
+    'Data expires before the start',
+  );
+});
+
 test('is not green for a stalled group', () => {
   const verdict = formatOutage({perConsumerRate: 5_000}, {snapshots: buildStalledSnapshots(3)});
 

@@ -87,13 +87,17 @@ export function formatOutageVerdict(
   const {plan, drain, expiry, loads} = estimate;
   const startTime = new Date(plan.startMs);
   const {title, tone} = describeTarget(estimate);
+  if (expiry?.deadlineSeconds === 0) {
+    return {
+      title: 'Data expires before the start',
+      message: `The present lag takes ${truncateText(expiry.topicName, 60)} past its ${expiry.limitKind} limit.`,
+      tone: 'critical',
+    };
+  }
   if (expiry !== null) {
     return {
       title: `Data expires from ${formatClockTime(addSeconds(startTime, expiry.deadlineSeconds), startTime)}`,
-      message:
-        expiry.deadlineSeconds === 0
-          ? `The present lag takes ${truncateText(expiry.topicName, 60)} past its ${expiry.limitKind} limit by the start.`
-          : `${truncateText(expiry.topicName, 60)} reaches its ${expiry.limitKind} limit ${formatDuration(expiry.deadlineSeconds)} after the start.`,
+      message: `${truncateText(expiry.topicName, 60)} reaches its ${expiry.limitKind} limit ${formatDuration(expiry.deadlineSeconds)} after the start.`,
       tone: 'critical',
     };
   }

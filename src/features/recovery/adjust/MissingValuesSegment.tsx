@@ -21,7 +21,8 @@ export function MissingValuesSegment({
   const navigation = useAppNavigation();
   const {fields, isTypable, form, submitForm} = missingValues;
   // No further snapshot shows how many consumers such a job has.
-  const offersSnapshot = !observation?.commitsWithoutMembers || !isTypable;
+  const offersSnapshot =
+    !observation?.commitsWithoutMembers || fields.some(({input}) => input !== 'consumers');
   return (
     <>
       {offersSnapshot && (
