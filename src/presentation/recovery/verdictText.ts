@@ -1,7 +1,5 @@
 import {isOverTarget} from '../../domain/recovery/drainFormula';
-import type {TooEarlyCause} from '../../domain/recovery/tooEarlyCause';
 import type {StalledPartition, Verdict} from '../../domain/recovery/verdict';
-import {MAX_COMMIT_INTERVAL_SECONDS} from '../../domain/snapshots/thresholds';
 import {formatScoredFields} from '../findings/findingLabels';
 import {formatCount, formatDuration, formatNumber} from '../formatting';
 import type {Tone} from '../palette';
@@ -15,6 +13,7 @@ import {
   isChangedByCurve,
   isDecidedByCurve,
 } from './drainText';
+import {describeNextSnapshot, describePossibleStall, describeTooEarly} from './nextSnapshotText';
 import {describePartitions, formatTopicNames, lowerFirstLetter} from './partitionText';
 
 export type VerdictText = {
@@ -29,18 +28,6 @@ export type VerdictText = {
 };
 
 type StateText = Omit<VerdictText, 'figure' | 'message'> & {message?: string};
-
-/** `waitSeconds` is long enough for the next interval to settle the cause. */
-const TOO_EARLY_CAUSES: Record<TooEarlyCause, {reason: string; waitSeconds: number}> = {
-  rebalance: {reason: 'Partitions changed consumers', waitSeconds: 120},
-  lagGrowth: {reason: 'The lag grew', waitSeconds: 600},
-  commitJump: {reason: 'Commits jumped, as in an offset reset', waitSeconds: 300},
-  commitInterval: {reason: 'Too few commits for an exact rate', waitSeconds: 300},
-};
-
-function describeNextSnapshot(waitSeconds: number): string {
-  return `Take a snapshot ${formatDuration(waitSeconds)} later.`;
-}
 
 /** Returns the duration that is the verdict's figure, or null when the figure is a word. */
 export function getFigureSeconds({state, drain}: Verdict): number | null {
@@ -122,13 +109,6 @@ function describeLateDrain({
   return `${subject} the target by ${isLowerBound ? 'at least ' : bound}${excess}`;
 }
 
-function describePossibleStall(observedSeconds: number): string {
-  const observedText = `No commit in ${formatDuration(observedSeconds)}`;
-  return observedSeconds < MAX_COMMIT_INTERVAL_SECONDS
-    ? `${observedText}, but some clients commit once a minute. ${describeNextSnapshot(2 * MAX_COMMIT_INTERVAL_SECONDS)}`
-    : `${observedText}. Another snapshot will tell.`;
-}
-
 function getPossibleStallTone({drain, expiry, targetSeconds}: Verdict): Tone {
   if (drain?.kind === 'neverDrains' || expiry !== null) {
     return 'critical';
@@ -196,7 +176,7 @@ function describeState(verdict: Verdict): StateText {
     case 'tooEarly':
       return {
         title: 'Too early to tell',
-        message: `${TOO_EARLY_CAUSES[state.cause].reason}. ${describeNextSnapshot(TOO_EARLY_CAUSES[state.cause].waitSeconds)}`,
+        message: describeTooEarly(state.cause),
         tone: 'medium',
         plateId: PLATE_IDS.ratesFromSnapshots,
       };
