@@ -1,7 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
+import {attachUnits} from '../../domain/text';
 import {Icon} from '../controls/Icon';
 import type {IconComponent} from '../controls/Icon';
 import {MutedText, NameText, Text} from '../controls/Text';
@@ -18,6 +21,8 @@ type RowContentProps = {
   color?: ForegroundColor;
   /** Renders `title` as a topic name or group id. */
   isName?: boolean;
+  /** A topic name or group id, on a line of its own below `title`. */
+  entityName?: string;
   trailing?: ReactNode;
 };
 
@@ -27,6 +32,7 @@ export function RowContent({
   icon,
   color,
   isName = false,
+  entityName,
   trailing,
 }: RowContentProps): ReactNode {
   const styles = useStyles();
@@ -41,7 +47,8 @@ export function RowContent({
             {title}
           </Text>
         )}
-        {description !== undefined && <MutedText>{description}</MutedText>}
+        {entityName !== undefined && <NameText variant="monoSmall">{entityName}</NameText>}
+        {description !== undefined && <MutedText>{attachUnits(description)}</MutedText>}
       </Column>
       {trailing}
     </Row>
@@ -90,6 +97,31 @@ export function CheckboxRow({isChecked, onChange, ...contentProps}: CheckboxRowP
       onPress={() => onChange(!isChecked)}
     >
       <RowContent {...contentProps} trailing={<CheckboxMark isChecked={isChecked} />} />
+    </Touchable>
+  );
+}
+
+type RadioRowProps = Pick<RowContentProps, 'title' | 'description'> & {
+  isSelected: boolean;
+  onPress: () => void;
+};
+
+/** One option of a `radiogroup`. */
+export function RadioRow({isSelected, onPress, ...contentProps}: RadioRowProps): ReactNode {
+  return (
+    <Touchable
+      role="radio"
+      aria-label={contentProps.title}
+      accessibilityHint={contentProps.description}
+      aria-checked={isSelected}
+      onPress={() => onPress()}
+    >
+      <RowContent
+        {...contentProps}
+        trailing={
+          <Icon icon={isSelected ? CircleCheck : Circle} color={isSelected ? 'accent' : 'muted'} />
+        }
+      />
     </Touchable>
   );
 }

@@ -1,9 +1,6 @@
-import Check from 'lucide-react-native/icons/check';
 import type {ReactNode} from 'react';
 import {ScrollView} from 'react-native';
-import {Icon} from '../controls/Icon';
-import {Touchable} from '../controls/Touchable';
-import {RowContent} from '../layout/ListRow';
+import {RadioRow} from '../layout/ListRow';
 import {Sheet} from './Sheet';
 
 type OptionSheetProps<Value> = {
@@ -25,29 +22,18 @@ export function OptionSheet<Value>({
   return (
     <Sheet title={title} onClose={onClose}>
       <ScrollView role="radiogroup" aria-label={title}>
-        {options.map(option => {
-          const isSelected = option.value === value;
-          return (
-            <Touchable
-              key={option.label}
-              role="radio"
-              aria-label={option.label}
-              accessibilityHint={option.description}
-              aria-checked={isSelected}
-              onPress={() => {
-                onClose();
-                onChange(option.value);
-              }}
-            >
-              <RowContent
-                title={option.label}
-                description={option.description}
-                color={isSelected ? 'accent' : undefined}
-                trailing={isSelected && <Icon icon={Check} color="accent" />}
-              />
-            </Touchable>
-          );
-        })}
+        {options.map(option => (
+          <RadioRow
+            key={option.label}
+            title={option.label}
+            description={option.description}
+            isSelected={option.value === value}
+            onPress={() => {
+              onClose();
+              onChange(option.value);
+            }}
+          />
+        ))}
       </ScrollView>
     </Sheet>
   );

@@ -104,6 +104,8 @@ const useStyles = createStyleHook(colors => ({
     minHeight: 54,
     paddingLeft: SPACING.lg,
     ...createSurfaceStyle(colors, RADIUS.card),
+    // The shadow is invisible in the dark theme, so the border separates the toast from a card.
+    borderColor: `${colors.textMuted}80`,
     boxShadow: '0 8px 24px rgba(12, 15, 21, 0.22)',
   },
   // Touches pass through to the header below.

@@ -1,13 +1,10 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type {ReactNode} from 'react';
+import {Fragment} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Icon} from '../../../ui/controls/Icon';
 import {MutedText, Text} from '../../../ui/controls/Text';
-import {Touchable} from '../../../ui/controls/Touchable';
 import {Card, Divider} from '../../../ui/layout/Card';
 import {Column} from '../../../ui/layout/flex';
-import {RowContent} from '../../../ui/layout/ListRow';
+import {RadioRow} from '../../../ui/layout/ListRow';
 import {SPACING} from '../../../ui/theme';
 
 type ChoiceCardProps<Value> = {
@@ -40,31 +37,17 @@ export function ChoiceCard<Value>({
         <MutedText>{explanation}</MutedText>
       </Column>
       <View role="radiogroup" aria-label={question}>
-        {choices.map(choice => {
-          const isSelected = choice.value === value;
-          return (
-            <Touchable
-              key={choice.title}
-              role="radio"
-              aria-label={choice.title}
-              accessibilityHint={choice.description}
-              aria-checked={isSelected}
+        {choices.map(choice => (
+          <Fragment key={choice.title}>
+            <Divider />
+            <RadioRow
+              title={choice.title}
+              description={choice.description}
+              isSelected={choice.value === value}
               onPress={() => onChange(choice.value)}
-            >
-              <Divider />
-              <RowContent
-                title={choice.title}
-                description={choice.description}
-                trailing={
-                  <Icon
-                    icon={isSelected ? CircleCheck : Circle}
-                    color={isSelected ? 'accent' : 'muted'}
-                  />
-                }
-              />
-            </Touchable>
-          );
-        })}
+            />
+          </Fragment>
+        ))}
       </View>
     </Card>
   );
