@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {createCluster} from '../../src/domain/schemas';
 import {buildTopic} from '../support/builders';
 import {buildCluster, buildPlacement} from '../support/clusterBuilders';
 import {
@@ -31,6 +32,33 @@ test('sizes a typed cluster for twice the traffic, and proposes the broker count
 
   expect(await screen.findByDisplayValue('Scale cluster to 12 brokers')).toBeOnTheScreen();
   expect((await readStoredWorkspace(services)).clusters[0].proposedBrokerCount).toBe(12);
+});
+
+test('offers only the default retention as the next step when no topic has a size', async () => {
+  await renderWorkspace({
+    clusters: [createCluster({typedBrokerCount: 3})],
+    topics: [buildTopic({retentionHours: null})],
+  });
+  await pressButton(/^Cluster/);
+  await screen.findByText('Next step');
+  expect(screen.queryByText('Enter the network limit')).not.toBeOnTheScreen();
+
+  await pressButton('Enter the default retention');
+  await enterText('Default retention', '24');
+  await saveForm();
+
+  expect(await screen.findByText("How large is each broker's disk?")).toBeOnTheScreen();
+});
+
+test('expands a collapsed list of caveats', async () => {
+  await renderWorkspace({clusters: [createCluster({typedBrokerCount: 3})], topics: [buildTopic()]});
+  await pressButton(/^Cluster/);
+  await pressByRole('radio', 'Growth');
+  expect(screen.queryByText(/CPU is not modelled/)).not.toBeOnTheScreen();
+
+  await pressButton(/more caveats$/);
+
+  expect(screen.getByText(/CPU is not modelled/)).toBeOnTheScreen();
 });
 
 test('asks for the disk size, and proposes the retention that relieves the full disk', async () => {

@@ -1,11 +1,7 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type {ReactNode} from 'react';
 import type {ClusterAnalysis} from '../../domain/cluster/analysisTypes';
+import {ClusterTaskScreen} from '../../records/ClusterTaskScreen';
 import {useClusterAnalysis} from '../../store/useClusterAnalysis';
-import {Button} from '../../ui/controls/Button';
-import {LoadingState} from '../../ui/controls/progress';
-import {EmptyState} from '../../ui/layout/EmptyState';
-import {Screen} from '../../ui/layout/Screen';
 
 type AnalysisGateProps = {
   /** Shown above the loading and failure states. */
@@ -20,19 +16,14 @@ export function AnalysisGate({header, children}: AnalysisGateProps): ReactNode {
     return children(state.analysis);
   }
   return (
-    <Screen header={header}>
-      {state.status === 'loading' ? (
-        <LoadingState label="Adding up the brokers" />
-      ) : (
-        <EmptyState
-          icon={CircleAlert}
-          tone="critical"
-          title="Could not read the cluster"
-          message="Nothing was changed."
-        >
-          <Button label="Retry" onPress={state.retryLoad} />
-        </EmptyState>
-      )}
-    </Screen>
+    <ClusterTaskScreen
+      header={header}
+      label="Adding up the brokers"
+      state={
+        state.status === 'failed'
+          ? {status: 'failed', retryTask: state.retryLoad}
+          : {status: 'running'}
+      }
+    />
   );
 }

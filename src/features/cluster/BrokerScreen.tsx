@@ -13,6 +13,7 @@ import {describeDiskStatus, describeDiskUsage} from '../../presentation/cluster/
 import {createReplicaBar, createUtilizationBar} from '../../presentation/cluster/growthText';
 import type {LimitBar} from '../../presentation/cluster/growthText';
 import {formatCount} from '../../presentation/formatting';
+import {CaveatList} from '../../records/CaveatList';
 import {useWorkspaceQueries} from '../../store/hooks';
 import {HeadlineFigures} from '../../ui/charts/HeadlineFigures';
 import {IconButton} from '../../ui/controls/Button';
@@ -23,7 +24,6 @@ import {Header} from '../../ui/layout/Header';
 import {RowContent} from '../../ui/layout/ListRow';
 import {Screen, ScrollContent} from '../../ui/layout/Screen';
 import {AnalysisGate} from './AnalysisGate';
-import {CaveatList} from './CaveatList';
 import {LimitBarRow} from './LimitBarRow';
 import {MoveGoalCard} from './moves/moveLinks';
 import {ReliefSection} from './ReliefSection';
@@ -99,7 +99,7 @@ function BrokerDetails({analysis, load}: {analysis: ClusterAnalysis; load: Broke
       {load.replicaCount > 0 && (
         <MoveGoalCard
           title="Empty this broker"
-          description="Move its partitions, to remove it"
+          description="Before you remove it"
           goal={{removedBrokerIds: [load.broker.id]}}
         />
       )}

@@ -1,5 +1,7 @@
 import {useState} from 'react';
 import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAppNavigation} from '../../app/routes';
 import {COLLECTION_SCRIPTS} from '../../importers/cluster/collectionScripts';
 import {Button} from '../../ui/controls/Button';
@@ -7,9 +9,11 @@ import {CodeBlock} from '../../ui/controls/CodeBlock';
 import {CopyButton} from '../../ui/controls/CopyButton';
 import {SegmentedControl} from '../../ui/controls/SegmentedControl';
 import {MutedText, Text} from '../../ui/controls/Text';
+import {Divider} from '../../ui/layout/Card';
 import {Row} from '../../ui/layout/flex';
 import {ScrollContent} from '../../ui/layout/Screen';
 import {Sheet} from '../../ui/overlays/Sheet';
+import {SPACING} from '../../ui/theme';
 
 const TOOL_OPTIONS = [
   {value: 'kafka', label: "Kafka's scripts"},
@@ -18,6 +22,7 @@ const TOOL_OPTIONS = [
 
 export function CollectionScriptSheet({onClose}: {onClose: () => void}): ReactNode {
   const navigation = useAppNavigation();
+  const {bottom} = useSafeAreaInsets();
   const [tool, setTool] = useState<keyof typeof COLLECTION_SCRIPTS>('kafka');
   const {script, instructions} = COLLECTION_SCRIPTS[tool];
 
@@ -36,8 +41,13 @@ export function CollectionScriptSheet({onClose}: {onClose: () => void}): ReactNo
           <CopyButton text={script} />
         </Row>
         <CodeBlock text={script} hasCopyButton={false} />
-        <Button label="Import the file" onPress={openImport} />
       </ScrollContent>
+      <Divider />
+      <View style={[styles.footer, {paddingBottom: Math.max(bottom, SPACING.sm)}]}>
+        <Button label="Import the file" onPress={openImport} />
+      </View>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({footer: {paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm}});

@@ -7,12 +7,14 @@ import type {ClusterAnalysis} from '../../domain/cluster/analysisTypes';
 import {hasTypedCountsOnly} from '../../domain/cluster/clusterModel';
 import type {DiskStatus} from '../../domain/cluster/diskStatus';
 import {listRetentionReliefs} from '../../domain/cluster/retentionRelief';
+import type {RetentionRelief} from '../../domain/cluster/retentionRelief';
 import {formatRetentionPeriod, getBrokerName} from '../../presentation/cluster/clusterFormatting';
 import {describeRelief} from '../../presentation/cluster/retentionText';
 import {useWorkspaceQueries} from '../../store/hooks';
 import {Text} from '../../ui/controls/Text';
+import {Touchable} from '../../ui/controls/Touchable';
 import {CardList} from '../../ui/layout/Card';
-import {ListRow} from '../../ui/layout/ListRow';
+import {ListRow, RowContent} from '../../ui/layout/ListRow';
 import {Section} from '../../ui/layout/Section';
 import {MoveReliefRow} from './moves/MoveReliefRow';
 
@@ -22,9 +24,34 @@ type ReliefSectionProps = {
   onShowGrowth?: () => void;
 };
 
+function RetentionReliefRow({relief}: {relief: RetentionRelief}): ReactNode {
+  const navigation = useAppNavigation();
+  const {topic, retentionHours} = relief;
+  const periodText = formatRetentionPeriod(retentionHours);
+  const description = describeRelief(relief);
+  return (
+    <Touchable
+      aria-label={`Keep ${topic.name} ${periodText}`}
+      accessibilityHint={description}
+      onPress={() => navigation.navigate('Retention', {recordId: topic.id, retentionHours})}
+    >
+      <RowContent
+        icon={Timer}
+        title={`Keep ${periodText}`}
+        entityName={topic.name}
+        description={description}
+        trailing={
+          <Text variant="secondaryStrong" color="accent" isCompact>
+            Try
+          </Text>
+        }
+      />
+    </Touchable>
+  );
+}
+
 /** What frees space on the disk of `status`, if that disk is a problem. */
 export function ReliefSection({analysis, status, onShowGrowth}: ReliefSectionProps): ReactNode {
-  const navigation = useAppNavigation();
   const queries = useWorkspaceQueries();
   const load = 'load' in status && status.kind !== 'withinLimit' ? status.load : null;
   const reliefs = useMemo(
@@ -41,23 +68,7 @@ export function ReliefSection({analysis, status, onShowGrowth}: ReliefSectionPro
       <CardList>
         {!hasTypedCountsOnly(analysis.model.cluster) && <MoveReliefRow brokerId={load.broker.id} />}
         {reliefs.map(relief => (
-          <ListRow
-            key={relief.topic.id}
-            icon={Timer}
-            title={`Keep ${relief.topic.name} ${formatRetentionPeriod(relief.retentionHours)}`}
-            description={describeRelief(relief)}
-            trailing={
-              <Text variant="secondaryStrong" color="accent" isCompact>
-                Try
-              </Text>
-            }
-            onPress={() =>
-              navigation.navigate('Retention', {
-                recordId: relief.topic.id,
-                retentionHours: relief.retentionHours,
-              })
-            }
-          />
+          <RetentionReliefRow key={relief.topic.id} relief={relief} />
         ))}
         {onShowGrowth && (
           <ListRow

@@ -8,11 +8,12 @@ import {CLUSTER_ID} from '../../domain/schemas';
 import {listGrowthCaveats} from '../../presentation/cluster/caveats';
 import {listBrokerCountRows} from '../../presentation/cluster/clusterComparison';
 import {createChangeRow} from '../../presentation/comparison/comparisonRows';
+import {CaveatList} from '../../records/CaveatList';
 import type {WorkspaceQueries} from '../../store/types';
 import {useClusterAnalysis} from '../../store/useClusterAnalysis';
 import {LinkButton} from '../../ui/controls/Button';
 import {Icon} from '../../ui/controls/Icon';
-import {CaptionText, Text} from '../../ui/controls/Text';
+import {Text} from '../../ui/controls/Text';
 import {Card} from '../../ui/layout/Card';
 import {Row} from '../../ui/layout/flex';
 import {SPACING} from '../../ui/theme';
@@ -55,13 +56,7 @@ export function ClusterComparisonCard({
         />
       </Row>
       <ComparisonTable rows={rows} />
-      {analysis && (
-        <CaptionText isCompact style={styles.notes}>
-          {listGrowthCaveats(analysis)
-            .map(caveat => caveat.text)
-            .join(' ')}
-        </CaptionText>
-      )}
+      {analysis && <CaveatList caveats={listGrowthCaveats(analysis)} />}
       <ChangeStatusList finding={CLUSTER_SUBJECT} states={states} lookup={queries} />
     </Card>
   );
@@ -69,5 +64,4 @@ export function ClusterComparisonCard({
 
 const styles = StyleSheet.create({
   title: {paddingHorizontal: SPACING.md},
-  notes: {paddingHorizontal: SPACING.md, paddingBottom: SPACING.md},
 });

@@ -19,7 +19,7 @@ import {CaptionText, NameText} from '../../ui/controls/Text';
 import {Touchable} from '../../ui/controls/Touchable';
 import {Card, Divider} from '../../ui/layout/Card';
 import {Column, Row} from '../../ui/layout/flex';
-import {SPACING, useIsLargeText} from '../../ui/theme';
+import {SPACING} from '../../ui/theme';
 import {ChangeStatusList} from './ChangeStatusList';
 import {ComparisonTable} from './ComparisonTable';
 
@@ -31,7 +31,6 @@ export function ComparisonCard({
   showsAllRows,
 }: RecordProps & {showsAllRows: boolean}): ReactNode {
   const navigation = useAppNavigation();
-  const isLargeText = useIsLargeText();
   const {currentRisk, proposedRisk, proposedAlerts, rows} = useMemo(
     () => compareRecord(finding, queries, queries.getAssumptions()),
     [finding, queries],
@@ -59,12 +58,15 @@ export function ComparisonCard({
         aria-label={`${finding.name}, risk score from ${currentRisk.score} to ${proposedRisk.score}`}
         onPress={openEditor}
       >
-        <Row gap="sm" justify="flex-end" isWrapping={isLargeText} style={styles.title}>
-          <Icon icon={ENTITY_ICONS[finding.entityType]} size={16} />
-          <Column isFlexible style={isLargeText && styles.wideName}>
-            <NameText isCompact>{finding.name}</NameText>
-            {needsData && <CaptionText>Needs data</CaptionText>}
-          </Column>
+        {/* A long name takes the whole line, and the scores wrap below it. */}
+        <Row justify="flex-end" isWrapping style={styles.title}>
+          <Row gap="sm" style={styles.name}>
+            <Icon icon={ENTITY_ICONS[finding.entityType]} size={16} />
+            <Column style={styles.nameText}>
+              <NameText isCompact>{finding.name}</NameText>
+              {needsData && <CaptionText>Needs data</CaptionText>}
+            </Column>
+          </Row>
           <RiskChange
             currentScore={currentRisk.score}
             proposedScore={proposedRisk.score}
@@ -100,8 +102,14 @@ export function ComparisonCard({
 }
 
 const styles = StyleSheet.create({
-  title: {paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm},
-  wideName: {minWidth: '80%'},
+  title: {
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
+  name: {flexGrow: 1, maxWidth: '100%'},
+  nameText: {flexShrink: 1},
   table: {minHeight: 0},
   banner: {paddingHorizontal: SPACING.sm, paddingBottom: SPACING.sm},
 });

@@ -4,6 +4,7 @@ import Server from 'lucide-react-native/icons/server';
 import type {ReactNode} from 'react';
 import {useAppNavigation} from '../../app/routes';
 import type {PlanFailure} from '../../domain/reassignment/planClusterMoves';
+import {attachUnits} from '../../domain/text';
 import {describePlanFailure} from '../../presentation/reassignment/failureText';
 import {Button} from '../../ui/controls/Button';
 import type {IconComponent} from '../../ui/controls/Icon';
@@ -23,7 +24,11 @@ export function PlanFailureState({failure, onChangeGoal}: PlanFailureStateProps)
   const {title, reason, remedy} = describePlanFailure(failure);
   const needsImport = failure.kind === 'notReady' && failure.problem.kind !== 'managedPlatform';
   return (
-    <EmptyState {...APPEARANCES[failure.kind]} title={title} message={`${reason} ${remedy}`}>
+    <EmptyState
+      {...APPEARANCES[failure.kind]}
+      title={title}
+      message={attachUnits(`${reason}\n${remedy}`)}
+    >
       {needsImport && (
         <Button
           label="Import"

@@ -27,11 +27,11 @@ export type LimitBar = {
 const COUNT_LIMIT_FRACTION = 0.87;
 
 const LIMIT_TITLES: Record<BrokerRequirement['decidingLimit'], string> = {
-  disk: 'Disk decides',
-  network: 'Network decides',
-  replicas: 'The replica limit decides',
-  replicationFactor: 'The replication factor decides',
-  racks: 'The number of racks decides',
+  disk: 'Disk runs out first',
+  network: 'Network runs out first',
+  replicas: 'Replicas reach their limit first',
+  replicationFactor: 'Replication sets the minimum',
+  racks: 'The racks set the minimum',
 };
 
 export function formatGrowth(growthPercent: number): string {
@@ -96,7 +96,7 @@ export function describeDecidingLimit(
   const messages: typeof LIMIT_TITLES = {
     disk:
       exceededLimits.join() === 'disk'
-        ? `Or grow each disk from ${formatSize(sizing.diskBytes ?? 0)} to ${formatSize(Math.ceil(requiredBytes / sizeStep) * sizeStep)}.`
+        ? `Add brokers, or grow each disk from ${formatSize(sizing.diskBytes ?? 0)} to ${formatSize(Math.ceil(requiredBytes / sizeStep) * sizeStep)}.`
         : `The data does not fit on ${smallerText}.`,
     network: `${smallerText} cannot carry the peak with one ${getFailureUnit(sizing)} down.`,
     replicas: `${formatNumber(sizing.demand.replicaCount)} replicas are too many for ${smallerText}.`,

@@ -73,7 +73,7 @@ function createBar(
     fraction,
     backgroundFraction: getFraction(before, broker),
     tone: exceedsLimit(fraction, limitFraction ?? Infinity) ? 'high' : normalTone,
-    valueText: `${afterText.endsWith('%') ? beforeText.replace('%', '') : beforeText} → ${afterText}`,
+    valueText: `${beforeText} → ${afterText}`,
     accessibilityLabel: `Broker ${id}: ${beforeText} before, ${afterText} after`,
   };
 }

@@ -87,21 +87,21 @@ export function ClusterSettingsScreen(): ReactNode {
               label="Disk size"
               kind="decimal"
               unit="TB"
-              hint="All of its log directories together. 1 TB is 1,000 GB."
+              hint="All log directories. 1 TB is 1,000 GB."
             />
             <NumberFieldRow
               name="networkMBps"
               label="Network limit"
               kind="decimal"
               unit="MB/s"
-              hint="Sustained, in each direction. 1 Gbit/s is 125 MB/s."
+              hint="Sustained, each way. 1 Gbit/s is 125 MB/s."
             />
             <NumberFieldRow
               name="defaultRetentionHours"
               label="Default retention"
               kind="decimal"
               unit="h"
-              hint="For topics without their own. Kafka ships with 168."
+              hint="For topics without their own. Kafka’s default is 168 hours."
             />
           </CardSection>
           <PlatformField />

@@ -15,6 +15,7 @@ import {
   getFailureName,
 } from '../../../presentation/cluster/failureText';
 import {formatCount} from '../../../presentation/formatting';
+import {CaveatList} from '../../../records/CaveatList';
 import {useTask} from '../../../store/useTask';
 import {runTaskInSlices} from '../../../tasks/runTask';
 import type {SliceOptions} from '../../../tasks/runTask';
@@ -27,7 +28,6 @@ import {ListRow} from '../../../ui/layout/ListRow';
 import {ScrollContent} from '../../../ui/layout/Screen';
 import {Section} from '../../../ui/layout/Section';
 import {PickerSheet} from '../../../ui/overlays/PickerSheet';
-import {CaveatList} from '../CaveatList';
 import {RackRepairCard} from '../moves/moveLinks';
 import {PagedCardList} from '../PagedCardList';
 

@@ -18,6 +18,7 @@ import {
   listLimitBars,
 } from '../../../presentation/cluster/growthText';
 import {formatCount} from '../../../presentation/formatting';
+import {CaveatList} from '../../../records/CaveatList';
 import {HeadlineFigures} from '../../../ui/charts/HeadlineFigures';
 import {StepperRow} from '../../../ui/controls/StepperRow';
 import {Banner} from '../../../ui/layout/Banner';
@@ -25,7 +26,6 @@ import {Card, Divider} from '../../../ui/layout/Card';
 import {ListRow} from '../../../ui/layout/ListRow';
 import {ScrollContent} from '../../../ui/layout/Screen';
 import {Section} from '../../../ui/layout/Section';
-import {CaveatList} from '../CaveatList';
 import {LimitBarRow} from '../LimitBarRow';
 import {MoveGoalCard} from '../moves/moveLinks';
 import {GrowthChart} from './GrowthChart';

@@ -12,6 +12,7 @@ import {BROKER_METRIC_LABELS, createBrokerChart} from '../../../presentation/clu
 import type {BrokerBar, BrokerChart, BrokerMetric} from '../../../presentation/cluster/brokerBars';
 import {formatCount} from '../../../presentation/formatting';
 import type {Tone} from '../../../presentation/palette';
+import {CaveatList} from '../../../records/CaveatList';
 import {BrokerBarRow} from '../../../ui/charts/BrokerBarRow';
 import {LinkButton} from '../../../ui/controls/Button';
 import type {ChoiceProps} from '../../../ui/controls/choice';
@@ -22,10 +23,14 @@ import {Divider} from '../../../ui/layout/Card';
 import {Column, Row} from '../../../ui/layout/flex';
 import {OptionSheet} from '../../../ui/overlays/OptionSheet';
 import {SPACING} from '../../../ui/theme';
-import {CaveatList} from '../CaveatList';
 
 /** A larger cluster shows its highest bars first. */
 const MAX_COLLAPSED_BAR_COUNT = 12;
+
+const NO_RACK_TEXT = 'No rack';
+/** The length of "eu-central-1a". A longer rack name wraps. */
+const MAX_RACK_LENGTH = 13;
+const RACK_CHARACTER_WIDTH = 6.4;
 
 const METRIC_OPTIONS = (Object.keys(BROKER_METRIC_LABELS) as BrokerMetric[]).map(value => ({
   value,
@@ -56,6 +61,8 @@ function RackGroups({bars, limitFraction}: Pick<BrokerChart, 'bars' | 'limitFrac
   const labelLength = Math.max(...bars.map(bar => String(bar.load.broker.id).length));
   const valueLength = Math.max(...bars.map(bar => getValueText(bar).length));
   const hasRacks = bars.some(bar => bar.load.broker.rack !== null);
+  const rackLength = Math.max(...bars.map(bar => (bar.load.broker.rack ?? NO_RACK_TEXT).length));
+  const rackWidth = (Math.min(rackLength, MAX_RACK_LENGTH) + 1) * RACK_CHARACTER_WIDTH;
   return groupBarsByRack(bars).map(([rack, rackBars]) => (
     <Column key={String(rack)}>
       <Divider />
@@ -72,8 +79,8 @@ function RackGroups({bars, limitFraction}: Pick<BrokerChart, 'bars' | 'limitFrac
           tone={getBarTone(bar)}
           leading={
             hasRacks && (
-              <CaptionText numberOfLines={2} isCompact style={styles.rack}>
-                {index === 0 ? (rack ?? 'No rack') : ''}
+              <CaptionText numberOfLines={2} isCompact style={{width: rackWidth}}>
+                {index === 0 ? (rack ?? NO_RACK_TEXT) : ''}
               </CaptionText>
             )
           }
@@ -180,7 +187,6 @@ export function BrokerChartView({analysis}: {analysis: ClusterAnalysis}): ReactN
 }
 
 const styles = StyleSheet.create({
-  rack: {width: 64},
   typedRow: {paddingVertical: SPACING.sm},
   footer: {paddingHorizontal: SPACING.lg},
 });

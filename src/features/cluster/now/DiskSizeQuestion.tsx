@@ -33,9 +33,7 @@ export function DiskSizeQuestion(): ReactNode {
           {"How large is each broker's disk?"}
         </Text>
         <MutedText>
-          {
-            "Kafka's tools do not report it. A broker that differs can have its own size on its page."
-          }
+          {"Kafka's tools do not report it. Edit a broker later if it differs."}
         </MutedText>
       </Column>
       <FormProvider {...form}>

@@ -3,14 +3,16 @@ import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Layers from 'lucide-react-native/icons/layers';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Network from 'lucide-react-native/icons/network';
+import Timer from 'lucide-react-native/icons/timer';
 import {useState} from 'react';
 import type {ReactNode} from 'react';
 import {useAppNavigation} from '../../../app/routes';
 import type {ClusterAnalysis} from '../../../domain/cluster/analysisTypes';
 import {listRacks} from '../../../domain/cluster/brokers';
 import {hasTypedCountsOnly} from '../../../domain/cluster/clusterModel';
+import {hasAnySize} from '../../../domain/cluster/diskStatus';
 import type {IconComponent} from '../../../ui/controls/Icon';
-import {CardList} from '../../../ui/layout/Card';
+import {Card} from '../../../ui/layout/Card';
 import {ListRow} from '../../../ui/layout/ListRow';
 import {Section} from '../../../ui/layout/Section';
 import {CollectionScriptSheet} from '../CollectionScriptSheet';
@@ -23,7 +25,7 @@ type NextStep = {
   onPress: () => void;
 };
 
-/** Offers the step that closes each gap in the cluster's data. */
+/** Offers the step that closes the first gap in the cluster's data. */
 export function MissingDataSection({analysis}: {analysis: ClusterAnalysis}): ReactNode {
   const navigation = useAppNavigation();
   const [isScriptOpen, setIsScriptOpen] = useState(false);
@@ -45,17 +47,20 @@ export function MissingDataSection({analysis}: {analysis: ClusterAnalysis}): Rea
       onPress: () => setIsScriptOpen(true),
     },
     {
-      icon: MapPin,
-      title: 'Import the racks',
-      description: 'A broker list shows what losing a zone stops',
-      isNeeded: isListed && listRacks(cluster.brokers).length === 0,
-      onPress: () => setIsScriptOpen(true),
+      icon: Timer,
+      title: 'Enter the default retention',
+      description: 'With the peak rate, it gives the size of each topic',
+      isNeeded:
+        !hasAnySize(analysis) &&
+        cluster.defaultRetentionHours === null &&
+        topics.some(topic => topic.peakMBps !== null && topic.retentionHours === null),
+      onPress: () => navigation.navigate('ClusterSettings'),
     },
     {
       icon: Activity,
       title: 'Import traffic',
       description: 'Metrics, or sizes a day later, give the date when a disk fills',
-      isNeeded: analysis.coverage.noForecastCount > 0,
+      isNeeded: analysis.coverage.noForecastCount > 0 || !hasAnySize(analysis),
       onPress: () => navigation.navigate('Import', {isIncident: false, need: 'traffic'}),
     },
     {
@@ -65,22 +70,27 @@ export function MissingDataSection({analysis}: {analysis: ClusterAnalysis}): Rea
       isNeeded: analysis.brokers.some(load => load.networkBytesPerSecond === null),
       onPress: () => navigation.navigate('ClusterSettings'),
     },
+    // Last, because a cluster without racks can never complete it.
+    {
+      icon: MapPin,
+      title: 'Import the racks',
+      description: 'A broker list shows what losing a zone stops',
+      isNeeded: isListed && listRacks(cluster.brokers).length === 0,
+      onPress: () => setIsScriptOpen(true),
+    },
   ];
-  const neededSteps = steps.filter(step => step.isNeeded);
+  const nextStep = steps.find(step => step.isNeeded);
   return (
-    neededSteps.length > 0 && (
-      <Section title="Complete the figures">
-        <CardList>
-          {neededSteps.map(({icon, title, description, onPress}) => (
-            <ListRow
-              key={title}
-              icon={icon}
-              title={title}
-              description={description}
-              onPress={onPress}
-            />
-          ))}
-        </CardList>
+    nextStep && (
+      <Section title="Next step">
+        <Card>
+          <ListRow
+            icon={nextStep.icon}
+            title={nextStep.title}
+            description={nextStep.description}
+            onPress={nextStep.onPress}
+          />
+        </Card>
         {isScriptOpen && <CollectionScriptSheet onClose={() => setIsScriptOpen(false)} />}
       </Section>
     )

@@ -24,10 +24,11 @@ export function NowView({analysis, onShowGrowth}: NowViewProps): ReactNode {
   const status = useMemo(() => findDiskStatus(analysis), [analysis]);
   const {healthProblems, brokers} = analysis;
   const awaitsSizes = analysis.measuredAtMs === null && !hasTypedCountsOnly(analysis.model.cluster);
+  const asksDiskSize = status.kind === 'noDiskSize' && !awaitsSizes;
   return (
     <ScrollContent>
       <HealthBanners problems={healthProblems.filter(isOutage)} />
-      {status.kind === 'noDiskSize' && !awaitsSizes && <DiskSizeQuestion />}
+      {asksDiskSize && <DiskSizeQuestion />}
       <Card>
         <HeadlineFigures
           figures={[
@@ -40,7 +41,7 @@ export function NowView({analysis, onShowGrowth}: NowViewProps): ReactNode {
       <HealthBanners problems={healthProblems.filter(problem => !isOutage(problem))} />
       <RackRepairCard analysis={analysis} />
       <ReliefSection analysis={analysis} status={status} onShowGrowth={onShowGrowth} />
-      <MissingDataSection analysis={analysis} />
+      {!asksDiskSize && <MissingDataSection analysis={analysis} />}
       {hasAnySize(analysis) && (
         <TopicUsageSection
           title="Largest topics"

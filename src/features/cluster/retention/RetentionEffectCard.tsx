@@ -10,12 +10,12 @@ import {exceedsLimit} from '../../../domain/tolerance';
 import {listDiskCaveats} from '../../../presentation/cluster/caveats';
 import {getBrokerName} from '../../../presentation/cluster/clusterFormatting';
 import {listDiskChanges} from '../../../presentation/cluster/retentionText';
+import {CaveatList} from '../../../records/CaveatList';
 import {BrokerBarRow} from '../../../ui/charts/BrokerBarRow';
 import {Card} from '../../../ui/layout/Card';
 import {Column} from '../../../ui/layout/flex';
 import {Section} from '../../../ui/layout/Section';
 import {SPACING} from '../../../ui/theme';
-import {CaveatList} from '../CaveatList';
 
 type RetentionEffectCardProps = {analysis: ClusterAnalysis; topic: Topic; effect: RetentionEffect};
 

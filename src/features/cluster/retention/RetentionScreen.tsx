@@ -124,6 +124,8 @@ function RetentionForm({
       />
     </ButtonRow>
   );
+  const proposedHours = proposedTopic.proposedRetentionHours ?? 0;
+  const periodText = proposedHours >= 24 ? `That is ${formatRetentionPeriod(proposedHours)}. ` : '';
   const currentLimits = describeCurrentLimits(topic, cluster);
 
   return (
@@ -138,15 +140,7 @@ function RetentionForm({
               kind="decimal"
               unit="h"
               placeholder="Same"
-              hint={`Now ${currentLimits.timeText}.`}
-            />
-            <NumberFieldRow
-              name="proposedRetentionBytes"
-              label="Size limit per partition"
-              kind="decimal"
-              unit="GB"
-              placeholder="Same"
-              hint={`Now ${currentLimits.sizeText}.`}
+              hint={`${periodText}Now ${currentLimits.timeText}.`}
             />
           </CardList>
           <FilterChips
@@ -160,6 +154,16 @@ function RetentionForm({
             }
           />
           <DeletionBanner topic={proposedTopic} />
+          <CardList>
+            <NumberFieldRow
+              name="proposedRetentionBytes"
+              label="Size limit per partition"
+              kind="decimal"
+              unit="GB"
+              placeholder="Same"
+              hint={`Now ${currentLimits.sizeText}.`}
+            />
+          </CardList>
           {effect && <RetentionEffectCard analysis={analysis} topic={topic} effect={effect} />}
         </ScrollContent>
       </FormProvider>

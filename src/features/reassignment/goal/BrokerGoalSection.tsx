@@ -43,7 +43,7 @@ export function BrokerGoalSection({
           description={
             missingCount > 0
               ? `Growth needs ${formatNumber(missingCount)} more`
-              : 'Ones that no import lists yet'
+              : 'New ones, by id and rack'
           }
           onPress={() => setOpenSheet('add')}
         />

@@ -56,7 +56,7 @@ export function DiskGoalSection({goal, diskLimit, onChange}: DiskGoalSectionProp
       {goal.diskGoal === 'balance' && (
         <StepperRow
           label="Tolerance"
-          caption="Points from even"
+          caption="± percentage points of a disk"
           kind="integer"
           value={goal.balancePoints}
           scale={BALANCE_SCALE}

@@ -7,6 +7,7 @@ import {isRuledOut} from '../../../domain/decisions/changeStatus';
 import {DEFAULT_GOAL, listReplicationChanges} from '../../../domain/reassignment/goals';
 import type {ReassignmentGoal} from '../../../domain/schemas';
 import {formatCount, formatTruncatedList} from '../../../presentation/formatting';
+import {ClusterTaskScreen} from '../../../records/ClusterTaskScreen';
 import {useWorkspaceQueries, useWorkspaceTask} from '../../../store/hooks';
 import {checkPlacement} from '../../../store/reassignmentTasks';
 import {Button} from '../../../ui/controls/Button';
@@ -16,7 +17,6 @@ import {Screen, ScrollContent} from '../../../ui/layout/Screen';
 import {CardSection} from '../../../ui/layout/Section';
 import {MoveHeader} from '../MoveHeader';
 import {PlanFailureState} from '../PlanFailureState';
-import {TaskStateScreen} from '../TaskStateScreen';
 import {BrokerGoalSection} from './BrokerGoalSection';
 import {DiskGoalSection} from './DiskGoalSection';
 import {ProposeReplicationRow} from './ProposeReplicationRow';
@@ -40,7 +40,9 @@ export function GoalView({initialGoal, newBrokerCount}: GoalViewProps): ReactNod
   }, [queries, platform]);
 
   if (check.status !== 'done') {
-    return <TaskStateScreen header={<MoveHeader />} state={check} label="Checking the placement" />;
+    return (
+      <ClusterTaskScreen header={<MoveHeader />} state={check} label="Checking the placement" />
+    );
   }
   const {problem} = check.value;
   if (problem !== null) {

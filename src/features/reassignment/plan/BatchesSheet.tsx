@@ -39,7 +39,7 @@ function describeBatch({index, moves}: BatchItem, duration: DurationEstimate): s
 
 function describeMove({partition, replicas, targetReplicas, sizeBytes}: PartitionMove): string {
   const sizeText = sizeBytes === null ? '' : ` · ${formatSize(sizeBytes)}`;
-  return `Partition ${partition} · ${replicas.join(',')} → ${targetReplicas.join(',')}${sizeText}`;
+  return `Partition ${partition} · brokers ${replicas.join(',')} → ${targetReplicas.join(',')}${sizeText}`;
 }
 
 function getItemKey(item: ListItem): string {

@@ -24,7 +24,7 @@ import {CaptionText} from '../../../ui/controls/Text';
 import {Banner} from '../../../ui/layout/Banner';
 import {Card, Divider} from '../../../ui/layout/Card';
 import {Row} from '../../../ui/layout/flex';
-import {SPACING} from '../../../ui/theme';
+import {MIN_TOUCH_SIZE, SPACING} from '../../../ui/theme';
 
 type PlanCardProps = {
   plan: WorkspacePlan;
@@ -101,5 +101,5 @@ export function PlanCard({
 
 const styles = StyleSheet.create({
   bars: {paddingTop: SPACING.sm},
-  legend: {minHeight: SPACING.xxl, paddingHorizontal: SPACING.lg},
+  legend: {minHeight: MIN_TOUCH_SIZE, alignContent: 'center', paddingHorizontal: SPACING.lg},
 });

@@ -3,6 +3,7 @@ import {useMemo} from 'react';
 import type {ReactNode} from 'react';
 import {useAppNavigation} from '../../../app/routes';
 import type {ScreenProps} from '../../../app/routes';
+import {ClusterTaskScreen} from '../../../records/ClusterTaskScreen';
 import {useWorkspaceTask} from '../../../store/hooks';
 import {createPlanningTask} from '../../../store/reassignmentTasks';
 import {Button} from '../../../ui/controls/Button';
@@ -10,7 +11,6 @@ import {EmptyState} from '../../../ui/layout/EmptyState';
 import {Screen} from '../../../ui/layout/Screen';
 import {MoveHeader} from '../MoveHeader';
 import {PlanFailureState} from '../PlanFailureState';
-import {TaskStateScreen} from '../TaskStateScreen';
 import {DraftPlanView} from './DraftPlanView';
 import {useSavePlan} from './useSavePlan';
 
@@ -28,7 +28,7 @@ export function ReassignmentPlanScreen({route}: ScreenProps<'ReassignmentPlan'>)
 
   if (state.status !== 'done') {
     return (
-      <TaskStateScreen
+      <ClusterTaskScreen
         header={header}
         state={state}
         label={isSaving ? 'Saving' : 'Planning the moves'}

@@ -9,6 +9,7 @@ import {getEffectiveThrottle} from '../../../domain/reassignment/throttle';
 import type {Cluster, ReassignmentProposal} from '../../../domain/schemas';
 import {formatNumber} from '../../../presentation/formatting';
 import {describePlanStatus} from '../../../presentation/reassignment/statusText';
+import {ClusterTaskScreen} from '../../../records/ClusterTaskScreen';
 import {showUndoToast} from '../../../records/undoToast';
 import {withdrawReassignmentPlan} from '../../../store/commands/reassignment';
 import {useWorkspaceQueries, useWorkspaceStore, useWorkspaceTask} from '../../../store/hooks';
@@ -21,7 +22,6 @@ import {ListRow, RowContent} from '../../../ui/layout/ListRow';
 import {Screen, ScrollContent} from '../../../ui/layout/Screen';
 import {useConfirmation} from '../../../ui/overlays/ConfirmationProvider';
 import {MoveHeader} from '../MoveHeader';
-import {TaskStateScreen} from '../TaskStateScreen';
 import {BatchesCard} from './BatchesCard';
 import {PlanCard} from './PlanCard';
 import {openPlanDecision} from './planDecision';
@@ -44,7 +44,7 @@ export function SavedPlanView({cluster, proposal}: SavedPlanViewProps): ReactNod
     </MoveHeader>
   );
   if (task.status !== 'done') {
-    return <TaskStateScreen header={header} state={task} label="Opening the plan" />;
+    return <ClusterTaskScreen header={header} state={task} label="Opening the plan" />;
   }
 
   const {plan, figures} = task.value;

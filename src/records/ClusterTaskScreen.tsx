@@ -1,20 +1,24 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type {ReactNode} from 'react';
-import type {UnfinishedTaskState} from '../../store/useTask';
-import {Button} from '../../ui/controls/Button';
-import {LoadingState} from '../../ui/controls/progress';
-import {EmptyState} from '../../ui/layout/EmptyState';
-import {Screen} from '../../ui/layout/Screen';
+import {Button} from '../ui/controls/Button';
+import {LoadingState} from '../ui/controls/progress';
+import {EmptyState} from '../ui/layout/EmptyState';
+import {Screen} from '../ui/layout/Screen';
 
-type TaskStateScreenProps = {
+type ClusterTaskScreenProps = {
   header: ReactNode;
-  state: UnfinishedTaskState;
+  state: {status: 'running'; progress?: number} | {status: 'failed'; retryTask: () => void};
   label: string;
   onCancel?: () => void;
 };
 
-/** The screen while a task runs, and after it has failed. */
-export function TaskStateScreen({header, state, label, onCancel}: TaskStateScreenProps): ReactNode {
+/** The screen while a task reads the cluster, and after it has failed. */
+export function ClusterTaskScreen({
+  header,
+  state,
+  label,
+  onCancel,
+}: ClusterTaskScreenProps): ReactNode {
   if (state.status === 'failed') {
     return (
       <Screen header={header}>
