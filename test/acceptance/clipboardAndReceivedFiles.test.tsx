@@ -51,6 +51,21 @@ describe('Paste', () => {
     await screen.findByRole('button', {name: 'Undo'});
     expect((await readStoredWorkspace(services)).imports).toHaveLength(2);
   });
+
+  test('saves the snapshot of a rebalancing group, and shows the warning beside Undo', async () => {
+    const services = await renderApp();
+    await pressButton('Paste Kafka output');
+    await pasteText(services, SNAPSHOTS[0]);
+
+    await pressButton('Paste a second snapshot');
+    await pasteText(
+      services,
+      SNAPSHOTS[1].replace(/^GROUP/m, "Warning: Consumer group 'dispatch' is rebalancing.\nGROUP"),
+    );
+
+    await screen.findByRole('button', {name: 'Undo'});
+    expect(screen.getByText(/^The group is rebalancing/)).toBeOnTheScreen();
+  });
 });
 
 describe('a received file', () => {

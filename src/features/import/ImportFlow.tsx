@@ -1,6 +1,7 @@
 import {useEffect, useState} from 'react';
 import type {ReactNode} from 'react';
 import {useAppNavigation} from '../../app/routes';
+import {REBALANCING_NOTE} from '../../importers/plan/snapshotNotes';
 import {showUndoToast} from '../../records/undoToast';
 import type {ReceivedFile} from '../../services/types';
 import {OutdatedPreviewError} from '../../store/errors';
@@ -12,7 +13,7 @@ import {waitForPaint} from '../../ui/hooks/waitForPaint';
 import {Header} from '../../ui/layout/Header';
 import {hideToast, showErrorToast} from '../../ui/overlays/toast';
 import {ImportGuide, LagCommandGuide} from './guide/ImportGuide';
-import {isCompleteGroupOutput} from './importRequest';
+import {findRebalancingWarning, isCompleteGroupOutput} from './importRequest';
 import type {ImportRequest} from './importRequest';
 import type {ImportTarget} from './ImportTarget';
 import {describeFailedRows, formatAcceptedCounts} from './importText';
@@ -65,7 +66,9 @@ export function ImportFlow({overline, target, receivedFile}: ImportFlowProps): R
     leaveScreen(openRecords);
     // A toast would cover the name of the group that Recovery selects.
     if (!isNewIncident) {
-      showUndoToast(commit, `Imported ${formatAcceptedCounts(plan)}`, describeFailedRows(plan));
+      const message =
+        describeFailedRows(plan) ?? (findRebalancingWarning(plan) && REBALANCING_NOTE);
+      showUndoToast(commit, `Imported ${formatAcceptedCounts(plan)}`, message);
     }
   }
 

@@ -2,6 +2,7 @@ import type {CreationContext} from '../../domain/workspace/workspaceData';
 import {RECURRING_WARNINGS} from '../../importers/offsets/summarizeGroup';
 import type {ParsedImport} from '../../importers/parseImport';
 import {hasUnnamedGroup, planImport} from '../../importers/plan/planImport';
+import {REBALANCING_NOTE} from '../../importers/plan/snapshotNotes';
 import type {ImportOptions, ImportPlan} from '../../importers/plan/types';
 import {formatTruncatedList} from '../../presentation/formatting';
 import type {Clock} from '../../services/types';
@@ -53,16 +54,28 @@ export function* createImportRequest(
   return {parsed, options, plan: {...plan, warnings}};
 }
 
-/** Returns true for group output whose preview would have no error, new warning or question. */
+/**
+ * Returns the warning that the only group of `plan` is rebalancing. A preview would offer nothing
+ * to correct for it, so the toast shows it instead.
+ */
+export function findRebalancingWarning({acceptedGroups, warnings}: ImportPlan): string | undefined {
+  const groupIds = new Set(acceptedGroups.map(({groupId}) => groupId));
+  return groupIds.size === 1 ? warnings.find(text => text.endsWith(REBALANCING_NOTE)) : undefined;
+}
+
+/** Returns true for group output whose preview would have nothing to correct or to answer. */
 export function isCompleteGroupOutput(
   {parsed, plan}: ImportRequest,
   {isNewWorkspace}: ImportTarget,
 ): boolean {
+  const skippableWarnings = isNewWorkspace
+    ? []
+    : [...RECURRING_WARNINGS, findRebalancingWarning(plan)];
   return (
     parsed.table === undefined &&
     plan.acceptedGroups.length > 0 &&
     plan.rowErrors.length === 0 &&
-    plan.warnings.every(warning => !isNewWorkspace && RECURRING_WARNINGS.includes(warning)) &&
+    plan.warnings.every(warning => skippableWarnings.includes(warning)) &&
     plan.openQuestions.length === 0 &&
     !plan.needsInterval &&
     !hasUnnamedGroup(parsed)

@@ -80,8 +80,12 @@ export function describeAssumptions(assumptions: Partial<AssumptionValues>): str
 }
 
 export function describeNewWorkspace(plan: ImportPlan): string {
-  const recordCounts = formatSummaryCounts(plan, summary => summary.resultingCount);
-  return `Creates a workspace with ${recordCounts || formatAcceptedCounts(plan)}.`;
+  const {topic, group} = plan.summaries;
+  const contents = formatList([
+    ...listRecordCounts(topic.resultingCount, group.resultingCount),
+    ...listPartPlans(plan.parts).flatMap(part => part.acceptedLabels),
+  ]);
+  return `Creates a workspace with ${contents}.`;
 }
 
 type RemovalTexts = {summary: string; question: string; details: string; confirmLabel: string};

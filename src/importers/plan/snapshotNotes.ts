@@ -16,6 +16,8 @@ import {
 } from '../../domain/snapshots/thresholds';
 import {formatCount, formatDuration, formatNumber} from '../../presentation/formatting';
 
+export const REBALANCING_NOTE = 'The group is rebalancing, so its consumer count is not updated.';
+
 /** `false` stands for a note that does not apply. */
 type OptionalNote = string | false;
 
@@ -92,8 +94,7 @@ export function listSnapshotNotes(
   return [
     isRepeated && 'This snapshot is already stored, so it changes nothing.',
     ...observations.map(item => describeOutcome(outcomesByTopicName.get(item.topicName), item)),
-    measurement?.snapshot.groupState === 'rebalancing' &&
-      'The group is rebalancing, so its consumer count is not updated.',
+    measurement?.snapshot.groupState === 'rebalancing' && REBALANCING_NOTE,
     ...topics.flatMap(topic => listTopicNotes(topic, options)),
     storedGroup.perConsumerRate !== null &&
       topics.length > 0 &&

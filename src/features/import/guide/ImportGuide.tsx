@@ -7,13 +7,13 @@ import {
   MAX_TOOL_OUTPUT_BYTES,
   MAX_WORKSPACE_FILE_BYTES,
 } from '../../../domain/limits';
+import {attachUnits} from '../../../domain/text';
 import type {ImportNeed} from '../../../importers/formats/types';
 import type {ParsedRecords} from '../../../importers/types';
 import {formatBytes, formatNumber} from '../../../presentation/formatting';
 import {CodeBlock} from '../../../ui/controls/CodeBlock';
 import {FilterChips} from '../../../ui/controls/FilterChips';
 import {CaptionText, Text} from '../../../ui/controls/Text';
-import {Banner} from '../../../ui/layout/Banner';
 import {Column, Row} from '../../../ui/layout/flex';
 import {Section} from '../../../ui/layout/Section';
 import {SPACING} from '../../../ui/theme';
@@ -29,6 +29,8 @@ const NO_RECORDS: ParsedRecords = {
   rowErrors: [],
   warnings: [],
 };
+
+const BACKUP_TEXT = `Workspace JSON works here too, up to ${formatBytes(MAX_WORKSPACE_FILE_BYTES)}.`;
 
 const LIMITS_TEXT =
   `A spreadsheet can have ${formatBytes(MAX_IMPORT_BYTES)} and ${formatNumber(MAX_IMPORT_RECORD_COUNT)} rows. ` +
@@ -78,14 +80,9 @@ export function ImportGuide({target}: {target: ImportTarget}): ReactNode {
         </Row>
       </Section>
       <SourcePicker key={need} need={need} />
-      {target.isNewWorkspace && (
-        <Banner
-          tone="neutral"
-          title="Workspace JSON works here too"
-          message={`A backup or a colleague’s export, up to ${formatBytes(MAX_WORKSPACE_FILE_BYTES)}.`}
-        />
-      )}
-      <CaptionText style={styles.note}>{LIMITS_TEXT}</CaptionText>
+      <CaptionText style={styles.note}>
+        {attachUnits(target.isNewWorkspace ? `${BACKUP_TEXT} ${LIMITS_TEXT}` : LIMITS_TEXT)}
+      </CaptionText>
     </>
   );
 }

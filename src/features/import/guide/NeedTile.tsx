@@ -33,7 +33,7 @@ export function NeedTile({
 }: NeedTileProps): ReactNode {
   const styles = useStyles();
   const {label, icon} = NEED_DETAILS[need];
-  const statusColor = isLacking ? 'medium' : 'low';
+  const statusColor = isLacking ? 'muted' : 'low';
   return (
     <Touchable
       role="radio"

@@ -31,11 +31,25 @@ function listUnusedHeaders({headers, columnMapping}: SpreadsheetTable): string[]
   return headers.filter((header, index) => header !== '' && !usedIndexes.includes(index));
 }
 
+/** Returns true if the key column is matched, and so is a field that the other kind of file lacks. */
+function isKindEvident({entityType, columnMapping}: SpreadsheetTable): boolean {
+  const keyFieldName = KEY_FIELD_NAMES[entityType];
+  const otherFields = SPREADSHEET_FIELDS[entityType === 'topic' ? 'group' : 'topic'];
+  return (
+    keyFieldName in columnMapping &&
+    Object.keys(columnMapping).some(
+      name => name !== keyFieldName && !otherFields.some(field => field.name === name),
+    )
+  );
+}
+
 /** While collapsed, it shows the key field and the fields that need or received a choice. */
 export function ColumnSection({table, onChange}: ColumnSectionProps): ReactNode {
   const {entityType, columnMapping} = table;
   const keyFieldName = KEY_FIELD_NAMES[entityType];
   const [isExpanded, setIsExpanded] = useState(false);
+  // Only the first mapping counts, so that the control stays after the user has changed it.
+  const [asksKind] = useState(() => !isKindEvident(table));
   const [editedFieldNames, setEditedFieldNames] = useState<FieldName[]>([]);
   const fields = SPREADSHEET_FIELDS[entityType];
   const expectedFields = fields.filter(field => !field.isExtra || columnMapping[field.name]);
@@ -71,14 +85,16 @@ export function ColumnSection({table, onChange}: ColumnSectionProps): ReactNode 
       }}
     >
       <CardList>
-        <View style={styles.kindControl}>
-          <SegmentedControl
-            label="Kind of file"
-            options={ENTITY_TYPE_OPTIONS}
-            value={entityType}
-            onChange={value => onChange({entityType: value})}
-          />
-        </View>
+        {(isExpanded || asksKind) && (
+          <View style={styles.kindControl}>
+            <SegmentedControl
+              label="Kind of file"
+              options={ENTITY_TYPE_OPTIONS}
+              value={entityType}
+              onChange={value => onChange({entityType: value})}
+            />
+          </View>
+        )}
         {fields.filter(isVisible).map(field => (
           <ColumnRow
             key={field.name}

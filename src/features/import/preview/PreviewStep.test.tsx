@@ -69,6 +69,16 @@ describe('columns', () => {
     expect((await importPreview(services)).topics).toMatchObject([{retentionHours: 168}]);
   });
 
+  test('asks for the kind only under Show all when a column implies it', async () => {
+    await chooseImportFile('name,partitions\ninvoices,6');
+    await screen.findByText('1 ready');
+    expect(screen.queryByRole('radio', {name: 'Groups CSV'})).not.toBeOnTheScreen();
+
+    await pressButton('Show all columns');
+
+    expect(screen.getByRole('radio', {name: 'Groups CSV'})).toBeOnTheScreen();
+  });
+
   test('shows the fields of the kind that the user chooses', async () => {
     await chooseImportFile('name,owner\nbilling,billing-team');
 

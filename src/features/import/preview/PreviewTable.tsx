@@ -18,6 +18,7 @@ import type {PreviewRow} from './previewItems';
 const DOCUMENT_KINDS: ImportKind[] = ['planningJson', 'kcatMetadata', 'strimziYaml'];
 
 const POSITION_WIDTH = 34;
+const MAX_CELL_WIDTH = 72;
 
 type PreviewTableProps = {
   plan: ImportPlan;
@@ -113,30 +114,35 @@ function RecordRow({row, positionLabel, columns}: RowProps & {row: PreviewRow}):
       aria-label={accessibilityLabel}
       style={[styles.row, row.error && styles.failedRow]}
     >
-      <Row gap="xs">
+      <Row gap="xs" align="baseline">
         <CaptionText isNumeric isCompact style={styles.position}>
           {row.lineNumber}
         </CaptionText>
-        <NameText isCompact isFlexible>
-          {name}
-        </NameText>
-        {columns.map(column => {
-          const isInvalid = column.accessorKey === row.error?.field;
-          return (
-            <Text
-              key={column.accessorKey}
-              variant={isInvalid ? 'bodyStrong' : 'body'}
-              color={isInvalid ? 'critical' : 'default'}
-              align="right"
-              numberOfLines={1}
-              isNumeric
-              isCompact
-              style={[styles.cell, {minWidth: column.meta?.width}]}
-            >
-              {formatCell(column, row)}
-            </Text>
-          );
-        })}
+        {/* A long name takes the whole line, and the values wrap below it. */}
+        <Row isFlexible isWrapping style={styles.record}>
+          <NameText isCompact style={styles.name}>
+            {name}
+          </NameText>
+          <Row gap="xs" style={styles.values}>
+            {columns.map(column => {
+              const isInvalid = column.accessorKey === row.error?.field;
+              return (
+                <Text
+                  key={column.accessorKey}
+                  variant={isInvalid ? 'bodyStrong' : 'body'}
+                  color={isInvalid ? 'critical' : 'default'}
+                  align="right"
+                  numberOfLines={1}
+                  isNumeric
+                  isCompact
+                  style={[styles.cell, {minWidth: column.meta?.width}]}
+                >
+                  {formatCell(column, row)}
+                </Text>
+              );
+            })}
+          </Row>
+        </Row>
       </Row>
       {note !== '' && (
         <Text
@@ -163,6 +169,9 @@ const useStyles = createStyleHook(colors => ({
   row: {paddingHorizontal: SPACING.md, paddingVertical: 10},
   failedRow: {backgroundColor: colors.tones.critical.background},
   position: {minWidth: POSITION_WIDTH, flexShrink: 0},
-  cell: {maxWidth: '25%', flexShrink: 0},
+  record: {columnGap: SPACING.xs},
+  name: {maxWidth: '100%'},
+  values: {marginLeft: 'auto'},
+  cell: {maxWidth: MAX_CELL_WIDTH, flexShrink: 0},
   note: {paddingLeft: POSITION_WIDTH + SPACING.xs},
 }));
