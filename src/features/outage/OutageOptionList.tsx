@@ -40,8 +40,8 @@ function BestStartRow({estimate, options, onChange}: OutageOptionListProps): Rea
     return (
       <ListRow
         icon={Activity}
-        title="Import traffic to find the best start"
-        description="Every hour looks the same without it"
+        title="Import traffic"
+        description="To find the best hour to start"
         onPress={() => navigation.navigate('Import', {isIncident: false, need: 'traffic'})}
       />
     );
@@ -51,8 +51,8 @@ function BestStartRow({estimate, options, onChange}: OutageOptionListProps): Rea
     return (
       <RowContent
         icon={Moon}
-        title={options ? 'No start is better' : 'Best start'}
-        description={options ? 'Compared with every hour of the day' : 'Comparing the hours…'}
+        title={options ? 'No better start' : 'Best start'}
+        description={options ? 'Every hour was compared' : 'Comparing the hours…'}
       />
     );
   }

@@ -47,5 +47,5 @@ export function OutageResultCard({
 
 const styles = StyleSheet.create({
   // It has room for a message of two lines, so that a step does not move the controls below.
-  verdict: {minHeight: 66, paddingHorizontal: SPACING.lg, paddingVertical: 6},
+  verdict: {minHeight: 70, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm},
 });

@@ -19,7 +19,7 @@ async function renderBulkProposal(topics = buildTopics(2, {partitions: 6})) {
 test('a row shows the proposed count and the share of keys that it moves', async () => {
   await renderBulkProposal([buildTopic({partitions: 6})]);
 
-  expect(await screen.findByText('Partitions 6 → 8 · moves 75% of keys')).toBeOnTheScreen();
+  expect(await screen.findByText('Partitions 6 → 8 Moves 75% of keys')).toBeOnTheScreen();
 });
 
 test('a row says when the partition limit caps the proposal', async () => {
@@ -52,7 +52,7 @@ test('offers to resize a proposal that growth has made too small, and names its 
   await pressButton('Propose capacity');
   await screen.findByText('Partitions 6 → 11 instead of 8\nAffects “Prepare”');
 
-  await pressButton('Resize for 1 topic');
+  await pressButton('Resize 1 proposal');
 
   expect(await screen.findByLabelText(/^Partitions: current 6, proposed 11/)).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {useAppNavigation} from '../../app/routes';
 import type {AssumptionValues} from '../../domain/schemas';
-import {formatCount, formatNumber} from '../../presentation/formatting';
+import {formatNumber} from '../../presentation/formatting';
 import {ENTITY_ICONS} from '../../records/entityIcons';
 import {NoRecordsState} from '../../records/NoRecordsState';
 import {useWorkspaceQueries} from '../../store/hooks';
@@ -20,7 +20,12 @@ import {VirtualList} from '../../ui/layout/VirtualList';
 import {SPACING} from '../../ui/theme';
 import type {BulkAction} from './bulkItems';
 import {ProposalSummary} from './ProposalSummary';
-import {BULK_ACTION_TEXTS, describeBulkItem, describeSkippedTopics} from './proposalText';
+import {
+  BULK_ACTION_TEXTS,
+  describeBulkItem,
+  describeSkippedTopics,
+  formatSubmitLabel,
+} from './proposalText';
 import {useBulkProposal} from './useBulkProposal';
 import type {BulkProposalForm} from './useBulkProposal';
 
@@ -116,11 +121,7 @@ export function BulkProposalScreen(): ReactNode {
 
   const footer = hasItems && (
     <Button
-      label={
-        selectedCount === 0
-          ? 'Select a topic'
-          : `${BULK_ACTION_TEXTS[form.action].label} for ${formatCount(selectedCount, 'topic')}`
-      }
+      label={selectedCount === 0 ? 'Select a topic' : formatSubmitLabel(form.action, selectedCount)}
       isDisabled={selectedCount === 0}
       isLoading={form.isSaving}
       onPress={form.saveProposals}

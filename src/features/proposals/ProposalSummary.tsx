@@ -71,8 +71,8 @@ export function ProposalSummary({form, assumptions}: ProposalSummaryProps): Reac
         <PlateBanner
           tone="accent"
           icon={KeyRound}
-          title="Adding partitions moves keys"
-          message="This can break per-key order."
+          title="Keys change partition"
+          message="Per-key order can break."
           plateId={PLATE_IDS.addingPartitions}
         />
       )}

@@ -25,21 +25,27 @@ export const BULK_ACTION_TEXTS: Record<BulkAction, BulkActionText> = {
     label: 'Propose',
     pastTense: 'Proposed',
     headings: ['topic needs capacity', 'topics need capacity'],
-    decisionEffect: 'Each is named below, and will include the new change.',
+    decisionEffect: 'Each will include the new change.',
   },
   resize: {
     label: 'Resize',
     pastTense: 'Resized',
     headings: ['proposal no longer fits', 'proposals no longer fit'],
-    decisionEffect: 'Each is named below, and will follow the new value.',
+    decisionEffect: 'Each will follow the new value.',
   },
   withdraw: {
     label: 'Withdraw',
     pastTense: 'Withdrew',
     headings: ['proposal can be withdrawn', 'proposals can be withdrawn'],
-    decisionEffect: 'Each is named below, and stays in the log without the change.',
+    decisionEffect: 'Each stays in the log without the change.',
   },
 };
+
+export function formatSubmitLabel(action: BulkAction, topicCount: number): string {
+  return action === 'propose'
+    ? `Propose for ${formatCount(topicCount, 'topic')}`
+    : `${BULK_ACTION_TEXTS[action].label} ${formatCount(topicCount, 'proposal')}`;
+}
 
 export function describeRevision({edits, isOwnProposal}: ProposalRevision): string {
   const lines = edits.map(({change: {field, currentValue, proposedValue}, revisedValue}) => {
@@ -71,7 +77,7 @@ export function describeSkippedTopics(skippedCounts: BulkProposal['skippedCounts
   return parts.length === 0 ? null : `Left out: ${formatList(parts)}.`;
 }
 
-/** Returns one line per proposed field, and one for a capped partition count. */
+/** Returns one line for each proposed field, and for each of its effects and limits. */
 export function describeTopicProposal({
   topic,
   partitions,
@@ -83,7 +89,7 @@ export function describeTopicProposal({
   if (partitions !== null) {
     const movedKeyText = formatPercent(calculateMovedKeyFraction(topic.partitions, partitions));
     lines.push(
-      `Partitions ${formatNumber(topic.partitions)} → ${formatNumber(partitions)}${topic.isPendingCreation ? '' : ` · moves ${movedKeyText} of keys`}`,
+      `Partitions ${formatNumber(topic.partitions)} → ${formatNumber(partitions)}${topic.isPendingCreation ? '' : `\nMoves ${movedKeyText} of keys`}`,
     );
     if (sizing.consumerSizing !== null) {
       lines.push(describeDecidingSide(sizing, sizing.consumerSizing));

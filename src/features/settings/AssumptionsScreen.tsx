@@ -108,14 +108,14 @@ export function AssumptionsScreen(): ReactNode {
             />
             <NumberFieldRow
               name="monthlyPricePerBroker"
-              label="Price of a broker"
+              label="Price per broker"
               kind="decimal"
               unit="a month"
               hint="Optional, in your currency."
             />
             <NumberFieldRow
               name="monthlyPricePerTB"
-              label="Price of 1 TB of disk"
+              label="Price per TB of disk"
               kind="decimal"
               unit="a month"
             />

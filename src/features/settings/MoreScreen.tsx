@@ -71,13 +71,13 @@ export function MoreScreen(): ReactNode {
         routeName: 'Reference',
         icon: BookOpen,
         title: 'Reference',
-        description: 'How Kafka behaves, with diagrams',
+        description: 'How Kafka behaves',
       },
       {
         routeName: 'About',
         icon: Info,
         title: 'About',
-        description: 'Limits of the model, and privacy',
+        description: 'Model limits and privacy',
       },
     ],
   ] as const;

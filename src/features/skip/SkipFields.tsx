@@ -13,7 +13,7 @@ import {getReadingKey} from './useSkipForm';
 import type {SkipForm} from './useSkipForm';
 
 const MODE_OPTIONS = [
-  {value: 'blockingMessage', label: 'One message'},
+  {value: 'blockingMessage', label: '1 message'},
   {value: 'keepRecent', label: 'Older part'},
   {value: 'everything', label: 'Everything'},
 ] as const;
@@ -73,7 +73,7 @@ function KeepRecentFields({workload, form, onErrorChange}: SkipFieldsProps): Rea
       <CardList>
         <StepperRow
           label="Minutes to keep"
-          caption="Before the snapshot, at the measured produce rate"
+          caption="The newest, by produce rate"
           kind="integer"
           unit="minutes"
           value={form.values.keptMinutes}

@@ -7,6 +7,7 @@ import type {BacklogSkip} from '../../domain/schemas';
 import {estimateSkip} from '../../domain/skip/estimateSkip';
 import {formatCompactNumber, formatCount} from '../../presentation/formatting';
 import type {HeadlineFigure} from '../../presentation/headlineFigure';
+import {splitAmount} from '../../presentation/headlineFigure';
 import {lowerFirstLetter} from '../../presentation/recovery/partitionText';
 import {formatVerdict} from '../../presentation/recovery/verdictText';
 import {HeadlineFigures} from '../../ui/charts/HeadlineFigures';
@@ -24,13 +25,14 @@ export function SkipResult({workload, skip}: {workload: Workload; skip: BacklogS
   const figures: HeadlineFigure[] = [
     {
       label: 'Messages lost',
-      amount: formatCompactNumber(skip.messageCount),
+      ...splitAmount(formatCompactNumber(skip.messageCount)),
       caption: `On ${formatCount(skip.targets.length, 'partition')}`,
       tone: 'critical',
     },
     {
       label: 'Drain time after',
-      amount: figure,
+      // "2 h 10 min" has two units, so neither is set apart.
+      ...(figure.split(' ').length === 2 ? splitAmount(figure) : {amount: figure}),
       caption: `Now: ${lowerFirstLetter(current.figure)}`,
     },
   ];

@@ -45,15 +45,15 @@ export function WorkspaceCard({workspace, now, onOpen, onOpenMenu}: WorkspaceCar
         onPress={onOpen}
         style={styles.content}
       >
-        <Row gap="sm" align="flex-start" isWrapping style={styles.titleRow}>
-          <Column style={styles.title}>
-            <Text variant="heading" numberOfLines={3}>
-              {name}
-            </Text>
+        <Column>
+          <Text variant="heading" numberOfLines={3} style={styles.title}>
+            {name}
+          </Text>
+          <Row gap="sm" justify="space-between" isWrapping>
             <MutedText>{updatedText}</MutedText>
-          </Column>
-          {highestBand && <Badge label={riskText} tone={highestBand} />}
-        </Row>
+            {highestBand && <Badge label={riskText} tone={highestBand} />}
+          </Row>
+        </Column>
         <ShareBar segments={bandSegments} />
         <Row isWrapping style={styles.counts}>
           <RecordCount icon={ENTITY_ICONS.topic} count={topicCount} noun="topic" />
@@ -88,8 +88,7 @@ function RecordCount({icon, count, noun, plural = `${noun}s`}: RecordCountProps)
 
 const styles = StyleSheet.create({
   content: {padding: SPACING.lg, gap: SPACING.md},
-  titleRow: {paddingRight: 28},
-  title: {flexGrow: 1, maxWidth: '100%'},
+  title: {paddingRight: 28, paddingBottom: SPACING.xs},
   counts: {columnGap: SPACING.lg, rowGap: SPACING.xs},
   menuButton: {position: 'absolute', top: 6, right: 2},
 });

@@ -22,7 +22,7 @@ import {SPACING} from '../../../ui/theme';
 
 const LABEL = 'Topic or group';
 
-/** The button truncates a longer name at 320 pt, so it is also shown in full. */
+/** The button truncates a longer name at 320 pt, so it is shown in full unless the title has it. */
 const MAX_BUTTON_NAME_LENGTH = 28;
 
 type EntityFieldProps = {
@@ -43,7 +43,10 @@ export function EntityField({decision, queries, onChange}: EntityFieldProps): Re
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const name = findEntityName(decision, queries);
   const isRemoved = isEntityRemoved(decision, queries);
-  const fullName = name !== null && name.length > MAX_BUTTON_NAME_LENGTH ? name : undefined;
+  const fullName =
+    name !== null && name.length > MAX_BUTTON_NAME_LENGTH && !decision.title.includes(name)
+      ? name
+      : undefined;
 
   function unlinkEntity(): void {
     setIsPickerOpen(false);

@@ -83,6 +83,7 @@ export function FinalDecisionView({decision, queries}: FinalDecisionViewProps): 
   const leaveScreen = useDiscardConfirmation(false);
   const {entityType, entityId, disposition} = decision;
   const states = listDecisionStates(decision, queries);
+  const hasSteps = states.some(isRunnable);
   const [heldChange] = listHeldChanges(decision);
   const textDifferences = listTextDifferences(decision);
   const replacements = states
@@ -107,12 +108,10 @@ export function FinalDecisionView({decision, queries}: FinalDecisionViewProps): 
     <ButtonRow>
       <Button
         label={heldChange ? 'Decide again' : 'Log new decision'}
-        variant="secondary"
+        variant={replacements.length > 0 && !hasSteps ? 'primary' : 'secondary'}
         onPress={logNewDecision}
       />
-      {states.some(isRunnable) && (
-        <Button label="Export" onPress={() => navigation.navigate('Export')} />
-      )}
+      {hasSteps && <Button label="Export" onPress={() => navigation.navigate('Export')} />}
     </ButtonRow>
   );
 

@@ -10,14 +10,16 @@ const INITIAL_ENTRY_COUNT = 3;
 
 /** The read-only evidence of a decision's topic or group. */
 export function LinkedEvidence({entityId}: {entityId: string}): ReactNode {
-  const {entries, isEmpty, problemText} = useEvidence(entityId);
+  const {entries, problemText} = useEvidence(entityId);
   const {visibleItems, showMoreRow} = usePagedItems(entries, INITIAL_ENTRY_COUNT);
+  if (entries.length === 0 && problemText === null) {
+    return null;
+  }
   return (
     <CardSection
       title={entries.length > 1 ? `Evidence · ${formatNumber(entries.length)}` : 'Evidence'}
     >
       {problemText !== null && <CardNote text={problemText} />}
-      {isEmpty && <CardNote text="No evidence attached." />}
       {visibleItems.map(entry => (
         <EvidenceItem key={entry.id} evidence={entry} />
       ))}

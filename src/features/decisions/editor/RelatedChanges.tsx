@@ -1,4 +1,6 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
 import {useAppNavigation} from '../../../app/routes';
 import type {ChangeState} from '../../../domain/decisions/changeStatus';
 import type {DecisionLookup} from '../../../domain/decisions/decisionLookup';
@@ -11,10 +13,13 @@ import {describeChangeInContext} from '../../../presentation/decisions/changeTex
 import {getStatusText} from '../../../presentation/decisions/decisionText';
 import {StatusBadge} from '../../../records/StatusBadge';
 import {usePagedItems} from '../../../records/usePagedItems';
+import {Icon} from '../../../ui/controls/Icon';
 import {Touchable} from '../../../ui/controls/Touchable';
 import {CardNote} from '../../../ui/layout/Card';
+import {Row} from '../../../ui/layout/flex';
 import {RowContent} from '../../../ui/layout/ListRow';
 import {CardSection} from '../../../ui/layout/Section';
+import {SPACING} from '../../../ui/theme';
 
 type RelatedChangesProps = {
   title: string;
@@ -56,8 +61,11 @@ export function RelatedChanges({title, states, note, lookup}: RelatedChangesProp
             <RowContent
               title={decisionText}
               description={changeText}
-              trailing={<StatusBadge status={state.status} />}
+              trailing={<Icon icon={ChevronRight} size={18} />}
             />
+            <Row style={styles.status}>
+              <StatusBadge status={state.status} />
+            </Row>
           </Touchable>
         );
       })}
@@ -84,3 +92,7 @@ export function Dependencies({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  status: {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md},
+});

@@ -2,6 +2,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import type {ComparisonRow} from '../../../presentation/comparison/comparisonRows';
+import {UNKNOWN_VALUE_TEXT} from '../../../presentation/formatting';
 import {Icon} from '../../../ui/controls/Icon';
 import {MutedText, Text} from '../../../ui/controls/Text';
 import {Column, Row} from '../../../ui/layout/flex';
@@ -22,10 +23,14 @@ export function ValueChangeRow({row, note}: {row: ComparisonRow; note?: string})
         {note !== undefined && <MutedText>{note}</MutedText>}
       </Column>
       <Row gap="sm" style={styles.values}>
-        <Text color="muted" isNumeric>
-          {row.currentText}
-        </Text>
-        <Icon icon={ArrowRight} size={16} />
+        {row.currentText !== UNKNOWN_VALUE_TEXT && (
+          <>
+            <Text color="muted" isNumeric>
+              {row.currentText}
+            </Text>
+            <Icon icon={ArrowRight} size={16} />
+          </>
+        )}
         <Text variant="bodyStrong" isNumeric>
           {row.proposedText}
         </Text>

@@ -1,4 +1,7 @@
-import {useMemo} from 'react';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import SquareTerminal from 'lucide-react-native/icons/square-terminal';
+import {useMemo, useState} from 'react';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import type {Decision} from '../../../domain/schemas';
@@ -6,13 +9,16 @@ import {describeShellSetup} from '../../../exporters/runbook/shellSetup';
 import {isPermanentStep, listStepSections} from '../../../exporters/runbook/stepSections';
 import type {RunbookBlock, RunbookStep} from '../../../exporters/runbook/types';
 import {formatNumber} from '../../../presentation/formatting';
+import {PLATFORM_LABELS} from '../../../presentation/platformText';
 import {usePagedItems} from '../../../records/usePagedItems';
 import {useWorkspaceTask} from '../../../store/hooks';
+import {Icon} from '../../../ui/controls/Icon';
 import {ProgressBar} from '../../../ui/controls/progress';
 import {CaptionText, Text} from '../../../ui/controls/Text';
 import {Banner} from '../../../ui/layout/Banner';
-import {Card, CardList} from '../../../ui/layout/Card';
+import {CardList} from '../../../ui/layout/Card';
 import {Column} from '../../../ui/layout/flex';
+import {ListRow} from '../../../ui/layout/ListRow';
 import {Section} from '../../../ui/layout/Section';
 import {SPACING} from '../../../ui/theme';
 import {createStepsTask} from './createStepsTask';
@@ -59,6 +65,26 @@ function StepCard({step, caption}: {step: RunbookStep; caption: string}): ReactN
   );
 }
 
+function ShellSetupCard({platform}: Pick<DecisionStepList, 'platform'>): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <CardList>
+      <ListRow
+        icon={SquareTerminal}
+        title="Set up the shell"
+        description={`Commands for ${PLATFORM_LABELS[platform]}`}
+        trailing={<Icon icon={isExpanded ? ChevronUp : ChevronDown} size={18} />}
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+      {isExpanded && (
+        <Column style={styles.section}>
+          <RunbookBlockView block={describeShellSetup(platform)} />
+        </Column>
+      )}
+    </CardList>
+  );
+}
+
 /** The runbook's steps for the changes of one accepted decision. */
 export function DecisionSteps({decision}: {decision: Decision}): ReactNode {
   const task = useWorkspaceTask(useMemo(() => createStepsTask(decision), [decision]));
@@ -88,9 +114,7 @@ function StepList({steps, platform}: DecisionStepList): ReactNode {
   return (
     <Section title="Steps">
       <Column gap="md">
-        <Card isPadded>
-          <RunbookBlockView block={describeShellSetup(platform)} />
-        </Card>
+        <ShellSetupCard platform={platform} />
         {visibleItems.map((step, index) => (
           <StepCard
             key={index}

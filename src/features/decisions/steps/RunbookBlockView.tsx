@@ -1,15 +1,16 @@
-import FileCode from 'lucide-react-native/icons/file-code';
 import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
 import {buildText} from '../../../exporters/runbook/blocks';
 import type {RichText, RunbookBlock, RunbookFile} from '../../../exporters/runbook/types';
 import {useServices} from '../../../services/ServicesContext';
 import {LinkButton} from '../../../ui/controls/Button';
 import {CodeBlock} from '../../../ui/controls/CodeBlock';
-import {Text} from '../../../ui/controls/Text';
+import {NameText, Text} from '../../../ui/controls/Text';
 import type {TextProps} from '../../../ui/controls/Text';
 import {useAsyncAction} from '../../../ui/hooks/useAsyncAction';
 import {Card} from '../../../ui/layout/Card';
-import {RowContent} from '../../../ui/layout/ListRow';
+import {Row} from '../../../ui/layout/flex';
+import {SPACING} from '../../../ui/theme';
 
 export function RichTextView({text, ...textProps}: TextProps & {text: RichText}): ReactNode {
   return (
@@ -38,18 +39,16 @@ function AttachedFile({file}: {file: RunbookFile}): ReactNode {
   );
   return (
     <Card>
-      <RowContent
-        title={file.fileName}
-        isName
-        icon={FileCode}
-        trailing={
-          <LinkButton
-            label="Share"
-            accessibilityLabel={`Share ${file.fileName}`}
-            onPress={runAction}
-          />
-        }
-      />
+      <Row gap="sm" style={styles.file}>
+        <NameText variant="monoSmall" isFlexible>
+          {file.fileName}
+        </NameText>
+        <LinkButton
+          label="Share"
+          accessibilityLabel={`Share ${file.fileName}`}
+          onPress={runAction}
+        />
+      </Row>
     </Card>
   );
 }
@@ -70,3 +69,5 @@ export function RunbookBlockView({block}: {block: RunbookBlock}): ReactNode {
       return <AttachedFile file={block.file} />;
   }
 }
+
+const styles = StyleSheet.create({file: {paddingHorizontal: SPACING.md}});
