@@ -16,7 +16,10 @@ import {
   pressButton,
   waitForText,
 } from '../support/actions';
+import {openWorkspaceWithLongNames} from '../support/realisticNames';
 import type {Scenario} from '../support/scenario';
+
+const RACKS = ['eu-central-1a', 'eu-central-1b', 'eu-central-1c'];
 
 const REPLICAS = [
   [1, 2],
@@ -31,7 +34,7 @@ async function openSampleCluster(page: Page, viewName = 'Now') {
 }
 
 async function openCluster(page: Page, records: object, expectedText: string) {
-  await openWorkspace(page, records, 'More');
+  await openWorkspaceWithLongNames(page, records, 'More');
   await pressButton(page, 'Cluster');
   await waitForText(page, expectedText);
 }
@@ -120,6 +123,27 @@ export const SCENARIOS: Scenario[] = [
     },
   },
   {
+    name: 'new-broker-invalid',
+    setUp: async page => {
+      await openCluster(page, {}, 'No brokers yet');
+      await pressButton(page, 'Enter a broker count');
+      await pressButton(page, 'Add a broker by id');
+      await pressButton(page, 'Save');
+      await waitForText(page, /^(Enter a broker id|Broker id must)/);
+    },
+  },
+  {
+    name: 'disk-fills',
+    setUp: page =>
+      openCluster(
+        page,
+        buildPlacedTopic(buildCluster(RACKS, {diskBytes: 1.4e12}), {
+          partitionSizes: [9e11, 2e11, 4e11],
+        }),
+        'Ways to relieve',
+      ),
+  },
+  {
     name: 'typed-counts-healthy',
     setUp: page =>
       openCluster(
@@ -145,7 +169,7 @@ export const SCENARIOS: Scenario[] = [
     setUp: page =>
       openCluster(
         page,
-        buildPlacedTopic(buildCluster(), {partitionSizes: [9e11, 2e11, 4e11]}),
+        buildPlacedTopic(buildCluster(RACKS), {partitionSizes: [9e11, 2e11, 4e11]}),
         "How large is each broker's disk?",
       ),
   },

@@ -5,15 +5,15 @@ import {
   enterText,
   failDatabaseWrites,
   openSampleWorkspace,
-  openWorkspace,
   pressButton,
   waitForText,
 } from '../support/actions';
 import {LONGEST_TOPIC_NAME} from '../support/largeWorkspace';
+import {openWorkspaceWithLongNames} from '../support/realisticNames';
 import type {Scenario} from '../support/scenario';
 
 async function openCompare(page: Page, records, expectedText: string) {
-  await openWorkspace(page, records, 'More');
+  await openWorkspaceWithLongNames(page, records, 'More');
   await pressButton(page, 'Compare');
   await waitForText(page, expectedText);
 }
@@ -25,7 +25,7 @@ async function openSampleCompare(page: Page) {
 }
 
 async function openBulkProposal(page: Page, topics, expectedText: string) {
-  await openWorkspace(page, {topics}, 'More');
+  await openWorkspaceWithLongNames(page, {topics}, 'More');
   await pressButton(page, 'Propose capacity');
   await waitForText(page, expectedText);
 }
@@ -39,7 +39,7 @@ async function openBulkResize(page: Page) {
   const decisions = [
     buildDecisionOn([buildChange('partitions', 6, 8)], {title: 'Raise orders.v1 to 8 partitions'}),
   ];
-  await openWorkspace(
+  await openWorkspaceWithLongNames(
     page,
     {topics, decisions, assumptions: buildAssumptions({growthPercent: 50})},
     'More',

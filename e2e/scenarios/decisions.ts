@@ -15,11 +15,11 @@ import {
   failDatabaseWrites,
   locateText,
   openSampleWorkspace,
-  openWorkspace,
   pressButton,
   waitForText,
 } from '../support/actions';
 import {LONGEST_TOPIC_NAME} from '../support/largeWorkspace';
+import {lengthenNames, openWorkspaceWithLongNames} from '../support/realisticNames';
 import type {Scenario} from '../support/scenario';
 
 const PARTITION_CHANGE = buildChange('partitions', 6, 12);
@@ -39,8 +39,8 @@ async function openDecision(
   decision = buildDecisionOn([PARTITION_CHANGE]),
   topicOverrides = {},
 ) {
-  await openWorkspace(page, buildRecords(decision, topicOverrides), 'Decisions');
-  await page.getByRole('button', {name: decision.title}).click();
+  await openWorkspaceWithLongNames(page, buildRecords(decision, topicOverrides), 'Decisions');
+  await page.getByRole('button', {name: lengthenNames(decision.title)}).click();
   await page.getByRole('button', {name: 'Delete decision'}).waitFor();
 }
 
@@ -65,21 +65,25 @@ const LOG_SCENARIOS: Scenario[] = [
   {
     name: 'empty',
     async setUp(page) {
-      await openWorkspace(page, {}, 'Decisions');
+      await openWorkspaceWithLongNames(page, {}, 'Decisions');
       await waitForText(page, 'No decisions yet');
     },
   },
   {
     name: 'empty-with-proposals',
     async setUp(page) {
-      await openWorkspace(page, {topics: buildTopics(400, {proposedPartitions: 12})}, 'Decisions');
+      await openWorkspaceWithLongNames(
+        page,
+        {topics: buildTopics(400, {proposedPartitions: 12})},
+        'Decisions',
+      );
       await waitForText(page, 'Add 400 proposals to the log');
     },
   },
   {
     name: 'no-match',
     async setUp(page) {
-      await openWorkspace(page, buildRecords(buildDecision()), 'Decisions');
+      await openWorkspaceWithLongNames(page, buildRecords(buildDecision()), 'Decisions');
       await enterText(page, 'Search decisions', 'zookeeper');
       await waitForText(page, 'No matching decisions');
     },
@@ -91,14 +95,18 @@ const LOG_SCENARIOS: Scenario[] = [
         title: `Raise ${LONGEST_TOPIC_NAME}`.slice(0, 120),
         owner: 'platform-team-'.repeat(10),
       });
-      await openWorkspace(page, buildRecords(decision, {name: LONGEST_TOPIC_NAME}), 'Decisions');
+      await openWorkspaceWithLongNames(
+        page,
+        buildRecords(decision, {name: LONGEST_TOPIC_NAME}),
+        'Decisions',
+      );
       await waitForText(page, /^Accepted$/);
     },
   },
   {
     name: '20000-rows',
     async setUp(page) {
-      await openWorkspace(page, {decisions: buildDecisions(20_000)}, 'Decisions');
+      await openWorkspaceWithLongNames(page, {decisions: buildDecisions(20_000)}, 'Decisions');
       await waitForText(page, 'Needs an owner');
     },
   },
@@ -120,7 +128,11 @@ const LOG_SCENARIOS: Scenario[] = [
         }),
       ];
       const topics = [buildTopic({proposedPartitions: 16})];
-      await openWorkspace(page, {topics, groups: [buildGroup()], decisions}, 'Decisions');
+      await openWorkspaceWithLongNames(
+        page,
+        {topics, groups: [buildGroup()], decisions},
+        'Decisions',
+      );
       await waitForText(page, 'Entity removed');
     },
   },
@@ -139,7 +151,7 @@ const EDITOR_SCENARIOS: Scenario[] = [
   {
     name: 'editor-new',
     async setUp(page) {
-      await openWorkspace(page, {}, 'Decisions');
+      await openWorkspaceWithLongNames(page, {}, 'Decisions');
       await pressButton(page, 'Log decision');
       await waitForText(page, 'New decision');
     },
@@ -154,7 +166,7 @@ const EDITOR_SCENARIOS: Scenario[] = [
         disposition: 'deferred',
         owner: 'sre-team',
       });
-      await openWorkspace(page, {...buildRecords(topicDecision), groups}, 'More');
+      await openWorkspaceWithLongNames(page, {...buildRecords(topicDecision), groups}, 'More');
       await pressButton(page, 'Compare');
       await pressButton(page, /^Log decision for fraud-scoring/);
       await locateText(page, 'This decision does not approve').scrollIntoViewIfNeeded();
@@ -293,8 +305,12 @@ const EDITOR_SCENARIOS: Scenario[] = [
         title,
         outcome: buildOutcome('applied'),
       });
-      await openWorkspace(page, {...buildRecords(decision), groups: [buildGroup()]}, 'Decisions');
-      await page.getByRole('button', {name: title}).click();
+      await openWorkspaceWithLongNames(
+        page,
+        {...buildRecords(decision), groups: [buildGroup()]},
+        'Decisions',
+      );
+      await page.getByRole('button', {name: lengthenNames(title)}).click();
       await waitForText(page, 'Mark as lifted');
     },
   },

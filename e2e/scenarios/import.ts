@@ -9,6 +9,7 @@ import {
   pressButton,
   waitForText,
 } from '../support/actions';
+import {LONG_TOPIC_NAME} from '../support/realisticNames';
 import type {Scenario} from '../support/scenario';
 import {suspendProgress, waitForSuspension} from '../support/suspendProgress';
 
@@ -20,7 +21,7 @@ const STORED_RECORDS = {
 const TOPICS_CSV = [
   'Topic,partitions,replication_factor,peak_mbps,retention_hours,owner',
   'orders.v1,8,3,50,168,',
-  'invoices.v2,8,3,6,720,billing-team',
+  `${LONG_TOPIC_NAME},8,3,6,720,billing-team`,
   'card.events,8,3,18,72,risk-team',
   'refunds.v1,abc,3,4,168,payments-team',
 ].join('\n');
@@ -104,6 +105,14 @@ export const SCENARIOS: Scenario[] = [
     },
   },
   {name: 'some-invalid', setUp: page => previewFile(page, TOPICS_CSV, '1 error')},
+  {
+    name: 'first-csv',
+    setUp: async page => {
+      await pressButton(page, 'Import');
+      await chooseFile(page, 'Choose file', 'topics-prod.csv', TOPICS_CSV);
+      await waitForText(page, 'Creates a workspace with 3 topics.');
+    },
+  },
   {name: 'large', setUp: page => previewFile(page, buildLargeCsv(), '20,000 ready')},
   {
     name: 'all-invalid',

@@ -9,17 +9,18 @@ import {
   pressButton,
   waitForText,
 } from '../support/actions';
+import {LONG_TOPIC_NAME} from '../support/realisticNames';
 import type {Scenario} from '../support/scenario';
 import {suspendProgress, waitForSuspension} from '../support/suspendProgress';
 
-const RACKS = ['zone-a', 'zone-b', 'zone-a', 'zone-b'];
+const RACKS = ['eu-west-1a', 'eu-west-1b', 'eu-west-1a', 'eu-west-1b'];
 
 /** 24 partitions on brokers 1 and 2 of 4. */
 function buildSkewedRecords(topicFields = {}) {
   const replicas = Array.from({length: 24}, () => [1, 2]);
   return buildPlacedRecords(
     RACKS,
-    {'orders.v1': {replicas, sizeGB: 36, ...topicFields}},
+    {[LONG_TOPIC_NAME]: {replicas, sizeGB: 36, ...topicFields}},
     {platform: 'msk'},
   );
 }

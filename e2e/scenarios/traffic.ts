@@ -15,6 +15,7 @@ import {
   pressButton,
   waitForText,
 } from '../support/actions';
+import {openWorkspaceWithLongNames} from '../support/realisticNames';
 import type {Scenario} from '../support/scenario';
 
 const TOPICS = [
@@ -58,7 +59,11 @@ async function openEditor(page: Page, sectionTitle: string) {
 
 async function planOutage(page: Page, topicOverrides = {}, consumers = 7) {
   const topic = buildTopic({partitions: 7, traffic: TRAFFIC, retentionHours: 6, ...topicOverrides});
-  await openWorkspace(page, {topics: [topic], groups: [buildGroup({consumers})]}, 'Recovery');
+  await openWorkspaceWithLongNames(
+    page,
+    {topics: [topic], groups: [buildGroup({consumers})]},
+    'Recovery',
+  );
   await pressButton(page, 'Plan an outage');
   await enterText(page, 'Starts at', '16:00');
   await pressButton(page, 'Increase lasts');
