@@ -14,7 +14,7 @@ export default defineConfig({
   retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   fullyParallel: true,
-  workers: '50%',
+  workers: '100%',
   timeout: 180_000,
   expect: {timeout: 30_000},
   use: {
