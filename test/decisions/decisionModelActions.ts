@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {getProposedPlan} from '../../src/domain/recovery/recoveryPlan';
 import {createWorkload} from '../../src/domain/recovery/workload';
+import {saveClusterSettings} from '../../src/store/commands/cluster';
 import {deleteDecision} from '../../src/store/commands/decisions';
 import {deleteGroup, saveGroup} from '../../src/store/commands/groups';
 import {saveRecoveryPlan} from '../../src/store/commands/saveRecoveryPlan';
@@ -9,6 +10,7 @@ import {importText} from '../faults/csvImport';
 import {logDecision, setDisposition} from '../support/decisionActions';
 import {
   addDecision,
+  CLUSTER_NAME,
   findCell,
   findHolder,
   GROUP_TOPICS,
@@ -16,48 +18,14 @@ import {
   isOpen,
   listCellsInScope,
   listProposedCells,
+  NEW_TOPIC_NAME,
   outdateRenamedItems,
   removeRecord,
   setCurrent,
   setProposed,
   TOPIC_NAMES,
 } from './decisionModel';
-
-export const GROUP_NAMES = Object.keys(GROUP_TOPICS);
-
-/** Few values, so that a value is often reached, passed and proposed again. */
-export const FIELDS = {
-  partitions: {
-    names: TOPIC_NAMES,
-    column: 'partitions',
-    proposedField: 'proposedPartitions',
-    values: [4, 6, 8, 12],
-  },
-  replicationFactor: {
-    names: TOPIC_NAMES,
-    column: 'replication_factor',
-    proposedField: 'proposedReplicationFactor',
-    values: [1, 2, 3],
-  },
-  retentionHours: {
-    names: TOPIC_NAMES,
-    column: 'retention_hours',
-    proposedField: 'proposedRetentionHours',
-    values: [12, 24, 36],
-  },
-  consumers: {
-    names: GROUP_NAMES,
-    column: 'consumers',
-    proposedField: 'proposedConsumers',
-    values: [2, 3, 6],
-  },
-  produceRate: {
-    names: GROUP_NAMES,
-    column: 'produce_rate',
-    proposedField: 'proposedProduceRate',
-    values: [390, 400, 415, 600],
-  },
-};
+import {FIELDS, GROUP_NAMES} from './decisionModelFields';
 
 const cellValue = fc.oneof(
   ...Object.entries(FIELDS).map(([field, {names, values}]) =>
@@ -69,6 +37,7 @@ const cellValue = fc.oneof(
   ),
 );
 const recordName = fc.constantFrom(...TOPIC_NAMES, ...GROUP_NAMES);
+const entityName = fc.constantFrom(...TOPIC_NAMES, ...GROUP_NAMES, NEW_TOPIC_NAME, CLUSTER_NAME);
 export const disposition = fc.constantFrom(
   'proposed',
   'accepted',
@@ -79,6 +48,9 @@ export const disposition = fc.constantFrom(
 
 // A record's id is its name.
 function saveFields(store, name, fields) {
+  if (name === CLUSTER_NAME) {
+    return saveClusterSettings(store, fields);
+  }
   return (name in GROUP_TOPICS ? saveGroup : saveTopic)(store, {recordId: name, fields});
 }
 
@@ -86,9 +58,19 @@ function selectItem(items, index) {
   return items[index % items.length];
 }
 
+function selectProposedCell(model, index) {
+  return selectItem(
+    listProposedCells(model).filter(({field}) => field in FIELDS),
+    index,
+  );
+}
+
 async function importValue(store, model, cell, value) {
   const {name, field} = cell;
-  if (name in GROUP_TOPICS) {
+  if (name === CLUSTER_NAME) {
+    // No spreadsheet has the broker count.
+    await saveFields(store, name, {[FIELDS[field].currentField]: value});
+  } else if (name in GROUP_TOPICS) {
     // The import would create a deleted topic again.
     if (!hasRecord(model, GROUP_TOPICS[name])) {
       return;
@@ -125,7 +107,7 @@ export const ACTIONS = {
     weight: 3,
     parameters: fc.tuple(fc.nat(), fc.nat()),
     async runAction(store, model, [cellIndex, valueIndex]) {
-      const cell = selectItem(listProposedCells(model), cellIndex);
+      const cell = selectProposedCell(model, cellIndex);
       if (cell) {
         await ACTIONS.propose.runAction(store, model, {
           ...cell,
@@ -185,7 +167,7 @@ export const ACTIONS = {
     weight: 4,
     parameters: fc.tuple(fc.nat(), fc.nat()),
     async runAction(store, model, [cellIndex, valueIndex]) {
-      const cell = selectItem(listProposedCells(model), cellIndex);
+      const cell = selectProposedCell(model, cellIndex);
       if (cell) {
         await importValue(store, model, cell, selectItem(FIELDS[cell.field].values, valueIndex));
       }
@@ -197,7 +179,7 @@ export const ACTIONS = {
     parameters: cellValue.filter(({field}) => field !== 'produceRate'),
     async runAction(store, model, {name, field, value}) {
       if (hasRecord(model, name)) {
-        await saveFields(store, name, {[field]: value});
+        await saveFields(store, name, {[FIELDS[field].currentField ?? field]: value});
         setCurrent(model, findCell(model, name, field), value);
       }
     },
@@ -205,7 +187,7 @@ export const ACTIONS = {
 
   logDecision: {
     weight: 6,
-    parameters: fc.record({name: recordName, disposition, supersedes: fc.boolean()}),
+    parameters: fc.record({name: entityName, disposition, supersedes: fc.boolean()}),
     async runAction(store, model, {name, supersedes, ...fields}) {
       if (hasRecord(model, name)) {
         const holderIds = listCellsInScope(model, name).flatMap(

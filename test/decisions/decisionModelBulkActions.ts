@@ -6,6 +6,7 @@ import {deleteTopic} from '../../src/store/commands/topics';
 import {importText} from '../faults/csvImport';
 import {
   addDecision,
+  CLUSTER_NAME,
   findCell,
   findHolder,
   GROUP_TOPICS,
@@ -14,12 +15,14 @@ import {
   isOpen,
   listCellsInScope,
   listProposedCells,
+  NEW_TOPIC_NAME,
   removeRecord,
   setCurrent,
   setProposed,
   TOPIC_NAMES,
 } from './decisionModel';
-import {disposition, FIELDS, GROUP_NAMES} from './decisionModelActions';
+import {disposition} from './decisionModelActions';
+import {FIELDS, GROUP_NAMES} from './decisionModelFields';
 
 /** By growth in percent, for a peak of 50 MB/s at 7 MB/s per partition. */
 const REQUIRED_VALUES = {
@@ -62,7 +65,7 @@ export const BULK_ACTIONS = {
     parameters: fc.constant(null),
     async runAction(store, model) {
       await createMissingDecisions(store);
-      for (const name of [...GROUP_NAMES, ...TOPIC_NAMES]) {
+      for (const name of [...GROUP_NAMES, ...TOPIC_NAMES, NEW_TOPIC_NAME, CLUSTER_NAME]) {
         if (listCellsInScope(model, name).some(cell => !findHolder(model, cell))) {
           addDecision(model, name, 'proposed');
         }
@@ -124,7 +127,7 @@ export const BULK_ACTIONS = {
         listedNames.forEach(name =>
           setCurrent(model, findCell(model, name, 'partitions'), partitions),
         );
-        names.slice(listedCount).forEach(name => removeRecord(model, name));
+        [...names.slice(listedCount), NEW_TOPIC_NAME].forEach(name => removeRecord(model, name));
       }
     },
   },

@@ -190,3 +190,18 @@ test('an applied consumer count needs a new decision when it is proposed again',
   expect(listLoggedStatuses(store, recordId)).toEqual(['applied']);
   expect(getProposalStatuses(store).consumers).toBe('undecided');
 });
+
+test.each([
+  [665, 'applied'],
+  [664, 'accepted'],
+])(
+  'a rise from 500 to 700 msgs/s per consumer at a measured %d is %s',
+  async (rate, expectedStatus) => {
+    const store = await openStore({group: {proposedConsumers: null, proposedPerConsumerRate: 700}});
+    const recordId = await logDecision(store, 'group-1', ACCEPTED);
+
+    await importGroupValue(store, 'per_consumer_rate', rate);
+
+    expect(listLoggedStatuses(store, recordId)).toEqual([expectedStatus]);
+  },
+);
