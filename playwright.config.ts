@@ -1,3 +1,4 @@
+import {availableParallelism} from 'node:os';
 import {defineConfig} from '@playwright/test';
 import {findChromium} from './dev/findChromium';
 
@@ -14,7 +15,8 @@ export default defineConfig({
   retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   fullyParallel: true,
-  workers: '100%',
+  // A percentage would count the cores that a container may not use.
+  workers: Math.min(4, availableParallelism()),
   timeout: 180_000,
   expect: {timeout: 30_000},
   use: {
