@@ -71,7 +71,7 @@ export const SCENARIOS: Scenario[] = [
         const {toLowerCase} = String.prototype;
         Object.assign(String.prototype, {
           toLowerCase(this: string) {
-            if (String(this) === 'failing query') {
+            if (this.includes('failing query')) {
               throw new Error('injected failure');
             }
             return toLowerCase.call(this);
