@@ -5,6 +5,7 @@ import {useAppNavigation} from '../../../app/routes';
 import {getTopicHealth} from '../../../domain/cluster/health';
 import type {HealthProblem} from '../../../domain/cluster/health';
 import type {Topic} from '../../../domain/schemas';
+import {compareNames} from '../../../domain/text';
 import {
   describeHealthProblem,
   describeUnhealthyPartitions,
@@ -45,7 +46,9 @@ export function HealthBanners({problems}: {problems: readonly HealthProblem[]}):
         <PickerSheet
           title={describeHealthProblem(openProblem).title}
           noun="topics"
-          items={openProblem.topics}
+          items={openProblem.topics
+            .slice()
+            .sort((left, right) => compareNames(left.name, right.name))}
           selectedId={null}
           getDetails={topic => ({
             description: describeUnhealthyPartitions(

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import type {ReactNode} from 'react';
 import {useAppNavigation} from '../../../app/routes';
 import type {Topic} from '../../../domain/schemas';
-import {compareCodeUnits} from '../../../domain/text';
+import {compareNames} from '../../../domain/text';
 import {formatOptionalNumber} from '../../../presentation/formatting';
 import {useWorkspaceQueries} from '../../../store/hooks';
 import {ListRow} from '../../../ui/layout/ListRow';
@@ -16,7 +16,7 @@ export function ProposeReplicationRow({onOpenTopic}: {onOpenTopic: () => void}):
 
   function openPicker(): void {
     const topics = queries.getResidentData().topics.filter(topic => !topic.isPendingCreation);
-    setPickerTopics(topics.sort((left, right) => compareCodeUnits(left.name, right.name)));
+    setPickerTopics(topics.sort((left, right) => compareNames(left.name, right.name)));
   }
 
   function openTopic(topic: Topic): void {
