@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {useAppNavigation} from '../app/routes';
@@ -41,7 +42,7 @@ export function RiskBreakdown({currentRisk, proposedRisk}: RiskBreakdownProps): 
   );
 }
 
-function FactorRow({factor, note}: {factor: RiskFactor; note: string | null}): ReactNode {
+function UnmemoizedFactorRow({factor, note}: {factor: RiskFactor; note: string | null}): ReactNode {
   const navigation = useAppNavigation();
   const {label, plateId} = RISK_FACTOR_DETAILS[factor];
   return (
@@ -63,6 +64,8 @@ function FactorRow({factor, note}: {factor: RiskFactor; note: string | null}): R
     </Row>
   );
 }
+
+const FactorRow = memo(UnmemoizedFactorRow);
 
 const styles = StyleSheet.create({
   factor: {minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.lg},

@@ -1,14 +1,16 @@
+import {memo} from 'react';
 import type {ReactNode} from 'react';
-import {useController, useFormContext} from 'react-hook-form';
+import {useController} from 'react-hook-form';
 import {ASSIGNOR_OPTIONS, describeAssignorRisks} from '../../presentation/recovery/planText';
 import {SegmentedControl} from '../../ui/controls/SegmentedControl';
 import {Field} from '../../ui/forms/fields';
 import type {GroupFormValues} from './groupForm';
 
-export function AssignorFields(): ReactNode {
-  const {control} = useFormContext<GroupFormValues>();
-  const {field: current} = useController({control, name: 'assignor'});
-  const {field: proposed} = useController({control, name: 'proposedAssignor'});
+function UnmemoizedAssignorFields(): ReactNode {
+  const {field: current} = useController<GroupFormValues, 'assignor'>({name: 'assignor'});
+  const {field: proposed} = useController<GroupFormValues, 'proposedAssignor'>({
+    name: 'proposedAssignor',
+  });
   const isChanged = proposed.value !== null && proposed.value !== current.value;
   return (
     <>
@@ -39,3 +41,5 @@ export function AssignorFields(): ReactNode {
     </>
   );
 }
+
+export const AssignorFields = memo(UnmemoizedAssignorFields);

@@ -1,6 +1,7 @@
 import TrendingDown from 'lucide-react-native/icons/trending-down';
+import {memo} from 'react';
 import type {ReactNode} from 'react';
-import {useFieldArray, useFormContext, useWatch} from 'react-hook-form';
+import {useFieldArray, useWatch} from 'react-hook-form';
 import {openTab, useAppNavigation} from '../../app/routes';
 import {createGroupFinding} from '../../domain/findings/findings';
 import {calculateGroupRisk} from '../../domain/findings/risk';
@@ -35,14 +36,14 @@ import {SubscriptionFields} from './SubscriptionFields';
 
 type GroupFieldsProps = {queries: WorkspaceQueries; storedGroup: ConsumerGroup | undefined};
 
-export function GroupFields({queries, storedGroup}: GroupFieldsProps): ReactNode {
+function UnmemoizedGroupFields({queries, storedGroup}: GroupFieldsProps): ReactNode {
   const navigation = useAppNavigation();
   const now = useCurrentTime();
-  const {control} = useFormContext<GroupFormValues>();
-  const subscriptionArray = useFieldArray({control, name: 'subscriptions'});
+  const subscriptionArray = useFieldArray<GroupFormValues, 'subscriptions'>({
+    name: 'subscriptions',
+  });
   // Notes and evidence do not affect the estimate, so editing them does not render this component.
   const values = useWatch({
-    control,
     compute: (formValues: GroupFormValues) => ({
       ...formValues,
       subscriptions: formValues.subscriptions.map(subscription => ({...subscription})),
@@ -174,3 +175,5 @@ export function GroupFields({queries, storedGroup}: GroupFieldsProps): ReactNode
     </>
   );
 }
+
+export const GroupFields = memo(UnmemoizedGroupFields);

@@ -1,5 +1,5 @@
 import Activity from 'lucide-react-native/icons/activity';
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useAppNavigation} from '../../app/routes';
@@ -90,8 +90,23 @@ function DailyTrafficChart({
   );
 }
 
-export function DailyTrafficSection(props: DailyTrafficSectionProps): ReactNode {
+function UnmemoizedImportTrafficCard(): ReactNode {
   const navigation = useAppNavigation();
+  return (
+    <Card>
+      <ListRow
+        icon={Activity}
+        title="Import traffic"
+        description="From Grafana, Prometheus, CloudWatch, Datadog or Confluent Cloud"
+        onPress={() => navigation.navigate('Import', {isIncident: false, need: 'traffic'})}
+      />
+    </Card>
+  );
+}
+
+const ImportTrafficCard = memo(UnmemoizedImportTrafficCard);
+
+export function DailyTrafficSection(props: DailyTrafficSectionProps): ReactNode {
   const {traffic} = props.topic;
   const measures = TRAFFIC_MEASURES.filter(candidate => traffic?.[candidate]);
   const [selectedMeasure, setSelectedMeasure] = useState<TrafficMeasure>();
@@ -115,14 +130,7 @@ export function DailyTrafficSection(props: DailyTrafficSectionProps): ReactNode 
           <DailyTrafficChart {...props} measure={measure} summary={summary} />
         </Card>
       ) : (
-        <Card>
-          <ListRow
-            icon={Activity}
-            title="Import traffic"
-            description="From Grafana, Prometheus, CloudWatch, Datadog or Confluent Cloud"
-            onPress={() => navigation.navigate('Import', {isIncident: false, need: 'traffic'})}
-          />
-        </Card>
+        <ImportTrafficCard />
       )}
     </Section>
   );

@@ -15,6 +15,7 @@ import {SegmentedControl} from '../../ui/controls/SegmentedControl';
 import {formatFieldNumber} from '../../ui/forms/numberField';
 import {NumberFieldRow} from '../../ui/forms/NumberFieldRow';
 import {ROW_PADDING} from '../../ui/forms/ValueColumns';
+import {useStableCallback} from '../../ui/hooks/useStableCallback';
 import {CardSection} from '../../ui/layout/Section';
 import {SPACING} from '../../ui/theme';
 import {convertToField} from './scaledField';
@@ -46,7 +47,7 @@ export function PeakFields({topic, setValue, trigger}: PeakFieldsProps): ReactNo
   const peakMessageRate = getPeakMessageRate(topic);
 
   /** Leaves the peak in the throughput field, so that the hidden field holds no input or error. */
-  function selectMode(selectedMode: PeakMode): void {
+  const selectMode = useStableCallback((selectedMode: PeakMode) => {
     if (selectedMode === mode) {
       return;
     }
@@ -54,7 +55,7 @@ export function PeakFields({topic, setValue, trigger}: PeakFieldsProps): ReactNo
     setValue('peakMessageRate', '', {shouldDirty: true});
     trigger(['peakMBps', 'peakMessageRate', 'messageSizeBytes']);
     setMode(selectedMode);
-  }
+  });
 
   return (
     <CardSection title="Traffic">

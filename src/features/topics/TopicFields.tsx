@@ -36,7 +36,7 @@ type TopicFieldsProps = Pick<UseFormReturn<TopicFormValues>, 'setValue' | 'trigg
   recordId: string | undefined;
 };
 
-function PendingCreationField(): ReactNode {
+function UnmemoizedPendingCreationField(): ReactNode {
   const {field} = useController<TopicFormValues, 'isPendingCreation'>({name: 'isPendingCreation'});
   return (
     <Card>
@@ -49,6 +49,8 @@ function PendingCreationField(): ReactNode {
     </Card>
   );
 }
+
+const PendingCreationField = memo(UnmemoizedPendingCreationField);
 
 function describeMinInSyncReplicas(topic: Topic): string | undefined {
   const replicaCount = topic.proposedReplicationFactor ?? topic.replicationFactor;

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {Text} from '../controls/Text';
@@ -8,7 +9,7 @@ import {ROW_PADDING, ValueColumns} from './ValueColumns';
 type DerivedValueRowProps = {label: string; currentText: string; proposedText: string};
 
 /** A read-only row that lines up with the inputs of a `NumberFieldRow`. */
-export function DerivedValueRow({
+function UnmemoizedDerivedValueRow({
   label,
   currentText,
   proposedText,
@@ -33,6 +34,8 @@ export function DerivedValueRow({
     </Column>
   );
 }
+
+export const DerivedValueRow = memo(UnmemoizedDerivedValueRow);
 
 const styles = StyleSheet.create({
   row: {paddingHorizontal: ROW_PADDING, paddingVertical: SPACING.md},

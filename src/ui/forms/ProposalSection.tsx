@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {Text} from '../controls/Text';
@@ -8,34 +9,42 @@ import {ROW_PADDING, ValueColumns} from './ValueColumns';
 /** Includes the border of the card below the headings. */
 const HEADING_INSET = ROW_PADDING + 1;
 
-type ProposalSectionProps = {title: string; children: ReactNode};
-
-/** A section whose title row also has the "Current" and "Proposed" column headings. */
-export function ProposalSection({title, children}: ProposalSectionProps): ReactNode {
+function UnmemoizedTitleRow({title}: {title: string}): ReactNode {
   const titleText = (
     <Text role="heading" variant="secondaryStrong" color="muted" style={styles.title}>
       {title}
     </Text>
   );
   return (
+    <Column style={styles.headings}>
+      <ValueColumns label={titleText}>
+        {['Current', 'Proposed'].map(heading => (
+          <Text
+            key={heading}
+            aria-hidden
+            variant="secondaryStrong"
+            color="muted"
+            align="right"
+            isCompact
+            isFlexible
+          >
+            {heading}
+          </Text>
+        ))}
+      </ValueColumns>
+    </Column>
+  );
+}
+
+const TitleRow = memo(UnmemoizedTitleRow);
+
+type ProposalSectionProps = {title: string; children: ReactNode};
+
+/** A section whose title row also has the "Current" and "Proposed" column headings. */
+export function ProposalSection({title, children}: ProposalSectionProps): ReactNode {
+  return (
     <Column>
-      <Column style={styles.headings}>
-        <ValueColumns label={titleText}>
-          {['Current', 'Proposed'].map(heading => (
-            <Text
-              key={heading}
-              aria-hidden
-              variant="secondaryStrong"
-              color="muted"
-              align="right"
-              isCompact
-              isFlexible
-            >
-              {heading}
-            </Text>
-          ))}
-        </ValueColumns>
-      </Column>
+      <TitleRow title={title} />
       {children}
     </Column>
   );

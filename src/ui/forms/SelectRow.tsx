@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Text} from '../controls/Text';
@@ -18,7 +18,7 @@ type SelectRowProps<Value> = {
 };
 
 /** A dropdown row of a `CardList`. It is marked as invalid until `value` is one of `options`. */
-export function SelectRow<Value>({
+function UnmemoizedSelectRow<Value>({
   label,
   accessibilityLabel = label,
   options,
@@ -51,6 +51,8 @@ export function SelectRow<Value>({
     </View>
   );
 }
+
+export const SelectRow = memo(UnmemoizedSelectRow) as typeof UnmemoizedSelectRow;
 
 const styles = StyleSheet.create({
   row: {paddingHorizontal: ROW_PADDING, paddingVertical: SPACING.sm},
