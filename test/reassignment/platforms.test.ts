@@ -42,6 +42,18 @@ describe('Redpanda', () => {
     expect(runActions(listPlatformSteps('redpanda', topicFields)).calls).toEqual([expectedCall]);
   });
 
+  test('prints the timestamp at an offset before a retention decrease, also of a transaction marker', () => {
+    const steps = listPlatformSteps('redpanda', {retentionHours: 2, proposedRetentionHours: 1});
+    const {calls} = runCommands(
+      ['PARTITION=3 OFFSET=70', ...listCommands(steps[0].checkBefore)],
+      steps,
+    );
+
+    expect(calls.at(-1)).toBe(
+      'rpk|topic|consume|orders.v1|--partitions|3|--offset|70|--num|1|--print-control-records|--format|%d\\n',
+    );
+  });
+
   test('sets a quota with rpk', () => {
     const steps = listPlatformSteps('redpanda', {}, [
       buildGroup({produceRate: 1_000, proposedProduceRate: 500}),

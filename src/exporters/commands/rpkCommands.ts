@@ -49,11 +49,12 @@ export const RPK: AdminTool = {
     ),
   buildSetTopicConfig: (topicName, configName, value) =>
     buildRpkCommand('topic alter-config', topicName, `--set ${configName}=${value}`),
+  // A transaction marker at `OFFSET` counts toward `--num`, so without its option nothing is printed.
   buildPrintTimestamp: topicName =>
     buildRpkCommand(
       'topic consume',
       topicName,
-      '--partitions "${PARTITION:?}" --offset "${OFFSET:?}" --num 1',
+      '--partitions "${PARTITION:?}" --offset "${OFFSET:?}" --num 1 --print-control-records',
       "--format '%d\\n'",
     ),
   buildDescribeGroup: (kafkaGroupId, view) =>
