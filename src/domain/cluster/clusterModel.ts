@@ -1,4 +1,4 @@
-import {createBroker, createCluster, NO_LEADER} from '../schemas';
+import {createBroker, createCluster, createPlacement, NO_LEADER} from '../schemas';
 import type {Assumptions, Broker, Cluster, Placement, Topic} from '../schemas';
 import {compareCodeUnits} from '../text';
 import {getReadRatio} from '../traffic/topicRates';
@@ -11,6 +11,7 @@ export type ClusterModel = {
   /** Its `platform` is the chosen or the inferred one. */
   cluster: Cluster;
   assumptions: Assumptions;
+  /** Without those that were deleted from the cluster. */
   topics: readonly Topic[];
   placements: ReadonlyMap<string, Placement>;
   groupCounts: ReadonlyMap<string, number>;
@@ -80,6 +81,21 @@ export function calculateOutRate(
   return peakRate * (Math.max(0, runningReplicaCount - 1) + readCount);
 }
 
+/** Returns the placement of a topic of which a listing at `measuredAt` found no replica. */
+export function createDeletedPlacement(topicId: string, measuredAt: string): Placement {
+  return createPlacement(topicId, {
+    sizes: {measuredAt, brokerIds: [], byteCounts: [], baseline: null},
+  });
+}
+
+/** True from `createDeletedPlacement` until an import describes or measures the topic again. */
+function isDeletedFromCluster(placement: Placement | undefined): boolean {
+  return (
+    placement?.sizes?.brokerIds.length === 0 &&
+    placement.replicas.every(replicas => replicas === null)
+  );
+}
+
 export function createClusterModel(
   data: ResidentData & Pick<WorkspaceData, 'imports'>,
   placements: ClusterModel['placements'],
@@ -94,7 +110,9 @@ export function createClusterModel(
     cluster: {...(data.clusters[0] ?? createCluster()), platform: resolvePlatform(data)},
     assumptions: data.assumptions,
     // A fixed order makes ties and floating-point sums independent of the order of the records.
-    topics: data.topics.slice().sort((left, right) => compareCodeUnits(left.name, right.name)),
+    topics: data.topics
+      .filter(topic => !isDeletedFromCluster(placements.get(topic.id)))
+      .sort((left, right) => compareCodeUnits(left.name, right.name)),
     placements,
     groupCounts,
   };

@@ -7,6 +7,8 @@ export type ParsedBroker = {
   isFenced?: boolean;
   /** True when the input lists the broker's log directories. */
   isMeasured?: boolean;
+  /** True when the listing of its log directories has an error or an unreadable entry. */
+  lacksSizes?: boolean;
 };
 
 export type ParsedReplica = {

@@ -69,11 +69,9 @@ export class ReplicaCollector {
             `Left out ${formatCount(this.unreadableCount, 'replica size')} that may be cut off or damaged.`,
           ]
         : [];
-    const brokers = Array.from(this.brokerIds, id => ({id, isMeasured: true}));
-    return createClusterRecords(
-      kind,
-      {brokers, replicas: this.replicas},
-      this.warnings.concat(unreadableWarnings),
-    );
+    const warnings = this.warnings.concat(unreadableWarnings);
+    const lacksSizes = warnings.length > 0;
+    const brokers = Array.from(this.brokerIds, id => ({id, isMeasured: true, lacksSizes}));
+    return createClusterRecords(kind, {brokers, replicas: this.replicas}, warnings);
   }
 }

@@ -1,4 +1,4 @@
-import {indexPlacements} from '../../../domain/cluster/clusterModel';
+import {createDeletedPlacement, indexPlacements} from '../../../domain/cluster/clusterModel';
 import {createTopicSummarizer, listHealthProblems} from '../../../domain/cluster/health';
 import type {HealthProblem} from '../../../domain/cluster/health';
 import {createCluster, createTopic, topicNameSchema} from '../../../domain/schemas';
@@ -13,6 +13,7 @@ import type {ParsedRecords} from '../../types';
 import {createNewDraft, updateDraft} from '../drafts';
 import {describeExceededLimit} from '../planTopics';
 import type {Draft, PartContext, PartPlan, PartPlans} from '../types';
+import {findDeletedTopics} from './findDeletedTopics';
 import {BrokerObservations, mergeBrokers} from './mergeBrokers';
 import {mergePlacement} from './mergePlacement';
 import {findNewerSizes, hasSameSizes} from './mergeSizes';
@@ -98,6 +99,7 @@ function hasOnlyStoredSizes(
 
 function listWarnings(
   skippedNames: readonly string[],
+  deletedNames: readonly string[],
   brokers: readonly Broker[],
   parsed: ParsedClusterParts,
   hasOlderSizes: boolean,
@@ -110,6 +112,11 @@ function listWarnings(
   if (skippedNames.length > 0) {
     warnings.push(
       `The replicas of ${formatTruncatedList(skippedNames, MAX_LISTED_NAME_COUNT)} are not stored, because the workspace lacks those partitions. Import the topic description with them. Their sizes still count on each broker.`,
+    );
+  }
+  if (deletedNames.length > 0) {
+    warnings.push(
+      `No broker stores ${formatTruncatedList(deletedNames, MAX_LISTED_NAME_COUNT)} any more, so Cluster and its plans leave that data out. Delete the topic here if it is gone for good.`,
     );
   }
   if (missingIds.length > 0) {
@@ -196,6 +203,18 @@ export function* planCluster(context: PartContext): IncrementalTask<PartPlans> {
   yield* scaleProgress(visitItems(observations, planTopic), 0.3, 0.7);
   const storedCluster = data.clusters[0] ?? createCluster();
   const brokers = mergeBrokers(storedCluster.brokers, parsed, brokerObservations, hasOlderSizes);
+  // Replace deletes the records of the topics that its rows omit.
+  const replacesTopics = context.options.mode === 'replace' && parsed.topics.length > 0;
+  const deletedTopics =
+    hasOlderSizes || sizeListing.isDuplicate || replacesTopics
+      ? []
+      : findDeletedTopics(observations, placementsByTopicId, brokers, context);
+  for (const {id} of deletedTopics) {
+    const placement = createDeletedPlacement(id, sizeListing.measuredAt);
+    placementsByTopicId.set(id, placement);
+    upserts.push(placement);
+  }
+  const deletedNames = deletedTopics.map(topic => topic.name);
   yield* scaleProgress(updateSummaries(placementsByTopicId, brokers, context), 0.7, 1);
 
   const {brokerDefaults} = parsed;
@@ -217,7 +236,7 @@ export function* planCluster(context: PartContext): IncrementalTask<PartPlans> {
       acceptedCount:
         parsedBrokers.length + furtherTopicCount + (brokerDefaults === undefined ? 0 : 1),
       acceptedLabels: parsedBrokers.length > 0 ? [formatCount(parsedBrokers.length, 'broker')] : [],
-      warnings: listWarnings(skippedNames, brokers, parsed, hasOlderSizes),
+      warnings: listWarnings(skippedNames, deletedNames, brokers, parsed, hasOlderSizes),
       brokers,
       placedTopicCount: describedDrafts.length,
       measuredTopicCount,
