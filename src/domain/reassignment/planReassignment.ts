@@ -1,7 +1,6 @@
 import {visitItems} from '../../tasks/passes';
 import {scaleProgress} from '../../tasks/runTask';
 import type {IncrementalTask} from '../../tasks/runTask';
-import {sumBy} from '../sumBy';
 import {balanceLeaders, restoreReplicaOrder} from './planner/balanceLeaders';
 import {makeBalancingMoves} from './planner/balancingMoves';
 import {buildModel} from './planner/buildModel';
@@ -9,12 +8,15 @@ import {buildPlan} from './planner/buildPlan';
 import {findLoadInfeasibility, findReplicaInfeasibility} from './planner/feasibility';
 import {improvePlacement} from './planner/improvePlacement';
 import {assignLoadLimits, calculateLoadDemand} from './planner/loadLimits';
+import {calculateLoadBound} from './planner/lowerBound';
 import {getViolation, listViolatingBrokers} from './planner/model';
 import type {PartitionNode, PlacementModel} from './planner/model';
+import {findPackingInfeasibility} from './planner/packingProofs';
 import {keepsFencedReplica} from './planner/replicaRules';
 import {makeRequiredMoves} from './planner/requiredMoves';
 import {listConstrainedBrokers} from './planner/scheduleCopies';
 import {sortBySize} from './planner/sortBySize';
+import {spreadTopics} from './planner/spreadTopics';
 import type {PlannerGoal, PlannerInput, PlannerResult} from './types';
 
 /** A goal that sets no load target changes only the partitions that it names. */
@@ -48,13 +50,12 @@ export function* planReassignment(input: PlannerInput): IncrementalTask<PlannerR
     return {kind: 'impossible', reason: loadReason};
   }
 
-  // Copies must fill every deficit, and supply whatever the destinations cannot keep.
-  const keptLoad = sumBy(model.destinations, broker => Math.min(broker.load, broker.maxLoad));
-  const loadBound = Math.max(model.deficit, demand.totalLoad - keptLoad);
-
   const invalidPartitions = yield* scaleProgress(sortBySize(model.invalidPartitions), 0.2, 0.22);
   yield* scaleProgress(makeRequiredMoves(model, invalidPartitions), 0.22, 0.35);
-  const lowerBound = Math.max(loadBound, model.copiedSize);
+  const lowerBound = Math.max(
+    calculateLoadBound(model.destinations, demand.totalLoad),
+    model.copiedSize,
+  );
 
   const partitions = yield* scaleProgress(
     sortBySize(listMovablePartitions(model, goal)),
@@ -63,9 +64,15 @@ export function* planReassignment(input: PlannerInput): IncrementalTask<PlannerR
   );
   yield* scaleProgress(makeBalancingMoves(model, partitions), 0.4, 0.5);
   const notFound = describeNotFound(model);
-  if (!(yield* scaleProgress(improvePlacement(model, partitions, lowerBound), 0.5, 0.85))) {
-    return notFound;
+  if (!(yield* scaleProgress(improvePlacement(model, partitions, lowerBound), 0.5, 0.7))) {
+    const reason = yield* scaleProgress(
+      findPackingInfeasibility(model, partitions, demand),
+      0.7,
+      1,
+    );
+    return reason === null ? notFound : {kind: 'impossible', reason};
   }
+  yield* scaleProgress(spreadTopics(model, partitions, demand, lowerBound), 0.7, 0.85);
 
   yield* scaleProgress(visitItems(partitions, restoreReplicaOrder), 0.85, 0.88);
   if (goal.balancesLeaders) {

@@ -65,7 +65,18 @@ export type Infeasibility =
   | {kind: 'missingRacks'; brokerIds: number[]}
   /** `rack` is null when the whole cluster is short of space. */
   | {kind: 'diskSpace'; rack: string | null; requiredBytes: number; availableBytes: number}
-  | {kind: 'partitionSize'; partition: InputPartition; limit: 'disk' | 'balance'};
+  | {kind: 'partitionSize'; partition: InputPartition; limit: 'disk' | 'balance'}
+  /** The brokers of `rack`, or all if it is null, can hold only `slotCount` such replicas. */
+  | {
+      kind: 'largeReplicas';
+      rack: string | null;
+      replicaCount: number;
+      minSizeBytes: number;
+      slotCount: number;
+      limit: 'disk' | 'balance';
+    }
+  /** Each of `rackCount` racks stays below the balanced range unless it has `partition`. */
+  | {kind: 'rackBalance'; partition: InputPartition; replicationFactor: number; rackCount: number};
 
 export type PlannerFailure =
   | {kind: 'impossible'; reason: Infeasibility}

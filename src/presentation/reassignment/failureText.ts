@@ -1,16 +1,21 @@
 import type {PlacementProblem, PlanFailure} from '../../domain/reassignment/planClusterMoves';
-import type {Infeasibility, PlannerFailure} from '../../domain/reassignment/types';
+import type {Infeasibility, InputPartition, PlannerFailure} from '../../domain/reassignment/types';
 import {formatBytes, formatCount, formatTruncatedList} from '../formatting';
 
 export type FailureText = {title: string; reason: string; remedy: string};
 
 const MAX_LISTED_BROKER_COUNT = 6;
 const MAX_LISTED_TOPIC_COUNT = 3;
+const BALANCE_REMEDY = 'Allow a wider balance, or only relieve full disks.';
 
 /** Formats as "broker 4" or "brokers 4 and 7". */
 export function formatBrokerIds(brokerIds: readonly number[]): string {
   const idList = formatTruncatedList(brokerIds.map(String), MAX_LISTED_BROKER_COUNT);
   return `${brokerIds.length === 1 ? 'broker' : 'brokers'} ${idList}`;
+}
+
+function describePartitionSize({topic, partition, sizeBytes}: InputPartition): string {
+  return `Partition ${partition} of ${topic} has ${formatBytes(sizeBytes ?? 0)}`;
 }
 
 function describeInfeasibility(cause: Infeasibility): Omit<FailureText, 'title'> {
@@ -43,8 +48,7 @@ function describeInfeasibility(cause: Infeasibility): Omit<FailureText, 'title'>
       };
     }
     case 'partitionSize': {
-      const {topic, partition, sizeBytes} = cause.partition;
-      const subject = `Partition ${partition} of ${topic} has ${formatBytes(sizeBytes ?? 0)}`;
+      const subject = describePartitionSize(cause.partition);
       return cause.limit === 'disk'
         ? {
             reason: `${subject}, which too few disks can hold under the limit.`,
@@ -52,9 +56,24 @@ function describeInfeasibility(cause: Infeasibility): Omit<FailureText, 'title'>
           }
         : {
             reason: `${subject}, more than a balanced broker may hold.`,
-            remedy: 'Allow a wider balance, or only relieve full disks.',
+            remedy: BALANCE_REMEDY,
           };
     }
+    case 'largeReplicas': {
+      const location = cause.rack === null ? '' : ` in ${cause.rack}`;
+      const shortage = `The brokers${location} must hold ${formatCount(cause.replicaCount, 'replica')} of ${formatBytes(cause.minSizeBytes)} or more, and have room for ${cause.slotCount}`;
+      return cause.limit === 'disk'
+        ? {
+            reason: `${shortage} under the disk limit.`,
+            remedy: `Keep or add a broker${location}, grow the disks, or shorten retention.`,
+          }
+        : {reason: `${shortage} while balanced.`, remedy: BALANCE_REMEDY};
+    }
+    case 'rackBalance':
+      return {
+        reason: `${describePartitionSize(cause.partition)}. To be balanced, ${cause.rackCount} racks would each need a copy, and it has ${formatCount(cause.replicationFactor, 'replica')}.`,
+        remedy: BALANCE_REMEDY,
+      };
   }
 }
 

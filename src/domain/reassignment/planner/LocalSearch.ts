@@ -7,26 +7,13 @@ import {
 } from './model';
 import type {PartitionNode, PlacementModel, ReplicaMove} from './model';
 import type {MoveSampler} from './MoveSampler';
+import type {RandomSource} from './RandomSource';
 import {canScheduleCopies} from './scheduleCopies';
-import {calculateSkewChange} from './topicSpread';
-
-export type SearchOptions = {
-  /** The partitions that may differ from the initial placement, largest first. */
-  partitions: readonly PartitionNode[];
-  /** Asks for a skew of at most `maxSkew`, within `maxCopiedSize`. Null ignores topic spread. */
-  spread: {initialSkew: number; maxSkew: number; maxCopiedSize: number} | null;
-};
 
 export const SHORT_CHAIN_LENGTH = 4;
 
 /** Each copy costs this share of the mean partition size, so that ties go to the shorter plan. */
 const COPY_OVERHEAD_SHARE = 0.005;
-
-/** The cost of a byte of skew above its limit. Above 1, removing it is worth a copy. */
-const SKEW_WEIGHT = 5;
-
-/** The extra cost of a byte above `maxCopiedSize`. Below `SKEW_WEIGHT`, the search can cross it. */
-const COPY_LIMIT_WEIGHT = 2;
 
 // The cost of a byte outside a broker's range rises while the placement is invalid, and falls
 // while it is valid. Past the maximum it restarts, which lets the search leave a dead end.
@@ -42,7 +29,6 @@ const MIN_GAIN_SHARE = 0.0003;
  * moves that repair the brokers that are then outside their range.
  */
 export class LocalSearch {
-  private skew: number;
   private violationWeight = MIN_VIOLATION_WEIGHT;
   private bestCost = Infinity;
   private movesSinceBest: ReplicaMove[] = [];
@@ -50,9 +36,10 @@ export class LocalSearch {
   constructor(
     private readonly model: PlacementModel,
     private readonly sampler: MoveSampler,
-    private readonly options: SearchOptions,
+    private readonly random: RandomSource,
+    /** The partitions that may differ from the initial placement, largest first. */
+    private readonly partitions: readonly PartitionNode[],
   ) {
-    this.skew = options.spread?.initialSkew ?? 0;
     this.recordIfBest();
   }
 
@@ -60,23 +47,17 @@ export class LocalSearch {
     return this.bestCost < Infinity;
   }
 
-  getSkewAboveLimit(): number {
-    return Math.max(0, this.skew - (this.options.spread?.maxSkew ?? 0));
-  }
-
   /**
    * Keeps one chain of moves if it adds less than a random share of `threshold` to the cost. Past
    * `SHORT_CHAIN_LENGTH` and up to `maxLength`, it continues only while each move lowers the cost.
    */
   tryChain(threshold: number, maxLength: number): void {
-    const weight = this.getSkewAboveLimit() > 0 ? SKEW_WEIGHT : 1;
     let cost = this.calculatePenalizedCost();
-    const maxCost = cost + weight * threshold * this.sampler.drawFraction();
+    const maxCost = cost + threshold * this.random.drawFraction();
     const startLength = this.movesSinceBest.length;
     const chain: ReplicaMove[] = [];
     let move =
-      (this.sampler.drawFraction() < 0.5 ? this.drawRepair(chain) : null) ??
-      this.sampler.drawMove();
+      (this.random.drawFraction() < 0.5 ? this.drawRepair(chain) : null) ?? this.sampler.drawMove();
     while (move !== null) {
       const previousCost = cost;
       this.applyTrackedMove(move);
@@ -103,23 +84,11 @@ export class LocalSearch {
 
   private calculateCost(): number {
     const {copiedSize, copyCount, meanSize} = this.model;
-    return (
-      copiedSize +
-      copyCount * meanSize * COPY_OVERHEAD_SHARE +
-      this.getSkewAboveLimit() * SKEW_WEIGHT
-    );
-  }
-
-  private getCopiedSizeAboveLimit(): number {
-    return Math.max(0, this.model.copiedSize - (this.options.spread?.maxCopiedSize ?? Infinity));
+    return copiedSize + copyCount * meanSize * COPY_OVERHEAD_SHARE;
   }
 
   private calculatePenalizedCost(): number {
-    return (
-      this.calculateCost() +
-      getViolation(this.model) * this.violationWeight +
-      this.getCopiedSizeAboveLimit() * COPY_LIMIT_WEIGHT
-    );
+    return this.calculateCost() + getViolation(this.model) * this.violationWeight;
   }
 
   private adaptViolationWeight(): void {
@@ -134,34 +103,22 @@ export class LocalSearch {
 
   private drawRepair(chain: readonly ReplicaMove[]): ReplicaMove | null {
     const broker =
-      getViolation(this.model) > 0 && this.sampler.drawItem(listViolatingBrokers(this.model));
+      getViolation(this.model) > 0 && this.random.drawItem(listViolatingBrokers(this.model));
     if (!broker) {
       return null;
     }
     return this.sampler.drawRepair(broker, move =>
       chain.some(earlierMove => isReverseMove(move, earlierMove))
         ? Infinity
-        : calculateCopyChange(move) +
-          calculateViolationChange(move) * this.violationWeight +
-          this.calculateSkewCostChange(move),
+        : calculateCopyChange(move) + calculateViolationChange(move) * this.violationWeight,
     );
-  }
-
-  private calculateSkewCostChange(move: ReplicaMove): number {
-    const {spread} = this.options;
-    if (spread === null) {
-      return 0;
-    }
-    const skewAboveLimit = Math.max(0, this.skew + calculateSkewChange(move) - spread.maxSkew);
-    return (skewAboveLimit - this.getSkewAboveLimit()) * SKEW_WEIGHT;
   }
 
   private recordIfBest(): boolean {
     const isBest =
       getViolation(this.model) === 0 &&
-      this.getCopiedSizeAboveLimit() === 0 &&
       this.calculateCost() < this.bestCost * (1 - MIN_GAIN_SHARE) &&
-      canScheduleCopies(this.model, this.options.partitions);
+      canScheduleCopies(this.model, this.partitions);
     if (isBest) {
       this.bestCost = this.calculateCost();
       this.movesSinceBest = [];
@@ -170,9 +127,6 @@ export class LocalSearch {
   }
 
   private applyTrackedMove(move: ReplicaMove): void {
-    if (this.options.spread !== null) {
-      this.skew += calculateSkewChange(move);
-    }
     applyMove(this.model, move);
     this.sampler.recordMove(move);
   }

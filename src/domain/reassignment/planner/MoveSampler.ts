@@ -1,23 +1,21 @@
 import type {BrokerNode, PartitionNode, PlacementModel, ReplicaMove} from './model';
-import {isMoveAllowed} from './replicaRules';
-
-// The Park-Miller generator. A fixed seed makes the same input give the same plan.
-const MODULUS = 2 ** 31 - 1;
-const MULTIPLIER = 48_271;
-const SEED = 1;
+import type {RandomSource} from './RandomSource';
+import {createAllowedMove} from './replicaRules';
 
 const MAX_ATTEMPT_COUNT = 20;
 const REPAIR_SAMPLE_COUNT = 16;
 
 /** Draws pseudo-random moves that the replica rules allow. */
 export class MoveSampler {
-  private randomState = SEED;
   /** Indexed by `BrokerNode.index`. */
   private readonly partitionsByBroker: PartitionNode[][];
   /** Has a partition once for each broker that it gained, or once if it only lost brokers. */
   private readonly relocatedPartitions: PartitionNode[] = [];
 
-  constructor(private readonly model: PlacementModel) {
+  constructor(
+    private readonly model: PlacementModel,
+    private readonly random: RandomSource,
+  ) {
     this.partitionsByBroker = model.brokers.map(() => []);
   }
 
@@ -45,23 +43,21 @@ export class MoveSampler {
     }
   }
 
-  /** Returns a number above 0 and below 1. */
-  drawFraction(): number {
-    this.randomState = (this.randomState * MULTIPLIER) % MODULUS;
-    return this.randomState / MODULUS;
-  }
-
   /** Favors partitions that the plan already changes, since only those can make it cheaper. */
   drawMove(): ReplicaMove | null {
     for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt += 1) {
       const partitions =
-        this.drawFraction() < 0.75
+        this.random.drawFraction() < 0.75
           ? this.relocatedPartitions
-          : this.drawItem(this.partitionsByBroker);
-      const partition = this.drawItem(partitions ?? []);
+          : this.random.drawItem(this.partitionsByBroker);
+      const partition = this.random.drawItem(partitions ?? []);
       const move =
         partition &&
-        createMove(partition, this.drawItem(partition.replicas), this.drawDestination(partition));
+        createAllowedMove(
+          partition,
+          this.random.drawItem(partition.replicas),
+          this.drawDestination(partition),
+        );
       if (move) {
         return move;
       }
@@ -85,43 +81,36 @@ export class MoveSampler {
     return best;
   }
 
-  drawItem<Item>(items: readonly Item[]): Item | undefined {
-    return items[Math.floor(this.drawFraction() * items.length)];
-  }
-
   private listPartitions(broker: BrokerNode): PartitionNode[] {
     return this.partitionsByBroker[broker.index] ?? [];
   }
 
   private drawDestination(partition: PartitionNode): BrokerNode | undefined {
-    return this.drawItem(
-      this.drawFraction() < 0.5 ? partition.initialReplicas : this.model.destinations,
+    return this.random.drawItem(
+      this.random.drawFraction() < 0.5 ? partition.initialReplicas : this.model.destinations,
     );
   }
 
   /** Favors the rack of `broker`, within which the rack rule allows every move. */
   private drawPeer(broker: BrokerNode): BrokerNode | undefined {
-    return this.drawItem(this.drawFraction() < 0.5 ? broker.rack.brokers : this.model.destinations);
+    return this.random.drawItem(
+      this.random.drawFraction() < 0.5 ? broker.rack.brokers : this.model.destinations,
+    );
   }
 
   private drawMoveFrom(source: BrokerNode): ReplicaMove | null {
-    const partition = this.drawItem(this.listPartitions(source));
-    return createMove(partition, source, this.drawPeer(source));
+    const partition = this.random.drawItem(this.listPartitions(source));
+    return createAllowedMove(partition, source, this.drawPeer(source));
   }
 
   private drawMoveTo(destination: BrokerNode): ReplicaMove | null {
     const source = this.drawPeer(destination);
-    return createMove(source && this.drawItem(this.listPartitions(source)), source, destination);
+    return createAllowedMove(
+      source && this.random.drawItem(this.listPartitions(source)),
+      source,
+      destination,
+    );
   }
-}
-
-function createMove(
-  partition?: PartitionNode,
-  source?: BrokerNode,
-  destination?: BrokerNode,
-): ReplicaMove | null {
-  const move = partition && source && destination && {partition, source, destination};
-  return move && isMoveAllowed(move) ? move : null;
 }
 
 /** Removes one occurrence of `item`, and does not keep the order of `items`. */

@@ -53,7 +53,7 @@ export function findReplicaInfeasibility(
 }
 
 /** The most that `broker` may hold at the end, leaving balance aside. */
-function getAvailableSpace(broker: BrokerNode): number {
+export function getAvailableSpace(broker: BrokerNode): number {
   return Math.max(broker.diskLimit, broker.maxLoad);
 }
 

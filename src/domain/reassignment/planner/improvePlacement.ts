@@ -1,32 +1,18 @@
 import {runPasses, visitItems} from '../../../tasks/passes';
 import {scaleProgress} from '../../../tasks/runTask';
 import type {IncrementalTask} from '../../../tasks/runTask';
-import {sumBy} from '../../sumBy';
 import {LocalSearch, SHORT_CHAIN_LENGTH} from './LocalSearch';
-import type {SearchOptions} from './LocalSearch';
 import {isNearEmpty} from './model';
 import type {PartitionNode, PlacementModel} from './model';
 import {MoveSampler} from './MoveSampler';
-import {calculateTotalSkew, listNewBrokers} from './topicSpread';
+import {RandomSource} from './RandomSource';
 
-/** The search stops at a plan that copies at most this multiple of the lower bound. */
-const SUFFICIENT_RATIO = 1.004;
-
-/** With new brokers, the share of all data that may lie outside an even spread of its topic. */
-const MAX_SKEW_SHARE = 0.0499;
-
-/** An even spread may cost this multiple of the cheapest possible plan. */
-const MAX_SPREAD_RATIO = 1.099;
-
-/** Where the lower bound is loose, the plan found counts as this multiple of the cheapest possible. */
-const ASSUMED_SEARCH_RATIO = 1.02;
-
-/** In a larger cluster, the search is too short to add to the spread that the sweeps reach. */
-const MAX_SPREAD_PARTITION_COUNT = 10_000;
+/** A search stops at a plan that copies at most this multiple of the lower bound. */
+export const SUFFICIENT_RATIO = 1.004;
 
 const ROUND_COUNT = 24;
 
-/** The search goes on for this long while it has no valid placement, or skew is above its limit. */
+/** The search goes on for this long while it has no valid placement. */
 const MAX_ROUND_COUNT = 72;
 
 /** Lets the rounds after `ROUND_COUNT` exchange one large partition for many small ones. */
@@ -42,19 +28,22 @@ const START_THRESHOLD_SHARES = [0.003, 0.03, 0.3, 1.5];
 /** Below this many partitions, even the near-empty ones are worth trying. */
 const SMALL_CLUSTER_PARTITION_COUNT = 30;
 
-/** Leaves the best valid placement in `model`, and returns false if it found none. */
-function* runSearch(
+/**
+ * Removes the remaining violations and needless copies by local search, and returns false if it
+ * finds no valid placement. No plan copies less than `lowerBound`.
+ */
+export function* improvePlacement(
   model: PlacementModel,
-  options: SearchOptions,
+  partitions: readonly PartitionNode[],
   lowerBound: number,
 ): IncrementalTask<boolean> {
-  const sampler = new MoveSampler(model);
-  const search = new LocalSearch(model, sampler, options);
+  const random = new RandomSource();
+  const sampler = new MoveSampler(model, random);
+  const search = new LocalSearch(model, sampler, random, partitions);
 
   function isSufficient(roundCount: number): boolean {
     return (
       search.hasValidPlacement() &&
-      search.getSkewAboveLimit() === 0 &&
       (roundCount >= ROUND_COUNT || model.copiedSize <= lowerBound * SUFFICIENT_RATIO)
     );
   }
@@ -62,8 +51,8 @@ function* runSearch(
   if (isSufficient(0)) {
     return true;
   }
-  const isSmallCluster = options.partitions.length < SMALL_CLUSTER_PARTITION_COUNT;
-  const indexing = visitItems(options.partitions, partition => {
+  const isSmallCluster = partitions.length < SMALL_CLUSTER_PARTITION_COUNT;
+  const indexing = visitItems(partitions, partition => {
     if (isSmallCluster || !isNearEmpty(model, partition)) {
       sampler.addPartition(partition);
     }
@@ -72,9 +61,9 @@ function* runSearch(
 
   const chainsPerRound = Math.min(
     MAX_CHAINS_PER_ROUND,
-    (options.partitions.length + 1) * CHAINS_PER_PARTITION,
+    (partitions.length + 1) * CHAINS_PER_PARTITION,
   );
-  const largestSize = options.partitions[0]?.size ?? 0;
+  const largestSize = partitions[0]?.size ?? 0;
   for (let round = 0; round < MAX_ROUND_COUNT && !isSufficient(round); round += 1) {
     const startThreshold =
       largestSize * (START_THRESHOLD_SHARES[round % START_THRESHOLD_SHARES.length] ?? 0);
@@ -95,33 +84,4 @@ function* runSearch(
     search.restoreBest();
   }
   return search.hasValidPlacement();
-}
-
-/**
- * Removes the remaining violations and needless copies by local search, and returns false if it
- * finds no valid placement. No plan copies less than `lowerBound`.
- */
-export function* improvePlacement(
-  model: PlacementModel,
-  partitions: readonly PartitionNode[],
-  lowerBound: number,
-): IncrementalTask<boolean> {
-  const hasPlan = yield* scaleProgress(
-    runSearch(model, {partitions, spread: null}, lowerBound),
-    0,
-    0.5,
-  );
-  const fillsNewBrokers = listNewBrokers(model).some(broker => broker.minLoad > 0);
-  if (hasPlan && fillsNewBrokers && partitions.length <= MAX_SPREAD_PARTITION_COUNT) {
-    const spread = {
-      initialSkew: yield* scaleProgress(calculateTotalSkew(model), 0.5, 0.5),
-      maxSkew: sumBy(model.destinations, broker => broker.load) * MAX_SKEW_SHARE,
-      maxCopiedSize:
-        Math.max(lowerBound, model.copiedSize / ASSUMED_SEARCH_RATIO) * MAX_SPREAD_RATIO,
-    };
-    if (spread.initialSkew > spread.maxSkew) {
-      yield* scaleProgress(runSearch(model, {partitions, spread}, lowerBound), 0.5, 1);
-    }
-  }
-  return hasPlan;
 }
