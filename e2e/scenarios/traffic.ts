@@ -94,5 +94,14 @@ export const SCENARIOS: Scenario[] = [
     name: 'outage-no-curve-expires',
     setUp: page => planOutage(page, {traffic: null, retentionHours: 1}),
   },
+  {
+    name: 'outage-with-backlog',
+    setUp: async page => {
+      const records = {topics: [buildTopic()], groups: [buildGroup({lag: 9e6})]};
+      await openWorkspaceWithLongNames(page, records, 'Recovery');
+      await pressButton(page, 'Plan an outage');
+      await waitForText(page, /at the start/);
+    },
+  },
   {name: 'outage-never', setUp: page => planOutage(page, {retentionHours: -1}, 3)},
 ];

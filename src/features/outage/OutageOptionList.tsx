@@ -4,7 +4,7 @@ import Moon from 'lucide-react-native/icons/moon';
 import type {ReactNode} from 'react';
 import {useAppNavigation} from '../../app/routes';
 import {SECONDS_PER_DAY, SECONDS_PER_HOUR} from '../../domain/cluster/units';
-import {MAX_OUTAGE_SECONDS, startsWithBacklog} from '../../domain/outage/estimateOutage';
+import {MAX_OUTAGE_SECONDS} from '../../domain/outage/estimateOutage';
 import type {OutageEstimate, OutagePlan} from '../../domain/outage/estimateOutage';
 import type {OutageOptions} from '../../domain/outage/outageOptions';
 import {formatClockTime} from '../../presentation/dateFormatting';
@@ -67,12 +67,7 @@ function BestStartRow({estimate, options, onChange}: OutageOptionListProps): Rea
   );
 }
 
-function LongestOutageRow({
-  estimate,
-  options,
-  isRetentionKnown,
-  onChange,
-}: OutageOptionListProps): ReactNode {
+function LongestOutageRow({options, isRetentionKnown, onChange}: OutageOptionListProps): ReactNode {
   const title = 'Longest outage without loss';
   if (!isRetentionKnown || options === null) {
     const description = isRetentionKnown
@@ -86,16 +81,7 @@ function LongestOutageRow({
       <RowContent
         icon={Hourglass}
         title="No outage is safe"
-        description="These consumers cannot carry the traffic"
-      />
-    );
-  }
-  if (startsWithBacklog(estimate)) {
-    return (
-      <RowContent
-        icon={Hourglass}
-        title={title}
-        description="Needs a start after the group has caught up"
+        description="Data expires, or the consumers cannot keep up"
       />
     );
   }
