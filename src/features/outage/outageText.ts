@@ -1,6 +1,7 @@
 import {addSeconds} from 'date-fns/addSeconds';
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {format} from 'date-fns/format';
+import {roundToNearestMinutes} from 'date-fns/roundToNearestMinutes';
 import {SECONDS_PER_DAY} from '../../domain/cluster/units';
 import {
   findPeakLag,
@@ -36,9 +37,12 @@ export function getRestartTime({startMs, durationSeconds}: OutagePlan): Date {
   return addSeconds(startMs, durationSeconds);
 }
 
+/** Rounds as `formatDuration` does, so that the clock time agrees with the delay beside it. */
 function findCatchUpTime({plan, drain}: OutageEstimate): Date | null {
   const seconds = getDrainSeconds(drain);
-  return seconds > MAX_CLOCK_SECONDS ? null : addSeconds(getRestartTime(plan), Math.round(seconds));
+  return seconds > MAX_CLOCK_SECONDS
+    ? null
+    : roundToNearestMinutes(addSeconds(getRestartTime(plan), seconds));
 }
 
 export function describeCatchUpDelay({drain}: OutageEstimate): string {
