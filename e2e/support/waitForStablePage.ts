@@ -17,7 +17,9 @@ export function waitForStablePage(page: Page) {
     });
 
     while (stableFrameCount <= 2) {
-      await new Promise(resolve => requestAnimationFrame(() => requestIdleCallback(resolve)));
+      await new Promise(resolve => requestAnimationFrame(resolve));
+      // Chromium has no idle period while a touch is held.
+      await new Promise(resolve => requestIdleCallback(resolve, {timeout: 500}));
       const isAnimating = document
         .getAnimations()
         .some(
