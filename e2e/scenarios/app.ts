@@ -71,14 +71,14 @@ export const SCENARIOS: Scenario[] = [
         const {toLowerCase} = String.prototype;
         Object.assign(String.prototype, {
           toLowerCase(this: string) {
-            if (this.includes('failing query')) {
+            if (this.includes('failingquery')) {
               throw new Error('injected failure');
             }
             return toLowerCase.call(this);
           },
         });
       });
-      await page.getByLabel(/^Search/).fill('failing query');
+      await page.getByLabel(/^Search/).fill('failingquery');
       await waitForText(page, 'Something went wrong');
     },
   },
