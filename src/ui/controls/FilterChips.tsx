@@ -1,8 +1,16 @@
-import {memo} from 'react';
+import {memo, useEffect, useRef} from 'react';
 import type {ReactNode} from 'react';
-import {ScrollView} from 'react-native';
+import {ScrollView, View} from 'react-native';
+import type {ScrollViewInstance, ViewInstance} from 'react-native';
 import {Chip} from 'react-native-paper';
-import {COMPACT_FONT_SCALE, createStyleHook, SPACING, TYPOGRAPHY} from '../theme';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
+import {
+  COMPACT_FONT_SCALE,
+  createStyleHook,
+  MAX_CONTENT_WIDTH,
+  SPACING,
+  TYPOGRAPHY,
+} from '../theme';
 import type {ChoiceProps} from './choice';
 
 /** A scrolling row of exclusive filters. It extends over its parent's standard side margins. */
@@ -12,8 +20,23 @@ function UnmemoizedFilterChips<Value extends string>({
   onChange,
 }: ChoiceProps<Value>): ReactNode {
   const styles = useStyles();
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
+  const selectedChipRef = useRef<ViewInstance>(null);
+  const viewportWidth = Math.min(useSafeAreaFrame().width, MAX_CONTENT_WIDTH);
+
+  // Centers the selected chip, which can be off screen when the caller selects it.
+  useEffect(() => {
+    const content = scrollViewRef.current?.getInnerViewRef();
+    if (content) {
+      selectedChipRef.current?.measureLayout(content, (x, _y, width) =>
+        scrollViewRef.current?.scrollTo({x: Math.max(0, x - (viewportWidth - width) / 2)}),
+      );
+    }
+  }, [value, viewportWidth]);
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       role="tablist"
       horizontal
       showsHorizontalScrollIndicator={false}
@@ -22,18 +45,19 @@ function UnmemoizedFilterChips<Value extends string>({
       contentContainerStyle={styles.content}
     >
       {options.map(option => (
-        <Chip
-          key={option.value}
-          accessibilityRole="tab"
-          selected={option.value === value}
-          showSelectedCheck={false}
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          onPress={() => onChange(option.value)}
-          style={styles.chip}
-          textStyle={[styles.label, option.value === value && styles.selectedLabel]}
-        >
-          {option.label}
-        </Chip>
+        <View key={option.value} ref={option.value === value ? selectedChipRef : undefined}>
+          <Chip
+            accessibilityRole="tab"
+            selected={option.value === value}
+            showSelectedCheck={false}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            onPress={() => onChange(option.value)}
+            style={styles.chip}
+            textStyle={[styles.label, option.value === value && styles.selectedLabel]}
+          >
+            {option.label}
+          </Chip>
+        </View>
       ))}
     </ScrollView>
   );
