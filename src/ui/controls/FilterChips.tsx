@@ -22,14 +22,20 @@ function UnmemoizedFilterChips<Value extends string>({
   const styles = useStyles();
   const scrollViewRef = useRef<ScrollViewInstance>(null);
   const selectedChipRef = useRef<ViewInstance>(null);
+  const isMountedRef = useRef(false);
   const viewportWidth = Math.min(useSafeAreaFrame().width, MAX_CONTENT_WIDTH);
 
   // Centers the selected chip, which can be off screen when the caller selects it.
   useEffect(() => {
     const content = scrollViewRef.current?.getInnerViewRef();
+    const animated = isMountedRef.current;
+    isMountedRef.current = true;
     if (content) {
       selectedChipRef.current?.measureLayout(content, (x, _y, width) =>
-        scrollViewRef.current?.scrollTo({x: Math.max(0, x - (viewportWidth - width) / 2)}),
+        scrollViewRef.current?.scrollTo({
+          x: Math.max(0, x - (viewportWidth - width) / 2),
+          animated,
+        }),
       );
     }
   }, [value, viewportWidth]);
