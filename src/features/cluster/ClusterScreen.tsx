@@ -61,7 +61,7 @@ function UnmemoizedClusterHeader({measuredAtMs = null}: {measuredAtMs?: number |
 
 const ClusterHeader = memo(UnmemoizedClusterHeader);
 
-function ClusterViews({analysis}: {analysis: ClusterAnalysis}): ReactNode {
+function UnmemoizedClusterViews({analysis}: {analysis: ClusterAnalysis}): ReactNode {
   const [view, setView] = useState<ClusterView>('now');
   const [changedGrowthPercent, setGrowthPercent] = useState<number>();
   const growthPercent = changedGrowthPercent ?? Math.ceil(analysis.model.assumptions.growthPercent);
@@ -105,6 +105,8 @@ function ClusterViews({analysis}: {analysis: ClusterAnalysis}): ReactNode {
     </Screen>
   );
 }
+
+const ClusterViews = memo(UnmemoizedClusterViews);
 
 function ManagedClusterState(): ReactNode {
   const navigation = useAppNavigation();
