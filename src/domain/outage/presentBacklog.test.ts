@@ -1,5 +1,9 @@
 import {TEST_TIMESTAMP} from '../../../test/support/builders';
-import {buildImportedGroup, estimateImportedGroup} from '../../../test/support/mergeSnapshotText';
+import {
+  buildImportedGroup,
+  buildMeasuredGroup,
+  estimateImportedGroup,
+} from '../../../test/support/mergeSnapshotText';
 import {buildEstimate} from '../../../test/support/recoveryBuilders';
 import {createGroupSimulation} from '../../../test/support/simulateGroup';
 import {estimateOutage, findPeakLag, listOutageLags} from './estimateOutage';
@@ -89,4 +93,22 @@ test('the catch-up of a skewed backlog agrees with a simulation', () => {
     simulation.advanceTime(5);
   }
   expect(Math.abs(drain.drainSeconds / expectedSeconds - 1)).toBeLessThan(0.01);
+});
+
+test('the lag of a possibly stalled partition grows until the start', () => {
+  const group = buildMeasuredGroup([
+    {lag: 60_000, produceRate: 100, consumeRate: 900},
+    {lag: 60_000, produceRate: 100, consumeRate: 0},
+  ]);
+  const {workload} = estimateImportedGroup(group);
+
+  const {startLag} = estimateOutage(createOutageModel(workload, NOW_MS), {
+    startMs: Date.parse(workload.startedAt) + 600_000,
+    durationSeconds: 1_800,
+    consumerCount: 1,
+    perConsumerRate: 900,
+  });
+
+  // 60,000 + 100 msgs/s × (60 s + 600 s)
+  expect(startLag).toBeCloseTo(126_000);
 });

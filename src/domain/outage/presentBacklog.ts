@@ -1,3 +1,4 @@
+import {createShares} from '../recovery/consumerLoad';
 import {listCurvePartitions} from '../recovery/dailyCurve';
 import type {DailyCurve} from '../recovery/dailyCurve';
 import {getDrainSeconds} from '../recovery/drainFormula';
@@ -34,7 +35,10 @@ export function splitRuns(topic: TopicWorkload): TopicWorkload {
   return {...topic, runs};
 }
 
-function getRunKey({topicName, firstPartition}: PartitionRun): string {
+function getRunKey({
+  topicName,
+  firstPartition,
+}: Pick<PartitionRun, 'topicName' | 'firstPartition'>): string {
   return `${firstPartition} ${topicName}`;
 }
 
@@ -51,13 +55,34 @@ function projectShareLags(load: ConsumerLoad, curve: DailyCurve, seconds: number
   return projectPartitionLags(partitionSets, consumeRate, curve.clock, seconds);
 }
 
+/** Returns the lag of each partition of `run` if nothing reads it. */
+function projectUnreadLag(run: PartitionRun, curve: DailyCurve, seconds: number): number {
+  const partitionSets = listCurvePartitions(
+    createShares([run]).shares,
+    curve,
+    curve,
+    () => NO_LIMITS,
+  );
+  return projectPartitionLags(partitionSets, 0, curve.clock, seconds)[0] ?? run.lag;
+}
+
 /** Returns the lags that `estimate` predicts `seconds` after its lag was measured. */
 export function projectBacklog({loads, workload}: RecoveryEstimate, seconds: number): LagLookup {
+  const curve = workload.dailyCurve ?? CONSTANT_TRAFFIC;
+  // A possible stall lasts until the restart too, although the estimate still drains it.
+  const stalledRunKeys = new Set(
+    workload.observation?.readings.flatMap(({stall, topicName, row}) =>
+      stall === null ? [] : getRunKey({topicName, firstPartition: row.partition}),
+    ),
+  );
   const lagsByRunKey = new Map<string, number>();
   for (const load of loads) {
-    const lags = projectShareLags(load, workload.dailyCurve ?? CONSTANT_TRAFFIC, seconds);
+    const lags = projectShareLags(load, curve, seconds);
     load.shares.forEach(({run, partitionCount}, index) => {
-      const shareLag = (lags[index] ?? 0) * partitionCount * load.consumerCount;
+      const lag = stalledRunKeys.has(getRunKey(run))
+        ? projectUnreadLag(run, curve, seconds)
+        : (lags[index] ?? 0);
+      const shareLag = lag * partitionCount * load.consumerCount;
       lagsByRunKey.set(getRunKey(run), (lagsByRunKey.get(getRunKey(run)) ?? 0) + shareLag);
     });
   }
