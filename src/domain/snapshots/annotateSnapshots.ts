@@ -64,7 +64,7 @@ export function annotateSnapshots(
     );
   }
   const unmarked = measureGroupMembers(recordStalls(mergedGroup));
-  const confirmedRate = findConfirmedRate(storedGroup, unmarked.members);
+  const confirmedRate = findConfirmedRate(storedGroup, unmarked.measurement, unmarked.members);
   const {group, measurement, members} =
     confirmedRate === undefined
       ? unmarked

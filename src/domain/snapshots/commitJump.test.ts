@@ -137,3 +137,40 @@ test('a plan after a jump uses the earlier rate', () => {
 
   expect(estimateImportedGroup({...group, proposedConsumers: 2}).plan.perConsumerRate).toBe(500);
 });
+
+describe('a first interval in which a fifth of the backlog disappears', () => {
+  function importWithMembers(earlierMember, member) {
+    const partition = {lag: 2_400_000, produceRate: 100, consumeRate: 8_100};
+    return buildImportedGroup(
+      formatSnapshotAt(0, [{...partition, member: earlierMember}]),
+      formatSnapshotAt(60, [{...partition, member}]),
+    );
+  }
+
+  test.each([
+    ['every member is new', 1, 2],
+    ['a stopped group has started', null, 1],
+    ['the group has no members', null, null],
+  ])('gives no drain when %s', (_description, earlierMember, member) => {
+    expect(estimateImportedGroup(importWithMembers(earlierMember, member)).verdict).toMatchObject({
+      state: {kind: 'tooEarly'},
+      drain: null,
+    });
+  });
+
+  test('gives a drain when the member stayed, which rules out a reset', () => {
+    // 1,920,000 ÷ 8,000
+    expect(estimateImportedGroup(importWithMembers(1, 1)).verdict.drain.drainSeconds).toBe(240);
+  });
+});
+
+test('the second interval confirms a fast job without members', () => {
+  const partitions = [{member: null, lag: 2_400_000, produceRate: 100, consumeRate: 8_100}];
+
+  const group = importInSequence(
+    [0, 60, 120].map(seconds => formatSnapshotAt(seconds, partitions)),
+  );
+
+  // 1,440,000 ÷ 8,000
+  expect(estimateImportedGroup(group).verdict.drain.drainSeconds).toBe(180);
+});

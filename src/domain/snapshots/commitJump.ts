@@ -1,14 +1,49 @@
 import type {ConsumerGroup} from '../schemas';
-import {measureGroup} from './measureGroup';
+import {sumBy} from '../sumBy';
+import {commitsWithoutMembers, measureGroup} from './measureGroup';
+import type {GroupMeasurement} from './measureGroup';
 import {hasCommitJump, measureMembers, resemblesSkipToLatest} from './measureMembers';
 import type {MemberMeasurement} from './measureMembers';
 
 // An offset reset moves commits as fast consumers do. Only the next interval tells them apart.
 
+/** Without members, commits above this multiple of the traffic need a second interval. */
+const MAX_MEMBERLESS_RATE_RATIO = 5;
+
 function listBackloggedMembers(group: ConsumerGroup): MemberMeasurement[] {
   return measureMembers(measureGroup(group)?.readings ?? []).filter(({rates, readings}) =>
     rates === null ? readings.some(({stall}) => stall?.isConfirmed) : !rates.mayBeCaughtUp,
   );
+}
+
+/** Kafka resets only a group without members, so no member id outlives a reset. */
+function hasRestarted({readings}: GroupMeasurement): boolean {
+  const memberIds = new Set(readings.flatMap(({row}) => row.member?.id ?? []));
+  return (
+    memberIds.size > 0 &&
+    readings.every(({earlierRow}) => !earlierRow?.member || !memberIds.has(earlierRow.member.id))
+  );
+}
+
+/** The reset of a stopped group looks like a very fast job that commits without members. */
+function resemblesStoppedReset(measurement: GroupMeasurement): boolean {
+  const produceRate = sumBy(measurement.readings, reading => reading.produceRate);
+  const consumeRate = sumBy(measurement.readings, reading => reading.consumeRate);
+  return (
+    produceRate > 0 &&
+    consumeRate > produceRate * MAX_MEMBERLESS_RATE_RATIO &&
+    commitsWithoutMembers(measurement)
+  );
+}
+
+/** Returns the members whose commits show no sign of a reset. */
+function listUnaffectedMembers(
+  measurement: GroupMeasurement,
+  members: readonly MemberMeasurement[],
+): MemberMeasurement[] {
+  return hasRestarted(measurement) || resemblesStoppedReset(measurement)
+    ? []
+    : members.filter(({rates}) => rates !== null && !resemblesSkipToLatest(rates));
 }
 
 /**
@@ -17,19 +52,18 @@ function listBackloggedMembers(group: ConsumerGroup): MemberMeasurement[] {
  */
 export function findConfirmedRate(
   storedGroup: ConsumerGroup,
+  measurement: GroupMeasurement | null,
   members: readonly MemberMeasurement[],
 ): number | undefined {
   function hasJumpAbove(rate: number): boolean {
     return members.some(({rates}) => rates !== null && hasCommitJump(rates, rate));
   }
-  if (!hasJumpAbove(0)) {
+  if (measurement === null || !hasJumpAbove(0)) {
     return undefined;
   }
   const earlierMembers = listBackloggedMembers(storedGroup);
   const referenceMembers =
-    earlierMembers.length > 0
-      ? earlierMembers
-      : members.filter(({rates}) => rates !== null && !resemblesSkipToLatest(rates));
+    earlierMembers.length > 0 ? earlierMembers : listUnaffectedMembers(measurement, members);
   // Without member ids, rates are by partition, and a rate per consumer does not compare.
   const storedRate = members.some(({member}) => member) ? storedGroup.perConsumerRate : null;
   const confirmedRate = referenceMembers.reduce(
