@@ -196,3 +196,14 @@ describe('the incident', () => {
     ).toEqual(['payments critical', 'shipping critical', 'billing medium', 'analytics low']);
   });
 });
+
+test('a small lag neither meets the target nor has a drain time', () => {
+  const partitions = [{lag: 4_500, produceRate: 100, consumeRate: 100}];
+  const text = [0, 60].map(seconds => formatSnapshotAt(seconds, partitions)).join('\n');
+
+  expect(createEstimateOutput(estimateGroup(text))).toMatchObject({
+    verdict: 'smallLag',
+    meetsTarget: false,
+    drainSeconds: null,
+  });
+});

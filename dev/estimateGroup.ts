@@ -3,6 +3,7 @@ import {estimateRecovery} from '../src/domain/recovery/estimateRecovery';
 import type {RecoveryEstimate} from '../src/domain/recovery/estimateRecovery';
 import {summarizeEstimate} from '../src/domain/recovery/summarizeRecovery';
 import {isGreenVerdict} from '../src/domain/recovery/verdict';
+import type {VerdictState} from '../src/domain/recovery/verdict';
 import {createWorkload} from '../src/domain/recovery/workload';
 import type {Assignor} from '../src/domain/schemas';
 import {createEntityLookup} from '../src/domain/workspace/workspaceData';
@@ -22,6 +23,7 @@ export type EstimateOptions = {
 export type EstimateOutput = {
   groupId: string;
   riskScore: number;
+  verdict: VerdictState['kind'];
   meetsTarget: boolean;
   drainSeconds: number | null;
   minDrainSeconds: number | null;
@@ -76,11 +78,13 @@ export function createEstimateOutput(estimate: RecoveryEstimate): EstimateOutput
     verdict,
     workload: {group},
   } = estimate;
-  const {drain, isLowerBound} = verdict;
-  const drainSeconds = drain?.kind === 'drains' && !isLowerBound ? drain.drainSeconds : null;
+  const {state, drain, isLowerBound} = verdict;
+  const isKnown = !isLowerBound && state.kind !== 'smallLag';
+  const drainSeconds = drain?.kind === 'drains' && isKnown ? drain.drainSeconds : null;
   return {
     groupId: group.groupId,
     riskScore: calculateGroupRisk(summarizeEstimate(estimate), group.owner).score,
+    verdict: state.kind,
     meetsTarget: isGreenVerdict(verdict),
     drainSeconds,
     minDrainSeconds: verdict.minDrainSeconds ?? drainSeconds,

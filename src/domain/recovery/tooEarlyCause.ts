@@ -1,6 +1,4 @@
-import {calculateMinRateRatio} from '../snapshots/commitTiming';
-import {isAtCapacity} from '../snapshots/measureMembers';
-import {calculateDrain, calculateNetRate, isOverTarget} from './drainFormula';
+import {isLateAtMinRate} from './commitError';
 import type {RecoveryPlan} from './recoveryPlan';
 import type {ConsumerLoad} from './recoveryTypes';
 import type {Observation, Workload} from './workload';
@@ -30,18 +28,6 @@ function hasRebalanced({snapshot, readings, namedMemberCount, members}: Observat
   );
 }
 
-/** True when the member of `load` is late at the lowest rate that its commits allow. */
-function isLateAtMinRate(load: ConsumerLoad, targetSeconds: number): boolean {
-  const owner = load.shares[0]?.run.owner;
-  const reading = owner?.readings[0];
-  if (!owner?.rates || reading === undefined || !isAtCapacity(owner.rates)) {
-    return false;
-  }
-  const rateRatio = calculateMinRateRatio(reading);
-  const netRate = calculateNetRate((load.consumeRate ?? 0) * rateRatio, load.produceRate);
-  return rateRatio < 1 && isOverTarget(calculateDrain(load.lag, netRate), targetSeconds);
-}
-
 function hasUnconfirmedJump({needsSnapshot, shares}: ConsumerLoad): boolean {
   return needsSnapshot && (shares[0]?.run.owner?.rates?.confirmedRate ?? null) !== null;
 }
@@ -49,7 +35,7 @@ function hasUnconfirmedJump({needsSnapshot, shares}: ConsumerLoad): boolean {
 /** Returns why the snapshots cannot confirm a drain within the target yet, or null if they can. */
 export function findTooEarlyCause(input: LoadInput): TooEarlyCause | null {
   const {plan, loads, usesObservedAssignment} = input;
-  const {observation, currentPlan, targetSeconds} = input.workload;
+  const {observation, currentPlan} = input.workload;
   if (observation === null) {
     return null;
   }
@@ -65,7 +51,5 @@ export function findTooEarlyCause(input: LoadInput): TooEarlyCause | null {
     }
     return loads.some(hasUnconfirmedJump) ? 'commitJump' : 'lagGrowth';
   }
-  return usesMeasuredRates(input) && loads.some(load => isLateAtMinRate(load, targetSeconds))
-    ? 'commitInterval'
-    : null;
+  return isLateAtMinRate(input) ? 'commitInterval' : null;
 }

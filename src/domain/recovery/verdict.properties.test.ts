@@ -13,6 +13,10 @@ import {isGreenVerdict} from './verdict';
 
 const TARGET_SECONDS = 3_600;
 
+function hasNoWarning(verdict) {
+  return isGreenVerdict(verdict) || verdict.state.kind === 'smallLag';
+}
+
 function createGroupArbitrary(memberRates, partitionFields) {
   const member = fc.record({rate: fc.constantFrom(...memberRates), commitPhase: fc.nat(11)});
   const topic = fc.array(fc.record(partitionFields), {minLength: 1, maxLength: 4});
@@ -93,7 +97,7 @@ test('is green only for a group that the simulation drains in time', () => {
           buildImportedGroup(firstSnapshot, simulation.printSnapshot()),
         );
 
-        if (!isGreenVerdict(verdict)) {
+        if (!hasNoWarning(verdict)) {
           return true;
         }
         greenCount += 1;
@@ -123,7 +127,7 @@ test('is not green for a member that is 3% to 20% too slow, with snapshots 10 mi
           buildImportedGroup(firstSnapshot, simulation.printSnapshot()),
         );
 
-        return !isGreenVerdict(verdict);
+        return !hasNoWarning(verdict);
       },
     ),
     {seed: 4_012, numRuns: 150},

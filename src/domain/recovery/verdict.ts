@@ -1,5 +1,6 @@
 import type {GroupMember, Stall} from '../schemas';
 import {sumBy} from '../sumBy';
+import {isOnTimeAtMaxRate} from './commitError';
 import {isStalledLoad} from './consumerLoad';
 import type {CurveOutlook} from './dailyCurve';
 import {isOverTarget} from './drainFormula';
@@ -17,13 +18,14 @@ export type EstimateInput = 'consumers' | 'perConsumerRate' | 'produceRate' | 'l
 
 export type StalledPartition = Stall & {topicName: string; member: GroupMember | null};
 
-/** The first state that applies wins. Only the last three meet the target. */
+/** The first state that applies wins. Only the last two meet the target. */
 export type VerdictState =
   | {kind: 'noConsumers'}
   | {kind: 'stalled'; stalls: StalledPartition[]; keepingUpCount: number | null}
   | {kind: 'possiblyStalled'; stalls: StalledPartition[]}
-  | {kind: 'neverDrains'}
-  | {kind: 'missesTarget'}
+  /** `isPartial`: other consumers are still draining, so the total lag can fall for now. */
+  | {kind: 'neverDrains'; isPartial: boolean; mayBeCommitTiming: boolean}
+  | {kind: 'missesTarget'; mayBeCommitTiming: boolean}
   | {kind: 'dataExpires'}
   | {kind: 'needsData'; missingInputs: readonly EstimateInput[]}
   | {kind: 'tooEarly'; cause: TooEarlyCause}
@@ -75,7 +77,7 @@ export type VerdictInput = {
 };
 
 export function isGreenVerdict({state}: Verdict): boolean {
-  return state.kind === 'meetsTarget' || state.kind === 'keepingUp' || state.kind === 'smallLag';
+  return state.kind === 'meetsTarget' || state.kind === 'keepingUp';
 }
 
 function findStallState({workload, loads}: VerdictInput): VerdictState | null {
@@ -96,12 +98,16 @@ function findStallState({workload, loads}: VerdictInput): VerdictState | null {
   return {kind: 'stalled', stalls: confirmedStalls, keepingUpCount};
 }
 
-function findDrainState({workload, drain, retention}: VerdictInput): VerdictState | null {
+function findDrainState(input: VerdictInput): VerdictState | null {
+  const {workload, loads, drain, retention} = input;
   if (drain?.kind === 'neverDrains') {
-    return {kind: 'neverDrains'};
+    const isPartial = loads.some(
+      load => load.drain?.kind === 'drains' && load.drain.drainSeconds > 0,
+    );
+    return {kind: 'neverDrains', isPartial, mayBeCommitTiming: isOnTimeAtMaxRate(input)};
   }
   if (isOverTarget(drain, workload.targetSeconds)) {
-    return {kind: 'missesTarget'};
+    return {kind: 'missesTarget', mayBeCommitTiming: isOnTimeAtMaxRate(input)};
   }
   return retention.expiry === null ? null : {kind: 'dataExpires'};
 }
@@ -160,7 +166,7 @@ function findCurveState({workload, curve}: VerdictInput): VerdictState | null {
   return overloadSeconds === null ? null : {kind: 'fallsBehindAgain', overloadSeconds};
 }
 
-function getGreenState(input: VerdictInput): VerdictState {
+function getFinalState(input: VerdictInput): VerdictState {
   const {drain, loads} = input;
   const unconfirmedLag = findUnconfirmedLag(input);
   if (unconfirmedLag !== null && loads.every(load => load.keepsUp || hasSmallLag(load))) {
@@ -181,6 +187,6 @@ export function selectVerdictState(input: VerdictInput): VerdictState {
     findUnknownState(input) ??
     findCautionState(input) ??
     findCurveState(input) ??
-    getGreenState(input)
+    getFinalState(input)
   );
 }

@@ -49,6 +49,8 @@ export type Workload = {
   currentPlan: RecoveryPlan;
   /** True when no consumer was seen at full speed, so each may be faster than the plan's rate. */
   isRateLowerBound: boolean;
+  /** True when the plan's rate per consumer is that of the latest snapshots, and not a typed one. */
+  isRateMeasured: boolean;
   /** The time of the lag, at which all durations start. Null for a typed lag. */
   startedAt: string | null;
   /** Negative when `targetAt` precedes `startedAt`. */
@@ -100,11 +102,10 @@ function indexReadings({members}: Observation, hasConsumers: boolean): Map<strin
 }
 
 /** The stored rate applies, unless members that keep up are already faster. */
-function selectGroupRate(group: ConsumerGroup, observation: Observation | null): GroupRate | null {
-  const measuredRate =
-    observation &&
-    (calculateGroupRate(observation.members) ?? estimateUnnamedRate(observation, group.consumers));
-  const storedRate = group.perConsumerRate;
+function selectGroupRate(
+  storedRate: number | null,
+  measuredRate: GroupRate | null,
+): GroupRate | null {
   if (storedRate === null) {
     return measuredRate;
   }
@@ -150,7 +151,10 @@ export function createWorkload(
       readingsByTopicName?.get(subscription.topicName) ?? [],
     ),
   );
-  const groupRate = selectGroupRate(group, observation);
+  const measuredRate =
+    observation &&
+    (calculateGroupRate(observation.members) ?? estimateUnnamedRate(observation, group.consumers));
+  const groupRate = selectGroupRate(group.perConsumerRate, measuredRate);
   const startedAt =
     observation && !observation.isLagEdited ? observation.snapshot.capturedAt : null;
   const scoredTargetSeconds = recoveryTargetMinutes * 60;
@@ -172,6 +176,8 @@ export function createWorkload(
       retentionLimits: NO_TOPIC_CHANGES,
     },
     isRateLowerBound: groupRate?.isLowerBound ?? false,
+    isRateMeasured:
+      measuredRate !== null && !isEditedTotal(groupRate?.rate ?? null, measuredRate.rate),
     startedAt,
     dailyCurve:
       startedAt !== null && group.followsDailyCurve

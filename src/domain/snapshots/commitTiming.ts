@@ -117,17 +117,29 @@ export function calculateSteadySeconds(
     : 0;
 }
 
+/** The true consume rate is between `minRatio` and `maxRatio` times the measured one. */
+export type RateError = {commitCount: number; minRatio: number; maxRatio: number};
+
 /**
- * Returns the lowest ratio of the true consume rate to the measured one. Snapshots 45 s apart can
- * enclose two commits that are 30 s apart, and then show the work of 60 s.
+ * Snapshots 45 s apart enclose one or two commits that are 30 s apart, and so show the work of 30
+ * or 60 s. Returns null for a client that commits every few seconds. A job without members commits
+ * at its checkpoints, which are taken to be a minute apart.
  */
-export function calculateMinRateRatio({row, intervalSeconds}: PartitionReading): number {
-  const client = LONG_COMMIT_CLIENTS.find(({memberIdPart}) =>
-    row.member?.id.includes(memberIdPart),
-  );
-  if (client === undefined || intervalSeconds === null) {
-    return 1;
+export function calculateRateError(
+  {row, intervalSeconds}: PartitionReading,
+  commitsWithoutMembers: boolean,
+): RateError | null {
+  const commitSeconds = commitsWithoutMembers
+    ? MAX_COMMIT_INTERVAL_SECONDS
+    : LONG_COMMIT_CLIENTS.find(client => row.member?.id.includes(client.memberIdPart))
+        ?.commitSeconds;
+  if (commitSeconds === undefined || intervalSeconds === null) {
+    return null;
   }
-  const commitCount = intervalSeconds / client.commitSeconds;
-  return commitCount / Math.ceil(commitCount);
+  const commitCount = intervalSeconds / commitSeconds;
+  return {
+    commitCount,
+    minRatio: commitCount / Math.ceil(commitCount),
+    maxRatio: commitCount / Math.max(1, Math.floor(commitCount)),
+  };
 }

@@ -26,7 +26,10 @@ test.each([
   ['Never drains. Lag stays at 3,600,000.', {produceRate: 2_000}],
   ['Drains in 20 min. Meets the target. 4 idle consumers.', {consumers: 12}],
   ['Drains in 60 min. Meets the target. At even load 40 min.', {consumers: 5}],
-  ['Never drains. Lag grows by 250 msgs/s. At even load 2 h.', {consumers: 7, produceRate: 3_000}],
+  [
+    'Never drains. Lag grows by 250 msgs/s on some partitions. At even load 2 h.',
+    {consumers: 7, produceRate: 3_000},
+  ],
   ['Partitions 2, 5 are stalled.', {consumers: 5, snapshots: buildStalledSnapshots(2, 5)}],
   ['Drains in 60 min. Meets the target.', {lag: 3_600_000}],
   ['Drains in 60 min. Misses the target by 2 s.', {lag: 3_602_000}],

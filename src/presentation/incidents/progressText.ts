@@ -43,8 +43,9 @@ export function describeProgress(progress: IncidentProgress, now: Date): Progres
   const {incident, end, verdict, snapshots, hasTargetPassed} = progress;
   const {title, message, tone, plateId} = formatVerdict(verdict);
   const isGreen = isGreenVerdict(verdict);
+  const hasNoWarning = isGreen || verdict.state.kind === 'smallLag';
   if (incident === null) {
-    return snapshots.length < 2 && (isGreen || verdict.state.kind === 'needsData')
+    return snapshots.length < 2 && (hasNoWarning || verdict.state.kind === 'needsData')
       ? {
           title: 'No progress to show yet',
           message: 'It takes two snapshots, a minute apart.',
@@ -60,7 +61,7 @@ export function describeProgress(progress: IncidentProgress, now: Date): Progres
   }
   if (end !== null) {
     const endText = `${END_TITLES[end.reason]} ${end.reason === 'recovered' ? 'by' : 'at'} ${formatClockTime(end.endedAt, now)}`;
-    if (!isGreen) {
+    if (!hasNoWarning) {
       return {title, message: `${endText}.`, tone, plateId};
     }
     return end.reason === 'recovered'
@@ -71,7 +72,7 @@ export function describeProgress(progress: IncidentProgress, now: Date): Progres
   const delayText = describePlanDelay(progress);
   if (hasTargetPassed) {
     const passedText = `The ${targetTime} target has passed`;
-    return isGreen
+    return hasNoWarning
       ? {
           title: passedText,
           message: 'A new snapshot will show whether it was met.',
@@ -89,7 +90,7 @@ export function describeProgress(progress: IncidentProgress, now: Date): Progres
       plateId,
     };
   }
-  if (isGreen && verdict.state.kind !== 'smallLag') {
+  if (isGreen) {
     return {
       title: delayText ? `On target, ${delayText}` : 'On target',
       message: targetText,

@@ -47,6 +47,11 @@ export function describeLagTrend(lagGrowthRate: number | null, lag: number | nul
   return lag === 0 ? 'No lag, no spare capacity' : `Lag stays at ${formatNumber(lag, 0)}`;
 }
 
+/** The same for a group whose other consumers are draining, so that its total lag may fall. */
+export function describePartialLagTrend(lagGrowthRate: number | null): string {
+  return `${describeLagTrend(lagGrowthRate || null, null)} on some partitions`;
+}
+
 /** True when the drain time reads differently at a constant produce rate. */
 export function isChangedByCurve({curve, drain}: Verdict): boolean {
   return curve !== null && formatDrain(curve.constantDrain) !== formatDrain(drain);

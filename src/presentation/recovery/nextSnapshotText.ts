@@ -9,7 +9,7 @@ const TOO_EARLY_CAUSES: Record<TooEarlyCause, {reason: string; waitSeconds: numb
   rebalance: {reason: 'Partitions changed consumers', waitSeconds: 120},
   lagGrowth: {reason: 'The lag grew', waitSeconds: 600},
   commitJump: {reason: 'Commits jumped, as in an offset reset', waitSeconds: 300},
-  commitInterval: {reason: 'Too few commits for an exact rate', waitSeconds: 300},
+  commitInterval: {reason: 'Too few commits for an exact rate', waitSeconds: 600},
 };
 
 export function describeNextSnapshot(waitSeconds: number): string {

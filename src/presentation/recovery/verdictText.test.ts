@@ -39,3 +39,41 @@ test('a small lag in two close snapshots claims no trend, and names the next sna
     tone: 'neutral',
   });
 });
+
+test.each([
+  [50, 'Never drains. Lag grows by 50 msgs/s on some partitions.'],
+  [100, 'Never drains. Lag cannot fall on some partitions.'],
+])('a member of %d msgs/s beside one that drains reads "%s"', (consumeRate, expectedText) => {
+  const group = buildMeasuredGroup([
+    {member: 1, lag: 120_000, produceRate: 100, consumeRate: 900},
+    {member: 2, lag: 120_000, produceRate: 100, consumeRate},
+  ]);
+
+  expect(describeVerdict(estimateImportedGroup(group).verdict)).toBe(expectedText);
+});
+
+test('the drain time of a group with a possible stall is conditional', () => {
+  const group = buildMeasuredGroup([
+    {lag: 228_000, produceRate: 100, consumeRate: 900},
+    {lag: 234_000, produceRate: 100, consumeRate: 0},
+  ]);
+
+  expect(describeVerdict(estimateImportedGroup(group).verdict)).toBe(
+    'Drains in 10 min if nothing is stalled. Partition 1 may be stalled.',
+  );
+});
+
+test('a late verdict says when commit timing can explain it', () => {
+  const partition = {
+    member: 'app-StreamThread-1',
+    lag: 500_000,
+    produceRate: 300,
+    consumeRate: 400,
+  };
+
+  const {verdict} = estimateImportedGroup(buildMeasuredGroup([partition], 45));
+
+  expect(formatVerdict(verdict).message).toBe(
+    'Too few commits for an exact rate. Take a snapshot 10 min later.',
+  );
+});

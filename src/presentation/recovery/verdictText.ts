@@ -8,6 +8,7 @@ import type {PlateId} from '../plateIds';
 import {
   describeConstantDrain,
   describeLagTrend,
+  describePartialLagTrend,
   drainsOnlyByCurve,
   formatDrain,
   isChangedByCurve,
@@ -84,6 +85,7 @@ function describeOtherPartitions(keepingUpCount: number | null): string {
 }
 
 function describeLateDrain({
+  state,
   drain,
   lag,
   isPlan,
@@ -93,7 +95,11 @@ function describeLateDrain({
 }: Verdict): string {
   const mayBeOnTime = minDrainSeconds !== null && minDrainSeconds <= targetSeconds;
   if (drain?.kind !== 'drains') {
-    const trend = describeLagTrend(drain?.lagGrowthRate ?? null, lag);
+    const lagGrowthRate = drain?.lagGrowthRate ?? null;
+    const trend =
+      state.kind === 'neverDrains' && state.isPartial
+        ? describePartialLagTrend(lagGrowthRate)
+        : describeLagTrend(lagGrowthRate, lag);
     if (minDrainSeconds !== null) {
       return `At worst, ${lowerFirstLetter(trend)}`;
     }
@@ -153,13 +159,13 @@ function describeState(verdict: Verdict): StateText {
         plateId: PLATE_IDS.stalledPartitions,
       };
     case 'neverDrains':
+    case 'missesTarget':
       return {
         title: describeLateDrain(verdict),
-        tone: 'critical',
+        ...(state.mayBeCommitTiming && {message: describeTooEarly('commitInterval')}),
+        tone: state.kind === 'neverDrains' ? 'critical' : 'high',
         plateId: PLATE_IDS.drainEquation,
       };
-    case 'missesTarget':
-      return {title: describeLateDrain(verdict), tone: 'high', plateId: PLATE_IDS.drainEquation};
     case 'dataExpires':
       return {
         title: isPlan ? 'This plan would still lose data' : 'Data expires before it is read',
@@ -287,7 +293,8 @@ export function describeVerdict(verdict: Verdict): string {
     return sentences.join(' ');
   }
   if (getFigureSeconds(verdict) !== null || minDrainSeconds !== null) {
-    sentences.unshift(`Drains in ${lowerFirstLetter(figure)}.`);
+    const condition = state.kind === 'possiblyStalled' ? ' if nothing is stalled' : '';
+    sentences.unshift(`Drains in ${lowerFirstLetter(figure)}${condition}.`);
   } else if (drain?.kind === 'neverDrains') {
     sentences.unshift('Never drains.');
   }

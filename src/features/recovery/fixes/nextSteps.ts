@@ -64,6 +64,13 @@ function findSnapshotStep(estimate: RecoveryEstimate, now: Date): NextStep | nul
   if (hasOldSnapshot(verdict, now)) {
     return createSnapshotStep('Take a new snapshot', 'The group may have changed since this one');
   }
+  const snapshot = workload.observation?.snapshot;
+  if (verdict.state.kind === 'noConsumers' && snapshot && !snapshot.earlierMemberIds) {
+    return createSnapshotStep(
+      'Confirm with a later snapshot',
+      'Flink and Spark commit without members',
+    );
+  }
   switch (verdict.state.kind) {
     case 'stalled':
       return getObservedStallSeconds(verdict.state.stalls) < MAX_FETCH_WAIT_SECONDS
