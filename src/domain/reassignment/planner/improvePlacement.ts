@@ -12,8 +12,11 @@ export const SUFFICIENT_RATIO = 1.004;
 
 const ROUND_COUNT = 24;
 
-/** The search goes on for this long while it has no valid placement. */
+// The search goes on for this long while it has no valid placement, or while its plan is above
+// `TOLERABLE_RATIO` times the lower bound and one partition is a large share of the plan.
 const MAX_ROUND_COUNT = 72;
+const TOLERABLE_RATIO = 1.1;
+const LARGE_PARTITION_SHARE = 0.05;
 
 /** Lets the rounds after `ROUND_COUNT` exchange one large partition for many small ones. */
 const LONG_CHAIN_LENGTH = 60;
@@ -41,11 +44,18 @@ export function* improvePlacement(
   const sampler = new MoveSampler(model, random);
   const search = new LocalSearch(model, sampler, random, partitions);
 
+  const largestSize = partitions[0]?.size ?? 0;
+
+  function getTolerableSize(roundCount: number): number {
+    if (roundCount < ROUND_COUNT) {
+      return lowerBound * SUFFICIENT_RATIO;
+    }
+    const hasLargePartition = largestSize > model.copiedSize * LARGE_PARTITION_SHARE;
+    return hasLargePartition ? lowerBound * TOLERABLE_RATIO : Infinity;
+  }
+
   function isSufficient(roundCount: number): boolean {
-    return (
-      search.hasValidPlacement() &&
-      (roundCount >= ROUND_COUNT || model.copiedSize <= lowerBound * SUFFICIENT_RATIO)
-    );
+    return search.hasValidPlacement() && model.copiedSize <= getTolerableSize(roundCount);
   }
 
   if (isSufficient(0)) {
@@ -63,7 +73,6 @@ export function* improvePlacement(
     MAX_CHAINS_PER_ROUND,
     (partitions.length + 1) * CHAINS_PER_PARTITION,
   );
-  const largestSize = partitions[0]?.size ?? 0;
   for (let round = 0; round < MAX_ROUND_COUNT && !isSufficient(round); round += 1) {
     const startThreshold =
       largestSize * (START_THRESHOLD_SHARES[round % START_THRESHOLD_SHARES.length] ?? 0);
