@@ -55,13 +55,13 @@ describe('a plan of two Kafka Streams members, which needs 94% of the measured r
 
 // One commit in 45 s shows the work of 30 s, so the measured 400 msgs/s can be 600.
 test.each([
-  [500_000, true],
-  [2_000_000, false],
-])('a late lag of %d has mayBeCommitTiming=%s', (lag, mayBeCommitTiming) => {
+  [500_000, 'commitInterval'],
+  [2_000_000, null],
+])('a late lag of %d has the caveat %s', (lag, caveat) => {
   const partition = {member: STREAMS_MEMBER, lag, produceRate: 300, consumeRate: 400};
 
   expect(getState(buildMeasuredGroup([partition], 45))).toEqual({
     kind: 'missesTarget',
-    mayBeCommitTiming,
+    caveat,
   });
 });

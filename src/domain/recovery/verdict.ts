@@ -1,9 +1,10 @@
 import type {GroupMember, Stall} from '../schemas';
 import {sumBy} from '../sumBy';
-import {isOnTimeAtMaxRate} from './commitError';
 import {isStalledLoad} from './consumerLoad';
 import type {CurveOutlook} from './dailyCurve';
 import {isOverTarget} from './drainFormula';
+import {findLateCaveat} from './lateCaveat';
+import type {LateCaveat} from './lateCaveat';
 import type {Expiry} from './loadExpiry';
 import type {RecoveryPlan} from './recoveryPlan';
 import type {ConsumerLoad, DrainResult} from './recoveryTypes';
@@ -24,8 +25,8 @@ export type VerdictState =
   | {kind: 'stalled'; stalls: StalledPartition[]; keepingUpCount: number | null}
   | {kind: 'possiblyStalled'; stalls: StalledPartition[]}
   /** `isPartial`: other consumers are still draining, so the total lag can fall for now. */
-  | {kind: 'neverDrains'; isPartial: boolean; mayBeCommitTiming: boolean}
-  | {kind: 'missesTarget'; mayBeCommitTiming: boolean}
+  | {kind: 'neverDrains'; isPartial: boolean; caveat: LateCaveat | null}
+  | {kind: 'missesTarget'; caveat: LateCaveat | null}
   | {kind: 'dataExpires'}
   | {kind: 'needsData'; missingInputs: readonly EstimateInput[]}
   | {kind: 'tooEarly'; cause: TooEarlyCause}
@@ -104,10 +105,10 @@ function findDrainState(input: VerdictInput): VerdictState | null {
     const isPartial = loads.some(
       load => load.drain?.kind === 'drains' && load.drain.drainSeconds > 0,
     );
-    return {kind: 'neverDrains', isPartial, mayBeCommitTiming: isOnTimeAtMaxRate(input)};
+    return {kind: 'neverDrains', isPartial, caveat: findLateCaveat(input)};
   }
   if (isOverTarget(drain, workload.targetSeconds)) {
-    return {kind: 'missesTarget', mayBeCommitTiming: isOnTimeAtMaxRate(input)};
+    return {kind: 'missesTarget', caveat: findLateCaveat(input)};
   }
   return retention.expiry === null ? null : {kind: 'dataExpires'};
 }

@@ -1,3 +1,4 @@
+import type {LateCaveat} from '../../domain/recovery/lateCaveat';
 import type {TooEarlyCause} from '../../domain/recovery/tooEarlyCause';
 import {MAX_COMMIT_INTERVAL_SECONDS} from '../../domain/snapshots/thresholds';
 import {formatDuration} from '../formatting';
@@ -19,6 +20,12 @@ export function describeNextSnapshot(waitSeconds: number): string {
 export function describeTooEarly(cause: TooEarlyCause): string {
   const {reason, waitSeconds} = TOO_EARLY_CAUSES[cause];
   return `${reason}. ${describeNextSnapshot(waitSeconds)}`;
+}
+
+export function describeLateCaveat(caveat: LateCaveat): string {
+  return caveat === 'commitInterval'
+    ? describeTooEarly(caveat)
+    : 'The output names no consumers, so this may be too pessimistic.';
 }
 
 export function describePossibleStall(observedSeconds: number): string {

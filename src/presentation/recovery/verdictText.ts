@@ -14,7 +14,12 @@ import {
   isChangedByCurve,
   isDecidedByCurve,
 } from './drainText';
-import {describeNextSnapshot, describePossibleStall, describeTooEarly} from './nextSnapshotText';
+import {
+  describeLateCaveat,
+  describeNextSnapshot,
+  describePossibleStall,
+  describeTooEarly,
+} from './nextSnapshotText';
 import {describePartitions, formatTopicNames, lowerFirstLetter} from './partitionText';
 
 export type VerdictText = {
@@ -162,7 +167,7 @@ function describeState(verdict: Verdict): StateText {
     case 'missesTarget':
       return {
         title: describeLateDrain(verdict),
-        ...(state.mayBeCommitTiming && {message: describeTooEarly('commitInterval')}),
+        ...(state.caveat && {message: describeLateCaveat(state.caveat)}),
         tone: state.kind === 'neverDrains' ? 'critical' : 'high',
         plateId: PLATE_IDS.drainEquation,
       };
