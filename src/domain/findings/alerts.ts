@@ -96,7 +96,7 @@ export function listGroupAlerts(
   const alerts: (Alert | false)[] = [
     expiry !== null && 'dataExpires',
     state.kind === 'stalled' && 'stalledPartition',
-    state.kind === 'noConsumers' && 'noActiveConsumers',
+    state.kind === 'noConsumers' && state.isConfirmed && 'noActiveConsumers',
     isNearRetention && expiry === null && 'nearRetention',
     isLateWithoutPoints && targetAt !== undefined && 'missesIncidentTarget',
     // The score of a group that is known only by its totals assumes an even load.
@@ -105,6 +105,7 @@ export function listGroupAlerts(
     unreadTopicNames.length > 0 && 'unreadTopic',
     isChangedSinceApproval && 'changedSinceApproval',
     (state.kind === 'possiblyStalled' || state.kind === 'tooEarly') && 'needsSnapshot',
+    state.kind === 'noConsumers' && !state.isConfirmed && 'needsSnapshot',
     (missingInputs.length > 0 || isLowerBound || state.kind === 'unknownDeadline') && 'needsData',
     listUnlinkedTopicNames(group).length > 0 && 'unlinkedTopic',
   ];

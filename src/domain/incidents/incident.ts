@@ -53,13 +53,11 @@ export function findLastTimeoutAt(groups: Iterable<ConsumerGroup>): string | und
   return latest && getTimeoutAt(latest);
 }
 
-function hasBacklog({state, drain, lag}: Verdict): boolean {
+function hasBacklog({state, drain, minDrainSeconds, lag}: Verdict): boolean {
+  const drainSeconds = drain === null ? (minDrainSeconds ?? 0) : getDrainSeconds(drain);
   return (
     state.kind === 'stalled' ||
-    (state.kind !== 'smallLag' &&
-      drain !== null &&
-      getDrainSeconds(drain) > 0 &&
-      (lag ?? 0) >= MIN_SIGNIFICANT_LAG)
+    (state.kind !== 'smallLag' && drainSeconds > 0 && (lag ?? 0) >= MIN_SIGNIFICANT_LAG)
   );
 }
 

@@ -22,7 +22,7 @@ import type {Workload} from './workload';
 /** The slowest and the fastest of the assignments that a plan can get. */
 export type LoadRange = {slowestLoads: ConsumerLoad[]; fastestLoads: ConsumerLoad[]};
 
-function getTotalSeconds(loads: readonly ConsumerLoad[]): number {
+export function getTotalSeconds(loads: readonly ConsumerLoad[]): number {
   const drain = combineDrains(loads);
   return drain === null ? Number.MAX_VALUE : getDrainSeconds(drain);
 }

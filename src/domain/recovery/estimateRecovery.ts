@@ -1,9 +1,10 @@
 import {sumBy} from '../sumBy';
-import {exceedsLimit} from '../tolerance';
 import {listAssignedLoads} from './assignedLoads';
 import type {LoadRange} from './assignedLoads';
 import {countUsableConsumers} from './assignors';
 import type {TopicRuns} from './assignors';
+import {boundLoads, findConfirmedDrainSeconds, findMinDrainSeconds} from './boundedLoads';
+import type {BoundedLoads} from './boundedLoads';
 import {
   combineDrains,
   createLoad,
@@ -11,8 +12,8 @@ import {
   isStalledLoad,
   listStalledLoads,
 } from './consumerLoad';
-import {applyDailyCurve, findFirstOverload, planDailyCurve} from './dailyCurve';
-import {calculateDrain, calculateNetRate, getDrainSeconds} from './drainFormula';
+import {findFirstOverload, planDailyCurve} from './dailyCurve';
+import {calculateDrain, calculateNetRate} from './drainFormula';
 import {keepsObservedAssignment, listObservedLoads} from './observedLoads';
 import {planTopicRuns} from './plannedRuns';
 import {hasLowerBoundRate} from './planRates';
@@ -29,6 +30,8 @@ export type RecoveryEstimate = {
   workload: Workload;
   plan: RecoveryPlan;
   verdict: Verdict;
+  /** The drain at the measured rates, also where the verdict cannot confirm it. */
+  measuredDrain: DrainResult | null;
   /** Total lag ÷ total net rate, as if all active consumers shared the load equally. */
   aggregate: DrainResult | null;
   /** The consumers that have a partition, in the slowest possible assignment. */
@@ -117,14 +120,19 @@ function countActiveConsumers(
   return Math.min(consumerCount ?? 0, usableCount);
 }
 
-function findMinDrainSeconds(drain: DrainResult | null, range: LoadRange): number | null {
-  const fastestDrain =
-    range.fastestLoads === range.slowestLoads ? null : combineDrains(range.fastestLoads);
-  return drain !== null &&
-    fastestDrain?.kind === 'drains' &&
-    exceedsLimit(getDrainSeconds(drain), fastestDrain.drainSeconds)
-    ? fastestDrain.drainSeconds
-    : null;
+/** An expiry within the target cannot wait for a later snapshot, so the measured rates decide it. */
+function assessBoundedRetention(
+  workload: Workload,
+  plan: RecoveryPlan,
+  {measuredLoads, loads, isUndecided}: BoundedLoads,
+): RetentionOutlook {
+  const hasLag = workload.lag !== null || workload.observation !== null;
+  const outlook = assessRetention(workload, plan, hasLag ? measuredLoads : []);
+  return isUndecided &&
+    outlook.expiry &&
+    outlook.expiry.deadlineSeconds > workload.scoredTargetSeconds
+    ? assessRetention(workload, plan, loads)
+    : outlook;
 }
 
 /** The one source of a group's verdict. With `workload.currentPlan` it is as the group runs now. */
@@ -132,23 +140,20 @@ export function estimateRecovery(workload: Workload, plan: RecoveryPlan): Recove
   const topics = planTopicRuns(workload, plan);
   const usesObservedAssignment = keepsObservedAssignment(workload, plan, topics);
   const constantRange = simulateLoads(workload, plan, topics, usesObservedAssignment);
-  const dailyCurve = planDailyCurve(workload, plan);
-  const range = dailyCurve ? applyDailyCurve(constantRange, dailyCurve) : constantRange;
-  const loads = range.slowestLoads;
-  const drain = keepCertainDrain(combineDrains(loads), workload, plan);
-  const retention = assessRetention(
-    workload,
-    plan,
-    workload.lag === null && workload.observation === null ? [] : loads,
-  );
-  const missingInputs = listMissingInputs(workload, plan, loads);
+  const planInput = {workload, plan, usesObservedAssignment};
+  const bounded = boundLoads(planInput, constantRange, planDailyCurve(workload, plan));
+  const {measuredLoads, loads, isUndecided} = bounded;
+  const measuredDrain = keepCertainDrain(combineDrains(measuredLoads), workload, plan);
+  const drain = isUndecided ? null : measuredDrain;
+  const retention = assessBoundedRetention(workload, plan, bounded);
+  const missingInputs = listMissingInputs(workload, plan, measuredLoads);
 
   const {consumerCount, perConsumerRate, produceRate} = plan;
   const activeCount = countActiveConsumers(
     workload,
     plan,
     topics,
-    usesObservedAssignment ? null : loads,
+    usesObservedAssignment ? null : measuredLoads,
   );
   const evenDrain =
     consumerCount === null || perConsumerRate === null
@@ -165,25 +170,26 @@ export function estimateRecovery(workload: Workload, plan: RecoveryPlan): Recove
           : findFirstOverload(loads),
       }
     : null;
-  const input = {
-    workload,
-    plan,
+  const state = selectVerdictState({
+    ...planInput,
     loads,
     drain,
     curve,
     retention,
     missingInputs,
-    usesObservedAssignment,
-  };
+    isUndecided,
+  });
+  const figures =
+    isUndecided || state.kind === 'tooEarly'
+      ? {drain: null, curve: null, minDrainSeconds: findConfirmedDrainSeconds(bounded)}
+      : {drain, curve, minDrainSeconds: drain && findMinDrainSeconds(drain, bounded)};
   return {
     workload,
     plan,
     verdict: {
-      state: selectVerdictState(input),
+      state,
       isPlan: listChangedFields(plan, workload.currentPlan).length > 0,
-      drain,
-      curve,
-      minDrainSeconds: findMinDrainSeconds(drain, range),
+      ...figures,
       isLowerBound: workload.topics.some(
         topic => topic.unknownLagCount + topic.unknownRateCount > 0,
       ),
@@ -194,6 +200,7 @@ export function estimateRecovery(workload: Workload, plan: RecoveryPlan): Recove
       targetSeconds: workload.targetSeconds,
       targetAt: workload.targetAt,
     },
+    measuredDrain,
     aggregate: keepCertainDrain(evenDrain, workload, plan),
     loads,
     usesObservedAssignment,

@@ -21,8 +21,8 @@ export function drainsInTime(workload: Workload, plan: RecoveryPlan): boolean {
   if (workload.dailyCurve !== null && !drainsInTime({...workload, dailyCurve: null}, plan)) {
     return false;
   }
-  const {drain} = estimateRecovery(workload, plan).verdict;
-  return drain !== null && !isOverTarget(drain, workload.targetSeconds);
+  const {measuredDrain} = estimateRecovery(workload, plan);
+  return measuredDrain !== null && !isOverTarget(measuredDrain, workload.targetSeconds);
 }
 
 /** Bisects for the integer at which `predicate` changes from false to true. */

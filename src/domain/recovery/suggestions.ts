@@ -130,9 +130,11 @@ export function* suggestRecoveryPlans(
   const {workload, plan, verdict} = estimate;
   const {consumerCount, perConsumerRate, produceRate} = plan;
   const plansByField = new Map<PlanField, RecoveryPlan | null>();
+  // A group that may only be between two checkpoints still needs a count if it has stopped.
+  const drain = consumerCount === 0 ? estimate.measuredDrain : verdict.drain;
   // No change of capacity moves a stalled partition.
   const needsCapacity =
-    isOverTarget(selectSlowerDrain(verdict.drain, verdict.curve), workload.targetSeconds) &&
+    isOverTarget(selectSlowerDrain(drain, verdict.curve), workload.targetSeconds) &&
     verdict.state.kind !== 'stalled';
   const isStreams = isKafkaStreamsGroup(workload.group);
 

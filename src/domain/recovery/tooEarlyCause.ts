@@ -1,18 +1,15 @@
-import {isLateAtMinRate} from './commitError';
 import type {RecoveryPlan} from './recoveryPlan';
 import type {ConsumerLoad} from './recoveryTypes';
 import type {Observation, Workload} from './workload';
 
-export type TooEarlyCause = 'rebalance' | 'lagGrowth' | 'commitJump' | 'commitInterval';
+export type TooEarlyCause =
+  'rebalance' | 'lagGrowth' | 'commitJump' | 'commitInterval' | 'unknownOwners' | 'checkpoints';
 
-export type LoadInput = {
-  workload: Workload;
-  plan: RecoveryPlan;
-  loads: readonly ConsumerLoad[];
-  usesObservedAssignment: boolean;
-};
+export type PlanInput = {workload: Workload; plan: RecoveryPlan; usesObservedAssignment: boolean};
 
-export function usesMeasuredRates({workload, plan, usesObservedAssignment}: LoadInput): boolean {
+export type LoadInput = PlanInput & {loads: readonly ConsumerLoad[]};
+
+export function usesMeasuredRates({workload, plan, usesObservedAssignment}: PlanInput): boolean {
   return (
     usesObservedAssignment &&
     plan.perConsumerRate === workload.currentPlan.perConsumerRate &&
@@ -32,8 +29,20 @@ function hasUnconfirmedJump({needsSnapshot, shares}: ConsumerLoad): boolean {
   return needsSnapshot && (shares[0]?.run.owner?.rates?.confirmedRate ?? null) !== null;
 }
 
-/** Returns why the snapshots cannot confirm a drain within the target yet, or null if they can. */
-export function findTooEarlyCause(input: LoadInput): TooEarlyCause | null {
+function getBoundsCause(observation: Observation, usesObservedAssignment: boolean): TooEarlyCause {
+  if (observation.commitsWithoutMembers) {
+    return 'checkpoints';
+  }
+  return usesObservedAssignment && observation.namedMemberCount === 0
+    ? 'unknownOwners'
+    : 'commitInterval';
+}
+
+/**
+ * Returns why the snapshots cannot confirm a drain within the target yet, or null if they can.
+ * `isUndecided` is true when the target is between the bounds of the drain time.
+ */
+export function findTooEarlyCause(input: LoadInput, isUndecided: boolean): TooEarlyCause | null {
   const {plan, loads, usesObservedAssignment} = input;
   const {observation, currentPlan} = input.workload;
   if (observation === null) {
@@ -49,7 +58,10 @@ export function findTooEarlyCause(input: LoadInput): TooEarlyCause | null {
     if (hasRebalanced(observation)) {
       return 'rebalance';
     }
-    return loads.some(hasUnconfirmedJump) ? 'commitJump' : 'lagGrowth';
+    if (loads.some(hasUnconfirmedJump)) {
+      return 'commitJump';
+    }
+    return isUndecided ? getBoundsCause(observation, usesObservedAssignment) : 'lagGrowth';
   }
-  return isLateAtMinRate(input) ? 'commitInterval' : null;
+  return null;
 }

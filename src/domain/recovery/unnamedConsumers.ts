@@ -14,6 +14,11 @@ function calculateMeanRate({members}: Observation, consumerCount: number): numbe
   return totalRate / Math.min(consumerCount, members.length);
 }
 
+/** Returns the most partitions that any assignor gives one of `consumerCount` consumers. */
+export function countMaxOwnedPartitions({topics}: Observation, consumerCount: number): number {
+  return sumBy(topics, ({readings}) => Math.ceil(readings.length / consumerCount));
+}
+
 /**
  * Returns the rates of the slow consumers, ascending. A backlogged partition reveals one when its
  * rate is too low even for the consumer with the most partitions.
@@ -25,9 +30,7 @@ export function listUnnamedSlowRates(
   if (!consumerCount || observation.namedMemberCount > 0) {
     return [];
   }
-  const maxPartitionCount = sumBy(observation.topics, ({readings}) =>
-    Math.ceil(readings.length / consumerCount),
-  );
+  const maxPartitionCount = countMaxOwnedPartitions(observation, consumerCount);
   const minRate = calculateMeanRate(observation, consumerCount) * SLOW_RATE_RATIO;
   const partitionRates = observation.members
     .flatMap(({rates}) => (rates && isAtCapacity(rates) ? rates.consumeRate : []))

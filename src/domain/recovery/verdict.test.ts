@@ -136,7 +136,10 @@ test('is too early to tell after partitions changed consumers', () => {
     formatSnapshotAt(60, [DRAINING, DRAINING]),
   ]);
 
-  expect(getVerdict(group).state).toEqual({kind: 'tooEarly', cause: 'rebalance'});
+  expect(getVerdict(group)).toMatchObject({
+    state: {kind: 'tooEarly', cause: 'rebalance'},
+    drain: null,
+  });
 });
 
 test.each([80, 3_960])('a hot partition never drains after a third snapshot at %d s', seconds => {

@@ -3,8 +3,6 @@ import {sumBy} from '../sumBy';
 import {isStalledLoad} from './consumerLoad';
 import type {CurveOutlook} from './dailyCurve';
 import {isOverTarget} from './drainFormula';
-import {findLateCaveat} from './lateCaveat';
-import type {LateCaveat} from './lateCaveat';
 import type {Expiry} from './loadExpiry';
 import type {RecoveryPlan} from './recoveryPlan';
 import type {ConsumerLoad, DrainResult} from './recoveryTypes';
@@ -21,12 +19,13 @@ export type StalledPartition = Stall & {topicName: string; member: GroupMember |
 
 /** The first state that applies wins. Only the last two meet the target. */
 export type VerdictState =
-  | {kind: 'noConsumers'}
+  /** `isConfirmed` is false while a job without members may be between two checkpoints. */
+  | {kind: 'noConsumers'; isConfirmed: boolean}
   | {kind: 'stalled'; stalls: StalledPartition[]; keepingUpCount: number | null}
   | {kind: 'possiblyStalled'; stalls: StalledPartition[]}
   /** `isPartial`: other consumers are still draining, so the total lag can fall for now. */
-  | {kind: 'neverDrains'; isPartial: boolean; caveat: LateCaveat | null}
-  | {kind: 'missesTarget'; caveat: LateCaveat | null}
+  | {kind: 'neverDrains'; isPartial: boolean}
+  | {kind: 'missesTarget'}
   | {kind: 'dataExpires'}
   | {kind: 'needsData'; missingInputs: readonly EstimateInput[]}
   | {kind: 'tooEarly'; cause: TooEarlyCause}
@@ -51,7 +50,7 @@ export type VerdictFigures = {
   drain: DrainResult | null;
   /** Null unless `drain` follows a daily curve. */
   curve: CurveOutlook | null;
-  /** The lower end, where the assignment is not determined. Otherwise null. */
+  /** The lower end of a range, or all that is known while `drain` is null. Otherwise null. */
   minDrainSeconds: number | null;
   /** True when a partition's lag or produce rate is unknown, so that `drain` is a minimum. */
   isLowerBound: boolean;
@@ -75,6 +74,8 @@ export type VerdictInput = {
   retention: RetentionOutlook;
   missingInputs: readonly EstimateInput[];
   usesObservedAssignment: boolean;
+  /** The snapshots allow a drain within the target, and one that is late. */
+  isUndecided: boolean;
 };
 
 export function isGreenVerdict({state}: Verdict): boolean {
@@ -105,10 +106,10 @@ function findDrainState(input: VerdictInput): VerdictState | null {
     const isPartial = loads.some(
       load => load.drain?.kind === 'drains' && load.drain.drainSeconds > 0,
     );
-    return {kind: 'neverDrains', isPartial, caveat: findLateCaveat(input)};
+    return {kind: 'neverDrains', isPartial};
   }
   if (isOverTarget(drain, workload.targetSeconds)) {
-    return {kind: 'missesTarget', caveat: findLateCaveat(input)};
+    return {kind: 'missesTarget'};
   }
   return retention.expiry === null ? null : {kind: 'dataExpires'};
 }
@@ -119,7 +120,7 @@ function findUnknownState(input: VerdictInput): VerdictState | null {
   if (missingInputs.length > 0) {
     return {kind: 'needsData', missingInputs};
   }
-  const cause = findTooEarlyCause(input);
+  const cause = findTooEarlyCause(input, input.isUndecided);
   if (cause !== null) {
     return {kind: 'tooEarly', cause};
   }
@@ -180,7 +181,7 @@ function getFinalState(input: VerdictInput): VerdictState {
 
 export function selectVerdictState(input: VerdictInput): VerdictState {
   if (input.plan.consumerCount === 0) {
-    return {kind: 'noConsumers'};
+    return {kind: 'noConsumers', isConfirmed: !input.isUndecided};
   }
   return (
     findStallState(input) ??

@@ -8,6 +8,7 @@ import {calculateGroupRate, measureMembers} from '../snapshots/measureMembers';
 import type {GroupRate, MemberMeasurement} from '../snapshots/measureMembers';
 import {sumProduceRates} from '../snapshots/measureTopic';
 import {listMemberSets} from '../snapshots/memberSets';
+import {inferCommitSeconds} from '../snapshots/rateError';
 import {sumSnapshotLag} from '../snapshots/snapshotRows';
 import {sumBy} from '../sumBy';
 import {findLinkedTopic, getGroupProduceRate} from '../workspace/subscriptions';
@@ -33,6 +34,8 @@ export type Observation = GroupMeasurement & {
   namedMemberCount: number;
   pools: ConsumerPool[];
   commitsWithoutMembers: boolean;
+  /** Null unless the group shows a sign of a long commit interval. */
+  commitSeconds: number | null;
   isLagEdited: boolean;
   isProduceRateEdited: boolean;
 };
@@ -72,13 +75,15 @@ function observeGroup(group: ConsumerGroup): Observation | null {
   const memberSets = listMemberSets(members);
   const namedMemberCount = sumBy(memberSets, memberSet => memberSet.members.length);
   const hasOwnerOnEachTopic = measurement.topics.every(topic => topic.snapshot.members.length > 0);
+  const isMemberless = commitsWithoutMembers(measurement);
   return {
     ...measurement,
     members,
     fallingBehindMembers: collectFallingBehindMembers(members, measurement),
     namedMemberCount,
     pools: hasOwnerOnEachTopic ? listConsumerPools(memberSets, group.assignor) : [],
-    commitsWithoutMembers: commitsWithoutMembers(measurement),
+    commitsWithoutMembers: isMemberless,
+    commitSeconds: inferCommitSeconds(members, isMemberless),
     isLagEdited: measurement.topics.some(({subscription, snapshot}) =>
       isEditedTotal(subscription.lag, sumSnapshotLag(snapshot) ?? 0),
     ),

@@ -32,6 +32,8 @@ test.each([
   ['fell by 15 s', [[50, 35]], 45],
   ['fell by 15 s from over 90 s', [[100, 85]], 45],
   ['grew by 5 s after a commit of 60 s', [[20, 25]], 65],
+  ['grew by 15 s after a commit of 30 s', [[10, 25]], 45],
+  ['grew by 25 s after a commit of 30 s', [[2, 27]], 55],
   ['grew by 15 s while every member committed whole intervals of 30 s', [[10, 25], [20, 5]], 45],
 ])('leaves the trend open when a small lag %s', (_description, lagPairs, intervalSeconds) => {
   expect(getState(buildGroupWithLags(lagPairs, intervalSeconds)).kind).toBe('smallLag');
@@ -72,7 +74,7 @@ describe('a constant lag of 45 s, which a 3% overload reaches in 25 min,', () =>
 test.each([
   ['grew by 6 s after a commit of 54 s', [[40, 46]], 60],
   ['grew to more than a commit interval', [[75, 80]], 65],
-  ['grew by over 10 s of the total traffic', [[10, 25]], 45],
+  ['grew by 15 s after a commit of 35 s', [[10, 25]], 50],
   ['grew by 15 s while another member committed 45 s', [[10, 25], [2, 2]], 45],
   ['grew by a whole commit interval', [[0, 30], [1, 1], [1, 1], [1, 1]], 60],
   ['grew while the backlog of another member fell', [[20, 50], [1_200, 960]], 60],

@@ -1,22 +1,15 @@
 import {sumBy} from '../sumBy';
-import {STREAMS_MEMBER_ID_PART} from '../workspace/subscriptions';
 import type {GroupMeasurement} from './measureGroup';
 import type {MemberMeasurement, MemberRates} from './measureMembers';
-import type {PartitionReading} from './measureTopic';
 import {
   exceedsTraffic,
+  LONG_COMMIT_INTERVALS,
   MAX_COMMIT_INTERVAL_SECONDS,
   MIN_BACKLOG_SECONDS,
   MIN_SIGNIFICANT_LAG,
 } from './thresholds';
 
 // Lag is read from committed offsets, so that of a healthy member rises until its next commit.
-
-/** The clients with a long default commit interval: Kafka Streams and Kafka Connect. */
-const LONG_COMMIT_CLIENTS = [
-  {memberIdPart: STREAMS_MEMBER_ID_PART, commitSeconds: 30},
-  {memberIdPart: 'connector-consumer-', commitSeconds: MAX_COMMIT_INTERVAL_SECONDS},
-];
 
 /** The time by which a timestamp or a commit can be off. */
 const TIMING_TOLERANCE_SECONDS = 3;
@@ -40,13 +33,30 @@ function matchesCommitInterval(rates: MemberRates, commitSeconds: number): boole
     Math.min(remainder, countPerCommit - remainder) <= tolerance &&
     !exceedsTraffic(lag - tolerance, produceRate, commitSeconds + MIN_BACKLOG_SECONDS) &&
     // Growth by a whole interval is more likely a member at half speed.
-    !exceedsTraffic(lag - earlierLag, produceRate, commitSeconds - MIN_BACKLOG_SECONDS)
+    !exceedsTraffic(lag - earlierLag, produceRate, commitSeconds - TIMING_TOLERANCE_SECONDS)
   );
 }
 
 function matchAnyCommitInterval(memberRates: readonly MemberRates[]): boolean {
-  return LONG_COMMIT_CLIENTS.some(({commitSeconds}) =>
+  return LONG_COMMIT_INTERVALS.some(commitSeconds =>
     memberRates.every(rates => matchesCommitInterval(rates, commitSeconds)),
+  );
+}
+
+function listCaughtUpRates(members: readonly MemberMeasurement[]): MemberRates[] {
+  return members.flatMap(({rates}) => (rates?.mayBeCaughtUp ? rates : []));
+}
+
+/** True when the members without a backlog fit `commitSeconds`, and one lags too much for less. */
+export function hasLongCommitLag(
+  members: readonly MemberMeasurement[],
+  commitSeconds: number,
+): boolean {
+  const caughtUpRates = listCaughtUpRates(members).filter(rates => rates.isWithinCommitLag);
+  return (
+    caughtUpRates.some(({lag, earlierLag, produceRate}) =>
+      exceedsTraffic(Math.max(lag, earlierLag), produceRate, MIN_BACKLOG_SECONDS),
+    ) && caughtUpRates.every(rates => matchesCommitInterval(rates, commitSeconds))
   );
 }
 
@@ -55,7 +65,7 @@ export function collectFallingBehindMembers(
   members: readonly MemberMeasurement[],
   {topics}: GroupMeasurement,
 ): Set<MemberMeasurement> {
-  const caughtUpRates = members.flatMap(({rates}) => (rates?.mayBeCaughtUp ? rates : []));
+  const caughtUpRates = listCaughtUpRates(members);
   const growth = sumBy(caughtUpRates, rates => rates.lag - rates.earlierLag);
   const earlierGrowth = sumBy(topics, topic => topic.subscription.snapshots[0]?.lagGrowth ?? 0);
   const totalProduceRate = sumBy(caughtUpRates, rates => rates.produceRate);
@@ -68,11 +78,14 @@ export function collectFallingBehindMembers(
     if (lag <= earlierLag || !exceedsTraffic(lag, produceRate, MIN_BACKLOG_SECONDS)) {
       return false;
     }
+    // A growth within the tolerance fits any commit interval, so only its sum shows an overload.
+    if (lag - earlierLag <= calculateTolerance(rates)) {
+      return isTotalGrowing;
+    }
     // A large growth is commit timing only if every member shows the same commit interval.
-    const isCommitTiming = exceedsTraffic(lag - earlierLag, produceRate, MIN_BACKLOG_SECONDS)
-      ? hasCommonInterval
-      : lag - earlierLag <= calculateTolerance(rates) || matchAnyCommitInterval([rates]);
-    return isTotalGrowing || !isCommitTiming;
+    return isTotalGrowing || exceedsTraffic(lag - earlierLag, produceRate, MIN_BACKLOG_SECONDS)
+      ? !hasCommonInterval
+      : !matchAnyCommitInterval([rates]);
   }
 
   return new Set(members.filter(({rates}) => rates?.mayBeCaughtUp && isFallingBehind(rates)));
@@ -115,31 +128,4 @@ export function calculateSteadySeconds(
         Infinity,
       )
     : 0;
-}
-
-/** The true consume rate is between `minRatio` and `maxRatio` times the measured one. */
-export type RateError = {commitCount: number; minRatio: number; maxRatio: number};
-
-/**
- * Snapshots 45 s apart enclose one or two commits that are 30 s apart, and so show the work of 30
- * or 60 s. Returns null for a client that commits every few seconds. A job without members commits
- * at its checkpoints, which are taken to be a minute apart.
- */
-export function calculateRateError(
-  {row, intervalSeconds}: PartitionReading,
-  commitsWithoutMembers: boolean,
-): RateError | null {
-  const commitSeconds = commitsWithoutMembers
-    ? MAX_COMMIT_INTERVAL_SECONDS
-    : LONG_COMMIT_CLIENTS.find(client => row.member?.id.includes(client.memberIdPart))
-        ?.commitSeconds;
-  if (commitSeconds === undefined || intervalSeconds === null) {
-    return null;
-  }
-  const commitCount = intervalSeconds / commitSeconds;
-  return {
-    commitCount,
-    minRatio: commitCount / Math.ceil(commitCount),
-    maxRatio: commitCount / Math.max(1, Math.floor(commitCount)),
-  };
 }

@@ -10,8 +10,16 @@ export const MIN_BACKLOG_SECONDS = 10;
 /** Fewer messages than this show neither a backlog nor a missing commit. */
 export const MIN_SIGNIFICANT_LAG = 10;
 
-/** The longest default commit interval: that of Kafka Connect. Kafka Streams has 30 s. */
+/** The longest default commit interval: that of Kafka Connect. */
 export const MAX_COMMIT_INTERVAL_SECONDS = 60;
+
+export const STREAMS_COMMIT_INTERVAL_SECONDS = 30;
+
+/** Descending. Other clients commit every 5 s by default. */
+export const LONG_COMMIT_INTERVALS = [MAX_COMMIT_INTERVAL_SECONDS, STREAMS_COMMIT_INTERVAL_SECONDS];
+
+/** A job without members is taken to complete a checkpoint within this time. */
+export const MAX_CHECKPOINT_SECONDS = 900;
 
 /** A healthy member can show this much traffic as lag between two commits. */
 export const MAX_COMMIT_LAG_SECONDS = 90;

@@ -87,6 +87,15 @@ function listPartitionNotices(estimate: RecoveryEstimate, lookup: GroupLookup): 
   ];
 }
 
+function hasAssignmentRange({verdict, workload}: RecoveryEstimate): boolean {
+  // With a long commit interval, the range can come from the rate alone.
+  return (
+    verdict.drain !== null &&
+    verdict.minDrainSeconds !== null &&
+    !workload.observation?.commitSeconds
+  );
+}
+
 /** Lists the side effects of the estimate's plan. */
 export function listPlanNotices(estimate: RecoveryEstimate, lookup: GroupLookup): Notice[] {
   const {assignor} = estimate.workload.currentPlan;
@@ -98,7 +107,7 @@ export function listPlanNotices(estimate: RecoveryEstimate, lookup: GroupLookup)
       message: describeAssignorRisks(assignor),
       plateId: PLATE_IDS.assignors,
     },
-    estimate.verdict.minDrainSeconds !== null && {
+    hasAssignmentRange(estimate) && {
       tone: 'neutral',
       title: 'The result depends on who gets which partition',
       message: `It takes ${formatVerdict(estimate.verdict).figure.toLowerCase()}. The verdict uses the upper end.`,

@@ -1,32 +1,25 @@
-import type {LateCaveat} from '../../domain/recovery/lateCaveat';
 import type {TooEarlyCause} from '../../domain/recovery/tooEarlyCause';
-import {MAX_COMMIT_INTERVAL_SECONDS} from '../../domain/snapshots/thresholds';
+import {
+  MAX_CHECKPOINT_SECONDS,
+  MAX_COMMIT_INTERVAL_SECONDS,
+} from '../../domain/snapshots/thresholds';
 import {formatDuration} from '../formatting';
 
 // Says why the snapshots leave a verdict open, and when to take the next one.
-
-/** `waitSeconds` is long enough for the next interval to settle the cause. */
-const TOO_EARLY_CAUSES: Record<TooEarlyCause, {reason: string; waitSeconds: number}> = {
-  rebalance: {reason: 'Partitions changed consumers', waitSeconds: 120},
-  lagGrowth: {reason: 'The lag grew', waitSeconds: 600},
-  commitJump: {reason: 'Commits jumped, as in an offset reset', waitSeconds: 300},
-  commitInterval: {reason: 'Too few commits for an exact rate', waitSeconds: 600},
-};
 
 export function describeNextSnapshot(waitSeconds: number): string {
   return `Take a snapshot ${formatDuration(waitSeconds)} later.`;
 }
 
-export function describeTooEarly(cause: TooEarlyCause): string {
-  const {reason, waitSeconds} = TOO_EARLY_CAUSES[cause];
-  return `${reason}. ${describeNextSnapshot(waitSeconds)}`;
-}
-
-export function describeLateCaveat(caveat: LateCaveat): string {
-  return caveat === 'commitInterval'
-    ? describeTooEarly(caveat)
-    : 'The output names no consumers, so this may be too pessimistic.';
-}
+/** Each wait is long enough for the next interval to settle the cause. */
+export const TOO_EARLY_MESSAGES: Record<TooEarlyCause, string> = {
+  rebalance: `Partitions changed consumers. ${describeNextSnapshot(120)}`,
+  lagGrowth: `The lag grew. ${describeNextSnapshot(600)}`,
+  commitJump: `Commits jumped, as in an offset reset. ${describeNextSnapshot(300)}`,
+  commitInterval: `Too few commits for an exact rate. ${describeNextSnapshot(600)}`,
+  checkpoints: `Checkpoints give only a rough rate. ${describeNextSnapshot(MAX_CHECKPOINT_SECONDS)}`,
+  unknownOwners: 'No consumer is named. Import kafka-consumer-groups or rpk output.',
+};
 
 export function describePossibleStall(observedSeconds: number): string {
   const observedText = `No commit in ${formatDuration(observedSeconds)}`;

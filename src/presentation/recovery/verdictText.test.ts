@@ -63,7 +63,8 @@ test('the drain time of a group with a possible stall is conditional', () => {
   );
 });
 
-test('a late verdict says when commit timing can explain it', () => {
+test('a verdict that commit timing decides gives a minimum time, and names the next snapshot', () => {
+  // At best it reads 600 msgs/s, and 477,500 messages are unread.
   const partition = {
     member: 'app-StreamThread-1',
     lag: 500_000,
@@ -73,7 +74,20 @@ test('a late verdict says when commit timing can explain it', () => {
 
   const {verdict} = estimateImportedGroup(buildMeasuredGroup([partition], 45));
 
-  expect(formatVerdict(verdict).message).toBe(
-    'Too few commits for an exact rate. Take a snapshot 10 min later.',
+  expect(formatVerdict(verdict)).toMatchObject({
+    figure: 'At least 26.5 min',
+    title: 'Too early to tell',
+    message: 'Too few commits for an exact rate. Take a snapshot 10 min later.',
+  });
+});
+
+test('a member that falls behind makes the time of the others a minimum', () => {
+  const group = buildMeasuredGroup([
+    {member: 1, lag: 264_000, produceRate: 100, consumeRate: 500},
+    {member: 2, lag: 2_000, produceRate: 100, consumeRate: 70},
+  ]);
+
+  expect(describeVerdict(estimateImportedGroup(group).verdict)).toBe(
+    'Too early to tell. Needs at least 10 min.',
   );
 });

@@ -14,12 +14,7 @@ import {
   isChangedByCurve,
   isDecidedByCurve,
 } from './drainText';
-import {
-  describeLateCaveat,
-  describeNextSnapshot,
-  describePossibleStall,
-  describeTooEarly,
-} from './nextSnapshotText';
+import {describeNextSnapshot, describePossibleStall, TOO_EARLY_MESSAGES} from './nextSnapshotText';
 import {describePartitions, formatTopicNames, lowerFirstLetter} from './partitionText';
 
 export type VerdictText = {
@@ -47,8 +42,14 @@ export function getFigureSeconds({state, drain}: Verdict): number | null {
 
 function formatFigure(verdict: Verdict): string {
   const {state, drain, minDrainSeconds, isLowerBound, lag} = verdict;
-  if (state.kind === 'noConsumers' || state.kind === 'stalled') {
-    return state.kind === 'stalled' ? 'Stalled' : 'No consumers';
+  if (state.kind === 'noConsumers') {
+    return state.isConfirmed ? 'No consumers' : 'No members';
+  }
+  if (state.kind === 'stalled') {
+    return 'Stalled';
+  }
+  if (drain === null && minDrainSeconds !== null) {
+    return `At least ${formatDuration(minDrainSeconds)}`;
   }
   if (state.kind === 'smallLag') {
     return 'Small lag';
@@ -140,6 +141,14 @@ function describeState(verdict: Verdict): StateText {
   const {state, drain, lag, isPlan} = verdict;
   switch (state.kind) {
     case 'noConsumers':
+      if (!state.isConfirmed) {
+        return {
+          title: 'Stopped, or between two checkpoints',
+          message: 'Flink and Spark commit without members. Take a later snapshot.',
+          tone: 'medium',
+          plateId: PLATE_IDS.lagIncident,
+        };
+      }
       return {
         title: 'No active consumers',
         message:
@@ -167,7 +176,6 @@ function describeState(verdict: Verdict): StateText {
     case 'missesTarget':
       return {
         title: describeLateDrain(verdict),
-        ...(state.caveat && {message: describeLateCaveat(state.caveat)}),
         tone: state.kind === 'neverDrains' ? 'critical' : 'high',
         plateId: PLATE_IDS.drainEquation,
       };
@@ -187,7 +195,7 @@ function describeState(verdict: Verdict): StateText {
     case 'tooEarly':
       return {
         title: 'Too early to tell',
-        message: describeTooEarly(state.cause),
+        message: TOO_EARLY_MESSAGES[state.cause],
         tone: 'medium',
         plateId: PLATE_IDS.ratesFromSnapshots,
       };
@@ -297,7 +305,9 @@ export function describeVerdict(verdict: Verdict): string {
   if (state.kind === 'stalled' || state.kind === 'noConsumers') {
     return sentences.join(' ');
   }
-  if (getFigureSeconds(verdict) !== null || minDrainSeconds !== null) {
+  if (drain === null && minDrainSeconds !== null) {
+    sentences.push(`Needs ${lowerFirstLetter(figure)}.`);
+  } else if (getFigureSeconds(verdict) !== null || minDrainSeconds !== null) {
     const condition = state.kind === 'possiblyStalled' ? ' if nothing is stalled' : '';
     sentences.unshift(`Drains in ${lowerFirstLetter(figure)}${condition}.`);
   } else if (drain?.kind === 'neverDrains') {

@@ -31,11 +31,11 @@ function describeResult(
   if (isStalledLoad(load)) {
     return {result: 'Stalled', tone: 'critical'};
   }
-  const isUnconfirmed = verdict.isLowerBound || load.needsSnapshot;
   if (
     drain === null ||
     verdict.state.kind === 'needsData' ||
-    (isUnconfirmed && getDrainSeconds(drain) === 0)
+    (load.needsSnapshot && !isOverTarget(drain, verdict.targetSeconds)) ||
+    (verdict.isLowerBound && getDrainSeconds(drain) === 0)
   ) {
     return {result: 'Unknown', tone: 'medium'};
   }
@@ -47,7 +47,7 @@ function describeResult(
   }
   return {
     result: `${verdict.isLowerBound ? '≥ ' : ''}${formatDrain(drain)}`,
-    tone: isUnconfirmed ? 'medium' : 'low',
+    tone: verdict.isLowerBound ? 'medium' : 'low',
   };
 }
 

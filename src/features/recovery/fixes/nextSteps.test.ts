@@ -1,4 +1,5 @@
 import {
+  buildMeasuredGroup,
   estimateImportedGroup,
   formatSnapshotAt,
   importInSequence,
@@ -30,4 +31,17 @@ test('a group that never had members may be a job between two checkpoints', () =
 
 test('a group whose members left is not such a job', () => {
   expect(listStepsAfterMember(1)).not.toContain(MEMBERLESS_HINT);
+});
+
+// Two commits of 60 s in 75 s would make the measured 600 msgs/s a real 375, and the drain 3.6 h.
+test.each([
+  [75, true],
+  [600, false],
+])('snapshots %d s apart ask to rule out a long commit interval: %s', (seconds, isExpected) => {
+  const partition = {lag: 1e6, produceRate: 300, consumeRate: 600};
+  const estimate = estimateImportedGroup(buildMeasuredGroup([partition], seconds));
+
+  const steps = listNextSteps(estimate, new Date(estimate.verdict.startedAt));
+
+  expect(steps.some(step => step.description.includes('once a minute'))).toBe(isExpected);
 });

@@ -1,7 +1,11 @@
+import {estimateRecovery} from '../../../domain/recovery/estimateRecovery';
 import type {RecoveryEstimate} from '../../../domain/recovery/estimateRecovery';
 import {findUnconfirmedLag} from '../../../domain/recovery/smallLag';
 import type {StalledPartition} from '../../../domain/recovery/verdict';
-import {MAX_FETCH_WAIT_SECONDS} from '../../../domain/snapshots/thresholds';
+import {
+  MAX_COMMIT_INTERVAL_SECONDS,
+  MAX_FETCH_WAIT_SECONDS,
+} from '../../../domain/snapshots/thresholds';
 import {formatScoredFields} from '../../../presentation/findings/findingLabels';
 import {formatTruncatedList} from '../../../presentation/formatting';
 import {PLATE_IDS} from '../../../presentation/plateIds';
@@ -59,6 +63,20 @@ function createSnapshotStep(title: string, description: string): NextStep {
   return {title, description, action: {kind: 'importSnapshot'}};
 }
 
+/** A client that was set to commit once a minute can give the same output as a default one. */
+function findCommitIntervalStep({workload, plan, verdict}: RecoveryEstimate): NextStep | null {
+  if (workload.observation === null || verdict.drain === null) {
+    return null;
+  }
+  const observation = {...workload.observation, commitSeconds: MAX_COMMIT_INTERVAL_SECONDS};
+  return estimateRecovery({...workload, observation}, plan).verdict.drain === null
+    ? createSnapshotStep(
+        'Confirm with a later snapshot',
+        'The rate can be far off if it commits only once a minute',
+      )
+    : null;
+}
+
 function findSnapshotStep(estimate: RecoveryEstimate, now: Date): NextStep | null {
   const {verdict, missingInputs, workload} = estimate;
   if (hasOldSnapshot(verdict, now)) {
@@ -85,21 +103,25 @@ function findSnapshotStep(estimate: RecoveryEstimate, now: Date): NextStep | nul
         'A consumer may be between two commits or fetches',
       );
     case 'tooEarly':
-      return createSnapshotStep('Take a later snapshot', 'In a few minutes, the trend shows');
+      return verdict.state.cause === 'unknownOwners'
+        ? createSnapshotStep(
+            'Import output that names the consumers',
+            'Two snapshots from kafka-consumer-groups or rpk',
+          )
+        : createSnapshotStep('Take a later snapshot', 'In a few minutes, the trend shows');
     case 'smallLag':
     case 'meetsTarget':
-      return (
-        findUnconfirmedLag(estimate) &&
-        createSnapshotStep(
-          'Confirm with a later snapshot',
-          'A small lag can hide a slight overload',
-        )
-      );
+      return findUnconfirmedLag(estimate) === null
+        ? findCommitIntervalStep(estimate)
+        : createSnapshotStep(
+            'Confirm with a later snapshot',
+            'A small lag can hide a slight overload',
+          );
     default:
       return workload.observation !== null &&
         (verdict.isLowerBound || missingInputs.includes('produceRate'))
         ? createSnapshotStep('Take another snapshot', 'Rates need two that list every partition')
-        : null;
+        : findCommitIntervalStep(estimate);
   }
 }
 

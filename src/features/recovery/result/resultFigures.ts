@@ -22,6 +22,9 @@ import type {Figure} from './FigureRow';
 export function createVerdictFigure(verdict: Verdict): Pick<Figure, 'text' | 'parts'> {
   const text = formatVerdict(verdict).figure;
   const seconds = getFigureSeconds(verdict);
+  if (verdict.drain === null && verdict.minDrainSeconds !== null) {
+    return {text, parts: [{amount: '', unit: '≥'}, ...splitDuration(verdict.minDrainSeconds)]};
+  }
   if (seconds === null) {
     const isRangeToNever = verdict.minDrainSeconds !== null && verdict.state.kind !== 'stalled';
     return {text, parts: [{amount: isRangeToNever ? 'Never' : text, unit: ''}]};
@@ -51,7 +54,7 @@ function describeStallStart(verdict: Verdict, now: Date): string | null {
 /** Returns what qualifies the figure: the start of a stall, a range, or the even-load time. */
 function describeQualifier(estimate: RecoveryEstimate, now: Date): string | null {
   const {verdict, aggregate} = estimate;
-  if (verdict.minDrainSeconds !== null && !verdict.isLowerBound) {
+  if (verdict.drain !== null && verdict.minDrainSeconds !== null && !verdict.isLowerBound) {
     return `At best ${formatDuration(verdict.minDrainSeconds)}`;
   }
   if (isChangedByCurve(verdict)) {
