@@ -1,3 +1,4 @@
+import {getLowestFactor} from '../cluster/health';
 import {createTopic} from '../schemas';
 import type {AssumptionValues, Topic} from '../schemas';
 import {getPeakMessageRate} from '../traffic/topicRates';
@@ -46,8 +47,8 @@ function planTopicProposal(
   const sizing = sizePartitions(topic, slowestGroup, assumptions);
   const requiredPartitions = sizing.requiredCount;
   const needsPartitions = requiredPartitions !== null && topic.partitions < requiredPartitions;
-  const needsReplicas =
-    topic.replicationFactor !== null && topic.replicationFactor < minReplication;
+  const lowestFactor = getLowestFactor(topic);
+  const needsReplicas = lowestFactor !== null && lowestFactor < minReplication;
 
   if (isInternalTopic(topic.name)) {
     return needsPartitions || needsReplicas ? 'internalTopic' : null;
@@ -67,7 +68,7 @@ function planTopicProposal(
       ? Math.min(requiredPartitions, maxPartitionsPerTopic)
       : null;
   const replicationFactor =
-    needsReplicas && !hasProposal(topic.replicationFactor, topic.proposedReplicationFactor)
+    needsReplicas && !hasProposal(lowestFactor, topic.proposedReplicationFactor)
       ? minReplication
       : null;
 

@@ -20,6 +20,13 @@ export function getMinInSyncReplicas(topic: Topic): number {
   return topic.minInSyncReplicas ?? DEFAULT_MIN_IN_SYNC_REPLICAS;
 }
 
+/** Returns the replica count of the least replicated partition, or null if the factor is unknown. */
+export function getLowestFactor({replicationFactor, placementSummary}: Topic): number | null {
+  return replicationFactor === null
+    ? null
+    : Math.min(replicationFactor, placementSummary?.minReplicaCount ?? Infinity);
+}
+
 export function createPlacementSummarizer(brokers: readonly Broker[]): SummarizePlacement {
   const racksByBrokerId = new Map(brokers.map(broker => [broker.id, broker.rack]));
   const rackCount = listRacks(brokers).length;
@@ -58,7 +65,7 @@ export function createPlacementSummarizer(brokers: readonly Broker[]): Summarize
       offlineCount,
       underReplicatedCounts: Array.from(underReplicatedCounts, count => count ?? 0),
       sharedRackCount,
-      ...(replicaCounts.size > 1 && {hasMixedFactors: true}),
+      ...(replicaCounts.size > 1 && {minReplicaCount: Math.min(...replicaCounts)}),
       sizeBytes: sumPartitionSizes(placement.sizes, partitionCount),
     };
   };

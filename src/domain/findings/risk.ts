@@ -1,4 +1,5 @@
 import {calculateRequiredPartitions, hasPartitionDecrease} from '../capacity/capacity';
+import {getLowestFactor} from '../cluster/health';
 import {isOverTarget} from '../recovery/drainFormula';
 import type {RecoverySummary} from '../recovery/summarizeRecovery';
 import type {AssumptionValues, Topic} from '../schemas';
@@ -49,7 +50,7 @@ export function calculateTopicRisk(
   const isProposed = scenario === 'proposed';
   const partitionCount = (isProposed ? topic.proposedPartitions : null) ?? topic.partitions;
   const replicationFactor =
-    (isProposed ? topic.proposedReplicationFactor : null) ?? topic.replicationFactor;
+    (isProposed ? topic.proposedReplicationFactor : null) ?? getLowestFactor(topic);
   const requiredPartitions = calculateRequiredPartitions(topic.peakMBps, assumptions);
 
   const factors: RiskFactor[] = [];

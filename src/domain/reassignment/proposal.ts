@@ -2,6 +2,7 @@ import {getDiskBytes} from '../cluster/brokers';
 import type {DecisionLookup} from '../decisions/decisionLookup';
 import type {
   Cluster,
+  KafkaPlatform,
   ReassignmentGoal,
   ReassignmentProposal,
   SavedPlan,
@@ -85,7 +86,7 @@ export function isPlanOutdated(proposal: ReassignmentProposal, cluster: Cluster)
 
 /** Returns the factor that all partitions have. Between the batches of a change there is none. */
 export function getUniformFactor(topic: Topic | undefined): number | null {
-  return topic === undefined || topic.placementSummary?.hasMixedFactors
+  return topic === undefined || topic.placementSummary?.minReplicaCount !== undefined
     ? null
     : topic.replicationFactor;
 }
@@ -110,6 +111,18 @@ export function listUnacceptedReplicationChanges(
             change.proposedValue === replicationFactor,
         ),
   );
+}
+
+/** A platform that cannot run a saved plan. An import or a setting can select it after the save. */
+export type ConflictingPlatform = Extract<KafkaPlatform, 'confluentCloud' | 'redpanda'>;
+
+export function findConflictingPlatform(
+  {replicationChanges}: ReassignmentGoal,
+  platform: KafkaPlatform | null,
+): ConflictingPlatform | null {
+  return platform === 'confluentCloud' || (platform === 'redpanda' && replicationChanges.length > 0)
+    ? platform
+    : null;
 }
 
 export function findReassignmentBlocker(

@@ -51,8 +51,8 @@ export const placementSummarySchema = z.object({
   underReplicatedCounts: z.array(countSchema),
   /** Partitions that span fewer racks than they could. Recomputed whenever a rack changes. */
   sharedRackCount: countSchema,
-  /** Set if the partitions differ in their replica count. Kafka reports only the first one's. */
-  hasMixedFactors: z.literal(true).optional(),
+  /** The lowest replica count, set only if partitions differ. Kafka reports the first one's. */
+  minReplicaCount: countSchema.optional(),
   /** Without replication. Null unless every partition is measured. */
   sizeBytes: z.number().min(0).nullable(),
 });

@@ -1,6 +1,7 @@
 import type {BulkProposal, SkipReason, TopicProposal} from '../../domain/capacity/bulkProposal';
 import {calculateMovedKeyFraction} from '../../domain/capacity/capacity';
 import type {ProposalRevision} from '../../domain/capacity/proposalRevisions';
+import {getLowestFactor} from '../../domain/cluster/health';
 import {getChangeText} from '../../presentation/decisions/changeText';
 import {
   formatCount,
@@ -100,7 +101,7 @@ export function describeTopicProposal({
   }
   if (replicationFactor !== null) {
     lines.push(
-      `Replication factor ${formatOptionalNumber(topic.replicationFactor)} → ${formatNumber(replicationFactor)}`,
+      `Replication factor ${formatOptionalNumber(getLowestFactor(topic))} → ${formatNumber(replicationFactor)}`,
     );
   }
   return lines.join('\n');

@@ -42,6 +42,9 @@ export function applyTopicProposals(topic: Topic): Topic {
   result.replicationFactor = topic.proposedReplicationFactor ?? topic.replicationFactor;
   result.retentionHours = topic.proposedRetentionHours ?? topic.retentionHours;
   result.retentionBytes = topic.proposedRetentionBytes ?? topic.retentionBytes;
+  if (topic.proposedReplicationFactor !== null && topic.placementSummary !== null) {
+    result.placementSummary = {...topic.placementSummary, minReplicaCount: undefined};
+  }
   return result;
 }
 

@@ -1,4 +1,5 @@
 import {calculateRequiredPartitions, calculateUsableMBps} from '../../domain/capacity/capacity';
+import {getLowestFactor} from '../../domain/cluster/health';
 import {listMissingTopicFields} from '../../domain/findings/alerts';
 import type {Alert} from '../../domain/findings/alerts';
 import type {Finding} from '../../domain/findings/findings';
@@ -23,8 +24,10 @@ function listTopicReasons(
       `Needs ${formatCount(requiredPartitions, 'partition')}, has ${formatNumber(topic.partitions)}.`,
     );
   }
-  if (factors.includes('lowReplication') && topic.replicationFactor !== null) {
-    reasons.push(`Only ${formatCount(topic.replicationFactor, 'replica')}.`);
+  const lowestFactor = getLowestFactor(topic);
+  if (factors.includes('lowReplication') && lowestFactor !== null) {
+    const scope = lowestFactor === topic.replicationFactor ? '' : ' on some partitions';
+    reasons.push(`Only ${formatCount(lowestFactor, 'replica')}${scope}.`);
   }
   if (factors.includes('partitionDecrease') && topic.proposedPartitions !== null) {
     reasons.push(`Cannot shrink to ${formatNumber(topic.proposedPartitions)}.`);
