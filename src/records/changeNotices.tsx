@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import type {StyleProp, ViewStyle} from 'react-native';
+import {isStreamsTopic} from '../domain/capacity/bulkProposal';
 import {findMovedKeyFraction} from '../domain/decisions/changeDirection';
 import type {ChangeState} from '../domain/decisions/changeStatus';
 import type {Alert} from '../domain/findings/alerts';
@@ -55,24 +56,35 @@ export function ExclusionBanners({states}: {states: readonly ChangeState[]}): Re
   ));
 }
 
-/** True when `changes` add partitions to a topic that Kafka Streams reads. */
-export function addsStreamsPartitions(
+const STREAMS_WARNINGS = {
+  internal: {
+    title: 'Named like a Kafka Streams internal topic',
+    message: 'Its application fails when the partition count differs from the one it expects.',
+  },
+  input: {title: 'Kafka Streams reads this topic', message: STREAMS_PARTITION_WARNING},
+};
+
+type StreamsRole = keyof typeof STREAMS_WARNINGS;
+
+/** Returns how Kafka Streams uses a topic that `changes` add partitions to, or null if it does not. */
+export function findStreamsRole(
   changes: readonly Change[],
   queries: WorkspaceQueries,
-): boolean {
-  return changes.some(
-    change =>
-      findMovedKeyFraction(change) !== null &&
-      queries.listTopicGroups(change.entityId).some(isKafkaStreamsGroup),
-  );
+): StreamsRole | null {
+  const increases = changes.filter(change => findMovedKeyFraction(change) !== null);
+  if (increases.some(({entityName}) => isStreamsTopic(entityName))) {
+    return 'internal';
+  }
+  return increases.some(({entityId}) => queries.listTopicGroups(entityId).some(isKafkaStreamsGroup))
+    ? 'input'
+    : null;
 }
 
-export function StreamsBanner(): ReactNode {
+export function StreamsBanner({streamsRole}: {streamsRole: StreamsRole}): ReactNode {
   return (
     <PlateBanner
       tone="critical"
-      title="Kafka Streams reads this topic"
-      message={STREAMS_PARTITION_WARNING}
+      {...STREAMS_WARNINGS[streamsRole]}
       plateId={PLATE_IDS.addingPartitions}
     />
   );

@@ -52,6 +52,12 @@ describe('retention', () => {
   });
 });
 
+test('partitions for an internal topic of Kafka Streams get a warning before the command', () => {
+  expect(renderAccepted({name: 'totals-changelog', proposedPartitions: 12})).toMatch(
+    /internal topic of Kafka Streams[^]*--alter/,
+  );
+});
+
 test('an assignor change names the class to configure', () => {
   expect(renderAccepted({}, {proposedAssignor: 'roundrobin'})).toContain(
     '`org.apache.kafka.clients.consumer.RoundRobinAssignor`',

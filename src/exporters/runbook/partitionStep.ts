@@ -1,3 +1,4 @@
+import {isStreamsTopic} from '../../domain/capacity/bulkProposal';
 import {calculateMovedKeyFraction} from '../../domain/capacity/capacity';
 import type {ChangeState} from '../../domain/decisions/changeStatus';
 import type {ConsumerGroup, Topic} from '../../domain/schemas';
@@ -25,7 +26,12 @@ function describePermanentEffects(topic: Topic, partitionCount: number): Runbook
   return buildParagraph`Kafka cannot remove partitions. About ${movedKeys} of keys move to another partition, while the backlog stays where it is. If order per key matters, pause the producers and let the consumers catch up first.${compactionNote}`;
 }
 
-function listStreamsWarnings(groups: readonly ConsumerGroup[]): RunbookBlock[] {
+function listStreamsWarnings(topic: Topic, groups: readonly ConsumerGroup[]): RunbookBlock[] {
+  if (isStreamsTopic(topic.name)) {
+    return [
+      buildParagraph`This topic is named like an internal topic of Kafka Streams. If it is one, stop: its application fails when the partition count differs from the one it expects, and must be reset.`,
+    ];
+  }
   return sortGroups(groups.filter(isKafkaStreamsGroup)).map(
     ({groupId}) =>
       buildParagraph`Group \`${groupId}\` is a Kafka Streams application. A stateful one stops when its input gains partitions, and must be reset.`,
@@ -68,6 +74,9 @@ export function createPartitionStep(
       describeCommand,
       ...listLagCheckBlocks(groups, source),
     ],
-    rollback: [describePermanentEffects(topic, partitionCount), ...listStreamsWarnings(groups)],
+    rollback: [
+      describePermanentEffects(topic, partitionCount),
+      ...listStreamsWarnings(topic, groups),
+    ],
   };
 }

@@ -109,3 +109,9 @@ test('search narrows the list by name', async () => {
 
   expect(screen.getByText(/^events\./)).toHaveTextContent('events.9');
 });
+
+test('warns about more partitions for an internal topic of Kafka Streams', async () => {
+  await renderCompare({topics: [{...CHANGED_TOPIC, name: 'totals-repartition'}]});
+
+  expect(screen.getByText('Named like a Kafka Streams internal topic')).toBeOnTheScreen();
+});

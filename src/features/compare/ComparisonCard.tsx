@@ -6,8 +6,8 @@ import {listRecordStates} from '../../domain/decisions/changeStatus';
 import type {Finding} from '../../domain/findings/findings';
 import {compareRecord, filterChangedRows} from '../../presentation/comparison/compareRecord';
 import {
-  addsStreamsPartitions,
   ExclusionBanners,
+  findStreamsRole,
   ProposedAlerts,
   StreamsBanner,
 } from '../../records/changeNotices';
@@ -41,12 +41,8 @@ export function ComparisonCard({
   );
   const states = listRecordStates({entityType: finding.entityType, entityId: finding.id}, queries);
   const needsData = finding.alerts.includes('needsData');
-  const stopsStreams =
-    finding.entityType === 'topic' &&
-    addsStreamsPartitions(
-      states.map(state => state.change),
-      queries,
-    );
+  const changes = states.map(state => state.change);
+  const streamsRole = finding.entityType === 'topic' ? findStreamsRole(changes, queries) : null;
 
   function openEditor(): void {
     openEntityEditor(navigation, finding.entityType, finding.id);
@@ -90,10 +86,10 @@ export function ComparisonCard({
           <ProposedAlerts alerts={proposedAlerts} style={styles.title} />
         </>
       )}
-      {(stopsStreams || states.some(({blocker}) => blocker !== null)) && (
+      {(streamsRole !== null || states.some(({blocker}) => blocker !== null)) && (
         <Column gap="sm" style={styles.banner}>
           <ExclusionBanners states={states} />
-          {stopsStreams && <StreamsBanner />}
+          {streamsRole && <StreamsBanner streamsRole={streamsRole} />}
         </Column>
       )}
       <ChangeStatusList finding={finding} states={states} lookup={queries} />

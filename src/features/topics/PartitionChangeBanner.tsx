@@ -1,5 +1,6 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type {ReactNode} from 'react';
+import {isStreamsTopic} from '../../domain/capacity/bulkProposal';
 import {
   calculateMovedKeyFraction,
   hasPartitionDecrease,
@@ -11,6 +12,7 @@ import {isKafkaStreamsGroup} from '../../domain/workspace/subscriptions';
 import {formatPercent} from '../../presentation/formatting';
 import {PLATE_IDS} from '../../presentation/plateIds';
 import {STREAMS_PARTITION_WARNING} from '../../presentation/recovery/planText';
+import {StreamsBanner} from '../../records/changeNotices';
 import {PlateBanner} from '../../ui/layout/Banner';
 
 type PartitionChangeBannerProps = {topic: Topic; groups: readonly ConsumerGroup[]};
@@ -33,6 +35,9 @@ export function PartitionChangeBanner({topic, groups}: PartitionChangeBannerProp
         plateId={isDecrease ? PLATE_IDS.partitionsCannotShrink : PLATE_IDS.addingPartitions}
       />
     );
+  }
+  if (isStreamsTopic(name)) {
+    return <StreamsBanner streamsRole="internal" />;
   }
   const streamsGroup = groups.find(isKafkaStreamsGroup);
   if (streamsGroup !== undefined) {

@@ -74,6 +74,14 @@ test("a topic's rationale states the moved keys and the required partitions", ()
   );
 });
 
+test('the rationale of a replication change states the minimum, and no partition count', () => {
+  const topic = buildTopic({replicationFactor: 2, proposedReplicationFactor: 3});
+
+  expect(draftTopicDecision(topic, buildAssumptions()).rationale).toBe(
+    'Replication factor from 2 to 3. The minimum is 3 replicas.',
+  );
+});
+
 test("a group's rationale states both drain times and the target", () => {
   const draft = draftDefaultGroupDecision({group: {produceRate: 3_000, proposedConsumers: 8}});
 

@@ -133,13 +133,19 @@ export function draftDecisionText(
   const scenario = createAcceptedLookup(lookup, changes);
   const topic = lookup.getTopic(entityId);
   const group = scenario.getGroup(entityId);
+  const isAboutPartitions =
+    changes.length === 0 ||
+    changes.some(({field}) => field === 'partitions' || field === 'creation');
   const sentences = changes
     .flatMap(change => [describeChangeInContext(change, entityId), describeChangeEffect(change)])
     .flatMap(text => (text === null ? [] : `${text}.`))
     .concat(
-      topic ? listCapacitySentences(topic, assumptions) : [],
-      topic && getPeakMessageRate(topic) !== null
+      topic && isAboutPartitions ? listCapacitySentences(topic, assumptions) : [],
+      topic && isAboutPartitions && getPeakMessageRate(topic) !== null
         ? listConsumerSizingSentences(topic, lookup, assumptions)
+        : [],
+      topic && changes.some(({field}) => field === 'replicationFactor')
+        ? [`The minimum is ${formatCount(assumptions.minReplication, 'replica')}.`]
         : [],
       group ? listDrainSentences(group, scenario, assumptions) : [],
     );

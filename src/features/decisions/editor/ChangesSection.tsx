@@ -16,10 +16,11 @@ import type {ComparisonRow} from '../../../presentation/comparison/comparisonRow
 import {formatDateTime} from '../../../presentation/dateFormatting';
 import {describeChangeEffect} from '../../../presentation/decisions/changeText';
 import {describeStatusDetail, getStatusText} from '../../../presentation/decisions/decisionText';
+import {formatCount} from '../../../presentation/formatting';
 import {formatTarget} from '../../../presentation/recovery/timeText';
 import {
-  addsStreamsPartitions,
   ExclusionBanners,
+  findStreamsRole,
   ProposedAlerts,
   StreamsBanner,
 } from '../../../records/changeNotices';
@@ -33,9 +34,11 @@ import {Column, Row} from '../../../ui/layout/flex';
 import {RowContent} from '../../../ui/layout/ListRow';
 import {Section} from '../../../ui/layout/Section';
 import {SPACING} from '../../../ui/theme';
+import {listGroupEffects} from './groupEffects';
 import {ValueChangeRow} from './ValueChangeRow';
 
 const EFFECT_METRICS: ComparisonRow['metric'][] = ['drainTime', 'headroom', 'disk'];
+const MAX_GROUP_ROW_COUNT = 5;
 
 type ChangesSectionProps = {
   title: string;
@@ -82,17 +85,27 @@ export function ChangesSection({title, decision, queries}: ChangesSectionProps):
     const changes = listHeldChanges({entries}).filter(
       change => getChangeState(change, queries).blocker === null,
     );
-    return finding && changes.length > 0
-      ? compareRecord(finding, createAcceptedLookup(queries, changes), assumptions)
-      : null;
+    if (finding === undefined || changes.length === 0) {
+      return null;
+    }
+    const scenario = createAcceptedLookup(queries, changes);
+    return {
+      ...compareRecord(finding, scenario, assumptions),
+      groupEffects:
+        finding.entityType === 'topic'
+          ? listGroupEffects(finding.id, changes, scenario, queries)
+          : [],
+    };
   }, [entries, finding, queries, assumptions]);
   const effectRows = filterChangedRows(effects?.rows ?? []).filter(row =>
     EFFECT_METRICS.includes(row.metric),
   );
+  const hiddenGroupCount = (effects?.groupEffects.length ?? 0) - MAX_GROUP_ROW_COUNT;
   const targetText =
     finding?.entityType === 'group'
       ? `Target ${formatTarget(finding.recovery.verdict)}`
       : undefined;
+  const streamsRole = findStreamsRole(listHeldChanges(decision), queries);
 
   const openAction = finding && {
     label: `Open ${finding.entityType}`,
@@ -114,6 +127,12 @@ export function ChangesSection({title, decision, queries}: ChangesSectionProps):
               note={row.metric === 'drainTime' ? targetText : undefined}
             />
           ))}
+          {effects?.groupEffects.slice(0, MAX_GROUP_ROW_COUNT).map(({recordId, row, note}) => (
+            <ValueChangeRow key={recordId} row={row} note={note} />
+          ))}
+          {hiddenGroupCount > 0 && (
+            <CardNote text={`Compare shows ${formatCount(hiddenGroupCount, 'more group')}.`} />
+          )}
           {effects && (
             <RowContent
               title="Risk"
@@ -131,7 +150,7 @@ export function ChangesSection({title, decision, queries}: ChangesSectionProps):
           )}
         </CardList>
         <ExclusionBanners states={states} />
-        {addsStreamsPartitions(listHeldChanges(decision), queries) && <StreamsBanner />}
+        {streamsRole && <StreamsBanner streamsRole={streamsRole} />}
       </Column>
     </Section>
   );

@@ -48,6 +48,17 @@ async function readSavedDecisions(services) {
   return (await readStoredWorkspace(services)).decisions;
 }
 
+test('a decision on a topic shows a group that would no longer meet its target', async () => {
+  await openStoredDecision({groups: [buildGroup()]});
+
+  // The first of 4 consumers gets 3 of 12 partitions: 1,350,000 messages at 500 − 250 msgs/s.
+  expect(
+    screen.getByLabelText(
+      'Time to drain: from 60 min to 90 min. billing-sync would no longer meet its target',
+    ),
+  ).toBeOnTheScreen();
+});
+
 describe('a new decision', () => {
   test('requires a title', async () => {
     await openNewDecision();
