@@ -48,7 +48,7 @@ test('says what each change file will contain', async () => {
 
   expect(screen.getByText('2 changed topics')).toBeOnTheScreen();
   expect(screen.getByText('1 increase · 1 excluded')).toBeOnTheScreen();
-  expect(screen.getByText('Commands for 1 accepted change')).toBeOnTheScreen();
+  expect(screen.getByText('Steps for 1 accepted change')).toBeOnTheScreen();
 });
 
 test('shares only the selected files', async () => {

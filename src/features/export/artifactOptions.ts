@@ -41,6 +41,6 @@ export function describeArtifacts(changes: readonly ChangeState[]): Record<Artif
     runbook:
       acceptedCount === 0
         ? 'No steps until a change is accepted'
-        : `Commands for ${formatCount(acceptedCount, 'accepted change')}`,
+        : `Steps for ${formatCount(acceptedCount, 'accepted change')}`,
   };
 }

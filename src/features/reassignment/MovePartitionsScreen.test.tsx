@@ -46,3 +46,31 @@ test('withdraws a saved plan after a confirmation', async () => {
   expect(await screen.findByRole('button', {name: 'Plan the moves'})).toBeOnTheScreen();
   expect((await readStoredWorkspace(services)).reassignmentPlans).toEqual([]);
 });
+
+describe('a saved plan with a replication change', () => {
+  async function openSavedPlan(platform) {
+    const records = buildPlacedRecords([null, null], {
+      orders: {replicas: [[1], [2]], sizeGB: 100, proposedReplicationFactor: 2},
+    });
+    const replicationChanges = [{topicId: 'orders', topicName: 'orders', replicationFactor: 2}];
+    const savedRecords = addSavedPlan(records, {...DEFAULT_GOAL, replicationChanges});
+    savedRecords.clusters[0].platform = platform;
+    await renderWorkspace(savedRecords, 'More');
+    await pressButton('Cluster');
+    await pressButton('Open the saved plan');
+  }
+
+  test('leads to a decision on that change', async () => {
+    await openSavedPlan('kafka');
+
+    await pressButton(/^Decide on its replication/);
+
+    expect(await screen.findByDisplayValue('Raise orders to 2 replicas')).toBeOnTheScreen();
+  });
+
+  test('has no commands on Redpanda', async () => {
+    await openSavedPlan('redpanda');
+
+    expect(await screen.findByText('No commands on this platform')).toBeOnTheScreen();
+  });
+});

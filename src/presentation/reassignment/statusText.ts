@@ -1,13 +1,27 @@
 import type {ChangeState} from '../../domain/decisions/changeStatus';
+import type {ConflictingPlatform} from '../../domain/reassignment/proposal';
 import type {ReassignmentProposal} from '../../domain/schemas';
 import {describeBatchProgress} from './planSummary';
 import type {PlanCheck} from './planSummary';
+
+export const PLATFORM_CONFLICT_TEXTS: Record<ConflictingPlatform, string> = {
+  confluentCloud: 'Confluent Cloud places the replicas itself.',
+  redpanda: 'On Redpanda, a move cannot change a replication factor. Plan again.',
+};
 
 /** Says where the saved plan stands, and what to do next. */
 export function describePlanStatus(
   {status, blocker}: ChangeState,
   {batchStatuses, isPlacementChanged}: ReassignmentProposal,
+  conflictingPlatform: ConflictingPlatform | null,
 ): PlanCheck {
+  if (conflictingPlatform !== null) {
+    return {
+      tone: 'critical',
+      title: 'No commands on this platform',
+      message: PLATFORM_CONFLICT_TEXTS[conflictingPlatform],
+    };
+  }
   const hasStarted = batchStatuses.some(batchStatus => batchStatus !== 'pending');
   if (blocker === 'planOutdated') {
     const cause = isPlacementChanged

@@ -2,10 +2,12 @@ import {getChangeState, hasField, isRunnable} from '../../../domain/decisions/ch
 import type {ChangeState} from '../../../domain/decisions/changeStatus';
 import {listEntityChanges} from '../../../domain/decisions/entityChanges';
 import type {AcceptedPlan} from '../../../domain/reassignment/acceptedPlans';
+import {findConflictingPlatform} from '../../../domain/reassignment/proposal';
 import {createCluster} from '../../../domain/schemas';
-import type {KafkaPlatform, ReassignmentGoal} from '../../../domain/schemas';
+import type {ReassignmentGoal} from '../../../domain/schemas';
 import {compareCodeUnits} from '../../../domain/text';
 import {formatPlanTitle} from '../../../presentation/reassignment/goalText';
+import {PLATFORM_CONFLICT_TEXTS} from '../../../presentation/reassignment/statusText';
 import {buildText, createRefusalBlocks} from '../blocks';
 import type {RunbookSource, RunbookStep, StepBlocks} from '../types';
 import {listRunbookBatches} from './batchFiles';
@@ -51,26 +53,15 @@ export function listReplicationStates(
   );
 }
 
-/** An import or a setting can change the platform after the plan is saved. */
-function describePlatformConflict({goal}: AcceptedPlan, platform: KafkaPlatform): string | null {
-  if (platform === 'confluentCloud') {
-    return 'Confluent Cloud places the replicas itself.';
-  }
-  if (platform === 'redpanda' && goal.replicationChanges.length > 0) {
-    return 'On Redpanda, a move cannot change a replication factor. Plan again.';
-  }
-  return null;
-}
-
 function createSavedPlanBlocks(source: RunbookSource): StepBlocks {
   const {savedPlan} = source.plans;
   if (savedPlan === null) {
     return createRefusalBlocks('The saved batches cannot be read. Plan again.');
   }
-  const conflict = describePlatformConflict(savedPlan, source.platform);
+  const conflict = findConflictingPlatform(savedPlan.goal, source.platform);
   return conflict === null
     ? createPlanBlocks(savedPlan, 'move', source)
-    : createRefusalBlocks(conflict);
+    : createRefusalBlocks(PLATFORM_CONFLICT_TEXTS[conflict]);
 }
 
 /** Returns the step of the saved plan, whose change is `state`. */

@@ -5,6 +5,7 @@ import type {ReactNode} from 'react';
 import {useAppNavigation} from '../../../app/routes';
 import {estimateDuration} from '../../../domain/reassignment/duration';
 import {findPlanState} from '../../../domain/reassignment/planState';
+import {findConflictingPlatform} from '../../../domain/reassignment/proposal';
 import {getEffectiveThrottle} from '../../../domain/reassignment/throttle';
 import type {Cluster, ReassignmentProposal} from '../../../domain/schemas';
 import {formatNumber} from '../../../presentation/formatting';
@@ -14,6 +15,7 @@ import {showUndoToast} from '../../../records/undoToast';
 import {withdrawReassignmentPlan} from '../../../store/commands/reassignment';
 import {useWorkspaceQueries, useWorkspaceStore, useWorkspaceTask} from '../../../store/hooks';
 import {loadSavedPlan} from '../../../store/reassignmentTasks';
+import {usePlatform} from '../../../store/usePlatform';
 import {Button, IconButton} from '../../../ui/controls/Button';
 import {useAsyncAction} from '../../../ui/hooks/useAsyncAction';
 import {Banner} from '../../../ui/layout/Banner';
@@ -25,6 +27,7 @@ import {MoveHeader} from '../MoveHeader';
 import {BatchesCard} from './BatchesCard';
 import {PlanCard} from './PlanCard';
 import {openPlanDecision} from './planDecision';
+import {UnacceptedChanges} from './UnacceptedChanges';
 
 type SavedPlanViewProps = {cluster: Cluster; proposal: ReassignmentProposal};
 
@@ -32,6 +35,7 @@ export function SavedPlanView({cluster, proposal}: SavedPlanViewProps): ReactNod
   const navigation = useAppNavigation();
   const store = useWorkspaceStore();
   const queries = useWorkspaceQueries();
+  const platform = usePlatform();
   const requestConfirmation = useConfirmation();
   const task = useWorkspaceTask(loadSavedPlan);
   const {runAction: withdrawPlan} = useAsyncAction('Could not withdraw the plan', async () =>
@@ -94,7 +98,12 @@ export function SavedPlanView({cluster, proposal}: SavedPlanViewProps): ReactNod
           />
         ) : (
           <>
-            <Banner {...describePlanStatus(state, proposal)} />
+            <Banner
+              {...describePlanStatus(state, proposal, findConflictingPlatform(goal, platform))}
+            />
+            {state.blocker === 'replicationNotAccepted' && (
+              <UnacceptedChanges goal={goal} queries={queries} />
+            )}
             <PlanCard
               plan={plan}
               goal={goal}
