@@ -27,12 +27,16 @@ function findImportNeed(finding: Finding): RecordNeed {
   return finding.recovery.verdict.state.kind === 'unknownDeadline' ? 'traffic' : 'lag';
 }
 
-/** Offers the one import that helps the most records among those that only lack data. */
+function lacksData(finding: Finding): boolean {
+  return onlyLacksData(finding) || finding.alerts.includes('needsData');
+}
+
+/** Offers the one import that helps the most records. */
 export function MissingDataRow({findings}: {findings: readonly Finding[]}): ReactNode {
   const navigation = useAppNavigation();
   const [mostCommonEntry] = useMemo(
     () =>
-      Array.from(groupByKey(findings.filter(onlyLacksData), findImportNeed)).sort(
+      Array.from(groupByKey(findings.filter(lacksData), findImportNeed)).sort(
         ([, left], [, right]) => right.length - left.length,
       ),
     [findings],

@@ -25,6 +25,13 @@ test('counts a low-risk record with an alert as needing attention', async () => 
   expect(screen.getByLabelText('1 of 3 needs attention · 1 lacks data')).toBeOnTheScreen();
 });
 
+test('counts a record that also needs attention among those that lack an import', async () => {
+  const topics = [buildTopic({peakMBps: null, replicationFactor: 1}), TOPIC_WITHOUT_PEAK];
+  await renderWorkspace({topics});
+
+  expect(screen.getByText('2 records lack this data')).toBeOnTheScreen();
+});
+
 test('opens Recovery from the summary alert of one group', async () => {
   await renderWorkspace({
     topics: [buildTopic({retentionHours: 6})],

@@ -114,7 +114,6 @@ export function ReviewSummary({queries, onSelectAlert}: ReviewSummaryProps): Rea
   const analysis = clusterState.status === 'loaded' ? clusterState.analysis : null;
   const diskAlert = analysis && findDiskFullAlert(analysis, now);
   const actionRows = [
-    <ClusterRow key="cluster" cluster={queries.getCluster()} analysis={analysis} />,
     undersizedCount > 0 && (
       <ListRow
         key="proposal"
@@ -125,6 +124,7 @@ export function ReviewSummary({queries, onSelectAlert}: ReviewSummaryProps): Rea
       />
     ),
     counts.missingDataCount > 0 && <MissingDataRow key="missingData" findings={findings} />,
+    <ClusterRow key="cluster" cluster={queries.getCluster()} analysis={analysis} />,
   ];
 
   return (
