@@ -16,6 +16,8 @@ type ImportParams = {
   /** The group whose new snapshot the user expects to paste. */
   groupId?: string;
   need?: ImportNeed;
+  /** After the import, show the screen that asked for it instead of the imported records. */
+  returnsToCaller?: boolean;
   receivedFile?: ReceivedFile;
 };
 

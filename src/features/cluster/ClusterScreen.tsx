@@ -53,7 +53,9 @@ function UnmemoizedClusterHeader({measuredAtMs = null}: {measuredAtMs?: number |
       <IconButton
         icon={FileDown}
         label="Import"
-        onPress={() => navigation.navigate('Import', {isIncident: false, need: 'brokers'})}
+        onPress={() =>
+          navigation.navigate('Import', {isIncident: false, need: 'brokers', returnsToCaller: true})
+        }
       />
     </Header>
   );

@@ -28,7 +28,7 @@ export function CollectionScriptSheet({onClose}: {onClose: () => void}): ReactNo
 
   function openImport(): void {
     onClose();
-    navigation.navigate('Import');
+    navigation.navigate('Import', {isIncident: false, need: 'brokers', returnsToCaller: true});
   }
 
   return (

@@ -7,6 +7,7 @@ import {
   PASTE_FIELD_LABEL,
   pasteImportText,
 } from '../../../test/support/importActions';
+import {buildPlacedRecords} from '../../../test/support/reassignmentWorkspace';
 import {
   enterText,
   failNextWrite,
@@ -107,6 +108,20 @@ describe('saving', () => {
     await pressButton(/^Import 1/);
 
     expect(await screen.findByRole('tab', {name: tabName, selected: true})).toBeVisible();
+  });
+
+  test('returns to Cluster when it asked for the import', async () => {
+    const records = buildPlacedRecords([null], {orders: {replicas: [[1]]}});
+    const services = await renderWorkspace(records, 'More');
+    await pressButton('Cluster');
+    services.filePickerService.enqueueFile('input.csv', TOPICS_CSV);
+    await pressButton('Import');
+    await pressButton('Choose file');
+
+    await pressButton('Import 1 topic');
+
+    await screen.findByText('Imported 1 topic');
+    expect(await screen.findByRole('heading', {name: 'Cluster'})).toBeVisible();
   });
 
   test('clears a search that would hide the imported rows', async () => {

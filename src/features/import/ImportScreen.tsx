@@ -29,6 +29,7 @@ export function ImportScreen({route}: ScreenProps<'Import'>): ReactNode {
   const isIncident = route.params?.isIncident ?? false;
   const expectedGroupId = route.params?.groupId;
   const need = route.params?.need;
+  const returnsToCaller = route.params?.returnsToCaller ?? isIncident;
   // The screen does not subscribe to the store: the commit would plan the import a second time.
   const store = useWorkspaceStore();
   const navigation = useAppNavigation();
@@ -49,11 +50,11 @@ export function ImportScreen({route}: ScreenProps<'Import'>): ReactNode {
         }
         return {
           commit,
-          openRecords: isIncident ? navigation.goBack : () => openTab(navigation, {screen}),
+          openRecords: returnsToCaller ? navigation.goBack : () => openTab(navigation, {screen}),
         };
       },
     }),
-    [store, navigation, isIncident, expectedGroupId, need],
+    [store, navigation, isIncident, expectedGroupId, need, returnsToCaller],
   );
 
   return (

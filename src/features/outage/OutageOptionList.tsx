@@ -42,7 +42,9 @@ function BestStartRow({estimate, options, onChange}: OutageOptionListProps): Rea
         icon={Activity}
         title="Import traffic"
         description="To find the best hour to start"
-        onPress={() => navigation.navigate('Import', {isIncident: false, need: 'traffic'})}
+        onPress={() =>
+          navigation.navigate('Import', {isIncident: false, need: 'traffic', returnsToCaller: true})
+        }
       />
     );
   }

@@ -57,7 +57,12 @@ function MissingInputBanner({
       action={{
         label: 'Import',
         accessibilityLabel: 'Import traffic',
-        onPress: () => navigation.navigate('Import', {isIncident: false, need: 'traffic'}),
+        onPress: () =>
+          navigation.navigate('Import', {
+            isIncident: false,
+            need: 'traffic',
+            returnsToCaller: true,
+          }),
       }}
     />
   ) : (

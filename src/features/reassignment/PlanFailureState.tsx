@@ -32,7 +32,13 @@ export function PlanFailureState({failure, onChangeGoal}: PlanFailureStateProps)
       {needsImport && (
         <Button
           label="Import"
-          onPress={() => navigation.navigate('Import', {isIncident: false, need: 'topics'})}
+          onPress={() =>
+            navigation.navigate('Import', {
+              isIncident: false,
+              need: 'topics',
+              returnsToCaller: true,
+            })
+          }
         />
       )}
       {onChangeGoal && (

@@ -61,7 +61,8 @@ export function MissingDataSection({analysis}: {analysis: ClusterAnalysis}): Rea
       title: 'Import traffic',
       description: 'Metrics, or sizes a day later, give the date when a disk fills',
       isNeeded: analysis.coverage.noForecastCount > 0 || !hasAnySize(analysis),
-      onPress: () => navigation.navigate('Import', {isIncident: false, need: 'traffic'}),
+      onPress: () =>
+        navigation.navigate('Import', {isIncident: false, need: 'traffic', returnsToCaller: true}),
     },
     {
       icon: Network,
