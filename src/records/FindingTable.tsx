@@ -2,7 +2,7 @@ import {memo, useCallback, useEffect, useMemo, useState} from 'react';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {openEntityEditor, useAppNavigation} from '../app/routes';
-import {countFindings} from '../domain/findings/findings';
+import {countBands} from '../domain/findings/findings';
 import type {Finding} from '../domain/findings/findings';
 import {RISK_BANDS} from '../domain/findings/risk';
 import type {RiskBand} from '../domain/findings/risk';
@@ -64,7 +64,7 @@ function UnmemoizedFindingRows<F extends Finding>({
 const FindingRows = memo(UnmemoizedFindingRows) as typeof UnmemoizedFindingRows;
 
 function listBandOptions(findings: readonly Finding[]): {value: RiskBand | 'all'; label: string}[] {
-  const {bandCounts} = countFindings(findings);
+  const bandCounts = countBands(findings);
   const bandOptions = RISK_BANDS.map(value => ({
     value,
     label: `${RISK_BAND_LABELS[value]} ${formatNumber(bandCounts[value])}`,

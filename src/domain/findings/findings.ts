@@ -85,13 +85,20 @@ export function onlyLacksData(finding: Finding): boolean {
   return finding.alerts.length > 0 && !needsAttention(finding);
 }
 
-export function countFindings(findings: readonly Finding[]): FindingCounts {
+export function countBands(findings: readonly Finding[]): BandCounts {
   const bandCounts: BandCounts = {critical: 0, high: 0, medium: 0, low: 0};
+  for (const finding of findings) {
+    bandCounts[finding.risk.band] += 1;
+  }
+  return bandCounts;
+}
+
+export function countFindings(findings: readonly Finding[]): FindingCounts {
+  const bandCounts = countBands(findings);
   const alertCounts: FindingCounts['alertCounts'] = {};
   let attentionCount = 0;
   let missingDataCount = 0;
   for (const finding of findings) {
-    bandCounts[finding.risk.band] += 1;
     if (needsAttention(finding)) {
       attentionCount += 1;
     } else if (finding.alerts.length > 0) {

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {ActivityIndicator, View} from 'react-native';
+import {ProgressBar as PaperProgressBar} from 'react-native-paper';
 import {Column} from '../layout/flex';
 import {createStyleHook, MIN_TOUCH_SIZE, useColors} from '../theme';
 import {Text} from './Text';
@@ -33,18 +34,9 @@ export function BusyIndicator({label}: {label: string}): ReactNode {
 /** `fraction` is from 0 to 1. */
 export function ProgressBar({label, fraction}: {label: string; fraction: number}): ReactNode {
   const styles = useStyles();
-  const percent = Math.round(fraction * 100);
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={styles.track}
-    >
-      <View style={[styles.fill, {width: `${percent}%`}]} />
+    <View>
+      <PaperProgressBar aria-label={label} progress={fraction} style={styles.track} />
     </View>
   );
 }
@@ -53,5 +45,4 @@ const useStyles = createStyleHook(colors => ({
   loadingBar: {width: 200},
   busyIndicator: {width: MIN_TOUCH_SIZE},
   track: {height: 8, borderRadius: 4, backgroundColor: colors.accentMuted},
-  fill: {height: 8, borderRadius: 4, backgroundColor: colors.accent},
 }));
