@@ -98,7 +98,7 @@ export function calculateLimitUsage(
 }
 
 /** Returns the limit that is exceeded by the largest factor, or null if all hold. */
-export function findExceededLimit(
+function findExceededLimit(
   sizing: SizingModel,
   brokerCount: number,
   growthPercent: number,

@@ -16,7 +16,7 @@ export type PartitionLoad = {
   peakBytesPerSecond: number | null;
 };
 
-export function getPartitionSize(sizes: ReplicaSizes | null, partition: number): number | null {
+function getPartitionSize(sizes: ReplicaSizes | null, partition: number): number | null {
   const byteCounts = sizes?.byteCounts[partition];
   return byteCounts === undefined || byteCounts.length === 0 ? null : Math.max(...byteCounts);
 }

@@ -24,7 +24,7 @@ export type Assignor = z.infer<typeof assignorSchema>;
 const partitionKeySchema = z.string().regex(/^(0|[1-9]\d{0,4})$/);
 
 /** One topic of a group. */
-export const subscriptionSchema = z.object({
+const subscriptionSchema = z.object({
   /** Null while no topic named `topicName` exists in the workspace. */
   topicId: idSchema.nullable(),
   topicName: topicNameSchema,

@@ -58,7 +58,7 @@ export const placementSummarySchema = z.object({
 });
 export type PlacementSummary = z.infer<typeof placementSummarySchema>;
 
-export function getPlacementId(topicId: string): string {
+function getPlacementId(topicId: string): string {
   return `placement:${topicId}`;
 }
 

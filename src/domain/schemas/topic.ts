@@ -37,7 +37,7 @@ export const retentionBytesSchema = z
     RETENTION_BYTES_MESSAGE,
   );
 
-export const segmentBytesSchema = createCountSchema('Segment size', Number.MAX_SAFE_INTEGER);
+const segmentBytesSchema = createCountSchema('Segment size', Number.MAX_SAFE_INTEGER);
 
 export const topicNameSchema = createTextSchema('Topic name', MAX_TOPIC_NAME_LENGTH)
   .min(1, 'Enter a topic name.')

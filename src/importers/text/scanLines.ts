@@ -46,7 +46,7 @@ function assertLineLength(lineText: string, lineNumber: number): void {
 }
 
 /** Returns a pass that calls `visitLine` for each line of `text` that is not blank. */
-export function createLinePass(text: string, visitLine: LineVisitor): Pass {
+function createLinePass(text: string, visitLine: LineVisitor): Pass {
   let startIndex = 0;
   let lineNumber = 0;
 

@@ -42,11 +42,7 @@ export function describeRetentionEffect(effect: RetentionEffect | null): string 
 }
 
 /** Returns "88% → 61%", or sizes for a broker without a disk size. */
-export function describeDiskChange(
-  load: BrokerLoad,
-  beforeBytes: number,
-  afterBytes: number,
-): string {
+function describeDiskChange(load: BrokerLoad, beforeBytes: number, afterBytes: number): string {
   function formatUsage(byteCount: number): string {
     if (byteCount === Infinity) {
       return 'Full';

@@ -8,7 +8,7 @@ import {TopicCollector} from '../../topics/TopicCollector';
 import type {ImportFormat, Reader} from '../types';
 import {KCAT_TEXT_SYNTAX} from './kcatText';
 
-export function isKcatMetadata(document: unknown): boolean {
+function isKcatMetadata(document: unknown): boolean {
   return getProperty(document, 'originating_broker') !== undefined;
 }
 

@@ -43,7 +43,7 @@ const QUANTITY_PATTERN = /^(-?\d(?:[\d.,'’\s]*\d)?(?:[eE][-+]?\d+)?)\s*(.*)$/;
 const GAP_PATTERN = /^(?:|-|null|undefined|nan|n\/a|no data|[-+]?(?:inf|infinity|∞))$/i;
 
 /** Reads the text after a number, such as "MiB/s" or "K msg/s". It is case-sensitive. */
-export function parseSuffix(suffixText: string): Suffix {
+function parseSuffix(suffixText: string): Suffix {
   const [, sizePrefix, sizeUnit] = SIZE_PATTERN.exec(suffixText) ?? [];
   if (sizePrefix !== undefined) {
     return {
