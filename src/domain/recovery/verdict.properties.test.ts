@@ -158,6 +158,35 @@ test('never says that a member with a small lag keeps up or drains when it is 3%
   );
 });
 
+test('calls Kafka Connect members on time or late only when they are, at any interval', () => {
+  const groupArbitrary = createGroupArbitrary([700], {
+    lag: fc.constantFrom(150_000, 400_000, 1_100_000),
+    produceRate: fc.constantFrom(30, 90, 260),
+  });
+  const stateKinds = new Set();
+
+  fc.assert(
+    fc.property(groupArbitrary, fc.integer({min: 12, max: 40}), (group, stepCount) => {
+      const simulation = startSimulation(group);
+      const texts = printSnapshots(simulation, [stepCount * 5]).map(text =>
+        text.replaceAll('member-', 'connector-consumer-'),
+      );
+
+      const {kind} = estimateImportedGroup(importInSequence(texts)).verdict.state;
+
+      stateKinds.add(kind);
+      simulation.advanceTime(TARGET_SECONDS);
+      const wrongKinds = simulation.isDrained() ? ['missesTarget', 'neverDrains'] : ['meetsTarget'];
+      expect(wrongKinds).not.toContain(kind);
+    }),
+    {seed: 4_015, numRuns: 150},
+  );
+
+  expect([...stateKinds]).toEqual(
+    expect.arrayContaining(['meetsTarget', 'missesTarget', 'tooEarly']),
+  );
+});
+
 test('gives a healthy group no drain points, and no stall or expiry alert', () => {
   const groupArbitrary = createGroupArbitrary([5_000], {
     lag: fc.constant(0),

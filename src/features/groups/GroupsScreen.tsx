@@ -10,7 +10,8 @@ import {useWorkspaceQueries} from '../../store/hooks';
 
 /** The column is too narrow for a range, so it shows the end that the verdict uses. */
 function formatDrainCell({recovery: {verdict}}: GroupFinding): string {
-  return formatListFigure({...verdict, minDrainSeconds: null}).replace('At least ', '≥');
+  const minDrainSeconds = verdict.drain === null ? verdict.minDrainSeconds : null;
+  return formatListFigure({...verdict, minDrainSeconds}).replace('At least ', '≥');
 }
 
 const GROUP_COLUMNS: ValueColumn<GroupFinding>[] = [

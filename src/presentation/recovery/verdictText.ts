@@ -143,7 +143,7 @@ function describeState(verdict: Verdict): StateText {
     case 'noConsumers':
       if (!state.isConfirmed) {
         return {
-          title: 'Stopped, or between two checkpoints',
+          title: 'Stopped, or between commits',
           message: 'Flink and Spark commit without members. Take a later snapshot.',
           tone: 'medium',
           plateId: PLATE_IDS.lagIncident,
