@@ -16,8 +16,10 @@ export type BoundedLoads = {
   measuredLoads: ConsumerLoad[];
   /** The same, but a load that can be on time or late is unknown. */
   loads: ConsumerLoad[];
-  /** The best case that the assignment and the snapshots allow. */
+  /** The lower end of a range. It is `loads` where the verdict gives none. */
   fastestLoads: ConsumerLoad[];
+  /** The best case that the assignment and the snapshots allow. */
+  bestLoads: ConsumerLoad[];
   isUndecided: boolean;
 };
 
@@ -47,33 +49,34 @@ export function boundLoads(
   }
 
   const {slowestLoads: measuredLoads, fastestLoads} = followCurve(range);
-  const exactLoads = {measuredLoads, loads: measuredLoads, fastestLoads, isUndecided: false};
-  if (input.plan.consumerCount === 0) {
-    return currentPlan.consumerCount === 0 && observation && mayAwaitCheckpoint(observation)
-      ? {
-          measuredLoads,
-          loads: measuredLoads.map(markAsUndecided),
-          fastestLoads: [],
-          isUndecided: true,
-        }
-      : exactLoads;
-  }
   const bounds = calculateBounds(range.slowestLoads);
-  if (!bounds?.slowestLoads.some(isLate)) {
-    return exactLoads;
-  }
   const bestBounds =
     range.fastestLoads === range.slowestLoads ? bounds : calculateBounds(range.fastestLoads);
-  const boundedLoads = {...exactLoads, fastestLoads: bestBounds?.fastestLoads ?? fastestLoads};
+  const bestLoads = bestBounds?.fastestLoads ?? fastestLoads;
+  const decided = {
+    measuredLoads,
+    loads: measuredLoads,
+    fastestLoads,
+    bestLoads,
+    isUndecided: false,
+  };
+  if (input.plan.consumerCount === 0) {
+    return currentPlan.consumerCount === 0 && observation && mayAwaitCheckpoint(observation)
+      ? {...decided, loads: measuredLoads.map(markAsUndecided), isUndecided: true}
+      : decided;
+  }
+  if (!bounds?.slowestLoads.some(isLate)) {
+    return decided;
+  }
   if (bounds.fastestLoads.some(isLate)) {
     // A range ends at the measured time, which is wrong where the rate can be lower still.
     const isUpperEnd = getTotalSeconds(measuredLoads) >= getTotalSeconds(bounds.slowestLoads);
-    return isUpperEnd ? boundedLoads : exactLoads;
+    return isUpperEnd ? {...decided, fastestLoads: bestLoads} : decided;
   }
   const loads = measuredLoads.map((load, index) =>
     isLate(bounds.slowestLoads[index]) ? markAsUndecided(load) : load,
   );
-  return {...boundedLoads, loads, isUndecided: true};
+  return {...decided, loads, isUndecided: true};
 }
 
 /** Returns the lower end of the range that ends at `drain`, or null when it is no range. */
@@ -89,7 +92,7 @@ export function findMinDrainSeconds(
 }
 
 /** Returns the time that the confirmed loads need at best, or null when none has a backlog. */
-export function findConfirmedDrainSeconds({fastestLoads}: BoundedLoads): number | null {
-  const drain = combineDrains(fastestLoads.filter(load => load.drain && !load.needsSnapshot));
+export function findConfirmedDrainSeconds({bestLoads}: BoundedLoads): number | null {
+  const drain = combineDrains(bestLoads.filter(load => load.drain && !load.needsSnapshot));
   return drain?.kind === 'drains' && drain.drainSeconds > 0 ? drain.drainSeconds : null;
 }
