@@ -108,7 +108,7 @@ function findSnapshotStep(estimate: RecoveryEstimate, now: Date): NextStep | nul
             'Import output that names the consumers',
             'Two snapshots from kafka-consumer-groups or rpk',
           )
-        : createSnapshotStep('Take a later snapshot', 'In a few minutes, the trend shows');
+        : createSnapshotStep('Take a later snapshot', 'A longer interval shows the trend');
     case 'smallLag':
     case 'meetsTarget':
       return findUnconfirmedLag(estimate) === null
