@@ -22,6 +22,12 @@ test('a topic is scored by its least replicated partition', async () => {
   expect(finding.risk.factors).toEqual(['lowReplication']);
 });
 
+test('one partition with one replica raises the alert', async () => {
+  const {finding} = await importMixedTopic();
+
+  expect(finding.alerts).toEqual(['singleReplica']);
+});
+
 test('the bulk proposal raises the other partitions to the minimum', async () => {
   const {finding, queries} = await importMixedTopic();
 

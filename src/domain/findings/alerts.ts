@@ -1,4 +1,4 @@
-import {getTopicHealth} from '../cluster/health';
+import {getLowestFactor, getTopicHealth} from '../cluster/health';
 import type {TopicHealth} from '../cluster/health';
 import {isOverTarget} from '../recovery/drainFormula';
 import type {RecoverySummary} from '../recovery/summarizeRecovery';
@@ -71,7 +71,7 @@ export function listTopicAlerts(topic: Topic, isChangedSinceApproval: boolean): 
       }
     });
   }
-  if (topic.replicationFactor === 1) {
+  if (getLowestFactor(topic) === 1) {
     alerts.push('singleReplica');
   }
   if (isChangedSinceApproval) {
