@@ -11,6 +11,8 @@ import {createStyleHook, SPACING, useIsLargeText} from '../../ui/theme';
 const MIN_SINGLE_LINE_WIDTH = 375;
 /** Keeps the last column on the right when it wraps to a second line. */
 const LAST_COLUMN_STYLE = {marginLeft: 'auto'} as const;
+/** A longer value fits its column only in the caption size. */
+const MAX_FULL_SIZE_LENGTH = 9;
 const NO_ROWS: ComparisonRow[] = [];
 
 function useIsStacked(): boolean {
@@ -18,12 +20,19 @@ function useIsStacked(): boolean {
   return useSafeAreaFrame().width < MIN_SINGLE_LINE_WIDTH || isLargeText;
 }
 
-function ValueText({style, ...textProps}: TextProps): ReactNode {
+function hasLongValue({currentText, proposedText, deltaText}: ComparisonRow): boolean {
+  return [currentText, proposedText, deltaText].some(text => text.length > MAX_FULL_SIZE_LENGTH);
+}
+
+type ValueTextProps = TextProps & {isSmall?: boolean; isStrong?: boolean};
+
+function ValueText({style, isSmall, isStrong, ...textProps}: ValueTextProps): ReactNode {
+  const size = isSmall ? 'caption' : 'secondary';
   const styles = useStyles();
   const columnStyle = useIsStacked() ? styles.stackedValue : styles.value;
   return (
     <Text
-      variant="secondary"
+      variant={isStrong ? `${size}Strong` : size}
       align="right"
       isNumeric
       isCompact
@@ -38,21 +47,27 @@ const columnHelper = createColumnHelper<typeof FEATURES, ComparisonRow>();
 const VALUE_COLUMNS = columnHelper.columns([
   columnHelper.accessor('currentText', {
     header: 'Current',
-    cell: ({getValue}) => <ValueText>{getValue()}</ValueText>,
+    cell: ({getValue, row}) => (
+      <ValueText isSmall={hasLongValue(row.original)}>{getValue()}</ValueText>
+    ),
   }),
   columnHelper.accessor('proposedText', {
     header: 'Proposed',
     cell: ({getValue, row}) =>
       row.original.isChanged ? (
-        <ValueText variant="secondaryStrong">{getValue()}</ValueText>
+        <ValueText isSmall={hasLongValue(row.original)} isStrong>
+          {getValue()}
+        </ValueText>
       ) : (
-        <ValueText color="muted">{getValue()}</ValueText>
+        <ValueText isSmall={hasLongValue(row.original)} color="muted">
+          {getValue()}
+        </ValueText>
       ),
   }),
   columnHelper.accessor('deltaText', {
     header: 'Change',
-    cell: ({getValue}) => (
-      <ValueText color="muted" style={LAST_COLUMN_STYLE}>
+    cell: ({getValue, row}) => (
+      <ValueText isSmall={hasLongValue(row.original)} color="muted" style={LAST_COLUMN_STYLE}>
         {getValue()}
       </ValueText>
     ),
@@ -72,7 +87,7 @@ export function ComparisonTableHeader(): ReactNode {
   return (
     <Row aria-hidden justify="flex-end" style={styles.header}>
       {table.getLeafHeaders().map(header => (
-        <ValueText key={header.id} variant="captionStrong" color="muted">
+        <ValueText key={header.id} isSmall isStrong color="muted">
           <table.FlexRender header={header} />
         </ValueText>
       ))}
@@ -119,7 +134,7 @@ const useStyles = createStyleHook(colors => ({
   label: {flexGrow: 1, flexBasis: 72},
   values: {flexShrink: 1},
   // A long number widens its cell, because a fixed width would break it between digits.
-  value: {minWidth: 72, maxWidth: 124, paddingLeft: SPACING.md},
+  value: {minWidth: 72, maxWidth: 124, paddingLeft: SPACING.xs},
   stackedValues: {width: '100%', flexWrap: 'wrap', paddingTop: 2},
   stackedValue: {minWidth: '33.3%', paddingLeft: SPACING.xs},
 }));
