@@ -127,9 +127,11 @@ export function ChangesSection({title, decision, queries}: ChangesSectionProps):
               note={row.metric === 'drainTime' ? targetText : undefined}
             />
           ))}
-          {effects?.groupEffects.slice(0, MAX_GROUP_ROW_COUNT).map(({recordId, row, note}) => (
-            <ValueChangeRow key={recordId} row={row} note={note} />
-          ))}
+          {effects?.groupEffects
+            .slice(0, MAX_GROUP_ROW_COUNT)
+            .map(({recordId, row, note, isRegression}) => (
+              <ValueChangeRow key={recordId} row={row} note={note} isWarning={isRegression} />
+            ))}
           {hiddenGroupCount > 0 && (
             <CardNote text={`Compare shows ${formatCount(hiddenGroupCount, 'more group')}.`} />
           )}

@@ -4,11 +4,13 @@ import {StyleSheet} from 'react-native';
 import type {ComparisonRow} from '../../../presentation/comparison/comparisonRows';
 import {UNKNOWN_VALUE_TEXT} from '../../../presentation/formatting';
 import {Icon} from '../../../ui/controls/Icon';
-import {MutedText, Text} from '../../../ui/controls/Text';
+import {Text} from '../../../ui/controls/Text';
 import {Column, Row} from '../../../ui/layout/flex';
 import {SPACING} from '../../../ui/theme';
 
-export function ValueChangeRow({row, note}: {row: ComparisonRow; note?: string}): ReactNode {
+type ValueChangeRowProps = {row: ComparisonRow; note?: string; isWarning?: boolean};
+
+export function ValueChangeRow({row, note, isWarning}: ValueChangeRowProps): ReactNode {
   const summary = `${row.label}: from ${row.currentText} to ${row.proposedText}`;
   return (
     <Row
@@ -20,7 +22,11 @@ export function ValueChangeRow({row, note}: {row: ComparisonRow; note?: string})
     >
       <Column style={styles.label}>
         <Text>{row.label}</Text>
-        {note !== undefined && <MutedText>{note}</MutedText>}
+        {note !== undefined && (
+          <Text variant="secondary" color={isWarning ? 'high' : 'muted'}>
+            {note}
+          </Text>
+        )}
       </Column>
       <Row gap="sm" style={styles.values}>
         {row.currentText !== UNKNOWN_VALUE_TEXT && (
