@@ -5,7 +5,19 @@ import {enterText, pressButton, pressTab, renderWorkspace} from '../../../test/s
 const TOPICS = [
   buildTopic({id: 'topic-1', name: 'audit.v1', partitions: 12, owner: 'security-team'}),
   buildTopic({id: 'topic-2', name: 'orders.v1', partitions: 6}),
-  buildTopic({id: 'topic-3', name: 'refunds.v1', partitions: 24}),
+  buildTopic({
+    id: 'topic-3',
+    name: 'refunds.v1',
+    partitions: 24,
+    replicationFactor: 4,
+    placementSummary: {
+      offlineCount: 0,
+      underReplicatedCounts: [],
+      sharedRackCount: 0,
+      minReplicaCount: 3,
+      sizeBytes: null,
+    },
+  }),
 ];
 
 /** FlashList recycles cells, so their visual order is given by `top`, not by the element tree. */
@@ -59,4 +71,10 @@ test('clears a search that matches nothing', async () => {
   await pressButton('Show all topics');
 
   expect(listVisibleNames()).toHaveLength(3);
+});
+
+test('shows the lowest replica count of a topic whose partitions differ', () => {
+  expect(
+    screen.getByRole('button', {name: /^refunds\.v1.*replication factor 3,/}),
+  ).toBeOnTheScreen();
 });

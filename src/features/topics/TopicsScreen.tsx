@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {getLowestFactor} from '../../domain/cluster/health';
 import type {TopicFinding} from '../../domain/findings/findings';
 import {formatTableNumber} from '../../presentation/formatting';
 import {FindingTableScreen} from '../../records/FindingTableScreen';
@@ -18,8 +19,8 @@ const TOPIC_COLUMNS: ValueColumn<TopicFinding>[] = [
     id: 'replication factor',
     header: 'RF',
     width: 44,
-    getValue: ({topic}) => topic.replicationFactor,
-    formatCell: ({topic}) => formatTableNumber(topic.replicationFactor),
+    getValue: ({topic}) => getLowestFactor(topic),
+    formatCell: ({topic}) => formatTableNumber(getLowestFactor(topic)),
     riskFactor: 'lowReplication',
   },
   {
