@@ -96,7 +96,7 @@ export function listGroupAlerts(
   const alerts: (Alert | false)[] = [
     expiry !== null && 'dataExpires',
     state.kind === 'stalled' && 'stalledPartition',
-    state.kind === 'noConsumers' && state.isConfirmed && 'noActiveConsumers',
+    state.kind === 'noConsumers' && 'noActiveConsumers',
     isNearRetention && expiry === null && 'nearRetention',
     isLateWithoutPoints && targetAt !== undefined && 'missesIncidentTarget',
     // The score of a group that is known only by its totals assumes an even load.

@@ -19,8 +19,8 @@ function buildEmptyGroup(lagSeconds, captureSeconds) {
 }
 
 test.each([
-  [false, 'one snapshot', 3_000, [0]],
-  [false, 'snapshots under a minute apart', 3_000, [0, 45]],
+  [true, 'one snapshot', 3_000, [0]],
+  [true, 'a lag of 51 min after 45 s', 3_000, [0, 45]],
   [false, 'a lag of 4 min', 120, [0, 120]],
   [true, 'a lag of 16 min', 840, [0, 120]],
 ])(
@@ -32,13 +32,14 @@ test.each([
   },
 );
 
-test('a job between two checkpoints has no points and no expiry, and asks for a snapshot', () => {
+test('a job between two checkpoints has no points and no expiry, but keeps the alert', () => {
   const estimate = estimateImportedGroup(buildEmptyGroup(120, [0, 120]), {retentionHours: 24});
 
   const summary = summarizeEstimate(estimate);
 
   expect(calculateGroupRisk(summary, 'billing-team').factors).toEqual([]);
   expect(listGroupAlerts(estimate.workload.group, summary, false)).toEqual([
+    'noActiveConsumers',
     'needsSnapshot',
     'needsData',
   ]);

@@ -15,7 +15,10 @@ export function mayHaveOnlyCheckpointLag(rates: MemberRates | null): boolean {
   );
 }
 
-/** True when a group without members or commits may be a job between two checkpoints. */
+/**
+ * True when a group without members or commits has no more lag than a job between two checkpoints.
+ * Without a measured produce rate it is false, so that one snapshot still ranks a stopped group.
+ */
 export function mayAwaitCheckpoint({readings, topics}: GroupMeasurement): boolean {
   const hasHadMembers = topics.some(({subscription}) =>
     subscription.snapshots.some(
@@ -23,13 +26,8 @@ export function mayAwaitCheckpoint({readings, topics}: GroupMeasurement): boolea
     ),
   );
   const produceRate = sumBy(readings, reading => reading.produceRate);
-  const isIdle = readings.every(reading => reading.produceRate === 0);
-  const isOverdue =
-    readings.some(({stall}) => stall?.isConfirmed) &&
-    exceedsTraffic(
-      sumBy(readings, ({row}) => row.lag),
-      produceRate,
-      MAX_CHECKPOINT_SECONDS,
-    );
-  return !hasHadMembers && !isIdle && !isOverdue && !readings.some(hasCommitted);
+  const lag = sumBy(readings, ({row}) => row.lag);
+  const hasCheckpointLag =
+    produceRate > 0 && !exceedsTraffic(lag, produceRate, MAX_CHECKPOINT_SECONDS);
+  return !hasHadMembers && hasCheckpointLag && !readings.some(hasCommitted);
 }
