@@ -10,6 +10,7 @@ import {buildTraffic} from '../../test/support/trafficBuilders';
 import {
   chooseFile,
   enterText,
+  failDatabaseWrites,
   locateText,
   openSampleWorkspace,
   openWorkspace,
@@ -37,6 +38,12 @@ async function openCluster(page: Page, records: object, expectedText: string) {
   await openWorkspaceWithLongNames(page, records, 'More');
   await pressButton(page, 'Cluster');
   await waitForText(page, expectedText);
+}
+
+async function failSave(page: Page, buttonName: string | RegExp) {
+  await failDatabaseWrites(page);
+  await pressButton(page, buttonName);
+  await waitForText(page, 'Could not save');
 }
 
 function buildPlacedTopic(cluster, placementFields) {
@@ -92,6 +99,36 @@ export const SCENARIOS: Scenario[] = [
     setUp: async page => {
       await openSampleCluster(page);
       await pressButton(page, /^Keep audit.log/);
+    },
+  },
+  {
+    name: 'broker-save-failed',
+    expectedConsoleError: /disk is full/,
+    setUp: async page => {
+      await openSampleCluster(page);
+      await pressButton(page, /^Broker 4, zone-b/);
+      await pressButton(page, 'Edit broker');
+      await enterText(page, 'Rack or zone', 'zone-c');
+      await failSave(page, 'Save');
+    },
+  },
+  {
+    name: 'settings-save-failed',
+    expectedConsoleError: /disk is full/,
+    setUp: async page => {
+      await openCluster(page, {}, 'No brokers yet');
+      await pressButton(page, 'Enter a broker count');
+      await enterText(page, 'Brokers', '6');
+      await failSave(page, 'Save');
+    },
+  },
+  {
+    name: 'retention-save-failed',
+    expectedConsoleError: /disk is full/,
+    setUp: async page => {
+      await openSampleCluster(page);
+      await pressButton(page, /^Keep audit.log/);
+      await failSave(page, 'Save as proposed');
     },
   },
   {

@@ -1,13 +1,17 @@
 import type {Page} from '@playwright/test';
 import {formatCaptureTime, formatSnapshotAt} from '../../test/support/mergeSnapshotText';
 import {enterText, openSampleWorkspace, pressButton, waitForText} from '../support/actions';
+import {LONG_GROUP_ID, LONG_TOPIC_NAME} from '../support/realisticNames';
 import type {Scenario} from '../support/scenario';
 
 const DRAINING = {lag: 1_200_000, produceRate: 100, consumeRate: 500};
 const LATE = [1, 2, 3].map(member => ({...DRAINING, member, lag: 2_400_000}));
 
 function formatSnapshots(partitions: object[], ...times: number[]) {
-  return times.map(seconds => formatSnapshotAt(seconds, partitions)).join('\n');
+  return times
+    .map(seconds => formatSnapshotAt(seconds, partitions))
+    .join('\n')
+    .replaceAll('billing orders', `${LONG_GROUP_ID} ${LONG_TOPIC_NAME}`);
 }
 
 /** Pastes each text at its time: the first into a new workspace, and the others from Recovery. */
@@ -49,6 +53,24 @@ export const SCENARIOS: Scenario[] = [
     async setUp(page) {
       await pasteSnapshots(page, [30, formatSnapshots(LATE, 0)]);
       await openProgress(page, 'First snapshot');
+    },
+  },
+  {
+    name: 'behind',
+    async setUp(page) {
+      await pasteSnapshots(page, [630, formatSnapshots(LATE, 0, 300, 600)]);
+      await openProgress(page, 'First snapshot');
+    },
+  },
+  {
+    name: '500-snapshots',
+    async setUp(page) {
+      const times = Array.from({length: 500}, (_, index) => 30 * index);
+      await pasteSnapshots(page, [
+        15_000,
+        formatSnapshots([{...DRAINING, lag: 7_200_000}], ...times),
+      ]);
+      await openProgress(page, 'Drained');
     },
   },
   {

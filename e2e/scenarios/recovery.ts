@@ -1,9 +1,6 @@
 import type {Page} from '@playwright/test';
 import {buildGroup, buildTopic} from '../../test/support/builders';
 import {addDecisions} from '../../test/support/exportSources';
-import {readKafkaFixture} from '../../test/support/kafkaSamples';
-import {formatSnapshotAt, importInSequence} from '../../test/support/mergeSnapshotText';
-import {indexByPartition} from '../../test/support/recoveryBuilders';
 import {
   enterText,
   failDatabaseWrites,
@@ -13,52 +10,14 @@ import {
   pressButton,
   waitForText,
 } from '../support/actions';
+import {openWorkspaceWithLongNames} from '../support/realisticNames';
+import {
+  formatSnapshots,
+  openIncident,
+  openRecovery,
+  openSampleIncident,
+} from '../support/recoveryScenarios';
 import type {Scenario} from '../support/scenario';
-
-const MINUTE_MS = 60_000;
-
-/** Returns two snapshots of `partitions`. */
-function formatSnapshots(partitions: object[], intervalSeconds = 60) {
-  return [0, intervalSeconds].map(seconds => formatSnapshotAt(seconds, partitions)).join('\n');
-}
-
-/** Opens Recovery on the only group of `text`, whose last snapshot becomes `ageMinutes` old. */
-async function openIncident(
-  page: Page,
-  text: string,
-  {group = {}, topic = {}, ageMinutes = 2} = {},
-) {
-  const importedGroup = importInSequence([text], undefined, {importedAt: '2100-01-01T00:00:00Z'});
-  const capturedAt = new Date(Date.now() - ageMinutes * MINUTE_MS).toISOString();
-  const subscriptions = importedGroup.subscriptions.map((subscription, index) => ({
-    ...subscription,
-    topicId: `topic-${index}`,
-    snapshots: subscription.snapshots.map(snapshot => ({...snapshot, capturedAt})),
-  }));
-  const topics = subscriptions.map(({topicId, topicName, snapshots}) =>
-    buildTopic({
-      id: topicId,
-      name: topicName,
-      partitions: snapshots[0].partitions.length,
-      ...topic,
-    }),
-  );
-  await openWorkspace(
-    page,
-    {topics, groups: [{...importedGroup, subscriptions, owner: 'billing-team', ...group}]},
-    'Recovery',
-  );
-  await waitForFixes(page);
-}
-
-function openSampleIncident(page: Page, name: string, options = {}) {
-  return openIncident(page, readKafkaFixture(`incidents/${name}.txt`), options);
-}
-
-async function waitForFixes(page: Page) {
-  await page.getByRole('button', {name: /^Group: /}).waitFor();
-  await page.getByText('Looking for fixes').waitFor({state: 'hidden'});
-}
 
 function selectSegment(page: Page, name: string) {
   return page.getByRole('radio', {name}).click();
@@ -77,18 +36,6 @@ const SMALL_TOPICS = formatSnapshots(
   ),
 ).replace(/192\.0\.2\.(\d)/g, (_match, number) => `192.0.2.${number > 3 ? 12 : 11}`);
 
-const DRAINING = {lag: 120_000, produceRate: 100, consumeRate: 500};
-
-/** Opens Recovery on the default group and topic with the given overrides. */
-async function openRecovery(page: Page, group = {}, topic = {}) {
-  const records = {
-    topics: [buildTopic(topic)],
-    groups: [buildGroup(group), buildGroup({id: 'group-2', groupId: 'search-indexer', lag: 0})],
-  };
-  await openWorkspace(page, records, 'Recovery');
-  await waitForFixes(page);
-}
-
 export const SCENARIOS: Scenario[] = [
   {
     name: 'no-groups',
@@ -100,7 +47,7 @@ export const SCENARIOS: Scenario[] = [
   {
     name: 'only-unlinked-groups',
     setUp: async page => {
-      await openWorkspace(page, {groups: [buildGroup({topicId: null})]}, 'Recovery');
+      await openWorkspaceWithLongNames(page, {groups: [buildGroup({topicId: null})]}, 'Recovery');
       await waitForText(page, 'Add the topic');
     },
   },
@@ -113,100 +60,11 @@ export const SCENARIOS: Scenario[] = [
     },
   },
   {
-    name: 'one-snapshot',
-    setUp: page =>
-      openIncident(page, formatSnapshotAt(0, [DRAINING, {lag: 40_000}, {lag: 90_000}])),
-  },
-  {
-    name: 'keeping-up',
-    setUp: page =>
-      openIncident(
-        page,
-        formatSnapshots(
-          [12, 40, 25, 31].map((lag, member) => ({member, lag, produceRate: 80, consumeRate: 80})),
-        ),
-      ),
-  },
-  {
-    name: 'no-known-lag',
-    setUp: page =>
-      openRecovery(page, {lag: 0, partitionLags: indexByPartition([null, ...Array(7).fill(0)])}),
-  },
-  {name: 'meets-target', setUp: page => openRecovery(page)},
-  {
     name: 'plan',
     setUp: async page => {
       await openIncident(page, SMALL_TOPICS);
       await page.getByRole('checkbox', {name: /^Round robin/}).click();
     },
-  },
-  {
-    name: 'range',
-    setUp: page =>
-      openSampleIncident(page, 'skewed', {
-        group: {proposedAssignor: 'sticky', proposedConsumers: 4},
-      }),
-  },
-  {
-    name: 'slow-member',
-    setUp: page => openSampleIncident(page, 'slow-member', {topic: {retentionHours: -1}}),
-  },
-  {
-    name: 'stalled',
-    setUp: page =>
-      openSampleIncident(page, 'stall-others-caught-up', {
-        topic: {retentionBytes: 1e9, messageSizeBytes: 2_000},
-      }),
-  },
-  {
-    name: 'possibly-stalled',
-    setUp: page => openIncident(page, formatSnapshots([DRAINING, {...DRAINING, consumeRate: 0}])),
-  },
-  {
-    name: 'too-early',
-    setUp: page =>
-      openIncident(
-        page,
-        formatSnapshots(
-          [1, 2].map(member => ({member, lag: 900, produceRate: 100, consumeRate: 50})),
-        ),
-      ),
-  },
-  {
-    name: 'small-lag',
-    setUp: page =>
-      openIncident(page, formatSnapshots([{lag: 4_600, produceRate: 100, consumeRate: 110}])),
-  },
-  {
-    name: 'commit-jump',
-    setUp: page =>
-      openIncident(page, formatSnapshots([{lag: 2.4e6, produceRate: 600, consumeRate: 40_400}])),
-  },
-  {
-    name: 'between-commits',
-    setUp: page => openIncident(page, formatSnapshots([{...DRAINING, consumeRate: 0}], 40)),
-  },
-  {
-    name: 'commits-without-members',
-    setUp: page => openIncident(page, formatSnapshots([{...DRAINING, member: null}])),
-  },
-  {
-    name: 'no-consumers',
-    setUp: page =>
-      openSampleIncident(page, 'retention-6h-no-members', {topic: {retentionHours: 6}}),
-  },
-  {
-    name: 'near-retention-old-snapshot',
-    setUp: page =>
-      openSampleIncident(page, 'retention-1h-near', {topic: {retentionHours: 1}, ageMinutes: 50}),
-  },
-  {
-    name: 'unread-topic',
-    setUp: page =>
-      openIncident(
-        page,
-        formatSnapshots([DRAINING, {topic: 'refunds', member: null, lag: 900, produceRate: 5}]),
-      ),
   },
   {name: 'idle-consumers', setUp: page => openRecovery(page, {proposedConsumers: 12})},
   {
@@ -274,7 +132,7 @@ export const SCENARIOS: Scenario[] = [
         topics: [buildTopic({proposedRetentionHours: 336})],
         groups: [buildGroup({produceRate: 3_000, proposedProduceRate: 500})],
       };
-      await openWorkspace(page, addDecisions(records), 'Recovery');
+      await openWorkspaceWithLongNames(page, addDecisions(records), 'Recovery');
       await page.getByRole('checkbox', {name: 'Run 8 consumers'}).click();
       await pressButton(page, 'Save as proposed');
       await waitForText(page, 'Keep and save');

@@ -1,12 +1,24 @@
 import {buildGroup, buildTopic} from '../../test/support/builders';
 import {openSampleWorkspace, openWorkspace, pressTab, waitForText} from '../support/actions';
 import {buildManyRecords} from '../support/largeWorkspace';
+import {openWorkspaceWithLongNames} from '../support/realisticNames';
 import type {Scenario} from '../support/scenario';
 
 export const SCENARIOS: Scenario[] = [
   {name: 'populated', setUp: openSampleWorkspace},
   {name: 'no-records', setUp: openWorkspace},
-  {name: 'one-row', setUp: page => openWorkspace(page, {topics: [buildTopic({partitions: 6})]})},
+  {
+    name: 'one-row',
+    setUp: page => openWorkspaceWithLongNames(page, {topics: [buildTopic({partitions: 6})]}),
+  },
+  {
+    name: 'data-expires',
+    setUp: page =>
+      openWorkspaceWithLongNames(page, {
+        topics: [buildTopic({retentionHours: 6})],
+        groups: [buildGroup({produceRate: 3_000})],
+      }),
+  },
   {name: '20000-records', setUp: page => openWorkspace(page, buildManyRecords(20_000))},
   {
     name: 'nothing-needs-attention',
