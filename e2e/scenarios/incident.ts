@@ -1,7 +1,17 @@
 import type {Page} from '@playwright/test';
-import {formatCaptureTime, formatSnapshotAt} from '../../test/support/mergeSnapshotText';
+import {getSnapshotTotalsId} from '../../src/domain/schemas';
+import {buildTopic} from '../../test/support/builders';
+import {
+  buildImportedGroup,
+  formatCaptureTime,
+  formatSnapshotAt,
+} from '../../test/support/mergeSnapshotText';
 import {enterText, openSampleWorkspace, pressButton, waitForText} from '../support/actions';
-import {LONG_GROUP_ID, LONG_TOPIC_NAME} from '../support/realisticNames';
+import {
+  LONG_GROUP_ID,
+  LONG_TOPIC_NAME,
+  openWorkspaceWithLongNames,
+} from '../support/realisticNames';
 import type {Scenario} from '../support/scenario';
 
 const DRAINING = {lag: 1_200_000, produceRate: 100, consumeRate: 500};
@@ -37,6 +47,46 @@ async function openSkip(page: Page) {
   await waitForText(page, 'Messages lost');
 }
 
+/** Returns the records of an incident with a snapshot every 30 s. One paste would add only 32. */
+function buildLongIncident(snapshotCount: number) {
+  const partition = {...DRAINING, topic: 'orders.v1', lag: 7_200_000};
+  const lastSeconds = 30 * (snapshotCount - 1);
+  const group = buildImportedGroup(
+    formatSnapshotAt(lastSeconds - 60, [partition]),
+    formatSnapshotAt(lastSeconds, [partition]),
+  );
+  const snapshotTotals = Array.from({length: snapshotCount}, (_, index) => ({
+    id: getSnapshotTotalsId(group.id, index),
+    entityId: group.id,
+    index,
+    capturedAt: formatCaptureTime(30 * index),
+    lag: partition.lag - (partition.consumeRate - partition.produceRate) * 30 * index,
+    consumers: 1,
+  }));
+  const incident = {
+    startedAt: formatCaptureTime(0),
+    lastSnapshotAt: formatCaptureTime(lastSeconds),
+    targetAt: formatCaptureTime(21_600),
+    forecast: null,
+    end: null,
+  };
+  return {
+    topics: [buildTopic({partitions: 1})],
+    groups: [
+      {
+        ...group,
+        subscriptions: group.subscriptions.map(subscription => ({
+          ...subscription,
+          topicId: 'topic-1',
+        })),
+        historyRange: {firstIndex: 0, count: snapshotCount},
+        incident,
+      },
+    ],
+    snapshotTotals,
+  };
+}
+
 export const SCENARIOS: Scenario[] = [
   {
     name: 'on-target',
@@ -65,12 +115,9 @@ export const SCENARIOS: Scenario[] = [
   {
     name: '500-snapshots',
     async setUp(page) {
-      const times = Array.from({length: 500}, (_, index) => 30 * index);
-      await pasteSnapshots(page, [
-        15_000,
-        formatSnapshots([{...DRAINING, lag: 7_200_000}], ...times),
-      ]);
-      await openProgress(page, 'Drained');
+      await page.clock.setSystemTime(formatCaptureTime(15_000));
+      await openWorkspaceWithLongNames(page, buildLongIncident(500), 'Recovery');
+      await openProgress(page, 'Of a peak of 7.2M');
     },
   },
   {
