@@ -8,6 +8,7 @@ import {getBrokerCount} from '../../domain/cluster/brokers';
 import type {Cluster} from '../../domain/schemas';
 import {createBrokerChart} from '../../presentation/cluster/brokerBars';
 import {describeCluster} from '../../presentation/cluster/clusterText';
+import {findDiskFullAlert} from '../../presentation/cluster/diskText';
 import {formatCount} from '../../presentation/formatting';
 import {Icon} from '../../ui/controls/Icon';
 import {Text} from '../../ui/controls/Text';
@@ -57,7 +58,10 @@ export function ClusterRow({
   const brokerCount = cluster === undefined ? null : getBrokerCount(cluster);
   const title =
     brokerCount === null ? 'Cluster' : `Cluster · ${formatCount(brokerCount, 'broker')}`;
-  const verdict = analysis !== null && brokerCount !== null ? describeCluster(analysis, now) : null;
+  // The summary above already shows a disk alert.
+  const showsVerdict =
+    analysis !== null && brokerCount !== null && findDiskFullAlert(analysis, now) === null;
+  const verdict = showsVerdict ? describeCluster(analysis, now) : null;
   const description = verdict?.sentence ?? 'Disks, failures and growth';
   return (
     <Touchable

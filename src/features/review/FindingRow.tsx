@@ -6,6 +6,7 @@ import {StyleSheet} from 'react-native';
 import {listChanges} from '../../domain/decisions/entityChanges';
 import type {Finding} from '../../domain/findings/findings';
 import type {Assumptions} from '../../domain/schemas';
+import {attachUnits} from '../../domain/text';
 import {ALERT_DETAILS, RISK_BAND_LABELS} from '../../presentation/findings/findingLabels';
 import {describeAssumptionsUsed, describeFinding} from '../../presentation/findings/findingText';
 import {formatCount} from '../../presentation/formatting';
@@ -18,9 +19,13 @@ import {Icon} from '../../ui/controls/Icon';
 import type {IconComponent} from '../../ui/controls/Icon';
 import {NameText, Text} from '../../ui/controls/Text';
 import {Touchable} from '../../ui/controls/Touchable';
+import {useCompactFontScale} from '../../ui/hooks/useCompactFontScale';
 import {Column, Row} from '../../ui/layout/flex';
-import {SPACING, useIsLargeText} from '../../ui/theme';
+import {SPACING} from '../../ui/theme';
 import type {ForegroundColor} from '../../ui/theme';
+
+/** Fits the longest band label, "Medium". */
+const SCORE_COLUMN_WIDTH = 48;
 
 type Detail = {icon: IconComponent; text: string; color: ForegroundColor};
 
@@ -32,23 +37,12 @@ function UnmemoizedFindingSummary({
   finding: Finding;
   reason: string;
 }): ReactNode {
-  const isLargeText = useIsLargeText();
-  const {name, risk, alerts} = finding;
+  const {name, alerts} = finding;
   const hasAlerts = alerts.length > 0;
   return (
     <>
-      <Row justify="space-between" isWrapping={isLargeText} style={styles.wrappingRow}>
-        <NameText isCompact>{name}</NameText>
-        <Text
-          variant="captionStrong"
-          color={risk.band === 'low' && hasAlerts ? 'muted' : risk.band}
-          isCompact
-          style={styles.band}
-        >
-          {RISK_BAND_LABELS[risk.band]}
-        </Text>
-      </Row>
-      <Text variant="secondary">{reason}</Text>
+      <NameText isCompact>{name}</NameText>
+      <Text variant="secondary">{attachUnits(reason)}</Text>
       {hasAlerts && (
         <Row gap="xs" isWrapping style={styles.alerts}>
           {alerts.map(alert => (
@@ -82,6 +76,7 @@ type FindingRowProps = {
 };
 
 export function FindingRow({finding, assumptions, onPress}: FindingRowProps): ReactNode {
+  const fontScale = useCompactFontScale();
   const evidenceCount = useOnDemandRecords('evidence', finding.id).data.length;
   const {name, entityType, risk, alerts} = finding;
   const hasAlerts = alerts.length > 0;
@@ -113,7 +108,16 @@ export function FindingRow({finding, assumptions, onPress}: FindingRowProps): Re
       onPress={onPress}
       style={styles.row}
     >
-      <ScoreBadge score={risk.score} size="large" hasAlerts={hasAlerts} />
+      <Column align="center" gap="xs" style={{minWidth: SCORE_COLUMN_WIDTH * fontScale}}>
+        <ScoreBadge score={risk.score} size="large" hasAlerts={hasAlerts} />
+        <Text
+          variant="captionStrong"
+          color={risk.band === 'low' && hasAlerts ? 'muted' : risk.band}
+          isCompact
+        >
+          {RISK_BAND_LABELS[risk.band]}
+        </Text>
+      </Column>
       <Column isFlexible style={styles.text}>
         <FindingSummary finding={finding} reason={reason} />
         <Row isWrapping style={styles.wrappingRow}>
@@ -130,12 +134,10 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'flex-start',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
+    gap: SPACING.sm,
+    padding: SPACING.md,
   },
   text: {gap: 2},
-  band: {flexShrink: 0},
   wrappingRow: {columnGap: SPACING.sm, rowGap: 2},
   detail: {maxWidth: '100%'},
   alerts: {paddingVertical: 3},

@@ -85,7 +85,7 @@ function AttentionCount({
             {countText}
           </Text>
           <Text color="muted" isCompact isFlexible>
-            {preventBreaksInItems(totalText)}
+            {totalText.replace(/ · .*/, preventBreaksInItems)}
           </Text>
         </Row>
       )}
