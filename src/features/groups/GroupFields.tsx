@@ -70,7 +70,9 @@ function UnmemoizedGroupFields({queries, storedGroup}: GroupFieldsProps): ReactN
     proposedRisk: calculateGroupRisk(proposed, group.owner),
   };
 
-  const groupIdField = <NameField name="groupId" label="Group id" placeholder="billing-sync" />;
+  const groupIdField = (
+    <NameField name="groupId" label="Group id" placeholder="e.g. billing-sync" />
+  );
   const topicFields = (
     <SubscriptionFields
       queries={queries}
@@ -151,20 +153,22 @@ function UnmemoizedGroupFields({queries, storedGroup}: GroupFieldsProps): ReactN
       </ProposalSection>
       {!isNew && topicFields}
       {[current, proposed].some(({verdict}) => verdict.state.kind !== 'needsData') && (
-        <CardList>
-          <DerivedValueRow
-            label="Time to drain"
-            currentText={formatVerdict(current.verdict).figure}
-            proposedText={formatVerdict(proposed.verdict).figure}
-          />
-          {[current, proposed].some(hasDistinctEstimates) && (
+        <ProposalSection title="Recovery">
+          <CardList>
             <DerivedValueRow
-              label="At even load"
-              currentText={formatDrain(current.aggregate)}
-              proposedText={formatDrain(proposed.aggregate)}
+              label="Time to drain"
+              currentText={formatVerdict(current.verdict).figure}
+              proposedText={formatVerdict(proposed.verdict).figure}
             />
-          )}
-        </CardList>
+            {[current, proposed].some(hasDistinctEstimates) && (
+              <DerivedValueRow
+                label="At even load"
+                currentText={formatDrain(current.aggregate)}
+                proposedText={formatDrain(proposed.aggregate)}
+              />
+            )}
+          </CardList>
+        </ProposalSection>
       )}
       <AssignorFields />
       {hasTopicName && <AlertBanners finding={finding} />}

@@ -22,7 +22,7 @@ export function TopicField({name, queries}: TopicFieldProps): ReactNode {
       <NameField
         name={name}
         label="Topic"
-        placeholder="orders.v1"
+        placeholder="e.g. orders.v1"
         trailing={
           topicFindings.length > 0 && (
             <IconButton

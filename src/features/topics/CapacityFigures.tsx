@@ -7,6 +7,7 @@ import {
 import type {Assumptions, Cluster, Topic} from '../../domain/schemas';
 import {formatBytes, formatPercent, UNKNOWN_VALUE_TEXT} from '../../presentation/formatting';
 import {DerivedValueRow} from '../../ui/forms/DerivedValueRow';
+import {ProposalSection} from '../../ui/forms/ProposalSection';
 import {CardList} from '../../ui/layout/Card';
 
 export function CapacityFigures({
@@ -35,18 +36,20 @@ export function CapacityFigures({
 
   return (
     topic.peakMBps !== null && (
-      <CardList>
-        <DerivedValueRow
-          label="Headroom"
-          currentText={formatHeadroom(topic.partitions)}
-          proposedText={formatHeadroom(topic.proposedPartitions ?? topic.partitions)}
-        />
-        <DerivedValueRow
-          label="Disk at peak"
-          currentText={formatDisk(topic)}
-          proposedText={formatDisk(applyProposedValues(topic))}
-        />
-      </CardList>
+      <ProposalSection title="Result">
+        <CardList>
+          <DerivedValueRow
+            label="Headroom"
+            currentText={formatHeadroom(topic.partitions)}
+            proposedText={formatHeadroom(topic.proposedPartitions ?? topic.partitions)}
+          />
+          <DerivedValueRow
+            label="Disk at peak"
+            currentText={formatDisk(topic)}
+            proposedText={formatDisk(applyProposedValues(topic))}
+          />
+        </CardList>
+      </ProposalSection>
     )
   );
 }

@@ -42,7 +42,7 @@ function UnmemoizedPendingCreationField(): ReactNode {
     <Card>
       <CheckboxRow
         title="Not created yet"
-        description="Its accepted decision gives a create command."
+        description="Once accepted, the runbook creates it."
         isChecked={field.value}
         onChange={field.onChange}
       />
@@ -128,7 +128,7 @@ function UnmemoizedTopicFields({
 
   const nameFields = (
     <>
-      <NameField name="name" label="Name" placeholder="orders.v1" />
+      <NameField name="name" label="Name" placeholder="e.g. orders.v1" />
       <PendingCreationField />
     </>
   );
@@ -162,7 +162,7 @@ function UnmemoizedTopicFields({
       {!isNew && !topic.isPendingCreation && (
         <DailyTrafficSection topic={topic} slowestGroup={slowestGroup} assumptions={assumptions} />
       )}
-      {groups.length > 0 && (
+      {groups.length > 0 && sizing.requiredCount !== null && (
         <SizingFigures topic={topic} sizing={sizing} assumptions={assumptions} />
       )}
       <RetentionFields topic={topic} storedTopic={storedTopic} cluster={queries.getCluster()} />

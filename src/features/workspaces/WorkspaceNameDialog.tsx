@@ -42,7 +42,7 @@ function NameForm({initialName, submitButton, onSubmit, onClose}: NameFormProps)
     <Column gap="lg">
       <TextField
         label="Name"
-        placeholder="Peak season readiness"
+        placeholder="e.g. Peak season readiness"
         autoFocus
         value={name}
         onChangeText={setName}
