@@ -9,7 +9,7 @@ import type {EntityType} from '../domain/schemas';
 import {truncateText} from '../domain/text';
 import type {Commit} from '../store/types';
 import {Button, IconButton} from '../ui/controls/Button';
-import {NameText} from '../ui/controls/Text';
+import {NameTitle} from '../ui/controls/Text';
 import {FormTextField} from '../ui/forms/FormTextField';
 import {useAsyncAction} from '../ui/hooks/useAsyncAction';
 import {useCloseWhenDeleted} from '../ui/hooks/useCloseWhenDeleted';
@@ -97,11 +97,7 @@ export function RecordEditor<Values extends RecordFormValues, Output>({
   const header = record ? (
     <Header
       overline={entityType === 'topic' ? 'Topic' : 'Consumer group'}
-      title={
-        <NameText role="heading" variant="monoTitle" isCompact>
-          {record.name}
-        </NameText>
-      }
+      title={<NameTitle role="heading" name={record.name} />}
     >
       <IconButton
         icon={Trash}

@@ -2,7 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {SHORT_DISCLAIMER} from '../../src/presentation/disclaimer';
 import {buildGroup} from '../support/builders';
 import {buildMeasuredGroup} from '../support/mergeSnapshotText';
-import {buildStalledSnapshots} from '../support/recoveryBuilders';
+import {buildStalledSnapshots, indexByPartition} from '../support/recoveryBuilders';
 import {
   enterText,
   pressButton,
@@ -36,6 +36,25 @@ test('check 7: a produce rate of 3,000 never drains and is critical', async () =
 
   expect(screen.getByLabelText('With this plan: Never')).toBeOnTheScreen();
   expect(screen.getByLabelText('Score: 80, critical')).toBeOnTheScreen();
+});
+
+describe('a partition without a lag', () => {
+  const GROUP = {lag: 0, partitionLags: indexByPartition([null, ...Array(7).fill(0)])};
+
+  test('is not shown as a lag of 0', async () => {
+    await renderRecovery(GROUP);
+
+    expect(screen.getByText('Lag unknown')).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/^Lag over time/)).toBeNull();
+  });
+
+  test('leads from Fixes, which has no suggestion, to Adjust', async () => {
+    await renderRecovery(GROUP);
+
+    await pressButton('Try other values');
+
+    expect(screen.getByRole('radio', {name: 'Adjust'})).toBeChecked();
+  });
 });
 
 test('shows both estimates and their cause when they differ', async () => {

@@ -56,7 +56,7 @@ function describeDiscardedProposal(
 
 function describeOmittedChanges(changes: readonly Change[], groupRecordId: string): string {
   const lines = changes.map(
-    change => `• ${attachUnits(describeChangeInContext(change, groupRecordId))}`,
+    change => `•\u00a0${attachUnits(describeChangeInContext(change, groupRecordId))}`,
   );
   return [
     `This plan leaves out ${formatCount(changes.length, 'accepted change')}:`,

@@ -11,7 +11,7 @@ import {ALERT_TONES} from '../../presentation/tones';
 import {Badge} from '../../ui/controls/Badge';
 import {IconButton} from '../../ui/controls/Button';
 import {Icon} from '../../ui/controls/Icon';
-import {CaptionText, NameText} from '../../ui/controls/Text';
+import {CaptionText, NameTitle} from '../../ui/controls/Text';
 import {Touchable} from '../../ui/controls/Touchable';
 import {Column, Row} from '../../ui/layout/flex';
 import {Header} from '../../ui/layout/Header';
@@ -58,9 +58,7 @@ function UnmemoizedRecoveryHeader({
         Recovery · {summarizeTopicNames(listTopicNames(group))}
       </CaptionText>
       <Row gap="xs">
-        <NameText variant="monoTitle" isCompact>
-          {group.groupId}
-        </NameText>
+        <NameTitle name={group.groupId} />
         <Icon icon={ChevronDown} size={18} color="default" />
       </Row>
     </Touchable>

@@ -59,6 +59,6 @@ const useStyles = createStyleHook(colors => ({
   },
   target: {flex: 1, padding: 3},
   contentSizedTarget: {flexGrow: 1, padding: 3},
-  segment: {flexGrow: 1, justifyContent: 'center', padding: SPACING.xs, borderRadius: 9},
+  segment: {flexGrow: 1, justifyContent: 'center', paddingVertical: SPACING.xs, borderRadius: 9},
   selectedSegment: {borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface},
 }));

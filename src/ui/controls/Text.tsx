@@ -58,6 +58,19 @@ export function NameText(props: TextProps): ReactNode {
   return <Text variant="mono" numberOfLines={1} ellipsizeMode="middle" {...props} />;
 }
 
+/** Characters of `monoTitle` that fit between the buttons of a header. */
+const MAX_LARGE_TITLE_LENGTH = 16;
+
+/** A topic name or group id in a header. A long one is smaller, so that more of it shows. */
+export function NameTitle({name, ...textProps}: TextProps & {name: string}): ReactNode {
+  const variant = name.length > MAX_LARGE_TITLE_LENGTH ? 'mono' : 'monoTitle';
+  return (
+    <NameText variant={variant} isCompact style={styles.nameTitle} {...textProps}>
+      {name}
+    </NameText>
+  );
+}
+
 const useColorStyles = createStyleHook(({text, textMuted, onAccent, tones}) => ({
   default: {color: text},
   muted: {color: textMuted},
@@ -77,4 +90,5 @@ const styles = StyleSheet.create({
   right: {textAlign: 'right'},
   numeric: {fontVariant: ['tabular-nums']},
   flexible: {flex: 1},
+  nameTitle: {lineHeight: TYPOGRAPHY.monoTitle.lineHeight},
 });

@@ -50,6 +50,12 @@ const SCALING_FIELDS: readonly PlanField[] = [
   'partitionCounts',
 ];
 
+const FALLBACK_STEP: NextStep = {
+  title: 'Try other values',
+  description: 'There is no fix to suggest',
+  action: {kind: 'enterValues'},
+};
+
 /** Fixes build on a plan that is late when the segment opens, and otherwise on the current state. */
 function useBaseEstimate({workload, currentEstimate, estimate}: RecoverySession): RecoveryEstimate {
   const {isPlan, drain, targetSeconds} = estimate.verdict;
@@ -122,39 +128,40 @@ function UnmemoizedFixesSegment({session, onEnterValues}: FixesSegmentProps): Re
     );
   }
 
+  const rows = [
+    workload.targetAt && workload.targetSeconds <= 0 && (
+      <TargetRow key="target" recordId={workload.group.id} targetAt={workload.targetAt} />
+    ),
+    startStep && renderStep(startStep),
+    ...(suggestions?.map(renderSuggestion) ?? [
+      <CardNote key="searching" text="Looking for fixes…" />,
+    ]),
+    cannotScale && (
+      <RowContent
+        key="cannotScale"
+        icon={ENTITY_ICONS.group}
+        color="muted"
+        title="No consumer count is enough"
+        description="One partition needs more than one consumer can read"
+      />
+    ),
+    isLate &&
+      base.plan.perConsumerRate === null &&
+      renderStep({
+        title: 'Enter the consumers and their rate',
+        description: 'A plan needs them',
+        action: {kind: 'enterValues'},
+      }),
+    suggestions?.length === 0 && isGreenVerdict(base.verdict) && (
+      <CardNote key="nothingToFix" text="Nothing to fix. Try other values under Adjust." />
+    ),
+    ...steps.map(renderStep),
+    offersSkip(currentEstimate) && <SkipRow key="skip" session={session} />,
+  ];
+
   return (
     <>
-      <CardList>
-        {workload.targetAt && workload.targetSeconds <= 0 && (
-          <TargetRow recordId={workload.group.id} targetAt={workload.targetAt} />
-        )}
-        {startStep && renderStep(startStep)}
-        {suggestions === null ? (
-          <CardNote text="Looking for fixes…" />
-        ) : (
-          suggestions.map(renderSuggestion)
-        )}
-        {cannotScale && (
-          <RowContent
-            icon={ENTITY_ICONS.group}
-            color="muted"
-            title="No consumer count is enough"
-            description="One partition needs more than one consumer can read"
-          />
-        )}
-        {isLate &&
-          base.plan.perConsumerRate === null &&
-          renderStep({
-            title: 'Enter the consumers and their rate',
-            description: 'A plan needs them',
-            action: {kind: 'enterValues'},
-          })}
-        {suggestions?.length === 0 && isGreenVerdict(base.verdict) && (
-          <CardNote text="Nothing to fix. Try other values under Adjust." />
-        )}
-        {steps.map(renderStep)}
-        {offersSkip(currentEstimate) && <SkipRow session={session} />}
-      </CardList>
+      <CardList>{rows.some(Boolean) ? rows : renderStep(FALLBACK_STEP)}</CardList>
       <PlanNoticeList session={session} />
     </>
   );

@@ -32,7 +32,7 @@ export function ProgressCard({currentEstimate, history, layout}: ProgressCardPro
     <Card>
       {layout.showsSnapshot && <SnapshotRow estimate={currentEstimate} width={layout.cardWidth} />}
       <FigureRow figures={listProgressFigures(progress, tone, now)} width={layout.cardWidth} />
-      {layout.isChartPinned && progress.snapshots.length > 0 && (
+      {layout.isChartPinned && progress.snapshots.length > 1 && (
         <ProgressChart progress={progress} width={layout.cardWidth} />
       )}
       {layout.showsVerdict && (
@@ -56,7 +56,7 @@ export function ProgressChartCard({
 }: ProgressCardProps): ReactNode {
   const progress = measureProgress(currentEstimate, history, useCurrentTime());
   return (
-    progress.snapshots.length > 0 && (
+    progress.snapshots.length > 1 && (
       <Card style={styles.chartCard}>
         <ProgressChart progress={progress} width={layout.cardWidth} />
       </Card>

@@ -39,7 +39,11 @@ export function ResultChart({session, width, isStandalone = false}: ResultChartP
     () => (showsTrend ? null : layoutLagBars(currentEstimate)),
     [showsTrend, currentEstimate],
   );
-  const chartedEstimate = [estimate, currentEstimate].find(hasDrainCurve);
+  // A lower bound of 0 would draw an unknown lag as none.
+  const isLagUnknown = estimate.verdict.lag === 0 && estimate.verdict.isLowerBound;
+  const chartedEstimate = isLagUnknown
+    ? undefined
+    : [estimate, currentEstimate].find(hasDrainCurve);
   const chart = lagBars ? (
     <LagBarChart {...lagBars} />
   ) : (

@@ -25,7 +25,7 @@ function UnmemoizedSnapshotRow({
   const navigation = useAppNavigation();
   const now = useCurrentTime();
   const lagText =
-    workload.lag === null
+    workload.lag === null || (workload.lag === 0 && verdict.isLowerBound)
       ? 'Lag unknown'
       : `Lag ${verdict.isLowerBound ? '≥ ' : ''}${formatCompactNumber(workload.lag)}`;
   const ageText =

@@ -1,4 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {memo} from 'react';
 import type {ReactNode} from 'react';
@@ -8,10 +9,13 @@ import {attachUnits} from '../../../domain/text';
 import type {Tone} from '../../../presentation/palette';
 import type {PlateId} from '../../../presentation/plateIds';
 import {Icon} from '../../../ui/controls/Icon';
+import type {IconComponent} from '../../../ui/controls/Icon';
 import {Text} from '../../../ui/controls/Text';
 import {Touchable} from '../../../ui/controls/Touchable';
 import {Column} from '../../../ui/layout/flex';
 import {SPACING, useColors} from '../../../ui/theme';
+
+const TONE_ICONS: Partial<Record<Tone, IconComponent>> = {low: CircleCheck, neutral: Info};
 
 type VerdictBarProps = {
   title: string;
@@ -38,7 +42,7 @@ function UnmemoizedVerdictBar({
       onPress={() => navigation.navigate('Plate', {plateId})}
       style={[styles.bar, {backgroundColor: colors.tones[tone].background}]}
     >
-      <Icon icon={tone === 'low' ? CircleCheck : TriangleAlert} size={18} color={tone} />
+      <Icon icon={TONE_ICONS[tone] ?? TriangleAlert} size={18} color={tone} />
       <Column isFlexible>
         <Text aria-live="polite" variant="secondaryStrong" color={tone} numberOfLines={2} isCompact>
           {attachUnits(title)}

@@ -84,7 +84,7 @@ function createExpiryFigure(verdict: Verdict, now: Date): Figure | null {
     caption:
       time === null
         ? `By ${limitKind} limit`
-        : `At ${time}${limitKind === 'size' ? ', by size limit' : ''}`,
+        : `${time.includes(', ') ? 'On' : 'At'} ${time}${limitKind === 'size' ? ', by size limit' : ''}`,
     color: seconds === 0 ? 'critical' : 'default',
   };
 }
