@@ -48,6 +48,10 @@ export function buildPlannerInput({
   };
 }
 
+export function repeatPartition(count, partition) {
+  return Array.from({length: count}, () => partition);
+}
+
 export function runPlanner(input) {
   return runTask(planReassignment(input));
 }

@@ -8,7 +8,7 @@ import {buildPlan} from './planner/buildPlan';
 import {findLoadInfeasibility, findReplicaInfeasibility} from './planner/feasibility';
 import {improvePlacement} from './planner/improvePlacement';
 import {assignLoadLimits, calculateLoadDemand} from './planner/loadLimits';
-import {calculateLoadBound} from './planner/lowerBound';
+import {calculateLowerBound} from './planner/lowerBound';
 import {getViolation, listViolatingBrokers} from './planner/model';
 import type {PartitionNode, PlacementModel} from './planner/model';
 import {findPackingInfeasibility} from './planner/packingProofs';
@@ -52,10 +52,7 @@ export function* planReassignment(input: PlannerInput): IncrementalTask<PlannerR
 
   const invalidPartitions = yield* scaleProgress(sortBySize(model.invalidPartitions), 0.2, 0.22);
   yield* scaleProgress(makeRequiredMoves(model, invalidPartitions), 0.22, 0.35);
-  const lowerBound = Math.max(
-    calculateLoadBound(model.destinations, demand.totalLoad),
-    model.copiedSize,
-  );
+  const requiredSize = model.copiedSize;
 
   const partitions = yield* scaleProgress(
     sortBySize(listMovablePartitions(model, goal)),
@@ -64,15 +61,22 @@ export function* planReassignment(input: PlannerInput): IncrementalTask<PlannerR
   );
   yield* scaleProgress(makeBalancingMoves(model, partitions), 0.4, 0.5);
   const notFound = describeNotFound(model);
-  if (!(yield* scaleProgress(improvePlacement(model, partitions, lowerBound), 0.5, 0.7))) {
+  const lowerBound = yield* scaleProgress(
+    calculateLowerBound(model, demand, requiredSize),
+    0.5,
+    0.5,
+  );
+  const context = {model, partitions, lowerBound, work: 0};
+  // Both searches report the share that they have used of their common work limit.
+  if (!(yield* scaleProgress(improvePlacement(context), 0.5, 0.85))) {
     const reason = yield* scaleProgress(
       findPackingInfeasibility(model, partitions, demand),
-      0.7,
+      0.85,
       1,
     );
     return reason === null ? notFound : {kind: 'impossible', reason};
   }
-  yield* scaleProgress(spreadTopics(model, partitions, demand, lowerBound), 0.7, 0.85);
+  yield* scaleProgress(spreadTopics(context), 0.5, 0.85);
 
   yield* scaleProgress(visitItems(partitions, restoreReplicaOrder), 0.85, 0.88);
   if (goal.balancesLeaders) {

@@ -1,150 +1,156 @@
-import {
-  applyMove,
-  calculateCopyChange,
-  calculateViolationChange,
-  getViolation,
-  listViolatingBrokers,
-} from './model';
-import type {PartitionNode, PlacementModel, ReplicaMove} from './model';
-import type {MoveSampler} from './MoveSampler';
-import type {RandomSource} from './RandomSource';
-import {canScheduleCopies} from './scheduleCopies';
+import {runPasses, visitItems} from '../../../tasks/passes';
+import type {Pass} from '../../../tasks/passes';
+import {scaleProgress} from '../../../tasks/runTask';
+import type {IncrementalTask} from '../../../tasks/runTask';
+import {applyMove, getViolation, setReplicas} from './model';
+import type {BrokerNode, PartitionNode, PlacementModel, ReplicaMove} from './model';
+import {MoveSelector} from './MoveSelector';
+import type {Objective} from './objectives';
+import {PartitionSampler} from './PartitionSampler';
+import {RandomSource} from './RandomSource';
+import {canScheduleCopies, listConstrainedBrokers} from './scheduleCopies';
 
-export const SHORT_CHAIN_LENGTH = 4;
+/** What the searches for one plan share. */
+export type SearchContext = {
+  model: PlacementModel;
+  /** The partitions that may differ from the initial placement, largest first. */
+  partitions: readonly PartitionNode[];
+  /** No valid plan copies less. */
+  lowerBound: number;
+  /** The work so far. Its unit is one step with `CopyObjective`. */
+  work: number;
+};
 
-/** Each copy costs this share of the mean partition size, so that ties go to the shorter plan. */
-const COPY_OVERHEAD_SHARE = 0.005;
+/** Bounds the time of all searches for one plan. A time limit would make plans differ between runs. */
+const MAX_WORK = 220_000;
 
-// The cost of a byte outside a broker's range rises while the placement is invalid, and falls
-// while it is valid. Past the maximum it restarts, which lets the search leave a dead end.
-const MIN_VIOLATION_WEIGHT = 1.5;
-const MAX_VIOLATION_WEIGHT = 1e9;
-const VIOLATION_WEIGHT_FACTOR = 1.1;
+/** Checking that the copies can be ordered takes this much work for each partition. */
+const SCHEDULE_WORK_PER_PARTITION = 0.2;
 
-/** Smaller gains are not worth checking that the copies can be ordered. */
-const MIN_GAIN_SHARE = 0.0003;
+// The length of a round is the least of these.
+const STEPS_PER_BROKER = 800;
+const STEPS_PER_PARTITION = 150;
+const MAX_STEPS_PER_ROUND = 50_000;
+
+const PENALTY_UPDATES_PER_ROUND = 400;
+
+// A round lowers the penalties' scale from a multiple of the largest partition's size to a share of
+// the bytes copied per broker. Large partitions thus settle first, and ever smaller ones correct
+// the loads.
+const START_SCALE_FACTOR = 2;
+const END_SCALE_SHARE = 0.005;
+
+/** Replaces a smaller lower bound in the end scale, as a share of the mean partition size. */
+const MIN_COPIED_SHARE = 0.1;
+
+export function getSearchProgress(work: number): number {
+  return Math.min(1, work / MAX_WORK);
+}
 
 /**
- * Threshold accepting over chains of moves. A chain starts with a random move and continues with
- * moves that repair the brokers that are then outside their range.
+ * Simulated annealing over moves and swaps, which may pass through invalid placements. Its tasks
+ * yield the share of `MAX_WORK` that is used.
  */
 export class LocalSearch {
-  private violationWeight = MIN_VIOLATION_WEIGHT;
-  private bestCost = Infinity;
-  private movesSinceBest: ReplicaMove[] = [];
+  private readonly sampler: PartitionSampler;
+  private readonly selector: MoveSelector;
+  private roundCount = 0;
+  /** Has the partitions that changed since the best placement. */
+  private readonly bestReplicas = new Map<PartitionNode, readonly BrokerNode[]>();
 
   constructor(
-    private readonly model: PlacementModel,
-    private readonly sampler: MoveSampler,
-    private readonly random: RandomSource,
-    /** The partitions that may differ from the initial placement, largest first. */
-    private readonly partitions: readonly PartitionNode[],
+    private readonly context: SearchContext,
+    private readonly objective: Objective,
   ) {
+    const random = new RandomSource();
+    this.sampler = new PartitionSampler(random);
+    this.selector = new MoveSelector(context.model, objective, this.sampler, random);
     this.recordIfBest();
   }
 
-  hasValidPlacement(): boolean {
-    return this.bestCost < Infinity;
+  canContinue(): boolean {
+    return this.context.work < MAX_WORK && !this.objective.isReached();
   }
 
-  /**
-   * Keeps one chain of moves if it adds less than a random share of `threshold` to the cost. Past
-   * `SHORT_CHAIN_LENGTH` and up to `maxLength`, it continues only while each move lowers the cost.
-   */
-  tryChain(threshold: number, maxLength: number): void {
-    let cost = this.calculatePenalizedCost();
-    const maxCost = cost + threshold * this.random.drawFraction();
-    const startLength = this.movesSinceBest.length;
-    const chain: ReplicaMove[] = [];
-    let move =
-      (this.random.drawFraction() < 0.5 ? this.drawRepair(chain) : null) ?? this.sampler.drawMove();
-    while (move !== null) {
-      const previousCost = cost;
-      this.applyTrackedMove(move);
-      this.movesSinceBest.push(move);
-      chain.push(move);
-      cost = this.calculatePenalizedCost();
-      if (this.recordIfBest() || cost <= maxCost) {
-        this.adaptViolationWeight();
-        return;
-      }
-      const lengthLimit = cost < previousCost ? maxLength : SHORT_CHAIN_LENGTH;
-      move = chain.length < lengthLimit ? this.drawRepair(chain) : null;
+  /** Continues from where the last round ended, which need not be the best placement. */
+  *runRound(): IncrementalTask<void> {
+    const {model, partitions, work} = this.context;
+    const {stepWork} = this.objective;
+    if (this.roundCount === 0) {
+      yield* this.reportWork(this.sampler.addPartitions(model, partitions), 0);
     }
-    this.revertMoves(startLength);
-    this.adaptViolationWeight();
-  }
-
-  /** Returns the model to the cheapest valid placement so far, if there is one. */
-  restoreBest(): void {
-    if (this.hasValidPlacement()) {
-      this.revertMoves(0);
-    }
-  }
-
-  private calculateCost(): number {
-    const {copiedSize, copyCount, meanSize} = this.model;
-    return copiedSize + copyCount * meanSize * COPY_OVERHEAD_SHARE;
-  }
-
-  private calculatePenalizedCost(): number {
-    return this.calculateCost() + getViolation(this.model) * this.violationWeight;
-  }
-
-  private adaptViolationWeight(): void {
-    const factor =
-      getViolation(this.model) > 0 ? VIOLATION_WEIGHT_FACTOR : 1 / VIOLATION_WEIGHT_FACTOR;
-    const weight = this.violationWeight * factor;
-    this.violationWeight =
-      weight < MIN_VIOLATION_WEIGHT || weight > MAX_VIOLATION_WEIGHT
-        ? MIN_VIOLATION_WEIGHT
-        : weight;
-  }
-
-  private drawRepair(chain: readonly ReplicaMove[]): ReplicaMove | null {
-    const broker =
-      getViolation(this.model) > 0 && this.random.drawItem(listViolatingBrokers(this.model));
-    if (!broker) {
-      return null;
-    }
-    return this.sampler.drawRepair(broker, move =>
-      chain.some(earlierMove => isReverseMove(move, earlierMove))
-        ? Infinity
-        : calculateCopyChange(move) + calculateViolationChange(move) * this.violationWeight,
+    this.roundCount += 1;
+    const stepCount = Math.min(
+      STEPS_PER_BROKER * model.destinations.length,
+      STEPS_PER_PARTITION * (partitions.length + 1),
+      MAX_STEPS_PER_ROUND,
+      (MAX_WORK - work) / stepWork,
     );
+    yield* this.reportWork(runPasses([this.createRoundPass(stepCount)]), stepCount * stepWork);
   }
 
-  private recordIfBest(): boolean {
-    const isBest =
-      getViolation(this.model) === 0 &&
-      this.calculateCost() < this.bestCost * (1 - MIN_GAIN_SHARE) &&
-      canScheduleCopies(this.model, this.partitions);
-    if (isBest) {
-      this.bestCost = this.calculateCost();
-      this.movesSinceBest = [];
-    }
-    return isBest;
+  /** Ends the search, and returns the model to the best placement. */
+  restoreBest(): IncrementalTask<void> {
+    const task = visitItems(Array.from(this.bestReplicas), ([partition, replicas]) =>
+      setReplicas(this.context.model, partition, replicas),
+    );
+    return this.reportWork(task, 0);
+  }
+
+  private reportWork(task: IncrementalTask<void>, taskWork: number): IncrementalTask<void> {
+    const {work} = this.context;
+    return scaleProgress(task, getSearchProgress(work), getSearchProgress(work + taskWork));
+  }
+
+  private createRoundPass(stepCount: number): Pass {
+    const {context, objective, selector} = this;
+    const {model, partitions, lowerBound} = context;
+    const startScale = Math.max(1, partitions[0]?.size ?? 0) * START_SCALE_FACTOR;
+    const copiedSize = Math.max(1, lowerBound, model.meanSize * MIN_COPIED_SHARE);
+    const endScale = Math.min(
+      startScale,
+      (copiedSize / model.destinations.length) * END_SCALE_SHARE,
+    );
+    const updateInterval = Math.ceil(stepCount / PENALTY_UPDATES_PER_ROUND);
+    let step = 0;
+    return () => {
+      if (step % updateInterval === 0) {
+        const progress = step / stepCount;
+        const scale = startScale * (endScale / startScale) ** progress;
+        selector.updatePenalties(scale, progress);
+        objective.updatePenalty?.(scale, progress);
+      }
+      step += 1;
+      context.work += objective.stepWork;
+      const moves = selector.selectMoves();
+      if (moves !== null) {
+        moves.forEach(move => this.applyTrackedMove(move));
+        this.recordIfBest();
+      }
+      return this.canContinue() ? Math.min(1, step / stepCount) : 1;
+    };
   }
 
   private applyTrackedMove(move: ReplicaMove): void {
-    applyMove(this.model, move);
+    if (!this.bestReplicas.has(move.partition)) {
+      this.bestReplicas.set(move.partition, move.partition.replicas);
+    }
+    this.objective.recordMove?.(move);
     this.sampler.recordMove(move);
+    applyMove(this.context.model, move);
   }
 
-  /** Reverts all but the first `keptCount` of the moves since the best placement. */
-  private revertMoves(keptCount: number): void {
-    for (const {partition, source, destination} of this.movesSinceBest
-      .splice(keptCount)
-      .reverse()) {
-      this.applyTrackedMove({partition, source: destination, destination: source});
+  private recordIfBest(): void {
+    const {model, partitions} = this.context;
+    if (getViolation(model) > 0 || !this.objective.isImproved()) {
+      return;
+    }
+    if (listConstrainedBrokers(model).length > 0) {
+      this.context.work += partitions.length * SCHEDULE_WORK_PER_PARTITION;
+    }
+    if (canScheduleCopies(model, partitions)) {
+      this.objective.recordBest();
+      this.bestReplicas.clear();
     }
   }
-}
-
-function isReverseMove(move: ReplicaMove, otherMove: ReplicaMove): boolean {
-  return (
-    move.partition === otherMove.partition &&
-    move.source === otherMove.destination &&
-    move.destination === otherMove.source
-  );
 }

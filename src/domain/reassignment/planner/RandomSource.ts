@@ -12,7 +12,20 @@ export class RandomSource {
     return this.state / MODULUS;
   }
 
+  drawIndex(length: number): number {
+    return Math.floor(this.drawFraction() * length);
+  }
+
   drawItem<Item>(items: readonly Item[]): Item | undefined {
-    return items[Math.floor(this.drawFraction() * items.length)];
+    return items[this.drawIndex(items.length)];
+  }
+
+  /** Returns `count` adjacent items, or all if there are no more. The last precedes the first. */
+  drawConsecutiveItems<Item>(items: readonly Item[], count: number): Item[] {
+    const startIndex = items.length > count ? this.drawIndex(items.length) : 0;
+    const result = items.slice(startIndex, startIndex + count);
+    return startIndex > 0 && result.length < count
+      ? result.concat(items.slice(0, count - result.length))
+      : result;
   }
 }

@@ -113,7 +113,13 @@ export function* buildModel(input: PlannerInput): IncrementalTask<PlacementModel
 
   function addTopic(name: string): TopicNode {
     const replicaCounts = new Int32Array(model.brokers.length);
-    const topic = {replicaCounts, targetReplicaCount: 0, partitionCount: 0, totalSize: 0};
+    const topic = {
+      replicaCounts,
+      targetReplicaCount: 0,
+      partitionCount: 0,
+      totalSize: 0,
+      meanSize: 0,
+    };
     topicsByName.set(name, topic);
     model.topics.push(topic);
     return topic;
@@ -126,6 +132,9 @@ export function* buildModel(input: PlannerInput): IncrementalTask<PlacementModel
   for (const broker of model.brokers) {
     broker.initialLoad = broker.load;
     broker.initialReplicaCount = broker.replicaCount;
+  }
+  for (const topic of model.topics) {
+    topic.meanSize = Math.round(topic.totalSize / topic.partitionCount);
   }
   model.meanSize =
     sumBy(model.topics, topic => topic.totalSize) / Math.max(1, model.partitions.length);

@@ -2,6 +2,7 @@ import {visitItems} from '../../../tasks/passes';
 import type {IncrementalTask} from '../../../tasks/runTask';
 import {sumBy} from '../../sumBy';
 import type {LoadDemand} from './loadLimits';
+import {getViolation} from './model';
 import type {BrokerNode, PlacementModel} from './model';
 
 // No valid plan copies less than any of these bounds.
@@ -43,4 +44,23 @@ export function* calculateRackBound(
         sumBy(rack.brokers, broker => Math.max(0, (soleLoads.get(broker) ?? 0) - broker.maxLoad)),
     ),
   );
+}
+
+/** A search stops at a plan that copies at most this multiple of the lower bound. */
+export const SUFFICIENT_RATIO = 1.004;
+
+/**
+ * Returns the highest bound, where `requiredSize` is what the replica rules force. It leaves out the
+ * rack bound, which visits every partition, if the plan in `model` is already valid and cheap enough.
+ */
+export function* calculateLowerBound(
+  model: PlacementModel,
+  demand: LoadDemand,
+  requiredSize: number,
+): IncrementalTask<number> {
+  const bound = Math.max(requiredSize, calculateLoadBound(model.destinations, demand.totalLoad));
+  if (getViolation(model) === 0 && model.copiedSize <= bound * SUFFICIENT_RATIO) {
+    return bound;
+  }
+  return Math.max(bound, yield* calculateRackBound(model, demand));
 }

@@ -38,23 +38,13 @@ export function canMoveToRack(
 }
 
 /** True if the replicas stay distinct, on usable brokers and in enough racks. Ignores load. */
-function isMoveAllowed({partition, source, destination}: ReplicaMove): boolean {
+export function isMoveAllowed({partition, source, destination}: ReplicaMove): boolean {
   return (
     !destination.isRemoved &&
     !destination.input.isFenced &&
     !partition.replicas.includes(destination) &&
     canMoveToRack(partition, source, destination.rack)
   );
-}
-
-/** Returns null if an argument is missing or the move is not allowed. */
-export function createAllowedMove(
-  partition?: PartitionNode,
-  source?: BrokerNode,
-  destination?: BrokerNode,
-): ReplicaMove | null {
-  const move = partition && source && destination && {partition, source, destination};
-  return move && isMoveAllowed(move) ? move : null;
 }
 
 /** `replicas` is never empty. */

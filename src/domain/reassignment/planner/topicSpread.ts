@@ -12,50 +12,64 @@ export function calculateTopicSurplus(topic: TopicNode, broker: BrokerNode): num
   return replicaCount - topic.targetReplicaCount * broker.evenShare + COUNT_TOLERANCE;
 }
 
-/**
- * Returns the size of the replicas of `topic` that exceed an even spread within `rack`. A broker's
- * even count is its share by capacity, rounded up, and a replica has the topic's mean size.
- */
+function countRackReplicas({replicaCounts}: TopicNode, rack: RackNode): number {
+  return rack.brokers.reduce((count, broker) => count + (replicaCounts[broker.index] ?? 0), 0);
+}
+
+/** A broker's even count is its share by capacity of its rack's `rackCount` replicas, rounded up. */
+function countExcessReplicas(broker: BrokerNode, replicaCount: number, rackCount: number): number {
+  if (replicaCount <= 1) {
+    return 0;
+  }
+  const evenCount = Math.ceil((rackCount * broker.capacity) / broker.rack.capacity);
+  return replicaCount > evenCount ? replicaCount - evenCount : 0;
+}
+
+/** Returns the size of the replicas of `topic` that exceed an even spread within `rack`. */
 function calculateRackSkew(topic: TopicNode, rack: RackNode): number {
-  let rackCount = 0;
-  for (const broker of rack.brokers) {
-    rackCount += topic.replicaCounts[broker.index] ?? 0;
-  }
-  let surplusCount = 0;
-  for (const broker of rack.brokers) {
-    const replicaCount = topic.replicaCounts[broker.index] ?? 0;
-    if (replicaCount > 1) {
-      const evenCount = Math.ceil((rackCount * broker.capacity) / rack.capacity);
-      surplusCount += Math.max(0, replicaCount - evenCount);
-    }
-  }
-  return surplusCount * Math.round(topic.totalSize / topic.partitionCount);
+  const rackCount = countRackReplicas(topic, rack);
+  const excessCount = sumBy(rack.brokers, broker =>
+    countExcessReplicas(broker, topic.replicaCounts[broker.index] ?? 0, rackCount),
+  );
+  return excessCount * topic.meanSize;
 }
 
-function calculateAffectedSkew({partition, source, destination}: ReplicaMove): number {
-  const sourceSkew = calculateRackSkew(partition.topic, source.rack);
-  return source.rack === destination.rack
-    ? sourceSkew
-    : sourceSkew + calculateRackSkew(partition.topic, destination.rack);
-}
-
-function transferReplicaCount(
-  {replicaCounts}: TopicNode,
-  source: BrokerNode,
-  destination: BrokerNode,
-): void {
-  replicaCounts[source.index] = (replicaCounts[source.index] ?? 0) - 1;
-  replicaCounts[destination.index] = (replicaCounts[destination.index] ?? 0) + 1;
+/** Returns what `countChange` replicas on `changedBroker` add to the excess replicas of its rack. */
+function countRackExcessChange(
+  topic: TopicNode,
+  changedBroker: BrokerNode,
+  countChange: 1 | -1,
+): number {
+  const rackCount = countRackReplicas(topic, changedBroker.rack);
+  return changedBroker.rack.brokers.reduce((change, broker) => {
+    const count = topic.replicaCounts[broker.index] ?? 0;
+    const newCount = broker === changedBroker ? count + countChange : count;
+    return newCount <= 1 && count <= 1
+      ? change
+      : change +
+          countExcessReplicas(broker, newCount, rackCount + countChange) -
+          countExcessReplicas(broker, count, rackCount);
+  }, 0);
 }
 
 /** Returns how much `move` would add to `calculateTotalSkew`. */
-export function calculateSkewChange(move: ReplicaMove): number {
-  const {partition, source, destination} = move;
-  const skewBefore = calculateAffectedSkew(move);
-  transferReplicaCount(partition.topic, source, destination);
-  const skewAfter = calculateAffectedSkew(move);
-  transferReplicaCount(partition.topic, destination, source);
-  return skewAfter - skewBefore;
+export function calculateSkewChange({
+  partition: {topic},
+  source,
+  destination,
+}: ReplicaMove): number {
+  if (source.rack !== destination.rack) {
+    const countChange =
+      countRackExcessChange(topic, source, -1) + countRackExcessChange(topic, destination, 1);
+    return countChange * topic.meanSize;
+  }
+  // Within a rack, the even counts stay as they are.
+  const rackCount = countRackReplicas(topic, source.rack);
+  const sourceCount = topic.replicaCounts[source.index] ?? 0;
+  const destinationCount = topic.replicaCounts[destination.index] ?? 0;
+  const removesExcess = countExcessReplicas(source, sourceCount, rackCount) > 0;
+  const addsExcess = countExcessReplicas(destination, destinationCount + 1, rackCount) > 0;
+  return (addsExcess ? topic.meanSize : 0) - (removesExcess ? topic.meanSize : 0);
 }
 
 /** Returns the sum of `calculateRackSkew` over all topics and racks. */
