@@ -138,6 +138,22 @@ export const SCENARIOS: Scenario[] = [
     setUp: page => openIncident(page, formatSnapshots([{...DRAINING, consumeRate: 0}], 40)),
   },
   {
+    name: 'few-commits',
+    setUp: page =>
+      openIncident(
+        page,
+        formatSnapshots(
+          [{member: 'app-StreamThread-1', lag: 500_000, produceRate: 300, consumeRate: 400}],
+          45,
+        ),
+      ),
+  },
+  {
+    name: 'between-checkpoints',
+    setUp: page =>
+      openIncident(page, formatSnapshots([{member: null, lag: 9_000, produceRate: 100}], 120)),
+  },
+  {
     name: 'commits-without-members',
     setUp: page => openIncident(page, formatSnapshots([{...DRAINING, member: null}])),
   },

@@ -48,12 +48,12 @@ describe('a partition without a lag', () => {
     expect(screen.queryByLabelText(/^Lag over time/)).toBeNull();
   });
 
-  test('leads from Fixes, which has no suggestion, to Adjust', async () => {
+  test('leads to the snapshots that would measure it', async () => {
     await renderRecovery(GROUP);
 
-    await pressButton('Try other values');
+    await pressButton('Measure with two snapshots');
 
-    expect(screen.getByRole('radio', {name: 'Adjust'})).toBeChecked();
+    expect(await screen.findByLabelText('Kafka output')).toBeOnTheScreen();
   });
 });
 

@@ -29,6 +29,12 @@ export type StepAction =
 /** Something to check, measure or enter, as opposed to a change that a plan can try. */
 export type NextStep = {title: string; description: string; action: StepAction};
 
+const DAILY_PEAK_STEP: NextStep = {
+  title: 'Plan for the daily peak',
+  description: 'Try more consumers or a higher rate',
+  action: {kind: 'enterValues'},
+};
+
 function createStallStep(
   [stall, ...otherStalls]: readonly StalledPartition[],
   topicCount: number,
@@ -118,6 +124,12 @@ function findSnapshotStep(estimate: RecoveryEstimate, now: Date): NextStep | nul
             'A small lag can hide a slight overload',
           );
     default:
+      if (verdict.state.kind === 'unknownPartitions' && workload.observation === null) {
+        return createSnapshotStep(
+          'Measure with two snapshots',
+          'They give every partition’s lag and rate',
+        );
+      }
       return workload.observation !== null &&
         (verdict.isLowerBound || missingInputs.includes('produceRate'))
         ? createSnapshotStep('Take another snapshot', 'Rates need two that list every partition')
@@ -170,6 +182,7 @@ export function listNextSteps(estimate: RecoveryEstimate, now: Date): NextStep[]
       ? createStallStep(verdict.state.stalls, verdict.topicCount)
       : null,
     findSnapshotStep(estimate, now),
+    verdict.state.kind === 'fallsBehindAgain' ? DAILY_PEAK_STEP : null,
     unreadNames.length === 0
       ? null
       : {
@@ -179,8 +192,8 @@ export function listNextSteps(estimate: RecoveryEstimate, now: Date): NextStep[]
         },
     createTopicStep(
       unlinkedName,
-      `Add the topic ${unlinkedName}`,
-      'The estimate needs its partition count',
+      'Add the missing topic',
+      `The estimate needs the partition count of ${unlinkedName}`,
     ),
     createTopicStep(
       retention.unsizedTopicName,
