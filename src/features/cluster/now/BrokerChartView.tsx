@@ -19,6 +19,7 @@ import type {ChoiceProps} from '../../../ui/controls/choice';
 import {Icon} from '../../../ui/controls/Icon';
 import {CaptionText, Text} from '../../../ui/controls/Text';
 import {Touchable} from '../../../ui/controls/Touchable';
+import {useCompactFontScale} from '../../../ui/hooks/useCompactFontScale';
 import {Divider} from '../../../ui/layout/Card';
 import {Column, Row} from '../../../ui/layout/flex';
 import {OptionSheet} from '../../../ui/overlays/OptionSheet';
@@ -60,9 +61,10 @@ function RackGroups({bars, limitFraction}: Pick<BrokerChart, 'bars' | 'limitFrac
   const navigation = useAppNavigation();
   const labelLength = Math.max(...bars.map(bar => String(bar.load.broker.id).length));
   const valueLength = Math.max(...bars.map(bar => getValueText(bar).length));
+  const fontScale = useCompactFontScale();
   const hasRacks = bars.some(bar => bar.load.broker.rack !== null);
   const rackLength = Math.max(...bars.map(bar => (bar.load.broker.rack ?? NO_RACK_TEXT).length));
-  const rackWidth = (Math.min(rackLength, MAX_RACK_LENGTH) + 1) * RACK_CHARACTER_WIDTH;
+  const rackWidth = (Math.min(rackLength * fontScale, MAX_RACK_LENGTH) + 1) * RACK_CHARACTER_WIDTH;
   return groupBarsByRack(bars).map(([rack, rackBars]) => (
     <Column key={String(rack)}>
       <Divider />

@@ -29,8 +29,17 @@ type RateCellProps = {
 function UnmemoizedRateCell({label, amount, unit, color, spokenText}: RateCellProps): ReactNode {
   return (
     <Column accessible role="group" aria-label={`${label}: ${spokenText}`} style={styles.cell}>
-      <CaptionText isCompact>{label}</CaptionText>
-      <Text variant="bodyStrong" color={color} numberOfLines={1} isNumeric isCompact>
+      <CaptionText numberOfLines={1} adjustsFontSizeToFit isCompact>
+        {label}
+      </CaptionText>
+      <Text
+        variant="bodyStrong"
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        isNumeric
+        isCompact
+      >
         {amount}
       </Text>
       <Text variant="caption" color={color ?? 'muted'} isCompact>

@@ -54,7 +54,7 @@ function UnmemoizedFigureColumn({
       accessibilityHint={caption}
       isFlexible
     >
-      <Text variant={captionVariant} color="muted" numberOfLines={1} isCompact>
+      <Text variant={captionVariant} color="muted" numberOfLines={1} adjustsFontSizeToFit isCompact>
         {label}
       </Text>
       <Row gap="xs" align="baseline" style={{height: AMOUNT_HEIGHT * fontScale}}>
@@ -84,7 +84,7 @@ function UnmemoizedFigureColumn({
           </Fragment>
         ))}
       </Row>
-      <Text variant={captionVariant} color="muted" numberOfLines={1} isCompact>
+      <Text variant={captionVariant} color="muted" numberOfLines={1} adjustsFontSizeToFit isCompact>
         {caption || '\u00a0'}
       </Text>
     </Column>

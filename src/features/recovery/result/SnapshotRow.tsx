@@ -7,6 +7,7 @@ import {formatCompactNumber} from '../../../presentation/formatting';
 import {hasOldSnapshot} from '../../../presentation/recovery/timeText';
 import {LinkButton} from '../../../ui/controls/Button';
 import {Text} from '../../../ui/controls/Text';
+import {useCompactFontScale} from '../../../ui/hooks/useCompactFontScale';
 import {useCurrentTime} from '../../../ui/hooks/useCurrentTime';
 import {Row} from '../../../ui/layout/flex';
 import {createStyleHook, SPACING} from '../../../ui/theme';
@@ -23,13 +24,14 @@ function UnmemoizedSnapshotRow({
 }: SnapshotRowProps): ReactNode {
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const fontScale = useCompactFontScale();
   const now = useCurrentTime();
   const lagText =
     workload.lag === null || (workload.lag === 0 && verdict.isLowerBound)
       ? 'Lag unknown'
       : `Lag ${verdict.isLowerBound ? '≥ ' : ''}${formatCompactNumber(workload.lag)}`;
   const ageText =
-    width >= MIN_WIDTH_FOR_VERB
+    width / fontScale >= MIN_WIDTH_FOR_VERB
       ? describeLagAge(workload, now)
       : workload.startedAt && formatAge(workload.startedAt, now);
   return (
