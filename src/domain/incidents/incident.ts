@@ -55,10 +55,7 @@ export function findLastTimeoutAt(groups: Iterable<ConsumerGroup>): string | und
 
 function hasBacklog({state, drain, minDrainSeconds, lag}: Verdict): boolean {
   const drainSeconds = drain === null ? (minDrainSeconds ?? 0) : getDrainSeconds(drain);
-  return (
-    state.kind === 'stalled' ||
-    (state.kind !== 'smallLag' && drainSeconds > 0 && (lag ?? 0) >= MIN_SIGNIFICANT_LAG)
-  );
+  return state.kind === 'stalled' || (drainSeconds > 0 && (lag ?? 0) >= MIN_SIGNIFICANT_LAG);
 }
 
 function hasRecovered({state, drain}: Verdict): boolean {

@@ -13,7 +13,7 @@ import {
   listStalledLoads,
 } from './consumerLoad';
 import {findFirstOverload, planDailyCurve} from './dailyCurve';
-import {calculateDrain, calculateNetRate} from './drainFormula';
+import {calculateDrain, calculateNetRate, NOTHING_TO_DRAIN} from './drainFormula';
 import {keepsObservedAssignment, listObservedLoads} from './observedLoads';
 import {planTopicRuns} from './plannedRuns';
 import {hasLowerBoundRate} from './planRates';
@@ -23,7 +23,7 @@ import type {ConsumerLoad, DrainResult} from './recoveryTypes';
 import {assessRetention} from './retention';
 import type {RetentionOutlook} from './retention';
 import {selectVerdictState} from './verdict';
-import type {EstimateInput, Verdict} from './verdict';
+import type {EstimateInput, Verdict, VerdictState} from './verdict';
 import type {Workload} from './workload';
 
 export type RecoveryEstimate = {
@@ -135,6 +135,22 @@ function assessBoundedRetention(
     : outlook;
 }
 
+/** Returns only the times that the snapshots confirm in `state`. */
+function selectDrainFigures(
+  state: VerdictState,
+  {drain, curve}: Pick<Verdict, 'drain' | 'curve'>,
+  bounded: BoundedLoads,
+): Pick<Verdict, 'drain' | 'curve' | 'minDrainSeconds'> {
+  if (bounded.isUndecided || state.kind === 'tooEarly') {
+    return {drain: null, curve: null, minDrainSeconds: findConfirmedDrainSeconds(bounded)};
+  }
+  // Commit timing explains any fall of a small lag, so that fall gives no drain time.
+  if (state.kind === 'smallLag') {
+    return {drain: NOTHING_TO_DRAIN, curve: null, minDrainSeconds: null};
+  }
+  return {drain, curve, minDrainSeconds: drain && findMinDrainSeconds(drain, bounded)};
+}
+
 /** The one source of a group's verdict. With `workload.currentPlan` it is as the group runs now. */
 export function estimateRecovery(workload: Workload, plan: RecoveryPlan): RecoveryEstimate {
   const topics = planTopicRuns(workload, plan);
@@ -179,17 +195,13 @@ export function estimateRecovery(workload: Workload, plan: RecoveryPlan): Recove
     missingInputs,
     isUndecided,
   });
-  const figures =
-    isUndecided || state.kind === 'tooEarly'
-      ? {drain: null, curve: null, minDrainSeconds: findConfirmedDrainSeconds(bounded)}
-      : {drain, curve, minDrainSeconds: drain && findMinDrainSeconds(drain, bounded)};
   return {
     workload,
     plan,
     verdict: {
       state,
       isPlan: listChangedFields(plan, workload.currentPlan).length > 0,
-      ...figures,
+      ...selectDrainFigures(state, {drain, curve}, bounded),
       isLowerBound: workload.topics.some(
         topic => topic.unknownLagCount + topic.unknownRateCount > 0,
       ),

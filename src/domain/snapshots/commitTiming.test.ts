@@ -39,6 +39,12 @@ test.each([
   expect(getState(buildGroupWithLags(lagPairs, intervalSeconds)).kind).toBe('smallLag');
 });
 
+test('a small lag that fell has no backlog to drain, like a constant one', () => {
+  const {verdict} = estimateImportedGroup(buildGroupWithLags([[50, 35]], 45));
+
+  expect(verdict.drain).toEqual({kind: 'drains', drainSeconds: 0});
+});
+
 test('meets the target when the lag fell by more than a commit interval', () => {
   expect(getState(buildGroupWithLags([[120, 50]], 290)).kind).toBe('meetsTarget');
 });

@@ -33,10 +33,7 @@ type StateText = Omit<VerdictText, 'figure' | 'message'> & {message?: string};
 /** Returns the duration that is the verdict's figure, or null when the figure is a word. */
 export function getFigureSeconds({state, drain}: Verdict): number | null {
   const hasDuration =
-    state.kind !== 'stalled' &&
-    state.kind !== 'smallLag' &&
-    drain?.kind === 'drains' &&
-    drain.drainSeconds > 0;
+    state.kind !== 'stalled' && drain?.kind === 'drains' && drain.drainSeconds > 0;
   return hasDuration ? drain.drainSeconds : null;
 }
 
