@@ -4,7 +4,13 @@ import {MAX_COMMIT_LAG_SECONDS, MIN_SIGNIFICANT_LAG} from '../snapshots/threshol
 import {sumBy} from '../sumBy';
 import {exceedsLimit} from '../tolerance';
 import {countPartitions} from './assignors';
-import {calculateDrain, calculateNetRate, getDrainSeconds, NOTHING_TO_DRAIN} from './drainFormula';
+import {
+  calculateDrain,
+  calculateNetRate,
+  getDrainSeconds,
+  isOverTarget,
+  NOTHING_TO_DRAIN,
+} from './drainFormula';
 import type {ConsumerLoad, ConsumerShares, DrainResult, PartitionRun} from './recoveryTypes';
 
 /** A consumer's rate is shared by all of its partitions, on every topic. */
@@ -49,6 +55,11 @@ export function listStalledLoads(runs: readonly PartitionRun[]): ConsumerLoad[] 
 
 export function isStalledLoad(load: ConsumerLoad): boolean {
   return load.consumeRate === 0 && load.shares.every(({run}) => run.isStalled);
+}
+
+/** True when `load` looks on time, but only a later snapshot can confirm that. */
+export function hasUnconfirmedDrain(load: ConsumerLoad, targetSeconds: number): boolean {
+  return load.needsSnapshot && !isOverTarget(load.drain, targetSeconds);
 }
 
 export function markAsKeepingUp(load: ConsumerLoad): ConsumerLoad {

@@ -1,8 +1,9 @@
 import {countPartitions} from '../../../domain/recovery/assignors';
-import {isStalledLoad} from '../../../domain/recovery/consumerLoad';
+import {hasUnconfirmedDrain, isStalledLoad} from '../../../domain/recovery/consumerLoad';
 import {getDrainSeconds, isOverTarget} from '../../../domain/recovery/drainFormula';
 import type {RecoveryEstimate} from '../../../domain/recovery/estimateRecovery';
 import type {ConsumerLoad} from '../../../domain/recovery/recoveryTypes';
+import {findUnconfirmedLag} from '../../../domain/recovery/smallLag';
 import {
   formatCompactNumber,
   formatCount,
@@ -25,8 +26,9 @@ export type ConsumerText = {
 
 function describeResult(
   load: ConsumerLoad,
-  {verdict}: RecoveryEstimate,
+  estimate: RecoveryEstimate,
 ): Pick<ConsumerText, 'result' | 'tone'> {
+  const {verdict} = estimate;
   const {drain} = load;
   if (isStalledLoad(load)) {
     return {result: 'Stalled', tone: 'critical'};
@@ -34,13 +36,15 @@ function describeResult(
   if (
     drain === null ||
     verdict.state.kind === 'needsData' ||
-    (load.needsSnapshot && !isOverTarget(drain, verdict.targetSeconds)) ||
+    hasUnconfirmedDrain(load, verdict.targetSeconds) ||
     (verdict.isLowerBound && getDrainSeconds(drain) === 0)
   ) {
     return {result: 'Unknown', tone: 'medium'};
   }
-  if (getDrainSeconds(drain) === 0) {
-    return {result: 'Keeps up', tone: 'low'};
+  if (getDrainSeconds(drain) === 0 || verdict.state.kind === 'smallLag') {
+    return findUnconfirmedLag({...estimate, loads: [load]}) === null
+      ? {result: 'Keeps up', tone: 'low'}
+      : {result: 'Small lag', tone: 'neutral'};
   }
   if (isOverTarget(drain, verdict.targetSeconds)) {
     return {result: formatDrain(drain), tone: drain.kind === 'drains' ? 'high' : 'critical'};

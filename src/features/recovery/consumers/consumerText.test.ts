@@ -1,0 +1,38 @@
+import {
+  buildMeasuredGroup,
+  estimateImportedGroup,
+} from '../../../../test/support/mergeSnapshotText';
+import {describeConsumer} from './consumerText';
+
+/** A constant lag of 46 s of traffic. */
+const SMALL_LAG = {lag: 4_600, produceRate: 100, consumeRate: 100};
+
+function listResults(partitions, intervalSeconds = 60) {
+  const estimate = estimateImportedGroup(buildMeasuredGroup(partitions, intervalSeconds));
+  return estimate.loads.map(load => describeConsumer(load, estimate).result);
+}
+
+test.each([
+  ['stayed', 100],
+  ['fell', 110],
+])('a small lag that %s in 60 s has no trend, as in the verdict', (_description, consumeRate) => {
+  expect(listResults([{...SMALL_LAG, consumeRate}])).toEqual(['Small lag']);
+});
+
+test('a small lag has no trend beside a member that drains a backlog', () => {
+  // 96,000 remain, at a net rate of 400 msgs/s.
+  const backlog = {member: 2, lag: 120_000, produceRate: 100, consumeRate: 500};
+
+  expect(listResults([SMALL_LAG, backlog])).toEqual(['Small lag', '4 min']);
+});
+
+test('a member with 2 s of lag keeps up beside one with a small lag', () => {
+  expect(listResults([SMALL_LAG, {...SMALL_LAG, member: 2, lag: 200}])).toEqual([
+    'Small lag',
+    'Keeps up',
+  ]);
+});
+
+test('a small lag that stayed for 30 min keeps up', () => {
+  expect(listResults([SMALL_LAG], 1_800)).toEqual(['Keeps up']);
+});
