@@ -86,7 +86,10 @@ export function createOutageEstimator(
     load,
     consumeRate: load.consumeRate ?? perConsumerRate,
     produceRates: sumHourlyRates(load.shares, model),
-    partitionSets: listCurvePartitions(load.shares, model, model, getLimits),
+    // At a produce rate of 0, the age of the present backlog is unknown.
+    partitionSets: listCurvePartitions(load.shares, model, model, getLimits).map(item =>
+      item.run.produceRate === 0 ? {...item, retentionSeconds: Infinity} : item,
+    ),
   }));
 
   return (startMs, durationSeconds) => {

@@ -1,4 +1,4 @@
-import {createShares} from '../recovery/consumerLoad';
+import {createShares, hasUnconfirmedDrain, markAsUnknown} from '../recovery/consumerLoad';
 import {listCurvePartitions} from '../recovery/dailyCurve';
 import type {DailyCurve} from '../recovery/dailyCurve';
 import {getDrainSeconds} from '../recovery/drainFormula';
@@ -48,7 +48,8 @@ function projectShareLags(load: ConsumerLoad, curve: DailyCurve, seconds: number
   if (consumeRate === null || drain === null) {
     return shares.map(({run}) => run.lag);
   }
-  if (getDrainSeconds(drain) <= seconds) {
+  // A load that follows a daily curve can fall behind again after it has drained.
+  if (load.curve === undefined && getDrainSeconds(drain) <= seconds) {
     return shares.map(() => 0);
   }
   const partitionSets = listCurvePartitions(shares, curve, curve, () => NO_LIMITS);
@@ -77,7 +78,10 @@ export function projectBacklog({loads, workload}: RecoveryEstimate, seconds: num
   );
   const lagsByRunKey = new Map<string, number>();
   for (const load of loads) {
-    const lags = projectShareLags(load, curve, seconds);
+    const confirmedLoad = hasUnconfirmedDrain(load, workload.targetSeconds)
+      ? markAsUnknown(load)
+      : load;
+    const lags = projectShareLags(confirmedLoad, curve, seconds);
     load.shares.forEach(({run, partitionCount}, index) => {
       const lag = stalledRunKeys.has(getRunKey(run))
         ? projectUnreadLag(run, curve, seconds)

@@ -1,5 +1,7 @@
 import {TEST_TIMESTAMP} from '../../../test/support/builders';
+import {buildMeasuredGroup, estimateImportedGroup} from '../../../test/support/mergeSnapshotText';
 import {buildEstimate, buildStalledSnapshots} from '../../../test/support/recoveryBuilders';
+import {buildTraffic} from '../../../test/support/trafficBuilders';
 import {estimateOutage} from '../../domain/outage/estimateOutage';
 import {createOutageModel} from '../../domain/outage/outageModel';
 import {formatOutageVerdict, listOutageFigures} from './outageText';
@@ -57,6 +59,32 @@ test('is not green for a stalled group', () => {
 
   expect(verdict).toMatchObject({
     message: 'Only if the restart ends its present stall.',
+    tone: 'medium',
+  });
+});
+
+test.each([
+  [
+    'a member is falling behind',
+    estimateImportedGroup(buildMeasuredGroup([{lag: 900, produceRate: 100, consumeRate: 50}])),
+  ],
+  [
+    'a stopped group has no measured produce rate',
+    buildEstimate(
+      {consumers: 0, lag: 1_000, produceRate: null},
+      {traffic: buildTraffic({messagesIn: 100})},
+    ),
+  ],
+])('is not green while %s', (_description, {workload}) => {
+  const estimate = estimateOutage(createOutageModel(workload, NOW_MS), {
+    startMs: NOW_MS + 120 * MINUTE_MS,
+    durationSeconds: 1_800,
+    consumerCount: 1,
+    perConsumerRate: 5_000,
+  });
+
+  expect(formatOutageVerdict(estimate, null)).toMatchObject({
+    message: 'Only if its present lag does not grow until the start.',
     tone: 'medium',
   });
 });

@@ -71,11 +71,13 @@ function describeCaveat(
   estimate: OutageEstimate,
   unknownRetentionTopicName: string | null,
 ): string | null {
-  const {state, drain} = estimate.model.currentEstimate.verdict;
+  const {verdict, missingInputs} = estimate.model.currentEstimate;
+  const {state, drain} = verdict;
   if (state.kind === 'stalled' || state.kind === 'possiblyStalled') {
     return 'Only if the restart ends its present stall.';
   }
-  if (drain === null && startsWithBacklog(estimate)) {
+  const isGrowthUnknown = drain === null || missingInputs.includes('produceRate');
+  if (isGrowthUnknown && startsWithBacklog(estimate)) {
     return 'Only if its present lag does not grow until the start.';
   }
   return unknownRetentionTopicName === null
