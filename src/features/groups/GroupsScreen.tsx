@@ -26,7 +26,8 @@ const GROUP_COLUMNS: ValueColumn<GroupFinding>[] = [
     id: 'time to drain',
     header: 'Drain',
     width: 96,
-    getValue: ({recovery: {verdict}}) => verdict.drain && getDrainSeconds(verdict.drain),
+    getValue: ({recovery: {verdict}}) =>
+      verdict.drain === null ? verdict.minDrainSeconds : getDrainSeconds(verdict.drain),
     formatCell: formatDrainCell,
     riskFactor: 'overTarget',
   },
