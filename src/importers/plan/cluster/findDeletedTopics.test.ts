@@ -42,7 +42,7 @@ describe('a topic that a newer listing of all log directories lacks', () => {
     const {topics, plan} = await importAfter(FIRST_LISTING, LISTING_WITHOUT_LEGACY);
 
     expect(topics.map(topic => topic.name)).toContain('legacy');
-    expect(plan.warnings).toEqual([expect.stringContaining('No broker stores legacy')]);
+    expect(plan.warnings).toEqual([expect.stringContaining('taken as deleted: legacy')]);
   });
 
   test.each([

@@ -116,7 +116,7 @@ function listWarnings(
   }
   if (deletedNames.length > 0) {
     warnings.push(
-      `No broker stores ${formatTruncatedList(deletedNames, MAX_LISTED_NAME_COUNT)} any more, so Cluster and its plans leave that data out. Delete the topic here if it is gone for good.`,
+      `Not in these log directories, so taken as deleted: ${formatTruncatedList(deletedNames, MAX_LISTED_NAME_COUNT)}. Cluster and its plans leave that data out. If the listing is filtered by topic or cut off, import a complete one instead.`,
     );
   }
   if (missingIds.length > 0) {
