@@ -165,3 +165,23 @@ test('suggests the same consumer count as an exhaustive search', () => {
     {seed: 4_005, numRuns: 60},
   );
 });
+
+describe('a Kafka Streams member whose rate is still open', () => {
+  // It reads 400 of 450 msgs/s, or up to 600 if 45 s enclosed only one commit.
+  const partition = {member: 'app-StreamThread-1', lag: 1e5, produceRate: 450, consumeRate: 400};
+
+  function estimateWithRetention(retentionHours) {
+    return estimateImportedGroup(buildMeasuredGroup([partition], 45), {retentionHours});
+  }
+
+  test('gets capacity fixes when its data expires within the target', () => {
+    expect(listSuggestedFields(estimateWithRetention(0.1))).toEqual([
+      'perConsumerRate',
+      'produceRate',
+    ]);
+  });
+
+  test('gets none while a later snapshot can decide', () => {
+    expect(listSuggestedFields(estimateWithRetention(24))).toEqual([]);
+  });
+});

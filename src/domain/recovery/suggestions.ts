@@ -130,8 +130,9 @@ export function* suggestRecoveryPlans(
   const {workload, plan, verdict} = estimate;
   const {consumerCount, perConsumerRate, produceRate} = plan;
   const plansByField = new Map<PlanField, RecoveryPlan | null>();
-  // A group that may only be between two checkpoints still needs a count if it has stopped.
-  const drain = consumerCount === 0 ? estimate.measuredDrain : verdict.drain;
+  // A group that may have stopped, or that is about to lose data, cannot wait for a later snapshot.
+  const isUrgent = consumerCount === 0 || verdict.state.kind === 'dataExpires';
+  const drain = isUrgent ? estimate.measuredDrain : verdict.drain;
   // No change of capacity moves a stalled partition.
   const needsCapacity =
     isOverTarget(selectSlowerDrain(drain, verdict.curve), workload.targetSeconds) &&
