@@ -6,6 +6,8 @@ import {ServicesContext} from '../../services/ServicesContext';
 import {Text} from '../controls/Text';
 import {useCurrentTime} from './useCurrentTime';
 
+const LATER_TIME = '2030-05-01T03:00:00.000Z';
+
 const Stack = createNativeStackNavigator();
 
 function TimeScreen() {
@@ -16,9 +18,10 @@ function BlankScreen() {
   return null;
 }
 
-test('catches up with the clock when its screen regains the focus', async () => {
+async function renderTimeScreen() {
   const services = await createFakeServices();
   const navigationRef = createNavigationContainerRef();
+  jest.useFakeTimers();
   await render(
     <ServicesContext value={services}>
       <NavigationContainer ref={navigationRef}>
@@ -29,10 +32,26 @@ test('catches up with the clock when its screen regains the focus', async () => 
       </NavigationContainer>
     </ServicesContext>,
   );
+  return {clock: services.clock, navigationRef};
+}
+
+afterEach(() => jest.useRealTimers());
+
+test('follows the clock within 30 s while its screen is focused', async () => {
+  const {clock} = await renderTimeScreen();
+  clock.setCurrentTime(new Date(LATER_TIME));
+
+  await act(() => jest.advanceTimersByTime(30_000));
+
+  expect(screen.getByText(LATER_TIME)).toBeVisible();
+});
+
+test('catches up with the clock when its screen regains the focus', async () => {
+  const {clock, navigationRef} = await renderTimeScreen();
   await act(() => navigationRef.navigate('Blank'));
-  services.clock.setCurrentTime(new Date('2030-05-01T03:00:00.000Z'));
+  clock.setCurrentTime(new Date(LATER_TIME));
 
   await act(() => navigationRef.goBack());
 
-  expect(screen.getByText('2030-05-01T03:00:00.000Z')).toBeVisible();
+  expect(screen.getByText(LATER_TIME)).toBeVisible();
 });
