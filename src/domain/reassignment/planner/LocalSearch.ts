@@ -27,6 +27,9 @@ const MAX_WORK = 220_000;
 /** Checking that the copies can be ordered takes this much work for each partition. */
 const SCHEDULE_WORK_PER_PARTITION = 0.2;
 
+/** Applying a move searches the partitions of a broker, with this much work for each. */
+const MOVE_WORK_PER_PARTITION = 0.002;
+
 // The length of a round is the least of these.
 const STEPS_PER_BROKER = 800;
 const STEPS_PER_PARTITION = 150;
@@ -138,6 +141,7 @@ export class LocalSearch {
     this.objective.recordMove?.(move);
     this.sampler.recordMove(move);
     applyMove(this.context.model, move);
+    this.context.work += move.source.replicaCount * MOVE_WORK_PER_PARTITION;
   }
 
   private recordIfBest(): void {

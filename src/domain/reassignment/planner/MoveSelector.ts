@@ -7,13 +7,13 @@ import {RangePenalty} from './RangePenalty';
 import {canMoveToRack, isMoveAllowed} from './replicaRules';
 
 /** The temperature is this share of the geometric mean of the scale and the partition's size. */
-const TEMPERATURE_SHARE = 0.008;
+const TEMPERATURE_SHARE = 0.004;
 
 /** A step compares at most this many brokers of one rack, so its work is the same in any cluster. */
 const MAX_DESTINATION_COUNT = 4;
 
 /** Over a round, the share of steps that start at a broker outside its range rises to this. */
-const MAX_REPAIR_SHARE = 0.8;
+const MAX_REPAIR_SHARE = 0.5;
 const REPAIR_ATTEMPT_COUNT = 3;
 
 /** A repair favors the broker's own rack, within which the rack rule allows every move. */

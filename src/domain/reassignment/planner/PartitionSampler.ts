@@ -58,7 +58,10 @@ export class PartitionSampler {
   /** Must follow every change of a partition's replicas. */
   recordMove({partition, source, destination}: ReplicaMove): void {
     const sourcePartitions = getList(this.partitionsByBroker, source);
-    sourcePartitions.splice(sourcePartitions.lastIndexOf(partition), 1);
+    const lastPartition = sourcePartitions.pop();
+    if (lastPartition !== undefined && lastPartition !== partition) {
+      sourcePartitions[sourcePartitions.lastIndexOf(partition)] = lastPartition;
+    }
     getList(this.partitionsByBroker, destination).push(partition);
   }
 

@@ -28,9 +28,8 @@ export interface Objective {
 /** Smaller gains are not worth checking that the copies can be ordered. */
 const MIN_GAIN_SHARE = 0.0003;
 
-function calculateSwapCopyChange(move: ReplicaMove, returnMove: ReplicaMove | null): number {
-  return calculateCopyChange(move) + (returnMove === null ? 0 : calculateCopyChange(returnMove));
-}
+/** Each copy costs this share of the mean partition size, so that ties go to the shorter plan. */
+const COPY_OVERHEAD_SHARE = 0.005;
 
 /** Minimizes the copied bytes. */
 export class CopyObjective implements Objective {
@@ -38,33 +37,48 @@ export class CopyObjective implements Objective {
   readonly stepWork = 1;
   /** `Infinity` until a placement is valid. */
   bestCopiedSize = Infinity;
+  private bestCost = Infinity;
+  private readonly copyOverhead: number;
 
   constructor(
     private readonly model: PlacementModel,
     private readonly lowerBound: number,
-  ) {}
+  ) {
+    this.copyOverhead = model.meanSize * COPY_OVERHEAD_SHARE;
+  }
 
   calculateChange(move: ReplicaMove, returnMove: ReplicaMove | null): number {
-    return calculateSwapCopyChange(move, returnMove);
+    return (
+      this.calculateMoveCost(move) + (returnMove === null ? 0 : this.calculateMoveCost(returnMove))
+    );
   }
 
   isImproved(): boolean {
-    return this.model.copiedSize < this.bestCopiedSize * (1 - MIN_GAIN_SHARE);
+    return this.calculateCost() < this.bestCost * (1 - MIN_GAIN_SHARE);
   }
 
   recordBest(): void {
     this.bestCopiedSize = this.model.copiedSize;
+    this.bestCost = this.calculateCost();
   }
 
   isReached(): boolean {
     return this.bestCopiedSize <= this.lowerBound * SUFFICIENT_RATIO;
+  }
+
+  private calculateCost(): number {
+    return this.model.copiedSize + this.model.copyCount * this.copyOverhead;
+  }
+
+  private calculateMoveCost(move: ReplicaMove): number {
+    return calculateCopyChange(move) * (1 + this.copyOverhead / move.partition.size);
   }
 }
 
 export type SpreadLimits = {maxSkew: number; maxCopiedSize: number; lowerBound: number};
 
 // The costs of one byte of skew above its limit, and of one copied byte within its limit.
-const SKEW_WEIGHT = 0.6;
+const SKEW_WEIGHT = 1.2;
 const COPY_WEIGHT = 0.02;
 
 /** Calculating a change of skew visits the brokers of a rack. */
@@ -93,7 +107,8 @@ export class SpreadObjective implements Objective {
   }
 
   calculateChange(move: ReplicaMove, returnMove: ReplicaMove | null, maxChange: number): number {
-    const copyChange = calculateSwapCopyChange(move, returnMove);
+    const copyChange =
+      calculateCopyChange(move) + (returnMove === null ? 0 : calculateCopyChange(returnMove));
     const copyCost =
       copyChange * COPY_WEIGHT +
       this.copyPenalty.calculateChange(this.model.copiedSize, copyChange);

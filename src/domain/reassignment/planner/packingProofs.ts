@@ -7,11 +7,26 @@ import type {LoadDemand} from './loadLimits';
 import type {BrokerNode, PartitionNode, PlacementModel} from './model';
 
 /** The cluster or one rack, and the number of visited replicas that must be on its brokers. */
-type BrokerGroup = {rack: string | null; brokers: readonly BrokerNode[]; replicaCount: number};
+type BrokerGroup = {
+  rack: string | null;
+  brokers: readonly BrokerNode[];
+  /** What the brokers' ranges leave for the model's partitions. */
+  space: number;
+  replicaCount: number;
+};
+
+function createBrokerGroup(rack: string | null, brokers: readonly BrokerNode[]): BrokerGroup {
+  const space = sumBy(brokers, broker => Math.max(0, broker.maxLoad - broker.fixedLoad));
+  return {rack, brokers, space, replicaCount: 0};
+}
 
 /** The replicas of `group` all have at least `size`, which limits how many a broker can hold. */
 function findSlotShortage(group: BrokerGroup, size: number): Infeasibility | null {
-  const {rack, brokers, replicaCount} = group;
+  const {rack, brokers, space, replicaCount} = group;
+  // Each broker wastes less than one slot.
+  if ((replicaCount + brokers.length) * size <= space) {
+    return null;
+  }
 
   function countSlots(getLimit: (broker: BrokerNode) => number): number {
     return sumBy(brokers, broker =>
@@ -30,14 +45,15 @@ function findSlotShortage(group: BrokerGroup, size: number): Infeasibility | nul
     : {...shortage, slotCount: balancedSlotCount, limit: 'balance'};
 }
 
-/** A rack that cannot reach its brokers' minimum loads without `partition` needs a replica of it. */
+/**
+ * A rack that cannot reach its brokers' minimum loads without `partition` needs a replica of it.
+ * `spareLoads` has, for each rack, how far the most that it can hold is above those loads.
+ */
 function findRackShortage(
   partition: PartitionNode,
-  {rackBounds}: LoadDemand,
+  spareLoads: readonly number[],
 ): Infeasibility | null {
-  const rackCount = rackBounds.filter(
-    ({rack, maxLoad}) => maxLoad - partition.size < sumBy(rack.brokers, broker => broker.minLoad),
-  ).length;
+  const rackCount = spareLoads.filter(spareLoad => spareLoad < partition.size).length;
   const replicationFactor = partition.targetFactor;
   return rackCount > replicationFactor
     ? {kind: 'rackBalance', partition: partition.input, replicationFactor, rackCount}
@@ -53,15 +69,18 @@ export function* findPackingInfeasibility(
   partitions: readonly PartitionNode[],
   demand: LoadDemand,
 ): IncrementalTask<Infeasibility | null> {
-  const cluster: BrokerGroup = {rack: null, brokers: model.destinations, replicaCount: 0};
-  const racks = model.racks.map(({name, brokers}) => ({rack: name, brokers, replicaCount: 0}));
+  const cluster = createBrokerGroup(null, model.destinations);
+  const racks = model.racks.map(({name, brokers}) => createBrokerGroup(name, brokers));
+  const spareLoads = demand.rackBounds.map(
+    ({rack, maxLoad}) => maxLoad - sumBy(rack.brokers, broker => broker.minLoad),
+  );
   let reason: Infeasibility | null = null;
   yield* visitItems(partitions, partition => {
     if (!model.hasSizes || partition.size === 0) {
       return;
     }
     cluster.replicaCount += partition.targetFactor;
-    reason ??= findSlotShortage(cluster, partition.size) ?? findRackShortage(partition, demand);
+    reason ??= findSlotShortage(cluster, partition.size) ?? findRackShortage(partition, spareLoads);
     for (const rack of partition.minRackCount === racks.length ? racks : []) {
       rack.replicaCount += 1;
       reason ??= findSlotShortage(rack, partition.size);
