@@ -15,6 +15,7 @@ import {
   openSampleWorkspace,
   openWorkspace,
   pressButton,
+  pressTab,
   waitForText,
 } from '../support/actions';
 import {openWorkspaceWithLongNames} from '../support/realisticNames';
@@ -142,6 +143,27 @@ export const SCENARIOS: Scenario[] = [
         readFileSync(path.join(__dirname, '../../examples/cluster.txt')),
       );
       await locateText(page, '1 partition spans too few racks').scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'import-unlisted-topic',
+    setUp: async page => {
+      const listing =
+        'BROKER DIR TOPIC PARTITION SIZE ERROR\n1 /data __consumer_offsets 0 1\n1 /data orders.v1 0 20\n';
+      await openWorkspace(page, {}, 'More');
+      await pressButton(page, 'Import');
+      await chooseFile(
+        page,
+        'Choose file',
+        'monday.txt',
+        `${listing}1 /data payments.transactions.authorized.v1 0 300\n`,
+      );
+      await pressButton(page, /^Import \d/);
+      await pressButton(page, 'Dismiss');
+      await pressTab(page, 'More');
+      await pressButton(page, 'Import');
+      await chooseFile(page, 'Choose file', 'tuesday.txt', listing.replace(' 20', ' 25'));
+      await waitForText(page, '1 topic deleted from the cluster?');
     },
   },
   {name: 'nothing-imported', setUp: page => openCluster(page, {}, 'No brokers yet')},

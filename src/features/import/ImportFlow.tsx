@@ -60,9 +60,9 @@ export function ImportFlow({overline, target, receivedFile}: ImportFlowProps): R
 
   const [outdatedSaveCount, setOutdatedSaveCount] = useState(0);
 
-  async function saveRequest({parsed, options, plan}: ImportRequest): Promise<void> {
+  async function saveRequest({parsed, options, plan, basis}: ImportRequest): Promise<void> {
     await waitForPaint();
-    const {commit, openRecords} = await target.saveImport(parsed, options, plan.basis);
+    const {commit, openRecords} = await target.saveImport(parsed, options, basis);
     leaveScreen(openRecords);
     // A toast would cover the name of the group that Recovery selects.
     if (!isNewIncident) {

@@ -40,6 +40,7 @@ export function ImportScreen({route}: ScreenProps<'Import'>): ReactNode {
       expectedGroupId,
       need,
       getResidentData: () => store.getQueries().getResidentData(),
+      loadPlacements: async () => (await store.loadRecords('placements')).data,
       saveImport: async (parsed, options, basis) => {
         const commit = await applyImport(store, parsed, options, basis);
         const screen = parsed.topics.length === 0 && parsed.groups.length > 0 ? 'Groups' : 'Topics';

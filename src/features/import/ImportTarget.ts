@@ -1,3 +1,4 @@
+import type {Placement} from '../../domain/schemas';
 import type {ResidentData} from '../../domain/workspace/workspaceData';
 import type {ImportNeed} from '../../importers/formats/types';
 import type {ImportOptions, PlanBasis} from '../../importers/plan/types';
@@ -17,6 +18,8 @@ export type ImportTarget = {
   confirmDestination?: (parsed: ParsedRecords, onConfirmed: () => void) => void;
   /** Returns the records that the preview plans against. */
   getResidentData: (parsed: ParsedRecords) => ResidentData;
+  /** Absent for a new workspace, which has none. */
+  loadPlacements?: () => Promise<readonly Placement[]>;
   /** Resolves after the commit. Rejects with `OutdatedPreviewError` if `basis` no longer holds. */
   saveImport: (
     parsed: ParsedRecords,

@@ -1,7 +1,6 @@
 import {buildImportOptions, parseText} from '../../../test/support/importText';
 import {openIncidentWorkspace} from '../../../test/support/incidentActions';
 import {formatSnapshotAt} from '../../../test/support/mergeSnapshotText';
-import {runTask} from '../../tasks/runTask';
 import {createImportRequest, isCompleteGroupOutput} from './importRequest';
 
 /** One consumer for each partition, so the output may omit idle ones. */
@@ -27,8 +26,12 @@ test.each([
     };
     const parsed = await parseText(formatSnapshotAt(60, partitions));
 
-    const request = runTask(
-      createImportRequest(parsed, buildImportOptions(), target, services.clock),
+    const request = await createImportRequest(
+      parsed,
+      buildImportOptions(),
+      target,
+      services.clock,
+      {},
     );
 
     expect(request.plan.warnings).not.toEqual([]);

@@ -1,15 +1,22 @@
 import type {CreationContext} from '../../domain/workspace/workspaceData';
 import {RECURRING_WARNINGS} from '../../importers/offsets/summarizeGroup';
 import type {ParsedImport} from '../../importers/parseImport';
+import {hasClusterParts} from '../../importers/plan/cluster/planCluster';
 import {hasUnnamedGroup, planImport} from '../../importers/plan/planImport';
 import {REBALANCING_NOTE} from '../../importers/plan/snapshotNotes';
-import type {ImportOptions, ImportPlan} from '../../importers/plan/types';
+import type {ImportOptions, ImportPlan, PlanBasis} from '../../importers/plan/types';
 import {formatTruncatedList} from '../../presentation/formatting';
 import type {Clock} from '../../services/types';
-import type {IncrementalTask} from '../../tasks/runTask';
+import {runTaskInSlices} from '../../tasks/runTask';
+import type {SliceOptions} from '../../tasks/runTask';
 import type {ImportTarget} from './ImportTarget';
 
-export type ImportRequest = {parsed: ParsedImport; options: ImportOptions; plan: ImportPlan};
+export type ImportRequest = {
+  parsed: ParsedImport;
+  options: ImportOptions;
+  plan: ImportPlan;
+  basis: PlanBasis;
+};
 
 export const DEFAULT_IMPORT_OPTIONS: Omit<ImportOptions, 'fileName'> = {
   mode: 'merge',
@@ -38,20 +45,26 @@ function listOtherGroupWarnings(
       ];
 }
 
-export function* createImportRequest(
+/** Plans in slices. Resolves to null once `sliceOptions.isCancelled` returns true. */
+export async function createImportRequest(
   parsed: ParsedImport,
   options: ImportOptions,
   target: ImportTarget,
   clock: Clock,
-): IncrementalTask<ImportRequest> {
-  const plan = yield* planImport(
-    parsed,
-    target.getResidentData(parsed),
-    options,
-    createPreviewContext(clock),
+  sliceOptions: SliceOptions,
+): Promise<ImportRequest | null> {
+  const data = target.getResidentData(parsed);
+  const placements = hasClusterParts(parsed) ? await target.loadPlacements?.() : undefined;
+  const context = createPreviewContext(clock);
+  const plan = await runTaskInSlices(
+    planImport(parsed, {...data, placements}, options, context),
+    sliceOptions,
   );
+  if (plan === null) {
+    return null;
+  }
   const warnings = listOtherGroupWarnings(plan, target).concat(plan.warnings);
-  return {parsed, options, plan: {...plan, warnings}};
+  return {parsed, options, plan: {...plan, warnings}, basis: {data, timestamp: context.timestamp}};
 }
 
 /**

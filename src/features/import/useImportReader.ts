@@ -5,6 +5,7 @@ import type {SpreadsheetOptions} from '../../importers/formats/spreadsheet/parse
 import {ImportError} from '../../importers/ImportError';
 import {readInputFiles} from '../../importers/input/readInputFiles';
 import {parseInputFiles} from '../../importers/parseImport';
+import type {ParsedImport} from '../../importers/parseImport';
 import {findWorkspaceJson} from '../../importers/workspaceFile/findWorkspaceJson';
 import {parseWorkspaceJson} from '../../importers/workspaceFile/workspaceJson';
 import {formatBytes} from '../../presentation/formatting';
@@ -60,6 +61,20 @@ function convertToImportError(error: unknown, origin: SourceOrigin): ImportError
   );
 }
 
+/** The share of the progress that precedes planning. */
+const PARSED_PROGRESS = 0.8;
+
+function* parseContent(
+  content: ImportSource['content'],
+  options?: SpreadsheetOptions,
+): IncrementalTask<{data: WorkspaceData} | {parsed: ParsedImport}> {
+  const files = yield* scaleProgress(readInputFiles(content), 0, 0.1);
+  const workspaceJson = findWorkspaceJson(files);
+  return workspaceJson === null
+    ? {parsed: yield* scaleProgress(parseInputFiles(files, options), 0.1, 1)}
+    : {data: yield* scaleProgress(parseWorkspaceJson(workspaceJson), 0.1, 1)};
+}
+
 /** `onParsed` is called when records have been parsed, before their preview renders. */
 export function useImportReader(
   target: ImportTarget,
@@ -78,37 +93,8 @@ export function useImportReader(
     [],
   );
 
-  function* parseContent(
-    source: ImportSource,
-    options?: SpreadsheetOptions,
-  ): IncrementalTask<ReaderState> {
-    const {content, fileName} = source;
-    const files = yield* scaleProgress(readInputFiles(content), 0, 0.1);
-    const workspaceJson = findWorkspaceJson(files);
-    if (workspaceJson !== null) {
-      return {
-        status: 'parsedWorkspace',
-        source,
-        data: yield* scaleProgress(parseWorkspaceJson(workspaceJson), 0.1, 1),
-      };
-    }
-    const parsed = yield* scaleProgress(parseInputFiles(files, options), 0.1, 0.8);
-    const planning = createImportRequest(
-      parsed,
-      {...DEFAULT_IMPORT_OPTIONS, fileName},
-      target,
-      clock,
-    );
-    return {
-      status: 'parsed',
-      source,
-      request: yield* scaleProgress(planning, 0.8, 1),
-      remapStatus: {kind: 'ready'},
-    };
-  }
-
   async function parseSource(source: ImportSource, options?: SpreadsheetOptions): Promise<void> {
-    const task = parseContent(source, options);
+    const task = parseContent(source.content, options);
     activeTaskRef.current = task;
     const remapProgressStartMs = Date.now() + PROGRESS_DELAY_MS;
 
@@ -122,16 +108,27 @@ export function useImportReader(
       });
     }
 
+    const isCancelled = (): boolean => activeTaskRef.current !== task;
     try {
-      const parsedState = await runTaskInSlices(task, {
-        isCancelled: () => activeTaskRef.current !== task,
+      const content = await runTaskInSlices(scaleProgress(task, 0, PARSED_PROGRESS), {
+        isCancelled,
         onProgress: reportProgress,
       });
-      if (parsedState !== null) {
-        setState(parsedState);
+      if (content === null) {
+        return;
       }
-      if (parsedState?.status === 'parsed') {
-        onParsed(parsedState.request, source.origin);
+      if ('data' in content) {
+        setState({status: 'parsedWorkspace', source, data: content.data});
+        return;
+      }
+      const importOptions = {...DEFAULT_IMPORT_OPTIONS, fileName: source.fileName};
+      const request = await createImportRequest(content.parsed, importOptions, target, clock, {
+        isCancelled,
+        onProgress: progress => reportProgress(PARSED_PROGRESS + progress * (1 - PARSED_PROGRESS)),
+      });
+      if (request !== null) {
+        setState({status: 'parsed', source, request, remapStatus: {kind: 'ready'}});
+        onParsed(request, source.origin);
       }
     } catch (error) {
       setState({

@@ -57,6 +57,7 @@ export function useIncidentContinuation(): IncidentContinuation {
       isIncident: true,
       expectedGroupId: group.groupId,
       getResidentData: () => store.getQueries().getResidentData(),
+      loadPlacements: async () => (await store.loadRecords('placements')).data,
       saveImport: async (parsed, options, basis) => ({
         commit: await applyImport(store, parsed, options, basis),
         openRecords: () =>

@@ -142,7 +142,6 @@ export function* planImport(
   };
 
   return {
-    basis: {data, timestamp},
     changes: acceptedCount === 0 ? {} : addPartChanges(changes, partPlans),
     summaries: {
       topic: summarizeChanges(topics, topic => topic.name),

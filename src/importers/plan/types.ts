@@ -29,6 +29,8 @@ export type ImportOptions = {
   conflictOptionIndexes?: Readonly<Record<number, number>>;
   /** The answer to `storedConflicts`. True leaves their rows out. */
   keepsStoredTopics?: boolean;
+  /** The answer to the cluster plan's `unlistedTopicNames`. True removes their placement and sizes. */
+  areUnlistedTopicsDeleted?: boolean;
 };
 
 export type ChangeSummary = {
@@ -63,7 +65,6 @@ export type PartPlans = {
 export type PlanBasis = {data: ResidentData; timestamp: string};
 
 export type ImportPlan = {
-  basis: PlanBasis;
   /** Empty when `acceptedCount` is 0. */
   changes: RecordChanges;
   summaries: Record<EntityType, ChangeSummary>;
@@ -97,7 +98,7 @@ export type Draft<Row> = {
   isListed: boolean;
 };
 
-/** A preview omits `placements`, which affect only how imported ones are merged. */
+/** Only an input with cluster parts needs `placements`. */
 export type StoredData = ResidentData & Partial<Pick<WorkspaceData, 'placements'>>;
 
 export type PlanContext = CreationContext & {

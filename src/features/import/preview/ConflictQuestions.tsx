@@ -31,7 +31,7 @@ function describeFirstTopic([topic, nextTopic]: readonly DescribedTopic[]): stri
   return `${nextTopic ? `${topic?.name}: ` : ''}${figures.filter(Boolean).join(' · ')}`;
 }
 
-/** Asks which description of a topic name to use: among the input's, then against the stored one. */
+/** Asks what holds for a topic, where the input conflicts with itself or with the workspace. */
 export function ConflictQuestions({
   parsed,
   plan,
@@ -39,6 +39,7 @@ export function ConflictQuestions({
   onChangeOptions,
 }: PreviewSectionProps): ReactNode {
   const {conflictOptionIndexes, keepsStoredTopics} = options;
+  const unlistedNames = plan.parts.cluster?.unlistedTopicNames ?? [];
   const storedTopics = plan.storedConflicts.map(({stored}) => stored);
   return (
     <>
@@ -83,6 +84,26 @@ export function ConflictQuestions({
           ]}
           value={keepsStoredTopics}
           onChange={value => onChangeOptions({keepsStoredTopics: value})}
+        />
+      )}
+      {unlistedNames.length > 0 && (
+        <ChoiceCard
+          question={`${formatCount(unlistedNames.length, 'topic')} deleted from the cluster?`}
+          explanation={`Not in these log directories: ${formatNames(unlistedNames)}.`}
+          choices={[
+            {
+              value: false,
+              title: 'No, the listing is partial',
+              description: 'Keeps the stored sizes',
+            },
+            {
+              value: true,
+              title: 'Yes, deleted',
+              description: 'Cluster and its plans leave that data out',
+            },
+          ]}
+          value={options.areUnlistedTopicsDeleted}
+          onChange={value => onChangeOptions({areUnlistedTopicsDeleted: value})}
         />
       )}
     </>

@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {buildTopic} from '../../../../test/support/builders';
+import {buildPlacement} from '../../../../test/support/clusterBuilders';
 import {allowConsoleError} from '../../../../test/support/consoleErrors';
 import {
   chooseImportFile,
@@ -226,5 +227,35 @@ describe('group output', () => {
       topics: [],
       groups: [{subscriptions: [{topicId: null}]}],
     });
+  });
+});
+
+describe('a listing of log directories that lacks a measured topic', () => {
+  const LISTING =
+    'BROKER DIR TOPIC PARTITION SIZE ERROR\n1 /data __consumer_offsets 0 1\n1 /data kept 0 25\n';
+  const RECORDS = {
+    topics: ['kept', 'unlisted'].map(name => buildTopic({id: name, name, partitions: 1})),
+    placements: ['kept', 'unlisted'].map(topicId =>
+      buildPlacement({topicId, replicas: [[1]], partitionSizes: [20]}),
+    ),
+  };
+
+  test('cannot be imported until the user says whether the topic was deleted', async () => {
+    await chooseImportFile(LISTING, RECORDS);
+
+    expect(await screen.findByRole('button', {name: 'Choose an answer'})).toBeDisabled();
+  });
+
+  test.each([
+    [/^No, the listing is partial/, [[20]]],
+    [/^Yes, deleted/, []],
+  ])('with the answer %s leaves its sizes as %j', async (answer, expectedByteCounts) => {
+    const services = await chooseImportFile(LISTING, RECORDS);
+
+    await pressByRole('radio', answer);
+
+    const {placements} = await importPreview(services);
+    const placement = placements.find(({entityId}) => entityId === 'unlisted');
+    expect(placement.sizes.byteCounts).toEqual(expectedByteCounts);
   });
 });

@@ -1,7 +1,6 @@
 import {useEffect, useState} from 'react';
 import type {ImportOptions} from '../../../importers/plan/types';
 import {useServices} from '../../../services/ServicesContext';
-import {runTaskInSlices} from '../../../tasks/runTask';
 import {useStableCallback} from '../../../ui/hooks/useStableCallback';
 import {createImportRequest} from '../importRequest';
 import type {ImportRequest} from '../importRequest';
@@ -49,7 +48,7 @@ export function usePlannedRequest(
 
     async function planRequest(): Promise<void> {
       try {
-        const result = await runTaskInSlices(createImportRequest(parsed, options, target, clock), {
+        const result = await createImportRequest(parsed, options, target, clock, {
           isCancelled: () => isCancelled,
           onProgress: reportProgress,
         });

@@ -13,7 +13,7 @@ import type {ParsedRecords} from '../../types';
 import {createNewDraft, updateDraft} from '../drafts';
 import {describeExceededLimit} from '../planTopics';
 import type {Draft, PartContext, PartPlan, PartPlans} from '../types';
-import {findDeletedTopics} from './findDeletedTopics';
+import {findUnlistedTopics} from './findUnlistedTopics';
 import {BrokerObservations, mergeBrokers} from './mergeBrokers';
 import {mergePlacement} from './mergePlacement';
 import {findNewerSizes, hasSameSizes} from './mergeSizes';
@@ -23,6 +23,8 @@ import type {TopicObservation} from './topicObservations';
 export type ClusterPlan = PartPlan & {
   /** After the import. */
   brokers: readonly Broker[];
+  /** Measured topics that the input's listing of log directories lacks. */
+  unlistedTopicNames: string[];
   placedTopicCount: number;
   measuredTopicCount: number;
   /** With replication. */
@@ -99,7 +101,6 @@ function hasOnlyStoredSizes(
 
 function listWarnings(
   skippedNames: readonly string[],
-  deletedNames: readonly string[],
   brokers: readonly Broker[],
   parsed: ParsedClusterParts,
   hasOlderSizes: boolean,
@@ -112,11 +113,6 @@ function listWarnings(
   if (skippedNames.length > 0) {
     warnings.push(
       `The replicas of ${formatTruncatedList(skippedNames, MAX_LISTED_NAME_COUNT)} are not stored, because the workspace lacks those partitions. Import the topic description with them. Their sizes still count on each broker.`,
-    );
-  }
-  if (deletedNames.length > 0) {
-    warnings.push(
-      `Not in these log directories, so taken as deleted: ${formatTruncatedList(deletedNames, MAX_LISTED_NAME_COUNT)}. Cluster and its plans leave that data out. If the listing is filtered by topic or cut off, import a complete one instead.`,
     );
   }
   if (missingIds.length > 0) {
@@ -205,16 +201,16 @@ export function* planCluster(context: PartContext): IncrementalTask<PartPlans> {
   const brokers = mergeBrokers(storedCluster.brokers, parsed, brokerObservations, hasOlderSizes);
   // Replace deletes the records of the topics that its rows omit.
   const replacesTopics = context.options.mode === 'replace' && parsed.topics.length > 0;
-  const deletedTopics =
+  const unlistedTopics =
     hasOlderSizes || sizeListing.isDuplicate || replacesTopics
       ? []
-      : findDeletedTopics(observations, placementsByTopicId, brokers, context);
-  for (const {id} of deletedTopics) {
+      : findUnlistedTopics(observations, placementsByTopicId, brokers, context);
+  const {areUnlistedTopicsDeleted} = context.options;
+  for (const {id} of areUnlistedTopicsDeleted ? unlistedTopics : []) {
     const placement = createDeletedPlacement(id, sizeListing.measuredAt);
     placementsByTopicId.set(id, placement);
     upserts.push(placement);
   }
-  const deletedNames = deletedTopics.map(topic => topic.name);
   yield* scaleProgress(updateSummaries(placementsByTopicId, brokers, context), 0.7, 1);
 
   const {brokerDefaults} = parsed;
@@ -236,7 +232,12 @@ export function* planCluster(context: PartContext): IncrementalTask<PartPlans> {
       acceptedCount:
         parsedBrokers.length + furtherTopicCount + (brokerDefaults === undefined ? 0 : 1),
       acceptedLabels: parsedBrokers.length > 0 ? [formatCount(parsedBrokers.length, 'broker')] : [],
-      warnings: listWarnings(skippedNames, deletedNames, brokers, parsed, hasOlderSizes),
+      warnings: listWarnings(skippedNames, brokers, parsed, hasOlderSizes),
+      openQuestion:
+        unlistedTopics.length > 0 && areUnlistedTopicsDeleted === undefined
+          ? 'Choose an answer'
+          : undefined,
+      unlistedTopicNames: unlistedTopics.map(topic => topic.name),
       brokers,
       placedTopicCount: describedDrafts.length,
       measuredTopicCount,

@@ -7,11 +7,11 @@ import type {TopicObservation} from './topicObservations';
 const OFFSETS_TOPIC_NAME = '__consumer_offsets';
 
 /**
- * Returns the topics that the input's listing of log directories shows to be deleted. It must cover
- * every running broker without an error. Its output does not say whether it was filtered by topic,
- * so it must also have the offsets topic and most of the topics that have sizes.
+ * Returns the measured topics that the input's listing of log directories lacks, and that may have
+ * been deleted. A listing that lacks a running broker, the offsets topic or most measured topics,
+ * or that has an error, is incomplete and gives none.
  */
-export function findDeletedTopics(
+export function findUnlistedTopics(
   observations: readonly [string, TopicObservation][],
   placementsByTopicId: ReadonlyMap<string, Placement>,
   brokers: readonly Broker[],

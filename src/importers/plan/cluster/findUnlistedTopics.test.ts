@@ -15,19 +15,40 @@ function formatLogDirs(day, rows) {
 const FIRST_LISTING = formatLogDirs(2, [...OFFSETS, ORDERS, PAYMENTS, LEGACY]);
 const LISTING_WITHOUT_LEGACY = formatLogDirs(3, [...OFFSETS, ORDERS, PAYMENTS]);
 
+function importDeletion() {
+  return importAfter(FIRST_LISTING, LISTING_WITHOUT_LEGACY, {areUnlistedTopicsDeleted: true});
+}
+
 function analyzeData(data) {
   return runTask(analyzeCluster(createClusterModel(data, indexPlacements(data.placements))));
 }
 
 describe('a topic that a newer listing of all log directories lacks', () => {
+  test('is asked about', async () => {
+    const {plan} = await importAfter(FIRST_LISTING, LISTING_WITHOUT_LEGACY);
+
+    expect(plan.parts.cluster.unlistedTopicNames).toEqual(['legacy']);
+    expect(plan.openQuestions).toHaveLength(1);
+  });
+
+  test('keeps its size when the listing is said to be partial', async () => {
+    const data = await importAfter(FIRST_LISTING, LISTING_WITHOUT_LEGACY, {
+      areUnlistedTopicsDeleted: false,
+    });
+
+    expect(analyzeData(data).usedBytes).toBe(4_322);
+  });
+});
+
+describe('an unlisted topic that is confirmed as deleted', () => {
   test('no longer counts on its broker', async () => {
-    const data = await importAfter(FIRST_LISTING, LISTING_WITHOUT_LEGACY);
+    const data = await importDeletion();
 
     expect(analyzeData(data).brokers.map(broker => broker.usedBytes)).toEqual([21, 301]);
   });
 
   test('is not estimated from its traffic instead', async () => {
-    const data = await importAfter(FIRST_LISTING, LISTING_WITHOUT_LEGACY);
+    const data = await importDeletion();
     const topics = data.topics.map(topic => ({
       ...topic,
       peakMBps: 1,
@@ -38,18 +59,17 @@ describe('a topic that a newer listing of all log directories lacks', () => {
     expect(analyzeData({...data, topics}).usedBytes).toBe(322);
   });
 
-  test('stays in the workspace, and the import names it', async () => {
-    const {topics, plan} = await importAfter(FIRST_LISTING, LISTING_WITHOUT_LEGACY);
+  test('stays in the workspace', async () => {
+    const {topics} = await importDeletion();
 
     expect(topics.map(topic => topic.name)).toContain('legacy');
-    expect(plan.warnings).toEqual([expect.stringContaining('taken as deleted: legacy')]);
   });
 
   test.each([
     ['counts again once a newer listing has it', 4, 4_322],
     ['does not return with an older listing', 1, 322],
   ])('%s', async (_, day, expectedBytes) => {
-    const {topics, clusters, placements} = await importAfter(FIRST_LISTING, LISTING_WITHOUT_LEGACY);
+    const {topics, clusters, placements} = await importDeletion();
     const listing = formatLogDirs(day, [...OFFSETS, ORDERS, PAYMENTS, LEGACY]);
 
     const data = await importText(listing, {topics, clusters, placements});
@@ -63,7 +83,7 @@ describe('a topic that a newer listing of all log directories lacks', () => {
     const {topics, placements} = await importAfter(
       FIRST_LISTING,
       description + LISTING_WITHOUT_LEGACY,
-      {mode: 'replace'},
+      {mode: 'replace', areUnlistedTopicsDeleted: true},
     );
 
     expect(placements.map(placement => placement.entityId).sort()).toEqual(
@@ -78,8 +98,12 @@ test.each([
   ['lacks a running broker', 3, [OFFSETS[1], '2 /data orders 0 20', PAYMENTS]],
   ['has a directory error', 3, [...OFFSETS, ORDERS, PAYMENTS, '2 /disk2 KAFKA_STORAGE_ERROR']],
   ['is older', 1, [...OFFSETS, ORDERS, PAYMENTS]],
-])('a listing that %s keeps the size of an omitted topic', async (_, day, rows) => {
-  const data = await importAfter(FIRST_LISTING, formatLogDirs(day, rows));
+])(
+  'a listing that %s asks nothing and keeps the size of an omitted topic',
+  async (_, day, rows) => {
+    const data = await importAfter(FIRST_LISTING, formatLogDirs(day, rows));
 
-  expect(analyzeData(data).topics[0]).toMatchObject({topic: {name: 'legacy'}, usedBytes: 4_000});
-});
+    expect(data.plan.openQuestions).toEqual([]);
+    expect(analyzeData(data).topics[0]).toMatchObject({topic: {name: 'legacy'}, usedBytes: 4_000});
+  },
+);
