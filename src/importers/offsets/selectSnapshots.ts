@@ -21,6 +21,9 @@ export type SnapshotPair = {
 /** At the minimum interval, these span the time after which a stall is certain. */
 const MAX_OLDER_SNAPSHOT_COUNT = MAX_FETCH_WAIT_SECONDS / MIN_INTERVAL_SECONDS;
 
+/** With the pair. */
+export const MAX_SELECTED_SNAPSHOT_COUNT = MAX_OLDER_SNAPSHOT_COUNT + 2;
+
 export type TimestampLookup = (capture: Capture) => SourceTimestamp | null;
 
 function listTimedSnapshots(

@@ -4,7 +4,7 @@ import {sumBy} from '../../domain/sumBy';
 import {formatCount, formatNumber} from '../../presentation/formatting';
 import type {ParsedGroup, ParsedSnapshot} from '../types';
 import {calculateRate, listPartitionDeltas} from './compareSnapshots';
-import {selectSnapshots} from './selectSnapshots';
+import {MAX_SELECTED_SNAPSHOT_COUNT, selectSnapshots} from './selectSnapshots';
 import type {SnapshotPair, TimestampLookup} from './selectSnapshots';
 import type {Capture, PartitionRow, SnapshotSeries, TimedSnapshot} from './types';
 
@@ -211,6 +211,10 @@ function reportGroupWarnings(
     );
   } else if (pairs.some(pair => pair.snapshotCount > 2 && pair.intervalSeconds === null)) {
     addWarning(UNTIMED_SNAPSHOTS_WARNING);
+  } else if (pairs.some(pair => pair.snapshotCount > MAX_SELECTED_SNAPSHOT_COUNT)) {
+    addWarning(
+      `One import keeps at most ${MAX_SELECTED_SNAPSHOT_COUNT} snapshots of a group, the latest. To keep all of them in Progress, import them in parts, oldest first.`,
+    );
   }
 }
 
