@@ -159,7 +159,7 @@ export const SCENARIOS: Scenario[] = [
         `${listing}1 /data payments.transactions.authorized.v1 0 300\n`,
       );
       await pressButton(page, /^Import \d/);
-      await pressButton(page, 'Dismiss');
+      await pressButton(page, 'Dismiss message');
       await pressTab(page, 'More');
       await pressButton(page, 'Import');
       await chooseFile(page, 'Choose file', 'tuesday.txt', listing.replace(' 20', ' 25'));
