@@ -3,7 +3,7 @@ import type {GroupFinding} from '../../domain/findings/findings';
 import {getDrainSeconds} from '../../domain/recovery/drainFormula';
 import {getGroupLag} from '../../domain/workspace/subscriptions';
 import {formatTableNumber} from '../../presentation/formatting';
-import {formatListFigure} from '../../presentation/recovery/verdictText';
+import {formatListFigure} from '../../presentation/recovery/verdictFigure';
 import {FindingTableScreen} from '../../records/FindingTableScreen';
 import type {ValueColumn} from '../../records/useFindingTable';
 import {useWorkspaceQueries} from '../../store/hooks';

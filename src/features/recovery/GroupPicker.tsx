@@ -4,7 +4,7 @@ import {findOpenIncident} from '../../domain/incidents/incident';
 import {attachUnits} from '../../domain/text';
 import {listTopicNames} from '../../domain/workspace/subscriptions';
 import {summarizeTopicNames} from '../../presentation/recovery/partitionText';
-import {formatListFigure} from '../../presentation/recovery/verdictText';
+import {formatListFigure} from '../../presentation/recovery/verdictFigure';
 import {ScoreBadge} from '../../records/risk';
 import {useCurrentTime} from '../../ui/hooks/useCurrentTime';
 import {PickerSheet} from '../../ui/overlays/PickerSheet';

@@ -12,7 +12,8 @@ import {
   formatPercent,
   UNKNOWN_VALUE_TEXT,
 } from '../formatting';
-import {formatVerdict, getFigureSeconds} from '../recovery/verdictText';
+import {getFigureSeconds} from '../recovery/verdictFigure';
+import {formatVerdict} from '../recovery/verdictText';
 
 /** One figure in both scenarios, formatted for display. A text that does not apply is empty. */
 export type ComparisonRow = {

@@ -2,7 +2,7 @@ import {addSeconds} from 'date-fns/addSeconds';
 import type {Verdict} from '../../domain/recovery/verdict';
 import {formatClockTime, formatZonedTime} from '../dateFormatting';
 import {formatDuration} from '../formatting';
-import {getFigureSeconds} from './verdictText';
+import {getFigureSeconds} from './verdictFigure';
 
 // A verdict's durations start at its snapshot. Without one, they start at `now`.
 

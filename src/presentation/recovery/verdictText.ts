@@ -9,13 +9,12 @@ import {
   describeConstantDrain,
   describeLagTrend,
   describePartialLagTrend,
-  drainsOnlyByCurve,
-  formatDrain,
   isChangedByCurve,
   isDecidedByCurve,
 } from './drainText';
 import {describeNextSnapshot, describePossibleStall, TOO_EARLY_MESSAGES} from './nextSnapshotText';
 import {describePartitions, formatTopicNames, lowerFirstLetter} from './partitionText';
+import {formatFigure, getFigureSeconds} from './verdictFigure';
 
 export type VerdictText = {
   /** The drain time or the state: "4 h 9 min", "20 min to 35 min", "Never", "Stalled". */
@@ -29,46 +28,6 @@ export type VerdictText = {
 };
 
 type StateText = Omit<VerdictText, 'figure' | 'message'> & {message?: string};
-
-/** Returns the duration that is the verdict's figure, or null when the figure is a word. */
-export function getFigureSeconds({state, drain}: Verdict): number | null {
-  const hasDuration =
-    state.kind !== 'stalled' && drain?.kind === 'drains' && drain.drainSeconds > 0;
-  return hasDuration ? drain.drainSeconds : null;
-}
-
-function formatFigure(verdict: Verdict): string {
-  const {state, drain, minDrainSeconds, isLowerBound, lag} = verdict;
-  if (state.kind === 'noConsumers') {
-    return state.isConfirmed ? 'No consumers' : 'No members';
-  }
-  if (state.kind === 'stalled') {
-    return 'Stalled';
-  }
-  if (drain === null && minDrainSeconds !== null) {
-    return `At least ${formatDuration(minDrainSeconds)}`;
-  }
-  if (state.kind === 'smallLag') {
-    return 'Small lag';
-  }
-  if (drain?.kind === 'neverDrains' || getFigureSeconds(verdict) !== null) {
-    if (isLowerBound && drain?.kind === 'drains') {
-      return `At least ${formatDuration(minDrainSeconds ?? drain.drainSeconds)}`;
-    }
-    return minDrainSeconds === null || formatDuration(minDrainSeconds) === formatDrain(drain)
-      ? formatDrain(drain)
-      : `${formatDuration(minDrainSeconds)} to ${formatDrain(drain).toLowerCase()}`;
-  }
-  if (
-    drain === null ||
-    isLowerBound ||
-    state.kind === 'tooEarly' ||
-    state.kind === 'possiblyStalled'
-  ) {
-    return 'Unknown';
-  }
-  return lag === 0 ? 'No lag' : 'Keeping up';
-}
 
 function describeStalls(stalls: readonly StalledPartition[], {topicCount}: Verdict): string {
   return describePartitions(stalls, topicCount);
@@ -279,11 +238,6 @@ function describeState(verdict: Verdict): StateText {
 export function formatVerdict(verdict: Verdict): VerdictText {
   const message = isDecidedByCurve(verdict) ? describeConstantDrain(verdict) : undefined;
   return {message, ...describeState(verdict), figure: formatFigure(verdict)};
-}
-
-/** A list has no room for the message, so a lag that waits for traffic to fall shows no time. */
-export function formatListFigure(verdict: Verdict): string {
-  return drainsOnlyByCurve(verdict) ? 'Not draining' : formatFigure(verdict);
 }
 
 /** Returns the verdict as sentences: "Drains in 2 h. Misses the target by 60 min." */

@@ -12,11 +12,8 @@ import {
   formatTimeAfterStart,
   getSecondsToExpiry,
 } from '../../../presentation/recovery/timeText';
-import {
-  formatVerdict,
-  getFigureSeconds,
-  getObservedStallSeconds,
-} from '../../../presentation/recovery/verdictText';
+import {getFigureSeconds} from '../../../presentation/recovery/verdictFigure';
+import {formatVerdict, getObservedStallSeconds} from '../../../presentation/recovery/verdictText';
 import type {Figure} from './FigureRow';
 
 export function createVerdictFigure(verdict: Verdict): Pick<Figure, 'text' | 'parts'> {
