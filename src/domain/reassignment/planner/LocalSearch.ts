@@ -43,6 +43,9 @@ const PENALTY_UPDATES_PER_ROUND = 400;
 const START_SCALE_FACTOR = 2;
 const END_SCALE_SHARE = 0.005;
 
+/** Above this many partitions, a round is too short to settle them all, so it starts lower. */
+const FULL_SCALE_PARTITION_COUNT = 2_000;
+
 /** Replaces a smaller lower bound in the end scale, as a share of the mean partition size. */
 const MIN_COPIED_SHARE = 0.1;
 
@@ -108,7 +111,9 @@ export class LocalSearch {
   private createRoundPass(stepCount: number): Pass {
     const {context, objective, selector} = this;
     const {model, partitions, lowerBound} = context;
-    const startScale = Math.max(1, partitions[0]?.size ?? 0) * START_SCALE_FACTOR;
+    const startFactor =
+      START_SCALE_FACTOR * Math.min(1, FULL_SCALE_PARTITION_COUNT / partitions.length);
+    const startScale = Math.max(1, partitions[0]?.size ?? 0) * startFactor;
     const copiedSize = Math.max(1, lowerBound, model.meanSize * MIN_COPIED_SHARE);
     const endScale = Math.min(
       startScale,

@@ -55,7 +55,7 @@ export class PartitionSampler {
     });
   }
 
-  /** Must follow every change of a partition's replicas. */
+  /** Must be called for every move that is applied to the model. */
   recordMove({partition, source, destination}: ReplicaMove): void {
     const sourcePartitions = getList(this.partitionsByBroker, source);
     const lastPartition = sourcePartitions.pop();

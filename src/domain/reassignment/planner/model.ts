@@ -158,16 +158,6 @@ export function applyMove(
   accumulateReplica(model, partition, destination, 1);
 }
 
-/** Returns how much `move` would add to `getViolation`. */
-export function calculateViolationChange({partition, source, destination}: ReplicaMove): number {
-  return (
-    calculateViolation(source, source.load - partition.size) -
-    calculateViolation(source, source.load) +
-    calculateViolation(destination, destination.load + partition.size) -
-    calculateViolation(destination, destination.load)
-  );
-}
-
 /** Returns how much `move` would add to `copiedSize`. Redirecting a copy adds nothing. */
 export function calculateCopyChange({partition, source, destination}: ReplicaMove): number {
   const {initialReplicas, size} = partition;
