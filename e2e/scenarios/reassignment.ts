@@ -108,6 +108,14 @@ export const SCENARIOS: Scenario[] = [
     },
   },
   {
+    name: 'nothing-to-move-caveats',
+    setUp: async page => {
+      const replicas = Array.from({length: 6}, () => [1, 2]);
+      await openMoves(page, buildPlacedRecords(['a', 'b'], {orders: {replicas}}));
+      await planMoves(page, 'Leaders stay at 0 to 6');
+    },
+  },
+  {
     name: 'impossible',
     setUp: async page => {
       await openMoves(page, buildSkewedRecords());

@@ -16,7 +16,8 @@ import type {WorkspaceTask} from './hooks';
 import type {WorkspaceQueries} from './types';
 
 export type PlanOutcome =
-  {kind: 'planned'; plan: WorkspacePlan; figures: PlanFigures} | PlanFailure;
+  | {kind: 'planned'; plan: WorkspacePlan; figures: PlanFigures; platform: KafkaPlatform | null}
+  | PlanFailure;
 
 export type PlacementCheck = {platform: KafkaPlatform | null; problem: PlacementProblem | null};
 
@@ -33,9 +34,11 @@ function* planWithFigures(
   goal: ReassignmentGoal,
 ): IncrementalTask<PlanOutcome> {
   const result = yield* scaleProgress(planClusterMoves(model, goal), 0, 0.95);
-  return result.kind === 'planned'
-    ? {...result, figures: yield* scaleProgress(calculatePlanFigures(result.plan.batches), 0.95, 1)}
-    : result;
+  if (result.kind !== 'planned') {
+    return result;
+  }
+  const figures = yield* scaleProgress(calculatePlanFigures(result.plan.batches), 0.95, 1);
+  return {...result, figures, platform: model.cluster.platform};
 }
 
 /** The latest outcome is kept until the next commit, so that a previewed plan opens at once. */

@@ -35,6 +35,24 @@ test('plans for a typed broker id, and saves the plan with its throttle as propo
   });
 });
 
+test('does not call the goal met when nothing moves and leaders stay uneven', async () => {
+  const orders = {
+    replicas: [
+      [1, 2],
+      [1, 2],
+    ],
+    sizeGB: 100,
+  };
+  await renderWorkspace(buildPlacedRecords([null, null], {orders}), 'More');
+  await pressButton('Cluster');
+  await pressButton('Move partitions');
+
+  await pressButton('Plan the moves');
+
+  expect(await screen.findByText(/^Leaders stay at 0 to 2 per broker/)).toBeOnTheScreen();
+  expect(screen.queryByText(/already meets/)).not.toBeOnTheScreen();
+});
+
 test('withdraws a saved plan after a confirmation', async () => {
   const services = await renderWorkspace(addSavedPlan(RECORDS, DEFAULT_GOAL), 'More');
   await pressButton('Cluster');

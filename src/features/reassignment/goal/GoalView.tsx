@@ -94,7 +94,7 @@ export function GoalView({initialGoal, newBrokerCount}: GoalViewProps): ReactNod
             {!isRedpanda && (
               <CheckboxRow
                 title="Balance leaders"
-                description="Reorders replicas, which copies nothing"
+                description="Along with other moves. Copies nothing."
                 isChecked={goal.balancesLeaders}
                 onChange={balancesLeaders => changeGoal({balancesLeaders})}
               />

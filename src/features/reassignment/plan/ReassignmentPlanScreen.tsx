@@ -1,4 +1,3 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {useMemo} from 'react';
 import type {ReactNode} from 'react';
 import {useAppNavigation} from '../../../app/routes';
@@ -6,12 +5,11 @@ import type {ScreenProps} from '../../../app/routes';
 import {ClusterTaskScreen} from '../../../records/ClusterTaskScreen';
 import {useWorkspaceTask} from '../../../store/hooks';
 import {createPlanningTask} from '../../../store/reassignmentTasks';
-import {Button} from '../../../ui/controls/Button';
-import {EmptyState} from '../../../ui/layout/EmptyState';
 import {Screen} from '../../../ui/layout/Screen';
 import {MoveHeader} from '../MoveHeader';
 import {PlanFailureState} from '../PlanFailureState';
 import {DraftPlanView} from './DraftPlanView';
+import {EmptyPlanState} from './EmptyPlanState';
 import {useSavePlan} from './useSavePlan';
 
 /** Plans the goal of `route`, and shows the result. */
@@ -51,14 +49,12 @@ export function ReassignmentPlanScreen({route}: ScreenProps<'ReassignmentPlan'>)
   return (
     <Screen header={header}>
       {outcome.kind === 'planned' ? (
-        <EmptyState
-          icon={CircleCheck}
-          tone="low"
-          title="Nothing to move"
-          message="The cluster already meets this goal."
-        >
-          <Button label="Change the goal" onPress={changeGoal} />
-        </EmptyState>
+        <EmptyPlanState
+          plan={outcome.plan}
+          goal={goal}
+          platform={outcome.platform}
+          onChangeGoal={changeGoal}
+        />
       ) : (
         <PlanFailureState failure={outcome} onChangeGoal={changeGoal} />
       )}
