@@ -12,10 +12,11 @@ import {createTableConverter, removeChatQuote, removeCodeMarkup} from './markdow
 const SAMPLE_LINE_COUNT = 200;
 const SAMPLE_LINE_LENGTH = 1_000;
 
-// Hermes finds a substring 30 times as fast as a pattern, and knows whether a text is ASCII.
+// On Hermes, a substring search is many times faster than a pattern, and an anchored pattern twice
+// as fast as a search for a character class.
 const MARKUP_STRINGS = ['>', '&gt;', '`', '~~~', '|', '{code', '{noformat}'];
 const CONTROL_CHARACTERS = ['\0', '\b', '\f', '\u0007', '\u001b', '\u007f', '^['];
-const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
+const ASCII_PATTERN = /^[^\u0080-\uffff]*$/;
 
 /** A line that ends inside a quoted cell, and the rest of that cell. */
 const OPEN_CELL_PATTERN = /(?:^|[,;\t])"(?:[^"]|"")*$/;
@@ -26,7 +27,7 @@ function isPlainText(text: string): boolean {
   return (
     !MARKUP_STRINGS.some(isPresent) &&
     !CONTROL_CHARACTERS.some(isPresent) &&
-    !NON_ASCII_PATTERN.test(text)
+    ASCII_PATTERN.test(text)
   );
 }
 
