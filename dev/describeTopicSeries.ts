@@ -3,6 +3,8 @@ import type {TopicSeries} from '../src/importers/formats/metrics/types';
 type SeriesFigures = Pick<TopicSeries, 'topicName' | 'measure' | 'peak'> & {
   pointCount: number;
   mean: number | null;
+  /** Present when the app would ask before it imports the sum. */
+  hasAmbiguousParts?: true;
 };
 
 /** Returns the figures of `series` without its points. A maximum without times has no mean. */
@@ -13,6 +15,7 @@ export function describeTopicSeries({
   peak,
   mean,
   stepSeconds,
+  hasAmbiguousParts,
 }: TopicSeries): SeriesFigures {
   return {
     topicName,
@@ -20,5 +23,6 @@ export function describeTopicSeries({
     pointCount: values.length,
     peak,
     mean: stepSeconds === null ? null : mean,
+    ...(hasAmbiguousParts && {hasAmbiguousParts}),
   };
 }

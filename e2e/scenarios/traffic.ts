@@ -1,6 +1,7 @@
 import {readFileSync} from 'node:fs';
 import type {Page} from '@playwright/test';
 import {buildGroup, buildTopic} from '../../test/support/builders';
+import {formatGrafanaTable} from '../../test/support/metricsText';
 import {buildAssignmentSnapshot} from '../../test/support/recoveryBuilders';
 import {
   buildHourlyMeans,
@@ -75,6 +76,17 @@ export const SCENARIOS: Scenario[] = [
   {
     name: 'preview-question',
     setUp: page => previewMetrics(page, 'test/fixtures/kafka/metrics/confluent-metrics-flat.json'),
+  },
+  {
+    name: 'preview-equal-legends',
+    setUp: async page => {
+      const text = formatGrafanaTable(['orders.v1', 'orders.v1'], [4e6, 9e6], [5e6, 8e6]);
+      await openWorkspace(page, {topics: TOPICS}, 'More');
+      await pressButton(page, 'Import');
+      await chooseFile(page, 'Choose file', 'throughput.csv', Buffer.from(text));
+      await page.getByRole('radio', {name: /Different queries/}).click();
+      await waitForText(page, 'The file does not say which is which');
+    },
   },
   {name: 'editor-curve', setUp: page => openEditor(page, 'Daily curve')},
   {name: 'editor-storage', setUp: page => openEditor(page, 'Storage')},

@@ -30,8 +30,10 @@ function createReader(text: string): Reader {
     const occurrenceKey = `${responseIndex}\n${identity}`;
     const occurrenceCount = occurrenceCounts.get(occurrenceKey) ?? 0;
     occurrenceCounts.set(occurrenceKey, occurrenceCount + 1);
+    const description = describeLegend(label);
     return {
-      ...describeLegend(label),
+      ...description,
+      partName: `${description.partName} ${occurrenceCount}`,
       isCounter: false,
       identity: `${occurrenceCount}\n${identity}`,
       timesMs: timestamps.map(parseCachedTime),

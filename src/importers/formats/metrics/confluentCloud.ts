@@ -43,6 +43,8 @@ function createReader(text: string): Reader {
       ...describeLabels(createLabels(item)),
       isCounter: false,
       identity,
+      // A response has one metric, so every label that it is grouped by divides one total.
+      partName: identity,
       timesMs: [],
       values: [],
     };

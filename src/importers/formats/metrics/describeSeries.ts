@@ -30,6 +30,9 @@ const CLUSTER_LABELS = [
 /** Labels that can tell two quantities of one metric apart. */
 const QUANTITY_LABELS = ['measure', 'direction', 'type'];
 
+/** Matches the name of a label that identifies a broker or a partition. */
+const PART_LABEL_PATTERN = /broker|host|instance|node|partition|pod|shard/;
+
 /** Patterns match a name in lower case without separators. */
 const MEASURE_PATTERNS: [TrafficMeasure, RegExp][] = [
   ['bytesIn', /bytesin|kafkaserverreceivedbytes|redpandakafkarequestbytestotalproduce$/],
@@ -55,6 +58,9 @@ const MEASURE_WORD_PATTERN = /^(?:(?:bytesin|bytesout|messagesin)(?:persec)?|in|
 const FILLER_WORD_PATTERN = /^(?:[-–—|/]|\d+)$/;
 /** Matches a host or broker name, such as `kafka-2` or `broker-a`, but not a percentile. */
 const BROKER_WORD_PATTERN = /^(?!p\d\d$)(?:.*\d|broker|kafka|node)/i;
+/** Matches `broker 2`, `kafka-a`, `b-1.example.test` and `10.0.0.1:9404` in a legend. */
+const PART_NAME_PATTERN = /\b(?:broker|kafka|node)[ =:]*[\w.-]+|[\w.-]+[-:]\d[\w.-]*/gi;
+const NUMBER_WORD_PATTERN = /\b\d+\b/g;
 
 /** Returns the non-empty values of the labels `names`. */
 function listLabels(labels: SeriesLabels, names: readonly string[]): string[] {
@@ -104,6 +110,10 @@ export function describeLabels(labels: SeriesLabels): SeriesDescription {
     topicName: isRedpandaInternal(labels) ? null : (listLabels(labels, TOPIC_LABELS)[0] ?? null),
     measure: findMeasure(labels.measure ?? '') ?? namedMeasure,
     metricName: [metricName, ...listLabels(labels, QUANTITY_LABELS)].join(' ').trim(),
+    partName: listLabels(
+      labels,
+      Object.keys(labels).filter(labelName => PART_LABEL_PATTERN.test(labelName)),
+    ).join(' '),
     clusterName: listLabels(labels, CLUSTER_LABELS).join('/') || undefined,
     isCounter: COUNTER_NAME_PATTERN.test(name) ? true : undefined,
     bucketSeconds: PER_MINUTE_NAME_PATTERN.test(name) ? 60 : undefined,
@@ -121,8 +131,11 @@ function describeWords(legend: string): SeriesDescription {
   const [topicName = null, ...otherWords] = words.filter(word => !MEASURE_WORD_PATTERN.test(word));
   // Any other word may name another quantity or statistic, so it keeps its series apart.
   const qualifiers = otherWords.filter(word => !BROKER_WORD_PATTERN.test(word));
+  // Grafana numbers the fields that share a name, so without a measure a number can be a query.
+  const brokerIds = measureWords.length > 0 ? legend.match(NUMBER_WORD_PATTERN) : null;
   return {
     topicName,
+    partName: [...(legend.match(PART_NAME_PATTERN) ?? []), ...(brokerIds ?? [])].join(' '),
     measure: findMeasure(measureWords[0] ?? ''),
     metricName: [...measureWords, ...qualifiers].join(' '),
   };

@@ -53,27 +53,37 @@ test.each([
 });
 
 test.each([
-  ['orders', 'orders'],
   ['orders b-1.example.test', 'orders b-2.example.test'],
   ['orders broker-a', 'orders broker-b'],
+  ['broker 1 - orders', 'broker 2 - orders'],
+  ['orders 10.0.0.1:9404', 'orders 10.0.0.2:9404'],
+  ['orders bytesIn 1', 'orders bytesIn 2'],
+  ['{pod="a", topic="orders"}', '{pod="b", topic="orders"}'],
 ])('adds %s to %s as brokers', (...legends) => {
   const {metrics} = parseInput(formatGrafanaTable(legends, [1, 20], [2, 10]));
 
-  expect(metrics.series).toMatchObject([{peak: 21, partCount: 2}]);
+  expect(metrics.series).toMatchObject([{peak: 21, partCount: 2, hasAmbiguousParts: false}]);
 });
 
-test('says that series with one legend may be different queries', () => {
-  const {warnings} = parseInput(formatGrafanaTable(['orders', 'orders'], [1, 20], [2, 10]));
+test.each([
+  ['orders', 'orders'],
+  ['orders bytesIn', 'orders bytesIn'],
+  ['orders kafka-1', 'orders kafka-1'],
+  ['orders 1', 'orders 2'],
+  ['orders 1m', 'orders 5m'],
+  ['{topic="orders"}', '{topic="orders"}'],
+  ['{dir="rx", topic="orders"}', '{dir="tx", topic="orders"}'],
+])('marks the sum of %s and %s as ambiguous', (...legends) => {
+  const {metrics} = parseInput(formatGrafanaTable(legends, [1, 20], [2, 10]));
 
-  expect(warnings).toEqual([
-    expect.stringMatching(/same legend and were added as brokers: orders\. .*different queries/),
-  ]);
+  expect(metrics.series).toMatchObject([{peak: 21, hasAmbiguousParts: true}]);
 });
 
-test('does not warn of series whose legends name their brokers', () => {
-  const table = formatGrafanaTable(['orders broker-a', 'orders broker-b'], [1, 20], [2, 10]);
-
-  expect(parseInput(table).warnings).toEqual([]);
+test.each([
+  ['value columns', 'Time,topic,Value,Value\n1794906000000,orders,1,20\n1794906300000,orders,2,10'],
+  ['rows of a Reduce transformation', 'Field,Max,Mean\norders,1,1\norders,20,10'],
+])('marks the sum of two %s with one name as ambiguous', (_description, text) => {
+  expect(parseInput(text).metrics.series).toMatchObject([{peak: 21, hasAmbiguousParts: true}]);
 });
 
 test('refuses two series with one legend as rows', () => {

@@ -17,7 +17,6 @@ import type {Points, SeriesDescription, SourceSeries} from './types';
 type TableSeries = Points & {
   description: SeriesDescription;
   legend: string;
-  hasLabelColumns: boolean;
   unit: string;
 };
 
@@ -47,7 +46,7 @@ function resolveMeasure(
 }
 
 function createSourceSeries(
-  {description, legend, hasLabelColumns, timesMs, values, unit: cellUnit}: TableSeries,
+  {description, legend, timesMs, values, unit: cellUnit}: TableSeries,
   index: number,
 ): SourceSeries {
   const {factor, unit} = cellUnit === '' ? parseLegendSuffix(legend) : {factor: 1, unit: cellUnit};
@@ -59,7 +58,6 @@ function createSourceSeries(
     metricName: `${description.metricName} ${unitNote}`.trim(),
     unitKind: unit === 'bytes' || unit === 'messages' ? unit : undefined,
     identity: String(index),
-    legend: hasLabelColumns ? undefined : legend,
     timesMs,
     values: factor === 1 ? values : values.map(value => value * factor),
   };
@@ -102,7 +100,7 @@ export function createGrafanaTableReader(
     const points = {timesMs, values: [], unit: ''};
     if (nameHeaders.every(header => LEGEND_HEADER_PATTERN.test(header))) {
       const legend = nameCells[0] ?? valueHeader;
-      return {...points, legend, hasLabelColumns: false, description: describeLegend(legend)};
+      return {...points, legend, description: describeLegend(legend)};
     }
     const entries = nameHeaders.map((header, index) => [
       LEGEND_HEADER_PATTERN.test(header) ? '__name__' : header,
@@ -110,12 +108,7 @@ export function createGrafanaTableReader(
     ]);
     const headerLabel = METRIC_NAME_PATTERN.test(valueHeader) ? '__name__' : 'measure';
     const labels = createLabels({[headerLabel]: valueHeader, ...Object.fromEntries(entries)});
-    return {
-      ...points,
-      legend: valueHeader,
-      hasLabelColumns: true,
-      description: describeLabels(labels),
-    };
+    return {...points, legend: valueHeader, description: describeLabels(labels)};
   }
 
   function addValue(series: TableSeries, cell: string, lineNumber: number): void {

@@ -36,7 +36,14 @@ describe('CloudWatch', () => {
   test('adds brokers whose labels are equal', () => {
     const text = formatResponse([buildResult(TIMES, [3, 2, 1]), buildResult(TIMES, [3, 2, 1])]);
 
-    expect(parseSeriesFigures(text)).toMatchObject([{peak: 6}]);
+    expect(parseInput(text).metrics.series).toMatchObject([{peak: 6, hasAmbiguousParts: false}]);
+  });
+
+  test('marks the sum of two queries with one label as ambiguous', () => {
+    const result = buildResult(TIMES, [3, 2, 1]);
+    const text = formatResponse([result, {...result, Id: 'other'}]);
+
+    expect(parseInput(text).metrics.series).toMatchObject([{hasAmbiguousParts: true}]);
   });
 
   test('warns when the last page of a series is partial', () => {

@@ -112,6 +112,7 @@ function sumSources(sources: readonly SourceSeries[]): TopicSeries | null {
     metricName: source.metricName,
     unitKind: source.unitKind ?? null,
     partCount: parts.length,
+    hasAmbiguousParts: new Set(sources.map(({partName}) => partName)).size < parts.length,
     timesMs,
     values,
     peak: values.reduce((peak, value) => (value > peak ? value : peak)),
@@ -152,13 +153,6 @@ function listEmptyTopicNames(
     .filter(topicName => !measuredNames.has(topicName));
 }
 
-/** Returns the legends that occur more than once in `sources`. */
-function listRepeatedLegends(sources: readonly SourceSeries[]): string[] {
-  return Array.from(groupByKey(sources, source => source.legend)).flatMap(([legend, {length}]) =>
-    legend !== undefined && length > 1 ? legend : [],
-  );
-}
-
 function createNoTrafficError(
   sources: readonly SourceSeries[],
   otherNames: readonly string[],
@@ -189,7 +183,6 @@ export function createSeriesSummarizer(
 ): Required<Reader<SeriesSummary>> {
   const series: TopicSeries[] = [];
   const risingTopicNames: string[] = [];
-  const repeatedLegends: string[] = [];
   let sources: readonly SourceSeries[] = [];
 
   function listTopicSources(): SourceSeries[][] {
@@ -206,7 +199,6 @@ export function createSeriesSummarizer(
     const topicSeries = sumSources(topicSources);
     if (topicSeries !== null) {
       series.push(topicSeries);
-      repeatedLegends.push(...listRepeatedLegends(topicSources));
       if (topicSources[0]?.isCounter === undefined && isAlwaysRising(topicSeries)) {
         risingTopicNames.push(topicSeries.topicName);
       }
@@ -222,11 +214,6 @@ export function createSeriesSummarizer(
     }
     shareSteps(series);
     const warnings: string[] = [];
-    if (repeatedLegends.length > 0) {
-      warnings.push(
-        `Several series have the same legend and were added as brokers: ${formatDistinctNames(repeatedLegends)}. If they come from different queries, the sum is wrong: give each query its own legend, such as “{{topic}} bytesIn”, and export again.`,
-      );
-    }
     if (otherNames.length > 0) {
       warnings.push(`Left out, because it is not traffic: ${formatDistinctNames(otherNames)}.`);
     }

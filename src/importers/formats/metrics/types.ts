@@ -17,6 +17,8 @@ export type SeriesDescription = {
   metricName: string;
   /** Set when the values are known to be bytes or messages per second. */
   unitKind?: UnitKind;
+  /** The broker or partition that the series names, or ''. Series with equal names are ambiguous. */
+  partName: string;
   clusterName?: string;
   /** Undefined when neither the metric name nor the source tells. */
   isCounter?: boolean;
@@ -29,8 +31,6 @@ export type SourceSeries = SeriesDescription &
   Points & {
     /** Equal for two parts of one series, such as overlapping time ranges. */
     identity: string;
-    /** Set when it is all that the input says about the series, so that two can look alike. */
-    legend?: string;
   };
 
 /** One measure of one topic. Its points are rates, in time order and without gaps. */
@@ -42,6 +42,8 @@ export type TopicSeries = Points & {
   unitKind: UnitKind | null;
   /** The number of the input's series that were added, as brokers or partitions. */
   partCount: number;
+  /** True when the input does not show that they are brokers or partitions rather than queries. */
+  hasAmbiguousParts: boolean;
   peak: number;
   mean: number;
   /** Null when the input lists maximums without times. */

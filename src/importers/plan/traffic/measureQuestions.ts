@@ -1,7 +1,7 @@
 import {TRAFFIC_MEASURES} from '../../../domain/schemas';
 import {getUnitKind} from '../../formats/metrics/describeSeries';
 import type {ParsedMetrics, TopicSeries, UnitKind} from '../../formats/metrics/types';
-import type {MeasureQuestion, PlannedSeries, RateUnit, TrafficOptions} from './types';
+import type {MeasureQuestion, PlannedSeries, RateUnit, TrafficOptions, TrafficPlan} from './types';
 
 export const RATE_UNITS: Record<UnitKind, readonly RateUnit[]> = {
   bytes: [
@@ -63,10 +63,13 @@ export function applyAnswers(
 }
 
 export function findOpenQuestion(
-  questions: readonly MeasureQuestion[],
+  {questions, ambiguousSeries}: Pick<TrafficPlan, 'questions' | 'ambiguousSeries'>,
   metrics: ParsedMetrics,
-  {answers, decimalSeparator}: TrafficOptions,
+  {answers, decimalSeparator, ambiguousPartKind}: TrafficOptions,
 ): string | undefined {
+  if (ambiguousSeries !== undefined && ambiguousPartKind !== 'brokers') {
+    return ambiguousPartKind === 'queries' ? 'Export the file again' : 'Choose what the series are';
+  }
   if (metrics.ambiguity !== undefined && decimalSeparator === undefined) {
     return 'Choose the number format';
   }

@@ -206,3 +206,22 @@ test('warns that less than a day can miss the peak', async () => {
 
   expect(plan.warnings).toEqual([expect.stringContaining('less than a day')]);
 });
+
+describe('series that do not name different brokers', () => {
+  const text = formatGrafanaTable(['orders.v1 bytesIn', 'orders.v1 bytesIn'], [1e6, 2e6], [0, 0]);
+
+  test.each([
+    [undefined, 'Choose what the series are'],
+    ['queries', 'Export the file again'],
+  ])('are not imported with the answer %s', async (ambiguousPartKind, openQuestion) => {
+    const {plan} = await importTraffic(text, {ambiguousPartKind});
+
+    expect(plan.openQuestions).toEqual([openQuestion]);
+  });
+
+  test('are added once the user confirms them as brokers', async () => {
+    const {topic} = await importTraffic(text, {ambiguousPartKind: 'brokers'});
+
+    expect(topic.peakMBps).toBe(3);
+  });
+});

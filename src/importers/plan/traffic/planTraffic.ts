@@ -161,6 +161,9 @@ export function* planTraffic({
     allSeries.filter(series => findDraft(series.topicName)),
     metrics,
   );
+  const ambiguousSeries = allSeries.find(
+    series => series.hasAmbiguousParts && findDraft(series.topicName),
+  );
   return {
     traffic: {
       changes: {},
@@ -173,12 +176,15 @@ export function* planTraffic({
           : `${formatTruncatedList(Array.from(names), MAX_LISTED_NAME_COUNT)}: ${note}`,
       ),
       openQuestion:
-        topics.length > 0 ? findOpenQuestion(questions, metrics, trafficOptions) : undefined,
+        topics.length > 0
+          ? findOpenQuestion({questions, ambiguousSeries}, metrics, trafficOptions)
+          : undefined,
       topics: topics.sort((left, right) => getPeak(right.entries[0]) - getPeak(left.entries[0])),
       unmatchedNames: Array.from(
         new Set(seriesByDraft.get(undefined)?.map(series => series.topicName)),
       ),
       questions,
+      ambiguousSeries,
       timeZone: clock.timeZone,
     },
   };

@@ -17,6 +17,8 @@ export type TrafficOptions = {
   /** True when times without a zone are in UTC rather than in `timeZone`. */
   areTimesUtc?: boolean;
   decimalSeparator?: DecimalSeparator;
+  /** What the parts of the series with `hasAmbiguousParts` are. Only brokers can be imported. */
+  ambiguousPartKind?: 'brokers' | 'queries';
   /** The zone of the daily curves. The default is the device's. */
   timeZone?: string;
 };
@@ -47,5 +49,7 @@ export type TrafficPlan = PartPlan & {
   topics: PlannedTopicTraffic[];
   unmatchedNames: string[];
   questions: MeasureQuestion[];
+  /** The first matched series with `hasAmbiguousParts`, which the user must confirm as a sum. */
+  ambiguousSeries: TopicSeries | undefined;
   timeZone: string;
 };

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import type {ReactNode} from 'react';
-import type {PlannedTopicTraffic} from '../../../../importers/plan/traffic/types';
+import type {PlannedTopicTraffic, TrafficOptions} from '../../../../importers/plan/traffic/types';
 import {formatCount, formatNumber} from '../../../../presentation/formatting';
 import {usePagedItems} from '../../../../records/usePagedItems';
 import {SearchField} from '../../../../ui/controls/SearchField';
@@ -10,6 +10,7 @@ import {Column} from '../../../../ui/layout/flex';
 import {RowContent} from '../../../../ui/layout/ListRow';
 import {CardSection, Section} from '../../../../ui/layout/Section';
 import type {PreviewSectionProps} from '../PreviewSectionProps';
+import {AmbiguousSeriesQuestion} from './AmbiguousSeriesQuestion';
 import {TopicTrafficRow} from './TopicTrafficRow';
 import {TrafficQuestions} from './TrafficQuestions';
 
@@ -67,15 +68,30 @@ export function TrafficSection({
   if (metrics === undefined || traffic === undefined) {
     return null;
   }
+  const trafficOptions = options.traffic ?? {};
+  const changeOptions = (patch: TrafficOptions): void =>
+    onChangeOptions({traffic: {...trafficOptions, ...patch}});
+  const sumQuestion = traffic.ambiguousSeries && (
+    <AmbiguousSeriesQuestion
+      series={traffic.ambiguousSeries}
+      value={trafficOptions.ambiguousPartKind}
+      onChange={ambiguousPartKind => changeOptions({ambiguousPartKind})}
+    />
+  );
+  // The peaks are those of the sums, so they stay hidden until the sums are confirmed.
+  if (sumQuestion && trafficOptions.ambiguousPartKind !== 'brokers') {
+    return <>{sumQuestion}</>;
+  }
   const hasMatch = traffic.topics.length > 0 || traffic.questions.length > 0;
   return (
     <>
+      {sumQuestion}
       {hasMatch ? (
         <TrafficQuestions
           metrics={metrics}
           plan={traffic}
-          options={options.traffic ?? {}}
-          onChange={patch => onChangeOptions({traffic: {...options.traffic, ...patch}})}
+          options={trafficOptions}
+          onChange={changeOptions}
         />
       ) : (
         traffic.unmatchedNames.length > 0 && (
