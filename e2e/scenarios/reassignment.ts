@@ -110,9 +110,19 @@ export const SCENARIOS: Scenario[] = [
   {
     name: 'nothing-to-move-caveats',
     setUp: async page => {
-      const replicas = Array.from({length: 6}, () => [1, 2]);
-      await openMoves(page, buildPlacedRecords(['a', 'b'], {orders: {replicas}}));
-      await planMoves(page, 'Leaders stay at 0 to 6');
+      const replicas = Array.from({length: 6}, (_, index) => (index < 3 ? [1, 2] : [2, 1]));
+      const placement = {leaders: replicas.map(() => 1)};
+      await openMoves(page, buildPlacedRecords(['a', 'b'], {orders: {replicas, placement}}));
+      await planMoves(page, 'Run a preferred leader election');
+    },
+  },
+  {
+    name: 'leaders-only',
+    setUp: async page => {
+      const replicas = Array.from({length: 24}, () => [1, 2, 3]);
+      const topics = {[LONG_TOPIC_NAME]: {replicas, sizeGB: 20}};
+      await openMoves(page, buildPlacedRecords(['a', 'b', 'c'], topics));
+      await planMoves(page, 'Needs a preferred leader election');
     },
   },
   {

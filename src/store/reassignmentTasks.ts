@@ -3,7 +3,11 @@ import {buildChangePlan} from '../domain/decisions/changePlan';
 import {resolveAcceptedPlans} from '../domain/reassignment/acceptedPlans';
 import type {AcceptedPlans} from '../domain/reassignment/acceptedPlans';
 import {findPlacementProblem, planClusterMoves} from '../domain/reassignment/planClusterMoves';
-import type {PlacementProblem, PlanFailure} from '../domain/reassignment/planClusterMoves';
+import type {
+  PlacementProblem,
+  PlanFailure,
+  PlannedMoves,
+} from '../domain/reassignment/planClusterMoves';
 import {calculatePlanFigures} from '../domain/reassignment/planFigures';
 import type {PlanFigures} from '../domain/reassignment/planFigures';
 import {findSavedPlan} from '../domain/reassignment/proposal';
@@ -16,8 +20,7 @@ import type {WorkspaceTask} from './hooks';
 import type {WorkspaceQueries} from './types';
 
 export type PlanOutcome =
-  | {kind: 'planned'; plan: WorkspacePlan; figures: PlanFigures; platform: KafkaPlatform | null}
-  | PlanFailure;
+  (PlannedMoves & {figures: PlanFigures; platform: KafkaPlatform | null}) | PlanFailure;
 
 export type PlacementCheck = {platform: KafkaPlatform | null; problem: PlacementProblem | null};
 

@@ -252,3 +252,40 @@ test('a restored workspace JSON gives the same runbook files', async () => {
     },
   ]);
 });
+
+describe('a plan that only balances leaders', () => {
+  const replicas = [
+    [1, 2],
+    [1, 2],
+  ];
+  const fields = {goal: {balancesLeaders: true}, replicas};
+
+  test('reorders replicas without a throttle, and elects leaders', async () => {
+    const steps = await listAcceptedSteps({...fields, platform: 'strimzi'});
+
+    const {calls, placement} = runActions(steps, {orders: replicas});
+
+    expect(calls).toEqual([
+      `${REASSIGN}|move-01-rollback.json|--verify|--preserve-throttles`,
+      `${REASSIGN}|move-01.json|--execute`,
+      `${REASSIGN}|move-01.json|--verify|--preserve-throttles`,
+      'kafka-leader-election.sh|--bootstrap-server|broker:9092|--election-type|preferred|--all-topic-partitions',
+    ]);
+    expect(placement.orders.map(String).sort()).toEqual(['1,2', '2,1']);
+  });
+
+  test('is titled as a reordering', async () => {
+    const runbook = await exportText(await openAccepted(fields), 'runbook');
+
+    expect(runbook).toContain('Balance leaders: reorder 1 partition');
+  });
+
+  test('has no step until a decision accepts it', async () => {
+    const {store} = await openTestWorkspace(
+      buildPlacedRecords(RACKS, {orders: {replicas, sizeGB: 90}}),
+    );
+    await proposePlan(store, fields.goal);
+
+    expect(await exportText(store, 'runbook')).not.toContain('kafka-leader-election.sh');
+  });
+});

@@ -17,7 +17,14 @@ export type PlacementProblem =
 
 export type PlanFailure = PlannerFailure | {kind: 'notReady'; problem: PlacementProblem};
 
-export type WorkspacePlanResult = {kind: 'planned'; plan: WorkspacePlan} | PlanFailure;
+export type PlannedMoves = {
+  kind: 'planned';
+  plan: WorkspacePlan;
+  /** The partitions that another broker than their preferred leader leads now. */
+  nonPreferredLeaderCount: number;
+};
+
+export type WorkspacePlanResult = PlannedMoves | PlanFailure;
 
 /** AWS advises at most this many partitions in one reassignment. */
 const MSK_BATCH_SIZE = 10;
@@ -92,11 +99,8 @@ export function* planTopicMoves(
   topics: readonly TopicPlacement[],
   goal: ReassignmentGoal,
 ): IncrementalTask<WorkspacePlanResult> {
-  const result = yield* scaleProgress(
-    planReassignment(createPlannerInput(model, brokers, topics, goal)),
-    0,
-    0.95,
-  );
+  const input = createPlannerInput(model, brokers, topics, goal);
+  const result = yield* scaleProgress(planReassignment(input), 0, 0.95);
   if (result.kind !== 'planned') {
     return result;
   }
@@ -104,6 +108,9 @@ export function* planTopicMoves(
   return {
     kind: 'planned',
     plan: {...result.plan, topics: checksums, diskLimit: model.assumptions.diskLimit},
+    nonPreferredLeaderCount: input.partitions.filter(
+      ({leaderId, replicas}) => leaderId !== replicas[0],
+    ).length,
   };
 }
 

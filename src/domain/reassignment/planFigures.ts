@@ -49,3 +49,17 @@ export function hasDiskCheck({brokers}: ReassignmentPlan, goal: ReassignmentGoal
       (diskBytes !== null || isFenced || goal.removedBrokerIds.includes(id)),
   );
 }
+
+/** True if `plan` has changes, and each only gives a partition another preferred leader. */
+export function isReorderOnly({batches}: Pick<ReassignmentPlan, 'batches'>): boolean {
+  return (
+    batches.length > 0 &&
+    batches.every(batch =>
+      batch.every(
+        move =>
+          move.targetReplicas.length === move.replicas.length &&
+          listAddedBrokerIds(move).length === 0,
+      ),
+    )
+  );
+}

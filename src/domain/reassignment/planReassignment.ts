@@ -19,9 +19,14 @@ import {sortBySize} from './planner/sortBySize';
 import {spreadTopics} from './planner/spreadTopics';
 import type {PlannerGoal, PlannerInput, PlannerResult} from './types';
 
-/** A goal that sets no load target changes only the partitions that it names. */
+/**
+ * A goal that sets no load target changes only the partitions that it names. If it names none,
+ * balancing leaders can reorder any.
+ */
 function listMovablePartitions(model: PlacementModel, goal: PlannerGoal): PartitionNode[] {
-  if (!goal.relievesDisks && goal.balanceTolerance === null) {
+  const hasLoadTarget = goal.relievesDisks || goal.balanceTolerance !== null;
+  const onlyReorders = goal.balancesLeaders && model.invalidPartitions.length === 0;
+  if (!hasLoadTarget && !onlyReorders) {
     return model.invalidPartitions;
   }
   return model.brokers.some(broker => broker.input.isFenced)

@@ -10,6 +10,7 @@ import type {
   WorkspacePlan,
 } from '../schemas';
 import {sumCopiedBytes} from './duration';
+import {isReorderOnly} from './planFigures';
 import type {PlanProgress} from './planProgress';
 
 export function createReassignmentProposal(
@@ -26,6 +27,7 @@ export function createReassignmentProposal(
       partitionCount: moves.length,
       batchCount: plan.batches.length,
       copiedBytes: sumCopiedBytes(moves),
+      isReorderOnly: isReorderOnly(plan),
     },
     brokers: plan.brokers.map(({id, rack, diskBytes, isFenced}) => ({
       id,

@@ -41,6 +41,8 @@ export const reassignmentSummarySchema = z.object({
   partitionCount: countSchema,
   batchCount: countSchema,
   copiedBytes: byteCountSchema.nullable(),
+  /** The plan only changes preferred leaders, so `throttleMBps` does not apply. */
+  isReorderOnly: z.boolean(),
 });
 export type ReassignmentSummary = z.infer<typeof reassignmentSummarySchema>;
 

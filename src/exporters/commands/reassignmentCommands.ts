@@ -10,12 +10,21 @@ export const LIST_UNDER_REPLICATED_COMMAND = `kafka-topics.sh ${BOOTSTRAP_OPTION
 
 // `fileWord` and `throttleWord` are shell words, which need no further quoting.
 
+export function buildUnthrottledExecuteCommand(fileWord: string): string {
+  return `${REASSIGN_COMMAND} --reassignment-json-file ${fileWord} --execute`;
+}
+
 export function buildExecuteCommand(fileWord: string, throttleWord: string | number): string {
-  return `${REASSIGN_COMMAND} --reassignment-json-file ${fileWord} --execute --throttle ${throttleWord}`;
+  return `${buildUnthrottledExecuteCommand(fileWord)} --throttle ${throttleWord}`;
 }
 
 export function buildVerifyCommand(fileWord: string): string {
   return `${REASSIGN_COMMAND} --reassignment-json-file ${fileWord} --verify`;
+}
+
+/** Unlike a plain `--verify`, it changes no config. */
+export function buildReadOnlyVerifyCommand(fileWord: string): string {
+  return `${buildVerifyCommand(fileWord)} --preserve-throttles`;
 }
 
 export function buildCancelCommand(fileWord: string): string {
@@ -27,7 +36,7 @@ export function buildCancelCommand(fileWord: string): string {
  * gives them. `--verify` then prints "is completed" for each, or "is complete" before Kafka 3.3.
  */
 export function buildPlacementTest(fileWord: string, partitionCount: number): string {
-  return `test "$(${buildVerifyCommand(fileWord)} --preserve-throttles | grep -c ' is complete')" = ${partitionCount}`;
+  return `test "$(${buildReadOnlyVerifyCommand(fileWord)} | grep -c ' is complete')" = ${partitionCount}`;
 }
 
 export function buildDescribeLogDirsCommand(brokerIds: readonly number[]): string {

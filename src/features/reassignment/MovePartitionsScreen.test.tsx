@@ -35,7 +35,7 @@ test('plans for a typed broker id, and saves the plan with its throttle as propo
   });
 });
 
-test('does not call the goal met when nothing moves and leaders stay uneven', async () => {
+test('balances leaders alone, without a throttle, and asks for an election', async () => {
   const orders = {
     replicas: [
       [1, 2],
@@ -49,8 +49,9 @@ test('does not call the goal met when nothing moves and leaders stay uneven', as
 
   await pressButton('Plan the moves');
 
-  expect(await screen.findByText(/^Leaders stay at 0 to 2 per broker/)).toBeOnTheScreen();
-  expect(screen.queryByText(/already meets/)).not.toBeOnTheScreen();
+  expect(await screen.findByText('Needs a preferred leader election')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Broker 2: 0 before, 1 after')).toBeOnTheScreen();
+  expect(screen.queryByText('Throttle')).not.toBeOnTheScreen();
 });
 
 test('withdraws a saved plan after a confirmation', async () => {

@@ -18,7 +18,7 @@ import {
 } from '../formatting';
 import {PLATE_IDS} from '../plateIds';
 import type {PlateId} from '../plateIds';
-import {describePlanEffect} from '../reassignment/goalText';
+import {describePlanAction, describePlanEffect} from '../reassignment/goalText';
 
 /** The wording of one `field`. Methods are bivariant, so each entry is a `ChangeText` of any change. */
 interface ChangeText<Kind extends Change = Change> {
@@ -112,7 +112,7 @@ const CHANGE_TEXTS: {[Field in ChangeField]: ChangeText<Change<Field>>} = {
   },
   reassignment: {
     label: 'Reassignment',
-    formatValue: ({partitionCount}) => `move ${formatCount(partitionCount, 'partition')}`,
+    formatValue: describePlanAction,
     describeTarget: ({partitionCount}) =>
       `a new placement of ${formatCount(partitionCount, 'partition')}`,
     describeEffect: change => describePlanEffect(change.proposedValue),

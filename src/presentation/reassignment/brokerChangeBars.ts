@@ -1,3 +1,4 @@
+import {isReorderOnly} from '../../domain/reassignment/planFigures';
 import type {BrokerChange, BrokerUsage} from '../../domain/reassignment/types';
 import type {WorkspacePlan} from '../../domain/schemas';
 import {compareCodeUnits} from '../../domain/text';
@@ -27,9 +28,19 @@ type Measure = Omit<BrokerChangeChart, 'bars'> & {
   formatValue(usage: BrokerUsage, broker: BrokerChange): string;
 };
 
-/** Shows the share of each disk, else bytes, else replica counts: whichever the plan balanced. */
-function selectMeasure({brokers, diskLimit}: WorkspacePlan): Measure {
+/** Shows what the plan balanced: leaders, or the share of each disk, else bytes, else replicas. */
+function selectMeasure(plan: WorkspacePlan): Measure {
+  const {brokers, diskLimit} = plan;
   const usages = brokers.flatMap(({before, after}) => [before, after]);
+  if (isReorderOnly(plan)) {
+    const maxCount = Math.max(...usages.map(({leaderCount}) => leaderCount));
+    return {
+      legend: 'Preferred leaders before and after',
+      limitFraction: null,
+      getFraction: ({leaderCount}) => leaderCount / maxCount,
+      formatValue: ({leaderCount}) => formatNumber(leaderCount),
+    };
+  }
   if (usages.some(({sizeBytes}) => sizeBytes === null)) {
     const maxCount = Math.max(1, ...usages.map(({replicaCount}) => replicaCount));
     return {

@@ -9,12 +9,10 @@ const EVEN_TOPIC = {
   ],
   sizeGB: 100,
 };
+/** One broker leads the large partition, and the other the three small ones. */
 const UNEVEN_TOPIC = {
-  replicas: [
-    [1, 2],
-    [1, 2],
-  ],
-  sizeGB: 100,
+  replicas: [[1], [2], [2], [2]],
+  placement: {partitionSizes: [300e9, 100e9, 100e9, 100e9]},
 };
 
 function buildRecords(topic, clusterFields = {}) {
@@ -22,9 +20,9 @@ function buildRecords(topic, clusterFields = {}) {
 }
 
 function listCaveats(records, goalFields = {}, platform = 'kafka') {
-  const {plan} = planRecords(records, goalFields);
-  expect(plan.batches).toEqual([]);
-  return listEmptyPlanCaveats(plan, {...DEFAULT_GOAL, ...goalFields}, platform);
+  const result = planRecords(records, goalFields);
+  expect(result.plan.batches).toEqual([]);
+  return listEmptyPlanCaveats(result, {...DEFAULT_GOAL, ...goalFields}, platform);
 }
 
 test('has no caveat for a cluster that meets the goal', () => {
@@ -33,7 +31,13 @@ test('has no caveat for a cluster that meets the goal', () => {
 
 test('says that uneven leaders stay', () => {
   expect(listCaveats(buildRecords(UNEVEN_TOPIC))).toEqual([
-    expect.stringContaining('Leaders stay at 0 to 2 per broker'),
+    expect.stringContaining('leaders stay at 1 to 3 per broker'),
+  ]);
+});
+
+test('asks for an election when the preferred leaders are even but do not lead', () => {
+  expect(listCaveats(buildRecords({...EVEN_TOPIC, placement: {leaders: [1, 1]}}))).toEqual([
+    expect.stringMatching(/^1 partition is not led .* Run a preferred leader election/),
   ]);
 });
 

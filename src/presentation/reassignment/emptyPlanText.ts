@@ -1,6 +1,7 @@
 import {hasDiskCheck} from '../../domain/reassignment/planFigures';
+import type {PlannedMoves} from '../../domain/reassignment/planClusterMoves';
 import type {KafkaPlatform, ReassignmentGoal, WorkspacePlan} from '../../domain/schemas';
-import {formatNumber} from '../formatting';
+import {formatCount, formatNumber} from '../formatting';
 import {formatBrokerIds} from './failureText';
 
 function describeUncheckedDisks(plan: WorkspacePlan, goal: ReassignmentGoal): string | null {
@@ -29,6 +30,15 @@ function describeAddedBrokers({addedBrokers, diskGoal}: ReassignmentGoal): strin
   return `Nothing goes to ${formatBrokerIds(addedBrokers.map(({id}) => id))}. ${remedy}`;
 }
 
+/** Lists the parts of `goal` that stay unmet or unchecked when `plan` moves no replica. */
+export function listPlacementCaveats(plan: WorkspacePlan, goal: ReassignmentGoal): string[] {
+  return [
+    describeUncheckedDisks(plan, goal),
+    describeFencedBrokers(plan, goal),
+    describeAddedBrokers(goal),
+  ].filter(caveat => caveat !== null);
+}
+
 function describeUnevenLeaders({brokers}: WorkspacePlan): string | null {
   const counts = brokers
     .filter(({after}) => after.replicaCount > 0)
@@ -36,21 +46,27 @@ function describeUnevenLeaders({brokers}: WorkspacePlan): string | null {
   const minCount = Math.min(...counts);
   const maxCount = Math.max(...counts);
   return maxCount - minCount > 1
-    ? `Leaders stay at ${formatNumber(minCount)} to ${formatNumber(maxCount)} per broker, because they are balanced only along with other moves.`
+    ? `Preferred leaders stay at ${formatNumber(minCount)} to ${formatNumber(maxCount)} per broker. Reordering replicas would do little to even out their load.`
+    : null;
+}
+
+function describePendingElection(partitionCount: number): string | null {
+  return partitionCount > 0
+    ? `${formatCount(partitionCount, 'partition is', 'partitions are')} not led by the preferred leader. Run a preferred leader election once all replicas are in sync.`
     : null;
 }
 
 /** Lists the parts of `goal` that `plan`, which has no batches, leaves unmet or unchecked. */
 export function listEmptyPlanCaveats(
-  plan: WorkspacePlan,
+  {plan, nonPreferredLeaderCount}: PlannedMoves,
   goal: ReassignmentGoal,
   platform: KafkaPlatform | null,
 ): string[] {
+  // Redpanda ignores the order of replicas.
+  const balancesLeaders = goal.balancesLeaders && platform !== 'redpanda';
   return [
-    describeUncheckedDisks(plan, goal),
-    describeFencedBrokers(plan, goal),
-    describeAddedBrokers(goal),
-    // Redpanda ignores the order of replicas.
-    goal.balancesLeaders && platform !== 'redpanda' ? describeUnevenLeaders(plan) : null,
+    ...listPlacementCaveats(plan, goal),
+    balancesLeaders ? describePendingElection(nonPreferredLeaderCount) : null,
+    balancesLeaders ? describeUnevenLeaders(plan) : null,
   ].filter(caveat => caveat !== null);
 }

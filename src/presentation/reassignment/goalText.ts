@@ -3,12 +3,16 @@ import {formatSize} from '../cluster/clusterFormatting';
 import {formatCount, formatList, formatNumber} from '../formatting';
 import {formatBrokerIds} from './failureText';
 
+export const LEADER_GOAL_TEXT = 'Balance leaders';
+
 /** Returns "Add 3 brokers and remove broker 5". Such goals imply the disk and rack goals. */
 export function describeGoal({
   addedBrokers,
   removedBrokerIds,
   replicationChanges,
   diskGoal,
+  repairsRackSpread,
+  balancesLeaders,
 }: ReassignmentGoal): string {
   const parts = [
     addedBrokers.length > 0 && `add ${formatCount(addedBrokers.length, 'broker')}`,
@@ -19,7 +23,7 @@ export function describeGoal({
   const diskText = {
     balance: 'balance disks',
     relieve: 'relieve full disks',
-    none: 'repair rack spread',
+    none: balancesLeaders && !repairsRackSpread ? LEADER_GOAL_TEXT : 'repair rack spread',
   }[diskGoal];
   const text = parts.length > 0 ? formatList(parts) : diskText;
   return text.charAt(0).toUpperCase() + text.slice(1);
@@ -31,12 +35,22 @@ export function describePlanEffect({
   copiedBytes,
   batchCount,
   throttleMBps,
+  isReorderOnly,
 }: ReassignmentSummary): string {
+  if (isReorderOnly) {
+    return `${LEADER_GOAL_TEXT}: copies nothing, and needs a preferred leader election`;
+  }
   const sizeText = copiedBytes === null ? 'an unknown size' : formatSize(copiedBytes);
   return `${describeGoal(goal)}: copies ${sizeText} in ${formatCount(batchCount, 'batch', 'batches')} at ${formatNumber(throttleMBps)} MB/s`;
 }
 
+/** Returns "move 214 partitions". */
+export function describePlanAction({partitionCount, isReorderOnly}: ReassignmentSummary): string {
+  return `${isReorderOnly ? 'reorder' : 'move'} ${formatCount(partitionCount, 'partition')}`;
+}
+
 /** Returns "Add 3 brokers: move 214 partitions". */
-export function formatPlanTitle({goal, partitionCount}: ReassignmentSummary): string {
-  return `${describeGoal(goal)}: move ${formatCount(partitionCount, 'partition')}`;
+export function formatPlanTitle(summary: ReassignmentSummary): string {
+  const goalText = summary.isReorderOnly ? LEADER_GOAL_TEXT : describeGoal(summary.goal);
+  return `${goalText}: ${describePlanAction(summary)}`;
 }

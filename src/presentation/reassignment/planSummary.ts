@@ -1,6 +1,6 @@
 import {SECONDS_PER_HOUR} from '../../domain/cluster/units';
 import type {DurationEstimate} from '../../domain/reassignment/duration';
-import {hasDiskCheck} from '../../domain/reassignment/planFigures';
+import {hasDiskCheck, isReorderOnly} from '../../domain/reassignment/planFigures';
 import type {PlanFigures} from '../../domain/reassignment/planFigures';
 import type {BatchStatus, ReassignmentGoal, WorkspacePlan} from '../../domain/schemas';
 import {sumBy} from '../../domain/sumBy';
@@ -15,23 +15,27 @@ import {
 import {splitAmount} from '../headlineFigure';
 import type {HeadlineFigure} from '../headlineFigure';
 import type {Tone} from '../palette';
+import {listPlacementCaveats} from './emptyPlanText';
 import {formatBrokerIds} from './failureText';
 
 export type PlanCheck = {tone: Tone; title: string; message: string};
 
 const OFFSETS_TOPIC_NAME = '__consumer_offsets';
 
-export function describeCopies(
+function countPartitions(plan: WorkspacePlan): number {
+  return sumBy(plan.topics, topic => topic.partitionCount);
+}
+
+function describeCopies(
   plan: WorkspacePlan,
   {copiedBytes, copyCount, partitionCount}: PlanFigures,
 ): HeadlineFigure {
-  const totalCount = sumBy(plan.topics, topic => topic.partitionCount);
   return {
     label: 'Copies',
     ...splitAmount(
       copiedBytes === null ? formatCount(copyCount, 'replica') : formatSize(copiedBytes),
     ),
-    caption: `${formatNumber(partitionCount)} of ${formatCount(totalCount, 'partition')}`,
+    caption: `${formatNumber(partitionCount)} of ${formatCount(countPartitions(plan), 'partition')}`,
   };
 }
 
@@ -41,10 +45,7 @@ export function formatMoveDuration(seconds: number): string {
   return hours < 1 ? formatDuration(seconds) : `${formatNumber(hours, hours < 10 ? 1 : 0)} h`;
 }
 
-export function describeMoveDuration(
-  figures: PlanFigures,
-  duration: DurationEstimate,
-): HeadlineFigure {
+function describeMoveDuration(figures: PlanFigures, duration: DurationEstimate): HeadlineFigure {
   const caption = `In ${formatCount(figures.batchTransfers.length, 'batch', 'batches')}`;
   if (duration.kind === 'mayNeverFinish') {
     return {label: 'Finishes', amount: 'Never', caption: 'At peak traffic', tone: 'critical'};
@@ -59,8 +60,34 @@ export function describeMoveDuration(
   };
 }
 
+export function listPlanHeadlines(
+  plan: WorkspacePlan,
+  figures: PlanFigures,
+  duration: DurationEstimate,
+): [HeadlineFigure, HeadlineFigure] {
+  if (!isReorderOnly(plan)) {
+    return [describeCopies(plan, figures), describeMoveDuration(figures, duration)];
+  }
+  return [
+    {
+      label: 'Reorders',
+      amount: formatNumber(figures.partitionCount),
+      caption: `Of ${formatCount(countPartitions(plan), 'partition')}`,
+    },
+    {label: 'Copies', ...splitAmount(formatSize(0)), caption: 'No replica moves'},
+  ];
+}
+
 /** Says what the planner verified, and what it could not. */
 export function describePlanCheck(plan: WorkspacePlan, goal: ReassignmentGoal): PlanCheck {
+  if (isReorderOnly(plan)) {
+    return {
+      tone: 'accent',
+      title: 'Needs a preferred leader election',
+      message:
+        'The plan only reorders replicas, to even out the leaders’ load. The runbook ends with the election that makes them lead.',
+    };
+  }
   if (plan.brokers.some(({after}) => after.sizeBytes === null)) {
     return {
       tone: 'medium',
@@ -95,6 +122,12 @@ export function listPlanWarnings(
   maxReplicasPerBroker: number,
 ): PlanCheck[] {
   const warnings: PlanCheck[] = [];
+  if (isReorderOnly(plan)) {
+    const caveats = listPlacementCaveats(plan, goal);
+    return caveats.length > 0
+      ? [{tone: 'medium', title: 'Left as it is', message: caveats.join(' ')}]
+      : [];
+  }
   const crowdedIds = plan.brokers
     .filter(({after}) => after.replicaCount > maxReplicasPerBroker)
     .map(({id}) => id);

@@ -1,4 +1,5 @@
-import {createItemPass, runPasses} from '../../../tasks/passes';
+import {createItemPass, runPasses, visitItems} from '../../../tasks/passes';
+import {scaleProgress} from '../../../tasks/runTask';
 import type {IncrementalTask} from '../../../tasks/runTask';
 import {isRelocated} from './model';
 import type {PartitionNode, PlacementModel} from './model';
@@ -10,8 +11,11 @@ import {getPreferredLeader} from './replicaRules';
  */
 const LEADER_TOLERANCE = 0.05;
 
-/** Partitions that are only reordered add at most this share to the plan's entries. */
+/** Partitions that are only reordered add at most this share to the entries of a plan with moves. */
 const MAX_REORDERED_SHARE = 0.2;
+
+/** A plan without moves repeats its pass over the partitions at most this often. */
+const MAX_REORDER_PASS_COUNT = 10;
 
 /** An idle partition still costs its leader this share of the mean partition's load. */
 const IDLE_LOAD = 0.5;
@@ -55,7 +59,7 @@ function createLoadEstimator({
 }
 
 /** Evens out the preferred leaders' load by reordering `partitions`, which are largest first. */
-export function balanceLeaders(
+export function* balanceLeaders(
   model: PlacementModel,
   partitions: readonly PartitionNode[],
 ): IncrementalTask<void> {
@@ -107,12 +111,31 @@ export function balanceLeaders(
     }
   }
 
-  return runPasses([
-    createItemPass(() => model.partitions, countLeader),
-    createItemPass(() => partitions, classifyPartition),
-    // The second pass revises the largest partitions, with the smaller ones' leaders known.
-    createItemPass(() => relocatedPartitions, improveRelocated),
-    createItemPass(() => relocatedPartitions, improveRelocated),
-    createItemPass(() => otherPartitions, improveWithinBudget),
-  ]);
+  function* reorderAll(): IncrementalTask<void> {
+    let isImproved = true;
+    for (let index = 0; isImproved && index < MAX_REORDER_PASS_COUNT; index += 1) {
+      isImproved = false;
+      const pass = visitItems(partitions, partition => {
+        isImproved = improveLeader(partition, 2 * meanLoad * LEADER_TOLERANCE) || isImproved;
+      });
+      yield* scaleProgress(
+        pass,
+        index / MAX_REORDER_PASS_COUNT,
+        (index + 1) / MAX_REORDER_PASS_COUNT,
+      );
+    }
+  }
+
+  function reorderAlongMoves(): IncrementalTask<void> {
+    return runPasses([
+      // The second pass revises the largest partitions, with the smaller ones' leaders known.
+      createItemPass(() => relocatedPartitions, improveRelocated),
+      createItemPass(() => relocatedPartitions, improveRelocated),
+      createItemPass(() => otherPartitions, improveWithinBudget),
+    ]);
+  }
+
+  yield* scaleProgress(visitItems(model.partitions, countLeader), 0, 0.2);
+  yield* scaleProgress(visitItems(partitions, classifyPartition), 0.2, 0.4);
+  yield* scaleProgress(relocatedPartitions.length > 0 ? reorderAlongMoves() : reorderAll(), 0.4, 1);
 }

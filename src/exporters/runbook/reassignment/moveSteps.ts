@@ -2,6 +2,7 @@ import {getChangeState, hasField, isRunnable} from '../../../domain/decisions/ch
 import type {ChangeState} from '../../../domain/decisions/changeStatus';
 import {listEntityChanges} from '../../../domain/decisions/entityChanges';
 import type {AcceptedPlan} from '../../../domain/reassignment/acceptedPlans';
+import {isReorderOnly} from '../../../domain/reassignment/planFigures';
 import {findConflictingPlatform} from '../../../domain/reassignment/proposal';
 import {createCluster} from '../../../domain/schemas';
 import type {ReassignmentGoal} from '../../../domain/schemas';
@@ -12,6 +13,7 @@ import {buildText, createRefusalBlocks} from '../blocks';
 import type {RunbookSource, RunbookStep, StepBlocks} from '../types';
 import {listRunbookBatches} from './batchFiles';
 import {createKafkaMoveBlocks} from './kafkaMoves';
+import {createLeaderReorderBlocks} from './leaderReorder';
 import {addOperatorBlocks} from './operatorBlocks';
 import {createRedpandaMoveBlocks} from './redpandaMoves';
 
@@ -24,6 +26,9 @@ export function createPlanBlocks(
   const batches = listRunbookBatches(accepted, filePrefix, lookup.getCluster() ?? createCluster());
   if (platform === 'redpanda') {
     return createRedpandaMoveBlocks(accepted, batches);
+  }
+  if (isReorderOnly(accepted.plan)) {
+    return createLeaderReorderBlocks(batches);
   }
   const movedNames = new Set(accepted.plan.batches.flatMap(moves => moves.map(({topic}) => topic)));
   const factors = new Map(

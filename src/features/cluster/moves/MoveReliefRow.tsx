@@ -3,6 +3,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import type {ReactNode} from 'react';
 import {useAppNavigation} from '../../../app/routes';
 import {DEFAULT_GOAL} from '../../../domain/reassignment/goals';
+import {isReorderOnly} from '../../../domain/reassignment/planFigures';
 import {formatSize} from '../../../presentation/cluster/clusterFormatting';
 import {formatCount} from '../../../presentation/formatting';
 import {createBrokerChangeChart} from '../../../presentation/reassignment/brokerChangeBars';
@@ -32,7 +33,7 @@ function describeOutcome(
   const bar = createBrokerChangeChart(outcome.plan).bars.find(
     ({label}) => label === String(brokerId),
   );
-  if (bar === undefined || bar.fraction >= bar.backgroundFraction) {
+  if (isReorderOnly(outcome.plan) || bar === undefined || bar.fraction >= bar.backgroundFraction) {
     return {title: 'Move partitions', description: 'Balancing alone frees nothing here'};
   }
   return {

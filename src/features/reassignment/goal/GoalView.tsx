@@ -94,7 +94,7 @@ export function GoalView({initialGoal, newBrokerCount}: GoalViewProps): ReactNod
             {!isRedpanda && (
               <CheckboxRow
                 title="Balance leaders"
-                description="Along with other moves. Copies nothing."
+                description="Reorders replicas, which copies nothing"
                 isChecked={goal.balancesLeaders}
                 onChange={balancesLeaders => changeGoal({balancesLeaders})}
               />

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import type {ReactNode} from 'react';
 import {estimateDuration, findMaxLiveRate} from '../../../domain/reassignment/duration';
+import {isReorderOnly} from '../../../domain/reassignment/planFigures';
 import type {PlanFigures} from '../../../domain/reassignment/planFigures';
 import {
   chooseThrottleMBps,
@@ -67,6 +68,7 @@ export function DraftPlanView({
     figures.batchTransfers,
     getEffectiveThrottle(cluster, draggedMBps ?? throttleMBps),
   );
+  const hasMoves = !isReorderOnly(plan);
   const networkMBps = findLowestNetworkMBps(cluster);
   const isDisabled = duration.kind === 'mayNeverFinish' || hasInputError;
 
@@ -99,22 +101,24 @@ export function DraftPlanView({
     </ButtonRow>
   );
   return (
-    <Screen header={<MoveHeader goal={goal} />} footer={footer}>
+    <Screen header={<MoveHeader goal={goal} isReorderOnly={!hasMoves} />} footer={footer}>
       <ScrollContent>
         <PlanCard plan={plan} goal={goal} figures={figures} duration={duration} />
-        <Card>
-          <StepperRow
-            label="Throttle"
-            caption={describeThrottle}
-            kind="integer"
-            unit="MB/s"
-            value={throttleMBps}
-            scale={createThrottleScale(defaultMBps, throttleMBps)}
-            onChange={setThrottleMBps}
-            onDrag={setDraggedMBps}
-            onErrorChange={setHasInputError}
-          />
-        </Card>
+        {hasMoves && (
+          <Card>
+            <StepperRow
+              label="Throttle"
+              caption={describeThrottle}
+              kind="integer"
+              unit="MB/s"
+              value={throttleMBps}
+              scale={createThrottleScale(defaultMBps, throttleMBps)}
+              onChange={setThrottleMBps}
+              onDrag={setDraggedMBps}
+              onErrorChange={setHasInputError}
+            />
+          </Card>
+        )}
         {duration.kind === 'mayNeverFinish' && (
           <Banner
             tone="critical"

@@ -1,25 +1,26 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import type {ReactNode} from 'react';
-import type {KafkaPlatform, ReassignmentGoal, WorkspacePlan} from '../../../domain/schemas';
+import type {PlannedMoves} from '../../../domain/reassignment/planClusterMoves';
+import type {KafkaPlatform, ReassignmentGoal} from '../../../domain/schemas';
 import {listEmptyPlanCaveats} from '../../../presentation/reassignment/emptyPlanText';
 import {Button} from '../../../ui/controls/Button';
 import {EmptyState} from '../../../ui/layout/EmptyState';
 
 type EmptyPlanStateProps = {
-  plan: WorkspacePlan;
+  result: PlannedMoves;
   goal: ReassignmentGoal;
   platform: KafkaPlatform | null;
   onChangeGoal: () => void;
 };
 
 export function EmptyPlanState({
-  plan,
+  result,
   goal,
   platform,
   onChangeGoal,
 }: EmptyPlanStateProps): ReactNode {
-  const caveats = listEmptyPlanCaveats(plan, goal, platform);
+  const caveats = listEmptyPlanCaveats(result, goal, platform);
   const isGoalMet = caveats.length === 0;
   return (
     <EmptyState

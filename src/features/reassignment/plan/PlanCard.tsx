@@ -11,9 +11,8 @@ import {
   selectLargestChanges,
 } from '../../../presentation/reassignment/brokerChangeBars';
 import {
-  describeCopies,
-  describeMoveDuration,
   describePlanCheck,
+  listPlanHeadlines,
   listPlanWarnings,
 } from '../../../presentation/reassignment/planSummary';
 import {useWorkspaceQueries} from '../../../store/hooks';
@@ -78,7 +77,6 @@ export function PlanCard({
   isOutdated = false,
 }: PlanCardProps): ReactNode {
   const {maxReplicasPerBroker} = useWorkspaceQueries().getAssumptions();
-  const copies = useMemo(() => describeCopies(plan, figures), [plan, figures]);
   const warnings = useMemo(
     () => listPlanWarnings(plan, goal, maxReplicasPerBroker),
     [plan, goal, maxReplicasPerBroker],
@@ -87,7 +85,7 @@ export function PlanCard({
   return (
     <>
       <Card>
-        <HeadlineFigures figures={[copies, describeMoveDuration(figures, duration)]} />
+        <HeadlineFigures figures={listPlanHeadlines(plan, figures, duration)} />
         <Divider />
         <BrokerChanges plan={plan} />
       </Card>

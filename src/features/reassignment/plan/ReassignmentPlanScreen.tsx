@@ -50,7 +50,7 @@ export function ReassignmentPlanScreen({route}: ScreenProps<'ReassignmentPlan'>)
     <Screen header={header}>
       {outcome.kind === 'planned' ? (
         <EmptyPlanState
-          plan={outcome.plan}
+          result={outcome}
           goal={goal}
           platform={outcome.platform}
           onChangeGoal={changeGoal}

@@ -41,9 +41,9 @@ export function SavedPlanView({cluster, proposal}: SavedPlanViewProps): ReactNod
   const {runAction: withdrawPlan} = useAsyncAction('Could not withdraw the plan', async () =>
     showUndoToast(await withdrawReassignmentPlan(store), 'Plan withdrawn'),
   );
-  const {goal, throttleMBps} = proposal.summary;
+  const {goal, throttleMBps, isReorderOnly} = proposal.summary;
   const header = (
-    <MoveHeader goal={goal}>
+    <MoveHeader goal={goal} isReorderOnly={isReorderOnly}>
       <IconButton icon={Share} label="Export" onPress={() => navigation.navigate('Export')} />
     </MoveHeader>
   );
@@ -112,11 +112,13 @@ export function SavedPlanView({cluster, proposal}: SavedPlanViewProps): ReactNod
               isOutdated={isOutdated}
             />
             <BatchesCard plan={plan} duration={duration} statuses={proposal.batchStatuses}>
-              <RowContent
-                icon={Gauge}
-                title="Throttle"
-                description={`${formatNumber(throttleMBps)} MB/s per broker`}
-              />
+              {!isReorderOnly && (
+                <RowContent
+                  icon={Gauge}
+                  title="Throttle"
+                  description={`${formatNumber(throttleMBps)} MB/s per broker`}
+                />
+              )}
               {!isOutdated && (
                 <ListRow
                   icon={RefreshCw}
