@@ -1,6 +1,8 @@
+import {getMeanFactor} from '../cluster/health';
 import {resolveStoragePolicy} from '../cluster/storagePolicy';
 import {BYTES_PER_MEGABYTE} from '../limits';
-import type {AssumptionValues, Cluster, Topic} from '../schemas';
+import {createTopic} from '../schemas';
+import type {AssumptionValues, Cluster, PlacementSummary, Topic} from '../schemas';
 import {ceilWithTolerance} from '../tolerance';
 
 const INTERNAL_TOPIC_NAMES = new Set([
@@ -89,15 +91,41 @@ export function calculateDiskBytes(
   return Number.isFinite(replicaBytes) ? replicaBytes * replicationFactor : null;
 }
 
+/** Returns the replicas of all partitions, or null if the factor is unknown. */
+export function countTopicReplicas(topic: Topic): number | null {
+  const meanFactor = getMeanFactor(topic);
+  return meanFactor === null ? null : Math.round(topic.partitions * meanFactor);
+}
+
+/** A proposed factor applies to every partition. A new partition gets the factor of the first. */
+function projectPlacementSummary(topic: Topic): PlacementSummary | null {
+  const {placementSummary, partitions, proposedPartitions, replicationFactor} = topic;
+  if (placementSummary?.minReplicaCount === undefined) {
+    return placementSummary;
+  }
+  if (topic.proposedReplicationFactor !== null) {
+    return {...placementSummary, minReplicaCount: undefined, meanReplicaCount: undefined};
+  }
+  const replicaCount = countTopicReplicas(topic);
+  const addedCount = (proposedPartitions ?? partitions) - partitions;
+  if (addedCount <= 0 || replicaCount === null || replicationFactor === null) {
+    return placementSummary;
+  }
+  const meanReplicaCount =
+    (replicaCount + addedCount * replicationFactor) / (partitions + addedCount);
+  return {...placementSummary, meanReplicaCount};
+}
+
 /** Returns `topic` with each proposed value in place of the current one. */
 export function applyProposedValues(topic: Topic): Topic {
-  return {
-    ...topic,
-    partitions: topic.proposedPartitions ?? topic.partitions,
-    replicationFactor: topic.proposedReplicationFactor ?? topic.replicationFactor,
-    retentionHours: topic.proposedRetentionHours ?? topic.retentionHours,
-    retentionBytes: topic.proposedRetentionBytes ?? topic.retentionBytes,
-  };
+  // `createTopic` copies faster than an object spread on Hermes.
+  const result = createTopic(topic);
+  result.partitions = topic.proposedPartitions ?? topic.partitions;
+  result.replicationFactor = topic.proposedReplicationFactor ?? topic.replicationFactor;
+  result.retentionHours = topic.proposedRetentionHours ?? topic.retentionHours;
+  result.retentionBytes = topic.proposedRetentionBytes ?? topic.retentionBytes;
+  result.placementSummary = projectPlacementSummary(topic);
+  return result;
 }
 
 function calculateGreatestCommonDivisor(left: number, right: number): number {

@@ -27,6 +27,13 @@ export function getLowestFactor({replicationFactor, placementSummary}: Topic): n
     : Math.min(replicationFactor, placementSummary?.minReplicaCount ?? Infinity);
 }
 
+/** Returns the mean replica count of the partitions, or null if the factor is unknown. */
+export function getMeanFactor({replicationFactor, placementSummary}: Topic): number | null {
+  return replicationFactor === null
+    ? null
+    : (placementSummary?.meanReplicaCount ?? replicationFactor);
+}
+
 export function createPlacementSummarizer(brokers: readonly Broker[]): SummarizePlacement {
   const racksByBrokerId = new Map(brokers.map(broker => [broker.id, broker.rack]));
   const rackCount = listRacks(brokers).length;
@@ -43,6 +50,8 @@ export function createPlacementSummarizer(brokers: readonly Broker[]): Summarize
     );
     const underReplicatedCounts: number[] = [];
     const replicaCounts = new Set<number>();
+    let describedCount = 0;
+    let totalReplicaCount = 0;
     let offlineCount = 0;
     let sharedRackCount = 0;
     placement.replicas.slice(0, partitionCount).forEach((replicas, partition) => {
@@ -50,6 +59,8 @@ export function createPlacementSummarizer(brokers: readonly Broker[]): Summarize
         return;
       }
       replicaCounts.add(replicas.length);
+      describedCount += 1;
+      totalReplicaCount += replicas.length;
       const reassignment = reassignments.get(partition);
       const inSyncCount = placement.inSyncReplicas[partition]?.length ?? Infinity;
       if (placement.leaders[partition] === NO_LEADER) {
@@ -65,7 +76,10 @@ export function createPlacementSummarizer(brokers: readonly Broker[]): Summarize
       offlineCount,
       underReplicatedCounts: Array.from(underReplicatedCounts, count => count ?? 0),
       sharedRackCount,
-      ...(replicaCounts.size > 1 && {minReplicaCount: Math.min(...replicaCounts)}),
+      ...(replicaCounts.size > 1 && {
+        minReplicaCount: Math.min(...replicaCounts),
+        meanReplicaCount: totalReplicaCount / describedCount,
+      }),
       sizeBytes: sumPartitionSizes(placement.sizes, partitionCount),
     };
   };

@@ -1,4 +1,5 @@
 import {calculateDiskBytes, calculateHeadroom} from '../../domain/capacity/capacity';
+import {getMeanFactor} from '../../domain/cluster/health';
 import type {Finding} from '../../domain/findings/findings';
 import type {ConsumerGroup, Topic} from '../../domain/schemas';
 import {
@@ -24,7 +25,7 @@ type OptionalText = string | false;
 function listTopicFigures(topic: Topic, {assumptions, clusters}: ResidentData): OptionalText[] {
   const {partitions, peakMBps, replicationFactor} = topic;
   const headroom = calculateHeadroom(peakMBps, partitions, assumptions);
-  const diskBytes = calculateDiskBytes(topic, replicationFactor, assumptions, clusters[0]);
+  const diskBytes = calculateDiskBytes(topic, getMeanFactor(topic), assumptions, clusters[0]);
   return [
     formatCount(partitions, 'partition'),
     replicationFactor !== null && formatCount(replicationFactor, 'replica'),

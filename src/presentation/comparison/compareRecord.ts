@@ -1,4 +1,9 @@
-import {calculateDiskBytes, calculateHeadroom} from '../../domain/capacity/capacity';
+import {
+  applyProposedValues,
+  calculateDiskBytes,
+  calculateHeadroom,
+} from '../../domain/capacity/capacity';
+import {getMeanFactor} from '../../domain/cluster/health';
 import {findMovedKeyFraction} from '../../domain/decisions/changeDirection';
 import {
   listChanges,
@@ -11,7 +16,6 @@ import type {Finding, GroupFinding} from '../../domain/findings/findings';
 import {calculateGroupRisk, calculateTopicRisk} from '../../domain/findings/risk';
 import type {Risk} from '../../domain/findings/risk';
 import {summarizeRecovery} from '../../domain/recovery/summarizeRecovery';
-import {createTopic} from '../../domain/schemas';
 import type {AssumptionValues, Change, ChangeField, Cluster, Topic} from '../../domain/schemas';
 import {getGroupProduceRate} from '../../domain/workspace/subscriptions';
 import type {EntityLookup} from '../../domain/workspace/workspaceData';
@@ -33,20 +37,6 @@ export type RecordComparison = {
   proposedAlerts: readonly Alert[];
   rows: ComparisonRow[];
 };
-
-/** Returns `topic` with its proposed values as the current ones. */
-export function applyTopicProposals(topic: Topic): Topic {
-  // `createTopic` copies faster than an object spread on Hermes.
-  const result = createTopic(topic);
-  result.partitions = topic.proposedPartitions ?? topic.partitions;
-  result.replicationFactor = topic.proposedReplicationFactor ?? topic.replicationFactor;
-  result.retentionHours = topic.proposedRetentionHours ?? topic.retentionHours;
-  result.retentionBytes = topic.proposedRetentionBytes ?? topic.retentionBytes;
-  if (topic.proposedReplicationFactor !== null && topic.placementSummary !== null) {
-    result.placementSummary = {...topic.placementSummary, minReplicaCount: undefined};
-  }
-  return result;
-}
 
 /** Returns a row for each of `currentValues`, changed or not, and for every other change. */
 function listFieldRows(
@@ -71,7 +61,7 @@ function compareTopic(
   cluster: Cluster | undefined,
 ): RecordComparison {
   const {growthPercent} = assumptions;
-  const proposed = applyTopicProposals(topic);
+  const proposed = applyProposedValues(topic);
   const changes = listChanges('topic', topic);
   const rows = [
     ...listFieldRows(
@@ -87,8 +77,8 @@ function compareTopic(
       growthPercent,
     ),
     createDiskRow(
-      calculateDiskBytes(topic, topic.replicationFactor, assumptions, cluster),
-      calculateDiskBytes(proposed, proposed.replicationFactor, assumptions, cluster),
+      calculateDiskBytes(topic, getMeanFactor(topic), assumptions, cluster),
+      calculateDiskBytes(proposed, getMeanFactor(proposed), assumptions, cluster),
       growthPercent,
     ),
     ...changes.flatMap(listMovedKeysRows),

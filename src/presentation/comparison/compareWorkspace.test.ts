@@ -4,7 +4,9 @@ import {
   buildTopic,
   buildWorkspaceData,
 } from '../../../test/support/builders';
+import {buildPlacement} from '../../../test/support/clusterBuilders';
 import {addDecisions} from '../../../test/support/exportSources';
+import {createTopicSummarizer} from '../../domain/cluster/health';
 import {createDecisionLookup} from '../../domain/decisions/decisionLookup';
 import {listWorkspaceFindings} from '../../domain/findings/workspaceFindings';
 import {compareWorkspace} from './compareWorkspace';
@@ -118,5 +120,44 @@ test('a workspace without topics has no totals', () => {
   expect(compareRecords({groups: [buildGroup({topicId: null})]})).toMatchObject({
     totalRows: [],
     totalNotes: [],
+  });
+});
+
+describe('a topic whose partitions have 3, 2 and 1 replicas', () => {
+  function listTotals(proposals) {
+    // 3 MB/s for 10,000 s is 10 GB for each replica of a partition.
+    const fields = {
+      partitions: 3,
+      replicationFactor: 3,
+      peakMBps: 3,
+      retentionHours: 10_000 / 3_600,
+    };
+    const topic = createTopicSummarizer([])(
+      buildTopic({...fields, ...proposals}),
+      buildPlacement({replicas: [[1, 2, 3], [1, 2], [1]]}),
+    );
+    const {totalRows} = compareRecords({
+      topics: [topic],
+      assumptions: buildAssumptions({growthPercent: 0}),
+    });
+    return totalRows.map(({currentText, proposedText}) => [currentText, proposedText]);
+  }
+
+  test('counts the replicas and the disk that it has', () => {
+    expect(listTotals({})).toEqual([
+      ['6', '6'],
+      ['60', '60'],
+    ]);
+  });
+
+  test('has a proposed factor on every partition', () => {
+    expect(listTotals({proposedReplicationFactor: 4})).toEqual([
+      ['6', '12'],
+      ['60', '120'],
+    ]);
+  });
+
+  test('gives new partitions the factor of the first', () => {
+    expect(listTotals({proposedPartitions: 5})[0]).toEqual(['6', '12']);
   });
 });

@@ -1,11 +1,16 @@
-import {calculateDiskBytes} from '../../domain/capacity/capacity';
+import {
+  applyProposedValues,
+  calculateDiskBytes,
+  countTopicReplicas,
+} from '../../domain/capacity/capacity';
+import {getMeanFactor} from '../../domain/cluster/health';
 import {getChangeState, isRuledOut} from '../../domain/decisions/changeStatus';
 import type {DecisionLookup} from '../../domain/decisions/decisionLookup';
 import {clearProposals, listChanges} from '../../domain/decisions/entityChanges';
 import type {Finding} from '../../domain/findings/findings';
 import type {AssumptionValues} from '../../domain/schemas';
 import {formatCount, formatNumber} from '../formatting';
-import {applyTopicProposals, isChangedRecord} from './compareRecord';
+import {isChangedRecord} from './compareRecord';
 import {createDiskRow, createNumberRow} from './comparisonRows';
 import type {ComparisonRow} from './comparisonRows';
 
@@ -53,7 +58,7 @@ function calculateTotals(
       .filter(change => isRuledOut(getChangeState(change, lookup)))
       .map(({field}) => field);
     ruledOutCount += ruledOutFields.length;
-    const proposed = applyTopicProposals(
+    const proposed = applyProposedValues(
       ruledOutFields.length === 0
         ? topic
         : clearProposals('topic', topic, ({field}) => ruledOutFields.includes(field)),
@@ -62,16 +67,14 @@ function calculateTotals(
     const existsAfterwards = !ruledOutFields.includes('creation');
     addToTotal(
       replicas,
-      existsNow ? topic.partitions * topic.replicationFactor : 0,
-      existsAfterwards
-        ? proposed.partitions * (proposed.replicationFactor ?? topic.replicationFactor)
-        : 0,
+      existsNow ? countTopicReplicas(topic) : 0,
+      existsAfterwards ? countTopicReplicas(proposed) : 0,
     );
     addToTotal(
       diskBytes,
-      existsNow ? calculateDiskBytes(topic, topic.replicationFactor, assumptions, cluster) : 0,
+      existsNow ? calculateDiskBytes(topic, getMeanFactor(topic), assumptions, cluster) : 0,
       existsAfterwards
-        ? calculateDiskBytes(proposed, proposed.replicationFactor, assumptions, cluster)
+        ? calculateDiskBytes(proposed, getMeanFactor(proposed), assumptions, cluster)
         : 0,
     );
   }

@@ -1,4 +1,5 @@
 import {calculateDiskBytes} from '../../../domain/capacity/capacity';
+import {getMeanFactor} from '../../../domain/cluster/health';
 import {isDecrease} from '../../../domain/decisions/changeDirection';
 import type {Change, Topic} from '../../../domain/schemas';
 import type {ResidentData} from '../../../domain/workspace/workspaceData';
@@ -21,11 +22,12 @@ export function describeReplicationPrerequisites(
   topic: Topic,
   {assumptions, clusters}: ResidentData,
 ): RichText {
-  const {currentValue, proposedValue} = change;
+  const {proposedValue} = change;
   if (isDecrease(change)) {
     return buildText`Check \`min.insync.replicas\`: unless it is below ${proposedValue}, losing one broker stops writes with \`acks=all\`.`;
   }
-  const addedReplicaCount = currentValue === null ? null : proposedValue - currentValue;
+  const meanFactor = getMeanFactor(topic);
+  const addedReplicaCount = meanFactor === null ? null : Math.max(0, proposedValue - meanFactor);
   const addedBytes = calculateDiskBytes(topic, addedReplicaCount, assumptions, clusters[0]);
   const diskText =
     addedBytes === null ? '' : ` (up to ${formatBytes(addedBytes)} at sustained peak)`;
