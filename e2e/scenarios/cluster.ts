@@ -1,5 +1,3 @@
-import {readFileSync} from 'node:fs';
-import path from 'node:path';
 import type {Page} from '@playwright/test';
 import {generateCluster} from '../../dev/bench/input/generateCluster';
 import {createTopicSummarizer} from '../../src/domain/cluster/health';
@@ -8,14 +6,13 @@ import {buildTopic} from '../../test/support/builders';
 import {buildCluster, buildPlacement} from '../../test/support/clusterBuilders';
 import {buildTraffic} from '../../test/support/trafficBuilders';
 import {
-  chooseFile,
   enterText,
+  failDatabaseReads,
   failDatabaseWrites,
   locateText,
   openSampleWorkspace,
   openWorkspace,
   pressButton,
-  pressTab,
   waitForText,
 } from '../support/actions';
 import {openWorkspaceWithLongNames} from '../support/realisticNames';
@@ -132,40 +129,6 @@ export const SCENARIOS: Scenario[] = [
       await failSave(page, 'Save as proposed');
     },
   },
-  {
-    name: 'import-preview',
-    setUp: async page => {
-      await pressButton(page, 'Import');
-      await chooseFile(
-        page,
-        'Choose file',
-        'cluster.txt',
-        readFileSync(path.join(__dirname, '../../examples/cluster.txt')),
-      );
-      await locateText(page, '1 partition spans too few racks').scrollIntoViewIfNeeded();
-    },
-  },
-  {
-    name: 'import-unlisted-topic',
-    setUp: async page => {
-      const listing =
-        'BROKER DIR TOPIC PARTITION SIZE ERROR\n1 /data __consumer_offsets 0 1\n1 /data orders.v1 0 20\n';
-      await openWorkspace(page, {}, 'More');
-      await pressButton(page, 'Import');
-      await chooseFile(
-        page,
-        'Choose file',
-        'monday.txt',
-        `${listing}1 /data payments.transactions.authorized.v1 0 300\n`,
-      );
-      await pressButton(page, /^Import \d/);
-      await pressButton(page, 'Dismiss message');
-      await pressTab(page, 'More');
-      await pressButton(page, 'Import');
-      await chooseFile(page, 'Choose file', 'tuesday.txt', listing.replace(' 20', ' 25'));
-      await waitForText(page, '1 topic deleted from the cluster?');
-    },
-  },
   {name: 'nothing-imported', setUp: page => openCluster(page, {}, 'No brokers yet')},
   {
     name: 'collection-script',
@@ -246,6 +209,25 @@ export const SCENARIOS: Scenario[] = [
         ),
         '1 partition is offline',
       ),
+  },
+  {
+    name: 'failures-next-steps',
+    setUp: async page => {
+      const cluster = createCluster({brokers: [1, 2, 3].map(id => createBroker({id}))});
+      await openCluster(page, buildPlacedTopic(cluster, {}), 'Measure the disks');
+      await page.getByRole('radio', {name: 'Failures'}).click();
+      await locateText(page, 'Enter the network limit').scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'read-failed',
+    expectedConsoleError: /disk I\/O error/,
+    setUp: async page => {
+      await openWorkspaceWithLongNames(page, {}, 'More');
+      await failDatabaseReads(page);
+      await pressButton(page, 'Cluster');
+      await waitForText(page, 'Could not read the cluster');
+    },
   },
   {
     name: '100-brokers',

@@ -78,10 +78,10 @@ export const SCENARIOS: Scenario[] = [
         groupId: LONGEST_TOPIC_NAME,
         topicId: null,
         lag: 9_000_000_000,
-        perConsumerRate: 400_000,
-        proposedPerConsumerRate: 550_000,
-        produceRate: 1_500_000,
-        proposedProduceRate: 1_250_000,
+        perConsumerRate: 10_400_000,
+        proposedPerConsumerRate: 25_550_000,
+        produceRate: 48_500_000,
+        proposedProduceRate: 21_250_000,
       });
       await openCompare(page, {groups: [group]}, 'Time to drain');
     },

@@ -1,52 +1,23 @@
-import {expect} from '@playwright/test';
 import type {Page} from '@playwright/test';
-import {buildDecision, buildEvidence, buildGroup, buildTopic} from '../../test/support/builders';
+import {buildDecision, buildGroup, buildTopic} from '../../test/support/builders';
 import {
   buildAcceptedDecision,
   buildChange,
-  buildDecisionOn,
   buildDecisions,
   buildOutcome,
   buildRejectedDecision,
   buildTopics,
 } from '../../test/support/decisionBuilders';
+import {enterText, openSampleWorkspace, pressButton, waitForText} from '../support/actions';
 import {
-  enterText,
-  failDatabaseWrites,
-  locateText,
-  openSampleWorkspace,
-  pressButton,
-  waitForText,
-} from '../support/actions';
+  buildRecords,
+  chooseAccepted,
+  PARTITION_CHANGE,
+  THROTTLE_CHANGE,
+} from '../support/decisionScenarios';
 import {LONGEST_TOPIC_NAME} from '../support/largeWorkspace';
-import {lengthenNames, openWorkspaceWithLongNames} from '../support/realisticNames';
+import {openWorkspaceWithLongNames} from '../support/realisticNames';
 import type {Scenario} from '../support/scenario';
-
-const PARTITION_CHANGE = buildChange('partitions', 6, 12);
-
-const THROTTLE_CHANGE = buildChange('produceRate', 3_000, 1_000);
-
-function buildRecords(decision, topicOverrides = {}) {
-  return {
-    topics: [buildTopic({partitions: 6, proposedPartitions: 12, ...topicOverrides})],
-    evidence: [buildEvidence({sourceFile: 'topics-prod.csv'})],
-    decisions: [decision],
-  };
-}
-
-async function openDecision(
-  page: Page,
-  decision = buildDecisionOn([PARTITION_CHANGE]),
-  topicOverrides = {},
-) {
-  await openWorkspaceWithLongNames(page, buildRecords(decision, topicOverrides), 'Decisions');
-  await page.getByRole('button', {name: lengthenNames(decision.title)}).click();
-  await page.getByRole('button', {name: 'Delete decision'}).waitFor();
-}
-
-function chooseAccepted(page: Page) {
-  return page.getByRole('radio', {name: 'Accepted'}).click();
-}
 
 async function selectAllDecisions(page: Page) {
   await openSampleWorkspace(page, 'Decisions');
@@ -54,7 +25,7 @@ async function selectAllDecisions(page: Page) {
   await pressButton(page, 'Select all');
 }
 
-const LOG_SCENARIOS: Scenario[] = [
+export const SCENARIOS: Scenario[] = [
   {
     name: 'populated',
     async setUp(page) {
@@ -146,179 +117,3 @@ const LOG_SCENARIOS: Scenario[] = [
     },
   },
 ];
-
-const EDITOR_SCENARIOS: Scenario[] = [
-  {
-    name: 'editor-new',
-    async setUp(page) {
-      await openWorkspaceWithLongNames(page, {}, 'Decisions');
-      await pressButton(page, 'Log decision');
-      await waitForText(page, 'New decision');
-    },
-  },
-  {
-    name: 'editor-depends-on',
-    async setUp(page) {
-      const groups = [
-        buildGroup({groupId: 'fraud-scoring', produceRate: 3_000, proposedConsumers: 8}),
-      ];
-      const topicDecision = buildDecisionOn([PARTITION_CHANGE], {
-        disposition: 'deferred',
-        owner: 'sre-team',
-      });
-      await openWorkspaceWithLongNames(page, {...buildRecords(topicDecision), groups}, 'More');
-      await pressButton(page, 'Compare');
-      await pressButton(page, /^Log decision for fraud-scoring/);
-      await locateText(page, 'This decision does not approve').scrollIntoViewIfNeeded();
-    },
-  },
-  {name: 'editor-open', setUp: page => openDecision(page)},
-  {
-    name: 'editor-long-name',
-    setUp: page =>
-      openDecision(
-        page,
-        buildDecision({title: 'Double the partitions of the settlement topic before the sale'}),
-        {name: LONGEST_TOPIC_NAME},
-      ),
-  },
-  {
-    name: 'editor-entity-picker',
-    async setUp(page) {
-      await openSampleWorkspace(page, 'Decisions');
-      await pressButton(page, 'Log decision');
-      await pressButton(page, 'Topic or group: Not linked');
-      await waitForText(page, 'No topic or group');
-    },
-  },
-  {
-    name: 'editor-invalid-title',
-    async setUp(page) {
-      await openDecision(page, buildDecision(), {proposedPartitions: 4});
-      await enterText(page, 'Title', '');
-      await waitForText(page, 'Enter a title.');
-    },
-  },
-  {
-    name: 'editor-owner-required',
-    async setUp(page) {
-      await openDecision(page);
-      await pressButton(page, 'Accept');
-      await expect(locateText(page, 'Enter an owner')).toBeInViewport({ratio: 1});
-    },
-  },
-  {
-    name: 'editor-confirm-final',
-    async setUp(page) {
-      await openDecision(
-        page,
-        buildDecisionOn([PARTITION_CHANGE], {
-          owner: 'payments-team',
-          title: 'Raise to 8',
-          titleBasis: [buildChange('partitions', 6, 8)],
-        }),
-      );
-      await chooseAccepted(page);
-      await pressButton(page, 'Save');
-      await waitForText(page, 'Accept this decision?');
-    },
-  },
-  {
-    name: 'editor-save-failed',
-    expectedConsoleError: /Could not save the decision/,
-    async setUp(page) {
-      await openDecision(page);
-      await enterText(page, 'Owner', 'payments-team');
-      await failDatabaseWrites(page);
-      await pressButton(page, 'Save');
-      await waitForText(page, 'Could not save the decision');
-    },
-  },
-  {
-    name: 'editor-discard',
-    async setUp(page) {
-      await openDecision(page);
-      await enterText(page, 'Title', 'Double orders.v1');
-      await pressButton(page, 'Back');
-      await waitForText(page, 'Discard changes?');
-    },
-  },
-  {
-    name: 'editor-confirm-delete',
-    async setUp(page) {
-      await openDecision(page);
-      await pressButton(page, 'Delete decision');
-      await waitForText(page, 'Delete this decision?');
-    },
-  },
-  {
-    name: 'editor-entity-removed',
-    setUp: page => openDecision(page, buildDecision({entityId: 'deleted'})),
-  },
-  {
-    name: 'editor-already-decided',
-    async setUp(page) {
-      await openDecision(page, buildAcceptedDecision([PARTITION_CHANGE]));
-      await pressButton(page, 'Decide again');
-      await waitForText(page, 'Already in the log');
-    },
-  },
-  {
-    name: 'final',
-    setUp: page =>
-      openDecision(
-        page,
-        buildAcceptedDecision([PARTITION_CHANGE], {
-          rationale: 'Doubling moves fewer keys than going to 8.',
-        }),
-      ),
-  },
-  {
-    name: 'final-steps',
-    async setUp(page) {
-      await openDecision(page, buildAcceptedDecision([PARTITION_CHANGE]));
-      await locateText(page, 'Step 1 of 1').evaluate(element => element.scrollIntoView());
-    },
-  },
-  {
-    name: 'final-changed-since-approval',
-    setUp: page =>
-      openDecision(
-        page,
-        buildAcceptedDecision([PARTITION_CHANGE], {outcome: buildOutcome('outdated')}),
-        {proposedPartitions: 16},
-      ),
-  },
-  {
-    name: 'final-superseded',
-    setUp: page =>
-      openDecision(
-        page,
-        buildAcceptedDecision([PARTITION_CHANGE], {outcome: buildOutcome('superseded')}),
-      ),
-  },
-  {
-    name: 'final-applied',
-    async setUp(page) {
-      const title = 'Throttle producers of orders.v1 to 1,000 msgs/s';
-      const decision = buildAcceptedDecision([THROTTLE_CHANGE], {
-        title,
-        outcome: buildOutcome('applied'),
-      });
-      await openWorkspaceWithLongNames(
-        page,
-        {...buildRecords(decision), groups: [buildGroup()]},
-        'Decisions',
-      );
-      await page.getByRole('button', {name: lengthenNames(title)}).click();
-      await waitForText(page, 'Mark as lifted');
-    },
-  },
-  {
-    name: 'final-entity-removed',
-    setUp: page =>
-      openDecision(page, buildRejectedDecision([{...PARTITION_CHANGE, entityId: 'deleted'}])),
-  },
-];
-
-export const SCENARIOS: Scenario[] = [...LOG_SCENARIOS, ...EDITOR_SCENARIOS];

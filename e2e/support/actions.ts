@@ -79,6 +79,15 @@ export async function openWorkspace(page: Page, records = {}, tabName = 'Review'
   await pressTab(page, tabName);
 }
 
+/** Makes every later database read fail. */
+export function failDatabaseReads(page: Page) {
+  return page.evaluate(() => {
+    IDBObjectStore.prototype.get = () => {
+      throw new Error('disk I/O error');
+    };
+  });
+}
+
 /** Makes every later database write fail as it would on a full disk. */
 export function failDatabaseWrites(page: Page) {
   return page.evaluate(() => {
