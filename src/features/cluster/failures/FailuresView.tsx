@@ -28,6 +28,7 @@ import {ListRow} from '../../../ui/layout/ListRow';
 import {ScrollContent} from '../../../ui/layout/Screen';
 import {Section} from '../../../ui/layout/Section';
 import {PickerSheet} from '../../../ui/overlays/PickerSheet';
+import {MissingDataSection} from '../MissingDataSection';
 import {RackRepairCard} from '../moves/moveLinks';
 import {PagedCardList} from '../PagedCardList';
 
@@ -120,6 +121,7 @@ export function FailuresView({analysis}: {analysis: ClusterAnalysis}): ReactNode
       )}
       {failure.topics.length > 0 && <StoppedTopicList key={selected.id} topics={failure.topics} />}
       {failure.topics.length > 0 && <RackRepairCard analysis={analysis} />}
+      <MissingDataSection analysis={analysis} features={['racks', 'network']} />
       {options.length > 1 && (
         <Section title="All failures, worst first">
           <PagedCardList

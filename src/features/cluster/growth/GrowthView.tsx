@@ -27,6 +27,7 @@ import {ListRow} from '../../../ui/layout/ListRow';
 import {ScrollContent} from '../../../ui/layout/Screen';
 import {Section} from '../../../ui/layout/Section';
 import {LimitBarRow} from '../LimitBarRow';
+import {MissingDataSection} from '../MissingDataSection';
 import {MoveGoalCard} from '../moves/moveLinks';
 import {GrowthChart} from './GrowthChart';
 
@@ -137,6 +138,7 @@ export function GrowthView({
           <CaveatList caveats={caveats} />
         </Card>
       </Section>
+      <MissingDataSection analysis={analysis} features={['network']} />
     </ScrollContent>
   );
 }

@@ -5,7 +5,6 @@ import {StyleSheet} from 'react-native';
 import {useAppNavigation} from '../../../app/routes';
 import type {ClusterAnalysis} from '../../../domain/cluster/analysisTypes';
 import {hasTypedCountsOnly} from '../../../domain/cluster/clusterModel';
-import {hasAnySize} from '../../../domain/cluster/diskStatus';
 import {groupByKey} from '../../../domain/groupByKey';
 import {compareCodeUnits} from '../../../domain/text';
 import {BROKER_METRIC_LABELS, createBrokerChart} from '../../../presentation/cluster/brokerBars';
@@ -143,11 +142,19 @@ function MetricSelector({value, onChange}: Omit<ChoiceProps<BrokerMetric>, 'opti
   );
 }
 
+type BrokerChartViewProps = {
+  analysis: ClusterAnalysis;
+  metric: BrokerMetric;
+  onChangeMetric: (metric: BrokerMetric) => void;
+};
+
 /** The part of a card that compares the brokers, by rack, in one metric. */
-export function BrokerChartView({analysis}: {analysis: ClusterAnalysis}): ReactNode {
-  const [selectedMetric, setMetric] = useState<BrokerMetric>();
+export function BrokerChartView({
+  analysis,
+  metric,
+  onChangeMetric,
+}: BrokerChartViewProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
-  const metric = selectedMetric ?? (hasAnySize(analysis) ? 'disk' : 'replicas');
   const chart = useMemo(() => createBrokerChart(analysis, metric), [analysis, metric]);
   const isTyped = hasTypedCountsOnly(analysis.model.cluster);
   const visibleBars = chart.bars
@@ -181,7 +188,7 @@ export function BrokerChartView({analysis}: {analysis: ClusterAnalysis}): ReactN
       <Divider />
       <Row justify="space-between" gap="sm" style={styles.footer}>
         <CaptionText>{chart.legend}</CaptionText>
-        <MetricSelector value={metric} onChange={setMetric} />
+        <MetricSelector value={metric} onChange={onChangeMetric} />
       </Row>
       <CaveatList caveats={chart.caveats} />
     </>
