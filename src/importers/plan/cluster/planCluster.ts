@@ -14,6 +14,7 @@ import {createNewDraft, updateDraft} from '../drafts';
 import {describeExceededLimit} from '../planTopics';
 import type {Draft, PartContext, PartPlan, PartPlans} from '../types';
 import {findUnlistedTopics} from './findUnlistedTopics';
+import {listAcceptedLabels} from './listAcceptedLabels';
 import {BrokerObservations, mergeBrokers} from './mergeBrokers';
 import {mergePlacement} from './mergePlacement';
 import {findNewerSizes, hasSameSizes} from './mergeSizes';
@@ -231,7 +232,7 @@ export function* planCluster(context: PartContext): IncrementalTask<PartPlans> {
       changes: {clusters: {upserts: [cluster]}, placements: {upserts}},
       acceptedCount:
         parsedBrokers.length + furtherTopicCount + (brokerDefaults === undefined ? 0 : 1),
-      acceptedLabels: parsedBrokers.length > 0 ? [formatCount(parsedBrokers.length, 'broker')] : [],
+      acceptedLabels: listAcceptedLabels(parsed, describedDrafts.length),
       warnings: listWarnings(skippedNames, brokers, parsed, hasOlderSizes),
       openQuestion:
         unlistedTopics.length > 0 && areUnlistedTopicsDeleted === undefined
