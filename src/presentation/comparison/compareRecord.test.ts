@@ -116,6 +116,18 @@ describe('a group', () => {
     expect(findCells(comparison, 'Produce rate').slice(0, 2)).toEqual(['1 msgs/s', '10 msgs/h']);
   });
 
+  test('shortens a rate of eight digits, and keeps a smaller one exact', () => {
+    const comparison = compareDefaultRecord('group-1', {
+      group: {produceRate: 48_512_000, proposedProduceRate: 9_500_000},
+    });
+
+    expect(findCells(comparison, 'Produce rate, msgs/s')).toEqual([
+      '48.512M',
+      '9,500,000',
+      '−39.012M',
+    ]);
+  });
+
   test('keeps an unchanged drain time among its changed rows', () => {
     const {rows} = compareDefaultRecord('group-1', {group: {proposedConsumers: 7}});
 

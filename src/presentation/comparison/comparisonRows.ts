@@ -5,6 +5,7 @@ import type {Change, ChangeField} from '../../domain/schemas';
 import {truncateText} from '../../domain/text';
 import {getChangeText} from '../decisions/changeText';
 import {
+  formatCompactNumber,
   formatDelta,
   formatDuration,
   formatNumber,
@@ -38,6 +39,8 @@ const DISK_UNITS = [
 
 const MAX_LABEL_NAME_LENGTH = 40;
 const RATE_UNIT = ' msgs/s';
+/** A rate with eight digits is wider than its column. */
+const MIN_COMPACT_RATE = 10_000_000;
 
 export function createNumberRow(
   metric: ComparisonRow['metric'],
@@ -75,6 +78,16 @@ function shareRateUnit(row: ComparisonRow): ComparisonRow {
 
 type FieldValue = Change['currentValue'];
 
+function formatFieldValue(field: ChangeField, value: FieldValue): string {
+  if (value === null) {
+    return UNKNOWN_VALUE_TEXT;
+  }
+  const text = getChangeText(field).formatValue(value);
+  return typeof value === 'number' && value >= MIN_COMPACT_RATE && text.endsWith(RATE_UNIT)
+    ? `${formatCompactNumber(value, 3)}${RATE_UNIT}`
+    : text;
+}
+
 /** Only two different quantities have a delta. A negative value is an unlimited retention. */
 function formatFieldDelta(
   field: ChangeField,
@@ -87,7 +100,7 @@ function formatFieldDelta(
   const delta = proposedValue - currentValue;
   return delta === 0 || Math.min(currentValue, proposedValue) < 0
     ? ''
-    : `${delta < 0 ? '−' : '+'}${getChangeText(field).formatValue(Math.abs(delta))}`;
+    : `${delta < 0 ? '−' : '+'}${formatFieldValue(field, Math.abs(delta))}`;
 }
 
 export function createFieldRow(
@@ -95,12 +108,11 @@ export function createFieldRow(
   currentValue: FieldValue,
   proposedValue: FieldValue = currentValue,
 ): ComparisonRow {
-  const {label, formatValue} = getChangeText(field);
   return shareRateUnit({
     metric: field,
-    label,
-    currentText: currentValue === null ? UNKNOWN_VALUE_TEXT : formatValue(currentValue),
-    proposedText: proposedValue === null ? UNKNOWN_VALUE_TEXT : formatValue(proposedValue),
+    label: getChangeText(field).label,
+    currentText: formatFieldValue(field, currentValue),
+    proposedText: formatFieldValue(field, proposedValue),
     deltaText: formatFieldDelta(field, currentValue, proposedValue),
     isChanged: currentValue !== proposedValue,
   });
