@@ -166,7 +166,11 @@ export function PreviewStep({
             kind={parsed.kind}
             detail={
               parsed.metrics
-                ? formatCount(parsed.metrics.series.length, 'series', 'series')
+                ? formatCount(
+                    sumBy(parsed.metrics.series, ({partCount}) => partCount),
+                    'series',
+                    'series',
+                  )
                 : formatCount(countRows(request), 'row')
             }
             acceptedCount={acceptedCount}
