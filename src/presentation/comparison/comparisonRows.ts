@@ -5,7 +5,6 @@ import type {Change, ChangeField} from '../../domain/schemas';
 import {truncateText} from '../../domain/text';
 import {getChangeText} from '../decisions/changeText';
 import {
-  formatCompactNumber,
   formatDelta,
   formatDuration,
   formatNumber,
@@ -84,7 +83,7 @@ function formatFieldValue(field: ChangeField, value: FieldValue): string {
   }
   const text = getChangeText(field).formatValue(value);
   return typeof value === 'number' && value >= MIN_COMPACT_RATE && text.endsWith(RATE_UNIT)
-    ? `${formatCompactNumber(value, 3)}${RATE_UNIT}`
+    ? `${formatNumber(value / 1e6, 3)}M${RATE_UNIT}`
     : text;
 }
 
