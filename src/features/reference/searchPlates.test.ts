@@ -83,6 +83,9 @@ describe('searchPlates', () => {
     ['decommission a node', 'Losing a broker'],
     ['increase RF', 'Moving and adding replicas'],
     ['how many brokers', 'Network fan-out and broker count'],
+    ['message too large', 'Batching and linger'],
+    ['log.retention.hours', 'Segments and retention'],
+    ['auto.offset.reset=earliest', 'When lag outlives retention'],
   ])('ranks first for "%s": "%s"', (searchText, expectedTitle) => {
     expect(listTitles(searchText)[0]).toBe(expectedTitle);
   });
@@ -96,6 +99,40 @@ describe('searchPlates', () => {
 
     expect(plateIds.slice(0, 3)).toContain(plateId);
   });
+
+  test.each([
+    'RecordTooLargeException',
+    'recordtoolargeexception',
+    'MESSAGE_TOO_LARGE',
+    'KAFKA_MESSAGE_MAX_BYTES',
+    'maxRequestSize',
+  ])('finds the identifier %s in any notation', searchText => {
+    expect(listTitles(searchText)[0]).toBe('Batching and linger');
+  });
+
+  test('finds a word that is written without its hyphen', () => {
+    expect(listTitles('underreplicated partitions')[0]).toBe('In-sync replicas');
+  });
+
+  test.each(['compresion', 'compresssion', 'comprassion', 'comrpession'])(
+    'corrects the misspelling %s',
+    searchText => {
+      expect(listTitles(searchText, 'title')).toEqual(['Compression']);
+    },
+  );
+
+  test('finds a keyword inside a line of a log', () => {
+    expect(listTitles('TimeoutException: Expiring 12 record(s) for orders-3', 'keyword')).toEqual([
+      'Quotas and throttling',
+    ]);
+  });
+
+  test.each(['ssl handshake failed', 'schema registry down', 'UnknownHostException'])(
+    'finds nothing for "%s", which shares only common words with the plates',
+    searchText => {
+      expect(searchPlates(searchText)).toEqual([]);
+    },
+  );
 
   test('finds nothing for punctuation alone', () => {
     expect(searchPlates('.*')).toEqual([]);

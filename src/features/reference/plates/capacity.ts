@@ -102,7 +102,18 @@ export const CAPACITY_PLATES: PlateSource[] = [
   {
     key: 'batching',
     title: 'Batching and linger',
-    keywords: ['producer throughput', 'producer latency', 'slow producer', 'producer tuning'],
+    keywords: [
+      'producer throughput',
+      'producer latency',
+      'slow producer',
+      'producer tuning',
+      'message too large',
+      'RecordTooLargeException',
+      'RecordBatchTooLargeException',
+      'large or big records',
+      'message size limit',
+      'message.max.bytes',
+    ],
     takeaway: 'A few milliseconds of waiting turn many small batches into a few large ones.',
     diagramSummary:
       'The same 22 records form 11 batches of 2 with a linger of 5 milliseconds, and 2 batches of 11 with a linger of 50.',
@@ -120,7 +131,10 @@ export const CAPACITY_PLATES: PlateSource[] = [
 
       More partitions or more producer instances make every batch smaller, so scaling out can raise
       broker load at the same traffic. Check the producer metric \`batch-size-avg\` before and
-      after.`,
+      after.
+
+      A record is too large if it exceeds the producer's \`max.request.size\` before compression, or
+      its batch exceeds the topic's \`max.message.bytes\` after it. Both default to about 1 MiB.`,
     codeLines: ['records per batch, until full =', '  1 + partition rate * linger'],
     ruleOfThumb: 'If batches are small and sends are asynchronous, raise linger.ms first.',
     relatedIds: [PLATE_IDS.compression, PLATE_IDS.keyPartitioning, PLATE_IDS.partitionCost],
@@ -153,7 +167,14 @@ export const CAPACITY_PLATES: PlateSource[] = [
   {
     key: 'partitionCost',
     title: 'What too many partitions cost',
-    keywords: ['partition limit', 'too many open files', 'Amazon MSK'],
+    keywords: [
+      'partition limit',
+      'too many open files',
+      'Amazon MSK',
+      'file descriptors',
+      'ulimit',
+      'slow broker startup',
+    ],
     takeaway: 'Each partition costs files, memory and recovery time, even with no traffic.',
     diagramSummary:
       'Memory map areas per broker rise from 20,000 at 25 partitions per topic to 80,000 at 100, past a common limit of about 65,000.',

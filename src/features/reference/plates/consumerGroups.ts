@@ -78,6 +78,7 @@ export const CONSUMER_GROUP_PLATES: PlateSource[] = [
       'round robin',
       'sticky',
       'several or multiple topics',
+      'InconsistentGroupProtocolException',
     ],
     takeaway:
       'The default assignor balances each topic alone, so the first consumers get every remainder.',
@@ -115,6 +116,9 @@ export const CONSUMER_GROUP_PLATES: PlateSource[] = [
       'consumer throughput',
       'consumer tuning',
       'max.poll.records',
+      'fetch size',
+      'fetch.max.bytes',
+      'max.partition.fetch.bytes',
     ],
     takeaway: 'The time spent on each record sets both throughput and the risk of eviction.',
     diagramSummary:
@@ -151,10 +155,14 @@ export const CONSUMER_GROUP_PLATES: PlateSource[] = [
     keywords: [
       'duplicate records',
       'records processed twice',
+      'processed multiple times',
       'at least once',
       'auto-commit',
       'expired offsets',
       'data loss',
+      'auto.commit.interval.ms',
+      'commitSync',
+      'commitAsync',
     ],
     takeaway: 'After a crash, everything since the last commit is processed again.',
     diagramSummary:

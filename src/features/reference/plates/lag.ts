@@ -139,6 +139,9 @@ export const LAG_PLATES: PlateSource[] = [
       'consumer stopped reading',
       'deserialization error',
       'possibly stalled',
+      'RecordDeserializationException',
+      'SerializationException',
+      'CorruptRecordException',
     ],
     takeaway: 'A committed offset that stands still needs a fix, not more consumers.',
     diagramSummary:

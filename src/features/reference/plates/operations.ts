@@ -87,6 +87,10 @@ export const OPERATIONS_PLATES: PlateSource[] = [
       'slow down producers',
       'producer timeout',
       'buffer full',
+      'BufferExhaustedException',
+      'TimeoutException: Expiring records',
+      'delivery.timeout.ms',
+      'max.block.ms',
     ],
     takeaway: 'A quota slows a client by delaying it, and applies on each broker separately.',
     diagramSummary:

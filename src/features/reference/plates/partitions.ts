@@ -5,7 +5,7 @@ export const PARTITION_PLATES: PlateSource[] = [
   {
     key: 'topicAnatomy',
     title: 'Anatomy of a topic',
-    keywords: ['basics', 'auto-create topics'],
+    keywords: ['basics', 'auto-create topics', 'auto.create.topics.enable'],
     takeaway: 'A topic is a set of separate logs, and order holds only inside each one.',
     diagramSummary:
       'A producer appends to three partitions of different lengths. Each numbers its own records from offset 0.',
@@ -64,7 +64,7 @@ export const PARTITION_PLATES: PlateSource[] = [
   {
     key: 'keyPartitioning',
     title: 'How keys pick a partition',
-    keywords: ['ordering', 'out of order', 'hash', 'partitioner', 'null key'],
+    keywords: ['ordering', 'out of order', 'hash', 'partitioner', 'null key', 'partitioner.class'],
     takeaway:
       'The producer hashes the key, so equal keys share a partition while the count stays the same.',
     diagramSummary:
@@ -163,9 +163,11 @@ export const PARTITION_PLATES: PlateSource[] = [
     title: 'Why partitions cannot shrink',
     keywords: [
       'reduce partitions',
+      'lower the partition count',
       'decrease partitions',
       'remove partitions',
       'delete a partition',
+      'InvalidPartitionsException',
     ],
     takeaway: 'Kafka cannot merge two logs, so fewer partitions means a new topic.',
     diagramSummary:

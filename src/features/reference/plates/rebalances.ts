@@ -97,7 +97,7 @@ export const REBALANCE_PLATES: PlateSource[] = [
   {
     key: 'staticMembership',
     title: 'Static membership',
-    keywords: ['rolling restart of consumers', 'deploy', 'FencedInstanceIdException'],
+    keywords: ['rolling restart of consumers', 'rebalance on deploy', 'FencedInstanceIdException'],
     takeaway: 'A member with a fixed id can restart without a rebalance.',
     diagramSummary:
       "A dynamic member's restart pauses the other consumers twice. A static member returns within the session timeout, and the others never pause.",
@@ -129,9 +129,14 @@ export const REBALANCE_PLATES: PlateSource[] = [
     title: 'Session and poll timeouts',
     keywords: [
       'heartbeat expired',
+      'heartbeat.interval.ms',
       'consumer kicked out of the group',
       'max.poll.interval.ms',
       'session.timeout.ms',
+      'UnknownMemberIdException',
+      'IllegalGenerationException',
+      'InvalidSessionTimeoutException',
+      'group.max.session.timeout.ms',
     ],
     takeaway: 'A dead consumer is noticed in 45 seconds, and a stuck one only after 5 minutes.',
     diagramSummary:
@@ -164,9 +169,11 @@ export const REBALANCE_PLATES: PlateSource[] = [
     title: 'Rebalance storms',
     keywords: [
       'keeps rebalancing',
+      'group is rebalancing',
       'rebalance loop',
       'PreparingRebalance',
       'CommitFailedException',
+      'not part of an active group',
       'RebalanceInProgressException',
       'crash loop',
       'OOM',

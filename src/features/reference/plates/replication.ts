@@ -10,6 +10,8 @@ export const REPLICATION_PLATES: PlateSource[] = [
       'leader skew',
       'preferred leader election',
       'NotLeaderOrFollowerException',
+      'NotLeaderForPartitionException',
+      'leader.imbalance.check.interval.seconds',
     ],
     takeaway:
       'One replica takes the writes, and the slowest in-sync copy decides what is readable.',
@@ -86,6 +88,7 @@ export const REPLICATION_PLATES: PlateSource[] = [
       'min ISR',
       'not enough replicas',
       'NotEnoughReplicasException',
+      'NotEnoughReplicasAfterAppendException',
     ],
     takeaway: 'Three replicas, a minimum of two and acks=all survive one failure without loss.',
     diagramSummary:
@@ -151,6 +154,9 @@ export const REPLICATION_PLATES: PlateSource[] = [
       'decommission',
       'leader not available',
       'unclean leader election',
+      'offline partitions',
+      'unclean.leader.election.enable',
+      'controlled.shutdown.enable',
     ],
     takeaway: 'Leadership moves in seconds, but Kafka never rebuilds the lost replicas elsewhere.',
     diagramSummary:
@@ -191,6 +197,13 @@ export const REPLICATION_PLATES: PlateSource[] = [
       'Cruise Control',
       'Strimzi',
       'Redpanda',
+      'new broker is empty or idle',
+      'new broker gets no traffic',
+      'kafka-reassign-partitions',
+      'leader.replication.throttled.rate',
+      'follower.replication.throttled.rate',
+      'ReassignmentInProgressException',
+      'InvalidReplicationFactorException',
     ],
     takeaway: 'A new replica is a full copy over the network, so throttle it and plan for hours.',
     diagramSummary:

@@ -5,7 +5,18 @@ export const STORAGE_PLATES: PlateSource[] = [
   {
     key: 'segmentsAndRetention',
     title: 'Segments and retention',
-    keywords: ['TTL', 'old records not deleted', 'purge'],
+    keywords: [
+      'TTL',
+      'old records not deleted',
+      'purge',
+      'log.retention.hours',
+      'log.retention.ms',
+      'log.retention.bytes',
+      'log.segment.bytes',
+      'log.roll.ms',
+      'log.retention.check.interval.ms',
+      'old data not deleted',
+    ],
     takeaway: 'Kafka deletes whole segments, so a record can outlive its retention.',
     diagramSummary:
       'Four segments on a time axis. The one wholly older than 7 days is deleted. The next straddles the limit and is kept, with its expired records.',
@@ -38,6 +49,7 @@ export const STORAGE_PLATES: PlateSource[] = [
       'records deleted before they are consumed',
       'offset out of range',
       'OffsetOutOfRangeException',
+      'NoOffsetForPartitionException',
       'increase or extend retention',
       'auto.offset.reset',
     ],
@@ -84,6 +96,8 @@ export const STORAGE_PLATES: PlateSource[] = [
       'reduce retention',
       'storage',
       'broker sizing',
+      'KafkaStorageException',
+      'log dir offline',
     ],
     takeaway: 'Disk is write rate times retention times replicas, plus room for a failure.',
     diagramSummary:
@@ -112,6 +126,7 @@ export const STORAGE_PLATES: PlateSource[] = [
   {
     key: 'logCompaction',
     title: 'Log compaction',
+    keywords: ['log cleaner', 'log.cleanup.policy', 'compacted topic keeps growing'],
     takeaway: 'Compaction keeps the latest record of each key, at its original offset.',
     diagramSummary:
       'A log of nine records with keys A, B and C is compacted. Only the last record of each key in the closed segments remains, and the active segment is untouched.',
@@ -164,7 +179,17 @@ export const STORAGE_PLATES: PlateSource[] = [
   {
     key: 'transactions',
     title: 'Transactions and read_committed',
-    keywords: ['exactly once', 'lag stuck at 1', 'EOS', 'LSO', 'hanging transaction'],
+    keywords: [
+      'exactly once',
+      'lag stuck at 1',
+      'EOS',
+      'LSO',
+      'hanging transaction',
+      'ProducerFencedException',
+      'InvalidProducerEpochException',
+      'InvalidTxnStateException',
+      'transactional.id',
+    ],
     takeaway: 'One open transaction holds back every read_committed consumer of its partition.',
     diagramSummary:
       'An open transaction starts at offset 4. A read_committed consumer stops there, although later records are committed. A read_uncommitted consumer reads to the end.',
