@@ -49,3 +49,13 @@ export function visitItems<Item>(
 ): IncrementalTask<void> {
   return runPasses([createItemPass(() => items, visitItem)]);
 }
+
+/** `items.map(mapItem)` as an incremental task. */
+export function* mapItems<Item, Result>(
+  items: readonly Item[],
+  mapItem: (item: Item) => Result,
+): IncrementalTask<Result[]> {
+  const results: Result[] = [];
+  yield* visitItems(items, item => results.push(mapItem(item)));
+  return results;
+}

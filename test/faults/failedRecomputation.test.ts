@@ -14,17 +14,17 @@ function failNextIdRead(finding) {
   });
 }
 
-/** The import spans several tinybase transactions, and the listener throws after the last. */
+/** The import spans several tinybase transactions, and the recomputation throws after the last. */
 async function failImport(store) {
   failNextIdRead(store.getQueries().getFinding('topic-1'));
 
   const error = await importText(store, buildTopicsCsv(450), 'replace').catch(reason => reason);
 
-  // The stack shows that the tinybase listener, and no earlier step, read the finding.
-  expect(error.stack).toMatch(/Injected failure[^]*tinybase/);
+  // The stack shows that the recomputation, and no earlier step, read the finding.
+  expect(error.stack).toMatch(/Injected failure[^]*updateView/);
 }
 
-test('a listener that throws leaves nothing of its command to the next one', async () => {
+test('a recomputation that throws leaves nothing of its command to the next one', async () => {
   const {services, store} = await openTestWorkspace({topics: [buildTopic()]});
   await failImport(store);
 
@@ -35,7 +35,7 @@ test('a listener that throws leaves nothing of its command to the next one', asy
   expect(await readWorkspaceData(await reopenWorkspace(services))).toMatchObject(expectedData);
 });
 
-test('a listener that throws does not affect Undo of the previous command', async () => {
+test('a recomputation that throws does not affect Undo of the previous command', async () => {
   const {store} = await openTestWorkspace({topics: [buildTopic()]});
   const commit = await importText(store, 'name,partitions\ninvoices,6');
   await failImport(store);

@@ -1,3 +1,5 @@
+import {mapItems, visitItems} from '../../tasks/passes';
+import type {IncrementalTask} from '../../tasks/runTask';
 import type {Change, ChangedEntityType, ChangeOutcome, Decision, DecisionEntry} from '../schemas';
 import {isChangeApplied} from './appliedChange';
 import {getChangeKind} from './changeKinds';
@@ -81,6 +83,18 @@ function listOpenEntries(decision: Decision, context: DecisionContext): Decision
   });
 }
 
+/** Replaces each record of `rows` that is not a deletion with the result of `updateRecord`. */
+function updateRecords<Row extends Entity>(
+  rows: Map<string, Row | undefined>,
+  updateRecord: (record: Row) => Row,
+): IncrementalTask<void> {
+  return visitItems(Array.from(rows.values()), record => {
+    if (record !== undefined) {
+      rows.set(record.id, updateRecord(record));
+    }
+  });
+}
+
 function listAffectedDecisions(
   records: PendingRecords,
   replacedDecisions: readonly Decision[],
@@ -111,22 +125,18 @@ function listAffectedDecisions(
  * `storedContext.lookup` has the records before the command, and `replacedDecisions` are the stored
  * decisions that the command edits or deletes.
  */
-export function reconcileDecisions(
+export function* reconcileDecisions(
   records: PendingRecords,
   replacedDecisions: readonly Decision[],
   storedContext: DecisionContext,
-): void {
+): IncrementalTask<void> {
   const {topics, groups, clusters} = records;
   const stored = storedContext.lookup;
-  topics.forEach((topic, id) =>
-    topics.set(id, topic && pruneProposalOrigins(clearReachedProposals('topic', topic, stored))),
+  yield* updateRecords(topics, topic =>
+    pruneProposalOrigins(clearReachedProposals('topic', topic, stored)),
   );
-  groups.forEach((group, id) =>
-    groups.set(id, group && clearReachedProposals('group', group, stored)),
-  );
-  clusters.forEach((cluster, id) =>
-    clusters.set(id, cluster && clearReachedProposals('cluster', cluster, stored)),
-  );
+  yield* updateRecords(groups, group => clearReachedProposals('group', group, stored));
+  yield* updateRecords(clusters, cluster => clearReachedProposals('cluster', cluster, stored));
 
   const lookup = createPendingLookup(stored, records);
   const context = {...storedContext, lookup};
@@ -158,16 +168,17 @@ export function reconcileDecisions(
       : decision;
   }
 
-  listAffectedDecisions(records, replacedDecisions, lookup)
-    .map(followProposals)
-    .filter(isOpenDecision)
-    .sort(compareAdoptionOrder)
-    .map(adoptUndecidedProposals)
-    .filter(decision => !writtenDecisions.has(decision))
-    .forEach(decision => {
-      const redraftedDecision = redraftText(decision, context);
-      if (redraftedDecision !== decision) {
-        lookup.setDecision(redraftedDecision);
-      }
-    });
+  function redraftDecision(decision: Decision): void {
+    const redraftedDecision = writtenDecisions.has(decision)
+      ? decision
+      : redraftText(decision, context);
+    if (redraftedDecision !== decision) {
+      lookup.setDecision(redraftedDecision);
+    }
+  }
+
+  const affectedDecisions = listAffectedDecisions(records, replacedDecisions, lookup);
+  const decisions = yield* mapItems(affectedDecisions, followProposals);
+  const openDecisions = decisions.filter(isOpenDecision).sort(compareAdoptionOrder);
+  yield* visitItems(yield* mapItems(openDecisions, adoptUndecidedProposals), redraftDecision);
 }

@@ -1,3 +1,6 @@
+import {mapItems} from '../../tasks/passes';
+import {runTask} from '../../tasks/runTask';
+import type {IncrementalTask} from '../../tasks/runTask';
 import {indexDecisionsByEntity} from '../decisions/decisionLookup';
 import {isChangedSinceApproval} from '../decisions/decisionStatus';
 import {summarizeRecovery} from '../recovery/summarizeRecovery';
@@ -15,25 +18,26 @@ export type FindingContext = {
   decisionsByEntityId: ReadonlyMap<string | null, readonly Decision[]>;
 };
 
-/** Returns the findings of `topics` and `groups`, unsorted. */
-export function deriveFindings(
+/** Returns the findings of `topics` and `groups`, in Review order. */
+export function* deriveFindings(
   topics: readonly Topic[],
   groups: readonly ConsumerGroup[],
   {assumptions, lookup, decisionsByEntityId}: FindingContext,
-): Finding[] {
+): IncrementalTask<Finding[]> {
   function hasOutdatedApproval(entityId: string): boolean {
     const decisions = decisionsByEntityId.get(entityId);
     return decisions !== undefined && isChangedSinceApproval(entityId, decisions, lookup);
   }
 
-  const findings: Finding[] = [];
-  for (const topic of topics) {
-    findings.push(createTopicFinding(topic, assumptions, hasOutdatedApproval(topic.id)));
-  }
-  for (const group of groups) {
+  const topicFindings: Finding[] = yield* mapItems(topics, topic =>
+    createTopicFinding(topic, assumptions, hasOutdatedApproval(topic.id)),
+  );
+  const groupFindings = yield* mapItems(groups, group => {
     const recovery = summarizeRecovery(group, lookup, assumptions, 'current');
-    findings.push(createGroupFinding(group, recovery, hasOutdatedApproval(group.id)));
-  }
+    return createGroupFinding(group, recovery, hasOutdatedApproval(group.id));
+  });
+  const findings = topicFindings.concat(groupFindings).sort(compareForReview);
+  yield 1;
   return findings;
 }
 
@@ -47,10 +51,11 @@ export function rescoreFinding(finding: Finding, assumptions: AssumptionValues):
 
 /** Computes every finding of `data` from scratch, in Review order. */
 export function listWorkspaceFindings(data: ResidentData): Finding[] {
-  const findings = deriveFindings(data.topics, data.groups, {
-    assumptions: data.assumptions,
-    lookup: createEntityLookup(data),
-    decisionsByEntityId: indexDecisionsByEntity(data.decisions),
-  });
-  return findings.sort(compareForReview);
+  return runTask(
+    deriveFindings(data.topics, data.groups, {
+      assumptions: data.assumptions,
+      lookup: createEntityLookup(data),
+      decisionsByEntityId: indexDecisionsByEntity(data.decisions),
+    }),
+  );
 }

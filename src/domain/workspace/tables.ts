@@ -1,4 +1,6 @@
 import {z} from 'zod';
+import {mapTasks} from '../../tasks/mapTasks';
+import type {IncrementalTask} from '../../tasks/runTask';
 import {
   clusterSchema,
   decisionSchema,
@@ -59,6 +61,15 @@ export function mapTables<Result extends Partial<Record<TableId, unknown>>>(
   getValue: <Id extends keyof Result & TableId>(tableId: Id) => unknown,
 ): Result {
   return Object.fromEntries(tableIds.map(tableId => [tableId, getValue(tableId)])) as Result;
+}
+
+/** `mapTables` with the result of one task for each table. */
+export function* mapTableTasks<Result extends Partial<Record<TableId, unknown>>>(
+  tableIds: readonly (keyof Result & TableId)[],
+  createTask: <Id extends keyof Result & TableId>(tableId: Id) => IncrementalTask<unknown>,
+): IncrementalTask<Result> {
+  const values = yield* mapTasks(tableIds, createTask);
+  return mapTables<Result>(tableIds, tableId => values[tableIds.indexOf(tableId)]);
 }
 
 /** Compiled schemas parse a record at least five times faster on Hermes. */

@@ -2,13 +2,12 @@ import {createStore} from 'tinybase/store';
 import {SCHEMA_VERSION, workspaceSchema} from '../../domain/schemas';
 import type {Workspace} from '../../domain/schemas';
 import {compareCodeUnits} from '../../domain/text';
-import {parseResidentRows} from '../database/recordRows';
+import {runTaskInSlices} from '../../tasks/runTask';
 import {selectResidentRows} from '../database/recordsTable';
 import {selectWorkspaceRows} from '../database/workspacesTable';
 import {NewerSchemaError} from '../errors';
 import type {StoreServices, WorkspaceCatalog, WorkspaceSummary} from '../types';
-import {summarizeWorkspace} from '../workspace/createQueries';
-import {createView} from '../workspace/workspaceView';
+import {summarizeRows} from '../workspace/summarizeRows';
 
 /** The committed contents of the `workspaces` table, in memory. */
 export interface WorkspaceList extends Pick<WorkspaceCatalog, 'listWorkspaces' | 'subscribe'> {
@@ -44,7 +43,7 @@ async function recoverSummary(
     updatedAt: timestamp,
     schemaVersion: SCHEMA_VERSION,
   };
-  return summarizeWorkspace(createView(parseResidentRows(workspace, rows).data));
+  return runTaskInSlices(summarizeRows(workspace, rows));
 }
 
 export async function loadWorkspaceList(services: StoreServices): Promise<WorkspaceList> {

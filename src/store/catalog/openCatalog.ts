@@ -1,6 +1,7 @@
 import {replaceWorkspaceId} from '../../domain/workspace/workspaceData';
 import type {CreationContext, WorkspaceData} from '../../domain/workspace/workspaceData';
 import {createTaskQueue} from '../../tasks/createTaskQueue';
+import {runTaskInSlices} from '../../tasks/runTask';
 import {addOnDemandRows, parseResidentRows} from '../database/recordRows';
 import {
   buildDeleteRecordsStatement,
@@ -74,9 +75,11 @@ export async function openCatalog(
 
   async function duplicateWorkspace(sourceId: string): Promise<WorkspaceCopy> {
     const source = workspaceList.getWorkspace(sourceId);
-    const {data, unreadableRecordCount} = addOnDemandRows(
-      parseResidentRows(source, await selectResidentRows(databaseService, sourceId)),
-      await selectOnDemandRows(databaseService, sourceId),
+    const residentRows = await selectResidentRows(databaseService, sourceId);
+    const onDemandRows = await selectOnDemandRows(databaseService, sourceId);
+    const resident = await runTaskInSlices(parseResidentRows(source, residentRows));
+    const {data, unreadableRecordCount} = await runTaskInSlices(
+      addOnDemandRows(resident, onDemandRows),
     );
     const name = createCopyName(source.name, workspaceList.listWorkspaces());
     // The copy collides with its source, which gives it a new id.

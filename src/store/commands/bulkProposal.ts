@@ -6,7 +6,11 @@ import {applyDecisionEdit, createProposedFields} from '../../domain/decisions/de
 import {findAdoptingDecision} from '../../domain/decisions/decisionScope';
 import {createPendingLookup} from '../../domain/decisions/pendingLookup';
 import {recordProposalOrigins} from '../../domain/decisions/proposalOrigins';
-import type {Commit, WorkspaceStore} from '../types';
+import type {RecordChanges} from '../../domain/workspace/workspaceData';
+import {mapItems} from '../../tasks/passes';
+import {runTaskInSlices} from '../../tasks/runTask';
+import type {IncrementalTask} from '../../tasks/runTask';
+import type {CommandContext, Commit, WorkspaceStore} from '../types';
 import {createDecisionContext} from '../workspace/decisionContext';
 
 export type BulkProposalOptions = {
@@ -15,31 +19,39 @@ export type BulkProposalOptions = {
   logsDecisions: boolean;
 };
 
+function* buildProposalChanges(
+  {topicIds, logsDecisions}: BulkProposalOptions,
+  commandContext: CommandContext,
+): IncrementalTask<RecordChanges> {
+  const {queries} = commandContext;
+  const {proposals} = planBulkProposal(
+    topicIds.flatMap(id => queries.getTopic(id) ?? []),
+    queries.getAssumptions(),
+    createSlowestGroupFinder(queries),
+  );
+  const topics = yield* mapItems(proposals, proposal =>
+    recordProposalOrigins(applyTopicProposal(proposal), proposal.topic, null),
+  );
+  const lookup = createPendingLookup(queries, {
+    topics: new Map(topics.map(topic => [topic.id, topic])),
+  });
+  const context = {...createDecisionContext(commandContext), lookup};
+  const undecidedTopics = topics.filter(
+    ({id}) => logsDecisions && findAdoptingDecision(id, lookup) === undefined,
+  );
+  const decisions = yield* mapItems(undecidedTopics, ({id}) => {
+    const fields = createProposedFields({entityType: 'topic', entityId: id}, lookup);
+    return applyDecisionEdit({fields}, context);
+  });
+  return {topics: {upserts: topics}, decisions: {upserts: decisions.flat()}};
+}
+
 /** Plans against the stored topics, so a repeated call changes nothing. */
 export function saveBulkProposal(
   store: WorkspaceStore,
-  {topicIds, logsDecisions}: BulkProposalOptions,
+  options: BulkProposalOptions,
 ): Promise<Commit | null> {
-  return store.runCommand(commandContext => {
-    const {queries} = commandContext;
-    const storedTopics = topicIds.flatMap(id => queries.getTopic(id) ?? []);
-    const topics = planBulkProposal(
-      storedTopics,
-      queries.getAssumptions(),
-      createSlowestGroupFinder(queries),
-    ).proposals.map(proposal =>
-      recordProposalOrigins(applyTopicProposal(proposal), proposal.topic, null),
-    );
-    const lookup = createPendingLookup(queries, {
-      topics: new Map(topics.map(topic => [topic.id, topic])),
-    });
-    const context = {...createDecisionContext(commandContext), lookup};
-    const decisions = topics
-      .filter(({id}) => logsDecisions && findAdoptingDecision(id, lookup) === undefined)
-      .map(({id}) => createProposedFields({entityType: 'topic', entityId: id}, lookup))
-      .flatMap(fields => applyDecisionEdit({fields}, context));
-    return {topics: {upserts: topics}, decisions: {upserts: decisions}};
-  });
+  return store.runCommand(context => runTaskInSlices(buildProposalChanges(options, context)));
 }
 
 /** Resizes or withdraws the proposals of `topicIds` that are neither accepted nor rejected. */

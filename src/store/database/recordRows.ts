@@ -5,7 +5,7 @@ import type {Workspace} from '../../domain/schemas';
 import {linkGroup} from '../../domain/workspace/subscriptions';
 import {
   isOnDemandTable,
-  mapTables,
+  mapTableTasks,
   ON_DEMAND_TABLE_IDS,
   RESIDENT_SCHEMAS,
   RESIDENT_TABLE_IDS,
@@ -21,6 +21,8 @@ import type {
 } from '../../domain/workspace/tables';
 import {createOrphanPredicate} from '../../domain/workspace/workspaceData';
 import type {ResidentData, WorkspaceData} from '../../domain/workspace/workspaceData';
+import {visitItems} from '../../tasks/passes';
+import type {IncrementalTask} from '../../tasks/runTask';
 import type {ResolvedChanges} from '../workspace/resolveChanges';
 import {parseStoredJson} from './parseStoredJson';
 import {ASSUMPTIONS_TABLE_ID} from './recordsTable';
@@ -67,7 +69,6 @@ export function serializeRecord(
         rowId,
         entityId: null,
         json: JSON.stringify(omitNullDefaults(tableId, record)),
-        record,
       };
 }
 
@@ -75,13 +76,14 @@ export function createDeletion({tableId, rowId}: Pick<RowWrite, 'tableId' | 'row
   return {tableId, rowId, entityId: null, json: undefined};
 }
 
-export function serializeTableChanges(
+export function* serializeTableChanges(
   tableIds: readonly TableId[],
   {records}: ResolvedChanges,
-): RowWrite[] {
+): IncrementalTask<RowWrite[]> {
   const writes: RowWrite[] = [];
   for (const tableId of tableIds) {
-    records[tableId].forEach((record: StoredRecord | undefined, rowId: string) => {
+    yield* visitItems(Array.from(records[tableId].keys()), rowId => {
+      const record = records[tableId].get(rowId);
       writes.push(
         record ? serializeRecord(tableId, rowId, record) : createDeletion({tableId, rowId}),
       );
@@ -90,22 +92,24 @@ export function serializeTableChanges(
   return writes;
 }
 
-export function serializeResidentChanges(changes: ResolvedChanges): RowWrite[] {
+export function* serializeResidentChanges(changes: ResolvedChanges): IncrementalTask<RowWrite[]> {
   const {assumptions} = changes;
-  return serializeTableChanges(RESIDENT_TABLE_IDS, changes).concat(
-    assumptions ? serializeRecord(ASSUMPTIONS_TABLE_ID, assumptions.workspaceId, assumptions) : [],
-  );
+  const writes = yield* serializeTableChanges(RESIDENT_TABLE_IDS, changes);
+  if (assumptions !== undefined) {
+    writes.push(serializeRecord(ASSUMPTIONS_TABLE_ID, assumptions.workspaceId, assumptions));
+  }
+  return writes;
 }
 
 /** Returns the records of the `rows` that match the table's schema and their own key. */
-export function parseTableRows<Id extends TableId>(
+export function* parseTableRows<Id extends TableId>(
   workspaceId: string,
   tableId: Id,
   rows: readonly RecordRow[],
-): TableRecords[Id][] {
+): IncrementalTask<TableRecords[Id][]> {
   const schema = TABLE_SCHEMAS[tableId];
   const records: TableRecords[Id][] = [];
-  rows.forEach(({rowId, json, isUnmigrated}) => {
+  yield* visitItems(rows, ({rowId, json, isUnmigrated}) => {
     const record = isUnmigrated ? undefined : parseStoredJson(json, schema);
     if (record !== undefined && matchesKey(record, workspaceId, rowId)) {
       records.push(record);
@@ -135,13 +139,13 @@ function removeRepeatedNames<Row>(
  * Returns the readable records of `rows`. The groups of an unreadable topic are unlinked, and
  * unreadable assumptions give the defaults.
  */
-export function parseResidentRows(
+export function* parseResidentRows(
   workspace: Workspace,
   rows: readonly RecordRow[],
-): ReadResult<ResidentData> {
+): IncrementalTask<ReadResult<ResidentData>> {
   const workspaceId = workspace.id;
   const rowsByTableId = groupByKey(rows, row => row.tableId);
-  const records = mapTables<RecordLists<ResidentTableId>>(RESIDENT_TABLE_IDS, tableId =>
+  const records = yield* mapTableTasks<RecordLists<ResidentTableId>>(RESIDENT_TABLE_IDS, tableId =>
     parseTableRows(workspaceId, tableId, rowsByTableId.get(tableId) ?? []),
   );
   const topicsByName = removeRepeatedNames(records.topics, topic => topic.name);
@@ -173,18 +177,24 @@ export function parseResidentRows(
 }
 
 /** Completes `resident` with the readable on-demand `rows`, except those of an unreadable entity. */
-export function addOnDemandRows(
+export function* addOnDemandRows(
   resident: ReadResult<ResidentData>,
   rows: readonly RecordRow[],
-): ReadResult<WorkspaceData> {
+): IncrementalTask<ReadResult<WorkspaceData>> {
   const isOrphan = createOrphanPredicate(resident.data);
   const rowsByTableId = groupByKey(rows, row => row.tableId);
   let {unreadableRecordCount} = resident;
-  const records = mapTables<RecordLists<OnDemandTableId>>(ON_DEMAND_TABLE_IDS, tableId => {
+
+  function* parseTable(tableId: OnDemandTableId): IncrementalTask<StoredRecord[]> {
     const tableRows = rowsByTableId.get(tableId) ?? [];
-    const tableRecords = parseTableRows(resident.data.workspace.id, tableId, tableRows);
+    const tableRecords = yield* parseTableRows(resident.data.workspace.id, tableId, tableRows);
     unreadableRecordCount += tableRows.length - tableRecords.length;
     return tableRecords.filter(record => !isOrphan(record));
-  });
+  }
+
+  const records = yield* mapTableTasks<RecordLists<OnDemandTableId>>(
+    ON_DEMAND_TABLE_IDS,
+    parseTable,
+  );
   return {data: {...resident.data, ...records}, unreadableRecordCount};
 }

@@ -10,8 +10,6 @@ export type RecordRow = {
   /** Set only in on-demand tables. */
   entityId: string | null;
   json: string;
-  /** The record that `json` was just serialized from. It spares decoding `json` again. */
-  record?: object;
   /** A migration could not read `json`, which therefore must not be read as the current format. */
   isUnmigrated?: boolean;
 };

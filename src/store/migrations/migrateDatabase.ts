@@ -2,7 +2,6 @@ import {SCHEMA_VERSION, workspaceSchema} from '../../domain/schemas';
 import {isOnDemandTable} from '../../domain/workspace/tables';
 import type {DatabaseService, SqlStatement} from '../../services/types';
 import {runTaskInSlices} from '../../tasks/runTask';
-import {parseResidentRows} from '../database/recordRows';
 import {
   buildDeleteRecordsStatement,
   buildRecordStatements,
@@ -11,8 +10,7 @@ import {
 import {buildSaveWorkspaceStatement, selectWorkspaceRows} from '../database/workspacesTable';
 import type {WorkspaceRow} from '../database/workspacesTable';
 import {NewerSchemaError} from '../errors';
-import {summarizeWorkspace} from '../workspace/createQueries';
-import {createView} from '../workspace/workspaceView';
+import {summarizeRows} from '../workspace/summarizeRows';
 import {migrateWorkspaceRows} from './migrateWorkspaceRows';
 
 /** The statements at index N change the tables of version N to N + 1. Never edit released ones. */
@@ -52,11 +50,9 @@ async function buildWorkspaceStatements(
   ];
   if (summary !== undefined) {
     const workspace = {...workspaceSchema.parse(summary), schemaVersion: SCHEMA_VERSION};
-    const {data} = parseResidentRows(
-      workspace,
-      rows.filter(row => !isOnDemandTable(row.tableId)),
-    );
-    statements.push(buildSaveWorkspaceStatement(summarizeWorkspace(createView(data))));
+    const residentRows = rows.filter(row => !isOnDemandTable(row.tableId));
+    const migratedSummary = await runTaskInSlices(summarizeRows(workspace, residentRows));
+    statements.push(buildSaveWorkspaceStatement(migratedSummary));
   }
   return statements;
 }

@@ -2,6 +2,7 @@ import type {DecisionContext} from '../../domain/decisions/decisionRules';
 import {reconcileDecisions} from '../../domain/decisions/reconcileDecisions';
 import {TABLE_SCHEMAS} from '../../domain/workspace/tables';
 import {createTextDrafter} from '../../presentation/decisions/decisionDraft';
+import type {IncrementalTask} from '../../tasks/runTask';
 import type {CommandContext} from '../types';
 import type {ResolvedChanges} from './resolveChanges';
 
@@ -20,12 +21,15 @@ export function createDecisionContext({
 }
 
 /** Adds to `changes` what one command implies for proposals and decisions. */
-export function addDecisionUpdates({records}: ResolvedChanges, context: CommandContext): void {
+export function* addDecisionUpdates(
+  {records}: ResolvedChanges,
+  context: CommandContext,
+): IncrementalTask<void> {
   const replacedDecisions = Array.from(records.decisions.keys()).flatMap(
     id => context.queries.getDecision(id) ?? [],
   );
   const validatedDecisions = new Set(records.decisions.values());
-  reconcileDecisions(records, replacedDecisions, createDecisionContext(context));
+  yield* reconcileDecisions(records, replacedDecisions, createDecisionContext(context));
   // Redrafting follows `resolveChanges`, and one invalid row would make the workspace read-only.
   records.decisions.forEach((decision, id) => {
     if (!validatedDecisions.has(decision)) {

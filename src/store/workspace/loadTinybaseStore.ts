@@ -5,53 +5,58 @@ import {createStore} from 'tinybase/store';
 import type {Store} from 'tinybase/store';
 import type {Workspace} from '../../domain/schemas';
 import type {DatabaseService, SqlStatement} from '../../services/types';
-import {parseResidentRows} from '../database/recordRows';
+import {visitItems} from '../../tasks/passes';
+import {runTaskInSlices} from '../../tasks/runTask';
+import type {IncrementalTask} from '../../tasks/runTask';
+import {parseResidentRows, serializeRecord} from '../database/recordRows';
 import {buildRecordStatements, selectResidentRows} from '../database/recordsTable';
 import type {RowWrite} from '../database/recordsTable';
-import {
-  addRevisionListener,
-  decodeRowWrites,
-  WORKSPACE_TABLE_ID,
-  writeRevision,
-} from './tinybaseRows';
+import {collectChangedRows, decodeChangedRows, WORKSPACE_TABLE_ID, writeRows} from './tinybaseRows';
 import {createView, updateView} from './workspaceView';
-import type {WorkspaceView} from './workspaceView';
+import type {ViewChanges, WorkspaceView} from './workspaceView';
 
+/** A state of the store that is not saved yet. `changedRows` differ from the saved state. */
+export type Revision = {view: WorkspaceView; changedRows: readonly RowWrite[]};
+
+/** Each revision must be saved or reverted before the next. */
 type TinybaseStore = {
   checkpoints: Checkpoints;
-  /** Returns the view of the latest revision, saved or not. */
-  getView(): WorkspaceView;
-  /** Applies `writes` and `workspace` as the next revision. */
-  writeRows(writes: readonly RowWrite[], workspace: Workspace): Promise<void>;
-  /** Saves the latest revision and `otherStatements` in one SQLite transaction. */
-  saveRevision(otherStatements: SqlStatement[]): Promise<unknown>;
+  getSavedView(): WorkspaceView;
+  /** Applies `workspace` and `writes`, which were serialized from `sourceRecords`. */
+  writeRevision(
+    workspace: Workspace,
+    writes: readonly RowWrite[],
+    sourceRecords?: ViewChanges['records'],
+  ): Promise<Revision>;
+  /** Returns the store to the earlier `checkpointId`. */
+  restoreRevision(checkpointId: string): Promise<Revision>;
+  /** Saves `revision` and `otherStatements` in one SQLite transaction. */
+  saveRevision(revision: Revision, otherStatements: SqlStatement[]): Promise<void>;
+  /** Deletes the earlier checkpoints that a return to `checkpointId` does not need. */
+  trimCheckpoints(checkpointId: string): void;
 };
 
-/** One step to revert a failed save, and one to undo the commit before it. */
-const CHECKPOINT_COUNT = 2;
+/** Gives a revision in which no row differs a checkpoint too. */
+const REVISION_VALUE_ID = 'revision';
 
-/** Adds checkpoints, a persister and the listener that recomputes risk to the loaded `store`. */
+function addWorkspaceRow(writes: readonly RowWrite[], workspace: Workspace): RowWrite[] {
+  return writes.concat(serializeRecord(WORKSPACE_TABLE_ID, workspace.id, workspace));
+}
+
+/** Adds checkpoints, a persister and the recomputation of risk to the loaded `store`. */
 function observeStore(
   store: Store,
   initialView: WorkspaceView,
   databaseService: DatabaseService,
 ): TinybaseStore {
-  let view = initialView;
-  const latestWritesByRowId = new Map<string, RowWrite>();
-  // Every revision is saved or reverted before the next, so only the latest can be unsaved.
+  const checkpoints = createCheckpoints(store).setSize(Infinity);
+  let savedView = initialView;
   let unsavedStatements: SqlStatement[] = [];
-
-  addRevisionListener(store, writes => {
-    view = updateView(view, decodeRowWrites(writes, latestWritesByRowId));
-    latestWritesByRowId.clear();
-    const recordWrites = writes.filter(write => write.tableId !== WORKSPACE_TABLE_ID);
-    unsavedStatements = buildRecordStatements(view.workspace.id, recordWrites);
-  });
 
   // tinybase's stock SQLite persisters swallow errors, and erase stored data after a failed load.
   const persister = createCustomPersister(
     store,
-    // This one only saves: `persister.load` is slower than `writeRevision` and never yields.
+    // This one only saves: `persister.load` is slower than `writeRows` and never yields.
     async () => undefined,
     () => databaseService.executeBatch(unsavedStatements.splice(0)),
     function addPersisterListener() {},
@@ -61,16 +66,46 @@ function observeStore(
     },
   );
 
+  async function createRevision(
+    changeStore: IncrementalTask<void>,
+    sourceRecords?: ViewChanges['records'],
+  ): Promise<Revision> {
+    const changedRows = await collectChangedRows(store, changeStore);
+    const changes = await runTaskInSlices(decodeChangedRows(changedRows, sourceRecords));
+    return {view: await runTaskInSlices(updateView(savedView, changes)), changedRows};
+  }
+
+  function* writeWithCheckpoints(writes: readonly RowWrite[]): IncrementalTask<void> {
+    // A checkpoint after each transaction lets Undo run in slices too.
+    yield* writeRows(store, writes, checkpoints.addCheckpoint);
+    store.setValue(REVISION_VALUE_ID, revision => Number(revision ?? 0) + 1);
+  }
+
+  /** Returns the earlier checkpoints from `checkpointId` on. */
+  function listCheckpointsFrom(checkpointId: string): string[] {
+    const [backwardIds] = checkpoints.getCheckpointIds();
+    return backwardIds.includes(checkpointId)
+      ? backwardIds.slice(backwardIds.indexOf(checkpointId))
+      : [];
+  }
+
   return {
-    checkpoints: createCheckpoints(store).setSize(CHECKPOINT_COUNT),
-    getView: () => view,
-    writeRows(writes, workspace) {
-      writes.forEach(write => latestWritesByRowId.set(write.rowId, write));
-      return writeRevision(store, writes, workspace);
+    checkpoints,
+    getSavedView: () => savedView,
+    writeRevision: (workspace, writes, sourceRecords) =>
+      createRevision(writeWithCheckpoints(addWorkspaceRow(writes, workspace)), sourceRecords),
+    restoreRevision: checkpointId =>
+      createRevision(visitItems(listCheckpointsFrom(checkpointId), () => checkpoints.goBackward())),
+    async saveRevision({view, changedRows}, otherStatements) {
+      const recordRows = changedRows.filter(row => row.tableId !== WORKSPACE_TABLE_ID);
+      unsavedStatements = buildRecordStatements(view.workspace.id, recordRows).concat(
+        otherStatements,
+      );
+      await persister.save();
+      savedView = view;
     },
-    saveRevision(otherStatements) {
-      unsavedStatements = unsavedStatements.concat(otherStatements);
-      return persister.save();
+    trimCheckpoints(checkpointId) {
+      checkpoints.setSize(listCheckpointsFrom(checkpointId).length).setSize(Infinity);
     },
   };
 }
@@ -82,7 +117,8 @@ export async function loadTinybaseStore(
 ): Promise<TinybaseStore & {unreadableRecordCount: number}> {
   const rows = await selectResidentRows(databaseService, workspace.id);
   const store = createStore();
-  await writeRevision(store, rows, workspace);
-  const {data, unreadableRecordCount} = parseResidentRows(workspace, rows);
-  return {...observeStore(store, createView(data), databaseService), unreadableRecordCount};
+  await runTaskInSlices(writeRows(store, addWorkspaceRow(rows, workspace)));
+  const {data, unreadableRecordCount} = await runTaskInSlices(parseResidentRows(workspace, rows));
+  const view = await runTaskInSlices(createView(data));
+  return {...observeStore(store, view, databaseService), unreadableRecordCount};
 }

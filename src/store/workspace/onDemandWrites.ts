@@ -1,6 +1,7 @@
 import {ON_DEMAND_TABLE_IDS, RESIDENT_TABLE_IDS} from '../../domain/workspace/tables';
 import type {StoredRecord} from '../../domain/workspace/tables';
 import type {DatabaseService} from '../../services/types';
+import {runTaskInSlices} from '../../tasks/runTask';
 import {createDeletion, serializeTableChanges} from '../database/recordRows';
 import {selectOnDemandRows} from '../database/recordsTable';
 import type {RowWrite} from '../database/recordsTable';
@@ -27,7 +28,7 @@ export async function planOnDemandWrites(
   workspaceId: string,
   changes: ResolvedChanges,
 ): Promise<OnDemandWrites> {
-  const changedRows = serializeTableChanges(ON_DEMAND_TABLE_IDS, changes);
+  const changedRows = await runTaskInSlices(serializeTableChanges(ON_DEMAND_TABLE_IDS, changes));
   const rowIds = changedRows.map(write => write.rowId);
   const entityIds = listDeletedEntityIds(changes);
   const replacedRows =

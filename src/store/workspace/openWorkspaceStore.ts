@@ -4,6 +4,7 @@ import type {OnDemandTableId, TableRecords} from '../../domain/workspace/tables'
 import type {CreationContext} from '../../domain/workspace/workspaceData';
 import type {DatabaseService} from '../../services/types';
 import type {EnqueueTask} from '../../tasks/createTaskQueue';
+import {runTaskInSlices} from '../../tasks/runTask';
 import {addOnDemandRows, parseTableRows, serializeResidentChanges} from '../database/recordRows';
 import type {ReadResult} from '../database/recordRows';
 import {
@@ -25,6 +26,7 @@ import type {
 import {createQueries, summarizeWorkspace} from './createQueries';
 import {addDecisionUpdates} from './decisionContext';
 import {loadTinybaseStore} from './loadTinybaseStore';
+import type {Revision} from './loadTinybaseStore';
 import {planOnDemandWrites} from './onDemandWrites';
 import {pinDecisionEvidence} from './pinDecisionEvidence';
 import {resolveChanges} from './resolveChanges';
@@ -67,14 +69,14 @@ export async function openWorkspaceStore({
   isClosed,
 }: WorkspaceStoreOptions): Promise<ManagedWorkspaceStore> {
   const workspaceId = initialWorkspace.id;
-  const {checkpoints, writeRows, saveRevision, getView, unreadableRecordCount} =
-    await loadTinybaseStore(databaseService, initialWorkspace);
-  let committedQueries = createQueries(getView());
+  const tinybaseStore = await loadTinybaseStore(databaseService, initialWorkspace);
+  const {checkpoints, unreadableRecordCount} = tinybaseStore;
+  let committedQueries = createQueries(tinybaseStore.getSavedView());
   let undoableCommit: Commit | null = null;
 
-  /** Saves the revision that `changeStore` leaves. On any failure, reverts the store and rejects. */
+  /** Saves the revision of `changeStore`. On any failure, reverts the store and rejects. */
   async function commitRevision(
-    changeStore: () => unknown,
+    changeStore: () => Promise<Revision>,
     onDemandWrites: readonly RowWrite[],
     commit: Commit | null,
   ): Promise<void> {
@@ -85,10 +87,10 @@ export async function openWorkspaceStore({
     const checkpointId = checkpoints.addCheckpoint();
     let summary: WorkspaceSummary;
     try {
-      await changeStore();
-      const queries = createQueries(getView());
-      summary = summarizeWorkspace(getView(), queries);
-      await saveRevision([
+      const revision = await changeStore();
+      const queries = createQueries(revision.view);
+      summary = summarizeWorkspace(revision.view, queries);
+      await tinybaseStore.saveRevision(revision, [
         ...buildRecordStatements(workspaceId, onDemandWrites),
         buildSaveWorkspaceStatement(summary),
       ]);
@@ -98,13 +100,16 @@ export async function openWorkspaceStore({
       checkpoints.goTo(checkpointId).clearForward();
       throw error;
     }
+    tinybaseStore.trimCheckpoints(checkpointId);
     onCommit(summary);
     // Either call notifies the subscribers: the first after a command, the second after Undo.
     checkpoints.addCheckpoint();
     checkpoints.clearForward();
   }
 
+  /** Must be called before the command changes the store. */
   function createCommit(importId: string | null, undoWrites: readonly RowWrite[]): Commit {
+    const checkpointId = checkpoints.addCheckpoint();
     const commit: Commit = {
       importId,
       undoChanges: () =>
@@ -112,7 +117,7 @@ export async function openWorkspaceStore({
           if (undoableCommit !== commit || isClosed()) {
             return false;
           }
-          await commitRevision(checkpoints.goBackward, undoWrites, null);
+          await commitRevision(() => tinybaseStore.restoreRevision(checkpointId), undoWrites, null);
           return true;
         }),
     };
@@ -127,7 +132,7 @@ export async function openWorkspaceStore({
       tableIds: [tableId],
       entityIds,
     });
-    const data = parseTableRows(workspaceId, tableId, rows);
+    const data = await runTaskInSlices(parseTableRows(workspaceId, tableId, rows));
     return {data, unreadableRecordCount: rows.length - data.length};
   }
 
@@ -141,12 +146,10 @@ export async function openWorkspaceStore({
       queries,
       loadRecords: async (tableId, entityIds) => (await readRecords(tableId, entityIds)).data,
     };
-    const changes = resolveChanges(
-      queries,
-      await pinDecisionEvidence(await buildChanges(context), context),
-    );
-    addDecisionUpdates(changes, context);
-    const residentWrites = serializeResidentChanges(changes);
+    const recordChanges = await pinDecisionEvidence(await buildChanges(context), context);
+    const changes = await runTaskInSlices(resolveChanges(queries, recordChanges));
+    await runTaskInSlices(addDecisionUpdates(changes, context));
+    const residentWrites = await runTaskInSlices(serializeResidentChanges(changes));
     const {writes, undoWrites} = await planOnDemandWrites(databaseService, workspaceId, changes);
     if (residentWrites.length + writes.length === 0) {
       return null;
@@ -156,14 +159,18 @@ export async function openWorkspaceStore({
     const commit = changesFinalDisposition(queries, changes)
       ? null
       : createCommit(importId, undoWrites);
-    await commitRevision(() => writeRows(residentWrites, workspace), writes, commit);
+    await commitRevision(
+      () => tinybaseStore.writeRevision(workspace, residentWrites, changes.records),
+      writes,
+      commit,
+    );
     return commit;
   }
 
   async function readWorkspaceData(): Promise<LoadedWorkspace> {
     const rows = await selectOnDemandRows(databaseService, workspaceId);
     const resident = {data: committedQueries.getResidentData(), unreadableRecordCount};
-    return {...addOnDemandRows(resident, rows), queries: committedQueries};
+    return {...(await runTaskInSlices(addOnDemandRows(resident, rows))), queries: committedQueries};
   }
 
   return {
@@ -173,7 +180,7 @@ export async function openWorkspaceStore({
     getUndoableCommit: () => undoableCommit,
     subscribe(listener) {
       let reportedQueries = committedQueries;
-      // The checkpoint ids also change at the first write of a revision, which is not saved yet.
+      // The checkpoint ids also change while a revision is written, before it is saved.
       const listenerId = checkpoints.addCheckpointIdsListener(() => {
         if (reportedQueries !== committedQueries) {
           reportedQueries = committedQueries;
@@ -191,7 +198,7 @@ export async function openWorkspaceStore({
         name,
         updatedAt: createContext().timestamp,
       };
-      return commitRevision(() => writeRows([], workspace), [], null);
+      return commitRevision(() => tinybaseStore.writeRevision(workspace, []), [], null);
     },
   };
 }

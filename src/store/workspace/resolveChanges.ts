@@ -2,7 +2,7 @@ import {assumptionsSchema} from '../../domain/schemas';
 import type {Assumptions, ConsumerGroup, EntityType, Topic} from '../../domain/schemas';
 import {linkGroup, listTopicNames, mapSubscriptions} from '../../domain/workspace/subscriptions';
 import {
-  mapTables,
+  mapTableTasks,
   ON_DEMAND_TABLE_IDS,
   RESIDENT_TABLE_IDS,
   TABLE_IDS,
@@ -10,6 +10,8 @@ import {
 } from '../../domain/workspace/tables';
 import type {StoredRecord, TableId, TableRecords} from '../../domain/workspace/tables';
 import type {RecordChanges, TableChanges} from '../../domain/workspace/workspaceData';
+import {visitItems} from '../../tasks/passes';
+import type {IncrementalTask} from '../../tasks/runTask';
 import {DuplicateNameError} from '../errors';
 import type {WorkspaceQueries} from '../types';
 
@@ -25,14 +27,14 @@ export type ResolvedChanges = {
   records: ChangedRecordMaps<TableId>;
 };
 
-function validateRecords(
+function* validateRecords(
   tableId: TableId,
   tableChanges: TableChanges<StoredRecord> | undefined,
   workspaceId: string,
-): ChangedRecords<StoredRecord> {
+): IncrementalTask<ChangedRecords<StoredRecord>> {
   const records: ChangedRecords<StoredRecord> = new Map();
   tableChanges?.deletedIds?.forEach(id => records.set(id, undefined));
-  tableChanges?.upserts?.forEach(upsert => {
+  yield* visitItems(tableChanges?.upserts ?? [], upsert => {
     const record: StoredRecord = TABLE_SCHEMAS[tableId].parse(upsert);
     if ((record.workspaceId ?? workspaceId) !== workspaceId) {
       throw new Error(
@@ -77,12 +79,12 @@ function indexUniqueNames<Row>(
 }
 
 /** Adds to `groups` each group with a subscription that no longer matches the topics. */
-function relinkGroups(
+function* relinkGroups(
   queries: WorkspaceQueries,
   topics: ChangedRecords<Topic>,
   groups: ChangedRecords<ConsumerGroup>,
   findTopicId: (name: string) => string | null,
-): void {
+): IncrementalTask<void> {
   /** Added, renamed and deleted topics. A deleted topic has no name. */
   const newNamesByTopicId = new Map<string | null, string | undefined>();
   topics.forEach((topic, id) => {
@@ -108,7 +110,7 @@ function relinkGroups(
     }
   }
 
-  groups.forEach(relinkGroup);
+  yield* visitItems(Array.from(groups.values()), relinkGroup);
   if (newNamesByTopicId.size > 0) {
     for (const {group} of queries.listGroupFindings()) {
       const isAffected = group.subscriptions.some(
@@ -147,11 +149,14 @@ function assertEntitiesExist(queries: WorkspaceQueries, records: ResolvedChanges
  * - A subscription is linked to the topic named `topicName`, and follows a rename of that topic.
  * - An on-demand record is added only to an existing entity. Decisions outlive their entity.
  */
-export function resolveChanges(queries: WorkspaceQueries, changes: RecordChanges): ResolvedChanges {
+export function* resolveChanges(
+  queries: WorkspaceQueries,
+  changes: RecordChanges,
+): IncrementalTask<ResolvedChanges> {
   const workspaceId = queries.getWorkspace().id;
   const assumptions =
     changes.assumptions && assumptionsSchema.parse({...changes.assumptions, workspaceId});
-  const records = mapTables<ResolvedChanges['records']>(TABLE_IDS, tableId =>
+  const records = yield* mapTableTasks<ResolvedChanges['records']>(TABLE_IDS, tableId =>
     validateRecords(tableId, changes[tableId], workspaceId),
   );
   const {topics, groups} = records;
@@ -162,7 +167,7 @@ export function resolveChanges(queries: WorkspaceQueries, changes: RecordChanges
     topic => topic.name,
     queries.findTopicByName,
   );
-  relinkGroups(queries, topics, groups, findTopicId);
+  yield* relinkGroups(queries, topics, groups, findTopicId);
   // Nothing refers to a group by name, so only the uniqueness check is needed.
   indexUniqueNames('group', groups, group => group.groupId, queries.findGroupByGroupId);
   assertEntitiesExist(queries, records);

@@ -9,12 +9,14 @@ import {indexGroupsByTopicId} from '../../domain/workspace/subscriptions';
 import {mapTables, RESIDENT_TABLE_IDS} from '../../domain/workspace/tables';
 import type {ResidentTableId, StoredRecord, TableRecords} from '../../domain/workspace/tables';
 import type {ResidentData} from '../../domain/workspace/workspaceData';
+import {mapItems} from '../../tasks/passes';
+import type {IncrementalTask} from '../../tasks/runTask';
 import {memoizeResult} from './memoizeResult';
 import type {ChangedRecordMaps, ChangedRecords} from './resolveChanges';
 
 type RecordMaps = {[Id in ResidentTableId]: ReadonlyMap<string, TableRecords[Id]>};
 
-/** The decoded rows of the tinybase store after one transaction, with the risk derived from them. */
+/** The decoded rows of the tinybase store at one revision, with the risk derived from them. */
 export type WorkspaceView = {
   workspace: Workspace;
   assumptions: Assumptions;
@@ -97,7 +99,7 @@ function collectAffectedIds(
   return affectedIds;
 }
 
-export function createView(data: ResidentData): WorkspaceView {
+export function* createView(data: ResidentData): IncrementalTask<WorkspaceView> {
   const records = mapTables<RecordMaps>(RESIDENT_TABLE_IDS, tableId => indexById(data[tableId]));
   const view = {
     workspace: data.workspace,
@@ -106,12 +108,15 @@ export function createView(data: ResidentData): WorkspaceView {
     decisionsByEntityId: indexDecisionsByEntity(data.decisions),
     getGroupsByTopicId: createGroupIndex(records.groups),
   };
-  const findings = deriveFindings(data.topics, data.groups, createFindingContext(view));
-  return {...view, findings: findings.sort(compareForReview)};
+  const findings = yield* deriveFindings(data.topics, data.groups, createFindingContext(view));
+  return {...view, findings};
 }
 
 /** Returns the view after `changes`. Only the affected findings are recomputed. */
-export function updateView(previousView: WorkspaceView, changes: ViewChanges): WorkspaceView {
+export function* updateView(
+  previousView: WorkspaceView,
+  changes: ViewChanges,
+): IncrementalTask<WorkspaceView> {
   const {workspace = previousView.workspace, assumptions = previousView.assumptions} = changes;
   const records = mapTables<RecordMaps>(RESIDENT_TABLE_IDS, tableId =>
     applyChangedRecords(previousView.records[tableId], changes.records[tableId]),
@@ -131,19 +136,15 @@ export function updateView(previousView: WorkspaceView, changes: ViewChanges): W
     records.groups.forEach(group => affectedIds.add(group.id));
   }
   const idList = Array.from(affectedIds);
-  const affectedFindings = deriveFindings(
+  const affectedFindings = yield* deriveFindings(
     idList.map(id => records.topics.get(id)).filter(topic => topic !== undefined),
     idList.map(id => records.groups.get(id)).filter(group => group !== undefined),
     createFindingContext(view),
   );
   let otherFindings = previousView.findings.filter(finding => !affectedIds.has(finding.id));
   if (assumptions !== previousView.assumptions) {
-    otherFindings = otherFindings
-      .map(finding => rescoreFinding(finding, assumptions))
-      .sort(compareForReview);
+    otherFindings = yield* mapItems(otherFindings, finding => rescoreFinding(finding, assumptions));
+    otherFindings.sort(compareForReview);
   }
-  return {
-    ...view,
-    findings: mergeForReview(otherFindings, affectedFindings.sort(compareForReview)),
-  };
+  return {...view, findings: mergeForReview(otherFindings, affectedFindings)};
 }
