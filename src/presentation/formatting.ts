@@ -9,6 +9,10 @@ const SECONDS_PER_MINUTE = 60;
 
 /** Formats with thousands separators and without trailing zeros: "1,250.5". */
 export function formatNumber(value: number, maxFractionDigits = 2): string {
+  // Most numbers are small counts, and rounding and grouping are slow on Hermes.
+  if (Number.isInteger(value) && value >= 0 && value < 1000) {
+    return String(value);
+  }
   const roundedMagnitude = Number(Math.abs(value).toFixed(maxFractionDigits));
   const [integerDigits = '', fractionDigits] = String(roundedMagnitude).split('.');
   const groupedDigits = integerDigits.replace(/\B(?=(\d{3})+$)/g, ',');

@@ -1,4 +1,5 @@
 import {groupByKey} from '../groupByKey';
+import {isSameValue} from '../isSameValue';
 import type {Change, ChangedEntityType, ChangeField} from '../schemas';
 import type {EntityLookup} from '../workspace/workspaceData';
 import {isDecrease} from './changeDirection';
@@ -6,16 +7,10 @@ import {CHANGE_KINDS, getChangeKind} from './changeKinds';
 import {findEntity, getEntityName} from './entities';
 import type {Entity, EntityLink} from './entities';
 
-const FIELDS_BY_ENTITY_TYPE = groupByKey(
-  Object.keys(CHANGE_KINDS) as ChangeField[],
-  field => CHANGE_KINDS[field].entityType,
+const KINDS_BY_ENTITY_TYPE = groupByKey(
+  (Object.keys(CHANGE_KINDS) as ChangeField[]).map(field => ({field, kind: getChangeKind(field)})),
+  ({kind}) => kind.entityType,
 );
-
-function isSameValue(left: unknown, right: unknown): boolean {
-  return (
-    left === right || (typeof left === 'object' && JSON.stringify(left) === JSON.stringify(right))
-  );
-}
 
 function isRedundant({currentValue, proposedValue}: Change): boolean {
   return isSameValue(currentValue, proposedValue);
@@ -24,23 +19,27 @@ function isRedundant({currentValue, proposedValue}: Change): boolean {
 /** Includes the proposals that equal their current value. */
 function listProposals(entityType: ChangedEntityType, entity: Entity): Change[] {
   const changes: Change[] = [];
-  FIELDS_BY_ENTITY_TYPE.get(entityType)?.forEach(field => {
-    const proposal = getChangeKind(field).findProposal(entity);
-    if (proposal !== null) {
-      changes.push({
-        entityType,
-        entityId: entity.id,
-        entityName: getEntityName(entityType, entity),
-        topicValues: proposal.topicValues ?? [],
-        field,
-        currentValue: proposal.currentValue,
-        proposedValue: proposal.proposedValue,
-      } as Change);
+  for (const {field, kind} of KINDS_BY_ENTITY_TYPE.get(entityType) ?? []) {
+    const proposal = kind.findProposal(entity);
+    if (proposal === null) {
+      continue;
     }
-  });
-  // A topic that does not exist cannot be altered.
-  const creation = changes.find(change => change.field === 'creation');
-  return creation ? [creation] : changes;
+    const change = {
+      entityType,
+      entityId: entity.id,
+      entityName: getEntityName(entityType, entity),
+      topicValues: proposal.topicValues ?? [],
+      field,
+      currentValue: proposal.currentValue,
+      proposedValue: proposal.proposedValue,
+    } as Change;
+    // A topic that does not exist cannot be altered.
+    if (field === 'creation') {
+      return [change];
+    }
+    changes.push(change);
+  }
+  return changes;
 }
 
 /** Returns the changes to the entity's own fields. */

@@ -1,4 +1,5 @@
 import {clearRedundantProposals} from '../../domain/decisions/entityChanges';
+import {isSameValue} from '../../domain/isSameValue';
 import type {ConsumerGroup, Subscription, Topic} from '../../domain/schemas';
 import {isPlanningFile} from '../validateRecords';
 import type {PlanContext} from './types';
@@ -36,12 +37,6 @@ export function createPatch<Row extends Topic | ConsumerGroup | Subscription>(
   return patch as Partial<Row>;
 }
 
-function isEqualValue(left: unknown, right: unknown): boolean {
-  return (
-    left === right || (typeof left === 'object' && JSON.stringify(left) === JSON.stringify(right))
-  );
-}
-
 /** Returns `stored` itself when `patch` changes nothing. */
 export function applyPatch<Row extends Topic | ConsumerGroup>(
   stored: Row,
@@ -53,7 +48,7 @@ export function applyPatch<Row extends Topic | ConsumerGroup>(
   const setsProposal = Object.keys(patch).some(field => field.startsWith('proposed'));
   const record = setsProposal ? clearRedundantProposals<Row>(entityType, merged) : merged;
   for (const field in patch) {
-    if (!isEqualValue(record[field], stored[field])) {
+    if (!isSameValue(record[field], stored[field])) {
       return record;
     }
   }

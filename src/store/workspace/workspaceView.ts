@@ -5,6 +5,7 @@ import {deriveFindings, rescoreFinding} from '../../domain/findings/workspaceFin
 import type {FindingContext} from '../../domain/findings/workspaceFindings';
 import {CLUSTER_ID} from '../../domain/schemas';
 import type {Assumptions, ConsumerGroup, Decision, Workspace} from '../../domain/schemas';
+import {hasSameCurrentValues} from '../../domain/workspace/currentValues';
 import {indexGroupsByTopicId} from '../../domain/workspace/subscriptions';
 import {mapTables, RESIDENT_TABLE_IDS} from '../../domain/workspace/tables';
 import type {ResidentTableId, StoredRecord, TableRecords} from '../../domain/workspace/tables';
@@ -91,11 +92,15 @@ function collectAffectedIds(
     addDecisionEntity(decision);
     addDecisionEntity(records.decisions.get(id));
   });
-  changes.topics.forEach((_topic, id) =>
-    getGroupsByTopicId()
-      .get(id)
-      ?.forEach(group => affectedIds.add(group.id)),
-  );
+  changes.topics.forEach((topic, id) => {
+    const previousTopic = records.topics.get(id);
+    // A group's finding ignores the proposals of its topics.
+    if (!topic || !previousTopic || !hasSameCurrentValues(topic, previousTopic)) {
+      getGroupsByTopicId()
+        .get(id)
+        ?.forEach(group => affectedIds.add(group.id));
+    }
+  });
   return affectedIds;
 }
 
