@@ -94,20 +94,25 @@ export function countBands(findings: readonly Finding[]): BandCounts {
 }
 
 export function countFindings(findings: readonly Finding[]): FindingCounts {
-  const bandCounts = countBands(findings);
+  const bandCounts: BandCounts = {critical: 0, high: 0, medium: 0, low: 0};
   const alertCounts: FindingCounts['alertCounts'] = {};
-  let attentionCount = 0;
+  let alertOnlyCount = 0;
   let missingDataCount = 0;
-  for (const finding of findings) {
-    if (needsAttention(finding)) {
-      attentionCount += 1;
-    } else if (finding.alerts.length > 0) {
-      missingDataCount += 1;
+  findings.forEach(finding => {
+    const {risk, alerts} = finding;
+    bandCounts[risk.band] += 1;
+    if (alerts.length === 0) {
+      return;
     }
-    for (const alert of finding.alerts) {
+    alerts.forEach(alert => {
       alertCounts[alert] = (alertCounts[alert] ?? 0) + 1;
+    });
+    if (!needsAttention(finding)) {
+      missingDataCount += 1;
+    } else if (risk.band === 'low') {
+      alertOnlyCount += 1;
     }
-  }
-  const alertOnlyCount = attentionCount - (findings.length - bandCounts.low);
+  });
+  const attentionCount = findings.length - bandCounts.low + alertOnlyCount;
   return {bandCounts, alertCounts, attentionCount, alertOnlyCount, missingDataCount};
 }

@@ -41,6 +41,19 @@ function createRisk(factors: readonly RiskFactor[]): Risk {
   return {score, band: getRiskBand(score), factors};
 }
 
+/** There are few combinations of factors, so findings share one object for each. */
+const RISKS_BY_FACTORS = new Map<string, Risk>();
+
+function getRisk(factors: readonly RiskFactor[]): Risk {
+  const key = factors.join();
+  let risk = RISKS_BY_FACTORS.get(key);
+  if (risk === undefined) {
+    risk = createRisk(factors);
+    RISKS_BY_FACTORS.set(key, risk);
+  }
+  return risk;
+}
+
 /** The `review` scenario scores current values, plus a proposed partition decrease. */
 export function calculateTopicRisk(
   topic: Topic,
@@ -66,7 +79,7 @@ export function calculateTopicRisk(
   if (topic.owner.trim() === '') {
     factors.push('noOwner');
   }
-  return createRisk(factors);
+  return getRisk(factors);
 }
 
 export function calculateGroupRisk(
@@ -86,5 +99,5 @@ export function calculateGroupRisk(
   if (owner.trim() === '') {
     factors.push('noOwner');
   }
-  return createRisk(factors);
+  return getRisk(factors);
 }

@@ -46,6 +46,12 @@ function* validateRecords(
   return records;
 }
 
+type NameLookup<Row> = {
+  getName(row: Row): string;
+  getStoredRecord(id: string): Row | undefined;
+  findStoredRecord(name: string): StoredRecord | undefined;
+};
+
 /**
  * Returns a function that gives the id of the record with a name once `changedRows` apply, or
  * null. Throws `DuplicateNameError` if two records would share a name.
@@ -53,8 +59,7 @@ function* validateRecords(
 function indexUniqueNames<Row>(
   entityType: EntityType,
   changedRows: ChangedRecords<Row>,
-  getName: (row: Row) => string,
-  findStoredRecord: (name: string) => StoredRecord | undefined,
+  {getName, getStoredRecord, findStoredRecord}: NameLookup<Row>,
 ): (name: string) => string | null {
   const changedIdsByName = new Map<string, string>();
   function findIdByName(name: string): string | null {
@@ -69,7 +74,10 @@ function indexUniqueNames<Row>(
   changedRows.forEach((row, id) => {
     if (row !== undefined) {
       const name = getName(row);
-      if (findIdByName(name) !== null) {
+      const stored = getStoredRecord(id);
+      // Stored names are unique, and the first `findStoredRecord` after a commit indexes them all.
+      const keepsName = stored !== undefined && getName(stored) === name;
+      if (keepsName ? changedIdsByName.has(name) : findIdByName(name) !== null) {
         throw new DuplicateNameError(entityType, name);
       }
       changedIdsByName.set(name, id);
@@ -161,15 +169,18 @@ export function* resolveChanges(
   );
   const {topics, groups} = records;
 
-  const findTopicId = indexUniqueNames(
-    'topic',
-    topics,
-    topic => topic.name,
-    queries.findTopicByName,
-  );
+  const findTopicId = indexUniqueNames('topic', topics, {
+    getName: topic => topic.name,
+    getStoredRecord: queries.getTopic,
+    findStoredRecord: queries.findTopicByName,
+  });
   yield* relinkGroups(queries, topics, groups, findTopicId);
   // Nothing refers to a group by name, so only the uniqueness check is needed.
-  indexUniqueNames('group', groups, group => group.groupId, queries.findGroupByGroupId);
+  indexUniqueNames('group', groups, {
+    getName: group => group.groupId,
+    getStoredRecord: queries.getGroup,
+    findStoredRecord: queries.findGroupByGroupId,
+  });
   assertEntitiesExist(queries, records);
   return {assumptions, records};
 }

@@ -46,7 +46,9 @@ function applyChangedRecords(
   if (changedRecords.size === 0) {
     return records;
   }
-  const result = new Map(records);
+  // `new Map(records)` allocates an array for each entry on Hermes.
+  const result = new Map<string, StoredRecord>();
+  records.forEach((record, id) => result.set(id, record));
   changedRecords.forEach((record, id) =>
     record === undefined ? result.delete(id) : result.set(id, record),
   );
