@@ -19,6 +19,7 @@ export interface WorkspaceQueries extends EntityLookup {
   getWorkspace(): Workspace;
   getAssumptions(): Assumptions;
   getDecision(id: string): Decision | undefined;
+  /** Scans the findings, so a loop should use one of the lists. */
   getFinding(id: string): Finding | undefined;
   getFindingCounts(): FindingCounts;
   getResidentData(): ResidentData;

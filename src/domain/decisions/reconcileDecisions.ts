@@ -177,6 +177,7 @@ export function* reconcileDecisions(
     }
   }
 
+  yield 0;
   const affectedDecisions = listAffectedDecisions(records, replacedDecisions, lookup);
   const decisions = yield* mapItems(affectedDecisions, followProposals);
   const openDecisions = decisions.filter(isOpenDecision).sort(compareAdoptionOrder);

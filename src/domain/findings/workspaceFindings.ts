@@ -9,7 +9,7 @@ import {createEntityLookup} from '../workspace/workspaceData';
 import type {EntityLookup, ResidentData} from '../workspace/workspaceData';
 import {createGroupFinding, createTopicFinding} from './findings';
 import type {Finding} from './findings';
-import {compareForReview} from './reviewOrder';
+import {compareForReview, mergeForReview} from './reviewOrder';
 
 /** Everything besides the record itself that its finding depends on. */
 export type FindingContext = {
@@ -29,16 +29,17 @@ export function* deriveFindings(
     return decisions !== undefined && isChangedSinceApproval(entityId, decisions, lookup);
   }
 
-  const topicFindings: Finding[] = yield* mapItems(topics, topic =>
+  const topicFindings = yield* mapItems(topics, topic =>
     createTopicFinding(topic, assumptions, hasOutdatedApproval(topic.id)),
   );
+  topicFindings.sort(compareForReview);
   const groupFindings = yield* mapItems(groups, group => {
     const recovery = summarizeRecovery(group, lookup, assumptions, 'current');
     return createGroupFinding(group, recovery, hasOutdatedApproval(group.id));
   });
-  const findings = topicFindings.concat(groupFindings).sort(compareForReview);
+  groupFindings.sort(compareForReview);
   yield 1;
-  return findings;
+  return mergeForReview(topicFindings, groupFindings);
 }
 
 /** Returns `finding` under other `assumptions`, which must have the same recovery target. */

@@ -60,14 +60,13 @@ export function saveProposalRevisions(
   topicIds: readonly string[],
   action: RevisionAction,
 ): Promise<Commit | null> {
-  return store.runCommand(({queries}) => {
-    const storedTopics = topicIds.flatMap(id => queries.getTopic(id) ?? []);
-    const revisions = planProposalRevisions(
-      storedTopics,
-      action,
-      queries,
-      queries.getAssumptions(),
+  return store.runCommand(async ({queries}) => {
+    const revisions = await runTaskInSlices(
+      mapItems(
+        topicIds.flatMap(id => queries.getTopic(id) ?? []),
+        topic => planProposalRevisions([topic], action, queries, queries.getAssumptions()),
+      ),
     );
-    return {topics: {upserts: revisions.map(({revisedTopic}) => revisedTopic)}};
+    return {topics: {upserts: revisions.flat().map(({revisedTopic}) => revisedTopic)}};
   });
 }

@@ -9,6 +9,8 @@ import type {DecisionEdit} from '../../domain/decisions/decisionRules';
 import {listUndecidedEntities} from '../../domain/decisions/decisionScope';
 import {createPendingLookup} from '../../domain/decisions/pendingLookup';
 import type {Decision, Disposition} from '../../domain/schemas';
+import {mapItems} from '../../tasks/passes';
+import {runTaskInSlices} from '../../tasks/runTask';
 import type {Commit, WorkspaceQueries, WorkspaceStore} from '../types';
 import {createDecisionContext} from '../workspace/decisionContext';
 
@@ -35,17 +37,17 @@ export function saveDecision(
 
 /** Creates a proposed decision for each undecided record, so a repeated call changes nothing. */
 export function createMissingDecisions(store: WorkspaceStore): Promise<Commit | null> {
-  return store.runCommand(commandContext => {
+  return store.runCommand(async commandContext => {
     const {queries} = commandContext;
     const lookup = createPendingLookup(queries, {});
     const context = {...createDecisionContext(commandContext), lookup};
     const plan = buildChangePlan(queries.getResidentData(), queries);
-    const upserts = listUndecidedEntities(plan, queries).map(link => {
+    const createDecisions = mapItems(listUndecidedEntities(plan, queries), link => {
       const [decision] = applyDecisionEdit({fields: createProposedFields(link, lookup)}, context);
       lookup.setDecision(decision);
       return decision;
     });
-    return {decisions: {upserts}};
+    return {decisions: {upserts: await runTaskInSlices(createDecisions)}};
   });
 }
 
@@ -64,20 +66,20 @@ export function saveDispositions(
   store: WorkspaceStore,
   {recordIds, disposition, owner}: DispositionUpdate,
 ): Promise<Commit | null> {
-  return store.runCommand(commandContext => {
+  return store.runCommand(async commandContext => {
     const {queries} = commandContext;
     const lookup = createPendingLookup(queries, {});
     const context = {...createDecisionContext(commandContext), lookup};
-    const upserts = recordIds
+    const storedDecisions = recordIds
       .flatMap(recordId => queries.getDecision(recordId) ?? [])
-      .filter(decision => allowsBulkDisposition(decision, disposition))
-      .map(storedDecision => {
-        const fields = {...storedDecision, disposition, owner: owner ?? storedDecision.owner};
-        const [decision] = applyDecisionEdit({storedDecision, fields}, context);
-        lookup.setDecision(decision);
-        return decision;
-      });
-    return {decisions: {upserts}};
+      .filter(decision => allowsBulkDisposition(decision, disposition));
+    const updateDecisions = mapItems(storedDecisions, storedDecision => {
+      const fields = {...storedDecision, disposition, owner: owner ?? storedDecision.owner};
+      const [decision] = applyDecisionEdit({storedDecision, fields}, context);
+      lookup.setDecision(decision);
+      return decision;
+    });
+    return {decisions: {upserts: await runTaskInSlices(updateDecisions)}};
   });
 }
 

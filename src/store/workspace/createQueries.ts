@@ -48,13 +48,7 @@ export function createQueries(view: WorkspaceView): WorkspaceQueries {
     getCluster: () => records.clusters.get(CLUSTER_ID),
     getDecision: id => records.decisions.get(id),
     hasRecord: (tableId, id) => records[tableId].has(id),
-    getFinding(id) {
-      const topic = records.topics.get(id);
-      const group = records.groups.get(id);
-      return topic
-        ? getTopicFindingsByName().get(topic.name)
-        : group && getGroupFindingsByName().get(group.groupId);
-    },
+    getFinding: id => findings.find(finding => finding.id === id),
     getFindingCounts: memoizeResult(() => countFindings(findings)),
     getResidentData: memoizeResult(() => ({
       workspace,

@@ -8,6 +8,7 @@ import {
 import {dumpDatabase} from '../../../test/support/databaseFaults';
 import {buildAcceptedDecision, buildChange} from '../../../test/support/decisionBuilders';
 import {openTestWorkspace, reopenWorkspace} from '../../../test/support/testWorkspace';
+import {DuplicateNameError} from '../errors';
 
 function upsertTopics(store, ...upserts) {
   return store.runCommand(() => ({topics: {upserts}}));
@@ -57,6 +58,15 @@ describe('runCommand', () => {
         .listTopicFindings()
         .map(({id}) => id),
     ).toEqual(['topic-2', 'topic-1']);
+  });
+
+  test.each([
+    ['before', [buildTopic({id: 'topic-2', name: 'a'}), buildTopic({name: 'a'})]],
+    ['after', [buildTopic({name: 'a'}), buildTopic({id: 'topic-2', name: 'a'})]],
+  ])('rejects a new topic %s a changed one that keeps the same name', async (_order, topics) => {
+    const {store} = await openTestWorkspace({topics: [buildTopic({name: 'a'})]});
+
+    await expect(upsertTopics(store, ...topics)).rejects.toBeInstanceOf(DuplicateNameError);
   });
 
   test('writes only the changed record', async () => {
@@ -137,6 +147,35 @@ describe("the changedSinceApproval alert of a change that a group's decision hol
     await store.runCommand(() => ({decisions: {deletedIds: ['decision-1']}}));
 
     expect(store.getQueries().getFinding('topic-1').alerts).toEqual([]);
+  });
+});
+
+describe("a group's finding", () => {
+  test('equals a recomputed one after only proposals of its topic change', async () => {
+    const {store, services} = await openTestWorkspace({
+      topics: [buildTopic({partitions: 2})],
+      groups: [buildGroup()],
+    });
+
+    await upsertTopics(
+      store,
+      buildTopic({partitions: 2, proposedPartitions: 12, proposedRetentionHours: 0.01}),
+    );
+
+    expect(store.getQueries().getFinding('group-1')).toEqual(
+      (await reopenWorkspace(services)).getQueries().getFinding('group-1'),
+    );
+  });
+
+  test('follows a current value of its topic', async () => {
+    const {store} = await openTestWorkspace({
+      topics: [buildTopic({partitions: 4})],
+      groups: [buildGroup({consumers: 4})],
+    });
+
+    await upsertTopics(store, buildTopic({partitions: 3}));
+
+    expect(store.getQueries().getFinding('group-1').recovery.idleConsumerCount).toBe(1);
   });
 });
 

@@ -1,4 +1,4 @@
-import {importText} from '../../../test/faults/csvImport';
+import {buildTopicsCsv, importText} from '../../../test/faults/csvImport';
 import {buildEvidence, buildGroup, buildTopic, WORKSPACE_ID} from '../../../test/support/builders';
 import {dumpDatabase, executeSql, failNextTransaction} from '../../../test/support/databaseFaults';
 import {openTestWorkspace} from '../../../test/support/testWorkspace';
@@ -26,6 +26,44 @@ test('restores the records and evidence that a Replace deleted', async () => {
   await commit.undoChanges();
 
   expect(await dumpDatabase(services)).toEqual(expectedRows);
+});
+
+describe('an import that spans several tinybase transactions', () => {
+  async function importManyTopics() {
+    const {services, store} = await openPopulatedWorkspace();
+    await saveOwner(store);
+    const expectedRows = await dumpDatabase(services);
+    const commit = await importText(store, buildTopicsCsv(450), 'replace');
+    return {services, store, commit, expectedRows};
+  }
+
+  test('is undone whole, and no further', async () => {
+    const {services, commit, expectedRows} = await importManyTopics();
+
+    await commit.undoChanges();
+
+    expect(await dumpDatabase(services)).toEqual(expectedRows);
+  });
+
+  test('is undone by a retry after Undo failed to save', async () => {
+    const {services, commit, expectedRows} = await importManyTopics();
+    failNextTransaction(services);
+    await expect(commit.undoChanges()).rejects.toThrow();
+
+    await commit.undoChanges();
+
+    expect(await dumpDatabase(services)).toEqual(expectedRows);
+  });
+
+  test('notifies a subscriber of its Undo once', async () => {
+    const {store, commit} = await importManyTopics();
+    const listener = jest.fn();
+    store.subscribe(listener);
+
+    await commit.undoChanges();
+
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
 });
 
 test('restores an unreadable evidence row of a deleted record', async () => {

@@ -138,6 +138,7 @@ export function* updateView(
       : createGroupIndex(records.groups);
   const view = {workspace, assumptions, records, decisionsByEntityId, getGroupsByTopicId};
 
+  yield 0;
   const affectedIds = collectAffectedIds(previousView, changes.records);
   if (assumptions.recoveryTargetMinutes !== previousView.assumptions.recoveryTargetMinutes) {
     records.groups.forEach(group => affectedIds.add(group.id));
