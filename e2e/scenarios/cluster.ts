@@ -220,6 +220,15 @@ export const SCENARIOS: Scenario[] = [
     },
   },
   {
+    name: 'growth-next-step',
+    setUp: async page => {
+      const cluster = buildCluster(RACKS, {networkMBps: null});
+      await openCluster(page, buildPlacedTopic(cluster, {}), 'Measure the disks');
+      await page.getByRole('radio', {name: 'Growth'}).click();
+      await locateText(page, 'Enter the network limit').scrollIntoViewIfNeeded();
+    },
+  },
+  {
     name: 'read-failed',
     expectedConsoleError: /disk I\/O error/,
     setUp: async page => {

@@ -25,6 +25,12 @@ function buildSkewedRecords(topicFields = {}) {
   );
 }
 
+/** 24 partitions on all three brokers, which broker 1 leads. */
+function buildOneLeaderRecords() {
+  const replicas = Array.from({length: 24}, () => [1, 2, 3]);
+  return buildPlacedRecords(['a', 'b', 'c'], {[LONG_TOPIC_NAME]: {replicas, sizeGB: 20}});
+}
+
 async function openMoves(page: Page, records?: object) {
   await (records ? openWorkspace(page, records, 'More') : openSampleWorkspace(page, 'More'));
   await pressButton(page, 'Cluster');
@@ -119,10 +125,15 @@ export const SCENARIOS: Scenario[] = [
   {
     name: 'leaders-only',
     setUp: async page => {
-      const replicas = Array.from({length: 24}, () => [1, 2, 3]);
-      const topics = {[LONG_TOPIC_NAME]: {replicas, sizeGB: 20}};
-      await openMoves(page, buildPlacedRecords(['a', 'b', 'c'], topics));
+      await openMoves(page, buildOneLeaderRecords());
       await planMoves(page, 'Needs a preferred leader election');
+    },
+  },
+  {
+    name: 'leaders-only-accepted',
+    setUp: async page => {
+      await openMoves(page, addDecisions(addSavedPlan(buildOneLeaderRecords(), DEFAULT_GOAL)));
+      await waitForText(page, 'Needs a preferred leader election');
     },
   },
   {

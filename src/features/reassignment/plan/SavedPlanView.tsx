@@ -123,7 +123,9 @@ export function SavedPlanView({cluster, proposal}: SavedPlanViewProps): ReactNod
                 <ListRow
                   icon={RefreshCw}
                   title="Plan again"
-                  description="With another goal or throttle"
+                  description={
+                    isReorderOnly ? 'With another goal' : 'With another goal or throttle'
+                  }
                   onPress={planAgain}
                 />
               )}
