@@ -1,13 +1,13 @@
+import {memo} from 'react';
 import type {ReactNode} from 'react';
 import {DataTable} from 'react-native-paper';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {openEntityEditor, useAppNavigation} from '../app/routes';
 import type {Finding} from '../domain/findings/findings';
 import {ALERT_DETAILS} from '../presentation/findings/findingLabels';
-import {Icon} from '../ui/controls/Icon';
 import {CaptionText, NameText, Text} from '../ui/controls/Text';
 import {Column, Row} from '../ui/layout/flex';
-import {createStyleHook, MAX_CONTENT_WIDTH, SPACING, useIsLargeText} from '../ui/theme';
+import {createStyleHook, MAX_CONTENT_WIDTH, SPACING, useColors, useIsLargeText} from '../ui/theme';
 import {ALERT_STYLES} from './alertStyles';
 import {ScoreBadge} from './risk';
 import type {ValueColumn} from './useFindingTable';
@@ -36,7 +36,7 @@ type FindingTableRowProps<F extends Finding> = {
   valueColumns: readonly ValueColumn<F>[];
 };
 
-export function FindingTableRow<F extends Finding>({
+function UnmemoizedFindingTableRow<F extends Finding>({
   finding,
   valueColumns,
 }: FindingTableRowProps<F>): ReactNode {
@@ -56,6 +56,8 @@ export function FindingTableRow<F extends Finding>({
     risk.band,
     ...alerts.map(alert => ALERT_DETAILS[alert].label),
   ].join(', ');
+  // Without this color, Paper derives two from the theme at each render of each row.
+  const pressedColor = `${useColors().text}1F`;
   const ownerLine = <CaptionText numberOfLines={1}>{ownerText}</CaptionText>;
 
   return (
@@ -63,6 +65,8 @@ export function FindingTableRow<F extends Finding>({
       role="button"
       aria-label={accessibilityLabel}
       onPress={() => openEntityEditor(navigation, finding.entityType, finding.id)}
+      rippleColor={pressedColor}
+      underlayColor={pressedColor}
       style={styles.row}
     >
       <Column isFlexible style={styles.content}>
@@ -94,21 +98,16 @@ export function FindingTableRow<F extends Finding>({
           </Column>
         </Row>
         {firstAlert && (
-          <Row gap="xs" style={styles.alert}>
-            <Icon
-              icon={ALERT_STYLES[firstAlert].icon}
-              size={12}
-              color={ALERT_STYLES[firstAlert].tone}
-            />
-            <Text variant="caption" color={ALERT_STYLES[firstAlert].tone}>
-              {alerts.map(alert => ALERT_DETAILS[alert].label).join(' · ')}
-            </Text>
-          </Row>
+          <Text variant="caption" color={ALERT_STYLES[firstAlert].tone} style={styles.alert}>
+            {alerts.map(alert => ALERT_DETAILS[alert].label).join(' · ')}
+          </Text>
         )}
       </Column>
     </DataTable.Row>
   );
 }
+
+export const FindingTableRow = memo(UnmemoizedFindingTableRow) as typeof UnmemoizedFindingTableRow;
 
 const useStyles = createStyleHook(colors => ({
   row: {borderBottomWidth: 1, borderBottomColor: colors.border, backgroundColor: colors.surface},

@@ -28,21 +28,18 @@ function UnmemoizedScoreBadge({
   const band = getRiskBand(score);
   const tone = band === 'low' && hasAlerts ? 'neutral' : band;
   return (
-    <View
-      accessible
+    <Text
       role="img"
       aria-label={`Score ${score}, ${band}`}
+      variant={size === 'large' ? 'heading' : 'secondaryStrong'}
+      color={tone}
+      align="center"
+      isNumeric
+      isCompact
       style={[styles.badge, styles[size], {backgroundColor: colors.tones[tone].background}]}
     >
-      <Text
-        variant={size === 'large' ? 'heading' : 'secondaryStrong'}
-        color={tone}
-        isNumeric
-        isCompact
-      >
-        {score}
-      </Text>
-    </View>
+      {score}
+    </Text>
   );
 }
 
@@ -97,9 +94,9 @@ export function ShareBar({segments}: ShareBarProps): ReactNode {
 }
 
 const useStyles = createStyleHook(colors => ({
-  badge: {alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACING.xs},
-  small: {minWidth: 36, minHeight: 26, borderRadius: RADIUS.badge},
-  large: {minWidth: 40, minHeight: 40, borderRadius: RADIUS.control},
+  badge: {flexShrink: 0, paddingHorizontal: SPACING.xs},
+  small: {minWidth: 36, paddingVertical: SPACING.xs, borderRadius: RADIUS.badge},
+  large: {minWidth: 40, paddingVertical: 9, borderRadius: RADIUS.control},
   bar: {height: 7, flexDirection: 'row', gap: 3, borderRadius: 4},
   emptyBar: {backgroundColor: colors.surfaceMuted},
   barSegment: {minWidth: 7, borderRadius: 4},
