@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {useAppNavigation} from '../app/routes';
 import type {DecisionLookup} from '../domain/decisions/decisionLookup';
 import type {Decision} from '../domain/schemas';
-import {Card, CardNote} from '../ui/layout/Card';
+import {CardList, CardNote} from '../ui/layout/Card';
 import {Section} from '../ui/layout/Section';
 import {DecisionCard} from './DecisionCard';
 import {usePagedItems} from './usePagedItems';
@@ -33,9 +33,9 @@ export function DecisionSection({
       ))}
       {showMoreRow}
       {decisions.length === 0 && (
-        <Card>
+        <CardList>
           <CardNote text="No decisions yet." />
-        </Card>
+        </CardList>
       )}
     </Section>
   );

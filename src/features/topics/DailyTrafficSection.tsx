@@ -16,7 +16,7 @@ import {
 import {SegmentedControl} from '../../ui/controls/SegmentedControl';
 import {CaptionText, Text} from '../../ui/controls/Text';
 import {useCurrentTime} from '../../ui/hooks/useCurrentTime';
-import {Card} from '../../ui/layout/Card';
+import {Card, CardList} from '../../ui/layout/Card';
 import {Column, Row} from '../../ui/layout/flex';
 import {ListRow} from '../../ui/layout/ListRow';
 import {Section} from '../../ui/layout/Section';
@@ -93,14 +93,14 @@ function DailyTrafficChart({
 function UnmemoizedImportTrafficCard(): ReactNode {
   const navigation = useAppNavigation();
   return (
-    <Card>
+    <CardList>
       <ListRow
         icon={Activity}
         title="Import traffic"
         description="From Grafana, Prometheus, CloudWatch, Datadog or Confluent Cloud"
         onPress={() => navigation.navigate('Import', {isIncident: false, need: 'traffic'})}
       />
-    </Card>
+    </CardList>
   );
 }
 

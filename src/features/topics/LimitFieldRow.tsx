@@ -1,23 +1,21 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import {memo, useState} from 'react';
+import {memo} from 'react';
 import type {ReactNode} from 'react';
 import {useController} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
 import {UNLIMITED_RETENTION} from '../../domain/schemas';
-import {Icon} from '../../ui/controls/Icon';
 import {Input} from '../../ui/controls/Input';
-import {CaptionText, MutedText, Text} from '../../ui/controls/Text';
+import {CaptionText, MutedText} from '../../ui/controls/Text';
 import {Touchable} from '../../ui/controls/Touchable';
 import {FieldError} from '../../ui/forms/fields';
 import {formatFieldNumber} from '../../ui/forms/numberField';
 import {ROW_PADDING, ValueColumns} from '../../ui/forms/ValueColumns';
-import {Column, Row} from '../../ui/layout/flex';
+import {Column} from '../../ui/layout/flex';
 import {CheckboxMark} from '../../ui/layout/ListRow';
-import {OptionSheet} from '../../ui/overlays/OptionSheet';
 import {SPACING} from '../../ui/theme';
 import {convertToField} from './scaledField';
 import type {FieldUnit} from './scaledField';
 import type {TopicFormValues} from './topicForm';
+import {UnitSelector} from './UnitSelector';
 
 const UNLIMITED_TEXT = String(UNLIMITED_RETENTION);
 
@@ -46,9 +44,7 @@ function UnmemoizedLimitFieldRow({
   storedProposedValue,
   hint,
 }: LimitFieldRowProps): ReactNode {
-  const [isUnitSheetOpen, setIsUnitSheetOpen] = useState(false);
   const {field: unitField} = useController<TopicFormValues, typeof unitName>({name: unitName});
-  const unitLabel = units.find(unit => unit.size === unitField.value)?.label;
   const columns = [
     {
       ...useController<TopicFormValues, LimitFieldName>({name}),
@@ -85,20 +81,17 @@ function UnmemoizedLimitFieldRow({
     column.field.onChange(column.field.value === UNLIMITED_TEXT ? limitedText : UNLIMITED_TEXT);
   }
 
-  const unitButton = (
-    <Touchable aria-label={`${label} unit: ${unitLabel}`} onPress={() => setIsUnitSheetOpen(true)}>
-      <Text>{label}</Text>
-      <Row gap="xs">
-        <Text variant="secondaryStrong" color="accent">
-          {unitLabel}
-        </Text>
-        <Icon icon={ChevronDown} size={14} color="accent" />
-      </Row>
-    </Touchable>
+  const unitSelector = (
+    <UnitSelector
+      label={label}
+      options={units.map(unit => ({label: unit.label, value: unit.size}))}
+      value={unitField.value}
+      onChange={selectUnit}
+    />
   );
   return (
     <Column style={styles.row}>
-      <ValueColumns label={unitButton}>
+      <ValueColumns label={unitSelector}>
         {columns.map(({field, fieldState, ...column}) => (
           <Input
             key={field.name}
@@ -131,15 +124,6 @@ function UnmemoizedLimitFieldRow({
         ))}
       </ValueColumns>
       {hint !== undefined && <CaptionText style={styles.hint}>{hint}</CaptionText>}
-      {isUnitSheetOpen && (
-        <OptionSheet
-          title={`${label} unit`}
-          options={units.map(unit => ({label: unit.label, value: unit.size}))}
-          value={unitField.value}
-          onChange={selectUnit}
-          onClose={() => setIsUnitSheetOpen(false)}
-        />
-      )}
     </Column>
   );
 }

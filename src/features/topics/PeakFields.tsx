@@ -1,7 +1,4 @@
-import {useState} from 'react';
 import type {ReactNode} from 'react';
-import type {UseFormReturn} from 'react-hook-form';
-import {StyleSheet, View} from 'react-native';
 import {BYTES_PER_MEGABYTE} from '../../domain/limits';
 import type {Topic} from '../../domain/schemas';
 import {
@@ -11,21 +8,14 @@ import {
 } from '../../domain/traffic/topicRates';
 import {formatNumber} from '../../presentation/formatting';
 import {describeTrafficPeriod, formatByteRate} from '../../presentation/traffic/trafficText';
-import {SegmentedControl} from '../../ui/controls/SegmentedControl';
-import {formatFieldNumber} from '../../ui/forms/numberField';
 import {NumberFieldRow} from '../../ui/forms/NumberFieldRow';
-import {ROW_PADDING} from '../../ui/forms/ValueColumns';
-import {useStableCallback} from '../../ui/hooks/useStableCallback';
-import {CardSection} from '../../ui/layout/Section';
-import {SPACING} from '../../ui/theme';
-import {convertToField} from './scaledField';
-import type {TopicFormValues} from './topicForm';
+import {UnitSelector} from './UnitSelector';
 
-const PEAK_MODES = [
-  {value: 'throughput', label: 'Peak in MB/s'},
-  {value: 'messages', label: 'Peak in messages'},
+const PEAK_UNITS = [
+  {value: 'megabytes', label: 'MB/s'},
+  {value: 'messages', label: 'msgs/s', description: 'Multiplied by the message size'},
 ] as const;
-type PeakMode = (typeof PEAK_MODES)[number]['value'];
+export type PeakUnit = (typeof PEAK_UNITS)[number]['value'];
 
 function describeThroughput(topic: Topic): string | undefined {
   const measured = topic.traffic?.bytesIn;
@@ -37,75 +27,53 @@ function describeThroughput(topic: Topic): string | undefined {
     : `The measured peak is ${formatByteRate(measured.peak)}.`;
 }
 
-type PeakFieldsProps = Pick<UseFormReturn<TopicFormValues>, 'setValue' | 'trigger'> & {
-  topic: Topic;
-};
+type PeakRowProps = {topic: Topic; unit: PeakUnit; onUnitChange: (unit: PeakUnit) => void};
 
-export function PeakFields({topic, setValue, trigger}: PeakFieldsProps): ReactNode {
-  const [mode, setMode] = useState<PeakMode>('throughput');
-  const measuredSize = getMeasuredMessageSizeBytes(topic);
+export function PeakRow({topic, unit, onUnitChange}: PeakRowProps): ReactNode {
+  const label = unit === 'megabytes' ? 'Peak throughput' : 'Peak messages';
   const peakMessageRate = getPeakMessageRate(topic);
+  const rowProps = {
+    label,
+    labelControl: (
+      <UnitSelector label={label} options={PEAK_UNITS} value={unit} onChange={onUnitChange} />
+    ),
+  };
 
-  /** Leaves the peak in the throughput field, so that the hidden field holds no input or error. */
-  const selectMode = useStableCallback((selectedMode: PeakMode) => {
-    if (selectedMode === mode) {
-      return;
-    }
-    setValue('peakMBps', formatFieldNumber(convertToField(topic.peakMBps, 1)), {shouldDirty: true});
-    setValue('peakMessageRate', '', {shouldDirty: true});
-    trigger(['peakMBps', 'peakMessageRate', 'messageSizeBytes']);
-    setMode(selectedMode);
-  });
-
-  return (
-    <CardSection title="Traffic">
-      <View>
-        <View style={styles.modes}>
-          <SegmentedControl
-            label="Unit of the peak"
-            options={PEAK_MODES}
-            value={mode}
-            onChange={selectMode}
-          />
-        </View>
-        {mode === 'throughput' ? (
-          <NumberFieldRow
-            key={mode}
-            name="peakMBps"
-            label="Peak throughput"
-            kind="decimal"
-            unit="MB/s"
-            placeholder="Unknown"
-            hint={describeThroughput(topic)}
-          />
-        ) : (
-          <NumberFieldRow
-            key={mode}
-            name="peakMessageRate"
-            label="Peak messages"
-            kind="decimal"
-            unit="msgs/s"
-            placeholder={
-              peakMessageRate === null ? 'Unknown' : formatNumber(Math.ceil(peakMessageRate))
-            }
-            hint={
-              topic.peakMBps === null
-                ? 'Multiplied by the message size.'
-                : `The peak throughput is ${formatByteRate(topic.peakMBps * BYTES_PER_MEGABYTE)}.`
-            }
-          />
-        )}
-      </View>
-      <NumberFieldRow
-        name="messageSizeBytes"
-        label="Message size"
-        kind="decimal"
-        unit="bytes"
-        placeholder={measuredSize === null ? 'Unknown' : formatNumber(Math.max(1, measuredSize), 0)}
-        hint={measuredSize === null ? undefined : 'Leave it empty to use the measured size.'}
-      />
-    </CardSection>
+  return unit === 'megabytes' ? (
+    <NumberFieldRow
+      key={unit}
+      {...rowProps}
+      name="peakMBps"
+      kind="decimal"
+      placeholder="Unknown"
+      hint={describeThroughput(topic)}
+    />
+  ) : (
+    <NumberFieldRow
+      key={unit}
+      {...rowProps}
+      name="peakMessageRate"
+      kind="decimal"
+      placeholder={peakMessageRate === null ? 'Unknown' : formatNumber(Math.ceil(peakMessageRate))}
+      hint={
+        topic.peakMBps === null
+          ? 'Multiplied by the message size.'
+          : `The peak throughput is ${formatByteRate(topic.peakMBps * BYTES_PER_MEGABYTE)}.`
+      }
+    />
   );
 }
 
-const styles = StyleSheet.create({modes: {paddingHorizontal: ROW_PADDING, paddingTop: SPACING.md}});
+export function MessageSizeRow({topic}: {topic: Topic}): ReactNode {
+  const measuredSize = getMeasuredMessageSizeBytes(topic);
+  return (
+    <NumberFieldRow
+      name="messageSizeBytes"
+      label="Message size"
+      kind="decimal"
+      unit="bytes"
+      placeholder={measuredSize === null ? 'Unknown' : formatNumber(Math.max(1, measuredSize), 0)}
+      hint={measuredSize === null ? undefined : 'Leave it empty to use the measured size.'}
+    />
+  );
+}

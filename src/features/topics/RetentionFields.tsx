@@ -4,9 +4,7 @@ import {UNLIMITED_RETENTION} from '../../domain/schemas';
 import type {Cluster, Topic} from '../../domain/schemas';
 import {getMeanByteRate, getPeakByteRate} from '../../domain/traffic/topicRates';
 import {formatDuration, formatRetention} from '../../presentation/formatting';
-import {ProposalSection} from '../../ui/forms/ProposalSection';
 import {SelectRow} from '../../ui/forms/SelectRow';
-import {CardList} from '../../ui/layout/Card';
 import {LimitFieldRow} from './LimitFieldRow';
 import {RETENTION_UNITS, SIZE_LIMIT_UNITS} from './scaledField';
 import type {TopicFormValues} from './topicForm';
@@ -27,7 +25,7 @@ function describeTimeLimit(
   cluster: Cluster | undefined,
 ): string | undefined {
   if (cleanupPolicy === 'compact') {
-    return 'A topic that only compacts ignores both limits.';
+    return 'A topic that only compacts ignores its retention and size limit.';
   }
   const defaultHours = cluster?.defaultRetentionHours ?? null;
   return retentionHours === null && defaultHours !== null
@@ -53,44 +51,50 @@ function describeSizeLimit(topic: Topic): string {
   return `${settingText} It holds ${durationText} at the ${meanRate === null ? 'peak' : 'mean'} rate.`;
 }
 
-type RetentionFieldsProps = {
-  topic: Topic;
-  storedTopic: Topic | undefined;
-  cluster: Cluster | undefined;
-};
+type LimitRowProps = {topic: Topic; storedTopic: Topic | undefined};
 
-export function RetentionFields({topic, storedTopic, cluster}: RetentionFieldsProps): ReactNode {
+export function TimeLimitRow({
+  topic,
+  storedTopic,
+  cluster,
+}: LimitRowProps & {cluster: Cluster | undefined}): ReactNode {
+  return (
+    <LimitFieldRow
+      label="Retention"
+      name="timeLimit"
+      proposedName="proposedTimeLimit"
+      unitName="timeUnitSize"
+      units={RETENTION_UNITS}
+      storedValue={storedTopic?.retentionHours}
+      storedProposedValue={storedTopic?.proposedRetentionHours}
+      hint={describeTimeLimit(topic, cluster)}
+    />
+  );
+}
+
+export function SizeLimitRow({topic, storedTopic}: LimitRowProps): ReactNode {
+  return (
+    <LimitFieldRow
+      label="Size limit"
+      name="sizeLimit"
+      proposedName="proposedSizeLimit"
+      unitName="sizeUnitSize"
+      units={SIZE_LIMIT_UNITS}
+      storedValue={storedTopic?.retentionBytes}
+      storedProposedValue={storedTopic?.proposedRetentionBytes}
+      hint={describeSizeLimit(topic)}
+    />
+  );
+}
+
+export function CleanupPolicyRow(): ReactNode {
   const {field} = useController<TopicFormValues, 'cleanupPolicy'>({name: 'cleanupPolicy'});
   return (
-    <ProposalSection title="Storage">
-      <CardList>
-        <LimitFieldRow
-          label="Retention"
-          name="timeLimit"
-          proposedName="proposedTimeLimit"
-          unitName="timeUnitSize"
-          units={RETENTION_UNITS}
-          storedValue={storedTopic?.retentionHours}
-          storedProposedValue={storedTopic?.proposedRetentionHours}
-          hint={describeTimeLimit(topic, cluster)}
-        />
-        <LimitFieldRow
-          label="Size limit"
-          name="sizeLimit"
-          proposedName="proposedSizeLimit"
-          unitName="sizeUnitSize"
-          units={SIZE_LIMIT_UNITS}
-          storedValue={storedTopic?.retentionBytes}
-          storedProposedValue={storedTopic?.proposedRetentionBytes}
-          hint={describeSizeLimit(topic)}
-        />
-        <SelectRow
-          label="Cleanup policy"
-          options={CLEANUP_POLICIES}
-          value={field.value}
-          onChange={field.onChange}
-        />
-      </CardList>
-    </ProposalSection>
+    <SelectRow
+      label="Cleanup policy"
+      options={CLEANUP_POLICIES}
+      value={field.value}
+      onChange={field.onChange}
+    />
   );
 }

@@ -61,7 +61,8 @@ test('"Propose" stops at the partition limit, and says why', async () => {
 test('a new topic without partitions gets its count from a peak in messages', async () => {
   await renderWorkspace();
   await pressButton('Add topic');
-  await pressByRole('radio', 'Peak in messages');
+  await pressButton('Peak throughput unit: MB/s');
+  await pressByRole('radio', 'msgs/s');
   await enterText('Peak messages', '40000');
   await enterText('Message size', '1200');
 
@@ -81,6 +82,61 @@ test('another retention unit converts the stored value and keeps the typed one',
   expect((await readStoredWorkspace(services)).topics).toMatchObject([
     {retentionHours: 168, proposedRetentionHours: 72},
   ]);
+});
+
+describe('advanced settings', () => {
+  const compactedTopic = buildTopic({cleanupPolicy: 'compact,delete', minInSyncReplicas: 2});
+
+  test('are summarized while their fields are hidden', async () => {
+    await openEditor({topics: [compactedTopic]});
+
+    expect(screen.getByRole('button', {name: 'Show all settings'})).toHaveTextContent(
+      /Cleanup policy compact,delete · Min in-sync replicas 2/,
+    );
+  });
+
+  test('keep their values when the topic is saved with their fields hidden', async () => {
+    const services = await openEditor({topics: [compactedTopic]});
+    await enterText('Owner', 'search');
+
+    await saveForm();
+
+    expect((await readStoredWorkspace(services)).topics).toMatchObject([
+      {owner: 'search', cleanupPolicy: 'compact,delete', minInSyncReplicas: 2},
+    ]);
+  });
+
+  test('are editable after "Show all settings"', async () => {
+    const services = await openEditor({topics: [compactedTopic]});
+    await pressButton('Show all settings');
+    await enterText('Min in-sync replicas', '1');
+    await enterText('Size limit', '10');
+
+    await saveForm();
+
+    expect((await readStoredWorkspace(services)).topics).toMatchObject([
+      {minInSyncReplicas: 1, retentionBytes: 10_000_000_000},
+    ]);
+  });
+
+  test.each([{retentionBytes: 1e9}, {proposedRetentionBytes: -1}, {isPendingCreation: true}])(
+    'are shown at once for a topic with %j',
+    async topicOverrides => {
+      await openEditor({topics: [buildTopic(topicOverrides)]});
+
+      expect(screen.getByLabelText('Size limit')).toBeOnTheScreen();
+    },
+  );
+
+  test('a proposed factor below the hidden in-sync minimum has a hint', async () => {
+    await openEditor({topics: [compactedTopic]});
+
+    await enterText('Proposed replication factor', '1');
+
+    expect(
+      screen.getByText('With 1 replica, the minimum of 2 in sync can never be met.'),
+    ).toBeOnTheScreen();
+  });
 });
 
 test("lists the topic's decisions", async () => {

@@ -1,13 +1,10 @@
 import {memo, useMemo} from 'react';
 import type {ReactNode} from 'react';
-import {useController, useWatch} from 'react-hook-form';
+import {useWatch} from 'react-hook-form';
 import type {UseFormReturn} from 'react-hook-form';
-import {hasPartitionDecrease} from '../../domain/capacity/capacity';
 import {createSlowestGroupFinder, sizePartitions} from '../../domain/capacity/partitionSizing';
 import {createTopicFinding} from '../../domain/findings/findings';
 import {calculateTopicRisk} from '../../domain/findings/risk';
-import type {Topic} from '../../domain/schemas';
-import {formatCount, formatNumber} from '../../presentation/formatting';
 import {AlertBanners} from '../../records/AlertBanners';
 import {NameField} from '../../records/NameField';
 import {OwnerField} from '../../records/OwnerField';
@@ -15,17 +12,13 @@ import {RiskBreakdown} from '../../records/RiskBreakdown';
 import {RiskSummary} from '../../records/RiskSummary';
 import type {WorkspaceQueries} from '../../store/types';
 import {formatFieldNumber} from '../../ui/forms/numberField';
-import {NumberFieldRow} from '../../ui/forms/NumberFieldRow';
-import {ProposalSection} from '../../ui/forms/ProposalSection';
-import {Card, CardList} from '../../ui/layout/Card';
-import {CheckboxRow} from '../../ui/layout/ListRow';
-import {CapacityFigures} from './CapacityFigures';
+import {CardList} from '../../ui/layout/Card';
+import {CapacityFields} from './CapacityFields';
 import {DailyTrafficSection} from './DailyTrafficSection';
 import {PartitionChangeBanner} from './PartitionChangeBanner';
 import {PartitionMeter} from './PartitionMeter';
-import {PeakFields} from './PeakFields';
+import {PendingCreationRow} from './PendingCreationRow';
 import {RetentionChangeBanner} from './RetentionChangeBanner';
-import {RetentionFields} from './RetentionFields';
 import {PartitionLimitBanner, SizingFigures} from './SizingFigures';
 import {createDraftTopic} from './topicForm';
 import type {TopicFormValues} from './topicForm';
@@ -35,63 +28,6 @@ type TopicFieldsProps = Pick<UseFormReturn<TopicFormValues>, 'setValue' | 'trigg
   queries: WorkspaceQueries;
   recordId: string | undefined;
 };
-
-function UnmemoizedPendingCreationField(): ReactNode {
-  const {field} = useController<TopicFormValues, 'isPendingCreation'>({name: 'isPendingCreation'});
-  return (
-    <Card>
-      <CheckboxRow
-        title="Not created yet"
-        description="Once accepted, the runbook creates it."
-        isChecked={field.value}
-        onChange={field.onChange}
-      />
-    </Card>
-  );
-}
-
-const PendingCreationField = memo(UnmemoizedPendingCreationField);
-
-function describeMinInSyncReplicas(topic: Topic): string | undefined {
-  const replicaCount = topic.proposedReplicationFactor ?? topic.replicationFactor;
-  return replicaCount !== null && replicaCount < (topic.minInSyncReplicas ?? 1)
-    ? `More than the ${formatCount(replicaCount, 'replica')}, so it can never be met.`
-    : undefined;
-}
-
-function CapacityFields({topic}: {topic: Topic}): ReactNode {
-  return (
-    <ProposalSection title="Capacity">
-      <CardList>
-        <NumberFieldRow
-          name="partitions"
-          proposedName="proposedPartitions"
-          label="Partitions"
-          kind="integer"
-          proposalError={
-            hasPartitionDecrease(topic)
-              ? `Kafka cannot reduce partitions. Propose ${formatNumber(topic.partitions)} or more.`
-              : undefined
-          }
-        />
-        <NumberFieldRow
-          name="replicationFactor"
-          proposedName="proposedReplicationFactor"
-          label="Replication factor"
-          kind="integer"
-          placeholder="–"
-        />
-        <NumberFieldRow
-          name="minInSyncReplicas"
-          label="Min in-sync replicas"
-          kind="integer"
-          placeholder="Not set"
-          hint={describeMinInSyncReplicas(topic)}
-        />
-      </CardList>
-    </ProposalSection>
-  );
-}
 
 function UnmemoizedTopicFields({
   queries,
@@ -126,12 +62,7 @@ function UnmemoizedTopicFields({
     proposedRisk: calculateTopicRisk(topic, assumptions, 'proposed'),
   };
 
-  const nameFields = (
-    <>
-      <NameField name="name" label="Name" placeholder="e.g. orders.v1" />
-      <PendingCreationField />
-    </>
-  );
+  const nameField = <NameField name="name" label="Name" placeholder="e.g. orders.v1" />;
   const meter = (
     <PartitionMeter
       topic={topic}
@@ -147,17 +78,29 @@ function UnmemoizedTopicFields({
       {meter}
     </RiskSummary>
   ) : (
-    <Card>{meter}</Card>
+    <CardList>{meter}</CardList>
   );
 
   return (
     <>
-      {isNew ? nameFields : summary}
-      <CapacityFields topic={topic} />
-      <PeakFields topic={topic} setValue={setValue} trigger={trigger} />
+      {isNew ? nameField : summary}
+      {isNew && (
+        <CardList>
+          <PendingCreationRow />
+        </CardList>
+      )}
+      <CapacityFields
+        topic={topic}
+        storedTopic={storedTopic}
+        assumptions={assumptions}
+        cluster={queries.getCluster()}
+        setValue={setValue}
+        trigger={trigger}
+      />
       {isNew && summary}
       <PartitionLimitBanner sizing={sizing} assumptions={assumptions} />
       {hasPartitions && <PartitionChangeBanner topic={topic} groups={groups} />}
+      {!isNew && <RetentionChangeBanner topic={topic} lookup={queries} />}
       {hasPartitions && <AlertBanners finding={finding} />}
       {!isNew && !topic.isPendingCreation && (
         <DailyTrafficSection topic={topic} slowestGroup={slowestGroup} assumptions={assumptions} />
@@ -165,14 +108,9 @@ function UnmemoizedTopicFields({
       {groups.length > 0 && sizing.requiredCount !== null && (
         <SizingFigures topic={topic} sizing={sizing} assumptions={assumptions} />
       )}
-      <RetentionFields topic={topic} storedTopic={storedTopic} cluster={queries.getCluster()} />
-      {!isNew && <RetentionChangeBanner topic={topic} lookup={queries} />}
-      {hasPartitions && (
-        <CapacityFigures topic={topic} assumptions={assumptions} cluster={queries.getCluster()} />
-      )}
       <OwnerField />
       {hasPartitions && <RiskBreakdown {...risks} />}
-      {!isNew && nameFields}
+      {!isNew && nameField}
     </>
   );
 }

@@ -2,7 +2,6 @@ import {memo} from 'react';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {Text} from '../controls/Text';
-import {Column} from '../layout/flex';
 import {SPACING} from '../theme';
 import {ROW_PADDING, ValueColumns} from './ValueColumns';
 
@@ -16,22 +15,20 @@ function UnmemoizedDerivedValueRow({
 }: DerivedValueRowProps): ReactNode {
   const isChanged = proposedText !== currentText;
   return (
-    <Column accessible style={styles.row}>
-      <ValueColumns label={<Text>{label}</Text>}>
-        <Text variant="secondary" align="right" isNumeric isFlexible>
-          {currentText}
-        </Text>
-        <Text
-          variant={isChanged ? 'secondaryStrong' : 'secondary'}
-          color={isChanged ? 'default' : 'muted'}
-          align="right"
-          isNumeric
-          isFlexible
-        >
-          {isChanged ? proposedText : 'Same'}
-        </Text>
-      </ValueColumns>
-    </Column>
+    <ValueColumns label={label} accessible style={styles.row}>
+      <Text variant="secondary" align="right" isNumeric isFlexible>
+        {currentText}
+      </Text>
+      <Text
+        variant={isChanged ? 'secondaryStrong' : 'secondary'}
+        color={isChanged ? 'default' : 'muted'}
+        align="right"
+        isNumeric
+        isFlexible
+      >
+        {isChanged ? proposedText : 'Same'}
+      </Text>
+    </ValueColumns>
   );
 }
 

@@ -16,6 +16,8 @@ type NumberFieldRowProps = {
   /** Adds a second input, for the proposed value. */
   proposedName?: string;
   label: string;
+  /** Replaces the visible label. */
+  labelControl?: ReactNode;
   kind: 'integer' | 'decimal';
   unit?: string;
   placeholder?: string;
@@ -29,6 +31,7 @@ function UnmemoizedNumberFieldRow({
   name,
   proposedName,
   label,
+  labelControl,
   kind,
   unit,
   placeholder,
@@ -40,15 +43,18 @@ function UnmemoizedNumberFieldRow({
     fieldState: {error},
   } = useController<Record<string, string>>({name});
   const hasProposal = proposedName !== undefined;
-  const labelContent = (
-    <>
-      <Text>{label}</Text>
-      {hasProposal && unit !== undefined && <CaptionText>{unit}</CaptionText>}
-    </>
-  );
+  const labelContent =
+    hasProposal && unit !== undefined ? (
+      <>
+        <Text>{label}</Text>
+        <CaptionText>{unit}</CaptionText>
+      </>
+    ) : (
+      label
+    );
   return (
     <Column gap="xs" style={styles.row}>
-      <ValueColumns label={labelContent}>
+      <ValueColumns label={labelControl ?? labelContent}>
         <Input
           ref={field.ref}
           label={label}

@@ -16,23 +16,21 @@ function UnmemoizedTitleRow({title}: {title: string}): ReactNode {
     </Text>
   );
   return (
-    <Column style={styles.headings}>
-      <ValueColumns label={titleText}>
-        {['Current', 'Proposed'].map(heading => (
-          <Text
-            key={heading}
-            aria-hidden
-            variant="secondaryStrong"
-            color="muted"
-            align="right"
-            isCompact
-            isFlexible
-          >
-            {heading}
-          </Text>
-        ))}
-      </ValueColumns>
-    </Column>
+    <ValueColumns label={titleText} style={styles.headings}>
+      {['Current', 'Proposed'].map(heading => (
+        <Text
+          key={heading}
+          aria-hidden
+          variant="secondaryStrong"
+          color="muted"
+          align="right"
+          isCompact
+          isFlexible
+        >
+          {heading}
+        </Text>
+      ))}
+    </ValueColumns>
   );
 }
 

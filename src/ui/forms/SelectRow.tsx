@@ -1,7 +1,6 @@
 import {memo, useState} from 'react';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Text} from '../controls/Text';
 import {Column} from '../layout/flex';
 import {OptionSheet} from '../overlays/OptionSheet';
 import {SPACING} from '../theme';
@@ -29,7 +28,7 @@ function UnmemoizedSelectRow<Value>({
   const selectedOption = options.find(option => option.value === value);
   return (
     <View style={styles.row}>
-      <ValueColumns label={<Text>{label}</Text>}>
+      <ValueColumns label={label}>
         <Column isFlexible>
           <SelectButton
             label={accessibilityLabel}

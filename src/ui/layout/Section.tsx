@@ -10,20 +10,21 @@ import {Row} from './flex';
 type SectionProps = {title: string; action?: Action; children?: ReactNode};
 
 export function Section({title, action, children}: SectionProps): ReactNode {
+  const titleText = (
+    <Text role="heading" variant="secondaryStrong" color="muted" style={styles.title}>
+      {title}
+    </Text>
+  );
   return (
     <View>
-      <Row gap="sm" style={[styles.titleRow, action && styles.titleRowWithAction]}>
-        <Text
-          role="heading"
-          variant="secondaryStrong"
-          color="muted"
-          isFlexible
-          style={styles.title}
-        >
-          {title}
-        </Text>
-        {action && <LinkButton {...action} />}
-      </Row>
+      {action ? (
+        <Row gap="xs" justify="space-between" style={styles.titleRow}>
+          {titleText}
+          <LinkButton {...action} />
+        </Row>
+      ) : (
+        titleText
+      )}
       {children}
     </View>
   );
@@ -39,8 +40,7 @@ export function CardSection({children, ...sectionProps}: SectionProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-  title: {paddingVertical: 7},
-  titleRow: {paddingHorizontal: SPACING.xs},
-  // Offsets the extra height of the action's touch target.
-  titleRowWithAction: {marginTop: -SPACING.sm, marginBottom: -SPACING.xs},
+  title: {paddingHorizontal: SPACING.xs, paddingVertical: 7},
+  // The margins offset the extra height of the action's touch target.
+  titleRow: {paddingRight: SPACING.xs, marginTop: -SPACING.sm, marginBottom: -SPACING.xs},
 });
