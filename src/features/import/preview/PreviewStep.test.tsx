@@ -17,9 +17,9 @@ import {
   readStoredWorkspace,
 } from '../../../../test/support/renderApp';
 
-async function importPreview(services) {
-  await pressButton(/^Import \d/);
-  await screen.findByText(/^Imported \d/);
+async function importPreview(services, contentsPattern = '\\d') {
+  await pressButton(new RegExp(`^Import ${contentsPattern}`));
+  await screen.findByText(new RegExp(`^Imported ${contentsPattern}`));
   return readStoredWorkspace(services);
 }
 
@@ -254,7 +254,7 @@ describe('a listing of log directories that lacks a measured topic', () => {
 
     await pressByRole('radio', answer);
 
-    const {placements} = await importPreview(services);
+    const {placements} = await importPreview(services, 'sizes from 1 broker');
     const placement = placements.find(({entityId}) => entityId === 'unlisted');
     expect(placement.sizes.byteCounts).toEqual(expectedByteCounts);
   });
