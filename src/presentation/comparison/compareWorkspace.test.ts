@@ -161,3 +161,20 @@ describe('a topic whose partitions have 3, 2 and 1 replicas', () => {
     expect(listTotals({proposedPartitions: 5})[0]).toEqual(['6', '12']);
   });
 });
+
+test('uses a factor that was typed after a placement with equal replica counts', () => {
+  const placement = buildPlacement({
+    replicas: [
+      [1, 2, 3],
+      [2, 3, 1],
+    ],
+  });
+  const topic = createTopicSummarizer([])(
+    buildTopic({partitions: 2, replicationFactor: 3}),
+    placement,
+  );
+
+  const {totalRows} = compareRecords({topics: [{...topic, replicationFactor: 2}]});
+
+  expect(totalRows[0].currentText).toBe('4');
+});
