@@ -114,6 +114,16 @@ export const SCENARIOS: Scenario[] = [
     setUp: page => openIncident(page, formatSnapshots([DRAINING, {...DRAINING, consumeRate: 0}])),
   },
   {
+    name: 'unconfirmed-rate',
+    setUp: page =>
+      openIncident(
+        page,
+        formatSnapshots(
+          [1, 2, 3].map(member => ({member, lag: 420_000, produceRate: 300, consumeRate: 500})),
+        ),
+      ),
+  },
+  {
     name: 'too-early',
     setUp: page =>
       openIncident(

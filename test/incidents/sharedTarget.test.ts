@@ -29,7 +29,7 @@ test('a group that is late only for its incident has no drain points', async () 
 });
 
 test('a later target changes the verdict and keeps the points', async () => {
-  const {store, getGroup, getFinding} = await importSnapshots(0, 60);
+  const {store, getGroup, getFinding} = await importSnapshots(0, 600);
 
   await changeIncidentTarget(store, getGroup().id, formatCaptureTime(7_200));
 

@@ -75,10 +75,12 @@ const snapshot = createRecordArbitrary({
   lagGrowth: lag,
   steadySeconds: lag,
   confirmedRate: rate,
-}).map(({partitions, steadySeconds, confirmedRate, ...fields}) => ({
+  rateHistory: fc.subarray([{partition: 0, seconds: 60, consumedCount: 900, producedCount: 300}]),
+}).map(({partitions, steadySeconds, confirmedRate, rateHistory, ...fields}) => ({
   ...createSnapshot(partitions, fields),
   steadySeconds,
   confirmedRate,
+  rateHistory,
 }));
 
 const subscriptionFields = createRecordArbitrary({

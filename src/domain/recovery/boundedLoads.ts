@@ -9,6 +9,8 @@ import {getDrainSeconds, isOverTarget} from './drainFormula';
 import {calculateLoadBounds} from './loadBounds';
 import type {ConsumerLoad, DrainResult} from './recoveryTypes';
 import type {PlanInput} from './tooEarlyCause';
+import {findUnconfirmedRate, needsConfirmedRate} from './unconfirmedRate';
+import type {UnconfirmedRate} from './unconfirmedRate';
 
 /** What a verdict can state about the loads of a plan. */
 export type BoundedLoads = {
@@ -21,6 +23,7 @@ export type BoundedLoads = {
   /** The best case that the assignment and the snapshots allow. */
   bestLoads: ConsumerLoad[];
   isUndecided: boolean;
+  unconfirmedRate: UnconfirmedRate | null;
 };
 
 function markAsUndecided(load: ConsumerLoad): ConsumerLoad {
@@ -59,11 +62,18 @@ export function boundLoads(
     fastestLoads,
     bestLoads,
     isUndecided: false,
+    unconfirmedRate: null,
   };
   if (input.plan.consumerCount === 0) {
     return currentPlan.consumerCount === 0 && observation && mayAwaitCheckpoint(observation)
       ? {...decided, loads: measuredLoads.map(markAsUndecided), isUndecided: true}
       : decided;
+  }
+  if (needsConfirmedRate(input) && !measuredLoads.some(isLate)) {
+    return {
+      ...decided,
+      unconfirmedRate: findUnconfirmedRate(input, range.slowestLoads, dailyCurve),
+    };
   }
   if (!bounds?.slowestLoads.some(isLate)) {
     return decided;

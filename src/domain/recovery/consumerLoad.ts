@@ -67,6 +67,15 @@ export function markAsKeepingUp(load: ConsumerLoad): ConsumerLoad {
   return {...load, consumeRate, drain: NOTHING_TO_DRAIN, keepsUp: true};
 }
 
+export function replaceFigures(
+  load: ConsumerLoad,
+  consumeRate: number,
+  lag = load.lag,
+): ConsumerLoad {
+  const drain = calculateDrain(lag, calculateNetRate(consumeRate, load.produceRate));
+  return {...load, lag, consumeRate, drain};
+}
+
 export function markAsUnknown(load: ConsumerLoad): ConsumerLoad {
   return {...load, consumeRate: null, drain: null};
 }

@@ -12,7 +12,7 @@ import {
   isStalledLoad,
   listStalledLoads,
 } from './consumerLoad';
-import {findFirstOverload, planDailyCurve} from './dailyCurve';
+import {applyDailyCurve, findFirstOverload, planDailyCurve} from './dailyCurve';
 import {calculateDrain, calculateNetRate, NOTHING_TO_DRAIN} from './drainFormula';
 import {keepsObservedAssignment, listObservedLoads} from './observedLoads';
 import {planTopicRuns} from './plannedRuns';
@@ -22,7 +22,7 @@ import type {RecoveryPlan} from './recoveryPlan';
 import type {ConsumerLoad, DrainResult} from './recoveryTypes';
 import {assessRetention} from './retention';
 import type {RetentionOutlook} from './retention';
-import {selectVerdictState} from './verdict';
+import {hasUnconfirmedRate, selectVerdictState} from './verdict';
 import type {EstimateInput, Verdict, VerdictState} from './verdict';
 import type {Workload} from './workload';
 
@@ -141,7 +141,7 @@ function selectDrainFigures(
   {drain, curve}: Pick<Verdict, 'drain' | 'curve'>,
   bounded: BoundedLoads,
 ): Pick<Verdict, 'drain' | 'curve' | 'minDrainSeconds'> {
-  if (bounded.isUndecided || state.kind === 'tooEarly') {
+  if (bounded.isUndecided || (state.kind === 'tooEarly' && !hasUnconfirmedRate(state))) {
     return {drain: null, curve: null, minDrainSeconds: findConfirmedDrainSeconds(bounded)};
   }
   // Commit timing explains any fall of a small lag, so that fall gives no drain time.
@@ -151,6 +151,16 @@ function selectDrainFigures(
   return {drain, curve, minDrainSeconds: drain && findMinDrainSeconds(drain, bounded)};
 }
 
+/** Returns the `measuredDrain` of `estimateRecovery`, without the cost of a verdict. */
+export function estimateMeasuredDrain(workload: Workload, plan: RecoveryPlan): DrainResult | null {
+  const topics = planTopicRuns(workload, plan);
+  const usesObservedAssignment = keepsObservedAssignment(workload, plan, topics);
+  const range = simulateLoads(workload, plan, topics, usesObservedAssignment);
+  const curve = planDailyCurve(workload, plan);
+  const {slowestLoads} = curve ? applyDailyCurve(range, curve) : range;
+  return keepCertainDrain(combineDrains(slowestLoads), workload, plan);
+}
+
 /** The one source of a group's verdict. With `workload.currentPlan` it is as the group runs now. */
 export function estimateRecovery(workload: Workload, plan: RecoveryPlan): RecoveryEstimate {
   const topics = planTopicRuns(workload, plan);
@@ -158,7 +168,7 @@ export function estimateRecovery(workload: Workload, plan: RecoveryPlan): Recove
   const constantRange = simulateLoads(workload, plan, topics, usesObservedAssignment);
   const planInput = {workload, plan, usesObservedAssignment};
   const bounded = boundLoads(planInput, constantRange, planDailyCurve(workload, plan));
-  const {measuredLoads, loads, isUndecided} = bounded;
+  const {measuredLoads, loads, isUndecided, unconfirmedRate} = bounded;
   const measuredDrain = keepCertainDrain(combineDrains(measuredLoads), workload, plan);
   const drain = isUndecided ? null : measuredDrain;
   const retention = assessBoundedRetention(workload, plan, bounded);
@@ -194,6 +204,7 @@ export function estimateRecovery(workload: Workload, plan: RecoveryPlan): Recove
     retention,
     missingInputs,
     isUndecided,
+    unconfirmedRate,
   });
   return {
     workload,

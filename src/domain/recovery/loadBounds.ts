@@ -5,8 +5,13 @@ import {calculateRateError} from '../snapshots/rateError';
 import type {RateError} from '../snapshots/rateError';
 import {sumBy} from '../sumBy';
 import type {LoadRange} from './assignedLoads';
-import {createLoad, getNetRate, isStalledLoad, markAsKeepingUp} from './consumerLoad';
-import {calculateDrain, calculateNetRate} from './drainFormula';
+import {
+  createLoad,
+  getNetRate,
+  isStalledLoad,
+  markAsKeepingUp,
+  replaceFigures,
+} from './consumerLoad';
 import type {ConsumerLoad} from './recoveryTypes';
 import {usesMeasuredRates} from './tooEarlyCause';
 import type {PlanInput} from './tooEarlyCause';
@@ -42,11 +47,6 @@ function createErrorLookup(
       ? findMemberError(members.find(findMemberError))
       : null;
   return () => (groupError && groupError.commitCount < MIN_EXACT_COMMIT_COUNT ? groupError : null);
-}
-
-function replaceFigures(load: ConsumerLoad, consumeRate: number, lag = load.lag): ConsumerLoad {
-  const drain = calculateDrain(lag, calculateNetRate(consumeRate, load.produceRate));
-  return {...load, lag, consumeRate, drain};
 }
 
 function applyMinRate(load: ConsumerLoad, error: RateError | null): ConsumerLoad {

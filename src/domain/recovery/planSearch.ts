@@ -3,12 +3,12 @@ import {MAX_CONSUMER_COUNT, MAX_RATE} from '../limits';
 import {sumBy} from '../sumBy';
 import {countUsableConsumers} from './assignors';
 import {isOverTarget} from './drainFormula';
-import {estimateRecovery} from './estimateRecovery';
+import {estimateMeasuredDrain} from './estimateRecovery';
 import {planTopicRuns} from './plannedRuns';
 import type {RecoveryPlan} from './recoveryPlan';
 import type {Workload} from './workload';
 
-// Every search tests its candidates with `estimateRecovery`, so its result agrees with the screen.
+// Every search tests its candidates with the drain of `estimateRecovery`, so its result agrees with the screen.
 
 /** The partitions that the linear part of a search may visit. */
 const MAX_RUN_VISIT_COUNT = 20_000;
@@ -21,7 +21,7 @@ export function drainsInTime(workload: Workload, plan: RecoveryPlan): boolean {
   if (workload.dailyCurve !== null && !drainsInTime({...workload, dailyCurve: null}, plan)) {
     return false;
   }
-  const {measuredDrain} = estimateRecovery(workload, plan);
+  const measuredDrain = estimateMeasuredDrain(workload, plan);
   return measuredDrain !== null && !isOverTarget(measuredDrain, workload.targetSeconds);
 }
 

@@ -1,5 +1,5 @@
 import {calculateSteadySeconds, hasOnlyCommitLag} from '../snapshots/commitTiming';
-import {exceedsTraffic, MIN_BACKLOG_SECONDS} from '../snapshots/thresholds';
+import {AUTO_COMMIT_INTERVAL_SECONDS, exceedsTraffic} from '../snapshots/thresholds';
 import type {ConsumerLoad} from './recoveryTypes';
 import {usesMeasuredRates} from './tooEarlyCause';
 import type {LoadInput} from './tooEarlyCause';
@@ -9,6 +9,9 @@ export type UnconfirmedLag = {lagSeconds: number; waitSeconds: number};
 
 /** The smallest overload, as a fraction of the traffic, that "keeping up" rules out. */
 const MIN_OVERLOAD_RATIO = 0.03;
+
+/** The most traffic that a default client has as lag: one commit interval, and 1 s for a poll. */
+const MAX_HEALTHY_LAG_SECONDS = AUTO_COMMIT_INTERVAL_SECONDS + 1;
 
 const WAIT_STEP_SECONDS = 300;
 
@@ -22,7 +25,7 @@ export function findMaxLagSeconds(loads: readonly ConsumerLoad[]): number | null
   const lagSeconds = loads
     .filter(
       ({lag, produceRate}) =>
-        produceRate > 0 && exceedsTraffic(lag, produceRate, MIN_BACKLOG_SECONDS),
+        produceRate > 0 && exceedsTraffic(lag, produceRate, MAX_HEALTHY_LAG_SECONDS),
     )
     .reduce((max, {lag, produceRate}) => Math.max(max, Math.ceil(lag / produceRate)), 0);
   return lagSeconds || null;

@@ -1,3 +1,4 @@
+import {mayHaveChangedOwner} from '../snapshots/measureTopic';
 import type {RecoveryPlan} from './recoveryPlan';
 import type {ConsumerLoad} from './recoveryTypes';
 import type {Observation, Workload} from './workload';
@@ -20,7 +21,7 @@ export function usesMeasuredRates({workload, plan, usesObservedAssignment}: Plan
 function hasRebalanced({snapshot, readings, namedMemberCount, members}: Observation): boolean {
   return (
     snapshot.groupState === 'rebalancing' ||
-    readings.some(({row, earlierRow}) => earlierRow && row.member?.id !== earlierRow.member?.id) ||
+    readings.some(mayHaveChangedOwner) ||
     (namedMemberCount > 0 && members.length > namedMemberCount)
   );
 }

@@ -11,11 +11,15 @@ import {findMaxLagSeconds, findUnconfirmedLag, hasSmallLag} from './smallLag';
 import type {UnconfirmedLag} from './smallLag';
 import {findTooEarlyCause} from './tooEarlyCause';
 import type {TooEarlyCause} from './tooEarlyCause';
+import type {UnconfirmedRate} from './unconfirmedRate';
 import type {Workload} from './workload';
 
 export type EstimateInput = 'consumers' | 'perConsumerRate' | 'produceRate' | 'lag';
 
 export type StalledPartition = Stall & {topicName: string; member: GroupMember | null};
+
+/** On time at the measured rates, which the snapshots do not confirm yet. It keeps its drain. */
+type UnconfirmedRateState = {kind: 'tooEarly'} & UnconfirmedRate;
 
 /** The first state that applies wins. Only the last two meet the target. */
 export type VerdictState =
@@ -37,6 +41,7 @@ export type VerdictState =
   | {kind: 'unlinkedTopics'; topicNames: string[]}
   | {kind: 'dependsOnCurve'}
   | {kind: 'fallsBehindAgain'; overloadSeconds: number}
+  | UnconfirmedRateState
   | ({kind: 'smallLag'} & UnconfirmedLag)
   /** `commitLagSeconds` is the most traffic that a member has as lag, or null if that is small. */
   | {kind: 'keepingUp'; commitLagSeconds: number | null}
@@ -76,10 +81,15 @@ export type VerdictInput = {
   usesObservedAssignment: boolean;
   /** The snapshots allow a drain within the target, and one that is late. */
   isUndecided: boolean;
+  unconfirmedRate: UnconfirmedRate | null;
 };
 
 export function isGreenVerdict({state}: Verdict): boolean {
   return state.kind === 'meetsTarget' || state.kind === 'keepingUp';
+}
+
+export function hasUnconfirmedRate(state: VerdictState): state is UnconfirmedRateState {
+  return state.kind === 'tooEarly' && 'waitSeconds' in state;
 }
 
 function findStallState({workload, loads}: VerdictInput): VerdictState | null {
@@ -169,7 +179,10 @@ function findCurveState({workload, curve}: VerdictInput): VerdictState | null {
 }
 
 function getFinalState(input: VerdictInput): VerdictState {
-  const {drain, loads} = input;
+  const {drain, loads, unconfirmedRate} = input;
+  if (unconfirmedRate !== null) {
+    return {kind: 'tooEarly', ...unconfirmedRate};
+  }
   const unconfirmedLag = findUnconfirmedLag(input);
   if (unconfirmedLag !== null && loads.every(load => load.keepsUp || hasSmallLag(load))) {
     return {kind: 'smallLag', ...unconfirmedLag};

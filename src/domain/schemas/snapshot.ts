@@ -26,6 +26,15 @@ const stallSchema = z.object({
 });
 export type Stall = z.infer<typeof stallSchema>;
 
+/** The messages of one partition over consecutive intervals between snapshots. */
+const partitionTotalsSchema = z.object({
+  partition: partitionSchema,
+  seconds: z.number().positive(),
+  consumedCount: z.number().min(0),
+  producedCount: z.number().min(0),
+});
+export type PartitionTotals = z.infer<typeof partitionTotalsSchema>;
+
 /** One row of a tool's output. */
 export type SnapshotPartition = {
   partition: number;
@@ -63,6 +72,8 @@ export const snapshotSchema = z.object({
   steadySeconds: z.number().min(0).optional(),
   /** Set when commits jumped up to this snapshot: the highest rate of a member without a jump. */
   confirmedRate: z.number().min(0).optional(),
+  /** The totals of each backlog up to this snapshot. They outlive the earlier snapshots. */
+  rateHistory: z.array(partitionTotalsSchema).optional(),
   /** Set when `members` is empty: those of the last snapshot that named any. */
   earlierMemberIds: z.array(z.string()).optional(),
 });

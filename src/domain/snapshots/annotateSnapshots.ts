@@ -1,5 +1,9 @@
-import type {ConsumerGroup, Snapshot, Subscription} from '../schemas';
-import {getLatestSnapshot, mapSubscriptions} from '../workspace/subscriptions';
+import type {ConsumerGroup, Snapshot} from '../schemas';
+import {
+  getLatestSnapshot,
+  mapSubscriptions,
+  updateLatestSnapshot,
+} from '../workspace/subscriptions';
 import {findConfirmedRate} from './commitJump';
 import {calculateSteadySeconds} from './commitTiming';
 import {detectStalls} from './detectStalls';
@@ -15,16 +19,6 @@ type MeasuredGroup = {
   measurement: GroupMeasurement | null;
   members: MemberMeasurement[];
 };
-
-function updateLatestSnapshot(subscription: Subscription, fields: Partial<Snapshot>): Subscription {
-  const latest = getLatestSnapshot(subscription);
-  return latest === null
-    ? subscription
-    : {
-        ...subscription,
-        snapshots: [...subscription.snapshots.slice(0, -1), {...latest, ...fields}],
-      };
-}
 
 /** A stall depends on the owner's other topics, so it is detected for the whole group. */
 function recordStalls(group: ConsumerGroup): ConsumerGroup {

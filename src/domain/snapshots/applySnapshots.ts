@@ -11,6 +11,7 @@ import type {MemberMeasurement} from './measureMembers';
 import {hasCommitted, measureTopic, sumProduceRates} from './measureTopic';
 import {findSlowMemberRates, listMemberSets} from './memberSets';
 import type {MemberSet} from './memberSets';
+import {recordRateHistory} from './rateHistory';
 import {mergeIntoHistory} from './snapshotHistory';
 import type {HistoryMerge} from './snapshotHistory';
 import {sumSnapshotLag} from './snapshotRows';
@@ -179,7 +180,7 @@ export function applySnapshots(
   options: SnapshotOptions,
 ): SnapshotResult {
   const subscriptionsByName = new Map(
-    storedGroup.subscriptions.map(item => [item.topicName, item]),
+    recordRateHistory(storedGroup).subscriptions.map(item => [item.topicName, item]),
   );
   const outcomesByTopicName = new Map<string, TopicOutcome>();
   let hasChanges = false;

@@ -22,12 +22,13 @@ function getState(group) {
   return estimateImportedGroup(group).verdict.state;
 }
 
-test('keeps up when the lag grew to under 10 s', () => {
+test('keeps up when the lag grew to no more than a commit of 5 s leaves', () => {
   expect(getState(buildGroupWithLags([[1, 5]], 64)).kind).toBe('keepingUp');
 });
 
 // prettier-ignore
 test.each([
+  ['grew to 8 s, which no commit of 5 s leaves', [[1, 8]], 60],
   ['is constant', [[50, 50]], 60],
   ['fell by 15 s', [[50, 35]], 45],
   ['fell by 15 s from over 90 s', [[100, 85]], 45],

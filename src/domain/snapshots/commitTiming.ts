@@ -7,12 +7,10 @@ import {
   MAX_COMMIT_INTERVAL_SECONDS,
   MIN_BACKLOG_SECONDS,
   MIN_SIGNIFICANT_LAG,
+  TIMING_TOLERANCE_SECONDS,
 } from './thresholds';
 
 // Lag is read from committed offsets, so that of a healthy member rises until its next commit.
-
-/** The time by which a timestamp or a commit can be off. */
-const TIMING_TOLERANCE_SECONDS = 3;
 
 /** Returns a message count: the timing tolerance, or 3 standard deviations of random arrivals. */
 function calculateTolerance({produceRate, lag, earlierLag}: MemberRates): number {

@@ -1,7 +1,7 @@
 import {groupByKey} from '../groupByKey';
 import type {GroupMember} from '../schemas';
 import {sumBy} from '../sumBy';
-import {countUnreadMessages, hasCommitted} from './measureTopic';
+import {countUnreadMessages, hasCommitted, mayHaveChangedOwner} from './measureTopic';
 import type {PartitionReading} from './measureTopic';
 import {
   exceedsTraffic,
@@ -51,9 +51,9 @@ export type GroupRate = {rate: number; isLowerBound: boolean};
 /** Returns the ids of the members that gained or lost a partition between the snapshots. */
 function collectRebalancedIds(readings: readonly PartitionReading[]): Set<string | undefined> {
   const memberIds = new Set<string | undefined>();
-  for (const {row, earlierRow} of readings) {
-    if (earlierRow !== null && earlierRow.member?.id !== row.member?.id) {
-      memberIds.add(earlierRow.member?.id).add(row.member?.id);
+  for (const reading of readings) {
+    if (mayHaveChangedOwner(reading)) {
+      memberIds.add(reading.earlierRow?.member?.id).add(reading.row.member?.id);
     }
   }
   return memberIds;

@@ -1,4 +1,4 @@
-import type {Snapshot, Stall, Subscription} from '../schemas';
+import type {PartitionTotals, Snapshot, Stall, Subscription} from '../schemas';
 import {sumBy} from '../sumBy';
 import {getLatestSnapshot} from '../workspace/subscriptions';
 import {listPartitionDeltas} from './compareSnapshots';
@@ -20,6 +20,10 @@ export type PartitionReading = {
   /** Infinity unless commits jumped between the snapshots. See `commitJump.ts`. */
   confirmedRate: number;
   stall: Stall | null;
+  /** The only sign of a rebalance in output that counts the members but names none. */
+  hasMemberCountChange: boolean;
+  /** Of the intervals up to `earlierRow`. See `rateHistory.ts`. */
+  earlierTotals: PartitionTotals | null;
 };
 
 export type TopicMeasurement = {
@@ -45,7 +49,10 @@ export function measureTopic(subscription: Subscription): TopicMeasurement | nul
   const intervalSeconds = historySeconds >= MIN_INTERVAL_SECONDS ? historySeconds : null;
   const stallsByPartition = new Map(snapshot.stalls.map(stall => [stall.partition, stall]));
   const baseline = snapshots.length > 1 ? (snapshots[0] ?? null) : null;
+  const totalsByPartition = new Map(baseline?.rateHistory?.map(item => [item.partition, item]));
   const confirmedRate = Math.min(...snapshots.slice(1).map(item => item.confirmedRate ?? Infinity));
+  const memberCounts = new Set(snapshots.flatMap(item => item.totalMemberCount || []));
+  const hasMemberCountChange = snapshot.members.length === 0 && memberCounts.size > 1;
   const readings = listPartitionDeltas(baseline, snapshot).map(
     ({row, earlierRow, producedCount, consumedCount}) => ({
       topicName,
@@ -57,6 +64,8 @@ export function measureTopic(subscription: Subscription): TopicMeasurement | nul
       consumeRate: calculateRate(row.logEndOffset === 0 ? 0 : consumedCount, intervalSeconds),
       confirmedRate,
       stall: stallsByPartition.get(row.partition) ?? null,
+      hasMemberCountChange,
+      earlierTotals: totalsByPartition.get(row.partition) ?? null,
     }),
   );
   return {subscription, snapshot, intervalSeconds, readings};
@@ -74,6 +83,14 @@ export function sumProduceRates(
 
 export function hasCommitted(reading: PartitionReading): boolean {
   return (reading.consumedCount ?? 0) > 0;
+}
+
+export function mayHaveChangedOwner({
+  row,
+  earlierRow,
+  hasMemberCountChange,
+}: PartitionReading): boolean {
+  return earlierRow !== null && (hasMemberCountChange || earlierRow.member?.id !== row.member?.id);
 }
 
 /** Returns the lag of `row`, or 0 when it is unknown or only a transaction marker. */

@@ -15,8 +15,14 @@ export const MAX_COMMIT_INTERVAL_SECONDS = 60;
 
 export const STREAMS_COMMIT_INTERVAL_SECONDS = 30;
 
-/** Descending. Other clients commit every 5 s by default. */
+/** The default of the Java client and librdkafka. */
+export const AUTO_COMMIT_INTERVAL_SECONDS = 5;
+
+/** The longer defaults, descending. */
 export const LONG_COMMIT_INTERVALS = [MAX_COMMIT_INTERVAL_SECONDS, STREAMS_COMMIT_INTERVAL_SECONDS];
+
+/** The time by which a timestamp or a commit can be off. */
+export const TIMING_TOLERANCE_SECONDS = 3;
 
 /** A job without members is taken to complete a checkpoint within this time. */
 export const MAX_CHECKPOINT_SECONDS = 900;

@@ -115,3 +115,16 @@ export function isKafkaStreamsGroup(group: ConsumerGroup): boolean {
     ),
   );
 }
+
+export function updateLatestSnapshot(
+  subscription: Subscription,
+  fields: Partial<Snapshot>,
+): Subscription {
+  const latest = getLatestSnapshot(subscription);
+  return latest === null
+    ? subscription
+    : {
+        ...subscription,
+        snapshots: [...subscription.snapshots.slice(0, -1), {...latest, ...fields}],
+      };
+}

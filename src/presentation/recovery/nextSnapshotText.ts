@@ -1,4 +1,5 @@
 import type {TooEarlyCause} from '../../domain/recovery/tooEarlyCause';
+import type {RateDoubt} from '../../domain/recovery/unconfirmedRate';
 import {
   MAX_CHECKPOINT_SECONDS,
   MAX_COMMIT_INTERVAL_SECONDS,
@@ -19,6 +20,12 @@ export const TOO_EARLY_MESSAGES: Record<TooEarlyCause, string> = {
   commitInterval: `Too few commits for an exact rate. ${describeNextSnapshot(600)}`,
   checkpoints: `Checkpoints give only a rough rate. ${describeNextSnapshot(MAX_CHECKPOINT_SECONDS)}`,
   unknownOwners: 'No consumer is named. Import kafka-consumer-groups or rpk output.',
+};
+
+export const RATE_DOUBT_MESSAGES: Record<RateDoubt, string> = {
+  fewCommits: 'Too few commits to be sure of this rate.',
+  possibleReset: 'An offset reset would look the same.',
+  suddenFall: 'The lag has only just begun to fall this fast.',
 };
 
 export function describePossibleStall(observedSeconds: number): string {

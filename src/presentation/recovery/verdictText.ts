@@ -1,4 +1,5 @@
 import {isOverTarget} from '../../domain/recovery/drainFormula';
+import {hasUnconfirmedRate} from '../../domain/recovery/verdict';
 import type {StalledPartition, Verdict} from '../../domain/recovery/verdict';
 import {formatScoredFields} from '../findings/findingLabels';
 import {formatCount, formatDuration, formatNumber} from '../formatting';
@@ -12,7 +13,12 @@ import {
   isChangedByCurve,
   isDecidedByCurve,
 } from './drainText';
-import {describeNextSnapshot, describePossibleStall, TOO_EARLY_MESSAGES} from './nextSnapshotText';
+import {
+  describeNextSnapshot,
+  describePossibleStall,
+  RATE_DOUBT_MESSAGES,
+  TOO_EARLY_MESSAGES,
+} from './nextSnapshotText';
 import {describePartitions, formatTopicNames, lowerFirstLetter} from './partitionText';
 import {formatFigure, getFigureSeconds} from './verdictFigure';
 
@@ -151,7 +157,9 @@ function describeState(verdict: Verdict): StateText {
     case 'tooEarly':
       return {
         title: 'Too early to tell',
-        message: TOO_EARLY_MESSAGES[state.cause],
+        message: hasUnconfirmedRate(state)
+          ? `${RATE_DOUBT_MESSAGES[state.cause]} ${describeNextSnapshot(state.waitSeconds)}`
+          : TOO_EARLY_MESSAGES[state.cause],
         tone: 'medium',
         plateId: PLATE_IDS.ratesFromSnapshots,
       };
@@ -240,6 +248,13 @@ export function formatVerdict(verdict: Verdict): VerdictText {
   return {message, ...describeState(verdict), figure: formatFigure(verdict)};
 }
 
+function describeDrainCondition({state}: Verdict): string {
+  if (hasUnconfirmedRate(state)) {
+    return ' at the measured rate';
+  }
+  return state.kind === 'possiblyStalled' ? ' if nothing is stalled' : '';
+}
+
 /** Returns the verdict as sentences: "Drains in 2 h. Misses the target by 60 min." */
 export function describeVerdict(verdict: Verdict): string {
   const {figure, title} = formatVerdict(verdict);
@@ -259,8 +274,7 @@ export function describeVerdict(verdict: Verdict): string {
   if (drain === null && minDrainSeconds !== null) {
     sentences.push(`Needs ${lowerFirstLetter(figure)}.`);
   } else if (getFigureSeconds(verdict) !== null || minDrainSeconds !== null) {
-    const condition = state.kind === 'possiblyStalled' ? ' if nothing is stalled' : '';
-    sentences.unshift(`Drains in ${lowerFirstLetter(figure)}${condition}.`);
+    sentences.unshift(`Drains in ${lowerFirstLetter(figure)}${describeDrainCondition(verdict)}.`);
   } else if (drain?.kind === 'neverDrains') {
     sentences.unshift('Never drains.');
   }

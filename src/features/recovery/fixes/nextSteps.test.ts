@@ -33,12 +33,12 @@ test('a group whose members left is not such a job', () => {
   expect(listStepsAfterMember(1)).not.toContain(MEMBERLESS_HINT);
 });
 
-// Two commits of 60 s in 75 s would make the measured 600 msgs/s a real 375, and the drain 3.6 h.
+// One commit of 60 s in 75 s would make the measured 400 msgs/s a real 500, and the drain 47 min.
 test.each([
   [75, true],
   [600, false],
 ])('snapshots %d s apart ask to rule out a long commit interval: %s', (seconds, isExpected) => {
-  const partition = {lag: 1e6, produceRate: 300, consumeRate: 600};
+  const partition = {lag: 600_000, produceRate: 300, consumeRate: 400};
   const estimate = estimateImportedGroup(buildMeasuredGroup([partition], seconds));
 
   const steps = listNextSteps(estimate, new Date(estimate.verdict.startedAt));

@@ -56,13 +56,13 @@ export const OPERATIONS_PLATES: PlateSource[] = [
       3,600,000 to 3,540,000, and 59 min remain.
 
       The tool prints no time, so run \`date\` before it. Commits come about every 5 s, which can
-      put a 60 s reading off by 8% and a 10 s reading by 50%. Kafka Streams commits every 30 s and
-      Connect every 60 s, so wait longer for those. This app needs at least 30 s, and past 60 min
-      it takes only the produce rates.
+      put a 60 s reading off by 8%. A client that commits once a minute, as Connect does, can seem
+      twice as fast as it is. Until the target holds at the lowest possible rate, this app says
+      "Too early to tell". It needs at least 30 s, and past 60 min takes only the produce rates.
 
       A consumer that is caught up reads only what arrives, so its rate says nothing about its
-      capacity. A rebalance or an offset reset between the snapshots spoils the rates, so take a
-      third.
+      capacity. A rebalance, an offset reset or a dip in traffic between the snapshots spoils the
+      rates, so take a third.
 
       Offsets do not give bytes or peaks. Take a topic's peak MB/s from the broker metric
       \`BytesInPerSec\`, summed over brokers, or import a week of it.`,
