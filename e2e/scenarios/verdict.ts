@@ -124,6 +124,17 @@ export const SCENARIOS: Scenario[] = [
       ),
   },
   {
+    name: 'possible-reset',
+    setUp: page =>
+      openIncident(
+        page,
+        formatSnapshots([
+          {lag: 900_000, produceRate: 200, consumeRate: 1_900},
+          {lag: 900_000, produceRate: 200, consumeRate: 250},
+        ]),
+      ),
+  },
+  {
     name: 'too-early',
     setUp: page =>
       openIncident(

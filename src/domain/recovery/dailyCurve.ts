@@ -108,7 +108,7 @@ export function sumHourlyRates(
 }
 
 /** A consumer that keeps up has shown no limit to its rate, so the curve predicts nothing for it. */
-function followCurve(load: ConsumerLoad, curve: DailyCurve): ConsumerLoad {
+export function followCurve(load: ConsumerLoad, curve: DailyCurve): ConsumerLoad {
   const {lag, consumeRate, drain} = load;
   if (consumeRate === null || drain === null || load.keepsUp) {
     return load;

@@ -1,7 +1,7 @@
 import type {MinRate} from '../snapshots/minRates';
-import {AUTO_COMMIT_INTERVAL_SECONDS, MAX_CHECKPOINT_SECONDS} from '../snapshots/thresholds';
+import {MAX_CHECKPOINT_SECONDS} from '../snapshots/thresholds';
 import {replaceFigures} from './consumerLoad';
-import {applyDailyCurve} from './dailyCurve';
+import {followCurve} from './dailyCurve';
 import type {DailyCurve} from './dailyCurve';
 import {calculateDrain, calculateNetRate, isOverTarget} from './drainFormula';
 import {listChangedFields} from './recoveryPlan';
@@ -64,8 +64,7 @@ function findLeastCertainRate({minRates}: Observation): MinRate | undefined {
 /** Snapshots enclose at most one extra commit, so its share of their time falls as that grows. */
 function calculateWaitSeconds(
   requiredRatio: number,
-  {earlierSeconds}: MinRate,
-  maxCommitSeconds: number,
+  {earlierSeconds, maxCommitSeconds}: MinRate,
 ): number {
   const requiredSeconds = (maxCommitSeconds * requiredRatio) / Math.max(0, 1 - requiredRatio);
   const seconds = Math.max(maxCommitSeconds, requiredSeconds - earlierSeconds);
@@ -94,17 +93,20 @@ export function findUnconfirmedRate(
   }
   const groupMinRate =
     !usesObservedAssignment && isRateMeasured ? findLeastCertainRate(observation) : undefined;
-  const maxCommitSeconds = Math.max(
-    AUTO_COMMIT_INTERVAL_SECONDS,
-    ...observation.possibleCommitSeconds,
-  );
 
   function isLate(load: ConsumerLoad, consumeRate: number): boolean {
-    const slowestLoads = [replaceFigures(load, consumeRate)];
-    const curveLoads = dailyCurve
-      ? applyDailyCurve({slowestLoads, fastestLoads: slowestLoads}, dailyCurve).slowestLoads
-      : [];
-    return slowestLoads.concat(curveLoads).some(({drain}) => isOverTarget(drain, targetSeconds));
+    if (
+      isOverTarget(
+        calculateDrain(load.lag, calculateNetRate(consumeRate, load.produceRate)),
+        targetSeconds,
+      )
+    ) {
+      return true;
+    }
+    return (
+      dailyCurve !== null &&
+      isOverTarget(followCurve(replaceFigures(load, consumeRate), dailyCurve).drain, targetSeconds)
+    );
   }
 
   let longest: UnconfirmedRate | null = null;
@@ -114,7 +116,7 @@ export function findUnconfirmedRate(
     const minRate = owner ? observation.minRates.get(owner) : groupMinRate;
     if (minRate && consumeRate && !keepsUp && isLate(load, consumeRate * getLowestRatio(minRate))) {
       const requiredRatio = (produceRate + lag / targetSeconds) / consumeRate;
-      const waitSeconds = calculateWaitSeconds(requiredRatio, minRate, maxCommitSeconds);
+      const waitSeconds = calculateWaitSeconds(requiredRatio, minRate);
       if (longest === null || waitSeconds > longest.waitSeconds) {
         longest = {cause: selectDoubt(minRate, requiredRatio), waitSeconds};
       }

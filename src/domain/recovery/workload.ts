@@ -9,8 +9,8 @@ import type {GroupRate, MemberMeasurement} from '../snapshots/measureMembers';
 import {sumProduceRates} from '../snapshots/measureTopic';
 import {listMemberSets} from '../snapshots/memberSets';
 import {indexMinRates} from '../snapshots/minRates';
-import type {CommitIntervals, MinRate} from '../snapshots/minRates';
-import {inferCommitSeconds, listPossibleCommitSeconds} from '../snapshots/rateError';
+import type {MinRate} from '../snapshots/minRates';
+import {inferCommitSeconds} from '../snapshots/rateError';
 import {sumSnapshotLag} from '../snapshots/snapshotRows';
 import {sumBy} from '../sumBy';
 import {findLinkedTopic, getGroupProduceRate} from '../workspace/subscriptions';
@@ -29,18 +29,19 @@ import {estimateUnnamedRate} from './unnamedConsumers';
 export type RecoveryLookup = Pick<EntityLookup, 'getTopic' | 'getCluster'>;
 
 /** What a group's snapshots add to its stored values. */
-export type Observation = GroupMeasurement &
-  CommitIntervals & {
-    members: MemberMeasurement[];
-    /** Their lag is still small, but grew more than commit timing explains. */
-    fallingBehindMembers: ReadonlySet<MemberMeasurement>;
-    namedMemberCount: number;
-    pools: ConsumerPool[];
-    commitsWithoutMembers: boolean;
-    minRates: ReadonlyMap<MemberMeasurement, MinRate>;
-    isLagEdited: boolean;
-    isProduceRateEdited: boolean;
-  };
+export type Observation = GroupMeasurement & {
+  members: MemberMeasurement[];
+  /** Their lag is still small, but grew more than commit timing explains. */
+  fallingBehindMembers: ReadonlySet<MemberMeasurement>;
+  namedMemberCount: number;
+  pools: ConsumerPool[];
+  commitsWithoutMembers: boolean;
+  /** Null unless the group shows a sign of a long commit interval. */
+  commitSeconds: number | null;
+  minRates: ReadonlyMap<MemberMeasurement, MinRate>;
+  isLagEdited: boolean;
+  isProduceRateEdited: boolean;
+};
 
 /** The state of a group and its topics that no recovery plan changes. */
 export type Workload = {
@@ -78,10 +79,6 @@ function observeGroup(group: ConsumerGroup): Observation | null {
   const namedMemberCount = sumBy(memberSets, memberSet => memberSet.members.length);
   const hasOwnerOnEachTopic = measurement.topics.every(topic => topic.snapshot.members.length > 0);
   const isMemberless = commitsWithoutMembers(measurement);
-  const commitIntervals = {
-    commitSeconds: inferCommitSeconds(members, isMemberless),
-    possibleCommitSeconds: listPossibleCommitSeconds(members, isMemberless),
-  };
   return {
     ...measurement,
     members,
@@ -89,8 +86,8 @@ function observeGroup(group: ConsumerGroup): Observation | null {
     namedMemberCount,
     pools: hasOwnerOnEachTopic ? listConsumerPools(memberSets, group.assignor) : [],
     commitsWithoutMembers: isMemberless,
-    ...commitIntervals,
-    minRates: indexMinRates(members, memberSets, commitIntervals),
+    commitSeconds: inferCommitSeconds(members, isMemberless),
+    minRates: indexMinRates(members, memberSets, isMemberless),
     isLagEdited: measurement.topics.some(({subscription, snapshot}) =>
       isEditedTotal(subscription.lag, sumSnapshotLag(snapshot) ?? 0),
     ),

@@ -8,7 +8,7 @@ import {isAtCapacity} from './measureMembers';
 import {countUnreadMessages} from './measureTopic';
 import type {PartitionReading} from './measureTopic';
 import type {MemberSet} from './memberSets';
-import {calculateMinRateRatio} from './rateError';
+import {calculateMinRateRatio, inferCommitSeconds, listPossibleCommitSeconds} from './rateError';
 import {calculateNetRateRise, sumEarlierTotals} from './rateHistory';
 import {AUTO_COMMIT_INTERVAL_SECONDS, exceedsTraffic, MAX_COMMIT_LAG_SECONDS} from './thresholds';
 
@@ -21,9 +21,10 @@ export type MinRate = {
   /** The time of its earlier intervals that a next one continues. */
   earlierSeconds: number;
   isFirstInterval: boolean;
+  maxCommitSeconds: number;
 };
 
-export type CommitIntervals = {
+type CommitIntervals = {
   /** Null unless the group shows a sign of a long commit interval. */
   commitSeconds: number | null;
   /** Ascending. Every usual interval that the snapshots do not rule out. */
@@ -86,23 +87,36 @@ function calculateMinRate(
     sustainedRatio: Math.min(1, (earlier ? consumeRate - rise : unraisedLimit) / estimatedRate),
     earlierSeconds: rise > 0 ? intervalSeconds : totalSeconds,
     isFirstInterval: earlier === null,
+    maxCommitSeconds: Math.max(AUTO_COMMIT_INTERVAL_SECONDS, ...possibleCommitSeconds),
   };
+}
+
+function drainsBacklog(member: MemberMeasurement): boolean {
+  const {rates} = member;
+  return rates !== null && rates.isBacklogged && rates.consumeRate > 0 && !hasOnlyCommitLag(member);
 }
 
 /** Returns the lowest rates of the members whose measured rate is to drain a backlog. */
 export function indexMinRates(
   members: readonly MemberMeasurement[],
   memberSets: readonly MemberSet[],
-  commitIntervals: CommitIntervals,
+  commitsWithoutMembers: boolean,
 ): Map<MemberMeasurement, MinRate> {
-  const unraisedRates = indexUnraisedRates(memberSets);
   const minRates = new Map<MemberMeasurement, MinRate>();
-  for (const member of members) {
-    const {rates} = member;
-    if (rates?.isBacklogged && rates.consumeRate > 0 && !hasOnlyCommitLag(member)) {
-      // Kafka resets only a group without members, so without their ids any rate can be a reset.
-      const unraisedRate = unraisedRates.get(member) ?? 0;
-      minRates.set(member, calculateMinRate(member, rates, unraisedRate, commitIntervals));
+  const drainingMembers = members.filter(drainsBacklog);
+  if (drainingMembers.length === 0) {
+    return minRates;
+  }
+  const unraisedRates = indexUnraisedRates(memberSets);
+  const commitIntervals = {
+    commitSeconds: inferCommitSeconds(members, commitsWithoutMembers),
+    possibleCommitSeconds: listPossibleCommitSeconds(members, commitsWithoutMembers),
+  };
+  for (const member of drainingMembers) {
+    // Kafka resets only a group without members, so without their ids any rate can be a reset.
+    const unraisedRate = unraisedRates.get(member) ?? 0;
+    if (member.rates !== null) {
+      minRates.set(member, calculateMinRate(member, member.rates, unraisedRate, commitIntervals));
     }
   }
   return minRates;
