@@ -58,7 +58,7 @@ export const OPERATIONS_PLATES: PlateSource[] = [
       The tool prints no time, so run \`date\` before it. Commits come about every 5 s, which can
       put a 60 s reading off by 8%. A client that commits once a minute, as Connect does, can seem
       twice as fast as it is. Until the target holds at the lowest possible rate, this app says
-      “Too early to tell”. It needs at least 30 s, and past 60 min takes only the produce rates.
+      "Too early to tell". It needs at least 30 s, and past 60 min takes only the produce rates.
 
       A consumer that is caught up reads only what arrives, so its rate says nothing about its
       capacity. A rebalance, an offset reset or a dip in traffic between the snapshots spoils the
