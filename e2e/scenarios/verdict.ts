@@ -120,6 +120,7 @@ export const SCENARIOS: Scenario[] = [
         page,
         formatSnapshots(
           [1, 2, 3].map(member => ({member, lag: 420_000, produceRate: 300, consumeRate: 500})),
+          70,
         ),
       ),
   },

@@ -188,8 +188,8 @@ test('calls Kafka Connect members on time or late only when they are, at any int
 });
 
 test.each([
-  ['consumer-', [10, 15, 20, 30, 45, 60]],
-  ['app-StreamThread-', [45, 60, 90, 120]],
+  ['consumer-', [10, 15, 20, 30, 60]],
+  ['app-StreamThread-', [60, 90, 120]],
   ['connector-consumer-', [90, 120, 180, 300]],
 ])('is green only on time for members %s* that commit every %j s', (idPrefix, commitIntervals) => {
   const groupArbitrary = createGroupArbitrary([700], {

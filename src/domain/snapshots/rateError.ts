@@ -27,7 +27,7 @@ export type RateError = {
 const CONNECT_MEMBER_ID_PART = 'connector-consumer-';
 
 /** The values to which deployments set a commit or checkpoint interval, ascending. */
-const USUAL_COMMIT_INTERVALS = [5, 10, 15, 20, 30, 45, 60, 90, 120, 180, 300];
+const USUAL_COMMIT_INTERVALS = [5, 10, 15, 20, 30, 60, 90, 120, 180, 300];
 
 /** The longest of those for each kind of client. A longer default is also raised further. */
 const MAX_CONFIGURED_SECONDS = {consumer: 60, streams: 120, connectOrJob: 300};

@@ -1,7 +1,8 @@
 import type {ImportFormat} from '../formats/types';
 
 // Both scripts only read. They run in a subshell, so that pasting them defines nothing in the
-// user's shell, and their lines are short enough for a narrow phone.
+// user's shell, and their lines are short enough for a narrow phone. The snapshots start exactly
+// 60 s apart, which is a whole number of a consumer's commit intervals.
 
 const KAFKA_COLLECTION_SCRIPT = `(
 run() {
@@ -23,8 +24,9 @@ run kafka-configs.sh --describe \\
 run kafka-topics.sh --describe
 date -u +%FT%TZ
 run kafka-log-dirs.sh --describe
+sleep 60 &
 print_offsets
-sleep 60
+wait
 print_offsets
 ) > kafka-cluster.txt`;
 
@@ -40,8 +42,9 @@ rpk topic list \\
     rpk topic describe -a
 date -u +%FT%TZ
 rpk cluster logdirs describe
+sleep 60 &
 print_offsets
-sleep 60
+wait
 print_offsets
 ) > redpanda-cluster.txt`;
 

@@ -36,3 +36,14 @@ test('a member with 2 s of lag keeps up beside one with a small lag', () => {
 test('a small lag that stayed for 30 min keeps up', () => {
   expect(listResults([SMALL_LAG], 1_800)).toEqual(['Keeps up']);
 });
+
+test('a member whose rate is not confirmed is not green', () => {
+  // It drains in 35 min at 500 msgs/s, and never at the 58% of that which 70 s allow.
+  const partition = {lag: 434_000, produceRate: 300, consumeRate: 500};
+  const estimate = estimateImportedGroup(buildMeasuredGroup([partition], 70));
+
+  expect(describeConsumer(estimate.loads[0], estimate)).toMatchObject({
+    result: '35 min',
+    tone: 'medium',
+  });
+});

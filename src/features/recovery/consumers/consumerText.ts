@@ -4,6 +4,7 @@ import {getDrainSeconds, isOverTarget} from '../../../domain/recovery/drainFormu
 import type {RecoveryEstimate} from '../../../domain/recovery/estimateRecovery';
 import type {ConsumerLoad} from '../../../domain/recovery/recoveryTypes';
 import {findUnconfirmedLag} from '../../../domain/recovery/smallLag';
+import {hasUnconfirmedRate} from '../../../domain/recovery/verdict';
 import {
   formatCompactNumber,
   formatCount,
@@ -51,7 +52,7 @@ function describeResult(
   }
   return {
     result: `${verdict.isLowerBound ? '≥ ' : ''}${formatDrain(drain)}`,
-    tone: verdict.isLowerBound ? 'medium' : 'low',
+    tone: verdict.isLowerBound || hasUnconfirmedRate(verdict.state) ? 'medium' : 'low',
   };
 }
 

@@ -67,13 +67,13 @@ export const OPERATIONS_PLATES: PlateSource[] = [
       Offsets do not give bytes or peaks. Take a topic's peak MB/s from the broker metric
       \`BytesInPerSec\`, summed over brokers, or import a week of it.`,
     codeLines: [
-      'for run in 1 2; do',
-      '  date -u',
+      '(for delay in 60 0; do',
+      '  sleep "$delay" & date -u',
       '  kafka-consumer-groups.sh \\',
       '   --bootstrap-server "$BOOTSTRAP" \\',
       '   --describe --group billing',
-      '  [ "$run" = 2 ] || sleep 60',
-      'done',
+      '  wait',
+      'done)',
     ],
     ruleOfThumb: "Measure a consumer's capacity only while it has a backlog.",
     relatedIds: [PLATE_IDS.readingLag, PLATE_IDS.drainEquation, PLATE_IDS.validatingPlan],
