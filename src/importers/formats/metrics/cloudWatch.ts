@@ -30,10 +30,9 @@ function createReader(text: string): Reader {
     const occurrenceKey = `${responseIndex}\n${identity}`;
     const occurrenceCount = occurrenceCounts.get(occurrenceKey) ?? 0;
     occurrenceCounts.set(occurrenceKey, occurrenceCount + 1);
-    const description = describeLegend(label);
     return {
-      ...description,
-      partName: `${description.partName} ${occurrenceCount}`,
+      ...describeLegend(label),
+      occurrenceIndex: occurrenceCount,
       isCounter: false,
       identity: `${occurrenceCount}\n${identity}`,
       timesMs: timestamps.map(parseCachedTime),

@@ -58,8 +58,9 @@ const MEASURE_WORD_PATTERN = /^(?:(?:bytesin|bytesout|messagesin)(?:persec)?|in|
 const FILLER_WORD_PATTERN = /^(?:[-–—|/]|\d+)$/;
 /** Matches a host or broker name, such as `kafka-2` or `broker-a`, but not a percentile. */
 const BROKER_WORD_PATTERN = /^(?!p\d\d$)(?:.*\d|broker|kafka|node)/i;
-/** Matches `broker 2`, `kafka-a`, `b-1.example.test` and `10.0.0.1:9404` in a legend. */
-const PART_NAME_PATTERN = /\b(?:broker|kafka|node)[ =:]*[\w.-]+|[\w.-]+[-:]\d[\w.-]*/gi;
+/** Matches `broker 2`, `kafka-a`, `b-1.example.test` and `10.0.0.1:9404`, but not `avg-5m`. */
+const PART_NAME_PATTERN =
+  /\b(?:broker|kafka|node)[ =:]*[\w.-]+|[\w.-]+[-:](?!\d+[smhdw]\b)\d[\w.-]*/gi;
 const NUMBER_WORD_PATTERN = /\b\d+\b/g;
 
 /** Returns the non-empty values of the labels `names`. */
@@ -131,11 +132,12 @@ function describeWords(legend: string): SeriesDescription {
   const [topicName = null, ...otherWords] = words.filter(word => !MEASURE_WORD_PATTERN.test(word));
   // Any other word may name another quantity or statistic, so it keeps its series apart.
   const qualifiers = otherWords.filter(word => !BROKER_WORD_PATTERN.test(word));
+  const remainingText = legend.replace(topicName ?? '', '');
   // Grafana numbers the fields that share a name, so without a measure a number can be a query.
-  const brokerIds = measureWords.length > 0 ? legend.match(NUMBER_WORD_PATTERN) : null;
+  const brokerIds = measureWords.length > 0 ? remainingText.match(NUMBER_WORD_PATTERN) : null;
   return {
     topicName,
-    partName: [...(legend.match(PART_NAME_PATTERN) ?? []), ...(brokerIds ?? [])].join(' '),
+    partName: [...(remainingText.match(PART_NAME_PATTERN) ?? []), ...(brokerIds ?? [])].join(' '),
     measure: findMeasure(measureWords[0] ?? ''),
     metricName: [...measureWords, ...qualifiers].join(' '),
   };

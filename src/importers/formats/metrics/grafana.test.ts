@@ -71,6 +71,10 @@ test.each([
   ['orders kafka-1', 'orders kafka-1'],
   ['orders 1', 'orders 2'],
   ['orders 1m', 'orders 5m'],
+  ['orders avg-1m', 'orders avg-15m'],
+  ['logs.node 1', 'logs.node 2'],
+  ['orders', 'orders kafka-1'],
+  ['{topic="orders"}', '{pod="a", topic="orders"}'],
   ['{topic="orders"}', '{topic="orders"}'],
   ['{dir="rx", topic="orders"}', '{dir="tx", topic="orders"}'],
 ])('marks the sum of %s and %s as ambiguous', (...legends) => {

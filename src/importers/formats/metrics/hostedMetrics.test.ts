@@ -46,6 +46,13 @@ describe('CloudWatch', () => {
     expect(parseInput(text).metrics.series).toMatchObject([{hasAmbiguousParts: true}]);
   });
 
+  test('marks the sum of a total and one of its brokers as ambiguous', () => {
+    const total = buildResult(TIMES, [3, 2, 1]);
+    const text = formatResponse([total, {...total, Id: 'broker', Label: 'orders BytesInPerSec 1'}]);
+
+    expect(parseInput(text).metrics.series).toMatchObject([{hasAmbiguousParts: true}]);
+  });
+
   test('warns when the last page of a series is partial', () => {
     const {warnings} = parseInput(formatResponse([buildResult(TIMES, [3, 2, 1], 'PartialData')]));
 

@@ -91,6 +91,15 @@ function assertSharedTimes(parts: readonly Points[], sums: Points): void {
   }
 }
 
+/** Two parts with one name can be two queries, and an unnamed part can be the total of the others. */
+function hasAmbiguousParts(sources: readonly SourceSeries[], partCount: number): boolean {
+  const partKeys = new Set(
+    sources.map(({partName, occurrenceIndex = 0}) => `${occurrenceIndex}\n${partName}`),
+  );
+  const unnamedCount = sources.filter(({partName}) => partName === '').length;
+  return partKeys.size < partCount || (unnamedCount > 0 && unnamedCount < sources.length);
+}
+
 /** Adds the brokers or partitions of one topic and metric. Returns null when they have no point. */
 function sumSources(sources: readonly SourceSeries[]): TopicSeries | null {
   assertOneCluster(sources);
@@ -112,7 +121,7 @@ function sumSources(sources: readonly SourceSeries[]): TopicSeries | null {
     metricName: source.metricName,
     unitKind: source.unitKind ?? null,
     partCount: parts.length,
-    hasAmbiguousParts: new Set(sources.map(({partName}) => partName)).size < parts.length,
+    hasAmbiguousParts: hasAmbiguousParts(sources, parts.length),
     timesMs,
     values,
     peak: values.reduce((peak, value) => (value > peak ? value : peak)),

@@ -17,7 +17,7 @@ export type SeriesDescription = {
   metricName: string;
   /** Set when the values are known to be bytes or messages per second. */
   unitKind?: UnitKind;
-  /** The broker or partition that the series names, or ''. Series with equal names are ambiguous. */
+  /** The broker or partition that the series names, or ''. */
   partName: string;
   clusterName?: string;
   /** Undefined when neither the metric name nor the source tells. */
@@ -31,6 +31,8 @@ export type SourceSeries = SeriesDescription &
   Points & {
     /** Equal for two parts of one series, such as overlapping time ranges. */
     identity: string;
+    /** Counts the earlier series of the same query and label, which are other brokers or pages. */
+    occurrenceIndex?: number;
   };
 
 /** One measure of one topic. Its points are rates, in time order and without gaps. */

@@ -29,7 +29,7 @@ export function AmbiguousSeriesQuestion({
           {
             value: 'queries',
             title: 'Different queries',
-            description: 'Such as bytes in and bytes out',
+            description: 'Such as in and out, or a total and its brokers',
           },
         ]}
         value={value}
