@@ -110,6 +110,10 @@ describe('searchPlates', () => {
     expect(listTitles(searchText)[0]).toBe('Batching and linger');
   });
 
+  test('finds the plate on leaders by the name of the goal that balances them', () => {
+    expect(listTitles('Balance leaders')[0]).toBe('Leaders and followers');
+  });
+
   test('finds a word that is written without its hyphen', () => {
     expect(listTitles('underreplicated partitions')[0]).toBe('In-sync replicas');
   });

@@ -6,6 +6,8 @@ export const REPLICATION_PLATES: PlateSource[] = [
     key: 'leadersAndFollowers',
     title: 'Leaders and followers',
     keywords: [
+      'balance leaders',
+      'rebalance leadership',
       'leader imbalance',
       'leader skew',
       'preferred leader election',
@@ -30,7 +32,8 @@ export const REPLICATION_PLATES: PlateSource[] = [
       comes back as a follower for everything, which leaves the others with its share of the
       clients. With \`auto.leader.rebalance.enable\`, on by default, the controller checks every 5
       minutes and hands leadership back once the broker is in sync. The command below does it at
-      once.`,
+      once. If one broker is first in too many lists, reorder the replicas before the election,
+      which copies no data.`,
     codeLines: [
       'kafka-leader-election.sh \\',
       '  --bootstrap-server "$BOOTSTRAP" \\',
