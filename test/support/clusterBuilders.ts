@@ -1,4 +1,5 @@
 import {analyzeCluster} from '../../src/domain/cluster/analyzeCluster';
+import {createTopicSummarizer} from '../../src/domain/cluster/health';
 import {createBroker, createCluster, createPlacement} from '../../src/domain/schemas';
 import {runTask} from '../../src/tasks/runTask';
 import {buildAssumptions, buildTopic, TEST_TIMESTAMP} from './builders';
@@ -57,4 +58,12 @@ export function buildClusterModel({
 
 export function analyzeTestCluster(fields) {
   return runTask(analyzeCluster(buildClusterModel(fields)));
+}
+
+/** Returns a topic with the factor that Kafka reports for `replicas`, and their placement summary. */
+export function buildTopicWithReplicas(replicas, overrides = {}) {
+  return createTopicSummarizer([])(
+    buildTopic({partitions: replicas.length, replicationFactor: replicas[0].length, ...overrides}),
+    buildPlacement({replicas}),
+  );
 }

@@ -104,7 +104,12 @@ function projectPlacementSummary(topic: Topic): PlacementSummary | null {
     return placementSummary;
   }
   if (topic.proposedReplicationFactor !== null) {
-    return {...placementSummary, minReplicaCount: undefined, meanReplicaCount: undefined};
+    return {
+      ...placementSummary,
+      minReplicaCount: undefined,
+      maxReplicaCount: undefined,
+      meanReplicaCount: undefined,
+    };
   }
   const replicaCount = countTopicReplicas(topic);
   const addedCount = (proposedPartitions ?? partitions) - partitions;

@@ -27,6 +27,13 @@ export function getLowestFactor({replicationFactor, placementSummary}: Topic): n
     : Math.min(replicationFactor, placementSummary?.minReplicaCount ?? Infinity);
 }
 
+/** Returns the replica count of the most replicated partition, or null if the factor is unknown. */
+export function getHighestFactor({replicationFactor, placementSummary}: Topic): number | null {
+  return replicationFactor === null
+    ? null
+    : Math.max(replicationFactor, placementSummary?.maxReplicaCount ?? 0);
+}
+
 /** Returns the mean replica count of the partitions, or null if the factor is unknown. */
 export function getMeanFactor({replicationFactor, placementSummary}: Topic): number | null {
   return replicationFactor === null
@@ -78,6 +85,7 @@ export function createPlacementSummarizer(brokers: readonly Broker[]): Summarize
       sharedRackCount,
       ...(replicaCounts.size > 1 && {
         minReplicaCount: Math.min(...replicaCounts),
+        maxReplicaCount: Math.max(...replicaCounts),
         meanReplicaCount: totalReplicaCount / describedCount,
       }),
       sizeBytes: sumPartitionSizes(placement.sizes, partitionCount),

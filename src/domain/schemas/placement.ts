@@ -53,7 +53,8 @@ export const placementSummarySchema = z.object({
   sharedRackCount: countSchema,
   /** The lowest replica count, set only if partitions differ. Kafka reports the first one's. */
   minReplicaCount: countSchema.optional(),
-  /** Set together with `minReplicaCount`. */
+  /** Set together with `minReplicaCount`, as is `meanReplicaCount`. */
+  maxReplicaCount: countSchema.optional(),
   meanReplicaCount: z.number().min(0).optional(),
   /** Without replication. Null unless every partition is measured. */
   sizeBytes: z.number().min(0).nullable(),

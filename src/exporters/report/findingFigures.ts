@@ -9,6 +9,7 @@ import {
   listTopicNames,
 } from '../../domain/workspace/subscriptions';
 import type {ResidentData} from '../../domain/workspace/workspaceData';
+import {formatReplicaRange} from '../../presentation/cluster/replicaRange';
 import {
   formatBytes,
   formatCount,
@@ -28,7 +29,8 @@ function listTopicFigures(topic: Topic, {assumptions, clusters}: ResidentData): 
   const diskBytes = calculateDiskBytes(topic, getMeanFactor(topic), assumptions, clusters[0]);
   return [
     formatCount(partitions, 'partition'),
-    replicationFactor !== null && formatCount(replicationFactor, 'replica'),
+    replicationFactor !== null &&
+      (formatReplicaRange(topic) ?? formatCount(replicationFactor, 'replica')),
     peakMBps !== null && `peak ${formatNumber(peakMBps)} MB/s`,
     headroom !== null && `headroom ${formatPercent(headroom)}`,
     diskBytes !== null && `disk at peak ${formatBytes(diskBytes)}`,

@@ -5,6 +5,7 @@ import {
   buildGroup,
   buildTopic,
 } from '../../../test/support/builders';
+import {buildTopicWithReplicas} from '../../../test/support/clusterBuilders';
 import {buildTopics} from '../../../test/support/decisionBuilders';
 import {addDecisions, buildExportSource} from '../../../test/support/exportSources';
 import {renderReport} from './renderReport';
@@ -38,6 +39,12 @@ test('leads with the summary and the sign-off', () => {
   );
 
   expect(titles.slice(0, 3)).toEqual(['Summary', 'Sign-off', 'Findings']);
+});
+
+test('gives the range of replica counts of a topic whose partitions differ', () => {
+  const topics = [buildTopicWithReplicas([[1, 2, 3], [1]])];
+
+  expect(renderSectionText('Findings', {topics})).toContain('2 partitions · 1 to 3 replicas');
 });
 
 describe('summary', () => {

@@ -1,9 +1,12 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {useState} from 'react';
 import type {ReactNode} from 'react';
+import {useWatch} from 'react-hook-form';
 import type {UseFormReturn} from 'react-hook-form';
 import {hasPartitionDecrease} from '../../domain/capacity/capacity';
+import {getLowestFactor} from '../../domain/cluster/health';
 import type {Assumptions, Cluster, Topic} from '../../domain/schemas';
+import {formatReplicaRange} from '../../presentation/cluster/replicaRange';
 import {formatCount, formatNumber} from '../../presentation/formatting';
 import {Icon} from '../../ui/controls/Icon';
 import {formatFieldNumber} from '../../ui/forms/numberField';
@@ -21,11 +24,19 @@ import {convertToField} from './scaledField';
 import type {TopicFormValues} from './topicForm';
 
 function describeUnreachableMinimum(topic: Topic): string | undefined {
-  const replicaCount = topic.proposedReplicationFactor ?? topic.replicationFactor;
+  const replicaCount = topic.proposedReplicationFactor ?? getLowestFactor(topic);
   const minimum = topic.minInSyncReplicas ?? 1;
   return replicaCount !== null && replicaCount < minimum
     ? `With ${formatCount(replicaCount, 'replica')}, the minimum of ${formatNumber(minimum)} in sync can never be met.`
     : undefined;
+}
+
+/** Returns the replica range of partitions that differ, followed by `minimumHint`. */
+function describeReplication(topic: Topic, minimumHint: string | undefined): string | undefined {
+  const rangeText = formatReplicaRange(topic);
+  return rangeText === null
+    ? minimumHint
+    : `The partitions have ${rangeText}. ${minimumHint ?? ''}`.trim();
 }
 
 type CapacityFieldsProps = Pick<UseFormReturn<TopicFormValues>, 'setValue' | 'trigger'> & {
@@ -50,15 +61,20 @@ export function CapacityFields({
   }
   const [selectedPeakUnit, setSelectedPeakUnit] = useState<PeakUnit | null>(null);
   const peakUnit = selectedPeakUnit ?? 'megabytes';
+  const peakText = useWatch<TopicFormValues, 'peakMBps'>({name: 'peakMBps'});
   const hasFigures = topic.partitions > 0 && topic.peakMBps !== null;
   const minimumHint = describeUnreachableMinimum(topic);
 
-  /** Leaves the peak in the throughput field, so that the hidden field holds no input or error. */
+  /**
+   * Leaves the peak in the throughput field, so that the hidden field holds no input or error.
+   * Invalid text reverts to the stored peak; only an empty field clears it.
+   */
   function selectPeakUnit(unit: PeakUnit): void {
     if (unit === peakUnit) {
       return;
     }
-    setValue('peakMBps', formatFieldNumber(convertToField(topic.peakMBps, 1)), {shouldDirty: true});
+    const peakMBps = topic.peakMBps ?? (peakText.trim() === '' ? null : storedTopic?.peakMBps);
+    setValue('peakMBps', formatFieldNumber(convertToField(peakMBps, 1)), {shouldDirty: true});
     setValue('peakMessageRate', '', {shouldDirty: true});
     trigger(['peakMBps', 'peakMessageRate', 'messageSizeBytes']);
     setSelectedPeakUnit(unit);
@@ -84,7 +100,7 @@ export function CapacityFields({
           label="Replication factor"
           kind="integer"
           placeholder="–"
-          hint={isExpanded ? undefined : minimumHint}
+          hint={describeReplication(topic, isExpanded ? undefined : minimumHint)}
         />
         {isExpanded && (
           <NumberFieldRow

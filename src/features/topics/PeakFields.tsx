@@ -3,6 +3,7 @@ import {BYTES_PER_MEGABYTE} from '../../domain/limits';
 import type {Topic} from '../../domain/schemas';
 import {
   getMeasuredMessageSizeBytes,
+  getMessageSizeBytes,
   getPeakMessageRate,
   isPeakMeasured,
 } from '../../domain/traffic/topicRates';
@@ -12,7 +13,7 @@ import {NumberFieldRow} from '../../ui/forms/NumberFieldRow';
 import {UnitSelector} from './UnitSelector';
 
 const PEAK_UNITS = [
-  {value: 'megabytes', label: 'MB/s'},
+  {value: 'megabytes', label: 'MB/s', description: 'Megabytes written each second'},
   {value: 'messages', label: 'msgs/s', description: 'Multiplied by the message size'},
 ] as const;
 export type PeakUnit = (typeof PEAK_UNITS)[number]['value'];
@@ -25,6 +26,17 @@ function describeThroughput(topic: Topic): string | undefined {
   return isPeakMeasured(topic)
     ? `Measured in ${describeTrafficPeriod(measured)}.`
     : `The measured peak is ${formatByteRate(measured.peak)}.`;
+}
+
+/** Without a message size, `peakMBps` is not the product of the typed rate. */
+function describeMessageRate(topic: Topic): string {
+  if (topic.peakMBps === null) {
+    return 'Multiplied by the message size.';
+  }
+  const throughputText = formatByteRate(topic.peakMBps * BYTES_PER_MEGABYTE);
+  return getMessageSizeBytes(topic) === null
+    ? `Multiplied by the message size, it replaces ${throughputText}.`
+    : `The peak throughput is ${throughputText}.`;
 }
 
 type PeakRowProps = {topic: Topic; unit: PeakUnit; onUnitChange: (unit: PeakUnit) => void};
@@ -53,13 +65,10 @@ export function PeakRow({topic, unit, onUnitChange}: PeakRowProps): ReactNode {
       key={unit}
       {...rowProps}
       name="peakMessageRate"
+      dependentName="messageSizeBytes"
       kind="decimal"
       placeholder={peakMessageRate === null ? 'Unknown' : formatNumber(Math.ceil(peakMessageRate))}
-      hint={
-        topic.peakMBps === null
-          ? 'Multiplied by the message size.'
-          : `The peak throughput is ${formatByteRate(topic.peakMBps * BYTES_PER_MEGABYTE)}.`
-      }
+      hint={describeMessageRate(topic)}
     />
   );
 }
@@ -69,6 +78,7 @@ export function MessageSizeRow({topic}: {topic: Topic}): ReactNode {
   return (
     <NumberFieldRow
       name="messageSizeBytes"
+      dependentName="peakMessageRate"
       label="Message size"
       kind="decimal"
       unit="bytes"

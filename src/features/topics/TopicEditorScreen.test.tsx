@@ -1,5 +1,6 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {buildDecision, buildGroup, buildTopic} from '../../../test/support/builders';
+import {buildTopicWithReplicas} from '../../../test/support/clusterBuilders';
 import {
   buildAcceptedDecision,
   buildChange,
@@ -82,6 +83,57 @@ test('another retention unit converts the stored value and keeps the typed one',
   expect((await readStoredWorkspace(services)).topics).toMatchObject([
     {retentionHours: 168, proposedRetentionHours: 72},
   ]);
+});
+
+test('partitions with different replica counts show their range and the unreachable minimum', async () => {
+  await openEditor({topics: [buildTopicWithReplicas([[1, 2, 3], [1]], {minInSyncReplicas: 2})]});
+
+  expect(
+    screen.getByText(
+      'The partitions have 1 to 3 replicas. With 1 replica, the minimum of 2 in sync can never be met.',
+    ),
+  ).toBeOnTheScreen();
+});
+
+describe('a peak in messages', () => {
+  async function selectMessageUnit() {
+    await pressButton('Peak throughput unit: MB/s');
+    await pressByRole('radio', 'msgs/s');
+  }
+
+  test.each([
+    ['5o', 50],
+    ['', null],
+    ['20', 20],
+  ])('left empty after a throughput of "%s" saves a peak of %s', async (text, expectedPeak) => {
+    const services = await openEditor({topics: [buildTopic({peakMBps: 50})]});
+    await enterText('Peak throughput', text);
+    await selectMessageUnit();
+
+    await saveForm();
+
+    expect((await readStoredWorkspace(services)).topics).toMatchObject([{peakMBps: expectedPeak}]);
+  });
+
+  test('without a message size does not show the stored throughput as its result', async () => {
+    await openEditor({topics: [buildTopic({peakMBps: 50})]});
+    await selectMessageUnit();
+
+    await enterText('Peak messages', '20000');
+
+    expect(screen.getByText(/it replaces 50.MB\/s\.$/)).toBeOnTheScreen();
+  });
+
+  test('asks for the message size only while a rate is typed', async () => {
+    await openEditor();
+    await selectMessageUnit();
+
+    await enterText('Peak messages', '20000');
+    expect(await screen.findByRole('alert')).toHaveTextContent(/needs the message size/);
+
+    await enterText('Peak messages', '');
+    await waitFor(() => expect(screen.queryByRole('alert')).toBeNull());
+  });
 });
 
 describe('advanced settings', () => {

@@ -1,4 +1,5 @@
 import {buildAssumptions, buildTopic} from '../../../test/support/builders';
+import {buildTopicWithReplicas} from '../../../test/support/clusterBuilders';
 import {buildEstimate, buildStalledSnapshots} from '../../../test/support/recoveryBuilders';
 import {createGroupFinding, createTopicFinding} from '../../domain/findings/findings';
 import {summarizeEstimate} from '../../domain/recovery/summarizeRecovery';
@@ -19,6 +20,12 @@ test.each([
   const finding = createTopicFinding(buildTopic(overrides), ASSUMPTIONS, false);
 
   expect(describeFinding(finding, ASSUMPTIONS)).toBe(expectedText);
+});
+
+test('says that only some partitions lack replicas, also when the first is one of them', () => {
+  const finding = createTopicFinding(buildTopicWithReplicas([[1], [1, 2, 3]]), ASSUMPTIONS, false);
+
+  expect(describeFinding(finding, ASSUMPTIONS)).toContain('Only 1 replica on some partitions.');
 });
 
 test.each([

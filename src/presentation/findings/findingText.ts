@@ -1,5 +1,5 @@
 import {calculateRequiredPartitions, calculateUsableMBps} from '../../domain/capacity/capacity';
-import {getLowestFactor} from '../../domain/cluster/health';
+import {getHighestFactor, getLowestFactor} from '../../domain/cluster/health';
 import {listMissingTopicFields} from '../../domain/findings/alerts';
 import type {Alert} from '../../domain/findings/alerts';
 import type {Finding} from '../../domain/findings/findings';
@@ -26,7 +26,7 @@ function listTopicReasons(
   }
   const lowestFactor = getLowestFactor(topic);
   if (factors.includes('lowReplication') && lowestFactor !== null) {
-    const scope = lowestFactor === topic.replicationFactor ? '' : ' on some partitions';
+    const scope = lowestFactor === getHighestFactor(topic) ? '' : ' on some partitions';
     reasons.push(`Only ${formatCount(lowestFactor, 'replica')}${scope}.`);
   }
   if (factors.includes('partitionDecrease') && topic.proposedPartitions !== null) {

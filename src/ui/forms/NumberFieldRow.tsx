@@ -15,6 +15,8 @@ type NumberFieldRowProps = {
   name: string;
   /** Adds a second input, for the proposed value. */
   proposedName?: string;
+  /** A field whose error depends on this value. It is validated after each change of it. */
+  dependentName?: string;
   label: string;
   /** Replaces the visible label. */
   labelControl?: ReactNode;
@@ -30,6 +32,7 @@ type NumberFieldRowProps = {
 function UnmemoizedNumberFieldRow({
   name,
   proposedName,
+  dependentName,
   label,
   labelControl,
   kind,
@@ -41,7 +44,7 @@ function UnmemoizedNumberFieldRow({
   const {
     field,
     fieldState: {error},
-  } = useController<Record<string, string>>({name});
+  } = useController<Record<string, string>>({name, rules: {deps: dependentName}});
   const hasProposal = proposedName !== undefined;
   const labelContent =
     hasProposal && unit !== undefined ? (
