@@ -5,6 +5,7 @@ import {parseWorkspaceJson} from '../../src/importers/workspaceFile/workspaceJso
 import {saveClusterSettings} from '../../src/store/commands/cluster';
 import {runTask} from '../../src/tasks/runTask';
 import {TEST_TIMESTAMP} from '../support/builders';
+import {buildTopicWithReplicas} from '../support/clusterBuilders';
 import {exportText, logDecision} from '../support/decisionActions';
 import {proposePlan, readRunbookSteps} from '../support/reassignmentActions';
 import {buildPlacedRecords} from '../support/reassignmentWorkspace';
@@ -214,6 +215,47 @@ describe('an accepted replication change', () => {
     const steps = await listAcceptedSteps({proposedReplicationFactor: 3, topics: {payments}});
 
     expect(steps.flatMap(listStepFiles)).toHaveLength(2);
+  });
+
+  test.each([
+    [[[1, 2, 3]], 2, true],
+    [[[1, 2, 3]], null, true],
+    [[[1], [1, 2, 3]], 2, true],
+    [[[1, 2, 3]], 1, false],
+    [[[1]], 2, false],
+  ])(
+    'from %j to 2 replicas, with a min.insync.replicas of %s, has a check of that minimum: %s',
+    async (replicas, minInSyncReplicas, isExpected) => {
+      const {placementSummary} = buildTopicWithReplicas(replicas);
+      const store = await openAccepted({
+        replicas,
+        placementSummary,
+        minInSyncReplicas,
+        proposedReplicationFactor: 2,
+      });
+
+      const runbook = await exportText(store, 'runbook');
+
+      expect(runbook.includes('Check `min.insync.replicas` of `orders`')).toBe(isExpected);
+    },
+  );
+
+  test('on Redpanda counts the new replicas although other partitions lose some', async () => {
+    const replicas = [
+      [1, 2],
+      [1, 2, 3, 4],
+    ];
+    // 2 MB/s for 10,000 s is 20 GB for one replica of every partition.
+    const store = await openAccepted({
+      platform: 'redpanda',
+      replicas,
+      placementSummary: buildTopicWithReplicas(replicas).placementSummary,
+      peakMBps: 2,
+      retentionHours: 10_000 / 3_600,
+      proposedReplicationFactor: 3,
+    });
+
+    expect(await exportText(store, 'runbook')).toContain('up to 20 GB at sustained peak');
   });
 
   test('has the reason and no command when the disks cannot hold it', async () => {

@@ -1,5 +1,5 @@
 import {calculateDiskBytes} from '../../../domain/capacity/capacity';
-import {getMeanFactor} from '../../../domain/cluster/health';
+import {getHighestFactor, getLowestFactor, getMeanFactor} from '../../../domain/cluster/health';
 import {isDecrease} from '../../../domain/decisions/changeDirection';
 import type {Change, Topic} from '../../../domain/schemas';
 import type {ResidentData} from '../../../domain/workspace/workspaceData';
@@ -26,8 +26,10 @@ export function describeReplicationPrerequisites(
   if (isDecrease(change)) {
     return buildText`Check \`min.insync.replicas\`: unless it is below ${proposedValue}, losing one broker stops writes with \`acks=all\`.`;
   }
-  const meanFactor = getMeanFactor(topic);
-  const addedReplicaCount = meanFactor === null ? null : Math.max(0, proposedValue - meanFactor);
+  // Partitions that lose replicas lower the mean increase, but free their space only afterwards.
+  const losesReplicas = (getHighestFactor(topic) ?? 0) > proposedValue;
+  const baseFactor = losesReplicas ? getLowestFactor(topic) : getMeanFactor(topic);
+  const addedReplicaCount = baseFactor === null ? null : Math.max(0, proposedValue - baseFactor);
   const addedBytes = calculateDiskBytes(topic, addedReplicaCount, assumptions, clusters[0]);
   const diskText =
     addedBytes === null ? '' : ` (up to ${formatBytes(addedBytes)} at sustained peak)`;

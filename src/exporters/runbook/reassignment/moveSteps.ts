@@ -1,3 +1,4 @@
+import {getHighestFactor} from '../../../domain/cluster/health';
 import {getChangeState, hasField, isRunnable} from '../../../domain/decisions/changeStatus';
 import type {ChangeState} from '../../../domain/decisions/changeStatus';
 import {listEntityChanges} from '../../../domain/decisions/entityChanges';
@@ -5,17 +6,36 @@ import type {AcceptedPlan} from '../../../domain/reassignment/acceptedPlans';
 import {isReorderOnly} from '../../../domain/reassignment/planFigures';
 import {findConflictingPlatform} from '../../../domain/reassignment/proposal';
 import {createCluster} from '../../../domain/schemas';
-import type {ReassignmentGoal} from '../../../domain/schemas';
+import type {ReassignmentGoal, Topic} from '../../../domain/schemas';
 import {compareCodeUnits} from '../../../domain/text';
 import {formatPlanTitle} from '../../../presentation/reassignment/goalText';
 import {PLATFORM_CONFLICT_TEXTS} from '../../../presentation/reassignment/statusText';
-import {buildText, createRefusalBlocks} from '../blocks';
-import type {RunbookSource, RunbookStep, StepBlocks} from '../types';
+import {buildParagraph, buildText, createRefusalBlocks, joinNames} from '../blocks';
+import type {RunbookBlock, RunbookSource, RunbookStep, StepBlocks} from '../types';
 import {listRunbookBatches} from './batchFiles';
 import {createKafkaMoveBlocks} from './kafkaMoves';
 import {createLeaderReorderBlocks} from './leaderReorder';
 import {addOperatorBlocks} from './operatorBlocks';
 import {createRedpandaMoveBlocks} from './redpandaMoves';
+
+/** Names the topics that lose replicas, unless `min.insync.replicas` is known to allow a failure. */
+function listMinInSyncChecks(
+  movedTopics: readonly {topic: Topic; replicationFactor: number | undefined}[],
+): RunbookBlock[] {
+  const names = movedTopics
+    .filter(
+      ({topic, replicationFactor}) =>
+        replicationFactor !== undefined &&
+        replicationFactor < (getHighestFactor(topic) ?? 0) &&
+        replicationFactor <= (topic.minInSyncReplicas ?? Infinity),
+    )
+    .map(({topic}) => topic.name);
+  return names.length === 0
+    ? []
+    : [
+        buildParagraph`Check \`min.insync.replicas\` of ${joinNames(names)}: unless it is below the new replication factor, losing one broker stops writes with \`acks=all\`.`,
+      ];
+}
 
 /** Returns the instructions that run `accepted` on the workspace's platform. */
 export function createPlanBlocks(
@@ -38,11 +58,9 @@ export function createPlanBlocks(
     .filter(({name}) => movedNames.has(name))
     .sort((left, right) => compareCodeUnits(left.name, right.name))
     .map(topic => ({topic, replicationFactor: factors.get(topic.id)}));
-  return addOperatorBlocks(
-    createKafkaMoveBlocks(accepted, batches, platform),
-    movedTopics,
-    platform,
-  );
+  const blocks = createKafkaMoveBlocks(accepted, batches, platform);
+  const checkBefore = [...blocks.checkBefore, ...listMinInSyncChecks(movedTopics)];
+  return addOperatorBlocks({...blocks, checkBefore}, movedTopics, platform);
 }
 
 /** Returns the accepted changes that `goal` carries out. */
