@@ -89,7 +89,14 @@ export const SCENARIOS: Scenario[] = [
     },
   },
   {name: 'editor-curve', setUp: page => openEditor(page, 'Daily curve')},
-  {name: 'editor-storage', setUp: page => openEditor(page, 'Storage')},
+  {
+    name: 'editor-storage',
+    setUp: async page => {
+      await openEditor(page, 'Capacity');
+      await pressButton(page, 'Show all settings');
+      await locateText(page, 'Disk at peak').scrollIntoViewIfNeeded();
+    },
+  },
   {
     name: 'recovery',
     setUp: async page => {
