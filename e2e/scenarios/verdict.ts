@@ -136,6 +136,13 @@ export const SCENARIOS: Scenario[] = [
       ),
   },
   {
+    name: 'compacted-backlog',
+    setUp: page =>
+      openIncident(page, formatSnapshots([{...DRAINING, lag: 600_000}]), {
+        topic: {cleanupPolicy: 'compact'},
+      }),
+  },
+  {
     name: 'too-early',
     setUp: page =>
       openIncident(

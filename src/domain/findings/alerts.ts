@@ -2,7 +2,7 @@ import {getLowestFactor, getTopicHealth} from '../cluster/health';
 import type {TopicHealth} from '../cluster/health';
 import {isOverTarget} from '../recovery/drainFormula';
 import type {RecoverySummary} from '../recovery/summarizeRecovery';
-import type {EstimateInput} from '../recovery/verdict';
+import type {EstimateInput, VerdictState} from '../recovery/verdict';
 import type {ConsumerGroup, Topic} from '../schemas';
 import {listUnlinkedTopicNames} from '../workspace/subscriptions';
 
@@ -83,13 +83,20 @@ export function listTopicAlerts(topic: Topic, isChangedSinceApproval: boolean): 
   return alerts;
 }
 
+/** The states that only a later snapshot can settle. */
+const UNSETTLED_STATES: readonly VerdictState['kind'][] = [
+  'possiblyStalled',
+  'tooEarly',
+  'compactedBacklog',
+];
+
 export function listGroupAlerts(
   group: ConsumerGroup,
   recovery: RecoverySummary,
   isChangedSinceApproval: boolean,
 ): Alert[] {
   const {verdict, missingInputs, isNearRetention, unreadTopicNames} = recovery;
-  const {state, drain, expiry, targetSeconds, targetAt, isLowerBound} = verdict;
+  const {state, drain, expiry, targetSeconds, targetAt, hasUnknownPartitions} = verdict;
   const isLateWithoutPoints =
     isOverTarget(drain, targetSeconds) &&
     !isOverTarget(recovery.scoredDrain, recovery.scoredTargetSeconds);
@@ -104,9 +111,10 @@ export function listGroupAlerts(
     (state.kind === 'dependsOnCurve' || state.kind === 'fallsBehindAgain') && 'busyHoursOverload',
     unreadTopicNames.length > 0 && 'unreadTopic',
     isChangedSinceApproval && 'changedSinceApproval',
-    (state.kind === 'possiblyStalled' || state.kind === 'tooEarly') && 'needsSnapshot',
+    UNSETTLED_STATES.includes(state.kind) && 'needsSnapshot',
     state.kind === 'noConsumers' && !state.isConfirmed && 'needsSnapshot',
-    (missingInputs.length > 0 || isLowerBound || state.kind === 'unknownDeadline') && 'needsData',
+    (missingInputs.length > 0 || hasUnknownPartitions || state.kind === 'unknownDeadline') &&
+      'needsData',
     listUnlinkedTopicNames(group).length > 0 && 'unlinkedTopic',
   ];
   return alerts.filter(alert => alert !== false);

@@ -26,10 +26,13 @@ export function getDrainSeconds(drain: DrainResult): number {
   return drain.kind === 'drains' ? drain.drainSeconds : Infinity;
 }
 
-/** A drain time equal to `targetSeconds` is on time. An unknown one is not late. */
+/**
+ * A drain time equal to `targetSeconds` is on time. An unknown one is not late, nor is one of 0
+ * after the target has passed.
+ */
 export function isOverTarget(drain: DrainResult | null, targetSeconds: number): boolean {
   return (
     drain !== null &&
-    (drain.kind === 'neverDrains' || exceedsLimit(drain.drainSeconds, targetSeconds))
+    (drain.kind === 'neverDrains' || exceedsLimit(drain.drainSeconds, Math.max(0, targetSeconds)))
   );
 }

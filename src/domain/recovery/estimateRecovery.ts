@@ -5,6 +5,7 @@ import {countUsableConsumers} from './assignors';
 import type {TopicRuns} from './assignors';
 import {boundLoads, findConfirmedDrainSeconds, findMinDrainSeconds} from './boundedLoads';
 import type {BoundedLoads} from './boundedLoads';
+import {findCompactedBacklog} from './compactedBacklog';
 import {
   combineDrains,
   createLoad,
@@ -39,6 +40,8 @@ export type RecoveryEstimate = {
   usesObservedAssignment: boolean;
   idleConsumerCount: number;
   retention: RetentionOutlook;
+  /** A compacted topic whose backlog makes the measured rate too high. */
+  compactedTopicName: string | null;
   /** The unknown values that the estimate depends on. */
   missingInputs: readonly EstimateInput[];
 };
@@ -196,6 +199,10 @@ export function estimateRecovery(workload: Workload, plan: RecoveryPlan): Recove
           : findFirstOverload(loads),
       }
     : null;
+  const compactedTopicName = findCompactedBacklog({...planInput, loads: measuredLoads});
+  const hasUnknownPartitions = workload.topics.some(
+    topic => topic.unknownLagCount + topic.unknownRateCount > 0,
+  );
   const state = selectVerdictState({
     ...planInput,
     loads,
@@ -205,6 +212,7 @@ export function estimateRecovery(workload: Workload, plan: RecoveryPlan): Recove
     missingInputs,
     isUndecided,
     unconfirmedRate,
+    compactedTopicName,
   });
   return {
     workload,
@@ -213,9 +221,8 @@ export function estimateRecovery(workload: Workload, plan: RecoveryPlan): Recove
       state,
       isPlan: listChangedFields(plan, workload.currentPlan).length > 0,
       ...selectDrainFigures(state, {drain, curve}, bounded),
-      isLowerBound: workload.topics.some(
-        topic => topic.unknownLagCount + topic.unknownRateCount > 0,
-      ),
+      isLowerBound: hasUnknownPartitions || compactedTopicName !== null,
+      hasUnknownPartitions,
       expiry: retention.expiry,
       lag: workload.lag,
       topicCount: workload.topics.length,
@@ -229,6 +236,7 @@ export function estimateRecovery(workload: Workload, plan: RecoveryPlan): Recove
     usesObservedAssignment,
     idleConsumerCount: (consumerCount ?? 0) - activeCount,
     retention,
+    compactedTopicName,
     missingInputs,
   };
 }

@@ -1,4 +1,5 @@
 import {groupByKey} from '../groupByKey';
+import {hasCaughtUp} from '../snapshots/commitTiming';
 import {matchesAssignor} from '../snapshots/inferAssignor';
 import {isAtCapacity} from '../snapshots/measureMembers';
 import type {MemberMeasurement, MemberRates} from '../snapshots/measureMembers';
@@ -91,12 +92,13 @@ function selectRebalancedLoad({measuredLoad, assumedLoad}: LoadCandidates): Cons
 function selectMeasuredLoad(
   rates: MemberRates,
   candidates: LoadCandidates,
+  isCaughtUp: boolean,
   targetSeconds: number,
 ): ConsumerLoad {
   const {measuredLoad, assumedLoad} = candidates;
   if (rates.mayBeCaughtUp) {
     const isCommitLag = rates.isWithinCommitLag && isOverTarget(measuredLoad.drain, targetSeconds);
-    const load = rates.isBacklogged && !isCommitLag ? measuredLoad : markAsKeepingUp(measuredLoad);
+    const load = isCaughtUp || isCommitLag ? markAsKeepingUp(measuredLoad) : measuredLoad;
     return {...load, needsSnapshot: !rates.isRepresentative};
   }
   if (rates.consumeRate === 0 || (rates.hasPossibleStall && !rates.isBacklogged)) {
@@ -154,6 +156,11 @@ export function listObservedLoads(
     }
     const measuredRate = rates.consumeRate * rateScale;
     const measuredLoad = createLoad(shares, measuredRate, member);
+    if (!rates.mayBeCaughtUp && readings.some(reading => reading.hasAddedMembers)) {
+      // The rate mixes the time before and after the new members, and no rate per member replaces it.
+      const isLate = isOverTarget(measuredLoad.drain, targetSeconds);
+      return {...(isLate ? markAsUnknown(measuredLoad) : measuredLoad), needsSnapshot: true};
+    }
     if (rates.confirmedRate !== null) {
       const confirmedLoad = createLoad(shares, rates.confirmedRate * rateScale, member);
       return selectJumpedLoad(rates, measuredLoad, confirmedLoad, targetSeconds);
@@ -165,7 +172,8 @@ export function listObservedLoads(
         ? applyLowerBoundRate(load, targetSeconds)
         : load;
     }
-    const load = selectMeasuredLoad(rates, {measuredLoad, assumedLoad}, targetSeconds);
+    const isCaughtUp = hasCaughtUp(owner, observation.commitSeconds);
+    const load = selectMeasuredLoad(rates, {measuredLoad, assumedLoad}, isCaughtUp, targetSeconds);
     return observation.fallingBehindMembers.has(owner) ? {...load, needsSnapshot: true} : load;
   }
 

@@ -15,9 +15,9 @@ const MAX_HEALTHY_LAG_SECONDS = AUTO_COMMIT_INTERVAL_SECONDS + 1;
 
 const WAIT_STEP_SECONDS = 300;
 
-export function hasSmallLag({shares}: ConsumerLoad): boolean {
+export function hasSmallLag({shares, keepsUp}: ConsumerLoad): boolean {
   const owner = shares[0]?.run.owner;
-  return owner ? hasOnlyCommitLag(owner) : false;
+  return keepsUp || (owner ? hasOnlyCommitLag(owner) : false);
 }
 
 /** Returns the most traffic that one of `loads` has as lag, in seconds, or null if that is small. */
@@ -44,8 +44,13 @@ export function findUnconfirmedLag(input: LoadInput): UnconfirmedLag | null {
   if (lagSeconds === null) {
     return null;
   }
-  const remainingSeconds =
-    lagSeconds / MIN_OVERLOAD_RATIO - calculateSteadySeconds(observation.members, observation);
+  const steadySeconds = calculateSteadySeconds(observation.members, observation);
+  if (lagSeconds / MIN_OVERLOAD_RATIO < steadySeconds) {
+    return null;
+  }
+  // The next snapshot can show a whole commit interval as lag.
+  const maxLagSeconds = Math.max(lagSeconds, observation.commitSeconds ?? 0);
+  const remainingSeconds = maxLagSeconds / MIN_OVERLOAD_RATIO - steadySeconds;
   const stepCount = Math.floor(remainingSeconds / WAIT_STEP_SECONDS) + 1;
-  return stepCount > 0 ? {lagSeconds, waitSeconds: stepCount * WAIT_STEP_SECONDS} : null;
+  return {lagSeconds, waitSeconds: stepCount * WAIT_STEP_SECONDS};
 }

@@ -173,14 +173,14 @@ describe('after an interval at 500 msgs/s with 400 produced', () => {
 });
 
 describe('kafka_exporter scrapes 5 min apart', () => {
-  function getStateAfter(memberCounts) {
+  function getStateAfter(memberCounts, lag = 900_000) {
     const labels = 'partition="0",topic="orders"';
     const texts = memberCounts.map((memberCount, index) =>
       [
         `kafka_consumergroup_members{consumergroup="billing"} ${memberCount}`,
-        `kafka_topic_partition_current_offset{${labels}} ${900_000 + index * 30_000}`,
+        `kafka_topic_partition_current_offset{${labels}} ${lag + index * 30_000}`,
         `kafka_consumergroup_current_offset{consumergroup="billing",${labels}} ${index * 150_000}`,
-        `kafka_consumergroup_lag{consumergroup="billing",${labels}} ${900_000 - index * 120_000}`,
+        `kafka_consumergroup_lag{consumergroup="billing",${labels}} ${lag - index * 120_000}`,
       ].join('\n'),
     );
     return getState(importInSequence(texts, undefined, {intervalSeconds: 300}));
@@ -196,5 +196,14 @@ describe('kafka_exporter scrapes 5 min apart', () => {
 
   test('show a rebalance by their member count', () => {
     expect(getStateAfter([2, 2, 1])).toEqual({kind: 'tooEarly', cause: 'rebalance'});
+  });
+
+  // 2,760,000 messages take 115 min at the measured net rate of 400 msgs/s.
+  test('do not call a group late at a rate from before its new members', () => {
+    expect(getStateAfter([1, 1, 2], 3_000_000)).toEqual({kind: 'tooEarly', cause: 'rebalance'});
+  });
+
+  test('call a group late that lost a member', () => {
+    expect(getStateAfter([2, 2, 1], 3_000_000).kind).toBe('missesTarget');
   });
 });

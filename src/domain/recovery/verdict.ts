@@ -39,6 +39,7 @@ export type VerdictState =
   | {kind: 'unknownDeadline'; topicName: string}
   | {kind: 'unreadTopics'; topicNames: string[]}
   | {kind: 'unlinkedTopics'; topicNames: string[]}
+  | {kind: 'compactedBacklog'}
   | {kind: 'dependsOnCurve'}
   | {kind: 'fallsBehindAgain'; overloadSeconds: number}
   | UnconfirmedRateState
@@ -57,8 +58,10 @@ export type VerdictFigures = {
   curve: CurveOutlook | null;
   /** The lower end of a range, or all that is known while `drain` is null. Otherwise null. */
   minDrainSeconds: number | null;
-  /** True when a partition's lag or produce rate is unknown, so that `drain` is a minimum. */
+  /** True when `drain` is a minimum: with unknown partitions, or at a compacted backlog's rate. */
   isLowerBound: boolean;
+  /** True when the lag or produce rate of a partition is unknown. */
+  hasUnknownPartitions: boolean;
   expiry: Expiry | null;
   lag: number | null;
   topicCount: number;
@@ -82,6 +85,7 @@ export type VerdictInput = {
   /** The snapshots allow a drain within the target, and one that is late. */
   isUndecided: boolean;
   unconfirmedRate: UnconfirmedRate | null;
+  compactedTopicName: string | null;
 };
 
 export function isGreenVerdict({state}: Verdict): boolean {
@@ -149,7 +153,8 @@ function findUnknownState(input: VerdictInput): VerdictState | null {
 }
 
 /** Returns the first reason why a drain within the target is still not safe. */
-function findCautionState({workload, retention}: VerdictInput): VerdictState | null {
+function findCautionState(input: VerdictInput): VerdictState | null {
+  const {workload, retention, compactedTopicName} = input;
   if (retention.oldPartition !== null) {
     return {kind: 'nearRetention', oldPartition: retention.oldPartition};
   }
@@ -161,9 +166,10 @@ function findCautionState({workload, retention}: VerdictInput): VerdictState | n
     return {kind: 'unreadTopics', topicNames: unreadTopics.map(topic => topic.topicName)};
   }
   const unlinkedTopics = workload.topics.filter(topic => topic.partitionCount === null);
-  return unlinkedTopics.length === 0
-    ? null
-    : {kind: 'unlinkedTopics', topicNames: unlinkedTopics.map(topic => topic.topicName)};
+  if (unlinkedTopics.length > 0) {
+    return {kind: 'unlinkedTopics', topicNames: unlinkedTopics.map(topic => topic.topicName)};
+  }
+  return compactedTopicName === null ? null : {kind: 'compactedBacklog'};
 }
 
 /** A daily curve is a forecast. It can rule out green, but never earns it. */
@@ -184,7 +190,7 @@ function getFinalState(input: VerdictInput): VerdictState {
     return {kind: 'tooEarly', ...unconfirmedRate};
   }
   const unconfirmedLag = findUnconfirmedLag(input);
-  if (unconfirmedLag !== null && loads.every(load => load.keepsUp || hasSmallLag(load))) {
+  if (unconfirmedLag !== null && loads.every(hasSmallLag)) {
     return {kind: 'smallLag', ...unconfirmedLag};
   }
   return drain?.kind === 'drains' && drain.drainSeconds > 0

@@ -136,7 +136,10 @@ function countConsumers(
   return isEmpty ? 0 : storedCount;
 }
 
-/** Null unless a member had a backlog. A long average never replaces a stored rate. */
+/**
+ * Null unless a member had a backlog. A long average never replaces a stored rate, and members that
+ * caught up during the interval never lower it.
+ */
 function measureConsumerRate(
   storedRate: number | null,
   members: readonly MemberMeasurement[],
@@ -150,9 +153,10 @@ function measureConsumerRate(
     return null;
   }
   const isLongAverage = topics.some(topic => (topic.intervalSeconds ?? 0) > MAX_INTERVAL_SECONDS);
+  const isLowerBound =
+    groupRate.isLowerBound || !members.some(({rates}) => rates && isAtCapacity(rates));
   const keepsStoredRate =
-    storedRate !== null &&
-    (isLongAverage || (groupRate.isLowerBound && storedRate > groupRate.rate));
+    storedRate !== null && (isLongAverage || (isLowerBound && storedRate > groupRate.rate));
   return keepsStoredRate ? storedRate : roundRate(groupRate.rate);
 }
 

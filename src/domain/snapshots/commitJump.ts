@@ -16,7 +16,7 @@ function listBackloggedMembers(group: ConsumerGroup): MemberMeasurement[] {
   );
 }
 
-/** Kafka resets only a group without members, so no member id outlives a reset. */
+/** Kafka's tools reset only a group without members, so no member id outlives such a reset. */
 function hasRestarted({readings}: GroupMeasurement): boolean {
   const memberIds = new Set(readings.flatMap(({row}) => row.member?.id ?? []));
   return (
@@ -36,7 +36,10 @@ function resemblesStoppedReset(measurement: GroupMeasurement): boolean {
   );
 }
 
-/** Returns the members whose commits show no sign of a reset. */
+/**
+ * Returns the members whose commits show no sign of a reset. A member keeps its id when it skips
+ * to latest by itself, as `auto.offset.reset` does by default once its offset has expired.
+ */
 function listUnaffectedMembers(
   measurement: GroupMeasurement,
   members: readonly MemberMeasurement[],

@@ -60,11 +60,11 @@ describe('a constant lag of 45 s, which a 3% overload reaches in 25 min,', () =>
     return getState(importInSequence(texts));
   }
 
-  test('needs 15 min more after 11 min', () => {
+  test('needs 25 min more after 11 min, because it can reach 60 s, which is 3% of 33.3 min', () => {
     expect(getStateAfter([0, 10, 11])).toEqual({
       kind: 'smallLag',
       lagSeconds: 45,
-      waitSeconds: 900,
+      waitSeconds: 1_500,
     });
   });
 

@@ -105,6 +105,23 @@ export function hasOnlyCommitLag({rates, readings}: MemberMeasurement): boolean 
   );
 }
 
+/**
+ * True when the lag of `member` is no backlog to drain. With a long `commitSeconds` it never falls
+ * to 0, and its change between two snapshots gives no drain time.
+ */
+export function hasCaughtUp(member: MemberMeasurement, commitSeconds: number | null): boolean {
+  const {rates} = member;
+  if (rates === null || !rates.mayBeCaughtUp) {
+    return false;
+  }
+  const maxLagSeconds = (commitSeconds ?? 0) + TIMING_TOLERANCE_SECONDS;
+  return (
+    !rates.isBacklogged ||
+    !exceedsTraffic(rates.lag, rates.produceRate, maxLagSeconds) ||
+    hasOnlyCommitLag(member)
+  );
+}
+
 /** Returns the time for which snapshots have followed these members, without one falling behind. */
 export function calculateSteadySeconds(
   members: readonly MemberMeasurement[],

@@ -22,6 +22,8 @@ export type PartitionReading = {
   stall: Stall | null;
   /** The only sign of a rebalance in output that counts the members but names none. */
   hasMemberCountChange: boolean;
+  /** That count rose. */
+  hasAddedMembers: boolean;
   /** Of the intervals up to `earlierRow`. See `rateHistory.ts`. */
   earlierTotals: PartitionTotals | null;
 };
@@ -53,6 +55,8 @@ export function measureTopic(subscription: Subscription): TopicMeasurement | nul
   const confirmedRate = Math.min(...snapshots.slice(1).map(item => item.confirmedRate ?? Infinity));
   const memberCounts = new Set(snapshots.flatMap(item => item.totalMemberCount || []));
   const hasMemberCountChange = snapshot.members.length === 0 && memberCounts.size > 1;
+  const hasAddedMembers =
+    hasMemberCountChange && (snapshot.totalMemberCount ?? 0) > Math.min(...memberCounts);
   const readings = listPartitionDeltas(baseline, snapshot).map(
     ({row, earlierRow, producedCount, consumedCount}) => ({
       topicName,
@@ -65,6 +69,7 @@ export function measureTopic(subscription: Subscription): TopicMeasurement | nul
       confirmedRate,
       stall: stallsByPartition.get(row.partition) ?? null,
       hasMemberCountChange,
+      hasAddedMembers,
       earlierTotals: totalsByPartition.get(row.partition) ?? null,
     }),
   );

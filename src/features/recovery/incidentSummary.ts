@@ -1,5 +1,6 @@
 import {measureProgress} from '../../domain/incidents/progress';
 import type {RecoveryEstimate} from '../../domain/recovery/estimateRecovery';
+import {hasUnconfirmedRate} from '../../domain/recovery/verdict';
 import type {SnapshotTotals} from '../../domain/schemas';
 import {formatClockTime, formatZonedTime} from '../../presentation/dateFormatting';
 import {SHORT_DISCLAIMER} from '../../presentation/disclaimer';
@@ -26,7 +27,7 @@ type SummarySource = Pick<RecoverySession, 'currentEstimate' | 'estimate'> & {
 };
 
 function describeResult({verdict, idleConsumerCount}: RecoveryEstimate, now: Date): string {
-  const catchUpTime = formatCatchUpTime(verdict, now);
+  const catchUpTime = !hasUnconfirmedRate(verdict.state) && formatCatchUpTime(verdict, now);
   const expiryText = describeExpiry(verdict, now);
   const verdictText = describeVerdict(verdict);
   const {message = ''} = formatVerdict(verdict);
@@ -57,7 +58,7 @@ export function buildIncidentSummary(
   const facts = [
     workload.lag === null
       ? 'Lag unknown'
-      : `Lag ${verdict.isLowerBound ? 'at least ' : ''}${formatNumber(workload.lag)} msgs`,
+      : `Lag ${verdict.hasUnknownPartitions ? 'at least ' : ''}${formatNumber(workload.lag)} msgs`,
     describeLagAge(workload, now),
     `Target ${formatTarget(verdict)}`,
   ];

@@ -1,5 +1,6 @@
 import {buildMeasuredGroup, estimateImportedGroup} from '../../../test/support/mergeSnapshotText';
 import {buildEstimate, buildStalledSnapshots} from '../../../test/support/recoveryBuilders';
+import {estimateRecovery} from '../../domain/recovery/estimateRecovery';
 import {describeVerdict, formatVerdict} from './verdictText';
 
 test.each([
@@ -35,7 +36,7 @@ test('a small lag in two close snapshots claims no trend, and names the next sna
   expect(formatVerdict(estimateImportedGroup(group).verdict)).toMatchObject({
     figure: 'Small lag',
     title: 'At most 40 s behind',
-    message: 'Commit timing or a slight overload. Take a snapshot 25 min later.',
+    message: 'Commit timing or a slight overload. Take a snapshot 25 min after the last.',
     tone: 'neutral',
   });
 });
@@ -77,7 +78,7 @@ test('a verdict that commit timing decides gives a minimum time, and names the n
   expect(formatVerdict(verdict)).toMatchObject({
     figure: 'At least 26.5 min',
     title: 'Too early to tell',
-    message: 'Too few commits for an exact rate. Take a snapshot 10 min later.',
+    message: 'Too few commits for an exact rate. Take a snapshot 10 min after the last.',
   });
 });
 
@@ -90,4 +91,13 @@ test('a member that falls behind makes the time of the others a minimum', () => 
   expect(describeVerdict(estimateImportedGroup(group).verdict)).toBe(
     'Too early to tell. Needs at least 10 min.',
   );
+});
+
+test('a group that keeps up does not miss a target that has passed', () => {
+  const group = buildMeasuredGroup([{lag: 200, produceRate: 100, consumeRate: 100}]);
+  const {workload, plan} = estimateImportedGroup(group);
+
+  const {verdict} = estimateRecovery({...workload, targetSeconds: -120}, plan);
+
+  expect(describeVerdict(verdict)).toBe('Keeping up.');
 });

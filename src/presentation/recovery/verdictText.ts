@@ -14,9 +14,9 @@ import {
   isDecidedByCurve,
 } from './drainText';
 import {
-  describeNextSnapshot,
+  appendNextSnapshot,
   describePossibleStall,
-  RATE_DOUBT_MESSAGES,
+  getObservedStallSeconds,
   TOO_EARLY_MESSAGES,
 } from './nextSnapshotText';
 import {describePartitions, formatTopicNames, lowerFirstLetter} from './partitionText';
@@ -37,10 +37,6 @@ type StateText = Omit<VerdictText, 'figure' | 'message'> & {message?: string};
 
 function describeStalls(stalls: readonly StalledPartition[], {topicCount}: Verdict): string {
   return describePartitions(stalls, topicCount);
-}
-
-export function getObservedStallSeconds(stalls: readonly StalledPartition[]): number {
-  return stalls.reduce((seconds, stall) => Math.max(seconds, stall.observedSeconds), 0);
 }
 
 function describeOtherPartitions(keepingUpCount: number | null): string {
@@ -130,7 +126,10 @@ function describeState(verdict: Verdict): StateText {
     case 'possiblyStalled':
       return {
         title: `${describeStalls(state.stalls, verdict)} may be stalled`,
-        message: describePossibleStall(getObservedStallSeconds(state.stalls)),
+        message: appendNextSnapshot(
+          describePossibleStall(getObservedStallSeconds(state.stalls)),
+          state,
+        ),
         tone: getPossibleStallTone(verdict),
         plateId: PLATE_IDS.stalledPartitions,
       };
@@ -157,9 +156,7 @@ function describeState(verdict: Verdict): StateText {
     case 'tooEarly':
       return {
         title: 'Too early to tell',
-        message: hasUnconfirmedRate(state)
-          ? `${RATE_DOUBT_MESSAGES[state.cause]} ${describeNextSnapshot(state.waitSeconds)}`
-          : TOO_EARLY_MESSAGES[state.cause],
+        message: appendNextSnapshot(TOO_EARLY_MESSAGES[state.cause], state),
         tone: 'medium',
         plateId: PLATE_IDS.ratesFromSnapshots,
       };
@@ -205,6 +202,13 @@ function describeState(verdict: Verdict): StateText {
         tone: 'medium',
         plateId: PLATE_IDS.idleConsumers,
       };
+    case 'compactedBacklog':
+      return {
+        title: isPlan ? 'This plan may miss the target' : 'May miss the target',
+        message: 'Compaction leaves gaps in the offsets, which can make the consumers look faster.',
+        tone: 'medium',
+        plateId: PLATE_IDS.logCompaction,
+      };
     case 'dependsOnCurve':
       return {
         title: 'On time only if traffic falls as usual',
@@ -221,7 +225,7 @@ function describeState(verdict: Verdict): StateText {
     case 'smallLag':
       return {
         title: `At most ${formatDuration(state.lagSeconds)} behind`,
-        message: `Commit timing or a slight overload. ${describeNextSnapshot(state.waitSeconds)}`,
+        message: appendNextSnapshot('Commit timing or a slight overload.', state),
         tone: 'neutral',
         plateId: PLATE_IDS.readingLag,
       };

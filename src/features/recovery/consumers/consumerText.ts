@@ -38,7 +38,7 @@ function describeResult(
     drain === null ||
     verdict.state.kind === 'needsData' ||
     hasUnconfirmedDrain(load, verdict.targetSeconds) ||
-    (verdict.isLowerBound && getDrainSeconds(drain) === 0)
+    (verdict.hasUnknownPartitions && getDrainSeconds(drain) === 0)
   ) {
     return {result: 'Unknown', tone: 'medium'};
   }

@@ -45,3 +45,22 @@ test.each([
 
   expect(steps.some(step => step.description.includes('once a minute'))).toBe(isExpected);
 });
+
+describe('a snapshot that is due 3 min after that of 03:00:20', () => {
+  // It needs 79% of the rate that it had for 70 s.
+  const partition = {lag: 2_547_000, produceRate: 100, consumeRate: 1_000};
+  const {verdict, ...estimate} = estimateImportedGroup(buildMeasuredGroup([partition], 70));
+  const startedAt = new Date(2027, 0, 9, 3, 0, 20).toISOString();
+
+  test.each([
+    [1, 'Take a snapshot at 03:04', 'In 3 min, or any time after'],
+    [3, 'Take a snapshot at 03:04', 'In 1 min, or any time after'],
+    [4, 'Take a snapshot now', 'Enough time has passed since the last'],
+  ])('reads at 03:0%d as "%s"', (minute, title, description) => {
+    const now = new Date(2027, 0, 9, 3, minute);
+
+    const [step] = listNextSteps({...estimate, verdict: {...verdict, startedAt}}, now);
+
+    expect(step).toMatchObject({title, description});
+  });
+});

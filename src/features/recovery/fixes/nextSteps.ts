@@ -1,15 +1,21 @@
+import {addSeconds, differenceInSeconds, roundToNearestMinutes} from 'date-fns';
 import {estimateRecovery} from '../../../domain/recovery/estimateRecovery';
 import type {RecoveryEstimate} from '../../../domain/recovery/estimateRecovery';
 import {findUnconfirmedLag} from '../../../domain/recovery/smallLag';
-import type {StalledPartition} from '../../../domain/recovery/verdict';
+import type {StalledPartition, Verdict} from '../../../domain/recovery/verdict';
 import {
   MAX_COMMIT_INTERVAL_SECONDS,
   MAX_FETCH_WAIT_SECONDS,
 } from '../../../domain/snapshots/thresholds';
+import {formatClockTime} from '../../../presentation/dateFormatting';
 import {formatScoredFields} from '../../../presentation/findings/findingLabels';
-import {formatTruncatedList} from '../../../presentation/formatting';
+import {formatDuration, formatTruncatedList} from '../../../presentation/formatting';
 import {PLATE_IDS} from '../../../presentation/plateIds';
 import type {PlateId} from '../../../presentation/plateIds';
+import {
+  getObservedStallSeconds,
+  getSnapshotWaitSeconds,
+} from '../../../presentation/recovery/nextSnapshotText';
 import {
   describePartitions,
   formatMember,
@@ -17,7 +23,6 @@ import {
   formatTopicNames,
 } from '../../../presentation/recovery/partitionText';
 import {hasOldSnapshot} from '../../../presentation/recovery/timeText';
-import {getObservedStallSeconds} from '../../../presentation/recovery/verdictText';
 
 export type StepAction =
   | {kind: 'openPlate'; plateId: PlateId}
@@ -83,6 +88,24 @@ function findCommitIntervalStep({workload, plan, verdict}: RecoveryEstimate): Ne
     : null;
 }
 
+/** Gives the clock time of the snapshot that the verdict asks for. */
+function findScheduledStep({state, startedAt}: Verdict, now: Date): NextStep | null {
+  const waitSeconds = getSnapshotWaitSeconds(state);
+  if (waitSeconds === null || startedAt === null) {
+    return null;
+  }
+  const dueAt = addSeconds(startedAt, waitSeconds);
+  const minuteCount = Math.ceil(differenceInSeconds(dueAt, now) / 60);
+  if (minuteCount <= 0) {
+    return createSnapshotStep('Take a snapshot now', 'Enough time has passed since the last');
+  }
+  const dueMinute = roundToNearestMinutes(dueAt, {roundingMethod: 'ceil'});
+  return createSnapshotStep(
+    `Take a snapshot at ${formatClockTime(dueMinute, now)}`,
+    `In ${formatDuration(minuteCount * 60)}, or any time after`,
+  );
+}
+
 function findSnapshotStep(estimate: RecoveryEstimate, now: Date): NextStep | null {
   const {verdict, missingInputs, workload} = estimate;
   if (hasOldSnapshot(verdict, now)) {
@@ -124,6 +147,12 @@ function findSnapshotStep(estimate: RecoveryEstimate, now: Date): NextStep | nul
             'A small lag can hide a slight overload',
           );
     default:
+      if (estimate.compactedTopicName !== null) {
+        return createSnapshotStep(
+          'Keep taking snapshots',
+          `${estimate.compactedTopicName} is compacted, so the rate can still fall`,
+        );
+      }
       if (verdict.state.kind === 'unknownPartitions' && workload.observation === null) {
         return createSnapshotStep(
           'Measure with two snapshots',
@@ -131,7 +160,7 @@ function findSnapshotStep(estimate: RecoveryEstimate, now: Date): NextStep | nul
         );
       }
       return workload.observation !== null &&
-        (verdict.isLowerBound || missingInputs.includes('produceRate'))
+        (verdict.hasUnknownPartitions || missingInputs.includes('produceRate'))
         ? createSnapshotStep('Take another snapshot', 'Rates need two that list every partition')
         : findCommitIntervalStep(estimate);
   }
@@ -181,7 +210,7 @@ export function listNextSteps(estimate: RecoveryEstimate, now: Date): NextStep[]
     verdict.state.kind === 'stalled'
       ? createStallStep(verdict.state.stalls, verdict.topicCount)
       : null,
-    findSnapshotStep(estimate, now),
+    findScheduledStep(verdict, now) ?? findSnapshotStep(estimate, now),
     verdict.state.kind === 'fallsBehindAgain' ? DAILY_PEAK_STEP : null,
     unreadNames.length === 0
       ? null

@@ -40,7 +40,7 @@ export function ResultChart({session, width, isStandalone = false}: ResultChartP
     [showsTrend, currentEstimate],
   );
   // A lower bound of 0 would draw an unknown lag as none.
-  const isLagUnknown = estimate.verdict.lag === 0 && estimate.verdict.isLowerBound;
+  const isLagUnknown = estimate.verdict.lag === 0 && estimate.verdict.hasUnknownPartitions;
   const chartedEstimate = isLagUnknown
     ? undefined
     : [estimate, currentEstimate].find(hasDrainCurve);

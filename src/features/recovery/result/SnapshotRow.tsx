@@ -27,9 +27,9 @@ function UnmemoizedSnapshotRow({
   const fontScale = useCompactFontScale();
   const now = useCurrentTime();
   const lagText =
-    workload.lag === null || (workload.lag === 0 && verdict.isLowerBound)
+    workload.lag === null || (workload.lag === 0 && verdict.hasUnknownPartitions)
       ? 'Lag unknown'
-      : `Lag ${verdict.isLowerBound ? '≥ ' : ''}${formatCompactNumber(workload.lag)}`;
+      : `Lag ${verdict.hasUnknownPartitions ? '≥ ' : ''}${formatCompactNumber(workload.lag)}`;
   const ageText =
     width / fontScale >= MIN_WIDTH_FOR_VERB
       ? describeLagAge(workload, now)

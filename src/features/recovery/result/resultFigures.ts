@@ -7,13 +7,14 @@ import {
   hasDistinctEstimates,
   isChangedByCurve,
 } from '../../../presentation/recovery/drainText';
+import {getObservedStallSeconds} from '../../../presentation/recovery/nextSnapshotText';
 import {
   formatCatchUpTime,
   formatTimeAfterStart,
   getSecondsToExpiry,
 } from '../../../presentation/recovery/timeText';
 import {getFigureSeconds} from '../../../presentation/recovery/verdictFigure';
-import {formatVerdict, getObservedStallSeconds} from '../../../presentation/recovery/verdictText';
+import {formatVerdict} from '../../../presentation/recovery/verdictText';
 import type {Figure} from './FigureRow';
 
 export function createVerdictFigure(verdict: Verdict): Pick<Figure, 'text' | 'parts'> {
