@@ -1,6 +1,5 @@
 import {measureProgress} from '../../domain/incidents/progress';
 import type {RecoveryEstimate} from '../../domain/recovery/estimateRecovery';
-import {hasUnconfirmedRate} from '../../domain/recovery/verdict';
 import type {SnapshotTotals} from '../../domain/schemas';
 import {formatClockTime, formatZonedTime} from '../../presentation/dateFormatting';
 import {SHORT_DISCLAIMER} from '../../presentation/disclaimer';
@@ -27,7 +26,7 @@ type SummarySource = Pick<RecoverySession, 'currentEstimate' | 'estimate'> & {
 };
 
 function describeResult({verdict, idleConsumerCount}: RecoveryEstimate, now: Date): string {
-  const catchUpTime = !hasUnconfirmedRate(verdict.state) && formatCatchUpTime(verdict, now);
+  const catchUpTime = formatCatchUpTime(verdict, now);
   const expiryText = describeExpiry(verdict, now);
   const verdictText = describeVerdict(verdict);
   const {message = ''} = formatVerdict(verdict);

@@ -1,4 +1,5 @@
 import {addSeconds} from 'date-fns/addSeconds';
+import {hasUnconfirmedRate} from '../../domain/recovery/verdict';
 import type {Verdict} from '../../domain/recovery/verdict';
 import {formatClockTime, formatZonedTime} from '../dateFormatting';
 import {formatDuration} from '../formatting';
@@ -29,7 +30,7 @@ export function formatTimeAfterStart(verdict: Verdict, seconds: number, now: Dat
 /** Returns null without a backlog, or without a known end to it. */
 export function formatCatchUpTime(verdict: Verdict, now: Date): string | null {
   const seconds = getFigureSeconds(verdict);
-  return seconds === null || verdict.isLowerBound
+  return seconds === null || verdict.isLowerBound || hasUnconfirmedRate(verdict.state)
     ? null
     : formatTimeAfterStart(verdict, seconds, now);
 }
