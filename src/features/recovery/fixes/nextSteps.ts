@@ -1,4 +1,6 @@
-import {addSeconds, differenceInSeconds, roundToNearestMinutes} from 'date-fns';
+import {addSeconds} from 'date-fns/addSeconds';
+import {differenceInSeconds} from 'date-fns/differenceInSeconds';
+import {roundToNearestMinutes} from 'date-fns/roundToNearestMinutes';
 import {estimateRecovery} from '../../../domain/recovery/estimateRecovery';
 import type {RecoveryEstimate} from '../../../domain/recovery/estimateRecovery';
 import {findUnconfirmedLag} from '../../../domain/recovery/smallLag';
